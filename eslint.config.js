@@ -1,0 +1,36 @@
+import js from "@eslint/js";
+import expo from "eslint-config-expo/flat.js";
+import { defineConfig, globalIgnores } from "eslint/config";
+import globals from "globals";
+
+const tooling = {
+    regex: "(^@novanta/|\\.\\./)(dev|adapters|bench)(/|$)",
+    message: "Product source imports nothing from dev/, adapters/ or bench/.",
+};
+const backend = { regex: "(^@novanta/|\\.\\./)backend/", message: "Only rules/ is shared with the backend." };
+const nodeModules = { regex: "^node:", message: "This code also runs on phones." };
+const forbid = (...patterns) => ({ "no-restricted-imports": ["error", { patterns }] });
+
+export default defineConfig([
+    globalIgnores(["**/dist/", "**/.expo/", ".data/", "coverage/"]),
+    js.configs.recommended,
+    expo,
+    {
+        languageOptions: { ecmaVersion: "latest", globals: globals.node },
+        rules: {
+            // With no type checker, these are what catch a wrong name.
+            "import/named": "error",
+            "no-undef": "error",
+            "no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
+            "import/no-named-as-default": "off",
+            "import/no-named-as-default-member": "off",
+            "prefer-const": "error",
+            eqeqeq: ["error", "smart"],
+        },
+    },
+    { files: ["backend/src/**", "backend/*.js"], rules: forbid(tooling) },
+    { files: ["rules/src/**"], rules: forbid(tooling, backend, nodeModules) },
+    { files: ["mobile/**"], ignores: ["mobile/test/**"], rules: forbid(tooling, backend) },
+    { files: ["mobile/test/**"], languageOptions: { globals: globals.jest } },
+    { ignores: ["mobile/**"], rules: { "expo/no-dynamic-env-var": "off", "expo/no-env-var-destructuring": "off" } },
+]);

@@ -1,0 +1,32 @@
+import { defineConfig } from "vitest/config";
+
+// Routes and plugins are loaded by path, and must share their modules with the tests.
+const server = { deps: { inline: ["@fastify/autoload"] } };
+
+export default defineConfig({
+    test: {
+        projects: [
+            {
+                test: {
+                    name: "unit",
+                    include: ["{rules,backend,dev,bench}/test/**/*.test.js", "test/*.test.js"],
+                    testTimeout: 60_000,
+                    hookTimeout: 120_000,
+                    server,
+                },
+            },
+            {
+                test: {
+                    name: "browser",
+                    include: ["test/browser/*.test.js"],
+                    globalSetup: ["test/browser/support/build-app.js"],
+                    fileParallelism: false,
+                    testTimeout: 180_000,
+                    hookTimeout: 180_000,
+                    expect: { poll: { timeout: 20_000 } },
+                    server,
+                },
+            },
+        ],
+    },
+});
