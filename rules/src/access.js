@@ -24,9 +24,24 @@ export const FREE_PREVIEW_ROWS = 3;
 
 export const TRIAL_DAYS = 14;
 
-export function isPremium({ trialEndsAt, premiumUntil }, now) {
-    return [trialEndsAt, premiumUntil].some((end) => end != null && now < new Date(end));
+const DAY_MS = 86_400_000;
+
+const isAhead = (end, now) => end != null && now < new Date(end);
+
+/** A trial runs for elapsed hours, whatever the clocks do. */
+export const trialEnd = (start) => new Date(start.getTime() + TRIAL_DAYS * DAY_MS);
+
+/** A day that has begun counts, so a new account reads 14 and its last hour reads 1. */
+export function trialDaysLeft({ trialEndsAt }, now) {
+    return Math.max(0, Math.ceil((new Date(trialEndsAt) - now) / DAY_MS));
 }
+
+export function planOf({ trialEndsAt, premiumUntil }, now) {
+    if (isAhead(premiumUntil, now)) return "paid";
+    return isAhead(trialEndsAt, now) ? "trial" : "free";
+}
+
+export const isPremium = (account, now) => planOf(account, now) !== "free";
 
 /** `profile` is null for a guest. */
 export function tierOf(profile) {
