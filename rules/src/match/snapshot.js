@@ -35,7 +35,7 @@ const optionalText = (max) =>
 const name = text(200).min(1);
 const id = z.preprocess((value) => (Number.isInteger(value) ? String(value) : value), text(200).min(1));
 
-const team = z.object({ id, name, aliases: optional(z.array(name).max(50)) });
+const team = z.object({ id, name, aliases: optional(z.array(name).max(50)), country: optionalText(60) });
 
 const player = z.object({
     id,
@@ -46,18 +46,21 @@ const player = z.object({
 });
 const lineup = z.array(player).max(60).default([]);
 
-const event = z.object({
-    id: optional(id),
-    type: z.enum(EVENT_TYPES),
-    side: z.enum(["home", "away"]),
-    period: z.int().min(1).max(5),
-    minute: optional(count(200)),
-    added: optional(count(60)),
-    playerId: optional(id),
-    assistId: optional(id),
-    offId: optional(id),
-    penalty: optional(z.boolean()),
-});
+const event = z
+    .object({
+        id: optional(id),
+        type: z.enum(EVENT_TYPES),
+        side: z.enum(["home", "away"]),
+        period: optional(z.int().min(1).max(5)),
+        minute: optional(count(200)),
+        added: optional(count(60)),
+        playerId: optional(id),
+        assistId: optional(id),
+        offId: optional(id),
+        penalty: optional(z.boolean()),
+        afterWhistle: optional(z.boolean()),
+    })
+    .refine(({ period, minute }) => period || minute !== undefined, "needs a period or a minute");
 
 /** An event with an id that is listed twice happened once. */
 function withoutRepeats(events) {
@@ -74,6 +77,7 @@ export const snapshotSchema = z
             .datetime({ offset: true, error: "must be a date and time with its zone, as in 2027-01-10T19:45:00Z" })
             .regex(/^(19|2\d)/, "must be in 1900 or later")
             .transform((instant) => new Date(instant).toISOString()),
+        dateOnly: optional(z.boolean()),
         league: z.object({ id, name, country: optionalText(60) }),
         home: team,
         away: team,

@@ -13,14 +13,24 @@ export default [
         country text,
         source text not null
     )`,
-    // The ids under which other sources know a league or a team.
+    // Every id under which a source knows a league or a team.
     `create table league_ids (
         id text primary key,
+        source text not null,
         known_as text not null references leagues (id) on update cascade
     )`,
     `create table team_ids (
         id text primary key,
+        source text not null,
         known_as text not null references teams (id) on update cascade
+    )`,
+    `create index on team_ids (known_as)`,
+    // Lists of clubs' names that an operator has imported. A club listed here becomes a team with its first match.
+    `create table listed_clubs (
+        name text not null,
+        country text not null,
+        aliases jsonb not null,
+        primary key (name, country)
     )`,
     `create table players (
         id text primary key,
@@ -50,6 +60,7 @@ export default [
     )`,
     `create index on matches (day)`,
     `create index on matches (version)`,
+    `create index on matches (kickoff) where status in ('scheduled', 'live', 'ht')`,
     `create index on matches (league_id, season)`,
     `create index on matches (home_id, kickoff)`,
     `create index on matches (away_id, kickoff)`,
