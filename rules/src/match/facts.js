@@ -38,11 +38,11 @@ function fromTotals(total, period) {
  * Everything that can be counted from one snapshot, over 90 minutes plus stoppage. Null is unknown, never zero.
  * A span is "match", "1h" or "2h", and a pair is `[home, away]`.
  *
- * - `begun[span]`, `ended[span]`, `extraTime`: how far play has got.
+ * - `status`, `begun[span]`, `ended[span]`, `extraTime`: how far play has got.
  * - `score[span]`, `stats[statistic][span]`: a pair, or null.
  * - `players`: a Map from id to `{ id, side, name, role, rating, starter, played, minutes, left, replacedBy, counts }`.
- *   `counts` has each statistic, with `yellows` and `reds`; `playerCounts` names those that are known.
- *   `squadsKnown` says that nobody else can have played.
+ *   `counts` has each statistic, with `yellows` and `reds`. `squadsKnown` says that nobody else can have played.
+ * - `events[count]`: the events behind a count, or null.
  * - `goals`, `cards`, `penalties`: in order. Goals and penalties include those of extra time, for display.
  * - `penalty`: the badge, one of "none", "pending", "missed" and "cancelled".
  * - `disputed`: the score and the goal events disagree. `scoreLags[span]`: the events hold a goal that the score lacks.
@@ -71,6 +71,7 @@ export function matchFacts(snapshot) {
     }
 
     return {
+        status,
         begun: { match: period > 0, "1h": period > 0, "2h": period > 1 },
         ended: { match: over, "1h": period > 1 || status === "ht", "2h": over },
         extraTime: period > 2,
@@ -78,7 +79,7 @@ export function matchFacts(snapshot) {
         stats: Object.fromEntries(STATISTICS.map((statistic) => [statistic, countStatistic(statistic)])),
         players: playersOf(spells, events, { now, substitutionsKnown }),
         squadsKnown: substitutionsKnown && SIDES.every((side) => lineups?.[side]?.length > 0),
-        playerCounts: Object.keys(events).filter((count) => events[count]),
+        events,
         goals,
         cards,
         penalties,
