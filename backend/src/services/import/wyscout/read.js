@@ -1,0 +1,88 @@
+import { readdir } from "node:fs/promises";
+import { basename, dirname, join } from "node:path";
+import { listFiles, readHead, readJson, readJsonObjects, readText } from "../files.js";
+import { logEvent } from "./events.js";
+import { snapshotOf } from "./match.js";
+
+// Each file of the set is an array of records, known by the first of these keys that it has.
+const TABLE_OF_KEY = {
+    teamsData: "matches",
+    eventSec: "events",
+    playerankScore: "ratings",
+    officialName: "teams",
+    role: "players",
+    currentTeamId: "coaches",
+    shortName: "referees",
+    format: "competitions",
+};
+
+/** Which table of the Wyscout set a file holds, going by its first text. */
+export function wyscoutTableOf(head) {
+    if (/^(Tag,Label|event,subevent)/.test(head)) return "labels";
+    if (!/^\s*\[/.test(head) || !/"(wyId|matchId)"/.test(head)) return undefined;
+    return Object.entries(TABLE_OF_KEY).find(([key]) => head.includes(`"${key}"`))?.[1];
+}
+
+const withFileName = (path) => (error) => {
+    throw new Error(`${basename(path)}: ${error.message}`);
+};
+
+async function describeFile(path) {
+    const head = await readHead(path).catch(withFileName(path));
+    return { path, table: wyscoutTableOf(head), firstMatchId: Number(head.match(/"matchId"\s*:\s*(\d+)/)?.[1]) };
+}
+
+/** The published list of referees stops inside its last record, after the name. */
+async function readReferees(path) {
+    const text = await readText(path);
+    return JSON.parse(text.trimEnd().endsWith("]") ? text : text.replace(/^(.*"lastName"\s*:\s*"[^"]*").*$/s, "$1}]"));
+}
+
+async function readTable(files, name) {
+    const read = name === "referees" ? readReferees : readJson;
+    const records = new Map();
+    for (const { path } of files.filter(({ table }) => table === name)) {
+        for (const record of await read(path).catch(withFileName(path))) records.set(record.wyId, record);
+    }
+    return records;
+}
+
+async function logEvents(logs, path) {
+    for await (const events of readJsonObjects(path)) for (const event of events) logEvent(logs, event);
+}
+
+async function filesBeside(paths) {
+    const folders = [...new Set(paths.map((path) => dirname(path)))];
+    const entries = (await Promise.all(folders.map((folder) => readdir(folder, { withFileTypes: true })))).flat();
+    const found = await Promise.allSettled(entries.map((entry) => describeFile(join(entry.parentPath, entry.name))));
+    return found.filter(({ value }) => value?.table).map(({ value }) => value);
+}
+
+/**
+ * The snapshots of the Wyscout matches in some files, in order of kick-off. A league's matches or events are enough:
+ * the rest of the set is found beside them. `onFile` hears of each events file, as those take some seconds.
+ */
+export async function readWyscoutFiles(paths, onFile) {
+    const given = await Promise.all(paths.map(describeFile));
+    const beside = await filesBeside(paths);
+    const tables = {};
+    for (const name of ["matches", "competitions", "teams", "players", "referees"])
+        tables[name] = await readTable(beside, name);
+
+    const asked = await readTable(given, "matches");
+    const eventFiles = [...given, ...beside.filter(({ firstMatchId }) => asked.has(firstMatchId))];
+    const logs = new Map();
+    for (const path of new Set(eventFiles.filter(({ table }) => table === "events").map((file) => join(file.path)))) {
+        onFile?.(path);
+        await logEvents(logs, path).catch(withFileName(path));
+    }
+    return [...tables.matches.values()]
+        .filter(({ wyId }) => asked.has(wyId) || logs.has(wyId))
+        .map((match) => snapshotOf(match, logs.get(match.wyId), tables))
+        .sort((one, other) => Date.parse(one.kickoff) - Date.parse(other.kickoff));
+}
+
+/** The same for a folder, or for one file. */
+export async function readWyscout(path, onFile) {
+    return readWyscoutFiles(await listFiles(path), onFile);
+}
