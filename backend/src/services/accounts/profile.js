@@ -1,6 +1,7 @@
 import { planOf, trialDaysLeft } from "@novanta/rules/access.js";
 import { z } from "zod";
 import { instant, language } from "../../schemas.js";
+import { longestSubscription } from "../billing/ledger.js";
 import { usageOf, usageSchema } from "../usage/usage.js";
 
 export const profileSchema = z.object({
@@ -18,6 +19,7 @@ export const profileSchema = z.object({
     premium: z.boolean(),
     plan: z.enum(["free", "trial", "paid"]),
     trialDaysLeft: z.int(),
+    subscription: z.object({ store: z.string(), period: z.string(), renews: z.boolean() }).nullable(),
     usage: usageSchema,
     serverTime: instant,
 });
@@ -28,6 +30,7 @@ export async function profileOf(ctx, user) {
         ...user,
         plan: planOf(user, now),
         trialDaysLeft: trialDaysLeft(user, now),
+        subscription: (user.premiumUntil && (await longestSubscription(ctx.db, user.id))) ?? null,
         usage: await usageOf(ctx, user),
         serverTime: now,
     };

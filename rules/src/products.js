@@ -1,0 +1,10 @@
+/** The two subscriptions, by billing period. Both stores must sell them under these product ids. */
+export const PRODUCTS = {
+    monthly: { id: "novanta.premium.monthly", months: 1 },
+    yearly: { id: "novanta.premium.yearly", months: 12 },
+};
+
+/** Undefined for a product that is not one of these. */
+export function periodOfProduct(productId) {
+    return Object.keys(PRODUCTS).find((period) => PRODUCTS[period].id === productId);
+}
