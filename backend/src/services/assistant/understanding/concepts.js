@@ -1,0 +1,36 @@
+import { BOUNDARY_WORDS } from "../vocabulary/boundaries.js";
+import { COMPOUNDS } from "../vocabulary/compounds.js";
+import { MARKET_WORDS } from "../vocabulary/markets.js";
+import { TOPIC_WORDS } from "../vocabulary/topics.js";
+import { compile, conceptsIn, sentenceOf } from "./patterns.js";
+
+const { despair, underAge, harm } = BOUNDARY_WORDS;
+const CARE = compile({ despair, underAge, harm });
+const { referee, showsCards, headToHead, reading } = TOPIC_WORDS;
+const REFEREES = compile({ referee, showsCards });
+const FIXTURES = compile({ headToHead, reading });
+const PHRASES = compile(COMPOUNDS);
+const WORDS = [MARKET_WORDS, TOPIC_WORDS, BOUNDARY_WORDS].flatMap(compile);
+
+/** What the words suggest about the names among them. */
+export function nameHints(words, language) {
+    const speaksOf = (concepts) => conceptsIn(sentenceOf(words), concepts).length > 0;
+    return { isAboutReferees: speaksOf(REFEREES), expectsFixture: language === "it" || speaksOf(FIXTURES) };
+}
+
+/** Read before names and compounds, so that no word of a call for help is taken for something else. */
+export const careConcepts = (words) => conceptsIn(sentenceOf(words), CARE);
+
+/** The concepts that the words express, and the sentence with its compounds in capitals. */
+export function readConcepts(words) {
+    const concepts = new Set();
+    let sentence = sentenceOf(words);
+    for (const [concept, pattern] of PHRASES) {
+        sentence = sentence.replace(pattern, (phrase) => {
+            concepts.add(concept);
+            return phrase.replace(/\S*[a-z]\S*/g, concept.toUpperCase());
+        });
+    }
+    conceptsIn(sentence, WORDS).forEach((concept) => concepts.add(concept));
+    return { concepts, sentence };
+}

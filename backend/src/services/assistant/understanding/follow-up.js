@@ -1,0 +1,137 @@
+import { intentOf } from "./intent.js";
+
+const NAME_KINDS = ["teams", "players", "referees", "stadiums"];
+const TOPICS = [
+    "slip",
+    "weather",
+    "referee",
+    "tv",
+    "headToHead",
+    "goalTiming",
+    "score",
+    "signal",
+    "reading",
+    "fixtures",
+    "kickOff",
+    "form",
+    "howIs",
+    "who",
+    "which",
+    "scorer",
+    "table",
+    "teamNoun",
+    "playerNoun",
+    "statistics",
+];
+const OF_A_MATCH = ["referee", "weather", "tv", "fixtures", "live_score", "match_reading", "head_to_head"];
+const OF_A_TEAM = ["team_form", "team_market_pct", "team_goal_bands"];
+const RANKINGS = ["top_players", "top_teams", "strongest_signal"];
+const TAKES_A_MARKET = [...RANKINGS, "team_market_pct", "player_stats", "match_reading", "head_to_head", "referee"];
+
+const hasSubject = (question) => NAME_KINDS.some((kind) => question[kind].length > 0);
+const subjectOf = (question) => Object.fromEntries(NAME_KINDS.map((kind) => [kind, question[kind]]));
+
+/** A new statistic drops the old one's line and half; the split and the sample stay. */
+function mergeMarkets(earlier, { market, has }) {
+    const onlyMovesLine =
+        market.stat === "goals" &&
+        !has("goals", "scorer") &&
+        (market.side || (earlier.line && Math.abs((market.line ?? earlier.line) - earlier.line) <= 2));
+    const { stat = earlier.stat, ...rest } =
+        onlyMovesLine && !/btts|clean|failed|win|draw|loss|points/.test(earlier.stat ?? "win")
+            ? { ...market, stat: undefined }
+            : market;
+    const { split, last, order, role } = earlier;
+    return { ...(stat === earlier.stat ? earlier : { split, last, order, role }), ...rest, stat };
+}
+
+/** "e contro la Roma?" keeps the first team, and "e il Milan?" replaces whoever was named. */
+function mergeSubjects(previous, question) {
+    if (!hasSubject(question)) return subjectOf(question.leagues.length ? question : previous);
+    const addsRival =
+        question.teams.length === 1 &&
+        previous.teams.length > 0 &&
+        (question.has("versus") || previous.intent === "head_to_head");
+    return { ...subjectOf(question), ...(addsRival && { teams: [previous.teams[0], ...question.teams] }) };
+}
+
+/** The last intent, unless what has changed no longer fits it. */
+function carriedIntent({ intent }, question, merged) {
+    const teamIntent = merged.market.stat ? "team_market_pct" : "team_form";
+    if (question.players.length) return "player_stats";
+    if (question.referees.length) return "referee";
+    if (question.teams.length) {
+        if (merged.teams.length > 1 && !OF_A_MATCH.includes(intent))
+            return question.teams.length > 1 ? "match_reading" : "head_to_head";
+        if (intent === "strongest_signal") return "match_reading";
+        if (["player_stats", "top_teams", "my_slips"].includes(intent)) return teamIntent;
+    }
+    const { stat, pick, half, line } = question.market;
+    if (intent === "top_players" && /corners|btts|clean/.test(stat))
+        return merged.teams.length ? "team_market_pct" : "top_teams";
+    if (!(stat || half || line) || TAKES_A_MARKET.includes(intent) || intent === "my_slips") return intent;
+    if (intent === "team_goal_bands" && (stat ?? "goals") === "goals" && !pick) return intent;
+    return intentOf(merged) ?? intent;
+}
+
+/** "e in trasferta?": the same question with one part changed. */
+function vary(previous, question) {
+    const merged = {
+        ...question,
+        ...mergeSubjects(previous, question),
+        leagues:
+            question.leagues.length || hasSubject(question) || question.has("everyLeague")
+                ? question.leagues
+                : previous.leagues,
+        period: question.period ?? (hasSubject(question) ? null : previous.period),
+        market: mergeMarkets(previous.market, question),
+    };
+    const intent = carriedIntent(previous, question, merged);
+    return {
+        ...merged,
+        intent,
+        concepts:
+            intent === previous.intent ? [...new Set([...previous.concepts, ...question.concepts])] : question.concepts,
+    };
+}
+
+function isVariation(question, previous) {
+    const { has, market, period, leagues, strayWords } = question;
+    const changes = [
+        hasSubject(question) || leagues.length > 0,
+        period,
+        Object.keys(market).length > 0,
+        has("everyLeague", "balance"),
+    ].filter(Boolean).length;
+    if (changes === 0 || strayWords > 1) return false;
+    if (has(...TOPICS)) return has("connector") && question.intent === previous.intent && !hasSubject(question);
+    if (hasSubject(question)) return has("connector") && !(market.stat && question.teams.length === 1);
+    return (
+        has("connector") || (strayWords === 0 && changes === 1 && !has("matchNoun") && !(market.order && market.stat))
+    );
+}
+
+/** "chi arbitra?": a new question about what was just named. */
+function leansOnLastSubject({ has, intent, period, leagues, strayWords }) {
+    if (leagues.length || has("everyLeague") || ["my_slips", "top_teams"].includes(intent)) return false;
+    if (has("pronoun")) return true;
+    if (period || (!intent && strayWords > 0)) return false;
+    return (
+        has("connector") ||
+        OF_A_TEAM.includes(intent) ||
+        (OF_A_MATCH.includes(intent) && !has("manyMatches", "most")) ||
+        (has("reading") && !has("signal"))
+    );
+}
+
+/** Completes a question from the one before it, where it cannot stand alone. */
+export function followUp(question, previous) {
+    if (isVariation(question, previous)) return vary(previous, question);
+    const addsRival = question.has("pronoun") && question.has("versus") && question.teams.length === 1;
+    if (!addsRival && (hasSubject(question) || !leansOnLastSubject(question))) {
+        const keepsLeague = question.has("connector") && RANKINGS.includes(question.intent) && !question.leagues.length;
+        return keepsLeague && !question.has("everyLeague") ? { ...question, leagues: previous.leagues } : question;
+    }
+    const merged = { ...question, ...mergeSubjects(previous, question), leagues: previous.leagues };
+    return { ...merged, intent: intentOf(merged) };
+}

@@ -1,0 +1,125 @@
+import { foldedWords } from "../../names/fold.js";
+import { RANK } from "./gazetteer.js";
+import { EVERYDAY_LEXICON, FOOTBALL_LEXICON, LEXICON } from "./lexicon.js";
+
+const LONGEST_NAME = 6;
+const BEFORE_NO_NAME = /^(a|an|which|what|how|very|so|too|that|this|my|your|un|una|che|piu|quanti|cartellini|\d.*)$/;
+const ARTICLE = /^(the|in|il|lo|la|le|i|del|della|dei|al|alla)$/;
+/** Each is one club's name abroad, and also a fixture. */
+const TWO_CLUBS = ["inter milan", "lazio roma", "juventus torino"];
+
+const isPerson = ({ kind }) => kind === "player" || kind === "referee";
+export const isUnknownWord = (word) => !LEXICON.has(word) && /^\p{L}/u.test(word);
+const isSmallTalk = (word) => EVERYDAY_LEXICON.has(word) && !FOOTBALL_LEXICON.has(word);
+
+/** Whether an ordinary word, such as "city", "long" or "rossi", is used here as a name. */
+function readsAsName(tokens, at, phrases) {
+    const { word, capital, respelt } = tokens[at];
+    const { rank, entities } = phrases.get(word);
+    const [entity] = entities;
+    const [before, after] = [tokens[at - 1]?.word ?? "", tokens[at + 1]?.word];
+    if (!entity.id || (respelt && !/s$/i.test(tokens[at].typed)))
+        return entity.kind === "team" && isSmallTalk(word) && capital;
+    if (entity.kind === "team" && before === "the" && word.endsWith("s")) return true;
+    if (!EVERYDAY_LEXICON.has(word)) return capital && rank <= RANK.surname;
+    if (capital) return true;
+    if (after === "one" || (isSmallTalk(after) && !phrases.has(after))) return false;
+    return !BEFORE_NO_NAME.test(before) && !(isPerson(entity) && ARTICLE.test(before));
+}
+
+function longestAt(tokens, at, phrases) {
+    for (let length = Math.min(LONGEST_NAME, tokens.length - at); length > 0; length--) {
+        const words = tokens.slice(at, at + length).map(({ word }) => word);
+        const found = phrases.get(words.join(" "));
+        if (!found) continue;
+        if (length === 1 && LEXICON.has(words[0]) && !readsAsName(tokens, at, phrases)) continue;
+        if (length > 1 && isPerson(found.entities[0]) && words.every((word) => FOOTBALL_LEXICON.has(word))) continue;
+        return { from: at, to: at + length, ...found };
+    }
+    return isUnknownWord(tokens[at].word) ? { from: at, to: at + 1, entities: [] } : null;
+}
+
+/** Joins a word to the name after it: "harry" to H. Kane, or "cole" to a Palmer who is none of ours. */
+function joined(tokens, first, second) {
+    const span = { ...second, from: first.from };
+    const isLoose = ({ entities, rank, from, to }) =>
+        !entities.length ||
+        (to - from === 1 && (rank >= RANK.part || tokens[from].respelt) && entities[0].kind !== "team");
+    if (second.entities.some(isPerson) && first.to - first.from === 1 && first.entities.every(isPerson)) {
+        const initial = tokens[first.from].word[0];
+        const entities = second.entities.filter(({ name }) => foldedWords(name)[0].startsWith(initial));
+        if (entities.length) return { ...span, entities };
+        if (first.rank === RANK.firstName && second.to - second.from === 1)
+            return { ...span, entities: [{ kind: "player", id: null }] };
+    }
+    return !second.entities.length && isLoose(first) ? span : null;
+}
+
+function findSpans(tokens, phrases) {
+    const spans = [];
+    for (let at = 0; at < tokens.length;) {
+        const span = longestAt(tokens, at, phrases);
+        const whole = span && spans.at(-1)?.to === at && joined(tokens, spans.at(-1), span);
+        if (whole) spans.pop();
+        if (span) spans.push(whole || span);
+        at = span?.to ?? at + 1;
+    }
+    return spans;
+}
+
+/** "Inter Milan" is a derby when no other team is named and the question reads like one about a match. */
+function splitFixture(spans, tokens, phrases, expectsFixture) {
+    const teams = spans.filter(({ entities }) => entities[0]?.kind === "team");
+    const own = teams.length === 1 ? tokens.slice(teams[0].from, teams[0].to) : [];
+    if (!TWO_CLUBS.includes(own.map(({ word }) => word).join(" "))) return spans;
+    if (own[0].word === "inter" && !expectsFixture && !own[1].afterDash) return spans;
+    const sides = own.map(({ word }, at) => ({
+        from: teams[0].from + at,
+        to: teams[0].from + at + 1,
+        ...phrases.get(word),
+    }));
+    return spans.flatMap((span) => (span === teams[0] ? sides : span));
+}
+
+/** A surname can be a player's and a referee's, and a club's name a player's too. */
+function likeliestKind(entities, isAboutReferees) {
+    const order = [
+        "derby",
+        "team",
+        "league",
+        "stadium",
+        ...(isAboutReferees ? ["referee", "player"] : ["player", "referee"]),
+    ];
+    return order.find((kind) => entities.some((entity) => entity.kind === kind)) ?? "unknown";
+}
+
+/**
+ * The names in a question, in order: `{ kind, options, from, to, start, end, doubtful }`, where `options` are all that
+ * the name can mean. Words that we do not know have the kind "unknown". A doubtful name may be only a word.
+ */
+export function findMentions(tokens, { phrases }, { isAboutReferees, expectsFixture }) {
+    const spans = splitFixture(findSpans(tokens, phrases), tokens, phrases, expectsFixture);
+    const mentions = spans.flatMap(({ from, to, entities, rank }) => {
+        const kind = likeliestKind(entities, isAboutReferees);
+        const own = tokens.slice(from, to);
+        const [{ word, capital, respelt, start }] = own;
+        const doubtful = own.length === 1 && !capital && (respelt || LEXICON.has(word) || rank === RANK.firstName);
+        const place = { from, to, start, end: own.at(-1).end, doubtful };
+        if (kind === "derby") return entities[0].sides.map((options) => ({ ...place, kind: "team", options }));
+        return { ...place, kind, options: entities.filter((entity) => entity.kind === kind) };
+    });
+    const hasClearName = mentions.some(({ kind, doubtful }) => kind !== "unknown" && !doubtful);
+    const teamIds = mentions.flatMap(({ kind, options }) => (kind === "team" ? options.map(({ id }) => id) : []));
+    const belongs = ({ kind, options }) =>
+        kind === "referee" ? isAboutReferees : options.some(({ teamId }) => teamIds.includes(teamId));
+    return mentions.filter((mention) => !(isPerson(mention) && mention.doubtful && hasClearName) || belongs(mention));
+}
+
+/** The question's words with each name replaced by its kind in capitals, as patterns expect them. */
+export function withPlaceholders(tokens, mentions) {
+    return tokens.flatMap(({ word }, at) => {
+        const covering = mentions.filter(({ from, to }) => from <= at && at < to);
+        if (!covering.length) return word;
+        return covering.filter(({ from }) => from === at).map(({ kind }) => kind.toUpperCase());
+    });
+}

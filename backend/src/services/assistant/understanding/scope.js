@@ -1,0 +1,26 @@
+const CARE = ["despair", "underAge", "harm"];
+const REFUSED = ["otherSport", "sureWin", "staking"];
+const CLEAR_TOPICS = ["form", "goalTiming", "headToHead", "referee", "weather", "statistics"];
+const RESULT_STATS = ["win", "loss", "draw", "points", "untracked"];
+
+export const needsCare = ({ boundary }) => CARE.includes(boundary);
+
+/** Why a question is not ours to answer, or undefined. A stray word does not outweigh a name with a statistic. */
+export function boundaryOf({ has, market, teams, players }) {
+    const certain = [...CARE, ...REFUSED].find((concept) => has(concept));
+    if (certain) return certain;
+    if (has("slip") && has("mine")) return undefined;
+    if (has("bookmaker")) return "bookmaker";
+
+    const isNamed = teams.length + players.length > 0;
+    const asksForFigures = (market.stat && !RESULT_STATS.includes(market.stat)) || has(...CLEAR_TOPICS);
+    if (isNamed && asksForFigures) return undefined;
+    if (has("footballNews")) return "footballNews";
+    const isAboutMatch = isNamed && has("reading", "tv", "kickOff") && (teams.length > 1 || has("matchNoun"));
+    return has("elsewhere") && !isAboutMatch ? "elsewhere" : undefined;
+}
+
+/** How to meet a question that no rule claims. */
+export function smallTalkOf({ has, strayWords }) {
+    return (strayWords <= 1 && ["thanks", "greeting"].find((concept) => has(concept))) || "elsewhere";
+}

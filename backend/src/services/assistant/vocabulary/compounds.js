@@ -1,0 +1,96 @@
+/**
+ * Phrases whose words mean something else alone: "primo tempo" is not the weather, "over the last" is no market.
+ * They are read first and in this order, and later patterns see their words as the concept's name in capitals.
+ */
+export const COMPOUNDS = {
+    idiom: {
+        it: `per favore, per piacere, piu o meno, a che punto (e|sono), fuori forma, in (grado|generale), ci vediamo,
+            (serie|striscia) (positiva|negativa|aperta), piu (recent(e|i)|tardi), da quanto tempo, punt(o|i) debol(e|i)`,
+        en: `over (the|their|his|its|this|last|past|recent), under (the|pressure), most recent, most recently, on the cards,
+            (today|tonight|tomorrow|weekend|saturday|sunday|full|football) card, (give|gives|giving|gave) away, (player|players|one|ones) to watch, into account`,
+    },
+    kickOff: {
+        it: `(calcio|fischio) (d|di) inizio, (calcio|fischio) (dinizio|iniziale)`,
+        en: `kick(|s|ing) off, kick offs, kickoff(|s), ko time, (is|time) [the] ko, NAME ko`,
+    },
+    realTime: { it: `tempo reale`, en: `real time, in play` },
+    halves: {
+        it: `(primo|1) [tempo] (o|e|oppure|vs|che) [nel|il|al|nella] (secondo tempo|2 tempo|secondo|ripresa),
+            (secondo tempo|ripresa) (o|che) nel primo, in (quale|che) tempo, (quale|quali) dei 2 tempi, per tempo`,
+        en: `(first|1st) [half] (or|and|vs|than) [in] [the] (second|2nd) half, (first|1st) half or [the] (second|2nd),
+            (second|2nd) half (or|than) [in] [the] first, (which|what|by|per) half, before or after (the break|half time)`,
+    },
+    aroundTheBreak: {
+        it: `(prima|dopo|a ridosso) (dell|l) intervallo, (fine|inizio|finale|avvio) [del|di|della] (primo tempo|secondo tempo|ripresa)`,
+        en: `(before|after|around) (half time|halftime|ht|the break|the interval), (start|end) of [the] (first|second) half`,
+    },
+    untrackedMarket: {
+        it: `risultat(o|i) esatt(o|i), parziale finale, pari [o] dispari, prim(o|i) marcator(e|i), gol attesi, fuori gioco,
+            falli subiti, subisce [piu] falli, (gol|goal) di testa, segna(|no) per prim(a|o|i|e)`,
+        en: `(correct|exact) score(|s|line), half time full time, odd [or] even, first (goalscorer|scorer|goal scorer),
+            expected goals, throw ins, (free|goal) kicks, fouls (won|drawn|suffered), scor(e|es|ed|ing) first END`,
+        any: `ht ft`,
+    },
+    bothHalves: { it: `(entrambi i|tutti e 2 i|ambo i|nei 2) tempi, ogni tempo`, en: `both halves, (each|every) half` },
+    firstHalf: {
+        it: `(primo|1|1o) tempo, primi tempi, prima frazione, primi 45 [minuti], (all|entro l) intervallo, 1t, pt, 1 t`,
+        en: `(first|1st|opening) (half|halves), first 45, half time, halftime, at the break, fh, fhg`,
+        any: `1h, ht`,
+    },
+    secondHalf: {
+        it: `(secondo|2|2o) tempo, secondi tempi, seconda frazione, ripresa, 2t, 2 t`,
+        en: `(second|2nd) (half|halves), shg`,
+        any: `2h`,
+    },
+    noBtts: { any: `no (gol|goal|gg|btts), nogol, nogoal, ng, btts no`, en: `both teams (not to|to not|dont) score` },
+    btts: {
+        it: `(gol|goal) (gol|goal), golgol, goalgoal, (segno|esito|il|da|mercato) goal, (segno|esito) gol,
+            (entrambe|tutte e 2|ambedue) [le] [squadre] [che|vanno|sono|hanno] (a segno|segn(ano|ino|ato|eranno|are)|in (gol|goal|rete)),
+            (segn(ano|ino|ato|eranno|are)|a segno|gol di|in gol) (entrambe|tutte e 2|ambedue) [le] [squadre],
+            segna(|no|to) e (subisce|subiscono|subito|prende) [gol]`,
+        en: `both [teams|team|sides] [to|have|will] (scor(e|ed|es|ing)|net|find the net), both (teams|sides) on the scoresheet,
+            scor(e|es|ed|ing) and conced(e|es|ed|ing), goals at both ends`,
+        any: `gg, btts, bts`,
+    },
+    cleanSheet: {
+        it: `(porta|porte|rete|reti) (inviolat(a|e)|imbattuta|chiusa), senza (subire|prendere|incassare) [gol|goal|reti],
+            non [ha|hanno] (subisce|subiscono|subito|prende|prendono|preso) (gol|goal|reti), inviolata`,
+        en: `shutout(|s), shut outs, without conceding, to nil`,
+        any: `clean sheet(|s), cleansheet(|s)`,
+    },
+    blank: {
+        it: `a secco, senza (segnare|fare gol), non [ha|hanno] (segna|segnano|segnato), non riesce a segnare`,
+        en: `fail(|s|ed|ing) to score, without scoring, (not|dont|didnt|doesnt) scor(e|ed), blank(|s|ed), fts`,
+    },
+    shotsOnTarget: {
+        it: `(in|nella|verso la) porta, (nello|lo) specchio [della porta], (centra|inquadra)(|no) [di] [piu] [spesso] la porta`,
+        en: `on (target|goal|frame|net), (hit|hits|hitting|finds) the target, (test|tests|works) the keeper, sot(|s)`,
+    },
+    goalkeeper: {
+        it: `portier(e|i), estremo difensore`,
+        en: `goalkeeper(|s), goal keeper(|s), keeper(|s), goalie(|s), shot stopper(|s), gk`,
+    },
+    corners: {
+        it: `(calci|calcio|tiri|tiro) (d|di|dalla) (angolo|bandierina), angol(o|i), dangolo`,
+        en: `corner kick(|s), flag kicks`,
+        any: `corner(|s)`,
+    },
+    atLeast: {
+        it: `almeno (#|un|una|uno), # o piu, minimo #`,
+        en: `at least (#|a|one|once), # or more`,
+        any: `# plus`,
+    },
+    over: {
+        it: `pioggia di gol, (piu di|oltre|sopra|sopra i|sopra gli|sopra il|supera i|superano i|superato i|supera gli) #`,
+        en: `(more than|above) #`,
+    },
+    under: { it: `(meno di|sotto|sotto i|sotto gli|sotto il) #`, en: `(less than|fewer than|below) #` },
+    homeAndAway: {
+        it: `casa [e|o|vs|che|oppure] [in] (trasferta|fuori casa|fuori), (trasferta|fuori) (e|o|che) in casa`,
+        en: `home [and|or|vs|than] (away|on the road), away (and|or|than) [at] home`,
+    },
+    away: {
+        it: `fuori casa, fuoricasa, trasfert(a|e), lontano da(|l|ll|llo) (casa|STADIUM), estern(o|a|e), da ospite, fuori`,
+        en: `away from (home|STADIUM), away, on the road, on their travels, as visitors, road (games|form|record)`,
+    },
+};

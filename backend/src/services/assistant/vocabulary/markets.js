@@ -1,0 +1,153 @@
+/** What is counted, for whom, and how it is ranked. */
+export const MARKET_WORDS = {
+    over: {
+        any: `over, overs, ov`,
+        it: `overone, overini, (tanti|molti|ricche di|piene di) (gol|goal), goleada`,
+        en: `high scoring, goal fest, goalfest, (lots|loads|plenty) of goals`,
+    },
+    under: { any: `under, unders`, it: `underone, pochi (gol|goal)`, en: `low scoring, few goals` },
+    goals: {
+        any: `goal`,
+        it: `gol, ret(e|i), marcatur(a|e), segn(a|ano|ato|ati|ate|are|ando|era|eranno|i), a segno, prolific(o|a|i|he),
+            realizz(a|ano|ato|ati|ativa|ativo), doppiett(a|e), triplett(a|e), (la|lo) (butta|mette) dentro, timbra(|to)`,
+        en: `goals, scor(es|ed|ing), (to|they|he|often|ever|usually|teams|sides|players|strikers|not) score,
+            (do|does|will|can|did) ... score, score (the|more|most|a|many|much|least|fewest|per|on average), prolific,
+            nett(ed|ing), brace(|s), hat trick(|s), find(|s) the net, bagged, banging (them|em) in, goalscoring, gpg`,
+    },
+    scorer: {
+        it: `marcator(e|i), capocannonier(e|i), cannonier(e|i), bomber, goleador, realizzator(e|i), pichichi`,
+        en: `scorer(|s), goalscorer(|s), topscorer(|s), golden boot, marksm(a|e)n, ags, finisher(|s)`,
+    },
+    scored: {
+        it: `segn(a|ano|ato|ati|ate|are|ando), fatt(i|e|o), (fa|fanno), realizz(a|ano|ato|ati|ativa), a favore,
+            batt(e|ono|uti|uto), conquist(a|ano|ati), guadagn(a|ano|ati), ottiene, prolific(o|a|i|he)`,
+        en: `scor(e|es|ed|ing), tak(e|es|en), (win|wins|won), earn(|s|ed), get(|s), pick(|s|ed) up, commit(|s|ted), prolific`,
+    },
+    conceded: {
+        it: `sub(isce|iscono|iti|ite|ire|endo), (ha|hanno) subito, incass(a|ano|ato|ati), conce(de|dono|sso|ssi),
+            (prende|prendono|preso) [piu|meno|tanti|molti|pochi] (gol|goal), (gol|goal) [ha|hanno] (presi|preso|prende|prendono)`,
+        en: `conced(e|es|ed|ing), (goals|CORNERS|shots) against END, let(|s|ting) in, ship(|s|ped|ping), leak(|s|y|ed|ing|iest),
+            allow(|s|ed), give(|s) up`,
+    },
+    attack: { it: `attacc(o|hi), offensiv(o|a|e)`, en: `attack(|s), offen(c|s)e, attacking` },
+    defence: {
+        it: `difes(a|e), difensiv(o|a|e|amente), retroguardia, difende`,
+        en: `defen(ce|ces|se|ses|sive|sively), backline, defend(|s)`,
+    },
+    cards: {
+        it: `cartellin(o|i), sanzion(e|i|ato|ati|ata), (cattiv|indisciplinat|scorrett)(o|a|i|e), disciplina(|re)`,
+        en: `card(|s|ed), booking(|s), dirt(y|iest), disciplin(e|ary)`,
+    },
+    yellows: {
+        it: `giall(o|i), ammoni(to|ta|ti|te|zione|zioni|sce|scono|re)`,
+        en: `yellow(|s), booked, caution(|s|ed), in the book`,
+    },
+    reds: {
+        it: `ross(o|i), espuls(o|i|ione|ioni), espelle`,
+        en: `red(|s), sent off, (sending|sendings|send|sends) off(|s), dismissal(|s)`,
+    },
+    shots: {
+        it: `tir(o|i|a|ano|ato|are|ando|atore|atori), conclusion(e|i), conclude, calcia(|no)`,
+        en: `shot(|s), shoot(|s|ing|er|ers), attempt(|s), efforts`,
+    },
+    fouls: { it: `fall(o|i), fallos(o|a|i|e), picchia(|no|tore)`, en: `foul(|s|ed|ing|er|ers)` },
+    saves: { it: `parat(a|e), par(a|ano|ato)`, en: `save(s|d), save (count|average|stats|rate), busiest GOALKEEPER` },
+    assists: {
+        any: `assist`,
+        it: `assistman, assistenz(a|e), passaggi (vincenti|decisivi)`,
+        en: `assist(s|ed|ing|er|ers), set(|s) up, provider(|s), creator(|s)`,
+    },
+    rating: { any: `rating`, it: `vot(o|i), pagell(a|e), valutazion(e|i)`, en: `ratings, rated, marks` },
+    wins: {
+        it: `vittori(a|e), vin(ce|cono|to|te|ta|cere), successi, segno (1|2)`,
+        en: `win(|s|ning), won, victor(y|ies)`,
+    },
+    draws: {
+        it: `paregg(io|i|ia|iano|iato|iate|iare), pari, segno x, (di|la|le|quante|piu) x`,
+        en: `draw(|s|n|ing), drew, stalemate(|s)`,
+    },
+    losses: { it: `sconfitt(a|e), per(de|dono|so|se|dere)`, en: `los(e|es|t|s|ses|ing), defeat(|s|ed)` },
+    points: { it: `punti`, en: `points, ppg, pts` },
+    table: {
+        it: `classific(a|he), capolista, in testa (a|al|alla|in), in vetta, graduatoria, retrocessione, posizione, che posto,
+            chi e (prim|ultim)(o|a), (primo|ultimo) posto, chi (comanda|guida), fanalino`,
+        en: `table, standings, (is|are) (top|bottom), (top|bottom) of, league leaders, relegation, position, what place,
+            (leads|leading|tops) [the] (league|LEAGUE)`,
+    },
+    untrackedMarket: {
+        any: `xg, xa, handicap, multigo(l|al), dnb, dribbling`,
+        it: `possesso, fuorigioco, passaggi (riusciti|fa|completati), contrasti, rimesse, pali, traverse, rigor(e|i|ista), punizioni, cross, autogol`,
+        en: `possession, offside(|s), passes, passing, tackle(|s), dribble(|s), crosses, interceptions, woodwork, penalt(y|ies), pens, headers`,
+    },
+    home: {
+        it: `casa, casaling(o|a|he|hi), intern(o|a|e), mura amiche`,
+        en: `home, as hosts, own (ground|patch|turf)`,
+    },
+    frequency: {
+        any: `percent, pct, perc`,
+        it: `percentual(e|i), (quante|quanto) (volte|spesso), spesso, frequen(za|te|ti), (in|su) quante, di solito, solitamente, tende,
+            ogni quanto, quante (partite|gare), tasso, normalmente`,
+        en: `percentage(|s), often, rate(|s), frequen(cy|t|tly), how many (times|of|games|matches), usually, tend(|s), ratio, typically, normally, share, proportion`,
+    },
+    rate: {
+        any: `percent, pct`,
+        it: `percentual(e|i), spesso, frequenza, quante volte`,
+        en: `percentage, rate, often, ratio, how many times`,
+    },
+    average: {
+        it: `medi(a|e|o|amente), (a|per|ogni) (partita|gara|match)`,
+        en: `averag(e|es|ing|ed), avg, (per|a|each) (game|match|90), mean, pg`,
+    },
+    howMany: { it: `quant(i|e), numero di, total(e|i)`, en: `how many, number of, total(|s), tally, count` },
+    statistics: {
+        any: `stats, stat`,
+        it: `statistic(a|he), numeri, dati, scheda, profilo`,
+        en: `statistic(|s), numbers, figures, data, profile`,
+    },
+    most: {
+        any: `top, leader`,
+        it: `piu, maggior(e|i|mente), maggior, re (dei|degli|del|dell), regina, primi #, prime #, primat(o|ista)`,
+        en: `most, more, highest, leading, lead(s|ers), leaderboard(|s), rank(|s|ed|ing|ings), biggest, king(|s) of,
+            (dirt|leak|bus)iest, strictest, harshest, chart(|s), (CORNERS|card|assist|BTTS) king(|s), merchants`,
+    },
+    best: {
+        it: `miglior(|e|i), meglio, piu (fort|solid)(e|i|a|o), piu (in forma|cald(a|e|o|i))`,
+        en: `best, greatest, strongest, hottest, tightest, meanest, stingiest, in form (teams|sides|players|strikers)`,
+    },
+    least: { it: `meno, minor(|e), piu bass(o|a)`, en: `least, fewest, lowest, fewer, less, cleanest` },
+    worst: {
+        it: `peggior(|e|i), peggio, piu (scars|debol)(a|e|o|i), chi e ultim(o|a), ultim(o|a) (posto|in classifica), retrocessione, fanalino`,
+        en: `worst, weakest, poorest, bottom, relegation`,
+    },
+    opensWithRank: {
+        any: `START top`,
+        it: `START [il|i] (piu|miglior|migliore|migliori|peggiore)`,
+        en: `START (most|best|highest|leading|worst)`,
+    },
+    who: { it: `chi`, en: `who, whose, whom, anyone` },
+    which: {
+        it: `qual(|e|i), che (squadr(a|e)|giocator(e|i))`,
+        en: `which, what (team|teams|side|sides|club|clubs|player|players)`,
+    },
+    teamNoun: { any: `club, team`, it: `squadr(a|e), compagin(e|i)`, en: `teams, clubs, side(|s)` },
+    playerNoun: {
+        it: `giocator(e|i), calciator(e|i), tirator(e|i), uom(o|ini), assistman, ammonit(o|i) (di|del|della|in), piu (ammonit|fallos|espuls|cattiv)(o|i)`,
+        en: `player(|s), footballer(|s), shooter(|s), fouler(|s), assister(|s), most (booked|carded) END`,
+    },
+    forward: { it: `attaccant(e|i), centravanti, punte`, en: `striker(|s), forward(|s), attacker(|s), winger(|s)` },
+    midfielder: { it: `centrocampist(a|i), median(o|i), trequartist(a|i)`, en: `midfielder(|s), mids, playmaker(|s)` },
+    defender: { it: `difensor(e|i), terzin(o|i)`, en: `defender(|s), (centre|center|full) back(|s), fullback(|s)` },
+    season: {
+        it: `stagion(e|ale|ali), quest anno, questanno, finora, (in|questo|tutto il|inizio) campionato`,
+        en: `season, this (year|term|campaign), so far`,
+    },
+    earlierSeason: {
+        it: `(scorsa|passata) stagione, stagione (scorsa|passata), (anno|campionato) scorso, scorso (anno|campionato), in carriera`,
+        en: `(last|previous) (season|year|term), career`,
+    },
+    overall: { it: `in totale, complessiv(o|a|amente), in tutto`, en: `overall, in total, altogether, all games` },
+    everyLeague: {
+        it: `(in|d) europa, tutti i campionati, in assoluto`,
+        en: `(in|across) europe, (all|across|across the|any) league(|s)`,
+    },
+};
