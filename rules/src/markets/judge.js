@@ -45,8 +45,10 @@ function inPlay(market, selection, facts, { pair, canGrow = true }) {
  */
 export function judge(selection, facts, { expired = false, final = false } = {}) {
     const market = parseMarket(selection.market);
+    if (expired && !facts.begun[market.span]) return settledAs("void");
+    if (!market.settle) return waitingFor("owner");
     const halted = facts.status === "postponed" || facts.status === "abandoned" ? facts.status : null;
-    if (!facts.begun[market.span]) return expired ? settledAs("void") : waitingFor(halted);
+    if (!facts.begun[market.span]) return waitingFor(halted);
 
     const reading = readingOf(market, selection, facts, { final: final || expired });
     const { pair, waiting, disputed } = reading;

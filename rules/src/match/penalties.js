@@ -1,3 +1,5 @@
+import { momentOf } from "./timeline.js";
+
 const RESULT_OF_EVENT = { goal: "scored", penalty_missed: "missed", penalty_cancelled: "cancelled" };
 
 /** Each penalty once, whether the feed lists its award, its result or both. */
@@ -17,4 +19,21 @@ export function penaltiesOf(timeline) {
 export function penaltyBadge(penalties, status) {
     const result = penalties[penalties.length - 1]?.result ?? "scored";
     return result === "scored" || (result === "pending" && status !== "live") ? "none" : result;
+}
+
+const SAME_PENALTY_MINUTES = 8;
+
+const isSameEvent = (first, second) => (first.id ? first.id === second.id : momentOf(first) === momentOf(second));
+
+/**
+ * The listed penalties that are not among the known ones. A feed may swap an award for its result, or list it again
+ * under another id, so one that appears close to where another has vanished is that same penalty.
+ */
+export function unseenPenalties(listed, known) {
+    const vanished = new Set(known.filter((penalty) => !listed.some((other) => isSameEvent(penalty, other))));
+    return listed.filter((penalty) => {
+        if (known.some((other) => isSameEvent(penalty, other))) return false;
+        const isNear = (other) => Math.abs(momentOf(other) - momentOf(penalty)) <= SAME_PENALTY_MINUTES;
+        return !vanished.delete([...vanished].find(isNear));
+    });
 }

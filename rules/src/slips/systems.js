@@ -1,5 +1,5 @@
 import { toCents } from "../money/amounts.js";
-import { ONE, ZERO, exact, plus, times, toNumber } from "../money/exact.js";
+import { ONE, ZERO, exact, plus, sum, times, toNumber } from "../money/exact.js";
 import { structureOf } from "./legs.js";
 
 export const MOST_SYSTEM_LEGS = 30;
@@ -44,4 +44,12 @@ export function coverName(slip) {
     const counts = countsBySize(slots);
     const unitStakes = new Set(sizes.map(({ k, stake }) => toCents(stake) / toNumber(counts[k])));
     return unitStakes.size === 1 ? cover.name : null;
+}
+
+/** A system's n, which counts a builder once and no banker, and its combinations over all sizes. */
+export function systemShape(slip) {
+    if (slip.type !== "system") return { systemN: null, combinations: 1 };
+    const { slots, sizes } = structureOf(slip);
+    const counts = countsBySize(slots);
+    return { systemN: slots.flat().length, combinations: toNumber(sum(sizes.map(({ k }) => counts[k]))) };
 }

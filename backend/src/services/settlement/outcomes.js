@@ -1,0 +1,82 @@
+import { hash } from "node:crypto";
+import { currentAttempt } from "@novanta/rules/match/deadlines.js";
+import { sql } from "kysely";
+import { markSettled, reviewMatches } from "./ledger.js";
+import { revisedVerdict, verdictOn } from "./verdicts.js";
+
+function outcomeOf({ matchId, market, pick, line, playerId, playerName, withSubstitute }, attempt) {
+    const player = playerId ? { playerId, withSubstitute } : playerName && { playerName, withSubstitute };
+    // Outcomes are shared and outlive their slips, so the words of a market that we cannot settle stay out.
+    const bet = market === "other" ? { market } : { market, pick, line, ...player };
+    return { matchId, attempt, bet, key: hash("sha256", JSON.stringify([matchId, attempt, bet]), "base64url") };
+}
+
+/** Keeps settlement off these matches until the transaction ends, so that it cannot miss a slip being saved. */
+async function holdMatches(ctx, matchIds) {
+    await sql`
+        insert into settlements (match_id) select unnest(${matchIds}::text[]) order by 1
+        on conflict do nothing`.execute(ctx.db);
+    await sql`select from settlements where match_id = any(${matchIds}) order by match_id for share`.execute(ctx.db);
+    const matches = await reviewMatches(ctx, matchIds);
+    const newlyBetOn = [...matches.values()].filter((match) => match.settledVersion === 0);
+    await markSettled(ctx, newlyBetOn);
+    return matches;
+}
+
+async function idsByKey({ db }, outcomes) {
+    const [matchIds, keys] = [outcomes.map(({ matchId }) => matchId), outcomes.map(({ key }) => key)];
+    const { rows } = await sql`
+        select id, key from unnest(${matchIds}::text[], ${keys}::text[]) as wanted (match_id, key)
+        join outcomes using (match_id, key)`.execute(db);
+    return new Map(rows.map(({ id, key }) => [key, id]));
+}
+
+async function insertOutcomes({ db }, outcomes, matches) {
+    const rows = outcomes.map((outcome) => ({
+        ...outcome,
+        verdict: verdictOn(outcome.bet, matches.get(outcome.matchId).termsFor(outcome.attempt)),
+    }));
+    await sql`
+        insert into outcomes (match_id, key, attempt, bet, verdict, result)
+        select *, verdict ->> 'result' from json_to_recordset(${JSON.stringify(rows)}::json)
+            as given ("matchId" text, key text, attempt smallint, bet jsonb, verdict json)
+        order by 1, 2 on conflict do nothing`.execute(db);
+}
+
+/**
+ * Inside a transaction: the id of each selection's outcome, judged as of now, or null where it has no match.
+ * `attempts` maps a match to the attempt that the slip was first saved for.
+ */
+export async function outcomeIdsFor(ctx, selections, attempts = new Map()) {
+    const matchIds = [...new Set(selections.flatMap(({ matchId }) => matchId ?? []))];
+    const matches = await holdMatches(ctx, matchIds);
+    const attemptOf = ({ matchId }) => attempts.get(matchId) ?? currentAttempt(matches.get(matchId));
+    const outcomes = selections.map((each) => each.matchId && outcomeOf(each, attemptOf(each)));
+
+    const known = await idsByKey(ctx, outcomes.filter(Boolean));
+    const missing = outcomes.filter((outcome) => outcome && !known.has(outcome.key));
+    if (missing.length > 0) {
+        await insertOutcomes(ctx, missing, matches);
+        for (const [key, id] of await idsByKey(ctx, missing)) known.set(key, id);
+    }
+    return outcomes.map((outcome) => outcome && known.get(outcome.key));
+}
+
+/** Judges the matches' outcomes again. Gives those that changed, each with whether its result did. */
+export async function reviseOutcomes({ db }, matches, run) {
+    const { rows } = await sql`
+        select id, match_id as match, attempt, bet, verdict::text, result
+        from outcomes where match_id = any(${[...matches.keys()]})`.execute(db);
+    const changes = rows.flatMap((outcome) => {
+        const verdict = revisedVerdict(outcome, matches.get(outcome.match).termsFor(outcome.attempt));
+        if (!verdict || JSON.stringify(verdict) === outcome.verdict) return [];
+        return { id: outcome.id, verdict, resultChanged: verdict.result !== outcome.result };
+    });
+    if (changes.length > 0) {
+        await sql`
+            update outcomes set verdict = given.verdict, result = given.verdict ->> 'result', run = ${run}
+            from json_to_recordset(${JSON.stringify(changes)}::json) as given (id integer, verdict json)
+            where outcomes.id = given.id`.execute(db);
+    }
+    return changes;
+}
