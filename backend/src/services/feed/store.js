@@ -1,4 +1,5 @@
 import { seasonOf } from "@novanta/rules/match/snapshot.js";
+import { storeDigests } from "../stats/digest-store.js";
 import { identifyLeagues } from "./leagues.js";
 import { withMatchDataLock } from "./lock.js";
 import { applySnapshot, isOutdated } from "./progress.js";
@@ -50,6 +51,7 @@ export function commitSnapshots(ctx, snapshots, source) {
         const written = new Map(
             [...relabelled, ...changed.map((record) => record.snapshot)].map((each) => [each.id, each]),
         );
+        await storeDigests(trx, [...written.values()]);
         return { stored: new Set(stored), ids: [...written.keys()] };
     });
 }

@@ -1,0 +1,62 @@
+const one = (count, singular, plural) => (count === 1 ? singular : plural);
+const possessive = (name) => (name.endsWith("s") ? `${name}'` : `${name}'s`);
+
+const ENGLISH = {
+    themes: {
+        over_2_5: ["Goals stand out.", "Over 2.5 came in"],
+        under_2_5: ["Goals have been scarce.", "Under 2.5 came in"],
+        btts: ["Goals at both ends stand out.", "Both teams scored in"],
+        no_btts: ["One side often draws a blank.", "At least one team failed to score in"],
+        over_0_5_1h: ["Early goals stand out.", "There was a first-half goal in"],
+    },
+    level: "No goal market stands out.",
+    thin: "There are few matches to go on.",
+    hits({ team, split }, { total, sample }) {
+        const venue = split === "all" ? "" : `${split} `;
+        return `${total || "none"} of ${possessive(team.name)} ${sample} ${venue}${one(sample, "match", "matches")}`;
+    },
+    market: (lead, hits, league) =>
+        `${lead} ${hits.join(" and ")}${league ? `, against ${league} in the league` : ""}.`,
+    points: ({ team, form, formPoints }) =>
+        `${team.name} took ${formPoints} ${one(formPoints, "point", "points")} from their last ${one(form.length, "match", form.length)}`,
+    meetings({ teams, matches, wins, draws }) {
+        const winner = teams[wins.indexOf(1)];
+        if (matches === 1) return winner ? `${winner.name} won their last meeting.` : "Their last meeting was a draw.";
+        const won = teams.map(
+            ({ name }, side) => `${wins[side] || "no"} ${one(wins[side], "win", "wins")} for ${name}`,
+        );
+        return `Their last ${matches} meetings: ${won.join(", ")}, ${draws || "no"} ${one(draws, "draw", "draws")}.`;
+    },
+};
+
+const VENUES = { home: " in casa", away: " in trasferta", all: "" };
+const counted = (count, none, singular, plural) => (count === 0 ? none : `${count} ${one(count, singular, plural)}`);
+
+// A club's article cannot be told from its name, so these sentences need none.
+const ITALIAN = {
+    themes: {
+        over_2_5: ["Spiccano i gol.", "L'Over 2,5 è uscito"],
+        under_2_5: ["Si segna poco.", "L'Under 2,5 è uscito"],
+        btts: ["Spesso segnano entrambe.", "Il Goal è uscito"],
+        no_btts: ["Spesso una squadra resta a secco.", "Il No Goal è uscito"],
+        over_0_5_1h: ["Si segna presto.", "C'è stato un gol nel primo tempo"],
+    },
+    level: "Sui gol non spicca nessun mercato.",
+    thin: "Le partite giocate sono ancora poche.",
+    hits: ({ team, split }, { total, sample }) =>
+        `in ${total} ${one(total, "partita", "partite")} su ${sample} (${team.name}${VENUES[split]})`,
+    market: (lead, hits, league) =>
+        `${lead} ${hits.join(" e ")}${league ? `; la media del campionato è ${league}` : ""}.`,
+    points: ({ team, form, formPoints }) =>
+        `${team.name}: ${counted(formPoints, "nessun punto", "punto", "punti")} ${one(form.length, "nell'ultima", `nelle ultime ${form.length}`)}`,
+    meetings({ teams, matches, wins, draws }) {
+        const winner = teams[wins.indexOf(1)];
+        if (matches === 1) return `Ultimo precedente: ${winner ? `vittoria ${winner.name}` : "pareggio"}.`;
+        const won = teams.map(
+            ({ name }, side) => `${counted(wins[side], "nessuna vittoria", "vittoria", "vittorie")} ${name}`,
+        );
+        return `Ultimi ${matches} precedenti: ${won.join(", ")}, ${counted(draws, "nessun pareggio", "pareggio", "pareggi")}.`;
+    },
+};
+
+export const READING_WORDS = { en: ENGLISH, it: ITALIAN };

@@ -1,0 +1,61 @@
+// How likely a market is in a fixture. Each side's count is taken as Poisson, and the fixture's chance is set against
+// that of an average fixture: the difference moves the league's real rate.
+import { teamMetric } from "@novanta/rules/stats/team-metrics.js";
+import { leagueFigure, measure } from "./figures.js";
+
+const MIN_MATCHES = 3;
+const NEVER_CERTAIN = 0.01;
+
+function logOdds(chance) {
+    const bounded = Math.min(Math.max(chance, NEVER_CERTAIN), 1 - NEVER_CERTAIN);
+    return Math.log(bounded / (1 - bounded));
+}
+
+function chanceOver(line, mean) {
+    let term = Math.exp(-mean);
+    let under = term;
+    for (let count = 1; count < line; count += 1) {
+        term *= mean / count;
+        under += term;
+    }
+    return 1 - under;
+}
+
+/** A team's average as a multiple of the league's, as if it had also played `prior` average matches. */
+function leaning({ total, sample }, leagueAverage, prior) {
+    return (total + prior * leagueAverage) / ((sample + prior) * leagueAverage);
+}
+
+/** `{ usual, expected }`: each side's count in an average fixture and in this one. Null with too few matches. */
+export function expectedCounts({ season, homeGames, awayGames, before }, count, prior) {
+    const [made, faced] = [`${count}_for`, `${count}_against`];
+    const [home, away] = [homeGames, awayGames].map((games) => [measure(games, made), measure(games, faced)]);
+    if (![home, away].every(([figure]) => figure?.sample >= MIN_MATCHES)) return null;
+
+    const usual = [made, faced].map((key) => leagueFigure(season, key, { split: "home", before }).value);
+    const average = (usual[0] + usual[1]) / 2;
+    if (average === 0) return null;
+    const lean = (figure) => leaning(figure, average, prior);
+    return { usual, expected: [usual[0] * lean(home[0]) * lean(away[1]), usual[1] * lean(away[0]) * lean(home[1])] };
+}
+
+/** The count whose averages tell of a market. */
+export function countOfMarket(key) {
+    const { group } = teamMetric(key);
+    return group === "halves" ? "goals" : group;
+}
+
+// Of the goals in Europe's five main leagues, 44% come before the break.
+const SHARE_OF_GOALS = { goals_1h: 0.44, goals_2h: 0.56 };
+
+function modelChance(key, [home, away]) {
+    const { market, line } = teamMetric(key).selection;
+    if (market === "btts") return chanceOver(0.5, home) * chanceOver(0.5, away);
+    return chanceOver(line, (home + away) * (SHARE_OF_GOALS[market] ?? 1));
+}
+
+/** The chance of an Over or of both teams scoring, from 0 to 100 like `leagueRate`. */
+export function estimateMarket(key, { usual, expected }, leagueRate) {
+    const shift = logOdds(modelChance(key, expected)) - logOdds(modelChance(key, usual));
+    return 100 / (1 + Math.exp(-logOdds(leagueRate / 100) - shift));
+}
