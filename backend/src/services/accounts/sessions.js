@@ -44,5 +44,9 @@ export async function dropSignedOutSockets({ db }, audience) {
         .where("tokenHash", "=", sql`any(${hashes})`)
         .execute();
     const open = new Set(sessions.map((session) => session.tokenHash));
-    sockets.filter((_, index) => !open.has(hashes[index])).forEach((socket) => socket.disconnect(true));
+    for (const socket of sockets.filter((_, index) => !open.has(hashes[index]))) {
+        // Its app reads the profile, meets a 401 and signs out.
+        socket.emit("profile", {});
+        socket.disconnect(true);
+    }
 }
