@@ -11,7 +11,7 @@ export async function storeDigests(trx, snapshots) {
     if (unfinished.length > 0) {
         await trx
             .updateTable("matchDigests")
-            .set({ sides: null, appearances: "[]", playerIds: [] })
+            .set({ revision: sql`default`, sides: null, appearances: "[]", playerIds: [] })
             .where("id", "=", anyOf(unfinished))
             .where("sides", "is not", null)
             .execute();
