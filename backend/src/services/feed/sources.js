@@ -1,5 +1,5 @@
 /** The sources of match data, most trusted first. */
-const SOURCES = ["feed", "snapshots", "wyscout", "results", "openfootball"];
+const SOURCES = ["feed", "snapshots", "wyscout", "openfootball", "results"];
 
 /** Lower is more trusted. A source that is not listed comes last. */
 export function trustRank(source) {

@@ -52,7 +52,7 @@ export function leagueOf(number, record) {
 }
 
 export function teamOf(number, record) {
-    if (!record) throw new Error(`Team ${number} has no name: put teams.json beside the matches.`);
+    if (!record) throw new Error(`team ${number} is not in the list of teams`);
     const given = unescapeName(record.name);
     const name = EVERYDAY_CLUB_NAMES[given] ?? given;
     const aliases = [...new Set([given, unescapeName(record.officialName)])].filter((alias) => alias && alias !== name);

@@ -1,5 +1,6 @@
 import { readdir } from "node:fs/promises";
 import { basename, dirname, join } from "node:path";
+import { convertEach } from "../convert.js";
 import { listFiles, readHead, readJson, readJsonObjects, readText } from "../files.js";
 import { logEvent } from "./events.js";
 import { snapshotOf } from "./match.js";
@@ -59,7 +60,7 @@ async function filesBeside(paths) {
 }
 
 /**
- * The snapshots of the Wyscout matches in some files, in order of kick-off. A league's matches or events are enough:
+ * `{ snapshots, faults }` for some Wyscout files, in order of kick-off. A league's matches or events are enough:
  * the rest of the set is found beside them. `onFile` hears of each events file, as those take some seconds.
  */
 export async function readWyscoutFiles(paths, onFile) {
@@ -76,13 +77,20 @@ export async function readWyscoutFiles(paths, onFile) {
         onFile?.(path);
         await logEvents(logs, path).catch(withFileName(path));
     }
-    return [...tables.matches.values()]
-        .filter(({ wyId }) => asked.has(wyId) || logs.has(wyId))
-        .map((match) => snapshotOf(match, logs.get(match.wyId), tables))
-        .sort((one, other) => Date.parse(one.kickoff) - Date.parse(other.kickoff));
+    const matches = [...tables.matches.values()].filter(({ wyId }) => asked.has(wyId) || logs.has(wyId));
+    if (matches.length === 0) throw new Error("Name a file of matches, or one of events with its matches beside it.");
+    if (tables.teams.size === 0) throw new Error("The teams have no names: put teams.json beside the matches.");
+    matches.sort((one, other) => (one.dateutc < other.dateutc ? -1 : 1));
+    return convertEach(
+        matches,
+        ({ wyId }) => `match ${wyId}`,
+        (match) => snapshotOf(match, logs.get(match.wyId), tables),
+    );
 }
 
-/** The same for a folder, or for one file. */
+/** The snapshots in a folder or a file, which must all be sound. */
 export async function readWyscout(path, onFile) {
-    return readWyscoutFiles(await listFiles(path), onFile);
+    const { snapshots, faults } = await readWyscoutFiles(await listFiles(path), onFile);
+    if (faults.length > 0) throw new Error(faults[0]);
+    return snapshots;
 }
