@@ -1,0 +1,29 @@
+import { StyleSheet, TextInput } from "react-native";
+import { colors, type } from "@/assets/themes/theme";
+
+/** A bare text input in the theme's colours. Whatever holds it draws its frame and its focus. */
+export default function Input({ style, ...props }) {
+    return (
+        <TextInput
+            keyboardAppearance="dark"
+            placeholderTextColor={colors.outline}
+            selectionColor={colors.primary}
+            maxFontSizeMultiplier={1.6}
+            style={[styles.input, style]}
+            {...props}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    input: {
+        flex: 1,
+        minWidth: 0,
+        padding: 0,
+        color: colors.text,
+        fontFamily: type.body.fontFamily,
+        fontSize: type.subheading.fontSize,
+        outlineWidth: 0,
+        outlineStyle: "solid",
+    },
+});

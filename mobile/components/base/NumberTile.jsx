@@ -1,0 +1,45 @@
+import { StyleSheet, View } from "react-native";
+import { colors, radius, spacing } from "@/assets/themes/theme";
+import { useDialog } from "@/context/dialog";
+import Text from "./Text";
+import Touchable from "./Touchable";
+
+function variantFor(value) {
+    const { length } = String(value);
+    if (length <= 4) return "value";
+    return length <= 6 ? "heading" : "subheading";
+}
+
+/** A big number over its label. A tap shows its `explanation`. Tiles in a Row share its width. */
+export default function NumberTile({ value, label, explanation, tone = "primary", style }) {
+    const { inform } = useDialog();
+    const Container = explanation ? Touchable : View;
+    const explain = () => inform({ title: `${label}: ${value}`, message: explanation });
+
+    return (
+        <Container onPress={explanation ? explain : undefined} style={[styles.tile, style]}>
+            <Text variant={variantFor(value)} tone={tone} numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
+                {value}
+            </Text>
+            <Text variant="label" tone="muted">
+                {label}
+            </Text>
+        </Container>
+    );
+}
+
+const styles = StyleSheet.create({
+    tile: {
+        flex: 1,
+        alignSelf: "stretch",
+        gap: spacing.xxs,
+        paddingVertical: spacing.md,
+        paddingLeft: spacing.md,
+        paddingRight: spacing.xs,
+        borderRadius: radius.tile,
+        borderWidth: 1,
+        borderColor: colors.hairline,
+        backgroundColor: colors.surface,
+    },
+    value: { lineHeight: 30 },
+});

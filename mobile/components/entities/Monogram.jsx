@@ -1,0 +1,13 @@
+import { clubColors } from "@/assets/themes/theme";
+import { clubInitials } from "@/utils/initials";
+import Initials from "./Initials";
+
+function colorOf(name) {
+    const hash = [...name].reduce((sum, letter) => (sum * 31 + letter.codePointAt(0)) % 9973, 7);
+    return clubColors[hash % clubColors.length];
+}
+
+/** A club's badge: its initials, on a colour that its name always gives. */
+export default function Monogram({ name, size = 24, style }) {
+    return <Initials letters={clubInitials(name)} size={size} fill={colorOf(name)} tone="white" style={style} />;
+}

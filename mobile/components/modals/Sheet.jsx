@@ -1,0 +1,112 @@
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
+import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { colors, radius, sizes, spacing } from "@/assets/themes/theme";
+import { IconButton, Row, Text } from "@/components/base";
+import MessageHost from "./MessageHost";
+import Scrim from "./Scrim";
+
+const RISE = 240;
+const CLOSING_DRAG = 90;
+const SETTLE = { duration: 260, easing: Easing.out(Easing.cubic) };
+
+function useDragToClose(onClose) {
+    const offset = useSharedValue(RISE);
+    useEffect(() => offset.set(withTiming(0, SETTLE)), [offset]);
+
+    const drag = Gesture.Pan()
+        .runOnJS(true)
+        .activeOffsetY(spacing.sm)
+        .onUpdate(({ translationY }) => offset.set(Math.max(translationY, 0)))
+        .onEnd(({ translationY }) => {
+            offset.set(withTiming(0, SETTLE));
+            if (translationY > CLOSING_DRAG) onClose();
+        });
+    return { drag, slide: useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] })) };
+}
+
+function Card({ title, onClose, footer, scroll = true, tall = !scroll, children, style }) {
+    const { t } = useTranslation();
+    const { bottom } = useSafeAreaInsets();
+    const { drag, slide } = useDragToClose(onClose);
+
+    return (
+        <Animated.View
+            style={[styles.card, tall && styles.fill, { paddingBottom: Math.max(bottom, spacing.md) }, slide]}
+        >
+            <GestureDetector gesture={drag}>
+                <View collapsable={false} style={styles.head}>
+                    <View style={styles.grip} />
+                    <Row>
+                        <Text role="heading" variant="heading" style={styles.fill}>
+                            {title}
+                        </Text>
+                        <IconButton icon="close" label={t("actions.close")} onPress={onClose} />
+                    </Row>
+                </View>
+            </GestureDetector>
+            {scroll ? (
+                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, style]}>
+                    {children}
+                </ScrollView>
+            ) : (
+                <View style={[styles.fill, styles.content, style]}>{children}</View>
+            )}
+            {footer ? <View style={styles.content}>{footer}</View> : null}
+        </Animated.View>
+    );
+}
+
+/**
+ * A bottom sheet, as high as its content. `tall` fixes its height, for content that changes as the user types.
+ * With `scroll={false}` the child is a list of its own.
+ */
+export default function Sheet({ visible, ...card }) {
+    if (!visible) return null;
+    return (
+        <Modal
+            transparent
+            statusBarTranslucent
+            navigationBarTranslucent
+            animationType="fade"
+            aria-label={card.title}
+            onRequestClose={card.onClose}
+        >
+            <GestureHandlerRootView style={styles.fill}>
+                <Scrim onPress={card.onClose} />
+                <KeyboardAvoidingView behavior="padding" style={styles.stage}>
+                    <Card {...card} />
+                </KeyboardAvoidingView>
+                <MessageHost inSheet />
+            </GestureHandlerRootView>
+        </Modal>
+    );
+}
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+    stage: { flex: 1, justifyContent: "flex-end", alignItems: "center", pointerEvents: "box-none" },
+    card: {
+        width: "100%",
+        maxWidth: sizes.column,
+        maxHeight: "88%",
+        borderTopLeftRadius: radius.bar,
+        borderTopRightRadius: radius.bar,
+        borderWidth: 1,
+        borderBottomWidth: 0,
+        borderColor: colors.border,
+        backgroundColor: colors.surfaceContainerLow,
+    },
+    head: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+    grip: {
+        alignSelf: "center",
+        width: 36,
+        height: 4,
+        borderRadius: radius.pill,
+        backgroundColor: colors.outlineVariant,
+    },
+    content: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+});

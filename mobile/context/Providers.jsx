@@ -1,0 +1,31 @@
+import { StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { PaperProvider } from "react-native-paper";
+import { paperTheme } from "@/assets/themes/theme";
+import MessageHost from "@/components/modals/MessageHost";
+import { AccountProvider } from "./account";
+import { ClockProvider } from "./clock";
+import { DialogProvider } from "./dialog";
+import { NoticeProvider } from "./notice";
+
+/** What every screen needs around it, below the query cache and above navigation. */
+export default function Providers({ children }) {
+    return (
+        <GestureHandlerRootView style={styles.root}>
+            <ClockProvider>
+                <AccountProvider>
+                    <DialogProvider>
+                        <NoticeProvider>
+                            <PaperProvider theme={paperTheme}>
+                                {children}
+                                <MessageHost />
+                            </PaperProvider>
+                        </NoticeProvider>
+                    </DialogProvider>
+                </AccountProvider>
+            </ClockProvider>
+        </GestureHandlerRootView>
+    );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

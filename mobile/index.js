@@ -1,0 +1,9 @@
+import { registerRootComponent } from "expo";
+import App from "@/App";
+import { watchConnectivity } from "@/utils/connectivity";
+import { startCrashReports } from "@/utils/crashReports";
+
+// Bugsnag listens to NetInfo too, so NetInfo must first be pointed at our backend.
+watchConnectivity();
+startCrashReports();
+registerRootComponent(App);

@@ -1,0 +1,44 @@
+import { DarkTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useIsRestoring } from "@tanstack/react-query";
+import { colors } from "@/assets/themes/theme";
+import { useAccount } from "@/context/account";
+import { backendUrl } from "@/utils/backendUrl";
+import { screens, tabs } from "./routes";
+import TabNavigator from "./TabNavigator";
+
+const Stack = createNativeStackNavigator();
+
+const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
+
+const linking = {
+    prefixes: ["novanta://", backendUrl],
+    config: {
+        path: "app",
+        initialRouteName: "Tabs",
+        screens: { Tabs: { screens: pathsOf(tabs) }, ...pathsOf(screens) },
+    },
+};
+
+const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, primary: colors.primary, background: colors.surface } };
+const documentTitle = { enabled: false };
+
+export default function Navigation() {
+    const { signOutCount } = useAccount();
+    const restoring = useIsRestoring();
+    if (restoring) return null;
+
+    // Signing out changes the group's key, which closes every screen along with what it held.
+    return (
+        <NavigationContainer linking={linking} theme={theme} documentTitle={documentTitle}>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+                <Stack.Group navigationKey={String(signOutCount)}>
+                    <Stack.Screen name="Tabs" component={TabNavigator} />
+                    {screens.map(({ path, ...screen }) => (
+                        <Stack.Screen key={screen.name} {...screen} />
+                    ))}
+                </Stack.Group>
+            </Stack.Navigator>
+        </NavigationContainer>
+    );
+}

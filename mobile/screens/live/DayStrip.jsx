@@ -1,0 +1,74 @@
+import { memo, useEffect, useRef, useState } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { colors, sizes, spacing } from "@/assets/themes/theme";
+import { Text } from "@/components/base";
+import { useFormat } from "@/hooks/useFormat";
+import DayButton from "./DayButton";
+import DayMarks from "./DayMarks";
+
+const GAP = 5;
+const WIDE = 420;
+
+function DayStrip({ days, day: chosen, slipDays, onChoose, style }) {
+    const format = useFormat();
+    const scroller = useRef(null);
+    const centred = useRef(null);
+    const [width, setWidth] = useState(0);
+    const shown = width > WIDE ? 7 : 5;
+    const step = (width + GAP) / shown;
+    const offset = (days.indexOf(chosen) - (shown - 1) / 2) * step;
+
+    useEffect(() => {
+        scroller.current.scrollTo({ x: offset, animated: centred.current === days });
+        if (width > 0) centred.current = days;
+    }, [days, offset, width]);
+
+    return (
+        <ScrollView
+            ref={scroller}
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            snapToInterval={step}
+            decelerationRate="fast"
+            onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+            onContentSizeChange={() => scroller.current?.scrollTo({ x: offset, animated: false })}
+            style={[styles.strip, width === 0 && styles.unmeasured, style]}
+            contentContainerStyle={styles.days}
+        >
+            {days.map((day) => {
+                const selected = day === chosen;
+                const hasSlips = slipDays.has(day);
+                return (
+                    <DayButton
+                        key={day}
+                        {...{ day, selected, hasSlips, onChoose }}
+                        style={[styles.day, { width: Math.max(step - GAP, 0) }]}
+                    >
+                        <Text
+                            variant="tiny"
+                            tone={selected ? "onPrimary" : "muted"}
+                            numberOfLines={1}
+                            maxFontSizeMultiplier={1.15}
+                        >
+                            {format.weekday(day)}
+                        </Text>
+                        <Text variant="figure" tone={selected ? "onPrimary" : "text"} maxFontSizeMultiplier={1.3}>
+                            {format.date(day, "dayOfMonth")}
+                        </Text>
+                        <DayMarks hasSlips={hasSlips} selected={selected} style={styles.marks} />
+                    </DayButton>
+                );
+            })}
+        </ScrollView>
+    );
+}
+
+export default memo(DayStrip);
+
+const styles = StyleSheet.create({
+    strip: { flex: 1 },
+    unmeasured: { opacity: 0 },
+    days: { gap: GAP },
+    day: { minHeight: sizes.button, backgroundColor: colors.glass },
+    marks: { position: "absolute", right: spacing.xxs, bottom: spacing.xs },
+});

@@ -1,0 +1,34 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { sizes, spacing } from "@/assets/themes/theme";
+import { Badge, Icon, Text, Touchable } from "@/components/base";
+import { useFormat } from "@/hooks/useFormat";
+
+function LeagueHeading({ id, name, country, collapsed, total, inPlay, onToggle, style }) {
+    const { t } = useTranslation("live");
+    const format = useFormat();
+
+    return (
+        <Touchable aria-expanded={!collapsed} onPress={() => onToggle(id)} style={[styles.heading, style]}>
+            <Text variant="strong" numberOfLines={1} style={styles.name}>
+                {name}
+                {country ? <Text variant="small" tone="muted">{` · ${format.country(country)}`}</Text> : null}
+            </Text>
+            {collapsed && inPlay > 0 && <Badge icon="circle" tone="won" label={t("inPlay", { count: inPlay })} />}
+            {collapsed && inPlay === 0 && (
+                <Text variant="caption" tone="muted">
+                    {t("matches", { count: total })}
+                </Text>
+            )}
+            <Icon name={collapsed ? "chevron-down" : "chevron-up"} size={18} tone="muted" />
+        </Touchable>
+    );
+}
+
+export default memo(LeagueHeading);
+
+const styles = StyleSheet.create({
+    heading: { flexDirection: "row", alignItems: "center", gap: spacing.sm, minHeight: sizes.target },
+    name: { flex: 1 },
+});

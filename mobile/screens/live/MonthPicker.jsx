@@ -1,0 +1,122 @@
+import { useQuery } from "@tanstack/react-query";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { sizes, spacing } from "@/assets/themes/theme";
+import { Button, Callout, IconButton, Row, Text } from "@/components/base";
+import { useAccount } from "@/context/account";
+import { useClock } from "@/context/clock";
+import { useFormat } from "@/hooks/useFormat";
+import { calendarQuery } from "@/interfaces/routes/live";
+import { capitalize } from "@/utils/format";
+import { addMonths, monthRange, monthStart, weeksAround } from "./calendar";
+import DayButton from "./DayButton";
+import DayMarks from "./DayMarks";
+import { useSlipMarks } from "./useSlipMarks";
+
+function Legend({ label, ...marks }) {
+    return (
+        <Row gap="xs">
+            <DayMarks style={styles.key} {...marks} />
+            <Text variant="caption" tone="muted">
+                {label}
+            </Text>
+        </Row>
+    );
+}
+
+function Cell({ day, selected, matchCount, hasSlips, onChoose }) {
+    const format = useFormat();
+    const hasMatches = matchCount > 0;
+    const tone = hasMatches ? "text" : "outline";
+    return (
+        <DayButton {...{ day, selected, matchCount, hasSlips, onChoose }} style={styles.cell}>
+            <Text
+                variant={hasMatches || selected ? "strong" : "body"}
+                tone={selected ? "onPrimary" : tone}
+                maxFontSizeMultiplier={1.3}
+            >
+                {format.date(day, "dayOfMonth")}
+            </Text>
+            <DayMarks {...{ hasMatches, hasSlips, selected }} />
+        </DayButton>
+    );
+}
+
+export default function MonthPicker({ day: chosen, onChoose, style }) {
+    const { t } = useTranslation("live");
+    const format = useFormat();
+    const { today } = useClock();
+    const { signedIn } = useAccount();
+    const [month, setMonth] = useState(monthStart(chosen));
+    const { data, isError } = useQuery(calendarQuery(monthRange(month)));
+    const { slipDays } = useSlipMarks(monthRange(month));
+    const matchCounts = new Map(data?.days.map(({ day, matches }) => [day, matches]));
+    const weeks = weeksAround(month);
+
+    return (
+        <View style={[styles.picker, style]}>
+            <Row spread>
+                <IconButton
+                    icon="chevron-left"
+                    variant="plain"
+                    label={t("calendar.previous")}
+                    onPress={() => setMonth(addMonths(month, -1))}
+                />
+                <Text variant="subheading" aria-live="polite">
+                    {capitalize(format.date(month, "month"))}
+                </Text>
+                <IconButton
+                    icon="chevron-right"
+                    variant="plain"
+                    label={t("calendar.next")}
+                    onPress={() => setMonth(addMonths(month, 1))}
+                />
+            </Row>
+            <View style={styles.grid}>
+                <View aria-hidden style={styles.week}>
+                    {weeks[0].map((day) => (
+                        <Text key={day} variant="tiny" tone="muted" align="center" style={styles.weekday}>
+                            {capitalize(format.date(day, "weekday"))}
+                        </Text>
+                    ))}
+                </View>
+                {weeks.map((week) => (
+                    <View key={week[0]} style={styles.week}>
+                        {week.map((day) => (
+                            <View key={day} style={styles.slot}>
+                                {monthStart(day) === month && (
+                                    <Cell
+                                        day={day}
+                                        selected={day === chosen}
+                                        matchCount={matchCounts.get(day)}
+                                        hasSlips={slipDays.has(day)}
+                                        onChoose={onChoose}
+                                    />
+                                )}
+                            </View>
+                        ))}
+                    </View>
+                ))}
+            </View>
+            {isError && !data && <Callout icon="wifi-off" tone="attention" text={t("calendar.unmarked")} />}
+            <Row spread>
+                <View>
+                    <Legend hasMatches label={t("calendar.matches")} />
+                    {signedIn && <Legend hasSlips label={t("filters.onSlips")} />}
+                </View>
+                <Button compact variant="tonal" label={t("calendar.goToToday")} onPress={() => onChoose(today)} />
+            </Row>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    picker: { gap: spacing.xs },
+    grid: { marginHorizontal: -spacing.sm },
+    week: { flexDirection: "row" },
+    weekday: { flex: 1, paddingBottom: spacing.sm },
+    slot: { flex: 1, minHeight: sizes.target + spacing.xxs },
+    cell: { flexGrow: 1, paddingTop: spacing.xs },
+    key: { width: spacing.lg, justifyContent: "center" },
+});

@@ -1,0 +1,103 @@
+import { useQuery } from "@tanstack/react-query";
+import { useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { EmptyState, IconButton, QueryView, Row, StaleBanner } from "@/components/base";
+import Sheet from "@/components/modals/Sheet";
+import AccountActions from "@/components/navigation/AccountActions";
+import Page from "@/components/navigation/Page";
+import { useStale } from "@/hooks/useStale";
+import { statusQuery } from "@/interfaces/routes/status";
+import { toggled } from "@/utils/lists";
+import { isInPlay } from "@/utils/matchClock";
+import DayStrip from "./DayStrip";
+import Filters from "./Filters";
+import ListSkeleton from "./ListSkeleton";
+import MatchList from "./MatchList";
+import MonthPicker from "./MonthPicker";
+import NoMatches from "./NoMatches";
+import OriginLabel from "./OriginLabel";
+import { useChosenDay } from "./useChosenDay";
+import { useDayMatches } from "./useDayMatches";
+import { useFilters } from "./useFilters";
+import { useSlipMarks } from "./useSlipMarks";
+
+function Calendar({ day, days, slipDays, onChoose }) {
+    const { t } = useTranslation("live");
+    const [open, setOpen] = useState(false);
+
+    function chooseAndClose(next) {
+        setOpen(false);
+        onChoose(next);
+    }
+
+    return (
+        <Row>
+            <DayStrip {...{ day, days, slipDays, onChoose }} />
+            <IconButton icon="calendar-month" label={t("calendar.title")} onPress={() => setOpen(true)} />
+            <Sheet visible={open} title={t("calendar.title")} onClose={() => setOpen(false)}>
+                <MonthPicker day={day} onChoose={chooseAndClose} />
+            </Sheet>
+        </Row>
+    );
+}
+
+export default function LiveScreen() {
+    const { t } = useTranslation("live");
+    const { day, days, choose } = useChosenDay();
+    const query = useDayMatches(day);
+    const stale = useStale(query);
+    const { data: status } = useQuery(statusQuery);
+    const { slipDays, slipCounts } = useSlipMarks({ from: days[0], to: days.at(-1) });
+    const filters = useFilters();
+    const [collapsedIds, setCollapsedIds] = useState([]);
+    const toggleLeague = useCallback((id) => setCollapsedIds((ids) => toggled(ids, id)), []);
+    const matches = filters.apply(query.data ?? [], slipCounts);
+
+    const actions = (
+        <>
+            <OriginLabel origin={status?.data} />
+            <AccountActions />
+        </>
+    );
+    const header = (
+        <>
+            <Calendar {...{ day, days, slipDays }} onChoose={choose} />
+            <Filters filters={filters} inPlay={matches.filter(isInPlay).length} />
+            {status?.feed.silent && !stale && (
+                <StaleBanner
+                    cause={t("silentFeed")}
+                    updatedAt={Date.parse(status.feed.updatedAt) - status.clockOffset}
+                />
+            )}
+        </>
+    );
+    const empty = query.data?.length ? (
+        <EmptyState
+            icon="filter-variant"
+            title={t("empty.filtered")}
+            message={t("empty.filteredHint", { count: query.data.length })}
+            action={{ label: t("empty.showAll"), variant: "tonal", onPress: filters.clear }}
+        />
+    ) : (
+        <NoMatches day={day} onChoose={choose} />
+    );
+
+    // Another day or filter is another list, which starts from its top.
+    const listKey = [day, filters.live, filters.onSlips, ...filters.leagueIds].join();
+    return (
+        <Page title={t("tabs.Live")} actions={actions} header={header} scroll={false}>
+            <QueryView inset query={query} skeleton={<ListSkeleton />}>
+                {() =>
+                    !filters.loading && (
+                        <MatchList
+                            key={listKey}
+                            {...{ matches, slipCounts, collapsedIds, empty }}
+                            onToggleLeague={toggleLeague}
+                            onRefresh={query.refetch}
+                        />
+                    )
+                }
+            </QueryView>
+        </Page>
+    );
+}

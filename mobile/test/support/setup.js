@@ -1,0 +1,41 @@
+import { configure } from "@testing-library/react-native";
+
+configure({ asyncUtilTimeout: 10_000 });
+
+jest.mock("@/utils/backendUrl", () => ({ backendUrl: "http://backend.test" }));
+jest.mock("@bugsnag/expo", () => ({ start: jest.fn(), notify: jest.fn() }));
+jest.mock("@react-native-async-storage/async-storage", () =>
+    jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/netinfo", () =>
+    jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+jest.mock(
+    "react-native-safe-area-context",
+    () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("socket.io-client", () => jest.requireActual("./socketClient"));
+
+jest.mock("expo-font", () => ({
+    ...jest.requireActual("expo-font"),
+    isLoaded: () => true,
+    useFonts: () => [true, null],
+}));
+
+jest.mock("expo-notifications", () => {
+    const permission = async () => ({ status: "granted", granted: true, canAskAgain: true });
+    return {
+        AndroidImportance: { LOW: 4, DEFAULT: 5, HIGH: 6 },
+        AndroidNotificationVisibility: { PUBLIC: 1 },
+        getPermissionsAsync: jest.fn(permission),
+        requestPermissionsAsync: jest.fn(permission),
+        setNotificationHandler: jest.fn(),
+        setNotificationChannelAsync: jest.fn(async () => null),
+        scheduleNotificationAsync: jest.fn(async () => "notification"),
+        dismissNotificationAsync: jest.fn(async () => {}),
+        dismissAllNotificationsAsync: jest.fn(async () => {}),
+        addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+        getLastNotificationResponse: jest.fn(() => null),
+        clearLastNotificationResponse: jest.fn(),
+    };
+});

@@ -1,0 +1,1 @@
+export const backendUrl = window.location.origin;

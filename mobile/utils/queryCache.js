@@ -1,0 +1,60 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
+import { QueryClient, onlineManager } from "@tanstack/react-query";
+import Constants from "expo-constants";
+
+const WEEK_MS = 7 * 86_400_000;
+
+// Android cannot read back a stored value above 2 MB.
+const MAX_STORED_CHARACTERS = 1_700_000;
+
+const mayPass = ({ reason, status }) => reason === "offline" || status >= 500;
+
+// With networkMode "always", a call made offline fails at once instead of waiting for the network.
+export const queryClient = new QueryClient({
+    defaultOptions: {
+        queries: {
+            networkMode: "always",
+            staleTime: 30_000,
+            gcTime: WEEK_MS,
+            refetchOnReconnect: true,
+            retry: (failures, error) => failures < 1 && mayPass(error) && onlineManager.isOnline(),
+        },
+        mutations: { networkMode: "always" },
+    },
+});
+
+/** The cache as text, with the most recently updated queries that fit. */
+export function serializeWithin(limit, cache) {
+    const newestFirst = [...cache.clientState.queries].sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+    let room = limit;
+    const queries = newestFirst.filter((query) => {
+        const size = JSON.stringify(query).length;
+        if (size > room) return false;
+        room -= size;
+        return true;
+    });
+    return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
+}
+
+export const persistOptions = {
+    persister: createAsyncStoragePersister({
+        storage: AsyncStorage,
+        key: "novanta.cache",
+        throttleTime: 2000,
+        serialize: (cache) => serializeWithin(MAX_STORED_CHARACTERS, cache),
+    }),
+    maxAge: WEEK_MS,
+    buster: Constants.expoConfig?.version,
+    dehydrateOptions: {
+        // A query whose refresh failed still holds what the user should see offline.
+        shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.persist !== false,
+    },
+};
+
+/** Forgets every query that is not marked `meta: { public: true }`, in memory and on disk. */
+export function forgetAccountData(client) {
+    client.removeQueries({ predicate: ({ meta }) => !meta?.public });
+    client.getMutationCache().clear();
+    persistOptions.persister.removeClient();
+}
