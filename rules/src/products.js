@@ -8,3 +8,11 @@ export const PRODUCTS = {
 export function periodOfProduct(productId) {
     return Object.keys(PRODUCTS).find((period) => PRODUCTS[period].id === productId);
 }
+
+export const monthlyPrice = ({ period, price }) => price / PRODUCTS[period].months;
+
+/** What a plan saves against the dearest month on offer, rounded down so that it never promises too much. */
+export function savingPercent(plan, plans) {
+    const saving = 100 - (100 * monthlyPrice(plan)) / Math.max(...plans.map(monthlyPrice));
+    return Math.floor(Number(saving.toFixed(6)));
+}

@@ -76,6 +76,7 @@ describe("a display name", () => {
         "Assist man",
         "Asso di coppe",
         "Mediano 8455",
+        "Claudio Canepa",
     ])("may be %s", async (name) => expect((await rename(name)).body.displayName).toBe(name));
 
     test.each([

@@ -36,9 +36,9 @@ const ITALIAN_ABUSE = [
     "|troia|",
     "|zingar",
     "porco[ ]dio",
-    "dio[ ]cane",
-    "dio[ ]porco",
-    "dio[ ]boia",
+    "|dio[ ]cane",
+    "|dio[ ]porco",
+    "|dio[ ]boia",
     "porca[ ]madon",
     "hitler",
     "|nazi|",
@@ -46,7 +46,24 @@ const ITALIAN_ABUSE = [
 ];
 
 // Italian words and footballers that the English list would stop.
-const HARMLESS = ["analis", "analit", "assa", "asse", "assi", "asso", "assu", "fagi", "fagn"];
+const HARMLESS = [
+    "analis",
+    "analit",
+    "assa",
+    "asse",
+    "assi",
+    "asso",
+    "assu",
+    "cuma",
+    "cummings",
+    "fagi",
+    "fagn",
+    "gyorgy",
+    "pissar",
+    "rapet",
+    "semeno",
+    "semenz",
+];
 
 const STAFF_WORDS = /novanta|\b(admin|amministrator|curat(or|ric)|moderat(or|ric)|staff\b)/;
 const ADVERTISING = /www\.|\w\.(com|it|net|org|me|io|bet)\b|telegram|whatsapp|(\d[ .-]?){7}/;
