@@ -22,12 +22,14 @@ async function emitSettled({ db, live }, slipIds, run) {
 export async function emitMovement(ctx, { matchIds, run, decided }) {
     if (!hasSockets(ctx.live)) return;
     const { rows } = await sql`
-        select owner_id as owner, json_agg(slip_id) as ids
+        select owner_id as owner, json_agg(slip_id) as ids, json_agg(outcomes.match_id) as matches
         from outcomes join selections on outcome_id = outcomes.id
         where outcomes.match_id = any(${matchIds}) and run >= ${run}
         group by owner_id`.execute(ctx.db);
     const present = rows.filter(({ owner }) => isHere(ctx.live, owner));
-    for (const { owner, ids } of present) ctx.live.io.to(userRoom(owner)).emit("slips", { ids: [...new Set(ids)] });
+    for (const { owner, ids, matches } of present) {
+        ctx.live.io.to(userRoom(owner)).emit("slips", { ids: [...new Set(ids)], matchIds: [...new Set(matches)] });
+    }
 
     const slipIds = present.flatMap(({ ids }) => ids);
     if (decided && slipIds.length > 0) await emitSettled(ctx, slipIds, run);

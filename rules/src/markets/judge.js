@@ -24,9 +24,11 @@ function joinStakes([first, second = first]) {
     return first === "won" || second === "won" ? "half_won" : "half_lost";
 }
 
+const awaitsBreak = (market, facts) => market.base === "ht_ft" && !facts.ended["1h"];
+
 function inPlay(market, selection, facts, { pair, canGrow = true }) {
     // Until the break, half-time/full-time is a bet on the first half.
-    const aim = market.base === "ht_ft" && !facts.ended["1h"] ? { pick: selection.pick[0] } : selection;
+    const aim = awaitsBreak(market, facts) ? { pick: selection.pick[0] } : selection;
     const { settle } = aim === selection ? market : parseMarket("result_1h");
     const settleOn = (count) => settle(aim, count, facts.score["1h"]);
     const need = needOf(market, selection, settleOn, pair);
@@ -45,7 +47,7 @@ function inPlay(market, selection, facts, { pair, canGrow = true }) {
  */
 export function judge(selection, facts, { expired = false, final = false } = {}) {
     const market = parseMarket(selection.market);
-    if (expired && !facts.begun[market.span]) return settledAs("void");
+    if (expired && (!facts.begun[market.span] || awaitsBreak(market, facts))) return settledAs("void");
     if (!market.settle) return waitingFor("owner");
     const halted = facts.status === "postponed" || facts.status === "abandoned" ? facts.status : null;
     if (!facts.begun[market.span]) return waitingFor(halted);
