@@ -28,6 +28,11 @@ export default defineConfig([
             eqeqeq: ["error", "smart"],
         },
     },
+    {
+        files: ["mobile/**", "adapters/**", "dev/**"],
+        settings: { "import/resolver": { typescript: { project: "mobile/jsconfig.json" } } },
+        rules: { "import/no-unresolved": ["error", { ignore: ["^@(billing|push-channel)$"] }] },
+    },
     { files: ["backend/src/**", "backend/*.js"], rules: forbid(tooling) },
     { files: ["rules/src/**"], rules: forbid(tooling, backend, nodeModules) },
     { files: ["mobile/**"], ignores: ["mobile/test/**"], rules: forbid(tooling, backend) },

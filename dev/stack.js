@@ -25,6 +25,7 @@ export async function startStack({ settings = {}, databaseFolder, webFolder, clo
         APP_SECRET: randomSecret(),
         FEED_TOKEN: randomSecret(),
         PUBLIC_URL: url,
+        APP_URL: `${url}/app`,
         PORT: port,
         LOG_LEVEL: "warn",
         ...settings,

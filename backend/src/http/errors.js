@@ -4,6 +4,7 @@ const REASON_OF_STATUS = { 413: "too_large", 414: "too_large", 415: "unsupported
 
 // PostgreSQL's error classes: 22 is a value that it cannot hold, such as a NUL; 08, 53 and 57 are outages.
 const UNSTORABLE_VALUE = /^22\w{3}$/;
+const MISSING_PARENT = "23503";
 const OUTAGE_CODE = /^((08|53|57)\w{3}|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)$/;
 const OUTAGE_MESSAGE = /Connection terminated|timeout exceeded when trying to connect|is not queryable/;
 
@@ -30,6 +31,8 @@ function asFailure(error) {
     if (UNSTORABLE_VALUE.test(error.code)) {
         return new Refusal(400, "invalid_input", "The request holds a character or a number that cannot be stored.");
     }
+    if (error.code === MISSING_PARENT)
+        return new Refusal(404, "not_found", "What this refers to has just been deleted.");
     if (OUTAGE_CODE.test(error.code) || OUTAGE_MESSAGE.test(error.message)) {
         return new Refusal(503, "unavailable", "Novanta cannot reach its database. Try again shortly.");
     }
