@@ -62,7 +62,7 @@ export function judge(selection, facts, { expired = false, final = false } = {})
         const settleOn = (count) => market.settle(stake, count, facts.score["1h"]);
         if (ended || ((market.early || expired) && isBeyondChange(market, settleOn, pair))) return settleOn(pair);
         if (!expired) return null;
-        return market.firstOnly && facts.events.goals.length > 0 ? settleOn(pair) : "void";
+        return reading.decided ? settleOn(pair) : "void";
     }
 
     const liveValue = isThreshold(market) || market.byTeam ? totalOf(pair) : null;

@@ -31,10 +31,12 @@ function playerReading(market, selection, facts) {
     const unnamed = events.some(({ playerId, side }) => !playerId && side === (player?.side ?? side));
     const hasEnough = market.base === "scorer" && pair[0] >= selection.line && !facts.scoreLags.match;
     const readsGoals = market.counts === "goals" || market.counts === "assists";
+    const decided = market.firstOnly && events.length > 0;
     return {
         pair,
+        decided,
         disputed: readsGoals && (facts.disputed || unnamed) && !hasEnough,
-        canGrow: !(market.firstOnly && events.length > 0) && ids.some((id) => !facts.players.get(id)?.left),
+        canGrow: !decided && ids.some((id) => !facts.players.get(id)?.left),
     };
 }
 
