@@ -1,5 +1,6 @@
 import { addDays, romeDay } from "@novanta/rules/days.js";
 import { teamMetric } from "@novanta/rules/stats/team-metrics.js";
+import { sql } from "kysely";
 import { matchesByIds } from "../matches/matches.js";
 import { gamesOf, measure, rounded } from "../stats/figures.js";
 import { leagueRef, readArchive } from "../stats/names.js";
@@ -16,7 +17,7 @@ const MIN_FILTER_SAMPLE = 3;
 function fixturesOn(db, firstDay, days) {
     return db
         .selectFrom("matches")
-        .select(["id", "leagueId", "homeId", "awayId", "kickoff"])
+        .select(["id", "leagueId", "homeId", "awayId", "kickoff", sql`summary ->> 'refereeId'`.as("refereeId")])
         .where("day", ">=", firstDay)
         .where("day", "<=", addDays(firstDay, days - 1))
         .where("status", "not in", ["postponed", "abandoned"])

@@ -1,10 +1,13 @@
 // How likely a market is in a fixture. Each side's count is taken as Poisson, and the fixture's chance is set against
-// that of an average fixture: the difference moves the league's real rate.
+// that of an average fixture: the difference moves the league's rate.
 import { teamMetric } from "@novanta/rules/stats/team-metrics.js";
 import { leagueFigure, measure } from "./figures.js";
 
 const MIN_MATCHES = 3;
 const NEVER_CERTAIN = 0.01;
+
+// A league's share of Overs is noisier than its average count, so the rate that the average implies steadies it.
+const OBSERVED_WEIGHT = 1 / 3;
 
 function logOdds(chance) {
     const bounded = Math.min(Math.max(chance, NEVER_CERTAIN), 1 - NEVER_CERTAIN);
@@ -21,13 +24,13 @@ function chanceOver(line, mean) {
     return 1 - under;
 }
 
-/** A team's average as a multiple of the league's, as if it had also played `prior` average matches. */
+/** An average as a multiple of the league's, as if `prior` average matches had been played too. */
 function leaning({ total, sample }, leagueAverage, prior) {
     return (total + prior * leagueAverage) / ((sample + prior) * leagueAverage);
 }
 
 /** `{ usual, expected }`: each side's count in an average fixture and in this one. Null with too few matches. */
-export function expectedCounts({ season, homeGames, awayGames, before }, count, prior) {
+export function expectedCounts({ season, homeGames, awayGames, refereeGames, before }, count, priors) {
     const [made, faced] = [`${count}_for`, `${count}_against`];
     const [home, away] = [homeGames, awayGames].map((games) => [measure(games, made), measure(games, faced)]);
     if (![home, away].every(([figure]) => figure?.sample >= MIN_MATCHES)) return null;
@@ -35,8 +38,11 @@ export function expectedCounts({ season, homeGames, awayGames, before }, count, 
     const usual = [made, faced].map((key) => leagueFigure(season, key, { split: "home", before }).value);
     const average = (usual[0] + usual[1]) / 2;
     if (average === 0) return null;
-    const lean = (figure) => leaning(figure, average, prior);
-    return { usual, expected: [usual[0] * lean(home[0]) * lean(away[1]), usual[1] * lean(away[0]) * lean(home[1])] };
+    const lean = (figure) => leaning(figure, average, priors.team);
+    const refereed = priors.referee && measure(refereeGames, count);
+    const strictness = refereed ? leaning(refereed, 2 * average, priors.referee) : 1;
+    const leanings = [lean(home[0]) * lean(away[1]), lean(away[0]) * lean(home[1])];
+    return { usual, expected: usual.map((value, side) => value * leanings[side] * strictness) };
 }
 
 /** The count whose averages tell of a market. */
@@ -54,8 +60,13 @@ function modelChance(key, [home, away]) {
     return chanceOver(line, (home + away) * (SHARE_OF_GOALS[market] ?? 1));
 }
 
-/** The chance of an Over or of both teams scoring, from 0 to 100 like `leagueRate`. */
+/**
+ * The chance of an Over or of both teams scoring, from 0 to 100 like `leagueRate`: `baseline` for an average fixture of
+ * the league, and `estimate` for this one.
+ */
 export function estimateMarket(key, { usual, expected }, leagueRate) {
-    const shift = logOdds(modelChance(key, expected)) - logOdds(modelChance(key, usual));
-    return 100 / (1 + Math.exp(-logOdds(leagueRate / 100) - shift));
+    const modelled = modelChance(key, usual);
+    const baseline = (OBSERVED_WEIGHT * leagueRate) / 100 + (1 - OBSERVED_WEIGHT) * modelled;
+    const shift = logOdds(modelChance(key, expected)) - logOdds(modelled);
+    return { baseline: 100 * baseline, estimate: 100 / (1 + Math.exp(-logOdds(baseline) - shift)) };
 }
