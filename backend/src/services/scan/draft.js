@@ -1,0 +1,77 @@
+import { MOST_SELECTIONS } from "@novanta/rules/slips/input.js";
+import { Refusal } from "../../refusal.js";
+import { savedTwinOf } from "../slips/twins.js";
+import { linkRows } from "./fixtures/link-rows.js";
+import { pageOfText } from "./text/pasted.js";
+import { readSlip } from "./text/read-slip.js";
+
+const SAME_NAME = 0.9;
+/** In the order in which the editor asks for them. */
+const FIELDS = ["matchId", "home", "away", "market", "playerId", "player", "pick", "line", "odds", "groupOdds"];
+
+function causesOf(row, { matchCause, player, playerCandidates }) {
+    const unread = !row.home && matchCause && (row.causes.market === "not_shown" ? "not_shown" : matchCause);
+    const isSought = row.player && !player && row.market !== "other";
+    const playerCause = playerCandidates.length ? "ambiguous" : row.isPlayerUnclear && "unreadable";
+    const causes = {
+        ...row.causes,
+        matchId: unread || matchCause,
+        home: unread,
+        away: unread,
+        playerId: row.causes.player ?? (isSought && playerCause),
+    };
+    return Object.fromEntries(FIELDS.filter((field) => causes[field]).map((field) => [field, causes[field]]));
+}
+
+function selectionOf(row, link) {
+    const { home, away, market, pick, line, player, withSubstitute, odds, banker, group, groupOdds } = row;
+    const causes = causesOf(row, link);
+    const missing = Object.keys(causes);
+    return {
+        ...{ home, away, market, pick, line, player, withSubstitute, odds, banker, group, groupOdds },
+        matchId: link.match?.id ?? null,
+        match: link.match,
+        playerId: link.player?.id ?? null,
+        playerName: causes.playerId ? null : (link.player?.name ?? player),
+        words: row.words,
+        state: missing.length ? "incomplete" : "pending",
+        missing,
+        causes,
+        offers: row.offers,
+        inNormalTime: row.inNormalTime,
+        candidates: { matches: link.matchCandidates, players: link.playerCandidates },
+        region: missing.length ? row.region : null,
+    };
+}
+
+function missingOfSlip({ type, stake, systemK, totalOdds }) {
+    const lacks = {
+        stake: stake === null,
+        systemK: type === "system" && !systemK,
+        totalOdds: type === "builder" && !totalOdds,
+    };
+    return Object.keys(lacks).filter((field) => lacks[field]);
+}
+
+/** The unsaved slip on some pages. It has no selections when they hold no slip. */
+export async function draftFromPages(ctx, user, pages) {
+    const names = await ctx.names.current();
+    const slip = readSlip(pages, (name) => names.findTeams(name)[0]?.score >= SAME_NAME);
+    const { rows, printed, placed, ...terms } = slip;
+    if (rows.length > MOST_SELECTIONS) {
+        throw new Refusal(422, "too_many_selections", `A slip has at most ${MOST_SELECTIONS} selections.`);
+    }
+    const links = await linkRows(ctx, slip);
+    const { stake, totalOdds, bonus, potentialReturn, legCount, currency, freeBet } = printed;
+    const draft = {
+        ...terms,
+        currency,
+        freeBet,
+        missing: missingOfSlip(terms),
+        printed: { stake, totalOdds, bonus, potentialReturn, legCount },
+        selections: rows.map((row, index) => selectionOf(row, links[index])),
+    };
+    return { ...draft, savedSlipId: rows.length ? await savedTwinOf(ctx, user.id, draft) : null };
+}
+
+export const draftFromText = (ctx, user, text) => draftFromPages(ctx, user, [pageOfText(text)]);

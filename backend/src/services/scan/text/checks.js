@@ -1,0 +1,121 @@
+// Holds the legs against the printed totals. A total may flag a value or offer one; it never fills one in.
+import { sumAmounts } from "@novanta/rules/money/amounts.js";
+import { isOdds } from "@novanta/rules/money/odds.js";
+import { distance } from "fastest-levenshtein";
+import { blankLeg } from "./legs/holes.js";
+
+/** Multiples earn a bonus of up to about this much for each leg from the third. */
+const BONUS_PER_LEG = 1.05;
+const CENT = 0.0101;
+/** American prices are themselves rounded, and a fractional one is often multiplied as two decimals. */
+const SLACK_PER_LEG = { decimal: 0.00002, fraction: 0.004, american: 0.004 };
+
+const productOf = (legs) => legs.reduce((product, { price }) => product * price.value, 1);
+const isRead = ({ price }) => price.value !== null && !price.doubt;
+const toHundredths = (value) => Math.round(value * 100) / 100;
+const differInOneDigit = (a, b) => distance(a.toFixed(2), b.toFixed(2)) === 1;
+
+/** The slip's total odds as it prints them, and as its return implies them: `{ value, slack }`. */
+function targetsOf({ totalOdds, stake, potentialReturn, bonus, bonusPercent, freeBet }) {
+    const gross = bonus ? potentialReturn - bonus : potentialReturn / (1 + (bonusPercent ?? 0) / 100);
+    return [
+        totalOdds && { value: totalOdds, slack: CENT },
+        stake &&
+            potentialReturn && { value: gross / stake + Number(freeBet), slack: (bonus ? 2 * CENT : CENT) / stake },
+    ].filter((target) => target && target.value > 1);
+}
+
+function fits(legs, { value, slack }) {
+    const rounding = legs.reduce((sum, { price }) => sum + SLACK_PER_LEG[price.style ?? "decimal"], 0);
+    return Math.abs(productOf(legs) - value) <= slack + value * rounding;
+}
+
+const repriced = (leg, value, doubt) => ({ ...leg, price: { ...leg.price, value, doubt } });
+
+/** The price that one leg would need for the legs to fit a total, or null. */
+function impliedPrice(leg, legs, targets) {
+    const others = legs.filter((other) => other !== leg);
+    for (const target of targets.toSorted((a, b) => a.slack - b.slack)) {
+        const value = toHundredths((target.value + target.slack / 3) / productOf(others));
+        if (isOdds(value) && fits([...others, repriced(leg, value)], target)) return value;
+    }
+    return null;
+}
+
+const isScrap = ({ teams, bets, price }) =>
+    price.value === null && (!teams || bets.every(({ doubts }) => doubts.market));
+
+/** Adds a blank row for each leg that the slip counts and the image does not show. */
+export function withCountedLegs(legs, { legCount }) {
+    const conditions = legs.flatMap(({ bets }) => bets).length;
+    const lacking = Math.max(0, Math.min(legCount ?? 0, 30) - conditions);
+    const blanks = Array.from({ length: lacking }, () => blankLeg(null, "not_shown"));
+    const isOneBuilder = legs.length === 1 && conditions > 1;
+    return isOneBuilder
+        ? [{ ...legs[0], bets: [...legs, ...blanks].flatMap(({ bets }) => bets) }]
+        : [...legs, ...blanks];
+}
+
+function explainMismatch(legs, targets, printed) {
+    const [target] = targets;
+    const areAgreed = targets.every(({ value, slack }) => Math.abs(value - target.value) <= slack + target.slack);
+    const implied = legs.map((leg) => impliedPrice(leg, legs, areAgreed ? targets : [target]));
+    const isSuspect = ({ price }, index) =>
+        implied[index] && price.style === "decimal" && differInOneDigit(price.value, implied[index]);
+    const excess = target.value / productOf(legs);
+    if (legs.some(isSuspect)) {
+        return {
+            legs: legs.map((leg, index) =>
+                isSuspect(leg, index) ? repriced(leg, implied[index], "total_differs") : leg,
+            ),
+        };
+    }
+    if (excess > 1 && excess <= BONUS_PER_LEG ** (legs.length - 2)) {
+        if (printed.bonus || printed.bonusPercent) return { legs };
+        const bonusAmount = sumAmounts([printed.stake * (target.value - Math.floor(productOf(legs) * 100) / 100)]);
+        return { legs, offers: bonusAmount ? { bonusAmount } : { bonusPercent: toHundredths((excess - 1) * 100) } };
+    }
+    // A return alone is weak evidence: the stake may be misread, or tax taken off.
+    if (!printed.totalOdds) return { legs, warnings: ["total_differs"] };
+    if (excess > 1 && printed.legCount !== legs.length) {
+        return { legs: [...legs, blankLeg(null, "not_shown")], warnings: ["legs_missing"] };
+    }
+    return { legs: legs.map((leg) => repriced(leg, leg.price.value, "total_differs")), warnings: ["total_differs"] };
+}
+
+/** For a slip that is no system: `{ legs, offers, warnings }`. */
+export function checkPrices(found, printed) {
+    const targets = targetsOf(printed);
+    const solid = found.filter((leg) => !isScrap(leg));
+    const isPriced = (legs) => legs.length > 0 && legs.every(({ price }) => price.value !== null);
+    // Where the prices already make the total, what looked like another row was a logo or a stain.
+    const isWhole = isPriced(solid) && targets.some((target) => fits(solid, target));
+    if (isWhole && solid.every(({ bets }) => bets.length === 1)) return { legs: solid };
+    if (isWhole) return { legs: solid.length === 1 ? withCountedLegs(solid, printed) : solid };
+
+    const legs = withCountedLegs(found, printed);
+    const unread = legs.filter((leg) => !isRead(leg));
+    if (!targets.length || !legs.length || unread.length > 1) return { legs };
+    if (!unread.length) return explainMismatch(legs, targets, printed);
+    const offer = impliedPrice(unread[0], legs, targets) ?? unread[0].price.value;
+    return { legs: legs.map((leg) => (leg === unread[0] ? repriced(leg, offer, leg.price.doubt) : leg)) };
+}
+
+/** `{ stake, offer }`: a stake that the return contradicts by a digit or a lost point is in doubt. */
+export function checkStake(
+    legs,
+    { stake, unclearStake, potentialReturn, bonus, bonusPercent, totalOdds, freeBet, unlabelled },
+) {
+    const canCheck = potentialReturn && legs.length > 0 && legs.every(isRead) && !freeBet && (bonus || !bonusPercent);
+    const odds = productOf(legs);
+    const implied = canCheck ? toHundredths((potentialReturn - bonus) / odds) : null;
+    const isRound =
+        implied > 0 &&
+        Math.round(implied * 100) % 5 === 0 &&
+        Math.abs(implied * odds + bonus - potentialReturn) <= 2 * CENT;
+    if (!isRound) return { stake, offer: stake === null ? unclearStake : null };
+    if (stake === null)
+        return unlabelled.includes(implied) ? { stake: implied, offer: null } : { stake, offer: implied };
+    const isMisread = stake === toHundredths(implied * 100) || (totalOdds && differInOneDigit(stake, implied));
+    return isMisread ? { stake: null, offer: implied } : { stake, offer: null };
+}

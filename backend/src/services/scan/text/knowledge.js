@@ -1,0 +1,45 @@
+import { clubProfile } from "../../names/clubs.js";
+import { remembered } from "./remembered.js";
+import { readBet } from "./wording/read-bet.js";
+import { meaningsOf } from "./wording/senses.js";
+import { sideFinder } from "./wording/sides.js";
+
+const MUTE_KINDS = ["words", "filler", "number", "and", "or", "slash", "team", "player"];
+const PLAYER_KINDS = ["scorer", "firstScorer", "scores", "booked", "count"];
+const ENDS_WITH_PICK =
+    /:\s?(?:s[iìl1]|no|yes|[o0]ver|under|(?:no ?)?goa?l|gg|ng|[12x]{1,2}|\d-\d|[12x]\/[12x])(?:\s?\+.*|\s\d+[.,]5)?$/i;
+
+const lengthOf = (tokens) => tokens.reduce((sum, { text }) => sum + text.length, 0);
+
+/** "wording" belongs to a bet, a "mark" or "plain" text may, and "noise" does not. */
+function roleOfText(text, tokens) {
+    if (/^(?:\+?\d{1,2}|x)$/i.test(text)) return "mark";
+    if (ENDS_WITH_PICK.test(text) || /^\(?(?:[+-]\d|\d{1,2}[.,][05])[\d.,]*\)?$/.test(text)) return "wording";
+    const unknown = tokens.filter(({ kind }) => kind === "words");
+    const telling = tokens.filter(({ kind }) => !MUTE_KINDS.includes(kind));
+    const isAboutPlayer = unknown.length === 1 && telling.some(({ kind }) => PLAYER_KINDS.includes(kind));
+    if (isAboutPlayer || (telling.length && lengthOf(telling) >= 0.4 * lengthOf(unknown))) return "wording";
+    if (!unknown.length)
+        return tokens.some(({ kind }) => kind === "filler") && /\b[12]$/.test(text) ? "wording" : "noise";
+    return lengthOf(unknown) < 3 || text.split(" ").length > 9 ? "noise" : "plain";
+}
+
+/** What the reading of one slip knows of words and teams. `isListed(name)` adds the teams that we hold matches of. */
+export function createKnowledge(isListed = () => false) {
+    const sidesOf = remembered((_key, teams) => teams && sideFinder(teams));
+    const bets = remembered((_key, parts, teams, isCondition) =>
+        readBet(parts, { sideOf: sidesOf(JSON.stringify(teams), teams), isCondition }),
+    );
+    return {
+        isTeam: remembered(
+            (name) => /\p{L}.*\p{L}/u.test(name) && (Boolean(clubProfile(name).known) || isListed(name)),
+        ),
+        roleOf: remembered((text) => {
+            const tokens = meaningsOf(text);
+            const isAllKnown = tokens.every(({ kind }) => kind !== "words");
+            return { role: roleOfText(text, tokens), isAllKnown, endsWithPick: ENDS_WITH_PICK.test(text) };
+        }),
+        betOf: (parts, teams, isCondition = false) =>
+            bets(JSON.stringify([parts, teams, isCondition]), parts, teams, isCondition),
+    };
+}

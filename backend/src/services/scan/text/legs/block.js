@@ -1,0 +1,137 @@
+// Reads a run of lines as one leg, and says what speaks against that reading. Costs are on the scale of segment.js.
+import { clubKey } from "../../../names/clubs.js";
+import { cellsOf } from "../lines/cells.js";
+import { BLANK_BET } from "../wording/read-bet.js";
+import { chooseBet, inDoubt } from "./bet.js";
+import { readConditions } from "./conditions.js";
+
+const MISSING = 2;
+
+/** Two names one above the other, or side by side, with nothing between them. */
+function stackedTeams(lines, { isTeam }) {
+    const names = lines.flatMap((line, row) => cellsOf([line], "plain").map((cell) => ({ cell, row })));
+    return names.slice(1).flatMap((second, index) => {
+        const cells = [names[index].cell, second.cell];
+        const [home, away] = cells.map(({ text }) => text.replace(/^(?:\d{3,}|vs?\.?)\s|\s(?:vs?\.?|\d)$/gi, ""));
+        if (second.row - names[index].row > 2 || clubKey(home) === clubKey(away)) return [];
+        const scores = [names[index].row, second.row].map((row) =>
+            cellsOf([lines[row]], "mark").find(({ text }) => /^\d$/.test(text)),
+        );
+        const isScored = scores.every(Boolean) && scores[0] !== scores[1];
+        const cost = [1.6, 0.8, 0.1][[home, away].filter(isTeam).length];
+        return { teams: { home, away }, cells: isScored ? [...cells, ...scores] : cells, cost };
+    });
+}
+
+function teamChoices(lines, knowledge) {
+    const matches = cellsOf(lines, "match");
+    const isRepeat = (cell, match) => cell.teams.home === match.teams.home && cell.teams.away === match.teams.away;
+    const printed = matches.map((match) => {
+        const cells = matches.filter((cell) => isRepeat(cell, match));
+        return { teams: match.teams, cells, cost: 0.15 * (3 - match.strength) + 0.5 * (cells.length - 1) };
+    });
+    if (matches.some(({ strength }) => strength >= 2)) return printed;
+    return [...printed, ...stackedTeams(lines, knowledge), { teams: null, cells: [], cost: MISSING }];
+}
+
+function choosePrice(lines) {
+    const prices = cellsOf(lines, "price");
+    const sure = prices.filter(({ isSure }) => isSure);
+    const heading = lines.find((line) => cellsOf([line], "builder").length);
+    const ofBuilder = sure.filter((price) => heading?.cells.includes(price));
+    // A figure that is printed twice is the line, in the market and again in the pick.
+    const isOnce = (price) => prices.every((other) => other === price || other.value !== price.value);
+    const rivals = [ofBuilder, sure, prices.filter(isOnce).slice(-1)].find((some) => some.length) ?? [];
+    const cell = rivals.at(-1);
+    if (!cell) return { price: { value: null, doubt: "unreadable" }, cost: MISSING };
+    const isUnclear = cell.isBroken || cell.doubts.some((word) => /\d/.test(word));
+    const doubt = rivals.some(({ value }) => value !== cell.value) ? "ambiguous" : isUnclear ? "unreadable" : null;
+    const pricedLines = lines.filter(({ cells }) => cells.some((each) => sure.includes(each))).length;
+    const cost = Math.max(0, pricedLines - 1) * (ofBuilder.length ? 1 : 4) + (cell.isSure ? 0 : 0.3);
+    return { cell, price: { value: cell.value, style: cell.style, box: cell.box, doubt }, cost };
+}
+
+/** The lines with only the cells that could word the bet, which include names and figures that had no other use. */
+function betLines(lines, taken, knowledge) {
+    const matchRow = lines.findIndex(({ cells }) => cells.includes(taken[0]));
+    const asText = (cell) => {
+        if (cell.role === "match") return { ...cell, role: knowledge.roleOf(cell.text).role };
+        const isFigureOfBet =
+            cell.role === "price" && !cell.isSure && /^\d+[.,](?:[05]0?|[27]5)$|^[12]\/[12]$/.test(cell.text);
+        return isFigureOfBet ? { ...cell, role: "wording" } : cell;
+    };
+    const isOfBet = ({ role }) => ["wording", "mark", "plain", "blur"].includes(role);
+    return lines
+        .map((line, row) => ({
+            ...line,
+            place: matchRow < 0 ? 0 : row - matchRow,
+            cells: line.cells
+                .filter((cell) => !taken.includes(cell))
+                .map(asText)
+                .filter(isOfBet),
+        }))
+        .filter(({ cells }) => cells.length > 0);
+}
+
+function asSingle(lines, teams, price, knowledge) {
+    const { bet, cost } = chooseBet(cellsOf(lines, "wording", "mark", "plain"), teams, knowledge);
+    // Each part that is missing explains one blur. Any other blur may hide a word of the bet.
+    const missing = [!teams, price.value === null, bet.doubts.market, bet.doubts.pick].filter(Boolean).length;
+    const spare = Math.max(
+        0,
+        cellsOf(
+            lines.filter(({ place }) => place || !teams || lines.length === 1),
+            "blur",
+        ).length - missing,
+    );
+    const closers = cellsOf(lines, "wording").filter(({ text }) => knowledge.roleOf(text).endsWithPick).length;
+    const crowding = bet.market === "other" ? 0.3 * Math.max(0, lines.length - 2) + 2 * Math.max(0, closers - 1) : 0;
+    return {
+        bets: [spare ? inDoubt(bet, "unreadable") : bet],
+        cost: cost + crowding + spare * (bet.named ? 0.9 : 0.2),
+    };
+}
+
+function readBets(lines, rest, { teams, price, priceCell }, knowledge) {
+    if (cellsOf(lines, "builder").length) {
+        const { bets, cost } = readConditions(rest, teams, knowledge);
+        return bets.length > 1 ? { bets, cost } : { bets: [...bets, BLANK_BET], cost: cost + MISSING };
+    }
+    const single = asSingle(rest, teams, price, knowledge);
+    // With no heading, a builder shows as several bets under a price that is beside none of them.
+    const isPricedApart = !lines.some(
+        (line) => line.cells.includes(priceCell) && cellsOf([line], "wording", "mark", "plain").length,
+    );
+    if (!teams || !isPricedApart || rest.length < 2 || single.cost < 0.5) return single;
+    const { bets, cost } = readConditions(rest, teams, knowledge);
+    const isBuilder = bets.filter(({ named, doubts }) => named && !doubts.pick).length > 1 && cost + 0.5 < single.cost;
+    return isBuilder ? { bets, cost: cost + 0.5 } : single;
+}
+
+/** The likeliest leg in these lines: `{ teams, bets, price, lines, cost }`, and on which sides of the match its bet is. */
+export function readBlock(lines, knowledge) {
+    const { cell: priceCell, price, cost: priceCost } = choosePrice(lines);
+    const legs = teamChoices(lines, knowledge).map(({ teams, cells, cost: teamsCost }) => {
+        const rest = betLines(lines, teams ? [...cells, priceCell] : [null, priceCell], knowledge);
+        const { bets, cost } = readBets(lines, rest, { teams, price, priceCell }, knowledge);
+        const isPick = bets.some(({ market, isOutright }) => market === "ht_ft" || isOutright);
+        const spurned = cellsOf(lines, "match").filter((cell) => !cells.includes(cell) && !isPick);
+        const spurnedCost = spurned.reduce((sum, { strength }) => sum + 0.5 * strength ** 2, 0);
+        const worded = rest.filter(
+            (line) =>
+                cellsOf([line], "wording").length ||
+                line.cells.some(({ text }) => text && bets[0].words?.includes(text)),
+        );
+        const needsNoMatch = !teams && bets[0].isOutright;
+        return {
+            teams,
+            bets,
+            price,
+            lines,
+            hasBetAbove: worded.some(({ place }) => place < 0),
+            hasBetBelow: worded.some(({ place }) => place > 0),
+            cost: (needsNoMatch ? 0 : teamsCost) + priceCost + cost + spurnedCost,
+        };
+    });
+    return legs.reduce((best, leg) => (leg.cost < best.cost ? leg : best));
+}

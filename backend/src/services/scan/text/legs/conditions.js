@@ -1,0 +1,74 @@
+// Splits a builder's lines into its conditions, which have no prices to tell them apart.
+import { cellsOf, pieceOf } from "../lines/cells.js";
+import { BLANK_BET } from "../wording/read-bet.js";
+import { chooseBet, inDoubt } from "./bet.js";
+import { gapBetween } from "./spacing.js";
+
+const MOST_LINES = 4;
+const LIST_ITEM = /(?:[^,;]|(?<=\d),(?=\d))+/g;
+
+const isList = (cell) => cell.role === "wording" && /(?<!\d),|,(?!\d)/.test(cell.text);
+
+/** "Arsenal to win, Over 2.5 Goals" is two conditions. */
+function spreadLists(line) {
+    if (line.cells.length !== 1 || !isList(line.cells[0])) return line;
+    const items = [...line.cells[0].text.matchAll(LIST_ITEM)].map((item) =>
+        pieceOf(line.cells[0], item.index, item.index + item[0].length),
+    );
+    return items.filter(Boolean).map((cell) => ({ ...line, cells: [cell] }));
+}
+
+/** Some slips sum the conditions up above the match, and then list them below it. */
+function withoutSummary(lines) {
+    const listed = lines.filter(({ place }) => place > 0);
+    const isSummed = cellsOf(
+        lines.filter(({ place }) => place < 0),
+        "wording",
+    ).some(isList);
+    return isSummed && cellsOf(listed, "wording").length > 1 ? listed : lines;
+}
+
+function readGroup(group, teams, knowledge) {
+    const cells = cellsOf(group, "wording", "mark", "plain");
+    const isBlurred = cellsOf(group, "blur").length > 0;
+    if (!cells.length) return { bet: BLANK_BET, cost: 0.3 * group.length ** 2 };
+    const { bet, cost } = chooseBet(cells, teams, knowledge, true);
+    const isAside = cells.every(({ role, doubts }) => role !== "wording" && !doubts.length) && bet.doubts.market;
+    if (isAside) return { bet: null, cost: 0.5 * cells.length };
+    const runsOn = bet.market === "other" || bet.doubts.market ? 0.55 * (group.length - 1) : 0;
+    const isBare = !bet.named && bet.market !== "other";
+    return { bet: isBlurred ? inDoubt(bet, "unreadable") : bet, cost: cost + runsOn + 0.5 * isBare + isBlurred + 0.05 };
+}
+
+/** What the layout says against a group: a bullet, a finished "market: pick" or a wide gap inside it. */
+function layoutCosts(lines, knowledge) {
+    const closes = (line) => knowledge.roleOf(line.cells.map(({ text }) => text).join(" ")).endsWithPick;
+    const leastGap = Math.min(...lines.slice(1).map((line, index) => gapBetween(lines[index], line)));
+    const [hasBullets, hasClosers] = [lines.filter(({ bulleted }) => bulleted).length > 1, lines.some(closes)];
+    const joinCost = (above, below) =>
+        3 * (below.bulleted || closes(above)) + (gapBetween(above, below) > 1.4 * leastGap + 0.3);
+    return (group) =>
+        group.slice(1).reduce((cost, line, index) => cost + joinCost(group[index], line), 0) +
+        0.3 * (hasBullets && !group[0].bulleted) +
+        0.6 * (hasClosers && !closes(group.at(-1)));
+}
+
+const identity = ({ market, pick, line, player, doubts }, index) =>
+    doubts.market ? index : [market, pick, line, player].join();
+
+/** `{ bets, cost }`. Each line has a `place`: above the match (negative), on its line, or below it. */
+export function readConditions(printed, teams, knowledge) {
+    const lines = withoutSummary(printed).flatMap(spreadLists);
+    const layoutCost = layoutCosts(lines, knowledge);
+    const best = [{ bets: [], cost: 0 }];
+    for (let to = 1; to <= lines.length; to++) {
+        for (let from = Math.max(0, to - MOST_LINES); from < to; from++) {
+            const group = lines.slice(from, to);
+            const { bet, cost } = readGroup(group, teams, knowledge);
+            const total = best[from].cost + cost + layoutCost(group);
+            if (total < (best[to]?.cost ?? Infinity)) best[to] = { bets: [...best[from].bets, bet], cost: total };
+        }
+    }
+    const { bets, cost } = best.at(-1);
+    return { bets: [...new Map(bets.filter(Boolean).map((bet, index) => [identity(bet, index), bet])).values()], cost };
+}

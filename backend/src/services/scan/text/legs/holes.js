@@ -1,0 +1,105 @@
+// Keeps a place for each row that could not be read.
+import { cellsOf, median, rightOf } from "../lines/cells.js";
+import { BLANK_BET } from "../wording/read-bet.js";
+import { bottomOf, boxAround, regionOf } from "./spacing.js";
+
+export const blankLeg = (region, cause = "unreadable") => ({
+    teams: null,
+    bets: [{ ...BLANK_BET, doubts: { market: cause, pick: cause } }],
+    price: { value: null, doubt: cause },
+    lines: [],
+    region,
+});
+
+function measure(legs) {
+    const gaps = legs.slice(1).flatMap(({ region }, index) => {
+        const above = legs[index].region;
+        return above.page === region.page ? [Math.max(0, region.box.y - bottomOf(above))] : [];
+    });
+    const lineHeight = median(legs.flatMap(({ lines }) => lines.map(({ box }) => box.height)));
+    const height = median(legs.map(({ region }) => region.box.height));
+    const gap = gaps.length > 1 ? median(gaps) : Math.min(gaps[0] ?? Infinity, 2.5 * lineHeight);
+    const priceEdges = legs.filter(({ price }) => price.box).map(({ price }) => rightOf(price));
+    const column = { box: boxAround(legs.map(({ region }) => region)) };
+    const isInColumn = (cell) => cell.box.x < rightOf(column) && rightOf(cell) > column.box.x;
+    const isLegPrice = (cell) => cell.isSure && priceEdges.some((edge) => Math.abs(edge - rightOf(cell)) < lineHeight);
+    return { lineHeight, height, gap, isRegular: gaps.length > 1, column, isInColumn, isLegPrice };
+}
+
+const isUnread = ({ role, doubts, text }) =>
+    role === "blur" || (text.length > 3 && doubts.join(" ").length > text.length / 2);
+
+/** Blank legs for the rows that a region has room for. */
+function rowsIn({ page, box }, { height, gap }) {
+    const count = Math.max(1, Math.round((box.height + gap / 2) / (height + gap)));
+    const share = box.height / count;
+    return Array.from({ length: count }, (_, index) =>
+        blankLeg({ page, box: { ...box, y: box.y + index * share, height: share } }),
+    );
+}
+
+/** Among lines that are in no leg: a price where prices stand, or unread ink about as tall as a leg. */
+function rowsAmong(lines, shape, isBetweenLegs) {
+    const isPart = (cell) => (cell.role === "price" ? shape.isLegPrice(cell) : isBetweenLegs && cell.role === "match");
+    const traces = lines.filter(({ cells }) =>
+        cells.some((cell) => shape.isInColumn(cell) && (isUnread(cell) || isPart(cell))),
+    );
+    if (!traces.length) return [];
+    const region = regionOf(traces);
+    const hasPrice = cellsOf(traces, "price").some(shape.isLegPrice);
+    const isRow =
+        (hasPrice && (isBetweenLegs || traces.some(({ cells }) => cells.some(isUnread)))) ||
+        region.box.height >= 0.6 * shape.height;
+    return isRow ? rowsIn(region, shape) : [];
+}
+
+/** A row that has faded away leaves only a gap in the rhythm of the others. */
+function rowsInGap(above, below, lines, shape) {
+    const height = below.box.y - bottomOf(above) - 2 * shape.gap;
+    const isEmpty = lines.reduce((sum, { box }) => sum + box.height, 0) <= 2 * shape.gap;
+    if (!shape.isRegular || !isEmpty || above.page !== below.page || height < 0.8 * shape.height) return [];
+    return rowsIn({ page: above.page, box: { ...shape.column.box, y: bottomOf(above) + shape.gap, height } }, shape);
+}
+
+/** The lines beyond the first or last leg that could be one more: those near it, and short of the slip's totals. */
+function fringe(outwards, { region }, shape) {
+    const reach = shape.height + shape.gap + shape.lineHeight;
+    const isBeyond = (line) =>
+        line.page !== region.page ||
+        cellsOf([line], "total", "terms").length > 0 ||
+        Math.max(bottomOf(line) - bottomOf(region), region.box.y - line.box.y) > reach;
+    return outwards.slice(0, outwards.some(isBeyond) ? outwards.findIndex(isBeyond) : undefined);
+}
+
+/** On curled paper every price can land a row off, leaving one spare at one end and a leg without at the other. */
+function withShiftedPrices(legs, [before, after], shape) {
+    const spare = (lines) =>
+        cellsOf(
+            lines.filter(({ cells }) => cells.length === 1),
+            "price",
+        ).filter(shape.isLegPrice);
+    const prices = [...spare(before), ...legs.map(({ price }) => price).filter(({ value }) => value), ...spare(after)];
+    if (prices.length !== legs.length) return legs;
+    return legs.map((leg, index) =>
+        prices[index] === leg.price ? leg : { ...leg, price: { value: prices[index].value, doubt: "ambiguous" } },
+    );
+}
+
+/** The legs, each with its `region`, and a blank leg wherever the image shows a row that gave nothing. */
+export function withHoles(found, lines) {
+    const legs = found.map((leg) => ({ ...leg, region: regionOf(leg.lines) }));
+    if (!legs.length || lines.some(({ isColumn }) => isColumn)) return legs;
+    const shape = measure(legs);
+    const fringes = [
+        fringe(lines.slice(0, legs[0].firstRow).reverse(), legs[0], shape).reverse(),
+        fringe(lines.slice(legs.at(-1).lastRow + 1), legs.at(-1), shape),
+    ];
+    const inner = withShiftedPrices(legs, fringes, shape).flatMap((leg, index) => {
+        const next = legs[index + 1];
+        if (!next) return leg;
+        const between = lines.slice(leg.lastRow + 1, next.firstRow);
+        const rows = rowsAmong(between, shape, true);
+        return [leg, ...(rows.length ? rows : rowsInGap(leg.region, next.region, between, shape))];
+    });
+    return [...rowsAmong(fringes[0], shape), ...inner, ...rowsAmong(fringes[1], shape)];
+}

@@ -1,0 +1,61 @@
+// Each step of reading gives a `role` to the cells, or the pieces of cells, that it understands.
+
+const LOOKALIKES = { o: "[o0]", i: "[il1]", l: "[l1i]", " ": "[\\s.]*" };
+
+/** The source of a pattern for lower-case words that also fits them with lost spaces and swapped lookalikes. */
+export const loosely = (words) =>
+    `(?:${words.replace(/\s*\n\s*/g, "").replace(/\[.*?\]|[oil ]/g, (part) => LOOKALIKES[part] ?? part)})`;
+
+/** Fits a text that is one of the words and nothing else. */
+export const wholly = (words) => new RegExp(`^[^\\p{L}\\d]*${loosely(words)}[^\\p{L}\\d]*$`, "iu");
+
+/** Finds the words inside a text. */
+export const anywhere = (words) => new RegExp(`(?<!\\p{L})${loosely(words)}(?!\\p{L})`, "giu");
+
+export const cellsOf = (lines, ...roles) =>
+    lines.flatMap(({ cells }) => cells.filter(({ role }) => roles.includes(role)));
+
+export const textOf = (cells) => cells.map(({ text }) => text).join(" ");
+
+export const rightOf = ({ box }) => box.x + box.width;
+
+export const median = (values) => values.toSorted((a, b) => a - b)[Math.floor((values.length - 1) / 2)];
+
+/** Part of a cell, with its share of the box and of the doubt. Null when only punctuation is left. */
+export function pieceOf(cell, from, to = cell.text.length) {
+    const text = cell.text.slice(from, to).replace(/^(?:[\s,:;)\]]|-(?!\d))+|[\s,;([@*-]+$/g, "");
+    if (!/[\p{L}\d]/u.test(text)) return null;
+    const perChar = cell.box.width / cell.text.length;
+    const doubts = cell.doubts.filter((word) => text.includes(word) || word.includes(text));
+    return {
+        ...cell,
+        text,
+        doubts,
+        box: { ...cell.box, x: cell.box.x + from * perChar, width: (to - from) * perChar },
+    };
+}
+
+/** Replaces each cell that has no role yet with what `change(cell, line)` gives: a cell, several, or none. */
+export function mapFreeCells(lines, change) {
+    return lines.map((line) => ({
+        ...line,
+        cells: line.cells.flatMap((cell) => (cell.role ? cell : change(cell, line))).filter(Boolean),
+    }));
+}
+
+/** Cuts out each match of a global pattern for which `describe(match, cell)` gives fields, `role` among them. */
+export function carve(cell, pattern, describe) {
+    const pieces = [];
+    let from = 0;
+    for (const match of cell.text.matchAll(pattern)) {
+        const to = match.index + match[0].length;
+        const piece = pieceOf(cell, match.index, to);
+        const fields = piece && describe(match, cell);
+        if (!fields) continue;
+        pieces.push(pieceOf(cell, from, match.index), { ...piece, ...fields });
+        from = to;
+    }
+    return pieces.length ? [...pieces, pieceOf(cell, from)].filter(Boolean) : [cell];
+}
+
+export const carveAll = (lines, pattern, describe) => mapFreeCells(lines, (cell) => carve(cell, pattern, describe));

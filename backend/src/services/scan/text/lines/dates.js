@@ -1,0 +1,80 @@
+import { carveAll, loosely } from "./cells.js";
+
+const MONTHS = [
+    "jan(?:uary)?|gen(?:naio)?",
+    "feb(?:ruary|braio)?",
+    "mar(?:ch|zo)?",
+    "apr(?:ile?)?",
+    "may|mag(?:gio)?",
+    "june?|giu(?:gno)?",
+    "july?|lug(?:lio)?",
+    "aug(?:ust)?|ago(?:sto)?",
+    "sep(?:t|tember)?|set(?:t|tembre)?",
+    "oct(?:ober)?|ott(?:obre)?",
+    "nov(?:ember|embre)?",
+    "dec(?:ember)?|dic(?:embre)?",
+];
+const DAYS_AWAY = { ieri: -1, yesterday: -1, oggi: 0, stasera: 0, today: 0, tonight: 0, domani: 1, tomorrow: 1 };
+
+const MONTH = `(?<name>${MONTHS.join("|")})(?!\\p{L})\\.?`;
+const WEEKDAY = `(?<!\\p{L})(?:(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?|(?:lune|marte|mercole|giove|vener)d[iì]'?|sabato|domenica|lun|mar|mer|gio|ven|sab|dom)(?!\\p{L})`;
+const CLOCK = "(?:[01]?\\d|2[0-3])";
+const AFTER_MINUTES =
+    "(?<seconds>:[0-5]\\d)?(?:\\s?[ap]\\.?m\\.?)?(?:\\s?(?:[ecp][sd]?t|ces?t|gmt|bst|utc|ae[sd]t)(?!\\p{L}))?";
+const THEN_TIME = `(?:[\\s,-]*(?:(?:ore|alle|at|h)\\s?)?${CLOCK}(?::[0-5]\\d|(?<=[12]\\d)\\.(?:00|15|30|45))${AFTER_MINUTES})?(?![.,]?\\d)`;
+const PLACED = loosely(
+    "(?:giocat|emess|piazzat|vendut)[oa](?: il)?|(?:bet )?placed(?: on| at)?|data(?: giocata| emissione| e ora)?|date",
+);
+const BEFORE = `(?<placed>(?<!\\p{L})${PLACED}[\\s:]*)?(?:${WEEKDAY}[\\s.,]*)?`;
+const YEAR = "(?:[\\s,]*(?<year>20\\d\\d)(?!:\\d\\d(?!:)))?";
+
+const DATES = [
+    "(?<!\\d)(?<year>20\\d\\d)[-/](?<month>\\d\\d)[-/](?<day>\\d\\d)",
+    "(?<![\\d/])(?<day>\\d\\d?)(?<mark>[/.-])(?<month>\\d\\d?)\\k<mark>(?<year>20\\d\\d|\\d\\d)",
+    `(?<![\\d.,/-])(?<day>\\d\\d?)(?:st|nd|rd|th)?[\\s-]?${MONTH}${YEAR}`,
+    `(?<!\\p{L})${MONTH}\\s?(?<day>\\d\\d?)(?![/:]|\\s?[+-]\\d?)(?:st|nd|rd|th)?${YEAR}`,
+    "(?<![\\d/])(?<day>\\d\\d?)(?<mark>/|(?<=\\d\\d)[.-])(?<month>\\d\\d?)\\.?(?=[\\s,-]*(?:ore\\s?)?\\d\\d?:\\d\\d)",
+    `(?<!\\p{L})(?<relative>${Object.keys(DAYS_AWAY).join("|")})(?!\\p{L})`,
+].map((date) => new RegExp(BEFORE + date + THEN_TIME, "giu"));
+
+const DAY_AND_MONTH = new RegExp(`${BEFORE}(?<![\\d/])(?<day>\\d\\d)(?<mark>/)(?<month>\\d\\d)${THEN_TIME}`, "giu");
+
+// "12:12" is a double chance and its pick.
+const TIME = new RegExp(
+    `(?:${WEEKDAY}[\\s.,]*|(?:time|ora|ore|kick.?off|ko)[\\s:]*)?(?<![\\dx.,])${CLOCK}:(?!12(?!:))[0-5]\\d${AFTER_MINUTES}(?![.,]?\\d)|\\bore\\s?${CLOCK}[.,]\\d\\d|^${WEEKDAY}\\.?$`,
+    "giu",
+);
+
+/** `{ day, month, year }` for each way to read the date. Even in London a slip may put the month first. */
+function readingsOf({ name, mark, ...fields }) {
+    const day = Number(fields.day);
+    const month = name
+        ? MONTHS.findIndex((names) => new RegExp(`^(${names})$`, "i").test(name)) + 1
+        : Number(fields.month);
+    const year = fields.year ? 2000 + (fields.year % 100) : null;
+    const readings = [
+        { day, month, year },
+        ...(mark === "/" && day !== month ? [{ day: month, month: day, year }] : []),
+    ];
+    return readings.filter((date) => date.day >= 1 && date.day <= 31 && date.month >= 1 && date.month <= 12);
+}
+
+function describeDate({ groups }) {
+    const readings = groups.relative ? [{ daysAway: DAYS_AWAY[groups.relative.toLowerCase()] }] : readingsOf(groups);
+    return (
+        readings.length > 0 && {
+            role: "date",
+            readings,
+            isPlacing: Boolean(groups.placed),
+            isStamp: /[1-9]/.test(groups.seconds ?? ""),
+        }
+    );
+}
+
+export function markDates(lines) {
+    const dated = DATES.reduce((marked, pattern) => carveAll(marked, pattern, describeDate), lines);
+    return carveAll(dated, TIME, () => ({ role: "time" }));
+}
+
+/** "17/10" alone may be a price, so it is a date only once the prices are taken. */
+export const markBareDates = (lines) => carveAll(lines, DAY_AND_MONTH, describeDate);

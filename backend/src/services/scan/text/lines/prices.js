@@ -1,0 +1,99 @@
+import { parseOdds } from "@novanta/rules/money/odds.js";
+import { carve, carveAll, cellsOf, loosely, mapFreeCells, wholly } from "./cells.js";
+
+const LABEL_WORDS = "quota|odds|price";
+const LONE_LABEL = wholly(LABEL_WORDS);
+const LABEL = `(?<label>(?:@|(?<!\\p{L})(?:${loosely(LABEL_WORDS)}|q(?=[.:])))[\\s.:]*)`;
+const ALONE = "(?![.,/]?\\d|\\p{L}|\\s?%)";
+
+const pricePattern = (figure) => new RegExp(`${LABEL}?(?<figure>${figure})${ALONE}`, "giu");
+const DECIMAL = pricePattern(
+    "(?<![\\d.,/+]|(?:^|[\\s(\\p{L}])-)(?:\\d[\\do]{0,3}|(?<!\\p{L})[li])(?:[.,]|(?<=^\\d+)[.,] )[\\dol]{2}\\d?",
+);
+const FRACTION = pricePattern("(?<![\\d.,/x-])[1-9]\\d{0,3}/[1-9]\\d{0,2}(?![+-])|(?<!\\p{L})(?:evs|evens)");
+const AMERICAN = pricePattern("(?<![\\w.,])[+-][1-9]\\d{2,4}");
+const LABELLED = new RegExp(`${LABEL}(?<figure>\\d{1,4}(?:[.,]\\d)?)${ALONE}`, "giu");
+/** "185" has lost its point, and "3,9" may have lost a digit. */
+const BROKEN = /(?<=^|\s)(?:[1-9]\d{2}|\d{1,2}[.,][1-46-9]?)$|^\d{1,2}(?:[.,][05]|[ :]\d\d)$/g;
+
+const LINE_WORD = /(?:over|under|\b[ou]|u\/[o0]|di|than|handicap|asiatico|line|goals?|gol)\W*$/i;
+
+function priceOf({ figure, label }, fields) {
+    const value = parseOdds(
+        /^ev/i.test(figure) ? figure : figure.replace(/o/gi, "0").replace(/[li]/gi, "1").replace(" ", ""),
+    );
+    return value !== null && { role: "price", value, label, ...fields, isSure: Boolean(label) || fields.isSure };
+}
+
+function describeDecimal({ groups, index, input, 0: printed }) {
+    const price = /\d/.test(groups.figure) && priceOf(groups, { style: "decimal", isSure: true });
+    if (!price || groups.label) return price;
+    const endsCell = !/[\p{L}\d]/u.test(input.slice(index + printed.length));
+    const couldBeLine = Number.isInteger(price.value * 4) && (!endsCell || LINE_WORD.test(input.slice(0, index)));
+    return { ...price, isSure: !couldBeLine };
+}
+
+/** "1/2" may be a pick and "11/10" a date. Among decimal prices they are; otherwise the leg decides. */
+const describeFraction =
+    (amongDecimals) =>
+    ({ groups }) => {
+        const isSure = !/^([12]\/[12]|[123]\d\/1[012])$/.test(groups.figure);
+        return (
+            (isSure || groups.label || !amongDecimals) &&
+            priceOf(groups, { style: "fraction", isSure: isSure && !amongDecimals })
+        );
+    };
+
+function describeBroken([text], isTyped) {
+    const isShort = /^\d+[.,]\d$/.test(text);
+    const value = parseOdds(/[.,]/.test(text) ? text : text.replace(/\D?(\d\d)$/, ".$1"));
+    return { role: "price", value, style: "decimal", isSure: false, isBroken: !(isShort && isTyped) };
+}
+
+/** Of two prices on a line, the first may be the bet's line: "Over  2.25  1.90". */
+function doubtLeadingLines(line) {
+    const isLine = (cell, next) =>
+        next?.role === "price" && cell.style === "decimal" && Number.isInteger(cell.value * 4);
+    return {
+        ...line,
+        cells: line.cells.map((cell, index) =>
+            isLine(cell, line.cells[index + 1]) ? { ...cell, isSure: false } : cell,
+        ),
+    };
+}
+
+/** One "Quota" among unlabelled prices is the price of the whole slip. */
+function markLoneTotal(lines) {
+    const named = lines.flatMap(({ cells }) =>
+        cells.filter(
+            (cell, index) =>
+                cell.role === "price" && (/\p{L}/u.test(cell.label ?? "") || cells[index - 1]?.isPriceLabel),
+        ),
+    );
+    if (named.length !== 1 || cellsOf(lines, "price").filter(({ isSure }) => isSure).length < 2) return lines;
+    const asTotal = (cell) => (cell === named[0] ? { ...cell, role: "total", field: "totalOdds" } : cell);
+    return lines.map((line) =>
+        cellsOf([line], "builder").length ? line : { ...line, cells: line.cells.map(asTotal) },
+    );
+}
+
+/** Marks "price" cells. One that is not `isSure` counts only for a leg with no other. Typed text loses no digits. */
+export function markPrices(lines, { isTyped }) {
+    let marked = carveAll(lines, DECIMAL, describeDecimal);
+    const sure = (some, style) => cellsOf(some, "price").filter((cell) => cell.isSure && cell.style === style).length;
+    const amongDecimals =
+        sure(marked, "decimal") > sure(carveAll(marked, FRACTION, describeFraction(false)), "fraction");
+    marked = carveAll(marked, FRACTION, describeFraction(amongDecimals));
+    marked = carveAll(marked, AMERICAN, ({ groups }) => priceOf(groups, { style: "american", isSure: !amongDecimals }));
+    marked = carveAll(marked, LABELLED, ({ groups }) =>
+        isTyped || /^\d\d?$/.test(groups.figure)
+            ? priceOf(groups, { style: "decimal" })
+            : describeBroken([groups.figure]),
+    );
+    marked = mapFreeCells(marked, (cell, line) => {
+        if (LONE_LABEL.test(cell.text)) return { ...cell, role: "noise", isPriceLabel: true };
+        const isLast = cell === line.cells.findLast(({ role }) => role !== "blur") && !cellsOf([line], "price").length;
+        return isLast ? carve(cell, BROKEN, (match) => describeBroken(match, isTyped)) : cell;
+    });
+    return markLoneTotal(marked.map(doubtLeadingLines));
+}

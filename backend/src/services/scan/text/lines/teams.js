@@ -1,0 +1,103 @@
+// Finds "home - away" in a cell, among whatever else is printed there.
+import { clubKey } from "../../../names/clubs.js";
+import { KNOWN_LEAGUE_NAMES } from "../../../names/leagues.js";
+import { anywhere, carve, loosely, mapFreeCells, pieceOf } from "./cells.js";
+
+const MOST_WORDS = 6;
+
+const SPORT = new RegExp(`^(?:\\d{3,}[\\s-]*)*${loosely("calcio|football|soccer")}(?=\\s*(?:$|[-/:>,]))`, "giu");
+const COMPETITION =
+    anywhere(`${KNOWN_LEAGUE_NAMES.toSorted((a, b) => b.length - a.length).join("|")}|serie d|league|lega|ligue|cup|coppa|copa
+    |division[e]?|superliga|campionato|qualificazioni|qualifiers|international|internazionali|(?:girone|gruppo|group) [a-l]|giornata|matchday`);
+const HEADING = new RegExp(`${SPORT.source}|${COMPETITION.source}`, "giu");
+
+/** A `firm` separator makes a match of any two names. The others need a team that we know. */
+const SEPARATOR =
+    /(?<firm>\s\d{1,2}\s?[-:]\s?\d{1,2}\s|\s(?:[vV][sS]?\.?|@|:|contro)\s|\s-\s?|-\s)|(?<dash>-)|(?<=\p{Ll})\s?vs?\.?\s?(?=\p{Lu})|\s(?:at|[xX])\s|[\s:]/gu;
+
+const isYear = (word) => /^(?:0\d|9\d|1[89]\d\d)$/.test(word);
+const isParticle = (word) => /^(?:st|l[ae]|d[aie]|del|the|and|of|[&ea]|\p{L}\.)\.?$/iu.test(word);
+
+/** How many of `words`, which run away from the separator, make the team's name. */
+function nameLength(words, inOrder, { isTeam, roleOf }) {
+    const isFigure = (word) => !isYear(word) && !/\p{L}.*\p{L}|^\(?u-?\d\d\)?$/iu.test(word) && /\d|^x$/i.test(word);
+    const isOfBet = (word) => isFigure(word) || (!isYear(word) && !isParticle(word) && roleOf(word).isAllKnown);
+    const reach = (test) => (words.some(test) ? words.findIndex(test) : words.length);
+    const plain = reach(
+        (word, index) => isOfBet(word) && !/^\(?u(nder)?\W?[12]\d\)?( |$)/i.test(words.slice(index).join(" ")),
+    );
+    for (let count = Math.min(reach(isFigure), MOST_WORDS); count > 0; count--) {
+        const isWhole = count >= plain || roleOf(inOrder(words.slice(count))).role === "wording";
+        if (isWhole && !isParticle(words[count - 1]) && isTeam(inOrder(words.slice(0, count)))) return count;
+    }
+    return plain <= MOST_WORDS ? plain : 0;
+}
+
+function pairAt(text, separator, knowledge) {
+    const { firm, dash } = separator.groups;
+    const afterAt = separator.index + separator[0].length;
+    const before = text
+        .slice(0, separator.index)
+        .split(/ - |[:,]/)
+        .at(-1)
+        .trimStart()
+        .split(" ")
+        .reverse();
+    const after = text
+        .slice(afterAt)
+        .split(/ - |[:,]/)[0]
+        .trimEnd()
+        .split(" ");
+    const backwards = (words) => words.toReversed().join(" ");
+    const forwards = (words) => words.join(" ");
+    const first = backwards(before.slice(0, nameLength(before, backwards, knowledge)));
+    const second = forwards(after.slice(0, nameLength(after, forwards, knowledge)));
+    const names = [first.replace(/^\d{3,}\s?/, ""), second];
+    const known = names.filter(knowledge.isTeam).length;
+    const isName = (name) =>
+        knowledge.isTeam(name) || (/\p{L}.*\p{L}.*\p{L}/u.test(name) && !knowledge.roleOf(name).isAllKnown);
+    const [from, to] = [separator.index - first.length, afterAt + second.length];
+    const needed = firm
+        ? 0
+        : dash || separator[0].includes("v")
+          ? Number(!dash || /\p{L}{3}/u.test(text.slice(to)))
+          : 2;
+    if (known < needed || !names.every(isName) || clubKey(names[0]) === clubKey(names[1])) return null;
+    if (!firm && knowledge.isTeam(text.slice(from, to))) return null;
+    const [home, away] = /@|at/.test(separator[0]) ? names.toReversed() : names;
+    return { from, to, teams: { home, away }, strength: known + (firm ? 1 : dash ? 0.5 : 0) };
+}
+
+function carveMatch(cell, knowledge) {
+    const [best] = [...cell.text.matchAll(SEPARATOR)]
+        .map((separator) => pairAt(cell.text, separator, knowledge))
+        .filter(Boolean)
+        .sort((a, b) => b.strength - a.strength || b.to - b.from - (a.to - a.from));
+    if (!best) return [cell];
+    const { from, to, teams, strength } = best;
+    const match = { ...pieceOf(cell, from, to), role: "match", teams, strength };
+    return [pieceOf(cell, 0, from), match, pieceOf(cell, to)].filter(Boolean);
+}
+
+const BANKER =
+    /^(?:\(?[FB]\)?|\[[FB]\])(?=\s\S.*(?:-|\svs?\s)|$)|\[[FB]\]$|(?<!\p{L})(?:F(?:iss[ao]|ISS[AO])|fiss[ao]|[bB]anker|BANKER)(?!\p{L})/gu;
+
+function markCell(printed, knowledge) {
+    const cell = {
+        ...printed,
+        text: printed.text.replace(/(?<=\p{L} )under ?(1[5-9]|2[0-3])(?= -| vs? |$)(?<=-.*|(?= -| v))/giu, "U$1"),
+    };
+    const pieces = carve(cell, HEADING, () => ({ role: "heading" })).flatMap((piece) =>
+        piece.role ? piece : carveMatch(piece, knowledge),
+    );
+    const isBet = (piece) => !piece.role && knowledge.roleOf(piece.text).role === "wording";
+    if (!pieces.some(({ role }) => role === "match") && pieces.some(isBet)) return printed;
+    const hasHeading = pieces.some(({ role }) => role === "heading");
+    return pieces.map((piece) => (hasHeading && !piece.role && !isBet(piece) ? { ...piece, role: "heading" } : piece));
+}
+
+/** Marks "match" cells, with their `teams` and a `strength` from 0 to 3, competitions' headings and bankers' marks. */
+export function markMatches(lines, knowledge) {
+    const marked = mapFreeCells(lines, (cell) => carve(cell, BANKER, () => ({ role: "banker" })));
+    return mapFreeCells(marked, (cell) => markCell(cell, knowledge));
+}

@@ -1,0 +1,123 @@
+// Lines that say what kind of slip this is: "TREBLE", "Sistema 2/3", "Doppie 3 comb. x 1,00", "5 selections".
+import { parseAmount } from "@novanta/rules/money/amounts.js";
+import { parseOdds } from "@novanta/rules/money/odds.js";
+import { NAMED_COVERS } from "@novanta/rules/slips/systems.js";
+import { anywhere, carveAll, textOf } from "./cells.js";
+
+const cover = (name, legs, least) => ({
+    name,
+    legs,
+    sizes: Array.from({ length: legs - least + 1 }, (_, index) => least + index),
+});
+
+const COVERS = [
+    cover("Super Yankee|Canadian", 5, 2),
+    cover("Super Heinz", 7, 2),
+    cover("Heinz", 6, 2),
+    cover("Goliath", 8, 2),
+    cover("Lucky 31", 5, 1),
+    cover("Lucky 63", 6, 1),
+    ...Object.values(NAMED_COVERS),
+];
+
+const SIZES = [
+    ["singola|single", "singole|singles"],
+    ["doppia|double", "doppie|doubles"],
+    ["tripla|treble", "triple|trebles"],
+    ...["quadrupl", "quintupl", "sestupl", "settupl", "ottupl"].map((stem) => [`${stem}a`, `${stem}e`]),
+];
+
+const COMBINATIONS = "comb(?:inazion[ei]|inations?)?|colonn[ae]|bets?|lines?|scommesse";
+const LEGS = "selections?|legs?|picks?|events|eventi|avvenimenti|selezion[ei]|esiti";
+const WHOLE = "(?<![\\d.,])(\\d{1,5})(?![.,]?\\d)";
+const SUM = "\\d+(?:[.,]\\d\\d?)?";
+const either = (first, second) => Number(first ?? second);
+
+/** In order: each takes its words out of the line, so the next does not see them. */
+const PHRASES = [
+    ...COVERS.map((each) => [each.name.toLowerCase(), () => ({ cover: each })]),
+    [`${WHOLE}-? folds`, (k) => ({ k: Number(k) })],
+    [
+        `${WHOLE}-? (?:fold|${LEGS})|(?:n(?:um(?:ero)?)?°? )?(?:${LEGS}):? ${WHOLE}`,
+        (...n) => ({ legCount: either(...n) }),
+    ],
+    ...SIZES.flatMap(([one, many], index) => [
+        [many, () => ({ k: index + 1 })],
+        [one, () => ({ legCount: index + 1 })],
+    ]),
+    ["sistem[ai]|systems?", () => ({ isSystem: true })],
+    ["multipl[ae]s?|accumulator|acca|parlay|multi", () => ({ isMultiple: true })],
+    [`${WHOLE} (?:/|su|from|out of|of) ${WHOLE}`, (k, n) => ({ ratio: [Number(k), Number(n)] })],
+    [`${WHOLE} (?:${COMBINATIONS})|(?:${COMBINATIONS}):? ${WHOLE}`, (...n) => ({ combinations: either(...n) })],
+    [`${WHOLE} (?=x)x?|x ${WHOLE}(?! €)`, (...n) => ({ combinations: either(...n) })],
+    [`\\+\\d{3,}`, () => ({})],
+    [
+        "n|no|number|tipo|type|bet|scommessa|giocata|integrale|ridotto|of|da|a|at|per|each|x|e|f|eur|gbp|tot(?:ale?)?",
+        () => ({}),
+    ],
+].map(([words, describe]) => ({ pattern: anywhere(words), describe }));
+
+/** What a text says of the slip, or null when it also says anything else. */
+function termsIn(text) {
+    const terms = {};
+    let rest = text.replace(/(?<=\d)(?=\p{L})|(?<=\p{L}{3}|\bx)(?=\d)/giu, " ");
+    for (const { pattern, describe } of PHRASES) {
+        const [found] = rest.matchAll(pattern);
+        if (found) Object.assign(terms, describe(...found.slice(1)));
+        rest = rest.replace(pattern, " ");
+    }
+    if (/\p{L}/u.test(rest)) return null;
+    const figures = rest.match(new RegExp(`[€£$]\\s?${SUM}|${SUM}(?:\\s?€(?!\\s?\\d))?`, "g")) ?? [];
+    const counts = figures.filter((figure) => /^\d+$/.test(figure));
+    return {
+        ...terms,
+        count: Number(counts[0]) || null,
+        amounts: figures.filter((f) => !counts.includes(f)).map(parseAmount),
+    };
+}
+
+/** "£10.00 Double 3.60" also holds the stake and the price of the whole slip. */
+function totalsBeside(text, cell) {
+    const [, sum] = /^[€£$ef]?\s?(\d+[.,]\d\d|(?<=[€£$])\d+)\s?€?\s?(?:\d+\W?)?\p{L}{3}/iu.exec(text) ?? [];
+    const [price] =
+        /(?<![€£$ef]\s?|[\d.,])(?:\d+[.,]\d\d|\d+\/\d+|\+\d{3,})$/.exec(text.replace(/\p{L}{2,}/gu, "#")) ?? [];
+    const total = (field, value) => ({ ...cell, role: "total", field, value, isAside: true });
+    return [sum && total("stake", parseAmount(sum)), price && total("totalOdds", parseOdds(price))].filter(Boolean);
+}
+
+function markLine(line, followsSystem) {
+    const cells = line.cells.filter(({ role }) => !role || role === "money");
+    const text = textOf(cells);
+    const terms = termsIn(text);
+    if (!terms) return line;
+    const { k, cover: named, ratio, legCount, isSystem, isMultiple, combinations } = terms;
+    const isSize = Boolean(k || named || isSystem || (ratio && (followsSystem || /su|from|comb|bets|col/i.test(text))));
+    const isCount = combinations && /comb|col/i.test(text);
+    if (!isSize && !isCount && !legCount && !isMultiple) return line;
+    const [first] = cells;
+    const others = line.cells.filter((cell) => !cells.includes(cell));
+    // "SINGOLA MULTIPLA SISTEMI" are tabs, all shown whichever is chosen.
+    const areTabs = [legCount === 1 || k === 1, isMultiple, isSystem].filter(Boolean).length > 1;
+    if (areTabs) {
+        const chosen = cells.filter(({ highlighted }) => highlighted);
+        return {
+            ...line,
+            cells: [{ ...first, text, role: "terms", amounts: [], isSystem: /^sistem|^system/i.test(textOf(chosen)) }],
+        };
+    }
+    const cell = { ...first, ...terms, text, doubts: cells.flatMap(({ doubts }) => doubts), role: "terms", isSize };
+    return { ...line, cells: [cell, ...(isSize || isCount ? [] : totalsBeside(text, cell)), ...others] };
+}
+
+const BUILDER =
+    anywhere(`bet builder\\+?|build a bet|same game (?:parlay|multi)(?:tm|\\+)?|sg[pm]x?|my combo|(?:crea|componi) (?:la tua )?(?:scommessa|combo)
+    |request a bet|combo (?:builder|personalizzata)`);
+
+export function markTerms(lines) {
+    const marked = [];
+    for (const line of carveAll(lines, BUILDER, () => ({ role: "builder" }))) {
+        const isBuilder = line.cells.some(({ role }) => role === "builder");
+        marked.push(isBuilder ? line : markLine(line, marked.at(-1)?.cells[0]?.isSystem));
+    }
+    return marked;
+}

@@ -1,0 +1,76 @@
+import { median, pieceOf, rightOf } from "./cells.js";
+
+const BULLET = /^(?:[•·○●◦▪✓✔√*>]\s*|[-o]\s+(?=[\p{Lu}\d])(?!\d+[.,]\d)|o$)/u;
+const DANGLING_END = /(?:^|\s)(?:vs?\.?|@)$|-$|^:$/i;
+const DANGLING_START = /^(?:vs?\.?|:)(?:\s|$)|^-(?!\d)|^@(?!\s*\d)/i;
+
+const plainText = (text) =>
+    text
+        .replace(/[™®]/g, "")
+        .replace(/[´’`]/g, "'")
+        .replace(/º/g, "°")
+        .normalize("NFKC")
+        .replace(/[×✕]/g, "X")
+        .replace(/[\p{Pd}−]/gu, "-")
+        .replace(/[-_=*.]{3,}|[\p{Extended_Pictographic}\p{Regional_Indicator}\p{C}]|\ufe0f/gu, " ")
+        .replace(/\s+/g, " ")
+        .trim();
+
+function tidyCell({ text, box, doubtful, doubts, highlighted = false }) {
+    const plain = plainText(text);
+    const inDoubt = doubtful ? (doubts?.length ? doubts.map(plainText) : plain.split(" ")) : [];
+    return { text: plain, box, doubts: inDoubt.filter(Boolean), highlighted };
+}
+
+/** "TORINO", "-", "UDINESE" is one thing, however wide the spaces. */
+function joinDangling(cells) {
+    const joined = [];
+    for (const cell of cells) {
+        const last = joined.at(-1);
+        if (!last || !(DANGLING_END.test(last.text) || DANGLING_START.test(cell.text))) joined.push(cell);
+        else {
+            const box = { ...last.box, width: rightOf(cell) - last.box.x };
+            joined.splice(-1, 1, {
+                ...last,
+                box,
+                text: `${last.text} ${cell.text}`,
+                doubts: [...last.doubts, ...cell.doubts],
+            });
+        }
+    }
+    return joined;
+}
+
+const splitAtBars = (cell) =>
+    [...cell.text.matchAll(/[^|•·]+/g)].map((part) => pieceOf(cell, part.index, part.index + part[0].length));
+
+function tidyLine({ box, cells }) {
+    const [first, ...others] = cells.filter(({ struck }) => !struck).map(tidyCell);
+    const bulleted = BULLET.test(first?.text ?? "");
+    const kept = first
+        ? [{ ...first, text: first.text.replace(BULLET, "") }, ...others].filter(({ text }) => text)
+        : [];
+    return { box, bulleted, cells: joinDangling(kept).flatMap(splitAtBars).filter(Boolean) };
+}
+
+const middleOf = (box) => box.y + box.height / 2;
+
+/** Ink that is shaped like writing but gave no text becomes a "blur" cell. Icons and rules are left out. */
+function withBlurs(lines, smudges) {
+    const height = median(lines.map(({ box }) => box.height));
+    const all = lines.map((line) => ({ ...line, cells: [...line.cells] }));
+    for (const box of smudges) {
+        if (box.height < 0.45 * height || box.width < Math.max(1.5 * height, 1.5 * box.height)) continue;
+        const blur = { role: "blur", text: "", box, doubts: [] };
+        const line = all.find((other) => Math.abs(middleOf(other.box) - middleOf(box)) < other.box.height / 2);
+        if (line && box.height < 2 * line.box.height) line.cells.push(blur);
+        else all.push({ box, bulleted: false, cells: [blur] });
+    }
+    return all.sort((a, b) => middleOf(a.box) - middleOf(b.box));
+}
+
+/** A page's lines with plain characters, no bullets and nothing that was struck out. Each notes its `page`. */
+export function tidyPage({ lines, smudges }, page) {
+    const written = lines.map(tidyLine).filter(({ cells }) => cells.length > 0);
+    return (written.length ? withBlurs(written, smudges) : []).map((line) => ({ ...line, page }));
+}

@@ -1,0 +1,92 @@
+import { parseAmount } from "@novanta/rules/money/amounts.js";
+import { parseOdds } from "@novanta/rules/money/odds.js";
+import { carveAll, loosely, mapFreeCells, rightOf } from "./cells.js";
+
+/** For each field: labels that are clear anywhere, and labels that count only at the start of a cell. */
+const LABELS = {
+    ignored: [
+        `saldo|balance|cash(?:ed)? out|vin(?:cita)? min(?:ima)?|min(?:imum)? (?:returns?|win|payout|stake)|profit boost
+        |(?:puntata|importo) min(?:im[ao])?|incassa`,
+        "tax|tass[ae]|to win|profit|resto|change|contanti|cash",
+    ],
+    unitStake: [
+        "unit stake|stake per (?:bet|line)|(?:importo|puntata) (?:per (?:comb(?:inazione)?|colonna)|unitari[ao])",
+    ],
+    potentialReturn: [
+        `(?:potenziale |possibile |totale )?vincita(?: (?:pot(?:enziale)?|tot(?:ale)?|massima|max|possibile|lorda|netta))*|vin max
+        |(?:(?:total|est(?:imated)?|pot(?:ential)?|max(?:imum)?|possible) )+(?:returns?|payout|winnings|win)|to (?:return|pay|collect)`,
+        "returns?|returned|payout|winnings|ritorno",
+    ],
+    totalOdds: [
+        "quota (?:tot(?:ale)?|complessiva|finale)|totale quot[ae]|moltiplicatore|(?:total|combined|overall|acca) (?:odds?|price)",
+    ],
+    bonus: ["(?:max |importo |acca |multi )?bonus(?: multipla| max)?|(?:acca|multi) boost"],
+    stake: [
+        `(?:tot(?:ale)? )?(?:puntata|importo)(?: (?:tot(?:ale)?|scommess[oa]|giocat[oa]|pagato|puntata))*
+        |tot(?:ale)? (?:giocat[oa]|scommess[oa]|pagato)|(?:total |free bet )?(?:staked?|wager)(?: amount)?|bet amount|total (?:bet|cost|paid)`,
+        "bet|payment|amount|risk|cost|costo|posta|giocat[ao]",
+    ],
+};
+
+const CURRENCY = "(?:[€£$₦]|euro?|gbp|usd|ngn)";
+// A currency sign is often read as a letter.
+const SIGN_BEFORE = `(?:\\(?${CURRENCY}\\)?|[efs](?=\\s?\\d))`;
+const FIGURE = "[+]?\\d(?:[\\d.,/]|(?<=[\\d.,])o|(?<=[.,]) (?=\\d\\d\\b)| (?=\\d{3}\\b))*";
+const VALUE = `(?:${SIGN_BEFORE}[\\s:]*)?(?<figure>${FIGURE})(?:\\s?(?:${CURRENCY}|[ec](?!\\p{L})))?`;
+const PERCENT = "\\(?\\+?(?<percent>\\d+(?:[.,]\\d+)?)\\s?%\\)?";
+const LONE_VALUE = new RegExp(`^@?\\s?(?:${PERCENT}|${VALUE})$`, "iu");
+const MONEY = new RegExp(`${CURRENCY}\\s?\\d[\\d.,]*|\\d[\\d.,]*\\s?${CURRENCY}(?!\\p{L})`, "giu");
+
+const PATTERNS = Object.entries(LABELS).map(([field, [clear, opening]]) => {
+    const label = `(?<!\\p{L})${loosely(clear)}${opening ? `|^${loosely(opening)}(?!\\+?\\d{3}$)` : ""}`;
+    const tail = `[\\s.:=@]*(?:${PERCENT}[\\s:]*)?(?:${VALUE}|${SIGN_BEFORE}?:?$)`;
+    return { field, pattern: new RegExp(`(?:${label})${tail}`, "giu") };
+});
+
+function valueOf(field, { figure, percent }) {
+    const digits = figure?.replace(/o/gi, "0").replace(/ |[.,]$/g, "");
+    const asAmount = digits && parseAmount(digits.replace("+", ""));
+    const value = field === "totalOdds" && digits ? (parseOdds(digits) ?? asAmount) : asAmount;
+    return { value: value ?? null, ...(percent && { percent: parseAmount(percent) }) };
+}
+
+const overlap = (a, b) => Math.min(rightOf(a), rightOf(b)) > Math.max(a.box.x, b.box.x);
+const isValue = (cell) => Boolean(cell) && !cell.role && LONE_VALUE.test(cell.text);
+
+/** A label's value is the next thing on its line, or else the nearest thing straight below or above it. */
+function valueCellsOf(label, lines, row) {
+    const rest = lines[row].cells
+        .slice(lines[row].cells.indexOf(label) + 1)
+        .filter(({ text }) => !/^\D{1,3}$/.test(text));
+    if (isValue(rest[0])) return rest.slice(0, rest[0].text.includes("%") && isValue(rest[1]) ? 2 : 1);
+    if (label.field === "ignored" || rest[0]?.role === "blur") return [];
+    const distance = ({ box }) => Math.abs(box.y + box.height / 2 - label.box.y - label.box.height * 0.6);
+    return [lines[row + 1], lines[row - 1]]
+        .filter((line) =>
+            line?.cells.every(
+                (cell) => isValue(cell) || cell.role === "value" || (!/\d/.test(cell.text) && cell.box.x > label.box.x),
+            ),
+        )
+        .flatMap(({ cells }) => cells.filter((cell) => isValue(cell) && overlap(cell, label)))
+        .filter((cell) => distance(cell) < 3 * Math.max(cell.box.height, label.box.height))
+        .sort((a, b) => distance(a) - distance(b))
+        .slice(0, 1);
+}
+
+/** Marks labelled sums as "total" cells with a `field` and a `value`, and other sums of money as "money". */
+export function markTotals(lines) {
+    const labelled = PATTERNS.reduce(
+        (marked, { field, pattern }) =>
+            carveAll(marked, pattern, ({ groups }) => ({ role: "total", field, ...valueOf(field, groups) })),
+        mapFreeCells(lines, (cell) => ({ ...cell })),
+    );
+    labelled.forEach(({ cells }, row) => {
+        for (const label of cells.filter(({ role, value }) => role === "total" && value === null)) {
+            for (const cell of valueCellsOf(label, labelled, row)) {
+                Object.assign(label, valueOf(label.field, LONE_VALUE.exec(cell.text).groups), { doubts: cell.doubts });
+                cell.role = "value";
+            }
+        }
+    });
+    return carveAll(labelled, MONEY, ([text]) => ({ role: "money", value: parseAmount(text) }));
+}

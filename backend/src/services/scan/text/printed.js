@@ -1,0 +1,48 @@
+// What a slip says of itself as a whole.
+import { anywhere, cellsOf, textOf } from "./lines/cells.js";
+
+const CURRENCIES = { EUR: /€|\beur\b|\d\s?euro/i, GBP: /£|\bgbp/i, USD: /\$\s?\d|\busd/i, NGN: /₦|\bngn/i };
+const FREE_BET = anywhere(
+    "free bet(?: stake| used| applied)|bet credits? used|^free bet|(?:giocata|scommessa) gratuita",
+);
+const ITALIAN = anywhere("quota|puntata|importo|vincita|esito|calcio|giocato|multipla|singola|tempo");
+
+const isClear = ({ value, doubts }) => value !== null && !doubts.some((word) => /\d/.test(word));
+const rank = ({ text, isAside }) => (isAside ? 0 : /tot/i.test(text) ? 2 : 1);
+
+function legCountOf(lines) {
+    const counts = cellsOf(lines, "terms").map(
+        (terms) => terms.cover?.legs ?? terms.legCount ?? (terms.isMultiple ? terms.count : null),
+    );
+    return Math.max(0, ...counts.filter(Boolean)) || null;
+}
+
+export function readPrinted(lines) {
+    const sums = cellsOf(
+        lines.filter((line) => !cellsOf([line], "terms").some(({ k }) => k)),
+        "total",
+    );
+    const all = (field) =>
+        sums.filter((cell) => cell.field === field && cell.value !== null).sort((a, b) => rank(b) - rank(a));
+    const sum = (field) => all(field).find(isClear)?.value ?? null;
+    const texts = lines.map(({ cells }) => textOf(cells));
+    const says = (pattern) => texts.some((text) => text.search(pattern) >= 0);
+    return {
+        stake: sum("stake"),
+        unclearStake: all("stake")[0]?.value ?? null,
+        stakes: all("stake")
+            .filter((cell) => rank(cell) === rank(all("stake").at(-1)))
+            .map(({ value }) => value),
+        unitStake: sum("unitStake"),
+        totalOdds: sum("totalOdds"),
+        bonus: sum("bonus") || null,
+        bonusPercent: sums.find(({ field, percent }) => field === "bonus" && percent)?.percent ?? null,
+        potentialReturn: sum("potentialReturn") || null,
+        unlabelled: cellsOf(lines, "money", "price").map(({ value }) => value),
+        legCount: legCountOf(lines),
+        currency: Object.keys(CURRENCIES).find((code) => says(CURRENCIES[code])) ?? null,
+        freeBet: says(FREE_BET),
+        isItalian: says(ITALIAN),
+        isSettled: cellsOf(lines, "settled").some(({ text }) => !/settled/i.test(text)),
+    };
+}

@@ -1,0 +1,73 @@
+import { exact, product, toMoney } from "@novanta/rules/money/exact.js";
+import { checkPrices, checkStake, withCountedLegs } from "./checks.js";
+import { createKnowledge } from "./knowledge.js";
+import { withHoles } from "./legs/holes.js";
+import { findLegs } from "./legs/segment.js";
+import { withBankers, withDates } from "./legs/surroundings.js";
+import { markLines } from "./lines/mark-lines.js";
+import { readPrinted } from "./printed.js";
+import { rowsOf } from "./rows.js";
+import { stitch } from "./stitch.js";
+import { readSystem } from "./system.js";
+
+/** A shop's bill has names and prices too. A slip has a bet that we can name, or a match beside a price. */
+const isCredible = ({ teams, bets, price }) =>
+    [
+        teams,
+        price.value,
+        bets.some(({ named, hasPick, market }) => (market === "other" ? named && hasPick : market)),
+    ].filter(Boolean).length >= 2;
+
+/** A lone builder's price is the slip's total odds, wherever that is printed. */
+function withBuilderPrice(legs, { totalOdds }) {
+    const [{ bets, price } = {}] = legs;
+    const takesTotal = legs.length === 1 && bets.length > 1 && price.value === null && totalOdds;
+    return takesTotal ? [{ ...legs[0], price: { value: totalOdds, doubt: null } }] : legs;
+}
+
+function typeOf(legs) {
+    if (legs.length !== 1) return "multiple";
+    return legs[0].bets.length > 1 ? "builder" : "single";
+}
+
+function asAccumulator(found, printed) {
+    const { legs, offers, warnings = [] } = checkPrices(withBuilderPrice(found, printed), printed);
+    const { stake, offer } = checkStake(legs, printed);
+    const type = typeOf(legs);
+    const prices = legs.map(({ price }) => (price.doubt ? null : price.value));
+    const multiplied = prices.length > 1 && !prices.includes(null) ? toMoney(product(prices.map(exact))) : null;
+    const offeredOdds = type === "builder" && !prices[0] && legs[0].price.value;
+    return {
+        legs,
+        type,
+        stake,
+        totalOdds: type === "builder" ? prices[0] : (printed.totalOdds ?? (type === "single" ? prices[0] : multiplied)),
+        bonusAmount: type === "multiple" ? printed.bonus : null,
+        bonusPercent: type === "multiple" && !printed.bonus ? printed.bonusPercent : null,
+        offers: { ...offers, ...(offer && { stake: offer }), ...(offeredOdds && { totalOdds: offeredOdds }) },
+        warnings: new Set(printed.stakes).size > 1 && !printed.totalOdds ? ["several_slips"] : warnings,
+    };
+}
+
+const DEFAULTS = { systemK: null, systemSizes: null, totalOdds: null, bonusAmount: null, bonusPercent: null };
+
+/**
+ * Reads the pages of one slip, with no I/O. The rows hold names as printed, and `causes` for the fields that were
+ * not read for certain. `isListed(name)` says whether we hold matches of a team.
+ */
+export function readSlip(pages, isListed) {
+    const knowledge = createKnowledge(isListed);
+    const lines = stitch(
+        pages.map((page, index) => markLines(page, index, knowledge)),
+        knowledge,
+    );
+    const printed = readPrinted(lines);
+    const cut = findLegs(lines, knowledge);
+    const { legs: dated, placed } = withDates(withBankers(cut.some(isCredible) ? cut : [], lines), lines);
+    const found = pages.some(({ isTyped }) => isTyped) ? dated : withHoles(dated, lines);
+    const system = readSystem(lines, withCountedLegs(found, printed), printed);
+    const { legs, ...terms } = system
+        ? { legs: withCountedLegs(found, printed), type: "system", ...system, offers: {}, warnings: [] }
+        : asAccumulator(found, printed);
+    return { ...DEFAULTS, ...terms, printed, placed, rows: found.length ? rowsOf(legs, terms.type) : [] };
+}

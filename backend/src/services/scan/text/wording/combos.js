@@ -1,0 +1,74 @@
+import { agreed, distinct, eitherOf, lineAmong, takeAgreed, takeSigns } from "./bag.js";
+import { isWhole } from "./senses.js";
+
+const isJoiner = ({ kind }) => kind === "and" || kind === "or" || kind === "slash";
+const holds = (clause, ...kinds) => clause.some(({ kind }) => kinds.includes(kind));
+const isAboutTotal = (clause) => holds(clause, "bound", "beyond", "overUnder", "range", "pair");
+
+/** The runs of tokens between joiners, lines and colons. */
+function clausesOf(tokens) {
+    const clauses = [];
+    for (const token of tokens) {
+        if (token.opensPart || isJoiner(token)) clauses.push([]);
+        if (!isJoiner(token) && token.kind !== "filler") clauses.at(-1).push(token);
+    }
+    return clauses.filter((clause) => clause.length > 0);
+}
+
+/** Our combos share one span and count both teams: "1 1T + OVER 2.5" and "1 + OVER 1.5 CASA" are other bets. */
+function hasMixedScopes(bag, clauses) {
+    if (clauses.some((clause) => holds(clause, "side") && isAboutTotal(clause))) return true;
+    const inHalf = clauses.filter((clause) => holds(clause, "half"));
+    if (!inHalf.length) return false;
+    const coversAll = inHalf.length > 1 || inHalf[0].length === 1 || clauses[0][0].kind === "half";
+    return !coversAll || bag.has("fullTime");
+}
+
+function takeRange(bag, clauses) {
+    if (bag.has("pair")) return takeAgreed(bag, "pair");
+    const ends = clauses.find((clause) => holds(clause, "range"))?.filter(isWhole) ?? [];
+    bag.takeIf((token) => ends.includes(token));
+    return ends.length === 2 ? ends.map(({ value }) => value).join("-") : null;
+}
+
+function takeBothScore(bag, clauses) {
+    const goals = clauses.filter((clause) => !isAboutTotal(clause) && holds(clause, "goal")).map(() => "gg");
+    const claims = [...bag.values("both"), ...goals];
+    const heads = bag.take("bothScore");
+    if (claims.length) return [agreed(claims)];
+    if (!heads.length) return [];
+    // In "Arsenal & No" the answer is one part of the pick. Alone, it answers the whole bet.
+    const isJoined = ({ part }) => bag.tokens.some((token) => token.part === part && isJoiner(token));
+    const answers = bag.takeIf((token) => token.kind === "answer" && isJoined(token));
+    if (answers.length) return [agreed(answers.map(({ value }) => (value === "yes" ? "gg" : "ng")))];
+    const isMarketName = bag.has("result", "doubleChance", "overUnder") || heads.some(({ text }) => text.includes("/"));
+    return [isMarketName && heads.length === 1 ? null : "gg"];
+}
+
+function takeOutcome(bag) {
+    const isNamed = bag.takes("result", "doubleChance", "wins");
+    const signs = distinct(takeSigns(bag));
+    const isSpeltOut = signs.length === 2 && signs.join("").length === 2 && bag.has("and");
+    if (isSpeltOut && (bag.takes("or") || (bag.has("doubleChance") && bag.has("slash")))) return [eitherOf(signs)];
+    return isNamed || signs.length ? [agreed(signs)] : [];
+}
+
+export function combo(bag) {
+    const clauses = clausesOf(bag.tokens);
+    if (!bag.tokens.some(isJoiner) || hasMixedScopes(bag, clauses)) return null;
+    const range = bag.has("range", "pair") ? [takeRange(bag, clauses)] : [];
+    const both = takeBothScore(bag, clauses);
+    const hasTotal = bag.takes("overUnder") || bag.has("bound", "beyond");
+    const total = hasTotal ? [agreed(bag.values("bound", "beyond"))] : [];
+    const lines = bag.takeIf((token) => hasTotal && token.kind === "number" && !isWhole(token));
+    const parts = [...takeOutcome(bag), ...both, ...total, ...range];
+    if (parts.length < 2) return null;
+    bag.takeIf(({ kind, value }) => ["goal", "range", "slash"].includes(kind) || value === "goals" || value === "yes");
+    const joiner = !bag.takes("and") && bag.takes("or") ? "_or_" : "+";
+    return {
+        base: "combo",
+        pick: parts.includes(null) ? null : parts.join(joiner),
+        line: lineAmong(lines.map(({ value }) => value)),
+        named: true,
+    };
+}

@@ -1,0 +1,115 @@
+// Markets on how many of something there are, for the match, a team or a player.
+import { playerProfile, playerScore } from "../../../names/players.js";
+import { LIKELY } from "../../../names/words.js";
+import { agreed, lineAmong, takeAgreed } from "./bag.js";
+
+const OPPOSITE = { over: "under", under: "over" };
+
+/** "Over 1.5", "2+" and "at least 2: No" as a pick and a line. Null when there is no word of the kind. */
+function takeThreshold(bag) {
+    const minimums = bag.values("atLeast").map((count) => count - 0.5);
+    if (!bag.takes("overUnder") && !minimums.length && !bag.has("bound", "beyond")) return null;
+    const line = lineAmong([...minimums, ...bag.values("number")]);
+    // On a whole number, "fewer than 6" and "Over 6: No" have no push, which our Under has.
+    const canPush = Number.isInteger(line);
+    const bound = agreed([
+        ...bag.values("bound"),
+        ...(canPush ? [] : bag.values("beyond")),
+        ...minimums.map(() => "over"),
+    ]);
+    const isDenied = !canPush && takeAgreed(bag, "answer") === "no";
+    return { pick: isDenied ? OPPOSITE[bound] : bound, line };
+}
+
+function takeCounted(bag) {
+    const counted = takeAgreed(bag, "count");
+    return (counted ?? "goals") === "goals" && bag.takes("goal") ? "goals" : counted;
+}
+
+export function total(bag) {
+    const counted = takeCounted(bag);
+    const threshold = takeThreshold(bag);
+    if (!threshold && (!counted || counted === "goals" || bag.has("side", "number"))) return null;
+    const team = takeAgreed(bag, "side");
+    const base = counted ?? "goals";
+    bag.take("asian");
+    if (base === "saves") bag.take("keeper");
+    if (base === "goals" && team) bag.take("scores");
+    const lacksTeam = bag.takes("team") && !team;
+    return {
+        base,
+        team,
+        ...threshold,
+        named: Boolean(counted) || bag.has("overUnder"),
+        doubts: lacksTeam ? ["market"] : [],
+    };
+}
+
+export function teamScores(bag) {
+    const team = takeAgreed(bag, "side");
+    if (!team || !bag.takes("scores")) return null;
+    bag.take("goal");
+    const isStatement = bag.tokens.some(({ isName }) => isName);
+    const answer = takeAgreed(bag, "answer") ?? (isStatement ? "yes" : null);
+    return { base: "goals", team, pick: { yes: "over", no: "under" }[answer], line: 0.5, named: true };
+}
+
+/** The one name in the bet, which may be printed twice. */
+export function takePlayer(bag) {
+    const names = bag.leftOver().filter(({ kind, text }) => kind === "words" && /\p{L}.*\p{L}.*\p{L}/u.test(text));
+    const [fullest] = names.toSorted((a, b) => b.text.length - a.text.length);
+    const isHim = ({ text }) => playerScore(playerProfile(text), playerProfile(fullest.text)) >= LIKELY;
+    if (!fullest || fullest.text.split(" ").length > 5 || !names.every(isHim)) return null;
+    bag.takeIf((token) => names.includes(token));
+    return fullest.text;
+}
+
+const takeYes = (bag) => bag.takeIf(({ value }) => value === "yes");
+
+function scorer(bag, threshold) {
+    const named = bag.values("scorer", "scores").filter(Boolean).map(Number);
+    if (threshold?.pick === "under") return null;
+    takeYes(bag);
+    const isRead = !threshold || (threshold.pick && threshold.line % 1 === 0.5);
+    const counts = threshold ? [...named, threshold.line + 0.5] : named;
+    return { base: "scorer", pick: "yes", line: isRead ? agreed(counts.length ? counts : [1]) : null };
+}
+
+function booking(bag, threshold) {
+    bag.take("booked");
+    if (!threshold) return { base: "player_card", pick: takeAgreed(bag, "answer") ?? "yes" };
+    return threshold.line === 0.5 ? { base: "player_card", pick: { over: "yes", under: "no" }[threshold.pick] } : null;
+}
+
+function playerMarket(bag) {
+    if (bag.takes("firstScorer")) {
+        takeYes(bag);
+        return { base: "first_scorer", pick: "yes" };
+    }
+    const counted = takeCounted(bag);
+    const threshold = takeThreshold(bag);
+    if (counted ? counted === "goals" : bag.has("scorer", "scores")) return scorer(bag, threshold);
+    if (counted ? counted === "cards" : bag.has("booked")) return booking(bag, threshold);
+    if (counted === "assists" && !threshold) {
+        return { base: "player_assists", pick: takeAgreed(bag, "answer") === "no" ? "under" : "over", line: 0.5 };
+    }
+    if (counted === "saves") bag.take("keeper");
+    return counted && { base: `player_${counted}`, ...threshold };
+}
+
+export function playerBet(bag) {
+    const player = takePlayer(bag);
+    const isAboutPlayer = bag.takes("player") || bag.has("scorer", "firstScorer", "booked");
+    const reading = (player || isAboutPlayer) && playerMarket(bag);
+    if (!reading) return null;
+    bag.takeIf(({ isName }) => isName && player);
+    // Beside "Over 1.5 Goals" alone, an unknown name is as likely a team or a heading as a scorer.
+    const isBare = reading.base === "scorer" && !isAboutPlayer && !bag.has("scores", "atLeast", "substitute");
+    return {
+        ...reading,
+        player,
+        withSubstitute: bag.takes("substitute"),
+        named: true,
+        doubts: isBare ? ["market"] : [],
+    };
+}

@@ -1,0 +1,59 @@
+import { agreed, lineAmong, signOf, takeAgreed } from "./bag.js";
+import { isWhole } from "./senses.js";
+
+const isStart = (token) => token.kind === "number" && (token.direction !== 0 || !isWhole(token) || token.value === 0);
+const amountOf = ({ value, direction }) => (direction < 0 ? 0 - value : value);
+
+/** A starting score, "0-1" or "(0:1)", as goals added to the home team. */
+function takeStartingScore(bag) {
+    const second = bag.tokens.findIndex(
+        (token, index) =>
+            token.lead === ":" &&
+            isWhole(token) &&
+            isWhole(bag.tokens[index - 1]) &&
+            !bag.tokens[index - 1].direction &&
+            token.value * bag.tokens[index - 1].value === 0,
+    );
+    const colonPair = second > 0 && !bag.has("asian") ? bag.tokens.slice(second - 1, second + 1) : [];
+    bag.takeIf((token) => colonPair.includes(token));
+    const [home, away] = takeAgreed(bag, "pair")?.split("-") ?? colonPair.map(({ value }) => value);
+    return home === undefined ? null : home - away;
+}
+
+/** The sign that a figure follows, and so belongs to: "Everton +1". */
+function ownerOf(start, signs, tokens) {
+    const owner = signs.findLast((sign) => sign.part === start.part && tokens.indexOf(sign) < tokens.indexOf(start));
+    const previous = tokens.slice(0, tokens.indexOf(start)).findLast(({ kind }) => kind !== "and");
+    const token = owner ?? (previous?.kind === "side" ? previous : null);
+    return token && signOf(token);
+}
+
+export function handicap(bag) {
+    const heads = bag.take("handicap", "asian");
+    if (!heads.length && !(bag.has("side") && bag.tokens.some(({ direction }) => direction))) return null;
+    const startingScore = takeStartingScore(bag);
+    const figures = bag.takeIf(isStart);
+    const signs = bag.takeIf(signOf);
+    const isThreeWay = bag.takes("result", "threeWay") || heads.some(({ value }) => value === "european");
+    bag.takeIf(({ text }) => text === "+");
+    bag.takeIf(({ kind, value }) => kind === "goal" || value === "goals");
+
+    const starts = figures.map((start) => ({ amount: amountOf(start), owner: ownerOf(start, signs, bag.tokens) }));
+    const owned = starts.filter(({ owner }) => owner);
+    const forHome = (owned.length ? owned : starts).map(({ amount, owner }) => (owner === "2" ? 0 - amount : amount));
+    const homeLine = startingScore ?? lineAmong(forHome);
+    // "Draw (Arsenal -1)" names a team only to say whose start it is.
+    const isDraw = signs.some(({ value }) => value === "X") && signs.every(({ kind }) => kind !== "number");
+    const pick = isDraw ? "X" : agreed(signs.map(signOf));
+    const named = heads.length > 0;
+
+    if (!bag.has("asian") && (isThreeWay || isDraw || Number.isInteger(homeLine ?? 0))) {
+        // Beside a bare "2", some bookmakers print the home team's start and others the away team's.
+        const isEitherWay = !bag.has("side") && owned.length === starts.length && owned[0]?.owner === "2";
+        const doubts = [!named && "market", isEitherWay && "line"].filter(Boolean);
+        return { base: "handicap", pick, line: homeLine, named, doubts };
+    }
+    const line = pick === "2" && homeLine !== null ? 0 - homeLine : homeLine;
+    const isEitherWay = pick === "2" && !owned.length && startingScore === null && line !== 0;
+    return { base: "asian_handicap", pick, line, named, doubts: isEitherWay ? ["line"] : [] };
+}

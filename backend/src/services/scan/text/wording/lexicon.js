@@ -1,0 +1,133 @@
+// The words of markets and picks, in Italian and English. A key is a kind of token, with its value after a colon.
+// Spaces in a phrase are optional when it is read, and "(a,b)" stands for each choice in turn.
+
+const MARKET_NAMES = {
+    result: `1x2|esito finale|(risultato,ris) finale|risultato|result|results|match (odds,betting,winner,outcome)|money line
+        |win draw win|wdw|winner|vincente (incontro,partita,match)|final result`,
+    doubleChance: "doppia chance|double chance|dc|d chance",
+    "doubleChance:1X": "dc in",
+    "doubleChance:X2": "dc out",
+    "doubleChance:12": "dc in/out",
+    drawNoBet:
+        "draw no bet|dnb|tie no bet|rimborso (in caso di,se,) (parita,pareggio)|pareggio (nessuna scommessa,rimborsato)",
+    bothScore: `(goal,gol) (/,) no (goal,gol)|(g,gg)/ng|gg ng|btts|bts|both (teams,team,) (to,) score|both teams will score
+        |entrambe (le squadre,) (segnano,a segno,in gol)|segnano entrambe (le squadre,)`,
+    overUnder: "u/o|o/u|uo|under (/,) over|over (/,) under|un/ov|ov/un",
+    range: "multi (gol,goal,goals)|multig|mg|(goal,goals) (range,band,bands)",
+    exactScore: "(risultato,ris,risult) esatto|(correct,exact) score",
+    halfFull: `(parziale,parz) (/,) (finale,fin)|(1,primo) tempo (/,) finale|1t/finale|pt/fin|ht (/,) ft|half time (/,) full time
+        |half/full (time,)|double result`,
+    oddEven: "pari (/,) dispari|dispari/pari|p/d|odd (/,or,) even|even (/,or,) odd",
+    handicap: "handicap|hand|hcp|hcap|handicap betting",
+    "handicap:european": "1x2 h|handicap europeo|european handicap|eh",
+    asian: "asian|asiatico|asiatici|ah|spread|2 way|testa a testa (con,) handicap|t/t handicap",
+    threeWay: "3 way|three way",
+    scorer: `marcatore|marc|(goal,) (scorer,scorers)|(any time,anytime) (goal,) (scorer,scorers)|to score (at,) any time
+        |(segna,marcatore) in qualsiasi momento`,
+    "scorer:2": "doppietta (o piu,)|brace",
+    "scorer:3": "tripletta (o piu,)|hat trick",
+    firstScorer: "(primo,1,1o) (marcatore,marc)|(first,1st) (goal,) scorer|first player to score",
+    scores: "segna|segnano|to score|scores|score",
+    booked: `ammonito|(to be,to get,) (booked,carded)|(to be,) shown a card|to (get,receive) a card|riceve (un,) cartellino`,
+    wins: "to win|win|wins|vince|vincente|vittoria",
+};
+
+const STATISTICS = {
+    goal: "goal|gol",
+    "count:goals": "goals|reti|goal line|somma (goal,gol)",
+    "count:corners": "corner|corners|corner kicks|angoli|angolo|(calci,calcio) (d,di,) angolo",
+    "count:cards": `card|cards|bookings|cartellini|cartellino|punti cartellini|ammonizioni|ammonizione`,
+    "count:shots": "shot|shots|tiri|tiro",
+    "count:shots_on_target": "(shot,shots) on (target,goal)|sot|(tiri,tiro) (in porta,nello specchio)",
+    "count:saves": "save|saves|parate|parata",
+    "count:fouls": "(foul,fouls) (committed,conceded,)|(falli,fallo) (commessi,commesso,fatti,)",
+    "count:assists": "assist|assists|to assist|any time assist",
+};
+
+const SCOPES = {
+    "half:1h": "(1,1o,primo) tempo|tempo 1|1t|pt|(1st,first) half|1h|half time|ht",
+    "half:2h": "(2,2o,secondo) tempo|tempo 2|2t|st|(2nd,second) half|2h",
+    fullTime:
+        "finale|full time|ft|t r|(tempi,tempo) (regolamentari,regolamentare)|(regular,normal) time|90 (min,mins,minutes,minuti)",
+    "side:home": "(squadra,squadra di,squadra in,) casa|(squadra,team,sq) 1|home (team,)",
+    "side:away": "(squadra,) (ospite,ospiti,trasferta,in trasferta)|(squadra,team,sq) 2|away (team,)",
+    team: "team|squadra",
+    player: "player|giocatore|giocat",
+    keeper: "goal keeper|keeper|portiere",
+    substitute: `(o,e,) (il suo,suo,) (sostituto,sost)|duo|super sub|sub on play on|or (his,) (substitute,sub,replacement)
+        |safe sub`,
+    extraTime: `(inc,incl,inclusi) (t s,suppl,supplementari,tempi supplementari)
+        |(inc,incl,including) (extra time,overtime,et,ot)`,
+};
+
+const PICKS = {
+    "sign:X": "x|draw|the draw|tie|pareggio",
+    "sign:1X": "1x",
+    "sign:X2": "x2",
+    "bound:over": "over|ov",
+    "bound:under": "under|un|u",
+    "beyond:over": "piu di|more than|oltre",
+    "beyond:under": "meno di|(less,fewer) than",
+    "answer:yes": "si|yes",
+    "answer:no": "no",
+    "both:gg": "gg|goal goal|gol gol",
+    "both:ng": "ng|no (goal,gol)",
+    "parity:odd": "dispari|odd",
+    "parity:even": "pari|even",
+    leastOf: "almeno|at least",
+    "atLeast:1": "almeno (un,uno,una)|at least one|one or more",
+    "atLeast:2": "almeno due|at least two|two or more",
+    "atLeast:3": "almeno tre|at least three|three or more",
+    orMore: "o piu|or more",
+    plus: "+",
+    slash: "/",
+    and: "&|and|e",
+    or: "or|oppure",
+    overOrOr: "o",
+};
+
+const FILLER = `esito|pick|tip|market|selection|mercato|pronostico|selezione|scommessa|segno|multi esiti|combo (chance,)|si/no|s/n
+    |yes/no|total|totals|totale|totali|tot|somma|numero|number|match|game|partita|incontro|nell incontro|alternative|alternate
+    |alt|line|max 2 per giocatore|to (have,make,record,commit,take,provide)|taken|made|realizza|effettua|effettuati
+    |effettuate|commette|fa|nel|nella|in|the|of|for|a|an|(inizia,) da|di|del|della|il|la|le|any time`;
+
+/** Words of bets that we do not settle, or that change the rule of one that we do. */
+const FOREIGN = `plus|piu|ultra|extra|quasi|vantaggio|1up|altro|altri|other|any other|nessuno|nessuna|nessun|none|neither
+    |no (goal,) scorer|ultimo|ultima|last|next|prossimo|primo|prima|first|1st|(segna goal,segna gol) 1|race|tempi|tempo|halves
+    |half|either|each|both|entrambe|entrambi|ogni|minuto|minuti|min|mins|minute|minutes|fascia|recupero|rigore|rigori|penalty
+    |penalties|espulso|espulsione|espulsioni|(sent,sending) off|(red,yellow) (card,cards)|rosso|rossi|gialli|giallo
+    |booking points|points|punti|fuorigioco|offside|offsides|rimesse|throw (in,ins)|(goal,free) (kick,kicks)|punizione|punizioni
+    |tackle|tackles|contrasti|passes|passaggi|dribbling|subiti|subisce|fouled|fouls (won,drawn,suffered)|palo|pali|traversa
+    |traverse|legni|woodwork|di testa|testa a testa|header|headed|destro|sinistro|(left,right) foot|fuori area|outside|inside|blocked
+    |off target|fuori|autogol|autogoal|autorete|own goal|sostituzione|sostituzioni|sostituti|substitution|panchina|allenatore
+    |manager|arbitro|var|margine|margin|scarto|to nil|(vince,vincente) a (0,zero)|clean sheet|porta inviolata|ribaltone|rimonta
+    |from behind|qualify|qualificazione|qualificata|passaggio turno|passa il turno|trophy|metodo|modalita|method|exact|exactly
+    |esatti|esatto|esattamente|most|highest|maggior|migliore|marcatori|loro|combinazione|gruppi|cluster|multiplo|scorecast
+    |wincast|(home,away) no bet|consecutivi|in a row|between|non|campo|sets|games|rebounds|yards|touchdown|runs|>|<`;
+
+const OUTRIGHT = `manif|manifestazione|antepost|outright|accoppiata|capocannoniere|top (goal,) scorer|retrocessione|relegated
+    |vincente (gruppo,girone,torneo,campionato)|(group,tournament,league) winner`;
+
+function expand(phrase) {
+    const choice = /\(([^)]*)\)/.exec(phrase);
+    if (!choice) return [phrase.replace(/\s+/g, " ").trim()];
+    return choice[1].split(",").flatMap((option) => expand(phrase.replace(choice[0], option)));
+}
+
+const groups = {
+    ...MARKET_NAMES,
+    ...STATISTICS,
+    ...SCOPES,
+    ...PICKS,
+    filler: FILLER,
+    foreign: FOREIGN,
+    outright: OUTRIGHT,
+};
+
+export const LEXICON = Object.entries(groups).flatMap(([key, phrases]) => {
+    const [kind, value] = key.split(":");
+    return phrases
+        .split("|")
+        .flatMap(expand)
+        .map((phrase) => ({ phrase, kind, value }));
+});

@@ -1,0 +1,97 @@
+// Markets on the score. Each reader gives `{ base, pick, line, team, named }`, or null when the bet is not its kind.
+// `named` says that the market was printed, and not only implied by its pick.
+import { agreed, distinct, eitherOf, takeAgreed, takePair, takeSigns } from "./bag.js";
+
+function result(bag) {
+    const named = bag.takes("result", "wins") || bag.has("fullTime", "half");
+    const signs = takeSigns(bag);
+    if ((!named && !signs.length) || signs.some((sign) => sign.length > 1)) return null;
+    bag.takeIf(({ kind, value }) => kind === "threeWay" || (value === "yes" && bag.has("wins")));
+    return { base: "result", pick: agreed(signs), named };
+}
+
+function doubleChance(bag) {
+    const named = bag.has("doubleChance");
+    const signs = [...takeSigns(bag), ...bag.values("doubleChance").filter(Boolean)];
+    const singles = distinct(signs.filter((sign) => sign.length === 1));
+    const doubles = signs.filter((sign) => sign.length === 2);
+    const isJoined = singles.length === 2 && (bag.takes("or") || named);
+    if (!named && !doubles.length && !isJoined) return null;
+    if (isJoined) bag.take("slash", "and");
+    bag.takeIf(({ kind, value }) => kind === "result" || kind === "wins" || value === "yes");
+    const pick = agreed([...doubles, ...(singles.length ? [eitherOf(singles)] : [])]);
+    // Under "1X2", a pick of two signs is more likely one sign and a speck.
+    const isOdd = bag.has("result") && !named && !isJoined;
+    return { base: "double_chance", pick, named: named || signs.length > 1, doubts: isOdd ? ["market", "pick"] : [] };
+}
+
+function drawNoBet(bag) {
+    if (!bag.takes("drawNoBet")) return null;
+    bag.take("result", "wins");
+    return { base: "draw_no_bet", pick: agreed(takeSigns(bag)), named: true };
+}
+
+function bothScore(bag) {
+    const named = bag.takes("bothScore");
+    const claims = bag.take("both", "goal").map(({ value }) => value !== "ng");
+    const answers = bag.values("answer").map((answer) => answer === "yes");
+    // "GOAL 1 TEMPO: SI" asks only whether anyone scores.
+    const asksForAnyGoal = bag.has("goal") && bag.has("half") && answers.length > 0;
+    if (!named && (!claims.length || asksForAnyGoal)) return null;
+    const [claim, answer] = [claims, answers].map((values) => (values.length ? agreed(values) : true));
+    const isRead = claims.length + answers.length > 0 && claim !== null && answer !== null;
+    // A builder's condition reads "Both Teams to Score", with no "Yes".
+    const isStatement = !claims.length && !answers.length && !bag.tokens.some(({ text }) => /\/|no|ng/i.test(text));
+    return {
+        base: "btts",
+        pick: isRead ? (claim === answer ? "yes" : "no") : null,
+        impliedPick: isStatement ? "yes" : null,
+        named,
+    };
+}
+
+function goalRange(bag) {
+    const isBand = bag.has("pair") && bag.tokens.some(({ value }) => value === "goals");
+    if (!bag.takes("range") && !isBand) return null;
+    bag.takeIf(({ kind, value }) => kind === "goal" || value === "goals" || value === "yes");
+    const team = takeAgreed(bag, "side");
+    if (team) bag.take("team");
+    return { base: "multigoal", team, pick: takePair(bag), named: true };
+}
+
+function exactScore(bag) {
+    if (!bag.takes("exactScore")) return null;
+    const goals = takePair(bag)?.split("-").map(Number);
+    // British slips name the winner, and put his goals first.
+    if (takeAgreed(bag, "side") === "away") goals?.sort((a, b) => a - b);
+    if (goals && goals[0] === goals[1]) bag.takeIf(({ value }) => value === "X");
+    return { base: "correct_score", pick: goals?.join("-"), named: true };
+}
+
+function halfAndFull(bag) {
+    const named = bag.takes("halfFull");
+    const isSlashed = bag.takes("slash");
+    const signs = [...[...takeSigns(bag), ...bag.values("pair")].join("").replace("-", "")];
+    if (!named && !(isSlashed && signs.length === 2)) return null;
+    if (named) bag.take("result");
+    return { base: "ht_ft", pick: signs.join("/"), named, doubts: !named && bag.has("side") ? ["market", "pick"] : [] };
+}
+
+function oddOrEven(bag) {
+    const named = bag.takes("oddEven");
+    const parities = bag.values("parity");
+    if (!named && !parities.length) return null;
+    bag.takeIf(({ kind, value }) => kind === "goal" || value === "goals");
+    return { base: "odd_even", team: takeAgreed(bag, "side"), pick: agreed(parities), named };
+}
+
+export const OUTCOME_READERS = [
+    result,
+    doubleChance,
+    drawNoBet,
+    bothScore,
+    goalRange,
+    exactScore,
+    halfAndFull,
+    oddOrEven,
+];

@@ -1,0 +1,93 @@
+import { marketCode, parseMarket } from "@novanta/rules/markets/codes.js";
+import { isPlausibleLine, isValidLine, needsLine } from "@novanta/rules/markets/lines.js";
+import { bagOf } from "./bag.js";
+import { combo } from "./combos.js";
+import { playerBet, takePlayer, teamScores, total } from "./counts.js";
+import { handicap } from "./handicaps.js";
+import { OUTCOME_READERS } from "./outcomes.js";
+import { meaningsOf } from "./senses.js";
+import { looksMisread } from "./spelling.js";
+
+const READERS = [...OUTCOME_READERS, handicap, total, teamScores, combo, playerBet];
+const PICK_KINDS = ["answer", "bound", "beyond", "sign", "side", "both", "parity", "pair", "atLeast"];
+const LONGEST_WORDS = 300;
+
+export const BLANK_BET = {
+    market: null,
+    pick: null,
+    line: null,
+    player: null,
+    withSubstitute: false,
+    words: null,
+    doubts: { market: "unreadable", pick: "unreadable" },
+};
+
+function attempt(reader, tokens) {
+    const bag = bagOf(tokens);
+    const reading = reader(bag);
+    if (!reading) return null;
+    const [half] = bag.tokens.filter(({ kind }) => kind === "half").map(({ value }) => value);
+    bag.takeIf(({ kind, value }) => (half ? value === half : kind === "fullTime"));
+    const market = marketCode({ ...reading, half });
+    return parseMarket(market) && { ...reading, market, leftOver: bag.leftOver() };
+}
+
+/** A reading as a bet. `doubts` gives a cause for each field that is absent or must not be trusted. */
+function betOf(reading, isCondition) {
+    const { market, player = null, withSubstitute = false, named } = reading;
+    const rules = parseMarket(market);
+    const printedPick = reading.pick ?? reading.impliedPick;
+    const pick = printedPick && rules.isPick(printedPick) ? printedPick : null;
+    const hasLine = needsLine(market, pick);
+    const line = hasLine && isValidLine(market, reading.line) ? reading.line : null;
+    const doubts = Object.fromEntries((reading.doubts ?? []).map((field) => [field, "ambiguous"]));
+    if (!pick || (!reading.pick && !isCondition)) doubts.pick = "unreadable";
+    if (hasLine && !isPlausibleLine(market, line)) doubts.line = line === null ? "unreadable" : "implausible";
+    if (rules.player && !player) doubts.player = "unreadable";
+    return { market, pick, line, player, withSubstitute, named, doubts };
+}
+
+function isSpeck({ kind, text }) {
+    if (kind === "words") return looksMisread(text);
+    return kind === "number" || (text.length === 1 && ["sign", "bound", "slash"].includes(kind));
+}
+
+function otherBet(tokens, words) {
+    const bag = bagOf(tokens);
+    const isAboutPlayer = bag.has("scorer", "firstScorer", "scores", "booked", "count", "substitute", "player");
+    const player = isAboutPlayer ? takePlayer(bag) : null;
+    return { ...BLANK_BET, market: "other", pick: words, player, named: bag.has("foreign", "outright"), doubts: {} };
+}
+
+function interpret(tokens, words, isCondition) {
+    const [closest] = READERS.map((reader) => attempt(reader, tokens))
+        .filter(Boolean)
+        .sort((a, b) => a.leftOver.length - b.leftOver.length);
+    if (!closest) return tokens.every(isSpeck) ? BLANK_BET : otherBet(tokens, words);
+    const { leftOver } = closest;
+    const bet = betOf(closest, isCondition);
+    if (leftOver.length === 0) return bet;
+    if (leftOver.length <= 2 && leftOver.every(isSpeck)) {
+        return {
+            ...bet,
+            doubts: { ...BLANK_BET.doubts, ...(bet.line !== null && { line: "unreadable" }), ...bet.doubts },
+        };
+    }
+    const differsOnlyInTime = leftOver.every(({ kind }) => kind === "extraTime") && !Object.keys(bet.doubts).length;
+    return { ...otherBet(tokens, words), ...(differsOnlyInTime && { named: true, inNormalTime: bet }) };
+}
+
+/**
+ * Reads the printed parts of one bet. A market is ours only when every word is accounted for; otherwise it is
+ * `other`, or in doubt where what is left over looks like a misreading. `isCondition` is for a builder's legs.
+ */
+export function readBet(parts, { sideOf, isCondition = false } = {}) {
+    const tokens = meaningsOf(parts.join("\n"), sideOf);
+    const words = parts.join(" ").slice(0, LONGEST_WORDS);
+    return {
+        ...interpret(tokens, words, isCondition),
+        words: words || null,
+        hasPick: tokens.some(({ kind }) => PICK_KINDS.includes(kind)),
+        isOutright: tokens.some(({ kind }) => kind === "outright"),
+    };
+}

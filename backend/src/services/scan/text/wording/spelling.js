@@ -1,0 +1,28 @@
+import { distance } from "fastest-levenshtein";
+import { fold } from "../../../names/fold.js";
+import { LEXICON } from "./lexicon.js";
+
+const WORDS = new Set(
+    LEXICON.flatMap(({ phrase }) => [...phrase.split(/[ /]/), phrase.replaceAll(" ", "")]).filter((word) =>
+        /^[a-z]{4,}$/.test(word),
+    ),
+);
+
+const neighboursOf = (word) =>
+    [...WORDS].filter((known) => Math.abs(known.length - word.length) <= 1 && distance(known, word) === 1);
+
+/** Mends a long word that is one letter from a single word of the lexicon. A shorter one could be a name. */
+export function mendSpelling(text) {
+    return text.replace(/\p{L}{7,}/gu, (printed) => {
+        const word = fold(printed);
+        const neighbours = WORDS.has(word) ? [] : neighboursOf(word);
+        // A letter too many at either end may be a word of its own whose space was lost: "FINALEX".
+        return neighbours.length === 1 && !word.includes(neighbours[0]) ? neighbours[0] : printed;
+    });
+}
+
+/** Whether an unknown word is more likely a misreading than a word that we lack. */
+export function looksMisread(printed) {
+    const word = fold(printed).replaceAll(" ", "");
+    return word.length <= 3 || !/[aeiouy]/.test(word) || neighboursOf(word).length > 0;
+}
