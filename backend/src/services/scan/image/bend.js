@@ -1,0 +1,81 @@
+import { solve } from "ml-matrix";
+import { boxOfBand, enclose } from "./boxes.js";
+import { clamp, sum } from "./numbers.js";
+
+// The slope of the text is a polynomial over the page. Each term is [power of x, power of y].
+const TERMS = [0, 1, 2, 3]
+    .flatMap((across) => [0, 1, 2, 3].map((down) => [across, down]))
+    .filter(([a, b]) => a + b <= 4);
+const STIFFNESS = 0.02;
+const OUTLIER_SLOPE = 0.03;
+const ROUNDS = 5;
+const MESH = 16;
+
+function slopesAlong({ spine }) {
+    return spine.slice(1).map((point, at) => ({
+        x: (point.x + spine[at].x) / 2,
+        y: (point.y + spine[at].y) / 2,
+        slope: (point.y - spine[at].y) / (point.x - spine[at].x),
+        trust: spine.length > 2 ? 1 : 0.3,
+    }));
+}
+
+/** Least squares, repeated with less and less weight on the samples that disagree. */
+function fitRobustly(samples) {
+    let weights = samples.map(({ trust }) => trust);
+    let factors;
+    for (let round = 0; round < ROUNDS; round++) {
+        const weighted = (value) => sum(samples.map((sample, at) => weights[at] * value(sample)));
+        const normal = TERMS.map(([across, down], row) =>
+            TERMS.map((_, column) => {
+                const penalty = row === column ? STIFFNESS * (0.1 + (across + down) ** 2) : 0;
+                return weighted(({ terms }) => terms[row] * terms[column]) + penalty;
+            }),
+        );
+        const targets = TERMS.map((_, row) => [weighted(({ terms, slope }) => terms[row] * slope)]);
+        factors = solve(normal, targets).to1DArray();
+        weights = samples.map(({ terms, slope, trust }) => {
+            const error = slope - sum(terms.map((term, at) => term * factors[at]));
+            return trust / (1 + (error / OUTLIER_SLOPE) ** 2);
+        });
+    }
+    return factors;
+}
+
+/**
+ * How perspective and curl bend a page's lines, learned from the spines of its bands.
+ * Gives `drop(x, y)`: how far the line that crosses the page's middle at height y has fallen when it reaches x.
+ */
+export function fitBend(bands) {
+    const box = enclose(bands.map(boxOfBand));
+    const across = (x) => clamp((2 * (x - box.x)) / box.width - 1, -1.1, 1.1);
+    const down = (y) => clamp((2 * (y - box.y)) / box.height - 1, -1.1, 1.1);
+    const slopes = bands.flatMap(slopesAlong).filter(({ slope }) => Math.abs(slope) < 0.5);
+
+    function fitWith(drop) {
+        const termsAt = ({ x, y }) => TERMS.map(([a, b]) => across(x) ** a * down(y - drop(x, y)) ** b);
+        const factors = fitRobustly(slopes.map((sample) => ({ ...sample, terms: termsAt(sample) })));
+        return (x, y) => {
+            const integrals = TERMS.map(([a, b], at) => (factors[at] * across(x) ** (a + 1) * down(y) ** b) / (a + 1));
+            return (sum(integrals) * box.width) / 2;
+        };
+    }
+
+    // A sample belongs to the height at which its line crosses the middle, and only a first fit can tell that.
+    return fitWith(fitWith(() => 0));
+}
+
+/** `drop` for points measured from a frame's corner, sampled on a mesh so that it is quick enough for every pixel. */
+export function onMesh(drop, frame) {
+    const columns = Math.ceil(frame.width / MESH) + 2;
+    const mesh = Float32Array.from({ length: columns * (Math.ceil(frame.height / MESH) + 2) }, (_, at) =>
+        drop(frame.x + (at % columns) * MESH, frame.y + Math.floor(at / columns) * MESH),
+    );
+    return (x, y) => {
+        const at = ((y / MESH) | 0) * columns + ((x / MESH) | 0);
+        const across = x / MESH - ((x / MESH) | 0);
+        const upper = mesh[at] + (mesh[at + 1] - mesh[at]) * across;
+        const lower = mesh[at + columns] + (mesh[at + columns + 1] - mesh[at + columns]) * across;
+        return upper + (lower - upper) * (y / MESH - ((y / MESH) | 0));
+    };
+}

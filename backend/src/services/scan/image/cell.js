@@ -1,0 +1,84 @@
+import { shapeOf } from "./glyphs.js";
+import { maxBy, sum } from "./numbers.js";
+import { withoutPen } from "./pen.js";
+import { cutStrip, edgeWidth, inBlackOnWhite, isStruck, measureStrip } from "./strip.js";
+import { splitWords } from "./words.js";
+
+const SURE = 0.9;
+const SURE_LETTER = 0.7;
+const MIN_DIGIT_LIKELIHOOD = 0.7;
+const MIN_LETTER_LIKELIHOOD = 0.4;
+const SHORT_CELL_GLYPHS = 7;
+
+// Different ways to show a band to the network. What it misreads in one it seldom misreads alike in another.
+const VIEWS = [
+    (sheet, band) => cutStrip(sheet, padded(band, 0.2, 0)),
+    (sheet, band) => inBlackOnWhite(measureStrip(cutStrip(sheet, padded(band, 0.5, 0.1), 1.35))),
+    (sheet, band) => withoutPen(cutStrip(sheet, padded(band, 0.3, -0.08), 1.1)),
+];
+
+function padded(band, along, across) {
+    return { ...band, length: band.length + along * band.thickness, thickness: band.thickness * (1 + across) };
+}
+
+const isSignificant = ({ character }) => /[\p{L}\d]/u.test(character);
+const isNumeric = ({ text }) => /\d/.test(text) && !/\p{L}{3}/u.test(text);
+const weakestOf = (word) => Math.min(1, ...word.glyphs.filter(isSignificant).map(({ likelihood }) => likelihood));
+
+async function readView(networks, strip) {
+    const measures = measureStrip(strip);
+    const glyphs = await networks.recognise(strip);
+    const words = splitWords(glyphs, measures);
+    return { measures, glyphs, words, shape: words.map(({ text }) => shapeOf(text)).join("") };
+}
+
+function deservesSecondLook({ words, glyphs }) {
+    const isShort = glyphs.length <= SHORT_CELL_GLYPHS;
+    return words.some((word) => (isNumeric(word) ? isShort || weakestOf(word) < SURE : weakestOf(word) < SURE_LETTER));
+}
+
+const votesFor = (word, readings) => readings.filter(({ shape }) => shape.includes(shapeOf(word.text))).length;
+
+function bestOf(readings) {
+    return maxBy(readings, ({ shape, glyphs }) => {
+        const agreeing = readings.filter((other) => other.shape === shape).length;
+        return shape ? 100 * agreeing + sum(glyphs.map(({ likelihood }) => likelihood - 0.85)) : 0;
+    });
+}
+
+function isInDoubt(word, readings) {
+    const floor = isNumeric(word) || word.text.length === 1 ? MIN_DIGIT_LIKELIHOOD : MIN_LETTER_LIKELIHOOD;
+    return weakestOf(word) < floor || votesFor(word, readings) <= readings.length / 2;
+}
+
+/**
+ * Reads one band: once when it is plain, and in up to three views when it is not, or may be a price.
+ * Gives its `words`, each `{ text, struck, doubtful, softness }`, and what its ink looks like.
+ */
+export async function readCell(networks, sheet, band) {
+    const read = (view) => readView(networks, VIEWS[view](sheet, band));
+    const readings = [await read(0)];
+    if (deservesSecondLook(readings[0])) readings.push(await read(1));
+    if (readings.at(-1).shape !== readings[0].shape) readings.push(await read(2));
+
+    const best = bestOf(readings);
+    const [{ measures }] = readings;
+    const columnOf = (glyph) => Math.round((glyph.x * measures.width) / best.measures.width);
+    const softness = (from, to) => edgeWidth(measures, from, to) * band.thickness;
+    const reach = measures.height / 4;
+    return {
+        band,
+        words: best.words.map((word) => ({
+            text: word.text,
+            struck:
+                word.glyphs.length > 2 && isStruck(measures, columnOf(word.glyphs[0]), columnOf(word.glyphs.at(-1))),
+            doubtful: isInDoubt(word, readings),
+            softness: softness(columnOf(word.glyphs[0]) - reach, columnOf(word.glyphs.at(-1)) + reach),
+        })),
+        confidence: Math.min(1, ...best.words.map(weakestOf)),
+        softness: softness(),
+        ground: measures.ground,
+        contrast: measures.contrast,
+        lightInk: measures.lightInk,
+    };
+}

@@ -1,0 +1,40 @@
+import sharp from "sharp";
+import { fillDips } from "./morphology.js";
+import { quantile } from "./numbers.js";
+import { brightnessOf, resized } from "./raster.js";
+import { cutStrip, measureStrip } from "./strip.js";
+
+// In pixels of a copy of the sheet in which a line of text is this high.
+const LINE = 8;
+const PAPER_REACH = [1, 3, 6];
+const MAX_GAIN = 2.5;
+const SHADOW = 0.75;
+// Colours can be told from a much narrower strip than text can.
+const SQUEEZE = 0.2;
+
+/** Whether the bands are dark print on paper that is unevenly lit. */
+export function isShadowed(photo, bands) {
+    const strips = bands.map((band) => measureStrip(cutStrip(photo, band, SQUEEZE)));
+    const levels = strips.filter(({ lightInk }) => !lightInk).map(({ ground: [, green] }) => green);
+    return levels.length > strips.length / 2 && Math.min(...levels) < SHADOW * Math.max(...levels);
+}
+
+/** A sheet of dark print with its shadows lifted, by the brightness of the bare paper around each pixel. */
+export async function liftShadows(sheet, lineHeight) {
+    const view = await resized(sheet, LINE / lineHeight);
+    const paper = fillDips(brightnessOf(view), [1, view.width], PAPER_REACH);
+    const lit = quantile(paper, 0.9);
+    const gains = Float32Array.from({ length: 256 }, (_, level) => Math.min(MAX_GAIN, Math.max(1, lit / level)));
+    const levels = await sharp(paper, { raw: { width: view.width, height: view.height, channels: 1 } })
+        .resize(sheet.width, sheet.height, { fit: "fill", kernel: "linear" })
+        .toColourspace("b-w")
+        .raw()
+        .toBuffer();
+
+    const data = new Uint8ClampedArray(sheet.data);
+    for (let pixel = 0; pixel < levels.length; pixel++) {
+        const gain = gains[levels[pixel]];
+        for (let at = pixel * 3; gain > 1 && at < pixel * 3 + 3; at++) data[at] *= gain;
+    }
+    return { ...sheet, data };
+}

@@ -1,0 +1,18 @@
+export const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
+
+export const sum = (values) => values.reduce((total, value) => total + value, 0);
+
+export function quantile(values, share) {
+    const sorted = Float32Array.from(values).sort();
+    return sorted[Math.round((sorted.length - 1) * share)];
+}
+
+export const median = (values) => quantile(values, 0.5);
+
+export function maxBy(items, score) {
+    const scores = items.map(score);
+    return items[scores.indexOf(Math.max(...scores))];
+}
+
+/** The whole numbers from `first` to `last`, both included. */
+export const range = (first, last) => Array.from({ length: last - first + 1 }, (_, at) => first + at);

@@ -1,0 +1,97 @@
+import { fitBend } from "./bend.js";
+import { sum } from "./numbers.js";
+import { cutUpright, fromRaster, toRaster } from "./raster.js";
+
+// Sizes are in pixels of a thumbnail in which a line of text is this high.
+const LINE = 4;
+const EDGE_REACH = 3;
+const EDGE_CONTRAST = 0.07;
+const MIN_EDGE_LENGTH = 8 * LINE;
+const MAX_LEAN = 0.2;
+const CLUTTER = 6;
+const MAX_ALIGNED_SHARE = 0.65;
+
+/** Marks the pixels where, with the text wiped away, the brightness changes from left to right. */
+async function brightnessSteps(thumbnail) {
+    const { data, width, height } = await toRaster(
+        fromRaster(thumbnail).median(Math.min(2 * LINE - 1, thumbnail.width, thumbnail.height)),
+    );
+    const steps = new Uint8Array(width * height).map((_, pixel) => {
+        const x = pixel % width;
+        const before = data[(pixel - Math.min(x, EDGE_REACH)) * 3 + 1];
+        const after = data[(pixel + Math.min(width - 1 - x, EDGE_REACH)) * 3 + 1];
+        return Math.abs(after - before) > 4 + EDGE_CONTRAST * Math.max(after, before);
+    });
+    return { steps, width, height };
+}
+
+/** The longest straight, nearly upright run of steps on a line through a point, or null. */
+function edgeThrough({ steps, width, height }, point, inward) {
+    let best = { score: MIN_EDGE_LENGTH };
+    for (let lean = -MAX_LEAN; lean <= MAX_LEAN; lean += 0.02) {
+        for (let y = 0, top = 0, score = 0; y < height; y++) {
+            const x = Math.round(point.x + lean * (y - point.y));
+            score += x >= 0 && x < width && steps[y * width + x] ? 1 : -1;
+            if (score <= 0) {
+                score = 0;
+                top = y;
+            }
+            if (score > best.score && top < point.y && y > point.y) best = { score, top, bottom: y, lean };
+        }
+    }
+    if (best.lean === undefined) return null;
+    return { ...best, depthOf: ({ x, y }) => inward * (x - point.x - best.lean * (y - point.y)) };
+}
+
+const isAlongside = ({ top, bottom }, { y }) => y > top && y < bottom;
+const beyond = (edge, bands) => bands.filter((band) => isAlongside(edge, band) && edge.depthOf(band) <= 0);
+
+/** A fold, a shadow or a tinted column is an edge too, but text crosses it or carries on level beyond it. */
+function isSideOfPaper(edge, bands) {
+    const { depthOf } = edge;
+    const alongside = bands.filter((band) => isAlongside(edge, band));
+    const inside = alongside.filter((band) => depthOf(band) > 0 && band.length > 3 * LINE);
+    const outside = beyond(edge, bands);
+    const crossing = alongside.filter((band) => Math.abs(depthOf(band)) < band.length / 2 - 1.5 * LINE);
+    const aligned = outside.filter((band) => inside.some(({ level }) => Math.abs(level - band.level) < LINE / 6));
+    return crossing.length <= outside.length / 8 && aligned.length <= MAX_ALIGNED_SHARE * outside.length;
+}
+
+/** Walks outward from the middle of the text to the first edge with nothing of the slip beyond it. */
+function findSide(map, bands, middle, inward) {
+    const edges = [];
+    for (let x = middle.x; x > 0 && x < map.width; x -= inward)
+        edges.push(edgeThrough(map, { x, y: middle.y }, inward));
+    const isStrongest = (edge, at) =>
+        edges.slice(at + 1, at + 1 + EDGE_REACH).every((next) => !next || next.score <= 1.1 * edge.score);
+    return edges.find((edge, at) => edge && isStrongest(edge, at) && isSideOfPaper(edge, bands));
+}
+
+/**
+ * Tells a slip from the print that it lies on, such as an odds sheet, by the paper's sides.
+ * `frame` and `bands` are upright, as in `cutUpright`. Gives a test of whether a band is on the slip.
+ */
+export async function findPaper(photo, { angle, lineHeight }, frame, bands) {
+    const scale = LINE / lineHeight;
+    const shrink = ({ x, y, length }) => ({
+        x: (x - frame.x) * scale,
+        y: (y - frame.y) * scale,
+        length: length * scale,
+    });
+    const drop = fitBend(bands);
+    const small = bands.map((band) => ({ ...shrink(band), level: (band.y - drop(band.x, band.y)) * scale }));
+    const meanOf = (axis) =>
+        sum(small.map((band) => band[axis] * band.length ** 2)) / sum(small.map(({ length }) => length ** 2));
+
+    const map = await brightnessSteps(cutUpright(photo, angle, frame, scale));
+    const middle = { x: meanOf("x"), y: meanOf("y") };
+    const sides = [1, -1].map((inward) => findSide(map, small, middle, inward)).filter(Boolean);
+    const cluttered = sides.some((side) => beyond(side, small).length >= CLUTTER);
+    return (band) => {
+        const place = shrink(band);
+        const alongside = sides.filter((side) => isAlongside(side, place));
+        // A side can fade into the table before the paper ends, so a long line beyond its ends is kept.
+        if (cluttered && alongside.length === 0 && band.length < 4 * band.thickness) return false;
+        return (cluttered ? sides : alongside).every(({ depthOf }) => depthOf(place) > 0);
+    };
+}

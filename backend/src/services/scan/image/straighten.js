@@ -1,0 +1,57 @@
+import { fitBend, onMesh } from "./bend.js";
+import { boxOfBand, enclose, grow, inPixels, intersect } from "./boxes.js";
+import { detectBands } from "./detect.js";
+import { fitLean } from "./lean.js";
+import { quantile } from "./numbers.js";
+import { orient, runsAlong } from "./orient.js";
+import { findPaper } from "./paper.js";
+import { cutUpright } from "./raster.js";
+
+const SURVEY_PIXELS = 480_000;
+const SURVEY_MIN_WIDTH = 320;
+const MARGIN_LINES = 5;
+// The network reads lines 48 pixels high, so larger ones gain nothing.
+const MAX_LINE_HEIGHT = 56;
+const MAX_SHEET_PIXELS = 7_000_000;
+
+function turn({ x, y }, angle) {
+    return { x: x * Math.cos(angle) + y * Math.sin(angle), y: y * Math.cos(angle) - x * Math.sin(angle) };
+}
+
+/**
+ * Takes a quick look at a photo and gives its `sheet`: the slip's text, upright and with level lines. With it come
+ * its usual `lineHeight` and whether it is `shadowed`. Null when the photo has no text.
+ */
+export async function straighten(networks, photo) {
+    const surveyScale = Math.max(
+        Math.sqrt(SURVEY_PIXELS / (photo.width * photo.height)),
+        Math.min(1, SURVEY_MIN_WIDTH / photo.width),
+    );
+    const found = await detectBands(networks, photo, Math.min(surveyScale, 2));
+    const pose = await orient(networks, photo, found);
+    if (!pose) return null;
+
+    const { angle, lineHeight } = pose;
+    const corners = [0, photo.width].flatMap((x) => [0, photo.height].map((y) => turn({ x, y }, angle)));
+    const whole = enclose(corners.map((corner) => ({ ...corner, width: 0, height: 0 })));
+    const upright = found
+        .filter((band) => runsAlong(band, angle))
+        .map((band) => ({ ...band, ...turn(band, angle), spine: band.spine.map((point) => turn(point, angle)) }));
+    const isOnPaper = await findPaper(photo, pose, whole, upright);
+    const bands = upright.filter(isOnPaper);
+    if (bands.length === 0) return null;
+
+    const drop = fitBend(bands);
+    const drops = bands.flatMap(({ spine }) => spine).map(({ x, y }) => Math.abs(drop(x, y)));
+    // A screenshot is flat already, and resampling would only soften it.
+    const bent = quantile(drops, 0.95) > lineHeight / 6;
+    const text = grow(enclose(bands.map(boxOfBand)), lineHeight * MARGIN_LINES);
+    const frame = inPixels(intersect(text, grow(whole, 0, bent ? lineHeight : 0)));
+    const scale = Math.min(1, MAX_LINE_HEIGHT / lineHeight, Math.sqrt(MAX_SHEET_PIXELS / (frame.width * frame.height)));
+    const shift = fitLean(bands, lineHeight);
+    const sheet = cutUpright(photo, angle, frame, scale, {
+        shift,
+        drop: bent ? onMesh((x, y) => drop(x + shift(x, y), y), frame) : undefined,
+    });
+    return { sheet, lineHeight: lineHeight * scale, shadowed: pose.shadowed };
+}

@@ -1,0 +1,77 @@
+import { grow, intersect } from "./boxes.js";
+import { median } from "./numbers.js";
+
+const BLURRED_SOFTNESS = 1.7;
+// Edges narrower than this share of a line's height are sharp, however much sharper the rest of the page is.
+const SHARP_EDGE = 0.11;
+const PRICE = /^[@+-]?\d[\d.,/]+$/;
+const CERTAIN = 0.9;
+const HIGHLIGHT_DISTANCE = 45;
+
+const textOf = (words) => words.map(({ text }) => text).join(" ");
+
+/** What the page's text usually looks like. Blur, faintness and colour are all judged against it. */
+export function usualInk(cells) {
+    const usual = (measure) => median(cells.map(measure));
+    return {
+        lineHeight: usual(({ band }) => band.thickness),
+        softness: usual(({ softness }) => softness),
+        contrast: usual(({ contrast }) => contrast),
+        lightInk: usual(({ lightInk }) => lightInk) === 1,
+    };
+}
+
+/** An icon comes out as nothing, or as a character or two in doubt. */
+export const isLegible = ({ words }) => textOf(words).length > 2 || words.some(({ doubtful }) => !doubtful);
+
+/** Whether ink that the detector passed over is surely text. A lone letter counts if a slip has a use for it. */
+export function isCertain({ words, confidence }) {
+    return /[\dXxF]|\p{L}{2}/u.test(textOf(words)) && confidence > CERTAIN && words.every(({ doubtful }) => !doubtful);
+}
+
+export function isBlurred({ softness }, usual, height = usual.lineHeight) {
+    return softness > Math.max(BLURRED_SOFTNESS * usual.softness, SHARP_EDGE * height);
+}
+
+/** A smudge that touches an end of a cell may hide the rest of the word there. */
+function cutWords(words, box, smudges) {
+    const middle = grow(box, 0, -box.height / 3);
+    return smudges
+        .filter(
+            (smudge) => intersect(middle, smudge).width > 0 && intersect(middle, smudge).height >= middle.height - 1,
+        )
+        .map((smudge) => (smudge.x < box.x ? words[0] : words.at(-1)));
+}
+
+const isStruckPrice = ({ text, struck }) => struck && PRICE.test(text);
+
+/**
+ * A cell as a page gives it. `doubts` are the words that may be misread or cut. A price that is struck out in favour
+ * of the next word is left out.
+ */
+export function describeCell({ words: read, confidence, ground }, box, smudges, usual) {
+    const struck = read.every(isStruckPrice);
+    const words = read.filter((word, at) => !(isStruckPrice(word) && PRICE.test(read[at + 1]?.text)));
+    const cut = cutWords(words, box, smudges);
+    const doubts = words.filter((word) => word.doubtful || cut.includes(word) || isBlurred(word, usual, box.height));
+    const doubtful = doubts.length > 0;
+    return {
+        text: textOf(words),
+        box,
+        confidence,
+        doubtful,
+        doubts: doubts.map(({ text }) => text),
+        struck: struck,
+        ground,
+    };
+}
+
+/** Marks the one cell of a line, such as a chosen tab, that stands on a more vivid ground than all the others. */
+export function markHighlights({ box, cells }) {
+    const vividness = ({ ground }) => Math.max(...ground) - Math.min(...ground);
+    const standsOut = (cell) =>
+        cells.length > 1 &&
+        cells.every((other) => other === cell || vividness(cell) > vividness(other) + HIGHLIGHT_DISTANCE);
+    const highlights = cells.map(standsOut);
+    return { box, cells: cells.map(({ ground, ...cell }, at) => ({ ...cell, highlighted: highlights[at] })) };
+}

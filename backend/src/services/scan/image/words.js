@@ -1,0 +1,50 @@
+import { median } from "./numbers.js";
+import { isSlash, widestGap } from "./strip.js";
+
+// How much wider than the usual gap between letters a space is, as a share of the strip's height.
+const SPACE_WIDTHS = { hinted: 0.05, plain: 0.13, besideNarrow: 0.32 };
+const WIDE_SPACE = 0.52;
+// The network learned from Chinese, which has no spaces, so a faint hint of one counts.
+const SPACE_HINT = 0.02;
+const SURE_SPACE = 0.5;
+// In a typewriter face these leave a gap beside them that is no space.
+const NARROW = /[.,:;'|!()1Iil°-]/;
+// From a digit to its first decimal is two letters' widths; with a space between, three.
+const DECIMAL_SPAN = 2.6;
+const LONE_DECIMAL = /^\D*\d+[.,]\d\d$/;
+
+const textOf = (glyphs) => glyphs.map(({ character }) => character).join("");
+
+/** Weighs the network's hints against the gaps in the ink, since each alone both loses and invents spaces. */
+function spacesBefore(glyphs, measures) {
+    const gaps = glyphs.slice(1).map(({ x }, at) => widestGap(measures, glyphs[at].x, x) / measures.height);
+    const usualGap = median(gaps);
+    const pitch = median(glyphs.slice(1).map(({ x }, at) => x - glyphs[at].x));
+    return glyphs.map(({ character, space, x }, at) => {
+        if (at === 0) return true;
+        const isDecimal = at > 1 && /\d[.,]\d/.test(textOf(glyphs.slice(at - 2, at + 1)));
+        if (isDecimal && (LONE_DECIMAL.test(textOf(glyphs)) || x - glyphs[at - 2].x < DECIMAL_SPAN * pitch))
+            return false;
+        const unhinted = NARROW.test(character + glyphs[at - 1].character) ? "besideNarrow" : "plain";
+        const needed = usualGap + SPACE_WIDTHS[space > SPACE_HINT ? "hinted" : unhinted];
+        return space > SURE_SPACE || gaps[at - 1] > Math.min(WIDE_SPACE, needed);
+    });
+}
+
+/** The network reads 4/6 as 416, and is sure of it. The stroke's slant tells them apart. */
+function withSlashes(glyphs, measures) {
+    if (!/^\W?\d\d?[1Il]\d\d?\W?$/.test(textOf(glyphs))) return glyphs;
+    const isInner = (at) => at > 0 && at < glyphs.length - 1;
+    return glyphs.map((glyph, at) =>
+        isInner(at) && glyph.shape === "1" && isSlash(measures, glyph.x) ? { ...glyph, character: "/" } : glyph,
+    );
+}
+
+/** Groups a strip's glyphs into words, `{ text, glyphs }`. */
+export function splitWords(glyphs, measures) {
+    const groups = [];
+    spacesBefore(glyphs, measures).forEach((spaced, at) =>
+        spaced ? groups.push([glyphs[at]]) : groups.at(-1).push(glyphs[at]),
+    );
+    return groups.map((group) => ({ text: textOf(withSlashes(group, measures)), glyphs: group }));
+}

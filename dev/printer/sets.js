@@ -1,0 +1,86 @@
+import { inventFixtures, inventSlip } from "./invent.js";
+import { HELD_OUT_RECEIPTS } from "./layouts/held-out.js";
+import { RECEIPTS } from "./layouts/receipts.js";
+import { SCREENS } from "./layouts/screens.js";
+import { LAYOUTS, printSlip } from "./print.js";
+import { seededRandom } from "../random.js";
+
+const TYPES = ["single", "multiple", "multiple", "multiple", "multiple", "system", "builder", "mixed"];
+const EVERYDAY_DAMAGE = [
+    "tilt",
+    "perspective",
+    "sideways",
+    "upsideDown",
+    "shadow",
+    "fading",
+    "creases",
+    "curl",
+    "penMarks",
+    "busyTable",
+    "softFocus",
+    "noise",
+];
+
+/** The reader is built on the practice set. The held-out set shares no font or layout with it, and adds new damage. */
+export const SETS = {
+    practice: {
+        layouts: [RECEIPTS, RECEIPTS, RECEIPTS, SCREENS].flatMap(Object.keys),
+        paperFonts: [
+            "roboto-mono",
+            "courier-prime",
+            "inconsolata",
+            "vt323",
+            "share-tech-mono",
+            "dejavu-mono",
+            "ubuntu-mono",
+            "dotgothic16",
+            "arimo",
+            "tinos",
+            "roboto-condensed",
+        ],
+        screenFonts: ["roboto", "open-sans", "lato", "montserrat", "barlow", "roboto-condensed"],
+        addedDamage: [],
+    },
+    "held-out": {
+        layouts: Object.keys(HELD_OUT_RECEIPTS),
+        paperFonts: [
+            "ibm-plex-mono",
+            "anonymous-pro",
+            "cousine",
+            "overpass-mono",
+            "pt-mono",
+            "nunito-sans",
+            "source-sans-3",
+            "poppins",
+            "titillium-web",
+            "archivo-narrow",
+        ],
+        addedDamage: ["stain", "wornPrintHead", "glare", "crumpling", "shake", "compression"],
+    },
+};
+
+/** Every slip of a set is on these matches. */
+export const SET_DAY = "2027-01-10";
+export const SET_FIXTURES = inventFixtures(SET_DAY);
+
+/** Prints a set's slip number `index`, always the same one. */
+export function printFromSet(name, index) {
+    const { layouts, paperFonts, screenFonts, addedDamage } = SETS[name];
+    const random = seededRandom(`${name} ${index}`);
+    const layout = layouts[index % layouts.length];
+    const { languages, oddsFormats, screen } = LAYOUTS[layout];
+    const writing = { language: random.pick(languages), oddsFormat: random.pick(oddsFormats) };
+    const slip = inventSlip(SET_FIXTURES, { ...writing, types: TYPES }, random);
+    const options = { ...writing, layout, seed: random.int(0, 1e9) };
+    if (screen) return printSlip(slip, { ...options, font: random.pick(screenFonts) });
+
+    const damage = [
+        ...random.shuffle(EVERYDAY_DAMAGE).slice(0, random.int(1, 3)),
+        ...random.shuffle(addedDamage).slice(0, 1),
+    ];
+    const row = random.int(0, slip.selections.length - 1);
+    const blur = random.chance(0.15)
+        ? { row, part: random.pick(["odds", undefined]), strength: random.between(0.09, 0.25) }
+        : undefined;
+    return printSlip(slip, { ...options, font: random.pick(paperFonts), damage, blur });
+}

@@ -1,0 +1,77 @@
+import { ROME } from "@novanta/rules/days.js";
+import { ODDS_FORMATS } from "./odds.js";
+
+const WORDS = {
+    it: {
+        single: "Singola",
+        multiple: "Multipla",
+        system: "Sistema",
+        builder: "My Combo",
+        banker: "F",
+        stake: "Puntata",
+        odds: "Quota totale",
+        payout: "Vincita potenziale",
+        versus: "-",
+        warning: "Il gioco è vietato ai minori di 18 anni",
+    },
+    en: {
+        single: "Single",
+        multiple: "Accumulator",
+        system: "System",
+        builder: "Bet Builder",
+        banker: "Banker",
+        stake: "Total Stake",
+        odds: "Total Odds",
+        payout: "To Return",
+        versus: "v",
+        warning: "Please gamble responsibly. 18+",
+    },
+};
+
+function inRome(instant, options) {
+    return new Date(instant).toLocaleString("en-GB", { timeZone: ROME, ...options });
+}
+
+/** A leg is one priced line of a slip: a selection, or all the selections of one bet builder. */
+function legsOf(selections) {
+    const legs = new Map();
+    selections.forEach((selection, row) => {
+        const key = selection.group ?? selection;
+        legs.set(key, [...(legs.get(key) ?? []), { ...selection, row }]);
+    });
+    return [...legs.values()];
+}
+
+/** Everything that a layout prints, as text. */
+export function writeTicket({ type, stake, systemK, selections }, { language, oddsFormat }) {
+    const words = WORDS[language];
+    const { write } = ODDS_FORMATS[oddsFormat];
+    const currency = oddsFormat === "american" ? "$" : "£";
+    const money = (sum) => (language === "it" ? `${ODDS_FORMATS.comma.write(sum)} €` : currency + sum.toFixed(2));
+
+    const legs = legsOf(selections).map((bets) => {
+        const [{ home, away, kickoff, league = "", banker, odds, groupOdds, row }] = bets;
+        return {
+            bets,
+            row,
+            home,
+            away,
+            league,
+            odds: odds ?? groupOdds,
+            price: write(odds ?? groupOdds),
+            match: `${banker ? `${words.banker}  ` : ""}${home} ${words.versus} ${away}`,
+            date: kickoff ? inRome(kickoff, { day: "2-digit", month: "2-digit", year: "2-digit" }) : "",
+            time: kickoff ? inRome(kickoff, { hour: "2-digit", minute: "2-digit" }) : "",
+        };
+    });
+
+    const product = legs.reduce((total, { odds }) => total * odds, 1);
+    const totals = [
+        [words.stake, money(stake)],
+        [words.odds, write(Math.floor(product * 100 + 1e-6) / 100)],
+        [words.payout, money(stake * product)],
+    ];
+    if (type !== "system") return { words, legs, title: words[type], totals };
+    const title = `${words.system} ${systemK}/${selections.filter(({ banker }) => !banker).length}`;
+    return { words, legs, title, totals: totals.slice(0, 1) };
+}

@@ -1,0 +1,95 @@
+import { readdirSync } from "node:fs";
+import { createRequire } from "node:module";
+import { join } from "node:path";
+import { GlobalFonts, createCanvas } from "@napi-rs/canvas";
+
+const WIDTH = 1000;
+const MARGIN = 45;
+const MEASURE = WIDTH - 2 * MARGIN;
+const SAMPLE = "ESITO FINALE 1X2 Over 2.5";
+
+function loadFont(family) {
+    if (GlobalFonts.has(family)) return;
+    const folder = join(createRequire(import.meta.url).resolve(`@fontsource/${family}`), "../files");
+    readdirSync(folder)
+        .filter((file) => /-latin-[47]00-normal\.woff2$/.test(file))
+        .forEach((file) => GlobalFonts.registerFromPath(join(folder, file), family));
+}
+
+function wrap(pen, text, width) {
+    const rows = [];
+    for (const word of text.split(" ")) {
+        const longer = `${rows.at(-1)} ${word}`;
+        if (rows.length > 0 && pen.measureText(longer).width <= width) rows[rows.length - 1] = longer;
+        else rows.push(word);
+    }
+    return rows;
+}
+
+/** Gives every span and ornament its box. */
+function place(lines, { font: family, columns, leading }) {
+    const pen = createCanvas(1, 1).getContext("2d");
+    pen.font = `100px "${family}"`;
+    const em = (100 * MEASURE * SAMPLE.length) / (columns * pen.measureText(SAMPLE).width);
+    let top = MARGIN;
+
+    function placeSpan(span, pitch) {
+        const { text, at, align, until = 1, size = 1, bold } = span;
+        const font = `${bold ? "bold " : ""}${Math.round(em * size)}px "${family}"`;
+        pen.font = font;
+        return (align === "left" ? wrap(pen, text, (until - at) * MEASURE) : [text]).map((row, index) => {
+            const { width } = pen.measureText(row);
+            const x = MARGIN + at * MEASURE - width * { left: 0, center: 0.5, right: 1 }[align];
+            const y = top + (index + 0.5) * pitch - (em * size) / 2;
+            return { ...span, text: row, font, index, box: { x, y, width, height: em * size } };
+        });
+    }
+
+    const items = lines.flatMap((line) => {
+        if (line.ornament) {
+            const box = { x: MARGIN, y: top, width: MEASURE, height: line.height * em };
+            top += box.height;
+            return { ...line, box };
+        }
+        const pitch = em * leading * Math.max(...line.map(({ size = 1 }) => size));
+        const spans = line.flatMap((span) => placeSpan(span, pitch));
+        top += pitch * (1 + Math.max(...spans.map(({ index }) => index)));
+        return spans;
+    });
+    return { items, height: Math.ceil(top + MARGIN) };
+}
+
+function drawOrnament(pen, { ornament, box }, { palette, dashed }, random) {
+    pen.fillStyle = palette.quiet;
+    if (ornament === "rule") {
+        for (let x = 0; x < box.width; x += 18) pen.fillRect(box.x + x, box.y + box.height / 2, dashed ? 11 : 18, 2);
+    }
+    if (ornament === "barcode") {
+        for (let x = 120; x < box.width - 120; x += random.int(9, 16))
+            pen.fillRect(box.x + x, box.y + 12, random.int(2, 8), box.height - 12);
+    }
+}
+
+function drawSpan(pen, { text, font, box, tone = "ink", pill }, { palette }) {
+    if (pill) {
+        pen.fillStyle = palette.accent;
+        pen.beginPath();
+        pen.roundRect(box.x - 20, box.y - 10, box.width + 40, box.height + 20, 20);
+        pen.fill();
+    }
+    pen.font = font;
+    pen.fillStyle = pill ? palette.ground : palette[tone];
+    pen.fillText(text, box.x, box.y + box.height * 0.84);
+}
+
+/** Draws a layout's lines. Gives the canvas, and the spans with their boxes so that damage can aim at one. */
+export function typeset(lines, style, random) {
+    loadFont(style.font);
+    const { items, height } = place(lines, style);
+    const canvas = createCanvas(WIDTH, height);
+    const pen = canvas.getContext("2d");
+    pen.fillStyle = style.palette.ground;
+    pen.fillRect(0, 0, WIDTH, height);
+    items.forEach((item) => (item.ornament ? drawOrnament : drawSpan)(pen, item, style, random));
+    return { canvas, pen, ground: style.palette.ground, spans: items.filter(({ ornament }) => !ornament) };
+}

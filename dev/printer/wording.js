@@ -1,0 +1,118 @@
+// How bookmakers word each market. An entry lists its variants, each as [market, pick].
+const STATISTICS = {
+    corners: ["CORNER", "Corners"],
+    cards: ["CARTELLINI", "Cards"],
+    shots: ["TIRI TOTALI", "Shots"],
+    shots_on_target: ["TIRI IN PORTA", "Shots on Target"],
+    saves: ["PARATE", "Saves"],
+    fouls: ["FALLI COMMESSI", "Fouls Committed"],
+    assists: ["ASSIST", "Assists"],
+};
+
+const capital = (word) => word[0].toUpperCase() + word.slice(1);
+const signed = (line) => (line > 0 ? `+${line}` : `${line}`);
+const withComma = (line) => String(line).replace(".", ",");
+
+function italian({ base, pick, line, player, home, away }) {
+    const PICK = pick.toUpperCase();
+    const yes = pick === "yes";
+    const [first, ...surnames] = (player ?? "").toUpperCase().split(" ");
+    const who = surnames.length > 0 ? `${surnames.join(" ")} ${first[0]}.` : first;
+    const statistic = STATISTICS[base.replace("player_", "")]?.[0];
+    const partName = (part) =>
+        ({ over: `U/O ${line}`, under: `U/O ${line}`, gg: "GG/NG", ng: "GG/NG" })[part] ??
+        (part.length > 1 ? "DC" : "1X2");
+    const variants = {
+        result: [
+            ["1X2", pick],
+            ["ESITO FINALE 1X2", pick],
+            ["Risultato finale", { 1: home, X: "Pareggio", 2: away }[pick]],
+        ],
+        double_chance: [
+            ["DOPPIA CHANCE", pick],
+            [`DC ${{ "1X": "IN", X2: "OUT", 12: "IN/OUT" }[pick]}`, pick],
+        ],
+        draw_no_bet: [["DRAW NO BET", pick]],
+        btts: [
+            ["GG/NG", yes ? "GG" : "NG"],
+            ["GOAL/NO GOAL", yes ? "GOAL" : "NOGOAL"],
+        ],
+        goals: [
+            [`U/O ${withComma(line)}`, PICK],
+            [`UNDER/OVER ${line}`, PICK],
+        ],
+        multigoal: [
+            [`MULTIGOL ${pick}`, "SI"],
+            ["MULTIGOAL", pick],
+        ],
+        correct_score: [["RISULTATO ESATTO", pick]],
+        ht_ft: [
+            ["PARZIALE/FINALE", pick],
+            ["ESITO 1 TEMPO/FINALE", pick.replace("/", "-")],
+        ],
+        odd_even: [["PARI/DISPARI", pick === "odd" ? "DISPARI" : "PARI"]],
+        handicap: [[`1X2 HANDICAP (${signed(line)})`, pick]],
+        asian_handicap: [["HANDICAP ASIATICO", `${pick} (${signed(line)})`]],
+        combo: [[pick.split("+").map(partName).join(" + "), PICK.replace("+", " + ")]],
+        scorer:
+            line === 2
+                ? [["DOPPIETTA", who]]
+                : [
+                      ["MARCATORE", who],
+                      [`${who} SEGNA`, "SI"],
+                  ],
+        first_scorer: [["PRIMO MARCATORE", who]],
+        player_card: [[`${who} CARTELLINO`, "SI"]],
+    };
+    return variants[base] ?? [[`${who} U/O ${line} ${statistic}`.trim(), PICK]];
+}
+
+function english({ base, pick, line, player, home, away }) {
+    const side = (sign) => ({ 1: home, X: "Draw", 2: away })[sign];
+    const sides = (signs) => [...signs].map(side).join(" or ");
+    const total = `${capital(pick)} ${line}`;
+    const statistic = STATISTICS[base.replace("player_", "")]?.[1];
+    const [signs, goals = "gg"] = pick.split("+");
+    const outcome = signs.length > 1 ? "Double Chance" : "Result";
+    const variants = {
+        result: [
+            ["Match Result", side(pick)],
+            ["1X2", { 1: "Home", X: "Draw", 2: "Away" }[pick]],
+        ],
+        double_chance: [["Double Chance", sides(pick)]],
+        draw_no_bet: [["Draw No Bet", side(pick)]],
+        btts: [["Both Teams to Score", capital(pick)]],
+        goals: [
+            ["Total Goals", total],
+            [`Over/Under ${line} Goals`, capital(pick)],
+        ],
+        multigoal: [["Goal Range", pick]],
+        correct_score: [["Correct Score", pick]],
+        ht_ft: [["Half Time/Full Time", pick.split("/").map(side).join(" / ")]],
+        odd_even: [["Goals Odd/Even", capital(pick)]],
+        handicap: [[`Handicap Result (${signed(line)})`, pick]],
+        asian_handicap: [["Asian Handicap", `${side(pick)} (${signed(line)})`]],
+        combo: line
+            ? [[`${outcome} & Total Goals`, `${sides(signs)} & ${capital(goals)} ${line}`]]
+            : [[`${outcome} & Both Teams to Score`, `${sides(signs)} & ${goals === "gg" ? "Yes" : "No"}`]],
+        scorer: [[line === 2 ? "To Score 2 or More" : "Anytime Goalscorer", player]],
+        first_scorer: [["First Goalscorer", player]],
+        player_card: [["To Be Booked", player]],
+    };
+    return variants[base] ?? [player ? [`Player ${statistic}`, `${player} - ${total}`] : [`Total ${statistic}`, total]];
+}
+
+const SCOPES = {
+    it: { home: "% CASA", away: "% OSPITE", "1h": "% 1° TEMPO", "2h": "% 2T" },
+    en: { home: "Home Team %", away: "Away Team %", "1h": "1st Half %", "2h": "2nd Half %" },
+};
+
+/** A selection's `marketText` and `pickText`, as one bookmaker or another would print them. */
+export function wordSelection(selection, language, random) {
+    const [, base, ...scopes] = selection.market.match(/^(.+?)(?:_(home|away))?(?:_(1h|2h))?$/);
+    const [market, pickText] = random.pick({ it: italian, en: english }[language]({ ...selection, base }));
+    const marketText = scopes
+        .filter(Boolean)
+        .reduce((text, scope) => SCOPES[language][scope].replace("%", text), market);
+    return { marketText, pickText };
+}
