@@ -28,7 +28,7 @@ function profileLifetime(profile, now) {
 function useProfile(token) {
     const client = useQueryClient();
     const { now } = useClock();
-    const { data } = useQuery({
+    const { data, isFetched } = useQuery({
         ...profileQuery,
         enabled: Boolean(token),
         refetchInterval: ({ state }) => profileLifetime(state.data, now()),
@@ -48,7 +48,7 @@ function useProfile(token) {
         lastPremium.current = premium;
     }, [client, premium]);
 
-    return profile;
+    return { profile, loading: Boolean(token) && !profile && !isFetched };
 }
 
 function useConnection(token) {
@@ -102,14 +102,14 @@ function createActions(client) {
 export function AccountProvider({ children }) {
     const client = useQueryClient();
     const token = useStore(sessionToken);
-    const profile = useProfile(token);
+    const { profile, loading } = useProfile(token);
     const signOutCount = useSignOutCount();
     useConnection(token);
 
     const actions = useMemo(() => createActions(client), [client]);
     const account = useMemo(
-        () => ({ profile, signedIn: Boolean(profile), signOutCount, ...actions }),
-        [profile, signOutCount, actions],
+        () => ({ profile, signedIn: Boolean(profile), loading, signOutCount, ...actions }),
+        [profile, loading, signOutCount, actions],
     );
     return <AccountContext value={account}>{children}</AccountContext>;
 }

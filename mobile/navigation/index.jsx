@@ -24,9 +24,9 @@ const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, primary: colors.pri
 const documentTitle = { enabled: false };
 
 export default function Navigation() {
-    const { signOutCount } = useAccount();
+    const { loading, signOutCount } = useAccount();
     const restoring = useIsRestoring();
-    if (restoring) return null;
+    if (restoring || loading) return null;
 
     // Signing out changes the group's key, which closes every screen along with what it held.
     return (

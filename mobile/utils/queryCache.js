@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { QueryClient, onlineManager } from "@tanstack/react-query";
 import Constants from "expo-constants";
+import { sessionToken } from "./session";
 
 const WEEK_MS = 7 * 86_400_000;
 
@@ -47,8 +48,10 @@ export const persistOptions = {
     maxAge: WEEK_MS,
     buster: Constants.expoConfig?.version,
     dehydrateOptions: {
-        // A query whose refresh failed still holds what the user should see offline.
-        shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.persist !== false,
+        // A query whose refresh failed still holds what the user should see offline. Asking for a token keeps a
+        // write that races a sign-out from putting the account's data back.
+        shouldDehydrateQuery: ({ state, meta }) =>
+            state.data !== undefined && meta?.persist !== false && Boolean(meta?.public || sessionToken.get()),
     },
 };
 

@@ -31,6 +31,7 @@ export const colors = {
 
 export const gradients = {
     pitch: ["#1C2D11", "#111A0C", scheme.surfaceContainerLowest],
+    fade: [alpha(scheme.surfaceContainerLowest, 0), scheme.surfaceContainerLowest],
     highlight: ["#2F4717", "#1B3A34"],
 };
 
@@ -48,6 +49,11 @@ export const clubColors = [
     "#1D6596",
     "#5C6B1E",
     "#7A4A2B",
+    "#4B4BB5",
+    "#1B7A5A",
+    "#8A3A9C",
+    "#24407A",
+    "#7D2434",
 ];
 
 export const fonts = {

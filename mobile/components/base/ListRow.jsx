@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
         alignItems: "center",
         gap: spacing.md,
         minHeight: sizes.target,
-        paddingVertical: spacing.xs,
+        paddingVertical: spacing.xs + spacing.xxs,
     },
     texts: { flex: 1 },
 });

@@ -3,7 +3,7 @@ import { clubInitials } from "@/utils/initials";
 import Initials from "./Initials";
 
 function colorOf(name) {
-    const hash = [...name].reduce((sum, letter) => (sum * 31 + letter.codePointAt(0)) % 9973, 7);
+    const hash = [...name].reduce((sum, letter) => (sum * 131 + letter.codePointAt(0)) % 9973, 7);
     return clubColors[hash % clubColors.length];
 }
 

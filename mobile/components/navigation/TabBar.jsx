@@ -1,6 +1,7 @@
+import { LinearGradient } from "expo-linear-gradient";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
-import { radius, sizes, spacing } from "@/assets/themes/theme";
+import { gradients, radius, sizes, spacing } from "@/assets/themes/theme";
 import Glass from "@/components/base/Glass";
 import Icon from "@/components/base/Icon";
 import Text from "@/components/base/Text";
@@ -26,7 +27,8 @@ export default function TabBar({ state, navigation, style }) {
     }
 
     return (
-        <View style={[styles.dock, { bottom: edge }, style]}>
+        <View style={[styles.dock, { paddingBottom: edge }, style]}>
+            <LinearGradient colors={gradients.fade} style={[StyleSheet.absoluteFill, styles.fade]} />
             <Glass role="tablist" style={styles.bar}>
                 {state.routes.map((route, index) => {
                     const selected = index === state.index;
@@ -60,11 +62,14 @@ export default function TabBar({ state, navigation, style }) {
 const styles = StyleSheet.create({
     dock: {
         position: "absolute",
-        left: spacing.sm,
-        right: spacing.sm,
+        left: 0,
+        right: 0,
+        bottom: 0,
+        paddingHorizontal: spacing.sm,
         alignItems: "center",
         pointerEvents: "box-none",
     },
+    fade: { pointerEvents: "none" },
     bar: {
         flexDirection: "row",
         width: "100%",
