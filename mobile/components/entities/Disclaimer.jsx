@@ -1,0 +1,56 @@
+import { getLocales } from "expo-localization";
+import { useTranslation } from "react-i18next";
+import { Linking, StyleSheet, View } from "react-native";
+import { sizes, spacing } from "@/assets/themes/theme";
+import { Row, Text, Touchable } from "@/components/base";
+import { useGo } from "@/hooks/useGo";
+
+const HELPLINES = { IT: "800 558822", GB: "0808 8020 133" };
+const country = getLocales()[0]?.regionCode === "GB" ? "GB" : "IT";
+
+// A tablet cannot dial, and the number is on the screen anyway.
+const callHelpline = () => Linking.openURL(`tel:${HELPLINES[country].replaceAll(" ", "")}`).catch(() => {});
+
+function SmallLink({ label, onPress }) {
+    return (
+        <Touchable role="link" onPress={onPress} style={styles.link}>
+            <Text variant="caption" style={styles.underlined}>
+                {label}
+            </Text>
+        </Touchable>
+    );
+}
+
+/** "No bets are placed or accepted", the terms and a gambling helpline. `lead` is a screen's own small print. */
+export default function Disclaimer({ lead, style }) {
+    const { t } = useTranslation("account");
+    const go = useGo();
+
+    return (
+        <View style={[styles.disclaimer, style]}>
+            {lead ? (
+                <Text variant="caption" tone="muted" align="center">
+                    {lead}
+                </Text>
+            ) : null}
+            <Text variant="caption" tone="muted" align="center">
+                {t("disclaimer.noBets")}
+            </Text>
+            <Row wrap style={styles.links}>
+                <SmallLink label={t("legal.terms.tab")} onPress={() => go("Legal", { page: "terms" })} />
+                <SmallLink label={t("legal.privacy.tab")} onPress={() => go("Legal", { page: "privacy" })} />
+                <SmallLink
+                    label={t(`disclaimer.helpline.${country}`, { number: HELPLINES[country] })}
+                    onPress={callHelpline}
+                />
+            </Row>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    disclaimer: { alignItems: "center" },
+    links: { justifyContent: "center", columnGap: spacing.sm, rowGap: 0 },
+    link: { minHeight: sizes.target, minWidth: sizes.target, alignItems: "center", justifyContent: "center" },
+    underlined: { textDecorationLine: "underline" },
+});
