@@ -60,8 +60,7 @@ export const SETS = {
 };
 
 /** Every slip of a set is on these matches. */
-export const SET_DAY = "2027-01-10";
-export const SET_FIXTURES = inventFixtures(SET_DAY);
+export const SET_FIXTURES = inventFixtures("2027-01-10");
 
 /** Prints a set's slip number `index`, always the same one. */
 export function printFromSet(name, index) {

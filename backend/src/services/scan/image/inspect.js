@@ -8,7 +8,7 @@ const MAX_ELONGATION = 40;
 
 export const notAnImage = () => new Refusal(415, "not_an_image", "This is not a whole JPEG, PNG, WebP or HEIC image.");
 
-export const noSlip = () => new Refusal(422, "no_slip", "No betting slip was found in this image.");
+export const noSlip = () => new Refusal(422, "no_slip", "No betting slip could be read there.");
 
 /** Checks an upload by its header alone, so that a refusal never waits for a worker. */
 export async function inspectImage(bytes) {

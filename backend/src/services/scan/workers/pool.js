@@ -3,7 +3,7 @@ import { Piscina } from "piscina";
 import { Refusal } from "../../../refusal.js";
 
 /** The workers that read images. They start with the first scan, since they are slow to load and large. */
-export function createScanPool({ SCAN_WORKERS, SCAN_THREADS, SCAN_QUEUE }) {
+export function createScanPool({ config: { SCAN_WORKERS, SCAN_THREADS, SCAN_QUEUE }, log }) {
     let workers = null;
     let pending = 0;
 
@@ -24,7 +24,7 @@ export function createScanPool({ SCAN_WORKERS, SCAN_THREADS, SCAN_QUEUE }) {
             env: SHARE_ENV,
             workerData: { threads: SCAN_THREADS },
             resourceLimits: { maxYoungGenerationSizeMb: 16 },
-        });
+        }).on("error", (error) => log.error({ err: error }, "a scan worker failed"));
         pending += images.length;
         return Promise.all(images.map((image) => workers.run(image).finally(() => pending--)));
     }
