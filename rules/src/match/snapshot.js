@@ -25,7 +25,7 @@ const pair = (max) => z.tuple([count(max), count(max)]);
 const text = (max) =>
     z
         .string()
-        .trim()
+        .overwrite((value) => value.replace(/\s+/g, " ").trim())
         .max(max)
         .regex(/^[^\0\ud800-\udfff]*$/u, "holds a character that cannot be stored");
 const optionalText = (max) =>
@@ -34,6 +34,12 @@ const optionalText = (max) =>
         .transform((value) => value || undefined);
 const name = text(200).min(1);
 const id = z.preprocess((value) => (Number.isInteger(value) ? String(value) : value), text(200).min(1));
+
+const ZONED = { offset: true, error: "must be a date and time with its zone, as in 2027-01-10T19:45:00Z" };
+const instant = text(40)
+    .overwrite((value) => value.replace(" ", "T").replace(/([+-]\d\d)(\d\d)$/, "$1:$2"))
+    .pipe(z.iso.datetime(ZONED).regex(/^(19|2\d)/, "must be in 1900 or later"))
+    .transform((value) => new Date(value).toISOString());
 
 const team = z.object({ id, name, aliases: optional(z.array(name).max(50)), country: optionalText(60) });
 
@@ -73,10 +79,7 @@ export const snapshotSchema = z
         id,
         seq: z.int().min(0),
         season: optional(id),
-        kickoff: z.iso
-            .datetime({ offset: true, error: "must be a date and time with its zone, as in 2027-01-10T19:45:00Z" })
-            .regex(/^(19|2\d)/, "must be in 1900 or later")
-            .transform((instant) => new Date(instant).toISOString()),
+        kickoff: instant,
         dateOnly: optional(z.boolean()),
         league: z.object({ id, name, country: optionalText(60) }),
         home: team,

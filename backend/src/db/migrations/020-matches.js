@@ -11,6 +11,7 @@ export default [
         name text not null,
         aliases jsonb not null,
         country text,
+        squad text not null default 'first',
         source text not null
     )`,
     // Every id under which a source knows a league or a team.

@@ -1,12 +1,15 @@
 import { leagueNames } from "../names/leagues.js";
-import { homeNation } from "./countries.js";
+import { findCountry, homeNation } from "./countries.js";
 import { identify } from "./identity.js";
 
+// England and Scotland each have a Championship.
+const countryOf = ({ country }) => homeNation(country) && (findCountry(country)?.code ?? country.toUpperCase());
+
 function isSameLeague(given, candidate) {
-    const nations = [given, candidate].map(({ country }) => homeNation(country));
-    if (nations.every(Boolean) && nations[0] !== nations[1]) return false;
+    const [own, theirs] = [given, candidate].map(countryOf);
+    if (own && theirs && own !== theirs) return false;
     const [name] = leagueNames(given);
-    return leagueNames({ name: candidate.name, country: nations[1] }).includes(name);
+    return leagueNames({ name: candidate.name, country: theirs }).includes(name);
 }
 
 function recognise(strangers, candidates, known) {

@@ -78,12 +78,13 @@ function mergePlay(given) {
         ...counted,
         ...eventsOfType(listing ?? firstWith(["substitution"]), ["substitution"]),
     ];
+    const covers = statistics.filter((statistic) => sources[statistic]);
     const totals = accounts.map((account) => account.totals).filter(Boolean);
     // Events beside line-ups would claim that the substitutions are complete.
     const eventsKnown = listing ? listing.events || counted.length > 0 : accounts.some((account) => account.events);
     return {
         lineups: listing?.lineups,
-        covers: statistics.filter((statistic) => sources[statistic]),
+        covers: covers.length > 0 ? covers : undefined,
         events: eventsKnown ? events : undefined,
         totals: totals.length > 0 ? Object.assign({}, ...totals.reverse()) : undefined,
     };

@@ -12,18 +12,15 @@ const MAX_MESSAGE_BYTES = 7_000;
 /** The snapshots under our ids and names for their leagues and teams, and any stored ones that this relabelled. */
 async function identifySides(trx, snapshots, source, now) {
     const leagues = await identifyLeagues(trx, snapshots, source);
-    const teams = await identifyTeams(trx, snapshots, source, leagues.rows);
     const label = ({ id, name }) => ({ id, name });
-    const identified = snapshots.map((snapshot) => {
+    const inLeagues = snapshots.map((snapshot) => {
         const league = leagues.rows.get(snapshot.league.id);
-        return {
-            ...snapshot,
-            season: snapshot.season ?? seasonOf(snapshot.kickoff),
-            league: { ...label(league), country: league.country ?? undefined },
-            home: label(teams.rows.get(snapshot.home.id)),
-            away: label(teams.rows.get(snapshot.away.id)),
-        };
+        const season = snapshot.season ?? seasonOf(snapshot.kickoff);
+        return { ...snapshot, season, league: { ...label(league), country: league.country ?? undefined } };
     });
+    const teams = await identifyTeams(trx, inLeagues, source);
+    const teamOf = ({ id }) => label(teams.rows.get(id));
+    const identified = inLeagues.map((each) => ({ ...each, home: teamOf(each.home), away: teamOf(each.away) }));
     const changed = { leagueIds: leagues.relabelledIds, teamIds: teams.relabelledIds };
     return { identified, relabelled: await relabelMatches(trx, changed, now) };
 }
@@ -32,17 +29,13 @@ async function identifySides(trx, snapshots, source, now) {
 export function commitSnapshots(ctx, snapshots, source) {
     return withMatchDataLock(ctx, async (trx) => {
         const now = ctx.clock.now();
-        const loadRecords = () =>
-            recordsByGivenId(
-                trx,
-                snapshots.map(({ id }) => id),
-            );
-        const found = await loadRecords();
+        const givenIds = snapshots.map(({ id }) => id);
+        const found = await recordsByGivenId(trx, givenIds);
         const fresh = snapshots.filter((snapshot) => !isOutdated(found.get(snapshot.id), snapshot, source));
         if (fresh.length === 0) return { stored: new Set(), ids: [] };
 
         const { identified, relabelled } = await identifySides(trx, fresh, source, now);
-        const records = relabelled.length > 0 ? await loadRecords() : found;
+        const records = relabelled.length > 0 ? await recordsByGivenId(trx, givenIds) : found;
         await completeRecords(trx, records, identified, source);
         const stored = fresh.filter(({ id }, index) => applySnapshot(records.get(id), identified[index], source, now));
         const changed = [...new Set(stored.map(({ id }) => records.get(id)))];

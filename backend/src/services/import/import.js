@@ -18,12 +18,14 @@ async function planImport(path, report) {
     const wyscoutFiles = [];
     for (const file of await listFiles(path)) {
         const label = labelOf(file);
-        const source = await formatOf(file).catch((error) => {
-            throw new Error(`${label}: ${error.message}`);
-        });
-        if (source === "wyscout") wyscoutFiles.push(file);
-        else if (source) steps.push({ label, source, read: () => READERS[source](file) });
-        else report(`${label}: skipped, not match data`);
+        try {
+            const source = await formatOf(file);
+            if (source === "wyscout") wyscoutFiles.push(file);
+            else if (source) steps.push({ label, source, read: () => READERS[source](file) });
+            else report(`${label}: skipped, not match data`);
+        } catch (error) {
+            steps.push({ label, read: () => Promise.reject(error) });
+        }
     }
     if (wyscoutFiles.length > 0) {
         const read = () => readWyscoutFiles(wyscoutFiles, (file) => report(`${labelOf(file)}: reading`));

@@ -4,6 +4,7 @@ import { ROME } from "@novanta/rules/days.js";
 import dayjs from "dayjs";
 import timezone from "dayjs/plugin/timezone.js";
 import utc from "dayjs/plugin/utc.js";
+import { squadOf } from "../feed/club-likeness.js";
 import { findCountry, homeNation } from "../feed/countries.js";
 import { fold, foldedWords } from "../names/fold.js";
 import { LEAGUES } from "../names/known/leagues.js";
@@ -34,15 +35,17 @@ export function listedLeague(title, givenCountry) {
     return { id: slugOf(league.country, league.name), ...league };
 }
 
-export function listedTeam(name, country) {
-    return { id: slugOf(homeNation(country) ?? "club", name), name: name.replace(/\s+/g, " "), country };
+export function listedTeam(name, league, country = league.country) {
+    const squad = squadOf(league);
+    return { id: slugOf(homeNation(country) ?? league.id, squad === "first" ? "" : squad, name), name, country };
 }
 
 export const zoneOf = ({ country }) => (country && findCountry(country)?.zone) || ROME;
 
 /** A match with no time is put at noon, and marked. */
 export function listedKickoff(day, time, zone) {
-    if (dayjs.utc(day).format("YYYY-MM-DD") !== day) throw new Error(`${day} is not a date`);
+    if (dayjs.utc(day).format("YYYY-MM-DD") !== day)
+        throw new Error(`${day} is not a day of the calendar, as YYYY-MM-DD`);
     if (time && !/^([01]?\d|2[0-3]):[0-5]\d$/.test(time)) throw new Error(`${time} is not a time of day`);
     return { kickoff: dayjs.tz(`${day} ${time || "12:00"}`, zone).toISOString(), dateOnly: time ? undefined : true };
 }

@@ -14,8 +14,8 @@ const UNPLAYED = {
 /** In international competitions a name ends in its country: "Juventus FC (ITA)". */
 function teamOf(listed, league) {
     if (typeof listed !== "string") throw new Error("team1 and team2 must be names");
-    const [, name, country = league.country] = listed.trim().match(/^(.*?)(?: \(([A-Z]{3})\))?$/s);
-    return listedTeam(name, country);
+    const [, name, country] = listed.trim().match(/^(.*?)(?: \(([A-Z]{3})\))?$/s);
+    return listedTeam(name, league, country);
 }
 
 function resultOf({ status, score: scores }) {

@@ -75,7 +75,8 @@ function readRows(text) {
             ...Object.fromEntries(columns.map((column, index) => [column, cells[index] ?? ""])),
             line,
             overflows: cells.slice(columns.length).some(Boolean),
-        }));
+        }))
+        .filter((row) => row.Date || row.HomeTeam || row.AwayTeam);
 }
 
 /** `[home, away]`, or undefined where both are blank. */
@@ -114,7 +115,7 @@ function snapshotOf(row, readDay) {
         coded ?? row.Div,
         row.Country ? (findCountry(row.Country)?.code ?? row.Country) : undefined,
     );
-    const [home, away] = [row.HomeTeam, row.AwayTeam].map((name) => listedTeam(name, league.country));
+    const [home, away] = [row.HomeTeam, row.AwayTeam].map((name) => listedTeam(name, league));
     const day = readDay(row.Date);
     return {
         id: matchIdOf("results", league.id, day, home.id, away.id),
