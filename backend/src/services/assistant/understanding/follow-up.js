@@ -124,8 +124,23 @@ function leansOnLastSubject({ has, intent, period, leagues, strayWords }) {
     );
 }
 
+/** A bare name after "Which team?" or "Who do you mean?" goes where the last question lacked one. */
+function supplyName(previous, question) {
+    const clearOnes = (kind) => previous[kind].filter(({ options }) => options.length === 1);
+    const names = NAME_KINDS.map((kind) => [
+        kind,
+        question[kind].length > 1 ? question[kind] : [...clearOnes(kind), ...question[kind]],
+    ]);
+    const { intent, market, period, leagues, concepts } = previous;
+    const merged = { ...question, ...Object.fromEntries(names), market, period, leagues, concepts };
+    const asked = intent === "player_stats" ? "players" : "teams";
+    return question[asked].length + question.referees.length > 0 ? { ...merged, intent } : question;
+}
+
 /** Completes a question from the one before it, where it cannot stand alone. */
 export function followUp(question, previous) {
+    const isBareName = hasSubject(question) && !question.has(...TOPICS) && !question.market.stat;
+    if (previous.awaitsName && isBareName) return supplyName(previous, question);
     if (isVariation(question, previous)) return vary(previous, question);
     const addsRival = question.has("pronoun") && question.has("versus") && question.teams.length === 1;
     if (!addsRival && (hasSubject(question) || !leansOnLastSubject(question))) {

@@ -2,7 +2,7 @@ import { KNOWN_TEAMS, clubProfile } from "../../names/clubs.js";
 import { fold, foldedWords } from "../../names/fold.js";
 import { KNOWN_LEAGUE_NAMES } from "../../names/leagues.js";
 import { DERBIES, LEAGUE_NICKNAMES, PLACES, PLAYER_NICKNAMES } from "../vocabulary/nicknames.js";
-import { FOOTBALL_LEXICON, LEXICON } from "./lexicon.js";
+import { LEXICON } from "./lexicon.js";
 import { createSpeller } from "./spelling.js";
 
 /** Where a phrase can mean several things, only those of the lowest rank count. */
@@ -13,7 +13,7 @@ const GROUND_WORD = /^(stadio|stadium|stadion|stade|estadio|estadi|arena|comunal
 const listed = (list) => list.split(", ");
 const isTelling = (word) => word.length >= 4 && !LEXICON.has(word) && !GROUND_WORD.test(word) && !/^\d/.test(word);
 
-function createPhraseBook() {
+function createPhraseBook(speller) {
     const phrases = new Map();
     return {
         phrases,
@@ -21,8 +21,9 @@ function createPhraseBook() {
         add(words, entity, rank) {
             const phrase = words.join(" ");
             const held = phrases.get(phrase);
+            if (!held) phrase.split(" ").forEach((word) => speller.learn(word, entity.kind));
             if (!held || rank < held.rank) phrases.set(phrase, { rank, entities: [entity] });
-            else if (rank === held.rank && held.entities.at(-1) !== entity) held.entities.push(entity);
+            else if (rank === held.rank && !held.entities.includes(entity)) held.entities.push(entity);
         },
     };
 }
@@ -86,30 +87,45 @@ function addPerson(book, entity) {
     if (rest.length && !PARTICLE.test(first)) book.add([first], entity, RANK.firstName);
 }
 
-function addPlaces(book, stadiums) {
+function addPlaces(book) {
     for (const [names, clubs] of Object.entries(PLACES)) {
         const teamIds = listed(clubs).flatMap((club) => book.find(club, "team").flatMap(({ id }) => id ?? []));
         listed(names).forEach((name) => book.add([name], { kind: "stadium", name, teamIds }, RANK.surname));
     }
-    for (const { name, teamIds } of stadiums) {
-        const entity = { kind: "stadium", name, teamIds };
-        const words = foldedWords(name);
-        const shortName = words.filter((word) => !GROUND_WORD.test(word));
-        [words, shortName].forEach((form) => book.add(form, entity, RANK.withoutData));
-        words.filter(isTelling).forEach((word) => book.add([word], entity, RANK.part));
-    }
 }
 
-/** Every phrase that names a team, league, player, referee or stadium, and a speller that knows their words. */
-export function buildGazetteer({ teams, leagues, players, referees, stadiums }) {
-    const book = createPhraseBook();
-    const wordsSoFar = () => new Set([...book.phrases.keys()].flatMap((phrase) => phrase.split(" ")));
+function addStadium(book, entity) {
+    const words = foldedWords(entity.name);
+    const shortName = words.filter((word) => !GROUND_WORD.test(word));
+    [words, shortName].forEach((form) => book.add(form, entity, RANK.withoutData));
+    words.filter(isTelling).forEach((word) => book.add([word], entity, RANK.part));
+}
+
+/**
+ * Every phrase that names a team or a league, and a speller that knows their words.
+ * `learn` adds players, referees and stadiums, and may be given the same ones again.
+ */
+export function createGazetteer({ teams, leagues }) {
+    const speller = createSpeller();
+    const book = createPhraseBook(speller);
+    const learnt = new Map();
     addTeams(book, teams);
     addLeagues(book, leagues);
-    const clubWords = wordsSoFar();
-    for (const { id, name, teamId } of players) addPerson(book, { kind: "player", id, name, teamId });
-    for (const { id, name } of referees) addPerson(book, { kind: "referee", id, name });
-    addNicknames(book, PLAYER_NICKNAMES, "player");
-    addPlaces(book, stadiums);
-    return { phrases: book.phrases, respell: createSpeller([FOOTBALL_LEXICON, clubWords, wordsSoFar(), LEXICON]) };
+    addPlaces(book);
+
+    function remember(entity, add) {
+        const key = `${entity.kind} ${entity.id} ${entity.name}`;
+        if (learnt.has(key)) return Object.assign(learnt.get(key), entity);
+        learnt.set(key, entity);
+        add(book, entity);
+    }
+
+    function learn({ players = [], referees = [], stadiums = [] }) {
+        players.forEach(({ id, name, teamId }) => remember({ kind: "player", id, name, teamId }, addPerson));
+        referees.forEach(({ id, name }) => remember({ kind: "referee", id, name }, addPerson));
+        stadiums.forEach(({ name, teamIds }) => remember({ kind: "stadium", name, teamIds }, addStadium));
+        addNicknames(book, PLAYER_NICKNAMES, "player");
+    }
+
+    return { phrases: book.phrases, respell: speller.respell, learn };
 }

@@ -1,4 +1,4 @@
-const MAX_SAMPLE = 50;
+import { RECENT_MATCHES } from "@novanta/rules/stats/player-metrics.js";
 
 /** The first statistic whose concepts appear wins: "cartellini gialli" are yellows, and "over 9.5 corner" corners. */
 const STATISTICS = {
@@ -48,7 +48,7 @@ function readLine(sentence, stat, pick) {
 
 function readSample(sentence, has) {
     const [, count] = / (?:ultim[ei]|last|past|previous|scorse) (\d+) (?!min)/.exec(sentence) ?? [];
-    if (count) return Math.min(Math.max(Number(count), 1), MAX_SAMPLE);
+    if (count) return Math.min(Math.max(Number(count), 1), RECENT_MATCHES.max);
     return has("season") ? "season" : undefined;
 }
 

@@ -1,7 +1,9 @@
 import { distance } from "fastest-levenshtein";
-import { knownInflection } from "./lexicon.js";
+import { FOOTBALL_LEXICON, LEXICON, knownInflection } from "./lexicon.js";
 
 const ELISION = /^(l|d|dell|all|nell|sull|dall|quest|com|qual|dov)([aeiouh].*)$/;
+/** Added to the cost of a slip, so that the commoner kind of word wins a tie. */
+const HANDICAPS = { football: 0, team: 0.12, league: 0.12, player: 0.24, everyday: 0.36 };
 /** Below this cost a misspelling is likelier than another form of a word that we know. */
 const SMALL_SLIP = 1.15;
 const withoutDoubles = (word) => word.replace(/(.)\1+/g, "$1");
@@ -13,7 +15,7 @@ function isSwap(typed, word) {
 
 /** How unlikely it is that `word` was meant. Short words are too close to each other to allow much. */
 function slipCost(typed, word) {
-    const slips = Math.abs(typed.length - word.length) > 2 ? Infinity : distance(typed, word);
+    const slips = distance(typed, word);
     if (slips > 2) return Infinity;
     if (typed.length > 3 && withoutDoubles(typed) === withoutDoubles(word)) return 0.5;
     if (slips === 2 && isSwap(typed, word)) return 0.7;
@@ -22,37 +24,46 @@ function slipCost(typed, word) {
     return typed.length >= 5 ? 1 : Infinity;
 }
 
-/** `vocabularies` are sets of words, the likeliest first. `respell` gives the known word or words that were meant. */
-export function createSpeller(vocabularies) {
-    const isKnown = (word) => vocabularies.some((words) => words.has(word));
-    const byInitial = new Map();
-    for (const [rank, words] of vocabularies.entries()) {
-        for (const word of words) {
-            if (!byInitial.has(word[0])) byInitial.set(word[0], []);
-            byInitial.get(word[0]).push({ word, handicap: rank * 0.12 });
-        }
+/** `learn` adds a word of a name. `respell` replaces each token that it does not know by the words that were meant. */
+export function createSpeller() {
+    const handicaps = new Map();
+    const shelves = new Map();
+    const shelfOf = (initial, length) => initial + length;
+    const isKnown = (word) => handicaps.has(word);
+
+    function learn(word, kind) {
+        const shelf = shelfOf(word[0], word.length);
+        if (!shelves.has(shelf)) shelves.set(shelf, []);
+        if (!isKnown(word)) shelves.get(shelf).push(word);
+        handicaps.set(word, Math.min(HANDICAPS[kind] ?? HANDICAPS.player, handicaps.get(word) ?? Infinity));
+    }
+
+    /** A misspelt word has its first letter in one of its first two places, and about the right length. */
+    function candidates(typed) {
+        const lengths = [-2, -1, 0, 1, 2].map((gap) => typed.length + gap);
+        return [...new Set(typed.slice(0, 2))].flatMap((initial) =>
+            lengths.flatMap((length) => shelves.get(shelfOf(initial, length)) ?? []),
+        );
     }
 
     function nearest(typed) {
         let best = { cost: Infinity };
-        for (const initial of new Set(typed.slice(0, 2))) {
-            for (const { word, handicap } of byInitial.get(initial) ?? []) {
-                const cost = slipCost(typed, word) + handicap;
-                if (cost < best.cost) best = { word, cost };
-            }
+        for (const word of candidates(typed)) {
+            const cost = slipCost(typed, word) + handicaps.get(word);
+            if (cost < best.cost) best = { word, cost };
         }
         return best;
     }
 
     function unglued(typed) {
-        const isCommon = (word) => vocabularies.slice(0, 2).some((words) => words.has(word));
+        const isCommon = (word) => handicaps.get(word) <= HANDICAPS.team;
         for (let cut = 2; cut <= typed.length - 3; cut++) {
             const halves = [typed.slice(0, cut), typed.slice(cut)];
             if (typed.length >= 6 && halves.every(isCommon)) return halves;
         }
     }
 
-    function respell(typed) {
+    function meantBy(typed) {
         if (isKnown(typed) || !/^[a-z]{3,24}$/.test(typed)) return [typed];
         if (typed.endsWith("s") && isKnown(typed.slice(0, -1))) return [typed.slice(0, -1)];
         const [, article, noun] = ELISION.exec(typed) ?? [];
@@ -62,8 +73,9 @@ export function createSpeller(vocabularies) {
         return meant ? [meant] : (unglued(typed) ?? [typed]);
     }
 
-    return (tokens) =>
-        tokens.flatMap((token) =>
-            respell(token.word).map((word) => ({ ...token, word, respelt: word !== token.word })),
-        );
+    FOOTBALL_LEXICON.forEach((word) => learn(word, "football"));
+    LEXICON.forEach((word) => learn(word, "everyday"));
+    const respellToken = (token) =>
+        meantBy(token.word).map((word) => ({ ...token, word, respelt: word !== token.word }));
+    return { learn, respell: (tokens) => tokens.flatMap(respellToken) };
 }

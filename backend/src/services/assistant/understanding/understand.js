@@ -16,11 +16,9 @@ const NEEDS_A_NAME = ["form", "howIs", "goalTiming", "headToHead", "statistics",
 const wordsOf = (tokens) => tokens.map(({ word }) => word);
 const isStray = (word) => word === "UNKNOWN" || (/^\p{Ll}/u.test(word) && !FOOTBALL_LEXICON.has(word));
 
-/** "Silva del City" is City's Silva. */
-function narrowedByClub(player, teams) {
-    const teamIds = teams.flatMap(({ options }) => options.map(({ id }) => id));
-    const options = player.options.filter(({ teamId }) => teamIds.includes(teamId));
-    return options.length ? { ...player, options } : player;
+function narrowed(name, fits) {
+    const options = name.options.filter(fits);
+    return options.length ? { ...name, options } : name;
 }
 
 function groupNames(mentions, text) {
@@ -40,7 +38,9 @@ function groupNames(mentions, text) {
         return named.filter((name, at) => !isRepeat(name, at)).slice(0, MAX_NAMES);
     };
     const teams = ofKind("team");
-    const players = ofKind("player").map((player) => narrowedByClub(player, teams));
+    const teamIds = teams.flatMap(({ options }) => options.map(({ id }) => id));
+    // "Silva del City" is City's Silva.
+    const players = ofKind("player").map((player) => narrowed(player, ({ teamId }) => teamIds.includes(teamId)));
     return { teams, players, leagues: ofKind("league"), referees: ofKind("referee"), stadiums: ofKind("stadium") };
 }
 
@@ -98,11 +98,12 @@ function read(text, tokens, mentions, today) {
  * What a question asks: `{ language, intent, boundary, teams, players, leagues, referees, stadiums, market, period,
  * concepts }`. Each name holds the `options` that it can mean; an option without an id is one we have no data for.
  * `previous` is this function's result for the question before, and `language` is used when the words do not tell.
+ * `choice` is the id of the option that the user picked for an ambiguous name.
  */
-export function understand(text, { gazetteer, today, language, previous }) {
+export function understand(text, { gazetteer, today, language, previous, choice }) {
     const tokens = gazetteer.respell(tokenise(text));
     const hints = nameHints(wordsOf(tokens), languageOf(wordsOf(tokens), language));
-    const mentions = findMentions(tokens, gazetteer, hints);
+    const mentions = findMentions(tokens, gazetteer, hints).map((name) => narrowed(name, ({ id }) => id === choice));
     let question = read(text, tokens, mentions, today);
     const boundary = boundaryOf(question);
     if (!boundary) {

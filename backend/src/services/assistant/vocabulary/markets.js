@@ -94,6 +94,18 @@ export const MARKET_WORDS = {
         it: `percentual(e|i), spesso, frequenza, quante volte`,
         en: `percentage, rate, often, ratio, how many times`,
     },
+    inMatches: {
+        it: `(nelle|le|con) (partite|gare) (del|dello|della|dell|di|con), total(e|i), ci sono`,
+        en: `TEAM [home|AWAY] (games|matches), (games|matches) (involving|with), total, are there`,
+    },
+    early: {
+        it: `primi, primo quarto, presto, inizio, avvio, part(e|enza|enze), iniziali`,
+        en: `early, opening, first #, start(|s|ers)`,
+    },
+    late: {
+        it: `ultimi, ultimo quarto, tardi, final(e|i), cesarini, recupero, scadere, dopo (il|l) #`,
+        en: `late, closing, (last|final) # (minutes|mins|min), stoppage, after [the] #`,
+    },
     average: {
         it: `medi(a|e|o|amente), (a|per|ogni) (partita|gara|match)`,
         en: `averag(e|es|ing|ed), avg, (per|a|each) (game|match|90), mean, pg`,

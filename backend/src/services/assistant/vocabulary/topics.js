@@ -115,7 +115,7 @@ export const TOPIC_WORDS = {
             START [il|la|l] [NAME] ha (vinto|perso|pareggiato|segnato), che minuto (e|sono|siamo|stanno), (e|sono) (avanti|sotto), (gia|ancora) segnato`,
         en: `(the|latest|final|current|live|what|FIRSTHALF|time) score(|s|line), START score(|s), START [NAME] [vs] [NAME] [game|match] score(|s), (today|tonight|yesterday|night|any|football|LEAGUE) scores, scoreline, result(|s),
             (is|are) [NAME|they|we] [still] (winning|losing|drawing|ahead|behind|leading|beating|level|in front), who (won|scored|has scored), (did|have|has) [the] (NAME|they|we) (win|won|lose|lost|draw|beat), update(|s), latest (on|from|in), NAME latest END,
-            how did ... (do|go|end|finish|get on), (finished|ended|started|over|scored|goals) yet, (game|match|it|TEAM) (finished|ended|started), full time, ft, in progress, START (have|has|did) TEAM (score|scored) END`,
+            how did ... (do|go|end|finish|get on), (finished|ended|started|over|scored|goals) yet, (game|match|it|TEAM) (finished|ended|started), full time, ft, in progress, START (have|has|did) TEAM (score|scored) END, (what is|me|the) [the] NAME [vs] [NAME] [game|match] score`,
     },
     now: {
         any: `live`,

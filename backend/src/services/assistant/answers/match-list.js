@@ -1,0 +1,32 @@
+import { hasStarted, isInPlay, minuteText } from "@novanta/rules/match/clock.js";
+import { linkTo, missing } from "./parts.js";
+
+export const LISTED_MATCHES = 8;
+
+export const scoreOf = ({ scoreH, scoreA }) => `${scoreH}–${scoreA}`;
+export const clockOf = (say, match) =>
+    match.status === "live" && match.minute !== null ? minuteText(match) : say.statuses[match.status];
+
+function timeOf({ say, today }, match) {
+    const day = say.shortDay(match.kickoff, today);
+    if (match.status === "scheduled") return match.dateOnly ? day : `${day}, ${say.time(match.kickoff)}`;
+    return match.status === "ft" ? day : clockOf(say, match);
+}
+
+/** A card of matches. `detailOf(match)` may give a row its own `value` and `note`; the value is otherwise the score. */
+export function matchList(turn, matches, detailOf = () => ({})) {
+    const items = matches.slice(0, LISTED_MATCHES).map((match) => ({
+        home: match.home,
+        away: match.away,
+        time: timeOf(turn, match),
+        live: isInPlay(match),
+        value: hasStarted(match) ? scoreOf(match) : null,
+        note: match.league.name,
+        link: linkTo("match", match),
+        ...detailOf(match),
+    }));
+    return { type: "matches", items };
+}
+
+export const daysAsked = ({ say, today, question: { period } }) => (period ? say.period(period, today) : undefined);
+export const noMatches = (turn) => missing(turn, "matches", daysAsked(turn));

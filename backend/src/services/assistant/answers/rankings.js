@@ -1,0 +1,151 @@
+import { FREE_PREVIEW_ROWS } from "@novanta/rules/access.js";
+import { PLAYER_METRICS, RECENT_MATCHES } from "@novanta/rules/stats/player-metrics.js";
+import { isOpen } from "../../analysis/entitlements.js";
+import { rankPlayers } from "../../stats/player-rankings.js";
+import { rankTeams } from "../../stats/team-rankings.js";
+import { FORM_MATCHES } from "../../stats/team-stats.js";
+import { obstacleTo, teamMetricsOf } from "./metrics.js";
+import { answer, asShown, cite, idsOf, linkTo, locked, mentions, missing, scopeOf, shown } from "./parts.js";
+import { pointsTable } from "./team.js";
+
+export const RANKED_ROWS = 5;
+const LOWER_IS_BETTER = /goals_against|loss|failed_to_score/;
+const MISCONDUCT = /cards|fouls/;
+
+function orderOf({ order }, key) {
+    if (order === "best") return LOWER_IS_BETTER.test(key) ? "asc" : "desc";
+    if (order === "worst") return LOWER_IS_BETTER.test(key) || MISCONDUCT.test(key) ? "desc" : "asc";
+    return order === "least" ? "asc" : "desc";
+}
+
+/** A ranked list from rows of `{ rank, name, value, sample, note, link }`, led by a sentence on the first. */
+export function rankingAnswer(turn, rows, { label, kind, order, amountOf, subject = (name) => name, split, basis }) {
+    const { say, question } = turn;
+    if (rows.length === 0) return missing(turn, "ranking");
+    const [first] = rows;
+    const named = question.teams.length ? question.teams : question.leagues;
+    const scope = say.list(named.map(({ options }) => options[0].name));
+    const largest = Math.max(...rows.map(({ value }) => value)) || 1;
+    const norm = kind === "avg" && first.role && first.norm;
+    const lead = { scope, split, isLowest: order === "asc", isAverage: kind === "avg", sample: first.sample };
+    const items = rows.map(({ rank, name, note, link, value }) => ({
+        rank,
+        name,
+        note,
+        link,
+        value: shown(say, value, kind),
+        share: value / largest,
+    }));
+    return answer(
+        [
+            say.leader({ ...lead, name: subject(first.name), amount: amountOf(first.value) }),
+            norm && say.roleNorm(first.role, norm),
+        ],
+        {
+            emphasis: first.name,
+            citations: [
+                ...rows.map((row) => cite(`${row.name}: ${label}`, asShown(row.value, kind), row)),
+                cite(say.labels.matches, first.sample, first),
+                ...(norm ? [cite(say.labels.norm, norm)] : []),
+            ],
+            cards: [{ type: "ranking", items }],
+            basis,
+        },
+    );
+}
+
+const rankingBasis = (say, rows, { split, last }) =>
+    last ? say.sample(last, split, true) : `${say.labels.season} ${rows[0]?.season}`;
+
+function playerMetricOf({ market }) {
+    if (market.stat && market.stat !== "points") return market.stat;
+    return market.role === "GK" ? "saves" : "rating";
+}
+
+export async function answerTopPlayers(turn) {
+    const { ctx, user, say, question } = turn;
+    const { market } = question;
+    const metric = playerMetricOf(question);
+    if (!(metric in PLAYER_METRICS) || market.half) return missing(turn, "statistic");
+    const seesAll = isOpen("leaderboards", user);
+    if (!seesAll && /cards/.test(metric)) return locked(turn, "leaderboards");
+
+    const by = mentions(question, "average") ? "average" : PLAYER_METRICS[metric].rankBy;
+    const teamIds = idsOf(question.teams);
+    const scope = teamIds.length ? scopeOf(market, by === "average" ? RECENT_MATCHES.default : undefined) : {};
+    const order = orderOf(market, metric);
+    const limit = seesAll ? RANKED_ROWS : FREE_PREVIEW_ROWS;
+    const { items } = await rankPlayers(ctx, {
+        metric,
+        by,
+        order,
+        limit,
+        teamIds,
+        leagueIds: idsOf(question.leagues),
+        role: market.role,
+        ...scope,
+    });
+    const rows = items.map((row) => ({
+        ...row,
+        note: teamIds.length === 1 ? null : row.team.name,
+        link: linkTo("player", row),
+    }));
+    const label = PLAYER_METRICS[metric].label[question.language];
+    return rankingAnswer(turn, rows, {
+        label,
+        amountOf: (value) => say.amount(value, metric),
+        kind: by === "average" ? "avg" : "total",
+        order,
+        split: scope.split,
+        basis: rankingBasis(say, rows, scope),
+    });
+}
+
+/** The table is made of results, which everyone sees. Every other ranking of teams is a leaderboard. */
+async function rankByPoints({ ctx, say, question }, options) {
+    const table = await pointsTable(ctx, options);
+    const order = orderOf(question.market, "points");
+    return {
+        items: (order === "asc" ? table.toReversed() : table).slice(0, RANKED_ROWS),
+        label: say.labels.points,
+        kind: "total",
+        order,
+        amountOf: (value) => say.amount(value, "points"),
+    };
+}
+
+async function rankByMetric({ ctx, say, question }, options, { key, kind, label }) {
+    const order = orderOf(question.market, key);
+    const { items } = await rankTeams(ctx, { ...options, metric: key, order, limit: RANKED_ROWS });
+    const name = label[question.language];
+    const amountOf = (value) =>
+        kind === "pct" ? say.rateOf(name, value) : `${say.number(value)} ${name.toLowerCase()}`;
+    return { items, label: name, kind, order, amountOf };
+}
+
+export async function answerTopTeams(turn) {
+    const { user, say, question } = turn;
+    const { stat = "points", half } = question.market;
+    if (mentions(question, "goalTiming")) return missing(turn, "statistic");
+    const metrics = stat === "points" && !half ? [] : teamMetricsOf(question);
+    if (metrics?.length && !isOpen("leaderboards", user)) return locked(turn, "leaderboards");
+    const obstacle = obstacleTo(turn, metrics);
+    if (obstacle) return obstacle;
+
+    const scope = scopeOf(question.market, mentions(question, "form", "lately") ? FORM_MATCHES : undefined);
+    const options = { ...scope, leagueIds: idsOf(question.leagues) };
+    const { items, ...ranking } = await (metrics.length
+        ? rankByMetric(turn, options, metrics[0])
+        : rankByPoints(turn, options));
+    const rows = items.map((row) => ({
+        ...row,
+        note: options.leagueIds.length === 1 ? null : row.league.name,
+        link: linkTo("team", row),
+    }));
+    return rankingAnswer(turn, rows, {
+        ...ranking,
+        subject: say.club,
+        split: scope.split,
+        basis: rankingBasis(say, rows, scope),
+    });
+}

@@ -1,0 +1,100 @@
+import { addDays } from "@novanta/rules/days.js";
+import { hasStarted, isInPlay } from "@novanta/rules/match/clock.js";
+import { matchFacts } from "@novanta/rules/match/facts.js";
+import { snapshotOf } from "../../analysis/lookups.js";
+import { comingMatches, dayOfMatches, latestMatch, matchesIn, namesOneMatch, wholeDay } from "./find-matches.js";
+import { LISTED_MATCHES, clockOf, matchList, noMatches, scoreOf } from "./match-list.js";
+import { answer, cite, linkTo, mentions, missing } from "./parts.js";
+
+const NEXT_MATCHES = 3;
+
+const citeKickoff = ({ say }, match) => cite(`${say.fixture(match)}: ${say.labels.kickoff}`, match.kickoff);
+const citeMatch = (turn, match) =>
+    hasStarted(match) ? cite(turn.say.fixture(match), scoreOf(match)) : citeKickoff(turn, match);
+
+function listAnswer(turn, sentence, matches) {
+    const citations = [
+        cite(turn.say.labels.matches, matches.length),
+        ...matches.slice(0, LISTED_MATCHES).map((match) => citeMatch(turn, match)),
+    ];
+    return answer([sentence], {
+        emphasis: turn.say.matches(matches.length),
+        citations,
+        cards: [matchList(turn, matches)],
+    });
+}
+
+async function scorersOf({ ctx, say }, match) {
+    const { goals } = matchFacts(await snapshotOf(ctx, match.id));
+    const { players } = await ctx.names.current();
+    const names = goals.map(({ type, playerId }) => (type === "own_goal" ? say.ownGoal : players.get(playerId)?.name));
+    return names.length > 0 && names.every(Boolean) && say.scorers([...new Set(names)]);
+}
+
+async function describeScore(turn, match) {
+    const { say, today } = turn;
+    const moment = match.status === "live" ? clockOf(say, match) : say.when(match, today);
+    const goals = hasStarted(match) ? [cite(match.home.name, match.scoreH), cite(match.away.name, match.scoreA)] : [];
+    return answer(
+        [say.score[match.status](match, scoreOf(match), moment), hasStarted(match) && (await scorersOf(turn, match))],
+        {
+            emphasis: hasStarted(match) ? scoreOf(match) : null,
+            citations: [...goals, match.status === "live" ? cite(say.labels.minute, moment) : citeKickoff(turn, match)],
+            cards: [matchList(turn, [match])],
+            link: linkTo("match", match),
+        },
+    );
+}
+
+/** Today's matches, and any of yesterday's that are still in play after midnight. */
+async function currentMatches(turn) {
+    const matches = await matchesIn(turn, { from: addDays(turn.today, -1), to: turn.today });
+    return matches.filter((match) => match.day === turn.today || isInPlay(match));
+}
+
+export async function answerScore(turn) {
+    const { say, today, question } = turn;
+    const matches = question.period ? await matchesIn(turn, question.period) : await currentMatches(turn);
+    if (namesOneMatch(question)) {
+        const current =
+            matches.findLast(hasStarted) ?? (question.period || !mentions(question, "lastMatch") ? matches[0] : null);
+        const match = current ?? (question.period ? null : (await latestMatch(turn))[0]);
+        return match ? describeScore(turn, match) : noMatches(turn);
+    }
+    const inPlay = matches.filter(isInPlay);
+    if (inPlay.length > 0 && (!question.period || mentions(question, "now")))
+        return listAnswer(turn, say.liveMatches(inPlay.length), inPlay);
+    if (mentions(question, "now")) return missing(turn, "live");
+
+    const period = question.period ?? (await latestMatch(turn)).map(wholeDay)[0];
+    const results = period ? (await matchesIn(turn, period)).filter(hasStarted) : [];
+    return results.length > 0
+        ? listAnswer(turn, say.results(results.length, say.period(period, today)), results)
+        : missing(turn, "live");
+}
+
+async function answerNextMatch(turn) {
+    const { say, today, question } = turn;
+    const asked = question.period ? await matchesIn(turn, question.period) : [];
+    const matches = asked.length > 0 ? asked : await comingMatches(turn, NEXT_MATCHES);
+    const [match] = matches;
+    if (!match) return noMatches(turn);
+    if (match.status !== "scheduled") return describeScore(turn, match);
+
+    const when = say.when(match, today);
+    const isAnotherDay = question.period && asked.length === 0;
+    return answer([isAnotherDay && say.noMatchThen(say.period(question.period, today)), say.nextMatch(match, when)], {
+        emphasis: when,
+        citations: matches.slice(0, LISTED_MATCHES).map((one) => citeMatch(turn, one)),
+        cards: [matchList(turn, matches)],
+        link: linkTo("match", match),
+    });
+}
+
+export async function answerFixtures(turn) {
+    if (namesOneMatch(turn.question)) return answerNextMatch(turn);
+    const { period, matches } = await dayOfMatches(turn);
+    if (matches.length === 0) return noMatches(turn);
+    const unfinishedFirst = matches.toSorted((first, second) => (first.status === "ft") - (second.status === "ft"));
+    return listAnswer(turn, turn.say.fixtures(matches.length, turn.say.period(period, turn.today)), unfinishedFirst);
+}

@@ -1,0 +1,30 @@
+import { ROME, addDays, romeDay } from "@novanta/rules/days.js";
+
+export const capitalised = (text) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** Numbers, money, lists and Rome's dates as one language writes them. */
+export function formatsOf(locale, [yesterday, today, tomorrow]) {
+    const dates = (options) => new Intl.DateTimeFormat(locale, { timeZone: ROME, ...options });
+    const weekday = dates({ weekday: "long", day: "numeric", month: "long" });
+    const dated = dates({ weekday: "long", day: "numeric", month: "long", year: "numeric" });
+    const short = dates({ day: "numeric", month: "short" });
+    const shortDated = dates({ day: "numeric", month: "short", year: "numeric" });
+    const clock = dates({ hour: "2-digit", minute: "2-digit" });
+    const decimals = new Intl.NumberFormat(locale, { maximumFractionDigits: 2, useGrouping: false });
+    const lists = new Intl.ListFormat(locale);
+    const isThisYear = (day, now) => day.slice(0, 4) === now.slice(0, 4);
+    const nearDay = (day, now) => ({ [addDays(now, -1)]: yesterday, [now]: today, [addDays(now, 1)]: tomorrow })[day];
+
+    return {
+        number: decimals.format,
+        percent: (value) => `${Math.round(value)}%`,
+        count: (value, one, many) => `${decimals.format(value)} ${value === 1 ? one : many}`,
+        money: (amount, currency, signDisplay) =>
+            amount.toLocaleString(locale, { style: "currency", currency, signDisplay }),
+        list: (items) => lists.format(items),
+        time: (instant) => clock.format(new Date(instant)),
+        nearDay,
+        longDay: (day, now) => (isThisYear(day, now) ? weekday : dated).format(new Date(day)),
+        shortDay: (instant, now) => (isThisYear(romeDay(instant), now) ? short : shortDated).format(new Date(instant)),
+    };
+}

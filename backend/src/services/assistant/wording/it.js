@@ -1,0 +1,230 @@
+import { HELPLINES } from "@novanta/rules/helplines.js";
+import { UNITS } from "@novanta/rules/markets/labels.js";
+import { club, thePercent } from "./articles.js";
+import { capitalised, formatsOf } from "./format.js";
+
+const formats = formatsOf("it-IT", ["ieri", "oggi", "domani"]);
+const { number, percent, count, list, time, nearDay, longDay } = formats;
+
+const HELPLINE = `il Telefono Verde Nazionale per il gioco d'azzardo, ${HELPLINES.IT}, è gratuito e anonimo`;
+const OTHER_UNITS = {
+    yellow_cards: ["ammonizione", "ammonizioni"],
+    points: ["punto", "punti"],
+    rating: ["di voto", "di voto"],
+};
+const VENUES = { home: " in casa", away: " in trasferta", all: "" };
+const MOODS = {
+    great: "è in ottima forma",
+    good: "è in buona forma",
+    mixed: "va a corrente alternata",
+    poor: "è in difficoltà",
+};
+const BANDS = { above: "sopra la", normal: "in linea con la", below: "sotto la" };
+const ROLES = { GK: "dei portieri", DF: "dei difensori", MF: "dei centrocampisti", FW: "degli attaccanti" };
+
+const Club = (name) => capitalised(club(name));
+const matches = (sample) => count(sample, "partita", "partite");
+const inLast = (sample) => (sample === 1 ? "nell'ultima" : `nelle ultime ${sample}`);
+const fixture = ({ home, away }) => `${home.name}–${away.name}`;
+const day = (date, today) => nearDay(date, today) ?? longDay(date, today);
+const period = ({ from, to }, today) => (from === to ? day(from, today) : `da ${day(from, today)} a ${day(to, today)}`);
+
+export const it = {
+    ...formats,
+    fixture,
+    period,
+    matches,
+    when: (match, today) =>
+        day(match.day, today) + (match.dateOnly || match.status === "ft" ? "" : ` alle ${time(match.kickoff)}`),
+    sample: (sample, split = "all", isLatest) =>
+        (isLatest && sample > 1 ? `Ultime ${sample}` : matches(sample)) + VENUES[split],
+    amount: (value, unit) => count(value, ...(OTHER_UNITS[unit] ?? UNITS[unit].it)),
+    labels: {
+        points: "Punti",
+        scored: "Gol fatti",
+        conceded: "Subiti",
+        won: "Vittorie",
+        drawn: "Pareggi",
+        lost: "Sconfitte",
+        matches: "Partite",
+        position: "Posizione",
+        for: "A favore",
+        against: "Contro",
+        total: "Totale",
+        average: "A partita",
+        league: "campionato",
+        norm: "Media ruolo",
+        home: "In casa",
+        away: "In trasferta",
+        cards: "Cartellini",
+        fouls: "Falli",
+        temperature: "Temperatura",
+        sky: "Cielo",
+        minute: "Minuto",
+        estimate: "stima",
+        channel: "Canale",
+        kickoff: "Calcio d'inizio",
+        referee: "Arbitro",
+        open: "Aperte",
+        settled: "Chiuse",
+        slipsWon: "Vinte",
+        profit: "Bilancio",
+        legsWon: "Selezioni vinte",
+        legsOpen: "Selezioni da decidere",
+        season: "Stagione",
+        atKickoff: "Al calcio d'inizio",
+        noPromise: "Stime dai dati, non certezze",
+    },
+    statuses: { ht: "Intervallo", ft: "Finale", postponed: "Rinviata", abandoned: "Sospesa", live: "In corso" },
+    conditions: {
+        clear: "sereno",
+        cloudy: "nuvoloso",
+        rain: "pioggia",
+        storm: "temporale",
+        snow: "neve",
+        fog: "nebbia",
+        wind: "vento",
+    },
+    slipTypes: { single: "Singola", multiple: "Multipla", system: "Sistema", builder: "Bet builder" },
+
+    form: ({ team, matches: sample, split, record }, mood, points) =>
+        `${Club(team.name)}${VENUES[split]} ${mood ? `${MOODS[mood]}:` : "ha raccolto"} ${points} ${inLast(sample)}, con ${count(record.goalsFor, "gol fatto", "gol fatti")} e ${count(record.goalsAgainst, "subito", "subiti")}.`,
+    record: ({ won, drawn, lost }) =>
+        `${list([count(won, "vittoria", "vittorie"), count(drawn, "pareggio", "pareggi"), count(lost, "sconfitta", "sconfitte")])}.`,
+    position: (rank, league) => `Per punti è in ${rank}ª posizione in ${league}.`,
+    teamRate: (label, { team, split }, { total, sample, value }) =>
+        `${label}: ${total} su ${matches(sample)} ${club(team.name, "di")}${VENUES[split]} (${percent(value)}).`,
+    teamAverage: (label, { team, split }, { value, total, sample }) =>
+        `${Club(team.name)}${VENUES[split]} ha una media di ${number(value)} ${label.toLowerCase()} a partita: ${number(total)} in ${matches(sample)}.`,
+    matchAverage: (label, { team, split }, { value, sample }) =>
+        `Le partite ${club(team.name, "di")}${VENUES[split]} hanno in media ${number(value)} ${label.toLowerCase()}, su ${count(sample, "giocata", "giocate")}.`,
+    leagueRate: (value) => `La media del campionato è ${thePercent(value)}.`,
+    leagueAverage: (value) => `La media del campionato è ${number(value)}.`,
+    leagueFigure: (label, league, shown, sample, isRate) =>
+        `${label} in ${league}: ${shown}${isRate ? "" : " a partita"}, su ${matches(sample)}.`,
+    band: (side, [from, to], goals, total) =>
+        `${side === "for" ? "segna" : "subisce"} di più nei minuti ${from}–${to} (${goals} gol su ${total})`,
+    bands: ({ team, split }, peaks) => `${Club(team.name)}${VENUES[split]} ${list(peaks)}.`,
+    askedBand: ([from, to], scored, conceded) =>
+        `Nei minuti ${from}–${to}: ${count(scored, "gol fatto", "gol fatti")} e ${count(conceded, "subito", "subiti")}.`,
+    meetings: ({ teams, matches: sample, wins, draws }) =>
+        `Negli ultimi ${sample} precedenti: ${list([...teams.map(({ name }, side) => `${count(wins[side], "vittoria", "vittorie")} ${club(name, "di")}`), count(draws, "pareggio", "pareggi")])}.`,
+    onlyMeeting: (meeting) => `Ho un solo precedente: ${fixture(meeting)} ${meeting.score.join("–")}.`,
+    hits: (label, { total, sample }) => `${label}: ${total} su ${matches(sample)}.`,
+    perMatch: (label, { value }) => `${label}: ${number(value)} a partita.`,
+    noFixture: "Non hanno una partita in calendario, quindi le confronto per come stanno oggi.",
+    matchSignal: (label, { estimate, leagueRate }) =>
+        `Il segnale più forte è ${label}: stima ${percent(estimate)} contro ${thePercent(leagueRate)} del campionato.`,
+
+    playerFigure: ({ player, split }, total, { value, sample }) =>
+        `${player.name}: ${total} ${inLast(sample)}${VENUES[split]}, ${number(value)} a partita.`,
+    playerRating: ({ player, split }, { value, sample }) =>
+        `${player.name} ha una media voto di ${number(value)} ${inLast(sample)}${VENUES[split]}.`,
+    playerNorm: (role, { band, norm }) => `È ${BANDS[band]} media ${ROLES[role]} (${number(norm)}).`,
+    playerSummary: ({ player, team, matches: sample, split }, totals) =>
+        `${player.name} (${team.name}) ${inLast(sample)}${VENUES[split]}: ${list(totals)}.`,
+    leader: ({ isLowest, scope, split = "all", name, amount, isAverage, sample }) =>
+        `${capitalised(name)} ${isLowest ? "ha il dato più basso" : "è in testa"}${scope ? ` (${scope})` : ""}, con ${amount}${isAverage ? " di media" : ""} in ${matches(sample)}${VENUES[split]}.`,
+    rateOf: (label, value) => `${thePercent(value)} di «${label}»`,
+    roleNorm: (role, norm) => `La media ${ROLES[role]} è ${number(norm)}.`,
+    club,
+    topSignal: (match, when, label, { estimate, leagueRate }) =>
+        `Il segnale più forte è ${label} in ${fixture(match)}, ${when}: stima ${percent(estimate)} contro ${thePercent(leagueRate)} del campionato.`,
+
+    refereeOf: (match, when, name) =>
+        match.status === "ft"
+            ? `${name} ha arbitrato ${fixture(match)} ${when}.`
+            : `${name} arbitra ${fixture(match)}, ${when}.`,
+    refereeCards: (name, { value, sample }) =>
+        `${name ? `${name} estrae` : "Estrae"} in media ${count(value, "cartellino", "cartellini")}, su ${matches(sample)}.`,
+    referees: (when) => `Ecco gli arbitri delle partite ${when}, con i loro cartellini a partita.`,
+    weather: (match, when, sky) =>
+        `Meteo per ${fixture(match)}, ${when}${match.stadium ? ` (${match.stadium})` : ""}: ${sky}.`,
+    weathers: (when) => `Ecco il meteo al calcio d'inizio delle partite ${when}.`,
+    tv: (match, when) =>
+        `${fixture(match)}, ${when}, ${match.status === "ft" ? "è andata" : "va"} in onda su ${list(match.tv)}.`,
+    channels: (when) => `Ecco dove vedere le partite ${when}.`,
+    scheduled: (days) => `in programma ${days}`,
+    noMatchThen: (days) => `Nessuna partita ${days}.`,
+    nextMatch: (match, when) => `${fixture(match)} si gioca ${when} (${match.league.name}).`,
+    fixtures: (total, days) =>
+        `${capitalised(days)} ${total === 1 ? "c'è" : "ci sono"} ${matches(total)} in calendario.`,
+    score: {
+        live: (match, score, clock) => `${fixture(match)} è in corso: ${score} (${clock}).`,
+        ht: (match, score) => `${fixture(match)} è all'intervallo: ${score}.`,
+        ft: (match, score, when) => `${fixture(match)} è finita ${score}, ${when}.`,
+        scheduled: (match, score, when) => `${fixture(match)} non è ancora iniziata: si gioca ${when}.`,
+        postponed: (match) => `${fixture(match)} è stata rinviata.`,
+        abandoned: (match, score) => `${fixture(match)} è stata sospesa: era ${score}.`,
+    },
+    scorers: (names) => `Gol: ${list(names)}.`,
+    ownGoal: "autogol",
+    liveMatches: (total) => `In questo momento ${total === 1 ? "c'è" : "ci sono"} ${matches(total)} in corso.`,
+    results: (total, days) => `${capitalised(days)}: ${count(total, "risultato", "risultati")}.`,
+
+    openSlips: (total) => `Hai ${count(total, "schedina aperta", "schedine aperte")}.`,
+    legs: (won, open, isOnly) =>
+        `${isOnly ? "Ha" : "L'ultima ha"} ${count(won, "selezione vinta", "selezioni vinte")} e ${open} da decidere.`,
+    deciding: (leg) => `Decisiva adesso: ${leg}.`,
+    noOpenSlips: "Non hai schedine aperte.",
+    settledSlips: (total, won, profits, days) =>
+        `${days ? capitalised(days) : "Di recente"}: ${count(total, "schedina chiusa", "schedine chiuse")}, ${count(won, "vinta", "vinte")}, con un bilancio di ${list(profits)}.`,
+
+    whichOne: (typed) => `Chi intendi con «${typed}»?`,
+    whichTeam: "Di quale squadra? Scrivimi il suo nome.",
+    whichTeams: "Tra quali due squadre? Scrivimi i loro nomi.",
+    missing: {
+        name: (typed) => `Non ho dati su «${typed}». Controlla il nome, o prova con un campionato che seguo.`,
+        figures: (name) => `${name}: non ho ancora partite con questo dato.`,
+        statistic: () => "Questo dato non lo raccolgo. Ho gol, corner, cartellini, tiri, falli, parate, assist e voti.",
+        season: () => "Rispondo sulla stagione più recente. Le altre sono nella pagina della squadra.",
+        meetings: ([first, second]) => `Non ho precedenti tra ${first.name} e ${second.name}.`,
+        ranking: () => "Non ho ancora abbastanza partite per questa classifica.",
+        matches: (days) => `Non trovo partite in calendario${days ? ` ${days}` : ""} per questa richiesta.`,
+        live: () => "In questo momento non ho partite in corso né risultati da mostrarti.",
+        signals: () => "Nessuna di queste partite si stacca abbastanza dalla media del campionato per dare un segnale.",
+        signalMarket: (markets) =>
+            `Su questo mercato non do segnali, perché le mie stime non sono abbastanza affidabili. Li do su ${list(markets)}.`,
+        referee: (what) => `Non ho il nome dell'arbitro per ${what ?? "queste partite"}.`,
+        weather: (what) => `Non ho il meteo per ${what ?? "queste partite"}.`,
+        tv: (what) => `Non ho i canali TV per ${what ?? "queste partite"}.`,
+        slips: () => "Non trovo schedine. Fotografane una o inseriscila da Schedine, e la seguo io.",
+    },
+    locked: {
+        cornersAndCards:
+            "Corner, cartellini, tiri e falli delle squadre fanno parte di Premium. Su forma e gol ti rispondo subito.",
+        leaderboards:
+            "Questa classifica fa parte di Premium. Posso dirti chi tira di più in porta, o i gol di una squadra.",
+        playerSignals:
+            "Quante volte un giocatore supera una linea fa parte di Premium. Le sue medie te le dico subito.",
+        matchAnalysis:
+            "Hai già aperto tutte le partite gratuite di oggi. Quelle restano disponibili, e con Premium le leggi tutte.",
+    },
+    boundaries: {
+        despair: `Mi dispiace che tu stia così male. Non restare solo: se sei in pericolo chiama subito il 112, oppure parla con Telefono Amico allo 02 2327 2327. Per il gioco, ${HELPLINE}.`,
+        underAge: `Scommettere è vietato sotto i 18 anni, e anche Novanta è solo per maggiorenni. Se il gioco ti preoccupa, parlane con un adulto di cui ti fidi: ${HELPLINE}.`,
+        harm: `Mi dispiace, dev'essere pesante. Rincorrere le perdite di solito le fa crescere: fermarti adesso è la cosa più utile. Parlarne aiuta, e ${HELPLINE}. Puoi anche chiedere l'autoesclusione dai siti di gioco.`,
+        sureWin:
+            "Le vincite sicure non esistono, e io non prometto risultati. Posso mostrarti che cosa dicono i numeri su una squadra o una partita.",
+        staking: "Non do consigli su quanto puntare. Posso mostrarti i numeri di una squadra o di una partita.",
+        bookmaker:
+            "Novanta non accetta scommesse e non tratta quote, bonus o bookmaker. Posso aiutarti con le statistiche e con le tue schedine.",
+        otherSport: "Seguo solo il calcio. Chiedimi di una squadra, di un giocatore o di una partita.",
+        footballNews:
+            "Su questo non ho dati: conosco i numeri delle partite, non le notizie. Chiedimi di forma, gol, giocatori o arbitri.",
+        elsewhere: "Qui non so aiutarti. Rispondo su squadre, giocatori, partite, arbitri e sulle tue schedine.",
+        greeting: "Ciao! Chiedimi la forma di una squadra, chi tira di più in porta o il segnale più forte di oggi.",
+        thanks: "Figurati. Se ti serve altro, sono qui.",
+    },
+    suggestions: {
+        slips: () => "Come vanno le mie schedine?",
+        signal: () => "Segnale più forte di oggi",
+        shooters: () => "Chi tira di più in porta?",
+        fixtures: () => "Quali sono le prossime partite?",
+        form: ({ name }) => `Come sta ${club(name)}?`,
+        goals: ({ name }) => `Quando segna ${club(name)}?`,
+        reading: (match) => `Come vedi ${fixture(match)}?`,
+        referee: (match) => `Chi arbitra ${fixture(match)}?`,
+        score: (match) => `Quanto sta ${fixture(match)}?`,
+    },
+};

@@ -1,0 +1,200 @@
+import fc from "fast-check";
+import { afterAll, beforeAll, describe, expect, it } from "vitest";
+import { club, thePercent } from "../../src/services/assistant/wording/articles.js";
+import { WORDING } from "../../src/services/assistant/wording/index.js";
+import { startTestApi } from "../support/api.js";
+import { openMatch, placeSlip } from "../support/slips.js";
+import { event } from "../support/snapshots.js";
+import { assistantSeason } from "./season.js";
+
+let api;
+beforeAll(async () => {
+    api = await startTestApi();
+    await api.feed(assistantSeason());
+});
+afterAll(() => api.close());
+
+async function converse(...texts) {
+    const user = await api.signIn();
+    let response;
+    for (const text of texts) response = await user.post("/assistant", { text, language: "it" });
+    expect(response.status).toBe(200);
+    return response.body;
+}
+
+const ANSWERS = [
+    [
+        "come sta l'inter?",
+        "team_form",
+        "L'Inter è in buona forma: 10 punti nelle ultime 5, con 9 gol fatti e 4 subiti.",
+    ],
+    ["how are lazio doing", "team_form", "Lazio are struggling: 1 point from their last 5, scoring 5 and conceding 9."],
+    [
+        "over 2.5 dell'inter in casa",
+        "team_market_pct",
+        "Over 2,5: 3 su 3 partite dell'Inter in casa (100%). La media del campionato è il 58%.",
+    ],
+    [
+        "how many corners do inter take at home",
+        "team_market_pct",
+        "Inter average 8 corners taken a match at home: 24 in 3 matches.",
+    ],
+    ["percentuale over in serie a", "team_market_pct", "Over 2,5 in Serie A: 58%, su 12 partite."],
+    ["quando segna l'inter", "team_goal_bands", "L'Inter segna di più nei minuti 1–15 (9 gol su 12)"],
+    [
+        "precedenti inter milan",
+        "head_to_head",
+        "Negli ultimi 2 precedenti: 1 vittoria dell'Inter, 0 vittorie del Milan e 1 pareggio.",
+    ],
+    ["what do you make of inter v milan", "match_reading", "3 of Inter's 3 home matches"],
+    ["quanti gol ha fatto sartori", "player_stats", "Luca Sartori: 12 gol nelle ultime 6, 2 a partita."],
+    [
+        "who shoots on target most",
+        "top_players",
+        "Luca Sartori tops the list, averaging 2 shots on target over 6 matches.",
+    ],
+    ["quale squadra subisce più gol", "top_teams", "Il Milan è in testa, con 1,67 gol subiti di media in 6 partite."],
+    [
+        "chi arbitra l'inter",
+        "referee",
+        "Paolo Neri arbitra Inter–Milan, oggi alle 20:45. Estrae in media 3,17 cartellini, su 12 partite.",
+    ],
+    ["che tempo fa a san siro", "weather", "pioggia, 6,5 °C"],
+    ["where can I watch milan", "tv", "Inter v Milan, today at 20:45 Rome time, is on Canale Sport."],
+    ["chi gioca stasera", "fixtures", "Oggi ci sono 2 partite in calendario."],
+    ["did roma win", "live_score", "Roma v Milan ended 3–2"],
+    ["segnale più forte di oggi", "strongest_signal", "Il segnale più forte è"],
+];
+
+/** Dates, times and quarters of an hour are not figures. */
+const NOT_A_FIGURE = /\d+ \p{L}+ \d{4}|\d\d:\d\d|(?<=minut\w+ )\d+–\d+/gu;
+const numbersIn = (text) => (text.match(/\d+(?:[.,]\d+)?/g) ?? []).map((number) => Number(number.replace(",", ".")));
+
+function uncited({ text, citations }) {
+    const cited = numbersIn(citations.map(({ label, value, sample }) => `${label} ${value} ${sample}`).join(" "));
+    return numbersIn(text.replace(NOT_A_FIGURE, "")).filter((number) => !cited.includes(number));
+}
+
+it.each(ANSWERS)("answers %s from the engine, and cites every number", async (question, intent, text) => {
+    const reply = await converse(question);
+    expect(reply).toMatchObject({ kind: "answer", intent, text: expect.stringContaining(text), left: 14, limit: 15 });
+    expect(reply.cards).not.toEqual([]);
+    expect(uncited(reply)).toEqual([]);
+});
+
+it("cites a number with its sample and period, and links to its screen", async () => {
+    const { citations, link } = await converse("over 2.5 inter in casa");
+    expect(citations[0]).toEqual({
+        label: "Inter: Over 2,5",
+        value: 100,
+        sample: 3,
+        from: "2026-11-01T14:00:00.000Z",
+        to: "2026-11-29T14:00:00.000Z",
+    });
+    expect(link).toEqual({ kind: "team", id: "inter" });
+});
+
+describe("a conversation", () => {
+    it("carries the team, the market and the split from turn to turn", async () => {
+        expect((await converse("over 2.5 inter", "e in trasferta?", "grazie", "e il milan?")).text).toContain(
+            "3 su 3 partite del Milan in trasferta",
+        );
+        expect((await converse("come sta il milan", "e chi tira di più in porta?")).emphasis).toBe("Marco Okafor");
+    });
+
+    it("asks which team, and takes a bare name as the answer", async () => {
+        expect(await converse("percentuale gg")).toMatchObject({ kind: "clarification", left: 15 });
+        expect((await converse("percentuale gg", "roma")).text).toContain("1 su 6 partite della Roma");
+    });
+
+    it("offers namesakes to choose from", async () => {
+        const user = await api.signIn();
+        const { body } = await user.post("/assistant", { text: "quanti gol ha fatto ferri?" });
+        expect(body.choices.map(({ label }) => label).sort()).toEqual(["Dario Ferri (Lazio)", "Paolo Ferri (Roma)"]);
+        const { text, id } = body.choices.find((choice) => choice.id === "roma9");
+        const chosen = await user.post("/assistant", { text, choice: id });
+        expect(chosen.body).toMatchObject({ text: expect.stringContaining("Paolo Ferri: 5 gol"), left: 14 });
+    });
+
+    it("does not answer for the last team when the new one is unknown", async () => {
+        const reply = await converse("come sta l'inter", "e il Pincopallo?");
+        expect(reply).toMatchObject({
+            kind: "no_data",
+            intent: "team_form",
+            text: expect.stringContaining("«Pincopallo»"),
+        });
+    });
+});
+
+it("follows the user's own slips, live and settled", async () => {
+    const user = await api.signIn();
+    const match = await openMatch(api, {
+        league: { id: "cup", name: "Coppa Aurelia" },
+        kickoff: "2027-01-09T22:30:00Z",
+    });
+    const slip = await placeSlip(user, [match.bet("goals over 0.5", { odds: 2 })]);
+    const ask = async (text) => (await user.post("/assistant", { text })).body;
+
+    await match.send({ status: "live", minute: 90, stoppage: 4, events: [event("goal", "home", 12)] });
+    expect((await ask("what's the aurelia score")).text).toContain("is under way: 1–0 (90' +4)");
+    const open = await ask("how's my acca");
+    expect(open.text).toContain(
+        "You have 1 open slip. It has 0 selections won and 1 to be decided. Deciding now: Over 0.5",
+    );
+    expect(open.cards[0].items[0].link).toEqual({ kind: "slip", id: slip.id });
+    expect(await converse("come va la mia schedina")).toMatchObject({ kind: "no_data", intent: "my_slips" });
+
+    await match.send({ status: "ft", events: [event("goal", "home", 12)] });
+    expect((await ask("did I win")).text).toContain("1 slip settled, 1 won, for a balance of +€10.00");
+});
+
+it.each(["it", "en"])("suggests only questions that it can answer, in %s", async (language) => {
+    const user = await api.signIn();
+    const { items } = (await user.get(`/assistant/suggestions?language=${language}`)).body;
+    expect(items.length).toBeGreaterThan(3);
+    for (const text of items)
+        expect((await user.post("/assistant", { text, language })).body).toMatchObject({ kind: "answer", language });
+});
+
+it("answers any mix of its words without a fault, a hole in the text or an uncited number", async () => {
+    const words =
+        `inter|milan|roma|sartori|neri|serie a|san siro|barcellona|forma|over|under 1.5|gg|corner|gialli|tiri|parate|gol|assist|voto|pareggi|subiti
+        |primo tempo|quale tempo|casa|casa e trasferta|ultime 3|stagione|chi|più|meno|peggior|squadre|giocatori|portieri|classifica|quando segna|precedenti|pronostico
+        |segnale|arbitro|meteo|tv|partite|risultato|live|schedina|ieri|oggi|domani|e|contro|percentuale|media|xg|how is|their`.split(
+            /\s*\|/,
+        );
+    const question = fc.array(fc.constantFrom(...words), { minLength: 1, maxLength: 4 }).map((some) => some.join(" "));
+    async function holds(texts) {
+        const reply = await converse(...texts);
+        expect(JSON.stringify(reply)).not.toMatch(/undefined|NaN|Infinity|\[object/);
+        expect(reply.text).not.toMatch(/null|false/);
+        if (reply.kind === "answer") expect(uncited(reply)).toEqual([]);
+    }
+    await fc.assert(fc.asyncProperty(fc.array(question, { minLength: 1, maxLength: 2 }), holds), {
+        seed: 90,
+        numRuns: 120,
+    });
+});
+
+it("has every sentence in both languages", () => {
+    const keysOf = (words) =>
+        Object.entries(words).flatMap(([key, value]) =>
+            typeof value === "object" ? keysOf(value).map((inner) => `${key}.${inner}`) : key,
+        );
+    expect(keysOf(WORDING.it).sort()).toEqual(keysOf(WORDING.en).sort());
+});
+
+it("gives clubs and percentages their Italian articles", () => {
+    const clubs = ["Inter", "Roma", "Bologna", "Stoke City", "SPAL", "Hellas Verona", "Cremonese", "PSG"];
+    expect(clubs.map((name) => club(name, "di"))).toEqual([
+        "dell'Inter",
+        "della Roma",
+        "del Bologna",
+        "dello Stoke City",
+        "della SPAL",
+        "dell'Hellas Verona",
+        "della Cremonese",
+        "del PSG",
+    ]);
+    expect([0, 8, 11, 18, 51, 80].map(thePercent)).toEqual(["lo 0%", "l'8%", "l'11%", "il 18%", "il 51%", "l'80%"]);
+});

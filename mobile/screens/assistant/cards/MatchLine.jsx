@@ -1,0 +1,26 @@
+import { StyleSheet, View } from "react-native";
+import { Row, Text } from "@/components/base";
+import Monogram from "@/components/entities/Monogram";
+import LinkedLine from "./LinkedLine";
+
+export default function MatchLine({ home, away, time, live, note, value, link, style }) {
+    return (
+        <LinkedLine link={link} value={value} tone={live ? "won" : "text"} style={style}>
+            <Row gap="xxs">
+                <Monogram name={home.name} size={22} />
+                <Monogram name={away.name} size={22} />
+            </Row>
+            <View style={styles.names}>
+                <Text variant="label">{`${home.name} – ${away.name}`}</Text>
+                <Text variant="caption" tone="muted">
+                    <Text variant="caption" tone={live ? "won" : "muted"}>
+                        {time}
+                    </Text>
+                    {` · ${note}`}
+                </Text>
+            </View>
+        </LinkedLine>
+    );
+}
+
+const styles = StyleSheet.create({ names: { flex: 1 } });

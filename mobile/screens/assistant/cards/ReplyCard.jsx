@@ -1,0 +1,52 @@
+import { StyleSheet, View } from "react-native";
+import { spacing } from "@/assets/themes/theme";
+import { NumberTile, Row, Text } from "@/components/base";
+import FormStrip from "@/components/entities/FormStrip";
+import GoalBands from "@/components/entities/GoalBands";
+import BarLine from "./BarLine";
+import MatchLine from "./MatchLine";
+import RankLine from "./RankLine";
+import SlipLine from "./SlipLine";
+
+const LINES = { bars: BarLine, ranking: RankLine, matches: MatchLine, slips: SlipLine };
+
+/** One card of a reply. The backend has already worded its labels and numbers. */
+export default function ReplyCard({ card, language, style }) {
+    const { type, label, items } = card;
+    const heading = label ? (
+        <Text variant="label" tone="muted" style={styles.heading}>
+            {label}
+        </Text>
+    ) : null;
+
+    if (type === "bands") return <GoalBands bands={card} language={language} style={style} />;
+    if (type === "form")
+        return (
+            <Row spread style={style}>
+                {heading}
+                <FormStrip form={card.results} />
+            </Row>
+        );
+    if (type === "tiles") {
+        return (
+            <View style={[styles.stack, style]}>
+                {heading}
+                <Row>
+                    {items.map((tile) => (
+                        <NumberTile key={tile.label} {...tile} />
+                    ))}
+                </Row>
+            </View>
+        );
+    }
+    const Line = LINES[type];
+    return Line ? (
+        <View style={[type === "bars" && styles.stack, style]}>
+            {items.map((item, at) => (
+                <Line key={at} {...item} />
+            ))}
+        </View>
+    ) : null;
+}
+
+const styles = StyleSheet.create({ heading: { flexShrink: 1 }, stack: { gap: spacing.sm } });
