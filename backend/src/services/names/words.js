@@ -11,7 +11,7 @@ const byShape = (word) => word.replace(/[0158l]|rn/g, (sign) => LOOKALIKES[sign]
 /** 0.8 to 0.95 for a misspelling or a misreading, else 0. Longer words may hold more slips. */
 export function spellingScore(given, word) {
     const length = Math.max(given.length, word.length);
-    const allowed = length >= 9 ? 2 : Number(length >= 5);
+    const allowed = Math.min(given.length, word.length) >= 9 ? 2 : Number(length >= 5);
     if (Math.abs(given.length - word.length) > allowed) return 0;
     const slips = distance(given, word);
     if (slips > 3) return 0;

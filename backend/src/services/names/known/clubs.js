@@ -179,6 +179,8 @@ export const CLUBS = [
     "PSV|PSV Eindhoven",
     "Feyenoord|Feyenoord Rotterdam",
     "AZ Alkmaar|AZ",
+    "Go Ahead Eagles",
+    "Casa Pia",
     "Club Brugge|Club Bruges",
     "Cercle Brugge|Cercle Bruges",
     "Standard Liège|Standard Liegi",

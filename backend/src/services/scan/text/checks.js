@@ -6,9 +6,9 @@ import { blankLeg } from "./legs/holes.js";
 
 /** Multiples earn a bonus of up to about this much for each leg from the third. */
 const BONUS_PER_LEG = 1.05;
-const CENT = 0.0101;
+const CENT = 0.01;
 /** American prices are themselves rounded, and a fractional one is often multiplied as two decimals. */
-const SLACK_PER_LEG = { decimal: 0.00002, fraction: 0.004, american: 0.004 };
+const SLACK_PER_LEG = { decimal: 0, fraction: 0.004, american: 0.004 };
 
 const productOf = (legs) => legs.reduce((product, { price }) => product * price.value, 1);
 const isRead = ({ price }) => price.value !== null && !price.doubt;
@@ -27,7 +27,11 @@ function targetsOf({ totalOdds, stake, potentialReturn, bonus, bonusPercent, fre
 
 function fits(legs, { value, slack }) {
     const rounding = legs.reduce((sum, { price }) => sum + SLACK_PER_LEG[price.style ?? "decimal"], 0);
-    return Math.abs(productOf(legs) - value) <= slack + value * rounding;
+    // Totals are cut or rounded, so the true product lies a little below the printed one, or further above.
+    return (
+        Math.abs(productOf(legs) - value - slack / 4) <
+        0.75 * slack + value * rounding + 1e-9 * Math.sign(value - productOf(legs))
+    );
 }
 
 const repriced = (leg, value, doubt) => ({ ...leg, price: { ...leg.price, value, doubt } });
@@ -56,6 +60,14 @@ export function withCountedLegs(legs, { legCount }) {
         : [...legs, ...blanks];
 }
 
+/** Italian bookmakers multiply the total by 3 to 5% for each leg from the fifth, and may not say so. */
+function isCompoundBonus(excess, legs) {
+    const steps = [1.03, 1.035, 1.04, 1.05].map((rate) => Math.log(excess) / Math.log(rate));
+    return steps.some(
+        (count) => count > 0.9 && count < legs.length - 3.9 && Math.abs(count - Math.round(count)) < 0.03,
+    );
+}
+
 function explainMismatch(legs, targets, printed) {
     const [target] = targets;
     const areAgreed = targets.every(({ value, slack }) => Math.abs(value - target.value) <= slack + target.slack);
@@ -63,7 +75,7 @@ function explainMismatch(legs, targets, printed) {
     const isSuspect = ({ price }, index) =>
         implied[index] && price.style === "decimal" && differInOneDigit(price.value, implied[index]);
     const excess = target.value / productOf(legs);
-    if (legs.some(isSuspect)) {
+    if (legs.some(isSuspect) && !isCompoundBonus(excess, legs)) {
         return {
             legs: legs.map((leg, index) =>
                 isSuspect(leg, index) ? repriced(leg, implied[index], "total_differs") : leg,
@@ -90,8 +102,8 @@ export function checkPrices(found, printed) {
     const isPriced = (legs) => legs.length > 0 && legs.every(({ price }) => price.value !== null);
     // Where the prices already make the total, what looked like another row was a logo or a stain.
     const isWhole = isPriced(solid) && targets.some((target) => fits(solid, target));
-    if (isWhole && solid.every(({ bets }) => bets.length === 1)) return { legs: solid };
-    if (isWhole) return { legs: solid.length === 1 ? withCountedLegs(solid, printed) : solid };
+    if (isWhole)
+        return { legs: solid.length === 1 && solid[0].bets.length > 1 ? withCountedLegs(solid, printed) : solid };
 
     const legs = withCountedLegs(found, printed);
     const unread = legs.filter((leg) => !isRead(leg));
@@ -115,7 +127,9 @@ export function checkStake(
         Math.abs(implied * odds + bonus - potentialReturn) <= 2 * CENT;
     if (!isRound) return { stake, offer: stake === null ? unclearStake : null };
     if (stake === null)
-        return unlabelled.includes(implied) ? { stake: implied, offer: null } : { stake, offer: implied };
+        return [unclearStake, ...unlabelled].includes(implied)
+            ? { stake: implied, offer: null }
+            : { stake, offer: implied };
     const isMisread = stake === toHundredths(implied * 100) || (totalOdds && differInOneDigit(stake, implied));
     return isMisread ? { stake: null, offer: implied } : { stake, offer: null };
 }

@@ -1,20 +1,21 @@
 import { clubProfile } from "../../names/clubs.js";
 import { remembered } from "./remembered.js";
-import { readBet } from "./wording/read-bet.js";
+import { PLAYER_KINDS, readBet } from "./wording/read-bet.js";
 import { meaningsOf } from "./wording/senses.js";
 import { sideFinder } from "./wording/sides.js";
 
 const MUTE_KINDS = ["words", "filler", "number", "and", "or", "slash", "team", "player"];
-const PLAYER_KINDS = ["scorer", "firstScorer", "scores", "booked", "count"];
 const ENDS_WITH_PICK =
     /:\s?(?:s[iìl1]|no|yes|[o0]ver|under|(?:no ?)?goa?l|gg|ng|[12x]{1,2}|\d-\d|[12x]\/[12x])(?:\s?\+.*|\s\d+[.,]5)?$/i;
+
+const FIGURES_OF_BET = /^(?:[12] ?)?\(?(?:[+-]\d|\d{1,2}[.,][05]|0\))[\d.,]*\)?$|^[12] ?\/ ?[12]$|^\(?\d ?: ?\d\)?$/;
 
 const lengthOf = (tokens) => tokens.reduce((sum, { text }) => sum + text.length, 0);
 
 /** "wording" belongs to a bet, a "mark" or "plain" text may, and "noise" does not. */
 function roleOfText(text, tokens) {
     if (/^(?:\+?\d{1,2}|x)$/i.test(text)) return "mark";
-    if (ENDS_WITH_PICK.test(text) || /^\(?(?:[+-]\d|\d{1,2}[.,][05])[\d.,]*\)?$/.test(text)) return "wording";
+    if (ENDS_WITH_PICK.test(text) || FIGURES_OF_BET.test(text)) return "wording";
     const unknown = tokens.filter(({ kind }) => kind === "words");
     const telling = tokens.filter(({ kind }) => !MUTE_KINDS.includes(kind));
     const isAboutPlayer = unknown.length === 1 && telling.some(({ kind }) => PLAYER_KINDS.includes(kind));

@@ -10,13 +10,16 @@ import { rowsOf } from "./rows.js";
 import { stitch } from "./stitch.js";
 import { readSystem } from "./system.js";
 
-/** A shop's bill has names and prices too. A slip has a bet that we can name, or a match beside a price. */
-const isCredible = ({ teams, bets, price }) =>
-    [
-        teams,
-        price.value,
-        bets.some(({ named, hasPick, market }) => (market === "other" ? named && hasPick : market)),
-    ].filter(Boolean).length >= 2;
+/** A shop's bill has names and prices too. A slip has a bet that we can name, or a team that we know. */
+function isCredible({ teams, bets, price }, { isTeam }) {
+    const hasBet = bets.some(({ market, pick, named, hasPick }) =>
+        market === "other" ? named && hasPick : pick && (named || pick.length > 2),
+    );
+    const hasTeam = teams && Object.values(teams).some(isTeam);
+    return hasBet
+        ? Boolean(teams || price.value)
+        : Boolean(price.value && (hasTeam || (teams && !Object.keys(bets[0].doubts).length)));
+}
 
 /** A lone builder's price is the slip's total odds, wherever that is printed. */
 function withBuilderPrice(legs, { totalOdds }) {
@@ -63,7 +66,10 @@ export function readSlip(pages, isListed) {
     );
     const printed = readPrinted(lines);
     const cut = findLegs(lines, knowledge);
-    const { legs: dated, placed } = withDates(withBankers(cut.some(isCredible) ? cut : [], lines), lines);
+    const { legs: dated, placed } = withDates(
+        withBankers(cut.some((leg) => isCredible(leg, knowledge)) ? cut : [], lines),
+        lines,
+    );
     const found = pages.some(({ isTyped }) => isTyped) ? dated : withHoles(dated, lines);
     const system = readSystem(lines, withCountedLegs(found, printed), printed);
     const { legs, ...terms } = system

@@ -4,17 +4,18 @@ import { cellsOf } from "./lines/cells.js";
 
 /** Each size that is printed: `{ k, n, combinations, amounts, isUnit }`. */
 function printedSizes(lines) {
-    const sizes = lines.flatMap((line) => {
-        const [terms] = cellsOf([line], "terms").filter(({ isSize }) => isSize);
-        if (!terms) return [];
-        const stakes = cellsOf([line], "total").filter(({ field, value }) => /stake/i.test(field) && value);
-        const amounts = [...terms.amounts, ...stakes.map(({ value }) => value)].filter(Boolean);
-        const isUnit = /x|@|\b(?:da|at|of|per|each)\b|^\W?\d+[.,]/i.test(terms.text.replace(/trixie/i, ""));
-        if (terms.cover)
-            return terms.cover.sizes.map((k) => ({ k, amounts: amounts.slice(0, 1), isUnit, isCover: true }));
-        const [k, n] = terms.ratio ?? [terms.k];
-        return k ? [{ k, n, combinations: terms.combinations ?? terms.count, amounts, isUnit }] : [];
-    });
+    const sizes = cellsOf(lines, "terms")
+        .filter(({ isSize }) => isSize)
+        .flatMap((terms) => {
+            const line = lines.find(({ cells }) => cells.includes(terms));
+            const stakes = cellsOf([line], "total").filter(({ field, value }) => /stake/i.test(field) && value);
+            const amounts = [...terms.amounts, ...stakes.map(({ value }) => value)].filter(Boolean);
+            const isUnit = /x|@|\b(?:da|at|of|per|each)\b|^\W?\d+[.,]/i.test(terms.text.replace(/trixie/i, ""));
+            if (terms.cover)
+                return terms.cover.sizes.map((k) => ({ k, amounts: amounts.slice(0, 1), isUnit, isCover: true }));
+            const [k, n] = terms.ratio ?? [terms.k];
+            return k ? [{ k, n, combinations: terms.combinations ?? terms.count, amounts, isUnit }] : [];
+        });
     // A basket lists every size, and only those with a stake are played.
     const staked = sizes.filter(({ amounts }) => amounts.length);
     return [...new Map((staked.length ? staked : sizes).map((size) => [size.k, size])).values()];

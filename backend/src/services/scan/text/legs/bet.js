@@ -30,10 +30,10 @@ function choicesOf(cells) {
     );
 }
 
-function withDoubts(bet, used, unused, knowledge) {
+function withDoubts({ bet, used, unused }, teams, knowledge) {
     // A pick with no market printed, beside words that we do not know: those words may be its market.
     const mayBeAnother = !bet.named && unused.some(({ role }) => role === "plain");
-    const isMute = bet.market === "other" && !bet.named && !bet.hasPick;
+    const isMute = bet.market === "other" && !bet.named && !(bet.hasPick && teams);
     if (mayBeAnother || isMute) return inDoubt(bet, "ambiguous");
     const isNamePart = (word) =>
         /^\P{N}{3,}$/u.test(word) && bet.market !== "other" && !knowledge.roleOf(word).isAllKnown;
@@ -58,10 +58,11 @@ export function chooseBet(cells, teams, knowledge, isCondition = false) {
             const unused = cells.filter((cell) => !used.includes(cell));
             const unexplained = bet.market === "other" ? used.filter(({ role }) => role !== "wording") : [];
             // A team's name in a leg is never decoration, unless the bet is about a player of that team.
-            const unusedTeams = bet.player ? [] : unused.filter(({ text }) => knowledge.isTeam(text));
+            const unusedTeams =
+                bet.player && !bet.isOutright ? [] : unused.filter(({ text }) => knowledge.isTeam(text));
             const cost = costOf(bet) + UNUSED * unused.length + 0.25 * unexplained.length + 1.5 * unusedTeams.length;
             return { bet, used, unused, cost };
         })
         .sort((a, b) => a.cost - b.cost);
-    return { bet: withDoubts(best.bet, best.used, best.unused, knowledge), cost: best.cost };
+    return { bet: withDoubts(best, teams, knowledge), cost: best.cost };
 }

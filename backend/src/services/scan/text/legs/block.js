@@ -6,6 +6,10 @@ import { chooseBet, inDoubt } from "./bet.js";
 import { readConditions } from "./conditions.js";
 
 const MISSING = 2;
+const BLURRED = 1.2;
+
+/** What it costs not to take a pair of names as a match. */
+export const worthOf = ({ strength }) => (strength >= 1 ? 2 * strength + 1 : 1);
 
 /** Two names one above the other, or side by side, with nothing between them. */
 function stackedTeams(lines, { isTeam }) {
@@ -43,7 +47,8 @@ function choosePrice(lines) {
     const isOnce = (price) => prices.every((other) => other === price || other.value !== price.value);
     const rivals = [ofBuilder, sure, prices.filter(isOnce).slice(-1)].find((some) => some.length) ?? [];
     const cell = rivals.at(-1);
-    if (!cell) return { price: { value: null, doubt: "unreadable" }, cost: MISSING };
+    if (!cell)
+        return { price: { value: null, doubt: "unreadable" }, cost: cellsOf(lines, "blur").length ? BLURRED : MISSING };
     const isUnclear = cell.isBroken || cell.doubts.some((word) => /\d/.test(word));
     const doubt = rivals.some(({ value }) => value !== cell.value) ? "ambiguous" : isUnclear ? "unreadable" : null;
     const pricedLines = lines.filter(({ cells }) => cells.some((each) => sure.includes(each))).length;
@@ -95,7 +100,8 @@ function asSingle(lines, teams, price, knowledge) {
 function readBets(lines, rest, { teams, price, priceCell }, knowledge) {
     if (cellsOf(lines, "builder").length) {
         const { bets, cost } = readConditions(rest, teams, knowledge);
-        return bets.length > 1 ? { bets, cost } : { bets: [...bets, BLANK_BET], cost: cost + MISSING };
+        // Under a heading, a condition that reads badly is still better kept than left out.
+        return bets.length > 1 ? { bets, cost: cost / 2 } : { bets: [...bets, BLANK_BET], cost: cost + MISSING };
     }
     const single = asSingle(rest, teams, price, knowledge);
     // With no heading, a builder shows as several bets under a price that is beside none of them.
@@ -115,8 +121,9 @@ export function readBlock(lines, knowledge) {
         const rest = betLines(lines, teams ? [...cells, priceCell] : [null, priceCell], knowledge);
         const { bets, cost } = readBets(lines, rest, { teams, price, priceCell }, knowledge);
         const isPick = bets.some(({ market, isOutright }) => market === "ht_ft" || isOutright);
-        const spurned = cellsOf(lines, "match").filter((cell) => !cells.includes(cell) && !isPick);
-        const spurnedCost = spurned.reduce((sum, { strength }) => sum + 0.5 * strength ** 2, 0);
+        const isPlayer = ({ strength, text }) => strength < 1 && bets.some(({ player }) => player?.includes(text));
+        const spurned = cellsOf(lines, "match").filter((cell) => !cells.includes(cell) && !isPick && !isPlayer(cell));
+        const spurnedCost = spurned.reduce((sum, cell) => sum + worthOf(cell), 0);
         const worded = rest.filter(
             (line) =>
                 cellsOf([line], "wording").length ||

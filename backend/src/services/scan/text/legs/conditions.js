@@ -34,7 +34,7 @@ function readGroup(group, teams, knowledge) {
     if (!cells.length) return { bet: BLANK_BET, cost: 0.3 * group.length ** 2 };
     const { bet, cost } = chooseBet(cells, teams, knowledge, true);
     const isAside = cells.every(({ role, doubts }) => role !== "wording" && !doubts.length) && bet.doubts.market;
-    if (isAside) return { bet: null, cost: 0.5 * cells.length };
+    if (isAside && !group[0].bulleted) return { bet: null, cost: 0.5 * cells.length };
     const runsOn = bet.market === "other" || bet.doubts.market ? 0.55 * (group.length - 1) : 0;
     const isBare = !bet.named && bet.market !== "other";
     return { bet: isBlurred ? inDoubt(bet, "unreadable") : bet, cost: cost + runsOn + 0.5 * isBare + isBlurred + 0.05 };
@@ -65,7 +65,7 @@ export function readConditions(printed, teams, knowledge) {
         for (let from = Math.max(0, to - MOST_LINES); from < to; from++) {
             const group = lines.slice(from, to);
             const { bet, cost } = readGroup(group, teams, knowledge);
-            const total = best[from].cost + cost + layoutCost(group);
+            const total = best[from].cost + cost + (bet === BLANK_BET ? 0 : layoutCost(group));
             if (total < (best[to]?.cost ?? Infinity)) best[to] = { bets: [...best[from].bets, bet], cost: total };
         }
     }

@@ -94,7 +94,9 @@ export function withHoles(found, lines) {
         fringe(lines.slice(0, legs[0].firstRow).reverse(), legs[0], shape).reverse(),
         fringe(lines.slice(legs.at(-1).lastRow + 1), legs.at(-1), shape),
     ];
-    const inner = withShiftedPrices(legs, fringes, shape).flatMap((leg, index) => {
+    const shifted = withShiftedPrices(legs, fringes, shape);
+    if (shifted.some((leg, index) => leg !== legs[index])) return shifted;
+    const inner = legs.flatMap((leg, index) => {
         const next = legs[index + 1];
         if (!next) return leg;
         const between = lines.slice(leg.lastRow + 1, next.firstRow);

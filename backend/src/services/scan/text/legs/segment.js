@@ -2,7 +2,7 @@
 // price, and more for leaving such a thing out of all legs. The cheapest wins, so no layout needs to be known.
 import { cellsOf } from "../lines/cells.js";
 import { remembered } from "../remembered.js";
-import { readBlock } from "./block.js";
+import { readBlock, worthOf } from "./block.js";
 import { gapBetween } from "./spacing.js";
 
 const LEG_ROLES = ["match", "price", "wording", "mark", "plain", "builder", "blur"];
@@ -12,8 +12,8 @@ const CLEAR_MARGIN = 0.25;
 
 function costToSkip(line, knowledge) {
     const costs = line.cells.map((cell) => {
-        if (cell.role === "match") return cell.strength >= 2 ? 2 * cell.strength + 1 : 1.5;
-        if (cell.role === "price") return cell.isSure ? 2.2 : 0.5;
+        if (cell.role === "match") return worthOf(cell);
+        if (cell.role === "price") return cell.label === "@" ? 4 : cell.isSure ? 2.2 : 0.5;
         if (cell.role === "wording") return knowledge.roleOf(cell.text).isAllKnown ? 2 : 1.6;
         return { builder: 1.5, blur: 0.6, plain: 0.4, mark: 0.4 }[cell.role] ?? 0;
     });
@@ -78,6 +78,16 @@ function couldBeLeg(lines) {
     );
 }
 
+const NO_LEG = { bets: [], lines: [], cost: Infinity };
+
+/** What the lines cost as a leg at the very least, known without reading them. */
+function leastCostOf(lines) {
+    const lacks = (...roles) => cellsOf(lines, ...roles).length === 0;
+    const pricedLines = lines.filter((line) => cellsOf([line], "price").some(({ isSure }) => isSure)).length;
+    const lacksTeams = lacks("match", "blur") && cellsOf(lines, "plain").length < 2 && lacks("price");
+    return LEG_COST + 2 * (lacks("price", "blur") + lacksTeams) + (lacks("builder") && pricedLines > 1 ? 4 : 0);
+}
+
 const pairingOf = ({ legs }) => JSON.stringify(legs.map(({ teams, price }) => [teams, price.value]));
 
 /** The legs, top to bottom. Each has the indexes of its first and last line, `firstRow` and `lastRow`. */
@@ -87,6 +97,7 @@ export function findLegs(lines, knowledge) {
     const legAt = remembered((_key, from, to) => {
         const block = rows.slice(from, to).map((row) => lines[row]);
         if (!couldBeLeg(block)) return null;
+        if (leastCostOf(block) >= block.reduce((cost, line) => cost + costToSkip(line, knowledge), 0)) return NO_LEG;
         const leg = readBlock(block, knowledge);
         return {
             ...leg,

@@ -30,7 +30,10 @@ export function withDates(legs, lines) {
         (line) => line && dateIn([line]),
     );
     // One date at the head or foot of a slip is the slip's own, not a kick-off.
-    const isOwn = beside.filter(Boolean).length === 1 && !beside.slice(1, -1).some(Boolean);
+    const isOwn =
+        beside.filter(Boolean).length === 1 &&
+        !beside.slice(1, -1).some(Boolean) &&
+        !(legs.length === 1 && beside[0].isRound);
     const dates = inside.map((date, index) => date ?? (isOwn ? null : beside[index]));
     const others = cellsOf(lines, "date").filter((cell) => !dates.includes(cell));
     const placed = others.find((cell) => !isKickOff(cell)) ?? others[0];

@@ -21,7 +21,7 @@ const WEEKDAY = `(?<!\\p{L})(?:(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur
 const CLOCK = "(?:[01]?\\d|2[0-3])";
 const AFTER_MINUTES =
     "(?<seconds>:[0-5]\\d)?(?:\\s?[ap]\\.?m\\.?)?(?:\\s?(?:[ecp][sd]?t|ces?t|gmt|bst|utc|ae[sd]t)(?!\\p{L}))?";
-const THEN_TIME = `(?:[\\s,-]*(?:(?:ore|alle|at|h)\\s?)?${CLOCK}(?::[0-5]\\d|(?<=[12]\\d)\\.(?:00|15|30|45))${AFTER_MINUTES})?(?![.,]?\\d)`;
+const THEN_TIME = `(?:[\\s,-]*(?:(?:ore|alle|at|h)\\s?)?${CLOCK}(?::(?<minutes>[0-5]\\d)|(?<=[12]\\d)\\.(?:00|15|30|45))${AFTER_MINUTES})?(?![.,]?\\d)`;
 const PLACED = loosely(
     "(?:giocat|emess|piazzat|vendut)[oa](?: il)?|(?:bet )?placed(?: on| at)?|data(?: giocata| emissione| e ora)?|date",
 );
@@ -66,7 +66,9 @@ function describeDate({ groups }) {
             role: "date",
             readings,
             isPlacing: Boolean(groups.placed),
-            isStamp: /[1-9]/.test(groups.seconds ?? ""),
+            // Matches start at round times, and tills stamp any time.
+            isStamp: /[1-9]/.test(groups.seconds ?? "") || groups.minutes % 5 > 0,
+            isRound: groups.minutes % 15 === 0,
         }
     );
 }

@@ -70,10 +70,13 @@ function markLoneTotal(lines) {
                 cell.role === "price" && (/\p{L}/u.test(cell.label ?? "") || cells[index - 1]?.isPriceLabel),
         ),
     );
-    if (named.length !== 1 || cellsOf(lines, "price").filter(({ isSure }) => isSure).length < 2) return lines;
+    const others = cellsOf(lines, "price").filter((cell) => cell.isSure && cell !== named[0]);
+    if (named.length !== 1 || !others.some(({ value }) => value <= named[0].value)) return lines;
     const asTotal = (cell) => (cell === named[0] ? { ...cell, role: "total", field: "totalOdds" } : cell);
     return lines.map((line) =>
-        cellsOf([line], "builder").length ? line : { ...line, cells: line.cells.map(asTotal) },
+        line.cells.some(({ role, text }) => role === "builder" || (!role && / vs? |-/.test(text)))
+            ? line
+            : { ...line, cells: line.cells.map(asTotal) },
     );
 }
 

@@ -11,11 +11,25 @@ const COMPETITION =
     |division[e]?|superliga|campionato|qualificazioni|qualifiers|international|internazionali|(?:girone|gruppo|group) [a-l]|giornata|matchday`);
 const HEADING = new RegExp(`${SPORT.source}|${COMPETITION.source}`, "giu");
 
-/** A `firm` separator makes a match of any two names. The others need a team that we know. */
-const SEPARATOR =
-    /(?<firm>\s\d{1,2}\s?[-:]\s?\d{1,2}\s|\s(?:[vV][sS]?\.?|@|:|contro)\s|\s-\s?|-\s)|(?<dash>-)|(?<=\p{Ll})\s?vs?\.?\s?(?=\p{Lu})|\s(?:at|[xX])\s|[\s:]/gu;
+/** A `firm` separator makes a match of any two names. A `faint` one needs a team that we know, and any other two. */
+const SEPARATOR = new RegExp(
+    [
+        /(?<firm>\s\d{1,2}\s?[-:]\s?\d{1,2}\s|\s(?:[vV][sS]?\.?|@|:|contro)\s|\s-\s?|-\s)/u,
+        /(?<dash>-)/u,
+        /(?<faint>(?<=\p{Ll})\s?vs?\.?\s?(?=\p{Lu})|\s[yY]\s)/u,
+        /\s(?:at|[^\d\s])\s|[\s:.]/u,
+    ]
+        .map(({ source }) => source)
+        .join("|"),
+    "gu",
+);
 
-const isYear = (word) => /^(?:0\d|9\d|1[89]\d\d)$/.test(word);
+const mendZeros = (name) =>
+    name.replace(/(?<=\p{L})0(?!\d)|(?<!\d)0(?=\p{L})/gu, (_zero, at) =>
+        /\p{Ll}/u.test(name[at - 1] ?? "") ? "o" : "O",
+    );
+
+const isYear = (word) => /^(?:[02-9]\d|1[89]\d\d|1\.)$/.test(word);
 const isParticle = (word) => /^(?:st|l[ae]|d[aie]|del|the|and|of|[&ea]|\p{L}\.)\.?$/iu.test(word);
 
 /** How many of `words`, which run away from the separator, make the team's name. */
@@ -34,7 +48,7 @@ function nameLength(words, inOrder, { isTeam, roleOf }) {
 }
 
 function pairAt(text, separator, knowledge) {
-    const { firm, dash } = separator.groups;
+    const { firm, dash, faint } = separator.groups;
     const afterAt = separator.index + separator[0].length;
     const before = text
         .slice(0, separator.index)
@@ -52,18 +66,14 @@ function pairAt(text, separator, knowledge) {
     const forwards = (words) => words.join(" ");
     const first = backwards(before.slice(0, nameLength(before, backwards, knowledge)));
     const second = forwards(after.slice(0, nameLength(after, forwards, knowledge)));
-    const names = [first.replace(/^\d{3,}\s?/, ""), second];
+    const names = [first.replace(/^\d{3,}\s?/, ""), second].map(mendZeros);
     const known = names.filter(knowledge.isTeam).length;
     const isName = (name) =>
         knowledge.isTeam(name) || (/\p{L}.*\p{L}.*\p{L}/u.test(name) && !knowledge.roleOf(name).isAllKnown);
     const [from, to] = [separator.index - first.length, afterAt + second.length];
-    const needed = firm
-        ? 0
-        : dash || separator[0].includes("v")
-          ? Number(!dash || /\p{L}{3}/u.test(text.slice(to)))
-          : 2;
+    const needed = firm || (dash && !/\p{L}{3}/u.test(text.slice(to))) ? 0 : dash || faint ? 1 : 2;
     if (known < needed || !names.every(isName) || clubKey(names[0]) === clubKey(names[1])) return null;
-    if (!firm && knowledge.isTeam(text.slice(from, to))) return null;
+    if (!firm && !(dash && known === 2) && knowledge.isTeam(text.slice(from, to))) return null;
     const [home, away] = /@|at/.test(separator[0]) ? names.toReversed() : names;
     return { from, to, teams: { home, away }, strength: known + (firm ? 1 : dash ? 0.5 : 0) };
 }

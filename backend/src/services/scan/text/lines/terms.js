@@ -2,7 +2,7 @@
 import { parseAmount } from "@novanta/rules/money/amounts.js";
 import { parseOdds } from "@novanta/rules/money/odds.js";
 import { NAMED_COVERS } from "@novanta/rules/slips/systems.js";
-import { anywhere, carveAll, textOf } from "./cells.js";
+import { anywhere, carveAll, loosely, textOf } from "./cells.js";
 
 const cover = (name, legs, least) => ({
     name,
@@ -27,6 +27,7 @@ const SIZES = [
     ...["quadrupl", "quintupl", "sestupl", "settupl", "ottupl"].map((stem) => [`${stem}a`, `${stem}e`]),
 ];
 
+const NEXT_SIZE = new RegExp(`(?<=\\d\\W*) (?=${loosely(SIZES.map(([, many]) => many).join("|"))})`, "i");
 const COMBINATIONS = "comb(?:inazion[ei]|inations?)?|colonn[ae]|bets?|lines?|scommesse";
 const LEGS = "selections?|legs?|picks?|events|eventi|avvenimenti|selezion[ei]|esiti";
 const WHOLE = "(?<![\\d.,])(\\d{1,5})(?![.,]?\\d)";
@@ -88,8 +89,9 @@ function totalsBeside(text, cell) {
 function markLine(line, followsSystem) {
     const cells = line.cells.filter(({ role }) => !role || role === "money");
     const text = textOf(cells);
-    const terms = termsIn(text);
-    if (!terms) return line;
+    const parts = text.split(NEXT_SIZE);
+    const [terms, ...more] = parts.map(termsIn);
+    if (!terms || more.includes(null)) return line;
     const { k, cover: named, ratio, legCount, isSystem, isMultiple, combinations } = terms;
     const isSize = Boolean(k || named || isSystem || (ratio && (followsSystem || /su|from|comb|bets|col/i.test(text))));
     const isCount = combinations && /comb|col/i.test(text);
@@ -106,7 +108,8 @@ function markLine(line, followsSystem) {
         };
     }
     const cell = { ...first, ...terms, text, doubts: cells.flatMap(({ doubts }) => doubts), role: "terms", isSize };
-    return { ...line, cells: [cell, ...(isSize || isCount ? [] : totalsBeside(text, cell)), ...others] };
+    const sizes = more.map((size, index) => ({ ...first, ...size, text: parts[index + 1], role: "terms", isSize }));
+    return { ...line, cells: [cell, ...sizes, ...(isSize || isCount ? [] : totalsBeside(text, cell)), ...others] };
 }
 
 const BUILDER =

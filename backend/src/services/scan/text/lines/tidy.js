@@ -1,6 +1,8 @@
 import { median, pieceOf, rightOf } from "./cells.js";
 
-const BULLET = /^(?:[•·○●◦▪✓✔√*>]\s*|[-o]\s+(?=[\p{Lu}\d])(?!\d+[.,]\d)|o$)/u;
+const BULLET = /^(?:[•·○●◦▪✓✔√*>]\s*|\.\s|[-o]\s+(?=[\p{Lu}\d])(?!\d+[.,]\d)|o$)/u;
+/** A ring is also read as "O" or "0". One line may truly begin so; several do not. */
+const RING = /^[O0](?:\s+(?=\p{L}|1X2)|$)/u;
 const DANGLING_END = /(?:^|\s)(?:vs?\.?|@)$|-$|^:$/i;
 const DANGLING_START = /^(?:vs?\.?|:)(?:\s|$)|^-(?!\d)|^@(?!\s*\d)/i;
 
@@ -44,13 +46,13 @@ function joinDangling(cells) {
 const splitAtBars = (cell) =>
     [...cell.text.matchAll(/[^|•·]+/g)].map((part) => pieceOf(cell, part.index, part.index + part[0].length));
 
-function tidyLine({ box, cells }) {
+function tidyLine({ box, cells }, hasRings) {
     const [first, ...others] = cells.filter(({ struck }) => !struck).map(tidyCell);
-    const bulleted = BULLET.test(first?.text ?? "");
+    const bullet = (hasRings ? [BULLET, RING] : [BULLET]).find((pattern) => first && pattern.test(first.text));
     const kept = first
-        ? [{ ...first, text: first.text.replace(BULLET, "") }, ...others].filter(({ text }) => text)
+        ? [{ ...first, text: first.text.replace(bullet ?? "", "") }, ...others].filter(({ text }) => text)
         : [];
-    return { box, bulleted, cells: joinDangling(kept).flatMap(splitAtBars).filter(Boolean) };
+    return { box, bulleted: Boolean(bullet), cells: joinDangling(kept).flatMap(splitAtBars).filter(Boolean) };
 }
 
 const middleOf = (box) => box.y + box.height / 2;
@@ -71,6 +73,7 @@ function withBlurs(lines, smudges) {
 
 /** A page's lines with plain characters, no bullets and nothing that was struck out. Each notes its `page`. */
 export function tidyPage({ lines, smudges }, page) {
-    const written = lines.map(tidyLine).filter(({ cells }) => cells.length > 0);
+    const hasRings = lines.filter(({ cells: [first] }) => first && RING.test(first.text.replace(/^o/, "O"))).length > 1;
+    const written = lines.map((line) => tidyLine(line, hasRings)).filter(({ cells }) => cells.length > 0);
     return (written.length ? withBlurs(written, smudges) : []).map((line) => ({ ...line, page }));
 }

@@ -57,7 +57,7 @@ const SCOPES = {
     substitute: `(o,e,) (il suo,suo,) (sostituto,sost)|duo|super sub|sub on play on|or (his,) (substitute,sub,replacement)
         |safe sub`,
     extraTime: `(inc,incl,inclusi) (t s,suppl,supplementari,tempi supplementari)
-        |(inc,incl,including) (extra time,overtime,et,ot)`,
+        |(inc,incl,including) (extra time,overtime,ot)|incl et`,
 };
 
 const PICKS = {
@@ -95,7 +95,7 @@ const FILLER = `esito|pick|tip|market|selection|mercato|pronostico|selezione|sco
 const FOREIGN = `plus|piu|ultra|extra|quasi|vantaggio|1up|altro|altri|other|any other|nessuno|nessuna|nessun|none|neither
     |no (goal,) scorer|ultimo|ultima|last|next|prossimo|primo|prima|first|1st|(segna goal,segna gol) 1|race|tempi|tempo|halves
     |half|either|each|both|entrambe|entrambi|ogni|minuto|minuti|min|mins|minute|minutes|fascia|recupero|rigore|rigori|penalty
-    |penalties|espulso|espulsione|espulsioni|(sent,sending) off|(red,yellow) (card,cards)|rosso|rossi|gialli|giallo
+    |penalties|espulso|espulsione|espulsioni|(sent,sending) off|(red,yellow) (card,cards)|(cartellino,cartellini) (rosso,rossi)|gialli|giallo
     |booking points|points|punti|fuorigioco|offside|offsides|rimesse|throw (in,ins)|(goal,free) (kick,kicks)|punizione|punizioni
     |tackle|tackles|contrasti|passes|passaggi|dribbling|subiti|subisce|fouled|fouls (won,drawn,suffered)|palo|pali|traversa
     |traverse|legni|woodwork|di testa|testa a testa|header|headed|destro|sinistro|(left,right) foot|fuori area|outside|inside|blocked
@@ -107,6 +107,9 @@ const FOREIGN = `plus|piu|ultra|extra|quasi|vantaggio|1up|altro|altri|other|any 
 
 const OUTRIGHT = `manif|manifestazione|antepost|outright|accoppiata|capocannoniere|top (goal,) scorer|retrocessione|relegated
     |vincente (gruppo,girone,torneo,campionato)|(group,tournament,league) winner`;
+
+/** Never taken out of a longer word, as "MARCO", "MARCHAND" and "CASADEI" are names. */
+const STAND_ALONE = ["marc", "hand", "del", "di", "da", "la", "le", "il", "a", "an", "min", "var"];
 
 function expand(phrase) {
     const choice = /\(([^)]*)\)/.exec(phrase);
@@ -129,5 +132,5 @@ export const LEXICON = Object.entries(groups).flatMap(([key, phrases]) => {
     return phrases
         .split("|")
         .flatMap(expand)
-        .map((phrase) => ({ phrase, kind, value }));
+        .map((phrase) => ({ phrase, kind, value, standsAlone: STAND_ALONE.includes(phrase) }));
 });

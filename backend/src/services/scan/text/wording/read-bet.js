@@ -10,6 +10,7 @@ import { looksMisread } from "./spelling.js";
 
 const READERS = [...OUTCOME_READERS, handicap, total, teamScores, combo, playerBet];
 const PICK_KINDS = ["answer", "bound", "beyond", "sign", "side", "both", "parity", "pair", "atLeast"];
+export const PLAYER_KINDS = ["scorer", "firstScorer", "scores", "booked", "count", "substitute"];
 const LONGEST_WORDS = 300;
 
 export const BLANK_BET = {
@@ -54,8 +55,10 @@ function isSpeck({ kind, text }) {
 
 function otherBet(tokens, words) {
     const bag = bagOf(tokens);
-    const isAboutPlayer = bag.has("scorer", "firstScorer", "scores", "booked", "count", "substitute", "player");
-    const player = isAboutPlayer ? takePlayer(bag) : null;
+    const deed = tokens.find(({ kind }) => PLAYER_KINDS.includes(kind));
+    const player = deed
+        ? (takePlayer(bagOf(tokens.filter(({ part }) => part === deed.part))) ?? takePlayer(bag))
+        : null;
     return { ...BLANK_BET, market: "other", pick: words, player, named: bag.has("foreign", "outright"), doubts: {} };
 }
 
@@ -67,7 +70,8 @@ function interpret(tokens, words, isCondition) {
     const { leftOver } = closest;
     const bet = betOf(closest, isCondition);
     if (leftOver.length === 0) return bet;
-    if (leftOver.length <= 2 && leftOver.every(isSpeck)) {
+    const mayBePick = closest.named && !bet.pick && leftOver.length === 1 && leftOver[0].kind === "words";
+    if (mayBePick || (leftOver.length <= 2 && leftOver.every(isSpeck))) {
         return {
             ...bet,
             doubts: { ...BLANK_BET.doubts, ...(bet.line !== null && { line: "unreadable" }), ...bet.doubts },

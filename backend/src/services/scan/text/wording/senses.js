@@ -9,8 +9,16 @@ const inSamePart = (token) => (token?.opensPart ? undefined : token);
 /** "DI LORENZO", "O REILLY N." and "St Mirren" begin with words of the lexicon. */
 function opensName(token, index, tokens) {
     const next = inSamePart(tokens[index + 1]);
-    if (next?.kind !== "word" || !/^(D[iI]|D(el|EL)(la|LA)?|L[aeAE]|S[tT]|O)$/.test(token.text)) return false;
+    if (next?.kind !== "word" || !/^(D[aiAI]|D(el|EL)(la|LA)?|L[aeAE]|S[tT]|O)$/.test(token.text)) return false;
     return token.text !== "O" || token.opensPart;
+}
+
+/** Before an initial, even "DESTRO" or "UNDER" is a surname, and so is the end of "HEUNG-MIN". */
+function isSurname(token, index, tokens) {
+    const [initial, next] = [inSamePart(tokens[index + 1]), inSamePart(tokens[index + 2])];
+    if (token.lead === "-" && token.text.length <= 3 && token.kind === "foreign") return isNamePart(tokens[index - 1]);
+    const couldBeName = ["foreign", "bound"].includes(token.kind) && /^\p{L}{4,}$/u.test(token.text);
+    return couldBeName && initial?.kind === "initial" && !isNamePart(next);
 }
 
 /** Joins unknown words and initials into one `words` token each run. */
@@ -19,7 +27,8 @@ function joinNames(tokens) {
     tokens.forEach((token, index) => {
         const last = joined.at(-1);
         const text = token.text + (token.kind === "initial" && !/^['’´`]/.test(tokens[index + 1]?.lead) ? "." : "");
-        if (!isNamePart(token) && !opensName(token, index, tokens)) joined.push(token);
+        if (!isNamePart(token) && !opensName(token, index, tokens) && !isSurname(token, index, tokens))
+            joined.push(token);
         else if (last?.kind !== "words" || token.opensPart || / - |\(/.test(token.lead)) {
             joined.push({ ...token, kind: "words", text });
         } else last.text += (last.text.endsWith(".") ? token.lead.slice(1) : token.lead) + text;

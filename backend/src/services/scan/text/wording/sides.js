@@ -2,14 +2,16 @@ import { clubProfile, clubScore } from "../../../names/clubs.js";
 import { fold, foldedWords } from "../../../names/fold.js";
 import { LIKELY } from "../../../names/words.js";
 import { remembered } from "../remembered.js";
+import { LEXICON } from "./lexicon.js";
+
+const PHRASES = new Set(LEXICON.map(({ phrase }) => phrase).filter((phrase) => phrase !== "a"));
 
 /** For a match's teams, a function that says which of them a text names: "home", "away" or null. */
 export function sideFinder({ home, away }) {
     const clubs = [home, away].map((name) => clubProfile(name));
     const ownWords = new Set(foldedWords(`${home} ${away}`));
-    // Club names ignore these, but in a bet they are picks and joiners.
-    const isOfTheBet = (word) =>
-        /^(\d.*|and|e|the|[xou]|.*\d)$/.test(word) && !/^\p{L}+0$/u.test(word) && !ownWords.has(word);
+    // A club's name forgives a stray figure or letter, but in a bet those are picks and joiners.
+    const isOfTheBet = (word) => (PHRASES.has(word) || /^\d+$|[1-9]$/.test(word)) && !ownWords.has(word);
     return remembered((text) => {
         if (fold(text).length < 2 || foldedWords(text).some(isOfTheBet)) return null;
         const given = clubProfile(text);

@@ -13,7 +13,7 @@ const neighboursOf = (word) =>
 
 /** Mends a long word that is one letter from a single word of the lexicon. A shorter one could be a name. */
 export function mendSpelling(text) {
-    return text.replace(/\p{L}{7,}/gu, (printed) => {
+    return text.replace(/\p{L}{9,}/gu, (printed) => {
         const word = fold(printed);
         const neighbours = WORDS.has(word) ? [] : neighboursOf(word);
         // A letter too many at either end may be a word of its own whose space was lost: "FINALEX".
@@ -24,5 +24,7 @@ export function mendSpelling(text) {
 /** Whether an unknown word is more likely a misreading than a word that we lack. */
 export function looksMisread(printed) {
     const word = fold(printed).replaceAll(" ", "");
-    return word.length <= 3 || !/[aeiouy]/.test(word) || neighboursOf(word).length > 0;
+    const isNear = (known) =>
+        distance(known, word) <= word.length / 3 || (word.includes(known) && 2 * known.length >= word.length);
+    return word.length <= 3 || !/[aeiouy]/.test(word) || /\d/.test(word) || [...WORDS].some(isNear);
 }

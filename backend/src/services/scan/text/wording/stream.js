@@ -16,7 +16,7 @@ function charsAt(text, at) {
     const char = text[at];
     if (".,-".includes(char)) return markAt(text, at);
     if (":\n".includes(char)) return "\n";
-    return "/+&<>".includes(char) ? char : fold(char);
+    return /[a-zA-Z\d/+&<>]/.test(char) ? char.toLowerCase() : char.trim() && fold(char);
 }
 
 /**

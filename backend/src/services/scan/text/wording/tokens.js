@@ -4,30 +4,44 @@ import { mendSpelling } from "./spelling.js";
 import { streamOf } from "./stream.js";
 
 const COST = { token: 1, team: 1.5, lookalike: 0.6, straySpace: 1.5, unknown: 3, brokenWord: 3, brokenNumber: 9 };
-const LOOKALIKES = { 0: "o", 1: "il", 5: "s", 6: "g", l: "1i", i: "1l" };
+const LOOKALIKES = { 0: "o", 1: "il", 5: "s", 6: "g", l: "1i/", i: "1l/", q: "o" };
 const MOST_TEAM_WORDS = 5;
 
 const NUMBERS = [
     ["filler", /\d{1,2}esiti/y],
     ["pair", /(\d{1,2}|o)-(\d{1,2}|o)/y],
     ["pair", /(\d)-(\d)/y],
-    ...[/\d/y, /\d+(\.\d+)?/y, /[\dol][\do]?\.[05]/y, /[\dol]\d?\.[27]5/y].map((pattern) => ["number", pattern]),
+    ...[/\d/y, /(?!0\d)\d+(\.\d+)?/y, /[1-9l]?[\dol]\.[05]/y, /[1-9]?[\dol]\.[27]5/y].map((pattern) => [
+        "number",
+        pattern,
+    ]),
 ];
 
-const trie = {};
+const createNode = () => ({ next: new Map(), endsWord: false, entry: null });
+
+const trie = createNode();
 for (const entry of LEXICON) {
     let node = trie;
     for (const word of entry.phrase.split(" ")) {
-        for (const char of word) node = node[char] ??= {};
+        for (const char of word) {
+            if (!node.next.has(char)) node.next.set(char, createNode());
+            node = node.next.get(char);
+        }
         node.endsWord = true;
     }
     node.entry ??= entry;
 }
 
+const option = (kind, to, cost, value, isName = false) => ({ kind, to, cost, value, isName });
+
+const startsWord = (steps, at) => !steps[at]?.isLetter || steps[at].gap || !steps[at - 1].isLetter;
+const isWholeWord = (steps, from, to) => startsWord(steps, from) && startsWord(steps, to);
+
 function phrasesAt(steps, from) {
     const found = [];
     function walk(node, to, cost, exact) {
-        if (node.entry && exact) found.push({ kind: node.entry.kind, value: node.entry.value, to, cost });
+        if (node.entry && exact && (!node.entry.standsAlone || isWholeWord(steps, from, to)))
+            found.push(option(node.entry.kind, to, cost, node.entry.value));
         const step = steps[to];
         if (!step) return;
         const gap = to > from && step.gap;
@@ -35,11 +49,11 @@ function phrasesAt(steps, from) {
         if (gap === "line" && [step, steps[to - 1]].some(({ isLetter, isSymbol }) => !isLetter && !isSymbol)) return;
         const isStray = gap === "line" || (gap && !node.endsWord && !step.isSymbol && !steps[to - 1].isSymbol);
         const price = cost + (isStray ? COST.straySpace : 0);
-        if (node[step.char]) walk(node[step.char], to + 1, price, true);
+        if (node.next.has(step.char)) walk(node.next.get(step.char), to + 1, price, true);
         // A lone letter after a word is an initial: "KONATE I. MARCATORE" is not "1 MARCATORE".
         if (to === from && step.isLetter && step.gap === "space" && steps[to + 1]?.gap) return;
         for (const char of LOOKALIKES[step.char] ?? "") {
-            if (node[char]) walk(node[char], to + 1, price + COST.lookalike, exact);
+            if (node.next.has(char)) walk(node.next.get(char), to + 1, price + COST.lookalike, exact);
         }
     }
     walk(trie, from, COST.token, false);
@@ -55,35 +69,29 @@ function numbersAt(steps, chars, from) {
         if (!printed || steps.slice(from + 1, to).some(isSplit)) return [];
         const digits = printed.replaceAll("o", "0").replace("l", "1");
         const cost = COST.token + (digits === printed ? 0 : COST.lookalike);
-        return { kind, value: kind === "number" ? Number(digits) : digits, to, cost };
+        return option(kind, to, cost, kind === "number" ? Number(digits) : digits);
     });
-}
-
-function wordEnd(steps, from) {
-    let to = from + 1;
-    while (steps[to] && !steps[to].gap) to++;
-    return to;
 }
 
 function unknownAt(steps, from, text) {
     const { isLetter, gap, at } = steps[from];
-    const isInitial = isLetter && gap && /[.'’´`]/.test(text[at + 1] ?? "") && steps[from + 1]?.char !== ".";
-    const words = Array.from({ length: Math.min(wordEnd(steps, from) - from, 30) }, (_, index) => ({
-        kind: "word",
-        to: from + index + 1,
-        cost: COST.unknown + index + 1,
-    }));
-    return isInitial ? [{ kind: "initial", to: from + 1, cost: COST.token - 0.1 }, ...words] : words;
+    const isInitial = isLetter && gap && /[.']/.test(text[at + 1] ?? "") && steps[from + 1]?.char !== ".";
+    const found = isInitial ? [option("initial", from + 1, COST.token - 0.1)] : [];
+    for (let to = from + 1; to <= steps.length; to++) {
+        found.push(option("word", to, COST.unknown + to - from));
+        if (steps[to]?.gap) break;
+    }
+    return found;
 }
 
 function teamsAt(steps, from, text, sideOf) {
-    if (!sideOf || !steps[from].gap) return [];
+    if (!sideOf || !steps[from].gap || steps[from].isSymbol) return [];
     const found = [];
     for (let to = from + 1, words = 0; to <= steps.length && words < MOST_TEAM_WORDS; to++) {
         const next = steps[to];
         if (next && !next.gap && (next.isLetter || !steps[to - 1].isLetter)) continue;
-        const value = sideOf(text.slice(steps[from].at, steps[to - 1].at + 1));
-        if (value) found.push({ kind: "side", value, isName: true, to, cost: COST.team });
+        const value = !steps[to - 1].isSymbol && sideOf(text.slice(steps[from].at, steps[to - 1].at + 1));
+        if (value) found.push(option("side", to, COST.team, value, true));
         if (next?.gap === "line" || "/+".includes(next?.char)) break;
         words++;
     }
@@ -103,23 +111,28 @@ function cutCost(steps, at, kind, length) {
 
 function cheapestPath(steps, text, sideOf) {
     const chars = steps.map(({ char }) => char).join("");
-    const best = [{ total: 0 }];
-    for (let from = 0; from < steps.length; from++) {
-        const options = [
-            ...phrasesAt(steps, from),
-            ...numbersAt(steps, chars, from),
-            ...teamsAt(steps, from, text, sideOf),
-            ...(chars[from] === "-" ? [{ kind: "filler", to: from + 1, cost: 0 }] : unknownAt(steps, from, text)),
-        ];
-        for (const option of options) {
-            const { kind, to, cost } = option;
-            const cuts = cutCost(steps, from, kind, to - from) + cutCost(steps, to, kind, to - from);
-            const total = best[from].total + cost + cuts;
-            if (total < (best[to]?.total ?? Infinity)) best[to] = { option, from, total };
+    const best = Array.from({ length: steps.length + 1 }, (_, to) => ({
+        last: null,
+        from: 0,
+        total: to ? Infinity : 0,
+    }));
+    function offer(from, options) {
+        for (const last of options) {
+            const { kind, to, cost } = last;
+            const total =
+                best[from].total + cost + cutCost(steps, from, kind, to - from) + cutCost(steps, to, kind, to - from);
+            if (total < best[to].total) best[to] = { last, from, total };
         }
     }
+    for (let from = 0; from < steps.length; from++) {
+        offer(from, phrasesAt(steps, from));
+        if (/[\dol]/.test(chars[from])) offer(from, numbersAt(steps, chars, from));
+        offer(from, teamsAt(steps, from, text, sideOf));
+        if (chars[from] === "-") offer(from, [option("filler", from + 1, 0)]);
+        else if (steps[from].gap || best[from].last.kind !== "word") offer(from, unknownAt(steps, from, text));
+    }
     const path = [];
-    for (let to = steps.length; to > 0; to = best[to].from) path.unshift({ ...best[to].option, from: best[to].from });
+    for (let to = steps.length; to > 0; to = best[to].from) path.unshift(best[to]);
     return path;
 }
 
@@ -130,7 +143,7 @@ function cheapestPath(steps, text, sideOf) {
 export function tokenise(printed, sideOf) {
     const text = mendSpelling(printed);
     const steps = streamOf(text);
-    return cheapestPath(steps, text, sideOf).map(({ kind, value, isName, from, to }) => ({
+    return cheapestPath(steps, text, sideOf).map(({ from, last: { kind, value, isName, to } }) => ({
         kind,
         value,
         isName,

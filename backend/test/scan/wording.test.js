@@ -1,0 +1,159 @@
+import { describe, expect, test } from "vitest";
+import { readBet } from "../../src/services/scan/text/wording/read-bet.js";
+import { sideFinder } from "../../src/services/scan/text/wording/sides.js";
+
+const sideOf = sideFinder({ home: "Man City", away: "Manchester Utd" });
+
+/** " | " stands between the lines or cells of a bet. */
+const read = (printed) => readBet(printed.split(" | "), { sideOf });
+
+function summary({ market, pick, line, player, withSubstitute, doubts }) {
+    const doubted = Object.keys(doubts).map((field) => `${field}?`);
+    const fields = market === "other" ? [market] : [market, pick, line, player, withSubstitute ? "+sub" : null];
+    return [...fields.filter((field) => field !== null), ...doubted].join(" ");
+}
+
+const table = (text) =>
+    text
+        .trim()
+        .split("\n")
+        .map((row) => row.trim().split(" => "));
+
+describe("a market that we settle", () => {
+    test.each(
+        table(`
+        ESITO FINALE 1X2 | X => result X
+        Risultato finale | Pareggio => result X
+        Man Utd | Full Time Result => result 2
+        Home | 1X2 => result 1
+        Man City to win => result 1
+        Tie | Moneyline (3-way) => result X
+        1 TEMPO: ESITO 1X2: 2 => result_1h 2
+        1X2 2° TEMPO | 1 => result_2h 1
+        Draw | Half Time Result => result_1h X
+        12: 12 => double_chance 12
+        DC OUT: SI => double_chance X2
+        Draw or Man City | Double Chance => double_chance 1X
+        Double Chance | Home/Away => double_chance 12
+        Rimborso in caso di parità | 2 => draw_no_bet 2
+        U/O 1,5: UN => goals under 1.5
+        O/U FT | Over (2.5) => goals over 2.5
+        O 2.5 => goals over 2.5
+        Meno di 3,5 gol => goals under 3.5
+        Over 2.5, 3.0 | Goal Line => goals over 2.75
+        Over 0.5 | Away Team Over/Under => goals_away over 0.5
+        Man Utd Total Goals - Over 1.5 => goals_away over 1.5
+        TEMPO 1: U/O 0.5 SQUADRA 2: OVER => goals_away_1h over 0.5
+        SEGNA GOAL CASA: NO => goals_home under 0.5
+        GOAL/NO GOAL: NOGOAL => btts no
+        GG => btts yes
+        No | Both Teams to Score in 2nd Half => btts_2h no
+        MULTIGOL 1 3 | SI => multigoal 1-3
+        MULTIGOAL SQUADRA 2 MULTIESITI: 1-3 => multigoal_away 1-3
+        RISULTATO ESATTO 26 ESITI: 1-1 => correct_score 1-1
+        Correct Score | 2:0 => correct_score 2-0
+        Man Utd 3-1 | Correct Score => correct_score 1-3
+        ESITO 1 TEMPO/FINALE: 1-1 => ht_ft 1/1
+        PARZIALE/FINALE | X/2 => ht_ft X/2
+        Draw - Man City | HT/FT => ht_ft X/1
+        PARI/DISPARI: PARI => odd_even even
+        Odd | Total Goals Odd/Even => odd_even odd
+        1X2 HANDICAP: INIZIA DA 0-1: X => handicap X -1
+        1X2 H (-1) | 2 => handicap 2 -1
+        Handicap (2:0) | 1 => handicap 1 2
+        Man Utd +2 | Handicap Result => handicap 2 -2
+        Draw (Man City -1) | Handicap Result => handicap X -1
+        Away (+1.5) | Asian Handicap -1.5 => asian_handicap 2 1.5
+        Man City -0.5, -1.0 | Asian Handicap => asian_handicap 1 -0.75
+        HANDICAP ASIATICO | 2 (-1) => asian_handicap 2 -1
+        1X2 + GG/NG: 1 + NG => combo 1+ng
+        1X2 + U/O 2.5: 2 + O => combo 2+over 2.5
+        U/O 2.5 + GG/NG: GG+OV => combo gg+over 2.5
+        1X + MULTIGOL 1 3: SI => combo 1X+1-3
+        DC IN + U/O 1.5: 2 + UNDER => combo 2+under 1.5
+        1+GOAL => combo 1+gg
+        Man City & No | Result & Both Teams to Score => combo 1+ng
+        Man Utd or Draw & Under 3.5 => combo X2+under 3.5
+        1 O OVER 1.5: SI => combo 1_or_over 1.5
+        ESITO FINALE X O GOAL => combo X_or_gg
+        Yes | Home Team or Over 2.5 => combo 1_or_over 2.5
+        U/O 10.5 CALCI D'ANGOLO: OVER => corners over 10.5
+        1st Half Home Team Corners - Under 2.5 => corners_home_1h under 2.5
+        10+ Corners => corners over 9.5
+        U/O 3.5 PUNTI CARTELLINI (MAX 2 PER GIOCATORE): OVER => cards over 3.5
+        U/O 24.5 TIRI TOT: UNDER => shots under 24.5
+        SQUADRA 1: U/O 2.5 PARATE: OVER => saves_home over 2.5
+        Goalkeeper To Make 3 Or More Saves - Man Utd Goalkeeper => saves_away over 2.5
+        Marcatore | CASADEI C. => scorer yes 1 CASADEI C.
+        KONATE I. MARCATORE: SI => scorer yes 1 KONATE I.
+        DESTRO M. SEGNA O SUO SOSTITUTO: SI => scorer yes 1 DESTRO M. +sub
+        Doppietta | Golovin => scorer yes 2 Golovin
+        KANE H. ALMENO 2 GOAL: SI => scorer yes 2 KANE H.
+        Erling Haaland | To Score a Hat-trick => scorer yes 3 Erling Haaland
+        1° Marcatore O Sost | DI LORENZO G. => first_scorer yes DI LORENZO G. +sub
+        O REILLY N. AMMONITO: NO => player_card no O REILLY N.
+        Casemiro (Man Utd) | Player To Be Booked => player_card yes Casemiro
+        Vinicius Jr. - Over 0.5 Shots on Target => player_shots_on_target over 0.5 Vinicius Jr
+        Phil Foden 2+ Shots | Super Sub => player_shots over 1.5 Phil Foden +sub
+        ROSSI M. U/O 0.5 FALLI COMMESSI: OVER => player_fouls over 0.5 ROSSI M.
+        Bruno Fernandes | To Assist => player_assists over 0.5 Bruno Fernandes
+        U/O Parate Giocatore | MAIGNAN M. Over 2,5 => player_saves over 2.5 MAIGNAN M.
+        MULTIGOALSQUADRA2MULTIESITI:1-3 => multigoal_away 1-3
+        X2+U/01.5:X2+0V => combo X2+over 1.5
+        MULTIGOL O-2 CASA : S1 => multigoal_home 0-2
+        RISULTATQ ESATTO: 2-1 => correct_score 2-1
+        U/O1.51T:OVER => goals_1h over 1.5
+        `),
+    )("%s", (printed, expected) => expect(summary(read(printed))).toBe(expected));
+});
+
+describe("any other market keeps its printed words", () => {
+    test.each(
+        table(`
+        Marcatore Plus | KANE H.
+        KANE H. MARCATORE PIÙ DUO: SI
+        KANE H. MARCATORE: NO
+        Ultimo Marcatore | KANE H.
+        KANE H. SEGNA O FA ASSIST: SI
+        KANE H. U/O 1.5 FALLI SUBITI: OVER
+        Harry Kane 1+ Headed Shots on Target
+        CALCI ANGOLO 1X2: 1
+        PRIMA A 10 CALCI D'ANGOLO: TEAM 1
+        Over 35.5 | Booking Points
+        Over 3.5 | Total Nutmegs
+        U/O 0.5 NEI PRIMI 10 MIN: OVER
+        COMBO U/O 1.5 1T + U/O 2.5 2T: UNDER + UNDER
+        1X2 1T + U/O 2.5: 1 + OVER
+        1 + OVER 1.5 CASA
+        1 O OVER 1.5: NO
+        MULTIGOL 1-3: NO
+        RISULTATO ESATTO: 1-0 / 2-0 / 3-0
+        SQUADRA 1 SEGNA NEI 2 TEMPI: SI
+        Man City | To Qualify
+        Man City | Win to Nil
+        Yes | Both Teams to Score in Both Halves
+        `),
+    )("%s", (printed) => expect(read(printed)).toMatchObject({ market: "other", pick: printed.replace(" | ", " ") }));
+});
+
+test("a bet that counts extra time is another market, with ours beside it", () => {
+    expect(read("KANE H. SEGNA O SUO SOSTITUTO INCL. T.S.: SI")).toMatchObject({
+        market: "other",
+        inNormalTime: { market: "scorer", withSubstitute: true },
+    });
+});
+
+describe("a field is in doubt", () => {
+    test.each([
+        ["OVER 9,5 1° TEMPO", { line: "implausible" }],
+        ["U/O 25: OVER", { line: "implausible" }],
+        ["Over 2.5 | Over/Under 3.5", { line: "unreadable" }],
+        ["ESITO FINALE 1X2", { pick: "unreadable" }],
+        ["DOPPIA CHANCE | 2", { pick: "unreadable" }],
+        ["Both Teams to Score", { pick: "unreadable" }],
+        ["Anytime Goalscorer", { player: "unreadable" }],
+        ["HANDICAP ASIATICO -1,5: 2", { line: "ambiguous" }],
+        ["Over 1.5 | Team Total Goals", { market: "ambiguous" }],
+        ["U/O 3,5 CORNFR: OVER", { market: "unreadable" }],
+    ])("%s", (printed, doubts) => expect(read(printed).doubts).toMatchObject(doubts));
+});
