@@ -106,6 +106,10 @@ describe("a display name", () => {
     });
 });
 
+test("the contact address is that of the mail's sender unless a setting names another", async () => {
+    expect((await api.get("/operator")).body).toEqual({ name: "Novanta", email: "hello@novanta.example" });
+});
+
 test("signing out ends that token and its sockets, and no other", async () => {
     const phone = await api.signIn();
     const tabletToken = await openSession(api.ctx, phone.user.id);

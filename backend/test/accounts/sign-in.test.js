@@ -1,5 +1,8 @@
 import { randomUUID } from "node:crypto";
+import { once } from "node:events";
+import { SMTPServer } from "smtp-server";
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from "vitest";
+import { createMailer } from "../../src/services/sign-in/mail.js";
 import { startTestApi } from "../support/api.js";
 
 const PER_CLIENT = 8;
@@ -182,6 +185,23 @@ describe("asking for a code", () => {
         onTestFinished(() => sendMail.mockRestore());
         for (let round = 0; round < 6; round++) expect((await request({ email })).status).toBe(503);
         expect((await verify({ email, code })).status).toBe(200);
+    });
+
+    test("says so when the mail server knows no such address", async () => {
+        const onRcptTo = (_address, _connection, refuse) => refuse(new Error("No such user"));
+        const smtp = new SMTPServer({ disabledCommands: ["AUTH", "STARTTLS"], disableReverseLookup: true, onRcptTo });
+        const server = smtp.listen(0, "127.0.0.1");
+        await once(server, "listening");
+        const { mailer, config } = api.ctx;
+        onTestFinished(() => {
+            api.ctx.mailer = mailer;
+            server.close();
+        });
+        api.ctx.mailer = createMailer({ ...config, SMTP_URL: `smtp://127.0.0.1:${server.address().port}` });
+        expect(await request({ email: newAddress() })).toMatchObject({
+            status: 400,
+            body: { reason: "address_refused" },
+        });
     });
 
     test("says so when the mail server is down", async () => {

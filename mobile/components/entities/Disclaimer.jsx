@@ -50,7 +50,7 @@ export default function Disclaimer({ lead, style }) {
 
 const styles = StyleSheet.create({
     disclaimer: { alignItems: "center" },
-    links: { justifyContent: "center", columnGap: spacing.sm, rowGap: 0 },
+    links: { justifyContent: "center", columnGap: spacing.md, rowGap: 0 },
     link: { minHeight: sizes.target, minWidth: sizes.target, alignItems: "center", justifyContent: "center" },
     underlined: { textDecorationLine: "underline" },
 });

@@ -1,12 +1,13 @@
 import { FEATURES } from "@novanta/rules/access.js";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { alpha, colors, radius, spacing } from "@/assets/themes/theme";
 import { Icon, Panel, Row, Text } from "@/components/base";
 
 const COMPARED = ["slips", "matchAnalysis", "assistant", "cornersAndCards", "playerSignals", "leaderboards"];
 const FEATURE_OF_REASON = { unlock_limit: "matchAnalysis", question_limit: "assistant" };
 const TIER_LOOKS = { free: { variant: "small", tone: "muted" }, premium: { variant: "label", tone: "primary" } };
+const ROOMY_WIDTH = 375;
 const TIERS = Object.keys(TIER_LOOKS);
 
 function Allowance({ feature, tier }) {
@@ -34,6 +35,7 @@ function Allowance({ feature, tier }) {
 /** Drawn from the table that the backend enforces. The row behind `reason` stands out. */
 export default function Comparison({ reason, style }) {
     const { t } = useTranslation("billing");
+    const nameVariant = useWindowDimensions().width < ROOMY_WIDTH ? "caption" : "body";
     return (
         <Panel role="table" aria-label={t("compare.title")} style={[styles.table, style]}>
             <Row role="row" gap="xxs" style={styles.row}>
@@ -53,7 +55,7 @@ export default function Comparison({ reason, style }) {
                     gap="xxs"
                     style={[styles.row, FEATURE_OF_REASON[reason] === feature && styles.marked]}
                 >
-                    <Text role="rowheader" style={styles.name}>
+                    <Text role="rowheader" variant={nameVariant} style={styles.name}>
                         {t(`compare.features.${feature}`)}
                     </Text>
                     {TIERS.map((tier) => (
@@ -69,7 +71,7 @@ export default function Comparison({ reason, style }) {
 
 const styles = StyleSheet.create({
     table: { gap: 0, paddingVertical: spacing.sm, paddingHorizontal: spacing.xs },
-    row: { paddingVertical: spacing.xs, paddingLeft: spacing.sm, borderRadius: radius.sm },
+    row: { paddingVertical: spacing.xs, paddingLeft: spacing.sm, paddingRight: spacing.xs, borderRadius: radius.sm },
     marked: { backgroundColor: alpha(colors.primary, 0.12) },
     name: { flex: 1 },
     cell: { width: 78, alignItems: "center" },

@@ -34,7 +34,7 @@ export default function AddressStep({ lastEmail, linkError, onSent }) {
                     {t("signIn.subtitle")}
                 </Text>
             </BrandHeading>
-            <Panel>
+            <Panel style={styles.form}>
                 <Field
                     label={t("signIn.email")}
                     placeholder={t("signIn.emailExample")}
@@ -69,7 +69,8 @@ export default function AddressStep({ lastEmail, linkError, onSent }) {
 }
 
 const styles = StyleSheet.create({
+    form: { marginVertical: spacing.sm },
     adult: { paddingHorizontal: spacing.xs },
-    perk: { paddingHorizontal: spacing.lg, paddingVertical: 0 },
+    perk: { paddingHorizontal: spacing.lg },
     smallPrint: { marginTop: "auto", paddingTop: spacing.sm },
 });

@@ -31,10 +31,9 @@ export async function sendSignInMail({ config, mailer, log }, { email, language,
     } catch ({ code: fault, command, responseCode }) {
         // The error's own message may quote the address.
         log.error({ fault, command, responseCode }, "a sign-in mail was not sent");
-        throw new Refusal(
-            503,
-            "mail_unavailable",
-            "The mail could not be sent. Check the address, or try again shortly.",
-        );
+        if (command === "RCPT TO" && responseCode >= 500) {
+            throw new Refusal(400, "address_refused", "Mail cannot be delivered to this address.");
+        }
+        throw new Refusal(503, "mail_unavailable", "The mail could not be sent. Try again shortly.");
     }
 }
