@@ -19,7 +19,10 @@ module.exports = {
         bundleIdentifier: IDENTIFIER,
         supportsTablet: true,
         config: { usesNonExemptEncryption: false },
-        infoPlist: { CFBundleAllowMixedLocalizations: true },
+        infoPlist: {
+            CFBundleAllowMixedLocalizations: true,
+            NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+        },
     },
     android: {
         package: IDENTIFIER,

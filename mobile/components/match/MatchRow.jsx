@@ -1,3 +1,4 @@
+import { hasStarted, isInPlay } from "@novanta/rules/match/clock.js";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, View } from "react-native";
@@ -7,7 +8,7 @@ import Monogram from "@/components/entities/Monogram";
 import { useFormat } from "@/hooks/useFormat";
 import { useGo } from "@/hooks/useGo";
 import { localDay } from "@/utils/format";
-import { hasStarted, isInPlay, matchClock } from "@/utils/matchClock";
+import { matchClock } from "@/utils/matchClock";
 import MatchMinute from "./MatchMinute";
 import PenaltyBadge from "./PenaltyBadge";
 

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import Animated, { FadeInUp } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { alpha, colors, radius, sizes, spacing } from "@/assets/themes/theme";
@@ -33,10 +33,14 @@ export default function NoticeBanner({ notice, onDismiss, style }) {
         >
             <Glass role="alert" style={[styles.banner, { borderColor: alpha(colors[tone], 0.55) }]}>
                 <Icon name={icon} size={22} tone={tone} />
-                <Text variant="label" style={styles.text}>
-                    {text}
-                </Text>
-                {action && <Button compact variant="text" label={action.label} onPress={act} style={styles.action} />}
+                <View style={styles.body}>
+                    <Text variant="label" style={styles.text}>
+                        {text}
+                    </Text>
+                    {action && (
+                        <Button compact variant="text" label={action.label} onPress={act} style={styles.action} />
+                    )}
+                </View>
                 <IconButton
                     icon="close"
                     variant="plain"
@@ -67,6 +71,7 @@ const styles = StyleSheet.create({
         paddingRight: spacing.xs,
         borderRadius: radius.panel,
     },
-    text: { flex: 1, paddingVertical: spacing.md, paddingLeft: spacing.sm },
-    action: { paddingRight: spacing.xs },
+    body: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
+    text: { flexGrow: 1, flexShrink: 1, flexBasis: 170, paddingVertical: spacing.md, paddingLeft: spacing.sm },
+    action: { paddingHorizontal: spacing.sm },
 });

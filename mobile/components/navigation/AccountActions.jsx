@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "@/assets/themes/theme";
@@ -16,19 +15,15 @@ export default function AccountActions({ style }) {
     const { profile } = useAccount();
     const { demand } = useGate();
     const go = useGo();
-    const navigation = useNavigation();
-    const { routeNames } = (navigation.getParent() ?? navigation).getState();
 
     return (
         <View style={[styles.actions, style]}>
-            {routeNames.includes("Assistant") && (
-                <IconButton
-                    icon="creation"
-                    variant="filled"
-                    label={t("topBar.assistant")}
-                    onPress={() => demand("assistant") && go("Assistant")}
-                />
-            )}
+            <IconButton
+                icon="creation"
+                variant="filled"
+                label={t("topBar.assistant")}
+                onPress={() => demand("assistant") && go("Assistant")}
+            />
             {profile ? (
                 <Touchable
                     aria-label={`${t("topBar.profile")}, ${initialsOf(profile.displayName)}`}

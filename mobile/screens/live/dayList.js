@@ -1,4 +1,4 @@
-import { isInPlay } from "@/utils/matchClock";
+import { isInPlay } from "@novanta/rules/match/clock.js";
 
 const FIRST_COUNTRIES = ["IT", "GB-ENG", "GB", "ES", "DE", "FR"];
 

@@ -1,3 +1,4 @@
+import { isInPlay } from "@novanta/rules/match/clock.js";
 import { useQuery } from "@tanstack/react-query";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,7 +9,6 @@ import Page from "@/components/navigation/Page";
 import { useStale } from "@/hooks/useStale";
 import { statusQuery } from "@/interfaces/routes/status";
 import { toggled } from "@/utils/lists";
-import { isInPlay } from "@/utils/matchClock";
 import DayStrip from "./DayStrip";
 import Filters from "./Filters";
 import ListSkeleton from "./ListSkeleton";

@@ -1,6 +1,6 @@
+import { isInPlay } from "@novanta/rules/match/clock.js";
 import { useState } from "react";
 import { useStoredState } from "@/hooks/useStoredState";
-import { isInPlay } from "@/utils/matchClock";
 
 /** The filters of Live. Only the choice of leagues is remembered. */
 export function useFilters() {
