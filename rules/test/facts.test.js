@@ -18,7 +18,7 @@ describe("scores", () => {
     });
 
     test("extra time is left out of scores and statistics", () => {
-        const extra = [event("goal", "h9", 100, { period: 3 }), event("corner", "home", 110, { period: 4 })];
+        const extra = [event("goal", "h9", 100, { period: null }), event("corner", "home", 110, { period: 4 })];
         const facts = matchFacts(fullTime([...times(9, "corner", "home"), ...extra], { period: 4 }));
         expect(facts).toMatchObject({ extraTime: true, disputed: false, score: { match: [0, 0] } });
         expect(facts.stats.corners.match).toEqual([9, 0]);

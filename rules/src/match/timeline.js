@@ -19,9 +19,10 @@ export const momentOf = ({ period, minute, added }) => period * 1000 + (minute ?
 export const clockMinute = ({ period, minute }) => Math.min(minute ?? Infinity, Math.min(period, 2) * HALF_MINUTES);
 
 /** The events of play in order, each with a period. A shoot-out and whatever followed the whistle are left out. */
-export function timelineOf({ events }) {
+export function timelineOf({ events, period }) {
+    const periodOf = ({ minute }) => (period > 2 && minute > 2 * HALF_MINUTES ? 3 : periodOfMinute(minute));
     return (events ?? [])
-        .map((event) => (event.period ? event : { ...event, period: periodOfMinute(event.minute) }))
+        .map((event) => (event.period ? event : { ...event, period: periodOf(event) }))
         .filter((event) => event.period <= LAST_PERIOD_OF_PLAY && !event.afterWhistle)
         .sort((first, second) => momentOf(first) - momentOf(second));
 }

@@ -54,6 +54,14 @@ export default [
     ) with (fillfactor = 70)`,
     `create index on slips (owner_id, number)`,
     `create unique index on slips (owner_id, client_key) where client_key is not null`,
+    // Deleting an account takes its slips in the order that settlement does, or the two could deadlock.
+    `create function lock_slips_of_user() returns trigger language plpgsql as $$
+        begin
+            perform from slips where owner_id = old.id order by number for update;
+            return old;
+        end
+    $$`,
+    `create trigger lock_slips before delete on users for each row execute function lock_slips_of_user()`,
     `create table selections (
         slip_id uuid not null references slips (id) on delete cascade,
         position smallint not null,

@@ -38,14 +38,16 @@ export async function settleSlips(ctx, slipIds, run = null) {
 }
 
 /**
- * Settles every slip that holds one of these outcomes. The slips are locked in id order before their results are read,
+ * Settles every slip that holds one of these outcomes. They are locked, oldest first, before their results are read,
  * so when two matches end together, the second to get a shared slip sees what the first did.
  */
 export async function settleSlipsOn(ctx, outcomeIds, run) {
+    // For a busy match, PostgreSQL's defaults sort on disk and compile these statements for longer than they run.
+    await sql`select set_config('jit', 'off', true), set_config('work_mem', '32MB', true)`.execute(ctx.db);
     const { rows: slips } = await sql`
         select id, type, status, corrected, to_json(outcome_ids) as outcomes from slips
         where id in (select slip_id from selections where outcome_id = any(${outcomeIds}))
-        order by id for no key update`.execute(ctx.db);
+        order by number for no key update`.execute(ctx.db);
     const { rows: settled } = await sql`
         select id, result from outcomes
         where id = any(${[...new Set(slips.flatMap((slip) => slip.outcomes))]}) and result is not null`.execute(ctx.db);
