@@ -36,7 +36,7 @@ describe("a match's detail", () => {
         );
         const match = await detailOf("tonight");
         expect(match.stats).toMatchObject({ goals: [2, 0], corners: [3, 1], corners_1h: [3, 0], corners_2h: [0, 1] });
-        expect(match.referee).toMatchObject({ name: "Paolo Neri", cardAverage: 3.17, cards: { sample: 12 } });
+        expect(match.referee).toMatchObject({ name: "Paolo Neri", cardAverage: 3.1667, cards: { sample: 12 } });
         expect(match.timeline).toMatchObject([
             { type: "goal", minute: 45, added: 2, assist: { id: "roma8" }, score: [1, 0] },
             { type: "yellow" },
@@ -77,8 +77,8 @@ describe("a match's analysis", () => {
         const { body } = await premium.get("/matches/derby/analysis");
         expect(body.comparison.find(({ metric }) => metric === "over_2_5")).toEqual({
             metric: "over_2_5",
-            home: { value: 100, total: 3, sample: 3, league: 58.3 },
-            away: { value: 100, total: 3, sample: 3, league: 58.3 },
+            home: { value: 100, total: 3, sample: 3, league: 58.3333 },
+            away: { value: 100, total: 3, sample: 3, league: 58.3333 },
             selection: { market: "goals", pick: "over", line: 2.5 },
         });
         expect(body.headToHead).toMatchObject({ matches: 2, wins: [1, 0], draws: 1, goals: [4, 2] });

@@ -18,7 +18,7 @@ afterAll(() => api.close());
 describe("a player's profile", () => {
     test("sets his last matches beside the norm of his role", async () => {
         const striker = await read("/players/inter9");
-        expect(striker).toMatchObject({ role: "FW", matches: 6, perMatch: { goals: 2 }, roleNorm: { goals: 0.43 } });
+        expect(striker).toMatchObject({ role: "FW", matches: 6, perMatch: { goals: 2 }, roleNorm: { goals: 0.4306 } });
         expect(striker.figures).toMatchObject({ goals: { total: 12, band: "above" }, fouls: { band: "normal" } });
         expect(striker.perMatch).not.toHaveProperty("saves");
         expect(striker.lastMatches.map(({ values }) => values.goals)).toEqual([2, 4, 1, 2, 0, 3]);
@@ -35,7 +35,7 @@ describe("a player's profile", () => {
     test("keeps hit rates for Premium", async () => {
         expect((await read("/players/inter9")).hitRates).toContainEqual({
             key: "goals_1",
-            value: 83.3,
+            value: 83.3333,
             total: 5,
             sample: 6,
         });
@@ -46,7 +46,7 @@ describe("a player's profile", () => {
 describe("leaderboards", () => {
     test("rank teams, leaving out those with too few matches", async () => {
         expect((await ranked("of=teams&market=corners"))[0]).toEqual(["inter", 10]);
-        expect((await ranked("of=teams&market=goals"))[0]).toEqual(["milan", 3.17]);
+        expect((await ranked("of=teams&market=goals"))[0]).toEqual(["milan", 3.1667]);
         expect((await ranked("of=teams&market=goals&minSample=1"))[0]).toEqual(["bari", 12]);
         expect(await ranked("of=teams&market=corners&league=b")).toEqual([]);
         expect(await ranked("of=teams&market=goals&league=b&league=serie-a&minSample=1")).toHaveLength(6);

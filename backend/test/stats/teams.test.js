@@ -28,24 +28,24 @@ describe("a team's profile", () => {
             matches: 6,
             form: "LWDWW",
             record: { won: 4, drawn: 1, lost: 1, points: 13, goalsFor: 12, goalsAgainst: 5 },
-            marketPct: { over_2_5: 66.7, btts: 66.7, corners_over_9_5: 50 },
-            leagueAvgPct: { over_2_5: 58.3, corners_over_9_5: 25 },
+            marketPct: { over_2_5: 66.6667, btts: 66.6667, corners_over_9_5: 50 },
+            leagueAvgPct: { over_2_5: 58.3333, corners_over_9_5: 25 },
             goalBands: { for: [9, 0, 0, 0, 0, 3], against: [3, 0, 0, 0, 0, 2], sample: 6 },
             nextMatch: { id: "derby" },
         });
-        expect(inter.figures.goals_for).toMatchObject({ value: 2, league: 1.29, leagueSample: 12, standsOut: true });
+        expect(inter.figures.goals_for).toMatchObject({ value: 2, league: 1.2917, leagueSample: 12, standsOut: true });
         expect(inter.lastMatches[0]).toMatchObject({ home: { name: "Lazio" }, score: [1, 2], result: "W" });
     });
 
     test("splits home from away, and can keep the last matches only", async () => {
         expect(await statsOf("inter?split=home")).toMatchObject({ form: "WWW", marketPct: { over_2_5: 100 } });
-        expect(await statsOf("inter?split=away")).toMatchObject({ form: "LDW", leagueAvgPct: { win: 16.7 } });
+        expect(await statsOf("inter?split=away")).toMatchObject({ form: "LDW", leagueAvgPct: { win: 16.6667 } });
         expect((await statsOf("inter?last=2")).figures.goals_for).toMatchObject({ total: 6, sample: 2 });
     });
 
     test("gives a free account form and goals, and nothing on corners or cards", async () => {
         const { body } = await free.get("/teams/inter");
-        expect(body).toMatchObject({ form: "LWDWW", marketPct: { over_2_5: 66.7 }, locked: ["cornersAndCards"] });
+        expect(body).toMatchObject({ form: "LWDWW", marketPct: { over_2_5: 66.6667 }, locked: ["cornersAndCards"] });
         expect(JSON.stringify({ ...body, locked: null })).not.toMatch(/corner|card|shot|foul/);
     });
 

@@ -1,5 +1,4 @@
 import { addDays, romeDay } from "@novanta/rules/days.js";
-import { teamMetric } from "@novanta/rules/stats/team-metrics.js";
 import { sql } from "kysely";
 import { matchesByIds } from "../matches/matches.js";
 import { gamesOf, measure, rounded } from "../stats/figures.js";
@@ -74,7 +73,7 @@ function numbersThatMatch(archive, fixture, thresholds) {
     for (const [metric, threshold] of Object.entries(thresholds)) {
         const [home, away] = sides.map(({ games }) => measure(games, metric));
         if (![home, away].every((figure) => figure?.sample >= MIN_FILTER_SAMPLE)) return null;
-        const value = rounded((home.value + away.value) / 2, teamMetric(metric).kind);
+        const value = rounded((home.value + away.value) / 2);
         if (value < threshold) return null;
         numbers.push({ metric, value, home, away });
     }

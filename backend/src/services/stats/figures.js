@@ -1,13 +1,14 @@
 import { teamMetric } from "@novanta/rules/stats/team-metrics.js";
 import { remembered } from "./archive.js";
-import { countBefore, playedBefore } from "./chronology.js";
+import { countBefore } from "./chronology.js";
 
-export const rounded = (value, kind) => (kind === "pct" ? Math.round(value * 10) / 10 : Math.round(value * 100) / 100);
+// Fine enough that a screen can round again and get what it would from the exact value.
+export const rounded = (value) => Math.round(value * 1e4) / 1e4;
 
 /** A figure is `{ value, total, sample }`: a percentage with its hits, or an average with its sum. Null with no sample. */
 export function figureOf(total, sample, kind) {
     if (sample === 0) return null;
-    return { value: rounded(((kind === "pct" ? 100 : 1) * total) / sample, kind), total: rounded(total), sample };
+    return { value: rounded(((kind === "pct" ? 100 : 1) * total) / sample), total: rounded(total), sample };
 }
 
 /** A game is a match seen from one side. */
@@ -19,10 +20,13 @@ export const inSplit = (split, atHome) => split === "all" || atHome === (split =
 
 /** A team's games in a season, oldest first. */
 export function gamesOf(season, teamId, { split = "all", last = Infinity, before } = {}) {
-    return playedBefore(season?.teams.get(teamId)?.matches ?? [], before)
-        .filter(({ homeId }) => inSplit(split, homeId === teamId))
-        .slice(-last)
-        .map((match) => gameOf(match, match.homeId === teamId));
+    const { id, matches = [] } = season?.teams.get(teamId) ?? {};
+    const games = [];
+    for (let index = countBefore(matches, before) - 1; index >= 0 && games.length < last; index -= 1) {
+        const atHome = matches[index].homeId === id;
+        if (inSplit(split, atHome)) games.push(gameOf(matches[index], atHome));
+    }
+    return games.reverse();
 }
 
 /** One team metric over some games. Those in which it is unknown are left out of the sample. */

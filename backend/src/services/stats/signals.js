@@ -42,15 +42,13 @@ function signalOf(key, records, counts) {
     // A distance that every fixture of the league shares says nothing about this one.
     if ((estimate - baseline) * Math.sign(estimate - league.value) < WEAKEST_SIGNAL) return null;
     const metric = estimate >= league.value ? key : oppositeOf(key);
-    const [shown, leagueRate] = [estimate, league.value].map((rate) =>
-        rounded(metric === key ? rate : 100 - rate, "pct"),
-    );
+    const [shown, leagueRate] = [estimate, league.value].map((rate) => rounded(metric === key ? rate : 100 - rate));
     return {
         metric,
         estimate: shown,
         leagueRate,
         leagueSample: league.sample,
-        strength: rounded(shown - leagueRate, "pct"),
+        strength: rounded(shown - leagueRate),
         home: measure(records.homeGames, metric),
         away: measure(records.awayGames, metric),
         selection: teamMetric(metric).selection,

@@ -46,7 +46,7 @@ function besideLeague(games, season, key, scope) {
     if (!figure) return null;
     const { kind } = teamMetric(key);
     const league = leagueFigure(season, key, scope);
-    const delta = rounded(figure.value - league.value, kind);
+    const delta = rounded(figure.value - league.value);
     const farEnough = kind === "pct" ? STANDS_OUT.points : league.value * STANDS_OUT.share;
     const standsOut = figure.sample >= STANDS_OUT.sample && delta !== 0 && Math.abs(delta) >= farEnough;
     return { ...figure, league: league.value, leagueSample: league.sample, delta, standsOut };
@@ -66,7 +66,7 @@ function chooseSeason(archive, teamId, { leagueId, season: label, before }) {
 export async function teamStats(ctx, teamId, options = {}) {
     const { split = "all", last, before, metrics = Object.keys(TEAM_METRICS) } = options;
     const { archive, names } = await readArchive(ctx);
-    if (!names.teams.has(teamId)) return null;
+    if (!names.teams.has(teamId) && !archive.seasonsOfTeam.has(teamId)) return null;
 
     const season = chooseSeason(archive, teamId, options);
     const games = gamesOf(season, teamId, { split, last, before });
