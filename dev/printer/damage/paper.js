@@ -1,11 +1,12 @@
 import { enclose, grow } from "@novanta/backend/services/scan/image/boxes.js";
 import { createCanvas } from "@napi-rs/canvas";
 
-/** Blurs one selection's row beyond reading, or only its `part`, such as "odds". */
-export function blurRow({ canvas, pen, spans, ground }, { row, part, strength = 0.22 }) {
+/** Blurs one selection's row beyond reading, or only its `part`, such as "odds", or the last `share` of that. */
+export function blurRow({ canvas, pen, spans, ground }, { row, part, strength = 0.22, share = 1 }) {
     const targets = spans.filter((span) => span.row === row && (!part || span.part === part));
     if (targets.length === 0) return;
-    const { x, y, width, height } = grow(enclose(targets.map(({ box }) => box)), 8, 3);
+    const { y, height, ...whole } = grow(enclose(targets.map(({ box }) => box)), 8, 3);
+    const [x, width] = [whole.x + (1 - share) * whole.width, share * whole.width];
     const patch = createCanvas(Math.ceil(width), Math.ceil(height));
     patch.getContext("2d").drawImage(canvas, -x, -y);
     pen.fillStyle = ground;

@@ -1,7 +1,7 @@
-import { shapeOf } from "./glyphs.js";
+import { STEP, shapeOf } from "./glyphs.js";
 import { maxBy, sum } from "./numbers.js";
 import { withoutPen } from "./pen.js";
-import { cutStrip, edgeWidth, inBlackOnWhite, isStruck, measureStrip } from "./strip.js";
+import { cutStrip, edgeWidth, inBlackOnWhite, isStruck, measureStrip, softestPatch } from "./strip.js";
 import { splitWords } from "./words.js";
 
 const SURE = 0.9;
@@ -9,6 +9,7 @@ const SURE_LETTER = 0.7;
 const MIN_DIGIT_LIKELIHOOD = 0.7;
 const MIN_LETTER_LIKELIHOOD = 0.4;
 const SHORT_CELL_GLYPHS = 7;
+const UNFINISHED_PRICE = /^@?\d+[.,]\d$/;
 
 // Different ways to show a band to the network. What it misreads in one it seldom misreads alike in another.
 const VIEWS = [
@@ -51,6 +52,23 @@ function isInDoubt(word, readings) {
     return weakestOf(word) < floor || votesFor(word, readings) <= readings.length / 2;
 }
 
+/** A number is as soft as its softest digit, counting the places on either side, where one may have been lost. */
+function softnessOf(word, measures, from, to) {
+    const digit = measures.height / 2;
+    const whole = edgeWidth(measures, from - digit / 2, to + digit / 2);
+    return isNumeric(word) ? Math.max(whole, softestPatch(measures, from - 1.5 * digit, to + 1.5 * digit)) : whole;
+}
+
+/** Past the sheet's edge a strip repeats the last pixels, so ink that the edge cuts reaches the strip's end. */
+function runsOffSheet(sheet, band, { darkest, contrast }) {
+    return band.x + band.length / 2 >= sheet.width && darkest.at(-2) > contrast / 2;
+}
+
+function hasUnreadDigit({ text, glyphs }, { darkest, contrast }, from, to) {
+    const next = Math.round(to + (to - from) / (glyphs.length - 1));
+    return UNFINISHED_PRICE.test(text) && Math.max(...darkest.subarray(next, next + STEP)) > contrast / 3;
+}
+
 /**
  * Reads one band: once when it is plain, and in up to three views when it is not, or may be a price.
  * Gives its `words`, each `{ text, struck, doubtful, softness }`, and what its ink looks like.
@@ -64,19 +82,22 @@ export async function readCell(networks, sheet, band) {
     const best = bestOf(readings);
     const [{ measures }] = readings;
     const columnOf = (glyph) => Math.round((glyph.x * measures.width) / best.measures.width);
-    const softness = (from, to) => edgeWidth(measures, from, to) * band.thickness;
-    const reach = measures.height / 4;
     return {
         band,
-        words: best.words.map((word) => ({
-            text: word.text,
-            struck:
-                word.glyphs.length > 2 && isStruck(measures, columnOf(word.glyphs[0]), columnOf(word.glyphs.at(-1))),
-            doubtful: isInDoubt(word, readings),
-            softness: softness(columnOf(word.glyphs[0]) - reach, columnOf(word.glyphs.at(-1)) + reach),
-        })),
+        words: best.words.map((word) => {
+            const [from, to] = [word.glyphs[0], word.glyphs.at(-1)].map(columnOf);
+            return {
+                text: word.text,
+                struck: word.glyphs.length > 2 && isStruck(measures, from, to),
+                doubtful:
+                    isInDoubt(word, readings) ||
+                    (word === best.words.at(-1) &&
+                        (runsOffSheet(sheet, band, measures) || hasUnreadDigit(word, measures, from, to))),
+                softness: softnessOf(word, measures, from, to) * band.thickness,
+            };
+        }),
         confidence: Math.min(1, ...best.words.map(weakestOf)),
-        softness: softness(),
+        softness: edgeWidth(measures) * band.thickness,
         ground: measures.ground,
         contrast: measures.contrast,
         lightInk: measures.lightInk,

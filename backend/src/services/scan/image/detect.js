@@ -3,7 +3,7 @@ import { sum } from "./numbers.js";
 import { resized } from "./raster.js";
 
 const GRID = 32;
-const TILE_PIXELS = 1_000_000;
+const TILE_PIXELS = 640_000;
 const TILE_MARGIN = 64;
 const TEXT_LIKELIHOOD = 0.3;
 const MIN_BLOB_PIXELS = 10;

@@ -2,20 +2,30 @@ import { fitBend, onMesh } from "./bend.js";
 import { boxOfBand, enclose, grow, inPixels, intersect } from "./boxes.js";
 import { detectBands } from "./detect.js";
 import { fitLean } from "./lean.js";
-import { quantile } from "./numbers.js";
+import { clamp, median, quantile } from "./numbers.js";
 import { orient, runsAlong } from "./orient.js";
 import { findPaper } from "./paper.js";
 import { cutUpright } from "./raster.js";
 
 const SURVEY_PIXELS = 480_000;
 const SURVEY_MIN_WIDTH = 320;
+const SURVEY_MIN_LINE = 10;
 const MARGIN_LINES = 5;
 // The network reads lines 48 pixels high, so larger ones gain nothing.
-const MAX_LINE_HEIGHT = 56;
+const MAX_LINE_HEIGHT = 48;
 const MAX_SHEET_PIXELS = 7_000_000;
 
 function turn({ x, y }, angle) {
     return { x: x * Math.cos(angle) + y * Math.sin(angle), y: y * Math.cos(angle) - x * Math.sin(angle) };
+}
+
+/** The bands that a small copy shows, or a larger one where the text proves too fine for that. */
+async function survey(networks, photo) {
+    const { width, height } = photo;
+    const scale = clamp(Math.sqrt(SURVEY_PIXELS / (width * height)), Math.min(1, SURVEY_MIN_WIDTH / width), 2);
+    const bands = await detectBands(networks, photo, scale);
+    const isClear = bands.length > 0 && median(bands.map(({ thickness }) => thickness)) * scale > SURVEY_MIN_LINE;
+    return isClear || scale >= 1 ? bands : detectBands(networks, photo, 1.8 * scale);
 }
 
 /**
@@ -23,11 +33,7 @@ function turn({ x, y }, angle) {
  * its usual `lineHeight` and whether it is `shadowed`. Null when the photo has no text.
  */
 export async function straighten(networks, photo) {
-    const surveyScale = Math.max(
-        Math.sqrt(SURVEY_PIXELS / (photo.width * photo.height)),
-        Math.min(1, SURVEY_MIN_WIDTH / photo.width),
-    );
-    const found = await detectBands(networks, photo, Math.min(surveyScale, 2));
+    const found = await survey(networks, photo);
     const pose = await orient(networks, photo, found);
     if (!pose) return null;
 

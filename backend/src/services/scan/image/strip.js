@@ -5,6 +5,7 @@ import { cutBand, usualColour } from "./raster.js";
 const STRIP_HEIGHT = 48;
 const MAX_STRIP_WIDTH = 2400;
 const INKED = 0.4;
+const FAINT = 0.18;
 // The rows of a strip that hold its own text rather than its neighbours'.
 const [FIRST_ROW, LAST_ROW] = [5, 41];
 
@@ -12,6 +13,13 @@ const [FIRST_ROW, LAST_ROW] = [5, 41];
 export function cutStrip(raster, band, stretch = 1) {
     const width = Math.round((stretch * STRIP_HEIGHT * band.length) / band.thickness / STEP) * STEP;
     return cutBand(raster, band, clamp(width, STEP * 3, MAX_STRIP_WIDTH), STRIP_HEIGHT);
+}
+
+/** How fast the ink changes `across` a pixel, averaged with its neighbours `along` the edge to quiet the grain. */
+function slopeAt(ink, at, across, along) {
+    const ahead = ink[at + across - along] + ink[at + across] + ink[at + across + along];
+    const behind = ink[at - across - along] + ink[at - across] + ink[at - across + along];
+    return Math.abs(ahead - behind) / 6;
 }
 
 /**
@@ -34,11 +42,7 @@ export function measureStrip(strip) {
     for (let y = FIRST_ROW; y <= LAST_ROW; y++) {
         for (let x = 1, at = y * width + 1; x < width - 1; x++, at++) {
             darkest[x] = Math.max(darkest[x], ink[at]);
-            steepest[x] = Math.max(
-                steepest[x],
-                Math.abs(ink[at + 1] - ink[at - 1]) / 2,
-                Math.abs(ink[at + width] - ink[at - width]) / 2,
-            );
+            steepest[x] = Math.max(steepest[x], slopeAt(ink, at, 1, 2 * width), slopeAt(ink, at, width, 2));
         }
     }
     return { width, height, ground, ink, darkest, steepest, contrast: quantile(darkest, 0.9), lightInk: lightness > 0 };
@@ -55,6 +59,16 @@ export function inBlackOnWhite({ ink, width, height, contrast }) {
 export function edgeWidth({ darkest, steepest, height }, from = 0, to = darkest.length) {
     const strongOf = (columns) => quantile(columns.subarray(Math.max(0, from), to), 0.85);
     return strongOf(darkest) / Math.max(1, strongOf(steepest)) / height;
+}
+
+/** The `edgeWidth` of the softest patch of ink between two columns, which finds one blurred digit among sharp ones. */
+export function softestPatch({ ink, darkest, steepest, width, height, contrast }, from, to) {
+    const columns = range(Math.max(1, from), Math.min(width - 2, to));
+    const edges = columns.map((x) => {
+        const strength = darkest[x] - Math.max(ink[FIRST_ROW * width + x], ink[LAST_ROW * width + x]);
+        return strength > FAINT * contrast ? strength / Math.max(1, steepest[x]) / height : 0;
+    });
+    return Math.max(0, ...edges.slice(STEP).map((_, at) => Math.min(...edges.slice(at, at + STEP))));
 }
 
 /** The widest run of blank columns between two columns. */

@@ -22,7 +22,8 @@ export function usualInk(cells) {
 }
 
 /** An icon comes out as nothing, or as a character or two in doubt. */
-export const isLegible = ({ words }) => textOf(words).length > 2 || words.some(({ doubtful }) => !doubtful);
+export const isLegible = ({ words }) =>
+    textOf(words).length > 2 || words.some(({ text, doubtful }) => !doubtful && /\w/.test(text));
 
 /** Whether ink that the detector passed over is surely text. A lone letter counts if a slip has a use for it. */
 export function isCertain({ words, confidence }) {

@@ -40,11 +40,22 @@ function withSlashes(glyphs, measures) {
     );
 }
 
+/** O and 0, and I and l, look alike in most faces, so their neighbours decide. */
+function settleLookalikes(text) {
+    return text.replace(/[\p{L}\d]+(?:[.,]\d+)?/gu, (run, at) => {
+        if (/^[Il]{2,3}$/.test(run) && run !== "Il") return "I".repeat(run.length);
+        if (/^\d[\dO]*\d$/.test(run)) return run.replaceAll("O", "0");
+        const startsRange = /^0-\d/.test(text.slice(at + run.length - 1));
+        if (/[1-9.,]/.test(run) || !/\p{L}.*\p{L}/u.test(run) || startsRange) return run;
+        return run.replace(/0/g, (_, place) => (place > 0 && /\p{Ll}/u.test(run) ? "o" : "O"));
+    });
+}
+
 /** Groups a strip's glyphs into words, `{ text, glyphs }`. */
 export function splitWords(glyphs, measures) {
     const groups = [];
     spacesBefore(glyphs, measures).forEach((spaced, at) =>
         spaced ? groups.push([glyphs[at]]) : groups.at(-1).push(glyphs[at]),
     );
-    return groups.map((group) => ({ text: textOf(withSlashes(group, measures)), glyphs: group }));
+    return groups.map((group) => ({ text: settleLookalikes(textOf(withSlashes(group, measures))), glyphs: group }));
 }
