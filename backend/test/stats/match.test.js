@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { startTestApi } from "../support/api.js";
 import { event, events, lineup } from "../support/snapshots.js";
-import { fixture, result, smallSeason } from "./league.js";
+import { fixture, played, result, smallSeason } from "./league.js";
 
 let api, premium;
 const detailOf = async (id) => (await api.get(`/matches/${id}`)).body;
@@ -103,7 +103,13 @@ describe("a match's analysis", () => {
     test("shows a team on all its matches until it has played at this venue", async () => {
         const { body } = await premium.get("/matches/lazio-milan-1/analysis");
         expect(body.home).toMatchObject({ split: "all", matches: 1 });
-        expect(body.reading.en).toMatch(/^There are few matches to go on/);
+        expect(body.reading.en).toMatch(/^There are few matches to go on. Lazio scored 0 and conceded 0 in 1 match;/);
+    });
+
+    test("says so when the two records pull opposite ways", async () => {
+        await api.feed(fixture("clash", "inter", "roma"), played(6, "lazio", "roma", [0, 0]));
+        const { reading } = (await premium.get("/matches/clash/analysis")).body;
+        expect(reading.en).toMatch(/^Two opposite records meet. Over 2.5 came in 3 of .* and 1 of Roma's 4 away/);
     });
 });
 

@@ -1,5 +1,9 @@
 const one = (count, singular, plural) => (count === 1 ? singular : plural);
+const counted = (count, [none, singular, plural]) => (count === 0 ? none : `${count} ${one(count, singular, plural)}`);
+const countedInEnglish = (count, noun) => counted(count, [`no ${noun}s`, noun, `${noun}s`]);
 const possessive = (name) => (name.endsWith("s") ? `${name}'` : `${name}'s`);
+
+const matchesAt = (split, count) => `${count} ${split === "all" ? "" : `${split} `}${one(count, "match", "matches")}`;
 
 const ENGLISH = {
     themes: {
@@ -10,27 +14,30 @@ const ENGLISH = {
         over_0_5_1h: ["Early goals stand out.", "There was a first-half goal in"],
     },
     level: "No goal market stands out.",
+    opposed: "Two opposite records meet.",
     thin: "There are few matches to go on.",
-    hits({ team, split }, { total, sample }) {
-        const venue = split === "all" ? "" : `${split} `;
-        return `${total || "none"} of ${possessive(team.name)} ${sample} ${venue}${one(sample, "match", "matches")}`;
-    },
+    hits: ({ team, split }, { total, sample }) =>
+        `${total || "none"} of ${possessive(team.name)} ${matchesAt(split, sample)}`,
     market: (lead, hits, league) =>
         `${lead} ${hits.join(" and ")}${league ? `, against ${league} in the league` : ""}.`,
+    goals: ({ team, split, matches }, scored, conceded) =>
+        `${team.name} scored ${scored} and conceded ${conceded} in ${matchesAt(split, matches)}`,
     points: ({ team, form, formPoints }) =>
-        `${team.name} took ${formPoints} ${one(formPoints, "point", "points")} from their last ${one(form.length, "match", form.length)}`,
+        `${team.name} took ${countedInEnglish(formPoints, "point")} from their last ${one(form.length, "match", form.length)}`,
+    form: (points) => `${points.join("; ")}.`,
     meetings({ teams, matches, wins, draws }) {
         const winner = teams[wins.indexOf(1)];
         if (matches === 1) return winner ? `${winner.name} won their last meeting.` : "Their last meeting was a draw.";
-        const won = teams.map(
-            ({ name }, side) => `${wins[side] || "no"} ${one(wins[side], "win", "wins")} for ${name}`,
-        );
-        return `Their last ${matches} meetings: ${won.join(", ")}, ${draws || "no"} ${one(draws, "draw", "draws")}.`;
+        const won = teams.map(({ name }, side) => `${countedInEnglish(wins[side], "win")} for ${name}`);
+        return `Their last ${matches} meetings: ${won.join(", ")}, ${countedInEnglish(draws, "draw")}.`;
     },
 };
 
 const VENUES = { home: " in casa", away: " in trasferta", all: "" };
-const counted = (count, none, singular, plural) => (count === 0 ? none : `${count} ${one(count, singular, plural)}`);
+const MATCHES = ["nessuna partita", "partita", "partite"];
+const POINTS = ["nessun punto", "punto", "punti"];
+const WINS = ["nessuna vittoria", "vittoria", "vittorie"];
+const DRAWS = ["nessun pareggio", "pareggio", "pareggi"];
 
 // A club's article cannot be told from its name, so these sentences need none.
 const ITALIAN = {
@@ -42,20 +49,23 @@ const ITALIAN = {
         over_0_5_1h: ["Si segna presto.", "C'è stato un gol nel primo tempo"],
     },
     level: "Sui gol non spicca nessun mercato.",
+    opposed: "Si incontrano due tendenze opposte.",
     thin: "Le partite giocate sono ancora poche.",
     hits: ({ team, split }, { total, sample }) =>
         `in ${total} ${one(total, "partita", "partite")} su ${sample} (${team.name}${VENUES[split]})`,
     market: (lead, hits, league) =>
         `${lead} ${hits.join(" e ")}${league ? `; la media del campionato è ${league}` : ""}.`,
+    goals: ({ team, split, matches }, scored, conceded) =>
+        `${team.name}${VENUES[split]}: ${scored} gol ${one(scored, "fatto", "fatti")} e ` +
+        `${conceded} ${one(conceded, "subito", "subiti")} in ${counted(matches, MATCHES)}`,
     points: ({ team, form, formPoints }) =>
-        `${team.name}: ${counted(formPoints, "nessun punto", "punto", "punti")} ${one(form.length, "nell'ultima", `nelle ultime ${form.length}`)}`,
+        `${team.name} ${counted(formPoints, POINTS)} in ${counted(form.length, MATCHES)}`,
+    form: (points) => `Forma recente: ${points.join(", ")}.`,
     meetings({ teams, matches, wins, draws }) {
         const winner = teams[wins.indexOf(1)];
         if (matches === 1) return `Ultimo precedente: ${winner ? `vittoria ${winner.name}` : "pareggio"}.`;
-        const won = teams.map(
-            ({ name }, side) => `${counted(wins[side], "nessuna vittoria", "vittoria", "vittorie")} ${name}`,
-        );
-        return `Ultimi ${matches} precedenti: ${won.join(", ")}, ${counted(draws, "nessun pareggio", "pareggio", "pareggi")}.`;
+        const won = teams.map(({ name }, side) => `${name} ${counted(wins[side], WINS)}`);
+        return `Ultimi ${matches} precedenti: ${won.join(", ")}, ${counted(draws, DRAWS)}.`;
     },
 };
 

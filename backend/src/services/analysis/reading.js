@@ -1,39 +1,61 @@
 import { READING_WORDS } from "./reading-words.js";
 
-const USUAL_THEME = "over_2_5";
-const STANDS_OUT = { points: 10, sample: 6 };
+const USUAL_METRIC = "over_2_5";
+const FEWEST_MATCHES = { each: 2, together: 6 };
 
-const sum = (figures, valueOf) => figures.reduce((total, figure) => total + valueOf(figure), 0);
+// In percentage points: from the league's rate, and between the two sides.
+const STANDS_OUT = 10;
+const OPPOSED = 30;
 
-/** How far above the league both sides' games are, taken together, in points. */
-function leadOf(sides, metric) {
-    const figures = sides.flatMap((side) => side.figures[metric] ?? []);
-    const sample = sum(figures, (figure) => figure.sample);
-    const agree = figures.length === sides.length && figures.every(({ value, league }) => value >= league);
-    if (!agree || sample < STANDS_OUT.sample) return 0;
-    return sum(figures, (figure) => (figure.value - figure.league) * figure.sample) / sample;
+const sum = (items, valueOf) => items.reduce((total, item) => total + valueOf(item), 0);
+
+const areEnough = (figures) =>
+    figures.every((figure) => figure?.sample >= FEWEST_MATCHES.each) &&
+    sum(figures, ({ sample }) => sample) >= FEWEST_MATCHES.together;
+
+/** How far above the league the sides' games are, taken together. Zero unless both lean that way. */
+function leadOf(figures) {
+    if (!areEnough(figures) || figures.some(({ value, league }) => value < league)) return 0;
+    return (
+        sum(figures, ({ value, league, sample }) => (value - league) * sample) / sum(figures, ({ sample }) => sample)
+    );
 }
 
+/** The metric to lead with. Where none stands out, `headline` says why. */
 function chooseTheme(sides) {
+    const figuresOf = (metric) => sides.map(({ figures }) => figures[metric]);
+    const usual = figuresOf(USUAL_METRIC);
+    if (!areEnough(usual)) return { metric: USUAL_METRIC, headline: "thin" };
+
     const [best] = Object.keys(READING_WORDS.en.themes)
-        .map((metric) => ({ metric, lead: leadOf(sides, metric) }))
+        .map((metric) => ({ metric, lead: leadOf(figuresOf(metric)) }))
         .sort((first, second) => second.lead - first.lead);
-    if (best.lead >= STANDS_OUT.points) return { metric: best.metric };
-    return { metric: USUAL_THEME, plain: sum(sides, (side) => side.matches) < STANDS_OUT.sample ? "thin" : "level" };
+    if (best.lead >= STANDS_OUT) return { metric: best.metric };
+    return {
+        metric: USUAL_METRIC,
+        headline: Math.abs(usual[0].value - usual.at(-1).value) >= OPPOSED ? "opposed" : "level",
+    };
 }
 
-function write(words, sides, { metric, plain }, meetings) {
-    const [headline, lead] = words.themes[metric];
+function marketSentence(words, sides, metric) {
     const leagueRates = new Set(sides.map(({ figures }) => `${Math.round(figures[metric].league)}%`));
     const hits = sides.map((side) => words.hits(side, side.figures[metric]));
-    return [
-        plain ? words[plain] : headline,
-        words.market(lead, hits, leagueRates.size === 1 && [...leagueRates][0]),
-        `${sides.map(words.points).join("; ")}.`,
+    return words.market(words.themes[metric][1], hits, leagueRates.size === 1 && [...leagueRates][0]);
+}
+
+function goalsSentence(words, sides) {
+    const goalsOf = (side) => words.goals(side, side.figures.goals_for.total, side.figures.goals_against.total);
+    return `${sides.map(goalsOf).join("; ")}.`;
+}
+
+function write(words, sides, { metric, headline }, meetings) {
+    const sentences = [
+        headline ? words[headline] : words.themes[metric][0],
+        headline === "thin" ? goalsSentence(words, sides) : marketSentence(words, sides, metric),
+        words.form(sides.map(words.points)),
         meetings.matches > 0 && words.meetings(meetings),
-    ]
-        .filter(Boolean)
-        .join(" ");
+    ];
+    return sentences.filter(Boolean).join(" ");
 }
 
 /**

@@ -2,6 +2,7 @@
 
 /** How many of the matches kicked off before an instant, in milliseconds. */
 export function countBefore(matches, instant = Infinity) {
+    if (matches.at(-1)?.kickoff < instant) return matches.length;
     let [low, high] = [0, matches.length];
     while (low < high) {
         const middle = (low + high) >> 1;

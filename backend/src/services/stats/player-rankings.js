@@ -55,7 +55,7 @@ function withinReach(rows, { order, limit }) {
  */
 export async function rankPlayers(ctx, options) {
     const { metric, teamIds, order, minSample, limit = 10 } = options;
-    const { by = PLAYER_METRICS[metric].rankBy, role } = options;
+    const { by = PLAYER_METRICS[metric].rankBy, role = PLAYER_METRICS[metric].role } = options;
     const { archive, names } = await readArchive(ctx);
     const pools = await (teamIds?.length ? squadPools : leaguePools)(ctx.db, archive, options);
 
