@@ -61,6 +61,17 @@ describe("Wyscout", () => {
         await expect(readWyscout(folderOf(rest))).rejects.toThrow("teams.json");
     });
 
+    it.each([
+        ["eventSec", null],
+        ["matchId", "77"],
+        ["matchPeriod", "first"],
+    ])("refuses an event whose %s is %j", async (field, value) => {
+        const events = [{ ...WYSCOUT.events[0], [field]: value }];
+        await expect(readWyscout(folderOf({ ...WYSCOUT, events }))).rejects.toThrow(
+            `has ${field} ${JSON.stringify(value)}`,
+        );
+    });
+
     it("streams objects whatever their text holds", async () => {
         const objects = Array.from({ length: 9000 }, (_, index) => ({
             text: `é}]"\\`.repeat(index % 7),

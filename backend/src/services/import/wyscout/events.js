@@ -1,5 +1,7 @@
 import { wyscoutId } from "./names.js";
 
+const NUMBERS = ["matchId", "teamId", "playerId", "eventId", "eventSec"];
+
 const KEEPER_EVENT = 9;
 const CORNER = 30;
 const PENALTY = 35;
@@ -9,6 +11,7 @@ const TAG = { goal: 101, ownGoal: 102, assist: 301 };
 const CARD_OF_TAG = { 1701: "red", 1702: "yellow", 1703: "second_yellow" };
 
 const PERIODS = { "1H": 1, "2H": 2, E1: 3, E2: 4 };
+const SHOOT_OUT = "P";
 const PERIOD_ENDS = [0, 45, 90, 105, 120];
 const SAME_MOVE_SECONDS = 20;
 
@@ -36,8 +39,11 @@ function typesOf({ eventId, subEventId, tags: tagList }) {
 
 /** Adds one of millions of raw events to `logs`, which keeps for each match only its incidents and who was seen. */
 export function logEvent(logs, raw) {
+    if (raw.matchPeriod === SHOOT_OUT) return;
     const period = PERIODS[raw.matchPeriod];
-    if (!period) return;
+    const unreadable = period ? NUMBERS.find((field) => typeof raw[field] !== "number") : "matchPeriod";
+    if (unreadable)
+        throw new Error(`An event of match ${raw.matchId} has ${unreadable} ${JSON.stringify(raw[unreadable])}.`);
     if (!logs.has(raw.matchId)) logs.set(raw.matchId, { incidents: [], sightings: new Map() });
     const { incidents, sightings } = logs.get(raw.matchId);
     const { teamId, playerId, eventSec: second } = raw;

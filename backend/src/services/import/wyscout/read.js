@@ -30,7 +30,7 @@ const withFileName = (path) => (error) => {
 
 async function describeFile(path) {
     const head = await readHead(path).catch(withFileName(path));
-    return { path, table: wyscoutTableOf(head), firstMatchId: Number(head.match(/"matchId"\s*:\s*(\d+)/)?.[1]) };
+    return { path, table: wyscoutTableOf(head), firstMatchId: Number(head.match(/"matchId"\s*:\s*"?(\d+)/)?.[1]) };
 }
 
 /** The published list of referees stops inside its last record, after the name. */
