@@ -79,6 +79,7 @@ describe("Profile", () => {
 
 test.each([
     ["en", "terms", /analysis of 5 matches and 3 questions/],
+    ["it", "terms", /800 558822 in Italia/],
     ["it", "privacy", /la prova spetta una volta sola/],
     ["en", "unknown", /Public data sets are credited/],
 ])("Legal in %s opens %s, with the operator's address", async (language, page, words) => {

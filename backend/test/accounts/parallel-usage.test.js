@@ -43,3 +43,13 @@ test("50 parallel unlocks of one match spend one", async () => {
     expect(await callInParallel(free, "/usage/unlock", () => ({ matchId: "m0" }))).toEqual({ allowed: 50 });
     expect((await usageOf(free)).unlockedMatchIds).toEqual(["m0"]);
 });
+
+test.each([
+    ["free", 3],
+    ["premium", 15],
+])("of 50 parallel questions from a %s account, %i are answered", async (kind, limit) => {
+    const client = await instances[0].signIn({ kind });
+    const counts = await callInParallel(client, "/assistant", () => ({ text: "How is Inter's form?", language: "en" }));
+    expect(counts).toEqual({ allowed: limit, question_limit: 50 - limit });
+    expect((await usageOf(client)).questionsUsed).toBe(limit);
+});

@@ -1,15 +1,10 @@
-import { getLocales } from "expo-localization";
+import { HELPLINES } from "@novanta/rules/helplines.js";
 import { useTranslation } from "react-i18next";
-import { Linking, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { sizes, spacing } from "@/assets/themes/theme";
 import { Row, Text, Touchable } from "@/components/base";
 import { useGo } from "@/hooks/useGo";
-
-const HELPLINES = { IT: "800 558822", GB: "0808 8020 133" };
-const country = getLocales()[0]?.regionCode === "GB" ? "GB" : "IT";
-
-// A tablet cannot dial, and the number is on the screen anyway.
-const callHelpline = () => Linking.openURL(`tel:${HELPLINES[country].replaceAll(" ", "")}`).catch(() => {});
+import { callHelpline, helplineCountry } from "@/utils/helpline";
 
 function SmallLink({ label, onPress }) {
     return (
@@ -40,7 +35,7 @@ export default function Disclaimer({ lead, style }) {
                 <SmallLink label={t("legal.terms.tab")} onPress={() => go("Legal", { page: "terms" })} />
                 <SmallLink label={t("legal.privacy.tab")} onPress={() => go("Legal", { page: "privacy" })} />
                 <SmallLink
-                    label={t(`disclaimer.helpline.${country}`, { number: HELPLINES[country] })}
+                    label={t(`disclaimer.helpline.${helplineCountry}`, { number: HELPLINES[helplineCountry] })}
                     onPress={callHelpline}
                 />
             </Row>

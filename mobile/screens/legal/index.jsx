@@ -1,4 +1,5 @@
 import { FEATURES, TRIAL_DAYS } from "@novanta/rules/access.js";
+import { HELPLINES } from "@novanta/rules/helplines.js";
 import Constants from "expo-constants";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,6 +11,7 @@ import Contact from "./Contact";
 const PAGES = ["about", "privacy", "terms"];
 
 const FIGURES = {
+    helplines: HELPLINES,
     trialDays: TRIAL_DAYS,
     freeMatches: FEATURES.matchAnalysis.free,
     freeQuestions: FEATURES.assistant.free,

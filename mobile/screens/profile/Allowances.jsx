@@ -23,6 +23,7 @@ export default function Allowances({ usage, style }) {
                 {["matches", "questions"].map((name) => (
                     <NumberTile
                         key={name}
+                        variant="value"
                         value={leftOf(usage[name])}
                         label={t(`allowances.${name}.label`)}
                         explanation={t(`allowances.${name}.explanation`)}
