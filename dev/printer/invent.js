@@ -68,8 +68,8 @@ function betFrom([markets, picks, lines], random) {
 
 export const inventCommonBet = (random) => betFrom(random.pick(COMMON_BETS), random);
 
-/** A slip of one of the given `types` on some of the fixtures. */
-export function inventSlip(fixtures, { language, oddsFormat, types }, random) {
+/** A slip of one of the given `types` on some of the fixtures, in any market or only in some common `markets`. */
+export function inventSlip(fixtures, { language, oddsFormat, types, markets }, random) {
     const price = () => ODDS_FORMATS[oddsFormat].invent(random);
 
     function selectionOn({ snapshot, clubs }, bets) {
@@ -81,7 +81,11 @@ export function inventSlip(fixtures, { language, oddsFormat, types }, random) {
     }
 
     function plainOn(fixture) {
-        return { ...selectionOn(fixture, random.pick(random.chance(0.55) ? COMMON_BETS : RARER_BETS)), odds: price() };
+        const allowed = markets && COMMON_BETS.filter(([[market]]) => markets.includes(market));
+        return {
+            ...selectionOn(fixture, random.pick(allowed ?? (random.chance(0.55) ? COMMON_BETS : RARER_BETS))),
+            odds: price(),
+        };
     }
 
     function builderOn(fixture) {
@@ -95,10 +99,11 @@ export function inventSlip(fixtures, { language, oddsFormat, types }, random) {
     const [first, ...others] = random.shuffle(fixtures).slice(0, random.int(3, random.chance(0.85) ? 6 : 12));
     const plain = [first, ...others].map(plainOn);
     const withBanker = [{ ...plain[0], banker: plain.length > 3 && random.chance(0.5) }, ...plain.slice(1, 6)];
+    const free = withBanker.filter(({ banker }) => !banker).length;
     return {
         single: () => ({ type, stake, selections: plain.slice(0, 1) }),
-        multiple: () => ({ type, stake, selections: plain }),
-        system: () => ({ type, stake: 30, systemK: 2, selections: withBanker }),
+        multiple: () => ({ type, stake, selections: plain, bonusPercent: plain.length > 5 ? 10 : 0 }),
+        system: () => ({ type, stake: (free * (free - 1)) / 2, systemK: 2, selections: withBanker }),
         builder: () => ({ type, stake, selections: builderOn(first) }),
         mixed: () => ({ type: "multiple", stake, selections: [plain[1], ...builderOn(first), ...plain.slice(2, 4)] }),
     }[type]();

@@ -67,9 +67,9 @@ export function printFromSet(name, index) {
     const { layouts, paperFonts, screenFonts, addedDamage } = SETS[name];
     const random = seededRandom(`${name} ${index}`);
     const layout = layouts[index % layouts.length];
-    const { languages, oddsFormats, screen } = LAYOUTS[layout];
+    const { languages, oddsFormats, screen, types = TYPES, markets } = LAYOUTS[layout];
     const writing = { language: random.pick(languages), oddsFormat: random.pick(oddsFormats) };
-    const slip = inventSlip(SET_FIXTURES, { ...writing, types: TYPES }, random);
+    const slip = inventSlip(SET_FIXTURES, { ...writing, types, markets }, random);
     const options = { ...writing, layout, seed: random.int(0, 1e9) };
     if (screen) return printSlip(slip, { ...options, font: random.pick(screenFonts) });
 

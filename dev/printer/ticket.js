@@ -1,4 +1,5 @@
 import { ROME } from "@novanta/rules/days.js";
+import { possibleSizes } from "@novanta/rules/slips/systems.js";
 import { ODDS_FORMATS } from "./odds.js";
 
 const WORDS = {
@@ -12,6 +13,8 @@ const WORDS = {
         odds: "Quota totale",
         payout: "Vincita potenziale",
         versus: "-",
+        betsAt: "comb. x",
+        columns: ["Ora", "Evento", "Scommessa", "Esito", "Quota"],
         warning: "Il gioco è vietato ai minori di 18 anni",
     },
     en: {
@@ -24,6 +27,8 @@ const WORDS = {
         odds: "Total Odds",
         payout: "To Return",
         versus: "v",
+        betsAt: "bets @",
+        columns: ["Time", "Event", "Market", "Pick", "Odds"],
         warning: "Please gamble responsibly. 18+",
     },
 };
@@ -43,7 +48,7 @@ function legsOf(selections) {
 }
 
 /** Everything that a layout prints, as text. */
-export function writeTicket({ type, stake, systemK, selections }, { language, oddsFormat }) {
+export function writeTicket({ type, stake, systemK, selections, bonusPercent = 0 }, { language, oddsFormat }) {
     const words = WORDS[language];
     const { write } = ODDS_FORMATS[oddsFormat];
     const currency = oddsFormat === "american" ? "$" : "£";
@@ -66,12 +71,22 @@ export function writeTicket({ type, stake, systemK, selections }, { language, od
     });
 
     const product = legs.reduce((total, { odds }) => total * odds, 1);
+    const bonus = (stake * product * bonusPercent) / 100;
     const totals = [
         [words.stake, money(stake)],
         [words.odds, write(Math.floor(product * 100 + 1e-6) / 100)],
-        [words.payout, money(stake * product)],
+        ...(bonus ? [["Bonus", money(bonus)]] : []),
+        [words.payout, money(stake * product + bonus)],
     ];
     if (type !== "system") return { words, legs, title: words[type], totals };
-    const title = `${words.system} ${systemK}/${selections.filter(({ banker }) => !banker).length}`;
-    return { words, legs, title, totals: totals.slice(0, 1) };
+
+    const free = selections.filter(({ banker }) => !banker).length;
+    const bets = possibleSizes(selections).find(({ k }) => k === systemK).combinations;
+    const size = `${systemK}/${free}`;
+    return {
+        words,
+        legs,
+        title: `${words.system} ${size}`,
+        totals: [totals[0], [size, `${bets} ${words.betsAt} ${money(stake / bets)}`]],
+    };
 }

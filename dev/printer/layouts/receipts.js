@@ -48,7 +48,53 @@ function table(ticket, random) {
     return shopReceipt(ticket, random, legLines(ticket, leg));
 }
 
+function columns(ticket, random) {
+    const small = { size: 0.7, bold: false };
+    const [time, event, market, pick, price] = ticket.words.columns;
+    const heads = [
+        left(time, 0, small),
+        left(event, 0.1, small),
+        left(market, 0.5, small),
+        left(pick, 0.76, small),
+        right(price, 1, small),
+    ];
+    const leg = (each, bet) => [
+        [
+            left(each.time, 0, small),
+            matchOf(each, { ...small, at: 0.1, until: 0.48 }),
+            betText(bet, bet.marketText, { ...small, at: 0.5, until: 0.74 }),
+            betText(bet, bet.pickText, { ...small, at: 0.76, until: 0.91, part: "pick" }),
+            priceOf(each, small),
+        ],
+    ];
+    return shopReceipt(ticket, random, [heads, ...legLines(ticket, leg, random.pick([[], [GAP]]))]);
+}
+
+function paired(ticket, random) {
+    const half = ({ bets: [bet], ...each }, at) => [
+        matchOf(each, { size: 0.6, at, until: at + 0.27, bold: false }),
+        betText(bet, bet.pickText, { size: 0.6, at: at + 0.29, until: at + 0.41, part: "pick" }),
+        priceOf(each, { size: 0.6, at: at + 0.47 }),
+    ];
+    const { legs } = ticket;
+    const pairs = legs.filter((_, at) => at % 2 === 0).map((_, at) => legs.slice(2 * at, 2 * at + 2));
+    return shopReceipt(
+        ticket,
+        random,
+        pairs.map((pair) => pair.flatMap((leg, side) => half(leg, side * 0.53))),
+    );
+}
+
 export const RECEIPTS = {
+    columns: { set: columns, languages: ["it", "en"], oddsFormats: ["point"] },
+    // It prints picks without their markets, so it takes only those that speak for themselves.
+    paired: {
+        set: paired,
+        languages: ["it"],
+        oddsFormats: ["comma"],
+        types: ["system"],
+        markets: ["result", "btts", "double_chance"],
+    },
     agency: { set: agency, languages: ["it"], oddsFormats: ["comma", "point"] },
     shop: { set: shop, languages: ["en"], oddsFormats: ["point", "fraction", "fraction"] },
     kiosk: { set: kiosk, languages: ["en"], oddsFormats: ["point"] },

@@ -61,8 +61,8 @@ function pickFirst(ticket) {
         [betText(bet, bet.marketText, QUIET)],
         [matchOf(each, { bold: false, size: 0.9, until: 0.85 }), right(each.time, 1, QUIET)],
     ];
-    const labels = ticket.totals.map(([label], at) => left(label, at * 0.36, QUIET));
-    const values = ticket.totals.map(([, value], at) => left(value, at * 0.36, STRONG));
+    const labels = ticket.totals.map(([label], at) => left(label, at / ticket.totals.length, QUIET));
+    const values = ticket.totals.map(([, value], at) => left(value, at / ticket.totals.length, STRONG));
     return appScreen(ticket.title, [
         ...legLines(ticket, leg, [GAP]),
         RULE,

@@ -64,8 +64,8 @@ function runsOffSheet(sheet, band, { darkest, contrast }) {
     return band.x + band.length / 2 >= sheet.width && darkest.at(-2) > contrast / 2;
 }
 
-function hasUnreadDigit({ text, glyphs }, { darkest, contrast }, from, to) {
-    const next = Math.round(to + (to - from) / (glyphs.length - 1));
+function hasUnreadDigit({ text }, { darkest, contrast, height }, lastColumn) {
+    const next = lastColumn + Math.round(0.55 * height);
     return UNFINISHED_PRICE.test(text) && Math.max(...darkest.subarray(next, next + STEP)) > contrast / 3;
 }
 
@@ -92,7 +92,7 @@ export async function readCell(networks, sheet, band) {
                 doubtful:
                     isInDoubt(word, readings) ||
                     (word === best.words.at(-1) &&
-                        (runsOffSheet(sheet, band, measures) || hasUnreadDigit(word, measures, from, to))),
+                        (runsOffSheet(sheet, band, measures) || hasUnreadDigit(word, measures, to))),
                 softness: softnessOf(word, measures, from, to) * band.thickness,
             };
         }),

@@ -40,7 +40,8 @@ function boundsOf(blob, width) {
 function looksLikeText({ box, area }) {
     const solid = area > 0.33 * box.width * box.height;
     const upright = box.height > 1.3 * LINE && box.width < 1.5 * box.height;
-    return box.height >= 0.42 * LINE && box.width >= 2 && solid && !upright;
+    const crease = box.width > LINE && area < 0.4 * LINE * box.width;
+    return box.height >= 0.42 * LINE && box.width >= 2 && solid && !upright && !crease;
 }
 
 /**

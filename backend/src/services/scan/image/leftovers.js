@@ -71,7 +71,9 @@ async function findSmudges(sheet, marks, cells, usual) {
         const beside = cells.filter((cell) => isNear(band, cell.band, lineHeight / 3));
         const isSpeck = band.length < 1.5 * lineHeight && beside.length === 0;
         const isTitleBar = beside.length > 0 && beside.every((cell) => cell.lightInk !== lightInk);
-        return !isSpeck && !isTitleBar;
+        // A crease runs anywhere, but a row stands level with its neighbours or has room for a line of its own.
+        const isSqueezed = beside.length === 0 && cells.some((cell) => isNear(band, cell.band, 0.6 * lineHeight));
+        return !isSpeck && !isTitleBar && !(isSqueezed && band.thickness < 1.3 * lineHeight);
     });
 }
 

@@ -40,8 +40,9 @@ function withSlashes(glyphs, measures) {
     );
 }
 
-/** O and 0, and I and l, look alike in most faces, so their neighbours decide. */
+/** O and 0, I and l, and g and 9 look alike in many faces, so their neighbours decide. */
 function settleLookalikes(text) {
+    if (/^(?=.*\d)[\dOog]+[.,:][\dOog]+$/.test(text)) return text.replace(/o/gi, "0").replaceAll("g", "9");
     return text.replace(/[\p{L}\d]+(?:[.,]\d+)?/gu, (run, at) => {
         if (/^[Il]{2,3}$/.test(run) && run !== "Il") return "I".repeat(run.length);
         if (/^\d[\dO]*\d$/.test(run)) return run.replaceAll("O", "0");
