@@ -63,6 +63,11 @@ const ANSWERS = [
     ["where can I watch milan", "tv", "Inter v Milan, today at 20:45 Rome time, is on Canale Sport."],
     ["chi gioca stasera", "fixtures", "Oggi ci sono 2 partite in calendario."],
     ["did roma win", "live_score", "Roma v Milan ended 3–2"],
+    ["best game for over 2.5 today", "strongest_signal", "the best record so far is in Inter v Milan"],
+    ["l'inter segna di più nel primo o nel secondo tempo?", "team_market_pct", "9 in 6 partite"],
+    ["when did inter last lose", "team_form", "Their last defeat was Roma v Inter, 1–0"],
+    ["quanti gol ha fatto sartori il 29 novembre", "player_stats", "Luca Sartori, Inter–Roma: 4 gol."],
+    ["risultato primo tempo della roma il 6 dicembre", "live_score", "tempo: 3–0."],
     ["segnale più forte di oggi", "strongest_signal", "Il segnale più forte è"],
 ];
 

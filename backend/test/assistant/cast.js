@@ -3,14 +3,29 @@ import { KNOWN_TEAMS } from "../../src/services/names/clubs.js";
 import { leagueNames } from "../../src/services/names/leagues.js";
 
 const LEAGUES = ["Serie A", "Premier League", "La Liga", "Bundesliga", "Ligue 1"];
-const REFEREES = ["Daniele Orsato", "Gianluca Rocchi", "Michael Oliver", "Mike Dean", "Kevin Friend", "Marco Guida"];
+const REFEREES = [
+    "Daniele Orsato",
+    "Gianluca Rocchi",
+    "Michael Oliver",
+    "Mike Dean",
+    "Kevin Friend",
+    "Davide Massa",
+    "Massimiliano Irrati",
+    "Luca Banti",
+    "Daniele Doveri",
+    "Martin Atkinson",
+    "Anthony Taylor",
+    "Jonathan Moss",
+    "Craig Pawson",
+];
 
 // The last ones have surnames that are also everyday words.
 const PLAYERS = `Mauro Icardi, Paulo Dybala, Gonzalo Higuaín, Dries Mertens, Lorenzo Insigne, Cristiano Ronaldo,
     Kevin De Bruyne, Gianluigi Donnarumma, Radja Nainggolan, Andrea Belotti, Edin Džeko, Robert Lewandowski,
     Sergej Milinković-Savić, Alejandro Gómez, Fabio Quagliarella, David Silva, André Silva, Harry Kane, Mohamed Salah,
     Sergio Agüero, Granit Xhaka, David de Gea, Jamie Vardy, Romelu Lukaku, Jordan Lukaku, Neymar, Virgil van Dijk,
-    Pierre-Emerick Aubameyang, Roberto Firmino, N'Golo Kanté, Lionel Messi, Ciro Immobile, Federico Chiesa,
+    Pierre-Emerick Aubameyang, Roberto Firmino, N'Golo Kanté, Marek Hamšík, Paul Pogba, Mesut Özil, Dele Alli,
+    Alexandre Lacazette, Leroy Sané, Lionel Messi, Ciro Immobile, Federico Chiesa,
     Daniele De Rossi, Kevin Lasagna, Son Heung-Min, Raheem Sterling, Ashley Young, Eden Hazard, Shane Long,
     Joshua King, Emre Can, Danny Rose, Cengiz Ünder, Andrea Consigli, Christian Maggio, Diego Costa, Dušan Basta`;
 

@@ -21,6 +21,13 @@ describe.each(["it", "en"])("questions in %s", (language) => {
         expect(asked.length).toBeGreaterThan(5);
         expect(missed.map(({ text, understood }) => `${text}: ${understood.intent}`)).toEqual([]);
     });
+
+    it("finds the intent of idioms and follow-ups", () => {
+        const missed = readQuestions(language, `${language}-idioms`).filter(
+            (one) => judge(one, setting).understood.intent !== one.intent,
+        );
+        expect(missed.map(({ text }) => text)).toEqual([]);
+    });
 });
 
 it.each([

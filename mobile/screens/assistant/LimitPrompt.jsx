@@ -22,7 +22,7 @@ export default function LimitPrompt({ profile: { premium, usage }, style }) {
                         onPress={() => gate.follow({ reason: "question_limit", details: usage })}
                     />
                 )}
-                <Button compact variant="text" icon="phone-outline" label={t("helpline")} onPress={callHelpline} />
+                <Button compact variant="text" label={t("helpline")} onPress={callHelpline} />
             </Row>
         </Panel>
     );

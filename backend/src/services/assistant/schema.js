@@ -33,7 +33,7 @@ const card = z.discriminatedUnion("type", [
     cardOf("tiles", { label: text, value: text }),
     cardOf("bars", { label: text, note: text, value: text, share: z.number(), norm: z.number() }),
     cardOf("ranking", { ...row, rank: z.int(), name: text, share: z.number() }),
-    cardOf("matches", { ...row, home: team, away: team, time: text, live: z.boolean() }),
+    cardOf("matches", { ...row, home: team, away: team, time: text, kickoff: instant.nullable(), live: z.boolean() }),
     cardOf("slips", { ...row, label: text }),
     z.object({ type: z.literal("form"), label: text, results: text }),
     z.object({ type: z.literal("bands"), for: z.array(z.int()), against: z.array(z.int()) }),

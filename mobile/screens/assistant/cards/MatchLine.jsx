@@ -1,9 +1,11 @@
 import { StyleSheet, View } from "react-native";
 import { Row, Text } from "@/components/base";
 import Monogram from "@/components/entities/Monogram";
+import { useFormat } from "@/hooks/useFormat";
 import LinkedLine from "./LinkedLine";
 
-export default function MatchLine({ home, away, time, live, note, value, link, style }) {
+export default function MatchLine({ home, away, time, kickoff, live, note, value, link, style }) {
+    const format = useFormat();
     return (
         <LinkedLine link={link} value={value} tone={live ? "won" : "text"} style={style}>
             <Row gap="xxs">
@@ -14,7 +16,7 @@ export default function MatchLine({ home, away, time, live, note, value, link, s
                 <Text variant="label">{`${home.name} – ${away.name}`}</Text>
                 <Text variant="caption" tone="muted">
                     <Text variant="caption" tone={live ? "won" : "muted"}>
-                        {time}
+                        {kickoff ? `${time}, ${format.time(kickoff)}` : time}
                     </Text>
                     {` · ${note}`}
                 </Text>

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { spacing } from "@/assets/themes/theme";
 import { NumberTile, Row, Text } from "@/components/base";
 import FormStrip from "@/components/entities/FormStrip";
@@ -8,10 +8,17 @@ import MatchLine from "./MatchLine";
 import RankLine from "./RankLine";
 import SlipLine from "./SlipLine";
 
+const MIN_TILE = 76;
+const LETTER_WIDTH = 8;
 const LINES = { bars: BarLine, ranking: RankLine, matches: MatchLine, slips: SlipLine };
+
+/** A tile moves to the next line rather than break a word of its label. */
+const roomFor = (label) =>
+    Math.max(MIN_TILE, ...label.split(/[ -]/).map(({ length }) => length * LETTER_WIDTH + spacing.lg));
 
 /** One card of a reply. The backend has already worded its labels and numbers. */
 export default function ReplyCard({ card, language, style }) {
+    const { fontScale } = useWindowDimensions();
     const { type, label, items } = card;
     const heading = label ? (
         <Text variant="label" tone="muted" style={styles.heading}>
@@ -31,9 +38,9 @@ export default function ReplyCard({ card, language, style }) {
         return (
             <View style={[styles.stack, style]}>
                 {heading}
-                <Row>
+                <Row wrap>
                     {items.map((tile) => (
-                        <NumberTile key={tile.label} {...tile} />
+                        <NumberTile key={tile.label} {...tile} style={{ minWidth: roomFor(tile.label) * fontScale }} />
                     ))}
                 </Row>
             </View>

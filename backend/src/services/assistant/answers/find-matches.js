@@ -1,7 +1,8 @@
 import { addDays } from "@novanta/rules/days.js";
 import { sql } from "kysely";
 import { findMatches } from "../../matches/matches.js";
-import { idsOf, mentions } from "./parts.js";
+import { idsOf } from "../understanding/names.js";
+import { mentions } from "./parts.js";
 
 const MOST_MATCHES = 5_000;
 /** A match that the feed never started stops being "next" this long after its kick-off. */

@@ -48,7 +48,13 @@ const WEATHER = {
         const { say } = turn;
         return answer([say.weathers(days)], {
             citations: matches.map((match) => citeWeather(say, match)),
-            cards: [matchList(turn, matches, (match) => ({ value: degrees(say, match), note: skyOf(say, match) }))],
+            cards: [
+                matchList(
+                    turn,
+                    matches,
+                    matches.map((match) => ({ value: degrees(say, match), note: skyOf(say, match) })),
+                ),
+            ],
         });
     },
 };
@@ -60,7 +66,13 @@ function channelsAnswer(turn, sentence, matches) {
     return answer([sentence], {
         emphasis: matches.length === 1 ? say.list(matches[0].tv) : null,
         citations: matches.map((match) => citeChannels(say, match)),
-        cards: [matchList(turn, matches, ({ tv }) => ({ note: tv.join(", ") }))],
+        cards: [
+            matchList(
+                turn,
+                matches,
+                matches.map(({ tv }) => ({ note: tv.join(", ") })),
+            ),
+        ],
     });
 }
 

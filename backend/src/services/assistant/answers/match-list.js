@@ -8,22 +8,21 @@ export const clockOf = (say, match) =>
     match.status === "live" && match.minute !== null ? minuteText(match) : say.statuses[match.status];
 
 function timeOf({ say, today }, match) {
-    const day = say.shortDay(match.kickoff, today);
-    if (match.status === "scheduled") return match.dateOnly ? day : `${day}, ${say.time(match.kickoff)}`;
-    return match.status === "ft" ? day : clockOf(say, match);
+    return ["scheduled", "ft"].includes(match.status) ? say.shortDay(match.kickoff, today) : clockOf(say, match);
 }
 
-/** A card of matches. `detailOf(match)` may give a row its own `value` and `note`; the value is otherwise the score. */
-export function matchList(turn, matches, detailOf = () => ({})) {
-    const items = matches.slice(0, LISTED_MATCHES).map((match) => ({
+/** A card of matches. `details` may give each row its own `value` and `note`; the value is otherwise the score. */
+export function matchList(turn, matches, details = []) {
+    const items = matches.slice(0, LISTED_MATCHES).map((match, at) => ({
         home: match.home,
         away: match.away,
         time: timeOf(turn, match),
+        kickoff: match.status === "scheduled" && !match.dateOnly ? match.kickoff : null,
         live: isInPlay(match),
         value: hasStarted(match) ? scoreOf(match) : null,
         note: match.league.name,
         link: linkTo("match", match),
-        ...detailOf(match),
+        ...details[at],
     }));
     return { type: "matches", items };
 }

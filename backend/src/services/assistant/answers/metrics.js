@@ -4,7 +4,7 @@ import { locked, mentions, missing } from "./parts.js";
 
 const USUAL_LINES = { goals: 2.5, corners: 9.5, cards: 4.5, yellow_cards: 3.5 };
 
-export const isCount = (stat) => stat !== "points" && teamMetric(stat)?.kind === "avg";
+export const isCount = (stat) => Boolean(stat) && stat !== "points" && teamMetric(stat)?.kind === "avg";
 
 const keyOf = (...parts) => parts.filter(Boolean).join("_").replace(".", "_");
 
@@ -21,11 +21,13 @@ function countKey(question, half, usualSide) {
     return keyOf(stat, side ?? (!isOfMatch && usualSide), half);
 }
 
-/** The team metrics that a question names, each with its `key`: two when it compares the halves. Null if not kept. */
+/** The team metrics that a question names, each with its `key`: two for both halves or "gg e over". Null if not kept. */
 export function teamMetricsOf(question, usualSide = "for") {
     const { stat = "goals", half } = question.market;
     const halves = half === "each" ? ["1h", "2h"] : [half];
     const keys = halves.map((one) => (isCount(stat) ? countKey(question, one, usualSide) : keyOf(stat, one)));
+    if (/btts/.test(stat) && question.market.pick)
+        keys.push(countKey({ ...question, market: { ...question.market, stat: "goals" } }));
     const metrics = keys
         .map((key) => key.replace(/^goals_(?=over|under)/, ""))
         .map((key) => teamMetric(key) && { key, ...teamMetric(key) });

@@ -1,4 +1,5 @@
 // Every answer takes a turn: `{ ctx, user, usage, question, say, today }`, where `say` is the wording of its language.
+import { asWritten } from "../wording/format.js";
 
 /** Only a reply of this kind uses a question. `emphasis` is the part of the text to set in bold. */
 export function answer(sentences, parts) {
@@ -20,13 +21,18 @@ export function locked({ say, usage }, feature) {
     return { kind: "locked", text: say.locked[feature], lock };
 }
 
-export const idsOf = (names) => names.flatMap(({ options }) => options.map(({ id }) => id));
 export const mentions = ({ concepts }, ...wanted) => wanted.some((concept) => concepts.includes(concept));
 export const linkTo = (kind, { id }) => ({ kind, id });
 
 /** `source` is anything with the sample (`sample` or `matches`) and the period (`from`, `to`) behind the number. */
 export function cite(label, value, { sample, matches, from = null, to = null } = {}) {
-    return { label, value, sample: sample ?? matches ?? null, from, to };
+    return {
+        label,
+        value: typeof value === "number" ? asWritten(value) : value,
+        sample: sample ?? matches ?? null,
+        from,
+        to,
+    };
 }
 
 /** Percentages are shown, and so cited, as whole numbers. */

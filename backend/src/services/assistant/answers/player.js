@@ -2,19 +2,9 @@ import { HIT_RATES, PLAYER_METRICS, RECENT_MATCHES } from "@novanta/rules/stats/
 import { isOpen } from "../../analysis/entitlements.js";
 import { figureOf } from "../../stats/figures.js";
 import { playerStats } from "../../stats/player-stats.js";
-import {
-    answer,
-    basisOf,
-    cite,
-    citeFigure,
-    idsOf,
-    linkTo,
-    locked,
-    mentions,
-    missing,
-    scopeOf,
-    tiles,
-} from "./parts.js";
+import { idsOf } from "../understanding/names.js";
+import { answerPlayerInMatch } from "./match-counts.js";
+import { answer, basisOf, cite, citeFigure, linkTo, locked, mentions, missing, scopeOf, tiles } from "./parts.js";
 
 const SUMMARY = { outfield: ["goals", "assists", "shots_on_target"], keeper: ["saves"] };
 
@@ -108,6 +98,8 @@ async function answerPlayer(turn) {
     const { market } = turn.question;
     if (market.stat === "untracked" || market.half || mentions(turn.question, "goalTiming"))
         return missing(turn, "statistic");
+    const inMatch = await answerPlayerInMatch(turn);
+    if (inMatch) return inMatch;
     if (market.line && !isOpen("playerSignals", turn.user)) return locked(turn, "playerSignals");
 
     const stats = await statsOf(turn);

@@ -4,11 +4,14 @@ import { isOpen } from "../../analysis/entitlements.js";
 import { rankPlayers } from "../../stats/player-rankings.js";
 import { rankTeams } from "../../stats/team-rankings.js";
 import { FORM_MATCHES } from "../../stats/team-stats.js";
+import { idsOf } from "../understanding/names.js";
+import { matchesIn } from "./find-matches.js";
 import { obstacleTo, teamMetricsOf } from "./metrics.js";
-import { answer, asShown, cite, idsOf, linkTo, locked, mentions, missing, scopeOf, shown } from "./parts.js";
+import { answer, asShown, cite, linkTo, locked, mentions, missing, scopeOf, shown } from "./parts.js";
 import { pointsTable } from "./team.js";
 
 export const RANKED_ROWS = 5;
+const CONSIDERED_PLAYERS = 1_000;
 const LOWER_IS_BETTER = /goals_against|loss|failed_to_score/;
 const MISCONDUCT = /cards|fouls/;
 
@@ -23,8 +26,10 @@ export function rankingAnswer(turn, rows, { label, kind, order, amountOf, subjec
     const { say, question } = turn;
     if (rows.length === 0) return missing(turn, "ranking");
     const [first] = rows;
-    const named = question.teams.length ? question.teams : question.leagues;
-    const scope = say.list(named.map(({ options }) => options[0].name));
+    const [named, within] = question.teams.length
+        ? [question.teams, say.withinTeam]
+        : [question.leagues, say.withinLeague];
+    const scope = say.list(named.map(({ options }) => within(options[0].name)));
     const largest = Math.max(...rows.map(({ value }) => value)) || 1;
     const norm = kind === "avg" && first.role && first.norm;
     const lead = { scope, split, isLowest: order === "asc", isAverage: kind === "avg", sample: first.sample };
@@ -33,7 +38,7 @@ export function rankingAnswer(turn, rows, { label, kind, order, amountOf, subjec
         name,
         note,
         link,
-        value: shown(say, value, kind),
+        value: kind === "avg" ? say.aligned(value) : shown(say, value, kind),
         share: value / largest,
     }));
     return answer(
@@ -59,7 +64,14 @@ const rankingBasis = (say, rows, { split, last }) =>
 
 function playerMetricOf({ market }) {
     if (market.stat && market.stat !== "points") return market.stat;
-    return market.role === "GK" ? "saves" : "rating";
+    return market.role === "GK" && market.order === "most" ? "saves" : "rating";
+}
+
+/** "Who shoots most tonight?" is asked of the teams that play tonight. */
+async function teamsPlaying(turn) {
+    const { period, teams } = turn.question;
+    if (!period || teams.length > 0) return null;
+    return new Set((await matchesIn(turn, period)).flatMap(({ homeId, awayId }) => [homeId, awayId]));
 }
 
 export async function answerTopPlayers(turn) {
@@ -75,21 +87,25 @@ export async function answerTopPlayers(turn) {
     const scope = teamIds.length ? scopeOf(market, by === "average" ? RECENT_MATCHES.default : undefined) : {};
     const order = orderOf(market, metric);
     const limit = seesAll ? RANKED_ROWS : FREE_PREVIEW_ROWS;
+    const playing = await teamsPlaying(turn);
     const { items } = await rankPlayers(ctx, {
         metric,
         by,
         order,
-        limit,
+        limit: playing ? CONSIDERED_PLAYERS : limit,
         teamIds,
         leagueIds: idsOf(question.leagues),
         role: market.role,
         ...scope,
     });
-    const rows = items.map((row) => ({
-        ...row,
-        note: teamIds.length === 1 ? null : row.team.name,
-        link: linkTo("player", row),
-    }));
+    const rows = items
+        .filter(({ team }) => !playing || playing.has(team.id))
+        .slice(0, limit)
+        .map((row) => ({
+            ...row,
+            note: teamIds.length === 1 ? null : row.team.name,
+            link: linkTo("player", row),
+        }));
     const label = PLAYER_METRICS[metric].label[question.language];
     return rankingAnswer(turn, rows, {
         label,

@@ -3,10 +3,11 @@ import { snapshotOf } from "../../analysis/lookups.js";
 import { defaultMinSample, topRows } from "../../stats/ranking.js";
 import { refereeStats } from "../../stats/referees.js";
 import { capitalised } from "../wording/format.js";
+import { idsOf } from "../understanding/names.js";
 import { namesOneMatch } from "./find-matches.js";
 import { answerOnMatches } from "./match-day.js";
 import { matchList } from "./match-list.js";
-import { answer, basisOf, cite, citeFigure, idsOf, locked, missing, tiles } from "./parts.js";
+import { answer, basisOf, cite, citeFigure, locked, missing, tiles } from "./parts.js";
 import { RANKED_ROWS, rankingAnswer } from "./rankings.js";
 
 /** His record is that of the matches before this one, as on the match's page. */
@@ -56,17 +57,17 @@ const APPOINTMENTS = {
     async describeMany(turn, matches, days) {
         const { say } = turn;
         const referees = await Promise.all(matches.map((match) => refereeOf(turn, match)));
-        function detailOf(match) {
-            const { name, cards } = referees[matches.indexOf(match)];
-            return { note: name, value: cards ? say.number(cards.value) : null };
-        }
+        const details = referees.map(({ name, cards }) => ({
+            note: name,
+            value: cards ? say.aligned(cards.value) : null,
+        }));
         return answer([say.referees(days)], {
             citations: referees.map((one) =>
                 one.cards
                     ? cite(`${one.name}: ${say.labels.cards}`, one.cards.value, one)
                     : cite(say.labels.referee, one.name),
             ),
-            cards: [matchList(turn, matches, detailOf)],
+            cards: [matchList(turn, matches, details)],
         });
     },
 };

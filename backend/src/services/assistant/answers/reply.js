@@ -47,6 +47,8 @@ async function write(turn) {
     const { write: writeAnswer, teams: needed = 0, orLeague, seasonal } = ANSWERS[intent];
     if (teams.length < needed && !(orLeague && leagues.length > 0))
         return clarify(needed > 1 ? say.whichTeams : say.whichTeam);
+    // Red cards are counted only together with yellows.
+    if (seasonal && mentions(question, "reds") && !mentions(question, "yellows")) return missing(turn, "statistic");
     return seasonal && mentions(question, "earlierSeason") ? missing(turn, "season") : writeAnswer(turn);
 }
 

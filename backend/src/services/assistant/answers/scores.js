@@ -1,8 +1,7 @@
 import { addDays } from "@novanta/rules/days.js";
 import { hasStarted, isInPlay } from "@novanta/rules/match/clock.js";
-import { matchFacts } from "@novanta/rules/match/facts.js";
-import { snapshotOf } from "../../analysis/lookups.js";
 import { comingMatches, dayOfMatches, latestMatch, matchesIn, namesOneMatch, wholeDay } from "./find-matches.js";
+import { askedCount, factsOf } from "./match-counts.js";
 import { LISTED_MATCHES, clockOf, matchList, noMatches, scoreOf } from "./match-list.js";
 import { answer, cite, linkTo, mentions, missing } from "./parts.js";
 
@@ -24,8 +23,7 @@ function listAnswer(turn, sentence, matches) {
     });
 }
 
-async function scorersOf({ ctx, say }, match) {
-    const { goals } = matchFacts(await snapshotOf(ctx, match.id));
+async function scorersOf({ ctx, say }, { goals }) {
     const { players } = await ctx.names.current();
     const names = goals.map(({ type, playerId }) => (type === "own_goal" ? say.ownGoal : players.get(playerId)?.name));
     return names.length > 0 && names.every(Boolean) && say.scorers([...new Set(names)]);
@@ -34,12 +32,18 @@ async function scorersOf({ ctx, say }, match) {
 async function describeScore(turn, match) {
     const { say, today } = turn;
     const moment = match.status === "live" ? clockOf(say, match) : say.when(match, today);
+    const facts = await factsOf(turn, match);
+    const count = hasStarted(match) && askedCount(turn, facts);
     const goals = hasStarted(match) ? [cite(match.home.name, match.scoreH), cite(match.away.name, match.scoreA)] : [];
     return answer(
-        [say.score[match.status](match, scoreOf(match), moment), hasStarted(match) && (await scorersOf(turn, match))],
+        [say.score[match.status](match, scoreOf(match), moment), count ? count.sentence : await scorersOf(turn, facts)],
         {
             emphasis: hasStarted(match) ? scoreOf(match) : null,
-            citations: [...goals, match.status === "live" ? cite(say.labels.minute, moment) : citeKickoff(turn, match)],
+            citations: [
+                ...goals,
+                ...(count ? [count.citation] : []),
+                match.status === "live" ? cite(say.labels.minute, moment) : citeKickoff(turn, match),
+            ],
             cards: [matchList(turn, [match])],
             link: linkTo("match", match),
         },

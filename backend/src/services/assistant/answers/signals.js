@@ -1,11 +1,13 @@
 import { FREE_PREVIEW_ROWS } from "@novanta/rules/access.js";
 import { teamMetric } from "@novanta/rules/stats/team-metrics.js";
 import { isOpen } from "../../analysis/entitlements.js";
+import { filterFixtures } from "../../analysis/fixtures.js";
 import { SIGNAL_MARKETS, strongestSignals } from "../../stats/signals.js";
 import { dayOfMatches } from "./find-matches.js";
-import { LISTED_MATCHES, matchList, noMatches } from "./match-list.js";
+import { matchList, noMatches } from "./match-list.js";
 import { obstacleTo, teamMetricsOf } from "./metrics.js";
-import { answer, asShown, cite, missing } from "./parts.js";
+import { answer, asShown, cite, missing, shown } from "./parts.js";
+import { RANKED_ROWS } from "./rankings.js";
 
 export function citeSignal(say, label, { estimate, leagueRate, leagueSample, home, away }) {
     return [
@@ -28,29 +30,19 @@ function hasPick(key, { stat, pick }) {
     return /btts/.test(stat) ? key === stat : !pick || teamMetric(key).selection.pick === pick;
 }
 
-export async function answerSignals(turn) {
-    const { ctx, user, say, today, question } = turn;
-    const market = /^(win|points)$/.test(question.market.stat) ? {} : question.market;
-    const obstacle = market.stat && obstacleTo(turn, teamMetricsOf(question));
-    if (obstacle) return obstacle;
-    if (!SIGNAL_MARKETS.some((key) => isOnMarket(key, market))) {
-        const offered = SIGNAL_MARKETS.map(teamMetric).filter(({ feature }) => isOpen(feature, user));
-        return missing(
-            turn,
-            "signalMarket",
-            offered.map(({ label }) => label[question.language]),
-        );
-    }
+const rowsFor = (user) => (isOpen("signals", user) ? RANKED_ROWS : FREE_PREVIEW_ROWS);
 
-    const matches = (await dayOfMatches(turn)).matches.filter(({ status }) => status === "scheduled");
-    if (matches.length === 0) return noMatches(turn);
+async function describeSignals(turn, matches, market) {
+    const { ctx, user, say, today, question } = turn;
     const accepts = (key) => isOnMarket(key, market) && hasPick(key, market) && isOpen(teamMetric(key).feature, user);
-    const limit = isOpen("signals", user) ? LISTED_MATCHES : FREE_PREVIEW_ROWS;
-    const found = (await strongestSignals(ctx, matches, { accepts })).slice(0, limit);
+    const found = (await strongestSignals(ctx, matches, { accepts })).slice(0, rowsFor(user));
     if (found.length === 0) return missing(turn, "signals");
 
     const labelOf = ({ metric }) => teamMetric(metric).label[question.language];
-    const signals = new Map(found.map(({ match, signal }) => [match, signal]));
+    const details = found.map(({ signal }) => ({
+        value: say.percent(signal.estimate),
+        note: `${labelOf(signal)} (${say.labels.league} ${say.percent(signal.leagueRate)})`,
+    }));
     const [{ match, signal }] = found;
     return answer([say.topSignal(match, say.when(match, today), labelOf(signal), signal)], {
         emphasis: labelOf(signal),
@@ -58,11 +50,58 @@ export async function answerSignals(turn) {
             citeSignal(say, `${say.fixture(one.match)}: ${labelOf(one.signal)}`, one.signal),
         ),
         cards: [
-            matchList(turn, [...signals.keys()], (one) => ({
-                value: say.percent(signals.get(one).estimate),
-                note: labelOf(signals.get(one)),
-            })),
+            matchList(
+                turn,
+                found.map((one) => one.match),
+                details,
+            ),
         ],
         basis: say.labels.noPromise,
     });
+}
+
+/** A market that gives no signals is answered with what the two teams have done so far, and says so. */
+async function describeRecords(turn, matches, { key, kind, label }) {
+    const { ctx, user, say, today, question } = turn;
+    const ids = new Set(matches.map(({ id }) => id));
+    const recordsOn = (date) => filterFixtures(ctx, { date, days: 1, thresholds: { [key]: 0 } }, { limit: Infinity });
+    const found = (await Promise.all([...new Set(matches.map(({ day }) => day))].map(recordsOn)))
+        .flatMap(({ items }) => items.filter(({ match }) => ids.has(match.id)))
+        .map(({ match, numbers: [record] }) => ({ ...record, match }))
+        .sort((first, second) => second.value - first.value)
+        .slice(0, rowsFor(user));
+    if (found.length === 0) return missing(turn, "ranking");
+
+    const name = label[question.language];
+    const details = found.map(({ value }) => ({ value: shown(say, value, kind), note: name }));
+    const [{ match }] = found;
+    return answer([say.topRecord(match, say.when(match, today), name, details[0].value)], {
+        emphasis: say.fixture(match),
+        citations: found.map((one) =>
+            cite(`${say.fixture(one.match)}: ${name}`, asShown(one.value, kind), {
+                sample: one.home.sample + one.away.sample,
+            }),
+        ),
+        cards: [
+            matchList(
+                turn,
+                found.map((one) => one.match),
+                details,
+            ),
+        ],
+        basis: say.labels.homeAndAway,
+    });
+}
+
+export async function answerSignals(turn) {
+    const { question } = turn;
+    const market = /^(win|loss|points)$/.test(question.market.stat) ? {} : question.market;
+    const metrics = market.stat || market.half || market.line ? teamMetricsOf(question, null) : [];
+    const obstacle = obstacleTo(turn, metrics);
+    if (obstacle) return obstacle;
+
+    const matches = (await dayOfMatches(turn)).matches.filter(({ status }) => status === "scheduled");
+    if (matches.length === 0) return noMatches(turn);
+    const givesSignals = SIGNAL_MARKETS.some((key) => isOnMarket(key, market));
+    return givesSignals ? describeSignals(turn, matches, market) : describeRecords(turn, matches, metrics[0]);
 }

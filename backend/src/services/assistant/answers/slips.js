@@ -3,8 +3,9 @@ import { selectionLabel } from "@novanta/rules/markets/labels.js";
 import { isInPlay } from "@novanta/rules/match/clock.js";
 import { sumAmounts } from "@novanta/rules/money/amounts.js";
 import { listSlips } from "../../slips/read.js";
+import { idsOf } from "../understanding/names.js";
 import { daysAsked } from "./match-list.js";
-import { answer, cite, idsOf, linkTo, mentions, missing, tiles } from "./parts.js";
+import { answer, cite, linkTo, mentions, missing, tiles } from "./parts.js";
 
 const READ_SLIPS = 50;
 const LISTED_SLIPS = 4;

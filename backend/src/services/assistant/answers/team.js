@@ -1,6 +1,11 @@
+import { romeDay } from "@novanta/rules/days.js";
+import { gamesOf } from "../../stats/figures.js";
+import { readArchive, resultRow } from "../../stats/names.js";
+import { mainSeason } from "../../stats/seasons.js";
 import { rankTeams } from "../../stats/team-rankings.js";
 import { FORM_MATCHES, teamStats } from "../../stats/team-stats.js";
-import { answer, basisOf, cite, idsOf, linkTo, mentions, missing, scopeOf, tiles } from "./parts.js";
+import { idsOf } from "../understanding/names.js";
+import { answer, basisOf, cite, linkTo, mentions, missing, scopeOf, tiles } from "./parts.js";
 
 /** The points a match from which form earns each word. Fewer matches than this earn none. */
 const MOODS = { great: 2.4, good: 1.7, mixed: 1, poor: 0 };
@@ -44,6 +49,27 @@ async function positionOf({ ctx, question }, { teamId, leagueId }) {
     return (await pointsTable(ctx, { leagueIds: [leagueId] })).find(({ id }) => id === teamId);
 }
 
+/** The season's last win or defeat, for "when did they last win?" and "da quanto non perde?". */
+async function streakOf({ ctx, say, today, question }, { teamId, split }) {
+    if (!mentions(question, "streak")) return null;
+    const result = question.market.stat === "win" ? "W" : "L";
+    const { archive, names } = await readArchive(ctx);
+    const games = gamesOf(mainSeason(archive, teamId), teamId, { split })
+        .map((game) => resultRow(names, game))
+        .reverse();
+    const since = games.findIndex((game) => game.result === result);
+    if (since < 0) return null;
+    const game = games[since];
+    const day = romeDay(game.kickoff);
+    return {
+        sentence: say.lastTime(result, game, say.period({ from: day, to: day }, today), since),
+        citations: [
+            cite(say.fixture(game), game.score.join("–")),
+            cite(say.labels.matches, since, { from: game.kickoff }),
+        ],
+    };
+}
+
 export async function answerForm(turn) {
     const { say, question } = turn;
     const wantsSeason = mentions(question, "table") || (question.market.stat && !mentions(question, "form", "lately"));
@@ -57,6 +83,7 @@ export async function answerForm(turn) {
     const [stats] = all;
     const isAlone = all.length === 1;
     const position = isAlone && (await positionOf(turn, stats));
+    const streak = isAlone && (await streakOf(turn, stats));
     const cardsOf = ({ team, split, form, record, figures }) => [
         { type: "form", label: say.labels[split] ?? team.name, results: form },
         tiles(say, [
@@ -68,12 +95,14 @@ export async function answerForm(turn) {
     const sentences = [
         ...all.map((one) => describeForm(say, one)),
         isAlone && (question.market.stat || stats.matches > FORM_MATCHES) && say.record(stats.record),
+        streak && streak.sentence,
         position && say.position(position.rank, stats.league.name),
     ];
     return answer(sentences, {
         emphasis: say.amount(stats.record.points, "points"),
         citations: [
             ...all.flatMap((one) => citeRecord(say, one)),
+            ...(streak ? streak.citations : []),
             ...(position ? [cite(say.labels.position, position.rank, position)] : []),
         ],
         cards: all.flatMap(cardsOf),

@@ -5,10 +5,11 @@ import { readingOf } from "../../analysis/reading.js";
 import { headToHead } from "../../stats/head-to-head.js";
 import { readArchive } from "../../stats/names.js";
 import { signalsOf } from "../../stats/signals.js";
+import { idsOf } from "../understanding/names.js";
 import { comingMatches, matchesIn, wholeDay } from "./find-matches.js";
 import { matchList, noMatches } from "./match-list.js";
 import { obstacleTo, teamMetricsOf } from "./metrics.js";
-import { answer, bars, basisOf, cite, citeFigure, idsOf, linkTo, locked, missing, scopeOf, tiles } from "./parts.js";
+import { answer, bars, basisOf, cite, citeFigure, linkTo, locked, missing, scopeOf, tiles } from "./parts.js";
 import { citeSignal } from "./signals.js";
 
 /** The market asked of both teams together. Who wins is what the rest of the answer is about. */
@@ -131,7 +132,7 @@ export async function answerReading(turn) {
         asked.length === 0 && reading[question.language],
         signal && say.matchSignal(signalLabel, signal),
     ];
-    return answer(sentences, {
+    return answer([sentences.filter(Boolean).join("\n\n")], {
         emphasis: match.id && say.fixture(match),
         citations: [
             ...[...asked, ...lead].flatMap(({ label, kind, figure }) => citeFigure(say, label, kind, figure)),

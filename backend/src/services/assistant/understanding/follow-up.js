@@ -1,4 +1,5 @@
 import { intentOf } from "./intent.js";
+import { PLAYER_STATS } from "./market.js";
 
 const NAME_KINDS = ["teams", "players", "referees", "stadiums"];
 const TOPICS = [
@@ -27,22 +28,24 @@ const OF_A_MATCH = ["referee", "weather", "tv", "fixtures", "live_score", "match
 const OF_A_TEAM = ["team_form", "team_market_pct", "team_goal_bands"];
 const RANKINGS = ["top_players", "top_teams", "strongest_signal"];
 const TAKES_A_MARKET = [...RANKINGS, "team_market_pct", "player_stats", "match_reading", "head_to_head", "referee"];
+const COUNTS = [...PLAYER_STATS, "corners"];
+const NEARBY_LINE = 2;
 
 const hasSubject = (question) => NAME_KINDS.some((kind) => question[kind].length > 0);
 const subjectOf = (question) => Object.fromEntries(NAME_KINDS.map((kind) => [kind, question[kind]]));
 
+/** After corners Over 9.5, "e over 10.5?" and "e subiti?" are still on corners, though alone they would be on goals. */
+function keepsStatistic(earlier, { market, has }) {
+    if (!market.stat) return true;
+    if (market.stat !== "goals" || has("goals", "scorer") || !COUNTS.includes(earlier.stat)) return false;
+    return Boolean(market.side) || Math.abs((market.line ?? earlier.line) - earlier.line) <= NEARBY_LINE;
+}
+
 /** A new statistic drops the old one's line and half; the split and the sample stay. */
-function mergeMarkets(earlier, { market, has }) {
-    const onlyMovesLine =
-        market.stat === "goals" &&
-        !has("goals", "scorer") &&
-        (market.side || (earlier.line && Math.abs((market.line ?? earlier.line) - earlier.line) <= 2));
-    const { stat = earlier.stat, ...rest } =
-        onlyMovesLine && !/btts|clean|failed|win|draw|loss|points/.test(earlier.stat ?? "win")
-            ? { ...market, stat: undefined }
-            : market;
+function mergeMarkets(earlier, question) {
+    const stat = keepsStatistic(earlier, question) ? earlier.stat : question.market.stat;
     const { split, last, order, role } = earlier;
-    return { ...(stat === earlier.stat ? earlier : { split, last, order, role }), ...rest, stat };
+    return { ...(stat === earlier.stat ? earlier : { split, last, order, role }), ...question.market, stat };
 }
 
 /** "e contro la Roma?" keeps the first team, and "e il Milan?" replaces whoever was named. */
@@ -67,7 +70,7 @@ function carriedIntent({ intent }, question, merged) {
         if (["player_stats", "top_teams", "my_slips"].includes(intent)) return teamIntent;
     }
     const { stat, pick, half, line } = question.market;
-    if (intent === "top_players" && /corners|btts|clean/.test(stat))
+    if (intent === "top_players" && stat && !PLAYER_STATS.includes(stat))
         return merged.teams.length ? "team_market_pct" : "top_teams";
     if (!(stat || half || line) || TAKES_A_MARKET.includes(intent) || intent === "my_slips") return intent;
     if (intent === "team_goal_bands" && (stat ?? "goals") === "goals" && !pick) return intent;

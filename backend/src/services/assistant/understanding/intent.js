@@ -1,15 +1,4 @@
-const PLAYER_STATS = [
-    "goals",
-    "shots",
-    "shots_on_target",
-    "assists",
-    "fouls",
-    "cards",
-    "yellow_cards",
-    "saves",
-    "rating",
-];
-const RESULT_STATS = ["win", "loss", "draw", "points"];
+import { PLAYER_STATS, isCounted } from "./market.js";
 
 /** The facts about a question that the rules below are written in. */
 function cluesOf(question) {
@@ -20,10 +9,9 @@ function cluesOf(question) {
         team: teams.length > 0,
         pair: teams.length > 1,
         player: players.length > 0,
-        counts: Boolean(
-            (market.stat && !RESULT_STATS.includes(market.stat)) || market.line || (market.half && !has("score")),
-        ),
-        habitual: has("frequency", "average", "season") || Boolean(market.last),
+        counts: isCounted(market) || Boolean(market.line || (market.half && !has("score"))),
+        habitual:
+            (has("frequency", "average", "season") && !has("now") && !(period && !market.stat)) || market.last > 0,
         aboutPlayers: has("playerNoun", "scorer") || Boolean(market.role),
         // Words such as "result" or "best" are about football only beside a name, or when nothing else is talked of.
         onTopic:
@@ -34,8 +22,10 @@ function cluesOf(question) {
     };
 }
 
+/** One match as it stands or ended: "quanto sta l'Inter?", "how's the Spurs game going?". */
 function asksForScore({ has, team, pair, player, period, counts, habitual, market, onTopic }) {
-    if (habitual || market.order || !onTopic || has("reading", "signal", "likely", "table")) return false;
+    if (habitual || market.order || !onTopic || has("signal", "likely", "table")) return false;
+    if (has("reading") && !has("now")) return false;
     if (player) return false;
     if (has("form", "lately") && !period && !has("now")) return false;
     if (has("score", "realTime")) return !counts || has("now", "who", "lastMatch") || Boolean(period) || pair;
@@ -43,23 +33,28 @@ function asksForScore({ has, team, pair, player, period, counts, habitual, marke
     return has("howIs") && !has("lately", "form") && (pair || has("now", "matchNoun") || (team && Boolean(period)));
 }
 
-function asksForMeetings({ has, pair, team, period, counts, market, onTopic }) {
+/** Named outright, or two teams and a word of the past: "has Stoke ever beaten Chelsea?". */
+function asksForMeetings({ has, pair, team, player, period, counts, market, onTopic }) {
+    if (player) return false;
     if (has("headToHead")) return pair || (onTopic && !counts && !(team && market.last));
     if (!pair || period || !has("past")) return false;
-    return has("versus") || !(has("form") || (has("either") && counts && !has("between")));
+    return has("versus") || !((has("form") && !has("score")) || (has("either") && counts && !has("between")));
 }
 
+/** The best of a day's matches, with no team named: "cosa gioco stasera?", "best games for corners". */
 function asksForSignals({ has, team, player, period, counts, market, aboutPlayers, onTopic }) {
     if (team || player || (!onTopic && !counts && !has("signalWord"))) return false;
     if (has("signalWord")) return true;
     if (aboutPlayers || (has("teamNoun") && !period)) return false;
     if (has("signal") || (has("reading") && !market.order)) return true;
     if (has("who") && PLAYER_STATS.includes(market.stat) && !market.pick) return false;
-    if (has("matchNoun") && market.order === "best" && period) return true;
+    if (period && !market.stat && !has("who") && (has("likely", "statistics") || /best|most/.test(market.order)))
+        return true;
     const picksMatches = has("matchNoun") && !has("average") && (has("which") || market.order) && !has("who");
     return Boolean(market.stat) && (has("likely") || (counts && (Boolean(period) || Boolean(picksMatches))));
 }
 
+/** "Who…?" on a statistic that players have means players, unless teams are spoken of. */
 function asksForPlayerRanking({ has, team, market, aboutPlayers, onTopic }) {
     if (!onTopic && !market.stat) return false;
     if (aboutPlayers) return team || !has("teamNoun") || has("playerNoun", "pronoun");
@@ -67,6 +62,7 @@ function asksForPlayerRanking({ has, team, market, aboutPlayers, onTopic }) {
     if (team && has("who") && !market.stat) return has("best", "worst", "form") && !has("reading", "fixtures");
     if (!PLAYER_STATS.includes(market.stat) || (market.stat === "goals" && market.pick)) return false;
     if (team) return has("who", "opensWithRank", "table");
+    if (market.stat === "goals" && has("average")) return false;
     return !has("teamNoun") && !market.half && !market.split && (has("who", "table") || Boolean(market.order));
 }
 
@@ -77,6 +73,7 @@ function asksForTeamRanking({ has, team, market, onTopic, counts }) {
     return has("table") || (hasMeasure && (has("who") || (has("teamNoun") && !has("pronoun"))));
 }
 
+/** One match that is still to come. Two teams side by side are enough, unless they are being compared. */
 function asksForReading({ has, team, pair, period, counts, habitual, market }) {
     if (!team) return has("reading") && has("matchNoun", "pronoun");
     if (pair && has("either") && !has("between") && (counts || has("form")) && !period) return false;
@@ -91,23 +88,21 @@ function asksForReading({ has, team, pair, period, counts, habitual, market }) {
 
 function asksForFixtures({ has, team, leagues, stadiums, period, market, habitual, counts, onTopic, strayWords }) {
     if (has("kickOff")) return true;
-    if (counts || market.stat || habitual || !onTopic || has("form", "howIs", "statistics", "lately")) return false;
-    if (has("fixtures")) return true;
+    if (counts || market.stat || market.last || !onTopic || has("form", "howIs", "statistics", "lately")) return false;
+    if (has("fixtures") || (has("nextMatch") && (team || leagues.length > 0) && strayWords === 0)) return true;
+    if (habitual) return false;
     if (has("matchNoun")) return strayWords <= 1 || Boolean(period);
     return (
         Boolean(period) &&
         strayWords === 0 &&
-        (team || leagues.length + stadiums.length > 0 || !has("greeting", "thanks"))
+        (team || leagues.length + stadiums.length > 0 || !has("greeting", "thanks", "addressee"))
     );
 }
 
+/** A team's usual figure. Goals beside "form", and results without "how often", are form instead. */
 function asksForMarket({ has, team, leagues, market, counts, onTopic }) {
-    if (counts)
-        return (
-            (onTopic || Boolean(market.line)) &&
-            (team || Boolean(market.stat)) &&
-            !(has("form") && market.stat === "goals" && !market.pick && !market.half && !has("average"))
-        );
+    if (has("form") && market.stat === "goals" && !market.pick && !market.half && !has("average")) return false;
+    if (counts) return (onTopic || Boolean(market.line)) && (team || Boolean(market.stat));
     return (
         Boolean(market.stat) &&
         (team || leagues.length > 0) &&
@@ -115,55 +110,67 @@ function asksForMarket({ has, team, leagues, market, counts, onTopic }) {
     );
 }
 
+/** Also what a team's bare name gets. */
 function asksForForm({ has, team, teams, market, strayWords, onTopic }) {
     if (!team) return has("form") && onTopic;
-    if (has("form", "howIs", "lately", "statistics") || market.stat || market.last) return true;
+    if (has("form", "howIs", "lately", "statistics") || market.stat || market.last || market.split) return true;
     return strayWords === 0 && !has("who") && !(teams[0].doubtful && has("thanks", "greeting"));
 }
 
 function asksAboutPlayer({ has, player, players, market, strayWords }) {
-    if (!player || (has("fixtures", "kickOff") && !market.stat && !has("form", "howIs", "howMany", "statistics")))
-        return false;
+    if (!player) return false;
     if (market.stat || market.last || has("form", "statistics", "goalTiming")) return true;
-    return strayWords <= (players[0].doubtful ? 0 : Number(has("howIs", "lately", "howMany", "season")) * 2);
+    if (has("howIs", "lately", "howMany") && !players[0].doubtful) return strayWords <= 2;
+    return strayWords === 0 && (has("howIs") || !has("fixtures", "kickOff"));
+}
+
+/** "My acca", but not "build me an acca". */
+function asksAboutSlips({ has, team }) {
+    if (has("betNoun") && has("score", "howIs") && !team && !has("signal", "matchNoun")) return true;
+    return has("slip") && (has("mine") || !has("signal")) && !has("slipAside");
+}
+
+function asksForWeather({ has, stadiums, team }) {
+    return has("weather") || (has("forecast") && stadiums.length > 0 && !team);
+}
+
+function asksAboutReferee({ has, referees, player }) {
+    return has("referee") || (!player && (referees.length > 0 || has("showsCards")));
+}
+
+/** "Dove vedo la Juve?", but not "dove vedo le statistiche?". */
+function asksForChannel({ has, counts, onTopic }) {
+    return has("tv") && onTopic && !counts && !has("form", "statistics", "table", "headToHead");
+}
+
+function asksForGoalTimes({ has, team, pair, player, period, market, onTopic, counts }) {
+    if (player || has("clock")) return false;
+    if (!has("goalTiming"))
+        return team && !pair && !period && market.stat === "goals" && has("timeWord") && !has("lately", "score");
+    if (has("form") && !counts && !has("timeWord", "early", "late")) return false;
+    return team || ((onTopic || counts) && !has("teamNoun", "who"));
 }
 
 /** The first rule that holds names the intent. */
-const RULES = [
-    ["my_slips", ({ has }) => has("slip") && (has("mine") || !has("signal")) && !has("slipAside")],
-    ["weather", ({ has, stadiums, team }) => has("weather") || (has("forecast") && stadiums.length > 0 && !team)],
-    ["referee", ({ has, referees, player }) => has("referee") || (referees.length > 0 && !player)],
-    [
-        "tv",
-        ({ has, counts, onTopic }) =>
-            has("tv") && onTopic && !counts && !has("form", "statistics", "table", "headToHead"),
-    ],
-    ["head_to_head", (clues) => !clues.player && asksForMeetings(clues)],
-    [
-        "team_goal_bands",
-        ({ has, team, player, onTopic, counts }) =>
-            has("goalTiming") && !player && (team || ((onTopic || counts) && !has("teamNoun", "who"))) && !has("clock"),
-    ],
-    ["live_score", asksForScore],
-    ["player_stats", asksAboutPlayer],
-    ["strongest_signal", asksForSignals],
-    ["top_players", asksForPlayerRanking],
-    ["top_teams", asksForTeamRanking],
-    ["match_reading", asksForReading],
-    ["fixtures", asksForFixtures],
-    ["team_market_pct", asksForMarket],
-    ["team_form", asksForForm],
-];
+const RULES = Object.entries({
+    my_slips: asksAboutSlips,
+    weather: asksForWeather,
+    referee: asksAboutReferee,
+    tv: asksForChannel,
+    head_to_head: asksForMeetings,
+    team_goal_bands: asksForGoalTimes,
+    live_score: asksForScore,
+    player_stats: asksAboutPlayer,
+    strongest_signal: asksForSignals,
+    top_players: asksForPlayerRanking,
+    top_teams: asksForTeamRanking,
+    match_reading: asksForReading,
+    fixtures: asksForFixtures,
+    team_market_pct: asksForMarket,
+    team_form: asksForForm,
+});
 
 export function intentOf(question) {
     const clues = cluesOf(question);
     return RULES.find(([, holds]) => holds(clues))?.[0];
-}
-
-/** Whether a name that we do not know is more likely a player's than a team's. */
-export function soundsLikePlayer({ has, market }) {
-    if (has("unknownTeam", "goalTiming", "headToHead", "fixtures", "score")) return false;
-    const isTeamMarket =
-        market.side === "against" || market.half || market.split || (market.stat === "goals" && market.pick);
-    return PLAYER_STATS.includes(market.stat) && !isTeamMarket;
 }

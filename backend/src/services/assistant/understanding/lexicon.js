@@ -41,6 +41,8 @@ const FAMILIES = [byStem(ITALIAN, italianStem), byStem(ENGLISH, englishStem)];
 
 /** The nearest form that we know of an inflected word: "arbitreranno" is "arbitrera". */
 export function knownInflection(word) {
+    const singular = word.replace(/ano$/, "a").replace(/ono$/, "e");
+    if (ITALIAN.has(singular)) return singular;
     const family = FAMILIES.flatMap((familyOf) => familyOf(word));
     return family.length ? closest(word, family) : undefined;
 }

@@ -1,4 +1,4 @@
-import { RECENT_MATCHES } from "@novanta/rules/stats/player-metrics.js";
+import { PLAYER_METRICS, RECENT_MATCHES } from "@novanta/rules/stats/player-metrics.js";
 
 /** The first statistic whose concepts appear wins: "cartellini gialli" are yellows, and "over 9.5 corner" corners. */
 const STATISTICS = {
@@ -16,6 +16,7 @@ const STATISTICS = {
     shots: ["shots"],
     assists: ["assists"],
     rating: ["rating"],
+    minutes: ["minutesPlayed"],
     goals: ["goals", "scorer", "over", "under", "conceded", "attack", "defence", "halves", "bothHalves"],
     draw: ["draws"],
     loss: ["losses"],
@@ -28,6 +29,13 @@ const SPLITS = { both: ["homeAndAway"], away: ["away"], home: ["home"], all: ["o
 const HALVES = { each: ["halves", "bothHalves"], "1h": ["firstHalf"], "2h": ["secondHalf"] };
 const SIDES = { against: ["conceded", "defence"], for: ["scored", "attack"] };
 const PICKS = { over: ["over", "atLeast"], under: ["under"] };
+
+const RESULT_STATS = ["win", "loss", "draw", "points"];
+
+export const PLAYER_STATS = Object.keys(PLAYER_METRICS);
+
+/** Whether a market is a statistic of football, rather than a word such as "win" that any contest has. */
+export const isCounted = ({ stat }) => Boolean(stat) && !RESULT_STATS.includes(stat);
 
 const firstOf = (table, has) => Object.keys(table).find((key) => has(...table[key]));
 

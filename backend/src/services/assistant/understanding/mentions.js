@@ -9,7 +9,7 @@ const ARTICLE = /^(the|in|il|lo|la|le|i|del|della|dei|al|alla)$/;
 const TWO_CLUBS = ["inter milan", "lazio roma", "juventus torino"];
 
 const isPerson = ({ kind }) => kind === "player" || kind === "referee";
-export const isUnknownWord = (word) => !LEXICON.has(word) && /^\p{L}/u.test(word);
+const isUnknownWord = (word) => !LEXICON.has(word) && /^\p{L}/u.test(word);
 const isSmallTalk = (word) => EVERYDAY_LEXICON.has(word) && !FOOTBALL_LEXICON.has(word);
 
 /** Whether an ordinary word, such as "city", "long" or "rossi", is used here as a name. */
@@ -18,10 +18,8 @@ function readsAsName(tokens, at, phrases) {
     const { rank, entities } = phrases.get(word);
     const [entity] = entities;
     const [before, after] = [tokens[at - 1]?.word ?? "", tokens[at + 1]?.word];
-    if (!entity.id || (respelt && !/s$/i.test(tokens[at].typed)))
-        return entity.kind === "team" && isSmallTalk(word) && capital;
     if (entity.kind === "team" && before === "the" && word.endsWith("s")) return true;
-    if (!EVERYDAY_LEXICON.has(word)) return capital && rank <= RANK.surname;
+    if (!EVERYDAY_LEXICON.has(word)) return capital && !respelt && rank <= RANK.surname;
     if (capital) return true;
     if (after === "one" || (isSmallTalk(after) && !phrases.has(after))) return false;
     return !BEFORE_NO_NAME.test(before) && !(isPerson(entity) && ARTICLE.test(before));
@@ -102,8 +100,9 @@ export function findMentions(tokens, { phrases }, { isAboutReferees, expectsFixt
     const mentions = spans.flatMap(({ from, to, entities, rank }) => {
         const kind = likeliestKind(entities, isAboutReferees);
         const own = tokens.slice(from, to);
-        const [{ word, capital, respelt, start }] = own;
-        const doubtful = own.length === 1 && !capital && (respelt || LEXICON.has(word) || rank === RANK.firstName);
+        const [{ word, capital, start }] = own;
+        const isMereWord = own.length === 1 && (LEXICON.has(word) || rank === RANK.firstName);
+        const doubtful = !capital && (isMereWord || own.some(({ respelt }) => respelt));
         const place = { from, to, start, end: own.at(-1).end, doubtful };
         if (kind === "derby") return entities[0].sides.map((options) => ({ ...place, kind: "team", options }));
         return { ...place, kind, options: entities.filter((entity) => entity.kind === kind) };
@@ -112,7 +111,12 @@ export function findMentions(tokens, { phrases }, { isAboutReferees, expectsFixt
     const teamIds = mentions.flatMap(({ kind, options }) => (kind === "team" ? options.map(({ id }) => id) : []));
     const belongs = ({ kind, options }) =>
         kind === "referee" ? isAboutReferees : options.some(({ teamId }) => teamIds.includes(teamId));
-    return mentions.filter((mention) => !(isPerson(mention) && mention.doubtful && hasClearName) || belongs(mention));
+    // In "il Napoli cala" the verb is no surname, unless its bearer plays for Napoli.
+    const followsTeam = ({ from, to }, at) =>
+        to - from === 1 && !tokens[from].capital && mentions[at - 1]?.kind === "team" && mentions[at - 1].to === from;
+    const isSuspect = (mention, at) =>
+        isPerson(mention) && ((mention.doubtful && hasClearName) || followsTeam(mention, at));
+    return mentions.filter((mention, at) => !isSuspect(mention, at) || belongs(mention));
 }
 
 /** The question's words with each name replaced by its kind in capitals, as patterns expect them. */

@@ -32,11 +32,13 @@ export function conceptsIn(sentence, compiled) {
 
 /** Every whole word that a list of phrases can spell. */
 export function wordsOf(list) {
-    const withEndings = list.replace(/([a-z]+)\(([a-z|]*)\)([a-z]*)/g, (_, stem, endings, tail) =>
-        endings
-            .split("|")
-            .map((ending) => stem + ending + tail)
-            .join(" "),
+    const withEndings = list.replace(
+        /(?:\(([a-z|]+)\)|([a-z]+))\(([a-z|]*)\)([a-z]*)/g,
+        (_, stems, stem, endings, tail) =>
+            (stems ?? stem)
+                .split("|")
+                .flatMap((start) => endings.split("|").map((ending) => start + ending + tail))
+                .join(" "),
     );
     return withEndings.match(/[a-z\d]+/g) ?? [];
 }

@@ -1,7 +1,8 @@
+import { isCounted } from "./market.js";
+
 const CARE = ["despair", "underAge", "harm"];
 const REFUSED = ["otherSport", "sureWin", "staking"];
 const CLEAR_TOPICS = ["form", "goalTiming", "headToHead", "referee", "weather", "statistics"];
-const RESULT_STATS = ["win", "loss", "draw", "points", "untracked"];
 
 export const needsCare = ({ boundary }) => CARE.includes(boundary);
 
@@ -9,11 +10,11 @@ export const needsCare = ({ boundary }) => CARE.includes(boundary);
 export function boundaryOf({ has, market, teams, players }) {
     const certain = [...CARE, ...REFUSED].find((concept) => has(concept));
     if (certain) return certain;
-    if (has("slip") && has("mine")) return undefined;
+    if (has("slip") && has("mine") && !has("elsewhere")) return undefined;
     if (has("bookmaker")) return "bookmaker";
 
     const isNamed = teams.length + players.length > 0;
-    const asksForFigures = (market.stat && !RESULT_STATS.includes(market.stat)) || has(...CLEAR_TOPICS);
+    const asksForFigures = (isCounted(market) && market.stat !== "untracked") || has(...CLEAR_TOPICS);
     if (isNamed && asksForFigures) return undefined;
     if (has("footballNews")) return "footballNews";
     const isAboutMatch = isNamed && has("reading", "tv", "kickOff") && (teams.length > 1 || has("matchNoun"));

@@ -1,6 +1,7 @@
 import { distance } from "fastest-levenshtein";
 import { FOOTBALL_LEXICON, LEXICON, knownInflection } from "./lexicon.js";
 
+const KEYBOARD = "qwertyuiop asdfghjkl zxcvbnm";
 const ELISION = /^(l|d|dell|all|nell|sull|dall|quest|com|qual|dov)([aeiouh].*)$/;
 /** Added to the cost of a slip, so that the commoner kind of word wins a tie. */
 const HANDICAPS = { football: 0, team: 0.12, league: 0.12, player: 0.24, everyday: 0.36 };
@@ -8,8 +9,15 @@ const HANDICAPS = { football: 0, team: 0.12, league: 0.12, player: 0.24, everyda
 const SMALL_SLIP = 1.15;
 const withoutDoubles = (word) => word.replace(/(.)\1+/g, "$1");
 
+const firstDifference = (typed, word) => [...typed].findIndex((letter, index) => letter !== word[index]);
+
+function isNextKey(typed, word) {
+    const at = firstDifference(typed, word);
+    return typed.length === word.length && Math.abs(KEYBOARD.indexOf(typed[at]) - KEYBOARD.indexOf(word[at])) === 1;
+}
+
 function isSwap(typed, word) {
-    const at = [...typed].findIndex((letter, index) => letter !== word[index]);
+    const at = firstDifference(typed, word);
     return typed.slice(0, at) + typed[at + 1] + typed[at] + typed.slice(at + 2) === word;
 }
 
@@ -21,6 +29,7 @@ function slipCost(typed, word) {
     if (slips === 2 && isSwap(typed, word)) return 0.7;
     if (slips === 2) return Math.min(typed.length, word.length - 1) >= 7 ? 2 : Infinity;
     if (word.length > typed.length) return 0.9;
+    if (typed.length >= 4 && isNextKey(typed, word)) return 0.95;
     return typed.length >= 5 ? 1 : Infinity;
 }
 
@@ -50,7 +59,9 @@ export function createSpeller() {
         let best = { cost: Infinity };
         for (const word of candidates(typed)) {
             const cost = slipCost(typed, word) + handicaps.get(word);
-            if (cost < best.cost) best = { word, cost };
+            // An unknown name is often one letter from an everyday word: Rocchi, Alberto.
+            const isFarFetched = handicaps.get(word) === HANDICAPS.everyday && typed.length < 8 && cost > 1.3;
+            if (cost < best.cost && !isFarFetched) best = { word, cost };
         }
         return best;
     }

@@ -52,8 +52,17 @@ export function tokenise(text) {
     const tokens = pieces.flatMap(({ 0: typed, index: start }) => {
         const opensSentence = /(^|[.?!])[^\p{L}\d]*$/u.test(text.slice(0, start));
         const capital = hasLowerCase && !opensSentence && /^\p{Lu}\p{Ll}/u.test(typed);
+        const clause = text.slice(0, start).split(/[?!;]|[,.:] /).length;
         const afterDash = /[-–]\s*$/.test(text.slice(0, start));
-        return spellOut(typed).map((word) => ({ word, typed, start, end: start + typed.length, capital, afterDash }));
+        return spellOut(typed).map((word) => ({
+            word,
+            typed,
+            start,
+            end: start + typed.length,
+            capital,
+            afterDash,
+            clause,
+        }));
     });
     return tokens.map((token, at) => ({
         ...token,

@@ -4,25 +4,27 @@
  */
 export const COMPOUNDS = {
     idiom: {
-        it: `per favore, per piacere, piu o meno, a che punto (e|sono), fuori forma, in (grado|generale), ci vediamo,
-            (serie|striscia) (positiva|negativa|aperta), piu (recent(e|i)|tardi), da quanto tempo, punt(o|i) debol(e|i)`,
+        it: `per favore, per piacere, piu o meno, a che punto (e|sono), in (grado|generale), ci vediamo,
+            piu (recent(e|i)|tardi), da quanto tempo, punt(o|i) debol(e|i), aria tira, (fare|far|fara) risultato, tira fuori`,
         en: `over (the|their|his|its|this|last|past|recent), under (the|pressure), most recent, most recently, on the cards,
-            (today|tonight|tomorrow|weekend|saturday|sunday|full|football) card, (give|gives|giving|gave) away, (player|players|one|ones) to watch, into account`,
+            (today|tonight|tomorrow|weekend|saturday|sunday|full|football) card, (give|gives|giving|gave) away, (player|players|one|ones) to watch, into account, turn(|ed|ing) (a|the) corner, get a result`,
     },
     kickOff: {
         it: `(calcio|fischio) (d|di) inizio, (calcio|fischio) (dinizio|iniziale)`,
         en: `kick(|s|ing) off, kick offs, kickoff(|s), ko time, (is|time) [the] ko, NAME ko`,
     },
-    realTime: { it: `tempo reale`, en: `real time, in play` },
+    tv: { it: `(che|quale) rete` },
+    realTime: { it: `tempo reale`, en: `real time, in play, (game|match|it) over [yet|now] END` },
     halves: {
         it: `(primo|1) [tempo] (o|e|oppure|vs|che) [nel|il|al|nella] (secondo tempo|2 tempo|secondo|ripresa),
             (secondo tempo|ripresa) (o|che) nel primo, in (quale|che) tempo, (quale|quali) dei 2 tempi, per tempo`,
         en: `(first|1st) [half] (or|and|vs|than) [in] [the] (second|2nd) half, (first|1st) half or [the] (second|2nd),
             (second|2nd) half (or|than) [in] [the] first, (which|what|by|per) half, before or after (the break|half time)`,
     },
-    aroundTheBreak: {
+    form: { it: `in ripresa, fuori forma, (serie|striscia) (positiva|negativa|aperta), si e ripresa` },
+    goalTiming: {
         it: `(prima|dopo|a ridosso) (dell|l) intervallo, (fine|inizio|finale|avvio) [del|di|della] (primo tempo|secondo tempo|ripresa)`,
-        en: `(before|after|around) (half time|halftime|ht|the break|the interval), (start|end) of [the] (first|second) half`,
+        en: `(before|after|around) (half time|halftime|ht|the break|the interval), (start|end) of [the] (first|second) half, (first|last|final|opening) half hour`,
     },
     untrackedMarket: {
         it: `risultat(o|i) esatt(o|i), parziale finale, pari [o] dispari, prim(o|i) marcator(e|i), gol attesi, fuori gioco,

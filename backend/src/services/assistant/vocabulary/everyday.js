@@ -17,7 +17,7 @@ export const GRAMMAR_WORDS = {
         informazioni situazione attuale attuali generale genere particolare preciso esattamente campionato campionati lega
         giornata turno stadio campo prende prendono preso presi riceve ricevuto becca beccato commette commettono commessi
         esce escono uscito usciti uscita finisce finiscono chiude colleziona produce estrae tiene tenuto mantiene resta rimane
-        rimasta serve servono interessa primo alto alta alti alte basso bassa buono buona buoni forte forti bravo severo severi`,
+        rimasta serve servono interessa primo alto alta alti alte basso bassa buono buona buoni forte forti bravo severo severi curiosita domanda gentilmente cortesia grazie mille ciao buonasera buongiorno salve veloce rapido`,
     en: `the an of on at to for from by with about into between among across around during since until than then and or but if
         is are was were be been being am do does did done doing have has had having will would can could shall should may might
         must not dont doesnt didnt isnt arent hasnt havent wont you he she it we they him her us them my your his its our their
@@ -29,7 +29,7 @@ export const GRAMMAR_WORDS = {
         something one ones kind sort type thing things way bit current latest next last first second good bad high low big
         league leagues division round stadium ground pitch football footy soccer information details summary overview recap
         land lands landed hit hits end ends finish produce produces receive receives received collect rack racks hand hands dish
-        dishes gives shows shown involving involved feature see sees seen manage managed strict lenient happy time times wondering`,
+        dishes gives shows shown involving involved feature see sees seen manage managed strict lenient happy time times wondering curiosity curious question kindly sorry thanks cheers hi hey hello evening morning right story deal`,
 };
 
 /** Ordinary words. One of them is a name only where it is written or placed like one, and none is ever respelled. */
@@ -55,7 +55,7 @@ export const EVERYDAY_WORDS = {
         salvo sangue santo sano scala scelta schifo scuola segno semplice senso serio serie sera signora signore sinistra
         sogno soldi sole sorella speranza spero spesa stella storia strada strano studio subito sud tavolo telefono terra testa
         tifosi tifoso tipo torre torta ufficio uscire uva valle valore vecchio vecchia vela veloce venire verde verdi vero vera
-        vicino vino vista vita vivere voce volere zero zona cazzo cavolo minchia merda roba tizio bomba pacco tesi tasse`,
+        vicino vino vista vita vivere voce volere zero zona cazzo cavolo minchia merda roba tizio bomba pacco tesi tasse cala calare cade cadere crolla cede cresce corre salta sbaglia soffre soffrire regge spinge molla pesa vale arriva lascia entra scende sembra aspetta chiede manda mette mena porta portano rompe sente tocca torna usa vola canta piange ride dorme beve gioia terza terzo quarta quinto lista vero falso peccato maledetta solita solito ottimo ottima pessimo pessima scarso tosta tosto stanco stanca fresco matto scemo genio mago campione campioni mister curva panchina tribuna rosa disturbo indeciso dritto magnifico`,
     en: `able add age ago air animal answer apple area arm art ask baby back bag ball bank base beach bear beautiful bed beer
         begin believe bell better bill bird birthday black block blood blue board boat body book boring boss box boy brain bread
         break bridge bright brother brown build bus business busy cake call calm camp capital car care carry case cash castle cat
@@ -77,8 +77,8 @@ export const EVERYDAY_WORDS = {
         royal run sad safe salt same sand school science sea seat seem seems sense serious set sharp ship shop short sick silver
         simple sing sister sit size sleep slow small smart smith soft solid son soon sorry sound south space speak special speed
         spend spring square stand star start state stay step stone stones stop store story street strong study stuff stupid style
-        sugar summer sun super sure sweet talk tall tax tea teach tell terrible test text think third tired together tough tour
+        sugar summer sun super sure sweet talk tall tax tea teach terrible test text think third tired together tough tour
         town travel tree trip trouble true trust try turn understand use useful usual view voice wait walk wall ward warm wash
         water wear weird west white whole wide wild window wine winter wise wish wolf woman women wonder wood word words work
-        world worry worse wrong yard year years young fuck fucking bloody wtf lol`,
+        world worry worse wrong yard year years young fuck fucking bloody wtf lol outside inside without within below behind beyond today maybe somewhere anyone everyone nobody lately barely hardly mostly simply truly honestly seriously basically curious interested thinking planning hoping trying backing fancying rubbish awful lovely massive huge tiny solid shaky sloppy dodgy sharp deadly lethal clinical wasteful boring exciting bother reckon beats bottle choke carry chase dominate press rely suffer thrive cope handle`,
 };

@@ -10,12 +10,12 @@ export const MARKET_WORDS = {
         any: `goal`,
         it: `gol, ret(e|i), marcatur(a|e), segn(a|ano|ato|ati|ate|are|ando|era|eranno|i), a segno, prolific(o|a|i|he),
             realizz(a|ano|ato|ati|ativa|ativo), doppiett(a|e), triplett(a|e), (la|lo) (butta|mette) dentro, timbra(|to)`,
-        en: `goals, scor(es|ed|ing), (to|they|he|often|ever|usually|teams|sides|players|strikers|not) score,
+        en: `goals, scor(es|ed|ing), (to|they|he|often|ever|usually|teams|sides|players|strikers) score,
             (do|does|will|can|did) ... score, score (the|more|most|a|many|much|least|fewest|per|on average), prolific,
             nett(ed|ing), brace(|s), hat trick(|s), find(|s) the net, bagged, banging (them|em) in, goalscoring, gpg`,
     },
     scorer: {
-        it: `marcator(e|i), capocannonier(e|i), cannonier(e|i), bomber, goleador, realizzator(e|i), pichichi`,
+        it: `marcator(e|i), capocannonier(e|i), cannonier(e|i), bomber, goleador, realizzator(e|i), pichichi, capo cannoniere`,
         en: `scorer(|s), goalscorer(|s), topscorer(|s), golden boot, marksm(a|e)n, ags, finisher(|s)`,
     },
     scored: {
@@ -32,10 +32,10 @@ export const MARKET_WORDS = {
     attack: { it: `attacc(o|hi), offensiv(o|a|e)`, en: `attack(|s), offen(c|s)e, attacking` },
     defence: {
         it: `difes(a|e), difensiv(o|a|e|amente), retroguardia, difende`,
-        en: `defen(ce|ces|se|ses|sive|sively), backline, defend(|s)`,
+        en: `defen(ce|ces|se|ses|sive|sively), backline, defend(|s), keep it tight`,
     },
     cards: {
-        it: `cartellin(o|i), sanzion(e|i|ato|ati|ata), (cattiv|indisciplinat|scorrett)(o|a|i|e), disciplina(|re)`,
+        it: `cartellin(o|i), sanzion(e|i|ato|ati|ata), disciplina(|re), cattiv(o|a|i|e), indisciplinat(o|a|i|e), scorrett(o|a|i|e)`,
         en: `card(|s|ed), booking(|s), dirt(y|iest), disciplin(e|ary)`,
     },
     yellows: {
@@ -55,15 +55,19 @@ export const MARKET_WORDS = {
     assists: {
         any: `assist`,
         it: `assistman, assistenz(a|e), passaggi (vincenti|decisivi)`,
-        en: `assist(s|ed|ing|er|ers), set(|s) up, provider(|s), creator(|s)`,
+        en: `assist(s|ed|ing|er|ers), set(|s) up, provider(|s), creator(|s), creat(e|es|ive)`,
     },
     rating: { any: `rating`, it: `vot(o|i), pagell(a|e), valutazion(e|i)`, en: `ratings, rated, marks` },
+    minutesPlayed: {
+        it: `presenze, minuti (giocati|gioca|ha giocato), minutaggio (di|PLAYER)`,
+        en: `appearances, (minutes|mins) played, game time, many minutes`,
+    },
     wins: {
         it: `vittori(a|e), vin(ce|cono|to|te|ta|cere), successi, segno (1|2)`,
-        en: `win(|s|ning), won, victor(y|ies)`,
+        en: `win(|s|ning), won, victor(y|ies), winless`,
     },
     draws: {
-        it: `paregg(io|i|ia|iano|iato|iate|iare), pari, segno x, (di|la|le|quante|piu) x`,
+        it: `paregg(io|i|ia|iano|iato|iate|iare), pari, segno x, (di|la|le|quante|piu) x, 0 0 (del|della|dell|ha)`,
         en: `draw(|s|n|ing), drew, stalemate(|s)`,
     },
     losses: { it: `sconfitt(a|e), per(de|dono|so|se|dere)`, en: `los(e|es|t|s|ses|ing), defeat(|s|ed)` },
@@ -141,10 +145,14 @@ export const MARKET_WORDS = {
         it: `qual(|e|i), che (squadr(a|e)|giocator(e|i))`,
         en: `which, what (team|teams|side|sides|club|clubs|player|players)`,
     },
-    teamNoun: { any: `club, team`, it: `squadr(a|e), compagin(e|i)`, en: `teams, clubs, side(|s)` },
+    teamNoun: {
+        any: `club, team`,
+        it: `squadr(a|e), compagin(e|i), (le|quali|quale) (piu|meno|migliori|peggiori), formazion(e|i) (con|che|piu), dove si (vedono|segna|fanno|battono)`,
+        en: `teams, clubs, side(|s), whose (games|matches), who scores the (fewest|least)`,
+    },
     playerNoun: {
         it: `giocator(e|i), calciator(e|i), tirator(e|i), uom(o|ini), assistman, ammonit(o|i) (di|del|della|in), piu (ammonit|fallos|espuls|cattiv)(o|i)`,
-        en: `player(|s), footballer(|s), shooter(|s), fouler(|s), assister(|s), most (booked|carded) END`,
+        en: `player(|s), footballer(|s), shooter(|s), fouler(|s), assister(|s), most (booked|carded) END, (goal|main|biggest) threat, magnet(|s), danger man, talisman`,
     },
     forward: { it: `attaccant(e|i), centravanti, punte`, en: `striker(|s), forward(|s), attacker(|s), winger(|s)` },
     midfielder: { it: `centrocampist(a|i), median(o|i), trequartist(a|i)`, en: `midfielder(|s), mids, playmaker(|s)` },

@@ -7,7 +7,11 @@ const formats = formatsOf("en-GB", ["yesterday", "today", "tomorrow"]);
 const { number, percent, count, list, time, nearDay, longDay } = formats;
 
 const HELPLINE = `these helplines are free and confidential: ${HELPLINES.GB} in Great Britain, ${HELPLINES.IT} in Italy`;
-const OTHER_UNITS = { yellow_cards: ["yellow card", "yellow cards"], points: ["point", "points"] };
+const OTHER_UNITS = {
+    yellow_cards: ["yellow card", "yellow cards"],
+    minutes: ["minute", "minutes"],
+    points: ["point", "points"],
+};
 const VENUES = { home: " at home", away: " away", all: "" };
 const MOODS = {
     great: "are in excellent form",
@@ -71,6 +75,7 @@ export const en = {
         legsOpen: "Selections to be decided",
         season: "Season",
         atKickoff: "At kick-off",
+        homeAndAway: "Hosts at home, visitors away",
         noPromise: "Estimates from data, not promises",
     },
     statuses: { ht: "Half-time", ft: "Full time", postponed: "Postponed", abandoned: "Abandoned", live: "Live" },
@@ -89,6 +94,8 @@ export const en = {
         `${team.name} ${mood ? `${MOODS[mood]}:` : "took"} ${points} from their ${last(sample)}${VENUES[split]}, scoring ${record.goalsFor} and conceding ${record.goalsAgainst}.`,
     record: ({ won, drawn, lost }) =>
         `${list([count(won, "win", "wins"), count(drawn, "draw", "draws"), count(lost, "defeat", "defeats")])}.`,
+    lastTime: (result, game, when, since) =>
+        `Their last ${result === "W" ? "win" : "defeat"} was ${fixture(game)}, ${game.score.join("–")} ${when}${since ? `, with ${matches(since)} since` : ""}.`,
     position: (rank, league) => `On points they are number ${rank} in the table (${league}).`,
     teamRate: (label, { team, split }, { total, sample, value }) =>
         `${label}: ${total} of ${matches(sample)} for ${team.name}${VENUES[split]} (${percent(value)}).`,
@@ -123,10 +130,14 @@ export const en = {
     playerSummary: ({ player, team, matches: sample, split }, totals) =>
         `${player.name} (${team.name}) has ${list(totals)} in his ${last(sample)}${VENUES[split]}.`,
     leader: ({ isLowest, scope, split = "all", name, amount, isAverage, sample }) =>
-        `${name} ${isLowest ? "has the lowest figure" : "tops the list"}${scope ? ` (${scope})` : ""}, ${isAverage ? "averaging" : "with"} ${amount} over ${matches(sample)}${VENUES[split]}.`,
+        `${name} ${isLowest ? "has the lowest figure" : "tops the list"}${scope ? ` ${scope}` : ""}, ${isAverage ? "averaging" : "with"} ${amount} over ${matches(sample)}${VENUES[split]}.`,
+    withinTeam: (name) => `at ${name}`,
+    withinLeague: (name) => `in ${/league|\Bliga|cup|championship/i.test(name) ? "the " : ""}${name}`,
     rateOf: (label, value) => `${percent(value)} for “${label}”`,
     roleNorm: (role, norm) => `The norm for ${ROLES[role].plural.en} is ${number(norm)}.`,
     club: (name) => name,
+    topRecord: (match, when, label, shown) =>
+        `I give no signals on ${label}, but the best record so far is in ${fixture(match)}, ${when}: the two teams average ${shown}.`,
     topSignal: (match, when, label, { estimate, leagueRate }) =>
         `The strongest signal is ${label} in ${fixture(match)}, ${when}: an estimated ${percent(estimate)} against ${percent(leagueRate)} in the league.`,
 
@@ -171,6 +182,7 @@ export const en = {
     missing: {
         name: (typed) => `I have no data on “${typed}”. Check the name, or try a league that I cover.`,
         figures: (name) => `${name}: I have no matches with that figure yet.`,
+        appearance: ([name, match]) => `I have no figures for ${name} in ${match}: he may not have played.`,
         statistic: () =>
             "I don't keep that figure. I have goals, corners, cards, shots, fouls, saves, assists and ratings.",
         season: () => "I answer on the latest season. Earlier ones are on the team's page.",
@@ -179,8 +191,6 @@ export const en = {
         matches: (days) => `I find no such matches in the calendar${days ? ` ${days}` : ""}.`,
         live: () => "I have no live matches or results to show right now.",
         signals: () => "None of these matches is far enough from its league's rate to give a signal.",
-        signalMarket: (markets) =>
-            `I give no signals on that market, because my estimates there are not reliable enough. I give them on ${list(markets)}.`,
         referee: (what) => `I don't have the referee for ${what ?? "these matches"}.`,
         weather: (what) => `I don't have the weather for ${what ?? "these matches"}.`,
         tv: (what) => `I don't have the TV channels for ${what ?? "these matches"}.`,

@@ -1,4 +1,8 @@
 import { ROME, addDays, romeDay } from "@novanta/rules/days.js";
+import { decimalText } from "@novanta/rules/money/numbers.js";
+
+/** Answers write and cite numbers to two decimals at most. */
+export const asWritten = (value) => Math.round(value * 100) / 100;
 
 export const capitalised = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
@@ -10,15 +14,17 @@ export function formatsOf(locale, [yesterday, today, tomorrow]) {
     const short = dates({ day: "numeric", month: "short" });
     const shortDated = dates({ day: "numeric", month: "short", year: "numeric" });
     const clock = dates({ hour: "2-digit", minute: "2-digit" });
-    const decimals = new Intl.NumberFormat(locale, { maximumFractionDigits: 2, useGrouping: false });
+    const { language } = new Intl.Locale(locale);
+    const number = (value) => decimalText(asWritten(value), language);
     const lists = new Intl.ListFormat(locale);
     const isThisYear = (day, now) => day.slice(0, 4) === now.slice(0, 4);
     const nearDay = (day, now) => ({ [addDays(now, -1)]: yesterday, [now]: today, [addDays(now, 1)]: tomorrow })[day];
 
     return {
-        number: decimals.format,
+        number,
+        aligned: (value) => decimalText(asWritten(value).toFixed(2), language),
         percent: (value) => `${Math.round(value)}%`,
-        count: (value, one, many) => `${decimals.format(value)} ${value === 1 ? one : many}`,
+        count: (value, one, many) => `${number(value)} ${value === 1 ? one : many}`,
         money: (amount, currency, signDisplay) =>
             amount.toLocaleString(locale, { style: "currency", currency, signDisplay }),
         list: (items) => lists.format(items),

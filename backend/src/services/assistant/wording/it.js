@@ -9,6 +9,7 @@ const { number, percent, count, list, time, nearDay, longDay } = formats;
 const HELPLINE = `il Telefono Verde Nazionale per il gioco d'azzardo, ${HELPLINES.IT}, è gratuito e anonimo`;
 const OTHER_UNITS = {
     yellow_cards: ["ammonizione", "ammonizioni"],
+    minutes: ["minuto", "minuti"],
     points: ["punto", "punti"],
     rating: ["di voto", "di voto"],
 };
@@ -73,6 +74,7 @@ export const it = {
         legsOpen: "Selezioni da decidere",
         season: "Stagione",
         atKickoff: "Al calcio d'inizio",
+        homeAndAway: "In casa per chi ospita, fuori per gli ospiti",
         noPromise: "Stime dai dati, non certezze",
     },
     statuses: { ht: "Intervallo", ft: "Finale", postponed: "Rinviata", abandoned: "Sospesa", live: "In corso" },
@@ -91,6 +93,8 @@ export const it = {
         `${Club(team.name)}${VENUES[split]} ${mood ? `${MOODS[mood]}:` : "ha raccolto"} ${points} ${inLast(sample)}, con ${count(record.goalsFor, "gol fatto", "gol fatti")} e ${count(record.goalsAgainst, "subito", "subiti")}.`,
     record: ({ won, drawn, lost }) =>
         `${list([count(won, "vittoria", "vittorie"), count(drawn, "pareggio", "pareggi"), count(lost, "sconfitta", "sconfitte")])}.`,
+    lastTime: (result, game, when, since) =>
+        `${result === "W" ? "Ultima vittoria" : "Ultima sconfitta"}: ${fixture(game)} ${game.score.join("–")}, ${when}${since ? `; da allora ${matches(since)}` : ""}.`,
     position: (rank, league) => `Per punti è in ${rank}ª posizione in ${league}.`,
     teamRate: (label, { team, split }, { total, sample, value }) =>
         `${label}: ${total} su ${matches(sample)} ${club(team.name, "di")}${VENUES[split]} (${percent(value)}).`,
@@ -124,10 +128,14 @@ export const it = {
     playerSummary: ({ player, team, matches: sample, split }, totals) =>
         `${player.name} (${team.name}) ${inLast(sample)}${VENUES[split]}: ${list(totals)}.`,
     leader: ({ isLowest, scope, split = "all", name, amount, isAverage, sample }) =>
-        `${capitalised(name)} ${isLowest ? "ha il dato più basso" : "è in testa"}${scope ? ` (${scope})` : ""}, con ${amount}${isAverage ? " di media" : ""} in ${matches(sample)}${VENUES[split]}.`,
+        `${capitalised(name)} ${isLowest ? "ha il dato più basso" : "è in testa"}${scope ? ` ${scope}` : ""}, con ${amount}${isAverage ? " di media" : ""} in ${matches(sample)}${VENUES[split]}.`,
+    withinTeam: (name) => club(name, "in"),
+    withinLeague: (name) => `in ${name.replace(/^La /, "")}`,
     rateOf: (label, value) => `${thePercent(value)} di «${label}»`,
     roleNorm: (role, norm) => `La media ${ROLES[role]} è ${number(norm)}.`,
     club,
+    topRecord: (match, when, label, shown) =>
+        `Su ${label} non do segnali, ma il dato più alto finora è quello di ${fixture(match)}, ${when}: ${shown} di media tra le due squadre.`,
     topSignal: (match, when, label, { estimate, leagueRate }) =>
         `Il segnale più forte è ${label} in ${fixture(match)}, ${when}: stima ${percent(estimate)} contro ${thePercent(leagueRate)} del campionato.`,
 
@@ -176,6 +184,7 @@ export const it = {
     missing: {
         name: (typed) => `Non ho dati su «${typed}». Controlla il nome, o prova con un campionato che seguo.`,
         figures: (name) => `${name}: non ho ancora partite con questo dato.`,
+        appearance: ([name, match]) => `Non ho dati di ${name} in ${match}: potrebbe non aver giocato.`,
         statistic: () => "Questo dato non lo raccolgo. Ho gol, corner, cartellini, tiri, falli, parate, assist e voti.",
         season: () => "Rispondo sulla stagione più recente. Le altre sono nella pagina della squadra.",
         meetings: ([first, second]) => `Non ho precedenti tra ${first.name} e ${second.name}.`,
@@ -183,8 +192,6 @@ export const it = {
         matches: (days) => `Non trovo partite in calendario${days ? ` ${days}` : ""} per questa richiesta.`,
         live: () => "In questo momento non ho partite in corso né risultati da mostrarti.",
         signals: () => "Nessuna di queste partite si stacca abbastanza dalla media del campionato per dare un segnale.",
-        signalMarket: (markets) =>
-            `Su questo mercato non do segnali, perché le mie stime non sono abbastanza affidabili. Li do su ${list(markets)}.`,
         referee: (what) => `Non ho il nome dell'arbitro per ${what ?? "queste partite"}.`,
         weather: (what) => `Non ho il meteo per ${what ?? "queste partite"}.`,
         tv: (what) => `Non ho i canali TV per ${what ?? "queste partite"}.`,
