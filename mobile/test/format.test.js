@@ -1,5 +1,5 @@
 import { addMonths, monthRange, weeksAround } from "@/screens/live/calendar";
-import { applyUpdates, keepNewest } from "@/screens/live/dayList";
+import { applyUpdates, keepNewest, listItems } from "@/screens/live/dayList";
 import { createFormat } from "@/utils/format";
 import { i18n } from "@/utils/i18n";
 import { clubInitials, initialsOf } from "@/utils/initials";
@@ -57,6 +57,17 @@ test("weeks start on Monday, and a month with a clock change has each day once",
     ).toBe(31);
     expect(monthRange("2028-02-10")).toEqual({ from: "2028-02-01", to: "2028-02-29" });
     expect([addMonths("2027-01-31", 1), addMonths("2027-01-31", -1)]).toEqual(["2027-02-01", "2026-12-01"]);
+});
+
+test("a league lists matches in play, then those to come, then the finished", () => {
+    const matches = ["ft", "scheduled", "ht"].map((status) => sampleMatch({ id: status, status }));
+    expect(listItems(matches, []).map(({ key }) => key)).toEqual([
+        "league:serie-a",
+        "match:ht",
+        "match:scheduled",
+        "match:ft",
+    ]);
+    expect(listItems(matches, ["serie-a"])).toMatchObject([{ collapsed: true, total: 3, inPlay: 1 }]);
 });
 
 test("a slow list does not undo a newer update, and a moved match leaves its day", () => {

@@ -11,14 +11,21 @@ function variantFor(value) {
 }
 
 /** A big number over its label. A tap shows its `explanation`. Tiles in a Row share its width. */
-export default function NumberTile({ value, label, explanation, tone = "primary", style }) {
+export default function NumberTile({
+    value,
+    label,
+    explanation,
+    tone = "primary",
+    variant = variantFor(value),
+    style,
+}) {
     const { inform } = useDialog();
     const Container = explanation ? Touchable : View;
     const explain = () => inform({ title: `${label}: ${value}`, message: explanation });
 
     return (
         <Container onPress={explanation ? explain : undefined} style={[styles.tile, style]}>
-            <Text variant={variantFor(value)} tone={tone} numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
+            <Text variant={variant} tone={tone} numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
                 {value}
             </Text>
             <Text variant="label" tone="muted">

@@ -1,13 +1,14 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
-import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radius, sizes, spacing } from "@/assets/themes/theme";
 import { IconButton, Row, Text } from "@/components/base";
 import MessageHost from "./MessageHost";
-import Scrim from "./Scrim";
+import Overlay from "./Overlay";
 
 const RISE = 240;
 const CLOSING_DRAG = 90;
@@ -65,24 +66,16 @@ function Card({ title, onClose, footer, scroll = true, tall = !scroll, children,
  * With `scroll={false}` the child is a list of its own.
  */
 export default function Sheet({ visible, ...card }) {
-    if (!visible) return null;
+    // It would otherwise cover a screen that opens over its own, such as the paywall.
+    const focused = useIsFocused();
+    if (!visible || !focused) return null;
     return (
-        <Modal
-            transparent
-            statusBarTranslucent
-            navigationBarTranslucent
-            animationType="fade"
-            aria-label={card.title}
-            onRequestClose={card.onClose}
-        >
-            <GestureHandlerRootView style={styles.fill}>
-                <Scrim onPress={card.onClose} />
-                <KeyboardAvoidingView behavior="padding" style={styles.stage}>
-                    <Card {...card} />
-                </KeyboardAvoidingView>
-                <MessageHost inSheet />
-            </GestureHandlerRootView>
-        </Modal>
+        <Overlay label={card.title} onClose={card.onClose}>
+            <KeyboardAvoidingView behavior="padding" style={styles.stage}>
+                <Card {...card} />
+            </KeyboardAvoidingView>
+            <MessageHost inSheet />
+        </Overlay>
     );
 }
 

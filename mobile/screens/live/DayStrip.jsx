@@ -1,10 +1,9 @@
 import { memo, useEffect, useRef, useState } from "react";
-import { ScrollView, StyleSheet } from "react-native";
-import { colors, sizes, spacing } from "@/assets/themes/theme";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { colors, radius, sizes, spacing } from "@/assets/themes/theme";
 import { Text } from "@/components/base";
 import { useFormat } from "@/hooks/useFormat";
 import DayButton from "./DayButton";
-import DayMarks from "./DayMarks";
 
 const GAP = 5;
 const WIDE = 420;
@@ -55,7 +54,7 @@ function DayStrip({ days, day: chosen, slipDays, onChoose, style }) {
                         <Text variant="figure" tone={selected ? "onPrimary" : "text"} maxFontSizeMultiplier={1.3}>
                             {format.date(day, "dayOfMonth")}
                         </Text>
-                        <DayMarks hasSlips={hasSlips} selected={selected} style={styles.marks} />
+                        {hasSlips && <View style={[styles.slipMark, selected && styles.onSelected]} />}
                     </DayButton>
                 );
             })}
@@ -70,5 +69,13 @@ const styles = StyleSheet.create({
     unmeasured: { opacity: 0 },
     days: { gap: GAP },
     day: { minHeight: sizes.button, backgroundColor: colors.glass },
-    marks: { position: "absolute", right: spacing.xxs, bottom: spacing.xs },
+    slipMark: {
+        position: "absolute",
+        bottom: spacing.xxs,
+        width: spacing.md,
+        height: 3,
+        borderRadius: radius.pill,
+        backgroundColor: colors.info,
+    },
+    onSelected: { backgroundColor: colors.onPrimary },
 });

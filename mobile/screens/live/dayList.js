@@ -1,6 +1,7 @@
 import { isInPlay } from "@novanta/rules/match/clock.js";
 
 const FIRST_COUNTRIES = ["IT", "GB-ENG", "GB", "ES", "DE", "FR"];
+const STAGES = { live: 0, ht: 0, scheduled: 1, ft: 2 };
 
 const byId = (matches) => new Map(matches.map((match) => [match.id, match]));
 
@@ -28,6 +29,9 @@ function compareLeagues({ league: a }, { league: b }) {
     return rank(a) - rank(b) || compare(a.country ?? "", b.country ?? "") || compare(a.name, b.name);
 }
 
+const stageOf = ({ status }) => STAGES[status] ?? STAGES.ft;
+const compareMatches = (a, b) => stageOf(a) - stageOf(b) || compare(a.kickoff, b.kickoff);
+
 function groupByLeague(matches) {
     const groups = new Map();
     for (const match of matches) {
@@ -37,7 +41,7 @@ function groupByLeague(matches) {
     return [...groups.values()].sort(compareLeagues);
 }
 
-/** The flat list that is drawn: each league's heading, then its matches by kick-off unless it is collapsed. */
+/** The flat list that is drawn: each league's heading, then its matches, those in play first. */
 export function listItems(matches, collapsedIds) {
     return groupByLeague(matches).flatMap(({ league, matches: own }) => {
         const collapsed = collapsedIds.includes(league.id);
@@ -48,7 +52,7 @@ export function listItems(matches, collapsedIds) {
             total: own.length,
             inPlay: own.filter(isInPlay).length,
         };
-        const rows = collapsed ? [] : own.sort((a, b) => compare(a.kickoff, b.kickoff));
+        const rows = collapsed ? [] : own.sort(compareMatches);
         return [heading, ...rows.map((match) => ({ key: `match:${match.id}`, match, last: match === rows.at(-1) }))];
     });
 }

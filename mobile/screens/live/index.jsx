@@ -43,7 +43,7 @@ function Calendar({ day, days, slipDays, onChoose }) {
 
 export default function LiveScreen() {
     const { t } = useTranslation("live");
-    const { day, days, choose } = useChosenDay();
+    const { day, days, choose: chooseDay } = useChosenDay();
     const query = useDayMatches(day);
     const stale = useStale(query);
     const { data: status } = useQuery(statusQuery);
@@ -52,6 +52,11 @@ export default function LiveScreen() {
     const [collapsedIds, setCollapsedIds] = useState([]);
     const toggleLeague = useCallback((id) => setCollapsedIds((ids) => toggled(ids, id)), []);
     const matches = filters.apply(query.data ?? [], slipCounts);
+
+    function choose(next) {
+        filters.setLive(false);
+        chooseDay(next);
+    }
 
     const actions = (
         <>
