@@ -16,7 +16,15 @@ const MIN_FILTER_SAMPLE = 3;
 function fixturesOn(db, firstDay, days) {
     return db
         .selectFrom("matches")
-        .select(["id", "leagueId", "homeId", "awayId", "kickoff", sql`summary ->> 'refereeId'`.as("refereeId")])
+        .select([
+            "id",
+            "leagueId",
+            "season",
+            "homeId",
+            "awayId",
+            "kickoff",
+            sql`summary ->> 'refereeId'`.as("refereeId"),
+        ])
         .where("day", ">=", firstDay)
         .where("day", "<=", addDays(firstDay, days - 1))
         .where("status", "not in", ["postponed", "abandoned"])

@@ -24,8 +24,8 @@ async function playerSignals(ctx, names, match, sides) {
     return (await Promise.all(sides.map((side) => playerSignalsOf(ctx.db, names, side, lineups?.[side.venue])))).flat();
 }
 
-/** All that this account's plan shows of a Match, from the matches before it. Neither checks nor spends an unlock. */
-export async function analyseMatch(ctx, match, user) {
+/** All that this account's plan shows of a Match, from the matches before it. */
+async function analyseMatch(ctx, match, user) {
     const { archive, names } = await readArchive(ctx);
     const sides = sidesBefore(archive, match);
     const [home, away] = sides.map((side) => describeSide(names, side, openMetrics(user)));

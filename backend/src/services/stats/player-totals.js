@@ -6,7 +6,7 @@ import { latestSeasons } from "./seasons.js";
 const zeros = () => PLAYER_VALUES.map(() => 0);
 
 /** Adds appearances up, by a key. A sum carries the player, team and role of its latest appearance. */
-export function sumAppearances(appearances, keyOf) {
+function sumAppearances(appearances, keyOf) {
     const sums = new Map();
     for (const appearance of appearances) {
         const { playerId, teamId, role, values } = appearance;

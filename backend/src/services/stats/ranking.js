@@ -4,7 +4,7 @@ const USUAL_MIN_SAMPLE = 5;
 export const defaultMinSample = (mostPlayed) => Math.max(1, Math.min(USUAL_MIN_SAMPLE, Math.ceil(mostPlayed / 2)));
 
 /** Orders rows by value. Among equals the larger sample comes first, and then the id, so that pages never shift. */
-export function byValue(order) {
+function byValue(order) {
     const direction = order === "asc" ? 1 : -1;
     return (first, second) =>
         direction * (first.value - second.value) || second.sample - first.sample || (first.id < second.id ? -1 : 1);

@@ -26,13 +26,11 @@ export function mainSeason(archive, teamId, before) {
     return running[0]?.season ?? null;
 }
 
-/** The season that tells how a team comes to a fixture: the fixture's own league if it is playing in it. */
-export function seasonBefore(archive, teamId, { leagueId, kickoff }) {
+/** The season that tells how a team comes to a fixture: the fixture's own, once the team has played in it. */
+export function seasonBefore(archive, teamId, { leagueId, season, kickoff }) {
     const before = new Date(kickoff).getTime();
-    const spells = spellsOfTeam(archive, teamId, before);
-    const own = spells.find(({ season }) => season.leagueId === leagueId);
-    const isRunning = own && spells[0].lastKickoff - own.lastKickoff <= STILL_PLAYING_MS;
-    return isRunning ? own.season : mainSeason(archive, teamId, before);
+    const own = archive.leagues.get(leagueId)?.get(season);
+    return own?.teams.get(teamId)?.matches[0]?.kickoff < before ? own : mainSeason(archive, teamId, before);
 }
 
 /** The latest season of each of these leagues, or of every league. */

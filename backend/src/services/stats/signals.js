@@ -23,10 +23,15 @@ const WEAKEST_SIGNAL = 2;
 
 const oppositeOf = (key) => (key === "btts" ? "no_btts" : key.replace("over", "under"));
 
+function sharedSeason(archive, match) {
+    const [home, away] = [match.homeId, match.awayId].map((id) => seasonBefore(archive, id, match));
+    return home === away ? home : null;
+}
+
 /** What both teams and the referee had done before a fixture. Null unless the teams share a league and season. */
 export function recordsBefore(archive, match) {
-    const [season, awaySeason] = [match.homeId, match.awayId].map((id) => seasonBefore(archive, id, match));
-    if (!season || season !== awaySeason) return null;
+    const season = sharedSeason(archive, match);
+    if (!season) return null;
     const before = new Date(match.kickoff).getTime();
     const [homeGames, awayGames] = [match.homeId, match.awayId].map((id) => gamesOf(season, id, { before }));
     const refereeGames = playedBefore(archive.referees.get(match.refereeId)?.matches ?? [], before)
@@ -58,7 +63,7 @@ function signalOf(key, records, counts) {
 function workOutSignals(records) {
     return Object.entries(PRIOR_MATCHES)
         .flatMap(([count, priors]) => {
-            const counts = records && expectedCounts(records, count, priors);
+            const counts = expectedCounts(records, count, priors);
             const markets = counts ? SIGNAL_MARKETS.filter((key) => countOfMarket(key) === count) : [];
             return markets.map((key) => signalOf(key, records, counts));
         })
@@ -68,7 +73,7 @@ function workOutSignals(records) {
 
 /** A fixture's signals, the strongest first, from the matches before it. */
 export function signalsOf(archive, match) {
-    const season = seasonBefore(archive, match.homeId, match);
+    const season = sharedSeason(archive, match);
     if (!season) return [];
     const key = JSON.stringify(["signals", match.homeId, match.awayId, match.refereeId, match.kickoff]);
     return remembered(season, key, () => workOutSignals(recordsBefore(archive, match)));
