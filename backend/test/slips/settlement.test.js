@@ -65,6 +65,23 @@ test("a player saved by name is bound when he appears, unless two fit", async ()
     ]);
 });
 
+test("a player whom another source lists under its own id is not void, and an absent one is not his look-alike", async () => {
+    const named = (prefix, names) =>
+        lineup(prefix).map((each, index) => ({ ...each, name: names[index] ?? each.name }));
+    const earlier = await openMatch(api, { home: match.home, kickoff: hoursAhead(-200) });
+    await earlier.send({
+        status: "ft",
+        lineups: { home: named("old", ["Nicolò Sarti", "Luca Ferri", "Dario"]), away: [] },
+    });
+    const slip = await placeSlip(
+        me,
+        ["old1", "old2", "old3"].map((playerId) => match.bet("scorer yes", { playerId })),
+    );
+    const lineups = { home: named("h", ["N. Sarti", "Luca Ferro"]), away: named("a", ["Dario"]) };
+    await match.send({ status: "ft", lineups, events: [event("goal", "home", 9, { playerId: "h1" })] });
+    expect(await statesOf(slip)).toEqual(["won", "void", "void"]);
+});
+
 test("a first half settled from running totals stays settled", async () => {
     const slip = await placeSlip(me, [match.bet("corners_1h under 4.5")]);
     await match.send({ status: "ht", covers: [], totals: { corners: [2, 1] } });

@@ -1,4 +1,4 @@
-export const EVERYTHING = ["goals", "corners", "cards", "shots", "saves", "fouls", "assists"];
+const EVERYTHING = ["goals", "corners", "cards", "shots", "saves", "fouls", "assists"];
 
 /** Players h1 to h11 and a1 to a11 start; 12 to 14 are on the bench. */
 const squad = (letter) =>
@@ -9,7 +9,7 @@ const squad = (letter) =>
         starter: index < 11,
     }));
 
-export const LINEUPS = { home: squad("h"), away: squad("a") };
+const LINEUPS = { home: squad("h"), away: squad("a") };
 
 /** `who` is a player's id, whose first letter gives his side, or a side alone. */
 export function event(type, who, minute, more = {}) {

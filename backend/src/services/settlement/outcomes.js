@@ -2,6 +2,7 @@ import { hash } from "node:crypto";
 import { currentAttempt } from "@novanta/rules/match/deadlines.js";
 import { sql } from "kysely";
 import { markSettled, reviewMatches } from "./ledger.js";
+import { identityOf, playersById } from "./players.js";
 import { revisedVerdict, verdictOn } from "./verdicts.js";
 
 function outcomeOf({ matchId, market, pick, line, playerId, playerName, withSubstitute }, attempt) {
@@ -32,10 +33,15 @@ async function idsByKey({ db }, outcomes) {
 }
 
 async function insertOutcomes({ db }, outcomes, matches) {
-    const rows = outcomes.map((outcome) => ({
-        ...outcome,
-        verdict: verdictOn(outcome.bet, matches.get(outcome.matchId).termsFor(outcome.attempt)),
-    }));
+    const players = await playersById(
+        { db },
+        outcomes.flatMap(({ bet }) => bet.playerId ?? []),
+    );
+    const rows = outcomes.map((outcome) => {
+        const match = matches.get(outcome.matchId);
+        const bet = { ...outcome.bet, ...identityOf(players.get(outcome.bet.playerId), match.snapshot) };
+        return { ...outcome, bet, verdict: verdictOn(bet, match.termsFor(outcome.attempt)) };
+    });
     await sql`
         insert into outcomes (match_id, key, attempt, bet, verdict, result)
         select *, verdict ->> 'result' from json_to_recordset(${JSON.stringify(rows)}::json)

@@ -1,22 +1,11 @@
 import { parseMarket } from "@novanta/rules/markets/codes.js";
 import { judge } from "@novanta/rules/markets/judge.js";
-import { playerProfile, playerScore } from "../names/players.js";
-import { LIKELY, frontRunners } from "../names/words.js";
+import { listedIdOf } from "./players.js";
 
-/** The one player in the line-ups whom the name fits. Between two who fit alike, we do not choose. */
-function playerNamed(name, { players }) {
-    const given = playerProfile(name);
-    const ranked = [...players.values()]
-        .map((player) => ({ id: player.id, score: playerScore(given, playerProfile(player.name ?? "")) }))
-        .sort((first, second) => second.score - first.score);
-    const [best, rival] = frontRunners(ranked);
-    return best?.score >= LIKELY && !rival ? best.id : null;
-}
-
-/** A bet that has only a player's name also gets the `playerId` that the name is bound to. */
+/** Where the player was found by name, the verdict also has the `playerId` that the line-ups give him. */
 export function verdictOn(bet, terms) {
-    if (!bet.playerName) return judge(bet, terms.facts, terms);
-    const playerId = playerNamed(bet.playerName, terms.facts);
+    const playerId = listedIdOf(bet, terms.facts);
+    if (!playerId) return judge(bet, terms.facts, terms);
     return { ...judge({ ...bet, playerId }, terms.facts, terms), playerId };
 }
 

@@ -3,19 +3,8 @@ import { profitOf, withCorrections } from "@novanta/rules/slips/evaluate.js";
 import { bonusLapsed, potentialReturn } from "@novanta/rules/slips/returns.js";
 import { decidingFlags } from "@novanta/rules/slips/status.js";
 import { systemShape } from "@novanta/rules/slips/systems.js";
-import { sql } from "kysely";
 import { matchesByIds } from "../matches/matches.js";
-
-const byId = (items) => new Map(items.map((item) => [item.id, item]));
-
-async function playersByIds({ db }, ids) {
-    if (ids.length === 0) return [];
-    return db
-        .selectFrom("players")
-        .select(["id", "name", "role", "teamId"])
-        .where("id", "=", sql`any(${ids})`)
-        .execute();
-}
+import { playersById } from "../settlement/players.js";
 
 function presentSelection(selection, deciding, { matches, players }) {
     const { state, result, manualResult, liveValue } = selection;
@@ -53,8 +42,8 @@ export async function presentSlips(ctx, records) {
     const idsOf = (field) => [...new Set(selections.flatMap((selection) => selection[field] ?? []))];
     const [matches, players] = await Promise.all([
         matchesByIds(ctx, idsOf("matchId")),
-        playersByIds(ctx, idsOf("playerId")),
+        playersById(ctx, idsOf("playerId")),
     ]);
-    const lookups = { matches: byId(matches), players: byId(players) };
+    const lookups = { matches: new Map(matches.map((match) => [match.id, match])), players };
     return records.map((record) => presentSlip(record, lookups));
 }
