@@ -8,13 +8,6 @@ import { playerProfile, playerScore } from "./players.js";
 const MAX_PENDING_MATCHES = 5_000;
 const PLAYERS_PER_TURN = 2_000;
 
-const createTeamIndex = () =>
-    createNameIndex({
-        profileOf: clubProfile,
-        wordsOf: ({ spellings, nicknames }) => [...spellings, ...nicknames].flatMap(({ words }) => words),
-        scoreOf: clubScore,
-    });
-
 const createPlayerIndex = () =>
     createNameIndex({ profileOf: playerProfile, wordsOf: ({ words }) => words, scoreOf: playerScore });
 
@@ -30,7 +23,7 @@ async function readNames(db, matchIds) {
             .execute();
     return {
         leagues: await read("leagues", ["id", "name", "country"], "id", () => column("leagueId")),
-        teams: await read("teams", ["id", "name", "aliases"], "id", teamIds),
+        teams: await read("teams", ["id", "name", "aliases as ownAliases"], "id", teamIds),
         players: await read("players", ["id", "name", "role", "teamId"], "teamId", teamIds),
     };
 }
@@ -38,9 +31,19 @@ async function readNames(db, matchIds) {
 const withLeagueNames = (league) => ({ ...league, aliases: leagueNames(league) });
 
 function withTeamNames(row) {
-    const profile = clubProfile(row.name, row.aliases);
+    const profile = clubProfile(row.name, row.ownAliases);
     const { names = [], nicknames = [] } = profile.known ?? {};
-    return { team: { ...row, aliases: [...new Set([...row.aliases, ...names, ...nicknames])] }, profile };
+    return { team: { ...row, aliases: [...new Set([...row.ownAliases, ...names, ...nicknames])] }, profile };
+}
+
+export function indexTeams(rows) {
+    const index = createNameIndex({
+        profileOf: clubProfile,
+        wordsOf: ({ spellings, nicknames }) => [...spellings, ...nicknames].flatMap(({ words }) => words),
+        scoreOf: clubScore,
+    });
+    for (const { team, profile } of rows.map(withTeamNames)) index.put(team, profile);
+    return index;
 }
 
 const isNews = (entries, entry) => !isDeepStrictEqual(entries.get(entry.id), entry);
@@ -64,8 +67,7 @@ export function openDirectory({ db, bus }) {
 
     async function reload() {
         const rows = await readNames(db);
-        const fresh = { teams: createTeamIndex(), players: createPlayerIndex() };
-        for (const { team, profile } of rows.teams.map(withTeamNames)) fresh.teams.put(team, profile);
+        const fresh = { teams: indexTeams(rows.teams), players: createPlayerIndex() };
         for (const [count, player] of rows.players.entries()) {
             fresh.players.put(player);
             if (count % PLAYERS_PER_TURN === 0) await breathe();

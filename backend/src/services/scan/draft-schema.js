@@ -68,7 +68,9 @@ export const draftSchema = z.object({
     freeBet: z.boolean(),
     selections: z.array(selection),
     missing: z.array(z.enum(["stake", "systemK", "totalOdds"])),
-    offers: z.object({ stake: number, totalOdds: number, bonusAmount: number, bonusPercent: number }).partial(),
+    offers: z
+        .object({ stake: number, systemK: number, totalOdds: number, bonusAmount: number, bonusPercent: number })
+        .partial(),
     warnings: z.array(z.enum(["legs_missing", "total_differs", "several_slips"])),
     printed: z.object({ stake: number, totalOdds: number, bonus: number, potentialReturn: number, legCount: number }),
     savedSlipId: text.describe("The user's saved slip with these selections"),

@@ -1,11 +1,9 @@
 import { MOST_SELECTIONS } from "@novanta/rules/slips/input.js";
-import { Refusal } from "../../refusal.js";
 import { savedTwinOf } from "../slips/twins.js";
 import { linkRows } from "./fixtures/link-rows.js";
 import { pageOfText } from "./text/pasted.js";
-import { readSlip } from "./text/read-slip.js";
+import { tooLong } from "./workers/text-pool.js";
 
-const SAME_NAME = 0.9;
 /** In the order in which the editor asks for them. */
 const FIELDS = ["matchId", "home", "away", "market", "playerId", "player", "pick", "line", "odds", "groupOdds"];
 
@@ -55,12 +53,9 @@ function missingOfSlip({ type, stake, systemK, totalOdds }) {
 
 /** The unsaved slip on some pages. It has no selections when they hold no slip. */
 export async function draftFromPages(ctx, user, pages) {
-    const names = await ctx.names.current();
-    const slip = readSlip(pages, (name) => names.findTeams(name)[0]?.score >= SAME_NAME);
+    const slip = await ctx.textPool.read(pages, await ctx.names.current());
     const { rows, printed, placed, ...terms } = slip;
-    if (rows.length > MOST_SELECTIONS) {
-        throw new Refusal(422, "too_many_selections", `A slip has at most ${MOST_SELECTIONS} selections.`);
-    }
+    if (rows.length > MOST_SELECTIONS) throw tooLong();
     const links = await linkRows(ctx, slip);
     const { stake, totalOdds, bonus, potentialReturn, legCount, currency, freeBet } = printed;
     const draft = {

@@ -46,8 +46,11 @@ function impliedPrice(leg, legs, targets) {
     return null;
 }
 
-const isScrap = ({ teams, bets, price }) =>
-    price.value === null && (!teams || bets.every(({ doubts }) => doubts.market));
+const isScrap = ({ teams, bets, price, isStray }) =>
+    !isStray && [price.value === null, !teams, bets.every(({ doubts }) => doubts.market)].filter(Boolean).length > 1;
+
+/** A legible price is in doubt when it is as short as "2.1", or stands beside the price before a boost. */
+const confirmed = (leg) => (leg.price.isLegible ? repriced(leg, leg.price.value, null) : leg);
 
 /** Adds a blank row for each leg that the slip counts and the image does not show. */
 export function withCountedLegs(legs, { legCount }) {
@@ -98,7 +101,7 @@ function explainMismatch(legs, targets, printed) {
 /** For a slip that is no system: `{ legs, offers, warnings }`. */
 export function checkPrices(found, printed) {
     const targets = targetsOf(printed);
-    const solid = found.filter((leg) => !isScrap(leg));
+    const solid = found.filter((leg) => !isScrap(leg)).map(confirmed);
     const isPriced = (legs) => legs.length > 0 && legs.every(({ price }) => price.value !== null);
     // Where the prices already make the total, what looked like another row was a logo or a stain.
     const isWhole = isPriced(solid) && targets.some((target) => fits(solid, target));
@@ -108,7 +111,8 @@ export function checkPrices(found, printed) {
     const legs = withCountedLegs(found, printed);
     const unread = legs.filter((leg) => !isRead(leg));
     if (!targets.length || !legs.length || unread.length > 1) return { legs };
-    if (!unread.length) return explainMismatch(legs, targets, printed);
+    if (!unread.length)
+        return targets.some((target) => fits(legs, target)) ? { legs } : explainMismatch(legs, targets, printed);
     const offer = impliedPrice(unread[0], legs, targets) ?? unread[0].price.value;
     return { legs: legs.map((leg) => (leg === unread[0] ? repriced(leg, offer, leg.price.doubt) : leg)) };
 }

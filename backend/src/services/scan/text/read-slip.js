@@ -3,22 +3,29 @@ import { checkPrices, checkStake, withCountedLegs } from "./checks.js";
 import { createKnowledge } from "./knowledge.js";
 import { withHoles } from "./legs/holes.js";
 import { findLegs } from "./legs/segment.js";
-import { withBankers, withDates } from "./legs/surroundings.js";
+import { withStrays } from "./legs/strays.js";
+import { placingDate, withBankers, withDates, withSharedMatches } from "./legs/surroundings.js";
 import { markLines } from "./lines/mark-lines.js";
 import { readPrinted } from "./printed.js";
 import { rowsOf } from "./rows.js";
 import { stitch } from "./stitch.js";
 import { readSystem } from "./system.js";
 
-/** A shop's bill has names and prices too. A slip has a bet that we can name, or a team that we know. */
+/** A shop's bill has names and prices too. A slip has a market that we can name, or a team that we know. */
 function isCredible({ teams, bets, price }, { isTeam }) {
     const hasBet = bets.some(({ market, pick, named, hasPick }) =>
         market === "other" ? named && hasPick : pick && (named || pick.length > 2),
     );
-    const hasTeam = teams && Object.values(teams).some(isTeam);
-    return hasBet
-        ? Boolean(teams || price.value)
-        : Boolean(price.value && (hasTeam || (teams && !Object.keys(bets[0].doubts).length)));
+    const hasKnownTeam = teams && Object.values(teams).some(isTeam);
+    const isComplete = teams && price.value && !Object.keys(bets[0].doubts).length;
+    return isComplete || (hasBet && (teams || price.value)) || (hasKnownTeam && (price.value || bets[0].named));
+}
+
+function legsIn(lines, knowledge, { hasReturn, isTyped }) {
+    const cut = findLegs(lines, knowledge);
+    if (!hasReturn && !cut.some((leg) => isCredible(leg, knowledge))) return [];
+    const steps = [withStrays, withBankers, withDates, withSharedMatches, ...(isTyped ? [] : [withHoles])];
+    return steps.reduce((legs, step) => step(legs, lines, knowledge), cut);
 }
 
 /** A lone builder's price is the slip's total odds, wherever that is printed. */
@@ -65,15 +72,16 @@ export function readSlip(pages, isListed) {
         knowledge,
     );
     const printed = readPrinted(lines);
-    const cut = findLegs(lines, knowledge);
-    const { legs: dated, placed } = withDates(
-        withBankers(cut.some((leg) => isCredible(leg, knowledge)) ? cut : [], lines),
-        lines,
-    );
-    const found = pages.some(({ isTyped }) => isTyped) ? dated : withHoles(dated, lines);
+    const found = legsIn(lines, knowledge, { hasReturn: printed.potentialReturn !== null, isTyped: pages[0]?.isTyped });
     const system = readSystem(lines, withCountedLegs(found, printed), printed);
     const { legs, ...terms } = system
-        ? { legs: withCountedLegs(found, printed), type: "system", ...system, offers: {}, warnings: [] }
+        ? { legs: withCountedLegs(found, printed), type: "system", offers: {}, warnings: [], ...system }
         : asAccumulator(found, printed);
-    return { ...DEFAULTS, ...terms, printed, placed, rows: found.length ? rowsOf(legs, terms.type) : [] };
+    return {
+        ...DEFAULTS,
+        ...terms,
+        printed,
+        placed: placingDate(found, lines),
+        rows: found.length ? rowsOf(legs, terms.type) : [],
+    };
 }

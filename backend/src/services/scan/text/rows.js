@@ -31,7 +31,7 @@ function rowOf(leg, bet, pricing) {
             ? { market: normal.market, pick: normal.pick, line: normal.line, withSubstitute: normal.withSubstitute }
             : null,
         banker: Boolean(leg.banker),
-        date: leg.date ?? null,
+        date: leg.date?.readings ?? null,
         region: leg.region ?? null,
         isOutright: Boolean(bet.isOutright),
         isPairingUnclear: Boolean(leg.isPairingUnclear),

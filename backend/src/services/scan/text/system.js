@@ -1,5 +1,6 @@
 import { sumAmounts } from "@novanta/rules/money/amounts.js";
-import { possibleSizes } from "@novanta/rules/slips/systems.js";
+import { exact, product, toNumber } from "@novanta/rules/money/exact.js";
+import { combinationSums, possibleSizes } from "@novanta/rules/slips/systems.js";
 import { cellsOf } from "./lines/cells.js";
 
 /** Each size that is printed: `{ k, n, combinations, amounts, isUnit }`. */
@@ -45,6 +46,17 @@ function stakesOf(sizes, { stake, unitStake }) {
     );
 }
 
+/** The one size whose best return is the printed one. */
+function offeredSize(legs, counts, { stake, potentialReturn }) {
+    const pricesOf = (areBankers) =>
+        legs.filter(({ banker }) => Boolean(banker) === areBankers).map(({ price }) => exact(price.value ?? 0));
+    const sums = combinationSums(pricesOf(false));
+    const bestReturn = (k) => (stake / counts.get(k)) * toNumber(product([sums[k], ...pricesOf(true)]));
+    const systemK =
+        potentialReturn && [...counts.keys()].find((k) => Math.abs(bestReturn(k) / potentialReturn - 1) < 0.005);
+    return systemK ? { systemK } : {};
+}
+
 const NO_SIZE = { systemK: null, systemSizes: null };
 
 /** Several singles on one image, each with the same stake, are a system of size 1. */
@@ -62,7 +74,11 @@ export function readSystem(lines, legs, printed) {
     const listed = printedSizes(lines);
     const isWholeSlip = listed.length === 1 && listed[0].k >= legs.length && !listed[0].n;
     if (legs.length < 2 || isWholeSlip) return null;
-    if (!listed.length && !bankers && !terms.some(({ isSystem }) => isSystem))
+    if (
+        !listed.length &&
+        !bankers &&
+        !terms.some(({ isSystem, isSize, combinations }) => isSystem || (!isSize && combinations > 1))
+    )
         return printed.totalOdds ? null : asSingles(legs, printed);
 
     const total = terms.find(({ isSize, combinations }) => !isSize && combinations)?.combinations;
@@ -76,7 +92,7 @@ export function readSystem(lines, legs, printed) {
     const ks = options.map((some, index) =>
         some.length === 1 ? some[0] : some.find((k) => listed[index]?.k - k === offsets[0]),
     );
-    if (!ks.every(Boolean)) return { ...NO_SIZE, stake: printed.stake };
+    if (!ks.every(Boolean)) return { ...NO_SIZE, stake: printed.stake, offers: offeredSize(legs, counts, printed) };
     const stakes = stakesOf(
         ks.map((k, index) => ({ amounts: [], ...listed[index], count: counts.get(k) })),
         printed,

@@ -1,8 +1,8 @@
 // Reads a run of lines as one leg, and says what speaks against that reading. Costs are on the scale of segment.js.
 import { clubKey } from "../../../names/clubs.js";
-import { cellsOf } from "../lines/cells.js";
-import { BLANK_BET } from "../wording/read-bet.js";
-import { chooseBet, inDoubt } from "./bet.js";
+import { cellsOf, rightOf } from "../lines/cells.js";
+import { BLANK_BET, inDoubt } from "../wording/read-bet.js";
+import { chooseBet } from "./bet.js";
 import { readConditions } from "./conditions.js";
 
 const MISSING = 2;
@@ -10,6 +10,9 @@ const BLURRED = 1.2;
 
 /** What it costs not to take a pair of names as a match. */
 export const worthOf = ({ strength }) => (strength >= 1 ? 2 * strength + 1 : 1);
+
+export const isWholeRow = (line) =>
+    [["match"], ["wording", "mark"], ["price"]].every((roles) => cellsOf([line], ...roles).length);
 
 /** Two names one above the other, or side by side, with nothing between them. */
 function stackedTeams(lines, { isTeam }) {
@@ -35,7 +38,8 @@ function teamChoices(lines, knowledge) {
         return { teams: match.teams, cells, cost: 0.15 * (3 - match.strength) + 0.5 * (cells.length - 1) };
     });
     if (matches.some(({ strength }) => strength >= 2)) return printed;
-    return [...printed, ...stackedTeams(lines, knowledge), { teams: null, cells: [], cost: MISSING }];
+    const stacked = stackedTeams(lines, knowledge).sort((a, b) => a.cost - b.cost);
+    return [...printed, ...stacked.slice(0, 3), { teams: null, cells: [], cost: MISSING }];
 }
 
 function choosePrice(lines) {
@@ -51,9 +55,10 @@ function choosePrice(lines) {
         return { price: { value: null, doubt: "unreadable" }, cost: cellsOf(lines, "blur").length ? BLURRED : MISSING };
     const isUnclear = cell.isBroken || cell.doubts.some((word) => /\d/.test(word));
     const doubt = rivals.some(({ value }) => value !== cell.value) ? "ambiguous" : isUnclear ? "unreadable" : null;
+    const isLegible = !cell.doubts.length && (cell.isShort || !cell.isBroken);
     const pricedLines = lines.filter(({ cells }) => cells.some((each) => sure.includes(each))).length;
-    const cost = Math.max(0, pricedLines - 1) * (ofBuilder.length ? 1 : 4) + (cell.isSure ? 0 : 0.3);
-    return { cell, price: { value: cell.value, style: cell.style, box: cell.box, doubt }, cost };
+    const cost = Math.max(0, pricedLines - 1) * (ofBuilder.length && pricedLines > 2 ? 1 : 4) + (cell.isSure ? 0 : 0.3);
+    return { cell, price: { value: cell.value, style: cell.style, box: cell.box, doubt, isLegible }, cost };
 }
 
 /** The lines with only the cells that could word the bet, which include names and figures that had no other use. */
@@ -63,6 +68,7 @@ function betLines(lines, taken, knowledge) {
         if (cell.role === "match") return { ...cell, role: knowledge.roleOf(cell.text).role };
         const isFigureOfBet =
             cell.role === "price" && !cell.isSure && /^\d+[.,](?:[05]0?|[27]5)$|^[12]\/[12]$/.test(cell.text);
+        if (cell.role === "price" && /^\d\d?$/.test(cell.text)) return { ...cell, role: "mark" };
         return isFigureOfBet ? { ...cell, role: "wording" } : cell;
     };
     const isOfBet = ({ role }) => ["wording", "mark", "plain", "blur"].includes(role);
@@ -78,30 +84,38 @@ function betLines(lines, taken, knowledge) {
         .filter(({ cells }) => cells.length > 0);
 }
 
+/** Each part that is missing explains one blur. Any other blur may hide a word of the bet. */
+function spareBlurs(lines, teams, price, { doubts }) {
+    const missing = [!teams, price.value === null, doubts.market, doubts.pick].filter(Boolean).length;
+    const besideBet = lines.filter(({ place }) => place || !teams || lines.length === 1);
+    return Math.max(0, cellsOf(besideBet, "blur").length - missing);
+}
+
+/** Signs of a second row: another "market: pick", or another line whose blur lies where the price does. */
+function extraRows(lines, { box }, { roleOf }) {
+    const closers = cellsOf(lines, "wording").filter(({ text }) => roleOf(text).endsWithPick);
+    const hidesPrice = (blur) => box && blur.box.x > box.x - 2 * box.width && rightOf(blur) > box.x;
+    return Math.max(0, closers.length - 1) + cellsOf(lines, "blur").filter(hidesPrice).length;
+}
+
 function asSingle(lines, teams, price, knowledge) {
     const { bet, cost } = chooseBet(cellsOf(lines, "wording", "mark", "plain"), teams, knowledge);
-    // Each part that is missing explains one blur. Any other blur may hide a word of the bet.
-    const missing = [!teams, price.value === null, bet.doubts.market, bet.doubts.pick].filter(Boolean).length;
-    const spare = Math.max(
-        0,
-        cellsOf(
-            lines.filter(({ place }) => place || !teams || lines.length === 1),
-            "blur",
-        ).length - missing,
-    );
-    const closers = cellsOf(lines, "wording").filter(({ text }) => knowledge.roleOf(text).endsWithPick).length;
-    const crowding = bet.market === "other" ? 0.3 * Math.max(0, lines.length - 2) + 2 * Math.max(0, closers - 1) : 0;
+    const [blurs, rows] = [spareBlurs(lines, teams, price, bet), extraRows(lines, price, knowledge)];
+    const runsOn = bet.market === "other" ? 0.3 * Math.max(0, lines.length - 2) : 0;
     return {
-        bets: [spare ? inDoubt(bet, "unreadable") : bet],
-        cost: cost + crowding + spare * (bet.named ? 0.9 : 0.2),
+        bets: [blurs + rows ? inDoubt(bet, "unreadable") : bet],
+        cost: cost + runsOn + 2 * rows + blurs * (bet.named ? 0.9 : 0.2),
     };
 }
 
 function readBets(lines, rest, { teams, price, priceCell }, knowledge) {
     if (cellsOf(lines, "builder").length) {
         const { bets, cost } = readConditions(rest, teams, knowledge);
+        const linesBeforeStart = lines.findIndex((line) => cellsOf([line], "builder", "match", "price").length);
         // Under a heading, a condition that reads badly is still better kept than left out.
-        return bets.length > 1 ? { bets, cost: cost / 2 } : { bets: [...bets, BLANK_BET], cost: cost + MISSING };
+        return bets.length > 1
+            ? { bets, cost: cost / 2 + 1.5 * cellsOf(lines.slice(0, linesBeforeStart), "wording", "blur").length }
+            : { bets: [...bets, BLANK_BET], cost: cost + MISSING };
     }
     const single = asSingle(rest, teams, price, knowledge);
     // With no heading, a builder shows as several bets under a price that is beside none of them.

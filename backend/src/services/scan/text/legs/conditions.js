@@ -1,31 +1,36 @@
 // Splits a builder's lines into its conditions, which have no prices to tell them apart.
-import { cellsOf, pieceOf } from "../lines/cells.js";
-import { BLANK_BET } from "../wording/read-bet.js";
-import { chooseBet, inDoubt } from "./bet.js";
+import { fold } from "../../../names/fold.js";
+import { cellsOf, pieceOf, textOf } from "../lines/cells.js";
+import { BLANK_BET, inDoubt } from "../wording/read-bet.js";
+import { chooseBet } from "./bet.js";
 import { gapBetween } from "./spacing.js";
 
 const MOST_LINES = 4;
 const LIST_ITEM = /(?:[^,;]|(?<=\d),(?=\d))+/g;
 
-const isList = (cell) => cell.role === "wording" && /(?<!\d),|,(?!\d)/.test(cell.text);
+const isList = (cell) => /(?<!\d),|,(?!\d)/.test(cell.text);
 
 /** "Arsenal to win, Over 2.5 Goals" is two conditions. */
 function spreadLists(line) {
-    if (line.cells.length !== 1 || !isList(line.cells[0])) return line;
+    if (line.cells.length !== 1 || !cellsOf([line], "wording").some(isList)) return line;
     const items = [...line.cells[0].text.matchAll(LIST_ITEM)].map((item) =>
         pieceOf(line.cells[0], item.index, item.index + item[0].length),
     );
     return items.filter(Boolean).map((cell) => ({ ...line, cells: [cell] }));
 }
 
-/** Some slips sum the conditions up above the match, and then list them below it. */
+/** Some slips sum the conditions up in a line, and then list them. */
 function withoutSummary(lines) {
+    const keyOf = ({ cells }) => fold(textOf(cells)).replaceAll(" ", "");
+    const repeats = (line) =>
+        line.cells.some(isList) &&
+        lines.filter((other) => other !== line && keyOf(other) && keyOf(line).includes(keyOf(other))).length > 1;
     const listed = lines.filter(({ place }) => place > 0);
     const isSummed = cellsOf(
         lines.filter(({ place }) => place < 0),
         "wording",
     ).some(isList);
-    return isSummed && cellsOf(listed, "wording").length > 1 ? listed : lines;
+    return isSummed && cellsOf(listed, "wording").length > 1 ? listed : lines.filter((line) => !repeats(line));
 }
 
 function readGroup(group, teams, knowledge) {
@@ -46,15 +51,20 @@ function layoutCosts(lines, knowledge) {
     const leastGap = Math.min(...lines.slice(1).map((line, index) => gapBetween(lines[index], line)));
     const [hasBullets, hasClosers] = [lines.filter(({ bulleted }) => bulleted).length > 1, lines.some(closes)];
     const joinCost = (above, below) =>
-        3 * (below.bulleted || closes(above)) + (gapBetween(above, below) > 1.4 * leastGap + 0.3);
+        3 *
+            (below.bulleted ||
+                closes(above) ||
+                [above, below].every(({ cells }) => /\p{L}: ?\p{L}/u.test(textOf(cells)))) +
+        (gapBetween(above, below) > 1.4 * leastGap + 0.3);
     return (group) =>
         group.slice(1).reduce((cost, line, index) => cost + joinCost(group[index], line), 0) +
         0.3 * (hasBullets && !group[0].bulleted) +
         0.6 * (hasClosers && !closes(group.at(-1)));
 }
 
-const identity = ({ market, pick, line, player, doubts }, index) =>
-    doubts.market ? index : [market, pick, line, player].join();
+/** Equal for two printings of one bet. A bet in doubt equals no other. */
+export const identityOf = ({ market, pick, line, player, doubts }) =>
+    doubts.market ? Symbol() : [market, pick, line, player].join();
 
 /** `{ bets, cost }`. Each line has a `place`: above the match (negative), on its line, or below it. */
 export function readConditions(printed, teams, knowledge) {
@@ -70,5 +80,5 @@ export function readConditions(printed, teams, knowledge) {
         }
     }
     const { bets, cost } = best.at(-1);
-    return { bets: [...new Map(bets.filter(Boolean).map((bet, index) => [identity(bet, index), bet])).values()], cost };
+    return { bets: [...new Map(bets.filter(Boolean).map((bet) => [identityOf(bet), bet])).values()], cost };
 }

@@ -1,6 +1,7 @@
 // Keeps a place for each row that could not be read.
 import { cellsOf, median, rightOf } from "../lines/cells.js";
-import { BLANK_BET } from "../wording/read-bet.js";
+import { BLANK_BET, inDoubt } from "../wording/read-bet.js";
+import { isWholeRow } from "./block.js";
 import { bottomOf, boxAround, regionOf } from "./spacing.js";
 
 export const blankLeg = (region, cause = "unreadable") => ({
@@ -40,7 +41,8 @@ function rowsIn({ page, box }, { height, gap }) {
 
 /** Among lines that are in no leg: a price where prices stand, or unread ink about as tall as a leg. */
 function rowsAmong(lines, shape, isBetweenLegs) {
-    const isPart = (cell) => (cell.role === "price" ? shape.isLegPrice(cell) : isBetweenLegs && cell.role === "match");
+    const isPart = (cell) =>
+        cell.role === "price" ? shape.isLegPrice(cell) : isBetweenLegs && ["match", "wording"].includes(cell.role);
     const traces = lines.filter(({ cells }) =>
         cells.some((cell) => shape.isInColumn(cell) && (isUnread(cell) || isPart(cell))),
     );
@@ -85,9 +87,16 @@ function withShiftedPrices(legs, [before, after], shape) {
     );
 }
 
+/** A pick with no market implies one, unless the market may be the blur on the next line. */
+function besideBlur(leg, lines) {
+    const isBlur = (line) => line?.cells.every(isUnread);
+    const isExposed = !leg.lines.some(isWholeRow) && [lines[leg.firstRow - 1], lines[leg.lastRow + 1]].some(isBlur);
+    return { ...leg, bets: leg.bets.map((bet) => (isExposed && !bet.named ? inDoubt(bet, "unreadable") : bet)) };
+}
+
 /** The legs, each with its `region`, and a blank leg wherever the image shows a row that gave nothing. */
 export function withHoles(found, lines) {
-    const legs = found.map((leg) => ({ ...leg, region: regionOf(leg.lines) }));
+    const legs = found.map((leg) => ({ ...besideBlur(leg, lines), region: regionOf(leg.lines) }));
     if (!legs.length || lines.some(({ isColumn }) => isColumn)) return legs;
     const shape = measure(legs);
     const fringes = [

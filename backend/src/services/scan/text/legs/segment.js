@@ -2,18 +2,19 @@
 // price, and more for leaving such a thing out of all legs. The cheapest wins, so no layout needs to be known.
 import { cellsOf } from "../lines/cells.js";
 import { remembered } from "../remembered.js";
-import { readBlock, worthOf } from "./block.js";
+import { isWholeRow, readBlock, worthOf } from "./block.js";
 import { gapBetween } from "./spacing.js";
 
 const LEG_ROLES = ["match", "price", "wording", "mark", "plain", "builder", "blur"];
-const MOST_LINES = { leg: 8, builder: 32 };
+const MOST_LINES = { leg: 8, unheadedBuilder: 14, builder: 32 };
+const MOST_PLAIN_CELLS = 6;
 const LEG_COST = 0.5;
 const CLEAR_MARGIN = 0.25;
 
 function costToSkip(line, knowledge) {
     const costs = line.cells.map((cell) => {
         if (cell.role === "match") return worthOf(cell);
-        if (cell.role === "price") return cell.label === "@" ? 4 : cell.isSure ? 2.2 : 0.5;
+        if (cell.role === "price") return cell.label?.startsWith("@") ? 4.4 : cell.isSure ? 2.2 : 0.5;
         if (cell.role === "wording") return knowledge.roleOf(cell.text).isAllKnown ? 2 : 1.6;
         return { builder: 1.5, blur: 0.6, plain: 0.4, mark: 0.4 }[cell.role] ?? 0;
     });
@@ -24,7 +25,7 @@ function costToSkip(line, knowledge) {
 
 /** A slip keeps one order in all its legs: the match above its bet, below it, or between pick and market. */
 function orderCost(order, { teams, bets, lines, hasBetAbove, hasBetBelow }, knowledge) {
-    if (bets.length > 1) return 0;
+    if (bets.length > 1 && teams) return order === "above" && !hasBetBelow ? 4 : 0;
     if (!teams) {
         const place = { above: lines[0], below: lines.at(-1), between: lines[1] }[order];
         return place?.cells.some(({ role, doubts }) => role === "blur" || (role === "plain" && doubts.length))
@@ -52,40 +53,49 @@ function spacingCosts(lines, rows) {
         return (
             inside.reduce((cost, gap) => cost + 0.1 * gap + 0.6 * Math.max(0, gap - 2), 0) +
             (Math.max(0, ...inside) > 1.3 * around + 0.3 ? 0.8 : 0) +
+            (to - from > 1 && cellsOf([lines[rows[to - 1]]], "value").length > 1 ? 3 : 0) +
             (cellsOf(between, "total", "terms").length ? 1.5 : 0)
         );
     };
 }
 
+const isPriced = (line) => line.cells.some(({ role, isSure }) => role === "price" && isSure);
+
+/** False once the lines plainly hold two legs. A pick such as "Arsenal - Everton" at half-time only looks like a match. */
 function couldBeLeg(lines) {
     const isBuilder = cellsOf(lines.slice(0, 4), "builder").length > 0;
-    const priced = lines.filter((line) => cellsOf([line], "price").some(({ isSure }) => isSure));
+    const priced = lines.filter(isPriced);
+    const pricedBets = priced.filter((line) => cellsOf([line], "wording", "plain").length).length;
     const matches = new Set(
         cellsOf(lines, "match")
-            .filter(({ strength }) => strength >= 2)
+            .filter(({ strength }) => strength > 2)
             .map(({ text }) => text),
     );
-    const mostMatches = cellsOf(lines, "wording").some(({ text }) => /half.?time|ht.?ft|parz/i.test(text)) ? 2 : 1;
-    const mostLines =
-        isBuilder || !priced.some((line) => cellsOf([line], "wording", "plain").length)
-            ? MOST_LINES.builder
-            : MOST_LINES.leg;
-    const sure = cellsOf(lines, "match").filter(({ strength }) => strength >= 2.5).length;
+    if (matches.size > 1 + cellsOf(lines, "wording").some(({ text }) => /half.?time|ht.?ft|parz/i.test(text)))
+        return false;
+    if (isBuilder)
+        return (
+            lines.length <= MOST_LINES.builder && priced.filter((line) => cellsOf([line], "builder").length).length < 2
+        );
+    const isAllBlur = ({ cells }) => cells.every(({ role }) => role === "blur");
+    if (cellsOf(lines, "plain").length > MOST_PLAIN_CELLS || (lines.some(isWholeRow) && lines.some(isAllBlur)))
+        return false;
     return (
-        lines.length <= mostLines &&
-        (isBuilder || priced.length <= 2) &&
-        (matches.size <= mostMatches || (matches.size === 2 && sure < 2))
+        priced.length <= 2 &&
+        pricedBets <= 1 &&
+        lines.length <= (pricedBets ? MOST_LINES.leg : MOST_LINES.unheadedBuilder)
     );
 }
 
 const NO_LEG = { bets: [], lines: [], cost: Infinity };
 
 /** What the lines cost as a leg at the very least, known without reading them. */
-function leastCostOf(lines) {
+function leastCostOf(lines, { isTeam }) {
     const lacks = (...roles) => cellsOf(lines, ...roles).length === 0;
-    const pricedLines = lines.filter((line) => cellsOf([line], "price").some(({ isSure }) => isSure)).length;
-    const lacksTeams = lacks("match", "blur") && cellsOf(lines, "plain").length < 2 && lacks("price");
-    return LEG_COST + 2 * (lacks("price", "blur") + lacksTeams) + (lacks("builder") && pricedLines > 1 ? 4 : 0);
+    const pricedLines = lines.filter(isPriced).length;
+    const lacksTeams = lacks("match", "blur", "price") && !cellsOf(lines, "plain").some(({ text }) => isTeam(text));
+    if (lacksTeams) return Infinity;
+    return LEG_COST + 2 * lacks("price", "blur") + (lacks("builder") && pricedLines > 1 ? 4 : 0);
 }
 
 const pairingOf = ({ legs }) => JSON.stringify(legs.map(({ teams, price }) => [teams, price.value]));
@@ -97,7 +107,8 @@ export function findLegs(lines, knowledge) {
     const legAt = remembered((_key, from, to) => {
         const block = rows.slice(from, to).map((row) => lines[row]);
         if (!couldBeLeg(block)) return null;
-        if (leastCostOf(block) >= block.reduce((cost, line) => cost + costToSkip(line, knowledge), 0)) return NO_LEG;
+        if (leastCostOf(block, knowledge) >= block.reduce((cost, line) => cost + costToSkip(line, knowledge), 0))
+            return NO_LEG;
         const leg = readBlock(block, knowledge);
         return {
             ...leg,

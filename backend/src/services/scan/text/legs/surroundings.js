@@ -1,5 +1,6 @@
-// What is printed beside a leg and not in it: its date and its banker's mark.
+// What is printed beside a leg and not in it: its date, its banker's mark and sometimes its match.
 import { cellsOf } from "../lines/cells.js";
+import { isWholeRow } from "./block.js";
 import { gapBetween } from "./spacing.js";
 
 const isKickOff = (cell) => !cell.isPlacing && !cell.isStamp;
@@ -22,27 +23,24 @@ function neighbours(legs, lines, test) {
 
 const spanOf = (leg, lines) => lines.slice(leg.firstRow, leg.lastRow + 1);
 
-/** Gives each leg its `date`, and finds when the slip was `placed`. Both are lists of readings, or null. */
+/** Gives each leg the cell of its kick-off `date`, or null. */
 export function withDates(legs, lines) {
-    const dateIn = (some) => cellsOf(some, "date").find(isKickOff);
-    const inside = legs.map((leg) => cellsOf(spanOf(leg, lines), "date").find(({ isStamp }) => !isStamp));
-    const beside = neighbours(legs, lines, (line) => dateIn([line]) && !cellsOf([line], "terms", "total").length).map(
-        (line) => line && dateIn([line]),
-    );
-    // One date at the head or foot of a slip is the slip's own, not a kick-off.
-    const isOwn =
-        beside.filter(Boolean).length === 1 &&
-        !beside.slice(1, -1).some(Boolean) &&
-        !(legs.length === 1 && beside[0].isRound);
-    const dates = inside.map((date, index) => date ?? (isOwn ? null : beside[index]));
-    const others = cellsOf(lines, "date").filter((cell) => !dates.includes(cell));
-    const placed = others.find((cell) => !isKickOff(cell)) ?? others[0];
-    // With the placing known, the date beside a single's only leg is its kick-off.
-    const lone = legs.length === 1 && beside[0] !== placed ? beside[0] : null;
-    return {
-        legs: legs.map((leg, index) => ({ ...leg, date: (dates[index] ?? lone)?.readings ?? null })),
-        placed: placed?.readings ?? null,
-    };
+    const dateIn = (line) => cellsOf([line], "date").find(isKickOff);
+    const isDateLine = (line) => dateIn(line) && !cellsOf([line], "terms", "total").length;
+    const beside = neighbours(legs, lines, isDateLine).map((line) => line && dateIn(line));
+    // One date at the head or foot of a slip is the slip's own, unless it stands by a single at a round time.
+    const isAtOneEnd = beside.filter(Boolean).length === 1 && !beside.slice(1, -1).some(Boolean);
+    const isOfSlip = isAtOneEnd && !(legs.length === 1 && beside[0].isRound);
+    return legs.map((leg, index) => {
+        const inside = cellsOf(spanOf(leg, lines), "date").find(({ isStamp }) => !isStamp);
+        return { ...leg, date: inside ?? (isOfSlip ? null : beside[index]) };
+    });
+}
+
+/** The readings of the day on which the slip was placed, or null. */
+export function placingDate(legs, lines) {
+    const others = cellsOf(lines, "date").filter((cell) => !legs.some(({ date }) => date === cell));
+    return (others.find((cell) => !isKickOff(cell)) ?? others[0])?.readings ?? null;
 }
 
 /** Sets `banker`. Where every leg shows the mark it is a switch, and only its colour says that it is on. */
@@ -51,8 +49,27 @@ export function withBankers(legs, lines) {
     const marks = legs.map(
         (leg, index) => cellsOf([...spanOf(leg, lines), beside[index]].filter(Boolean), "banker")[0],
     );
-    const areSwitches = marks.every(Boolean);
+    const areSwitches = marks.filter((mark) => !mark).length < 2 && marks.filter(Boolean).length > 1;
     const isOn = (mark) =>
-        Boolean(mark) && (!areSwitches || (mark.highlighted && !marks.every(({ highlighted }) => highlighted)));
+        Boolean(mark) && (!areSwitches || (mark.highlighted && marks.some((other) => other?.highlighted === false)));
     return legs.map((leg, index) => ({ ...leg, banker: isOn(marks[index]) }));
+}
+
+const isUnderMatch = ({ hasBetBelow, lines }) => hasBetBelow && !lines.some(isWholeRow);
+
+/** A system may print a match once, above several picks on it. */
+export function withSharedMatches(legs, lines) {
+    if (!cellsOf(lines, "terms").some(({ isSize }) => isSize)) return legs;
+    const shared = [];
+    for (const leg of legs) {
+        const above = shared.at(-1);
+        const follows = above?.lastRow === leg.firstRow - 1 && gapBetween(above.lines.at(-1), leg.lines[0]) < 1;
+        const isBareBet = !leg.teams && !cellsOf(leg.lines, "blur", "plain").length;
+        shared.push(
+            follows && isBareBet && isUnderMatch(above)
+                ? { ...leg, teams: above.teams, date: above.date, hasBetBelow: true }
+                : leg,
+        );
+    }
+    return shared;
 }

@@ -7,11 +7,16 @@ import { markMatches } from "./teams.js";
 import { markTerms } from "./terms.js";
 import { tidyPage } from "./tidy.js";
 import { markTotals } from "./totals.js";
+import { joinWrappedNames } from "./wrapped.js";
 
-/** A figure before the teams numbers the row, and an "X" after the price is the button that removes it. */
-function isFurniture(mark, line) {
+/** An "X" after the price is the button that removes a row. Before the teams, a figure may be the row's number. */
+function isFurniture(mark, line, lines) {
     const [[match], [price]] = [cellsOf([line], "match"), cellsOf([line], "price")];
-    return mark.box.x < match?.box.x || (price?.isSure && mark.box.x > price.box.x);
+    if (!(mark.box.x < match?.box.x)) return price?.isSure && mark.box.x > price.box.x;
+    const rows = lines.filter((other) => cellsOf([other], "match").length);
+    return (
+        !price || rows.every(({ cells }, index) => cells[0].text === String(index + 1) || /^x$/i.test(cells[0].text))
+    );
 }
 
 /** A page's lines, with a role on every cell. */
@@ -23,6 +28,7 @@ export function markLines(page, index, knowledge) {
         markNoise,
         (lines) => markPrices(lines, page),
         markBareDates,
+        (lines) => joinWrappedNames(lines, knowledge),
         (lines) => markMatches(lines, knowledge),
         unfoldColumns,
     ];
@@ -30,6 +36,6 @@ export function markLines(page, index, knowledge) {
     return mapFreeCells(lines, (cell, line) => {
         const role =
             knowledge.isTeam(cell.text) && !/[\d+-]/.test(cell.text) ? "plain" : knowledge.roleOf(cell.text).role;
-        return { ...cell, role: role === "mark" && isFurniture(cell, line) ? "noise" : role };
+        return { ...cell, role: role === "mark" && isFurniture(cell, line, lines) ? "noise" : role };
     });
 }

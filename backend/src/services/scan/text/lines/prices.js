@@ -14,7 +14,7 @@ const FRACTION = pricePattern("(?<![\\d.,/x-])[1-9]\\d{0,3}/[1-9]\\d{0,2}(?![+-]
 const AMERICAN = pricePattern("(?<![\\w.,])[+-][1-9]\\d{2,4}");
 const LABELLED = new RegExp(`${LABEL}(?<figure>\\d{1,4}(?:[.,]\\d)?)${ALONE}`, "giu");
 /** "185" has lost its point, and "3,9" may have lost a digit. */
-const BROKEN = /(?<=^|\s)(?:[1-9]\d{2}|\d{1,2}[.,][1-46-9]?)$|^\d{1,2}(?:[.,][05]|[ :]\d\d)$/g;
+const BROKEN = /(?<=^|\s)(?:[1-9]\d{2}|\d{1,2}[.,][1-46-9]?)$|^(?![012]$|12$)\d{1,2}(?:[.,][05]|[ :]\d\d)?$/g;
 
 const LINE_WORD = /(?:over|under|\b[ou]|u\/[o0]|di|than|handicap|asiatico|line|goals?|gol)\W*$/i;
 
@@ -45,9 +45,9 @@ const describeFraction =
     };
 
 function describeBroken([text], isTyped) {
-    const isShort = /^\d+[.,]\d$/.test(text);
-    const value = parseOdds(/[.,]/.test(text) ? text : text.replace(/\D?(\d\d)$/, ".$1"));
-    return { role: "price", value, style: "decimal", isSure: false, isBroken: !(isShort && isTyped) };
+    const isShort = /^\d+[.,]\d$|^\d\d?$/.test(text);
+    const value = parseOdds(isShort ? text : text.replace(/\D?(\d\d)$/, ".$1"));
+    return { role: "price", value, style: "decimal", isSure: false, isShort, isBroken: !(isShort && isTyped) };
 }
 
 /** Of two prices on a line, the first may be the bet's line: "Over  2.25  1.90". */

@@ -16,7 +16,7 @@ const SEPARATOR = new RegExp(
     [
         /(?<firm>\s\d{1,2}\s?[-:]\s?\d{1,2}\s|\s(?:[vV][sS]?\.?|@|:|contro)\s|\s-\s?|-\s)/u,
         /(?<dash>-)/u,
-        /(?<faint>(?<=\p{Ll})\s?vs?\.?\s?(?=\p{Lu})|\s[yY]\s)/u,
+        /(?<faint>(?<=[\p{L}\d])\s?(?:vs?\.?|@)\s?(?=\p{Lu})|\s[yY]\s)/u,
         /\s(?:at|[^\d\s])\s|[\s:.]/u,
     ]
         .map(({ source }) => source)
@@ -52,21 +52,21 @@ function pairAt(text, separator, knowledge) {
     const afterAt = separator.index + separator[0].length;
     const before = text
         .slice(0, separator.index)
-        .split(/ - |[:,]/)
+        .split(/ ?- | -|[:,]/)
         .at(-1)
         .trimStart()
         .split(" ")
         .reverse();
     const after = text
         .slice(afterAt)
-        .split(/ - |[:,]/)[0]
+        .split(/ ?- | -|[:,]/)[0]
         .trimEnd()
         .split(" ");
     const backwards = (words) => words.toReversed().join(" ");
     const forwards = (words) => words.join(" ");
     const first = backwards(before.slice(0, nameLength(before, backwards, knowledge)));
     const second = forwards(after.slice(0, nameLength(after, forwards, knowledge)));
-    const names = [first.replace(/^\d{3,}\s?/, ""), second].map(mendZeros);
+    const names = [first.replace(/^\d[\dO]{1,4}\d\s?/, ""), second].map(mendZeros);
     const known = names.filter(knowledge.isTeam).length;
     const isName = (name) =>
         knowledge.isTeam(name) || (/\p{L}.*\p{L}.*\p{L}/u.test(name) && !knowledge.roleOf(name).isAllKnown);
@@ -92,11 +92,20 @@ function carveMatch(cell, knowledge) {
 const BANKER =
     /^(?:\(?[FB]\)?|\[[FB]\])(?=\s\S.*(?:-|\svs?\s)|$)|\[[FB]\]$|(?<!\p{L})(?:F(?:iss[ao]|ISS[AO])|fiss[ao]|[bB]anker|BANKER)(?!\p{L})/gu;
 
+const AGE_GROUP = /(?<=\p{L} )under ?(1[5-9]|2[0-3])(?= -| vs? |$)(?<=-.*|(?= -| v))/giu;
+
+/** Keeps the words of a bet out of a team's name, and "Under 21" in it. */
+function withClearEdges(text, { roleOf }) {
+    const isOfBet = (word) => word.length >= 4 && roleOf(word).isAllKnown;
+    return text
+        .replace(AGE_GROUP, "U$1")
+        .replace(/(\p{L}+)-(?=(\p{L}+))/gu, (whole, left, right) =>
+            [left, right].some(isOfBet) ? `${left} - ` : whole,
+        );
+}
+
 function markCell(printed, knowledge) {
-    const cell = {
-        ...printed,
-        text: printed.text.replace(/(?<=\p{L} )under ?(1[5-9]|2[0-3])(?= -| vs? |$)(?<=-.*|(?= -| v))/giu, "U$1"),
-    };
+    const cell = { ...printed, text: withClearEdges(printed.text, knowledge) };
     const pieces = carve(cell, HEADING, () => ({ role: "heading" })).flatMap((piece) =>
         piece.role ? piece : carveMatch(piece, knowledge),
     );

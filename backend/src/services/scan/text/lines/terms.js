@@ -29,7 +29,7 @@ const SIZES = [
 
 const NEXT_SIZE = new RegExp(`(?<=\\d\\W*) (?=${loosely(SIZES.map(([, many]) => many).join("|"))})`, "i");
 const COMBINATIONS = "comb(?:inazion[ei]|inations?)?|colonn[ae]|bets?|lines?|scommesse";
-const LEGS = "selections?|legs?|picks?|events|eventi|avvenimenti|selezion[ei]|esiti";
+const LEGS = "selections|legs|picks|events|eventi|avvenimenti|selezioni";
 const WHOLE = "(?<![\\d.,])(\\d{1,5})(?![.,]?\\d)";
 const SUM = "\\d+(?:[.,]\\d\\d?)?";
 const either = (first, second) => Number(first ?? second);
@@ -39,7 +39,7 @@ const PHRASES = [
     ...COVERS.map((each) => [each.name.toLowerCase(), () => ({ cover: each })]),
     [`${WHOLE}-? folds`, (k) => ({ k: Number(k) })],
     [
-        `${WHOLE}-? (?:fold|${LEGS})|(?:n(?:um(?:ero)?)?°? )?(?:${LEGS}):? ${WHOLE}`,
+        `${WHOLE}-? (?:fold|leg|pick|${LEGS})|(?:n(?:um(?:ero)?)?°? )?(?:${LEGS}):? ${WHOLE}`,
         (...n) => ({ legCount: either(...n) }),
     ],
     ...SIZES.flatMap(([one, many], index) => [

@@ -1,6 +1,7 @@
 import { median, pieceOf, rightOf } from "./cells.js";
 
-const BULLET = /^(?:[•·○●◦▪✓✔√*>]\s*|\.\s|[-o]\s+(?=[\p{Lu}\d])(?!\d+[.,]\d)|o$)/u;
+const LONGEST_BET = 400;
+const BULLET = /^(?:[•·○●◦▪✓✔√*>]\s*|\.\s?|[-o]\s+(?=[\p{Lu}\d])(?!\d+[.,]\d)|o$)/u;
 /** A ring is also read as "O" or "0". One line may truly begin so; several do not. */
 const RING = /^[O0](?:\s+(?=\p{L}|1X2)|$)/u;
 const DANGLING_END = /(?:^|\s)(?:vs?\.?|@)$|-$|^:$/i;
@@ -16,12 +17,14 @@ const plainText = (text) =>
         .replace(/[\p{Pd}−]/gu, "-")
         .replace(/[-_=*.]{3,}|[\p{Extended_Pictographic}\p{Regional_Indicator}\p{C}]|\ufe0f/gu, " ")
         .replace(/\s+/g, " ")
+        .replace(/(?<=(?<![\d.,])[012]\d) ?: ?(?=[0-5]\d(?![.,]?\d))/g, ":")
         .trim();
 
 function tidyCell({ text, box, doubtful, doubts, highlighted = false }) {
     const plain = plainText(text);
     const inDoubt = doubtful ? (doubts?.length ? doubts.map(plainText) : plain.split(" ")) : [];
-    return { text: plain, box, doubts: inDoubt.filter(Boolean), highlighted };
+    const cell = { text: plain, box, doubts: inDoubt.filter(Boolean), highlighted };
+    return plain.length > LONGEST_BET ? { ...cell, role: "noise" } : cell;
 }
 
 /** "TORINO", "-", "UDINESE" is one thing, however wide the spaces. */

@@ -1,4 +1,4 @@
-import { agreed, distinct, eitherOf, lineAmong, takeAgreed, takeSigns } from "./bag.js";
+import { agreed, distinct, eitherOf, takeAgreed, takeSigns } from "./bag.js";
 import { isWhole } from "./senses.js";
 
 const isJoiner = ({ kind }) => kind === "and" || kind === "or" || kind === "slash";
@@ -68,7 +68,7 @@ export function combo(bag) {
     return {
         base: "combo",
         pick: parts.includes(null) ? null : parts.join(joiner),
-        line: lineAmong(lines.map(({ value }) => value)),
+        line: agreed(lines.map(({ value }) => value)),
         named: true,
     };
 }

@@ -9,7 +9,9 @@ const OPPOSITE = { over: "under", under: "over" };
 function takeThreshold(bag) {
     const minimums = bag.values("atLeast").map((count) => count - 0.5);
     if (!bag.takes("overUnder") && !minimums.length && !bag.has("bound", "beyond")) return null;
-    const line = lineAmong([...minimums, ...bag.values("number")]);
+    const figures = bag.take("number");
+    const values = [...minimums, ...figures.map(({ value }) => value)];
+    const line = agreed(figures.map(({ part }) => part)) && !minimums.length ? lineAmong(values) : agreed(values);
     // On a whole number, "fewer than 6" and "Over 6: No" have no push, which our Under has.
     const canPush = Number.isInteger(line);
     const bound = agreed([
@@ -68,7 +70,7 @@ const takeYes = (bag) => bag.takeIf(({ value }) => value === "yes");
 
 function scorer(bag, threshold) {
     const named = bag.values("scorer", "scores").filter(Boolean).map(Number);
-    if (threshold?.pick === "under") return null;
+    if (threshold?.pick === "under" || (bag.has("overUnder") && bag.has("scorer"))) return null;
     takeYes(bag);
     const isRead = !threshold || (threshold.pick && threshold.line % 1 === 0.5);
     const counts = threshold ? [...named, threshold.line + 0.5] : named;

@@ -93,8 +93,8 @@ const FILLER = `esito|pick|tip|market|selection|mercato|pronostico|selezione|sco
 
 /** Words of bets that we do not settle, or that change the rule of one that we do. */
 const FOREIGN = `plus|piu|ultra|extra|quasi|vantaggio|1up|altro|altri|other|any other|nessuno|nessuna|nessun|none|neither
-    |no (goal,) scorer|ultimo|ultima|last|next|prossimo|primo|prima|first|1st|(segna goal,segna gol) 1|race|tempi|tempo|halves
-    |half|either|each|both|entrambe|entrambi|ogni|minuto|minuti|min|mins|minute|minutes|fascia|recupero|rigore|rigori|penalty
+    |no (goal,) scorer|ultimo|ultima|last|next|prossimo|prima|primi|entra|calcia|riceve|(segna goal,segna gol) 1|race|(primo,first,1st) (goal,gol,corner,card,team)|tempi|halves
+    |either|each|entrambi|ogni|minuto|minuti|min|mins|minute|minutes|fascia|recupero|rigore|rigori|penalty
     |penalties|espulso|espulsione|espulsioni|(sent,sending) off|(red,yellow) (card,cards)|(cartellino,cartellini) (rosso,rossi)|gialli|giallo
     |booking points|points|punti|fuorigioco|offside|offsides|rimesse|throw (in,ins)|(goal,free) (kick,kicks)|punizione|punizioni
     |tackle|tackles|contrasti|passes|passaggi|dribbling|subiti|subisce|fouled|fouls (won,drawn,suffered)|palo|pali|traversa
@@ -104,6 +104,9 @@ const FOREIGN = `plus|piu|ultra|extra|quasi|vantaggio|1up|altro|altri|other|any 
     |from behind|qualify|qualificazione|qualificata|passaggio turno|passa il turno|trophy|metodo|modalita|method|exact|exactly
     |esatti|esatto|esattamente|most|highest|maggior|migliore|marcatori|loro|combinazione|gruppi|cluster|multiplo|scorecast
     |wincast|(home,away) no bet|consecutivi|in a row|between|non|campo|sets|games|rebounds|yards|touchdown|runs|>|<`;
+
+/** Also foreign, unless they are what is left of one of our phrases after a misreading. */
+const FRAGMENTS = "primo|first|1st|tempo|half|both|entrambe";
 
 const OUTRIGHT = `manif|manifestazione|antepost|outright|accoppiata|capocannoniere|top (goal,) scorer|retrocessione|relegated
     |vincente (gruppo,girone,torneo,campionato)|(group,tournament,league) winner`;
@@ -124,6 +127,7 @@ const groups = {
     ...PICKS,
     filler: FILLER,
     foreign: FOREIGN,
+    fragment: FRAGMENTS,
     outright: OUTRIGHT,
 };
 

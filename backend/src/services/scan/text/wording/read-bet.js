@@ -6,7 +6,7 @@ import { playerBet, takePlayer, teamScores, total } from "./counts.js";
 import { handicap } from "./handicaps.js";
 import { OUTCOME_READERS } from "./outcomes.js";
 import { meaningsOf } from "./senses.js";
-import { looksMisread } from "./spelling.js";
+import { holdsMisspelling, looksMisread } from "./spelling.js";
 
 const READERS = [...OUTCOME_READERS, handicap, total, teamScores, combo, playerBet];
 const PICK_KINDS = ["answer", "bound", "beyond", "sign", "side", "both", "parity", "pair", "atLeast"];
@@ -22,6 +22,11 @@ export const BLANK_BET = {
     words: null,
     doubts: { market: "unreadable", pick: "unreadable" },
 };
+
+export function inDoubt(bet, cause) {
+    const fields = ["market", "pick", ...(bet.line === null ? [] : ["line"])];
+    return { ...bet, doubts: { ...Object.fromEntries(fields.map((field) => [field, cause])), ...bet.doubts } };
+}
 
 function attempt(reader, tokens) {
     const bag = bagOf(tokens);
@@ -59,7 +64,19 @@ function otherBet(tokens, words) {
     const player = deed
         ? (takePlayer(bagOf(tokens.filter(({ part }) => part === deed.part))) ?? takePlayer(bag))
         : null;
-    return { ...BLANK_BET, market: "other", pick: words, player, named: bag.has("foreign", "outright"), doubts: {} };
+    const bet = {
+        ...BLANK_BET,
+        market: "other",
+        pick: words,
+        player,
+        named: bag.has("foreign", "outright"),
+        doubts: {},
+    };
+    const namesNoMarket = tokens.every(({ kind }) => [...PICK_KINDS, "and", "or", "slash", "filler"].includes(kind));
+    const isMisread = tokens.some(
+        ({ kind, text }) => kind === "words" && !text.endsWith(".") && holdsMisspelling(text, bet.named ? 5 : 4),
+    );
+    return namesNoMarket || isMisread ? inDoubt(bet, "unreadable") : bet;
 }
 
 function interpret(tokens, words, isCondition) {
@@ -70,13 +87,9 @@ function interpret(tokens, words, isCondition) {
     const { leftOver } = closest;
     const bet = betOf(closest, isCondition);
     if (leftOver.length === 0) return bet;
-    const mayBePick = closest.named && !bet.pick && leftOver.length === 1 && leftOver[0].kind === "words";
-    if (mayBePick || (leftOver.length <= 2 && leftOver.every(isSpeck))) {
-        return {
-            ...bet,
-            doubts: { ...BLANK_BET.doubts, ...(bet.line !== null && { line: "unreadable" }), ...bet.doubts },
-        };
-    }
+    const mayBePick =
+        closest.named && !bet.pick && leftOver.every(({ kind }) => ["words", "or", "slash"].includes(kind));
+    if (mayBePick || (leftOver.length <= 2 && leftOver.every(isSpeck))) return inDoubt(bet, "unreadable");
     const differsOnlyInTime = leftOver.every(({ kind }) => kind === "extraTime") && !Object.keys(bet.doubts).length;
     return { ...otherBet(tokens, words), ...(differsOnlyInTime && { named: true, inNormalTime: bet }) };
 }

@@ -1,5 +1,5 @@
 import { distance } from "fastest-levenshtein";
-import { fold } from "../../../names/fold.js";
+import { fold, foldedWords } from "../../../names/fold.js";
 import { LEXICON } from "./lexicon.js";
 
 const WORDS = new Set(
@@ -28,3 +28,7 @@ export function looksMisread(printed) {
         distance(known, word) <= word.length / 3 || (word.includes(known) && 2 * known.length >= word.length);
     return word.length <= 3 || !/[aeiouy]/.test(word) || /\d/.test(word) || [...WORDS].some(isNear);
 }
+
+/** Whether some word of a text is one letter away from a word that we know. */
+export const holdsMisspelling = (text, shortest = 5) =>
+    foldedWords(text).some((word) => word.length >= shortest && !WORDS.has(word) && neighboursOf(word).length > 0);

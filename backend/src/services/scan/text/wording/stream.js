@@ -28,6 +28,7 @@ export function streamOf(text) {
     let gap = "line";
     for (let at = 0; at < text.length; at++) {
         const chars = charsAt(text, at);
+        if (/^\p{Ll}{2}\p{Lu}\p{Ll}/u.test(text.slice(at - 2, at + 2))) gap ??= "space";
         if (chars === "\n") gap = "line";
         else if (chars === "") gap ??= "space";
         else {

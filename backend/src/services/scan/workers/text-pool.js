@@ -1,0 +1,29 @@
+import { Piscina } from "piscina";
+import { Refusal } from "../../../refusal.js";
+
+const MOST_CELLS = 1_000;
+const MOST_MS = 20_000;
+
+export const tooLong = () => new Refusal(422, "too_many_selections", "This is longer than a slip can be.");
+const busy = () => new Refusal(429, "reader_busy", "Many slips are being read. Try again in a few seconds.");
+
+/** The workers that turn pages of text into a slip. A long one takes too long for the event loop. */
+export function createTextPool({ config: { SCAN_WORKERS, SCAN_QUEUE }, log }) {
+    const workers = new Piscina({
+        filename: new URL("./text-worker.js", import.meta.url).href,
+        minThreads: 0,
+        maxThreads: SCAN_WORKERS,
+        idleTimeout: Infinity,
+    }).on("error", (error) => log.error({ err: error }, "a text worker failed"));
+
+    async function read(pages, { teams, version }) {
+        if (pages.flatMap(({ lines }) => lines).flatMap(({ cells }) => cells).length > MOST_CELLS) throw tooLong();
+        if (workers.queueSize >= SCAN_QUEUE) throw busy();
+        const signal = AbortSignal.timeout(MOST_MS);
+        return workers.run({ pages, teams: [...teams.values()], version }, { signal }).catch((error) => {
+            throw signal.aborted ? busy() : error;
+        });
+    }
+
+    return { read, close: () => workers.close() };
+}
