@@ -1,0 +1,82 @@
+import { parseMarket } from "@novanta/rules/markets/codes.js";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { spacing } from "@/assets/themes/theme";
+import { Badge, Button, Chip, IconButton, Panel, Row, Text } from "@/components/base";
+import Crop from "./Crop";
+import Flag from "./Flag";
+import RowFields from "./RowFields";
+import Suggestions from "./Suggestions";
+
+/** An open row. `actions` are those that `useRowEditing` gives for it. */
+export default function RowForm({ row, missing, slipType, crop, focus, actions, onViewPhoto, style }) {
+    const { t } = useTranslation("editor");
+    const [needed] = missing;
+    const printed = [row.reading?.event, row.reading?.words].filter(Boolean).join("\n");
+
+    const toggle = (field) => ({ selected: row[field], onPress: () => actions.change({ [field]: !row[field] }) });
+    const options = [
+        parseMarket(row.market)?.player && {
+            label: t("row.substitute"),
+            icon: "swap-vertical",
+            ...toggle("withSubstitute"),
+        },
+        slipType === "system" && { label: t("row.banker"), icon: "pin-outline", ...toggle("banker") },
+        actions.toggleBuilder && {
+            label: t("row.inBuilder"),
+            icon: "link-variant",
+            selected: Boolean(row.group),
+            onPress: actions.toggleBuilder,
+        },
+    ].filter(Boolean);
+
+    return (
+        <Panel tone={needed && "attention"} style={style}>
+            <Row gap="xxs" style={styles.head}>
+                {needed ? (
+                    <Flag row={row} field={needed} style={styles.state} />
+                ) : (
+                    <Row spread style={styles.state}>
+                        <Badge icon="check" tone="won" label={t("row.ready")} />
+                        <Button compact variant="text" label={t("actions.done")} onPress={actions.fold} />
+                    </Row>
+                )}
+                <IconButton
+                    icon="trash-can-outline"
+                    variant="plain"
+                    tone="muted"
+                    label={t("row.remove")}
+                    onPress={actions.remove}
+                />
+            </Row>
+            {crop && <Crop crop={crop} onPress={onViewPhoto} />}
+            {!crop && printed ? (
+                <Text variant="monoSmall" tone="muted">
+                    {printed}
+                </Text>
+            ) : null}
+            <RowFields
+                {...{ row, missing, focus }}
+                priced={slipType !== "builder" && !row.group}
+                onPick={actions.pick}
+                onChange={actions.change}
+                onFocus={actions.unfold}
+                onSubmit={actions.submit}
+            />
+            <Suggestions row={row} field={needed} onTake={actions.take} />
+            {options.length > 0 && (
+                <Row wrap style={styles.options}>
+                    {options.map((option) => (
+                        <Chip key={option.label} {...option} icon={option.selected ? "check" : option.icon} />
+                    ))}
+                </Row>
+            )}
+        </Panel>
+    );
+}
+
+const styles = StyleSheet.create({
+    head: { marginTop: -spacing.xs, marginBottom: -spacing.xxs, marginRight: -spacing.sm },
+    state: { flex: 1 },
+    options: { rowGap: 0, marginVertical: -spacing.xs },
+});

@@ -1,0 +1,87 @@
+import { MOST_SELECTIONS } from "@novanta/rules/slips/input.js";
+import { groupsOf } from "@novanta/rules/slips/legs.js";
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "@/assets/themes/theme";
+import { Button, Callout } from "@/components/base";
+import BuilderFrame from "./BuilderFrame";
+import { missingOf } from "./form/rows";
+import PickerSheet from "./pickers/PickerSheet";
+import RowForm from "./RowForm";
+import RowSummary from "./RowSummary";
+import { useRowEditing } from "./useRowEditing";
+
+/**
+ * The editable `rows` of a slip or a pick; `form/rows` turns them to and from selections. `crops` holds each row's
+ * part of a photo, by its key. `onReveal` is told once how far down the first flagged row lies, and `onLastDone` when
+ * the return key completes the last one. With `startAdding` it opens on the match search.
+ */
+export default function SelectionList({
+    rows,
+    onChange,
+    slipType = "multiple",
+    crops = {},
+    startAdding = false,
+    onViewPhoto,
+    onReveal,
+    onLastDone,
+    style,
+}) {
+    const { t } = useTranslation("editor");
+    const editing = useRowEditing({ rows, slipType, startAdding, onChange, onLastDone });
+    const keyToReveal = useRef(editing.focus?.key);
+    const groupOf = (row) => (slipType === "builder" ? null : row.group);
+
+    function reveal(leg, { y }) {
+        if (!leg.some(({ key }) => key === keyToReveal.current)) return;
+        keyToReveal.current = null;
+        onReveal?.(y);
+    }
+
+    function drawRow(row) {
+        const missing = missingOf(row, slipType).filter((field) => field !== "groupOdds");
+        const actions = editing.actionsFor(row);
+        if (missing.length === 0 && !editing.unfolded.includes(row.key)) {
+            return <RowSummary key={row.key} row={row} slipType={slipType} onPress={actions.unfold} />;
+        }
+        const focus = editing.focus?.key === row.key ? editing.focus : null;
+        return (
+            <RowForm key={row.key} {...{ row, missing, slipType, focus, actions, onViewPhoto }} crop={crops[row.key]} />
+        );
+    }
+
+    function drawLeg(leg) {
+        const [row] = leg;
+        if (!groupOf(row)) return drawRow(row);
+        const { change } = editing.actionsFor(row);
+        return (
+            <BuilderFrame row={row} crop={crops[row.key]} onChange={change} onViewPhoto={onViewPhoto}>
+                {leg.map(drawRow)}
+            </BuilderFrame>
+        );
+    }
+
+    return (
+        <View style={[styles.list, style]}>
+            {groupsOf(rows, groupOf).map((leg) => (
+                <View key={leg[0].key} onLayout={({ nativeEvent }) => reveal(leg, nativeEvent.layout)}>
+                    {drawLeg(leg)}
+                </View>
+            ))}
+            {editing.undoRemoval && (
+                <Callout icon="trash-can-outline" text={t("row.removed")}>
+                    <Button compact variant="text" label={t("row.undo")} onPress={editing.undoRemoval} />
+                </Callout>
+            )}
+            {rows.length < MOST_SELECTIONS && (
+                <Button variant="dashed" icon="plus" label={t("row.add")} onPress={editing.add} />
+            )}
+            {editing.picker && (
+                <PickerSheet {...editing.picker} onAnswer={editing.answer} onClose={editing.closePicker} />
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({ list: { gap: spacing.md } });

@@ -1,0 +1,57 @@
+// What one tap can fill in on a row. Nothing here is applied until the user takes it.
+import { parseMarket } from "@novanta/rules/markets/codes.js";
+import { onMatch, onOwnEvent, onOwnMarket, onPlayer } from "./edits";
+import { numberText, oddsText } from "./rows";
+
+const FEW_PICKS = 3;
+
+const suggest = (kind, changes) => ({ kind, changes });
+
+function bets(row, { offers, words }, language) {
+    const offered = {
+        market: row.market ?? offers.market,
+        pick: row.pick ?? offers.pick ?? null,
+        line: row.line || numberText(offers.line, language),
+    };
+    const isNews = offered.market && Object.keys(offered).some((field) => offered[field] !== row[field]);
+    const picks = (!row.pick && parseMarket(row.market)?.picks) || [];
+    const otherPicks = picks.length <= FEW_PICKS ? picks.filter((pick) => pick !== offered.pick) : [];
+    return [
+        isNews && suggest("bet", offered),
+        ...otherPicks.map((pick) => suggest("bet", { pick })),
+        !row.market && words && suggest("ownMarket", onOwnMarket(words)),
+    ];
+}
+
+const prices =
+    (field) =>
+    (_row, { offers }, language) => [offers[field] && suggest("odds", { [field]: oddsText(offers[field], language) })];
+
+const BY_FIELD = {
+    matchId: (row, { candidates, event }) => [
+        ...candidates.matches.map((match) => suggest("match", onMatch(row, match))),
+        event && suggest("ownEvent", onOwnEvent(event)),
+    ],
+    market: bets,
+    pick: bets,
+    line: bets,
+    playerId(_row, { candidates, player, offers }) {
+        const name = player ?? offers.player;
+        return [
+            ...candidates.players.map((candidate) => suggest("player", onPlayer(candidate))),
+            name && suggest("ownPlayer", onPlayer({ name })),
+        ];
+    },
+    odds: prices("odds"),
+    groupOdds: prices("groupOdds"),
+};
+
+function inNormalTime({ market }, { inNormalTime: bet, player }, language) {
+    if (market !== "other" || !bet) return [];
+    return [suggest("normalTime", { ...bet, line: numberText(bet.line, language), playerName: player })];
+}
+
+/** `[{ kind, changes }]` for the field that a row lacks, or with no field for a row that lacks none. */
+export function suggestionsFor(row, field, language) {
+    return row.reading ? (BY_FIELD[field] ?? inNormalTime)(row, row.reading, language).filter(Boolean) : [];
+}
