@@ -78,12 +78,13 @@ export function writeTicket({ type, stake, systemK, selections, bonusPercent = 0
         ...(bonus ? [["Bonus", money(bonus)]] : []),
         [words.payout, money(stake * product + bonus)],
     ];
-    if (type !== "system") return { words, legs, title: words[type], totals };
+    if (type !== "system") return { language, words, legs, title: words[type], totals };
 
     const free = selections.filter(({ banker }) => !banker).length;
     const bets = possibleSizes(selections).find(({ k }) => k === systemK).combinations;
     const size = `${systemK}/${free}`;
     return {
+        language,
         words,
         legs,
         title: `${words.system} ${size}`,

@@ -1,3 +1,4 @@
+import { mixed } from "./mixed.js";
 import { GAP, RULE, betText, left, legLines, matchOf, priceOf, right, shopReceipt } from "./parts.js";
 
 function agency(ticket, random) {
@@ -86,6 +87,7 @@ function paired(ticket, random) {
 }
 
 export const RECEIPTS = {
+    mixed: { set: mixed, languages: ["it", "en"], oddsFormats: ["point"] },
     columns: { set: columns, languages: ["it", "en"], oddsFormats: ["point"] },
     // It prints picks without their markets, so it takes only those that speak for themselves.
     paired: {

@@ -11,8 +11,9 @@ async function openHeic(bytes) {
 }
 
 /** The pixels of an inspected upload, turned as its camera asks and no larger than reading needs. */
-export async function decodeImage({ bytes, width, height, heic }) {
+export async function decodeImage({ bytes, heic }) {
     const image = heic ? await openHeic(bytes) : sharp(bytes, { autoOrient: true, failOn: "error" });
+    const { width, height } = (await image.metadata()).autoOrient;
     const scale = Math.min(1, Math.sqrt(WORKING_PIXELS / (width * height)));
     return toRaster(image.flatten({ background: "white" }).resize({ width: Math.ceil(width * scale) }));
 }

@@ -1,0 +1,69 @@
+import { readFile } from "node:fs/promises";
+import { printSlip } from "@novanta/dev/printer/print.js";
+import sharp from "sharp";
+import { afterAll, expect, test } from "vitest";
+import { inspectImage } from "../../src/services/scan/image/inspect.js";
+import { createScanPool } from "../../src/services/scan/workers/pool.js";
+
+const pool = createScanPool({ config: { SCAN_WORKERS: 1, SCAN_THREADS: 2, SCAN_QUEUE: 1 }, log: console });
+afterAll(pool.close);
+
+const selections = [
+    { home: "Torino", away: "Udinese", marketText: "1X2", pickText: "1", market: "result", pick: "1", odds: 1.2857 },
+    { home: "Lecce", away: "Parma", marketText: "1X2", pickText: "2", market: "result", pick: "2", odds: 4.5 },
+];
+
+const print = async (options) => (await printSlip({ selections }, options)).image;
+
+async function read(image) {
+    const [{ page }] = await pool.read([await inspectImage(image)]);
+    const cells = page.lines.flatMap((line) => line.cells);
+    return { ...page, cells, texts: page.lines.map((line) => line.cells.map(({ text }) => text).join(" ")) };
+}
+
+test.each([
+    ["curl", "perspective", "upsideDown"],
+    ["busyTable", "sideways", "creases"],
+])("each price stays on its own row under %s, %s and %s", async (...damage) => {
+    const { texts, smudges } = await read(await print({ damage }));
+    expect(texts).toEqual(expect.arrayContaining(["TORINO - UDINESE", "1X2 1 1,29", "LECCE - PARMA", "1X2 2 4,50"]));
+    expect(smudges).toEqual([]);
+});
+
+test("a steep slash is not taken for a 1", async () => {
+    const { cells } = await read(await print({ language: "en", oddsFormat: "fraction", font: "arimo" }));
+    expect(cells.filter(({ doubtful }) => !doubtful).map(({ text }) => text)).toEqual(
+        expect.arrayContaining(["2/7", "7/2"]),
+    );
+});
+
+test("a price whose last digit is blurred is in doubt", async () => {
+    const { cells } = await read(await print({ blur: { row: 0, part: "odds", share: 0.3 } }));
+    expect(cells.filter(({ text }) => /^[14],/.test(text)).map(({ doubtful }) => doubtful)).toEqual([true, false]);
+});
+
+test("a row melted into a cloud leaves a smudge where it stood", async () => {
+    const { cells, smudges } = await read(await print({ blur: { row: 1, strength: 0.55 }, damage: ["noise"] }));
+    const topOf = (text) => cells.find((cell) => cell.text === text).box.y;
+    expect(smudges).not.toEqual([]);
+    expect(smudges.filter(({ y }) => y < topOf("1,29") || y > topOf("Puntata"))).toEqual([]);
+});
+
+test("a small slip is found on a large screen", async () => {
+    const input = await sharp(await print({ layout: "shareCard" }))
+        .resize(400)
+        .toBuffer();
+    const desktop = sharp({ create: { width: 2560, height: 1440, channels: 4, background: "#dde" } });
+    const { texts } = await read(
+        await desktop
+            .composite([{ input, gravity: "east" }])
+            .png()
+            .toBuffer(),
+    );
+    expect(texts.join("\n")).toMatch(/Udinese\n1X2: ?1 1\.29\n.*Parma\n1X2: ?2 4\.50/);
+});
+
+test("a HEIC photo is read", async () => {
+    const { texts } = await read(await readFile(new URL("./slip.heic", import.meta.url)));
+    expect(texts).toContain("Quota totale 4,48");
+});
