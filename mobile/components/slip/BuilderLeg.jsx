@@ -1,0 +1,47 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { colors, radius, spacing } from "@/assets/themes/theme";
+import { Badge, Row, Text } from "@/components/base";
+import { useFormat } from "@/hooks/useFormat";
+import MatchLine from "./MatchLine";
+import SelectionRow from "./SelectionRow";
+
+/** Selections on one match that share a price. `alone` is for a slip that is nothing else, and says so itself. */
+export default function BuilderLeg({ leg, alone, showMatch, onPress, style }) {
+    const { t } = useTranslation("slips");
+    const format = useFormat();
+
+    return (
+        <View style={[styles.leg, !alone && styles.boxed, style]}>
+            {!alone && (
+                <Row wrap gap="xs">
+                    <Badge icon="link-variant" label={t("types.builder")} />
+                    {leg.banker && <Badge icon="pin" tone="primary" label={t("row.banker")} />}
+                    <Text variant="mono" tone="muted" align="right" style={styles.odds}>
+                        {format.odds(leg.odds)}
+                    </Text>
+                </Row>
+            )}
+            {showMatch && <MatchLine selection={leg.selections[0]} />}
+            {leg.selections.map((selection, index) => (
+                <SelectionRow
+                    key={selection.id ?? index}
+                    selection={{ ...selection, odds: null, banker: false }}
+                    showMatch={false}
+                    onPress={onPress}
+                />
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    leg: { gap: spacing.xxs },
+    boxed: {
+        marginVertical: spacing.xxs,
+        padding: spacing.sm,
+        borderRadius: radius.field,
+        backgroundColor: colors.glass,
+    },
+    odds: { flexGrow: 1 },
+});

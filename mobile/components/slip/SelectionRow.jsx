@@ -1,0 +1,125 @@
+import { progressOf, selectionLabel } from "@novanta/rules/markets/labels.js";
+import { needLabel } from "@novanta/rules/markets/needs.js";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Animated from "react-native-reanimated";
+import { alpha, colors, radius, sizes, spacing } from "@/assets/themes/theme";
+import { Badge, Bar, Icon, Row, Text, Touchable } from "@/components/base";
+import { useFormat } from "@/hooks/useFormat";
+import { capitalize } from "@/utils/format";
+import { STATE_LOOKS, isPlaying } from "./describe";
+import MatchLine from "./MatchLine";
+import { useWinMoment } from "./useWinMoment";
+
+const ICON_SIZE = 22;
+
+function noteOf(selection, framed, { t, language }) {
+    const { result, manualResult, state } = selection;
+    const parts = [
+        framed && t("row.deciding"),
+        (state === "void" || result === "half_won") && t(`states.${result ?? state}`),
+        manualResult && t("row.manual"),
+        needLabel(selection, language),
+    ];
+    return capitalize(parts.filter(Boolean).join(" · "));
+}
+
+/** The live count if there is one, else the odds. `withOdds` keeps the odds under the count. */
+function Figures({ progress, odds, withOdds, tone, children }) {
+    const format = useFormat();
+    const price = odds == null ? null : format.odds(odds);
+    return (
+        <View style={styles.figures}>
+            <Text variant="mono" tone={tone}>
+                {progress?.text ?? price}
+            </Text>
+            {withOdds && progress && price ? (
+                <Text variant="monoSmall" tone="muted">
+                    {price}
+                </Text>
+            ) : null}
+            {children}
+        </View>
+    );
+}
+
+/** A selection with its state, its live value and what it still needs. One that decides the slip now is framed. */
+export default function SelectionRow({ selection, showMatch = true, withOdds = false, onPress, style }) {
+    const { t, i18n } = useTranslation("slips");
+    const { language } = i18n;
+    const { state = "pending", deciding, banker, odds } = selection;
+    const { glow, pop } = useWinMoment(state === "won");
+    const framed = Boolean(deciding) && isPlaying(selection);
+    const look = STATE_LOOKS[state];
+    const chasing = framed && state !== "live_winning";
+    const tone = chasing ? "attention" : look.tone;
+    const progress = progressOf(selection, language);
+    const note = noteOf(selection, framed, { t, language });
+    const Container = onPress ? Touchable : View;
+
+    return (
+        <Container onPress={onPress && (() => onPress(selection))} style={[styles.row, framed && styles.framed, style]}>
+            <Animated.View style={[StyleSheet.absoluteFill, styles.glow, glow]} />
+            <Row>
+                <Animated.View style={pop}>
+                    <Icon
+                        name={chasing ? "lightning-bolt" : look.icon}
+                        size={ICON_SIZE}
+                        tone={tone}
+                        label={t(`states.${state}`)}
+                    />
+                </Animated.View>
+                <View style={styles.names}>
+                    <Row wrap gap="xs">
+                        <Text variant="strong" tone={state === "void" ? "muted" : "text"} style={styles.shrink}>
+                            {selectionLabel(selection, language)}
+                        </Text>
+                        {banker ? <Badge icon="pin" tone="primary" label={t("row.banker")} /> : null}
+                    </Row>
+                    {showMatch && <MatchLine selection={selection} />}
+                    {note && !framed ? (
+                        <Text variant="label" tone={selection.waiting ? "info" : tone}>
+                            {note}
+                        </Text>
+                    ) : null}
+                </View>
+                <Figures {...{ progress, odds, withOdds, tone }}>
+                    {deciding && !framed ? (
+                        <Text variant="tiny" tone="attention">
+                            {t("row.deciding")}
+                        </Text>
+                    ) : null}
+                </Figures>
+            </Row>
+            {framed && progress?.share != null && <Bar value={progress.share} max={1} tone={tone} />}
+            {framed && (
+                <Text variant="label" tone="attention">
+                    {note}
+                </Text>
+            )}
+        </Container>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {
+        justifyContent: "center",
+        gap: spacing.xs + spacing.xxs,
+        minHeight: sizes.target,
+        marginHorizontal: -spacing.xs,
+        padding: spacing.xs,
+        borderRadius: radius.tile,
+    },
+    framed: {
+        marginHorizontal: 0,
+        marginVertical: spacing.xxs,
+        padding: spacing.sm,
+        borderWidth: 1,
+        borderColor: alpha(colors.attention, 0.5),
+        backgroundColor: alpha(colors.attention, 0.1),
+    },
+    glow: { borderRadius: radius.tile, backgroundColor: alpha(colors.won, 0.22), pointerEvents: "none" },
+    names: { flex: 1 },
+    shrink: { flexShrink: 1 },
+    figures: { alignItems: "flex-end" },
+});

@@ -1,0 +1,65 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "@/assets/themes/theme";
+import { Row, Text } from "@/components/base";
+import { useFormat } from "@/hooks/useFormat";
+import { slipTitle } from "./describe";
+import ProgressRing from "./ProgressRing";
+import StatusBadge from "./StatusBadge";
+
+function termsOf(slip, { t, format }) {
+    if (slip.stake == null) return t("card.selections", { count: slip.selections.length });
+    const stake = format.money(slip.stake, slip.currency);
+    return t(slip.freeBet ? "card.freeTerms" : "card.terms", { stake, odds: format.odds(slip.totalOdds) });
+}
+
+function figureOf(slip, { t, format }) {
+    const { stake, status, type, currency, profit } = slip;
+    if (stake == null) return { value: format.odds(slip.totalOdds), label: t("card.odds"), tone: "primary" };
+    if (status === "open") {
+        const label = t(type === "system" ? "card.atBest" : "card.potential");
+        return { value: format.money(slip.potentialReturn, currency), label, tone: "primary" };
+    }
+    const value = format.money(slip.returnAmount, currency);
+    return { value, label: t("card.returned"), tone: profit > 0 ? "won" : "muted" };
+}
+
+/** The ring, the kind of slip with its status, and what it pays. A slip with no `stake` shows its odds instead. */
+export default function SlipHeading({ slip, title, badge = <StatusBadge slip={slip} />, note, style }) {
+    const { t } = useTranslation("slips");
+    const format = useFormat();
+    const figure = figureOf(slip, { t, format });
+
+    return (
+        <Row style={style}>
+            <ProgressRing slip={slip} style={styles.ring} />
+            <View style={styles.names}>
+                <Row wrap style={styles.title}>
+                    <Text variant="subheading" style={styles.shrink}>
+                        {title ?? slipTitle(slip, t)}
+                    </Text>
+                    {badge}
+                </Row>
+                <Text variant="small" tone="muted">
+                    {note ?? termsOf(slip, { t, format })}
+                </Text>
+            </View>
+            <View style={styles.figure}>
+                <Text variant={figure.value.length > 9 ? "strong" : "figure"} tone={figure.tone} align="right">
+                    {figure.value}
+                </Text>
+                <Text variant="small" tone="muted" align="right">
+                    {figure.label}
+                </Text>
+            </View>
+        </Row>
+    );
+}
+
+const styles = StyleSheet.create({
+    ring: { marginRight: spacing.xxs },
+    names: { flex: 1, gap: spacing.xxs },
+    title: { rowGap: 0 },
+    shrink: { flexShrink: 1 },
+    figure: { maxWidth: "42%" },
+});

@@ -1,0 +1,47 @@
+import { useInfiniteQuery } from "@tanstack/react-query";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { spacing } from "@/assets/themes/theme";
+import { SignInPrompt, Tabs } from "@/components/base";
+import Page from "@/components/navigation/Page";
+import { useAccount } from "@/context/account";
+import { slipsQuery } from "@/interfaces/routes/slips";
+import NewSlipButton from "./NewSlipButton";
+import OpenSlips from "./OpenSlips";
+import SettledSlips from "./SettledSlips";
+
+function OwnSlips() {
+    const { t } = useTranslation("slips");
+    const [tab, setTab] = useState("open");
+    const open = useInfiniteQuery(slipsQuery({ status: "open" }));
+    const count = open.data?.pages[0].openCount;
+    const tabs = [
+        { key: "open", label: count ? `${t("lists.open")} · ${count}` : t("lists.open") },
+        { key: "settled", label: t("lists.settled") },
+    ];
+
+    return (
+        <Page
+            title={t("tabs.Slips")}
+            header={<Tabs tabs={tabs} value={tab} onChange={setTab} style={styles.tabs} />}
+            floating={<NewSlipButton />}
+            scroll={false}
+        >
+            {tab === "open" ? <OpenSlips query={open} /> : <SettledSlips />}
+        </Page>
+    );
+}
+
+export default function SlipsScreen() {
+    const { t } = useTranslation("slips");
+    const { signedIn } = useAccount();
+    if (signedIn) return <OwnSlips />;
+    return (
+        <Page title={t("tabs.Slips")}>
+            <SignInPrompt icon="receipt-text-outline" title={t("empty.guest")} />
+        </Page>
+    );
+}
+
+const styles = StyleSheet.create({ tabs: { marginBottom: spacing.xs } });

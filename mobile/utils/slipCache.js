@@ -1,0 +1,100 @@
+import { MOST_IDS, SLIPS_KEY, readSlips } from "@/interfaces/routes/slips";
+import { socket } from "./socket";
+
+const ALL = { queryKey: SLIPS_KEY };
+
+const byId = (items) => new Map(items.map((item) => [item.id, item]));
+
+/** The slips in a query's data. */
+export function slipsIn(data) {
+    if (data?.pages) return data.pages.flatMap(slipsIn);
+    return data?.selections ? [data] : (data?.items ?? []);
+}
+
+function mapSlips(data, change) {
+    if (data.pages) return { ...data, pages: data.pages.map((page) => mapSlips(page, change)) };
+    return data.items ? { ...data, items: data.items.map(change) } : change(data);
+}
+
+/** A query that holds none of the slips keeps its "updated" time. */
+function changeSlips(client, applies, change) {
+    client.setQueriesData(ALL, (data) =>
+        slipsIn(data).some(applies) ? mapSlips(data, (slip) => (applies(slip) ? change(slip) : slip)) : undefined,
+    );
+}
+
+/** The newest copy of a slip that any list holds, as a query's initial data. */
+export function cachedSlip(client, id) {
+    const copies = client
+        .getQueryCache()
+        .findAll(ALL)
+        .map(({ state }) => ({
+            initialData: slipsIn(state.data).find((slip) => slip.id === id),
+            initialDataUpdatedAt: state.dataUpdatedAt,
+        }));
+    return copies.filter((copy) => copy.initialData).sort((a, b) => b.initialDataUpdatedAt - a.initialDataUpdatedAt)[0];
+}
+
+export function storeSlips(client, slips) {
+    const fresh = byId(slips);
+    changeSlips(
+        client,
+        ({ id }) => fresh.has(id),
+        ({ id }) => fresh.get(id),
+    );
+}
+
+function storeMatches(client, matches) {
+    const fresh = byId(matches);
+    const isBehind = ({ match }) => fresh.get(match?.id)?.version > match?.version;
+    const catchUp = (row) => (isBehind(row) ? { ...row, match: fresh.get(row.match.id) } : row);
+    changeSlips(
+        client,
+        ({ selections }) => selections.some(isBehind),
+        (slip) => ({ ...slip, selections: slip.selections.map(catchUp) }),
+    );
+}
+
+// A read already under way may have been answered before the change, so it starts again.
+async function rereadAll(client) {
+    await client.cancelQueries(ALL);
+    await client.invalidateQueries(ALL);
+}
+
+/** What decides which lists a slip belongs in. */
+const placeOf = (slip) => slip && [slip.status, ...slip.selections.map(({ matchId }) => matchId)].join();
+
+async function reread(client, ids) {
+    if (ids.includes(null) || ids.length > MOST_IDS || client.isFetching(ALL)) return rereadAll(client);
+    const slips = await readSlips(ids);
+    const fresh = byId(slips);
+    const moved = ids.some((id) => placeOf(fresh.get(id)) !== placeOf(cachedSlip(client, id)?.initialData));
+    storeSlips(client, slips);
+    if (moved) await rereadAll(client);
+}
+
+/** Keeps the cached slips and their matches in step with the socket, until the returned function is called. */
+export function followSlips(client) {
+    const waiting = new Set();
+    let reading = false;
+
+    // One read at a time, so that an older answer never lands on a newer one. No ids means all of them.
+    async function onSlips({ ids }) {
+        (ids ?? [null]).forEach((id) => waiting.add(id));
+        if (reading) return;
+        reading = true;
+        while (waiting.size > 0) {
+            const batch = [...waiting];
+            waiting.clear();
+            await reread(client, batch).catch(() => rereadAll(client));
+        }
+        reading = false;
+    }
+    const onMatches = (matches) => storeMatches(client, matches);
+
+    socket.on("slips", onSlips).on("matches", onMatches);
+    return () => {
+        waiting.clear();
+        socket.off("slips", onSlips).off("matches", onMatches);
+    };
+}
