@@ -4,6 +4,8 @@ import { press, renderScreen } from "./support/render";
 import { offline } from "./support/routes";
 import { sampleProfile } from "./support/samples";
 
+jest.mock("expo-crypto", () => ({ randomUUID: () => crypto.randomUUID() }));
+
 const { createdAt, usage } = sampleProfile({ premium: false });
 const question = { id: "q1", role: "user", text: "how are inter doing", createdAt };
 const row = { note: "Serie A", value: "1.8", share: 1 };
@@ -71,7 +73,7 @@ it("sends a failed question again unchanged", async () => {
     await screen.findByText(reply.text);
 
     const [first, second] = calls.filter(({ route }) => route === "POST /assistant").map(({ body }) => body);
-    expect(first).toMatchObject({ text: question.text, language: "en" });
+    expect(first).toMatchObject({ id: expect.any(String), text: question.text, language: "en" });
     expect(second).toEqual(first);
 });
 

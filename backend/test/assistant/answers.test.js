@@ -112,6 +112,27 @@ describe("a conversation", () => {
         expect((await converse("percentuale gg", "roma")).text).toContain("1 su 6 partite della Roma");
     });
 
+    it("offers its best guesses when it knows only the name", async () => {
+        const { choices, ...reply } = await converse("l'inter zoppica?");
+        expect(reply).toMatchObject({ kind: "clarification", left: 15 });
+        expect(choices.map(({ text }) => text)).toEqual([
+            "Come sta l'Inter?",
+            "Over 2,5 dell'Inter",
+            "Quando gioca l'Inter?",
+        ]);
+    });
+
+    it.each([
+        "is inter v roma a thriller",
+        "chi sgobba di più nel milan",
+        "is sartori knackered",
+        "partita scoppiettante stasera?",
+    ])("answers each guess that it offers for %s", async (question) => {
+        const { choices } = await converse(question);
+        expect(choices).not.toEqual([]);
+        for (const { text } of choices) expect(await converse(text)).toMatchObject({ kind: "answer" });
+    });
+
     it("offers namesakes to choose from", async () => {
         const user = await api.signIn();
         const { body } = await user.post("/assistant", { text: "quanti gol ha fatto ferri?" });

@@ -24,7 +24,7 @@ const PLAYERS = `Mauro Icardi, Paulo Dybala, Gonzalo Higuaín, Dries Mertens, Lo
     Kevin De Bruyne, Gianluigi Donnarumma, Radja Nainggolan, Andrea Belotti, Edin Džeko, Robert Lewandowski,
     Sergej Milinković-Savić, Alejandro Gómez, Fabio Quagliarella, David Silva, André Silva, Harry Kane, Mohamed Salah,
     Sergio Agüero, Granit Xhaka, David de Gea, Jamie Vardy, Romelu Lukaku, Jordan Lukaku, Neymar, Virgil van Dijk,
-    Pierre-Emerick Aubameyang, Roberto Firmino, N'Golo Kanté, Marek Hamšík, Paul Pogba, Mesut Özil, Dele Alli,
+    Pierre-Emerick Aubameyang, Roberto Firmino, N'Golo Kanté, Giovanni Simeone, Marek Hamšík, Paul Pogba, Mesut Özil, Dele Alli,
     Alexandre Lacazette, Leroy Sané, Lionel Messi, Ciro Immobile, Federico Chiesa,
     Daniele De Rossi, Kevin Lasagna, Son Heung-Min, Raheem Sterling, Ashley Young, Eden Hazard, Shane Long,
     Joshua King, Emre Can, Danny Rose, Cengiz Ünder, Andrea Consigli, Christian Maggio, Diego Costa, Dušan Basta`;

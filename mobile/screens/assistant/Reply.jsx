@@ -37,7 +37,7 @@ export default function Reply({ reply, onAsk, style }) {
                 <Row wrap style={styles.choices}>
                     {choices.map(({ id, label, text }) => (
                         <Chip
-                            key={id}
+                            key={id ?? label}
                             label={label}
                             disabled={!onAsk}
                             onPress={() => onAsk(text, id)}

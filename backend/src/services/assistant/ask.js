@@ -36,7 +36,9 @@ export async function ask(ctx, user, request) {
     const question = await weighNamesakes(ctx, understand(text, { gazetteer, today, language, previous, choice }));
     const usage = await (needsCare(question) ? usageOf : requireQuestion)(ctx, user);
     const reply = await replyTo({ ctx, user, usage, today, text, question, say: WORDING[question.language] });
-    const understood = question.boundary ? null : { ...question, awaitsName: reply.kind === "clarification" };
+    const understood = question.boundary
+        ? null
+        : { ...question, awaitsName: reply.kind === "clarification" && !question.isGuess };
     try {
         return (await settle(ctx, user, usage, { id, text, reply, understood })) ?? ask(ctx, user, request);
     } catch (error) {

@@ -58,7 +58,7 @@ const reply = z.object({
     cards: z.array(card),
     basis: text.nullable().describe("The sample and the period, in words"),
     link,
-    choices: z.array(z.object({ id: text, label: text, text })),
+    choices: z.array(z.object({ id: text.optional(), label: text, text })),
     lock: z.object({ reason: text, resetsAt: instant.optional() }).nullable(),
 });
 

@@ -33,6 +33,18 @@ const ANSWERS = {
 
 export const INTENTS = [...Object.keys(ANSWERS), "out_of_scope"];
 
+function guessesAt({ suggestions: suggest }, question) {
+    const [[player], [home, away]] = [question.players, question.teams].map((names) =>
+        names.map(({ options }) => options[0]),
+    );
+    if (question.intent.startsWith("top_")) return [suggest.shooters(home), suggest.scorers(home)];
+    if (player) return [suggest.player(player)];
+    if (away) return [suggest.reading, suggest.score, suggest.meetings].map((write) => write({ home, away }));
+    return home
+        ? [suggest.form(home), suggest.overs(home), suggest.next(home)]
+        : [suggest.fixtures(), suggest.signal()];
+}
+
 async function write(turn) {
     const { say, question } = turn;
     const { intent, boundary, teams, players, leagues, referees } = question;
@@ -43,6 +55,13 @@ async function write(turn) {
     if (unknown) return missing(turn, "name", unknown.typed);
     const ambiguous = [...players, ...teams, ...referees].find(({ options }) => options.length > 1);
     if (ambiguous) return offerChoices(turn, ambiguous);
+
+    if (question.isGuess) {
+        return clarify(
+            say.unsure,
+            guessesAt(say, question).map((text) => ({ label: text, text })),
+        );
+    }
 
     const { write: writeAnswer, teams: needed = 0, orLeague, seasonal } = ANSWERS[intent];
     if (teams.length < needed && !(orLeague && leagues.length > 0))

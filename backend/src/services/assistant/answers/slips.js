@@ -82,13 +82,13 @@ function describeSettled(turn, slips, opening) {
 }
 
 export async function answerSlips(turn) {
-    const { ctx, user, say, today, question } = turn;
+    const { ctx, user, say, question } = turn;
     const { period } = question;
     const teamIds = idsOf(question.teams);
     const isOnTeams = ({ selections }) =>
         !teamIds.length ||
         selections.some(({ match }) => teamIds.includes(match?.homeId) || teamIds.includes(match?.awayId));
-    const looksBack = mentions(question, "balance") || period?.to < today;
+    const looksBack = mentions(question, "balance") || question.isPast;
 
     if (!looksBack) {
         const { items, openCount } = await listSlips(ctx, user.id, { status: "open", limit: READ_SLIPS });

@@ -1,4 +1,4 @@
-import { TEAM_METRICS, teamMetric } from "@novanta/rules/stats/team-metrics.js";
+import { teamMetric } from "@novanta/rules/stats/team-metrics.js";
 import { describeSide, sidesBefore } from "../../analysis/comparison.js";
 import { isOpen, openMetrics } from "../../analysis/entitlements.js";
 import { readingOf } from "../../analysis/reading.js";
@@ -116,7 +116,13 @@ export async function answerReading(turn) {
     if (!reading) return missing(turn, "figures", say.fixture({ home: sides[0].team, away: sides[1].team }));
     if (!canOpen(usage, match)) return locked(turn, "matchAnalysis");
 
-    const lead = comparedRows(turn, sides, [{ key: reading.metric, ...TEAM_METRICS[reading.metric] }]);
+    const rowsOf = (...shown) =>
+        comparedRows(
+            turn,
+            sides,
+            shown.map((key) => ({ key, ...teamMetric(key) })),
+        );
+    const [lead, goals] = [rowsOf(reading.metric), rowsOf("goals_for", "goals_against")];
     const asked = comparedRows(
         turn,
         sides,
@@ -135,7 +141,7 @@ export async function answerReading(turn) {
     return answer([sentences.filter(Boolean).join("\n\n")], {
         emphasis: match.id && say.fixture(match),
         citations: [
-            ...[...asked, ...lead].flatMap(({ label, kind, figure }) => citeFigure(say, label, kind, figure)),
+            ...[...asked, ...lead, ...goals].flatMap(({ label, kind, figure }) => citeFigure(say, label, kind, figure)),
             ...sides.map(({ team, form, formPoints }) =>
                 cite(`${team.name}: ${say.labels.points}`, formPoints, { sample: form.length }),
             ),

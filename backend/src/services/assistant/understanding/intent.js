@@ -23,11 +23,12 @@ function cluesOf(question) {
 }
 
 /** One match as it stands or ended: "quanto sta l'Inter?", "how's the Spurs game going?". */
-function asksForScore({ has, team, pair, player, period, counts, habitual, market, onTopic }) {
-    if (habitual || market.order || !onTopic || has("signal", "likely", "table")) return false;
+function asksForScore({ has, team, pair, player, period, isPast, counts, habitual, market, onTopic }) {
+    if (habitual || (market.order && !has("now")) || !onTopic || has("signal", "likely", "table")) return false;
     if (has("reading") && !has("now")) return false;
     if (player) return false;
     if (has("form", "lately") && !period && !has("now")) return false;
+    if (team && isPast && !has("form", "fixtures")) return true;
     if (has("score", "realTime")) return !counts || has("now", "who", "lastMatch") || Boolean(period) || pair;
     if (has("now") && !has("form") && (has("fixtures", "matchNoun") || pair)) return true;
     return has("howIs") && !has("lately", "form") && (pair || has("now", "matchNoun") || (team && Boolean(period)));
@@ -121,6 +122,7 @@ function asksAboutPlayer({ has, player, players, market, strayWords }) {
     if (!player) return false;
     if (market.stat || market.last || has("form", "statistics", "goalTiming")) return true;
     if (has("howIs", "lately", "howMany") && !players[0].doubtful) return strayWords <= 2;
+    if (players[0].doubtful && has("matchNoun", "signal")) return false;
     return strayWords === 0 && (has("howIs") || !has("fixtures", "kickOff"));
 }
 

@@ -3,7 +3,9 @@ import { RANK } from "./gazetteer.js";
 import { EVERYDAY_LEXICON, FOOTBALL_LEXICON, LEXICON } from "./lexicon.js";
 
 const LONGEST_NAME = 6;
-const BEFORE_NO_NAME = /^(a|an|which|what|how|very|so|too|that|this|my|your|un|una|che|piu|quanti|cartellini|\d.*)$/;
+const BEFORE_NO_NAME =
+    /^(a|an|which|what|how|very|so|too|that|this|my|your|un|una|che|chi|piu|quanti|cartellini|\d.*)$/;
+const AUXILIARY = /^(are|do|did|have|will|can)$/;
 const ARTICLE = /^(the|in|il|lo|la|le|i|del|della|dei|al|alla)$/;
 /** Each is one club's name abroad, and also a fixture. */
 const TWO_CLUBS = ["inter milan", "lazio roma", "juventus torino"];
@@ -20,7 +22,7 @@ function readsAsName(tokens, at, phrases) {
     const [before, after] = [tokens[at - 1]?.word ?? "", tokens[at + 1]?.word];
     if (entity.kind === "team" && before === "the" && word.endsWith("s")) return true;
     if (!EVERYDAY_LEXICON.has(word)) return capital && !respelt && rank <= RANK.surname;
-    if (capital) return true;
+    if (capital || (entity.kind === "team" && AUXILIARY.test(before))) return true;
     if (after === "one" || (isSmallTalk(after) && !phrases.has(after))) return false;
     return !BEFORE_NO_NAME.test(before) && !(isPerson(entity) && ARTICLE.test(before));
 }
@@ -29,7 +31,7 @@ function longestAt(tokens, at, phrases) {
     for (let length = Math.min(LONGEST_NAME, tokens.length - at); length > 0; length--) {
         const words = tokens.slice(at, at + length).map(({ word }) => word);
         const found = phrases.get(words.join(" "));
-        if (!found) continue;
+        if (!found || (found.rank === RANK.firstName && tokens[at].respelt)) continue;
         if (length === 1 && LEXICON.has(words[0]) && !readsAsName(tokens, at, phrases)) continue;
         if (length > 1 && isPerson(found.entities[0]) && words.every((word) => FOOTBALL_LEXICON.has(word))) continue;
         return { from: at, to: at + length, ...found };

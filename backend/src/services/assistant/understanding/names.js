@@ -6,11 +6,14 @@ export function narrowed(name, fits) {
     return options.length > 0 ? { ...name, options } : name;
 }
 
-/** In "nevica a Torino per la Juve?" Torino is the town, not the opponent. */
-export function withoutTowns(mentions, tokens) {
-    const opensFixture = ({ to }, at) => mentions[at + 1]?.from === to || tokens[to]?.word === "vs";
-    const isTown = (mention, at) =>
-        mention.kind === "team" && /^(a|ad|in)$/.test(tokens[mention.from - 1]?.word) && !opensFixture(mention, at);
+/** Torino is the town, not the opponent, in "i bianconeri di Torino" and in "nevica a Torino per la Juve?". */
+export function withoutTowns(mentions, tokens, isAboutWeather) {
+    function isTown({ kind, from, to }, at) {
+        const before = kind === "team" && tokens[from - 1]?.word;
+        if (before === "di") return mentions[at - 1]?.kind === "team" && mentions[at - 1].to === from - 1;
+        const opensFixture = mentions[at + 1]?.from === to || tokens[to]?.word === "vs";
+        return isAboutWeather && ["a", "ad", "in"].includes(before) && !opensFixture;
+    }
     const rest = mentions.filter((mention, at) => !isTown(mention, at));
     return rest.some(({ kind }) => kind === "team") ? rest : mentions;
 }

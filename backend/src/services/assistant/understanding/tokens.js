@@ -37,7 +37,7 @@ function inContext({ word, typed }, before = "", after = "") {
     const sign = word === "plus" ? typed : word;
     if (sign !== "un" && Object.hasOwn(LINE_PICKS, sign) && /^\d+\.\d/.test(after) && !/^\d/.test(before))
         return LINE_PICKS[sign];
-    if (word === "messi" && /^(siamo|siete|sono)$/.test(before)) return "messo";
+    if (word === "messi" && /^(siamo|siete|sono)$/.test(before)) return "messe";
     if (word === "sei" && !TAKES_NUMBER.test(before)) return word;
     return NUMBER_WORDS.get(word) ?? word;
 }

@@ -1,6 +1,7 @@
 import { withoutSmallTalk } from "./clauses.js";
 import { careConcepts, nameHints, readConcepts } from "./concepts.js";
 import { followUp } from "./follow-up.js";
+import { guessedIntent, isByDefault } from "./guesses.js";
 import { intentOf } from "./intent.js";
 import { FOOTBALL_LEXICON, languageOf } from "./lexicon.js";
 import { readMarket } from "./market.js";
@@ -18,7 +19,8 @@ function read(text, tokens, mentions, today) {
     const words = withPlaceholders(tokens, mentions);
     const { concepts, sentence } = readConcepts(words);
     const has = (...wanted) => wanted.some((concept) => concepts.has(concept));
-    const names = groupNames(has("weather") ? withoutTowns(mentions, tokens) : mentions, text);
+    const names = groupNames(withoutTowns(mentions, tokens, has("weather")), text);
+    const period = readPeriod(words, today, has("score", "lastMatch"));
     if (isAtOwnGround(names)) concepts.add("home");
     return {
         has,
@@ -26,7 +28,8 @@ function read(text, tokens, mentions, today) {
         concepts: [...concepts],
         ...names,
         market: readMarket(sentence, has),
-        period: readPeriod(words, today, has("score", "lastMatch")),
+        period,
+        isPast: period?.to < today,
         strayWords: words.filter(isStray).length,
     };
 }
@@ -34,6 +37,7 @@ function read(text, tokens, mentions, today) {
 /**
  * What a question asks: `{ language, intent, boundary, teams, players, leagues, referees, stadiums, market, period,
  * concepts }`. Each name holds the `options` that it can mean; an option without an id is one we have no data for.
+ * With `isGuess`, the user is asked what was meant before anything is answered.
  * `previous` is this function's result for the question before, and `language` is used when the words do not tell.
  * `choice` is the id of the option that the user picked for an ambiguous name.
  */
@@ -51,11 +55,13 @@ export function understand(text, { gazetteer, today, language, previous, choice 
         question.intent = intentOf(question);
         if (previous) question = followUp(question, previous);
     }
-    const { has, words, strayWords, intent, ...parts } = question;
+    const guess = boundary || question.intent ? undefined : guessedIntent(question);
+    const { has, words, strayWords, intent = guess, ...parts } = question;
     return {
         ...parts,
         language: languageOf([...words, ...wordsOf(typed.filter((token) => !tokens.includes(token)))], language),
         intent: intent ?? "out_of_scope",
+        isGuess: Boolean(guess) || isByDefault(question),
         boundary: intent ? null : (boundary ?? smallTalkOf(question)),
     };
 }

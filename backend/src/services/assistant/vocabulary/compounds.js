@@ -24,7 +24,7 @@ export const COMPOUNDS = {
     form: { it: `in ripresa, fuori forma, (serie|striscia) (positiva|negativa|aperta), si e ripresa` },
     goalTiming: {
         it: `(prima|dopo|a ridosso) (dell|l) intervallo, (fine|inizio|finale|avvio) [del|di|della] (primo tempo|secondo tempo|ripresa)`,
-        en: `(before|after|around) (half time|halftime|ht|the break|the interval), (start|end) of [the] (first|second) half, (first|last|final|opening) half hour`,
+        en: `(just before|just after|around) (half time|halftime|ht|the break|the interval), (start|end) of [the] (first|second) half, (first|last|final|opening) half hour`,
     },
     untrackedMarket: {
         it: `risultat(o|i) esatt(o|i), parziale finale, pari [o] dispari, prim(o|i) marcator(e|i), gol attesi, fuori gioco,
@@ -35,13 +35,13 @@ export const COMPOUNDS = {
     },
     bothHalves: { it: `(entrambi i|tutti e 2 i|ambo i|nei 2) tempi, ogni tempo`, en: `both halves, (each|every) half` },
     firstHalf: {
-        it: `(primo|1|1o) tempo, primi tempi, prima frazione, primi 45 [minuti], (all|entro l) intervallo, 1t, pt, 1 t`,
-        en: `(first|1st|opening) (half|halves), first 45, half time, halftime, at the break, fh, fhg`,
+        it: `(primo|1|1o) tempo, primi tempi, prima frazione, primi 45 [minuti], (all|entro l) intervallo, 1t, pt, 1 t, al riposo`,
+        en: `(first|1st|opening) (half|halves), first 45, half time, halftime, at the break, fh, fhg, before (the break|half time|halftime)`,
         any: `1h, ht`,
     },
     secondHalf: {
         it: `(secondo|2|2o) tempo, secondi tempi, seconda frazione, ripresa, 2t, 2 t`,
-        en: `(second|2nd) (half|halves), shg`,
+        en: `(second|2nd) (half|halves), shg, after (the break|the interval)`,
         any: `2h`,
     },
     noBtts: { any: `no (gol|goal|gg|btts), nogol, nogoal, ng, btts no`, en: `both teams (not to|to not|dont) score` },
@@ -56,13 +56,13 @@ export const COMPOUNDS = {
     },
     cleanSheet: {
         it: `(porta|porte|rete|reti) (inviolat(a|e)|imbattuta|chiusa), senza (subire|prendere|incassare) [gol|goal|reti],
-            non [ha|hanno] (subisce|subiscono|subito|prende|prendono|preso) (gol|goal|reti), inviolata`,
-        en: `shutout(|s), shut outs, without conceding, to nil`,
+            non [ha|hanno] (subisce|subiscono|subito|prende|prendono|preso) (gol|goal|reti), inviolata, non (prende|subisce) mai [gol]`,
+        en: `shutout(|s), shut outs, without conceding, to nil, never concede(|s)`,
         any: `clean sheet(|s), cleansheet(|s)`,
     },
     blank: {
-        it: `a secco, senza (segnare|fare gol), non [ha|hanno] (segna|segnano|segnato), non riesce a segnare`,
-        en: `fail(|s|ed|ing) to score, without scoring, (not|dont|didnt|doesnt) scor(e|ed), blank(|s|ed), fts`,
+        it: `a secco, senza (segnare|fare gol), non [ha|hanno] (segna|segnano|segnato), non riesce a segnare, non segna(|no) mai`,
+        en: `fail(|s|ed|ing) to score, without scoring, (not|dont|didnt|doesnt) scor(e|ed), blank(|s|ed), fts, get shut out`,
     },
     shotsOnTarget: {
         it: `(in|nella|verso la) porta, (nello|lo) specchio [della porta], (centra|inquadra)(|no) [di] [piu] [spesso] la porta`,

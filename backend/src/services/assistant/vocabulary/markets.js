@@ -5,11 +5,15 @@ export const MARKET_WORDS = {
         it: `overone, overini, (tanti|molti|ricche di|piene di) (gol|goal), goleada`,
         en: `high scoring, goal fest, goalfest, (lots|loads|plenty) of goals`,
     },
-    under: { any: `under, unders`, it: `underone, pochi (gol|goal)`, en: `low scoring, few goals` },
+    under: {
+        any: `under, unders`,
+        it: `underone, pochi (gol|goal), noios(a|e), 0 0, zero a zero`,
+        en: `low scoring, few goals, dull, boring, goalless, cagey, 0 0`,
+    },
     goals: {
         any: `goal`,
         it: `gol, ret(e|i), marcatur(a|e), segn(a|ano|ato|ati|ate|are|ando|era|eranno|i), a segno, prolific(o|a|i|he),
-            realizz(a|ano|ato|ati|ativa|ativo), doppiett(a|e), triplett(a|e), (la|lo) (butta|mette) dentro, timbra(|to)`,
+            realizz(a|ano|ato|ati|ativa|ativo), doppiett(a|e), triplett(a|e), (la|lo) (butta|mette) dentro, timbra(|to), colpisce, buca, gonfia la rete, insacca, bottino`,
         en: `goals, scor(es|ed|ing), (to|they|he|often|ever|usually|teams|sides|players|strikers) score,
             (do|does|will|can|did) ... score, score (the|more|most|a|many|much|least|fewest|per|on average), prolific,
             nett(ed|ing), brace(|s), hat trick(|s), find(|s) the net, bagged, banging (them|em) in, goalscoring, gpg`,
@@ -25,9 +29,9 @@ export const MARKET_WORDS = {
     },
     conceded: {
         it: `sub(isce|iscono|iti|ite|ire|endo), (ha|hanno) subito, incass(a|ano|ato|ati), conce(de|dono|sso|ssi),
-            (prende|prendono|preso) [piu|meno|tanti|molti|pochi] (gol|goal), (gol|goal) [ha|hanno] (presi|preso|prende|prendono)`,
+            (prende|prendono|preso) [piu|meno|tanti|molti|pochi] (gol|goal), (gol|goal) [ha|hanno] (presi|preso|prende|prendono), (becca|beccano|busca|piglia) [tanti|molti|piu|pochi] (gol|goal), colabrodo, perforat(a|e)`,
         en: `conced(e|es|ed|ing), (goals|CORNERS|shots) against END, let(|s|ting) in, ship(|s|ped|ping), leak(|s|y|ed|ing|iest),
-            allow(|s|ed), give(|s) up`,
+            allow(|s|ed), give(|s) up, porous, sieve, breached, let (one|them|many|goals) in`,
     },
     attack: { it: `attacc(o|hi), offensiv(o|a|e)`, en: `attack(|s), offen(c|s)e, attacking` },
     defence: {
@@ -47,10 +51,13 @@ export const MARKET_WORDS = {
         en: `red(|s), sent off, (sending|sendings|send|sends) off(|s), dismissal(|s)`,
     },
     shots: {
-        it: `tir(o|i|a|ano|ato|are|ando|atore|atori), conclusion(e|i), conclude, calcia(|no)`,
-        en: `shot(|s), shoot(|s|ing|er|ers), attempt(|s), efforts`,
+        it: `tir(o|i|a|ano|ato|are|ando|atore|atori), conclusion(e|i), conclude, calcia(|no), ci prova`,
+        en: `shot(|s), shoot(|s|ing|er|ers), attempt(|s), efforts, pulls the trigger, trigger happy`,
     },
-    fouls: { it: `fall(o|i), fallos(o|a|i|e), picchia(|no|tore)`, en: `foul(|s|ed|ing|er|ers)` },
+    fouls: {
+        it: `fall(o|i), fallos(o|a|i|e), picchia(|no|tore), mena(|no)`,
+        en: `foul(|s|ed|ing|er|ers), kicks people`,
+    },
     saves: { it: `parat(a|e), par(a|ano|ato)`, en: `save(s|d), save (count|average|stats|rate), busiest GOALKEEPER` },
     assists: {
         any: `assist`,
@@ -123,7 +130,7 @@ export const MARKET_WORDS = {
     most: {
         any: `top, leader`,
         it: `piu, maggior(e|i|mente), maggior, re (dei|degli|del|dell), regina, primi #, prime #, primat(o|ista)`,
-        en: `most, more, highest, leading, lead(s|ers), leaderboard(|s), rank(|s|ed|ing|ings), biggest, king(|s) of,
+        en: `most, more, highest, leading, lead(s|ers), leaderboard(|s), rank(|s|ed|ing|ings), biggest, king(|s) of (assists|cards|shots|CORNERS),
             (dirt|leak|bus)iest, strictest, harshest, chart(|s), (CORNERS|card|assist|BTTS) king(|s), merchants`,
     },
     best: {
@@ -148,11 +155,11 @@ export const MARKET_WORDS = {
     teamNoun: {
         any: `club, team`,
         it: `squadr(a|e), compagin(e|i), (le|quali|quale) (piu|meno|migliori|peggiori), formazion(e|i) (con|che|piu), dove si (vedono|segna|fanno|battono)`,
-        en: `teams, clubs, side(|s), whose (games|matches), who scores the (fewest|least)`,
+        en: `teams, clubs, side(|s), whose (games|matches), who scores the (fewest|least), travellers`,
     },
     playerNoun: {
-        it: `giocator(e|i), calciator(e|i), tirator(e|i), uom(o|ini), assistman, ammonit(o|i) (di|del|della|in), piu (ammonit|fallos|espuls|cattiv)(o|i)`,
-        en: `player(|s), footballer(|s), shooter(|s), fouler(|s), assister(|s), most (booked|carded) END, (goal|main|biggest) threat, magnet(|s), danger man, talisman`,
+        it: `giocator(e|i), calciator(e|i), tirator(e|i), uom(o|ini), assistman, ammonit(o|i) (di|del|della|in), piu (ammonit|fallos|espuls|cattiv)(o|i), piu pericoloso`,
+        en: `player(|s), footballer(|s), shooter(|s), fouler(|s), assister(|s), most (booked|carded) END, (goal|main|biggest) threat, magnet(|s), danger man, talisman, most dangerous (for|at|in)`,
     },
     forward: { it: `attaccant(e|i), centravanti, punte`, en: `striker(|s), forward(|s), attacker(|s), winger(|s)` },
     midfielder: { it: `centrocampist(a|i), median(o|i), trequartist(a|i)`, en: `midfielder(|s), mids, playmaker(|s)` },

@@ -177,6 +177,7 @@ export const en = {
         `${days ? capitalised(days) : "Lately"}: ${count(total, "slip", "slips")} settled, ${won} won, for a balance of ${list(profits)}.`,
 
     whichOne: (typed) => `Who do you mean by “${typed}”?`,
+    unsure: "I didn't quite follow. Did you mean this?",
     whichTeam: "Which team? Tell me its name.",
     whichTeams: "Between which two teams? Tell me their names.",
     missing: {
@@ -223,10 +224,15 @@ export const en = {
     suggestions: {
         slips: () => "How are my slips doing?",
         signal: () => "Today's strongest signal",
-        shooters: () => "Who shoots on target most?",
+        shooters: (team) => `Who shoots on target most${team ? ` for ${team.name}` : ""}?`,
+        scorers: (team) => `Who scores most${team ? ` for ${team.name}` : ""}?`,
+        overs: ({ name }) => `Over 2.5 for ${name}`,
+        meetings: (match) => `Past meetings of ${fixture(match)}`,
         fixtures: () => "What are the next matches?",
         form: ({ name }) => `How are ${name} doing?`,
         goals: ({ name }) => `When do ${name} score?`,
+        next: ({ name }) => `When do ${name} play?`,
+        player: ({ name }) => `How is ${name} doing?`,
         reading: (match) => `Preview ${fixture(match)}`,
         referee: (match) => `Who referees ${fixture(match)}?`,
         score: (match) => `What's the score in ${fixture(match)}?`,

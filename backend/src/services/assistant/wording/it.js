@@ -179,6 +179,7 @@ export const it = {
         `${days ? capitalised(days) : "Di recente"}: ${count(total, "schedina chiusa", "schedine chiuse")}, ${count(won, "vinta", "vinte")}, con un bilancio di ${list(profits)}.`,
 
     whichOne: (typed) => `Chi intendi con «${typed}»?`,
+    unsure: "Non ho capito bene. Intendevi questo?",
     whichTeam: "Di quale squadra? Scrivimi il suo nome.",
     whichTeams: "Tra quali due squadre? Scrivimi i loro nomi.",
     missing: {
@@ -226,10 +227,15 @@ export const it = {
     suggestions: {
         slips: () => "Come vanno le mie schedine?",
         signal: () => "Segnale più forte di oggi",
-        shooters: () => "Chi tira di più in porta?",
+        shooters: (team) => `Chi tira di più in porta${team ? ` ${club(team.name, "in")}` : ""}?`,
+        scorers: (team) => `Chi segna di più${team ? ` ${club(team.name, "in")}` : ""}?`,
+        overs: ({ name }) => `Over 2,5 ${club(name, "di")}`,
+        meetings: (match) => `Precedenti di ${fixture(match)}`,
         fixtures: () => "Quali sono le prossime partite?",
         form: ({ name }) => `Come sta ${club(name)}?`,
         goals: ({ name }) => `Quando segna ${club(name)}?`,
+        next: ({ name }) => `Quando gioca ${club(name)}?`,
+        player: ({ name }) => `Statistiche di ${name}`,
         reading: (match) => `Come vedi ${fixture(match)}?`,
         referee: (match) => `Chi arbitra ${fixture(match)}?`,
         score: (match) => `Quanto sta ${fixture(match)}?`,
