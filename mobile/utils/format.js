@@ -55,6 +55,7 @@ function numberWriters(language) {
         signed: (value, digits) => write(value, { digits, signed: true }),
         odds: (value) => write(value, { digits: 2 }),
         percent: (value, { digits = 0, signed } = {}) => write(value, { digits, signed, suffix: "%" }),
+        currency: (code) => currencyPrefix(code).trim(),
         money: (value, currency, { digits = 2, signed } = {}) =>
             write(value, { digits, signed, prefix: currencyPrefix(currency ?? "EUR") }),
     };

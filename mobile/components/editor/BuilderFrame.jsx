@@ -30,7 +30,12 @@ export default function BuilderFrame({ row, crop, onChange, onViewPhoto, childre
             <View style={styles.foot}>
                 {flagged && <Flag row={row} field="groupOdds" />}
                 {flagged && crop && <Crop crop={crop} onPress={onViewPhoto} />}
-                <ListRow icon="link-variant" title={t("types.builder")} subtitle={t("builder.hint")} trailing={price} />
+                <ListRow
+                    icon="link-variant"
+                    title={t("slips:types.builder")}
+                    subtitle={t("builder.hint")}
+                    trailing={price}
+                />
                 {flagged && <Suggestions row={row} field="groupOdds" onTake={onChange} />}
             </View>
         </View>

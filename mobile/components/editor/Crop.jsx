@@ -5,16 +5,16 @@ import { colors, radius, sizes } from "@/assets/themes/theme";
 import { Touchable } from "@/components/base";
 
 /** A row's own part of the photo. */
-export default function Crop({ crop: { uri, aspectRatio }, onPress, style }) {
+export default function Crop({ crop: { uri, aspectRatio }, maxHeight = 180, onPress, style }) {
     const { t } = useTranslation("editor");
     return (
-        <Touchable aria-label={t("row.crop")} onPress={onPress} style={[styles.frame, style]}>
+        <Touchable aria-label={t("row.crop")} disabled={!onPress} onPress={onPress} style={[styles.frame, style]}>
             <Image
                 source={{ uri }}
                 accessibilityLabel={t("row.crop")}
                 contentFit="contain"
                 cachePolicy="none"
-                style={[styles.picture, { aspectRatio }]}
+                style={[styles.picture, { aspectRatio, maxHeight }]}
             />
         </Touchable>
     );
@@ -29,5 +29,5 @@ const styles = StyleSheet.create({
         backgroundColor: colors.paper,
         overflow: "hidden",
     },
-    picture: { width: "100%", maxHeight: 180 },
+    picture: { width: "100%" },
 });

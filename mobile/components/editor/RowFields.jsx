@@ -36,6 +36,8 @@ export default function RowFields({ row, missing, priced, focus, onPick, onChang
     const format = useFormat();
     const lineInput = useFocusOn("line", focus);
     const oddsInput = useFocusOn("odds", focus);
+    const market = parseMarket(row.market);
+    const lineName = market?.base === "scorer" ? t("fields.goals") : t("fields.line");
     const hasLine = needsLine(row.market, row.pick);
 
     const picker = (field, ...others) => ({
@@ -59,7 +61,7 @@ export default function RowFields({ row, missing, priced, focus, onPick, onChang
     return (
         <View style={[styles.fields, style]}>
             <PickerField {...picker("matchId")} value={eventWords(row, format)} />
-            {parseMarket(row.market)?.player && <PickerField {...picker("playerId")} value={row.playerName} />}
+            {market?.player && <PickerField {...picker("playerId")} value={row.playerName} />}
             <Row wrap align="flex-start">
                 <PickerField
                     {...picker("market", "pick")}
@@ -68,7 +70,7 @@ export default function RowFields({ row, missing, priced, focus, onPick, onChang
                 />
                 {(hasLine || priced) && (
                     <Row align="flex-start" style={hasLine && priced ? styles.twoNumbers : styles.oneNumber}>
-                        {hasLine && <NumberField ref={lineInput} {...number("line")} />}
+                        {hasLine && <NumberField ref={lineInput} {...number("line")} label={lineName} />}
                         {priced && <NumberField ref={oddsInput} {...number("odds")} />}
                     </Row>
                 )}

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { spacing } from "@/assets/themes/theme";
 import { Badge, Button, Chip, IconButton, Panel, Row, Text } from "@/components/base";
+import ChipWrap from "./ChipWrap";
 import Crop from "./Crop";
 import Flag from "./Flag";
 import RowFields from "./RowFields";
@@ -65,11 +66,11 @@ export default function RowForm({ row, missing, slipType, crop, focus, actions, 
             />
             <Suggestions row={row} field={needed} onTake={actions.take} />
             {options.length > 0 && (
-                <Row wrap style={styles.options}>
+                <ChipWrap style={styles.options}>
                     {options.map((option) => (
                         <Chip key={option.label} {...option} icon={option.selected ? "check" : option.icon} />
                     ))}
-                </Row>
+                </ChipWrap>
             )}
         </Panel>
     );
@@ -78,5 +79,5 @@ export default function RowForm({ row, missing, slipType, crop, focus, actions, 
 const styles = StyleSheet.create({
     head: { marginTop: -spacing.xs, marginBottom: -spacing.xxs, marginRight: -spacing.sm },
     state: { flex: 1 },
-    options: { rowGap: 0, marginVertical: -spacing.xs },
+    options: { marginVertical: -spacing.xs },
 });

@@ -1,6 +1,5 @@
 import { MOST_SELECTIONS } from "@novanta/rules/slips/input.js";
 import { groupsOf } from "@novanta/rules/slips/legs.js";
-import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "@/assets/themes/theme";
@@ -10,6 +9,7 @@ import { missingOf } from "./form/rows";
 import PickerSheet from "./pickers/PickerSheet";
 import RowForm from "./RowForm";
 import RowSummary from "./RowSummary";
+import { useReveal } from "./useReveal";
 import { useRowEditing } from "./useRowEditing";
 
 /**
@@ -30,14 +30,9 @@ export default function SelectionList({
 }) {
     const { t } = useTranslation("editor");
     const editing = useRowEditing({ rows, slipType, startAdding, onChange, onLastDone });
-    const keyToReveal = useRef(editing.focus?.key);
+    const measure = useReveal(editing.focus?.key, onReveal);
+    const cropOf = (row) => row.reading && crops[row.key];
     const groupOf = (row) => (slipType === "builder" ? null : row.group);
-
-    function reveal(leg, { y }) {
-        if (!leg.some(({ key }) => key === keyToReveal.current)) return;
-        keyToReveal.current = null;
-        onReveal?.(y);
-    }
 
     function drawRow(row) {
         const missing = missingOf(row, slipType).filter((field) => field !== "groupOdds");
@@ -47,7 +42,7 @@ export default function SelectionList({
         }
         const focus = editing.focus?.key === row.key ? editing.focus : null;
         return (
-            <RowForm key={row.key} {...{ row, missing, slipType, focus, actions, onViewPhoto }} crop={crops[row.key]} />
+            <RowForm key={row.key} {...{ row, missing, slipType, focus, actions, onViewPhoto }} crop={cropOf(row)} />
         );
     }
 
@@ -56,16 +51,16 @@ export default function SelectionList({
         if (!groupOf(row)) return drawRow(row);
         const { change } = editing.actionsFor(row);
         return (
-            <BuilderFrame row={row} crop={crops[row.key]} onChange={change} onViewPhoto={onViewPhoto}>
+            <BuilderFrame row={row} crop={cropOf(row)} onChange={change} onViewPhoto={onViewPhoto}>
                 {leg.map(drawRow)}
             </BuilderFrame>
         );
     }
 
     return (
-        <View style={[styles.list, style]}>
+        <View style={[styles.list, style]} onLayout={measure.list}>
             {groupsOf(rows, groupOf).map((leg) => (
-                <View key={leg[0].key} onLayout={({ nativeEvent }) => reveal(leg, nativeEvent.layout)}>
+                <View key={leg[0].key} onLayout={(event) => measure.leg(leg, event)}>
                     {drawLeg(leg)}
                 </View>
             ))}
@@ -78,7 +73,12 @@ export default function SelectionList({
                 <Button variant="dashed" icon="plus" label={t("row.add")} onPress={editing.add} />
             )}
             {editing.picker && (
-                <PickerSheet {...editing.picker} onAnswer={editing.answer} onClose={editing.closePicker} />
+                <PickerSheet
+                    {...editing.picker}
+                    crop={cropOf(editing.picker.row)}
+                    onAnswer={editing.answer}
+                    onClose={editing.closePicker}
+                />
             )}
         </View>
     );

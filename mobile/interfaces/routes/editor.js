@@ -33,5 +33,4 @@ export function scanSlip({ files, text, signal }) {
     return api.post("/slips/scan", form, { ...options, headers: { "Content-Type": "multipart/form-data" } });
 }
 
-export const saveSlip = (slipId, slip) =>
-    slipId ? api.put(`/slips/${encodeURIComponent(slipId)}`, slip) : api.post("/slips", slip);
+export const createSlip = (slip) => api.post("/slips", slip);

@@ -3,19 +3,21 @@ import { Divider, ListRow, Panel, Spinner } from "@/components/base";
 import { useAccount } from "@/context/account";
 import { useDialog } from "@/context/dialog";
 import { useNotice } from "@/context/notice";
+import { eraseDrafts } from "@/hooks/useDraft";
 import { useWrite } from "@/hooks/useWrite";
 import { deleteAccount, endSession } from "@/interfaces/routes/account";
 
 export default function AccountPanel({ style }) {
     const { t } = useTranslation("account");
-    const { signOut } = useAccount();
+    const { profile, signOut } = useAccount();
     const { confirm } = useDialog();
     const notice = useNotice();
 
     const deletion = useWrite({
         mutationFn: deleteAccount,
-        async onSuccess() {
+        async onSuccess(_answer, accountId) {
             await signOut();
+            await eraseDrafts(accountId);
             notice.show({ tone: "won", text: t("deletion.done") });
         },
     });
@@ -36,7 +38,7 @@ export default function AccountPanel({ style }) {
     }
 
     async function erase() {
-        if (await ask("deletion", { destructive: true })) deletion.mutate();
+        if (await ask("deletion", { destructive: true })) deletion.mutate(profile.id);
     }
 
     return (

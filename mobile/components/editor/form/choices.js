@@ -1,4 +1,4 @@
-// What the market picker offers, all drawn from the table of markets.
+// What the pickers offer, drawn from the table of markets.
 import { parseMarket } from "@novanta/rules/markets/codes.js";
 import { pickLabel } from "@novanta/rules/markets/labels.js";
 import { defaultLine, needsLine, usualLines } from "@novanta/rules/markets/lines.js";
@@ -56,4 +56,10 @@ export function betGrid(code, ownLine) {
 export function typedBet(code, text, ownLine) {
     const { pick } = tidySelection({ market: code, pick: text });
     return pick && parseMarket(code).isPick(pick) ? bet(code, pick, ownLine ?? defaultLine(code)) : null;
+}
+
+/** The players that a market is most often bet on come first: goalkeepers for saves, else forwards. */
+export function likeliestFirst(players, code) {
+    const roles = parseMarket(code).counts === "saves" ? ["GK"] : ["GK", "DF", "MF", "FW"];
+    return [...players].sort((first, second) => roles.indexOf(second.role) - roles.indexOf(first.role));
 }

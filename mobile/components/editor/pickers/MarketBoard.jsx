@@ -4,6 +4,7 @@ import { SIDES } from "@novanta/rules/match/timeline.js";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Chip, Row, Text } from "@/components/base";
+import ChipWrap from "../ChipWrap";
 import { betGrid } from "../form/choices";
 import { betOf } from "../form/rows";
 import BetTiles from "./BetTiles";
@@ -20,7 +21,7 @@ export default function MarketBoard({ row, code, onOpen, onChoose, style }) {
     const halfLabel = (half) => SCOPE_LABELS[half ?? "match"][language];
     const teamLabel = (side) => (side ? sideName(row, side, language) : t("pickers.market.bothTeams"));
     const scopes = (scope, values, labelOf) => (
-        <Row wrap style={styles.scopes}>
+        <ChipWrap>
             {[null, ...values].map((value) => (
                 <Chip
                     key={String(value)}
@@ -29,7 +30,7 @@ export default function MarketBoard({ row, code, onOpen, onChoose, style }) {
                     onPress={() => onOpen(marketCode({ ...market, [scope]: value }))}
                 />
             ))}
-        </Row>
+        </ChipWrap>
     );
 
     return (
@@ -55,4 +56,4 @@ export default function MarketBoard({ row, code, onOpen, onChoose, style }) {
     );
 }
 
-const styles = StyleSheet.create({ title: { flex: 1 }, scopes: { rowGap: 0 } });
+const styles = StyleSheet.create({ title: { flex: 1 } });

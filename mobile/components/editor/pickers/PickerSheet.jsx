@@ -1,17 +1,26 @@
 import { useTranslation } from "react-i18next";
+import { Text } from "@/components/base";
 import Sheet from "@/components/modals/Sheet";
+import { useFormat } from "@/hooks/useFormat";
+import Crop from "../Crop";
+import { eventWords } from "../matchWords";
 import MarketPicker from "./MarketPicker";
 import MatchPicker from "./MatchPicker";
 import PlayerPicker from "./PlayerPicker";
 
+const CROP_HEIGHT = 72;
 const PICKERS = { matchId: MatchPicker, market: MarketPicker, playerId: PlayerPicker };
 
 /** Asks for one `field` of a row. The pickers share a sheet, because iOS opens none while another is closing. */
-export default function PickerSheet({ row, field, onAnswer, onClose, style }) {
+export default function PickerSheet({ row, field, crop, onAnswer, onClose, style }) {
     const { t } = useTranslation("editor");
+    const format = useFormat();
+    const event = field !== "matchId" && eventWords(row, format);
     const Picker = PICKERS[field];
     return (
         <Sheet visible scroll={false} title={t(`pickers.${field}.title`)} onClose={onClose} style={style}>
+            {event ? <Text tone="muted">{event}</Text> : null}
+            {crop && <Crop crop={crop} maxHeight={CROP_HEIGHT} />}
             <Picker row={row} onAnswer={onAnswer} />
         </Sheet>
     );

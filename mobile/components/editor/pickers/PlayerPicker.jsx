@@ -5,6 +5,7 @@ import { ListRow, SearchField, SwitchRow } from "@/components/base";
 import Monogram from "@/components/entities/Monogram";
 import { useDebounced } from "@/hooks/useDebounced";
 import { squadSearchQuery } from "@/interfaces/routes/editor";
+import { likeliestFirst } from "../form/choices";
 import { onPlayer } from "../form/edits";
 import KeepWords from "./KeepWords";
 import PickerList from "./PickerList";
@@ -15,7 +16,11 @@ export default function PlayerPicker({ row, onAnswer, style }) {
     const { match } = row;
     const [text, setText] = useState((!row.playerId && row.playerName) || "");
     const [withSubstitute, setWithSubstitute] = useState(row.withSubstitute);
-    const query = useQuery(squadSearchQuery(match?.id, useDebounced(text.trim())));
+    const sought = useDebounced(text.trim());
+    const query = useQuery({
+        ...squadSearchQuery(match?.id, sought),
+        select: (players) => (sought ? players : likeliestFirst(players, row.market)),
+    });
     const choose = (player) => onAnswer({ ...onPlayer(player), withSubstitute });
     const describe = ({ side, role }) => [match[side].name, role && t(`roles.${role}`)].filter(Boolean).join(" · ");
 

@@ -1,0 +1,70 @@
+import { MOST_SCAN_IMAGES } from "@novanta/rules/slips/scan-limits.js";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { spacing } from "@/assets/themes/theme";
+import { Button, Divider, ListRow, Panel, Text } from "@/components/base";
+import { useDraft } from "@/hooks/useDraft";
+import { fromCamera, fromLibrary } from "./photos";
+import Viewfinder from "./Viewfinder";
+
+/** Each way to bring a slip in. */
+export default function Sources({ onPick, onPaste, style }) {
+    const { t } = useTranslation("editor");
+    const navigation = useNavigation();
+    const { draft } = useDraft();
+    const { height } = useWindowDimensions();
+
+    return (
+        <View style={[styles.sources, style]}>
+            <View style={styles.hero}>
+                <Viewfinder height={Math.round(height / 4.4)} style={styles.picture} />
+                <Text role="heading" aria-level={2} variant="value" align="center">
+                    {t("scan.headline")}
+                </Text>
+                <Text variant="small" tone="muted" align="center">
+                    {t("scan.advice")}
+                </Text>
+            </View>
+            <Button icon="camera" label={t("scan.camera")} onPress={() => onPick(fromCamera)} />
+            <Button
+                variant="tonal"
+                icon="image-multiple-outline"
+                label={t("scan.library")}
+                onPress={() => onPick(fromLibrary)}
+            />
+            <Panel style={styles.others}>
+                <ListRow
+                    icon="receipt-text-outline"
+                    title={t("scan.parts")}
+                    subtitle={t("scan.partsHint", { limit: MOST_SCAN_IMAGES })}
+                    onPress={() => onPick(fromCamera, { inParts: true })}
+                />
+                <Divider />
+                <ListRow
+                    icon="content-paste"
+                    title={t("scan.paste")}
+                    subtitle={t("scan.pasteHint")}
+                    onPress={onPaste}
+                />
+                <Divider />
+                <ListRow
+                    icon={draft ? "history" : "pencil-outline"}
+                    title={draft ? t("draft.resume") : t("scan.manual")}
+                    subtitle={draft ? t("draft.size", { count: draft.rows.length }) : t("scan.manualHint")}
+                    onPress={() => navigation.replace("SlipEditor")}
+                />
+            </Panel>
+            <Text variant="caption" tone="muted" align="center">
+                {t("scan.privacy")}
+            </Text>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    sources: { flexGrow: 1, gap: spacing.md },
+    hero: { flexGrow: 1, justifyContent: "center", gap: spacing.xs, padding: spacing.sm },
+    picture: { marginBottom: spacing.md },
+    others: { gap: spacing.xxs, paddingVertical: spacing.xs },
+});

@@ -1,0 +1,1 @@
+export const formFile = async (uri) => (await fetch(uri)).blob();

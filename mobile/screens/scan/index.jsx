@@ -1,0 +1,39 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { SignInPrompt } from "@/components/base";
+import Page from "@/components/navigation/Page";
+import { useAccount } from "@/context/account";
+import PasteForm from "./PasteForm";
+import Problem from "./Problem";
+import Sources from "./Sources";
+import Tray from "./Tray";
+import { useOpenScan } from "./useOpenScan";
+import { useScan } from "./useScan";
+import Waiting from "./Waiting";
+
+export default function ScanScreen() {
+    const { t } = useTranslation("editor");
+    const { signedIn } = useAccount();
+    const scan = useScan(useOpenScan());
+    const [text, setText] = useState(null);
+
+    function leaveText() {
+        setText(null);
+        scan.keepImages([]);
+    }
+
+    function drawStep() {
+        if (!signedIn) return <SignInPrompt icon="line-scan" />;
+        if (scan.isReading) return <Waiting image={scan.images[0]} onCancel={scan.cancel} />;
+        if (scan.images.length > 0) return <Tray scan={scan} />;
+        if (text === null) return <Sources onPick={scan.pick} onPaste={() => setText("")} />;
+        return <PasteForm text={text} onChange={setText} onRead={() => scan.send({ text })} onLeave={leaveText} />;
+    }
+
+    return (
+        <Page title={t("scan.title")} actions={null}>
+            <Problem error={scan.error} hasPhoto={scan.images.length > 0} />
+            {drawStep()}
+        </Page>
+    );
+}
