@@ -1,4 +1,5 @@
-import { toRaster, warp } from "@novanta/backend/services/scan/image/raster.js";
+import { toRaster } from "@novanta/backend/services/scan/image/raster.js";
+import { warp } from "@novanta/backend/services/scan/image/warp.js";
 import { createCanvas } from "@napi-rs/canvas";
 import sharp from "sharp";
 
@@ -73,7 +74,7 @@ export async function frameScene(sheet, damage, random) {
     const [cos, sin] = [Math.cos, Math.sin].map((part) => zoom * part(tilt + (quarters * Math.PI) / 2));
     const [width, height] = quarters % 2 ? [PHOTO.long, PHOTO.short] : [PHOTO.short, PHOTO.long];
 
-    return warp(table, width, height, (column, row, point) => {
+    return warp(table, width, height, (column, row) => {
         const flatX = (column - width / 2) * cos - (row - height / 2) * sin;
         const flatY = (column - width / 2) * sin + (row - height / 2) * cos;
         const depth = 1 + leanX * flatX + leanY * flatY;
@@ -81,7 +82,7 @@ export async function frameScene(sheet, damage, random) {
         const y = flatY / depth;
         const side = Math.max(-1.2, Math.min(1.2, (2 * x) / paperWidth));
         const wave = ripple && ripple * Math.sin(x / 70 + y / 110) * Math.cos(y / 90 - x / 160);
-        point[0] = table.width / 2 + x + wave;
-        point[1] = table.height / 2 + y + side * side * (bow * (1 + y / paperHeight) + twist * side) + wave;
+        const curl = side * side * (bow * (1 + y / paperHeight) + twist * side);
+        return { x: table.width / 2 + x + wave, y: table.height / 2 + y + curl + wave };
     });
 }

@@ -9,7 +9,6 @@ const TERMS = [0, 1, 2, 3]
 const STIFFNESS = 0.02;
 const OUTLIER_SLOPE = 0.03;
 const ROUNDS = 5;
-const MESH = 16;
 
 function slopesAlong({ spine }) {
     return spine.slice(1).map((point, at) => ({
@@ -63,19 +62,4 @@ export function fitBend(bands) {
 
     // A sample belongs to the height at which its line crosses the middle, and only a first fit can tell that.
     return fitWith(fitWith(() => 0));
-}
-
-/** `drop` for points measured from a frame's corner, sampled on a mesh so that it is quick enough for every pixel. */
-export function onMesh(drop, frame) {
-    const columns = Math.ceil(frame.width / MESH) + 2;
-    const mesh = Float32Array.from({ length: columns * (Math.ceil(frame.height / MESH) + 2) }, (_, at) =>
-        drop(frame.x + (at % columns) * MESH, frame.y + Math.floor(at / columns) * MESH),
-    );
-    return (x, y) => {
-        const at = ((y / MESH) | 0) * columns + ((x / MESH) | 0);
-        const across = x / MESH - ((x / MESH) | 0);
-        const upper = mesh[at] + (mesh[at + 1] - mesh[at]) * across;
-        const lower = mesh[at + columns] + (mesh[at + columns + 1] - mesh[at + columns]) * across;
-        return upper + (lower - upper) * (y / MESH - ((y / MESH) | 0));
-    };
 }

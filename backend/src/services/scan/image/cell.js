@@ -9,11 +9,13 @@ const SURE_LETTER = 0.7;
 const MIN_DIGIT_LIKELIHOOD = 0.7;
 const MIN_LETTER_LIKELIHOOD = 0.4;
 const SHORT_CELL_GLYPHS = 7;
+const LONG_BAND = 4;
 const UNFINISHED_PRICE = /^@?\d+[.,]\d$/;
 
 // Different ways to show a band to the network. What it misreads in one it seldom misreads alike in another.
 const VIEWS = [
-    (sheet, band) => cutStrip(sheet, padded(band, 0.2, 0)),
+    (sheet, band, stretch) =>
+        cutStrip(sheet, padded(band, 0.2, 0), band.length > LONG_BAND * band.thickness ? stretch : 1),
     (sheet, band) => inBlackOnWhite(measureStrip(cutStrip(sheet, padded(band, 0.5, 0.1), 1.35))),
     (sheet, band) => withoutPen(cutStrip(sheet, padded(band, 0.3, -0.08), 1.1)),
 ];
@@ -35,7 +37,10 @@ async function readView(networks, strip) {
 
 function deservesSecondLook({ words, glyphs }) {
     const isShort = glyphs.length <= SHORT_CELL_GLYPHS;
-    return words.some((word) => (isNumeric(word) ? isShort || weakestOf(word) < SURE : weakestOf(word) < SURE_LETTER));
+    return (
+        glyphs.length === 1 ||
+        words.some((word) => (isNumeric(word) ? isShort || weakestOf(word) < SURE : weakestOf(word) < SURE_LETTER))
+    );
 }
 
 const votesFor = (word, readings) => readings.filter(({ shape }) => shape.includes(shapeOf(word.text))).length;
@@ -73,8 +78,8 @@ function hasUnreadDigit({ text }, { darkest, contrast, height }, lastColumn) {
  * Reads one band: once when it is plain, and in up to three views when it is not, or may be a price.
  * Gives its `words`, each `{ text, struck, doubtful, softness }`, and what its ink looks like.
  */
-export async function readCell(networks, sheet, band) {
-    const read = (view) => readView(networks, VIEWS[view](sheet, band));
+export async function readCell(networks, sheet, band, stretch = 1) {
+    const read = (view) => readView(networks, VIEWS[view](sheet, band, stretch));
     const readings = [await read(0)];
     if (deservesSecondLook(readings[0])) readings.push(await read(1));
     if (readings.at(-1).shape !== readings[0].shape) readings.push(await read(2));

@@ -2,7 +2,7 @@ import { bandOfBox, boxOfBand, grow, intersect } from "./boxes.js";
 import { readCell } from "./cell.js";
 import { findUnreadInk } from "./ink.js";
 import { joinNeighbours } from "./join.js";
-import { clamp } from "./numbers.js";
+import { clamp, maxBy } from "./numbers.js";
 import { withoutPen } from "./pen.js";
 import { cutStrip, edgeWidth, measureStrip, ridgeHeight } from "./strip.js";
 import { isBlurred, isCertain } from "./verdict.js";
@@ -36,7 +36,10 @@ async function findMarks(sheet, taken, usual, size = 1) {
             box,
             band,
             blurred,
-            smudge: blurred && isWide && ridgeHeight(cutStrip(sheet, band), lightInk) > MIN_RIDGE,
+            smudge:
+                blurred &&
+                isWide &&
+                ridgeHeight(cutStrip(sheet, band), lightInk) > Math.max(MIN_RIDGE, usual.contrast / 15),
         };
     });
 }
@@ -77,17 +80,32 @@ async function findSmudges(sheet, marks, cells, usual) {
     });
 }
 
+/** A screen can hold both dark and light text, and each kind is sought near cells of that kind. */
+function inksOf(cells) {
+    const nearest = ({ y }) => maxBy(cells, ({ band }) => -Math.abs(band.y - y));
+    const kinds = [false, true].filter(
+        (kind) => cells.filter(({ lightInk }) => lightInk === kind).length > cells.length / 4,
+    );
+    return kinds.map((lightInk) => ({
+        lightInk,
+        belongs: (band) => kinds.length === 1 || nearest(band).lightInk === lightInk,
+    }));
+}
+
 /**
  * Looks at the ink that the detector passed over. Gives the cells of the sharp text in it, which are mostly lone
  * picks such as "1", and the bands of the `smudges`.
  */
 export async function readLeftovers(networks, sheet, cells, usual, isOnPaper) {
-    const clean = withoutPen(sheet);
     const read = cells.map(({ band }) => boxOfBand(band));
-    const marks = (await findMarks(clean, read, usual)).filter(({ band }) => isOnPaper(band));
-    const [overlooked, smudges] = await Promise.all([
-        readOverlooked(networks, clean, marks, cells, usual),
-        findSmudges(clean, marks, cells, usual),
-    ]);
-    return { overlooked, smudges: smudges.filter(isOnPaper) };
+    const [overlooked, smudges] = [[], []];
+    for (const { lightInk, belongs } of inksOf(cells)) {
+        const ink = { ...usual, lightInk };
+        const surface = lightInk ? sheet : withoutPen(sheet);
+        const isWanted = (band) => isOnPaper(band) && belongs(band);
+        const marks = (await findMarks(surface, read, ink)).filter(({ band }) => isWanted(band));
+        overlooked.push(...(await readOverlooked(networks, surface, marks, cells, ink)));
+        smudges.push(...(await findSmudges(surface, marks, cells, ink)).filter(isWanted));
+    }
+    return { overlooked, smudges };
 }

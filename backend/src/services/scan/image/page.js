@@ -26,7 +26,7 @@ async function findBands(networks, sheet, lineHeight) {
     return joinNeighbours(bands, TOUCHING);
 }
 
-async function readSheet(networks, { sheet: asLit, lineHeight, shadowed }) {
+async function readSheet(networks, { sheet: asLit, lineHeight, shadowed, stretch }) {
     const sheet = shadowed ? await liftShadows(asLit, lineHeight) : asLit;
     const found = await findBands(networks, sheet, lineHeight);
     if (found.length === 0) return null;
@@ -36,7 +36,9 @@ async function readSheet(networks, { sheet: asLit, lineHeight, shadowed }) {
     const bands = found.filter(isOnPaper);
     if (bands.length > MAX_BANDS) return null;
 
-    const detected = (await Promise.all(bands.map((band) => readCell(networks, sheet, band)))).filter(isLegible);
+    const detected = (await Promise.all(bands.map((band) => readCell(networks, sheet, band, stretch)))).filter(
+        isLegible,
+    );
     if (detected.length === 0) return null;
 
     const usual = usualInk(detected);

@@ -1,6 +1,7 @@
 import { fitBend } from "./bend.js";
 import { sum } from "./numbers.js";
-import { cutUpright, fromRaster, toRaster } from "./raster.js";
+import { fromRaster, toRaster } from "./raster.js";
+import { cutUpright } from "./warp.js";
 
 // Sizes are in pixels of a thumbnail in which a line of text is this high.
 const LINE = 4;

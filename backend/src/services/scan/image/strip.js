@@ -1,6 +1,7 @@
 import { STEP } from "./glyphs.js";
 import { clamp, median, quantile, range, sum } from "./numbers.js";
-import { cutBand, usualColour } from "./raster.js";
+import { usualColour } from "./raster.js";
+import { cutBand } from "./warp.js";
 
 const STRIP_HEIGHT = 48;
 const MAX_STRIP_WIDTH = 2400;

@@ -5,19 +5,18 @@ const BLURRED_SOFTNESS = 1.7;
 // Edges narrower than this share of a line's height are sharp, however much sharper the rest of the page is.
 const SHARP_EDGE = 0.11;
 const PRICE = /^[@+-]?\d[\d.,/]+$/;
-const CERTAIN = 0.9;
+const CERTAIN = 0.75;
 const HIGHLIGHT_DISTANCE = 45;
 
 const textOf = (words) => words.map(({ text }) => text).join(" ");
 
-/** What the page's text usually looks like. Blur, faintness and colour are all judged against it. */
+/** What the page's text usually looks like. Blur and faintness are judged against it. */
 export function usualInk(cells) {
     const usual = (measure) => median(cells.map(measure));
     return {
         lineHeight: usual(({ band }) => band.thickness),
         softness: usual(({ softness }) => softness),
         contrast: usual(({ contrast }) => contrast),
-        lightInk: usual(({ lightInk }) => lightInk) === 1,
     };
 }
 

@@ -45,6 +45,8 @@ function settleLookalikes(text) {
     if (/^(?=.*\d)[\dOog]+[.,:][\dOog]+$/.test(text)) return text.replace(/o/gi, "0").replaceAll("g", "9");
     return text.replace(/[\p{L}\d]+(?:[.,]\d+)?/gu, (run, at) => {
         if (/^[Il]{2,3}$/.test(run) && run !== "Il") return "I".repeat(run.length);
+        if (/^[Il]st$/.test(run)) return "1st";
+        if (/^l[bmnprstv]\p{Ll}{2}/u.test(run)) return `I${run.slice(1)}`;
         if (/^\d[\dO]*\d$/.test(run)) return run.replaceAll("O", "0");
         const startsRange = /^0-\d/.test(text.slice(at + run.length - 1));
         if (/[1-9.,]/.test(run) || !/\p{L}.*\p{L}/u.test(run) || startsRange) return run;
