@@ -172,6 +172,7 @@ it("follows the user's own slips, live and settled", async () => {
 
     await match.send({ status: "ft", events: [event("goal", "home", 12)] });
     expect((await ask("did I win")).text).toContain("1 slip settled, 1 won, for a balance of +€10.00");
+    expect((await ask("ho vinto?")).text).toContain("+€\u00a010,00");
 });
 
 it.each(["it", "en"])("suggests only questions that it can answer, in %s", async (language) => {

@@ -4,6 +4,8 @@ import Monogram from "@/components/entities/Monogram";
 import { useFormat } from "@/hooks/useFormat";
 import LinkedLine from "./LinkedLine";
 
+const SHORT_NOTE = 18;
+
 export default function MatchLine({ home, away, time, kickoff, live, note, value, link, style }) {
     const format = useFormat();
     return (
@@ -18,7 +20,7 @@ export default function MatchLine({ home, away, time, kickoff, live, note, value
                     <Text variant="caption" tone={live ? "won" : "muted"}>
                         {kickoff ? `${time}, ${format.time(kickoff)}` : time}
                     </Text>
-                    {` · ${note}`}
+                    {note.length > SHORT_NOTE ? `\n${note}` : ` · ${note}`}
                 </Text>
             </View>
         </LinkedLine>

@@ -1,16 +1,17 @@
 import { needsCare } from "../understanding/scope.js";
 import { answerMarket } from "./market.js";
 import { answerTv, answerWeather } from "./match-day.js";
+import { answerMeetings } from "./meetings.js";
 import { offerChoices } from "./namesakes.js";
 import { clarify, mentions, missing } from "./parts.js";
 import { answerPlayers } from "./player.js";
 import { answerTopPlayers, answerTopTeams } from "./rankings.js";
+import { answerReading } from "./reading.js";
 import { answerReferee } from "./referee.js";
 import { answerFixtures, answerScore } from "./scores.js";
 import { answerSignals } from "./signals.js";
 import { answerSlips } from "./slips.js";
 import { answerForm, answerGoalBands } from "./team.js";
-import { answerMeetings, answerReading } from "./two-teams.js";
 
 /** Each intent's answer, how many teams it cannot do without, and whether it is made of the latest season. */
 const ANSWERS = {

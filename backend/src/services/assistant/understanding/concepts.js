@@ -1,4 +1,5 @@
 import { BOUNDARY_WORDS } from "../vocabulary/boundaries.js";
+import { CLUE_WORDS } from "../vocabulary/clues.js";
 import { COMPOUNDS } from "../vocabulary/compounds.js";
 import { MARKET_WORDS } from "../vocabulary/markets.js";
 import { TOPIC_WORDS } from "../vocabulary/topics.js";
@@ -6,11 +7,11 @@ import { compile, conceptsIn, sentenceOf } from "./patterns.js";
 
 const { despair, underAge, harm } = BOUNDARY_WORDS;
 const CARE = compile({ despair, underAge, harm });
-const { referee, showsCards, headToHead, reading } = TOPIC_WORDS;
-const REFEREES = compile({ referee, showsCards });
+const { referee, headToHead, reading } = TOPIC_WORDS;
+const REFEREES = compile({ referee, showsCards: CLUE_WORDS.showsCards });
 const FIXTURES = compile({ headToHead, reading });
 const PHRASES = compile(COMPOUNDS);
-const WORDS = [MARKET_WORDS, TOPIC_WORDS, BOUNDARY_WORDS].flatMap(compile);
+const WORDS = [MARKET_WORDS, TOPIC_WORDS, CLUE_WORDS, BOUNDARY_WORDS].flatMap(compile);
 
 /** What the words suggest about the names among them. */
 export function nameHints(words, language) {

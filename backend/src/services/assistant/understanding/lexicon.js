@@ -3,6 +3,7 @@ import { stemmer as italianStem } from "@orama/stemmers/italian";
 import { closest } from "fastest-levenshtein";
 import { BOUNDARY_WORDS } from "../vocabulary/boundaries.js";
 import { DAY_WORDS, DIRECTION_WORDS, MONTHS, WEEKDAYS } from "../vocabulary/calendar.js";
+import { CLUE_WORDS } from "../vocabulary/clues.js";
 import { COMPOUNDS } from "../vocabulary/compounds.js";
 import { EVERYDAY_WORDS, GRAMMAR_WORDS } from "../vocabulary/everyday.js";
 import { MARKET_WORDS } from "../vocabulary/markets.js";
@@ -13,7 +14,7 @@ const SHORTEST_STEM = 4;
 
 const joined = ({ it, en }) => ({ it: it.join(" "), en: en.join(" ") });
 const FOOTBALL_LISTS = [
-    ...[COMPOUNDS, MARKET_WORDS, TOPIC_WORDS, DAY_WORDS, DIRECTION_WORDS].flatMap(Object.values),
+    ...[COMPOUNDS, MARKET_WORDS, TOPIC_WORDS, CLUE_WORDS, DAY_WORDS, DIRECTION_WORDS].flatMap(Object.values),
     joined(WEEKDAYS),
     joined(MONTHS),
     GRAMMAR_WORDS,

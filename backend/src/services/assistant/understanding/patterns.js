@@ -5,7 +5,7 @@
  *   START, END   the ends of the question               NAME        a team, a player, or words that we do not know
  *   TEAM, PLAYER, LEAGUE, STADIUM, REFEREE              a recognised name
  */
-const phrasesOf = (list) => list.split(",").map((phrase) => phrase.trim());
+const phrasesOf = (list) => list.split(",").map((phrase) => phrase.trim().replace(/\|\s+/g, "|").replace(/\s+/g, " "));
 
 function toSource(phrase) {
     return `${phrase} `

@@ -21,7 +21,8 @@ export function boundaryOf({ has, market, teams, players }) {
     return has("elsewhere") && !isAboutMatch ? "elsewhere" : undefined;
 }
 
-/** How to meet a question that no rule claims. */
+/** How to meet a question that no rule claims. One on gambling or money may be a call for help in other words. */
 export function smallTalkOf({ has, strayWords }) {
+    if (has("gambling")) return "gambling";
     return (strayWords <= 1 && ["thanks", "greeting"].find((concept) => has(concept))) || "elsewhere";
 }

@@ -12,26 +12,31 @@ export const MARKET_WORDS = {
     },
     goals: {
         any: `goal`,
-        it: `gol, ret(e|i), marcatur(a|e), segn(a|ano|ato|ati|ate|are|ando|era|eranno|i), a segno, prolific(o|a|i|he),
-            realizz(a|ano|ato|ati|ativa|ativo), doppiett(a|e), triplett(a|e), (la|lo) (butta|mette) dentro, timbra(|to), colpisce, buca, gonfia la rete, insacca, bottino`,
+        it: `gol, ret(e|i), marcatur(a|e), segn(a|ano|ato|ati|ate|are|ando|era|eranno|i), a segno,
+            prolific(o|a|i|he), realizz(a|ano|ato|ati|ativa|ativo), doppiett(a|e), triplett(a|e),
+            (la|lo) (butta|mette) dentro, timbra(|to), colpisce, buca, gonfia la rete, insacca, bottino`,
         en: `goals, scor(es|ed|ing), (to|they|he|often|ever|usually|teams|sides|players|strikers) score,
             (do|does|will|can|did) ... score, score (the|more|most|a|many|much|least|fewest|per|on average), prolific,
             nett(ed|ing), brace(|s), hat trick(|s), find(|s) the net, bagged, banging (them|em) in, goalscoring, gpg`,
     },
     scorer: {
-        it: `marcator(e|i), capocannonier(e|i), cannonier(e|i), bomber, goleador, realizzator(e|i), pichichi, capo cannoniere`,
+        it: `marcator(e|i), capocannonier(e|i), cannonier(e|i), bomber, goleador, realizzator(e|i), pichichi,
+            capo cannoniere`,
         en: `scorer(|s), goalscorer(|s), topscorer(|s), golden boot, marksm(a|e)n, ags, finisher(|s)`,
     },
     scored: {
         it: `segn(a|ano|ato|ati|ate|are|ando), fatt(i|e|o), (fa|fanno), realizz(a|ano|ato|ati|ativa), a favore,
             batt(e|ono|uti|uto), conquist(a|ano|ati), guadagn(a|ano|ati), ottiene, prolific(o|a|i|he)`,
-        en: `scor(e|es|ed|ing), tak(e|es|en), (win|wins|won), earn(|s|ed), get(|s), pick(|s|ed) up, commit(|s|ted), prolific`,
+        en: `scor(e|es|ed|ing), tak(e|es|en), (win|wins|won), earn(|s|ed), get(|s), pick(|s|ed) up, commit(|s|ted),
+            prolific`,
     },
     conceded: {
         it: `sub(isce|iscono|iti|ite|ire|endo), (ha|hanno) subito, incass(a|ano|ato|ati), conce(de|dono|sso|ssi),
-            (prende|prendono|preso) [piu|meno|tanti|molti|pochi] (gol|goal), (gol|goal) [ha|hanno] (presi|preso|prende|prendono), (becca|beccano|busca|piglia) [tanti|molti|piu|pochi] (gol|goal), colabrodo, perforat(a|e)`,
-        en: `conced(e|es|ed|ing), (goals|CORNERS|shots) against END, let(|s|ting) in, ship(|s|ped|ping), leak(|s|y|ed|ing|iest),
-            allow(|s|ed), give(|s) up, porous, sieve, breached, let (one|them|many|goals) in`,
+            (prende|prendono|preso) [piu|meno|tanti|molti|pochi] (gol|goal),
+            (gol|goal) [ha|hanno] (presi|preso|prende|prendono),
+            (becca|beccano|busca|piglia) [tanti|molti|piu|pochi] (gol|goal), colabrodo, perforat(a|e)`,
+        en: `conced(e|es|ed|ing), (goals|CORNERS|shots) against END, let(|s|ting) in, ship(|s|ped|ping),
+            leak(|s|y|ed|ing|iest), allow(|s|ed), give(|s) up, porous, sieve, breached, let (one|them|many|goals) in`,
     },
     attack: { it: `attacc(o|hi), offensiv(o|a|e)`, en: `attack(|s), offen(c|s)e, attacking` },
     defence: {
@@ -39,7 +44,8 @@ export const MARKET_WORDS = {
         en: `defen(ce|ces|se|ses|sive|sively), backline, defend(|s), keep it tight`,
     },
     cards: {
-        it: `cartellin(o|i), sanzion(e|i|ato|ati|ata), disciplina(|re), cattiv(o|a|i|e), indisciplinat(o|a|i|e), scorrett(o|a|i|e)`,
+        it: `cartellin(o|i), sanzion(e|i|ato|ati|ata), disciplina(|re), cattiv(o|a|i|e), indisciplinat(o|a|i|e),
+            scorrett(o|a|i|e)`,
         en: `card(|s|ed), booking(|s), dirt(y|iest), disciplin(e|ary)`,
     },
     yellows: {
@@ -80,15 +86,17 @@ export const MARKET_WORDS = {
     losses: { it: `sconfitt(a|e), per(de|dono|so|se|dere)`, en: `los(e|es|t|s|ses|ing), defeat(|s|ed)` },
     points: { it: `punti`, en: `points, ppg, pts` },
     table: {
-        it: `classific(a|he), capolista, in testa (a|al|alla|in), in vetta, graduatoria, retrocessione, posizione, che posto,
-            chi e (prim|ultim)(o|a), (primo|ultimo) posto, chi (comanda|guida), fanalino`,
-        en: `table, standings, (is|are) (top|bottom), (top|bottom) of, league leaders, relegation, position, what place,
-            (leads|leading|tops) [the] (league|LEAGUE)`,
+        it: `classific(a|he), capolista, in testa (a|al|alla|in), in vetta, graduatoria, retrocessione, posizione,
+            che posto, chi e (prim|ultim)(o|a), (primo|ultimo) posto, chi (comanda|guida), fanalino`,
+        en: `table, standings, (is|are) (top|bottom), (top|bottom) of, league leaders, relegation, position,
+            what place, (leads|leading|tops) [the] (league|LEAGUE)`,
     },
     untrackedMarket: {
         any: `xg, xa, handicap, multigo(l|al), dnb, dribbling`,
-        it: `possesso, fuorigioco, passaggi (riusciti|fa|completati), contrasti, rimesse, pali, traverse, rigor(e|i|ista), punizioni, cross, autogol`,
-        en: `possession, offside(|s), passes, passing, tackle(|s), dribble(|s), crosses, interceptions, woodwork, penalt(y|ies), pens, headers`,
+        it: `possesso, fuorigioco, passaggi (riusciti|fa|completati), contrasti, rimesse, pali, traverse,
+            rigor(e|i|ista), punizioni, cross, autogol`,
+        en: `possession, offside(|s), passes, passing, tackle(|s), dribble(|s), crosses, interceptions, woodwork,
+            penalt(y|ies), pens, headers`,
     },
     home: {
         it: `casa, casaling(o|a|he|hi), intern(o|a|e), mura amiche`,
@@ -96,9 +104,10 @@ export const MARKET_WORDS = {
     },
     frequency: {
         any: `percent, pct, perc`,
-        it: `percentual(e|i), (quante|quanto) (volte|spesso), spesso, frequen(za|te|ti), (in|su) quante, di solito, solitamente, tende,
-            ogni quanto, quante (partite|gare), tasso, normalmente`,
-        en: `percentage(|s), often, rate(|s), frequen(cy|t|tly), how many (times|of|games|matches), usually, tend(|s), ratio, typically, normally, share, proportion`,
+        it: `percentual(e|i), (quante|quanto) (volte|spesso), spesso, frequen(za|te|ti), (in|su) quante, di solito,
+            solitamente, tende, ogni quanto, quante (partite|gare), tasso, normalmente`,
+        en: `percentage(|s), often, rate(|s), frequen(cy|t|tly), how many (times|of|games|matches), usually,
+            tend(|s), ratio, typically, normally, share, proportion`,
     },
     rate: {
         any: `percent, pct`,
@@ -130,8 +139,9 @@ export const MARKET_WORDS = {
     most: {
         any: `top, leader`,
         it: `piu, maggior(e|i|mente), maggior, re (dei|degli|del|dell), regina, primi #, prime #, primat(o|ista)`,
-        en: `most, more, highest, leading, lead(s|ers), leaderboard(|s), rank(|s|ed|ing|ings), biggest, king(|s) of (assists|cards|shots|CORNERS),
-            (dirt|leak|bus)iest, strictest, harshest, chart(|s), (CORNERS|card|assist|BTTS) king(|s), merchants`,
+        en: `most, more, highest, leading, lead(s|ers), leaderboard(|s), rank(|s|ed|ing|ings), biggest,
+            king(|s) of (assists|cards|shots|CORNERS), (dirt|leak|bus)iest, strictest, harshest, chart(|s),
+            (CORNERS|card|assist|BTTS) king(|s), merchants`,
     },
     best: {
         it: `miglior(|e|i), meglio, piu (fort|solid)(e|i|a|o), piu (in forma|cald(a|e|o|i))`,
@@ -139,7 +149,8 @@ export const MARKET_WORDS = {
     },
     least: { it: `meno, minor(|e), piu bass(o|a)`, en: `least, fewest, lowest, fewer, less, cleanest` },
     worst: {
-        it: `peggior(|e|i), peggio, piu (scars|debol)(a|e|o|i), chi e ultim(o|a), ultim(o|a) (posto|in classifica), retrocessione, fanalino`,
+        it: `peggior(|e|i), peggio, piu (scars|debol)(a|e|o|i), chi e ultim(o|a), ultim(o|a) (posto|in classifica),
+            retrocessione, fanalino`,
         en: `worst, weakest, poorest, bottom, relegation`,
     },
     opensWithRank: {
@@ -154,12 +165,15 @@ export const MARKET_WORDS = {
     },
     teamNoun: {
         any: `club, team`,
-        it: `squadr(a|e), compagin(e|i), (le|quali|quale) (piu|meno|migliori|peggiori), formazion(e|i) (con|che|piu), dove si (vedono|segna|fanno|battono)`,
+        it: `squadr(a|e), compagin(e|i), (le|quali|quale) (piu|meno|migliori|peggiori), formazion(e|i) (con|che|piu),
+            dove si (vedono|segna|fanno|battono)`,
         en: `teams, clubs, side(|s), whose (games|matches), who scores the (fewest|least), travellers`,
     },
     playerNoun: {
-        it: `giocator(e|i), calciator(e|i), tirator(e|i), uom(o|ini), assistman, ammonit(o|i) (di|del|della|in), piu (ammonit|fallos|espuls|cattiv)(o|i), piu pericoloso`,
-        en: `player(|s), footballer(|s), shooter(|s), fouler(|s), assister(|s), most (booked|carded) END, (goal|main|biggest) threat, magnet(|s), danger man, talisman, most dangerous (for|at|in)`,
+        it: `giocator(e|i), calciator(e|i), tirator(e|i), uom(o|ini), assistman, ammonit(o|i) (di|del|della|in),
+            piu (ammonit|fallos|espuls|cattiv)(o|i), piu pericoloso`,
+        en: `player(|s), footballer(|s), shooter(|s), fouler(|s), assister(|s), most (booked|carded) END,
+            (goal|main|biggest) threat, magnet(|s), danger man, talisman, most dangerous (for|at|in)`,
     },
     forward: { it: `attaccant(e|i), centravanti, punte`, en: `striker(|s), forward(|s), attacker(|s), winger(|s)` },
     midfielder: { it: `centrocampist(a|i), median(o|i), trequartist(a|i)`, en: `midfielder(|s), mids, playmaker(|s)` },
@@ -169,7 +183,8 @@ export const MARKET_WORDS = {
         en: `season, this (year|term|campaign), so far`,
     },
     earlierSeason: {
-        it: `(scorsa|passata) stagione, stagione (scorsa|passata), (anno|campionato) scorso, scorso (anno|campionato), in carriera`,
+        it: `(scorsa|passata) stagione, stagione (scorsa|passata), (anno|campionato) scorso,
+            scorso (anno|campionato), in carriera`,
         en: `(last|previous) (season|year|term), career`,
     },
     overall: { it: `in totale, complessiv(o|a|amente), in tutto`, en: `overall, in total, altogether, all games` },

@@ -7,6 +7,7 @@ const formats = formatsOf("en-GB", ["yesterday", "today", "tomorrow"]);
 const { number, percent, count, list, time, nearDay, longDay } = formats;
 
 const HELPLINE = `these helplines are free and confidential: ${HELPLINES.GB} in Great Britain, ${HELPLINES.IT} in Italy`;
+const IF_IT_WEIGHS = `If gambling is weighing on you, ${HELPLINE}.`;
 const OTHER_UNITS = {
     yellow_cards: ["yellow card", "yellow cards"],
     minutes: ["minute", "minutes"],
@@ -218,6 +219,7 @@ export const en = {
         footballNews:
             "I have no data on that: I know match numbers, not the news. Ask me about form, goals, players or referees.",
         elsewhere: "I can't help with that. I answer on teams, players, matches, referees and your slips.",
+        gambling: `I didn't quite follow: I answer on statistics, matches and slips. ${IF_IT_WEIGHS}`,
         greeting: "Hello! Ask me about a team's form, who shoots on target most, or today's strongest signal.",
         thanks: "You're welcome. Ask away if you need more.",
     },

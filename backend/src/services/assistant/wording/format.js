@@ -25,8 +25,11 @@ export function formatsOf(locale, [yesterday, today, tomorrow]) {
         aligned: (value) => decimalText(asWritten(value).toFixed(2), language),
         percent: (value) => `${Math.round(value)}%`,
         count: (value, one, many) => `${number(value)} ${value === 1 ? one : many}`,
-        money: (amount, currency, signDisplay) =>
-            amount.toLocaleString(locale, { style: "currency", currency, signDisplay }),
+        money(amount, currency, signDisplay) {
+            const text = amount.toLocaleString(locale, { style: "currency", currency, signDisplay });
+            // The app writes the currency first in Italian too: € 12,50.
+            return text.replace(/([\d.,]+)(\s)(\S+)$/, "$3$2$1");
+        },
         list: (items) => lists.format(items),
         time: (instant) => clock.format(new Date(instant)),
         nearDay,

@@ -7,6 +7,7 @@ const formats = formatsOf("it-IT", ["ieri", "oggi", "domani"]);
 const { number, percent, count, list, time, nearDay, longDay } = formats;
 
 const HELPLINE = `il Telefono Verde Nazionale per il gioco d'azzardo, ${HELPLINES.IT}, è gratuito e anonimo`;
+const IF_IT_WEIGHS = `Se il gioco ti pesa, ${HELPLINE}.`;
 const OTHER_UNITS = {
     yellow_cards: ["ammonizione", "ammonizioni"],
     minutes: ["minuto", "minuti"],
@@ -221,6 +222,7 @@ export const it = {
         footballNews:
             "Su questo non ho dati: conosco i numeri delle partite, non le notizie. Chiedimi di forma, gol, giocatori o arbitri.",
         elsewhere: "Qui non so aiutarti. Rispondo su squadre, giocatori, partite, arbitri e sulle tue schedine.",
+        gambling: `Non ho capito bene: rispondo su statistiche, partite e schedine. ${IF_IT_WEIGHS}`,
         greeting: "Ciao! Chiedimi la forma di una squadra, chi tira di più in porta o il segnale più forte di oggi.",
         thanks: "Figurati. Se ti serve altro, sono qui.",
     },
