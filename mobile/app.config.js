@@ -45,6 +45,7 @@ module.exports = {
             { image: "./assets/images/splash.png", imageWidth: 112, backgroundColor: scheme.surface },
         ],
         ["expo-notifications", { icon: "./assets/images/notification-icon.png", color: scheme.primary }],
+        ["expo-widgets", { bundleIdentifier: `${IDENTIFIER}.widgets`, groupIdentifier: `group.${IDENTIFIER}` }],
         [
             "expo-image-picker",
             {

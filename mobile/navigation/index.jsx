@@ -2,7 +2,6 @@ import { DarkTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useIsRestoring } from "@tanstack/react-query";
 import { colors } from "@/assets/themes/theme";
-import SlipWatcher from "@/components/slip/SlipWatcher";
 import { useAccount } from "@/context/account";
 import { backendUrl } from "@/utils/backendUrl";
 import { screens, tabs } from "./routes";
@@ -25,7 +24,7 @@ const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, primary: colors.pri
 const documentTitle = { enabled: false };
 
 export default function Navigation() {
-    const { loading, signedIn, signOutCount } = useAccount();
+    const { loading, signOutCount } = useAccount();
     const restoring = useIsRestoring();
     if (restoring || loading) return null;
 
@@ -40,7 +39,6 @@ export default function Navigation() {
                     ))}
                 </Stack.Group>
             </Stack.Navigator>
-            {signedIn && <SlipWatcher />}
         </NavigationContainer>
     );
 }

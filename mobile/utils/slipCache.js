@@ -3,6 +3,9 @@ import { socket } from "./socket";
 
 const ALL = { queryKey: SLIPS_KEY };
 
+// A slip that settles stays among the open ones for long enough to see how it ended.
+const LINGER_MS = 5000;
+
 const byId = (items) => new Map(items.map((item) => [item.id, item]));
 
 /** The slips in a query's data. */
@@ -56,27 +59,40 @@ function storeMatches(client, matches) {
 }
 
 // A read already under way may have been answered before the change, so it starts again.
-async function rereadAll(client) {
-    await client.cancelQueries(ALL);
-    await client.invalidateQueries(ALL);
+async function rereadQueries(client, predicate) {
+    await client.cancelQueries({ ...ALL, predicate });
+    await client.invalidateQueries({ ...ALL, predicate });
 }
 
 /** What decides which lists a slip belongs in. */
 const placeOf = (slip) => slip && [slip.status, ...slip.selections.map(({ matchId }) => matchId)].join();
 
+/** Reads slips again, with any list that they join or leave. Says whether one settled: its lists are left as they are. */
 async function reread(client, ids) {
-    if (ids.includes(null) || ids.length > MOST_IDS || client.isFetching(ALL)) return rereadAll(client);
+    if (ids.includes(null) || ids.length > MOST_IDS) return rereadQueries(client);
+    const wasReading = client.isFetching(ALL) > 0;
+    const before = byId(ids.flatMap((id) => cachedSlip(client, id)?.initialData ?? []));
     const slips = await readSlips(ids);
-    const fresh = byId(slips);
-    const moved = ids.some((id) => placeOf(fresh.get(id)) !== placeOf(cachedSlip(client, id)?.initialData));
+    const after = byId(slips);
+    const moved = ids.filter((id) => placeOf(after.get(id)) !== placeOf(before.get(id)));
+    const hasSettled = ({ id, status }) => status !== "open" && before.get(id)?.status === "open";
+
     storeSlips(client, slips);
-    if (moved) await rereadAll(client);
+    if (wasReading || moved.length > 0)
+        await rereadQueries(client, ({ state }) => !slipsIn(state.data).some(hasSettled));
+    return slips.some(hasSettled);
 }
 
 /** Keeps the cached slips and their matches in step with the socket, until the returned function is called. */
 export function followSlips(client) {
     const waiting = new Set();
     let reading = false;
+    let timer;
+
+    function rereadLater() {
+        clearTimeout(timer);
+        timer = setTimeout(() => rereadQueries(client), LINGER_MS);
+    }
 
     // One read at a time, so that an older answer never lands on a newer one. No ids means all of them.
     async function onSlips({ ids }) {
@@ -86,7 +102,8 @@ export function followSlips(client) {
         while (waiting.size > 0) {
             const batch = [...waiting];
             waiting.clear();
-            await reread(client, batch).catch(() => rereadAll(client));
+            const settled = await reread(client, batch).catch(() => rereadQueries(client));
+            if (settled) rereadLater();
         }
         reading = false;
     }
@@ -95,6 +112,7 @@ export function followSlips(client) {
     socket.on("slips", onSlips).on("matches", onMatches);
     return () => {
         waiting.clear();
+        clearTimeout(timer);
         socket.off("slips", onSlips).off("matches", onMatches);
     };
 }

@@ -10,6 +10,7 @@ import SelectionRow from "./SelectionRow";
 export default function BuilderLeg({ leg, alone, showMatch, onPress, style }) {
     const { t } = useTranslation("slips");
     const format = useFormat();
+    const isVoid = leg.result === "void";
 
     return (
         <View style={[styles.leg, !alone && styles.boxed, style]}>
@@ -17,7 +18,8 @@ export default function BuilderLeg({ leg, alone, showMatch, onPress, style }) {
                 <Row wrap gap="xs">
                     <Badge icon="link-variant" label={t("types.builder")} />
                     {leg.banker && <Badge icon="pin" tone="primary" label={t("row.banker")} />}
-                    <Text variant="mono" tone="muted" align="right" style={styles.odds}>
+                    {isVoid && <Badge tone="muted" label={t("states.void")} />}
+                    <Text variant="mono" tone="muted" align="right" style={[styles.odds, isVoid && styles.struck]}>
                         {format.odds(leg.odds)}
                     </Text>
                 </Row>
@@ -44,4 +46,5 @@ const styles = StyleSheet.create({
         backgroundColor: colors.glass,
     },
     odds: { flexGrow: 1 },
+    struck: { textDecorationLine: "line-through" },
 });

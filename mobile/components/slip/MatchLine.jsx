@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { spacing } from "@/assets/themes/theme";
 import { Row, Text } from "@/components/base";
 import PenaltyBadge from "@/components/match/PenaltyBadge";
 import { useFormat } from "@/hooks/useFormat";
@@ -14,12 +13,12 @@ export default function MatchLine({ selection, style }) {
     const playing = isPlaying(selection);
 
     return (
-        <Row wrap gap="xs" style={[styles.line, style]}>
+        <Row wrap style={[styles.line, style]}>
             <Text variant="small" tone="muted" style={styles.shrink}>
-                {match ? `${fixtureText(match)} ·` : eventName}
+                {match ? fixtureText(match) : eventName}
             </Text>
             {match ? (
-                <Text variant={playing ? "label" : "small"} tone={playing ? "text" : "muted"}>
+                <Text variant="label" tone={playing ? "text" : "muted"}>
                     {whenText(match, { t, format })}
                 </Text>
             ) : null}
@@ -28,4 +27,4 @@ export default function MatchLine({ selection, style }) {
     );
 }
 
-const styles = StyleSheet.create({ line: { rowGap: spacing.xxs }, shrink: { flexShrink: 1 } });
+const styles = StyleSheet.create({ line: { rowGap: 0 }, shrink: { flexShrink: 1 } });

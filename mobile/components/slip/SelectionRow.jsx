@@ -58,7 +58,10 @@ export default function SelectionRow({ selection, showMatch = true, withOdds = f
     const Container = onPress ? Touchable : View;
 
     return (
-        <Container onPress={onPress && (() => onPress(selection))} style={[styles.row, framed && styles.framed, style]}>
+        <Container
+            onPress={onPress && (() => onPress(selection))}
+            style={[styles.row, onPress && styles.target, framed && styles.framed, style]}
+        >
             <Animated.View style={[StyleSheet.absoluteFill, styles.glow, glow]} />
             <Row>
                 <Animated.View style={pop}>
@@ -105,11 +108,11 @@ const styles = StyleSheet.create({
     row: {
         justifyContent: "center",
         gap: spacing.xs + spacing.xxs,
-        minHeight: sizes.target,
         marginHorizontal: -spacing.xs,
         padding: spacing.xs,
         borderRadius: radius.tile,
     },
+    target: { minHeight: sizes.target },
     framed: {
         marginHorizontal: 0,
         marginVertical: spacing.xxs,

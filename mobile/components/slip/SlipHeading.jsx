@@ -10,7 +10,8 @@ import StatusBadge from "./StatusBadge";
 function termsOf(slip, { t, format }) {
     if (slip.stake == null) return t("card.selections", { count: slip.selections.length });
     const stake = format.money(slip.stake, slip.currency);
-    return t(slip.freeBet ? "card.freeTerms" : "card.terms", { stake, odds: format.odds(slip.totalOdds) });
+    const terms = t(slip.freeBet ? "card.freeTerms" : "card.terms", { stake, odds: format.odds(slip.totalOdds) });
+    return slip.settledAt ? `${format.date(slip.settledAt)} · ${terms}` : terms;
 }
 
 function figureOf(slip, { t, format }) {

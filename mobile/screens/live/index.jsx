@@ -2,11 +2,11 @@ import { isInPlay } from "@novanta/rules/match/clock.js";
 import { useQuery } from "@tanstack/react-query";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { EmptyState, IconButton, QueryView, Row, StaleBanner } from "@/components/base";
+import { EmptyState, IconButton, QueryView, Row } from "@/components/base";
+import SilentFeedBanner from "@/components/match/SilentFeedBanner";
 import Sheet from "@/components/modals/Sheet";
 import AccountActions from "@/components/navigation/AccountActions";
 import Page from "@/components/navigation/Page";
-import { useStale } from "@/hooks/useStale";
 import { statusQuery } from "@/interfaces/routes/status";
 import { toggled } from "@/utils/lists";
 import DayStrip from "./DayStrip";
@@ -45,7 +45,6 @@ export default function LiveScreen() {
     const { t } = useTranslation("live");
     const { day, days, choose: chooseDay } = useChosenDay();
     const query = useDayMatches(day);
-    const stale = useStale(query);
     const { data: status } = useQuery(statusQuery);
     const { slipDays, slipCounts } = useSlipMarks({ from: days[0], to: days.at(-1) });
     const filters = useFilters();
@@ -68,12 +67,7 @@ export default function LiveScreen() {
         <>
             <Calendar {...{ day, days, slipDays }} onChoose={choose} />
             <Filters filters={filters} inPlay={matches.filter(isInPlay).length} />
-            {status?.feed.silent && !stale && (
-                <StaleBanner
-                    cause={t("silentFeed")}
-                    updatedAt={Date.parse(status.feed.updatedAt) - status.clockOffset}
-                />
-            )}
+            <SilentFeedBanner query={query} />
         </>
     );
     const empty = query.data?.length ? (

@@ -2,7 +2,6 @@ import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useRooms } from "@/hooks/useRooms";
 import { dayQuery } from "@/interfaces/routes/live";
-import { statusQuery } from "@/interfaces/routes/status";
 import { socket } from "@/utils/socket";
 import { applyUpdates, keepNewest } from "./dayList";
 
@@ -21,9 +20,6 @@ function followUpdates(client, day) {
         if (timer) return;
         client.setQueryData(queryKey, (matches) => matches && applyUpdates(day, matches, waiting.values()));
         waiting.clear();
-        if (client.getQueryData(statusQuery.queryKey)?.feed.silent) {
-            client.invalidateQueries({ queryKey: statusQuery.queryKey }, { cancelRefetch: false });
-        }
     }
 
     function collect(matches) {

@@ -1,16 +1,14 @@
-import { isAmount, parseAmount } from "@novanta/rules/money/amounts.js";
-import { isOdds, parseOdds } from "@novanta/rules/money/odds.js";
+import { parseOdds } from "@novanta/rules/money/odds.js";
+import { amountInput } from "@novanta/rules/slips/input.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Field, Text } from "@/components/base";
+import { Button, Text } from "@/components/base";
+import NumberField from "@/components/editor/NumberField";
 import Sheet from "@/components/modals/Sheet";
 import { useFormat } from "@/hooks/useFormat";
 import { useSlipWrite } from "./useSlipWrite";
 
-const KINDS = {
-    amount: { parse: parseAmount, accepts: isAmount },
-    odds: { parse: parseOdds, accepts: isOdds },
-};
+const PARSERS = { amount: (text) => amountInput.safeParse(text).data ?? null, odds: parseOdds };
 
 /**
  * Asks for one figure that only the bookmaker knows, worded under `figures.<name>`. `save(figure)` gives the changed
@@ -25,9 +23,9 @@ export default function FigureSheet({ name, kind = "amount", currency, value = n
     const send = (figure) => write.mutate(figure, { onSuccess: onClose });
 
     function submit() {
-        const figure = KINDS[kind].parse(text);
-        if (KINDS[kind].accepts(figure)) send(figure);
-        else setInvalid(true);
+        const figure = PARSERS[kind](text);
+        if (figure === null) setInvalid(true);
+        else send(figure);
     }
 
     function change(next) {
@@ -52,14 +50,12 @@ export default function FigureSheet({ name, kind = "amount", currency, value = n
     return (
         <Sheet visible title={t(`figures.${name}.title`)} {...{ footer, onClose, style }}>
             <Text tone="muted">{t(`figures.${name}.message`)}</Text>
-            <Field
+            <NumberField
                 autoFocus
-                selectTextOnFocus
+                kind={kind}
                 label={t(`figures.${kind}`, { currency })}
-                inputMode="decimal"
-                maxLength={16}
                 value={text}
-                error={invalid ? t(`figures.${kind}Invalid`) : undefined}
+                error={invalid ? t(`figures.${kind}Invalid`) : null}
                 onChangeText={change}
                 onSubmitEditing={submit}
             />

@@ -4,6 +4,7 @@ import { useCallback, useRef, useState } from "react";
 import { RefreshControl, StyleSheet } from "react-native";
 import { colors, spacing } from "@/assets/themes/theme";
 import { QueryView, Skeleton, Spinner } from "@/components/base";
+import { isLive } from "@/components/slip/describe";
 import SlipCard from "@/components/slip/SlipCard";
 import { useGo } from "@/hooks/useGo";
 import { usePageInsets } from "@/hooks/usePageInsets";
@@ -17,13 +18,13 @@ const ANCHOR = { autoscrollToTopThreshold: spacing.xxl };
 
 const keyOf = ({ id }) => id;
 
-/** The cards of an infinite query of slips, read a page at a time. */
+/** The cards of an infinite query of slips, read a page at a time. Those in play come first. */
 export default function SlipList({ query, header, empty, style }) {
     const go = useGo();
     const { content } = usePageInsets({ floating: true });
     const list = useRef(null);
     const [refreshing, setRefreshing] = useState(false);
-    const slips = slipsIn(query.data);
+    const slips = [...slipsIn(query.data)].sort((a, b) => isLive(b) - isLive(a));
     const open = useCallback(({ id }) => go("SlipDetail", { slipId: id }), [go]);
     useScrollToTop(list);
     useSlipRooms(slips);

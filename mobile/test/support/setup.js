@@ -39,3 +39,5 @@ jest.mock("expo-notifications", () => {
         clearLastNotificationResponse: jest.fn(),
     };
 });
+
+jest.mock("expo-widgets", () => jest.requireActual("./widgets"));
