@@ -18,7 +18,7 @@ const NUMBERS = [
 const selectionsOfSlip = sql`(
     select json_agg(selection order by position) from (
         select selections.id, slip_id as "slipId", position, selections.match_id as "matchId",
-            event_name as "eventName", market, pick, line,
+            event_name as "eventName", league_name as "leagueName", market, pick, line,
             player_id as "playerId", player_name as "playerName", with_substitute as "withSubstitute", odds, banker,
             "group", group_odds as "groupOdds", manual_result as "manualResult", attempt, verdict
         from selections left join outcomes on outcomes.id = outcome_id

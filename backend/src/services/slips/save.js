@@ -11,10 +11,10 @@ import { lockedRecord, ownedRecord } from "./records.js";
 
 const BET_FIELDS = ["matchId", "eventName", "market", "pick", "line", "playerId", "playerName", "withSubstitute"];
 
-const lastCurrency = (ownerId) => sql`coalesce(
+export const lastCurrency = (ownerId) => sql`coalesce(
     (select currency from slips where owner_id = ${ownerId} order by number desc limit 1), ${DEFAULT_CURRENCY})`;
 
-function slipColumns(slip, outcomeIds, otherwiseCurrency) {
+export function slipColumns(slip, outcomeIds, otherwiseCurrency) {
     const { selections, systemSizes, currency, ...terms } = slip;
     return {
         ...terms,
@@ -31,8 +31,17 @@ async function storeSelections(ctx, { id: slipId, ownerId, selections }, outcome
     const rows = selections.map((selection, position) => {
         const same = [...unclaimed].find((other) => BET_FIELDS.every((field) => other[field] === selection[field]));
         unclaimed.delete(same);
-        const { id = randomUUID(), manualResult = null } = same ?? {};
-        return { ...selection, id, manualResult, slipId, ownerId, position, outcomeId: outcomeIds[position] };
+        const { id = randomUUID(), manualResult = null, leagueName = null } = same ?? {};
+        return {
+            ...selection,
+            id,
+            manualResult,
+            leagueName,
+            slipId,
+            ownerId,
+            position,
+            outcomeId: outcomeIds[position],
+        };
     });
     await ctx.db.insertInto("selections").values(rows).execute();
     await settleSlips(ctx, [slipId]);
