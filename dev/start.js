@@ -4,6 +4,7 @@ import { join } from "node:path";
 import { runCommand } from "@novanta/backend/command.js";
 import getPort, { portNumbers } from "get-port";
 import { startTestStore } from "./billing/test-store.js";
+import { startSampleAuthors } from "./community/index.js";
 import { addPrinterPage } from "./printer/page.js";
 import { playSeason } from "./season/index.js";
 import { randomSecret, startStack } from "./stack.js";
@@ -62,9 +63,10 @@ await runCommand(async () => {
         stateFolder: dataFolder,
         onProgress: console.log,
     });
+    const authors = seasonFolder ? null : await startSampleAuthors(stack.ctx);
 
     let stopping;
-    const stop = () => (stopping ??= season.stop().then(stack.close));
+    const stop = () => (stopping ??= Promise.all([season.stop(), authors?.stop()]).then(stack.close));
     for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, stop);
     console.log(welcome(stack.url));
 });

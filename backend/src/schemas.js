@@ -6,6 +6,13 @@ export const feedId = z.string().min(1).max(200);
 export const feedIdParams = z.object({ id: feedId });
 export const uuidParams = z.object({ id: z.uuid() });
 
+/** In a query: ids with commas between them. */
+export const uuidList = z
+    .string()
+    .max(4_000)
+    .transform((text) => text.split(","))
+    .pipe(z.array(z.uuid()).max(100));
+
 export const day = z.iso.date();
 export const language = z.enum(["it", "en"]);
 

@@ -20,17 +20,17 @@ function mapSlips(data, change) {
 }
 
 /** A query that holds none of the slips keeps its "updated" time. */
-function changeSlips(client, applies, change) {
-    client.setQueriesData(ALL, (data) =>
+function changeSlips(client, queries, applies, change) {
+    client.setQueriesData(queries, (data) =>
         slipsIn(data).some(applies) ? mapSlips(data, (slip) => (applies(slip) ? change(slip) : slip)) : undefined,
     );
 }
 
 /** The newest copy of a slip that any list holds, as a query's initial data. */
-export function cachedSlip(client, id) {
+export function cachedSlip(client, id, queries = ALL) {
     const copies = client
         .getQueryCache()
-        .findAll(ALL)
+        .findAll(queries)
         .map(({ state }) => ({
             initialData: slipsIn(state.data).find((slip) => slip.id === id),
             initialDataUpdatedAt: state.dataUpdatedAt,
@@ -38,21 +38,23 @@ export function cachedSlip(client, id) {
     return copies.filter((copy) => copy.initialData).sort((a, b) => b.initialDataUpdatedAt - a.initialDataUpdatedAt)[0];
 }
 
-export function storeSlips(client, slips) {
+export function storeSlips(client, slips, queries = ALL) {
     const fresh = byId(slips);
     changeSlips(
         client,
+        queries,
         ({ id }) => fresh.has(id),
         ({ id }) => fresh.get(id),
     );
 }
 
-function storeMatches(client, matches) {
+export function storeMatches(client, matches, queries = ALL) {
     const fresh = byId(matches);
     const isBehind = ({ match }) => fresh.get(match?.id)?.version > match?.version;
     const catchUp = (row) => (isBehind(row) ? { ...row, match: fresh.get(row.match.id) } : row);
     changeSlips(
         client,
+        queries,
         ({ selections }) => selections.some(isBehind),
         (slip) => ({ ...slip, selections: slip.selections.map(catchUp) }),
     );

@@ -11,6 +11,7 @@ import { slipQuery } from "@/interfaces/routes/slips";
 import { cachedSlip, slipsIn } from "@/utils/slipCache";
 import Actions from "./Actions";
 import Prompts from "./Prompts";
+import PublishPanel from "./PublishPanel";
 import ResultSheet from "./ResultSheet";
 import Summary from "./Summary";
 import SystemSizes from "./SystemSizes";
@@ -29,6 +30,7 @@ function Slip({ slip }) {
                 <Legs withOdds slip={slip} onPress={choose} />
             </Panel>
             {slip.type === "system" && <SystemSizes slip={slip} />}
+            <PublishPanel slip={slip} />
             <Actions slip={slip} />
             {chosen && <ResultSheet selection={chosen} onClose={() => setChosenId(null)} />}
         </>

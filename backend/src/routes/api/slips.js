@@ -1,7 +1,7 @@
 import { MOST_SELECTIONS, amountInput, resultInput, slipInput } from "@novanta/rules/slips/input.js";
 import { z } from "zod";
 import { pageQuery } from "../../paging.js";
-import { day, feedId, listOf, uuidParams } from "../../schemas.js";
+import { day, feedId, listOf, uuidList, uuidParams } from "../../schemas.js";
 import { correctSlip } from "../../services/slips/corrections.js";
 import { listSlips, slipCalendar, slipOf } from "../../services/slips/read.js";
 import { createSlip, deleteSlip, replaceSlip } from "../../services/slips/save.js";
@@ -17,12 +17,7 @@ const newSlip = slipInput.and(
 const listQuery = z.object({
     status: z.enum(["open", "settled"]).optional(),
     matchId: feedId.optional(),
-    ids: z
-        .string()
-        .max(4_000)
-        .transform((text) => text.split(","))
-        .pipe(z.array(z.uuid()).max(100))
-        .optional(),
+    ids: uuidList.optional(),
     ...pageQuery(z.tuple([z.iso.datetime(), z.int()]), { size: 50 }),
 });
 

@@ -78,11 +78,14 @@ export function generateDisplayName() {
     return `${POSITIONS[randomInt(POSITIONS.length)]} ${randomInt(1000, 10_000)}`;
 }
 
-/** Refuses abuse, advertising, and a name that passes for staff. */
-export function requireDecentName(name, { role }) {
+/** False for abuse, advertising, and a name that passes for staff. */
+export function isDecentName(name, role) {
     const plain = name.normalize("NFKD").replace(/\p{M}/gu, "").replaceAll("_", " ").toLowerCase();
     const passesForStaff = role !== "curator" && STAFF_WORDS.test(plain);
-    if (passesForStaff || ADVERTISING.test(plain) || abuseMatcher.hasMatch(plain.replace(/\b\d+\b/g, ""))) {
-        throw new Refusal(400, "name_not_allowed", "A name cannot offend, advertise, or pass for Novanta's staff.");
-    }
+    return !(passesForStaff || ADVERTISING.test(plain) || abuseMatcher.hasMatch(plain.replace(/\b\d+\b/g, "")));
+}
+
+export function requireDecentName(name, { role }) {
+    if (isDecentName(name, role)) return;
+    throw new Refusal(400, "name_not_allowed", "A name cannot offend, advertise, or pass for Novanta's staff.");
 }

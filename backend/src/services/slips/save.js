@@ -9,7 +9,16 @@ import { checkedSlip } from "./check.js";
 import { slipOf } from "./read.js";
 import { lockedRecord, ownedRecord } from "./records.js";
 
-const BET_FIELDS = ["matchId", "eventName", "market", "pick", "line", "playerId", "playerName", "withSubstitute"];
+export const BET_FIELDS = [
+    "matchId",
+    "eventName",
+    "market",
+    "pick",
+    "line",
+    "playerId",
+    "playerName",
+    "withSubstitute",
+];
 
 export const lastCurrency = (ownerId) => sql`coalesce(
     (select currency from slips where owner_id = ${ownerId} order by number desc limit 1), ${DEFAULT_CURRENCY})`;

@@ -1,0 +1,55 @@
+import { useScrollToTop } from "@react-navigation/native";
+import { FlashList } from "@shopify/flash-list";
+import { useRef, useState } from "react";
+import { RefreshControl, StyleSheet } from "react-native";
+import { colors, spacing } from "@/assets/themes/theme";
+import { QueryView, Skeleton, Spinner } from "@/components/base";
+import { usePageInsets } from "@/hooks/usePageInsets";
+
+const CARDS = [230, 130, 180].map((height) => <Skeleton key={height} height={height} />);
+
+// A slip added at the top comes into view, unless the user has scrolled away.
+const ANCHOR = { autoscrollToTopThreshold: spacing.xxl };
+
+const keyOf = ({ id }) => id;
+
+/** The `slips` of an infinite query, read a page at a time. `renderCard(slip, style)` draws each. */
+export default function CardList({ query, slips, renderCard, header, empty, floating = false, style }) {
+    const { content } = usePageInsets({ floating });
+    const list = useRef(null);
+    const [refreshing, setRefreshing] = useState(false);
+    useScrollToTop(list);
+
+    async function refresh() {
+        setRefreshing(true);
+        await query.refetch();
+        setRefreshing(false);
+    }
+
+    return (
+        <QueryView inset query={query} skeleton={CARDS}>
+            {() => (
+                <FlashList
+                    ref={list}
+                    data={slips}
+                    keyExtractor={keyOf}
+                    renderItem={({ item }) => renderCard(item, styles.card)}
+                    onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+                    maintainVisibleContentPosition={ANCHOR}
+                    ListHeaderComponent={header}
+                    ListEmptyComponent={empty}
+                    ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
+                    refreshControl={
+                        <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={colors.primary} />
+                    }
+                    keyboardShouldPersistTaps="handled"
+                    showsVerticalScrollIndicator={false}
+                    contentContainerStyle={content}
+                    style={style}
+                />
+            )}
+        </QueryView>
+    );
+}
+
+const styles = StyleSheet.create({ card: { marginBottom: spacing.md } });
