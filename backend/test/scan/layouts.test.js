@@ -18,7 +18,10 @@ function read(text) {
 
 test.each(slips)("$name", ({ text, expected }) => expect(read(text)).toEqual(expected));
 
-test.each(slips)("$name in capitals, with tabs and Windows line ends", ({ text, expected }) => {
+// Tabs would move wrapped text out of its column.
+const unwrapped = slips.filter(({ name }) => !name.startsWith("wrapped"));
+
+test.each(unwrapped)("$name in capitals, with tabs and Windows line ends", ({ text, expected }) => {
     const saved = `\ufeff\r\n${text.toUpperCase().replace(/ {2,}/g, "\t").replaceAll("\n", "\r\n")}`;
     expect(read(saved).join("\n").toUpperCase()).toBe(expected.join("\n").toUpperCase());
 });

@@ -1,7 +1,8 @@
 import { clubProfile } from "../../names/clubs.js";
+import { foldedWords } from "../../names/fold.js";
 import { remembered } from "./remembered.js";
-import { PLAYER_KINDS, readBet } from "./wording/read-bet.js";
-import { meaningsOf } from "./wording/senses.js";
+import { readBet } from "./wording/read-bet.js";
+import { PLAYER_KINDS, meaningsOf } from "./wording/senses.js";
 import { sideFinder } from "./wording/sides.js";
 
 const MUTE_KINDS = ["words", "filler", "number", "and", "or", "slash", "team", "player"];
@@ -37,8 +38,13 @@ export function createKnowledge(isListed = () => false) {
         ),
         roleOf: remembered((text) => {
             const tokens = meaningsOf(text);
-            const isAllKnown = tokens.every(({ kind }) => kind !== "words");
-            return { role: roleOfText(text, tokens), isAllKnown, endsWithPick: ENDS_WITH_PICK.test(text) };
+            const unknown = tokens.filter(({ kind }) => kind === "words").flatMap((token) => foldedWords(token.text));
+            return {
+                role: roleOfText(text, tokens),
+                unknown,
+                isAllKnown: unknown.length === 0,
+                endsWithPick: ENDS_WITH_PICK.test(text),
+            };
         }),
         betOf: (parts, teams, isCondition = false) =>
             bets(JSON.stringify([parts, teams, isCondition]), parts, teams, isCondition),

@@ -13,7 +13,10 @@ const rank = ({ text, isAside }) => (isAside ? 0 : /tot/i.test(text) ? 2 : 1);
 function legCountOf(lines) {
     const counts = cellsOf(lines, "terms").map(
         (terms) =>
-            terms.cover?.legs ?? terms.legCount ?? (terms.isMultiple && terms.text.includes("(") ? terms.count : null),
+            terms.cover?.legs ??
+            terms.ratio?.[1] ??
+            terms.legCount ??
+            (terms.isMultiple && terms.text.includes("(") ? terms.count : null),
     );
     return Math.max(0, ...counts.filter(Boolean)) || null;
 }

@@ -25,8 +25,9 @@ function printedSizes(lines) {
 /** Some bookmakers count the bankers in a size and some do not. The printed n or number of combinations tells. */
 function sizeWithoutBankers({ k, n, combinations }, counts, bankers) {
     const options = [...new Set([k, k - bankers])].filter((size) => counts.has(size));
-    if (bankers && n) return options.filter((size) => size === (n > counts.size ? k - bankers : k));
     const fitting = options.filter((size) => counts.get(size) === combinations);
+    if (bankers && n)
+        return (combinations ? fitting : options).filter((size) => size === (n > counts.size ? k - bankers : k));
     return fitting.length ? fitting : options;
 }
 

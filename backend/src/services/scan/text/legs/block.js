@@ -1,9 +1,10 @@
 // Reads a run of lines as one leg, and says what speaks against that reading. Costs are on the scale of segment.js.
 import { clubKey } from "../../../names/clubs.js";
-import { cellsOf, rightOf } from "../lines/cells.js";
+import { rightOf } from "../../image/boxes.js";
+import { cellsOf } from "../lines/cells.js";
 import { BLANK_BET, inDoubt } from "../wording/read-bet.js";
 import { chooseBet } from "./bet.js";
-import { readConditions } from "./conditions.js";
+import { isList, readConditions } from "./conditions.js";
 
 const MISSING = 2;
 const BLURRED = 1.2;
@@ -25,7 +26,7 @@ function stackedTeams(lines, { isTeam }) {
             cellsOf([lines[row]], "mark").find(({ text }) => /^\d$/.test(text)),
         );
         const isScored = scores.every(Boolean) && scores[0] !== scores[1];
-        const cost = [1.6, 0.8, 0.1][[home, away].filter(isTeam).length];
+        const cost = [cellsOf(lines, "wording").length ? 1.6 : 3, 0.8, 0.1][[home, away].filter(isTeam).length];
         return { teams: { home, away }, cells: isScored ? [...cells, ...scores] : cells, cost };
     });
 }
@@ -49,7 +50,13 @@ function choosePrice(lines) {
     const ofBuilder = sure.filter((price) => heading?.cells.includes(price));
     // A figure that is printed twice is the line, in the market and again in the pick.
     const isOnce = (price) => prices.every((other) => other === price || other.value !== price.value);
-    const rivals = [ofBuilder, sure, prices.filter(isOnce).slice(-1)].find((some) => some.length) ?? [];
+    const rivals =
+        [
+            ofBuilder,
+            sure,
+            prices.filter((price) => isOnce(price) && !price.isBroken).slice(-1),
+            prices.filter(isOnce).slice(-1),
+        ].find((some) => some.length) ?? [];
     const cell = rivals.at(-1);
     if (!cell)
         return { price: { value: null, doubt: "unreadable" }, cost: cellsOf(lines, "blur").length ? BLURRED : MISSING };
@@ -94,7 +101,7 @@ function spareBlurs(lines, teams, price, { doubts }) {
 /** Signs of a second row: another "market: pick", or another line whose blur lies where the price does. */
 function extraRows(lines, { box }, { roleOf }) {
     const closers = cellsOf(lines, "wording").filter(({ text }) => roleOf(text).endsWithPick);
-    const hidesPrice = (blur) => box && blur.box.x > box.x - 2 * box.width && rightOf(blur) > box.x;
+    const hidesPrice = (blur) => box && blur.box.x > box.x - 2 * box.width && rightOf(blur.box) > box.x;
     return Math.max(0, closers.length - 1) + cellsOf(lines, "blur").filter(hidesPrice).length;
 }
 
@@ -108,15 +115,23 @@ function asSingle(lines, teams, price, knowledge) {
     };
 }
 
+/** The cells above a builder's heading that belong to something else, such as the leg before. */
+function intruders(lines) {
+    const rowOf = (...roles) => lines.findIndex((line) => cellsOf([line], ...roles).length);
+    const hasConditionsBelow = cellsOf(lines.slice(rowOf("builder") + 1), "wording", "blur").length > 0;
+    const start = hasConditionsBelow ? rowOf("builder") : rowOf("builder", "match", "price");
+    return cellsOf(lines.slice(0, start), "wording", "blur");
+}
+
+function asBuilder(lines, rest, teams, knowledge) {
+    const { bets, cost } = readConditions(rest, teams, knowledge);
+    if (bets.length < 2) return { bets: [...bets, BLANK_BET], cost: cost + MISSING };
+    // Under a heading, a condition that reads badly is still better kept than left out.
+    return { bets, cost: cost / 2 + 2 * intruders(lines).length };
+}
+
 function readBets(lines, rest, { teams, price, priceCell }, knowledge) {
-    if (cellsOf(lines, "builder").length) {
-        const { bets, cost } = readConditions(rest, teams, knowledge);
-        const linesBeforeStart = lines.findIndex((line) => cellsOf([line], "builder", "match", "price").length);
-        // Under a heading, a condition that reads badly is still better kept than left out.
-        return bets.length > 1
-            ? { bets, cost: cost / 2 + 1.5 * cellsOf(lines.slice(0, linesBeforeStart), "wording", "blur").length }
-            : { bets: [...bets, BLANK_BET], cost: cost + MISSING };
-    }
+    if (cellsOf(lines, "builder").length) return asBuilder(lines, rest, teams, knowledge);
     const single = asSingle(rest, teams, price, knowledge);
     // With no heading, a builder shows as several bets under a price that is beside none of them.
     const isPricedApart = !lines.some(
@@ -143,13 +158,14 @@ export function readBlock(lines, knowledge) {
                 cellsOf([line], "wording").length ||
                 line.cells.some(({ text }) => text && bets[0].words?.includes(text)),
         );
+        const above = worded.filter(({ place }) => place < 0);
         const needsNoMatch = !teams && bets[0].isOutright;
         return {
             teams,
-            bets,
+            bets: spurned.some(({ strength }) => strength > 2) ? bets.map((bet) => inDoubt(bet, "ambiguous")) : bets,
             price,
             lines,
-            hasBetAbove: worded.some(({ place }) => place < 0),
+            hasBetAbove: above.length > 0 && !(bets.length > 1 && above.some((line) => line.cells.some(isList))),
             hasBetBelow: worded.some(({ place }) => place > 0),
             cost: (needsNoMatch ? 0 : teamsCost) + priceCost + cost + spurnedCost,
         };

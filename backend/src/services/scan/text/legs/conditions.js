@@ -8,7 +8,7 @@ import { gapBetween } from "./spacing.js";
 const MOST_LINES = 4;
 const LIST_ITEM = /(?:[^,;]|(?<=\d),(?=\d))+/g;
 
-const isList = (cell) => /(?<!\d),|,(?!\d)/.test(cell.text);
+export const isList = (cell) => /(?<!\d),|,(?!\d)/.test(cell.text);
 
 /** "Arsenal to win, Over 2.5 Goals" is two conditions. */
 function spreadLists(line) {

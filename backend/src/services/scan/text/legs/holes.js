@@ -1,8 +1,10 @@
 // Keeps a place for each row that could not be read.
-import { cellsOf, median, rightOf } from "../lines/cells.js";
+import { bottomOf, rightOf } from "../../image/boxes.js";
+import { median } from "../../image/numbers.js";
+import { cellsOf } from "../lines/cells.js";
 import { BLANK_BET, inDoubt } from "../wording/read-bet.js";
 import { isWholeRow } from "./block.js";
-import { bottomOf, boxAround, regionOf } from "./spacing.js";
+import { boxAround, regionOf } from "./spacing.js";
 
 export const blankLeg = (region, cause = "unreadable") => ({
     teams: null,
@@ -15,16 +17,25 @@ export const blankLeg = (region, cause = "unreadable") => ({
 function measure(legs) {
     const gaps = legs.slice(1).flatMap(({ region }, index) => {
         const above = legs[index].region;
-        return above.page === region.page ? [Math.max(0, region.box.y - bottomOf(above))] : [];
+        return above.page === region.page ? [Math.max(0, region.box.y - bottomOf(above.box))] : [];
     });
     const lineHeight = median(legs.flatMap(({ lines }) => lines.map(({ box }) => box.height)));
     const height = median(legs.map(({ region }) => region.box.height));
     const gap = gaps.length > 1 ? median(gaps) : Math.min(gaps[0] ?? Infinity, 2.5 * lineHeight);
-    const priceEdges = legs.filter(({ price }) => price.box).map(({ price }) => rightOf(price));
+    const priceEdges = legs.filter(({ price }) => price.box).map(({ price }) => rightOf(price.box));
     const column = { box: boxAround(legs.map(({ region }) => region)) };
-    const isInColumn = (cell) => cell.box.x < rightOf(column) && rightOf(cell) > column.box.x;
-    const isLegPrice = (cell) => cell.isSure && priceEdges.some((edge) => Math.abs(edge - rightOf(cell)) < lineHeight);
-    return { lineHeight, height, gap, isRegular: gaps.length > 1, column, isInColumn, isLegPrice };
+    const isInColumn = (cell) => cell.box.x < rightOf(column.box) && rightOf(cell.box) > column.box.x;
+    const isLegPrice = (cell) =>
+        cell.isSure && priceEdges.some((edge) => Math.abs(edge - rightOf(cell.box)) < lineHeight);
+    return {
+        lineHeight,
+        height,
+        gap,
+        isRegular: gaps.length > 1 && !legs.some(({ lines }) => lines[0].isColumn),
+        column,
+        isInColumn,
+        isLegPrice,
+    };
 }
 
 const isUnread = ({ role, doubts, text }) =>
@@ -57,10 +68,13 @@ function rowsAmong(lines, shape, isBetweenLegs) {
 
 /** A row that has faded away leaves only a gap in the rhythm of the others. */
 function rowsInGap(above, below, lines, shape) {
-    const height = below.box.y - bottomOf(above) - 2 * shape.gap;
+    const height = below.box.y - bottomOf(above.box) - 2 * shape.gap;
     const isEmpty = lines.reduce((sum, { box }) => sum + box.height, 0) <= 2 * shape.gap;
     if (!shape.isRegular || !isEmpty || above.page !== below.page || height < 0.8 * shape.height) return [];
-    return rowsIn({ page: above.page, box: { ...shape.column.box, y: bottomOf(above) + shape.gap, height } }, shape);
+    return rowsIn(
+        { page: above.page, box: { ...shape.column.box, y: bottomOf(above.box) + shape.gap, height } },
+        shape,
+    );
 }
 
 /** The lines beyond the first or last leg that could be one more: those near it, and short of the slip's totals. */
@@ -69,7 +83,7 @@ function fringe(outwards, { region }, shape) {
     const isBeyond = (line) =>
         line.page !== region.page ||
         cellsOf([line], "total", "terms").length > 0 ||
-        Math.max(bottomOf(line) - bottomOf(region), region.box.y - line.box.y) > reach;
+        Math.max(bottomOf(line.box) - bottomOf(region.box), region.box.y - line.box.y) > reach;
     return outwards.slice(0, outwards.some(isBeyond) ? outwards.findIndex(isBeyond) : undefined);
 }
 
@@ -97,7 +111,7 @@ function besideBlur(leg, lines) {
 /** The legs, each with its `region`, and a blank leg wherever the image shows a row that gave nothing. */
 export function withHoles(found, lines) {
     const legs = found.map((leg) => ({ ...besideBlur(leg, lines), region: regionOf(leg.lines) }));
-    if (!legs.length || lines.some(({ isColumn }) => isColumn)) return legs;
+    if (!legs.length) return legs;
     const shape = measure(legs);
     const fringes = [
         fringe(lines.slice(0, legs[0].firstRow).reverse(), legs[0], shape).reverse(),

@@ -1,6 +1,7 @@
 // Cuts a slip's lines into legs. Every way of cutting has a cost: about 2 for a leg that lacks its match, bet or
 // price, and more for leaving such a thing out of all legs. The cheapest wins, so no layout needs to be known.
 import { cellsOf } from "../lines/cells.js";
+import { HALF_AND_FULL } from "../lines/teams.js";
 import { remembered } from "../remembered.js";
 import { isWholeRow, readBlock, worthOf } from "./block.js";
 import { gapBetween } from "./spacing.js";
@@ -25,7 +26,7 @@ function costToSkip(line, knowledge) {
 
 /** A slip keeps one order in all its legs: the match above its bet, below it, or between pick and market. */
 function orderCost(order, { teams, bets, lines, hasBetAbove, hasBetBelow }, knowledge) {
-    if (bets.length > 1 && teams) return order === "above" && !hasBetBelow ? 4 : 0;
+    if (bets.length > 1 && teams) return hasBetAbove && (hasBetBelow || order === "above") ? 4 : 0;
     if (!teams) {
         const place = { above: lines[0], below: lines.at(-1), between: lines[1] }[order];
         return place?.cells.some(({ role, doubts }) => role === "blur" || (role === "plain" && doubts.length))
@@ -61,7 +62,7 @@ function spacingCosts(lines, rows) {
 
 const isPriced = (line) => line.cells.some(({ role, isSure }) => role === "price" && isSure);
 
-/** False once the lines plainly hold two legs. A pick such as "Arsenal - Everton" at half-time only looks like a match. */
+/** False once the lines plainly hold two legs. */
 function couldBeLeg(lines) {
     const isBuilder = cellsOf(lines.slice(0, 4), "builder").length > 0;
     const priced = lines.filter(isPriced);
@@ -71,8 +72,7 @@ function couldBeLeg(lines) {
             .filter(({ strength }) => strength > 2)
             .map(({ text }) => text),
     );
-    if (matches.size > 1 + cellsOf(lines, "wording").some(({ text }) => /half.?time|ht.?ft|parz/i.test(text)))
-        return false;
+    if (matches.size > 1 + cellsOf(lines, "wording").some(({ text }) => HALF_AND_FULL.test(text))) return false;
     if (isBuilder)
         return (
             lines.length <= MOST_LINES.builder && priced.filter((line) => cellsOf([line], "builder").length).length < 2

@@ -1,4 +1,5 @@
 // Each step of reading gives a `role` to the cells, or the pieces of cells, that it understands.
+import { intersect } from "../../image/boxes.js";
 
 const LOOKALIKES = { o: "[o0]", i: "[il1]", l: "[l1i]", " ": "[\\s.]*" };
 
@@ -17,9 +18,7 @@ export const cellsOf = (lines, ...roles) =>
 
 export const textOf = (cells) => cells.map(({ text }) => text).join(" ");
 
-export const rightOf = ({ box }) => box.x + box.width;
-
-export const median = (values) => values.toSorted((a, b) => a - b)[Math.floor((values.length - 1) / 2)];
+export const overlap = (a, b) => intersect(a.box, b.box).width > 0;
 
 /** Part of a cell, with its share of the box and of the doubt. Null when only punctuation is left. */
 export function pieceOf(cell, from, to = cell.text.length) {

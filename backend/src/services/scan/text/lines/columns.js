@@ -1,32 +1,32 @@
-import { cellsOf, rightOf } from "./cells.js";
+import { rightOf } from "../../image/boxes.js";
+import { cellsOf } from "./cells.js";
+import { HALF_AND_FULL } from "./teams.js";
 
-/** Where a line's second leg starts: after the last price that stands before its second match. */
+/** Where a line's second leg starts: after whatever stands before its second match. */
 function gutterOf(line) {
     const [, second] = cellsOf([line], "match").filter(({ strength }) => strength >= 1);
     if (!second) return null;
     const lead = line.cells.slice(0, line.cells.indexOf(second));
     const last = lead.findLast(({ role }) => !["banker", "noise", "time"].includes(role));
-    return Math.max(rightOf(last), line.cells[lead.indexOf(last) + 1].box.x - 2 * line.box.height);
+    const isPick = last.role === "match" || HALF_AND_FULL.test(last.text);
+    if (isPick && cellsOf([line], "price").length) return null;
+    return Math.max(rightOf(last.box), line.cells[lead.indexOf(last) + 1].box.x - 2 * line.box.height);
 }
 
 const half = (line, keep) => ({ ...line, isColumn: true, cells: line.cells.filter(keep) });
 
 /** Where legs stand side by side, puts each left leg's lines before those of the leg on its right. */
 export function unfoldColumns(lines) {
-    const bands = [];
+    const usual = lines.map(gutterOf).find(Boolean);
+    const bands = [{ gutter: null, lines: [] }];
     for (const line of lines) {
-        const gutter = gutterOf(line);
-        if (gutter || !bands.length || cellsOf([line], "match", "total", "terms").length)
-            bands.push({ gutter, lines: [] });
+        const gutter = gutterOf(line) ?? (cellsOf([line], "blur").length ? usual : null);
+        if (gutter || cellsOf([line], "match", "total", "terms").length) bands.push({ gutter, lines: [] });
         bands.at(-1).lines.push(line);
     }
-    return bands
-        .flatMap(({ gutter, lines: band }) =>
-            gutter
-                ? [true, false].flatMap((isLeft) =>
-                      band.map((line) => half(line, ({ box }) => box.x < gutter === isLeft)),
-                  )
-                : band,
-        )
-        .filter(({ cells }) => cells.length > 0);
+    const unfold = ({ gutter, lines: band }) =>
+        gutter
+            ? [true, false].flatMap((isLeft) => band.map((line) => half(line, ({ box }) => box.x < gutter === isLeft)))
+            : band;
+    return bands.flatMap(unfold).filter(({ cells, isColumn }) => cells.length > 0 || !isColumn);
 }

@@ -3,11 +3,11 @@ import { unfoldColumns } from "./columns.js";
 import { markBareDates, markDates } from "./dates.js";
 import { markNoise } from "./noise.js";
 import { markPrices } from "./prices.js";
-import { markMatches } from "./teams.js";
+import { markBankers, markMatches } from "./teams.js";
 import { markTerms } from "./terms.js";
 import { tidyPage } from "./tidy.js";
 import { markTotals } from "./totals.js";
-import { joinWrappedNames } from "./wrapped.js";
+import { joinWrappedNames, joinWrappedRows } from "./wrapped.js";
 
 /** An "X" after the price is the button that removes a row. Before the teams, a figure may be the row's number. */
 function isFurniture(mark, line, lines) {
@@ -28,11 +28,13 @@ export function markLines(page, index, knowledge) {
         markNoise,
         (lines) => markPrices(lines, page),
         markBareDates,
-        (lines) => joinWrappedNames(lines, knowledge),
-        (lines) => markMatches(lines, knowledge),
+        markBankers,
+        joinWrappedNames,
+        markMatches,
+        joinWrappedRows,
         unfoldColumns,
     ];
-    const lines = steps.reduce((marked, step) => step(marked), tidyPage(page, index));
+    const lines = steps.reduce((marked, step) => step(marked, knowledge), tidyPage(page, index));
     return mapFreeCells(lines, (cell, line) => {
         const role =
             knowledge.isTeam(cell.text) && !/[\d+-]/.test(cell.text) ? "plain" : knowledge.roleOf(cell.text).role;

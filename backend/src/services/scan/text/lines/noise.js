@@ -24,7 +24,7 @@ const CODES = new RegExp(
 );
 
 const FIELD_LABEL = new RegExp(
-    `(?:^|\\s)${loosely("pick|market|tip|selection|event|match|mercato|pronostico|selezione|(?:tipo )?scommessa|evento|partita|avvenimento|manifestazione")}\\s?:|^${loosely("pick|market")}(?=\\s)`,
+    `(?:^|\\s)${loosely("(?:your )?(?:pick|selection)|^bet|tipo|type|market|tip|event|match|mercato|pronostico|selezione|(?:tipo )?scommessa|evento|partita|avvenimento|manifestazione")}\\s?:|^${loosely("pick|market")}(?=\\s)`,
     "giu",
 );
 

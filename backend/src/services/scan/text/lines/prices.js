@@ -47,7 +47,7 @@ const describeFraction =
 function describeBroken([text], isTyped) {
     const isShort = /^\d+[.,]\d$|^\d\d?$/.test(text);
     const value = parseOdds(isShort ? text : text.replace(/\D?(\d\d)$/, ".$1"));
-    return { role: "price", value, style: "decimal", isSure: false, isShort, isBroken: !(isShort && isTyped) };
+    return value && { role: "price", value, style: "decimal", isSure: false, isShort, isBroken: !(isShort && isTyped) };
 }
 
 /** Of two prices on a line, the first may be the bet's line: "Over  2.25  1.90". */

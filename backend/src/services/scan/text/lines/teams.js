@@ -1,9 +1,13 @@
 // Finds "home - away" in a cell, among whatever else is printed there.
 import { clubKey } from "../../../names/clubs.js";
+import { foldedWords } from "../../../names/fold.js";
 import { KNOWN_LEAGUE_NAMES } from "../../../names/leagues.js";
-import { anywhere, carve, loosely, mapFreeCells, pieceOf } from "./cells.js";
+import { anywhere, carve, carveAll, loosely, pieceOf } from "./cells.js";
 
 const MOST_WORDS = 6;
+
+/** The one market whose pick, "Arsenal - Everton", looks like a match. */
+export const HALF_AND_FULL = /half.?time|ht.?ft|parz/i;
 
 const SPORT = new RegExp(`^(?:\\d{3,}[\\s-]*)*${loosely("calcio|football|soccer")}(?=\\s*(?:$|[-/:>,]))`, "giu");
 const COMPETITION =
@@ -68,8 +72,11 @@ function pairAt(text, separator, knowledge) {
     const second = forwards(after.slice(0, nameLength(after, forwards, knowledge)));
     const names = [first.replace(/^\d[\dO]{1,4}\d\s?/, ""), second].map(mendZeros);
     const known = names.filter(knowledge.isTeam).length;
+    // "Target" in "Shots on Target - Kane" is part of a phrase, and no name.
+    const unknown = knowledge.roleOf(text).unknown.map(mendZeros).join(" ").toLowerCase();
     const isName = (name) =>
-        knowledge.isTeam(name) || (/\p{L}.*\p{L}.*\p{L}/u.test(name) && !knowledge.roleOf(name).isAllKnown);
+        knowledge.isTeam(name) ||
+        (/\p{L}.*\p{L}.*\p{L}/u.test(name) && foldedWords(name).some((word) => unknown.includes(word)));
     const [from, to] = [separator.index - first.length, afterAt + second.length];
     const needed = firm || (dash && !/\p{L}{3}/u.test(text.slice(to))) ? 0 : dash || faint ? 1 : 2;
     if (known < needed || !names.every(isName) || clubKey(names[0]) === clubKey(names[1])) return null;
@@ -90,7 +97,16 @@ function carveMatch(cell, knowledge) {
 }
 
 const BANKER =
-    /^(?:\(?[FB]\)?|\[[FB]\])(?=\s\S.*(?:-|\svs?\s)|$)|\[[FB]\]$|(?<!\p{L})(?:F(?:iss[ao]|ISS[AO])|fiss[ao]|[bB]anker|BANKER)(?!\p{L})/gu;
+    /^(?:\(?[FB]\)?|\[[FB]\])(?=\s(?<rest>.+)|$)|\[[FB]\]$|(?<!\p{L})(?:F(?:iss[ao]|ISS[AO])|fiss[ao]|[bB]anker|BANKER)(?!\p{L})/gu;
+
+/** Before anything but teams, "F" is an initial. */
+export function markBankers(lines, { isTeam }) {
+    return carveAll(
+        lines,
+        BANKER,
+        ({ groups: { rest } }) => (!rest || /-|\svs?\s/i.test(rest) || isTeam(rest)) && { role: "banker" },
+    );
+}
 
 const AGE_GROUP = /(?<=\p{L} )under ?(1[5-9]|2[0-3])(?= -| vs? |$)(?<=-.*|(?= -| v))/giu;
 
@@ -115,8 +131,17 @@ function markCell(printed, knowledge) {
     return pieces.map((piece) => (hasHeading && !piece.role && !isBet(piece) ? { ...piece, role: "heading" } : piece));
 }
 
-/** Marks "match" cells, with their `teams` and a `strength` from 0 to 3, competitions' headings and bankers' marks. */
+/** Marks "match" cells, with their `teams` and a `strength` from 0 to 3 and competitions' headings. */
 export function markMatches(lines, knowledge) {
-    const marked = mapFreeCells(lines, (cell) => carve(cell, BANKER, () => ({ role: "banker" })));
-    return mapFreeCells(marked, (cell) => markCell(cell, knowledge));
+    return lines.map((line) => {
+        const cells = [];
+        line.cells.forEach((cell, index) => {
+            // Between a sure match and its price there is only the bet, however much it looks like another match.
+            const last = cells.findLast(({ role }) => role === "match" || role === "price" || role === "blur");
+            const isBet = last?.strength > 2 && line.cells[index + 1]?.role === "price";
+            const pieces = [cell.role ? cell : markCell(cell, knowledge)].flat();
+            cells.push(...(isBet && !pieces.some(({ strength }) => strength > 2) ? [cell] : pieces));
+        });
+        return { ...line, cells };
+    });
 }

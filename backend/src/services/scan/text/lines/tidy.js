@@ -1,10 +1,12 @@
-import { median, pieceOf, rightOf } from "./cells.js";
+import { middleOf, rightOf } from "../../image/boxes.js";
+import { median } from "../../image/numbers.js";
+import { pieceOf } from "./cells.js";
 
 const LONGEST_BET = 400;
 const BULLET = /^(?:[•·○●◦▪✓✔√*>]\s*|\.\s?|[-o]\s+(?=[\p{Lu}\d])(?!\d+[.,]\d)|o$)/u;
 /** A ring is also read as "O" or "0". One line may truly begin so; several do not. */
 const RING = /^[O0](?:\s+(?=\p{L}|1X2)|$)/u;
-const DANGLING_END = /(?:^|\s)(?:vs?\.?|@)$|-$|^:$/i;
+const SEPARATOR = /^(?:vs?\.?|[-@:])$/i;
 const DANGLING_START = /^(?:vs?\.?|:)(?:\s|$)|^-(?!\d)|^@(?!\s*\d)/i;
 
 const plainText = (text) =>
@@ -17,6 +19,7 @@ const plainText = (text) =>
         .replace(/[\p{Pd}−]/gu, "-")
         .replace(/[-_=*.]{3,}|[\p{Extended_Pictographic}\p{Regional_Indicator}\p{C}]|\ufe0f/gu, " ")
         .replace(/\s+/g, " ")
+        .replace(/\b\d[\do]:[\do]{2}\b/gi, (time) => time.replace(/o/gi, "0"))
         .replace(/(?<=(?<![\d.,])[012]\d) ?: ?(?=[0-5]\d(?![.,]?\d))/g, ":")
         .trim();
 
@@ -30,11 +33,11 @@ function tidyCell({ text, box, doubtful, doubts, highlighted = false }) {
 /** "TORINO", "-", "UDINESE" is one thing, however wide the spaces. */
 function joinDangling(cells) {
     const joined = [];
-    for (const cell of cells) {
+    for (const [index, cell] of cells.entries()) {
         const last = joined.at(-1);
-        if (!last || !(DANGLING_END.test(last.text) || DANGLING_START.test(cell.text))) joined.push(cell);
+        if (!last || !(SEPARATOR.test(cells[index - 1].text) || DANGLING_START.test(cell.text))) joined.push(cell);
         else {
-            const box = { ...last.box, width: rightOf(cell) - last.box.x };
+            const box = { ...last.box, width: rightOf(cell.box) - last.box.x };
             joined.splice(-1, 1, {
                 ...last,
                 box,
@@ -57,8 +60,6 @@ function tidyLine({ box, cells }, hasRings) {
         : [];
     return { box, bulleted: Boolean(bullet), cells: joinDangling(kept).flatMap(splitAtBars).filter(Boolean) };
 }
-
-const middleOf = (box) => box.y + box.height / 2;
 
 /** Ink that is shaped like writing but gave no text becomes a "blur" cell. Icons and rules are left out. */
 function withBlurs(lines, smudges) {

@@ -1,6 +1,6 @@
 import { parseAmount } from "@novanta/rules/money/amounts.js";
 import { parseOdds } from "@novanta/rules/money/odds.js";
-import { carveAll, loosely, mapFreeCells, rightOf } from "./cells.js";
+import { carveAll, loosely, mapFreeCells, overlap } from "./cells.js";
 
 /** For each field: labels that are clear anywhere, and labels that count only at the start of a cell. */
 const LABELS = {
@@ -50,7 +50,6 @@ function valueOf(field, { figure, percent }) {
     return { value: value ?? null, ...(percent && { percent: parseAmount(percent) }) };
 }
 
-const overlap = (a, b) => Math.min(rightOf(a), rightOf(b)) > Math.max(a.box.x, b.box.x);
 const isValue = (cell) => Boolean(cell) && !cell.role && LONE_VALUE.test(cell.text);
 
 /** A label's value is the next thing on its line, or else the nearest thing straight below or above it. */

@@ -1,18 +1,68 @@
-import { mapFreeCells, rightOf } from "./cells.js";
+// Puts together text that wraps inside its own column.
+import { clubKey } from "../../../names/clubs.js";
+import { cellsOf, mapFreeCells, overlap } from "./cells.js";
 
 const AFTER_SEPARATOR = /\p{L}.*(?:\svs?\.?\s|-)\s*([\p{L} .'&]+)$/iu;
+const NAME = /^\p{L}[\p{L}\d .'&]{2,}$/u;
+
+const joined = (cell, rest, glue = " ") => ({
+    ...cell,
+    text: cell.text + glue + rest.text,
+    box: { ...cell.box, height: rest.box.y + rest.box.height - cell.box.y },
+    doubts: [...cell.doubts, ...rest.doubts],
+});
+
+/** What joins a cell to the name below it, where the two make up a match. */
+function glueOf(cell, below, line, { isTeam }) {
+    const [, start] = AFTER_SEPARATOR.exec(cell.text) ?? [];
+    if (/\svs?\.?$/i.test(cell.text) || (start && isTeam(`${start} ${below.text}`))) return " ";
+    const [next, afterNext] = line.cells.slice(line.cells.indexOf(cell) + 1);
+    const opensRow = afterNext && !next.role && cellsOf([line], "price").length > 0;
+    const areTeams = () => [cell, below].every(({ text }) => isTeam(text)) && !isTeam(`${cell.text} ${below.text}`);
+    return opensRow && areTeams() && clubKey(cell.text) !== clubKey(below.text) ? " - " : null;
+}
 
 /** Joins "Werder Bremen v RB" to the "Leipzig" below it. */
-export function joinWrappedNames(lines, { isTeam }) {
+export function joinWrappedNames(lines, knowledge) {
     const moved = new Set();
     return mapFreeCells(lines, (cell, line) => {
         if (moved.has(cell)) return [];
-        const [, start] = AFTER_SEPARATOR.exec(cell.text) ?? [];
-        const isRest = ({ role, box, text }) =>
-            !role && box.x < rightOf(cell) && /^[\p{L} .'&]{3,}$/u.test(text) && isTeam(`${start} ${text}`);
-        const rest = start && lines[lines.indexOf(line) + 1]?.cells.find(isRest);
-        if (!rest) return cell;
-        moved.add(rest);
-        return { ...cell, text: `${cell.text} ${rest.text}` };
+        const below = lines[lines.indexOf(line) + 1]?.cells.find((other) => overlap(cell, other));
+        const glue = below && !below.role && NAME.test(below.text) && glueOf(cell, below, line, knowledge);
+        if (!glue) return cell;
+        moved.add(below);
+        return joined(cell, below, glue);
+    });
+}
+
+const isFree = ({ role, isSure }) => !role || (role === "price" && !isSure);
+
+const placeAbove = (row, { box }) => row.cells.findLastIndex((cell) => cell.box.x <= box.x + 1.5 * box.height);
+
+/** Under a row that holds match, bet and price, any bare text runs on from it. Under another, two columns must. */
+function runsOn(line, row) {
+    if (!row || line.bulleted || !line.cells.every(isFree) || !cellsOf([row], "price").length) return false;
+    if (cellsOf([row], "match").length) return row.cells.some(({ role }) => !role);
+    const columns = new Set(
+        line.cells.filter(({ text }) => text.length > 2).map((cell) => row.cells[placeAbove(row, cell)]),
+    );
+    return columns.size > 1 && [...columns].every((cell) => cell && !cell.role);
+}
+
+/** In a table, joins what runs on below a row to the cell of its column. */
+export function joinWrappedRows(lines, { isTeam }) {
+    let row = null;
+    function moveUp(rest) {
+        const place = placeAbove(row, rest);
+        const above = row.cells[place];
+        const away = above?.teams && `${above.teams.away} ${rest.text}`;
+        if (!above || (above.role && !(away && NAME.test(rest.text) && isTeam(away)))) return false;
+        row.cells[place] = { ...joined(above, rest), ...(away && { teams: { ...above.teams, away } }) };
+        return true;
+    }
+    return lines.map((line) => {
+        if (runsOn(line, row)) return { ...line, cells: line.cells.filter((cell) => !moveUp(cell)) };
+        row = { ...line, cells: [...line.cells] };
+        return row;
     });
 }

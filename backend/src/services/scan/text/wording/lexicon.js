@@ -26,7 +26,8 @@ const MARKET_NAMES = {
         |(segna,marcatore) in qualsiasi momento`,
     "scorer:2": "doppietta (o piu,)|brace",
     "scorer:3": "tripletta (o piu,)|hat trick",
-    firstScorer: "(primo,1,1o) (marcatore,marc)|(first,1st) (goal,) scorer|first player to score",
+    firstScorer:
+        "(primo,1,1o) (marcatore,marc)|(first,1st) (goal,) scorer|first player to score|(to score,goal scorers) first",
     scores: "segna|segnano|to score|scores|score",
     booked: `ammonito|(to be,to get,) (booked,carded)|(to be,) shown a card|to (get,receive) a card|riceve (un,) cartellino`,
     wins: "to win|win|wins|vince|vincente|vittoria",
@@ -49,8 +50,8 @@ const SCOPES = {
     "half:2h": "(2,2o,secondo) tempo|tempo 2|2t|st|(2nd,second) half|2h",
     fullTime:
         "finale|full time|ft|t r|(tempi,tempo) (regolamentari,regolamentare)|(regular,normal) time|90 (min,mins,minutes,minuti)",
-    "side:home": "(squadra,squadra di,squadra in,) casa|(squadra,team,sq) 1|home (team,)",
-    "side:away": "(squadra,) (ospite,ospiti,trasferta,in trasferta)|(squadra,team,sq) 2|away (team,)",
+    "side:home": "(squadra,squadra di,squadra in,) casa|(squadra,team,sq) 1|home (team,)|w1",
+    "side:away": "(squadra,) (ospite,ospiti,trasferta,in trasferta)|(squadra,team,sq) 2|away (team,)|w2",
     team: "team|squadra",
     player: "player|giocatore|giocat",
     keeper: "goal keeper|keeper|portiere",
@@ -93,7 +94,8 @@ const FILLER = `esito|pick|tip|market|selection|mercato|pronostico|selezione|sco
 
 /** Words of bets that we do not settle, or that change the rule of one that we do. */
 const FOREIGN = `plus|piu|ultra|extra|quasi|vantaggio|1up|altro|altri|other|any other|nessuno|nessuna|nessun|none|neither
-    |no (goal,) scorer|ultimo|ultima|last|next|prossimo|prima|primi|entra|calcia|riceve|(segna goal,segna gol) 1|race|(primo,first,1st) (goal,gol,corner,card,team)|tempi|halves
+    |no (goal,) scorer|ultimo|ultima|last|next|prossimo|prima|primi|entra|calcia|riceve|(segna goal,segna gol) 1|(to score,segna,goal,gol) (or,and,o,e) (fa,) assist
+    |race|(primo,first,1st) (goal,gol,corner,card,team)|tempi|halves
     |either|each|entrambi|ogni|minuto|minuti|min|mins|minute|minutes|fascia|recupero|rigore|rigori|penalty
     |penalties|espulso|espulsione|espulsioni|(sent,sending) off|(red,yellow) (card,cards)|(cartellino,cartellini) (rosso,rossi)|gialli|giallo
     |booking points|points|punti|fuorigioco|offside|offsides|rimesse|throw (in,ins)|(goal,free) (kick,kicks)|punizione|punizioni

@@ -5,12 +5,11 @@ import { combo } from "./combos.js";
 import { playerBet, takePlayer, teamScores, total } from "./counts.js";
 import { handicap } from "./handicaps.js";
 import { OUTCOME_READERS } from "./outcomes.js";
-import { meaningsOf } from "./senses.js";
+import { PLAYER_KINDS, meaningsOf } from "./senses.js";
 import { holdsMisspelling, looksMisread } from "./spelling.js";
 
 const READERS = [...OUTCOME_READERS, handicap, total, teamScores, combo, playerBet];
 const PICK_KINDS = ["answer", "bound", "beyond", "sign", "side", "both", "parity", "pair", "atLeast"];
-export const PLAYER_KINDS = ["scorer", "firstScorer", "scores", "booked", "count", "substitute"];
 const LONGEST_WORDS = 300;
 
 export const BLANK_BET = {

@@ -1,6 +1,9 @@
 // Settles the tokens whose meaning depends on their neighbours.
 import { tokenise } from "./tokens.js";
 
+/** What a player can be backed to do. */
+export const PLAYER_KINDS = ["scorer", "firstScorer", "scores", "booked", "count"];
+
 export const isWhole = (token) => token?.kind === "number" && !/[.,]/.test(token.text);
 
 const isNamePart = (token) => token?.kind === "word" || token?.kind === "initial";
@@ -9,6 +12,9 @@ const inSamePart = (token) => (token?.opensPart ? undefined : token);
 /** "DI LORENZO", "O REILLY N." and "St Mirren" begin with words of the lexicon. */
 function opensName(token, index, tokens) {
     const next = inSamePart(tokens[index + 1]);
+    const isFirstName =
+        /^marc$/i.test(token.text) && tokens.filter(({ kind }) => PLAYER_KINDS.includes(kind)).length > 1;
+    if (next?.kind === "word" && isFirstName) return true;
     if (next?.kind !== "word" || !/^(D[aiAI]|D(el|EL)(la|LA)?|L[aeAE]|S[tT]|O)$/.test(token.text)) return false;
     return token.text !== "O" || token.opensPart;
 }

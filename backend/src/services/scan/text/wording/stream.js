@@ -15,6 +15,7 @@ function markAt(text, at) {
 function charsAt(text, at) {
     const char = text[at];
     if (".,-".includes(char)) return markAt(text, at);
+    if (char === ":" && /^\(\d:\d\)$/.test(text.slice(at - 2, at + 3))) return "-";
     if (":\n".includes(char)) return "\n";
     return /[a-zA-Z\d/+&<>]/.test(char) ? char.toLowerCase() : char.trim() && fold(char);
 }
