@@ -28,6 +28,7 @@ describe("clubs", () => {
         ["A.C. Milan", "Milan"],
         ["Oxford Utd", "Oxford United"],
         ["OXFORDUTD", "Oxford United"],
+        ["MAN UT D", "Manchester United"],
         ["Spurs", "Tottenham Hotspur"],
         ["Italia U21", "Italy Under 21"],
         ["Roma (F)", "AS Roma Women"],

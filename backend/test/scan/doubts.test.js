@@ -70,6 +70,10 @@ describe("a damaged row", () => {
 });
 
 describe("the printed totals", () => {
+    test.each(["8 ,90", "8 90"])("flag nothing when read with a stray space: %s", (total) => {
+        expect(summaryOf(readPhotos(receipt(LEGS, `Quota totale ${total}`)))).toEqual(ROWS);
+    });
+
     test("find a misread digit", () => {
         const { rows } = readPhotos(receipt(LEGS, TOTAL).replace("1,85", "1,35"));
         expect(rows.map(({ odds }) => odds)).toEqual([null, 2, 1.72, 1.4]);

@@ -96,6 +96,18 @@ describe("players", () => {
     });
 });
 
+test("the directory follows new players, and its version rises only then", async () => {
+    const { version } = await api.ctx.names.current();
+    const update = (fields) => api.feed(fixture("bayern", "FC Bayern München", "1. FC Köln", "2027-01-12", fields));
+    await update({ stadium: "Allianz Arena" });
+    expect((await api.ctx.names.current()).version).toBe(version);
+
+    await update({ lineups: { home: [forward("kane", "Harry Kane")], away: [] } });
+    const names = await api.ctx.names.current();
+    expect(names.version).toBeGreaterThan(version);
+    expect(ids(names.findPlayers("KANE H."))).toEqual(["kane"]);
+});
+
 test("a draft saves as it is, and the next scan says so", async () => {
     const text = "Inter - Juventus  GOAL  1,75\nBayern - Colonia  Over 3,5  2,00\nPuntata 10,00 €";
     const draft = await draftOf(text);

@@ -104,6 +104,8 @@ describe("a market that we settle", () => {
         X2+U/01.5:X2+0V => combo X2+over 1.5
         MULTIGOL O-2 CASA : S1 => multigoal_home 0-2
         RISULTATQ ESATTO: 2-1 => correct_score 2-1
+        GC/NG: NG => btts no
+        U/O 8.5 TTRI IN PORTA: OVER => shots_on_target over 8.5
         U/O1.51T:OVER => goals_1h over 1.5
         `),
     )("%s", (printed, expected) => expect(summary(read(printed))).toBe(expected));

@@ -11,7 +11,7 @@ const FILLER = new Set(
 );
 
 const SQUADS = [
-    ["women", / (?:w|f|d|women|womens|ladies|wfc|fem|femm|femminile|femenino|feminin|feminine|frauen|donne)$/],
+    ["women", / (?:w|f|women|womens|ladies|wfc|fem|femm|femminile|femenino|feminin|feminine|frauen|donne)$/],
     ["u", / ?(?:u|under) ?(1[5-9]|2[0-3])$/],
     ["u19", / ?(?:primavera|youth)$/],
     ["reserves", / (?:b|ii|2|res|reserves|riserve|next ?gen|futuro|castilla)$|^jong /],
@@ -19,7 +19,12 @@ const SQUADS = [
 
 /** Splits "Juventus Women" into the club and which of its sides is meant. "Slovan B." is only a cut name. */
 function splitSquad(name) {
-    let text = foldedWords(name.replace(/\([A-Z]{3}\)$/, "").replace(/\b(\p{Lu})\.(?=\p{Lu}\b)/gu, "$1")).join(" ");
+    let text = foldedWords(
+        name
+            .replace("(D)", "donne")
+            .replace(/\([A-Z]{3}\)$/, "")
+            .replace(/\b(\p{Lu})\.(?=\p{Lu}\b)/gu, "$1"),
+    ).join(" ");
     let squad = "";
     if (/ \p{L}\.$/u.test(name)) return { text, squad };
     for (const [kind, pattern] of SQUADS) {

@@ -4,10 +4,14 @@ const LINE_PITCH = 26;
 /** A chat message may hold a whole slip on one line: "Inter-Milan 1 @1.85, Roma-Lazio X @3.10". */
 const ROW_END = /\r\n|[\r\n\u2028]|(?<=\d[.,]\d\d)[,;] (?=\p{L}[^,;\n]*(?:-| vs? ))/u;
 
-function cellsOf(row, y) {
+/** A row from a spreadsheet that writes decimal points, and so can part its columns with commas. */
+const isCommaSeparated = (row) => /\d\.\d/.test(row) && /\p{L}"?,\S/u.test(row);
+
+function cellsOf(typed, y) {
+    const row = (isCommaSeparated(typed) ? typed.replaceAll(",", ";") : typed).replace(/["*_]/g, "");
     return [...row.replaceAll("\t", "    ").matchAll(/[^\s;]+(?:(?:\s|;\s(?=\d-))[^\s;]+)*/g)].map(
         ({ 0: text, index }) => ({
-            text: text.replace(/^["*_]+|["*_]+$/g, ""),
+            text,
             box: { x: index * CHAR.width, y, width: text.length * CHAR.width, height: CHAR.height },
         }),
     );

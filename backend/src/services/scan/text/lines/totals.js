@@ -31,7 +31,7 @@ const LABELS = {
 const CURRENCY = "(?:[€£$₦]|euro?|gbp|usd|ngn)";
 // A currency sign is often read as a letter.
 const SIGN_BEFORE = `(?:\\(?${CURRENCY}\\)?|[efs](?=\\s?\\d))`;
-const FIGURE = "[+]?\\d(?:[\\d.,/]|(?<=[\\d.,])o|(?<=[.,]) (?=\\d\\d\\b)| (?=\\d{3}\\b))*";
+const FIGURE = "[+]?\\d(?:[\\d.,/]|(?<=[\\d.,])o|(?<=[.,]) (?=\\d\\d\\b)| (?=[.,]?\\d{2,3}\\b))*";
 const VALUE = `(?:${SIGN_BEFORE}[\\s:]*)?(?<figure>${FIGURE})(?:\\s?(?:${CURRENCY}|[ec](?!\\p{L})))?`;
 const PERCENT = "\\(?\\+?(?<percent>\\d+(?:[.,]\\d+)?)\\s?%\\)?";
 const LONE_VALUE = new RegExp(`^@?\\s?(?:${PERCENT}|${VALUE})$`, "iu");
@@ -44,7 +44,8 @@ const PATTERNS = Object.entries(LABELS).map(([field, [clear, opening]]) => {
 });
 
 function valueOf(field, { figure, percent }) {
-    const digits = figure?.replace(/o/gi, "0").replace(/ |[.,]$/g, "");
+    // "70 36" has lost its point, or gained a space.
+    const digits = /\d \d\d$/.test(figure) ? null : figure?.replace(/o/gi, "0").replace(/ |[.,]$/g, "");
     const asAmount = digits && parseAmount(digits.replace("+", ""));
     const value = field === "totalOdds" && digits ? (parseOdds(digits) ?? asAmount) : asAmount;
     return { value: value ?? null, ...(percent && { percent: parseAmount(percent) }) };

@@ -5,6 +5,8 @@ import { streamOf } from "./stream.js";
 
 const COST = { token: 1, team: 1.5, lookalike: 0.6, straySpace: 1.5, unknown: 3, brokenWord: 3, brokenNumber: 9 };
 const LOOKALIKES = { 0: "o", 1: "il", 5: "s", 6: "g", l: "1i/", i: "1l/", q: "o" };
+/** Rarer confusions, which would turn one short phrase into another. */
+const LOOKALIKES_IN_LONG_PHRASES = { t: "i", c: "g" };
 const MOST_TEAM_WORDS = 5;
 
 const NUMBERS = [
@@ -39,8 +41,8 @@ const isWholeWord = (steps, from, to) => startsWord(steps, from) && startsWord(s
 
 function phrasesAt(steps, from) {
     const found = [];
-    function walk(node, to, cost, exact) {
-        if (node.entry && exact && (!node.entry.standsAlone || isWholeWord(steps, from, to)))
+    function walk(node, to, cost, exactNeeded) {
+        if (node.entry && exactNeeded <= 0 && (!node.entry.standsAlone || isWholeWord(steps, from, to)))
             found.push(option(node.entry.kind, to, cost, node.entry.value));
         const step = steps[to];
         if (!step) return;
@@ -49,14 +51,16 @@ function phrasesAt(steps, from) {
         if (gap === "line" && [step, steps[to - 1]].some(({ isLetter, isSymbol }) => !isLetter && !isSymbol)) return;
         const isStray = gap === "line" || (gap && !node.endsWord && !step.isSymbol && !steps[to - 1].isSymbol);
         const price = cost + (isStray ? COST.straySpace : 0);
-        if (node.next.has(step.char)) walk(node.next.get(step.char), to + 1, price, true);
+        if (node.next.has(step.char)) walk(node.next.get(step.char), to + 1, price, exactNeeded - 1);
+        const rare = node.next.get(LOOKALIKES_IN_LONG_PHRASES[step.char]);
+        if (rare) walk(rare, to + 1, price + 2 * COST.lookalike, exactNeeded + 2);
         // A lone letter after a word is an initial: "KONATE I. MARCATORE" is not "1 MARCATORE".
         if (to === from && step.isLetter && step.gap === "space" && steps[to + 1]?.gap) return;
         for (const char of LOOKALIKES[step.char] ?? "") {
-            if (node.next.has(char)) walk(node.next.get(char), to + 1, price + COST.lookalike, exact);
+            if (node.next.has(char)) walk(node.next.get(char), to + 1, price + COST.lookalike, exactNeeded);
         }
     }
-    walk(trie, from, COST.token, false);
+    walk(trie, from, COST.token, 1);
     return found;
 }
 
