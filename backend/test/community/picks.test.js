@@ -64,7 +64,9 @@ test("a pick can be changed or deleted until kick-off, and not after", async () 
 test("the routes for picks cannot touch a user's slip, and name what a pick lacks", async () => {
     const { curator, match, publish } = scene;
     expect((await curator.delete(`/curator/picks/${(await publish()).id}`)).status).toBe(404);
-    expect((await curator.post("/curator/picks", pickOn(match, { title: " " }))).status).toBe(400);
+    for (const title of [" ", "a\u0000b", "a".repeat(81)]) {
+        expect((await curator.post("/curator/picks", pickOn(match, { title }))).status).toBe(400);
+    }
     const unpriced = pickOn(match, { selections: [match.bet("result 1", { odds: null })] });
     expect((await curator.post("/curator/picks", unpriced)).body.reason).toBe("incomplete_selection");
 });

@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
-import { authorUrl, comingMatch, feedIds, readPost } from "../support/community.js";
+import { authorUrl, comingMatch, feedIds, publishedSlip, readPost } from "../support/community.js";
+import { lineup } from "../support/snapshots.js";
 import { setUpScene } from "./scene.js";
 
 const scene = setUpScene();
@@ -63,6 +64,15 @@ test("an edit counts before kick-off; afterwards a new stake is free, and new od
     await edit(slip, match.bet("result 2", { odds: 30 }));
     expect(await readPost(reader, slip)).toMatchObject({ late: "changed", totalOdds: 30 });
     expect(await record()).toMatchObject({ settled: 1, won: 1, medianOdds: 3, notShown: 1 });
+});
+
+test("a player whom the line-ups have since identified is no change of pick", async () => {
+    const { author, reader, match } = scene;
+    const slip = await publishedSlip(author, [match.bet("scorer yes", { playerName: "Dario Ferri" })]);
+    const home = lineup("h").map((player) => (player.id === "h9" ? { ...player, name: "Dario Ferri" } : player));
+    await match.send({ status: "live", lineups: { home, away: lineup("a") } });
+    await edit(slip, match.bet("scorer yes - h9"), 25);
+    expect(await readPost(reader, slip)).toMatchObject({ late: null, selections: [{ playerId: "h9" }] });
 });
 
 test("a slip on a coming match cannot be turned into one that has already won", async () => {

@@ -1,5 +1,6 @@
 // A bet is the public part of a slip: picks, odds and shape, with no money and none of its owner's corrections.
 // Each selection points to an outcome, which the settlement engine judges for all who share it.
+import { isDeepStrictEqual } from "node:util";
 import { isUnderWay } from "@novanta/rules/community.js";
 import { waitingFor } from "@novanta/rules/markets/judge.js";
 import { structureOf } from "@novanta/rules/slips/legs.js";
@@ -39,6 +40,13 @@ export async function withVerdicts({ db }, bets) {
         const selections = bet.selections.map(judged);
         return { ...bet, selections, status: statusOf(structureOf({ ...bet, selections })) };
     });
+}
+
+/** A player who was saved by name is the same pick once the line-ups have given him an id. */
+export async function isSameBet(ctx, ...bets) {
+    const pickOf = ({ outcomeId, playerName, ...rest }) => ({ ...rest, playerId: rest.playerId ?? playerName });
+    const judged = await withVerdicts(ctx, bets);
+    return isDeepStrictEqual(...judged.map((bet) => ({ ...bet, selections: bet.selections.map(pickOf) })));
 }
 
 /** The bets as they stand now, with their matches and players. */

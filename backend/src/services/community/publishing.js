@@ -1,11 +1,10 @@
-import { isDeepStrictEqual } from "node:util";
 import { isPublishable } from "@novanta/rules/community.js";
 import { sql } from "kysely";
 import { Refusal } from "../../refusal.js";
 import { changeSlip } from "../slips/changes.js";
 import { slipOf } from "../slips/read.js";
 import { lockedRecord } from "../slips/records.js";
-import { betOf, hasKickedOff } from "./bets.js";
+import { betOf, hasKickedOff, isSameBet } from "./bets.js";
 
 export function requirePublishable(slip) {
     if (isPublishable(slip)) return;
@@ -27,7 +26,7 @@ async function showing(ctx, post, bet, mark) {
     const binding = await bindingBet(ctx, post);
     const columns = { bet: JSON.stringify(bet), betAtKickoff: null, inRecord: true, late: null };
     if (!binding) return (await hasKickedOff(ctx, bet)) ? { ...columns, inRecord: false, late: mark } : columns;
-    if (isDeepStrictEqual(bet, binding)) return columns;
+    if (await isSameBet(ctx, bet, binding)) return { ...columns, bet: JSON.stringify(binding) };
     return { ...columns, betAtKickoff: JSON.stringify(binding), late: "changed" };
 }
 
@@ -77,7 +76,7 @@ async function followEdit(ctx, slip) {
         throw new Refusal(409, "unpublish_first", "Unpublish the slip to add a selection that you settle yourself.");
     }
     const [post, bet] = [await postOfSlip(ctx, slip), betOf(slip)];
-    if (isDeepStrictEqual(bet, post.bet)) return;
+    if (await isSameBet(ctx, bet, post.bet)) return;
     await updatePost(ctx, post, await showing(ctx, post, bet, post.late ?? "changed"));
 }
 
