@@ -86,11 +86,14 @@ describe("the printed totals", () => {
         expect(slip.warnings).toEqual(["total_differs"]);
     });
 
-    test.each(["Quota totale 131,07", "Numero eventi: 5"])("show a leg that is out of the picture: %s", (foot) => {
-        const slip = readPhotos(receipt(LEGS, foot));
-        expect(summaryOf(slip)).toEqual([...ROWS, "? ? ? @?"]);
-        expect(slip.rows[4].causes.market).toBe("not_shown");
-    });
+    test.each(["Quota totale 131,07", "Numero eventi: 5", "Importo 2,00\nVincita 262,14"])(
+        "show a leg that is out of the picture: %s",
+        (foot) => {
+            const slip = readPhotos(receipt(LEGS, foot));
+            expect(summaryOf(slip)).toEqual([...ROWS, "? ? ? @?"]);
+            expect(slip.rows[4].causes.market).toBe("not_shown");
+        },
+    );
 
     test("offer a bonus that is folded into them", () => {
         const slip = readPhotos(

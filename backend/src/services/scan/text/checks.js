@@ -7,6 +7,7 @@ import { blankLeg } from "./legs/holes.js";
 /** Multiples earn a bonus of up to about this much for each leg from the third. */
 const BONUS_PER_LEG = 1.05;
 const CENT = 0.01;
+const FLOAT_DUST = 1e-9;
 /** American prices are themselves rounded, and a fractional one is often multiplied as two decimals. */
 const SLACK_PER_LEG = { decimal: 0, fraction: 0.004, american: 0.004 };
 
@@ -28,10 +29,8 @@ function targetsOf({ totalOdds, stake, potentialReturn, bonus, bonusPercent, fre
 function fits(legs, { value, slack }) {
     const rounding = legs.reduce((sum, { price }) => sum + SLACK_PER_LEG[price.style ?? "decimal"], 0);
     // Totals are cut or rounded, so the true product lies a little below the printed one, or further above.
-    return (
-        Math.abs(productOf(legs) - value - slack / 4) <
-        0.75 * slack + value * rounding + 1e-9 * Math.sign(value - productOf(legs))
-    );
+    const surplus = productOf(legs) - value + FLOAT_DUST;
+    return surplus >= -slack / 2 - value * rounding && surplus < slack + value * rounding;
 }
 
 const repriced = (leg, value, doubt) => ({ ...leg, price: { ...leg.price, value, doubt } });
@@ -52,13 +51,14 @@ const isScrap = ({ teams, bets, price, isStray }) =>
 /** A legible price is in doubt when it is as short as "2.1", or stands beside the price before a boost. */
 const confirmed = (leg) => (leg.price.isLegible ? repriced(leg, leg.price.value, null) : leg);
 
+export const isOneBuilder = (legs) => legs.length === 1 && legs[0].bets.length > 1;
+
 /** Adds a blank row for each leg that the slip counts and the image does not show. */
 export function withCountedLegs(legs, { legCount }) {
     const conditions = legs.flatMap(({ bets }) => bets).length;
     const lacking = Math.max(0, Math.min(legCount ?? 0, 30) - conditions);
     const blanks = Array.from({ length: lacking }, () => blankLeg(null, "not_shown"));
-    const isOneBuilder = legs.length === 1 && conditions > 1;
-    return isOneBuilder
+    return isOneBuilder(legs)
         ? [{ ...legs[0], bets: [...legs, ...blanks].flatMap(({ bets }) => bets) }]
         : [...legs, ...blanks];
 }
@@ -90,11 +90,12 @@ function explainMismatch(legs, targets, printed) {
         const bonusAmount = sumAmounts([printed.stake * (target.value - Math.floor(productOf(legs) * 100) / 100)]);
         return { legs, offers: bonusAmount ? { bonusAmount } : { bonusPercent: toHundredths((excess - 1) * 100) } };
     }
-    // A return alone is weak evidence: the stake may be misread, or tax taken off.
-    if (!printed.totalOdds) return { legs, warnings: ["total_differs"] };
-    if (excess > 1 && printed.legCount !== legs.length) {
+    const mayBeBoosted = legs.length === 1 && !printed.totalOdds;
+    if (excess > 1 && printed.legCount !== legs.length && !mayBeBoosted) {
         return { legs: [...legs, blankLeg(null, "not_shown")], warnings: ["legs_missing"] };
     }
+    // A return alone is weak evidence against the prices: the stake may be misread, or tax taken off.
+    if (!printed.totalOdds) return { legs, warnings: ["total_differs"] };
     return { legs: legs.map((leg) => repriced(leg, leg.price.value, "total_differs")), warnings: ["total_differs"] };
 }
 
@@ -103,16 +104,15 @@ export function checkPrices(found, printed) {
     const targets = targetsOf(printed);
     const solid = found.filter((leg) => !isScrap(leg)).map(confirmed);
     const isPriced = (legs) => legs.length > 0 && legs.every(({ price }) => price.value !== null);
+    const makeTotal = (legs) => targets.some((target) => fits(legs, target));
     // Where the prices already make the total, what looked like another row was a logo or a stain.
-    const isWhole = isPriced(solid) && targets.some((target) => fits(solid, target));
-    if (isWhole)
-        return { legs: solid.length === 1 && solid[0].bets.length > 1 ? withCountedLegs(solid, printed) : solid };
+    const isWhole = isPriced(solid) && makeTotal(solid);
+    if (isWhole) return { legs: isOneBuilder(solid) ? withCountedLegs(solid, printed) : solid };
 
     const legs = withCountedLegs(found, printed);
     const unread = legs.filter((leg) => !isRead(leg));
     if (!targets.length || !legs.length || unread.length > 1) return { legs };
-    if (!unread.length)
-        return targets.some((target) => fits(legs, target)) ? { legs } : explainMismatch(legs, targets, printed);
+    if (!unread.length) return makeTotal(legs) ? { legs } : explainMismatch(legs, targets, printed);
     const offer = impliedPrice(unread[0], legs, targets) ?? unread[0].price.value;
     return { legs: legs.map((leg) => (leg === unread[0] ? repriced(leg, offer, leg.price.doubt) : leg)) };
 }

@@ -1,5 +1,5 @@
 import { exact, product, toMoney } from "@novanta/rules/money/exact.js";
-import { checkPrices, checkStake, withCountedLegs } from "./checks.js";
+import { checkPrices, checkStake, isOneBuilder, withCountedLegs } from "./checks.js";
 import { createKnowledge } from "./knowledge.js";
 import { withHoles } from "./legs/holes.js";
 import { findLegs } from "./legs/segment.js";
@@ -30,8 +30,7 @@ function legsIn(lines, knowledge, { hasReturn, isTyped }) {
 
 /** A lone builder's price is the slip's total odds, wherever that is printed. */
 function withBuilderPrice(legs, { totalOdds }) {
-    const [{ bets, price } = {}] = legs;
-    const takesTotal = legs.length === 1 && bets.length > 1 && price.value === null && totalOdds;
+    const takesTotal = isOneBuilder(legs) && legs[0].price.value === null && totalOdds;
     return takesTotal ? [{ ...legs[0], price: { value: totalOdds, doubt: null } }] : legs;
 }
 

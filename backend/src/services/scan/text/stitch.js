@@ -1,7 +1,7 @@
 // Joins the lines of several images of one long slip.
 import { distance } from "fastest-levenshtein";
 import { fold } from "../../names/fold.js";
-import { cellsOf, textOf } from "./lines/cells.js";
+import { cellsOf, holds, textOf } from "./lines/cells.js";
 
 const keyOf = (line) => fold(textOf(line.cells)).replaceAll(" ", "").replaceAll("0", "o");
 const isSame = (a, b) =>
@@ -30,10 +30,10 @@ function sharedRun(first, second, { isTeam }) {
 /** With no match in common, an app's bars still repeat on every image, and a line or two may too. */
 function append(first, second) {
     const [firstKeys, secondKeys] = [first.map(keyOf), second.map(keyOf)];
-    const lastPriced = first.findLastIndex((line) => cellsOf([line], "match").length || pricesIn([line]));
+    const lastPriced = first.findLastIndex((line) => holds(line, "match") || pricesIn([line]));
     const firstMatch = Math.max(
         0,
-        second.findIndex((line) => cellsOf([line], "match").length),
+        second.findIndex((line) => holds(line, "match")),
     );
     const edge = [
         ...firstKeys.slice(
@@ -42,7 +42,7 @@ function append(first, second) {
         ),
         ...firstKeys.slice(lastPriced),
     ];
-    const isBar = (line) => !cellsOf([line], "wording").length;
+    const isBar = (line) => !holds(line, "wording");
     const isRepeat = (line, row) =>
         row < firstMatch &&
         (isBar(line) ? edge : firstKeys.slice(lastPriced, lastPriced + 1)).includes(secondKeys[row]);

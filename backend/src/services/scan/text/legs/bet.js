@@ -1,4 +1,4 @@
-// Chooses which of a leg's cells make its bet. Costs are on the scale of segment.js.
+// Chooses which of a leg's cells make its bet. Costs are on the scale of costs.js.
 import { BLANK_BET, inDoubt } from "../wording/read-bet.js";
 
 const MOST_PLAIN_CELLS = 4;

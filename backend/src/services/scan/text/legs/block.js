@@ -1,19 +1,21 @@
-// Reads a run of lines as one leg, and says what speaks against that reading. Costs are on the scale of segment.js.
+// Reads a run of lines as one leg, and says what speaks against that reading. Costs are on the scale of costs.js.
 import { clubKey } from "../../../names/clubs.js";
 import { rightOf } from "../../image/boxes.js";
-import { cellsOf } from "../lines/cells.js";
+import { cellsOf, holds } from "../lines/cells.js";
 import { BLANK_BET, inDoubt } from "../wording/read-bet.js";
 import { chooseBet } from "./bet.js";
 import { isList, readConditions } from "./conditions.js";
 
-const MISSING = 2;
+export const MISSING = 2;
+export const SECOND_PRICE = 4;
 const BLURRED = 1.2;
 
 /** What it costs not to take a pair of names as a match. */
 export const worthOf = ({ strength }) => (strength >= 1 ? 2 * strength + 1 : 1);
 
-export const isWholeRow = (line) =>
-    [["match"], ["wording", "mark"], ["price"]].every((roles) => cellsOf([line], ...roles).length);
+export const isPriced = (line) => line.cells.some(({ role, isSure }) => role === "price" && isSure);
+
+export const isWholeRow = (line) => [["match"], ["wording", "mark"], ["price"]].every((roles) => holds(line, ...roles));
 
 /** Two names one above the other, or side by side, with nothing between them. */
 function stackedTeams(lines, { isTeam }) {
@@ -46,7 +48,7 @@ function teamChoices(lines, knowledge) {
 function choosePrice(lines) {
     const prices = cellsOf(lines, "price");
     const sure = prices.filter(({ isSure }) => isSure);
-    const heading = lines.find((line) => cellsOf([line], "builder").length);
+    const heading = lines.find((line) => holds(line, "builder"));
     const ofBuilder = sure.filter((price) => heading?.cells.includes(price));
     // A figure that is printed twice is the line, in the market and again in the pick.
     const isOnce = (price) => prices.every((other) => other === price || other.value !== price.value);
@@ -63,8 +65,10 @@ function choosePrice(lines) {
     const isUnclear = cell.isBroken || cell.doubts.some((word) => /\d/.test(word));
     const doubt = rivals.some(({ value }) => value !== cell.value) ? "ambiguous" : isUnclear ? "unreadable" : null;
     const isLegible = !cell.doubts.length && (cell.isShort || !cell.isBroken);
-    const pricedLines = lines.filter(({ cells }) => cells.some((each) => sure.includes(each))).length;
-    const cost = Math.max(0, pricedLines - 1) * (ofBuilder.length && pricedLines > 2 ? 1 : 4) + (cell.isSure ? 0 : 0.3);
+    const pricedLines = lines.filter(isPriced).length;
+    const cost =
+        Math.max(0, pricedLines - 1) * (ofBuilder.length && pricedLines > 2 ? 1 : SECOND_PRICE) +
+        (cell.isSure ? 0 : 0.3);
     return { cell, price: { value: cell.value, style: cell.style, box: cell.box, doubt, isLegible }, cost };
 }
 
@@ -117,7 +121,7 @@ function asSingle(lines, teams, price, knowledge) {
 
 /** The cells above a builder's heading that belong to something else, such as the leg before. */
 function intruders(lines) {
-    const rowOf = (...roles) => lines.findIndex((line) => cellsOf([line], ...roles).length);
+    const rowOf = (...roles) => lines.findIndex((line) => holds(line, ...roles));
     const hasConditionsBelow = cellsOf(lines.slice(rowOf("builder") + 1), "wording", "blur").length > 0;
     const start = hasConditionsBelow ? rowOf("builder") : rowOf("builder", "match", "price");
     return cellsOf(lines.slice(0, start), "wording", "blur");
@@ -135,7 +139,7 @@ function readBets(lines, rest, { teams, price, priceCell }, knowledge) {
     const single = asSingle(rest, teams, price, knowledge);
     // With no heading, a builder shows as several bets under a price that is beside none of them.
     const isPricedApart = !lines.some(
-        (line) => line.cells.includes(priceCell) && cellsOf([line], "wording", "mark", "plain").length,
+        (line) => line.cells.includes(priceCell) && holds(line, "wording", "mark", "plain"),
     );
     if (!teams || !isPricedApart || rest.length < 2 || single.cost < 0.5) return single;
     const { bets, cost } = readConditions(rest, teams, knowledge);
@@ -154,9 +158,7 @@ export function readBlock(lines, knowledge) {
         const spurned = cellsOf(lines, "match").filter((cell) => !cells.includes(cell) && !isPick && !isPlayer(cell));
         const spurnedCost = spurned.reduce((sum, cell) => sum + worthOf(cell), 0);
         const worded = rest.filter(
-            (line) =>
-                cellsOf([line], "wording").length ||
-                line.cells.some(({ text }) => text && bets[0].words?.includes(text)),
+            (line) => holds(line, "wording") || line.cells.some(({ text }) => text && bets[0].words?.includes(text)),
         );
         const above = worded.filter(({ place }) => place < 0);
         const needsNoMatch = !teams && bets[0].isOutright;

@@ -1,7 +1,7 @@
 // Keeps a place for each row that could not be read.
 import { bottomOf, rightOf } from "../../image/boxes.js";
 import { median } from "../../image/numbers.js";
-import { cellsOf } from "../lines/cells.js";
+import { cellsOf, holds } from "../lines/cells.js";
 import { BLANK_BET, inDoubt } from "../wording/read-bet.js";
 import { isWholeRow } from "./block.js";
 import { boxAround, regionOf } from "./spacing.js";
@@ -82,7 +82,7 @@ function fringe(outwards, { region }, shape) {
     const reach = shape.height + shape.gap + shape.lineHeight;
     const isBeyond = (line) =>
         line.page !== region.page ||
-        cellsOf([line], "total", "terms").length > 0 ||
+        holds(line, "total", "terms") ||
         Math.max(bottomOf(line.box) - bottomOf(region.box), region.box.y - line.box.y) > reach;
     return outwards.slice(0, outwards.some(isBeyond) ? outwards.findIndex(isBeyond) : undefined);
 }

@@ -1,5 +1,5 @@
 // What is printed beside a leg and not in it: its date, its banker's mark and sometimes its match.
-import { cellsOf } from "../lines/cells.js";
+import { cellsOf, holds } from "../lines/cells.js";
 import { isWholeRow } from "./block.js";
 import { gapBetween } from "./spacing.js";
 
@@ -26,7 +26,7 @@ const spanOf = (leg, lines) => lines.slice(leg.firstRow, leg.lastRow + 1);
 /** Gives each leg the cell of its kick-off `date`, or null. */
 export function withDates(legs, lines) {
     const dateIn = (line) => cellsOf([line], "date").find(isKickOff);
-    const isDateLine = (line) => dateIn(line) && !cellsOf([line], "terms", "total").length;
+    const isDateLine = (line) => dateIn(line) && !holds(line, "terms", "total");
     const beside = neighbours(legs, lines, isDateLine).map((line) => line && dateIn(line));
     // One date at the head or foot of a slip is the slip's own, unless it stands by a single at a round time.
     const isAtOneEnd = beside.filter(Boolean).length === 1 && !beside.slice(1, -1).some(Boolean);
@@ -45,7 +45,7 @@ export function placingDate(legs, lines) {
 
 /** Sets `banker`. Where every leg shows the mark it is a switch, and only its colour says that it is on. */
 export function withBankers(legs, lines) {
-    const beside = neighbours(legs, lines, (line) => cellsOf([line], "banker").length > 0);
+    const beside = neighbours(legs, lines, (line) => holds(line, "banker"));
     const marks = legs.map(
         (leg, index) => cellsOf([...spanOf(leg, lines), beside[index]].filter(Boolean), "banker")[0],
     );

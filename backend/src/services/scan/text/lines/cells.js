@@ -16,6 +16,8 @@ export const anywhere = (words) => new RegExp(`(?<!\\p{L})${loosely(words)}(?!\\
 export const cellsOf = (lines, ...roles) =>
     lines.flatMap(({ cells }) => cells.filter(({ role }) => roles.includes(role)));
 
+export const holds = (line, ...roles) => line.cells.some(({ role }) => roles.includes(role));
+
 export const textOf = (cells) => cells.map(({ text }) => text).join(" ");
 
 export const overlap = (a, b) => intersect(a.box, b.box).width > 0;

@@ -1,5 +1,5 @@
 import { rightOf } from "../../image/boxes.js";
-import { cellsOf } from "./cells.js";
+import { cellsOf, holds } from "./cells.js";
 import { HALF_AND_FULL } from "./teams.js";
 
 /** Where a line's second leg starts: after whatever stands before its second match. */
@@ -9,7 +9,7 @@ function gutterOf(line) {
     const lead = line.cells.slice(0, line.cells.indexOf(second));
     const last = lead.findLast(({ role }) => !["banker", "noise", "time"].includes(role));
     const isPick = last.role === "match" || HALF_AND_FULL.test(last.text);
-    if (isPick && cellsOf([line], "price").length) return null;
+    if (isPick && holds(line, "price")) return null;
     return Math.max(rightOf(last.box), line.cells[lead.indexOf(last) + 1].box.x - 2 * line.box.height);
 }
 
@@ -20,8 +20,8 @@ export function unfoldColumns(lines) {
     const usual = lines.map(gutterOf).find(Boolean);
     const bands = [{ gutter: null, lines: [] }];
     for (const line of lines) {
-        const gutter = gutterOf(line) ?? (cellsOf([line], "blur").length ? usual : null);
-        if (gutter || cellsOf([line], "match", "total", "terms").length) bands.push({ gutter, lines: [] });
+        const gutter = gutterOf(line) ?? (holds(line, "blur") ? usual : null);
+        if (gutter || holds(line, "match", "total", "terms")) bands.push({ gutter, lines: [] });
         bands.at(-1).lines.push(line);
     }
     const unfold = ({ gutter, lines: band }) =>

@@ -1,4 +1,4 @@
-import { cellsOf, mapFreeCells } from "./cells.js";
+import { cellsOf, holds, mapFreeCells } from "./cells.js";
 import { unfoldColumns } from "./columns.js";
 import { markBareDates, markDates } from "./dates.js";
 import { markNoise } from "./noise.js";
@@ -13,7 +13,7 @@ import { joinWrappedNames, joinWrappedRows } from "./wrapped.js";
 function isFurniture(mark, line, lines) {
     const [[match], [price]] = [cellsOf([line], "match"), cellsOf([line], "price")];
     if (!(mark.box.x < match?.box.x)) return price?.isSure && mark.box.x > price.box.x;
-    const rows = lines.filter((other) => cellsOf([other], "match").length);
+    const rows = lines.filter((other) => holds(other, "match"));
     return (
         !price || rows.every(({ cells }, index) => cells[0].text === String(index + 1) || /^x$/i.test(cells[0].text))
     );

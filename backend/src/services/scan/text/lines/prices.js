@@ -1,5 +1,5 @@
 import { parseOdds } from "@novanta/rules/money/odds.js";
-import { carve, carveAll, cellsOf, loosely, mapFreeCells, wholly } from "./cells.js";
+import { carve, carveAll, cellsOf, holds, loosely, mapFreeCells, wholly } from "./cells.js";
 
 const LABEL_WORDS = "quota|odds|price";
 const LONE_LABEL = wholly(LABEL_WORDS);
@@ -95,7 +95,7 @@ export function markPrices(lines, { isTyped }) {
     );
     marked = mapFreeCells(marked, (cell, line) => {
         if (LONE_LABEL.test(cell.text)) return { ...cell, role: "noise", isPriceLabel: true };
-        const isLast = cell === line.cells.findLast(({ role }) => role !== "blur") && !cellsOf([line], "price").length;
+        const isLast = cell === line.cells.findLast(({ role }) => role !== "blur") && !holds(line, "price");
         return isLast ? carve(cell, BROKEN, (match) => describeBroken(match, isTyped)) : cell;
     });
     return markLoneTotal(marked.map(doubtLeadingLines));

@@ -131,7 +131,7 @@ function markCell(printed, knowledge) {
     return pieces.map((piece) => (hasHeading && !piece.role && !isBet(piece) ? { ...piece, role: "heading" } : piece));
 }
 
-/** Marks "match" cells, with their `teams` and a `strength` from 0 to 3 and competitions' headings. */
+/** Marks "match" cells, each with its `teams` and a `strength` from 0 to 3, and the headings of competitions. */
 export function markMatches(lines, knowledge) {
     return lines.map((line) => {
         const cells = [];

@@ -1,6 +1,6 @@
 // Puts together text that wraps inside its own column.
 import { clubKey } from "../../../names/clubs.js";
-import { cellsOf, mapFreeCells, overlap } from "./cells.js";
+import { holds, mapFreeCells, overlap } from "./cells.js";
 
 const AFTER_SEPARATOR = /\p{L}.*(?:\svs?\.?\s|-)\s*([\p{L} .'&]+)$/iu;
 const NAME = /^\p{L}[\p{L}\d .'&]{2,}$/u;
@@ -17,7 +17,7 @@ function glueOf(cell, below, line, { isTeam }) {
     const [, start] = AFTER_SEPARATOR.exec(cell.text) ?? [];
     if (/\svs?\.?$/i.test(cell.text) || (start && isTeam(`${start} ${below.text}`))) return " ";
     const [next, afterNext] = line.cells.slice(line.cells.indexOf(cell) + 1);
-    const opensRow = afterNext && !next.role && cellsOf([line], "price").length > 0;
+    const opensRow = afterNext && !next.role && holds(line, "price");
     const areTeams = () => [cell, below].every(({ text }) => isTeam(text)) && !isTeam(`${cell.text} ${below.text}`);
     return opensRow && areTeams() && clubKey(cell.text) !== clubKey(below.text) ? " - " : null;
 }
@@ -41,8 +41,8 @@ const placeAbove = (row, { box }) => row.cells.findLastIndex((cell) => cell.box.
 
 /** Under a row that holds match, bet and price, any bare text runs on from it. Under another, two columns must. */
 function runsOn(line, row) {
-    if (!row || line.bulleted || !line.cells.every(isFree) || !cellsOf([row], "price").length) return false;
-    if (cellsOf([row], "match").length) return row.cells.some(({ role }) => !role);
+    if (!row || line.bulleted || !line.cells.every(isFree) || !holds(row, "price")) return false;
+    if (holds(row, "match")) return row.cells.some(({ role }) => !role);
     const columns = new Set(
         line.cells.filter(({ text }) => text.length > 2).map((cell) => row.cells[placeAbove(row, cell)]),
     );
