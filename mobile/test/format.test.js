@@ -1,4 +1,4 @@
-import { addMonths, monthRange, weeksAround } from "@/screens/live/calendar";
+import { addMonths, monthRange, weeksAround } from "@/utils/calendar";
 import { applyUpdates, keepNewest, listItems } from "@/screens/live/dayList";
 import { createFormat } from "@/utils/format";
 import { i18n } from "@/utils/i18n";

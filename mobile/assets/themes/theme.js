@@ -25,6 +25,8 @@ export const colors = {
     bar: alpha(scheme.surface, 0.88),
     scrim: alpha("#000000", 0.62),
     paper: "#EDECE4",
+    redCard: "#E5484D",
+    turf: "#1F3515",
     floodlight: "#8FAE62",
     floodlightCool: "#4F8572",
 };
@@ -55,6 +57,8 @@ export const clubColors = [
     "#24407A",
     "#7D2434",
 ];
+
+export const medalColors = [scheme.attention, "#C9CED6", "#DDA06B"];
 
 export const fonts = {
     regular: "Inter-Regular",

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { colors, radius, sizes, spacing } from "@/assets/themes/theme";
 import { Text } from "@/components/base";
 import { useFormat } from "@/hooks/useFormat";
-import DayButton from "./DayButton";
+import DayButton from "@/components/calendar/DayButton";
 
 const GAP = 5;
 const WIDE = 420;

@@ -1,8 +1,9 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import { useRef, useState } from "react";
-import { RefreshControl, StyleSheet, View } from "react-native";
-import { colors, radius, spacing } from "@/assets/themes/theme";
+import { RefreshControl, StyleSheet } from "react-native";
+import { colors } from "@/assets/themes/theme";
+import { PanelSlice } from "@/components/base";
 import MatchRow from "@/components/match/MatchRow";
 import { usePageInsets } from "@/hooks/usePageInsets";
 import Credits from "./Credits";
@@ -26,13 +27,13 @@ export default function MatchList({ matches, slipCounts, collapsedIds, onToggleL
     }
 
     const renderItem = ({ item: { match, last, league, collapsed, total, inPlay } }) => (
-        <View style={[styles.slice, league && styles.top, (last || collapsed) && styles.bottom]}>
+        <PanelSlice first={!match} last={last || collapsed}>
             {match ? (
                 <MatchRow match={match} slipCount={slipCounts.get(match.id)} style={styles.row} />
             ) : (
                 <LeagueHeading {...league} {...{ collapsed, total, inPlay }} onToggle={onToggleLeague} />
             )}
-        </View>
+        </PanelSlice>
     );
 
     return (
@@ -53,19 +54,5 @@ export default function MatchList({ matches, slipCounts, collapsedIds, onToggleL
 }
 
 const styles = StyleSheet.create({
-    slice: {
-        paddingHorizontal: spacing.md,
-        backgroundColor: colors.panel,
-        borderColor: colors.border,
-        borderLeftWidth: 1,
-        borderRightWidth: 1,
-    },
-    top: { borderTopWidth: 1, borderTopLeftRadius: radius.panel, borderTopRightRadius: radius.panel },
-    bottom: {
-        marginBottom: spacing.md,
-        borderBottomWidth: 1,
-        borderBottomLeftRadius: radius.panel,
-        borderBottomRightRadius: radius.panel,
-    },
     row: { borderTopWidth: 1, borderTopColor: colors.hairline },
 });

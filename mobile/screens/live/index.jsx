@@ -13,13 +13,13 @@ import DayStrip from "./DayStrip";
 import Filters from "./Filters";
 import ListSkeleton from "./ListSkeleton";
 import MatchList from "./MatchList";
-import MonthPicker from "./MonthPicker";
-import NoMatches from "./NoMatches";
+import MonthPicker from "@/components/calendar/MonthPicker";
+import NoMatches from "@/components/calendar/NoMatches";
 import OriginLabel from "./OriginLabel";
 import { useChosenDay } from "./useChosenDay";
 import { useDayMatches } from "./useDayMatches";
 import { useFilters } from "./useFilters";
-import { useSlipMarks } from "./useSlipMarks";
+import { useSlipMarks } from "@/hooks/useSlipMarks";
 
 function Calendar({ day, days, slipDays, onChoose }) {
     const { t } = useTranslation("live");

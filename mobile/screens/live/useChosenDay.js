@@ -1,7 +1,7 @@
 import { addDays } from "@novanta/rules/days.js";
 import { useCallback, useMemo, useState } from "react";
 import { useClock } from "@/context/clock";
-import { daysFrom } from "./calendar";
+import { daysFrom } from "@/utils/calendar";
 
 const REACH = 10;
 

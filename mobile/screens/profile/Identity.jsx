@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { IconButton, Row, Text } from "@/components/base";
 import Avatar from "@/components/entities/Avatar";
-import NameSheet from "./NameSheet";
+import DisplayNameSheet from "./DisplayNameSheet";
 
 export default function Identity({ profile, style }) {
     const { t } = useTranslation("account");
@@ -21,7 +21,7 @@ export default function Identity({ profile, style }) {
                 </Text>
             </View>
             <IconButton icon="pencil-outline" label={t("name.change")} onPress={() => setRenaming(true)} />
-            {renaming && <NameSheet current={profile.displayName} onClose={() => setRenaming(false)} />}
+            {renaming && <DisplayNameSheet current={profile.displayName} onClose={() => setRenaming(false)} />}
         </Row>
     );
 }

@@ -16,6 +16,14 @@ export const sidesBefore = (archive, match) => [sideBefore(archive, match, "home
 /** Whether either team had finished a match before this one. */
 export const hasAnalysis = (archive, match) => sidesBefore(archive, match).some(({ season }) => season);
 
+/** Each side's last results before a match, wherever they were played. */
+export function formsBefore(archive, match) {
+    const [home, away] = sidesBefore(archive, match).map(({ season, teamId, before }) =>
+        formOf(gamesOf(season, teamId, { before })),
+    );
+    return { home, away };
+}
+
 /** A team that has yet to play at this venue is shown on all its matches, and its `split` says so. */
 export function describeSide(names, { teamId, season, before, venue, games }, metrics) {
     const everyGame = gamesOf(season, teamId, { before });

@@ -1,18 +1,17 @@
 import { addDays, romeDay } from "@novanta/rules/days.js";
 import { sql } from "kysely";
 import { matchesByIds } from "../matches/matches.js";
-import { gamesOf, measure, rounded } from "../stats/figures.js";
+import { measure, rounded } from "../stats/figures.js";
 import { leagueRef, readArchive } from "../stats/names.js";
 import { signalsOf } from "../stats/signals.js";
-import { formOf } from "../stats/team-stats.js";
-import { sidesBefore } from "./comparison.js";
+import { formsBefore, sidesBefore } from "./comparison.js";
 import { isOpen, lockedAmong } from "./entitlements.js";
 import { ownLeagueIds } from "./lookups.js";
 import { pageAt } from "./offsets.js";
 
 const MIN_FILTER_SAMPLE = 3;
 
-/** Just enough of each match of some days to choose among them, in order of kick-off. */
+/** Just enough of each match of some days to choose among them: those to come, in play, then finished. */
 function fixturesOn(db, firstDay, days) {
     return db
         .selectFrom("matches")
@@ -28,6 +27,7 @@ function fixturesOn(db, firstDay, days) {
         .where("day", ">=", firstDay)
         .where("day", "<=", addDays(firstDay, days - 1))
         .where("status", "not in", ["postponed", "abandoned"])
+        .orderBy(sql`case status when 'scheduled' then 0 when 'ft' then 2 else 1 end`)
         .orderBy("kickoff")
         .orderBy("id")
         .execute();
@@ -58,11 +58,9 @@ export async function fixturesOfDay(ctx, user, { date = romeDay(ctx.clock.now())
     const { items, next } = pageAt(chosen, paging);
 
     const rows = items.map((fixture) => {
-        const [home, away] = sidesBefore(archive, fixture).map(({ season, teamId, before }) =>
-            formOf(gamesOf(season, teamId, { before })),
-        );
+        const form = formsBefore(archive, fixture);
         const signal = isOpen("signals", user) ? signalsOf(archive, fixture)[0] : null;
-        return { fixture, form: { home, away }, hasAnalysis: Boolean(home || away), signal: signal ?? null };
+        return { fixture, form, hasAnalysis: Boolean(form.home || form.away), signal: signal ?? null };
     });
     return {
         date,

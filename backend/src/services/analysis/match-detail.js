@@ -2,7 +2,7 @@ import { STATISTICS, matchFacts } from "@novanta/rules/match/facts.js";
 import { SPANS } from "@novanta/rules/match/timeline.js";
 import { readArchive } from "../stats/names.js";
 import { refereeStats } from "../stats/referees.js";
-import { hasAnalysis } from "./comparison.js";
+import { formsBefore, hasAnalysis } from "./comparison.js";
 import { lineupsOf, standoutsOf } from "./match-lineups.js";
 import { bookedOf, incidentsOf, scorersOf } from "./match-story.js";
 import { requireMatch, snapshotOf } from "./lookups.js";
@@ -47,6 +47,7 @@ export async function matchDetail(ctx, id) {
         ...standoutsOf(lineups),
         timeline,
         lineups,
+        form: formsBefore(archive, match),
         hasAnalysis: hasAnalysis(archive, match),
     };
 }

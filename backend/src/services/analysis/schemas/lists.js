@@ -8,7 +8,7 @@ const dayTotals = { date: day, count: z.number(), leagues: part.leagueChoices };
 export const fixturesSchema = listOf(
     z.object({
         match: matchSchema,
-        form: z.object({ home: part.form, away: part.form }),
+        form: part.forms,
         hasAnalysis: z.boolean(),
         signal: part.signal.nullable(),
     }),

@@ -56,6 +56,7 @@ export const matchDetailSchema = matchSchema.extend({
     worstPlayers: players,
     timeline: z.array(incident),
     lineups: z.object({ home: squad, away: squad }).nullable(),
+    form: part.forms,
     hasAnalysis: z.boolean(),
 });
 

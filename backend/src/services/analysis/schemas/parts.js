@@ -17,6 +17,7 @@ export const named = z.object({ id: z.string(), name: z.string() });
 export const pair = z.array(z.number()).length(2);
 export const period = { from: instant.nullable(), to: instant.nullable() };
 export const form = z.string().describe("Up to five of W, D and L, the latest last");
+export const forms = z.object({ home: form, away: form });
 export const locked = z.array(z.string()).describe("Features whose numbers were left out for this account");
 export const leagueChoices = z.array(leagueSchema.extend({ matches: z.number() }));
 export const byKey = (value) => z.record(z.string(), value);

@@ -9,10 +9,10 @@ import { useClock } from "@/context/clock";
 import { useFormat } from "@/hooks/useFormat";
 import { calendarQuery } from "@/interfaces/routes/live";
 import { capitalize } from "@/utils/format";
-import { addMonths, monthRange, monthStart, weeksAround } from "./calendar";
+import { addMonths, monthRange, monthStart, weeksAround } from "@/utils/calendar";
 import DayButton from "./DayButton";
 import DayMarks from "./DayMarks";
-import { useSlipMarks } from "./useSlipMarks";
+import { useSlipMarks } from "@/hooks/useSlipMarks";
 
 function Legend({ label, ...marks }) {
     return (

@@ -1,25 +1,31 @@
-import { NAME_LENGTH, isDisplayName, tidyDisplayName } from "@novanta/rules/account.js";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Field } from "@/components/base";
-import Sheet from "@/components/modals/Sheet";
-import { useAccount } from "@/context/account";
 import { useDialog } from "@/context/dialog";
 import { wordError } from "@/utils/i18n";
+import Sheet from "./Sheet";
 
-export default function NameSheet({ current, onClose }) {
+/** Asks for a name. `faultOf(name)` words what is wrong with it, if anything, and `onSave(name)` stores it. */
+export default function NameSheet({
+    title,
+    current,
+    tidy = (text) => text.trim(),
+    faultOf,
+    onSave,
+    onClose,
+    ...field
+}) {
     const { t } = useTranslation("account");
-    const { updateProfile } = useAccount();
     const { confirm } = useDialog();
     const [typed, setTyped] = useState(current);
     const [problem, setProblem] = useState(null);
     const rename = useMutation({
-        mutationFn: updateProfile,
+        mutationFn: onSave,
         onSuccess: onClose,
         onError: (error) => setProblem(wordError(error)),
     });
-    const displayName = tidyDisplayName(typed);
+    const name = tidy(typed);
 
     function type(text) {
         setTyped(text);
@@ -27,34 +33,33 @@ export default function NameSheet({ current, onClose }) {
     }
 
     function save() {
-        if (isDisplayName(displayName)) rename.mutate({ displayName });
-        else setProblem(t("name.invalid", NAME_LENGTH));
+        const fault = faultOf(name);
+        if (fault) setProblem(fault);
+        else if (!rename.isPending) rename.mutate(name);
     }
 
     async function leave() {
         const question = { title: t("name.discardTitle"), confirmLabel: t("name.discard"), destructive: true };
-        if (displayName === current || (await confirm(question))) onClose();
+        if (name === current || (await confirm(question))) onClose();
     }
 
     return (
         <Sheet
             visible
-            title={t("name.change")}
+            title={title}
             onClose={leave}
             footer={<Button label={t("actions.save")} loading={rename.isPending} onPress={save} />}
         >
             <Field
-                label={t("name.label")}
-                hint={t("name.hint")}
                 value={typed}
                 onChangeText={type}
                 onSubmitEditing={save}
                 error={problem}
-                maxLength={NAME_LENGTH.max}
-                autoCapitalize="words"
+
                 autoCorrect={false}
                 enterKeyHint="done"
                 autoFocus
+                {...field}
             />
         </Sheet>
     );

@@ -1,0 +1,35 @@
+import { StyleSheet, View } from "react-native";
+import { sizes, spacing } from "@/assets/themes/theme";
+import { Text, Touchable } from "@/components/base";
+import { useGo } from "@/hooks/useGo";
+
+/** A `mark` and a name in one side's half of a panel. With no known `player` it reads `fallback`, and opens nothing. */
+export default function SideEntry({ mark, player, fallback, notes, mirrored = false, style }) {
+    const go = useGo();
+    const Container = player ? Touchable : View;
+    const align = mirrored ? "right" : "left";
+    const note = notes.filter(Boolean).join(" · ");
+    const open = player ? () => go("Player", { playerId: player.id }) : undefined;
+
+    return (
+        <Container onPress={open} style={[styles.entry, mirrored && styles.mirrored, style]}>
+            {mark}
+            <View style={styles.texts}>
+                <Text variant="label" align={align}>
+                    {player?.name ?? fallback}
+                </Text>
+                {note ? (
+                    <Text variant="caption" tone="muted" align={align}>
+                        {note}
+                    </Text>
+                ) : null}
+            </View>
+        </Container>
+    );
+}
+
+const styles = StyleSheet.create({
+    entry: { flexDirection: "row", alignItems: "center", gap: spacing.sm, minHeight: sizes.target },
+    mirrored: { flexDirection: "row-reverse" },
+    texts: { flex: 1 },
+});

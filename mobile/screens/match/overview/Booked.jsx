@@ -1,0 +1,23 @@
+import { useTranslation } from "react-i18next";
+import IncidentMark from "../IncidentMark";
+import SideEntry from "../SideEntry";
+import { momentText } from "../words";
+import SidesPanel from "./SidesPanel";
+
+export default function Booked({ booked, style }) {
+    const { t } = useTranslation("match");
+    return (
+        <SidesPanel title={t("overview.booked")} entries={booked} style={style}>
+            {({ key, side, type, player, ...moment }) => (
+                <SideEntry
+                    key={key}
+                    mark={<IncidentMark type={type} />}
+                    player={player}
+                    fallback={t(`incidents.${type}`)}
+                    notes={[momentText(moment), type !== "yellow" && t("short.sentOff")]}
+                    mirrored={side === "away"}
+                />
+            )}
+        </SidesPanel>
+    );
+}

@@ -1,0 +1,81 @@
+import { useQuery } from "@tanstack/react-query";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import NextMatch from "@/components/analysis/NextMatch";
+import ProfileHeading from "@/components/analysis/ProfileHeading";
+import { Chip, ChipRow, EmptyState, QueryView, Tabs } from "@/components/base";
+import FormStrip from "@/components/entities/FormStrip";
+import Monogram from "@/components/entities/Monogram";
+import Page from "@/components/navigation/Page";
+import { teamQuery } from "@/interfaces/routes/analysis";
+import SeasonFigures from "./SeasonFigures";
+
+const SPLITS = ["all", "home", "away"];
+const LATEST = { split: "all" };
+
+function Seasons({ stats: { seasons, leagueId, season: shown }, onChoose }) {
+    if (seasons.length < 2) return null;
+    return (
+        <ChipRow>
+            {seasons.map(({ league, season }) => (
+                <Chip
+                    key={`${league.id} ${season}`}
+                    label={`${league.name} ${season}`}
+                    selected={league.id === leagueId && season === shown}
+                    onPress={() => onChoose({ league: league.id, season })}
+                />
+            ))}
+        </ChipRow>
+    );
+}
+
+export default function TeamProfile({ teamId }) {
+    const { t } = useTranslation("analysis");
+    const [scope, setScope] = useState(LATEST);
+    const query = useQuery(teamQuery(teamId, scope));
+    const narrow = (change) => setScope({ ...scope, ...change });
+    // The heading and its tabs outlast a split that fails to load.
+    const { data: latest } = useQuery(teamQuery(teamId, LATEST));
+    const known = query.data ?? latest;
+
+    const header = known && (
+        <>
+            <ProfileHeading
+                picture={<Monogram name={known.team.name} size={56} />}
+                name={known.team.name}
+                notes={[known.league?.name, t("matches", { count: known.matches })]}
+            >
+                <FormStrip form={known.form} />
+            </ProfileHeading>
+            <Tabs
+                tabs={SPLITS.map((key) => ({ key, label: t(`splits.${key}`) }))}
+                value={scope.split}
+                onChange={(split) => narrow({ split })}
+            />
+        </>
+    );
+
+    return (
+        <Page title={t("team.title")} header={header}>
+            <QueryView query={query}>
+                {(stats) => (
+                    <>
+                        <Seasons stats={stats} onChoose={narrow} />
+                        {stats.matches > 0 ? (
+                            <SeasonFigures stats={stats} />
+                        ) : (
+                            <>
+                                <EmptyState
+                                    icon="chart-box-outline"
+                                    title={t("team.none")}
+                                    message={t("team.noneHint")}
+                                />
+                                <NextMatch match={stats.nextMatch} />
+                            </>
+                        )}
+                    </>
+                )}
+            </QueryView>
+        </Page>
+    );
+}

@@ -1,0 +1,1 @@
+export const SIDE_TONES = { home: "primary", away: "info" };
