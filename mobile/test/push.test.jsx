@@ -75,7 +75,7 @@ describe("notifications", () => {
 
         Notifications.getPermissionsAsync.mockResolvedValueOnce({ granted: false, canAskAgain: true });
         await pushEvent("penalty", penalty);
-        await press("Open the slip");
+        await press("View");
         expect(opened).toEqual([{ name: "SlipDetail", params: { slipId: "s1" } }]);
         expect(notifications()).toEqual([]);
         expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();

@@ -1,9 +1,13 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import * as Notifications from "expo-notifications";
 import SlipWatcher from "@/components/push/SlipWatcher";
 import SlipCard from "@/components/slip/SlipCard";
+import { slipsQuery } from "@/interfaces/routes/slips";
 import SlipDetailScreen from "@/screens/slip-detail";
 import SlipsScreen from "@/screens/slips";
 import { haptics } from "@/utils/haptics";
+import { queryClient } from "@/utils/queryCache";
 import { press, pushEvent, renderScreen } from "./support/render";
 import { offline } from "./support/routes";
 import { NOW, sampleMatch, sampleStatus } from "./support/samples";
@@ -48,6 +52,23 @@ describe("the list", () => {
         expect(opened).toEqual([{ name: "Scan" }, { name: "SlipEditor" }]);
     });
 
+    test("leads back to an unsaved draft", async () => {
+        await AsyncStorage.setItem("novanta.drafts.u1.new", JSON.stringify({ rows: [{}, {}] }));
+        const { opened } = await renderList([]);
+        await press(/2 selections, not saved yet/);
+        expect(opened).toEqual([{ name: "SlipEditor" }]);
+    });
+
+    test("asks for permission to notify only when the user accepts the offer", async () => {
+        Notifications.getPermissionsAsync.mockResolvedValueOnce({ granted: false, canAskAgain: true });
+        await renderList([sampleSlip()]);
+        await see("Don't miss a penalty");
+        expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+        await press("Notify me");
+        await waitFor(() => expect(screen.queryByText("Notify me")).toBeNull());
+        expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+    });
+
     test("says what a deciding selection still needs", async () => {
         await renderList([sampleSlip()], { language: "it" });
         for (const text of ["Aperte · 1", "€ 19,00", "9/9,5", "90' +4", "Decisiva · manca 1 angolo"]) await see(text);
@@ -71,6 +92,20 @@ describe("the list", () => {
         await pushEvent("matches", [{ ...match, stoppage: 5, version: 2 }]);
         await see("90' +6");
         await see("Penalty");
+    });
+
+    test("stays marked stale after a failed read, though a match's minute still arrives", async () => {
+        const { routes } = await renderList([sampleSlip()]);
+        await see("9/9.5");
+        routes["GET /slips"] = offline;
+        await pushEvent("slips", { ids: ["s1"] });
+        await see(/^No answer from Novanta/);
+        await pushEvent("matches", [{ ...sampleSelection().match, stoppage: 6, version: 2 }]);
+        expect(queryClient.getQueryState(slipsQuery({ status: "open" }).queryKey).status).toBe("error");
+
+        routes["GET /slips"] = slipsRoute(sampleSlip({ selections: [sampleSelection({ liveValue: 8 })] }));
+        await pushEvent("slips", { ids: ["s1"] });
+        await see("8/9.5");
     });
 
     test("is marked stale while the feed is silent", async () => {

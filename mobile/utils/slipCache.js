@@ -66,13 +66,18 @@ async function rereadQueries(client, predicate) {
     await client.invalidateQueries({ ...ALL, predicate });
 }
 
+const isUnsure = ({ state }) => state.fetchStatus === "fetching" || state.status === "error";
+
 /** What decides which lists a slip belongs in. */
 const placeOf = (slip) => slip && [slip.status, ...slip.selections.map(({ matchId }) => matchId)].join();
 
-/** Reads slips again, with any list that they join or leave. Says whether one settled: its lists are left as they are. */
+/** Reads slips again, with any list that they join or leave. Says whether one settled, whose lists must wait. */
 async function reread(client, ids) {
     if (ids.includes(null) || ids.length > MOST_IDS) return rereadQueries(client);
-    const wasReading = client.isFetching(ALL) > 0;
+    const mayBeBehind = client
+        .getQueryCache()
+        .findAll({ ...ALL, type: "active" })
+        .some(isUnsure);
     const before = byId(ids.flatMap((id) => cachedSlip(client, id)?.initialData ?? []));
     const slips = await readSlips(ids);
     const after = byId(slips);
@@ -80,8 +85,9 @@ async function reread(client, ids) {
     const hasSettled = ({ id, status }) => status !== "open" && before.get(id)?.status === "open";
 
     storeSlips(client, slips);
-    if (wasReading || moved.length > 0)
+    if (mayBeBehind || moved.length > 0) {
         await rereadQueries(client, ({ state }) => !slipsIn(state.data).some(hasSettled));
+    }
     return slips.some(hasSettled);
 }
 
@@ -109,7 +115,8 @@ export function followSlips(client) {
         }
         reading = false;
     }
-    const onMatches = (matches) => storeMatches(client, matches);
+    // A new minute must not make a query whose read failed look up to date.
+    const onMatches = (matches) => storeMatches(client, matches, { ...ALL, predicate: ({ state }) => !state.error });
 
     socket.on("slips", onSlips).on("matches", onMatches);
     return () => {

@@ -149,3 +149,14 @@ test("a void selection asks for the new bonus and the builder's new odds", async
     await see("3 selections");
     expect(await slip.read()).toMatchObject({ totalOdds: 5.2, returnAmount: 57 });
 });
+
+test("scrolling reaches a slip beyond the first page", async () => {
+    const [match] = await newMatches(1);
+    const account = await app.api.signIn({ kind: "free" });
+    for (let stake = 1; stake <= 32; stake += 1) await placeSlip(account, [match.bet("result 1")], { stake });
+    const { page, see } = await app.open({ account, path: "slips" });
+    await see("Open · 32");
+    await page.mouse.move(200, 400);
+    const scrollToOldest = () => page.mouse.wheel(0, 3000).then(() => page.getByText(/^€1\.00 ·/).count());
+    await expect.poll(scrollToOldest).toBe(1);
+});

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { Row, Text } from "@/components/base";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "@/assets/themes/theme";
+import { Text } from "@/components/base";
 import PenaltyBadge from "@/components/match/PenaltyBadge";
 import { useFormat } from "@/hooks/useFormat";
 import { fixtureText, isPlaying, whenText } from "./describe";
@@ -13,7 +14,7 @@ export default function MatchLine({ selection, style }) {
     const playing = isPlaying(selection);
 
     return (
-        <Row wrap style={[styles.line, style]}>
+        <View style={[styles.line, style]}>
             <Text variant="small" tone="muted" style={styles.shrink}>
                 {match ? fixtureText(match) : eventName}
             </Text>
@@ -23,8 +24,11 @@ export default function MatchLine({ selection, style }) {
                 </Text>
             ) : null}
             {playing && <PenaltyBadge penalty={match.penalty} />}
-        </Row>
+        </View>
     );
 }
 
-const styles = StyleSheet.create({ line: { rowGap: 0 }, shrink: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+    line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+    shrink: { flexShrink: 1 },
+});

@@ -35,8 +35,8 @@ export default function SlipHeading({ slip, title, badge = <StatusBadge slip={sl
         <Row style={style}>
             <ProgressRing slip={slip} style={styles.ring} />
             <View style={styles.names}>
-                <Row wrap style={styles.title}>
-                    <Text variant="subheading" style={styles.shrink}>
+                <Row wrap gap="xs">
+                    <Text variant="subheading" style={styles.title}>
                         {title ?? slipTitle(slip, t)}
                     </Text>
                     {badge}
@@ -60,7 +60,6 @@ export default function SlipHeading({ slip, title, badge = <StatusBadge slip={sl
 const styles = StyleSheet.create({
     ring: { marginRight: spacing.xxs },
     names: { flex: 1, gap: spacing.xxs },
-    title: { rowGap: 0 },
-    shrink: { flexShrink: 1 },
+    title: { flexShrink: 1, marginRight: spacing.xxs },
     figure: { maxWidth: "42%" },
 });

@@ -1,6 +1,13 @@
 import { api } from "@/utils/request";
 
 const PAGE_SIZE = 30;
+const RETRY_MS = 15_000;
+
+// The socket announces each change once, so a read that failed is tried again until it is answered.
+const FRESHNESS = {
+    staleTime: 0,
+    refetchInterval: ({ state: { error } }) => (error && error.status !== 404 ? RETRY_MS : false),
+};
 
 /** Every query under this key holds a slip, a page of slips or several pages, and is kept live. */
 export const SLIPS_KEY = ["slips"];
@@ -11,13 +18,13 @@ export const slipsQuery = (filter) => ({
     queryFn: ({ pageParam }) => api.get("/slips", { ...filter, limit: PAGE_SIZE, cursor: pageParam ?? undefined }),
     initialPageParam: null,
     getNextPageParam: ({ next }) => next,
-    staleTime: 0,
+    ...FRESHNESS,
 });
 
 export const slipQuery = (id) => ({
     queryKey: [...SLIPS_KEY, "one", id],
     queryFn: () => api.get(`/slips/${encodeURIComponent(id)}`),
-    staleTime: 0,
+    ...FRESHNESS,
 });
 
 export const MOST_IDS = 50;

@@ -5,6 +5,7 @@ import { spacing } from "@/assets/themes/theme";
 import { Button, Icon, Panel, Row, Text } from "@/components/base";
 import Sheet from "@/components/modals/Sheet";
 import { useGo } from "@/hooks/useGo";
+import DraftRow from "./DraftRow";
 
 const WAYS = [
     { name: "scan", icon: "line-scan", screen: "Scan", highlight: true },
@@ -31,6 +32,7 @@ export default function NewSlipButton({ style }) {
                 style={style}
             />
             <Sheet visible={open} title={t("new.title")} onClose={() => setOpen(false)}>
+                <DraftRow onPress={() => choose("SlipEditor")} />
                 <Row align="stretch">
                     {WAYS.map(({ name, icon, screen, highlight }) => (
                         <Panel key={name} highlight={highlight} onPress={() => choose(screen)} style={styles.way}>

@@ -41,3 +41,8 @@ jest.mock("expo-notifications", () => {
 });
 
 jest.mock("expo-widgets", () => jest.requireActual("./widgets"));
+
+// The ring's animation runs on timers, outside act().
+jest.mock("react-native-circular-progress", () => ({
+    AnimatedCircularProgress: jest.requireActual("react-native-circular-progress").CircularProgress,
+}));
