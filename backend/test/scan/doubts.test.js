@@ -57,6 +57,11 @@ describe("a damaged row", () => {
         expect(summaryOf(slip)).toEqual(["Inter/Lazio result 1", "Inter/Lazio ? ?", "Inter/Lazio goals over 2.5"]);
     });
 
+    test("after a builder is a leg of its own", () => {
+        const slip = readPhotos("My Combo    4.60\nInter - Lazio\n1X2: 1\nU/O 2.5: OVER\n~~~~~~~~\n~~~~~~\n~~~~~~~~~");
+        expect(summaryOf(slip)).toEqual(["Inter/Lazio result 1 @4.6", "Inter/Lazio goals over 2.5 @4.6", "? ? ? @?"]);
+    });
+
     test("on curled paper does not get the next row's price", () => {
         const { rows } = readPhotos(
             `${" ".repeat(24)}1,85\nTORINO - UDINESE   1    2,00\nROMA - LAZIO       X    1,72\nLECCE - PISA       2`,

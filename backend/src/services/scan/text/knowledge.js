@@ -21,8 +21,10 @@ function roleOfText(text, tokens) {
     const telling = tokens.filter(({ kind }) => !MUTE_KINDS.includes(kind));
     const isAboutPlayer = unknown.length === 1 && telling.some(({ kind }) => PLAYER_KINDS.includes(kind));
     if (isAboutPlayer || (telling.length && lengthOf(telling) >= 0.4 * lengthOf(unknown))) return "wording";
-    if (!unknown.length)
-        return tokens.some(({ kind }) => kind === "filler") && /\b[12]$/.test(text) ? "wording" : "noise";
+    if (!unknown.length) {
+        const figures = text.replace(/^[\p{L}\s:.]+/u, "");
+        return figures !== text && (/^(?:1|2|12)$/.test(figures) || FIGURES_OF_BET.test(figures)) ? "wording" : "noise";
+    }
     return lengthOf(unknown) < 3 || text.split(" ").length > 9 ? "noise" : "plain";
 }
 
@@ -43,6 +45,7 @@ export function createKnowledge(isListed = () => false) {
                 role: roleOfText(text, tokens),
                 unknown,
                 isAllKnown: unknown.length === 0,
+                looseWords: unknown.length + tokens.filter(({ kind }) => kind === "fragment").length,
                 endsWithPick: ENDS_WITH_PICK.test(text),
             };
         }),

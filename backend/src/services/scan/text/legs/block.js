@@ -13,6 +13,8 @@ const BLURRED = 1.2;
 /** What it costs not to take a pair of names as a match. */
 export const worthOf = ({ strength }) => (strength >= 1 ? 2 * strength + 1 : 1);
 
+export const isAllBlur = ({ cells }) => cells.length > 0 && cells.every(({ role }) => role === "blur");
+
 export const isPriced = (line) => line.cells.some(({ role, isSure }) => role === "price" && isSure);
 
 export const isWholeRow = (line) => [["match"], ["wording", "mark"], ["price"]].every((roles) => holds(line, ...roles));

@@ -1,5 +1,6 @@
 // Splits a builder's lines into its conditions, which have no prices to tell them apart.
 import { fold } from "../../../names/fold.js";
+import { maxBy } from "../../image/numbers.js";
 import { cellsOf, pieceOf, textOf } from "../lines/cells.js";
 import { BLANK_BET, inDoubt } from "../wording/read-bet.js";
 import { chooseBet } from "./bet.js";
@@ -37,7 +38,18 @@ function readGroup(group, teams, knowledge) {
     const cells = cellsOf(group, "wording", "mark", "plain");
     const isBlurred = cellsOf(group, "blur").length > 0;
     if (!cells.length) return { bet: BLANK_BET, cost: 0.3 * group.length ** 2 };
-    const { bet, cost } = chooseBet(cells, teams, knowledge, true);
+    // What follows a bullet may be one sentence that wraps, even in the middle of a name.
+    const sentence = {
+        ...cells[0],
+        role: "wording",
+        text: textOf(cells),
+        doubts: cells.flatMap(({ doubts }) => doubts),
+    };
+    const forms = group[0].bulleted && cells.length > 1 ? [cells, [sentence]] : [cells];
+    const { bet, cost } = maxBy(
+        forms.map((form) => chooseBet(form, teams, knowledge, true)),
+        (choice) => -choice.cost,
+    );
     const isAside = cells.every(({ role, doubts }) => role !== "wording" && !doubts.length) && bet.doubts.market;
     if (isAside && !group[0].bulleted) return { bet: null, cost: 0.5 * cells.length };
     const runsOn = bet.market === "other" || bet.doubts.market ? 0.55 * (group.length - 1) : 0;
@@ -58,7 +70,7 @@ function layoutCosts(lines, knowledge) {
         (gapBetween(above, below) > 1.4 * leastGap + 0.3);
     return (group) =>
         group.slice(1).reduce((cost, line, index) => cost + joinCost(group[index], line), 0) +
-        0.3 * (hasBullets && !group[0].bulleted) +
+        0.6 * (hasBullets && !group[0].bulleted) +
         0.6 * (hasClosers && !closes(group.at(-1)));
 }
 

@@ -3,7 +3,7 @@ import { bottomOf, rightOf } from "../../image/boxes.js";
 import { median } from "../../image/numbers.js";
 import { cellsOf, holds } from "../lines/cells.js";
 import { BLANK_BET, inDoubt } from "../wording/read-bet.js";
-import { isWholeRow } from "./block.js";
+import { isAllBlur, isWholeRow } from "./block.js";
 import { boxAround, regionOf } from "./spacing.js";
 
 export const blankLeg = (region, cause = "unreadable") => ({
@@ -83,7 +83,8 @@ function fringe(outwards, { region }, shape) {
     const isBeyond = (line) =>
         line.page !== region.page ||
         holds(line, "total", "terms") ||
-        Math.max(bottomOf(line.box) - bottomOf(region.box), region.box.y - line.box.y) > reach;
+        Math.max(bottomOf(line.box) - bottomOf(region.box), region.box.y - line.box.y) >
+            reach * (isAllBlur(line) ? 2 : 1);
     return outwards.slice(0, outwards.some(isBeyond) ? outwards.findIndex(isBeyond) : undefined);
 }
 

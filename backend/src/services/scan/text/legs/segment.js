@@ -3,7 +3,7 @@ import { sum } from "../../image/numbers.js";
 import { cellsOf, holds } from "../lines/cells.js";
 import { HALF_AND_FULL } from "../lines/teams.js";
 import { remembered } from "../remembered.js";
-import { MISSING, SECOND_PRICE, isPriced, isWholeRow, readBlock } from "./block.js";
+import { MISSING, SECOND_PRICE, isAllBlur, isPriced, isWholeRow, readBlock } from "./block.js";
 import { LEG_ROLES, ORDERS, costToSkip, orderCost, spacingCosts } from "./costs.js";
 
 const MOST_LINES = { leg: 8, unheadedBuilder: 14, builder: 32 };
@@ -22,7 +22,7 @@ function couldBeLeg(lines) {
         return lines.length <= MOST_LINES.builder && priced.filter((line) => holds(line, "builder")).length < 2;
     }
     if (cellsOf(lines, "plain").length > MOST_PLAIN_CELLS) return false;
-    if (lines.some(isWholeRow) && lines.some(({ cells }) => cells.every(({ role }) => role === "blur"))) return false;
+    if (lines.some(isWholeRow) && lines.some(isAllBlur)) return false;
     const pricedBets = priced.filter((line) => holds(line, "wording", "plain")).length;
     const mostLines = pricedBets ? MOST_LINES.leg : MOST_LINES.unheadedBuilder;
     return priced.length <= 2 && pricedBets <= 1 && lines.length <= mostLines;
@@ -38,16 +38,29 @@ function isWorthReading(lines, knowledge) {
     return leastCost < sum(lines.map((line) => costToSkip(line, knowledge)));
 }
 
+/** Three blurred lines in a row, after a builder that was read, are a leg of their own and not more conditions. */
+function endsInBlurredLeg(block, following) {
+    const runOf = (lines) => [...lines, null].findIndex((line) => !line || !isAllBlur(line));
+    const own = runOf(block.toReversed());
+    return (
+        own > 0 &&
+        own + runOf(following) >= 3 &&
+        cellsOf(block, "builder").length > 0 &&
+        cellsOf(block, "wording").length > 1
+    );
+}
+
 const pairingOf = ({ teams, price }) => JSON.stringify([teams, price.value]);
 
 /** The legs, top to bottom. Each has the indexes of its first and last line, `firstRow` and `lastRow`. */
 export function findLegs(lines, knowledge) {
     const rows = [...lines.keys()].filter((row) => holds(lines[row], ...LEG_ROLES));
+    const candidates = rows.map((row) => lines[row]);
     const spacingCost = spacingCosts(lines, rows);
     const legAt = remembered((_key, from, to) => {
-        const block = rows.slice(from, to).map((row) => lines[row]);
+        const block = candidates.slice(from, to);
         if (!couldBeLeg(block)) return null;
-        if (!isWorthReading(block, knowledge)) return NO_LEG;
+        if (!isWorthReading(block, knowledge) || endsInBlurredLeg(block, candidates.slice(to, to + 2))) return NO_LEG;
         const leg = readBlock(block, knowledge);
         const cost = LEG_COST + leg.cost + spacingCost(from, to);
         return { ...leg, cost, firstRow: rows[from], lastRow: rows[to - 1] };

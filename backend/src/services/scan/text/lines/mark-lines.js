@@ -7,7 +7,7 @@ import { markBankers, markMatches } from "./teams.js";
 import { markTerms } from "./terms.js";
 import { tidyPage } from "./tidy.js";
 import { markTotals } from "./totals.js";
-import { joinWrappedNames, joinWrappedRows } from "./wrapped.js";
+import { joinWrappedNames, joinWrappedPhrases, joinWrappedRows } from "./wrapped.js";
 
 /** An "X" after the price is the button that removes a row. Before the teams, a figure may be the row's number. */
 function isFurniture(mark, line, lines) {
@@ -32,6 +32,7 @@ export function markLines(page, index, knowledge) {
         joinWrappedNames,
         markMatches,
         joinWrappedRows,
+        joinWrappedPhrases,
         unfoldColumns,
     ];
     const lines = steps.reduce((marked, step) => step(marked, knowledge), tidyPage(page, index));

@@ -21,17 +21,21 @@ const SEPARATOR = new RegExp(
         /(?<firm>\s\d{1,2}\s?[-:]\s?\d{1,2}\s|\s(?:[vV][sS]?\.?|@|:|contro)\s|\s-\s?|-\s)/u,
         /(?<dash>-)/u,
         /(?<faint>(?<=[\p{L}\d])\s?(?:vs?\.?|@)\s?(?=\p{Lu})|\s[yY]\s)/u,
-        /\s(?:at|[^\d\s])\s|[\s:.]/u,
+        /\s(?:at|[^\d\s/&+])\s|[\s:.]/u,
     ]
         .map(({ source }) => source)
         .join("|"),
     "gu",
 );
 
+const NAME_EDGE = / ?- | -| \/ |[:,]/;
+
 const mendZeros = (name) =>
     name.replace(/(?<=\p{L})0(?!\d)|(?<!\d)0(?=\p{L})/gu, (_zero, at) =>
         /\p{Ll}/u.test(name[at - 1] ?? "") ? "o" : "O",
     );
+
+const sharesWord = (name, word) => foldedWords(name).some((own) => own.includes(word) || word.includes(own));
 
 const isYear = (word) => /^(?:[02-9]\d|1[89]\d\d|1\.)$/.test(word);
 const isParticle = (word) => /^(?:st|l[ae]|d[aie]|del|the|and|of|[&ea]|\p{L}\.)\.?$/iu.test(word);
@@ -54,29 +58,19 @@ function nameLength(words, inOrder, { isTeam, roleOf }) {
 function pairAt(text, separator, knowledge) {
     const { firm, dash, faint } = separator.groups;
     const afterAt = separator.index + separator[0].length;
-    const before = text
-        .slice(0, separator.index)
-        .split(/ ?- | -|[:,]/)
-        .at(-1)
-        .trimStart()
-        .split(" ")
-        .reverse();
-    const after = text
-        .slice(afterAt)
-        .split(/ ?- | -|[:,]/)[0]
-        .trimEnd()
-        .split(" ");
+    const before = text.slice(0, separator.index).split(NAME_EDGE).at(-1).trimStart().split(" ").reverse();
+    const after = text.slice(afterAt).split(NAME_EDGE)[0].trimEnd().split(" ");
     const backwards = (words) => words.toReversed().join(" ");
     const forwards = (words) => words.join(" ");
     const first = backwards(before.slice(0, nameLength(before, backwards, knowledge)));
     const second = forwards(after.slice(0, nameLength(after, forwards, knowledge)));
-    const names = [first.replace(/^\d[\dO]{1,4}\d\s?/, ""), second].map(mendZeros);
+    const names = [first.replace(/^\d[\dO]{1,4}\d\s?|^1\. (?!F\p{Lu}{1,2}\b)/u, ""), second].map(mendZeros);
     const known = names.filter(knowledge.isTeam).length;
     // "Target" in "Shots on Target - Kane" is part of a phrase, and no name.
-    const unknown = knowledge.roleOf(text).unknown.map(mendZeros).join(" ").toLowerCase();
+    const unknown = knowledge.roleOf(text).unknown.map((word) => mendZeros(word).toLowerCase());
     const isName = (name) =>
         knowledge.isTeam(name) ||
-        (/\p{L}.*\p{L}.*\p{L}/u.test(name) && foldedWords(name).some((word) => unknown.includes(word)));
+        (/\p{L}.*\p{L}.*\p{L}/u.test(name) && unknown.some((word) => word.length > 1 && sharesWord(name, word)));
     const [from, to] = [separator.index - first.length, afterAt + second.length];
     const needed = firm || (dash && !/\p{L}{3}/u.test(text.slice(to))) ? 0 : dash || faint ? 1 : 2;
     if (known < needed || !names.every(isName) || clubKey(names[0]) === clubKey(names[1])) return null;

@@ -43,6 +43,9 @@ const PATTERNS = Object.entries(LABELS).map(([field, [clear, opening]]) => {
     return { field, pattern: new RegExp(`(?:${label})${tail}`, "giu") };
 });
 
+/** "Bet: 55.00" is a stake, but "Bet: 1X2" and "Giocata: 2" are not. */
+const PICK_AFTER_LABEL = /^(?:bet|giocata)\W*(?:(?:1|2|12)$|\d+(?:\s?[-/+(]|\s?(?!eur|gbp|usd|[ec]$)\p{L}))/iu;
+
 function valueOf(field, { figure, percent }) {
     // "70 36" has lost its point, or gained a space.
     const digits = /\d \d\d$/.test(figure) ? null : figure?.replace(/o/gi, "0").replace(/ |[.,]$/g, "");
@@ -77,7 +80,12 @@ function valueCellsOf(label, lines, row) {
 export function markTotals(lines) {
     const labelled = PATTERNS.reduce(
         (marked, { field, pattern }) =>
-            carveAll(marked, pattern, ({ groups }) => ({ role: "total", field, ...valueOf(field, groups) })),
+            carveAll(
+                marked,
+                pattern,
+                ({ groups, input }) =>
+                    !PICK_AFTER_LABEL.test(input) && { role: "total", field, ...valueOf(field, groups) },
+            ),
         mapFreeCells(lines, (cell) => ({ ...cell })),
     );
     labelled.forEach(({ cells }, row) => {

@@ -1,6 +1,6 @@
 // Puts together text that wraps inside its own column.
 import { clubKey } from "../../../names/clubs.js";
-import { holds, mapFreeCells, overlap } from "./cells.js";
+import { holds, mapFreeCells, overlap, textOf } from "./cells.js";
 
 const AFTER_SEPARATOR = /\p{L}.*(?:\svs?\.?\s|-)\s*([\p{L} .'&]+)$/iu;
 const NAME = /^\p{L}[\p{L}\d .'&]{2,}$/u;
@@ -22,17 +22,29 @@ function glueOf(cell, below, line, { isTeam }) {
     return opensRow && areTeams() && clubKey(cell.text) !== clubKey(below.text) ? " - " : null;
 }
 
-/** Joins "Werder Bremen v RB" to the "Leipzig" below it. */
-export function joinWrappedNames(lines, knowledge) {
+/** Joins each cell to the one below it, where `glueFor(cell, below, line)` gives something to join them with. */
+function joinDownwards(lines, glueFor) {
     const moved = new Set();
     return mapFreeCells(lines, (cell, line) => {
         if (moved.has(cell)) return [];
         const below = lines[lines.indexOf(line) + 1]?.cells.find((other) => overlap(cell, other));
-        const glue = below && !below.role && NAME.test(below.text) && glueOf(cell, below, line, knowledge);
+        const glue = below && !below.role && glueFor(cell, below, line);
         if (!glue) return cell;
         moved.add(below);
         return joined(cell, below, glue);
     });
+}
+
+/** Joins "Werder Bremen v RB" to the "Leipzig" below it. */
+export function joinWrappedNames(lines, knowledge) {
+    return joinDownwards(lines, (cell, below, line) => NAME.test(below.text) && glueOf(cell, below, line, knowledge));
+}
+
+/** Joins "TIRI" to the "IN PORTA" below it, as together they leave fewer words unexplained. */
+export function joinWrappedPhrases(lines, { roleOf }) {
+    const loose = (...cells) => roleOf(textOf(cells)).looseWords;
+    const isCutShort = (cell, below) => / [&/+]$/.test(cell.text) || loose(cell, below) < loose(cell) + loose(below);
+    return joinDownwards(lines, (cell, below) => isCutShort(cell, below) && " ");
 }
 
 const isFree = ({ role, isSure }) => !role || (role === "price" && !isSure);

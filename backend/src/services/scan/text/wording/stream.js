@@ -16,13 +16,13 @@ function charsAt(text, at) {
     const char = text[at];
     if (".,-".includes(char)) return markAt(text, at);
     if (char === ":" && /^\(\d:\d\)$/.test(text.slice(at - 2, at + 3))) return "-";
-    if (":\n".includes(char)) return "\n";
+    if (":)\n".includes(char)) return "\n";
     return /[a-zA-Z\d/+&<>]/.test(char) ? char.toLowerCase() : char.trim() && fold(char);
 }
 
 /**
  * The text without its spaces, since reading loses and adds them. Each step has its `char`, its place `at` in the
- * text, and what came before it: "line" (or a colon), "space", or null inside a word.
+ * text, and what came before it: "line" (or a colon or closing bracket), "space", or null inside a word.
  */
 export function streamOf(text) {
     const steps = [];

@@ -123,8 +123,13 @@ function cheapestPath(steps, text, sideOf) {
     function offer(from, options) {
         for (const last of options) {
             const { kind, to, cost } = last;
+            // Of two equal cuts, the one that fills phrases from the left wins: "1 TEMPO 2" is "1 TEMPO" and "2".
             const total =
-                best[from].total + cost + cutCost(steps, from, kind, to - from) + cutCost(steps, to, kind, to - from);
+                best[from].total +
+                cost -
+                from / 1e6 +
+                cutCost(steps, from, kind, to - from) +
+                cutCost(steps, to, kind, to - from);
             if (total < best[to].total) best[to] = { last, from, total };
         }
     }
