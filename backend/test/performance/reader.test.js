@@ -77,6 +77,15 @@ test("with no results, winnings tell them, with or without the stake", async () 
     expect(slips.map(({ paid }) => paid)).toEqual([25, 25, 0, 0, null]);
 });
 
+test("a return may leave out the stake, and a lost bet may show no gain", async () => {
+    const rows = ["Won,15,", "Won,15,15", "Won,25,15", "Won,26,", "Lost,0,0", "Void,0,0"];
+    const { slips } = await read([
+        "Date,Odds,Stake,Status,Result,Return,Profit",
+        ...rows.map((row) => `02/01/2027,2.5,10,Settled,${row}`),
+    ]);
+    expect(slips.map(({ paid }) => paid)).toEqual([25, 25, 25, 26, 0, 10]);
+});
+
 test.each([
     ["31/02/2026,A v B,2,10,Won,", "unreadable", "Date"],
     [",A v B,2,10,Won,", "missing", "Date"],
@@ -88,6 +97,7 @@ test.each([
     ["02/01/2027,A v B,2,10,P,", "ambiguous", "Result"],
     ["02/01/2027,A v B,2,10,Maybe,", "unreadable", "Result"],
     ["02/01/2027,A v B,2,10,Lost,7", "contradicts", "Return"],
+    ["02/01/2027,A v B,2,10,Won,7", "contradicts", "Return"],
     ["02/01/2027,A v B,2,10,Cash out,", "no_amount", null],
     ["02/01/2027,A v B,2,50,10,Won,25", "extra_cells", null],
     ['02/01/2027,"A v B,2,10,Won,', "missing", "Stake"],

@@ -108,6 +108,7 @@ test.each([
     ["a broken workbook", "PK\x03\x04 and no more", 415, "not_a_spreadsheet"],
     ["an empty file", "", 422, "no_headings"],
     ["a table of something else", "Name,Age\nAda,36", 422, "no_headings"],
+    ["a sheet with two stakes", "Data;Quota;Stake;Importo\n02/01/2027;2;3;30", 422, "two_stakes"],
     ["a file that is too large", new Uint8Array(21 * 2 ** 20), 413, "history_too_large"],
 ])("%s is refused", async (_name, content, status, reason) => {
     expect(await upload(bettor, content)).toMatchObject({ status, body: { reason } });

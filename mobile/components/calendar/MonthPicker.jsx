@@ -2,16 +2,16 @@ import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { sizes, spacing } from "@/assets/themes/theme";
-import { Button, Callout, IconButton, Row, Text } from "@/components/base";
+import { spacing } from "@/assets/themes/theme";
+import { Button, Callout, Row, Text } from "@/components/base";
 import { useAccount } from "@/context/account";
 import { useClock } from "@/context/clock";
 import { useFormat } from "@/hooks/useFormat";
 import { calendarQuery } from "@/interfaces/routes/live";
-import { capitalize } from "@/utils/format";
-import { addMonths, monthRange, monthStart, weeksAround } from "@/utils/calendar";
+import { monthRange, monthStart } from "@/utils/calendar";
 import DayButton from "./DayButton";
 import DayMarks from "./DayMarks";
+import MonthGrid from "./MonthGrid";
 import { useSlipMarks } from "@/hooks/useSlipMarks";
 
 function Legend({ label, ...marks }) {
@@ -45,60 +45,25 @@ function Cell({ day, selected, matchCount, hasSlips, onChoose }) {
 
 export default function MonthPicker({ day: chosen, onChoose, style }) {
     const { t } = useTranslation("live");
-    const format = useFormat();
     const { today } = useClock();
     const { signedIn } = useAccount();
     const [month, setMonth] = useState(monthStart(chosen));
     const { data, isError } = useQuery(calendarQuery(monthRange(month)));
     const { slipDays } = useSlipMarks(monthRange(month));
     const matchCounts = new Map(data?.days.map(({ day, matches }) => [day, matches]));
-    const weeks = weeksAround(month);
+    const renderDay = (day) => (
+        <Cell
+            day={day}
+            selected={day === chosen}
+            matchCount={matchCounts.get(day)}
+            hasSlips={slipDays.has(day)}
+            onChoose={onChoose}
+        />
+    );
 
     return (
         <View style={[styles.picker, style]}>
-            <Row spread>
-                <IconButton
-                    icon="chevron-left"
-                    variant="plain"
-                    label={t("calendar.previous")}
-                    onPress={() => setMonth(addMonths(month, -1))}
-                />
-                <Text variant="subheading" aria-live="polite">
-                    {capitalize(format.date(month, "month"))}
-                </Text>
-                <IconButton
-                    icon="chevron-right"
-                    variant="plain"
-                    label={t("calendar.next")}
-                    onPress={() => setMonth(addMonths(month, 1))}
-                />
-            </Row>
-            <View style={styles.grid}>
-                <View aria-hidden style={styles.week}>
-                    {weeks[0].map((day) => (
-                        <Text key={day} variant="tiny" tone="muted" align="center" style={styles.weekday}>
-                            {capitalize(format.date(day, "weekday"))}
-                        </Text>
-                    ))}
-                </View>
-                {weeks.map((week) => (
-                    <View key={week[0]} style={styles.week}>
-                        {week.map((day) => (
-                            <View key={day} style={styles.slot}>
-                                {monthStart(day) === month && (
-                                    <Cell
-                                        day={day}
-                                        selected={day === chosen}
-                                        matchCount={matchCounts.get(day)}
-                                        hasSlips={slipDays.has(day)}
-                                        onChoose={onChoose}
-                                    />
-                                )}
-                            </View>
-                        ))}
-                    </View>
-                ))}
-            </View>
+            <MonthGrid month={month} onMonth={setMonth} renderDay={renderDay} />
             {isError && !data && <Callout icon="wifi-off" tone="attention" text={t("calendar.unmarked")} />}
             <Row spread>
                 <View>
@@ -113,10 +78,6 @@ export default function MonthPicker({ day: chosen, onChoose, style }) {
 
 const styles = StyleSheet.create({
     picker: { gap: spacing.xs },
-    grid: { marginHorizontal: -spacing.sm },
-    week: { flexDirection: "row" },
-    weekday: { flex: 1, paddingBottom: spacing.sm },
-    slot: { flex: 1, minHeight: sizes.target + spacing.xxs },
     cell: { flexGrow: 1, paddingTop: spacing.xs },
     key: { width: spacing.lg, justifyContent: "center" },
 });

@@ -3,13 +3,26 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { spacing } from "@/assets/themes/theme";
-import { SignInPrompt, Tabs } from "@/components/base";
+import { IconButton, SignInPrompt, Tabs } from "@/components/base";
+import AccountActions from "@/components/navigation/AccountActions";
 import Page from "@/components/navigation/Page";
 import { useAccount } from "@/context/account";
+import { useGo } from "@/hooks/useGo";
 import { slipsQuery } from "@/interfaces/routes/slips";
 import NewSlipButton from "./NewSlipButton";
 import OpenSlips from "./OpenSlips";
 import SettledSlips from "./SettledSlips";
+
+function Actions() {
+    const { t } = useTranslation("performance");
+    const go = useGo();
+    return (
+        <>
+            <IconButton icon="chart-line" label={t("title")} onPress={() => go("Performance")} />
+            <AccountActions />
+        </>
+    );
+}
 
 function OwnSlips() {
     const { t } = useTranslation("slips");
@@ -24,6 +37,7 @@ function OwnSlips() {
     return (
         <Page
             title={t("tabs.Slips")}
+            actions={<Actions />}
             header={<Tabs tabs={tabs} value={tab} onChange={setTab} style={styles.tabs} />}
             floating={<NewSlipButton />}
             scroll={false}

@@ -27,6 +27,7 @@ export const OUTCOMES = vocabulary([
     ["half_lost", "Half lost", "Persa a metà", "half loss|hl|mezza persa|metà persa"],
     ["partial", "Partial", "Parziale"],
     ["cashed", "Cashed out", "Cash-out", "cashed"],
+    ["closed", "Settled", "Conclusa", "closed|chiusa|chiuso|concluso"],
     ["open", "Open", "Aperta", "pending|unsettled|running|aperto|in corso|in attesa|in gioco|da giocare"],
 ]);
 

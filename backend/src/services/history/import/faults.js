@@ -31,3 +31,6 @@ export const notASpreadsheet = () => new Refusal(415, "not_a_spreadsheet", "Save
 
 export const noHeadings = () =>
     new Refusal(422, "no_headings", "The file needs a row of headings with a date, a stake and odds.");
+
+export const twoStakes = (first, second) =>
+    new Refusal(422, "two_stakes", `Both "${first}" and "${second}" may be the stake. Rename one.`, { first, second });

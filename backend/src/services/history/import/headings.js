@@ -2,6 +2,7 @@ import { parseAmount } from "@novanta/rules/money/amounts.js";
 import { foldedWords } from "../../names/fold.js";
 import { COLUMNS } from "../columns.js";
 import { OUTCOMES, TYPES } from "../words.js";
+import { twoStakes } from "./faults.js";
 
 const SAMPLED_CELLS = 50;
 const UNIT = /\([^()]*\)|\b(in )?(euro?|gbp|usd)\b/gi;
@@ -33,6 +34,10 @@ export function isHeader(cells) {
 
 /** The place of each column that the header names. A heading with one meaning is served before those with several. */
 export function placeColumns(header, rows) {
+    // Tipsters keep a stake in units beside the one in money.
+    const stakes = header.filter((heading) => candidatesFor(heading).join() === "stake");
+    if (stakes.length > 1) throw twoStakes(...stakes);
+
     const places = new Map();
     const headings = header.map((heading, place) => ({ place, candidates: candidatesFor(heading) }));
     for (const { place, candidates } of headings.sort((a, b) => a.candidates.length - b.candidates.length)) {

@@ -20,7 +20,7 @@ function statedOutcomes(rows, head) {
     const { headings } = head.sheet;
     const legs = rows.map((row) => readOutcome(row, headings.result ? "result" : "status"));
     const status = headings.result ? readOutcome(head, "status") : null;
-    if (status) return { whole: status, legs };
+    if (status && status !== "closed") return { whole: status, legs };
     if (!legs.slice(1).some(Boolean)) return { whole: legs[0], legs: [] };
     return { whole: legs.find((word) => word === "cashed" || word === "partial") ?? null, legs };
 }
@@ -31,36 +31,35 @@ function impliedResult(whole, { type, selections }) {
     return isResult(whole) && holdsForAll ? whole : null;
 }
 
-/** The amount paid as each column of the row gives it, stake included: `[column, amount]`. */
-function amountsPaid(slip, head, outcome) {
-    const [returned, profit, winnings] = ["returned", "profit", "winnings"].map((column) => readMoney(head, column));
-    const plusStake = (amount) => (amount === null ? null : sumAmounts([amount, amountAtRisk(slip)]));
-    // Many sheets fill in what a bet would pay, and leave it there when it does not win.
-    const wasPaid = (amount) =>
-        !(["lost", "void"].includes(outcome) && isNear(amount, potentialReturn(withResults(slip, () => null))));
-    const stated = [
-        ["returned", wasPaid(returned) && (returned || outcome !== "void") ? returned : null],
-        ["profit", plusStake(profit)],
-    ].filter(([, amount]) => amount !== null);
-    if (stated.length > 0 || winnings === null || !wasPaid(winnings)) return stated;
-
-    // "Winnings" include the stake for some people and not for others.
-    const expected = settleSlip(slip).returnAmount ?? potentialReturn(slip);
-    const isNet = winnings < 0 || isNear(plusStake(winnings), expected);
-    return [["winnings", isNet ? plusStake(winnings) : winnings]];
+/** What the row says came back, as `[column, amount]`. The amount is null where it was only what the bet would pay. */
+function statedReturn(slip, head, outcome) {
+    const column = head.cells.returned ? "returned" : "winnings";
+    const amount = readMoney(head, column);
+    const wasNotWon = outcome === "lost" || outcome === "void";
+    const isUnpaid = wasNotWon && (!amount || isNear(amount, potentialReturn(withResults(slip, () => null))));
+    return [column, isUnpaid ? null : amount];
 }
 
+/** The amount paid, stake included, or null where the row gives none. */
 function amountPaid(slip, head, outcome) {
-    const amounts = amountsPaid(slip, head, outcome);
-    if (amounts.length === 0) return { lost: 0, void: amountAtRisk(slip) }[outcome] ?? null;
-    const [[, paid]] = amounts;
-    const fitsOutcome = outcome === "lost" ? paid === 0 : paid > 0 || outcome !== "won" || amountAtRisk(slip) === 0;
-    const wrong = amounts.find(([, amount]) => amount < 0 || !fitsOutcome || !isNear(amount, paid));
-    if (wrong) throw new RowFault("contradicts", head, wrong[0]);
-    return paid;
+    const atRisk = amountAtRisk(slip);
+    const plusStake = (amount) => sumAmounts([amount, atRisk]);
+    const [column, returned] = statedReturn(slip, head, outcome);
+    const profit = readMoney(head, "profit");
+    // Some sheets count gains alone, and give a lost bet none.
+    const byProfit = profit === null || (profit === 0 && outcome === "lost") ? null : plusStake(profit);
+    if (returned === null && byProfit === null) return { lost: 0, void: atRisk }[outcome] ?? null;
+
+    // A return includes the stake for some people and not for others.
+    const expected = byProfit ?? potentialReturn(slip);
+    const isNet = returned < 0 || (!isNear(returned, expected) && isNear(plusStake(returned), expected));
+    const paid = returned !== null && isNet ? plusStake(returned) : (returned ?? byProfit);
+    const fitsOutcome = { lost: paid === 0, won: paid >= atRisk }[outcome] ?? paid >= 0;
+    if (fitsOutcome && isNear(paid, byProfit ?? paid)) return paid;
+    throw new RowFault("contradicts", head, returned === null ? "profit" : column);
 }
 
-/** For a sheet with no column of results: the amount tells how the bet ended. */
+/** Where no word does, the amount tells how the bet ended. */
 function settledByAmount(slip, head) {
     const paid = amountPaid(slip, head, null);
     const outcomes = { lost: paid === 0, void: paid === amountAtRisk(slip), won: paid > amountAtRisk(slip) };
@@ -70,8 +69,9 @@ function settledByAmount(slip, head) {
 
 /** The slip with each selection's `result`, the amount `paid` where the file gives one, and `cashedOut`. */
 export function withOutcome(open, rows, head) {
-    if (!head.sheet.headings.result && !head.sheet.headings.status) return settledByAmount(open, head);
+    const { result, status: statusHeading } = head.sheet.headings;
     const { whole, legs } = statedOutcomes(rows, head);
+    if (whole === "closed" || !(result || statusHeading)) return settledByAmount(open, head);
     const slip = withResults(open, (index) => {
         if (!legs[index]) return impliedResult(whole, open);
         return isResult(legs[index]) ? legs[index] : null;

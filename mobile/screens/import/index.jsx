@@ -1,0 +1,71 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button, Callout, EmptyState, ListRow, SignInPrompt, Skeleton } from "@/components/base";
+import Page from "@/components/navigation/Page";
+import { useAccount } from "@/context/account";
+import { wordError } from "@/utils/i18n";
+import Guide from "./Guide";
+import Preview from "./Preview";
+import Problems from "./Problems";
+import { useImport } from "./useImport";
+
+export default function ImportScreen({ navigation }) {
+    const { t } = useTranslation("performance");
+    const { signedIn } = useAccount();
+    const { fileName, preview, saving, choose, confirm } = useImport();
+    const page = { title: t("import.title"), actions: null };
+
+    if (!signedIn) {
+        return (
+            <Page {...page}>
+                <SignInPrompt icon="tray-arrow-down" />
+            </Page>
+        );
+    }
+
+    if (saving.data) {
+        const { added, problems, skipped } = saving.data;
+        const finish = () => navigation.popTo("Performance", { period: "all" });
+        return (
+            <Page {...page} footer={<Button icon="chart-line" label={t("import.finish")} onPress={finish} />}>
+                <EmptyState
+                    icon="check"
+                    tone="won"
+                    title={t("import.done", { count: added })}
+                    message={t("import.doneHint")}
+                />
+                <Problems {...{ problems, skipped }} />
+            </Page>
+        );
+    }
+
+    const count = preview.data?.added;
+    const footer = count ? (
+        <Button label={t("import.confirm", { count })} loading={saving.isPending} onPress={confirm} />
+    ) : (
+        <Button
+            icon="folder-open-outline"
+            label={fileName ? t("import.chooseAnother") : t("import.choose")}
+            disabled={preview.isPending}
+            onPress={choose}
+        />
+    );
+    const change = count ? (
+        <Button compact variant="text" label={t("import.change")} disabled={saving.isPending} onPress={choose} />
+    ) : null;
+
+    return (
+        <Page {...page} footer={footer}>
+            {fileName ? (
+                <ListRow icon="file-table-outline" title={fileName} subtitle={t("import.unsaved")} trailing={change} />
+            ) : null}
+            {preview.isPending && (
+                <View accessible role="progressbar" aria-label={t("states.loading")}>
+                    <Skeleton height={320} />
+                </View>
+            )}
+            {preview.isError && <Callout icon="alert-circle-outline" tone="lost" text={wordError(preview.error)} />}
+            {preview.isSuccess ? <Preview preview={preview.data} /> : !preview.isPending && <Guide />}
+        </Page>
+    );
+}

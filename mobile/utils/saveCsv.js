@@ -1,0 +1,10 @@
+import { File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+
+/** Offers a CSV file in the phone's share sheet. */
+export async function saveCsv(name, bytes) {
+    const file = new File(Paths.cache, name);
+    file.create({ overwrite: true });
+    file.write(new Uint8Array(bytes));
+    await shareAsync(file.uri, { mimeType: "text/csv", UTI: "public.comma-separated-values-text" });
+}
