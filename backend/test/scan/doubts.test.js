@@ -62,6 +62,20 @@ describe("a damaged row", () => {
         expect(summaryOf(slip)).toEqual(["Inter/Lazio result 1 @4.6", "Inter/Lazio goals over 2.5 @4.6", "? ? ? @?"]);
     });
 
+    test("of a builder is kept when a few letters of it are misread", () => {
+        const slip = readPhotos("My Combo    4.60\nInter - Lazio\n1X2: 1\nU/O 2.5: OVER\nC APLDI?  ~~~~~~~");
+        expect(summaryOf(slip).at(-1)).toBe("Inter/Lazio ? ?");
+    });
+
+    test("that heads a builder does not take the next leg's price", () => {
+        const builder = "Bet Builder\nMilan v Napoli\nCorners: Under 9.5\nHalf Time/Full Time: Draw / Napoli";
+        expect(summaryOf(readPhotos(`${builder}\nNo     3.06\nBoth Teams to Score\nTorino v Roma`))).toEqual([
+            "Milan/Napoli corners under 9.5 @?",
+            "Milan/Napoli ht_ft X/2 @?",
+            "Torino/Roma btts no @3.06",
+        ]);
+    });
+
     test("on curled paper does not get the next row's price", () => {
         const { rows } = readPhotos(
             `${" ".repeat(24)}1,85\nTORINO - UDINESE   1    2,00\nROMA - LAZIO       X    1,72\nLECCE - PISA       2`,

@@ -9,7 +9,8 @@ const MUTE_KINDS = ["words", "filler", "number", "and", "or", "slash", "team", "
 const ENDS_WITH_PICK =
     /:\s?(?:s[iìl1]|no|yes|[o0]ver|under|(?:no ?)?goa?l|gg|ng|[12x]{1,2}|\d-\d|[12x]\/[12x])(?:\s?\+.*|\s\d+[.,]5)?$/i;
 
-const FIGURES_OF_BET = /^(?:[12] ?)?\(?(?:[+-]\d|\d{1,2}[.,][05]|0\))[\d.,]*\)?$|^[12] ?\/ ?[12]$|^\(?\d ?: ?\d\)?$/;
+const FIGURES_OF_BET =
+    /^(?:[12] ?)?\(?(?:[+-]\d|\d{1,2}[.,][05]|(?<=\()0\))[\d.,]*\)?$|^[12] ?\/ ?[12]$|^\(?\d ?: ?\d\)?$/;
 
 const lengthOf = (tokens) => tokens.reduce((sum, { text }) => sum + text.length, 0);
 

@@ -74,5 +74,11 @@ export function chooseBet(cells, teams, knowledge, isCondition = false) {
     if (!shaky.every(isNamePart)) return { bet: inDoubt(bet, "unreadable"), cost };
     // Such a name stands only if it proves to be a player of the match.
     const hasRival = choices.some((other) => isSound(other.bet) && other.bet.player !== bet.player);
-    return { bet: { ...bet, isPlayerUnclear: hasRival || shaky.some((word) => bet.player?.includes(word)) }, cost };
+    return {
+        bet: {
+            ...bet,
+            isPlayerUnclear: hasRival || /\d/.test(bet.player) || shaky.some((word) => bet.player?.includes(word)),
+        },
+        cost,
+    };
 }

@@ -143,9 +143,12 @@ function readBets(lines, rest, { teams, price, priceCell }, knowledge) {
     const isPricedApart = !lines.some(
         (line) => line.cells.includes(priceCell) && holds(line, "wording", "mark", "plain"),
     );
-    if (!teams || !isPricedApart || rest.length < 2 || single.cost < 0.5) return single;
+    const isHeadless = !teams && !priceCell;
+    if (!(teams || isHeadless) || !isPricedApart || rest.length < 2 || single.cost < 0.5) return single;
     const { bets, cost } = readConditions(rest, teams, knowledge);
-    const isBuilder = bets.filter(({ named, doubts }) => named && !doubts.pick).length > 1 && cost + 0.5 < single.cost;
+    const named = bets.filter((bet) => bet.named);
+    if (isHeadless) return named.length > 1 ? { bets: [BLANK_BET, ...named], cost: single.cost } : single;
+    const isBuilder = named.filter(({ doubts }) => !doubts.pick).length > 1 && cost + 0.5 < single.cost;
     return isBuilder ? { bets, cost: cost + 0.5 } : single;
 }
 
@@ -155,9 +158,12 @@ export function readBlock(lines, knowledge) {
     const legs = teamChoices(lines, knowledge).map(({ teams, cells, cost: teamsCost }) => {
         const rest = betLines(lines, teams ? [...cells, priceCell] : [null, priceCell], knowledge);
         const { bets, cost } = readBets(lines, rest, { teams, price, priceCell }, knowledge);
-        const isPick = bets.some(({ market, isOutright }) => market === "ht_ft" || isOutright);
+        const isPick = ({ text }) =>
+            bets.some(({ market, words, isOutright }) => isOutright || (market === "ht_ft" && words.includes(text)));
         const isPlayer = ({ strength, text }) => strength < 1 && bets.some(({ player }) => player?.includes(text));
-        const spurned = cellsOf(lines, "match").filter((cell) => !cells.includes(cell) && !isPick && !isPlayer(cell));
+        const spurned = cellsOf(lines, "match").filter(
+            (cell) => !cells.includes(cell) && !isPick(cell) && !isPlayer(cell),
+        );
         const spurnedCost = spurned.reduce((sum, cell) => sum + worthOf(cell), 0);
         const worded = rest.filter(
             (line) => holds(line, "wording") || line.cells.some(({ text }) => text && bets[0].words?.includes(text)),

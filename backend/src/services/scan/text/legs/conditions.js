@@ -37,7 +37,8 @@ function withoutSummary(lines) {
 function readGroup(group, teams, knowledge) {
     const cells = cellsOf(group, "wording", "mark", "plain");
     const isBlurred = cellsOf(group, "blur").length > 0;
-    if (!cells.length) return { bet: BLANK_BET, cost: 0.3 * group.length ** 2 };
+    if (cells.every(({ role, doubts }) => role !== "wording" && doubts.length && isBlurred))
+        return { bet: BLANK_BET, cost: 0.3 * group.length ** 2 };
     // What follows a bullet may be one sentence that wraps, even in the middle of a name.
     const sentence = {
         ...cells[0],
