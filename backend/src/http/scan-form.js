@@ -1,8 +1,8 @@
+import { MOST_SCAN_IMAGES } from "@novanta/rules/slips/scan-limits.js";
 import { Refusal } from "../refusal.js";
 
 const MAX_MEGABYTES = 15;
-const MAX_IMAGES = 6;
-const LIMITS = { fileSize: MAX_MEGABYTES * 2 ** 20, files: MAX_IMAGES, fields: 8, fieldSize: 2 ** 17 };
+const LIMITS = { fileSize: MAX_MEGABYTES * 2 ** 20, files: MOST_SCAN_IMAGES, fields: 8, fieldSize: 2 ** 17 };
 
 function refusalOf({ code }) {
     if (code === "FST_REQ_FILE_TOO_LARGE") {
@@ -11,7 +11,9 @@ function refusalOf({ code }) {
         });
     }
     if (code === "FST_FILES_LIMIT") {
-        return new Refusal(413, "too_many_images", `A scan takes up to ${MAX_IMAGES} images.`, { limit: MAX_IMAGES });
+        return new Refusal(413, "too_many_images", `A scan takes up to ${MOST_SCAN_IMAGES} images.`, {
+            limit: MOST_SCAN_IMAGES,
+        });
     }
     return new Refusal(400, "invalid_input", "The upload is not a whole multipart form of a few fields.");
 }

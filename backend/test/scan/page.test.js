@@ -1,5 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { printSlip } from "@novanta/dev/printer/print.js";
+import { printFromSet } from "@novanta/dev/printer/sets.js";
 import sharp from "sharp";
 import { afterAll, expect, test } from "vitest";
 import { inspectImage } from "../../src/services/scan/image/inspect.js";
@@ -66,4 +67,11 @@ test("a small slip is found on a large screen", async () => {
 test("a HEIC photo is read", async () => {
     const { texts } = await read(await readFile(new URL("./slip.heic", import.meta.url)));
     expect(texts).toContain("Quota totale 4,48");
+});
+
+test("a price beside a pen's tick is read whole", async () => {
+    const { image, label } = await printFromSet("held-out", 32);
+    const { lines } = await read(image);
+    const row = lines.find(({ cells }) => cells[0].text.startsWith(label.selections[0].marketText));
+    expect(row.cells.at(-1)).toMatchObject({ text: "3.42", doubtful: false });
 });

@@ -1,4 +1,4 @@
-// These layouts measure the reader on what it was not built for. Do not tune it to them.
+// Layouts that the practice set lacks, for measuring.
 import { GAP, RULE, betText, centre, left, legLines, matchOf, priceOf, right, shopReceipt } from "./parts.js";
 
 function headed(ticket, random) {

@@ -1,4 +1,5 @@
 import multipart from "@fastify/multipart";
+import { LONGEST_SCAN_TEXT } from "@novanta/rules/slips/scan-limits.js";
 import { z } from "zod";
 import { readScanForm } from "../../http/scan-form.js";
 import { draftSchema } from "../../services/scan/draft-schema.js";
@@ -7,7 +8,7 @@ import { scanImages, scanText } from "../../services/scan/scan.js";
 const file = z.custom(Buffer.isBuffer, "it must be a file").meta({ type: "string", format: "binary" });
 
 const body = z
-    .object({ image: z.array(file).min(1).optional(), text: z.string().min(1).max(20_000).optional() })
+    .object({ image: z.array(file).min(1).optional(), text: z.string().min(1).max(LONGEST_SCAN_TEXT).optional() })
     .refine(({ image, text }) => !image !== !text, "send either files named image, or text");
 
 const crop = z.object({ uri: z.string(), aspectRatio: z.number() }).describe("A flagged row's part of the image");

@@ -1,6 +1,6 @@
 import { solve } from "ml-matrix";
 import { boxOfBand, enclose } from "./boxes.js";
-import { clamp, sum } from "./numbers.js";
+import { clamp, quantile, sum } from "./numbers.js";
 
 // The slope of the text is a polynomial over the page. Each term is [power of x, power of y].
 const TERMS = [0, 1, 2, 3]
@@ -8,6 +8,7 @@ const TERMS = [0, 1, 2, 3]
     .filter(([a, b]) => a + b <= 4);
 const STIFFNESS = 0.02;
 const OUTLIER_SLOPE = 0.03;
+const BENT_SLOPE = 0.05;
 const ROUNDS = 5;
 
 function slopesAlong({ spine }) {
@@ -22,12 +23,19 @@ function slopesAlong({ spine }) {
 /** Least squares, repeated with less and less weight on the samples that disagree. */
 function fitRobustly(samples) {
     let weights = samples.map(({ trust }) => trust);
+    // On a page that is nearly flat the slopes are mostly noise, which a supple fit would follow.
+    const usualSlope =
+        quantile(
+            samples.map(({ slope }) => Math.abs(slope)),
+            0.7,
+        ) || 0;
+    const stiffness = STIFFNESS * clamp((BENT_SLOPE / usualSlope) ** 2, 1, 30);
     let factors;
     for (let round = 0; round < ROUNDS; round++) {
         const weighted = (value) => sum(samples.map((sample, at) => weights[at] * value(sample)));
         const normal = TERMS.map(([across, down], row) =>
             TERMS.map((_, column) => {
-                const penalty = row === column ? STIFFNESS * (0.1 + (across + down) ** 2) : 0;
+                const penalty = row === column ? stiffness * (0.1 + (across + down) ** 2) : 0;
                 return weighted(({ terms }) => terms[row] * terms[column]) + penalty;
             }),
         );

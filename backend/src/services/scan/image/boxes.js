@@ -45,3 +45,14 @@ export function bandOfBox(box) {
         spine: [],
     };
 }
+
+/** Whether a box and any of the others mostly cover one another. */
+export function liesOn(box, others) {
+    return others.some((other) => {
+        const { width, height } = intersect(box, other);
+        return width > Math.min(box.width, other.width) / 2 && height > Math.min(box.height, other.height) / 2;
+    });
+}
+
+export const bandsOf = (items) => items.map(({ band }) => band);
+export const boxesOf = (items) => bandsOf(items).map(boxOfBand);

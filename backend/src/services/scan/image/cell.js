@@ -10,13 +10,14 @@ const MIN_DIGIT_LIKELIHOOD = 0.7;
 const MIN_LETTER_LIKELIHOOD = 0.4;
 const SHORT_CELL_GLYPHS = 7;
 const LONG_BAND = 4;
+const DECIMAL = /^\d+[.,]\d\d?$/;
 const UNFINISHED_PRICE = /^@?\d+[.,]\d$/;
 
 // Different ways to show a band to the network. What it misreads in one it seldom misreads alike in another.
 const VIEWS = [
     (sheet, band, stretch) =>
         cutStrip(sheet, padded(band, 0.2, 0), band.length > LONG_BAND * band.thickness ? stretch : 1),
-    (sheet, band) => inBlackOnWhite(measureStrip(cutStrip(sheet, padded(band, 0.5, 0.1), 1.35))),
+    (sheet, band) => inBlackOnWhite(cutStrip(sheet, padded(band, 0.5, 0.1), 1.35)),
     (sheet, band) => withoutPen(cutStrip(sheet, padded(band, 0.3, -0.08), 1.1)),
 ];
 
@@ -57,6 +58,12 @@ function isInDoubt(word, readings) {
     return weakestOf(word) < floor || votesFor(word, readings) <= readings.length / 2;
 }
 
+/** Two views do not outvote a third that is sure of another price. */
+function hasRival({ text }, readings) {
+    const isRival = (word) => DECIMAL.test(word.text) && shapeOf(word.text) !== shapeOf(text) && weakestOf(word) > SURE;
+    return DECIMAL.test(text) && readings.some(({ words }) => words.some(isRival));
+}
+
 /** A number is as soft as its softest digit, counting the places on either side, where one may have been lost. */
 function softnessOf(word, measures, from, to) {
     const digit = measures.height / 2;
@@ -74,6 +81,20 @@ function hasUnreadDigit({ text }, { darkest, contrast, height }, lastColumn) {
     return UNFINISHED_PRICE.test(text) && Math.max(...darkest.subarray(next, next + STEP)) > contrast / 3;
 }
 
+function judgeWord(word, { best, readings, sheet, band }) {
+    const [{ measures }] = readings;
+    const columnOf = (glyph) => Math.round((glyph.x * measures.width) / best.measures.width);
+    const [from, to] = [word.glyphs[0], word.glyphs.at(-1)].map(columnOf);
+    const isLast = word === best.words.at(-1);
+    const isCut = isLast && (runsOffSheet(sheet, band, measures) || hasUnreadDigit(word, measures, to));
+    return {
+        text: word.text,
+        struck: word.glyphs.length > 2 && isStruck(measures, from, to),
+        doubtful: isCut || isInDoubt(word, readings) || (best.words.length === 1 && hasRival(word, readings)),
+        softness: softnessOf(word, measures, from, to) * band.thickness,
+    };
+}
+
 /**
  * Reads one band: once when it is plain, and in up to three views when it is not, or may be a price.
  * Gives its `words`, each `{ text, struck, doubtful, softness }`, and what its ink looks like.
@@ -86,21 +107,9 @@ export async function readCell(networks, sheet, band, stretch = 1) {
 
     const best = bestOf(readings);
     const [{ measures }] = readings;
-    const columnOf = (glyph) => Math.round((glyph.x * measures.width) / best.measures.width);
     return {
         band,
-        words: best.words.map((word) => {
-            const [from, to] = [word.glyphs[0], word.glyphs.at(-1)].map(columnOf);
-            return {
-                text: word.text,
-                struck: word.glyphs.length > 2 && isStruck(measures, from, to),
-                doubtful:
-                    isInDoubt(word, readings) ||
-                    (word === best.words.at(-1) &&
-                        (runsOffSheet(sheet, band, measures) || hasUnreadDigit(word, measures, to))),
-                softness: softnessOf(word, measures, from, to) * band.thickness,
-            };
-        }),
+        words: best.words.map((word) => judgeWord(word, { best, readings, sheet, band })),
         confidence: Math.min(1, ...best.words.map(weakestOf)),
         softness: edgeWidth(measures) * band.thickness,
         ground: measures.ground,

@@ -1,13 +1,12 @@
+import { SCAN_PIXELS } from "@novanta/rules/slips/scan-limits.js";
 import { Piscina } from "piscina";
 import sharp from "sharp";
 import { toRaster } from "./raster.js";
 
-const WORKING_PIXELS = 6_000_000;
-
 /** An image's pixels, no more of them than reading needs. */
 export async function toWorkingRaster(image) {
     const { width, height } = (await image.metadata()).autoOrient;
-    const scale = Math.min(1, Math.sqrt(WORKING_PIXELS / (width * height)));
+    const scale = Math.min(1, Math.sqrt(SCAN_PIXELS / (width * height)));
     return toRaster(image.flatten({ background: "white" }).resize({ width: Math.ceil(width * scale) }));
 }
 

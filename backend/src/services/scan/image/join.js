@@ -3,10 +3,10 @@ import { boxOfBand, enclose } from "./boxes.js";
 const SAME_LEVEL = 0.25;
 const SAME_SIZE = 1.5;
 
-function adjoins(left, right, reach) {
+function adjoins(left, right, reach, sizeRatio) {
     const [thin, thick] = [left.thickness, right.thickness].sort((a, b) => a - b);
     const gap = right.x - left.x - (left.length + right.length) / 2;
-    return gap < reach * thick && Math.abs(left.y - right.y) < SAME_LEVEL * thick && thick < SAME_SIZE * thin;
+    return gap < reach * thick && Math.abs(left.y - right.y) < SAME_LEVEL * thick && thick < sizeRatio * thin;
 }
 
 function joined(left, right) {
@@ -22,11 +22,11 @@ function joined(left, right) {
     };
 }
 
-/** Joins level bands that lie less than `reach` times their thickness apart. */
-export function joinNeighbours(bands, reach) {
+/** Joins level bands of about one size that lie less than `reach` times their thickness apart. */
+export function joinNeighbours(bands, reach, sizeRatio = SAME_SIZE) {
     const runs = [];
     for (const band of bands.toSorted((a, b) => a.x - a.length / 2 - (b.x - b.length / 2))) {
-        const at = runs.findIndex((run) => adjoins(run, band, reach));
+        const at = runs.findIndex((run) => adjoins(run, band, reach, sizeRatio));
         if (at < 0) runs.push(band);
         else runs[at] = joined(runs[at], band);
     }

@@ -2,8 +2,10 @@ import { maxBy, median, range } from "./numbers.js";
 
 const LEANS = range(-40, 40).map((step) => step / 200);
 const MIN_ALIGNED = 4;
+// Ragged lines can align by chance, so a leaning margin must beat the upright one by this many.
+const UPRIGHT_LEAD = 2;
 
-/** The straight line through the most of the points, as `{ x, lean, count }` with x at height 0. Upright wins a tie. */
+/** The straight line through the most of the points, as `{ x, lean, count }` with x at height 0. */
 function marginThrough(points, tolerance) {
     const candidates = LEANS.map((lean) => {
         const xs = points.map(({ x, y }) => x - lean * y).sort((a, b) => a - b);
@@ -13,7 +15,7 @@ function marginThrough(points, tolerance) {
         );
         return { x: median(aligned), lean, count: aligned.length };
     });
-    return maxBy(candidates, ({ count, lean }) => count - 8 * Math.abs(lean));
+    return maxBy(candidates, ({ count, lean }) => count - 8 * Math.abs(lean) + (lean === 0 ? UPRIGHT_LEAD : 0));
 }
 
 /**

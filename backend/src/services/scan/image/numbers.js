@@ -3,7 +3,7 @@ export const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
 export const sum = (values) => values.reduce((total, value) => total + value, 0);
 
 export function quantile(values, share) {
-    const sorted = Float32Array.from(values).sort();
+    const sorted = new Float32Array(values).sort();
     return sorted[Math.round((sorted.length - 1) * share)];
 }
 

@@ -1,11 +1,12 @@
 import { fitBend } from "./bend.js";
-import { boxOfBand, inPixels } from "./boxes.js";
+import { bandsOf, boxOfBand, inPixels } from "./boxes.js";
 import { readCell } from "./cell.js";
 import { detectBands } from "./detect.js";
 import { joinNeighbours } from "./join.js";
-import { readLeftovers } from "./leftovers.js";
+import { withLeftovers } from "./leftovers.js";
 import { liftShadows } from "./lighting.js";
 import { groupLines } from "./lines.js";
+import { sum } from "./numbers.js";
 import { runsAlong } from "./orient.js";
 import { findPaper } from "./paper.js";
 import { straighten } from "./straighten.js";
@@ -13,7 +14,8 @@ import { describeCell, isLegible, markHighlights, usualInk } from "./verdict.js"
 
 const DETECTED_LINE_HEIGHT = 22;
 const MAX_DETECTED_PIXELS = 4_000_000;
-const MAX_BANDS = 400;
+// In line heights. The longest slips hold half as much, and reading a newspaper would hold up the queue.
+const MAX_TEXT_LENGTH = 3000;
 // Bands this close would each read a letter of the other.
 const TOUCHING = 0.15;
 
@@ -26,6 +28,14 @@ async function findBands(networks, sheet, lineHeight) {
     return joinNeighbours(bands, TOUCHING);
 }
 
+function toPage({ width, height }, { cells, smudges }, usual) {
+    const drop = fitBend(bandsOf(cells));
+    const levelBox = (band) => inPixels(boxOfBand({ ...band, y: band.y - drop(band.x, band.y) }));
+    const smudged = smudges.map(levelBox);
+    const described = cells.map((cell) => describeCell(cell, levelBox(cell.band), smudged, usual));
+    return { width, height, lines: groupLines(described).map(markHighlights), smudges: smudged };
+}
+
 async function readSheet(networks, { sheet: asLit, lineHeight, shadowed, stretch }) {
     const sheet = shadowed ? await liftShadows(asLit, lineHeight) : asLit;
     const found = await findBands(networks, sheet, lineHeight);
@@ -34,22 +44,14 @@ async function readSheet(networks, { sheet: asLit, lineHeight, shadowed, stretch
     const { width, height } = sheet;
     const isOnPaper = await findPaper(asLit, { angle: 0, lineHeight }, { x: 0, y: 0, width, height }, found);
     const bands = found.filter(isOnPaper);
-    if (bands.length > MAX_BANDS) return null;
+    if (sum(bands.map(({ length, thickness }) => length / thickness)) > MAX_TEXT_LENGTH) return null;
 
-    const detected = (await Promise.all(bands.map((band) => readCell(networks, sheet, band, stretch)))).filter(
-        isLegible,
-    );
+    const readings = await Promise.all(bands.map((band) => readCell(networks, sheet, band, stretch)));
+    const detected = readings.filter(isLegible);
     if (detected.length === 0) return null;
 
     const usual = usualInk(detected);
-    const leftovers = await readLeftovers(networks, sheet, detected, usual, isOnPaper);
-    const drop = fitBend(bands);
-    const levelBox = (band) => inPixels(boxOfBand({ ...band, y: band.y - drop(band.x, band.y) }));
-    const smudges = leftovers.smudges.map(levelBox);
-    const cells = [...detected, ...leftovers.overlooked].map((cell) =>
-        describeCell(cell, levelBox(cell.band), smudges, usual),
-    );
-    return { sheet, page: { width, height, lines: groupLines(cells).map(markHighlights), smudges } };
+    return { sheet, page: toPage(sheet, await withLeftovers(networks, sheet, detected, usual, isOnPaper), usual) };
 }
 
 /**

@@ -55,7 +55,7 @@ function isSideOfPaper(edge, bands) {
     const outside = beyond(edge, bands);
     const crossing = alongside.filter((band) => Math.abs(depthOf(band)) < band.length / 2 - 1.5 * LINE);
     const aligned = outside.filter((band) => inside.some(({ level }) => Math.abs(level - band.level) < LINE / 6));
-    return crossing.length <= outside.length / 8 && aligned.length <= MAX_ALIGNED_SHARE * outside.length;
+    return crossing.length === 0 && aligned.length <= MAX_ALIGNED_SHARE * outside.length;
 }
 
 /** Walks outward from the middle of the text to the first edge with nothing of the slip beyond it. */

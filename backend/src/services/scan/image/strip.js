@@ -16,6 +16,9 @@ export function cutStrip(raster, band, stretch = 1) {
     return cutBand(raster, band, clamp(width, STEP * 3, MAX_STRIP_WIDTH), STRIP_HEIGHT);
 }
 
+// JPEG keeps brightness sharp and smears colour, so only brightness can show blur.
+const lumaAt = (data, at) => 0.3 * data[at] + 0.59 * data[at + 1] + 0.11 * data[at + 2];
+
 /** How fast the ink changes `across` a pixel, averaged with its neighbours `along` the edge to quiet the grain. */
 function slopeAt(ink, at, across, along) {
     const ahead = ink[at + across - along] + ink[at + across] + ink[at + across + along];
@@ -24,18 +27,19 @@ function slopeAt(ink, at, across, along) {
 }
 
 /**
- * Measures a strip: its `ground` colour, the `ink` of each pixel as its distance from that colour, and for each
+ * Measures a strip: its `ground` colour, the `ink` of each pixel as its difference in brightness, and for each
  * column the `darkest` ink and the `steepest` change. `lightInk` says that the text is lighter than its ground.
  */
 export function measureStrip(strip) {
     const { data, width, height } = strip;
     const ground = usualColour(strip);
-    const [red, green, blue] = ground;
+    const groundLuma = lumaAt(ground, 0);
     const ink = new Uint8Array(width * height);
     let lightness = 0;
-    for (let pixel = 0, at = 0; pixel < ink.length; pixel++, at += 3) {
-        ink[pixel] = Math.max(Math.abs(data[at] - red), Math.abs(data[at + 1] - green), Math.abs(data[at + 2] - blue));
-        lightness += data[at + 1] - green;
+    for (let pixel = 0; pixel < ink.length; pixel++) {
+        const difference = lumaAt(data, pixel * 3) - groundLuma;
+        ink[pixel] = Math.abs(difference);
+        lightness += difference;
     }
 
     const darkest = new Float32Array(width);
@@ -50,10 +54,18 @@ export function measureStrip(strip) {
 }
 
 /** The strip as black on white, whatever its colours were. */
-export function inBlackOnWhite({ ink, width, height, contrast }) {
-    const data = new Uint8ClampedArray(ink.length * 3);
-    for (let at = 0; at < data.length; at++) data[at] = 245 - (225 * ink[(at / 3) | 0]) / contrast;
-    return { data, width, height };
+export function inBlackOnWhite({ data, width, height }) {
+    const ground = usualColour({ data, width, height });
+    const apart = (pixel, channel) => Math.abs(data[pixel * 3 + channel] - ground[channel]);
+    const distances = new Uint8Array(width * height).map((_, pixel) =>
+        Math.max(apart(pixel, 0), apart(pixel, 1), apart(pixel, 2)),
+    );
+    const black = quantile(distances, 0.98);
+    return {
+        data: new Uint8ClampedArray(data.length).map((_, at) => 245 - (225 * distances[(at / 3) | 0]) / black),
+        width,
+        height,
+    };
 }
 
 /** The share of the strip's height that the ink takes to reach full strength, between two columns. Blur raises it. */

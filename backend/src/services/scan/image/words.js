@@ -1,3 +1,4 @@
+import { settleLookalikes } from "./lookalikes.js";
 import { median } from "./numbers.js";
 import { isSlash, widestGap } from "./strip.js";
 
@@ -22,6 +23,7 @@ function spacesBefore(glyphs, measures) {
     const pitch = median(glyphs.slice(1).map(({ x }, at) => x - glyphs[at].x));
     return glyphs.map(({ character, space, x }, at) => {
         if (at === 0) return true;
+        if (/[.,]/.test(character) && gaps[at - 1] < WIDE_SPACE) return false;
         const isDecimal = at > 1 && /\d[.,]\d/.test(textOf(glyphs.slice(at - 2, at + 1)));
         if (isDecimal && (LONE_DECIMAL.test(textOf(glyphs)) || x - glyphs[at - 2].x < DECIMAL_SPAN * pitch))
             return false;
@@ -38,20 +40,6 @@ function withSlashes(glyphs, measures) {
     return glyphs.map((glyph, at) =>
         isInner(at) && glyph.shape === "1" && isSlash(measures, glyph.x) ? { ...glyph, character: "/" } : glyph,
     );
-}
-
-/** O and 0, I and l, and g and 9 look alike in many faces, so their neighbours decide. */
-function settleLookalikes(text) {
-    if (/^(?=.*\d)[\dOog]+[.,:][\dOog]+$/.test(text)) return text.replace(/o/gi, "0").replaceAll("g", "9");
-    return text.replace(/[\p{L}\d]+(?:[.,]\d+)?/gu, (run, at) => {
-        if (/^[Il]{2,3}$/.test(run) && run !== "Il") return "I".repeat(run.length);
-        if (/^[Il]st$/.test(run)) return "1st";
-        if (/^l[bmnprstv]\p{Ll}{2}/u.test(run)) return `I${run.slice(1)}`;
-        if (/^\d[\dO]*\d$/.test(run)) return run.replaceAll("O", "0");
-        const startsRange = /^0-\d/.test(text.slice(at + run.length - 1));
-        if (/[1-9.,]/.test(run) || !/\p{L}.*\p{L}/u.test(run) || startsRange) return run;
-        return run.replace(/0/g, (_, place) => (place > 0 && /\p{Ll}/u.test(run) ? "o" : "O"));
-    });
 }
 
 /** Groups a strip's glyphs into words, `{ text, glyphs }`. */

@@ -1,0 +1,18 @@
+import { expect, test } from "vitest";
+import { settleLookalikes } from "../../src/services/scan/image/lookalikes.js";
+
+test.each([
+    ["C0MO", "COMO"],
+    ["0ver", "Over"],
+    ["W.ll", "W.II"],
+    ["lraq", "Iraq"],
+    ["1x2:", "1X2:"],
+    ["g.5", "9.5"],
+    ["10/o1/27", "10/01/27"],
+])("%s is %s", (read, printed) => {
+    expect(settleLookalikes(read)).toBe(printed);
+});
+
+test.each(["Il", "Over0.5", "MULTIGOL0-2", "U20", "OVER10", "gg/go"])("%s stays as it is", (word) => {
+    expect(settleLookalikes(word)).toBe(word);
+});
