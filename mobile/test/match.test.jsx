@@ -33,8 +33,8 @@ test("a guest follows a live match through its tabs, and is asked to sign in for
 test("a source with scores only leaves no empty rows", async () => {
     await renderMatch(sampleDetail({ status: "ft", scoreH: 2, stats: { goals: [2, 0] } }), { language: "it" });
     expect(await screen.findByText("2 – 0")).toBeOnTheScreen();
-    expect(screen.queryByText(/Marcatori|Arbitro|Stadio|In numeri/)).toBeNull();
-    await press("Statistiche", "tab");
+    expect(screen.queryByText(/Marcatori|Arbitro|Stadio|Statistiche/)).toBeNull();
+    await press("Numeri", "tab");
     expect(screen.getByText("C'è solo il risultato")).toBeOnTheScreen();
 });
 

@@ -1,14 +1,8 @@
 import { expect, test } from "vitest";
+import { askForCode } from "./support/sign-in.js";
 import { setUpApp } from "./support/suite.js";
 
 const app = setUpApp();
-
-async function askForCode({ page, tap, see }, email) {
-    await page.getByRole("textbox", { name: "E-mail" }).fill(email);
-    await tap("I am 18 or older", "checkbox");
-    await tap("Send me a code");
-    await see("Check your mail");
-}
 
 const accountExists = async ({ user }) =>
     Boolean(await app.api.ctx.db.selectFrom("users").select("id").where("id", "=", user.id).executeTakeFirst());

@@ -3,6 +3,7 @@ import { beforeAll, expect, test } from "vitest";
 import { fixture, smallSeason } from "../../backend/test/stats/league.js";
 import { createTestClock } from "../../backend/test/support/clock.js";
 import { event, lineup } from "../../backend/test/support/snapshots.js";
+import { askForCode } from "./support/sign-in.js";
 import { setUpApp } from "./support/suite.js";
 
 const clock = createTestClock("2027-01-10T12:00:00Z");
@@ -23,6 +24,7 @@ beforeAll(() =>
 
 const unlockedBy = async (account) => (await account.get("/me")).body.usage.unlockedMatchIds;
 const button = (page, name) => page.getByRole("button", { name }).first();
+const leftEdgeOfTab = async (page) => (await page.getByRole("tabpanel").boundingBox()).x;
 const inPlay = (id, home, away, fields) =>
     fixture(id, home, away, { status: "live", kickoff: "2027-01-10T10:30:00Z", ...fields });
 
@@ -72,6 +74,17 @@ test("a swipe, or a match with nothing to compare, spends nothing, and a tap on 
     expect(await unlockedBy(account)).toEqual(["derby"]);
 });
 
+test("a guest who signs in from an analysis comes back to it", async () => {
+    const phone = await app.open({ path: "match/derby" });
+    const email = "ospite@novanta.example";
+    await phone.tap("Analysis", "tab");
+    await phone.tap("Sign in");
+    await askForCode(phone, email);
+    await phone.page.getByLabel("Code from the mail").fill(app.api.inbox.lastCodeFor(email));
+    await phone.page.getByRole("heading", { name: "The reading" }).waitFor();
+    await expect.poll(() => leftEdgeOfTab(phone.page)).toBe(0);
+});
+
 test("announced stoppage shows in Match detail", async () => {
     await app.api.feed(inPlay("late", "parma", "udinese", { minute: 89 }));
     const { see, audit } = await app.open({ path: "match/late" });
@@ -112,7 +125,16 @@ test("a name in the line-up opens the player, then his team, and Back returns to
     await tap("Back");
     await tap("Back");
     await page.getByRole("tab", { name: "Line-ups", selected: true }).waitFor();
-    await expect.poll(async () => (await page.getByRole("tabpanel").boundingBox()).x).toBe(0);
+    await expect.poll(() => leftEdgeOfTab(page)).toBe(0);
+});
+
+test("a match shows the user's selections on it, and none of the slip's others", async () => {
+    const account = await app.api.signIn({ kind: "free" });
+    const over = (matchId, line) => ({ matchId, market: "goals", pick: "over", line, odds: 2 });
+    await account.post("/slips", { type: "multiple", stake: 10, selections: [over("derby", 2.5), over("bari", 3.5)] });
+    const { page, see } = await app.open({ account, path: "match/derby" });
+    await see("Over 2.5");
+    expect(await page.getByText("Over 3.5").count()).toBe(0);
 });
 
 test("a market explains its sample, and starts a slip", async () => {
@@ -121,8 +143,8 @@ test("a market explains its sample, and starts a slip", async () => {
     await see("Inter at home: 100% (3 of 3 matches)");
     await tap("Add to a slip");
     await see("Complete this");
-    await see("Over 2.5");
-    expect(page.url()).not.toContain("match/derby");
+    await see(/· Over$/);
+    expect(await page.getByRole("textbox", { name: "Line", exact: true }).inputValue()).toBe("2.5");
 });
 
 test("a preset is saved, applied after a restart, renamed and deleted", async () => {

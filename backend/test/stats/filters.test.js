@@ -31,6 +31,22 @@ describe("the day's fixtures", () => {
         expect(leagues.map(({ id }) => id)).toEqual(["serie-a", "b"]);
         expect((await free.get("/analysis?league=serie-a")).body.items).toMatchObject([{ signal: null }]);
     });
+
+    test("begin with those still to come, and share their form with the match", async () => {
+        const at = (hour, status) => ({
+            kickoff: `2027-01-09T${hour}:00:00Z`,
+            status,
+            league: { id: "c", name: "Serie C" },
+        });
+        await api.feed(
+            fixture("over", "bari", "lecce", at(12, "ft")),
+            fixture("playing", "monza", "parma", at(15, "live")),
+            fixture("coming", "genoa", "empoli", at(18, "scheduled")),
+        );
+        const { items } = (await free.get("/analysis?date=2027-01-09")).body;
+        expect(items.map(({ match }) => match.id)).toEqual(["coming", "playing", "over"]);
+        expect((await api.get("/matches/derby")).body.form.home).toBe("LWDWW");
+    });
 });
 
 describe("filters", () => {

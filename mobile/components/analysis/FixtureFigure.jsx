@@ -21,4 +21,4 @@ export default function FixtureFigure({ icon, metric, amount, note, style }) {
     );
 }
 
-const styles = StyleSheet.create({ label: { flex: 1 }, amount: { minWidth: 36 } });
+const styles = StyleSheet.create({ label: { flex: 1 }, amount: { minWidth: 42 } });

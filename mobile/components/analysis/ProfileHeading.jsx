@@ -1,14 +1,21 @@
 import { StyleSheet, View } from "react-native";
 import { Row, Text } from "@/components/base";
 
-/** Whose profile this is. `children` face the name, or drop below it on a narrow phone. */
-export default function ProfileHeading({ picture, name, notes, children, style }) {
+const LONG_NAME = 18;
+
+/** Whose profile this is. `children` face the name, or drop below it on a narrow phone; `trailing` never drops. */
+export default function ProfileHeading({ picture, name, notes, trailing, children, style }) {
     return (
         <Row gap="md" style={style}>
             {picture}
             <Row wrap spread gap="xs" style={styles.fill}>
                 <View style={styles.names}>
-                    <Text role="heading" aria-level={2} variant="heading" numberOfLines={2}>
+                    <Text
+                        role="heading"
+                        aria-level={2}
+                        variant={name.length > LONG_NAME ? "subheading" : "heading"}
+                        numberOfLines={2}
+                    >
                         {name}
                     </Text>
                     {notes.filter(Boolean).map((note) => (
@@ -19,6 +26,7 @@ export default function ProfileHeading({ picture, name, notes, children, style }
                 </View>
                 {children}
             </Row>
+            {trailing}
         </Row>
     );
 }

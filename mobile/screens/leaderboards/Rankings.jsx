@@ -48,7 +48,7 @@ export default function Rankings() {
     );
 
     return (
-        <Page title={t("leaderboards.title")} header={header} actions={null} scroll={false}>
+        <Page title={t("leaderboards.title")} header={header} scroll={false}>
             <QueryView inset query={query}>
                 {() => <Ranking key={JSON.stringify([board, league])} query={query} oneLeague={league.length === 1} />}
             </QueryView>

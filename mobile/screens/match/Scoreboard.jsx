@@ -12,15 +12,17 @@ import { useGo } from "@/hooks/useGo";
 import { localDay } from "@/utils/format";
 import { scoreText } from "./words";
 
+const BADGE = 52;
+
 function Club({ team, form }) {
     const go = useGo();
     return (
         <Touchable onPress={() => go("Team", { teamId: team.id })} style={styles.club}>
-            <Monogram name={team.name} size={50} />
+            <Monogram name={team.name} size={BADGE} />
             <Text variant="strong" align="center" numberOfLines={2} maxFontSizeMultiplier={1.2} style={styles.name}>
                 {team.name}
             </Text>
-            {form ? <FormStrip form={form} size={18} /> : null}
+            {form ? <FormStrip form={form} size={20} /> : null}
         </Touchable>
     );
 }
@@ -37,7 +39,7 @@ function Centre({ match }) {
             </>
         );
     }
-    if (match.dateOnly) return <Text variant="figure">{format.day(match.day, "short")}</Text>;
+    if (match.dateOnly) return <Text variant="strong">{format.day(match.day, "short")}</Text>;
     return (
         <>
             <MatchMinute match={match} variant="value" tone="text" maxFontSizeMultiplier={1.2} />
@@ -86,7 +88,21 @@ export default function Scoreboard({ match, style }) {
 const styles = StyleSheet.create({
     club: { flex: 1, alignItems: "center", gap: spacing.xs },
     name: { flexGrow: 1, maxWidth: "100%" },
-    centre: { alignItems: "center", paddingTop: spacing.sm },
+    // It lies between the badges only, which leaves each name half of the width.
+    centre: {
+        position: "absolute",
+        width: "100%",
+        height: BADGE,
+        alignItems: "center",
+        justifyContent: "center",
+        pointerEvents: "none",
+    },
     // Its room is kept, so that a penalty moves nothing below it.
-    footnote: { minHeight: 22, alignItems: "center", justifyContent: "center", marginBottom: -spacing.sm },
+    footnote: {
+        minHeight: 22,
+        marginTop: spacing.xxs,
+        alignItems: "center",
+        justifyContent: "center",
+        marginBottom: -spacing.sm,
+    },
 });

@@ -3,8 +3,8 @@ import { sizes, spacing } from "@/assets/themes/theme";
 import { Text, Touchable } from "@/components/base";
 import { useGo } from "@/hooks/useGo";
 
-/** A `mark` and a name in one side's half of a panel. With no known `player` it reads `fallback`, and opens nothing. */
-export default function SideEntry({ mark, player, fallback, notes, mirrored = false, style }) {
+/** A `mark` and a `title` in one side's half of a panel. It opens the `player`, if he is known. */
+export default function SideEntry({ mark, player, title, notes, mirrored = false, style }) {
     const go = useGo();
     const Container = player ? Touchable : View;
     const align = mirrored ? "right" : "left";
@@ -16,7 +16,7 @@ export default function SideEntry({ mark, player, fallback, notes, mirrored = fa
             {mark}
             <View style={styles.texts}>
                 <Text variant="label" align={align}>
-                    {player?.name ?? fallback}
+                    {title}
                 </Text>
                 {note ? (
                     <Text variant="caption" tone="muted" align={align}>

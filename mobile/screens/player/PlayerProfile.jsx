@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import NextMatch from "@/components/analysis/NextMatch";
 import ProfileHeading from "@/components/analysis/ProfileHeading";
-import { Chip, EmptyState, QueryView, Tabs } from "@/components/base";
+import { EmptyState, IconButton, QueryView, Tabs } from "@/components/base";
 import Avatar from "@/components/entities/Avatar";
 import Page from "@/components/navigation/Page";
 import { useFigures } from "@/hooks/useFigures";
@@ -29,10 +29,15 @@ export default function PlayerProfile({ playerId }) {
             <ProfileHeading
                 picture={<Avatar name={player.name} size={56} />}
                 name={player.name}
-                notes={[[role && label(ROLES[role]), t("matches", { count: matches })].filter(Boolean).join(" · ")]}
-            >
-                <Chip label={team.name} trailingIcon="chevron-right" onPress={() => go("Team", { teamId: team.id })} />
-            </ProfileHeading>
+                notes={[role ? `${label(ROLES[role])} · ${team.name}` : team.name, t("matches", { count: matches })]}
+                trailing={
+                    <IconButton
+                        icon="shield-half-full"
+                        label={team.name}
+                        onPress={() => go("Team", { teamId: team.id })}
+                    />
+                }
+            />
             {matches > 0 && (
                 <Tabs
                     tabs={SPANS.map((key) => ({ key, label: t("player.last", { matches: key }) }))}

@@ -24,7 +24,7 @@ function Tile({ name, figure: { value, total, sample } }) {
     return (
         <NumberTile
             value={averaged ? format.number(value, AVERAGE_DIGITS[name]) : format.number(total)}
-            label={label(PLAYER_METRICS[name])}
+            label={averaged ? t(`tiles.${name}`) : label(PLAYER_METRICS[name])}
             explanation={paragraphs(
                 help(PLAYER_METRICS[name]),
                 t(`player.${averaged ? "average" : "total"}`, { count: sample }),

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import HitRateRow from "@/components/analysis/HitRateRow";
-import { ListRow, Panel } from "@/components/base";
+import { Divider, ListRow, Panel } from "@/components/base";
 import Monogram from "@/components/entities/Monogram";
 import { useGo } from "@/hooks/useGo";
 import { SIDE_TONES } from "@/utils/sides";
@@ -16,6 +16,7 @@ export default function PlayerSignals({ match, signals, style }) {
         <Panel title={t("hitRate.title")} style={style}>
             {players.map(({ player, side }) => (
                 <View key={player.id}>
+                    <Divider />
                     <ListRow
                         leading={<Monogram name={match[side].name} />}
                         title={player.name}

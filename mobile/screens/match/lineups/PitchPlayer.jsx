@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
         borderRadius: radius.pill,
         backgroundColor: colors.surface,
     },
-    rating: { position: "absolute", top: -5, right: -14 },
+    rating: { position: "absolute", top: -7, right: -9 },
     goals: { bottom: -3, right: -9 },
     card: { bottom: -3, left: -8 },
     change: { top: -5, left: -8 },

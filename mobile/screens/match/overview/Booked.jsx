@@ -13,7 +13,7 @@ export default function Booked({ booked, style }) {
                     key={key}
                     mark={<IncidentMark type={type} />}
                     player={player}
-                    fallback={t(`incidents.${type}`)}
+                    title={player?.name ?? t(`incidents.${type}`)}
                     notes={[momentText(moment), type !== "yellow" && t("short.sentOff")]}
                     mirrored={side === "away"}
                 />

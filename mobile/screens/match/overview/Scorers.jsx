@@ -15,7 +15,7 @@ export default function Scorers({ scorers, style }) {
                     key={key}
                     mark={<IncidentMark type={ownGoal ? "own_goal" : "goal"} />}
                     player={player}
-                    fallback={t("incidents.goal")}
+                    title={player?.name ?? t("incidents.goal")}
                     notes={[goals.map(goalText).filter(Boolean).join(", "), ownGoal && t("incidents.own_goal")]}
                     mirrored={side === "away"}
                 />

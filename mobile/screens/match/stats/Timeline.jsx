@@ -5,7 +5,7 @@ import { colors, radius, spacing } from "@/assets/themes/theme";
 import { Divider, Panel, Row, Text } from "@/components/base";
 import IncidentMark from "../IncidentMark";
 import SideEntry from "../SideEntry";
-import { momentText, scoreText } from "../words";
+import { momentText, scoreText, surnameOf } from "../words";
 
 const PERIODS = [1, 2, 3, 4];
 const PLAIN_FROM_THE_MARK = ["goal", "yellow", "substitution"];
@@ -17,8 +17,8 @@ function Incident({ incident }) {
     const notes = [
         player && !PLAIN_FROM_THE_MARK.includes(type) && name,
         type === "goal" && penalty && t("timeline.fromPenalty"),
-        assist && t("timeline.assist", { name: assist.name }),
-        off && t("timeline.replaces", { name: off.name }),
+        assist && t("timeline.assist", { name: surnameOf(assist.name) }),
+        off && t("timeline.replaces", { name: surnameOf(off.name) }),
     ];
 
     return (
@@ -26,7 +26,7 @@ function Incident({ incident }) {
             <SideEntry
                 mark={<IncidentMark type={type} />}
                 {...{ player, notes }}
-                fallback={name}
+                title={player ? surnameOf(player.name) : name}
                 mirrored={side === "home"}
                 style={styles.entry}
             />
