@@ -30,11 +30,16 @@ export function betOf({ type, systemK, systemSizes, totalOdds, selections, outco
     return { ...bet, totalOdds: totalOddsOf(bet) };
 }
 
-/** The bets with each selection's verdict, and the status that those give. */
-export async function withVerdicts({ db }, bets) {
+/** The verdicts on the bets' selections, by the id of their outcome. */
+export async function verdictsOn({ db }, bets) {
     const ids = new Set(bets.flatMap(({ selections }) => selections.map(({ outcomeId }) => outcomeId)));
     const { rows } = await sql`select id, verdict from outcomes where id = any(${[...ids]})`.execute(db);
-    const verdicts = new Map(rows.map(({ id, verdict }) => [id, verdict]));
+    return new Map(rows.map(({ id, verdict }) => [id, verdict]));
+}
+
+/** The bets with each selection's verdict, and the status that those give. */
+async function withVerdicts(ctx, bets) {
+    const verdicts = await verdictsOn(ctx, bets);
     const judged = (selection) => ({ ...selection, ...(verdicts.get(selection.outcomeId) ?? waitingFor(null)) });
     return bets.map((bet) => {
         const selections = bet.selections.map(judged);

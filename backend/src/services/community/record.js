@@ -1,5 +1,7 @@
+import { structureOf } from "@novanta/rules/slips/legs.js";
+import { statusOf } from "@novanta/rules/slips/status.js";
 import { sql } from "kysely";
-import { withVerdicts } from "./bets.js";
+import { verdictsOn } from "./bets.js";
 
 const RECENT_RESULTS = 10;
 
@@ -18,10 +20,15 @@ export async function recordOf(ctx, columns) {
         .where((eb) => eb.and({ ...columns, inRecord: true }))
         .orderBy("number")
         .execute();
-    const bets = await withVerdicts(
+    const verdicts = await verdictsOn(
         ctx,
-        rows.map(({ bet, shown }) => ({ ...bet, shown })),
+        rows.map(({ bet }) => bet),
     );
+    const bets = rows.map(({ bet, shown }) => {
+        // In place: an author may have thousands.
+        for (const selection of bet.selections) selection.result = verdicts.get(selection.outcomeId).result;
+        return { status: statusOf(structureOf(bet)), totalOdds: bet.totalOdds, shown };
+    });
     const withStatus = (...statuses) => bets.filter(({ status }) => statuses.includes(status));
     const settled = withStatus("won", "lost", "partial");
     const won = withStatus("won").length;
