@@ -39,6 +39,15 @@ test("a range is of Rome days, both ends included", async () => {
     expect((await bettor.get("/performance?from=2027-01-12&to=2027-01-11")).status).toBe(400);
 });
 
+test("the assistant gives the same figures", async () => {
+    const ask = async (text) => (await bettor.post("/assistant", { text })).body;
+    expect(await ask("what's my ROI?")).toMatchObject({
+        text: "In all: 3 slips settled, 2 won, for a balance of +€2.00. ROI: 6.7%. Selections won: 75%.",
+        link: { kind: "performance" },
+    });
+    expect((await ask("quanto ho vinto oggi?")).text).toMatch(/^Oggi: 3 schedine chiuse.* ROI: 6,7%/);
+});
+
 test("the next read follows every change to a slip", async () => {
     const client = await api.signIn();
     const [early, late] = [await openMatch(api), await openMatch(api)];

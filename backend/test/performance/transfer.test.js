@@ -79,6 +79,13 @@ test("an open slip from an export goes on settling", async () => {
     expect(await performanceOf(newcomer)).toEqual(await performanceOf(bettor));
 });
 
+test("an imported slip cannot be published", async () => {
+    const newcomer = await api.signIn();
+    await upload(newcomer, await exported(bettor, "en"));
+    const { id } = (await slipsOf(newcomer)).find(({ computed }) => computed.status === "won");
+    expect((await newcomer.post(`/slips/${id}/publish`)).body.reason).toBe("not_publishable");
+});
+
 test("a preview tells what would be added, and saves nothing", async () => {
     const client = await api.signIn();
     const { body } = await upload(client, `${HEADER}${ROW}04/01/2027;;Pisa - Bari;X;tre;5;Persa`, "/preview");

@@ -6,6 +6,7 @@ const SCREENS = {
     match: (matchId) => ["Match", { matchId }],
     analysis: (matchId) => ["Match", { matchId, tab: "analysis" }],
     slip: (slipId) => ["SlipDetail", { slipId }],
+    performance: (period) => ["Performance", { period }],
 };
 
 /** Opens the screen that a reply or one of its rows links to. */

@@ -23,7 +23,9 @@ export const questionSchema = z.object({
 });
 
 const text = z.string();
-const link = z.object({ kind: z.enum(["team", "player", "match", "analysis", "slip"]), id: text }).nullable();
+const link = z
+    .object({ kind: z.enum(["team", "player", "match", "analysis", "slip", "performance"]), id: text })
+    .nullable();
 const team = z.object({ id: text, name: text });
 const row = { value: text.nullable(), note: text.nullable(), link };
 const cardOf = (type, item) =>

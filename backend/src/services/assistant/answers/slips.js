@@ -6,6 +6,7 @@ import { listSlips } from "../../slips/read.js";
 import { idsOf } from "../understanding/names.js";
 import { daysAsked } from "./match-list.js";
 import { answer, cite, linkTo, mentions, missing, tiles } from "./parts.js";
+import { answerPerformance } from "./performance.js";
 
 const READ_SLIPS = 50;
 const LISTED_SLIPS = 4;
@@ -89,6 +90,7 @@ export async function answerSlips(turn) {
         !teamIds.length ||
         selections.some(({ match }) => teamIds.includes(match?.homeId) || teamIds.includes(match?.awayId));
     const looksBack = mentions(question, "balance") || question.isPast;
+    if (mentions(question, "balance") && !teamIds.length) return answerPerformance(turn);
 
     if (!looksBack) {
         const { items, openCount } = await listSlips(ctx, user.id, { status: "open", limit: READ_SLIPS });

@@ -72,6 +72,7 @@ export const en = {
         settled: "Settled",
         slipsWon: "Won",
         profit: "Profit",
+        roi: "ROI",
         legsWon: "Selections won",
         legsOpen: "Selections to be decided",
         season: "Season",
@@ -174,6 +175,7 @@ export const en = {
         `${isOnly ? "It" : "The latest"} has ${count(won, "selection", "selections")} won and ${open} to be decided.`,
     deciding: (leg) => `Deciding now: ${leg}.`,
     noOpenSlips: "You have no open slips.",
+    allTime: "in all",
     settledSlips: (total, won, profits, days) =>
         `${days ? capitalised(days) : "Lately"}: ${count(total, "slip", "slips")} settled, ${won} won, for a balance of ${list(profits)}.`,
 

@@ -71,6 +71,7 @@ export const it = {
         settled: "Chiuse",
         slipsWon: "Vinte",
         profit: "Bilancio",
+        roi: "ROI",
         legsWon: "Selezioni vinte",
         legsOpen: "Selezioni da decidere",
         season: "Stagione",
@@ -176,6 +177,7 @@ export const it = {
         `${isOnly ? "Ha" : "L'ultima ha"} ${count(won, "selezione vinta", "selezioni vinte")} e ${open} da decidere.`,
     deciding: (leg) => `Decisiva adesso: ${leg}.`,
     noOpenSlips: "Non hai schedine aperte.",
+    allTime: "in tutto",
     settledSlips: (total, won, profits, days) =>
         `${days ? capitalised(days) : "Di recente"}: ${count(total, "schedina chiusa", "schedine chiuse")}, ${count(won, "vinta", "vinte")}, con un bilancio di ${list(profits)}.`,
 
