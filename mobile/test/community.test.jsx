@@ -64,9 +64,10 @@ test("the feed recovers from a failure, moves live, and opens a copy in the edit
 
 test("a late, unverified post says so, and goes to the share sheet", async () => {
     const share = jest.spyOn(Share, "share").mockResolvedValue({});
-    const routes = { "GET /community/posts/p1": post({ late: "posted", unverified: true }) };
+    const routes = { "GET /community/posts/p1": post({ late: "posted", unverified: true }, { waiting: "unverified" }) };
     await renderScreen(PostScreen, { routes, params: { postId: "p1" } });
-    expect(await screen.findByText("Could not be verified")).toBeOnTheScreen();
+    expect(await screen.findAllByText("Could not be verified")).toHaveLength(2);
+    expect(screen.getByLabelText("No result")).toBeOnTheScreen();
     await press("Share");
     expect(share.mock.calls[0][0].message.split("\n")).toEqual([
         "Single · odds 1.90 · Posted after kick-off",

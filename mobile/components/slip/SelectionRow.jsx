@@ -50,7 +50,8 @@ export default function SelectionRow({ selection, showMatch = true, withOdds = f
     const { state = "pending", deciding, banker, odds } = selection;
     const { glow, pop } = useWinMoment(state === "won");
     const framed = Boolean(deciding) && isPlaying(selection);
-    const look = STATE_LOOKS[state];
+    const standing = selection.waiting === "unverified" ? "unverified" : state;
+    const look = STATE_LOOKS[standing];
     const chasing = framed && state !== "live_winning";
     const tone = chasing ? "attention" : look.tone;
     const progress = progressOf(selection, language);
@@ -69,7 +70,7 @@ export default function SelectionRow({ selection, showMatch = true, withOdds = f
                         name={chasing ? "lightning-bolt" : look.icon}
                         size={ICON_SIZE}
                         tone={tone}
-                        label={t(`states.${state}`)}
+                        label={t(`states.${standing}`)}
                     />
                 </Animated.View>
                 <View style={styles.names}>

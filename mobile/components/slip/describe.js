@@ -5,6 +5,7 @@ import { matchClock } from "@/utils/matchClock";
 
 export const STATE_LOOKS = {
     pending: { icon: "clock-outline", tone: "muted" },
+    unverified: { icon: "help-circle-outline", tone: "muted" },
     live_winning: { icon: "trending-up", tone: "info" },
     live_losing: { icon: "trending-down", tone: "lost" },
     won: { icon: "check-circle", tone: "won" },
