@@ -26,10 +26,10 @@ export function useAlerts() {
 
     async function announce(alert, look) {
         const action = { label: t("alerts.open"), onPress: () => open(alert.slipId) };
-        const showBanner = () => notice.show({ text: `${alert.title}\n${alert.body}`, action, ...look });
+        const showInApp = () => notice.show({ text: `${alert.title}\n${alert.body}`, action, ...look });
         const permission = await readPermission();
-        if (permission === "granted") await showNotification(alert).catch(showBanner);
-        if (permission === "prompt") showBanner();
+        if (permission === "granted") await showNotification(alert).catch(showInApp);
+        if (permission === "prompt") showInApp();
     }
 
     const onPenalty = useEffectEvent((penalty) =>
