@@ -27,6 +27,17 @@ export default defineConfig({
                     server,
                 },
             },
+            {
+                test: {
+                    name: "release",
+                    include: ["test/release/*.test.js"],
+                    fileParallelism: false,
+                    testTimeout: 600_000,
+                    hookTimeout: 600_000,
+                    expect: { poll: { timeout: 60_000 } },
+                    server,
+                },
+            },
         ],
     },
 });

@@ -1,16 +1,13 @@
-import { execFile } from "node:child_process";
 import { createHash } from "node:crypto";
 import { existsSync } from "node:fs";
 import { mkdir, readFile, readdir, writeFile } from "node:fs/promises";
-import { createRequire } from "node:module";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
-import { promisify } from "node:util";
 import lockfile from "proper-lockfile";
+import { exportApp } from "./export-app.js";
 
 const ROOT = fileURLToPath(new URL("..", import.meta.url));
-const APP = path.join(ROOT, "mobile");
-const BUILDS = path.join(APP, "dist");
+const BUILDS = path.join(ROOT, "mobile", "dist");
 const OUTPUT = path.join(BUILDS, "web");
 const STAMP = path.join(OUTPUT, ".inputs");
 
@@ -38,23 +35,9 @@ async function hashInputs(env) {
     return hash.digest("hex");
 }
 
-async function exportApp(env) {
-    const expo = createRequire(path.join(APP, "package.json")).resolve("expo/bin/cli");
-    const command = [expo, "export", "--platform", "web", "--output-dir", OUTPUT];
-    await promisify(execFile)(process.execPath, command, { cwd: APP, env }).catch(({ stdout, stderr }) => {
-        throw new Error(`The app's web build failed.\n${stdout}${stderr}`);
-    });
-}
-
 /** Gives the folder of the app's web build. It exports one, calling `onBuild` first, only when an input changed. */
 export async function buildWebApp({ onBuild } = {}) {
-    const env = {
-        BILLING_MODULE: "dev/billing/client.js",
-        ...process.env,
-        NODE_ENV: "production",
-        EXPO_OFFLINE: "1",
-        EXPO_NO_TELEMETRY: "1",
-    };
+    const env = { BILLING_MODULE: "dev/billing/client.js", ...process.env };
 
     await mkdir(BUILDS, { recursive: true });
     const unlock = await lockfile.lock(OUTPUT, {
@@ -66,7 +49,7 @@ export async function buildWebApp({ onBuild } = {}) {
         const inputs = await hashInputs(env);
         if (!existsSync(STAMP) || (await readFile(STAMP, "utf8")) !== inputs) {
             onBuild?.();
-            await exportApp(env);
+            await exportApp(["--platform", "web", "--output-dir", OUTPUT], env);
             await writeFile(STAMP, inputs);
         }
         return OUTPUT;

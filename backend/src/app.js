@@ -27,6 +27,9 @@ export async function buildApp({ config, pool, clock, extend }) {
         trustProxy: config.TRUST_PROXY ?? false,
         bodyLimit: 256 * 1024,
         requestTimeout: 120_000,
+        return503OnClosing: false,
+        // A busy machine can take longer than the default 10 s to load the routes.
+        pluginTimeout: 120_000,
         routerOptions: { maxParamLength: 600 },
         frameworkErrors: sendError,
     });

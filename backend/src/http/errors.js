@@ -5,7 +5,7 @@ const REASON_OF_STATUS = { 413: "too_large", 414: "too_large", 415: "unsupported
 // PostgreSQL's error classes: 22 is a value that it cannot hold, such as a NUL; 08, 53 and 57 are outages.
 const UNSTORABLE_VALUE = /^22\w{3}$/;
 const MISSING_PARENT = "23503";
-const OUTAGE_CODE = /^((08|53|57)\w{3}|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)$/;
+const OUTAGE_CODE = /^((08|53|57)\w{3}|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)$/;
 const OUTAGE_MESSAGE = /Connection terminated|timeout exceeded when trying to connect|is not queryable/;
 
 function invalidInput({ validation, validationContext }) {

@@ -16,6 +16,8 @@ export function requireFeature(feature, user) {
     throw new Refusal(status, reason, message, { feature });
 }
 
+export const needsNoToken = (access) => access === "public" || Boolean(FEATURES[access]?.guest);
+
 const bearerOf = (request) => request.headers.authorization?.match(/^Bearer +(.+)$/i)?.[1] ?? "";
 const digest = (text) => hash("sha256", text, "buffer");
 
@@ -36,7 +38,7 @@ export function installGate(app) {
 
     app.addHook("onRequest", async (request) => {
         const { access } = request.routeOptions.config;
-        if (request.is404 || access === "public" || FEATURES[access]?.guest) return;
+        if (request.is404 || needsNoToken(access)) return;
         if (access === "feed") return requireFeedToken(app.ctx.config, bearerOf(request));
         request.user = await userOfToken(app.ctx, bearerOf(request));
         requireFeature(access, request.user);

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { userOfToken } from "../services/accounts/sessions.js";
 
 const MAX_ROOMS = 200;
+const GOODBYE_MS = 1_000;
 const publicRooms = z.array(z.string().regex(/^(day|match):.{1,200}$/)).max(MAX_ROOMS);
 
 export const userRoom = (userId) => `user:${userId}`;
@@ -37,10 +38,21 @@ export function openSockets(ctx, httpServer) {
     io.on("connection", serve);
     ctx.bus.subscribe("user", ({ userId, event, payload }) => io.to(userRoom(userId)).emit(event, payload));
 
+    const connections = new Set();
+    httpServer.on("upgrade", (request, connection) => {
+        connections.add(connection.once("close", () => connections.delete(connection)));
+    });
+
+    function close() {
+        // Closing the transport, unlike a disconnect, makes clients reconnect by themselves.
+        io.engine.close();
+        // A phone that has lost its signal never answers the goodbye.
+        setTimeout(() => connections.forEach((connection) => connection.destroy()), GOODBYE_MS).unref();
+    }
+
     return {
         io,
         toUser: (userId, event, payload) => ctx.bus.publish("user", { userId, event, payload }),
-        // Closing the transport, unlike a disconnect, makes clients reconnect by themselves.
-        close: () => io.engine.close(),
+        close,
     };
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { startTestApi } from "../support/api.js";
+import { collectRoutes } from "../support/routes.js";
 
 const VISITORS = ["guest", "free", "lapsed", "trial", "premium", "curator"];
 
@@ -33,15 +34,8 @@ const GATE_REASONS = Object.values(REFUSALS_BY_ACCESS).flatMap(Object.values);
 const routes = [];
 let api;
 
-function collectRoutes(app) {
-    app.addHook("onRoute", ({ method, url, config }) => {
-        if (["GET", "POST", "PUT", "PATCH", "DELETE"].includes(method))
-            routes.push({ method, url, access: config.access });
-    });
-}
-
 beforeAll(async () => {
-    api = await startTestApi({ extend: collectRoutes });
+    api = await startTestApi({ extend: collectRoutes(routes) });
 });
 afterAll(() => api.close());
 

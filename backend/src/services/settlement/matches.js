@@ -17,7 +17,7 @@ function penaltyNotices({ id: matchId, snapshot: { status, home, away }, penalti
 
 async function settleLocked(ctx, candidateIds) {
     const locked = await unsettledMatches(ctx, candidateIds).orderBy("matchId").forNoKeyUpdate("settlements").execute();
-    if (locked.length === 0) return { penalties: [] };
+    if (locked.length === 0) return { penalties: [], changed: [] };
     const matchIds = locked.map(({ matchId }) => matchId);
     const { run } = await ctx.db.selectNoFrom(sql`nextval('settlement_runs')`.as("run")).executeTakeFirst();
 
@@ -29,12 +29,19 @@ async function settleLocked(ctx, candidateIds) {
     return {
         movement: changes.length > 0 && { matchIds, run, decided: decidedIds.length > 0 },
         penalties: [...matches.values()].flatMap(penaltyNotices),
+        // Not a first bet or a deadline: those come long after the snapshot.
+        changed: [...matches.values()].filter(
+            ({ version, settledVersion }) => settledVersion > 0 && version > settledVersion,
+        ),
     };
 }
 
 /** One transaction takes matches from their stored snapshots to their slips, so a crash leaves all of it to do again. */
 export async function settleMatches(ctx, matchIds) {
-    const { movement, penalties } = await ctx.db.transaction().execute((db) => settleLocked({ ...ctx, db }, matchIds));
+    const { movement, penalties, changed } = await ctx.db
+        .transaction()
+        .execute((db) => settleLocked({ ...ctx, db }, matchIds));
+    for (const { updatedAt } of changed) ctx.metrics?.noteSettled(updatedAt);
     for (const penalty of penalties) ctx.bus.publish("penalty", penalty);
     if (movement) ctx.bus.publish("settlement", movement);
 }

@@ -23,9 +23,10 @@ export function clientLimit(ctx, ip) {
     return { minutes: 60, max: ctx.config.SIGN_IN_REQUESTS_PER_CLIENT, key: keyedHash(ctx, "client", networkOf(ip)) };
 }
 
-function countIn(trx, now, { key, minutes }) {
+/** A query that adds one to a count, or starts it again once its time is over. */
+export function countIn(db, now, { key, minutes }) {
     const isOver = sql`request_counts.resets_at <= ${now}`;
-    return trx
+    return db
         .insertInto("requestCounts")
         .values({ key, count: 1, resetsAt: new Date(now.getTime() + minutes * 60_000) })
         .onConflict((conflict) =>
@@ -34,15 +35,14 @@ function countIn(trx, now, { key, minutes }) {
                 resetsAt: sql`case when ${isOver} then excluded.resets_at else request_counts.resets_at end`,
             }),
         )
-        .returningAll()
-        .executeTakeFirstOrThrow();
+        .returningAll();
 }
 
 /** Counts a request against every limit, or refuses it and counts it against none. */
 export function countRequest({ db, clock }, limits) {
     return db.transaction().execute(async (trx) => {
         for (const limit of limits) {
-            const { count, resetsAt } = await countIn(trx, clock.now(), limit);
+            const { count, resetsAt } = await countIn(trx, clock.now(), limit).executeTakeFirstOrThrow();
             if (count > limit.max) {
                 throw new Refusal(429, "too_many_codes", "Too many codes were asked for. Try later.", { resetsAt });
             }
