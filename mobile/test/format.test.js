@@ -59,15 +59,14 @@ test("weeks start on Monday, and a month with a clock change has each day once",
     expect([addMonths("2027-01-31", 1), addMonths("2027-01-31", -1)]).toEqual(["2027-02-01", "2026-12-01"]);
 });
 
-test("a league lists matches in play, then those to come, then the finished", () => {
+test("a day lists the matches in play, then those to come, then the finished", () => {
     const matches = ["ft", "scheduled", "ht"].map((status) => sampleMatch({ id: status, status }));
-    expect(listItems(matches, []).map(({ key }) => key)).toEqual([
-        "league:serie-a",
-        "match:ht",
-        "match:scheduled",
-        "match:ft",
-    ]);
-    expect(listItems(matches, ["serie-a"])).toMatchObject([{ collapsed: true, total: 3, inPlay: 1 }]);
+    const keysOf = (...given) => listItems(...given).map(({ key }) => key);
+    const inPlay = ["inPlay", "inPlay:serie-a", "match:ht"];
+
+    expect(keysOf(matches, [])).toEqual([...inPlay, "rest", "rest:serie-a", "match:scheduled", "match:ft"]);
+    expect(keysOf(matches, ["rest:serie-a"])).toEqual([...inPlay, "rest", "rest:serie-a"]);
+    expect(keysOf(matches.slice(0, 1), [])).toEqual(["rest:serie-a", "match:ft"]);
 });
 
 test("a slow list does not undo a newer update, and a moved match leaves its day", () => {

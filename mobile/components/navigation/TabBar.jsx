@@ -12,6 +12,8 @@ import { TAB_ICONS } from "@/navigation/tabs";
 import { haptics } from "@/utils/haptics";
 
 const ROOMY_TAB_WIDTH = 70;
+// The page has faded out by the bar's shoulders, so that none of it shows beside or beneath the bar.
+const FADE_STOPS = [0, 0.36];
 
 export default function TabBar({ state, navigation, style }) {
     const { t } = useTranslation();
@@ -28,7 +30,11 @@ export default function TabBar({ state, navigation, style }) {
 
     return (
         <View style={[styles.dock, { paddingBottom: edge }, style]}>
-            <LinearGradient colors={gradients.fade} style={[StyleSheet.absoluteFill, styles.fade]} />
+            <LinearGradient
+                colors={gradients.fade}
+                locations={FADE_STOPS}
+                style={[StyleSheet.absoluteFill, styles.fade]}
+            />
             <Glass role="tablist" style={styles.bar}>
                 {state.routes.map((route, index) => {
                     const selected = index === state.index;
@@ -69,7 +75,7 @@ const styles = StyleSheet.create({
         alignItems: "center",
         pointerEvents: "box-none",
     },
-    fade: { pointerEvents: "none" },
+    fade: { top: -spacing.lg, pointerEvents: "none" },
     bar: {
         flexDirection: "row",
         width: "100%",

@@ -2,21 +2,20 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { sizes, spacing } from "@/assets/themes/theme";
-import { Badge, Icon, Text, Touchable } from "@/components/base";
+import { Icon, Text, Touchable } from "@/components/base";
 import { useFormat } from "@/hooks/useFormat";
 
-function LeagueHeading({ id, name, country, collapsed, total, inPlay, onToggle, style }) {
+function LeagueHeading({ groupKey, name, country, collapsed, total, onToggle, style }) {
     const { t } = useTranslation("live");
     const format = useFormat();
 
     return (
-        <Touchable aria-expanded={!collapsed} onPress={() => onToggle(id)} style={[styles.heading, style]}>
+        <Touchable aria-expanded={!collapsed} onPress={() => onToggle(groupKey)} style={[styles.heading, style]}>
             <Text variant="strong" numberOfLines={1} style={styles.name}>
                 {name}
                 {country ? <Text variant="small" tone="muted">{` · ${format.country(country)}`}</Text> : null}
             </Text>
-            {collapsed && inPlay > 0 && <Badge icon="circle" tone="won" label={t("inPlay", { count: inPlay })} />}
-            {collapsed && inPlay === 0 && (
+            {collapsed && (
                 <Text variant="caption" tone="muted">
                     {t("matches", { count: total })}
                 </Text>

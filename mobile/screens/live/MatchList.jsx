@@ -9,12 +9,13 @@ import { usePageInsets } from "@/hooks/usePageInsets";
 import Credits from "./Credits";
 import { listItems } from "./dayList";
 import LeagueHeading from "./LeagueHeading";
+import PartHeading from "./PartHeading";
 
 const keyOf = ({ key }) => key;
-const typeOf = ({ match }) => (match ? "match" : "league");
+const typeOf = ({ type }) => type;
 
 /** Only the rows in view exist, so each league's panel is drawn a slice at a time. */
-export default function MatchList({ matches, slipCounts, collapsedIds, onToggleLeague, onRefresh, empty, style }) {
+export default function MatchList({ matches, slipCounts, collapsedKeys, onToggleLeague, onRefresh, empty, style }) {
     const { content } = usePageInsets();
     const list = useRef(null);
     const [refreshing, setRefreshing] = useState(false);
@@ -26,20 +27,23 @@ export default function MatchList({ matches, slipCounts, collapsedIds, onToggleL
         setRefreshing(false);
     }
 
-    const renderItem = ({ item: { match, last, league, collapsed, total, inPlay } }) => (
-        <PanelSlice first={!match} last={last || collapsed}>
-            {match ? (
-                <MatchRow match={match} slipCount={slipCounts.get(match.id)} style={styles.row} />
-            ) : (
-                <LeagueHeading {...league} {...{ collapsed, total, inPlay }} onToggle={onToggleLeague} />
-            )}
-        </PanelSlice>
-    );
+    function renderItem({ item: { type, key, match, last, league, collapsed, total } }) {
+        if (type === "part") return <PartHeading part={key} />;
+        return (
+            <PanelSlice first={!match} last={last || collapsed}>
+                {match ? (
+                    <MatchRow match={match} slipCount={slipCounts.get(match.id)} style={styles.row} />
+                ) : (
+                    <LeagueHeading {...league} {...{ collapsed, total }} groupKey={key} onToggle={onToggleLeague} />
+                )}
+            </PanelSlice>
+        );
+    }
 
     return (
         <FlashList
             ref={list}
-            data={listItems(matches, collapsedIds)}
+            data={listItems(matches, collapsedKeys)}
             renderItem={renderItem}
             keyExtractor={keyOf}
             getItemType={typeOf}

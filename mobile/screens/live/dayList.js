@@ -1,7 +1,6 @@
 import { isInPlay } from "@novanta/rules/match/clock.js";
 
 const FIRST_COUNTRIES = ["IT", "GB-ENG", "GB", "ES", "DE", "FR"];
-const STAGES = { live: 0, ht: 0, scheduled: 1, ft: 2 };
 
 const byId = (matches) => new Map(matches.map((match) => [match.id, match]));
 
@@ -29,7 +28,7 @@ function compareLeagues({ league: a }, { league: b }) {
     return rank(a) - rank(b) || compare(a.country ?? "", b.country ?? "") || compare(a.name, b.name);
 }
 
-const stageOf = ({ status }) => STAGES[status] ?? STAGES.ft;
+const stageOf = ({ status }) => (status === "scheduled" ? 0 : 1);
 const compareMatches = (a, b) => stageOf(a) - stageOf(b) || compare(a.kickoff, b.kickoff);
 
 function groupByLeague(matches) {
@@ -41,18 +40,26 @@ function groupByLeague(matches) {
     return [...groups.values()].sort(compareLeagues);
 }
 
-/** The flat list that is drawn: each league's heading, then its matches, those in play first. */
-export function listItems(matches, collapsedIds) {
+function leagueItems(part, matches, collapsedKeys) {
     return groupByLeague(matches).flatMap(({ league, matches: own }) => {
-        const collapsed = collapsedIds.includes(league.id);
-        const heading = {
-            key: `league:${league.id}`,
-            league,
-            collapsed,
-            total: own.length,
-            inPlay: own.filter(isInPlay).length,
-        };
+        const key = `${part}:${league.id}`;
+        const collapsed = collapsedKeys.includes(key);
+        const heading = { type: "league", key, league, collapsed, total: own.length };
         const rows = collapsed ? [] : own.sort(compareMatches);
-        return [heading, ...rows.map((match) => ({ key: `match:${match.id}`, match, last: match === rows.at(-1) }))];
+        const itemOf = (match) => ({ type: "match", key: `match:${match.id}`, match, last: match === rows.at(-1) });
+        return [heading, ...rows.map(itemOf)];
     });
+}
+
+/** The flat list that is drawn: what is in play, league by league, and then the rest of the day. */
+export function listItems(matches, collapsedKeys) {
+    const parts = Object.entries({
+        inPlay: matches.filter(isInPlay),
+        rest: matches.filter((match) => !isInPlay(match)),
+    }).filter(([, own]) => own.length > 0);
+
+    return parts.flatMap(([part, own]) => [
+        ...(parts.length > 1 ? [{ type: "part", key: part }] : []),
+        ...leagueItems(part, own, collapsedKeys),
+    ]);
 }

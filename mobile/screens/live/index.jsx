@@ -48,8 +48,8 @@ export default function LiveScreen() {
     const { data: status } = useQuery(statusQuery);
     const { slipDays, slipCounts } = useSlipMarks({ from: days[0], to: days.at(-1) });
     const filters = useFilters();
-    const [collapsedIds, setCollapsedIds] = useState([]);
-    const toggleLeague = useCallback((id) => setCollapsedIds((ids) => toggled(ids, id)), []);
+    const [collapsedKeys, setCollapsedKeys] = useState([]);
+    const toggleLeague = useCallback((key) => setCollapsedKeys((keys) => toggled(keys, key)), []);
     const matches = filters.apply(query.data ?? [], slipCounts);
 
     function choose(next) {
@@ -90,7 +90,7 @@ export default function LiveScreen() {
                     !filters.loading && (
                         <MatchList
                             key={listKey}
-                            {...{ matches, slipCounts, collapsedIds, empty }}
+                            {...{ matches, slipCounts, collapsedKeys, empty }}
                             onToggleLeague={toggleLeague}
                             onRefresh={query.refetch}
                         />
