@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 import { parseMarket } from "../src/markets/codes.js";
 import { FILTER_RANGES } from "../src/stats/filters.js";
+import { leaderboardMetric } from "../src/stats/leaderboards.js";
 import { HIT_RATES, bandOf } from "../src/stats/player-metrics.js";
 import { COMPARED_METRICS, TEAM_METRICS, teamMetric } from "../src/stats/team-metrics.js";
 
@@ -43,4 +44,10 @@ test("every bet that a metric describes is one that a slip can hold", () => {
 test("a band ignores a small gap from a small norm", () => {
     expect([0.1, 0.3].map((value) => bandOf("goals", value, 0.04))).toEqual(["normal", "above"]);
     expect(bandOf("shots", 1.2, 2)).toBe("below");
+});
+
+test("players can be ranked by the code of a player market", () => {
+    const codes = ["scorer", "player_shots", "player_card", "first_scorer", "player_shots_1h"];
+    const keys = codes.map((code) => leaderboardMetric("players", code)?.key);
+    expect(keys).toEqual(["goals", "shots", "cards", undefined, undefined]);
 });

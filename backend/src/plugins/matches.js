@@ -20,4 +20,7 @@ export default async function ({ ctx }) {
         ctx.dayLists.update(matches);
         emitMatches(ctx.live.io, matches);
     });
+    ctx.bus.subscribe("match moved", async ({ id, leftDay }) =>
+        emitMatches(ctx.live.io, await matchesByIds(ctx, [id]), () => [`day:${leftDay}`]),
+    );
 }

@@ -1,4 +1,6 @@
+import { sql } from "kysely";
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
+import { createIntake } from "../../src/services/feed/intake.js";
 import { matchesByIds, resolveMatchId } from "../../src/services/matches/matches.js";
 import { matchSchema } from "../../src/services/matches/schema.js";
 import { onPostgres, startTestApi } from "../support/api.js";
@@ -19,6 +21,16 @@ describe("POST /feed/matches", () => {
     it("needs the feed's token", async () => {
         const user = await api.signIn();
         expect((await user.post("/feed/matches", { matches: [snapshot()] })).status).toBe(401);
+    });
+
+    it("keeps a batch that shared its write with one that could not be stored", async () => {
+        await sql`alter table matches add check (id <> 'unstorable')`.execute(api.ctx.db);
+        const intake = createIntake(api.ctx);
+        const receive = (id) => intake.receive([snapshot({ id, kickoff: "2027-05-01T18:00:00Z" })]);
+        expect(await Promise.allSettled([receive("unstorable"), receive("sound")])).toMatchObject([
+            { status: "rejected" },
+            { value: { stored: 1, ignored: 0 } },
+        ]);
     });
 
     it("stores a snapshot as a Match", async () => {
@@ -132,6 +144,14 @@ describe("GET /matches", () => {
         const ids = Array.from({ length: 300 }, (_, index) => `${"long-id-".repeat(10)}${1000 + index}`);
         await api.feed(ids.map((id) => snapshot({ id, kickoff: "2027-03-01T14:00:00Z" })));
         await expect.poll(() => idsOn("2027-03-01", reader)).toEqual(ids);
+    });
+
+    it("tells the day that a match has left", async () => {
+        await api.feed(snapshot({ id: "moving", kickoff: "2027-04-01T18:00:00Z" }));
+        const socket = await api.openSocket();
+        await socket.emitWithAck("watch", ["day:2027-04-01"]);
+        await api.feed(snapshot({ id: "moving", kickoff: "2027-04-08T18:00:00Z" }));
+        await expect.poll(() => socket.received("matches")).toMatchObject([[{ id: "moving", day: "2027-04-08" }]]);
     });
 
     it("pushes changes to the rooms of the day and of the match", async () => {

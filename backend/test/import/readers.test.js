@@ -54,6 +54,18 @@ describe("Wyscout", () => {
         expect([match.score, matchFacts(match).stats.corners.match]).toEqual([[2, 1], null]);
     });
 
+    it.each([
+        ["empty", ""],
+        ["an empty list", "[]"],
+        ["an error page", "<html>Not found</html>"],
+        ["a damaged archive", Buffer.from([0x1f, 0x8b, 1, 2, 3])],
+    ])("names an events file that is %s", async (_kind, events) => {
+        const folder = folderOf({ ...WYSCOUT, events });
+        for (const path of [folder, join(folder, "matches")]) {
+            await expect(readWyscout(path)).rejects.toThrow(/^events: (no events can be read|unknown compression)/);
+        }
+    });
+
     it("refuses events that are cut short, and a set with no teams", async () => {
         const { teams, ...rest } = WYSCOUT;
         const events = JSON.stringify(WYSCOUT.events).slice(0, -1);

@@ -170,6 +170,14 @@ describe("the owner's word", () => {
         expect((await me.delete(`/slips/${slip.id}/cash-out`)).body).toMatchObject({ status: "won", corrected: false });
     });
 
+    test("an edit that drops the corrected selection drops the mark too", async () => {
+        const slip = await placeSlip(me, [first.bet("result 1")]);
+        const selections = [{ id: slip.selections[0].id, manualResult: "won" }];
+        await me.patch(`/slips/${slip.id}/corrections`, { selections });
+        const { body } = await me.put(`/slips/${slip.id}`, { ...slip, selections: [first.bet("result 2")] });
+        expect(body).toMatchObject({ status: "open", corrected: false });
+    });
+
     test("a corrected result survives the feed and an edit, until it is taken back", async () => {
         const slip = await placeSlip(me, [first.bet("result 1")]);
         const correct = (manualResult) =>

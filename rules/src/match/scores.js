@@ -2,8 +2,8 @@ import { bySpan, tally } from "./timeline.js";
 
 const OPPONENT = { home: "away", away: "home" };
 
-const samePair = (first, second) => first[0] === second[0] && first[1] === second[1];
-const exceeds = (first, second) => first[0] > second[0] || first[1] > second[1];
+export const samePair = (first, second) => first[0] === second[0] && first[1] === second[1];
+export const exceeds = (first, second) => first[0] > second[0] || first[1] > second[1];
 
 /** Goals in order. `side` is the side that gains, for an own goal too. */
 export function goalsOf(timeline) {

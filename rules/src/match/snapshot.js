@@ -73,6 +73,20 @@ function withoutRepeats(events) {
     return [...new Map(events.map((item, index) => [item.id ? JSON.stringify(item) : index, item])).values()];
 }
 
+const records = (statistic, types) => (item) => (statistic === "assists" ? item.assistId : types.includes(item.type));
+
+/** A statistic that has a total but not one event is covered by that total, and must not be counted as zero. */
+function withTrueCovers(snapshot) {
+    const { covers, totals, events = [] } = snapshot;
+    if (!covers || !totals) return snapshot;
+    const hasTotal = (statistic) =>
+        Object.entries(totals).some(([code, total]) => code.startsWith(statistic) && total.some(Boolean));
+    const inTotalsAlone = Object.entries(EVENTS_OF_STATISTIC)
+        .filter(([statistic, types]) => hasTotal(statistic) && !events.some(records(statistic, types)))
+        .map(([statistic]) => statistic);
+    return { ...snapshot, covers: covers.filter((statistic) => !inTotalsAlone.includes(statistic)) };
+}
+
 /** The whole known state of one match, as a source gives it. */
 export const snapshotSchema = z
     .object({
@@ -104,7 +118,8 @@ export const snapshotSchema = z
         lineups: optional(z.object({ home: lineup, away: lineup })),
         events: optional(z.array(event).max(2000).transform(withoutRepeats)),
     })
-    .refine(({ home, away }) => home.id !== away.id, { path: ["away", "id"], error: "a team cannot play itself" });
+    .refine(({ home, away }) => home.id !== away.id, { path: ["away", "id"], error: "a team cannot play itself" })
+    .overwrite(withTrueCovers);
 
 /** The season of a match whose source names none. Seasons turn on 1 July. */
 export function seasonOf(kickoff) {

@@ -5,12 +5,16 @@ export const SPANS = { match: [1, 2], "1h": [1], "2h": [2] };
 
 const HALF_MINUTES = 45;
 const LAST_PERIOD_OF_PLAY = 4;
+const BEYOND_ANY_STOPPAGE = 115;
 
 export const bySpan = (valueOf) => ({ match: valueOf("match"), "1h": valueOf("1h"), "2h": valueOf("2h") });
 
 export const inRegularTime = ({ period }) => period <= 2;
 
-const periodOfMinute = (minute) => (minute > HALF_MINUTES ? 2 : 1);
+function periodOfMinute(minute) {
+    if (minute >= BEYOND_ANY_STOPPAGE) return LAST_PERIOD_OF_PLAY;
+    return minute > HALF_MINUTES ? 2 : 1;
+}
 
 /** Orders moments of a match: 45+3' in the first half comes before 46' in the second. */
 export const momentOf = ({ period, minute, added }) => period * 1000 + (minute ?? 0) + (added ?? 0);
@@ -19,8 +23,9 @@ export const momentOf = ({ period, minute, added }) => period * 1000 + (minute ?
 export const clockMinute = ({ period, minute }) => Math.min(minute ?? Infinity, Math.min(period, 2) * HALF_MINUTES);
 
 /** The events of play in order, each with a period. A shoot-out and whatever followed the whistle are left out. */
-export function timelineOf({ events, period }) {
-    const periodOf = ({ minute }) => (period > 2 && minute > 2 * HALF_MINUTES ? 3 : periodOfMinute(minute));
+export function timelineOf({ events, period, minute: now }) {
+    const inExtraTime = (period ?? periodOfMinute(now)) > 2;
+    const periodOf = ({ minute }) => (inExtraTime && minute > 2 * HALF_MINUTES ? 3 : periodOfMinute(minute));
     return (events ?? [])
         .map((event) => (event.period ? event : { ...event, period: periodOf(event) }))
         .filter((event) => event.period <= LAST_PERIOD_OF_PLAY && !event.afterWhistle)

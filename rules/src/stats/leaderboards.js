@@ -1,3 +1,4 @@
+import { parseMarket } from "../markets/codes.js";
 import { PLAYER_METRICS } from "./player-metrics.js";
 import { teamMetric } from "./team-metrics.js";
 
@@ -34,7 +35,9 @@ const SYNONYMS = new Map([
 
 /** The metric that a leaderboard's market names, with its key. Null if there is none. */
 export function leaderboardMetric(of, market) {
-    const key = SYNONYMS.get(market) ?? market;
+    const { player, half, firstOnly, counts } = parseMarket(market) ?? {};
+    const ranksItsCount = of === "players" && player && !half && !firstOnly;
+    const key = ranksItsCount ? counts : (SYNONYMS.get(market) ?? market);
     const metric = of === "teams" ? teamMetric(key) : Object.hasOwn(PLAYER_METRICS, key) && PLAYER_METRICS[key];
     return metric ? { key, ...metric } : null;
 }

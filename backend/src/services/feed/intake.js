@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { Refusal } from "../../refusal.js";
 import { checkSnapshots } from "./check.js";
-import { announceMatches, commitSnapshots } from "./store.js";
+import { announceMatches, commitSnapshots, storeSnapshots } from "./store.js";
 
 export const MAX_BATCH_BYTES = 64 * 1024 * 1024;
 
@@ -20,11 +20,25 @@ export function createIntake(ctx) {
             return commitSnapshots(ctx, batches.flat(), "feed");
         });
         lastWrite = Promise.allSettled([written]);
-        const done = written.then(async ({ stored, ids }) => {
-            await announceMatches(ctx, ids);
+        const done = written.then(async ({ stored, ...changes }) => {
+            await announceMatches(ctx, changes);
             return stored;
         });
         return { batches, done };
+    }
+
+    async function store(snapshots) {
+        const { batches, done } = (waiting ??= openGroup());
+        batches.push(snapshots);
+        try {
+            const news = await done;
+            const stored = snapshots.filter((snapshot) => news.has(snapshot)).length;
+            return { stored, ignored: snapshots.length - stored };
+        } catch (error) {
+            if (batches.length === 1) throw error;
+            // The fault may lie in another batch of the shared write.
+            return storeSnapshots(ctx, snapshots, { source: "feed" });
+        }
     }
 
     async function receive(inputs) {
@@ -32,11 +46,7 @@ export function createIntake(ctx) {
         if (valid.length === 0 && rejected.length > 0) {
             throw new Refusal(400, "invalid_input", `No snapshot is valid. ${rejected[0].message}`, { rejected });
         }
-        waiting ??= openGroup();
-        waiting.batches.push(valid);
-        const news = await waiting.done;
-        const stored = valid.filter((snapshot) => news.has(snapshot)).length;
-        return { stored, ignored: valid.length - stored, rejected };
+        return { ...(await store(valid)), rejected };
     }
 
     return { receive };

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 import { mergeSnapshots } from "./merge.js";
+import { withPastScores } from "./past-scores.js";
 import { isListing, trustRank } from "./sources.js";
 
 const MATCH_LENGTH_MS = 2 * 3_600_000;
@@ -23,11 +24,17 @@ function revise(earlier, snapshot) {
     return isDeepStrictEqual(after, asStored(mergeSnapshots([before, before]))) ? null : after;
 }
 
-/** Feeds overwrite the kick-off with the new date, so the one that was called off is taken from before the news. */
+/**
+ * Feeds overwrite the kick-off with the new date, so the one that was called off is taken from before the news.
+ * An earlier time cannot be a new date: it corrects the old one.
+ */
 function callOffsAfter({ snapshot: before, callOffs }, after, now) {
-    if (!isCalledOff(after) || isCalledOff(before)) return callOffs;
+    if (!isCalledOff(after)) return callOffs;
     const { kickoff } = before ?? after;
-    return callOffs.at(-1)?.kickoff === kickoff ? callOffs : [...callOffs, { kickoff, at: now.toISOString() }];
+    const isKnown = isCalledOff(before) || callOffs.at(-1)?.kickoff === kickoff;
+    const all = isKnown ? callOffs : [...callOffs, { kickoff, at: now.toISOString() }];
+    const isCorrection = after.kickoff < all.at(-1).kickoff && after.kickoff > (all.at(-2)?.kickoff ?? "");
+    return isCorrection ? all.with(-1, { ...all.at(-1), kickoff: after.kickoff }) : all;
 }
 
 function finishedAtAfter({ snapshot: before, finishedAt }, after, now) {
@@ -40,7 +47,8 @@ function finishedAtAfter({ snapshot: before, finishedAt }, after, now) {
 export function applySnapshot(record, snapshot, source, now) {
     if (isOutdated(record, snapshot, source)) return false;
     const earlier = reportOf(record, snapshot, source);
-    const reported = earlier && isListing(source) ? revise(earlier.snapshot, snapshot) : snapshot;
+    const follow = isListing(source) ? revise : withPastScores;
+    const reported = earlier ? follow(earlier.snapshot, snapshot) : snapshot;
     if (!reported) return false;
 
     const report = { id: snapshot.id, source, seq: snapshot.seq, snapshot: reported };

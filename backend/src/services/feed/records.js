@@ -11,7 +11,17 @@ function selectRecords(trx) {
         from match_reports where match_id = matches.id)`;
     return trx
         .selectFrom("matches")
-        .select(["id", "leagueId", "homeId", "awayId", "snapshot", "callOffs", "finishedAt", reports.as("reports")]);
+        .select([
+            "id",
+            "leagueId",
+            "homeId",
+            "awayId",
+            "day",
+            "snapshot",
+            "callOffs",
+            "finishedAt",
+            reports.as("reports"),
+        ]);
 }
 
 function withFullReports(record) {

@@ -1,3 +1,4 @@
+import { romeDay } from "@novanta/rules/days.js";
 import { seasonOf } from "@novanta/rules/match/snapshot.js";
 import { storeDigests } from "../stats/digest-store.js";
 import { identifyLeagues } from "./leagues.js";
@@ -25,14 +26,17 @@ async function identifySides(trx, snapshots, source, now) {
     return { identified, relabelled: await relabelMatches(trx, changed, now) };
 }
 
-/** Commits valid snapshots. Gives the Set of those that were news, and the ids of the matches that changed. */
+/**
+ * Commits valid snapshots. Gives the Set of those that were news, the ids of the matches that changed, and `moves`:
+ * each match that went to another day, with the day that it left.
+ */
 export function commitSnapshots(ctx, snapshots, source) {
     return withMatchDataLock(ctx, async (trx) => {
         const now = ctx.clock.now();
         const givenIds = snapshots.map(({ id }) => id);
         const found = await recordsByGivenId(trx, givenIds);
         const fresh = snapshots.filter((snapshot) => !isOutdated(found.get(snapshot.id), snapshot, source));
-        if (fresh.length === 0) return { stored: new Set(), ids: [] };
+        if (fresh.length === 0) return { stored: new Set(), ids: [], moves: [] };
 
         const { identified, relabelled } = await identifySides(trx, fresh, source, now);
         const records = relabelled.length > 0 ? await recordsByGivenId(trx, givenIds) : found;
@@ -45,12 +49,15 @@ export function commitSnapshots(ctx, snapshots, source) {
             [...relabelled, ...changed.map((record) => record.snapshot)].map((each) => [each.id, each]),
         );
         await storeDigests(trx, [...written.values()]);
-        return { stored: new Set(stored), ids: [...written.keys()] };
+        const moves = changed.flatMap(({ id, day, snapshot }) =>
+            day && day !== romeDay(snapshot.kickoff) ? { id, leftDay: day } : [],
+        );
+        return { stored: new Set(stored), ids: [...written.keys()], moves };
     });
 }
 
 /** Tells every instance which matches changed, and resolves once this one has acted on it. */
-export function announceMatches(ctx, ids) {
+export function announceMatches(ctx, { ids, moves }) {
     const chunks = [];
     let bytes = Infinity;
     for (const id of ids) {
@@ -62,12 +69,15 @@ export function announceMatches(ctx, ids) {
         chunks.at(-1).push(id);
         bytes += size;
     }
-    return Promise.all(chunks.map((chunk) => ctx.bus.publish("matches", { ids: chunk })));
+    return Promise.all([
+        ...chunks.map((chunk) => ctx.bus.publish("matches", { ids: chunk })),
+        ...moves.map((move) => ctx.bus.publish("match moved", move)),
+    ]);
 }
 
 /** Stores snapshots that fit `snapshotSchema`, all or none, and counts those that were news. */
 export async function storeSnapshots(ctx, snapshots, { source }) {
-    const { stored, ids } = await commitSnapshots(ctx, snapshots, source);
-    await announceMatches(ctx, ids);
+    const { stored, ...changes } = await commitSnapshots(ctx, snapshots, source);
+    await announceMatches(ctx, changes);
     return { stored: stored.size, ignored: snapshots.length - stored.size };
 }

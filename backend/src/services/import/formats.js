@@ -7,6 +7,7 @@ import { wyscoutTableOf } from "./wyscout/read.js";
 /** A file's format, going by how it begins, or null. */
 export async function formatOf(path) {
     const head = await readHead(path);
+    if (!head.trim()) throw new Error("The file is empty.");
     if (wyscoutTableOf(head)) return "wyscout";
     if (/^\s*[[{]/.test(head)) {
         if (head.includes('"team1"')) return "openfootball";

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { DEFAULT_CURRENCY } from "@novanta/rules/money/amounts.js";
+import { isCorrected } from "@novanta/rules/slips/evaluate.js";
 import { totalOddsOf } from "@novanta/rules/slips/returns.js";
 import { sql } from "kysely";
 import { outcomeIdsFor } from "../settlement/outcomes.js";
@@ -71,7 +72,11 @@ async function rewriteSlip(ctx, ownerId, id, slip) {
         .execute();
     await ctx.db.deleteFrom("selections").where("slipId", "=", id).execute();
     await storeSelections(ctx, { ...slip, id, ownerId }, outcomeIds, before.selections);
-    await runSlipSteps(ctx, { before, after: await ownedRecord(ctx, ownerId, id) });
+    const after = await ownedRecord(ctx, ownerId, id);
+    if (after.corrected && !isCorrected(after)) {
+        await ctx.db.updateTable("slips").set({ corrected: false }).where("id", "=", id).execute();
+    }
+    await runSlipSteps(ctx, { before, after });
     return id;
 }
 

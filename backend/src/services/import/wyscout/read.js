@@ -55,8 +55,25 @@ async function logEvents(logs, path) {
 async function filesBeside(paths) {
     const folders = [...new Set(paths.map((path) => dirname(path)))];
     const entries = (await Promise.all(folders.map((folder) => readdir(folder, { withFileTypes: true })))).flat();
-    const found = await Promise.allSettled(entries.map((entry) => describeFile(join(entry.parentPath, entry.name))));
-    return found.filter(({ value }) => value?.table).map(({ value }) => value);
+    const files = entries.filter((entry) => !entry.isDirectory()).map((entry) => join(entry.parentPath, entry.name));
+    return Promise.all(files.map((path) => describeFile(path).catch(() => ({ path }))));
+}
+
+const stemOf = (path) =>
+    basename(path)
+        .toLowerCase()
+        .replace(/(\.json)?(\.gz)?$/, "");
+
+/**
+ * The events files of these matches that are empty or broken. With no content to go by, such a file is known
+ * by its name: events_Italy belongs to matches_Italy.
+ */
+function unreadableEvents(matchFiles, files) {
+    return matchFiles.flatMap((matches) => {
+        const stem = stemOf(matches.path).replace("matches", "events");
+        const named = files.filter(({ path }) => stemOf(path) === stem);
+        return named.length > 0 && !named.some(({ table }) => table) ? named[0] : [];
+    });
 }
 
 /**
@@ -69,6 +86,12 @@ export async function readWyscoutFiles(paths, onFile) {
     const tables = {};
     for (const name of ["matches", "competitions", "teams", "players", "referees"])
         tables[name] = await readTable(beside, name);
+
+    const [broken] = unreadableEvents(
+        given.filter(({ table }) => table === "matches"),
+        [...given, ...beside],
+    );
+    if (broken) throw new Error(`${basename(broken.path)}: no events can be read. The file is empty or broken.`);
 
     const asked = await readTable(given, "matches");
     const eventFiles = [...given, ...beside.filter(({ firstMatchId }) => asked.has(firstMatchId))];
