@@ -63,6 +63,13 @@ describe("leaderboards", () => {
         expect(await ranked("of=players&market=goals&team=unknown")).toEqual([]);
     });
 
+    test("ranks a league's players over each team's last, home or away matches", async () => {
+        const goals = async (scope) => Object.fromEntries(await ranked(`of=players&market=goals&${scope}`));
+        expect(await goals("last=2")).toEqual({ inter9: 6, milan9: 4, roma9: 3, lazio9: 2 });
+        expect(await goals("split=away")).toEqual({ milan9: 5, inter9: 3, lazio9: 2, roma9: 1 });
+        expect(await goals("split=home&last=1")).toEqual({ inter9: 4, roma9: 3, milan9: 2, lazio9: 1 });
+    });
+
     test("give equal values one rank, across pages", async () => {
         const first = await read("/leaderboards?of=players&market=goals&limit=3");
         const second = await read(`/leaderboards?of=players&market=goals&limit=3&cursor=${first.next}`);

@@ -1,41 +1,27 @@
 import { PLAYER_METRICS } from "@novanta/rules/stats/player-metrics.js";
-import { PLAYER_VALUES } from "./digest.js";
-import { appearancesIn } from "./digest-store.js";
-import { gamesOf, rounded } from "./figures.js";
+import { tallyPlayers } from "./appearance-table.js";
+import { figureOf, gamesOf, rounded } from "./figures.js";
 import { leagueRef, playerRef, readArchive, teamRef } from "./names.js";
-import { playerFigure, seasonPlayers, sumByPlayer } from "./player-totals.js";
+import { playerFigure, seasonPlayers } from "./player-totals.js";
 import { defaultMinSample, topRows } from "./ranking.js";
 import { latestSeasons, mainSeason } from "./seasons.js";
 
-/** One after the other, so that a ranking of many leagues holds one connection and one league's matches at a time. */
-async function leaguePools(db, archive, { leagueIds }) {
-    const pools = [];
-    for (const season of latestSeasons(archive, leagueIds))
-        pools.push({ season, ...(await seasonPlayers(db, season)) });
-    return pools;
+/** The seasons to rank, each with the teams whose players count. */
+function poolsOf(archive, { teamIds, leagueIds }) {
+    if (!teamIds?.length) return latestSeasons(archive, leagueIds).map((season) => [season, [...season.teams.keys()]]);
+    return teamIds.map((teamId) => [mainSeason(archive, teamId), [teamId]]).filter(([season]) => season);
 }
 
-async function squadPools(db, archive, { teamIds, split, last }) {
-    const pools = [];
-    for (const teamId of teamIds) {
-        const season = mainSeason(archive, teamId);
-        if (!season) continue;
-        const matches = gamesOf(season, teamId, { split, last }).map(({ match }) => match);
-        const own = (await appearancesIn(db, matches)).filter((appearance) => appearance.teamId === teamId);
-        pools.push({ season, ...(await seasonPlayers(db, season)), sums: sumByPlayer(own) });
-    }
-    return pools;
-}
-
-function rowsOf(pools, { metric, by, role }) {
-    const index = PLAYER_VALUES.indexOf(metric);
+/** One season after the other, so that a ranking of many leagues holds one connection at a time. */
+async function rowsOf(db, pools, { metric, by, role, split, last }) {
     const rows = [];
-    for (const pool of pools) {
-        for (const sum of pool.sums) {
-            const sample = sum.samples[index];
-            if (sample === 0 || (role && sum.role !== role)) continue;
-            const value = rounded(sum.totals[index] / (by === "total" ? 1 : sample));
-            rows.push({ id: sum.playerId, value, sample, sum, pool });
+    for (const [season, teamIds] of pools) {
+        const { table, roles } = await seasonPlayers(db, season);
+        const games = teamIds.map((teamId) => gamesOf(season, teamId, { split, last }));
+        for (const { player, teamId, total, sample } of tallyPlayers(table, [].concat(...games), metric)) {
+            if (role && player.role !== role) continue;
+            const value = rounded(total / (by === "total" ? 1 : sample));
+            rows.push({ id: player.id, role: player.role, value, total, sample, teamId, season, roles });
         }
     }
     return rows;
@@ -50,33 +36,31 @@ function withinReach(rows, { order, limit }) {
 }
 
 /**
- * Players by one metric: within `teamIds` (where `split` and `last` choose the team's matches), else over the latest
- * season of some leagues or of all. `by` is "total" or "average". `norm` is the average of the player's role.
+ * Players by one metric, over the latest season of `teamIds`, of some leagues or of all. `split` and `last` choose
+ * each team's matches. `by` is "total" or "average". `norm` is the season's average for the player's role.
  */
 export async function rankPlayers(ctx, options) {
-    const { metric, teamIds, order, minSample, limit = 10 } = options;
+    const { metric, order, minSample, limit = 10 } = options;
     const { by = PLAYER_METRICS[metric].rankBy, role = PLAYER_METRICS[metric].role } = options;
     const { archive, names } = await readArchive(ctx);
-    const pools = await (teamIds?.length ? squadPools : leaguePools)(ctx.db, archive, options);
 
-    const rows = rowsOf(pools, { metric, by, role });
+    const rows = await rowsOf(ctx.db, poolsOf(archive, options), { ...options, by, role });
     const mostPlayed = rows.reduce((most, { sample }) => Math.max(most, sample), 0);
     const least = minSample ?? (by === "total" ? 1 : defaultMinSample(mostPlayed));
     const eligible = rows.filter(({ sample, value }) => sample >= least && (value > 0 || order === "asc"));
     const top = topRows(withinReach(eligible, { order, limit }), { order, limit });
-    const items = top.map(({ sum, pool, ...row }) => {
-        const { total, value: average } = playerFigure(sum, metric);
+    const items = top.map(({ teamId, season, roles, ...row }) => {
+        const { total, value: average } = figureOf(row.total, row.sample, "avg");
         return {
             ...row,
             ...playerRef(names, row.id),
             playerId: row.id,
-            role: sum.role,
-            team: teamRef(names, sum.teamId),
-            league: leagueRef(names, pool.season.leagueId),
-            season: pool.season.label,
+            team: teamRef(names, teamId),
+            league: leagueRef(names, season.leagueId),
+            season: season.label,
             total,
             average,
-            norm: sum.role && (playerFigure(pool.roles.get(sum.role), metric)?.value ?? null),
+            norm: row.role && (playerFigure(roles.get(row.role), metric)?.value ?? null),
         };
     });
     return { by, minSample: least, items };

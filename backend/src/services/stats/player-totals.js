@@ -1,3 +1,4 @@
+import { packAppearances } from "./appearance-table.js";
 import { PLAYER_VALUES } from "./digest.js";
 import { appearancesIn } from "./digest-store.js";
 import { figureOf } from "./figures.js";
@@ -31,10 +32,13 @@ export function playerFigure(sum, key) {
     return sum ? figureOf(sum.totals[index], sum.samples[index], "avg") : null;
 }
 
-/** A season's sums for each player and each role. They are read once, and again after one of its matches changes. */
+/** A season's appearances, and their sums for each role. They are read once, and again after one of its matches changes. */
 export function seasonPlayers(db, season) {
     season.players ??= appearancesIn(db, [...season.matches]).then(
-        (appearances) => ({ sums: sumByPlayer(appearances), roles: sumAppearances(appearances, ({ role }) => role) }),
+        (appearances) => ({
+            table: packAppearances(appearances),
+            roles: sumAppearances(appearances, ({ role }) => role),
+        }),
         (error) => {
             season.players = null;
             throw error;
