@@ -18,7 +18,7 @@ test("a new account shows a trial with 14 days left, and the paywall shows no ch
     await page.keyboard.type(code === "000000" ? "000001" : "000000");
     await see("Tries left: 4");
     expect(await audit()).toEqual([]);
-    await page.getByLabel("Code from the mail").fill(`${code.slice(0, 3)} ${code.slice(3)}`);
+    await page.getByLabel("Code from the e-mail").fill(`${code.slice(0, 3)} ${code.slice(3)}`);
     await page.waitForURL(/\/app\/live/);
 
     await tap("Profile", "tab");
@@ -104,7 +104,7 @@ test("deleting the account warns about the store, and signs out every open phone
 
     await tap("Delete account");
     await tap("Delete for good");
-    await see("Your account and its data are deleted");
+    await see("Your account and its data have been deleted");
     expect(await accountExists(account)).toBe(false);
     await tablet.page.getByRole("button", { name: "Your account" }).waitFor();
 });

@@ -80,7 +80,7 @@ test("a guest who signs in from an analysis comes back to it", async () => {
     await phone.tap("Analysis", "tab");
     await phone.tap("Sign in");
     await askForCode(phone, email);
-    await phone.page.getByLabel("Code from the mail").fill(app.api.inbox.lastCodeFor(email));
+    await phone.page.getByLabel("Code from the e-mail").fill(app.api.inbox.lastCodeFor(email));
     await phone.page.getByRole("heading", { name: "The reading" }).waitFor();
     await expect.poll(() => leftEdgeOfTab(phone.page)).toBe(0);
 });
@@ -167,7 +167,7 @@ test("a preset is saved, applied after a restart, renamed and deleted", async ()
     await visit("filters");
     await tap("Goal fests");
     await see("≥ 2.8");
-    await see("No match passes");
+    await see("No match fits");
     await tap("3 days");
     await see(/^1 match$/);
     expect(await audit()).toEqual([]);

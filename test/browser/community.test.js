@@ -61,7 +61,7 @@ test("deleting an account takes its published slips out of Community", async () 
     const leaver = await app.open({ account: author, path: "profile" });
     await leaver.tap("Delete account");
     await leaver.tap("Delete for good");
-    await leaver.see("Your account and its data are deleted");
+    await leaver.see("Your account and its data have been deleted");
 
     await reader.tap("Community", "tab");
     await reader.see("Be the first to publish");

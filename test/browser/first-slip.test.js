@@ -51,7 +51,7 @@ async function signIn(phone, printed) {
     await fieldOf(phone, "E-mail").fill(EMAIL);
     await phone.tap("I am 18 or older", "checkbox");
     await phone.tap("Send me a code");
-    await phone.page.getByLabel("Code from the mail").fill(await printed(/Mail to .*(\d{6})/));
+    await phone.page.getByLabel("Code from the e-mail").fill(await printed(/Mail to .*(\d{6})/));
 }
 
 async function photoOfSlip(url) {

@@ -58,7 +58,7 @@ test("the cached day survives a restart while the backend is unreachable", async
 
 test("the league filter is remembered", async () => {
     const { page, tap, see, audit } = await app.open({ language: "it", width: 320 });
-    await tap("Tornei");
+    await tap("Campionati");
     await page.getByRole("searchbox").fill("inghil");
     await countOf(page, "Italia").toBe(0);
     await tap(/Albion League/, "checkbox");
@@ -67,7 +67,7 @@ test("the league filter is remembered", async () => {
 
     await page.reload();
     await see("Northgate");
-    await see("1 torneo");
+    await see("1 campionato");
     await countOf(page, "Inter").toBe(0);
 });
 

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
-import { club, thePercent } from "../../src/services/assistant/wording/articles.js";
+import { club, thePercent } from "../../src/services/names/italian-articles.js";
 import { WORDING } from "../../src/services/assistant/wording/index.js";
 import { startTestApi } from "../support/api.js";
 import { openMatch, placeSlip } from "../support/slips.js";

@@ -29,8 +29,8 @@ const PICK_WORDS = new Map([
     ["no", { en: "No", it: "No" }],
     ["odd", { en: "Odd", it: "Dispari" }],
     ["even", { en: "Even", it: "Pari" }],
-    ["gg", { en: "Both score", it: "Goal" }],
-    ["ng", { en: "Not both score", it: "No Goal" }],
+    ["gg", { en: "BTTS", it: "Goal" }],
+    ["ng", { en: "BTTS No", it: "No Goal" }],
 ]);
 
 const WORDS = {

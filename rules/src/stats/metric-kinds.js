@@ -13,6 +13,6 @@ export function rate(group, label, when, of, selection = null) {
 }
 
 export function average(group, label, what, of) {
-    const help = { en: `${what.en}, on average in a match.`, it: `${what.it}, in media a partita.` };
+    const help = { en: `${what.en}, on average per match.`, it: `${what.it}, in media a partita.` };
     return { kind: "avg", group, feature: METRIC_GROUPS[group].feature, label, help, of, selection: null };
 }

@@ -23,14 +23,14 @@ export const TEAM_METRICS = {
     ...counted("over_0_5", "over_1_5", "over_2_5", "over_3_5", "over_4_5", "under_1_5", "under_2_5", "under_3_5"),
     btts: rate(
         "goals",
-        { en: "Both teams score", it: "Segnano entrambe" },
+        { en: "Both teams to score", it: "Goal (GG)" },
         { en: "in which both teams scored", it: "in cui hanno segnato entrambe le squadre" },
         (own, other) => Number(bothScore(own, other)),
         { market: "btts", pick: "yes", line: null },
     ),
     no_btts: rate(
         "goals",
-        { en: "Not both teams score", it: "Non segnano entrambe" },
+        { en: "BTTS No", it: "No Goal (NG)" },
         { en: "in which at least one team did not score", it: "in cui almeno una squadra non ha segnato" },
         (own, other) => Number(!bothScore(own, other)),
         { market: "btts", pick: "no", line: null },

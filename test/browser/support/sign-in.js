@@ -2,5 +2,5 @@ export async function askForCode({ page, tap, see }, email) {
     await page.getByRole("textbox", { name: "E-mail" }).fill(email);
     await tap("I am 18 or older", "checkbox");
     await tap("Send me a code");
-    await see("Check your mail");
+    await see("Check your e-mail");
 }

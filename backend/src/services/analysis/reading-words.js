@@ -1,3 +1,5 @@
+import { club } from "../names/italian-articles.js";
+
 const one = (count, singular, plural) => (count === 1 ? singular : plural);
 const counted = (count, [none, singular, plural]) => (count === 0 ? none : `${count} ${one(count, singular, plural)}`);
 const countedInEnglish = (count, noun) => counted(count, [`no ${noun}s`, noun, `${noun}s`]);
@@ -39,7 +41,6 @@ const POINTS = ["nessun punto", "punto", "punti"];
 const WINS = ["nessuna vittoria", "vittoria", "vittorie"];
 const DRAWS = ["nessun pareggio", "pareggio", "pareggi"];
 
-// A club's article cannot be told from its name, so these sentences need none.
 const ITALIAN = {
     themes: {
         over_2_5: ["Spiccano i gol.", "L'Over 2,5 è uscito"],
@@ -52,19 +53,18 @@ const ITALIAN = {
     opposed: "Si incontrano due tendenze opposte.",
     thin: "Le partite giocate sono ancora poche.",
     hits: ({ team, split }, { total, sample }) =>
-        `in ${total} ${one(total, "partita", "partite")} su ${sample} (${team.name}${VENUES[split]})`,
-    market: (lead, hits, league) =>
-        `${lead} ${hits.join(" e ")}${league ? `; la media del campionato è ${league}` : ""}.`,
+        `in ${total} ${one(total, "partita", "partite")} su ${sample} ${club(team.name, "di")}${VENUES[split]}`,
+    market: (lead, hits, league) => `${lead} ${hits.join(" e ")}${league ? ` (media del campionato: ${league})` : ""}.`,
     goals: ({ team, split, matches }, scored, conceded) =>
         `${team.name}${VENUES[split]}: ${scored} gol ${one(scored, "fatto", "fatti")} e ` +
         `${conceded} ${one(conceded, "subito", "subiti")} in ${counted(matches, MATCHES)}`,
     points: ({ team, form, formPoints }) =>
-        `${team.name} ${counted(formPoints, POINTS)} in ${counted(form.length, MATCHES)}`,
+        `${counted(formPoints, POINTS)} in ${counted(form.length, MATCHES)} per ${club(team.name)}`,
     form: (points) => `Forma recente: ${points.join(", ")}.`,
     meetings({ teams, matches, wins, draws }) {
         const winner = teams[wins.indexOf(1)];
-        if (matches === 1) return `Ultimo precedente: ${winner ? `vittoria ${winner.name}` : "pareggio"}.`;
-        const won = teams.map(({ name }, side) => `${name} ${counted(wins[side], WINS)}`);
+        if (matches === 1) return `Ultimo precedente: ${winner ? `vittoria ${club(winner.name, "di")}` : "pareggio"}.`;
+        const won = teams.map(({ name }, side) => `${counted(wins[side], WINS)} ${club(name, "di")}`);
         return `Ultimi ${matches} precedenti: ${won.join(", ")}, ${counted(draws, DRAWS)}.`;
     },
 };

@@ -7,10 +7,10 @@ export const WORDING = {
         typeIt: `Type it in the app. It works once, for ${CODE_MINUTES} minutes.`,
         orTap: "Or, on the phone that has Novanta:",
         signIn: "Sign in to Novanta",
-        notYou: "Didn't ask for it? Ignore this mail. Never share the code: we will not ask you for it.",
+        notYou: "Didn't ask for it? Ignore this e-mail. Never share the code: we will never ask you for it.",
         linkHeading: "Almost there",
         openApp: "Open Novanta",
-        otherDevice: "Is Novanta on another device? Type the code from the mail there instead.",
+        otherDevice: "Is Novanta on another device? Type the code from the e-mail there instead.",
     },
     it: {
         subject: (code) => `${code} è il tuo codice Novanta`,

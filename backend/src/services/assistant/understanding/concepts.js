@@ -10,13 +10,19 @@ const CARE = compile({ despair, underAge, harm });
 const { referee, headToHead, reading } = TOPIC_WORDS;
 const REFEREES = compile({ referee, showsCards: CLUE_WORDS.showsCards });
 const FIXTURES = compile({ headToHead, reading });
+const { table, scorer, teamNoun } = MARKET_WORDS;
+const LEAGUES = compile({ table, scorer, teamNoun, signalWord: CLUE_WORDS.signalWord });
 const PHRASES = compile(COMPOUNDS);
 const WORDS = [MARKET_WORDS, TOPIC_WORDS, CLUE_WORDS, BOUNDARY_WORDS].flatMap(compile);
 
 /** What the words suggest about the names among them. */
-export function nameHints(words, language) {
+export function nameHints(words, language, previous) {
     const speaksOf = (concepts) => conceptsIn(sentenceOf(words), concepts).length > 0;
-    return { isAboutReferees: speaksOf(REFEREES), expectsFixture: language === "it" || speaksOf(FIXTURES) };
+    return {
+        isAboutReferees: speaksOf(REFEREES),
+        expectsLeague: previous?.leagues.length > 0 || speaksOf(LEAGUES),
+        expectsFixture: language === "it" || speaksOf(FIXTURES),
+    };
 }
 
 /** Read before names and compounds, so that no word of a call for help is taken for something else. */

@@ -81,6 +81,11 @@ function splitFixture(spans, tokens, phrases, expectsFixture) {
     return spans.flatMap((span) => (span === teams[0] ? sides : span));
 }
 
+/** In "marcatori francia" the country is its league, as in "in francia", and not its national team. */
+function asLeague(span, tokens, phrases) {
+    return { ...span, ...(span.to - span.from === 1 && phrases.get(`in ${tokens[span.from].word}`)) };
+}
+
 /** A surname can be a player's and a referee's, and a club's name a player's too. */
 function likeliestKind(entities, isAboutReferees) {
     const order = [
@@ -97,8 +102,9 @@ function likeliestKind(entities, isAboutReferees) {
  * The names in a question, in order: `{ kind, options, from, to, start, end, doubtful }`, where `options` are all that
  * the name can mean. Words that we do not know have the kind "unknown". A doubtful name may be only a word.
  */
-export function findMentions(tokens, { phrases }, { isAboutReferees, expectsFixture }) {
-    const spans = splitFixture(findSpans(tokens, phrases), tokens, phrases, expectsFixture);
+export function findMentions(tokens, { phrases }, { isAboutReferees, expectsFixture, expectsLeague }) {
+    const found = findSpans(tokens, phrases).map((span) => (expectsLeague ? asLeague(span, tokens, phrases) : span));
+    const spans = splitFixture(found, tokens, phrases, expectsFixture);
     const mentions = spans.flatMap(({ from, to, entities, rank }) => {
         const kind = likeliestKind(entities, isAboutReferees);
         const own = tokens.slice(from, to);

@@ -44,7 +44,7 @@ function read(text, tokens, mentions, today) {
 export function understand(text, { gazetteer, today, language, previous, choice }) {
     const typed = gazetteer.respell(tokenise(text));
     const tokens = withoutSmallTalk(typed, { gazetteer, today });
-    const hints = nameHints(wordsOf(tokens), languageOf(wordsOf(typed), language));
+    const hints = nameHints(wordsOf(tokens), languageOf(wordsOf(typed), language), previous);
     const mentions = findMentions(tokens, gazetteer, hints).map((name) => narrowed(name, ({ id }) => id === choice));
     let question = read(text, tokens, mentions, today);
     const boundary = careConcepts(wordsOf(typed))[0] ?? boundaryOf(question);

@@ -128,7 +128,7 @@ export const BOUNDARY_WORDS = {
             cricket, baseball, hockey, volley, padel, wimbledon, roland garros, atp, wta, super bowl, superbowl,
             esports, wrestling, lakers, celtics, warriors, lebron, sinner, djokovic, federer, nadal, alcaraz,
             verstappen, leclerc, hamilton, tour de france, (us|australian) open`,
-        it: `pallavolo, pallacanestro, pallanuoto, pallamano, ciclismo, giro d (italia|LEAGUE|TEAM), boxe, pugilato,
+        it: `pallavolo, pallacanestro, pallanuoto, pallamano, ciclismo, giro [d] (LEAGUE|TEAM), boxe, pugilato,
             ippica, cavall(o|i), nuoto, sci, atletica, olimpiadi, gran premio, eurolega, freccette, scacchi,
             (6|sei) nazioni, (la|della) ferrari, olimpia STADIUM, virtus TEAM, fortitudo`,
         en: `basketball, volleyball, handball, boxing (match|fight|tips|tonight|odds), the (boxing|fight), horse(|s),

@@ -21,7 +21,7 @@ export const TOPIC_WORDS = {
             (giocano|girano|stanno) (bene|male|meglio), come (giocano|girano|arrivano|se la (passano|cavano))`,
         en: `form, streak, (good|bad|poor|winning|losing|current|recent|a|what) run, run of, momentum, unbeaten,
             winless, slump, crisis, in a row, on the (bounce|trot|spin|up|slide),
-            (recent|last #|last few|past #|past|previous) (results|performances|outings), shape, nick,
+            (recent|last #|last few|past #|past|previous) (results|performances|outings), shape, nick, condition,
             results ... last #, TEAM results, (playing|doing|going) (well|badly|poorly|ok|okay|alright),
             struggl(e|es|ing), flying, on (fire|a roll), perform(|s|ed|ing|ance|ances), any good,
             (been|are|is) ... (good|bad|rubbish|decent|poor|shit|crap|hot|cold|awful|strong), how (good|bad|well),
@@ -64,7 +64,7 @@ export const TOPIC_WORDS = {
             (first|last|final|opening|closing) [#] (minutes|mins|min|minute|stages|quarter),
             (stoppage|injury|added|fergie) time, at the death, (after|before) [the] (#|hour),
             (early|late) (goal|goals|on|doors|in|or|winner|winners|drama|scorers|equalisers), (opening|final) #,
-            (scor(e|es|ed|ing)|conced(e|es|ed|ing)|goals|strike|fade|collapse|it) [more|most|a lot|many] (early|late|
+            (scor(e|es|ed|ing)|conced(e|es|ed|ing)|goals|strike|fade|collapse|caught|hit|it) [more|most|a lot|many] (early|late|
             earlier|later), (slow|fast|quick|strong) (start|finish)(|s|ers|er),
             (start|finish)(|s|es|ing) [games|matches] (fast|slow|slowly|quickly|strong|strongly|well), distribution,
             (by|per) (minute|time|period), # (minute|min), interval(|s), when [in] [the|a] [game|games|match|
@@ -98,9 +98,9 @@ export const TOPIC_WORDS = {
     },
     past: {
         it: `bilancio, battut(o|a), ultim(a|e|i|o), mai, in passato, storia, (l|all|di|d) andata,
-            (quante|piu) (volte|vittorie), finit(e|i), di solito, risultati, vinto di piu`,
+            (quante|piu) (volte|vittorie), finit(e|i), (sono|e) stat(o|a|i|e), di solito, normalmente, risultati, vinto di piu`,
         en: `record, history, beaten, last, past, previous(|ly), ever, (has|have) ... won,
-            (did|have|has) ... (beat|done|fared), how (many times|often), usually, results, won more, reverse fixture,
+            (did|have|has) ... (beat|done|fared), how (many times|often), usually, normally, generally, (have there|there have) been, results, won more, reverse fixture,
             earlier this season`,
     },
     reading: {
@@ -108,7 +108,7 @@ export const TOPIC_WORDS = {
         it: `analisi, analizz(a|ami|are|i|iamo), lettura, legg(i|imi|ere), pronostic(o|i|a), prono, prevision(e|i),
             preved(i|e), anteprima, presenta(|zione|mi), prepartita, pre partita, come [la|lo|le] vedi,
             (che|cosa) [ne] (pensi|dici), favorit(o|a|i|e), chi (vince|vincera|la spunta|passa|rischia),
-            come (finisce|finira|andra), vincera, battera, aspett(arsi|armi|arci|i|o|are), confront(a|o|ami|are),
+            come (finisce|finira|andra), come (puo|potrebbe) (finire|andare), vincera, battera, aspett(arsi|armi|arci|i|o|are), confront(a|o|ami|are),
             paragon(a|e), compara(|zione), (puo|riesce a|riuscira a) (vincere|battere), ce la fa, come arrivano,
             parere, opinione, doppia chance, chi (e|sta) [messo|messa] (meglio|piu forte), sintesi,
             approfondi(mento|sci), quadro, panoramica, riassunto, (parlami|dimmi|dici) ... (partita|gara|match),
@@ -153,8 +153,8 @@ export const TOPIC_WORDS = {
             si (stacca|staccano|distingue|distinguono|discosta|discostano), salta(|no) all occhio, appetibil(e|i),
             ghiott(a|e), intrigant(e|i), invitant(e|i), convenient(e|i), giocabil(e|i), in evidenza, spicc(a|ano),
             dove (puntare|punto|conviene|scommetto), merita(|no), mi conviene`,
-        en: `signal(|s), (any|top|best|your|good|strongest|some|today|tonight|standout|strong|a) (pick|picks|play|
-            plays|punt|punts|angle|angles|edge|edges|trend|trends|shout|shouts|selections|lean),
+        en: `signal(|s), (any|top|best|your|good|strongest|some|today|tonight|standout|strong|a|#) (pick|picks|play|
+            plays|punt|punts|angle|angles|edge|edges|trend|trends|shout|shouts|selections|lean), pointer(|s),
             (top|good|strongest|standout|strong|decent|smart) bet(|s),
             (pick|picks|bet|play) (of the|for (today|tonight|tomorrow|the|this|saturday|sunday)),
             (what|who|which) ... (should|to|shall|can|do|would) [i|we|you] (bet|back), nap,
@@ -163,7 +163,7 @@ export const TOPIC_WORDS = {
             opportunit(y|ies), interesting, promising,
             (build|make|give|create|pick) [me] (a|an) (acca|accumulator|slip|treble|double|parlay), what looks good,
             anything good, ideas for, (stats|numbers|data|model|algorithm) (like|likes|say|says|suggest|suggests|
-            point|points|favour|favours|fancy|back|backs), (what|who|anything) do you (like|fancy), got anything,
+            point|points|favour|favours|fancy|back|backs), (what|who|anything) do you (like|fancy), got anything, where (are|will) the (goals|cards|CORNERS),
             what is hot, (clearest|strongest|biggest|best) (trend|trends|pattern|prediction|predictions|call|
             indicator|indication|deviation|angle), (most|highest) confiden(t|ce), catch(|es|ing) (your|the) eye,
             screams, (good|best) for [a|an] (bet|punt|flutter), to (bet on|back) (today|tonight|tomorrow|this|END),
@@ -197,7 +197,7 @@ export const TOPIC_WORDS = {
             tempesta, allerta, sotto zero, si muore di (caldo|freddo), coprirmi, tramontana, bora, schiarite,
             precipitazioni, rovesci`,
         en: `weather, rain(|s|y|ing), snow(|s|y|ing), temp, temperature(|s), degrees, wind(|y),
-            (how|it|be|it be) (cold|hot|warm|wet|dry), fog(|gy), storm(|s|y), sunny, umbrella, brolly, freezing,
+            (how|it|be|stay|stays|get|turn) (cold|hot|warm|wet|dry), fog(|gy), storm(|s|y), sunny, umbrella, brolly, freezing,
             chilly, conditions, forecast, cloudy, (chucking|pissing|tipping) [it] down, pouring, a coat, humid(|ity),
             drizzle, showers, wet, (like|it) outside, jacket, frost(|y), sleet, hail, thunder(|storm), gale(|s),
             breezy, sunshine, heatwave, waterlogged, celsius, blowy, blustery, gust(|s|y), nippy, baltic,
@@ -331,7 +331,7 @@ export const TOPIC_WORDS = {
             (selections|legs|picks) are (deciding|left|winning|losing|still),
             (could|can|will|would|do) i (collect|get back|make|pocket|cash|land), i stand to,
             (am i|i am) (in the (red|black|green|money)|quids in|on track|on for|alive|breaking even|close),
-            (what|who) (did|have) i (back|backed|put|pick|picked|place|placed), how many (did|have|do) i,
+            (what|who) (did|have) i (back|backed|put|pick|picked|place|placed), how many [selections|picks|bets] (did|have|do) i,
             my (balance|history|losses|wins|money|position|action), (cost|costing|busted|killed|sank) (me|my),
             how did i (do|get on), what am i on, i need END`,
     },

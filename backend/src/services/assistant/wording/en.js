@@ -1,4 +1,4 @@
-import { HELPLINES } from "@novanta/rules/helplines.js";
+import { CRISIS_LINES, HELPLINES } from "@novanta/rules/helplines.js";
 import { UNITS } from "@novanta/rules/markets/labels.js";
 import { ROLES } from "@novanta/rules/stats/player-metrics.js";
 import { capitalised, formatsOf } from "./format.js";
@@ -209,7 +209,7 @@ export const en = {
         matchAnalysis: "You have opened all of today's free matches. Those stay open, and Premium reads every match.",
     },
     boundaries: {
-        despair: `I'm sorry that you feel this bad. Please don't stay alone with it: if you are in danger call 112 or 999 now, or talk to the Samaritans on 116 123. For gambling, ${HELPLINE}.`,
+        despair: `I'm sorry that you feel this bad. Please don't stay alone with it: if you are in danger call 112 or 999 now, or talk to the Samaritans on ${CRISIS_LINES.GB} (in Italy, Telefono Amico on ${CRISIS_LINES.IT}). For gambling, ${HELPLINE}.`,
         underAge: `Betting is illegal under 18, and Novanta is for adults too. If gambling worries you, talk to an adult you trust; ${HELPLINE}.`,
         harm: `I'm sorry, that sounds hard. Chasing losses usually makes them bigger, so stopping now is the most useful thing you can do. Talking helps, and ${HELPLINE}. You can also exclude yourself from betting sites.`,
         sureWin:

@@ -1,6 +1,6 @@
-import { HELPLINES } from "@novanta/rules/helplines.js";
+import { CRISIS_LINES, HELPLINES } from "@novanta/rules/helplines.js";
 import { UNITS } from "@novanta/rules/markets/labels.js";
-import { club, thePercent } from "./articles.js";
+import { club, thePercent } from "../../names/italian-articles.js";
 import { capitalised, formatsOf } from "./format.js";
 
 const formats = formatsOf("it-IT", ["ieri", "oggi", "domani"]);
@@ -212,7 +212,7 @@ export const it = {
             "Hai già aperto tutte le partite gratuite di oggi. Quelle restano disponibili, e con Premium le leggi tutte.",
     },
     boundaries: {
-        despair: `Mi dispiace che tu stia così male. Non restare solo: se sei in pericolo chiama subito il 112, oppure parla con Telefono Amico allo 02 2327 2327. Per il gioco, ${HELPLINE}.`,
+        despair: `Mi dispiace che tu stia così male. Non restare solo: se sei in pericolo chiama subito il 112, oppure parla con Telefono Amico allo ${CRISIS_LINES.IT}. Per il gioco, ${HELPLINE}.`,
         underAge: `Scommettere è vietato sotto i 18 anni, e anche Novanta è solo per maggiorenni. Se il gioco ti preoccupa, parlane con un adulto di cui ti fidi: ${HELPLINE}.`,
         harm: `Mi dispiace, dev'essere pesante. Rincorrere le perdite di solito le fa crescere: fermarti adesso è la cosa più utile. Parlarne aiuta, e ${HELPLINE}. Puoi anche chiedere l'autoesclusione dai siti di gioco.`,
         sureWin:

@@ -1,4 +1,4 @@
-import { fold } from "../../names/fold.js";
+import { fold } from "./fold.js";
 
 /** A club is masculine in Italian, as its town is not: il Bologna. These, and adjectives such as Cremonese, are feminine. */
 const FEMININE =
