@@ -37,17 +37,17 @@ const ANSWERS = [
     [
         "how many corners do inter take at home",
         "team_market_pct",
-        "Inter average 8 corners taken a match at home: 24 in 3 matches.",
+        "Inter average 8 corners taken per match at home: 24 in 3 matches.",
     ],
     ["percentuale over in serie a", "team_market_pct", "Over 2,5 in Serie A: 58%, su 12 partite."],
     ["quando segna l'inter", "team_goal_bands", "L'Inter segna di più nei minuti 1–15 (9 gol su 12)"],
     [
         "precedenti inter milan",
         "head_to_head",
-        "Negli ultimi 2 precedenti: 1 vittoria dell'Inter, 0 vittorie del Milan e 1 pareggio.",
+        "Negli ultimi 2 precedenti: 1 vittoria dell'Inter, nessuna vittoria del Milan e 1 pareggio.",
     ],
     ["what do you make of inter v milan", "match_reading", "3 of Inter's 3 home matches"],
-    ["quanti gol ha fatto sartori", "player_stats", "Luca Sartori: 12 gol nelle ultime 6, 2 a partita."],
+    ["quanti gol ha fatto sartori", "player_stats", "Luca Sartori: 12 gol in 6 presenze, 2 a partita."],
     [
         "who shoots on target most",
         "top_players",
@@ -57,18 +57,28 @@ const ANSWERS = [
     [
         "chi arbitra l'inter",
         "referee",
-        "Paolo Neri arbitra Inter–Milan, oggi alle 20:45. Estrae in media 3,17 cartellini, su 12 partite.",
+        "Paolo Neri arbitra Inter–Milan, oggi alle 20:45. Estrae in media 3,17 cartellini a partita (12 partite).",
     ],
     ["che tempo fa a san siro", "weather", "pioggia, 6,5 °C"],
     ["where can I watch milan", "tv", "Inter v Milan, today at 20:45 Rome time, is on Canale Sport."],
-    ["chi gioca stasera", "fixtures", "Oggi ci sono 2 partite in calendario."],
+    ["chi gioca stasera", "fixtures", "Oggi ci sono 2 partite in calendario: "],
     ["did roma win", "live_score", "Roma v Milan ended 3–2"],
     ["best game for over 2.5 today", "strongest_signal", "the best record so far is in Inter v Milan"],
     ["l'inter segna di più nel primo o nel secondo tempo?", "team_market_pct", "9 in 6 partite"],
-    ["when did inter last lose", "team_form", "Their last defeat was Roma v Inter, 1–0"],
+    ["when did inter last lose", "team_form", "Inter last lost on Sunday, 8 November 2026 (Roma v Inter, 1–0)"],
     ["quanti gol ha fatto sartori il 29 novembre", "player_stats", "Luca Sartori, Inter–Roma: 4 gol."],
     ["risultato primo tempo della roma il 6 dicembre", "live_score", "tempo: 3–0."],
     ["segnale più forte di oggi", "strongest_signal", "Il segnale più forte è"],
+    ["capocannoniere ultime 2", "top_players", "Luca Sartori è in testa, con 6 gol in 2 partite."],
+    [
+        "who shoots on target most away",
+        "top_players",
+        "Marco Okafor tops the list, averaging 1.67 shots on target over 3 matches away.",
+    ],
+    ["what position are inter", "team_form", "Inter are 1st on points in Serie A. This season Inter have 13 points"],
+    ["inter milan over 2.5 o gg?", "match_reading", "Over 2,5: 3 su 3 partite dell'Inter in casa"],
+    ["risultati del 6 dicembre", "live_score", "Roma–Milan 3–2"],
+    ["squadre con più pareggi in casa", "top_teams", "A pari merito: il Milan e la Roma."],
 ];
 
 /** Dates, times and quarters of an hour are not figures. */
@@ -99,7 +109,18 @@ it("cites a number with its sample and period, and links to its screen", async (
     expect(link).toEqual({ kind: "team", id: "inter" });
 });
 
+it.each([
+    ["chi gioca dopodomani", /^Non trovo partite .+\. La prossima è .+, oggi alle/],
+    ["am i in profit", /^I can't find any slips settled so far/],
+])("says what it lacks for %s, and uses no question", async (question, text) => {
+    expect(await converse(question)).toMatchObject({ kind: "no_data", text: expect.stringMatching(text), left: 15 });
+});
+
 describe("a conversation", () => {
+    it("counts in the match whose score it has just given", async () => {
+        expect((await converse("risultato della roma il 6 dicembre", "e gli angoli?")).text).toContain("Angoli: 5–4.");
+    });
+
     it("carries the team, the market and the split from turn to turn", async () => {
         expect((await converse("over 2.5 inter", "e in trasferta?", "grazie", "e il milan?")).text).toContain(
             "3 su 3 partite del Milan in trasferta",
@@ -164,9 +185,7 @@ it("follows the user's own slips, live and settled", async () => {
     await match.send({ status: "live", minute: 90, stoppage: 4, events: [event("goal", "home", 12)] });
     expect((await ask("what's the aurelia score")).text).toContain("is under way: 1–0 (90' +4)");
     const open = await ask("how's my acca");
-    expect(open.text).toContain(
-        "You have 1 open slip. It has 0 selections won and 1 to be decided. Deciding now: Over 0.5",
-    );
+    expect(open.text).toContain("You have 1 open slip. It has 1 selection to be decided. Deciding now: Over 0.5");
     expect(open.cards[0].items[0].link).toEqual({ kind: "slip", id: slip.id });
     expect(await converse("come va la mia schedina")).toMatchObject({ kind: "no_data", intent: "my_slips" });
 

@@ -82,6 +82,11 @@ it.each([
     expect(read(text)).toMatchObject({ intent: "out_of_scope", boundary });
 });
 
+it("takes a bare country for its league in a ranking, but not one that stands for a team", () => {
+    expect(read("classifica marcatori italia").leagues).toHaveLength(1);
+    expect(read("miglior marcatore dell'italia").leagues).toEqual([]);
+});
+
 it("keeps every namesake until one is chosen", () => {
     const namesOf = ({ players }) => players[0].options.map(({ name }) => name);
     expect(namesOf(read("lukaku shots"))).toEqual(["Romelu Lukaku", "Jordan Lukaku"]);

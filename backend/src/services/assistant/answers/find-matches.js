@@ -43,16 +43,18 @@ export function matchesIn({ ctx, question }, { from, to }) {
 }
 
 /** Matches in play or yet to start, the soonest first. */
-export function comingMatches({ ctx, question, today }, limit) {
+export function comingMatches({ ctx, question, today }, limit, statuses = ["scheduled", "live", "ht"]) {
     const since = new Date(ctx.clock.now() - LATE_START_MS);
     return findMatches(ctx, (query) =>
         named(query, question)
             .where("day", ">=", addDays(today, -1))
             .where("kickoff", ">", since)
-            .where("status", "in", ["scheduled", "live", "ht"])
+            .where("status", "in", statuses)
             .limit(limit),
     );
 }
+
+export const nextMatches = (turn, limit) => comingMatches(turn, limit, ["scheduled"]);
 
 export function latestMatch({ ctx, question }) {
     return findMatches(ctx, (query) =>
@@ -68,8 +70,8 @@ export function latestMatch({ ctx, question }) {
 export const wholeDay = ({ day }) => ({ from: day, to: day });
 
 /** The matches of the days that were named, or else of the next day that has any. */
-export async function dayOfMatches(turn) {
-    const period = turn.question.period ?? (await comingMatches(turn, 1)).map(wholeDay)[0];
+export async function dayOfMatches(turn, findNext = comingMatches) {
+    const period = turn.question.period ?? (await findNext(turn, 1)).map(wholeDay)[0];
     return { period, matches: period ? await matchesIn(turn, period) : [] };
 }
 

@@ -1,4 +1,5 @@
 import { hasStarted, isInPlay, minuteText } from "@novanta/rules/match/clock.js";
+import { latestMatch, nextMatches } from "./find-matches.js";
 import { linkTo, missing } from "./parts.js";
 
 export const LISTED_MATCHES = 8;
@@ -28,4 +29,10 @@ export function matchList(turn, matches, details = []) {
 }
 
 export const daysAsked = ({ say, today, question: { period } }) => (period ? say.period(period, today) : undefined);
-export const noMatches = (turn) => missing(turn, "matches", daysAsked(turn));
+
+/** Says that no match fits, and points to the next one, or else to the last. */
+export async function noMatches(turn) {
+    const match = (await nextMatches(turn, 1))[0] ?? (await latestMatch(turn))[0];
+    const nearest = match && turn.say.nearestMatch(match, turn.say.when(match, turn.today));
+    return missing(turn, "matches", [daysAsked(turn), nearest], { link: match && linkTo("match", match) });
+}

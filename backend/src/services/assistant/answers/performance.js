@@ -21,7 +21,7 @@ function figuresOf(say, { currency, total: { profit, roi, hitRate } }, isOneOfSe
 export async function answerPerformance(turn) {
     const { ctx, user, say, question } = turn;
     const entries = await findEntries(ctx, user.id, { ...question.period });
-    if (entries.length === 0) return missing(turn, "slips");
+    if (entries.length === 0) return missing(turn, "settledSlips", daysAsked(turn));
 
     const reports = reportsOf(entries).map((report, _index, all) => figuresOf(say, report, all.length > 1));
     const balance = reports.map(([[, , text]]) => text);

@@ -23,7 +23,8 @@ async function statsOf({ ctx, question }) {
     const { matches } = await ctx.stats.current();
     const seasons = stats.lastMatches.map(({ matchId }) => matches.get(matchId)?.season.label);
     const played = seasons.filter((season) => season === seasons[0]).length;
-    return played === stats.matches ? stats : playerStats(ctx, id, { split, last: played });
+    const ofSeason = played === stats.matches ? stats : await playerStats(ctx, id, { split, last: played });
+    return { ...ofSeason, isSeason: true };
 }
 
 /** In how many matches he passed the line that was asked, or scored or was booked at all. */
@@ -108,7 +109,7 @@ async function answerPlayer(turn) {
     const keys = wanted.filter((key) => stats.figures[key]);
     if (keys.length === 0) return missing(turn, "figures", stats.player.name);
     const reply = isOneFigure ? describeFigure(turn, stats, market.stat) : describeAll(turn, stats, keys);
-    return { ...reply, basis: basisOf(turn, stats, true), link: linkTo("player", stats.player) };
+    return { ...reply, basis: basisOf(turn, stats, !stats.isSeason), link: linkTo("player", stats.player) };
 }
 
 /** Several players are answered one after the other, so that they can be compared. */

@@ -6,6 +6,7 @@ import { rankTeams } from "../../stats/team-rankings.js";
 import { FORM_MATCHES } from "../../stats/team-stats.js";
 import { idsOf } from "../understanding/names.js";
 import { matchesIn } from "./find-matches.js";
+import { daysAsked } from "./match-list.js";
 import { obstacleTo, teamMetricsOf } from "./metrics.js";
 import { answer, asShown, cite, linkTo, locked, mentions, missing, scopeOf, shown } from "./parts.js";
 import { pointsTable } from "./team.js";
@@ -22,17 +23,28 @@ function orderOf({ order }, key) {
 }
 
 /** A ranked list from rows of `{ rank, name, value, sample, note, link }`, led by a sentence on the first. */
-export function rankingAnswer(turn, rows, { label, kind, order, amountOf, subject = (name) => name, split, basis }) {
+export function rankingAnswer(turn, rows, { label, kind, order, amountOf, isTeam, among, split, basis }) {
     const { say, question } = turn;
     if (rows.length === 0) return missing(turn, "ranking");
     const [first] = rows;
     const [named, within] = question.teams.length
         ? [question.teams, say.withinTeam]
         : [question.leagues, say.withinLeague];
-    const scope = say.list(named.map(({ options }) => within(options[0].name)));
+    const scope = [say.list(named.map(({ options }) => within(options[0].name))), among].filter(Boolean).join(" ");
+    const [name, ...level] = rows
+        .filter(({ rank }) => rank === first.rank)
+        .map((row) => (isTeam ? say.club(row.name) : row.name));
     const largest = Math.max(...rows.map(({ value }) => value)) || 1;
     const norm = kind === "avg" && first.role && first.norm;
-    const lead = { scope, split, isLowest: order === "asc", isAverage: kind === "avg", sample: first.sample };
+    const lead = {
+        name,
+        isTeam,
+        scope,
+        split,
+        isLowest: order === "asc",
+        isAverage: kind === "avg",
+        sample: first.sample,
+    };
     const items = rows.map(({ rank, name, note, link, value }) => ({
         rank,
         name,
@@ -43,7 +55,8 @@ export function rankingAnswer(turn, rows, { label, kind, order, amountOf, subjec
     }));
     return answer(
         [
-            say.leader({ ...lead, name: subject(first.name), amount: amountOf(first.value) }),
+            say.leader({ ...lead, amount: amountOf(first.value) }),
+            level.length > 0 && say.level(level),
             norm && say.roleNorm(first.role, norm),
         ],
         {
@@ -84,7 +97,7 @@ export async function answerTopPlayers(turn) {
 
     const by = mentions(question, "average") ? "average" : PLAYER_METRICS[metric].rankBy;
     const teamIds = idsOf(question.teams);
-    const scope = teamIds.length ? scopeOf(market, by === "average" ? RECENT_MATCHES.default : undefined) : {};
+    const scope = scopeOf(market, teamIds.length && by === "average" ? RECENT_MATCHES.default : undefined);
     const order = orderOf(market, metric);
     const limit = seesAll ? RANKED_ROWS : FREE_PREVIEW_ROWS;
     const playing = await teamsPlaying(turn);
@@ -111,6 +124,7 @@ export async function answerTopPlayers(turn) {
         label,
         amountOf: (value) => say.amount(value, metric),
         kind: by === "average" ? "avg" : "total",
+        among: playing && say.amongPlaying(daysAsked(turn)),
         order,
         split: scope.split,
         basis: rankingBasis(say, rows, scope),
@@ -160,7 +174,7 @@ export async function answerTopTeams(turn) {
     }));
     return rankingAnswer(turn, rows, {
         ...ranking,
-        subject: say.club,
+        isTeam: true,
         split: scope.split,
         basis: rankingBasis(say, rows, scope),
     });

@@ -54,15 +54,15 @@ const citeForm = ({ labels }, { team, form, formPoints }) =>
 
 /** A market that was asked takes the place of the general reading, unless the reading is already on it. */
 function describe({ say, today, question: { language } }, match, askedKeys, { sides, meetings, signal, reading }) {
-    const otherKeys = askedKeys.filter((key) => key !== reading.metric);
-    const rows = comparedRows(sides, otherKeys.length > 0 ? otherKeys : [reading.metric], language);
+    const asksMore = askedKeys.some((key) => key !== reading.metric);
+    const rows = comparedRows(sides, asksMore ? askedKeys : [reading.metric], language);
     const cited = [...rows, ...comparedRows(sides, ["goals_for", "goals_against"], language)];
     const describeRow = ({ name, kind, side, figure }) =>
         (kind === "pct" ? say.teamRate : say.matchAverage)(name, side, figure);
     const signalLabel = signal && teamMetric(signal.metric).label[language];
     const paragraphs = [
         match.id ? `${say.fixture(match)}, ${say.when(match, today)}.` : say.noFixture,
-        otherKeys.length > 0 ? rows.map(describeRow).join(" ") : reading[language],
+        asksMore ? rows.map(describeRow).join(" ") : reading[language],
         signal && say.matchSignal(signalLabel, signal),
     ];
     return answer([paragraphs.filter(Boolean).join("\n\n")], {

@@ -1,22 +1,34 @@
 import { addDays } from "@novanta/rules/days.js";
 import { hasStarted, isInPlay } from "@novanta/rules/match/clock.js";
-import { comingMatches, dayOfMatches, latestMatch, matchesIn, namesOneMatch, wholeDay } from "./find-matches.js";
+import {
+    comingMatches,
+    dayOfMatches,
+    latestMatch,
+    matchesIn,
+    namesOneMatch,
+    nextMatches,
+    wholeDay,
+} from "./find-matches.js";
 import { askedCount, factsOf } from "./match-counts.js";
 import { LISTED_MATCHES, clockOf, matchList, noMatches, scoreOf } from "./match-list.js";
 import { answer, cite, linkTo, mentions, missing } from "./parts.js";
 
 const NEXT_MATCHES = 3;
+const NAMED_MATCHES = 3;
 
 const citeKickoff = ({ say }, match) => cite(`${say.fixture(match)}: ${say.labels.kickoff}`, match.kickoff);
 const citeMatch = (turn, match) =>
     hasStarted(match) ? cite(turn.say.fixture(match), scoreOf(match)) : citeKickoff(turn, match);
 
-function listAnswer(turn, sentence, matches) {
+function listAnswer(turn, lead, matches) {
+    const named = matches
+        .slice(0, NAMED_MATCHES)
+        .map((match) => turn.say.fixture(match) + (hasStarted(match) ? ` ${scoreOf(match)}` : ""));
     const citations = [
         cite(turn.say.labels.matches, matches.length),
         ...matches.slice(0, LISTED_MATCHES).map((match) => citeMatch(turn, match)),
     ];
-    return answer([sentence], {
+    return answer([turn.say.naming(lead, named, matches.length > named.length)], {
         emphasis: turn.say.matches(matches.length),
         citations,
         cards: [matchList(turn, matches)],
@@ -62,7 +74,8 @@ export async function answerScore(turn) {
     if (namesOneMatch(question)) {
         const current =
             matches.findLast(hasStarted) ?? (question.period || !mentions(question, "lastMatch") ? matches[0] : null);
-        const match = current ?? (question.period ? null : (await latestMatch(turn))[0]);
+        const match =
+            current ?? (question.period ? null : ((await latestMatch(turn))[0] ?? (await nextMatches(turn, 1))[0]));
         return match ? describeScore(turn, match) : noMatches(turn);
     }
     const inPlay = matches.filter(isInPlay);
@@ -71,6 +84,7 @@ export async function answerScore(turn) {
     if (mentions(question, "now")) return missing(turn, "live");
 
     const period = question.period ?? (await latestMatch(turn)).map(wholeDay)[0];
+    if (question.period && matches.length === 0) return noMatches(turn);
     const results = period ? (await matchesIn(turn, period)).filter(hasStarted) : [];
     return results.length > 0
         ? listAnswer(turn, say.results(results.length, say.period(period, today)), results)
@@ -80,7 +94,8 @@ export async function answerScore(turn) {
 async function answerNextMatch(turn) {
     const { say, today, question } = turn;
     const asked = question.period ? await matchesIn(turn, question.period) : [];
-    const matches = asked.length > 0 ? asked : await comingMatches(turn, NEXT_MATCHES);
+    const findNext = question.period || mentions(question, "nextMatch") ? nextMatches : comingMatches;
+    const matches = asked.length > 0 ? asked : await findNext(turn, NEXT_MATCHES);
     const [match] = matches;
     if (!match) return noMatches(turn);
     if (match.status !== "scheduled") return describeScore(turn, match);

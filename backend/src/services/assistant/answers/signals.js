@@ -1,9 +1,10 @@
 import { FREE_PREVIEW_ROWS } from "@novanta/rules/access.js";
+import { hasStarted } from "@novanta/rules/match/clock.js";
 import { teamMetric } from "@novanta/rules/stats/team-metrics.js";
 import { isOpen } from "../../analysis/entitlements.js";
 import { filterFixtures } from "../../analysis/fixtures.js";
 import { SIGNAL_MARKETS, strongestSignals } from "../../stats/signals.js";
-import { dayOfMatches } from "./find-matches.js";
+import { dayOfMatches, nextMatches } from "./find-matches.js";
 import { matchList, noMatches } from "./match-list.js";
 import { obstacleTo, teamMetricsOf } from "./metrics.js";
 import { answer, asShown, cite, missing, shown } from "./parts.js";
@@ -41,7 +42,7 @@ async function describeSignals(turn, matches, market) {
     const labelOf = ({ metric }) => teamMetric(metric).label[question.language];
     const details = found.map(({ signal }) => ({
         value: say.percent(signal.estimate),
-        note: `${labelOf(signal)} (${say.labels.league} ${say.percent(signal.leagueRate)})`,
+        note: `${labelOf(signal)} · ${say.labels.league} ${say.percent(signal.leagueRate)}`,
     }));
     const [{ match, signal }] = found;
     return answer([say.topSignal(match, say.when(match, today), labelOf(signal), signal)], {
@@ -100,8 +101,9 @@ export async function answerSignals(turn) {
     const obstacle = obstacleTo(turn, metrics);
     if (obstacle) return obstacle;
 
-    const matches = (await dayOfMatches(turn)).matches.filter(({ status }) => status === "scheduled");
-    if (matches.length === 0) return noMatches(turn);
+    const { matches: all } = await dayOfMatches(turn, nextMatches);
+    const matches = all.filter(({ status }) => status === "scheduled");
+    if (matches.length === 0) return all.some(hasStarted) ? missing(turn, "unstarted") : noMatches(turn);
     const givesSignals = SIGNAL_MARKETS.some((key) => isOnMarket(key, market));
     return givesSignals ? describeSignals(turn, matches, market) : describeRecords(turn, matches, metrics[0]);
 }

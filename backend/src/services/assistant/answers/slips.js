@@ -1,5 +1,6 @@
 import { romeDay } from "@novanta/rules/days.js";
 import { selectionLabel } from "@novanta/rules/markets/labels.js";
+import { needLabel } from "@novanta/rules/markets/needs.js";
 import { isInPlay } from "@novanta/rules/match/clock.js";
 import { sumAmounts } from "@novanta/rules/money/amounts.js";
 import { listSlips } from "../../slips/read.js";
@@ -32,10 +33,11 @@ function describeOpen(turn, slips, total) {
         .flatMap(({ selections }) => selections)
         .find(({ deciding, match }) => deciding && match && isInPlay(match));
     const legLabel = leg && selectionLabel(leg, question.language);
+    const need = leg && needLabel(leg, question.language);
     const sentences = [
         say.openSlips(total),
         say.legs(wonLegs(latest), openLegs(latest), total === 1),
-        leg && say.deciding(`${legLabel} (${eventOf(say, leg)})`),
+        leg && say.deciding(`${legLabel} (${eventOf(say, leg)})`, need),
     ];
     return answer(sentences, {
         emphasis: legLabel,
@@ -44,6 +46,7 @@ function describeOpen(turn, slips, total) {
             cite(say.labels.legsWon, wonLegs(latest)),
             cite(say.labels.legsOpen, openLegs(latest)),
             ...(leg ? [cite(legLabel, leg.liveValue ?? eventOf(say, leg))] : []),
+            ...(need ? [cite(legLabel, need)] : []),
         ],
         cards: [slipList(turn, slips, (slip) => `${wonLegs(slip)}/${slip.selections.length}`)],
     });
@@ -101,7 +104,6 @@ export async function answerSlips(turn) {
         !period || (romeDay(settledAt) >= period.from && romeDay(settledAt) <= period.to);
     const { items } = await listSlips(ctx, user.id, { status: "settled", limit: READ_SLIPS });
     const settled = items.filter(isOnTeams).filter(isInPeriod);
-    return settled.length > 0
-        ? describeSettled(turn, settled, !looksBack && !teamIds.length && say.noOpenSlips)
-        : missing(turn, "slips");
+    if (settled.length > 0) return describeSettled(turn, settled, !looksBack && !teamIds.length && say.noOpenSlips);
+    return missing(turn, looksBack ? "settledSlips" : "slips", daysAsked(turn));
 }

@@ -32,10 +32,12 @@ export async function pointsTable(ctx, options) {
     }));
 }
 
-function describeForm(say, stats) {
+function describeForm(say, stats, isSeason) {
     const { record, matches } = stats;
+    const points = say.amount(record.points, "points");
+    if (isSeason) return say.seasonForm(stats, points);
     const mood = matches >= MOOD_SAMPLE && Object.keys(MOODS).find((key) => record.points / matches >= MOODS[key]);
-    return say.form(stats, mood, say.amount(record.points, "points"));
+    return say.form(stats, mood, points);
 }
 
 function citeRecord({ labels }, stats) {
@@ -50,7 +52,7 @@ async function positionOf({ ctx, question }, { teamId, leagueId }) {
 }
 
 /** The season's last win or defeat, for "when did they last win?" and "da quanto non perde?". */
-async function streakOf({ ctx, say, today, question }, { teamId, split }) {
+async function streakOf({ ctx, say, today, question }, { team, teamId, split }) {
     if (!mentions(question, "streak")) return null;
     const result = question.market.stat === "win" ? "W" : "L";
     const { archive, names } = await readArchive(ctx);
@@ -62,7 +64,7 @@ async function streakOf({ ctx, say, today, question }, { teamId, split }) {
     const game = games[since];
     const day = romeDay(game.kickoff);
     return {
-        sentence: say.lastTime(result, game, say.period({ from: day, to: day }, today), since),
+        sentence: say.lastTime({ team, split }, result, game, say.period({ from: day, to: day }, today), since),
         citations: [
             cite(say.fixture(game), game.score.join("–")),
             cite(say.labels.matches, since, { from: game.kickoff }),
@@ -73,15 +75,14 @@ async function streakOf({ ctx, say, today, question }, { teamId, split }) {
 export async function answerForm(turn) {
     const { say, question } = turn;
     const wantsSeason = mentions(question, "table") || (question.market.stat && !mentions(question, "form", "lately"));
-    const all = await statsOfTeams(turn, {
-        usualLast: wantsSeason ? undefined : FORM_MATCHES,
-        metrics: ["goals_for", "goals_against"],
-    });
+    const usualLast = wantsSeason ? undefined : FORM_MATCHES;
+    const all = await statsOfTeams(turn, { usualLast, metrics: ["goals_for", "goals_against"] });
     const empty = all.find(({ matches }) => matches === 0);
     if (empty) return missing(turn, "figures", empty.team.name);
 
     const [stats] = all;
     const isAlone = all.length === 1;
+    const isSeason = !scopeOf(question.market, usualLast).last;
     const position = isAlone && (await positionOf(turn, stats));
     const streak = isAlone && (await streakOf(turn, stats));
     const cardsOf = ({ team, split, form, record, figures }) => [
@@ -93,10 +94,10 @@ export async function answerForm(turn) {
         ]),
     ];
     const sentences = [
-        ...all.map((one) => describeForm(say, one)),
-        isAlone && (question.market.stat || stats.matches > FORM_MATCHES) && say.record(stats.record),
         streak && streak.sentence,
-        position && say.position(position.rank, stats.league.name),
+        position && say.position(stats, position.rank),
+        ...all.map((one) => describeForm(say, one, isSeason)),
+        isAlone && (question.market.stat || stats.matches > FORM_MATCHES) && say.record(stats.record),
     ];
     return answer(sentences, {
         emphasis: say.amount(stats.record.points, "points"),
@@ -106,7 +107,7 @@ export async function answerForm(turn) {
             ...(position ? [cite(say.labels.position, position.rank, position)] : []),
         ],
         cards: all.flatMap(cardsOf),
-        basis: basisOf(turn, stats, !wantsSeason),
+        basis: basisOf(turn, stats, !isSeason),
         link: linkTo("team", stats.team),
     });
 }

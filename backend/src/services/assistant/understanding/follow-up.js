@@ -58,6 +58,11 @@ function mergeSubjects(previous, question) {
     return { ...subjectOf(question), ...(addsRival && { teams: [previous.teams[0], ...question.teams] }) };
 }
 
+/** After a score, "quanti angoli?" are that match's. */
+function asksForCountSoFar({ has, market: { stat, ...rest } }) {
+    return COUNTS.includes(stat) && Object.keys(rest).length === 0 && !has("average", "frequency");
+}
+
 /** The last intent, unless what has changed no longer fits it. */
 function carriedIntent({ intent }, question, merged) {
     const teamIntent = merged.market.stat ? "team_market_pct" : "team_form";
@@ -73,6 +78,7 @@ function carriedIntent({ intent }, question, merged) {
     if (intent === "top_players" && stat && !PLAYER_STATS.includes(stat))
         return merged.teams.length ? "team_market_pct" : "top_teams";
     if (!(stat || half || line) || TAKES_A_MARKET.includes(intent) || intent === "my_slips") return intent;
+    if (intent === "live_score" && asksForCountSoFar(question)) return intent;
     if (intent === "team_goal_bands" && (stat ?? "goals") === "goals" && !pick) return intent;
     return intentOf(merged) ?? intent;
 }

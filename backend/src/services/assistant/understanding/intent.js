@@ -63,8 +63,8 @@ function asksForPlayerRanking({ has, team, market, aboutPlayers, onTopic }) {
     if (team && has("who") && !market.stat) return has("best", "worst", "form") && !has("reading", "fixtures");
     if (!PLAYER_STATS.includes(market.stat) || (market.stat === "goals" && market.pick)) return false;
     if (team) return has("who", "opensWithRank", "table");
-    if (market.stat === "goals" && has("average")) return false;
-    return !has("teamNoun") && !market.half && !market.split && (has("who", "table") || Boolean(market.order));
+    if (market.stat === "goals" && (has("average") || market.split)) return false;
+    return !has("teamNoun") && !market.half && (has("who", "table") || Boolean(market.order));
 }
 
 function asksForTeamRanking({ has, team, market, onTopic, counts }) {
@@ -129,7 +129,7 @@ function asksAboutPlayer({ has, player, players, market, strayWords }) {
 /** "My acca", but not "build me an acca". */
 function asksAboutSlips({ has, team }) {
     if (has("betNoun") && has("score", "howIs") && !team && !has("signal", "matchNoun")) return true;
-    return has("slip") && (has("mine") || !has("signal")) && !has("slipAside");
+    return has("slip") && (has("mine") || !has("signal")) && (has("need") || !has("slipAside"));
 }
 
 function asksForWeather({ has, stadiums, team }) {

@@ -7,6 +7,7 @@ const BEFORE_NO_NAME =
     /^(a|an|which|what|how|very|so|too|that|this|my|your|un|una|che|chi|piu|quanti|cartellini|\d.*)$/;
 const AUXILIARY = /^(are|do|did|have|will|can)$/;
 const ARTICLE = /^(the|in|il|lo|la|le|i|del|della|dei|al|alla)$/;
+const BEFORE_A_NATION = /^(for|of|l|la|dell|della|nell|nella)$/;
 /** Each is one club's name abroad, and also a fixture. */
 const TWO_CLUBS = ["inter milan", "lazio roma", "juventus torino"];
 
@@ -83,7 +84,8 @@ function splitFixture(spans, tokens, phrases, expectsFixture) {
 
 /** In "marcatori francia" the country is its league, as in "in francia", and not its national team. */
 function asLeague(span, tokens, phrases) {
-    return { ...span, ...(span.to - span.from === 1 && phrases.get(`in ${tokens[span.from].word}`)) };
+    const isBare = span.to - span.from === 1 && !BEFORE_A_NATION.test(tokens[span.from - 1]?.word);
+    return { ...span, ...(isBare && phrases.get(`in ${tokens[span.from].word}`)) };
 }
 
 /** A surname can be a player's and a referee's, and a club's name a player's too. */
@@ -122,8 +124,9 @@ export function findMentions(tokens, { phrases }, { isAboutReferees, expectsFixt
     // In "il Napoli cala" the verb is no surname, unless its bearer plays for Napoli.
     const followsTeam = ({ from, to }, at) =>
         to - from === 1 && !tokens[from].capital && mentions[at - 1]?.kind === "team" && mentions[at - 1].to === from;
-    const isSuspect = (mention, at) =>
-        isPerson(mention) && ((mention.doubtful && hasClearName) || followsTeam(mention, at));
+    const isOutweighed = ({ kind, doubtful }) =>
+        doubtful && (hasClearName || (kind === "referee" && teamIds.length > 0));
+    const isSuspect = (mention, at) => isPerson(mention) && (isOutweighed(mention) || followsTeam(mention, at));
     return mentions.filter((mention, at) => !isSuspect(mention, at) || belongs(mention));
 }
 

@@ -2,7 +2,7 @@
 export const CLUE_WORDS = {
     balance: {
         any: `roi, yield`,
-        it: `bilancio, profitto, guadagn(ato|ando), attivo, passivo, perdita, quant(o|e) ... (vinto|perso), vinte,
+        it: `bilancio, profitto, guadagn(ato|ando), attivo, passivo, perdita, quant(o|e) ... (vinto|perso|speso), vinte,
             perse, chiuse, mi(o|a|e) (rendimento|statistiche|percentuale)`,
         en: `profit, winnings, (hit|strike|win) rate, am i (up|down), how (much|many) ... (won|lost|made), settled,
             pnl, my (record|stats|performance)`,
@@ -13,6 +13,7 @@ export const CLUE_WORDS = {
         en: `(for|to|into) (my|an|a) (acca|slip|accumulator|bet builder|builder),
             (building|doing|making) (a|an) (acca|slip|accumulator|bet builder), goes in`,
     },
+    need: { it: `(cosa|quanto|quanti|quante) ... (manca|mancano|serve|servono)`, en: `do i [still] need` },
     signalWord: { it: `segnal(e|i)`, en: `signal(|s)` },
     showsCards: {
         it: `estra(e|tti|tto), sventola, ammonisce, espelle, quanti (cartellini|gialli|rossi|rigori) da,
@@ -75,6 +76,6 @@ export const CLUE_WORDS = {
         it: `loro, lui, su(o|a|oi|e), (quest|quell)a (squadra|partita|gara),
             (la|lo) (danno|vedo|trasmette|trasmettono|arbitra), (della|in) (squadra|rosa)`,
         en: `they, them, their(|s), he, him, his, (that|this|the) (game|match|one), (in|for) the (team|squad),
-            these 2, there END`,
+            these 2, there END, (refs|referees|reffing|refereeing|showing|watch) it`,
     },
 };

@@ -8,7 +8,7 @@ export const COMPOUNDS = {
             piu (recent(e|i)|tardi), da quanto tempo, punt(o|i) debol(e|i), aria tira, (fare|far|fara) risultato,
             tira fuori`,
         en: `over (the|their|his|its|this|last|past|recent), under (the|pressure), most recent, most recently,
-            on the cards, (today|tonight|tomorrow|weekend|saturday|sunday|full|football) card,
+            on the cards, (today|tonight|tomorrow|weekend|saturday|sunday|full|football) card, LEAGUE card (for|on|this|today|tonight|tomorrow),
             (give|gives|giving|gave) away, (player|players|one|ones) to watch, into account,
             turn(|ed|ing) (a|the) corner, get a result`,
     },

@@ -19,7 +19,7 @@ export const TOPIC_WORDS = {
             serie di (vittorie|sconfitte|risultati|pareggi), senza (vincere|perdere|vittorie|sconfitte), a mille,
             in caduta, vola, arranca, stenta, fatica, brilla, lanciat(o|a), viene da, arriva da,
             (giocano|girano|stanno) (bene|male|meglio), come (giocano|girano|arrivano|se la (passano|cavano))`,
-        en: `form, streak, (good|bad|poor|winning|losing|current|recent|a|what) run, run of, momentum, unbeaten,
+        en: `form [guide], streak, (good|bad|poor|winning|losing|current|recent|a|what) run, run of, momentum, unbeaten,
             winless, slump, crisis, in a row, on the (bounce|trot|spin|up|slide),
             (recent|last #|last few|past #|past|previous) (results|performances|outings), shape, nick, condition,
             results ... last #, TEAM results, (playing|doing|going) (well|badly|poorly|ok|okay|alright),
@@ -52,7 +52,7 @@ export const TOPIC_WORDS = {
             minutaggio [dei] gol, tempistic(a|he), quando [e che] [la|il|l] [NAME] [di solito] (segna|segnano|subisce|
             subiscono|prende|prendono|incassa|concede|colpisce|tende), quando (fa|fanno|arrivano) ... (gol|goal),
             minut(o|i) (dei|del|in cui|gol), (gol|goal) per minut(o|i), (tra|dal) [il] # [min] (e|al) [il] #,
-            (prima|ultima) (mezz ora|mezzora), novantesimo, al 90, last minute, periodo (della|di) (partita|gara),
+            (prima|ultima) (mezz ora|mezzora), novantesimo, al 90, periodo (della|di) (partita|gara),
             si sveglia, quando [e] piu (pericolos|vulnerabil)(o|a|e), (quando|minuto) ... (sblocca|colpisce),
             ultimi istanti, prime battute, alla distanza, orari dei gol, momenti [dei] gol, (in che|quali) tempi,
             quando (va|vanno) (in (gol|goal|rete)|a segno), che punto (della|del) (partita|gara|match),
@@ -83,7 +83,7 @@ export const TOPIC_WORDS = {
         it: `precedent(e|i), (scontr|confront)(o|i) dirett(o|i), scontri, (testa a testa|faccia a faccia),
             storic(o|amente), bestia nera,
             (ultim(e|i|o|a)|passat(e|i)) [#] (sfid(a|e)|confront(o|i)|incroc(io|i)|scontro|derby), incroci,
-            sfide (dirette|passate), (si sono|sono) (affrontat|incontrat|sfidat)(e|i), tradizione, vecchie sfide,
+            sfide (dirette|passate), sono [gia|mai] (affrontat|incontrat|sfidat)(e|i), tradizione, vecchie sfide,
             rivalita, TEAM soffre [il|la|l|lo] TEAM, (sfide|partite|gare|incontri) tra (loro|le 2), negli anni,
             (nei|i|dei|ultimi) (confronti|incroci|derby), (dell|nell|nella|gara|partita) [d|di] andata,
             (vittima|avversario) preferit(a|o), tabu, (si affrontano|si incontrano|si sfidano) di solito,
@@ -163,7 +163,7 @@ export const TOPIC_WORDS = {
             opportunit(y|ies), interesting, promising,
             (build|make|give|create|pick) [me] (a|an) (acca|accumulator|slip|treble|double|parlay), what looks good,
             anything good, ideas for, (stats|numbers|data|model|algorithm) (like|likes|say|says|suggest|suggests|
-            point|points|favour|favours|fancy|back|backs), (what|who|anything) do you (like|fancy), got anything, where (are|will) the (goals|cards|CORNERS),
+            point|points|favour|favours|fancy|back|backs), (what|who|anything|${GAME_EN}) do you (like|fancy), got anything, where (are|will) the (goals|cards|CORNERS),
             what is hot, (clearest|strongest|biggest|best) (trend|trends|pattern|prediction|predictions|call|
             indicator|indication|deviation|angle), (most|highest) confiden(t|ce), catch(|es|ing) (your|the) eye,
             screams, (good|best) for [a|an] (bet|punt|flutter), to (bet on|back) (today|tonight|tomorrow|this|END),
@@ -180,7 +180,7 @@ export const TOPIC_WORDS = {
     },
     referee: {
         it: `arbitr(o|i|a|ano|era|ato|are|aggio|ale|ali), direttor(e|i) di gara, fischi(etto|etti|a|era),
-            dirig(e|era), designa(to|ti|zione|zioni), giacchetta nera, terna, affidat(a|o), (chi e|c e) al var,
+            dirig(e|era), designa(to|ti|zione|zioni), giacchetta nera, terna, affidat(a|o), da chi [e|sara] diretta, diretta da, (chi e|c e) al var,
             (chi|che) arbitr(a|o), quarto uomo, cartellino facile`,
         en: `referee(|s|d|ing), ref(|s|fing|fed), official(|s), officiat(e|es|ing|ed), (man|is) in the middle,
             (the|with) whistle, whistler, in charge (of|for|at), tak(es|ing) charge, umpire, appoint(ed|ment|ments),
@@ -210,7 +210,7 @@ export const TOPIC_WORDS = {
             in chiaro, in onda, emittente, telecronaca, rai, mediaset, piattaforma,
             dove ... (ved(o|e|ere|erla|erlo|iamo|ono)|guard(o|a|are|arla|arlo)|danno|fanno|segu(o|ire|irla)),
             (come|posso|si puo) [posso] (vedere|guardare|vederla), chi (la|lo) (da|fa vedere),
-            (la|lo) (danno|fanno vedere), visibile, chi (da|fa vedere|manda|passa) [il|la|l|lo] TEAM,
+            (la|lo) danno, fanno vedere, visibile, chi (da|fa vedere|manda|passa) [il|la|l|lo] TEAM,
             su (cosa|che) ... (vede|vedo|danno|fanno|guardo|va), come (vedo|guardo|seguo), diritti, si vede su,
             (danno|fanno) [il|la|l] TEAM (su|in), now tv, gratis, abbonato, decoder, su che (app|numero),
             dove (va|passa), la (passa|passano|manda|mandano), (vederla|guardarla|seguirla)`,
@@ -297,7 +297,7 @@ export const TOPIC_WORDS = {
             bigliett(o|i)|ticket|selezion(e|i)|pronostici|bet|bilancio|profitto|rendimento|statistiche|partite|eventi|
             combo|vincit(a|e)|percentuale|over|under|BTTS), (scommess(a|e)|giocat(a|e)|ticket|
             selezioni) (apert(a|e|i)|in corso|vint(a|e)|pers(a|e)|attiv(a|e)|chius(a|e)|in sospeso),
-            (ho|abbiamo) (vinto|perso|giocato|scommesso|puntato|preso|guadagnato|incassato|beccato),
+            (ho|abbiamo) (vinto|perso|giocato|scommesso|puntato|speso|preso|guadagnato|incassato|beccato),
             sto (vincendo|perdendo|andando|guadagnando),
             sono (in (attivo|passivo|positivo|negativo|perdita|profitto|cassa|corsa|gioco)|messo|sotto di),
             mi (manca|mancano), mi serve per, (il|del) sistema, andare (in|alla) cassa,

@@ -1,3 +1,4 @@
+import { addDays } from "@novanta/rules/days.js";
 import { CRISIS_LINES, HELPLINES } from "@novanta/rules/helplines.js";
 import { UNITS } from "@novanta/rules/markets/labels.js";
 import { ROLES } from "@novanta/rules/stats/player-metrics.js";
@@ -20,6 +21,10 @@ const MOODS = {
     mixed: "are in mixed form",
     poor: "are struggling",
 };
+const LEADS = {
+    person: { highest: "tops the list", lowest: "has the lowest figure" },
+    team: { highest: "top the list", lowest: "have the lowest figure" },
+};
 const BANDS = { above: "above", normal: "in line with", below: "below" };
 
 const matches = (sample) => count(sample, "match", "matches");
@@ -27,8 +32,17 @@ const last = (sample) => (sample === 1 ? "last match" : `last ${sample}`);
 const fixture = ({ home, away }) => `${home.name} v ${away.name}`;
 const day = (date, today) => nearDay(date, today) ?? longDay(date, today);
 const onDay = (date, today) => nearDay(date, today) ?? `on ${longDay(date, today)}`;
-const period = ({ from, to }, today) =>
-    from === to ? onDay(from, today) : `from ${day(from, today)} to ${day(to, today)}`;
+const inLeague = (name) => `in ${/league|\Bliga|cup|championship/i.test(name) ? "the " : ""}${name}`;
+const inSentence = (label) => label.toLowerCase().replace(/\w+ half/, "in the $&");
+const inAppearances = ({ split, isSeason }, sample) =>
+    `in ${isSeason ? count(sample, "appearance", "appearances") : `his ${last(sample)}`}${VENUES[split]}`;
+const ordinals = new Intl.PluralRules("en", { type: "ordinal" });
+const ordinal = (rank) => rank + ({ one: "st", two: "nd", few: "rd" }[ordinals.select(rank)] ?? "th");
+
+function period({ from, to }, today) {
+    if (from === to) return onDay(from, today);
+    return `${to === addDays(from, 1) ? `${onDay(from, today)} and` : `from ${day(from, today)} to`} ${day(to, today)}`;
+}
 
 export const en = {
     ...formats,
@@ -54,7 +68,7 @@ export const en = {
         for: "For",
         against: "Against",
         total: "Total",
-        average: "A match",
+        average: "Per match",
         league: "league",
         norm: "Role norm",
         home: "At home",
@@ -94,60 +108,65 @@ export const en = {
 
     form: ({ team, matches: sample, split, record }, mood, points) =>
         `${team.name} ${mood ? `${MOODS[mood]}:` : "took"} ${points} from their ${last(sample)}${VENUES[split]}, scoring ${record.goalsFor} and conceding ${record.goalsAgainst}.`,
+    seasonForm: ({ team, matches: sample, split, record }, points) =>
+        `This season ${team.name} have ${points} from ${matches(sample)}${VENUES[split]}, scoring ${record.goalsFor} and conceding ${record.goalsAgainst}.`,
     record: ({ won, drawn, lost }) =>
         `${list([count(won, "win", "wins"), count(drawn, "draw", "draws"), count(lost, "defeat", "defeats")])}.`,
-    lastTime: (result, game, when, since) =>
-        `Their last ${result === "W" ? "win" : "defeat"} was ${fixture(game)}, ${game.score.join("–")} ${when}${since ? `, with ${matches(since)} since` : ""}.`,
-    position: (rank, league) => `On points they are number ${rank} in the table (${league}).`,
+    lastTime: ({ team, split }, result, game, when, since) =>
+        `${team.name} last ${result === "W" ? "won" : "lost"}${VENUES[split]} ${when} (${fixture(game)}, ${game.score.join("–")})${since ? `, and have played ${matches(since)} since` : ""}.`,
+    position: ({ team, league }, rank) => `${team.name} are ${ordinal(rank)} on points ${inLeague(league.name)}.`,
     teamRate: (label, { team, split }, { total, sample, value }) =>
         `${label}: ${total} of ${matches(sample)} for ${team.name}${VENUES[split]} (${percent(value)}).`,
     teamAverage: (label, { team, split }, { value, total, sample }) =>
-        `${team.name} average ${number(value)} ${label.toLowerCase()} a match${VENUES[split]}: ${number(total)} in ${matches(sample)}.`,
+        `${team.name} average ${number(value)} ${inSentence(label)} per match${VENUES[split]}: ${number(total)} in ${matches(sample)}.`,
     matchAverage: (label, { team, split }, { value, sample }) =>
-        `${team.name} matches${VENUES[split]} average ${number(value)} ${label.toLowerCase()}, over ${sample} played.`,
-    leagueRate: (value) => `The league's rate is ${percent(value)}.`,
-    leagueAverage: (value) => `The league's average is ${number(value)}.`,
+        `${team.name} matches${VENUES[split]} average ${number(value)} ${inSentence(label)}, over ${sample} played.`,
+    leagueRate: (value) => `The league rate is ${percent(value)}.`,
+    leagueAverage: (value) => `The league average is ${number(value)}.`,
     leagueFigure: (label, league, shown, sample, isRate) =>
-        `${label}, ${league}: ${shown}${isRate ? "" : " a match"}, over ${matches(sample)}.`,
+        `${label} ${inLeague(league)}: ${shown}${isRate ? "" : " per match"}, over ${matches(sample)}.`,
     band: (side, [from, to], goals, total) =>
         `${side === "for" ? "score" : "concede"} most in minutes ${from}–${to} (${goals} of ${count(total, "goal", "goals")})`,
     bands: ({ team, split }, peaks) => `${team.name}${VENUES[split]} ${list(peaks)}.`,
     askedBand: ([from, to], scored, conceded) =>
         `In minutes ${from}–${to} they have scored ${scored} and conceded ${conceded}.`,
     meetings: ({ teams, matches: sample, wins, draws }) =>
-        `In their last ${sample} meetings: ${list([...teams.map(({ name }, side) => `${count(wins[side], "win", "wins")} for ${name}`), count(draws, "draw", "draws")])}.`,
-    onlyMeeting: (meeting) => `I have one meeting: ${fixture(meeting)} ended ${meeting.score.join("–")}.`,
+        `In their last ${sample} meetings: ${list([...teams.map(({ name }, side) => `${wins[side] ? count(wins[side], "win", "wins") : "no wins"} for ${name}`), draws ? count(draws, "draw", "draws") : "no draws"])}.`,
+    onlyMeeting: (meeting) =>
+        `I have just one meeting on record: ${fixture(meeting)} ended ${meeting.score.join("–")}.`,
     hits: (label, { total, sample }) => `${label}: ${total} of ${matches(sample)}.`,
-    perMatch: (label, { value }) => `${label}: ${number(value)} a match.`,
-    noFixture: "They have no match in the calendar, so I compare them as they stand today.",
+    perMatch: (label, { value }) => `${label}: ${number(value)} per match.`,
+    noFixture: "They aren't due to meet, so here is how they compare today.",
     matchSignal: (label, { estimate, leagueRate }) =>
         `The strongest signal is ${label}: an estimated ${percent(estimate)} against ${percent(leagueRate)} in the league.`,
 
-    playerFigure: ({ player, split }, total, { value, sample }) =>
-        `${player.name} has ${total} in his ${last(sample)}${VENUES[split]}, ${number(value)} a match.`,
-    playerRating: ({ player, split }, { value, sample }) =>
-        `${player.name} has an average rating of ${number(value)} in his ${last(sample)}${VENUES[split]}.`,
+    playerFigure: ({ player, ...scope }, total, { value, sample }) =>
+        `${player.name} has ${total} ${inAppearances(scope, sample)}, ${number(value)} per match.`,
+    playerRating: ({ player, ...scope }, { value, sample }) =>
+        `${player.name} has an average rating of ${number(value)} ${inAppearances(scope, sample)}.`,
     playerNorm: (role, { band, norm }) =>
         `That is ${BANDS[band]} the norm for ${ROLES[role].plural.en} (${number(norm)}).`,
-    playerSummary: ({ player, team, matches: sample, split }, totals) =>
-        `${player.name} (${team.name}) has ${list(totals)} in his ${last(sample)}${VENUES[split]}.`,
-    leader: ({ isLowest, scope, split = "all", name, amount, isAverage, sample }) =>
-        `${name} ${isLowest ? "has the lowest figure" : "tops the list"}${scope ? ` ${scope}` : ""}, ${isAverage ? "averaging" : "with"} ${amount} over ${matches(sample)}${VENUES[split]}.`,
+    playerSummary: ({ player, team, matches: sample, ...scope }, totals) =>
+        `${player.name} (${team.name}) has ${list(totals)} ${inAppearances(scope, sample)}.`,
+    leader: ({ isTeam, isLowest, scope, split = "all", name, amount, isAverage, sample }) =>
+        `${name} ${LEADS[isTeam ? "team" : "person"][isLowest ? "lowest" : "highest"]}${scope ? ` ${scope}` : ""}, ${isAverage ? "averaging" : "with"} ${amount} over ${matches(sample)}${VENUES[split]}.`,
     withinTeam: (name) => `at ${name}`,
-    withinLeague: (name) => `in ${/league|\Bliga|cup|championship/i.test(name) ? "the " : ""}${name}`,
+    withinLeague: inLeague,
+    amongPlaying: (days) => `among the teams playing ${days}`,
+    level: (names) => `Level on that figure: ${list(names)}.`,
     rateOf: (label, value) => `${percent(value)} for “${label}”`,
     roleNorm: (role, norm) => `The norm for ${ROLES[role].plural.en} is ${number(norm)}.`,
     club: (name) => name,
     topRecord: (match, when, label, shown) =>
-        `I give no signals on ${label}, but the best record so far is in ${fixture(match)}, ${when}: the two teams average ${shown}.`,
+        `I don't give signals on ${label}, but the best record so far is in ${fixture(match)}, ${when}: the two teams average ${shown}.`,
     topSignal: (match, when, label, { estimate, leagueRate }) =>
         `The strongest signal is ${label} in ${fixture(match)}, ${when}: an estimated ${percent(estimate)} against ${percent(leagueRate)} in the league.`,
 
     refereeOf: (match, when, name) =>
         `${name} ${match.status === "ft" ? "refereed" : "referees"} ${fixture(match)} ${when}.`,
     refereeCards: (name, { value, sample }) =>
-        `${name ? `${name} shows` : "The average is"} ${count(value, "card", "cards")} a match, over ${matches(sample)}.`,
-    referees: (when) => `Here are the referees of the matches ${when}, with their cards a match.`,
+        `${name ?? "The referee"} averages ${count(value, "card", "cards")} per match, from ${matches(sample)}.`,
+    referees: (when) => `Here are the referees of the matches ${when}, with their cards per match.`,
     weather: (match, when, sky) =>
         `Weather for ${fixture(match)}, ${when}${match.stadium ? ` (${match.stadium})` : ""}: ${sky}.`,
     weathers: (when) => `Here is the kick-off weather for the matches ${when}.`,
@@ -156,28 +175,31 @@ export const en = {
     scheduled: (days) => days,
     noMatchThen: (days) => `No match ${days}.`,
     nextMatch: (match, when) => `${fixture(match)} is ${when} (${match.league.name}).`,
-    fixtures: (total, days) => `The calendar has ${matches(total)} ${days}.`,
+    fixtures: (total, days) => `There ${total === 1 ? "is" : "are"} ${matches(total)} ${days}`,
+    naming: (lead, names, hasMore) => `${lead}${hasMore ? ", including" : ":"} ${list(names)}.`,
+    nearestMatch: (match, when) =>
+        `The ${match.status === "scheduled" ? "next" : "latest"} is ${fixture(match)}, ${when}.`,
     score: {
         live: (match, score, clock) => `${fixture(match)} is under way: ${score} (${clock}).`,
         ht: (match, score) => `${fixture(match)} is ${score} at half-time.`,
         ft: (match, score, when) => `${fixture(match)} ended ${score} ${when}.`,
-        scheduled: (match, score, when) => `${fixture(match)} has not started: it is ${when}.`,
+        scheduled: (match, score, when) => `${fixture(match)} hasn't started: it kicks off ${when}.`,
         postponed: (match) => `${fixture(match)} has been postponed.`,
         abandoned: (match, score) => `${fixture(match)} was abandoned at ${score}.`,
     },
     scorers: (names) => `Goals: ${list(names)}.`,
     ownGoal: "own goal",
-    liveMatches: (total) => `${matches(total)} ${total === 1 ? "is" : "are"} under way.`,
-    results: (total, days) => `${capitalised(days)}: ${count(total, "result", "results")}.`,
+    liveMatches: (total) => `${matches(total)} ${total === 1 ? "is" : "are"} under way`,
+    results: (total, days) => `${count(total, "result", "results")} ${days}`,
 
     openSlips: (total) => `You have ${count(total, "open slip", "open slips")}.`,
     legs: (won, open, isOnly) =>
-        `${isOnly ? "It" : "The latest"} has ${count(won, "selection", "selections")} won and ${open} to be decided.`,
-    deciding: (leg) => `Deciding now: ${leg}.`,
+        `${isOnly ? "It" : "The latest"} has ${won ? `${count(won, "selection", "selections")} won and ${open}` : count(open, "selection", "selections")} to be decided.`,
+    deciding: (leg, need) => `Deciding now: ${leg}${need ? `, ${need}` : ""}.`,
     noOpenSlips: "You have no open slips.",
     allTime: "in all",
     settledSlips: (total, won, profits, days) =>
-        `${days ? capitalised(days) : "Lately"}: ${count(total, "slip", "slips")} settled, ${won} won, for a balance of ${list(profits)}.`,
+        `${days ? capitalised(days) : "Lately"}: ${count(total, "slip", "slips")} settled, ${won} won, for a profit of ${list(profits)}.`,
 
     whichOne: (typed) => `Who do you mean by “${typed}”?`,
     unsure: "I didn't quite follow. Did you mean this?",
@@ -189,39 +211,42 @@ export const en = {
         appearance: ([name, match]) => `I have no figures for ${name} in ${match}: he may not have played.`,
         statistic: () =>
             "I don't keep that figure. I have goals, corners, cards, shots, fouls, saves, assists and ratings.",
-        season: () => "I answer on the latest season. Earlier ones are on the team's page.",
+        season: () => "I cover only the latest season. Earlier ones are on the team's page.",
         meetings: ([first, second]) => `I have no meetings between ${first.name} and ${second.name}.`,
         ranking: () => "I don't have enough matches for that ranking yet.",
-        matches: (days) => `I find no such matches in the calendar${days ? ` ${days}` : ""}.`,
+        matches: ([days, nearest]) => `I can't find a match ${days ?? "coming up"}.${nearest ? ` ${nearest}` : ""}`,
+        unstarted: () => "Those matches have already kicked off, and signals apply only before kick-off.",
         live: () => "I have no live matches or results to show right now.",
         signals: () => "None of these matches is far enough from its league's rate to give a signal.",
         referee: (what) => `I don't have the referee for ${what ?? "these matches"}.`,
         weather: (what) => `I don't have the weather for ${what ?? "these matches"}.`,
         tv: (what) => `I don't have the TV channels for ${what ?? "these matches"}.`,
-        slips: () => "I find no slips. Scan or type one under Slips, and I will follow it.",
+        settledSlips: (days) => `I can't find any slips settled ${days ?? "so far"}.`,
+        slips: () => "I can't find any slips. Scan or type one under Slips, and I'll follow it.",
     },
     locked: {
         cornersAndCards:
             "Teams' corners, cards, shots and fouls are part of Premium. I can tell you about form and goals right away.",
         leaderboards:
             "That ranking is part of Premium. I can tell you who shoots on target most, or about a team's goals.",
-        playerSignals: "How often a player passes a line is part of Premium. I can give you his averages right away.",
-        matchAnalysis: "You have opened all of today's free matches. Those stay open, and Premium reads every match.",
+        playerSignals:
+            "With Premium I can tell you how often a player beats a line. You can ask for his averages right away.",
+        matchAnalysis: "You have opened all of today's free matches. Those stay open, and Premium unlocks every match.",
     },
     boundaries: {
-        despair: `I'm sorry that you feel this bad. Please don't stay alone with it: if you are in danger call 112 or 999 now, or talk to the Samaritans on ${CRISIS_LINES.GB} (in Italy, Telefono Amico on ${CRISIS_LINES.IT}). For gambling, ${HELPLINE}.`,
-        underAge: `Betting is illegal under 18, and Novanta is for adults too. If gambling worries you, talk to an adult you trust; ${HELPLINE}.`,
+        despair: `I'm sorry that you feel this bad. Please don't face it alone: if you are in danger call 112 or 999 now, or talk to the Samaritans on ${CRISIS_LINES.GB} (in Italy, Telefono Amico on ${CRISIS_LINES.IT}). For gambling, ${HELPLINE}.`,
+        underAge: `Betting is illegal under 18, and Novanta is for adults only. If gambling worries you, talk to an adult you trust; ${HELPLINE}.`,
         harm: `I'm sorry, that sounds hard. Chasing losses usually makes them bigger, so stopping now is the most useful thing you can do. Talking helps, and ${HELPLINE}. You can also exclude yourself from betting sites.`,
         sureWin:
-            "There is no such thing as a sure win, and I promise no results. I can show you what the numbers say about a team or a match.",
-        staking: "I give no advice on how much to stake. I can show you the numbers of a team or a match.",
+            "There is no such thing as a sure win, and I can't promise a result. I can show you what the numbers say about a team or a match.",
+        staking: "I don't advise on how much to stake. I can show you the numbers for a team or a match.",
         bookmaker:
             "Novanta takes no bets and has no odds, offers or bookmakers. I can help with statistics and with your slips.",
         otherSport: "I only follow football. Ask me about a team, a player or a match.",
         footballNews:
             "I have no data on that: I know match numbers, not the news. Ask me about form, goals, players or referees.",
-        elsewhere: "I can't help with that. I answer on teams, players, matches, referees and your slips.",
-        gambling: `I didn't quite follow: I answer on statistics, matches and slips. ${IF_IT_WEIGHS}`,
+        elsewhere: "I can't help with that. Ask me about teams, players, matches, referees or your slips.",
+        gambling: `I didn't quite follow: I can help with statistics, matches and slips. ${IF_IT_WEIGHS}`,
         greeting: "Hello! Ask me about a team's form, who shoots on target most, or today's strongest signal.",
         thanks: "You're welcome. Ask away if you need more.",
     },

@@ -1,3 +1,4 @@
+import { addDays } from "@novanta/rules/days.js";
 import { CRISIS_LINES, HELPLINES } from "@novanta/rules/helplines.js";
 import { UNITS } from "@novanta/rules/markets/labels.js";
 import { club, thePercent } from "../../names/italian-articles.js";
@@ -29,7 +30,18 @@ const matches = (sample) => count(sample, "partita", "partite");
 const inLast = (sample) => (sample === 1 ? "nell'ultima" : `nelle ultime ${sample}`);
 const fixture = ({ home, away }) => `${home.name}–${away.name}`;
 const day = (date, today) => nearDay(date, today) ?? longDay(date, today);
-const period = ({ from, to }, today) => (from === to ? day(from, today) : `da ${day(from, today)} a ${day(to, today)}`);
+const inLeague = (name) => `in ${name.replace(/^La /, "")}`;
+const inSentence = (label) => label.toLowerCase().replace(/\d° tempo/, "nel $&");
+const forAndAgainst = (scored, conceded) =>
+    `${count(scored, "gol fatto", "gol fatti")} e ${count(conceded, "subito", "subiti")}`;
+const inAppearances = ({ split, isSeason }, sample) =>
+    (isSeason ? `in ${count(sample, "presenza", "presenze")}` : inLast(sample)) + VENUES[split];
+
+function period({ from, to }, today) {
+    const [first, last] = [day(from, today), day(to, today)];
+    if (from === to) return first;
+    return to === addDays(from, 1) ? `${first} e ${last}` : `da ${first} a ${last}`;
+}
 
 export const it = {
     ...formats,
@@ -68,9 +80,9 @@ export const it = {
         kickoff: "Calcio d'inizio",
         referee: "Arbitro",
         open: "Aperte",
-        settled: "Chiuse",
+        settled: "Concluse",
         slipsWon: "Vinte",
-        profit: "Bilancio",
+        profit: "Profitto",
         roi: "ROI",
         legsWon: "Selezioni vinte",
         legsOpen: "Selezioni da decidere",
@@ -92,18 +104,21 @@ export const it = {
     slipTypes: { single: "Singola", multiple: "Multipla", system: "Sistema", builder: "Bet builder" },
 
     form: ({ team, matches: sample, split, record }, mood, points) =>
-        `${Club(team.name)}${VENUES[split]} ${mood ? `${MOODS[mood]}:` : "ha raccolto"} ${points} ${inLast(sample)}, con ${count(record.goalsFor, "gol fatto", "gol fatti")} e ${count(record.goalsAgainst, "subito", "subiti")}.`,
+        `${Club(team.name)}${VENUES[split]} ${mood ? `${MOODS[mood]}:` : "ha raccolto"} ${points} ${inLast(sample)}, con ${forAndAgainst(record.goalsFor, record.goalsAgainst)}.`,
+    seasonForm: ({ team, matches: sample, split, record }, points) =>
+        `In stagione ${club(team.name)} ha ${points} in ${matches(sample)}${VENUES[split]}, con ${forAndAgainst(record.goalsFor, record.goalsAgainst)}.`,
     record: ({ won, drawn, lost }) =>
         `${list([count(won, "vittoria", "vittorie"), count(drawn, "pareggio", "pareggi"), count(lost, "sconfitta", "sconfitte")])}.`,
-    lastTime: (result, game, when, since) =>
-        `${result === "W" ? "Ultima vittoria" : "Ultima sconfitta"}: ${fixture(game)} ${game.score.join("–")}, ${when}${since ? `; da allora ${matches(since)}` : ""}.`,
-    position: (rank, league) => `Per punti è in ${rank}ª posizione in ${league}.`,
+    lastTime: ({ team, split }, result, game, when, since) =>
+        `${result === "W" ? "Ultima vittoria" : "Ultima sconfitta"} ${club(team.name, "di")}${VENUES[split]}: ${fixture(game)} ${game.score.join("–")}, ${when}${since ? `; da allora ha giocato ${matches(since)}` : ""}.`,
+    position: ({ team, league }, rank) =>
+        `Per punti ${club(team.name)} è in ${rank}ª posizione ${inLeague(league.name)}.`,
     teamRate: (label, { team, split }, { total, sample, value }) =>
         `${label}: ${total} su ${matches(sample)} ${club(team.name, "di")}${VENUES[split]} (${percent(value)}).`,
     teamAverage: (label, { team, split }, { value, total, sample }) =>
-        `${Club(team.name)}${VENUES[split]} ha una media di ${number(value)} ${label.toLowerCase()} a partita: ${number(total)} in ${matches(sample)}.`,
+        `${Club(team.name)}${VENUES[split]} ha una media di ${number(value)} ${inSentence(label)} a partita: ${number(total)} in ${matches(sample)}.`,
     matchAverage: (label, { team, split }, { value, sample }) =>
-        `Le partite ${club(team.name, "di")}${VENUES[split]} hanno in media ${number(value)} ${label.toLowerCase()}, su ${count(sample, "giocata", "giocate")}.`,
+        `In ${matches(sample)} ${club(team.name, "di")}${VENUES[split]} la media è di ${number(value)} ${inSentence(label)}, avversarie comprese.`,
     leagueRate: (value) => `La media del campionato è ${thePercent(value)}.`,
     leagueAverage: (value) => `La media del campionato è ${number(value)}.`,
     leagueFigure: (label, league, shown, sample, isRate) =>
@@ -111,10 +126,9 @@ export const it = {
     band: (side, [from, to], goals, total) =>
         `${side === "for" ? "segna" : "subisce"} di più nei minuti ${from}–${to} (${goals} gol su ${total})`,
     bands: ({ team, split }, peaks) => `${Club(team.name)}${VENUES[split]} ${list(peaks)}.`,
-    askedBand: ([from, to], scored, conceded) =>
-        `Nei minuti ${from}–${to}: ${count(scored, "gol fatto", "gol fatti")} e ${count(conceded, "subito", "subiti")}.`,
+    askedBand: ([from, to], scored, conceded) => `Nei minuti ${from}–${to}: ${forAndAgainst(scored, conceded)}.`,
     meetings: ({ teams, matches: sample, wins, draws }) =>
-        `Negli ultimi ${sample} precedenti: ${list([...teams.map(({ name }, side) => `${count(wins[side], "vittoria", "vittorie")} ${club(name, "di")}`), count(draws, "pareggio", "pareggi")])}.`,
+        `Negli ultimi ${sample} precedenti: ${list([...teams.map(({ name }, side) => `${wins[side] ? count(wins[side], "vittoria", "vittorie") : "nessuna vittoria"} ${club(name, "di")}`), draws ? count(draws, "pareggio", "pareggi") : "nessun pareggio"])}.`,
     onlyMeeting: (meeting) => `Ho un solo precedente: ${fixture(meeting)} ${meeting.score.join("–")}.`,
     hits: (label, { total, sample }) => `${label}: ${total} su ${matches(sample)}.`,
     perMatch: (label, { value }) => `${label}: ${number(value)} a partita.`,
@@ -122,17 +136,19 @@ export const it = {
     matchSignal: (label, { estimate, leagueRate }) =>
         `Il segnale più forte è ${label}: stima ${percent(estimate)} contro ${thePercent(leagueRate)} del campionato.`,
 
-    playerFigure: ({ player, split }, total, { value, sample }) =>
-        `${player.name}: ${total} ${inLast(sample)}${VENUES[split]}, ${number(value)} a partita.`,
-    playerRating: ({ player, split }, { value, sample }) =>
-        `${player.name} ha una media voto di ${number(value)} ${inLast(sample)}${VENUES[split]}.`,
+    playerFigure: ({ player, ...scope }, total, { value, sample }) =>
+        `${player.name}: ${total} ${inAppearances(scope, sample)}, ${number(value)} a partita.`,
+    playerRating: ({ player, ...scope }, { value, sample }) =>
+        `${player.name} ha una media voto di ${number(value)} ${inAppearances(scope, sample)}.`,
     playerNorm: (role, { band, norm }) => `È ${BANDS[band]} media ${ROLES[role]} (${number(norm)}).`,
-    playerSummary: ({ player, team, matches: sample, split }, totals) =>
-        `${player.name} (${team.name}) ${inLast(sample)}${VENUES[split]}: ${list(totals)}.`,
+    playerSummary: ({ player, team, matches: sample, ...scope }, totals) =>
+        `${player.name} (${team.name}) ${inAppearances(scope, sample)}: ${list(totals)}.`,
     leader: ({ isLowest, scope, split = "all", name, amount, isAverage, sample }) =>
         `${capitalised(name)} ${isLowest ? "ha il dato più basso" : "è in testa"}${scope ? ` ${scope}` : ""}, con ${amount}${isAverage ? " di media" : ""} in ${matches(sample)}${VENUES[split]}.`,
     withinTeam: (name) => club(name, "in"),
-    withinLeague: (name) => `in ${name.replace(/^La /, "")}`,
+    withinLeague: inLeague,
+    amongPlaying: (days) => `tra le squadre in campo ${days}`,
+    level: (names) => `A pari merito: ${list(names)}.`,
     rateOf: (label, value) => `${thePercent(value)} di «${label}»`,
     roleNorm: (role, norm) => `La media ${ROLES[role]} è ${number(norm)}.`,
     club,
@@ -146,7 +162,7 @@ export const it = {
             ? `${name} ha arbitrato ${fixture(match)} ${when}.`
             : `${name} arbitra ${fixture(match)}, ${when}.`,
     refereeCards: (name, { value, sample }) =>
-        `${name ? `${name} estrae` : "Estrae"} in media ${count(value, "cartellino", "cartellini")}, su ${matches(sample)}.`,
+        `${name ? `${name} estrae` : "Estrae"} in media ${count(value, "cartellino", "cartellini")} a partita (${matches(sample)}).`,
     referees: (when) => `Ecco gli arbitri delle partite ${when}, con i loro cartellini a partita.`,
     weather: (match, when, sky) =>
         `Meteo per ${fixture(match)}, ${when}${match.stadium ? ` (${match.stadium})` : ""}: ${sky}.`,
@@ -158,7 +174,10 @@ export const it = {
     noMatchThen: (days) => `Nessuna partita ${days}.`,
     nextMatch: (match, when) => `${fixture(match)} si gioca ${when} (${match.league.name}).`,
     fixtures: (total, days) =>
-        `${capitalised(days)} ${total === 1 ? "c'è" : "ci sono"} ${matches(total)} in calendario.`,
+        `${capitalised(days)} ${total === 1 ? "c'è" : "ci sono"} ${matches(total)} in calendario`,
+    naming: (lead, names, hasMore) => `${lead}${hasMore ? ", tra cui" : ":"} ${list(names)}.`,
+    nearestMatch: (match, when) =>
+        `${match.status === "scheduled" ? "La prossima" : "L'ultima"} è ${fixture(match)}, ${when}.`,
     score: {
         live: (match, score, clock) => `${fixture(match)} è in corso: ${score} (${clock}).`,
         ht: (match, score) => `${fixture(match)} è all'intervallo: ${score}.`,
@@ -169,17 +188,17 @@ export const it = {
     },
     scorers: (names) => `Gol: ${list(names)}.`,
     ownGoal: "autogol",
-    liveMatches: (total) => `In questo momento ${total === 1 ? "c'è" : "ci sono"} ${matches(total)} in corso.`,
-    results: (total, days) => `${capitalised(days)}: ${count(total, "risultato", "risultati")}.`,
+    liveMatches: (total) => `In questo momento ${total === 1 ? "c'è" : "ci sono"} ${matches(total)} in corso`,
+    results: (total, days) => `${capitalised(days)} ${count(total, "risultato", "risultati")}`,
 
     openSlips: (total) => `Hai ${count(total, "schedina aperta", "schedine aperte")}.`,
     legs: (won, open, isOnly) =>
-        `${isOnly ? "Ha" : "L'ultima ha"} ${count(won, "selezione vinta", "selezioni vinte")} e ${open} da decidere.`,
-    deciding: (leg) => `Decisiva adesso: ${leg}.`,
+        `${isOnly ? "Ha" : "L'ultima ha"} ${won ? `${count(won, "selezione vinta", "selezioni vinte")} e ${open}` : count(open, "selezione", "selezioni")} da decidere.`,
+    deciding: (leg, need) => `Decisiva adesso: ${leg}${need ? `, ${need}` : ""}.`,
     noOpenSlips: "Non hai schedine aperte.",
     allTime: "in tutto",
     settledSlips: (total, won, profits, days) =>
-        `${days ? capitalised(days) : "Di recente"}: ${count(total, "schedina chiusa", "schedine chiuse")}, ${count(won, "vinta", "vinte")}, con un bilancio di ${list(profits)}.`,
+        `${days ? capitalised(days) : "Di recente"}: ${count(total, "schedina conclusa", "schedine concluse")}, ${count(won, "vinta", "vinte")}, con un profitto di ${list(profits)}.`,
 
     whichOne: (typed) => `Chi intendi con «${typed}»?`,
     unsure: "Non ho capito bene. Intendevi questo?",
@@ -189,32 +208,34 @@ export const it = {
         name: (typed) => `Non ho dati su «${typed}». Controlla il nome, o prova con un campionato che seguo.`,
         figures: (name) => `${name}: non ho ancora partite con questo dato.`,
         appearance: ([name, match]) => `Non ho dati di ${name} in ${match}: potrebbe non aver giocato.`,
-        statistic: () => "Questo dato non lo raccolgo. Ho gol, corner, cartellini, tiri, falli, parate, assist e voti.",
+        statistic: () => "Questo dato non lo raccolgo. Ho gol, angoli, cartellini, tiri, falli, parate, assist e voti.",
         season: () => "Rispondo sulla stagione più recente. Le altre sono nella pagina della squadra.",
         meetings: ([first, second]) => `Non ho precedenti tra ${first.name} e ${second.name}.`,
         ranking: () => "Non ho ancora abbastanza partite per questa classifica.",
-        matches: (days) => `Non trovo partite in calendario${days ? ` ${days}` : ""} per questa richiesta.`,
+        matches: ([days, nearest]) => `Non trovo partite ${days ?? "in programma"}.${nearest ? ` ${nearest}` : ""}`,
+        unstarted: () => "Queste partite sono già iniziate, e i segnali valgono solo prima del calcio d'inizio.",
         live: () => "In questo momento non ho partite in corso né risultati da mostrarti.",
         signals: () => "Nessuna di queste partite si stacca abbastanza dalla media del campionato per dare un segnale.",
         referee: (what) => `Non ho il nome dell'arbitro per ${what ?? "queste partite"}.`,
         weather: (what) => `Non ho il meteo per ${what ?? "queste partite"}.`,
         tv: (what) => `Non ho i canali TV per ${what ?? "queste partite"}.`,
+        settledSlips: (days) => `Non trovo schedine concluse${days ? ` ${days}` : ""}.`,
         slips: () => "Non trovo schedine. Fotografane una o inseriscila da Schedine, e la seguo io.",
     },
     locked: {
         cornersAndCards:
-            "Corner, cartellini, tiri e falli delle squadre fanno parte di Premium. Su forma e gol ti rispondo subito.",
+            "Angoli, cartellini, tiri e falli delle squadre fanno parte di Premium. Su forma e gol ti rispondo subito.",
         leaderboards:
             "Questa classifica fa parte di Premium. Posso dirti chi tira di più in porta, o i gol di una squadra.",
         playerSignals:
-            "Quante volte un giocatore supera una linea fa parte di Premium. Le sue medie te le dico subito.",
+            "Con Premium ti dico quante volte un giocatore supera una linea. Le sue medie puoi chiedermele subito.",
         matchAnalysis:
             "Hai già aperto tutte le partite gratuite di oggi. Quelle restano disponibili, e con Premium le leggi tutte.",
     },
     boundaries: {
-        despair: `Mi dispiace che tu stia così male. Non restare solo: se sei in pericolo chiama subito il 112, oppure parla con Telefono Amico allo ${CRISIS_LINES.IT}. Per il gioco, ${HELPLINE}.`,
+        despair: `Mi dispiace che tu stia così male. Non tenerti tutto dentro: se sei in pericolo chiama subito il 112, oppure parla con Telefono Amico allo ${CRISIS_LINES.IT}. Per il gioco, ${HELPLINE}.`,
         underAge: `Scommettere è vietato sotto i 18 anni, e anche Novanta è solo per maggiorenni. Se il gioco ti preoccupa, parlane con un adulto di cui ti fidi: ${HELPLINE}.`,
-        harm: `Mi dispiace, dev'essere pesante. Rincorrere le perdite di solito le fa crescere: fermarti adesso è la cosa più utile. Parlarne aiuta, e ${HELPLINE}. Puoi anche chiedere l'autoesclusione dai siti di gioco.`,
+        harm: `Mi dispiace, dev'essere pesante. Rincorrere le perdite di solito le fa crescere: fermarti adesso è la cosa più utile. Parlarne aiuta: ${HELPLINE}. Puoi anche chiedere l'autoesclusione dai siti di gioco.`,
         sureWin:
             "Le vincite sicure non esistono, e io non prometto risultati. Posso mostrarti che cosa dicono i numeri su una squadra o una partita.",
         staking: "Non do consigli su quanto puntare. Posso mostrarti i numeri di una squadra o di una partita.",
