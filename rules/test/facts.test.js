@@ -102,3 +102,11 @@ describe("the penalty badge", () => {
         expect(matchFacts(match).penalties).toHaveLength(1);
     });
 });
+
+test("an event with no period is in the first half until the second has begun", () => {
+    const play = { covers: ["corners"], events: [{ type: "corner", side: "home", minute: 47 }] };
+    const inStoppage = matchFacts({ ...play, status: "live", period: 1, minute: 48 });
+    expect([inStoppage.ended["1h"], inStoppage.stats.corners["1h"]]).toEqual([false, [1, 0]]);
+    expect(matchFacts({ ...play, status: "ht" }).stats.corners["1h"]).toEqual([1, 0]);
+    expect(matchFacts({ ...play, status: "live", period: 2 }).stats.corners["2h"]).toEqual([1, 0]);
+});

@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { startTestApi } from "../support/api.js";
 import { openMatch, placeSlip } from "../support/slips.js";
+import { events, lineup } from "../support/snapshots.js";
 
 let api, me;
 beforeAll(async () => {
@@ -73,4 +74,13 @@ test("the 48 hours run from a called-off kick-off that is corrected to an earlie
     expect(await statesAfter(["result 1"], postponed(47))).toEqual(["pending"]);
     expect(await statesAfter(["result 1"], postponed(49))).toEqual(["void"]);
     expect(await statesAfter(["result 1"], postponed(47), postponed(49))).toEqual(["void"]);
+});
+
+test("a player's count is unknown where the events name nobody", async () => {
+    const match = await openMatch(api);
+    const keepers = ["h1", "a1"].map((playerId) => match.bet("player_saves under 2.5", { playerId }));
+    const slip = await placeSlip(me, keepers);
+    const lineups = { home: lineup("h"), away: lineup("a") };
+    await match.send({ status: "ft", lineups, events: events(4, "save", "home") });
+    expect((await slip.read()).selections).toMatchObject([{ state: "pending", waiting: "no_data" }, { state: "won" }]);
 });

@@ -31,6 +31,8 @@ function playerReading(market, selection, facts) {
     const unnamed = events.some(({ playerId, side }) => !playerId && side === (player?.side ?? side));
     const hasEnough = market.base === "scorer" && pair[0] >= selection.line && !facts.scoreLags.match;
     const readsGoals = market.counts === "goals" || market.counts === "assists";
+    const namesNobody = facts.events[market.counts].every(({ playerId }) => !playerId);
+    if (unnamed && namesNobody && !readsGoals) return { waiting: "no_data" };
     const decided = market.firstOnly && events.length > 0;
     return {
         pair,

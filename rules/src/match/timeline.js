@@ -22,12 +22,18 @@ export const momentOf = ({ period, minute, added }) => period * 1000 + (minute ?
 /** Minutes since kick-off, stoppage time aside. */
 export const clockMinute = ({ period, minute }) => Math.min(minute ?? Infinity, Math.min(period, 2) * HALF_MINUTES);
 
+/** The period of an event that gives only its minute, which may have run on into stoppage time. */
+function periodOfEvent({ minute }, match) {
+    const reached = match.period ?? periodOfMinute(match.minute);
+    if (reached > 2 && minute > 2 * HALF_MINUTES) return 3;
+    const inFirstHalf = reached <= 2 && (match.status === "ht" || (match.status === "live" && match.period === 1));
+    return inFirstHalf ? 1 : periodOfMinute(minute);
+}
+
 /** The events of play in order, each with a period. A shoot-out and whatever followed the whistle are left out. */
-export function timelineOf({ events, period, minute: now }) {
-    const inExtraTime = (period ?? periodOfMinute(now)) > 2;
-    const periodOf = ({ minute }) => (inExtraTime && minute > 2 * HALF_MINUTES ? 3 : periodOfMinute(minute));
-    return (events ?? [])
-        .map((event) => (event.period ? event : { ...event, period: periodOf(event) }))
+export function timelineOf(snapshot) {
+    return (snapshot.events ?? [])
+        .map((event) => (event.period ? event : { ...event, period: periodOfEvent(event, snapshot) }))
         .filter((event) => event.period <= LAST_PERIOD_OF_PLAY && !event.afterWhistle)
         .sort((first, second) => momentOf(first) - momentOf(second));
 }
