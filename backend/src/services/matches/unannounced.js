@@ -27,10 +27,7 @@ export async function watchForUnannounced(ctx) {
             .where("version", "<=", due)
             .execute();
         const missed = changes.filter(({ id, version }) => (heardVersions.get(id) ?? 0) < version);
-        await announceMatches(
-            ctx,
-            missed.map(({ id }) => id),
-        );
+        await announceMatches(ctx, { ids: missed.map(({ id }) => id), moves: [] });
         checked = due;
         for (const [id, version] of heardVersions) if (version <= checked) heardVersions.delete(id);
     }
