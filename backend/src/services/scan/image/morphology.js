@@ -1,14 +1,22 @@
+// Free of branches, which the grain of a photo would make the processor mispredict.
+const higher = (one, other) => one - ((one - other) & ((one - other) >> 31));
+
 /** Replaces each pixel by the highest or lowest of those around it, `stride` apart and as far as the steps add up to. */
 function spread(pixels, stride, steps, highest) {
-    return steps.reduce((from, step) => {
-        const to = from.slice();
+    const flip = highest ? 0 : 255;
+    let from = pixels;
+    for (const step of steps) {
+        const { length } = from;
+        const to = new Uint8Array(length);
         const jump = step * stride;
-        for (let at = jump; at < from.length; at++) {
-            if (from[at - jump] > to[at] === highest) to[at] = from[at - jump];
-            if (from[at] > to[at - jump] === highest) to[at - jump] = from[at];
+        for (let at = 0; at < length; at++) {
+            const before = from[at >= jump ? at - jump : at] ^ flip;
+            const after = from[at + jump < length ? at + jump : at] ^ flip;
+            to[at] = higher(from[at] ^ flip, higher(before, after)) ^ flip;
         }
-        return to;
-    }, pixels);
+        from = to;
+    }
+    return from;
 }
 
 const spreadAll = (pixels, strides, steps, highest) =>
