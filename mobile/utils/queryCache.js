@@ -29,13 +29,15 @@ export const queryClient = new QueryClient({
 export function serializeWithin(limit, cache) {
     const newestFirst = [...cache.clientState.queries].sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
     let room = limit;
-    const queries = newestFirst.filter((query) => {
-        const size = JSON.stringify(query).length;
-        if (size > room) return false;
-        room -= size;
-        return true;
+    const texts = newestFirst.flatMap((query) => {
+        const text = JSON.stringify(query);
+        if (text.length > room) return [];
+        room -= text.length;
+        return text;
     });
-    return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
+    // A busy day is a megabyte, so the texts that were measured are also the ones stored.
+    const shell = JSON.stringify({ ...cache, clientState: { mutations: [], queries: [] } });
+    return shell.replace('"queries":[]', () => `"queries":[${texts.join()}]`);
 }
 
 export const persistOptions = {

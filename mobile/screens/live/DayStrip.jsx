@@ -8,8 +8,22 @@ import DayButton from "@/components/calendar/DayButton";
 const GAP = 5;
 const WIDE = 420;
 
-function DayStrip({ days, day: chosen, slipDays, onChoose, style }) {
+const Day = memo(function Day({ day, selected, hasSlips, onChoose }) {
     const format = useFormat();
+    return (
+        <DayButton {...{ day, selected, hasSlips, onChoose }} style={styles.day}>
+            <Text variant="tiny" tone={selected ? "onPrimary" : "muted"} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+                {format.weekday(day)}
+            </Text>
+            <Text variant="figure" tone={selected ? "onPrimary" : "text"} maxFontSizeMultiplier={1.3}>
+                {format.date(day, "dayOfMonth")}
+            </Text>
+            {hasSlips && <View style={[styles.slipMark, selected && styles.onSelected]} />}
+        </DayButton>
+    );
+});
+
+function DayStrip({ days, day: chosen, slipDays, onChoose, style }) {
     const scroller = useRef(null);
     const centred = useRef(null);
     const [width, setWidth] = useState(0);
@@ -32,32 +46,11 @@ function DayStrip({ days, day: chosen, slipDays, onChoose, style }) {
             onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
             onContentSizeChange={() => scroller.current?.scrollTo({ x: offset, animated: false })}
             style={[styles.strip, width === 0 && styles.unmeasured, style]}
-            contentContainerStyle={styles.days}
+            contentContainerStyle={[styles.days, { width: days.length * step - GAP }]}
         >
-            {days.map((day) => {
-                const selected = day === chosen;
-                const hasSlips = slipDays.has(day);
-                return (
-                    <DayButton
-                        key={day}
-                        {...{ day, selected, hasSlips, onChoose }}
-                        style={[styles.day, { width: Math.max(step - GAP, 0) }]}
-                    >
-                        <Text
-                            variant="tiny"
-                            tone={selected ? "onPrimary" : "muted"}
-                            numberOfLines={1}
-                            maxFontSizeMultiplier={1.15}
-                        >
-                            {format.weekday(day)}
-                        </Text>
-                        <Text variant="figure" tone={selected ? "onPrimary" : "text"} maxFontSizeMultiplier={1.3}>
-                            {format.date(day, "dayOfMonth")}
-                        </Text>
-                        {hasSlips && <View style={[styles.slipMark, selected && styles.onSelected]} />}
-                    </DayButton>
-                );
-            })}
+            {days.map((day) => (
+                <Day key={day} day={day} selected={day === chosen} hasSlips={slipDays.has(day)} onChoose={onChoose} />
+            ))}
         </ScrollView>
     );
 }
@@ -68,7 +61,7 @@ const styles = StyleSheet.create({
     strip: { flex: 1 },
     unmeasured: { opacity: 0 },
     days: { gap: GAP },
-    day: { minHeight: sizes.button, backgroundColor: colors.glass },
+    day: { flex: 1, minHeight: sizes.button, backgroundColor: colors.glass },
     slipMark: {
         position: "absolute",
         bottom: spacing.xxs,

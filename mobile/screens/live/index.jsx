@@ -52,10 +52,14 @@ export default function LiveScreen() {
     const toggleLeague = useCallback((key) => setCollapsedKeys((keys) => toggled(keys, key)), []);
     const matches = filters.apply(query.data ?? [], slipCounts);
 
-    function choose(next) {
-        filters.setLive(false);
-        chooseDay(next);
-    }
+    const { setLive } = filters;
+    const choose = useCallback(
+        (next) => {
+            setLive(false);
+            chooseDay(next);
+        },
+        [chooseDay, setLive],
+    );
 
     const actions = (
         <>
