@@ -1,3 +1,4 @@
+import { groupsOf } from "@novanta/rules/slips/legs.js";
 import { sql } from "kysely";
 import { userRoom } from "./sockets.js";
 
@@ -18,20 +19,30 @@ async function emitSettled({ db, live }, slipIds, run) {
     for (const { ownerId, ...slip } of slips) live.io.to(userRoom(ownerId)).emit("settled", slip);
 }
 
+/** The selections that a run moved, of owners connected here. A busy match has too many to read as a row each. */
+async function movedHere({ db, live }, matchIds, run) {
+    const { rows } = await sql`
+        select outcomes.match_id, json_agg(owner_id) as owners, json_agg(slip_id) as slip_ids
+        from outcomes join selections on outcome_id = outcomes.id
+        where outcomes.match_id = any(${matchIds}) and run >= ${run}
+        group by outcomes.match_id`.execute(db);
+    return rows.flatMap(({ matchId, owners, slipIds }) =>
+        owners.flatMap((owner, index) => (isHere(live, owner) ? { owner, matchId, slipId: slipIds[index] } : [])),
+    );
+}
+
 /** Tells the owners connected to this instance which of their slips a run of settlement moved or closed. */
 export async function emitMovement(ctx, { matchIds, run, decided }) {
     if (!hasSockets(ctx.live)) return;
-    const { rows } = await sql`
-        select owner_id as owner, json_agg(slip_id) as ids, json_agg(outcomes.match_id) as matches
-        from outcomes join selections on outcome_id = outcomes.id
-        where outcomes.match_id = any(${matchIds}) and run >= ${run}
-        group by owner_id`.execute(ctx.db);
-    const present = rows.filter(({ owner }) => isHere(ctx.live, owner));
-    for (const { owner, ids, matches } of present) {
-        ctx.live.io.to(userRoom(owner)).emit("slips", { ids: [...new Set(ids)], matchIds: [...new Set(matches)] });
+    const moved = await movedHere(ctx, matchIds, run);
+    for (const own of groupsOf(moved, ({ owner }) => owner)) {
+        const distinct = (field) => [...new Set(own.map((selection) => selection[field]))];
+        ctx.live.io
+            .to(userRoom(own[0].owner))
+            .emit("slips", { ids: distinct("slipId"), matchIds: distinct("matchId") });
     }
 
-    const slipIds = present.flatMap(({ ids }) => ids);
+    const slipIds = moved.map(({ slipId }) => slipId);
     if (decided && slipIds.length > 0) await emitSettled(ctx, slipIds, run);
 }
 

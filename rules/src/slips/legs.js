@@ -5,8 +5,9 @@ export function groupsOf(items, keyOf) {
     const groups = new Map();
     for (const item of items) {
         const key = keyOf(item) ?? Symbol();
-        if (!groups.has(key)) groups.set(key, []);
-        groups.get(key).push(item);
+        const group = groups.get(key);
+        if (group) group.push(item);
+        else groups.set(key, [item]);
     }
     return [...groups.values()];
 }

@@ -41,6 +41,7 @@ export function commitSnapshots(ctx, snapshots, source) {
         const { identified, relabelled } = await identifySides(trx, fresh, source, now);
         const records = relabelled.length > 0 ? await recordsByGivenId(trx, givenIds) : found;
         await completeRecords(trx, records, identified, source);
+        const finished = new Set([...records.values()].filter(({ finishedAt }) => finishedAt).map(({ id }) => id));
         const stored = fresh.filter(({ id }, index) => applySnapshot(records.get(id), identified[index], source, now));
         const changed = [...new Set(stored.map(({ id }) => records.get(id)))];
         await writeRecords(trx, changed, now);
@@ -48,7 +49,7 @@ export function commitSnapshots(ctx, snapshots, source) {
         const written = new Map(
             [...relabelled, ...changed.map((record) => record.snapshot)].map((each) => [each.id, each]),
         );
-        await storeDigests(trx, [...written.values()]);
+        await storeDigests(trx, [...written.values()], (id) => finished.has(id));
         const moves = changed.flatMap(({ id, day, snapshot }) =>
             day && day !== romeDay(snapshot.kickoff) ? { id, leftDay: day } : [],
         );

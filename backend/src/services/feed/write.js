@@ -2,7 +2,7 @@ import { romeDay } from "@novanta/rules/days.js";
 import { SIDES } from "@novanta/rules/match/timeline.js";
 import { sql } from "kysely";
 import { summaryOf } from "../matches/summary.js";
-import { upsert } from "./upsert.js";
+import { replacement, upsert } from "./upsert.js";
 
 function matchRow({ id, snapshot, callOffs, finishedAt }, now) {
     const { league, season, home, away, kickoff, status } = snapshot;
@@ -48,13 +48,11 @@ function playerRows(snapshots) {
 }
 
 export async function writeRecords(trx, records, now) {
-    await upsert(
-        trx,
-        "matches",
-        records.map((record) => matchRow(record, now)),
-        { reset: ["version"] },
-    );
-    await upsert(trx, "match_reports", records.flatMap(reportRows), { key: ["id", "source"] });
+    if (records.length === 0) return;
+    const rows = records.map((record) => matchRow(record, now));
+    const matches = replacement("matches", rows, { reset: ["version"] });
+    const reports = replacement("match_reports", records.flatMap(reportRows), { key: ["id", "source"] });
+    await sql`with written as (${matches}) ${reports}`.execute(trx);
 
     const players = playerRows(records.filter((record) => record.lineupsChanged).map((record) => record.snapshot));
     const ifLater = { when: sql`players.last_listed_at <= excluded.last_listed_at` };

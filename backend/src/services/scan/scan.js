@@ -13,7 +13,8 @@ async function withCrops(draft, readings = []) {
 
 /** The draft of one slip, from the bytes of its images in order. */
 export async function scanImages(ctx, user, files) {
-    const readings = await ctx.scanPool.read(await Promise.all(files.map(inspectImage)));
+    const images = await Promise.all(files.map(inspectImage));
+    const [readings] = await Promise.all([ctx.scanPool.read(images), ctx.names.current().then(ctx.textPool.wake)]);
     if (readings.some(({ broken }) => broken)) throw notAnImage();
     // Going on without an unreadable image would drop its rows unseen.
     if (readings.some(({ page }) => !page)) throw noSlip();

@@ -1,4 +1,3 @@
-import { sql } from "kysely";
 import { markSettled, reviewMatches, unsettledMatches } from "./ledger.js";
 import { reviseOutcomes } from "./outcomes.js";
 import { settleSlipsOn } from "./slips.js";
@@ -19,10 +18,9 @@ async function settleLocked(ctx, candidateIds) {
     const locked = await unsettledMatches(ctx, candidateIds).orderBy("matchId").forNoKeyUpdate("settlements").execute();
     if (locked.length === 0) return { penalties: [], changed: [] };
     const matchIds = locked.map(({ matchId }) => matchId);
-    const { run } = await ctx.db.selectNoFrom(sql`nextval('settlement_runs')`.as("run")).executeTakeFirst();
 
     const matches = await reviewMatches(ctx, matchIds);
-    const changes = await reviseOutcomes(ctx, matches, run);
+    const { changes, run } = await reviseOutcomes(ctx, matches);
     const decidedIds = changes.filter((change) => change.resultChanged).map(({ id }) => id);
     if (decidedIds.length > 0) await settleSlipsOn(ctx, decidedIds, run);
     await markSettled(ctx, [...matches.values()]);

@@ -12,16 +12,19 @@ function outcomeOf({ matchId, market, pick, line, playerId, playerName, withSubs
     return { matchId, attempt, bet, key: hash("sha256", JSON.stringify([matchId, attempt, bet]), "base64url") };
 }
 
-/** Keeps settlement off these matches until the transaction ends, so that it cannot miss a slip being saved. */
-async function holdMatches(ctx, matchIds) {
+/**
+ * Keeps settlement off these matches until the transaction ends, so that it cannot miss a slip being saved.
+ * Gives the attempt that each is on.
+ */
+async function holdMatches({ db }, matchIds) {
     await sql`
         insert into settlements (match_id) select unnest(${matchIds}::text[]) order by 1
-        on conflict do nothing`.execute(ctx.db);
-    await sql`select from settlements where match_id = any(${matchIds}) order by match_id for share`.execute(ctx.db);
-    const matches = await reviewMatches(ctx, matchIds);
-    const newlyBetOn = [...matches.values()].filter((match) => match.settledVersion === 0);
-    await markSettled(ctx, newlyBetOn);
-    return matches;
+        on conflict do nothing`.execute(db);
+    await sql`select from settlements where match_id = any(${matchIds}) order by match_id for share`.execute(db);
+    const { rows } = await sql`
+        select id, call_offs, json_build_object('status', status, 'kickoff', snapshot -> 'kickoff') as snapshot
+        from matches where id = any(${matchIds})`.execute(db);
+    return new Map(rows.map((match) => [match.id, currentAttempt(match)]));
 }
 
 async function idsByKey({ db }, outcomes) {
@@ -32,9 +35,12 @@ async function idsByKey({ db }, outcomes) {
     return new Map(rows.map(({ id, key }) => [key, id]));
 }
 
-async function insertOutcomes({ db }, outcomes, matches) {
+async function insertOutcomes(ctx, outcomes) {
+    const matches = await reviewMatches(ctx, [...new Set(outcomes.map(({ matchId }) => matchId))]);
+    const newlyBetOn = [...matches.values()].filter((match) => match.settledVersion === 0);
+    await markSettled(ctx, newlyBetOn);
     const players = await playersById(
-        { db },
+        ctx,
         outcomes.flatMap(({ bet }) => bet.playerId ?? []),
     );
     const rows = outcomes.map((outcome) => {
@@ -46,7 +52,7 @@ async function insertOutcomes({ db }, outcomes, matches) {
         insert into outcomes (match_id, key, attempt, bet, verdict, result)
         select *, verdict ->> 'result' from json_to_recordset(${JSON.stringify(rows)}::json)
             as given ("matchId" text, key text, attempt smallint, bet jsonb, verdict json)
-        order by 1, 2 on conflict do nothing`.execute(db);
+        order by 1, 2 on conflict do nothing`.execute(ctx.db);
 }
 
 /**
@@ -55,21 +61,21 @@ async function insertOutcomes({ db }, outcomes, matches) {
  */
 export async function outcomeIdsFor(ctx, selections, attempts = new Map()) {
     const matchIds = [...new Set(selections.flatMap(({ matchId }) => matchId ?? []))];
-    const matches = await holdMatches(ctx, matchIds);
-    const attemptOf = ({ matchId }) => attempts.get(matchId) ?? currentAttempt(matches.get(matchId));
+    const currentAttempts = await holdMatches(ctx, matchIds);
+    const attemptOf = ({ matchId }) => attempts.get(matchId) ?? currentAttempts.get(matchId);
     const outcomes = selections.map((each) => each.matchId && outcomeOf(each, attemptOf(each)));
 
     const known = await idsByKey(ctx, outcomes.filter(Boolean));
     const missing = outcomes.filter((outcome) => outcome && !known.has(outcome.key));
     if (missing.length > 0) {
-        await insertOutcomes(ctx, missing, matches);
+        await insertOutcomes(ctx, missing);
         for (const [key, id] of await idsByKey(ctx, missing)) known.set(key, id);
     }
     return outcomes.map((outcome) => outcome && known.get(outcome.key));
 }
 
-/** Judges the matches' outcomes again. Gives those that changed, each with whether its result did. */
-export async function reviseOutcomes({ db }, matches, run) {
+/** Judges the matches' outcomes again. Gives the `changes`, each with whether its result did, and their `run`. */
+export async function reviseOutcomes({ db }, matches) {
     const { rows } = await sql`
         select id, match_id as match, attempt, bet, verdict::text, result
         from outcomes where match_id = any(${[...matches.keys()]})`.execute(db);
@@ -78,11 +84,13 @@ export async function reviseOutcomes({ db }, matches, run) {
         if (!verdict || JSON.stringify(verdict) === outcome.verdict) return [];
         return { id: outcome.id, verdict, resultChanged: verdict.result !== outcome.result };
     });
-    if (changes.length > 0) {
-        await sql`
-            update outcomes set verdict = given.verdict, result = given.verdict ->> 'result', run = ${run}
-            from json_to_recordset(${JSON.stringify(changes)}::json) as given (id integer, verdict json)
-            where outcomes.id = given.id`.execute(db);
-    }
-    return changes;
+    if (changes.length === 0) return { changes };
+    const stored = await sql`
+        with latest as (select nextval('settlement_runs') as run), revised as (
+            update outcomes set verdict = given.verdict, result = given.verdict ->> 'result', run = latest.run
+            from latest, json_to_recordset(${JSON.stringify(changes)}::json) as given (id integer, verdict json)
+            where outcomes.id = given.id
+        )
+        select run from latest`.execute(db);
+    return { changes, run: stored.rows[0].run };
 }

@@ -4,10 +4,13 @@ import { digestOf, readAppearance } from "./digest.js";
 
 const anyOf = (ids) => sql`any(${ids}::text[])`;
 
-/** Runs in the transaction that stores the snapshots. Those take turns, so revisions are committed in rising order. */
-export async function storeDigests(trx, snapshots) {
+/**
+ * Runs in the transaction that stores the snapshots. Those take turns, so revisions are committed in rising order.
+ * `wasFinished(id)` says whether a match may have a digest to withdraw.
+ */
+export async function storeDigests(trx, snapshots, wasFinished) {
     const digests = snapshots.map(digestOf);
-    const unfinished = snapshots.filter((snapshot, index) => !digests[index]).map(({ id }) => id);
+    const unfinished = snapshots.filter(({ id }, index) => !digests[index] && wasFinished(id)).map(({ id }) => id);
     if (unfinished.length > 0) {
         await trx
             .updateTable("matchDigests")

@@ -1,12 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { isCorrected } from "@novanta/rules/slips/evaluate.js";
 import { sql } from "kysely";
-import { chunksOf } from "../../../chunks.js";
+import { insertion } from "../../feed/upsert.js";
 import { outcomeIdsFor } from "../../settlement/outcomes.js";
 import { settleSlips } from "../../settlement/slips.js";
 import { slipColumns } from "../../slips/save.js";
-
-const SELECTIONS_PER_STATEMENT = 1_000;
 
 /** Names are stored only for what has no id. */
 const withoutSpareNames = (bet) => ({
@@ -59,8 +57,8 @@ async function insertSlips(ctx, ownerId, prepared) {
 
     const ids = inserted.map(({ id }) => id);
     const selections = ids.flatMap((id) => selectionsOf.get(id));
-    for (const rows of chunksOf(selections, SELECTIONS_PER_STATEMENT))
-        await ctx.db.insertInto("selections").values(rows).execute();
+    const fields = [...new Set(selections.flatMap(Object.keys))];
+    if (ids.length > 0) await insertion("selections", selections, fields).execute(ctx.db);
     await settleSlips(ctx, ids);
     return ids.length;
 }

@@ -1,5 +1,6 @@
 import { Piscina } from "piscina";
 import { Refusal } from "../../../refusal.js";
+import { pageOfText } from "../text/pasted.js";
 
 const MOST_CELLS = 1_000;
 const MOST_MS = 20_000;
@@ -25,5 +26,8 @@ export function createTextPool({ config: { SCAN_WORKERS, SCAN_QUEUE }, log }) {
         });
     }
 
-    return { read, close: () => workers.close() };
+    /** Starts the first worker ahead of its first slip. */
+    const wake = (names) => workers.threads.length === 0 && read([pageOfText("")], names);
+
+    return { read, wake, close: () => workers.close() };
 }
