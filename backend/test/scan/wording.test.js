@@ -27,6 +27,13 @@ describe("a market that we settle", () => {
         Man Utd | Full Time Result => result 2
         Home | 1X2 => result 1
         Man City to win => result 1
+        Man Utd to win 2-0 | Correct Score => correct_score 0-2
+        Total Goals by Man Utd: Over 0.5 => goals_away over 0.5
+        Individual Total 1 | Under (1.5) => goals_home under 1.5
+        Over 0 Goals in the 1st Half => goals_1h over 0.5
+        U/O 1.5 | 0 => goals over 1.5
+        1X2 con Handicap (-2): 1 => handicap 1 -2
+        Chance Mix: 1 o Over 2,5 => combo 1_or_over 2.5
         Tie | Moneyline (3-way) => result X
         1 TEMPO: ESITO 1X2: 2 => result_1h 2
         1X2 2° TEMPO | 1 => result_2h 1
@@ -136,6 +143,9 @@ describe("any other market keeps its printed words", () => {
         RISULTATO ESATTO: 1-0 / 2-0 / 3-0
         SQUADRA 1 SEGNA NEI 2 TEMPI: SI
         Man City | To Qualify
+        Anytime Correct Score | 1-0
+        Sam Long | First Player Booked
+        Coach to be Booked | Pep Guardiola
         Man City | Win to Nil
         Yes | Both Teams to Score in Both Halves
         `),

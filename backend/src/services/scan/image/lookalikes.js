@@ -10,7 +10,7 @@ const SPELLINGS = [
     [/^[Il]st$/, () => "1st"],
     [/^(1x2?|x2)$/, (run) => run.toUpperCase()],
     [/^\p{Lu}\p{Ll}+1\p{Ll}+$/u, (run) => run.replace("1", "l")], // Bundes1iga
-    [/^l[bmnprstv]\p{Ll}{2}/u, (run) => `I${run.slice(1)}`], // lnter
+    [/^l[blmnprstv]\p{Ll}{2}/u, (run) => `I${run.slice(1)}`], // lnter
     [/^\d[\dO]*\d$/, (run) => run.replaceAll("O", "0")], // 34O0
     [/^0*(\p{L}0*){2,}$/u, asLetterO], // C0MO
 ];

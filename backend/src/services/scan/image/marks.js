@@ -2,11 +2,15 @@ import { bandOfBox, grow } from "./boxes.js";
 import { findUnreadInk } from "./ink.js";
 import { clamp } from "./numbers.js";
 import { cutStrip, edgeWidth, measureStrip, ridgeHeight } from "./strip.js";
-import { isBlurred } from "./verdict.js";
+import { isBlurred, vividness } from "./verdict.js";
 
 const MAX_MARKS = 200;
 const MAX_PALENESS = 1.5;
 const PALE = 0.6;
+const VIVID = 80;
+
+/** A coloured disc, such as the tick beside a price that won. */
+const isIcon = ({ width, height }, middle) => Math.abs(width - height) < height / 8 && vividness(middle) > VIVID;
 
 /**
  * The marks of ink outside the `taken` boxes, as `{ box, band, blurred, pale, ridge }`.
@@ -24,7 +28,7 @@ export async function findMarks(sheet, taken, usual, size = 1) {
         return {
             box,
             band,
-            blurred: isBlurred({ softness }, usual),
+            blurred: isBlurred({ softness }, usual) && !isIcon(box, middle),
             pale: middle.contrast < PALE * usual.contrast,
             ridge: ridgeHeight(cutStrip(sheet, band), lightInk),
         };

@@ -66,9 +66,10 @@ export function describeCell({ words: read, confidence, ground }, box, smudges, 
     };
 }
 
+export const vividness = ({ ground }) => Math.max(...ground) - Math.min(...ground);
+
 /** Marks the one cell of a line, such as a chosen tab, that stands on a more vivid ground than all the others. */
 export function markHighlights({ box, cells }) {
-    const vividness = ({ ground }) => Math.max(...ground) - Math.min(...ground);
     const standsOut = (cell) =>
         cells.length > 1 &&
         cells.every((other) => other === cell || vividness(cell) > vividness(other) + HIGHLIGHT_DISTANCE);

@@ -7,7 +7,7 @@ import { sideFinder } from "./wording/sides.js";
 
 const MUTE_KINDS = ["words", "filler", "number", "and", "or", "slash", "team", "player"];
 const ENDS_WITH_PICK =
-    /:\s?(?:s[iìl1]|no|yes|[o0]ver|under|(?:no ?)?goa?l|gg|ng|[12x]{1,2}|\d-\d|[12x]\/[12x])(?:\s?\+.*|\s\d+[.,]5)?$/i;
+    /:\s?(?!\d\+ )(?:s[iìl1]|no|yes|[o0]ver|under|(?:no ?)?goa?l|gg|ng|[12x]{1,2}|\d-\d|[12x]\/[12x])(?:\s?\+.*|\s\d+[.,]5)?$/i;
 
 const FIGURES_OF_BET =
     /^(?:[12] ?)?\(?(?:[+-]\d|\d{1,2}[.,][05]|(?<=\()0\))[\d.,]*\)?$|^[12] ?\/ ?[12]$|^\(?\d ?: ?\d\)?$/;
@@ -29,11 +29,14 @@ function roleOfText(text, tokens) {
     return lengthOf(unknown) < 3 || text.split(" ").length > 9 ? "noise" : "plain";
 }
 
-/** What the reading of one slip knows of words and teams. `isListed(name)` adds the teams that we hold matches of. */
-export function createKnowledge(isListed = () => false) {
+/**
+ * What the reading of one slip knows of words and teams. `isListed(name)` adds the teams that we hold matches of.
+ * Typed text has lost no pick, so there, as in a builder, "Both teams to score" means yes.
+ */
+export function createKnowledge(isListed = () => false, isTyped = false) {
     const sidesOf = remembered((_key, teams) => teams && sideFinder(teams));
     const bets = remembered((_key, parts, teams, isCondition) =>
-        readBet(parts, { sideOf: sidesOf(JSON.stringify(teams), teams), isCondition }),
+        readBet(parts, { sideOf: sidesOf(JSON.stringify(teams), teams), isCondition: isCondition || isTyped }),
     );
     return {
         isTeam: remembered(
@@ -50,6 +53,7 @@ export function createKnowledge(isListed = () => false) {
                 endsWithPick: ENDS_WITH_PICK.test(text),
             };
         }),
+        sideOf: (text, teams) => sidesOf(JSON.stringify(teams), teams)?.(text),
         betOf: (parts, teams, isCondition = false) =>
             bets(JSON.stringify([parts, teams, isCondition]), parts, teams, isCondition),
     };

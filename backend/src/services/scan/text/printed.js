@@ -14,7 +14,7 @@ function legCountOf(lines) {
     const counts = cellsOf(lines, "terms").map(
         (terms) =>
             terms.cover?.legs ??
-            terms.ratio?.[1] ??
+            (terms.isSize ? terms.ratio?.[1] : null) ??
             terms.legCount ??
             (terms.isMultiple && terms.text.includes("(") ? terms.count : null),
     );
@@ -42,7 +42,7 @@ export function readPrinted(lines) {
         bonus: sum("bonus") || null,
         bonusPercent: sums.find(({ field, percent }) => field === "bonus" && percent)?.percent ?? null,
         potentialReturn: sum("potentialReturn") || null,
-        unlabelled: cellsOf(lines, "money", "price").map(({ value }) => value),
+        unlabelled: cellsOf(lines, "money", "price", "terms").flatMap(({ value, amounts }) => amounts ?? value),
         legCount: legCountOf(lines),
         currency: Object.keys(CURRENCIES).find((code) => says(CURRENCIES[code])) ?? null,
         freeBet: says(FREE_BET),

@@ -5,6 +5,7 @@ import { withHoles } from "./legs/holes.js";
 import { findLegs } from "./legs/segment.js";
 import { withStrays } from "./legs/strays.js";
 import { placingDate, withBankers, withDates, withSharedMatches } from "./legs/surroundings.js";
+import { cellsOf } from "./lines/cells.js";
 import { markLines } from "./lines/mark-lines.js";
 import { readPrinted } from "./printed.js";
 import { rowsOf } from "./rows.js";
@@ -28,9 +29,10 @@ function legsIn(lines, knowledge, { hasReturn, isTyped }) {
     return steps.reduce((legs, step) => step(legs, lines, knowledge), cut);
 }
 
-/** A lone builder's price is the slip's total odds, wherever that is printed. */
-function withBuilderPrice(legs, { totalOdds }) {
-    const takesTotal = isOneBuilder(legs) && legs[0].price.value === null && totalOdds;
+/** The price of a lone builder, or of a slip that says it is a single, may be printed only as its total odds. */
+function withLonePrice(legs, { totalOdds, legCount }) {
+    const isSingle = legs.length === 1 && legCount === 1 && !cellsOf(legs[0].lines, "blur").length;
+    const takesTotal = (isSingle || isOneBuilder(legs)) && legs[0].price.value === null && totalOdds;
     return takesTotal ? [{ ...legs[0], price: { value: totalOdds, doubt: null } }] : legs;
 }
 
@@ -40,7 +42,7 @@ function typeOf(legs) {
 }
 
 function asAccumulator(found, printed) {
-    const { legs, offers, warnings = [] } = checkPrices(withBuilderPrice(found, printed), printed);
+    const { legs, offers, warnings = [] } = checkPrices(withLonePrice(found, printed), printed);
     const { stake, offer } = checkStake(legs, printed);
     const type = typeOf(legs);
     const prices = legs.map(({ price }) => (price.doubt ? null : price.value));
@@ -65,7 +67,7 @@ const DEFAULTS = { systemK: null, systemSizes: null, totalOdds: null, bonusAmoun
  * not read for certain. `isListed(name)` says whether we hold matches of a team.
  */
 export function readSlip(pages, isListed) {
-    const knowledge = createKnowledge(isListed);
+    const knowledge = createKnowledge(isListed, pages[0]?.isTyped);
     const lines = stitch(
         pages.map((page, index) => markLines(page, index, knowledge)),
         knowledge,

@@ -3,7 +3,11 @@ import { BLANK_BET, inDoubt } from "../wording/read-bet.js";
 
 const MOST_PLAIN_CELLS = 4;
 const MOST_CELLS_OF_OTHER = 4;
+const CLEAR_MARGIN = 0.05;
+const SCORE = /^\d ?[-:] ?\d$/;
 
+/** Plain text may be a heading, and a score may be that of the match. */
+const isOptional = ({ role, text }) => role === "plain" || SCORE.test(text);
 const withRole = (cells, role) => cells.filter((cell) => cell.role === role);
 export const isSound = ({ market, named, doubts }) => named && market !== "other" && Object.keys(doubts).length === 0;
 
@@ -13,7 +17,7 @@ function costOfBet({ market, doubts, named, hasPick }) {
     return Math.min(1.8, 1.2 * Object.keys(doubts).length) + (named ? 0 : 0.3);
 }
 
-function costOfChoice(bet, used, cells, { isTeam }) {
+function costOfChoice(bet, used, cells, isTeam) {
     const unused = cells.filter((cell) => !used.includes(cell));
     const unexplained = bet.market === "other" ? used.filter(({ role }) => role !== "wording") : [];
     // A team's name in a leg is never decoration, unless the bet is about a player of that team.
@@ -24,14 +28,16 @@ function costOfChoice(bet, used, cells, { isTeam }) {
     );
 }
 
-/** Wording is always used. Marks ("1", "X") are used all or none, and plain text all, one or none. */
+/** Wording is always used. Marks ("1", "X") are used all or none, and optional text all, one or none. */
 function choicesOf(cells) {
-    const [plain, marks] = [withRole(cells, "plain"), withRole(cells, "mark")];
+    const [plain, marks] = [cells.filter(isOptional), withRole(cells, "mark")];
     const singly = plain.length > 1 ? plain.slice(0, MOST_PLAIN_CELLS).map((cell) => [cell]) : [];
     const plains = plain.length ? [plain, ...singly, []] : [[]];
     return (marks.length ? [marks, []] : [[]]).flatMap((someMarks) =>
         plains.map((some) =>
-            cells.filter((cell) => cell.role === "wording" || someMarks.includes(cell) || some.includes(cell)),
+            cells.filter((cell) =>
+                isOptional(cell) ? some.includes(cell) : cell.role === "wording" || someMarks.includes(cell),
+            ),
         ),
     );
 }
@@ -40,7 +46,7 @@ function choicesOf(cells) {
 function isAmbiguous({ bet, used }, cells, read, teams) {
     if (bet.market === "other" && used.length > MOST_CELLS_OF_OTHER) return true;
     if (bet.named) return false;
-    if (withRole(cells, "plain").some((cell) => !used.includes(cell))) return true;
+    if (cells.filter(isOptional).some((cell) => !used.includes(cell))) return true;
     if (bet.market !== "other") return false;
     return !bet.hasPick || !teams || used.some((_, index) => isSound(read(used.toSpliced(index, 1))));
 }
@@ -62,11 +68,15 @@ export function chooseBet(cells, teams, knowledge, isCondition = false) {
                   isCondition,
               )
             : BLANK_BET;
+    const isTeam = (text) => knowledge.isTeam(text) || knowledge.sideOf(text, teams);
     const choices = choicesOf(cells)
-        .map((used) => ({ used, bet: read(used), cost: costOfChoice(read(used), used, cells, knowledge) }))
+        .map((used) => ({ used, bet: read(used), cost: costOfChoice(read(used), used, cells, isTeam) }))
         .sort((a, b) => a.cost - b.cost);
     const [{ bet, used, cost }] = choices;
-    if (isAmbiguous(choices[0], cells, read, teams)) return { bet: inDoubt(bet, "ambiguous"), cost };
+    const isTied = choices.some(
+        (other) => other.cost - cost < CLEAR_MARGIN && isSound(other.bet) && other.bet.pick !== bet.pick,
+    );
+    if (isTied || isAmbiguous(choices[0], cells, read, teams)) return { bet: inDoubt(bet, "ambiguous"), cost };
 
     const shaky = shakyWords(used, knowledge);
     const isNamePart = (word) =>

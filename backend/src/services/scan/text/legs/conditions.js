@@ -34,6 +34,18 @@ function withoutSummary(lines) {
     return isSummed && cellsOf(listed, "wording").length > 1 ? listed : lines.filter((line) => !repeats(line));
 }
 
+/** A live slip counts each condition's progress on a bar below it. A pick would stand in line with the words. */
+function withoutCounters(lines) {
+    const worded = cellsOf(lines, "wording");
+    const isCounter = ({ role, box }) =>
+        role === "mark" && !worded.some((cell) => Math.abs(cell.box.x - box.x) < box.height / 2);
+    const wantsSign = (line) => line && /1x2|esito|chance|risultato/i.test(textOf(line.cells));
+    return lines.filter(
+        (line, row) =>
+            line.bulleted || !line.cells.every(isCounter) || [lines[row - 1], lines[row + 1]].some(wantsSign),
+    );
+}
+
 function readGroup(group, teams, knowledge) {
     const cells = cellsOf(group, "wording", "mark", "plain");
     const isBlurred = cellsOf(group, "blur").length > 0;
@@ -81,7 +93,7 @@ export const identityOf = ({ market, pick, line, player, doubts }) =>
 
 /** `{ bets, cost }`. Each line has a `place`: above the match (negative), on its line, or below it. */
 export function readConditions(printed, teams, knowledge) {
-    const lines = withoutSummary(printed).flatMap(spreadLists);
+    const lines = withoutCounters(withoutSummary(printed)).flatMap(spreadLists);
     const layoutCost = layoutCosts(lines, knowledge);
     const best = [{ bets: [], cost: 0 }];
     for (let to = 1; to <= lines.length; to++) {

@@ -25,8 +25,12 @@ function measure(legs) {
     const priceEdges = legs.filter(({ price }) => price.box).map(({ price }) => rightOf(price.box));
     const column = { box: boxAround(legs.map(({ region }) => region)) };
     const isInColumn = (cell) => cell.box.x < rightOf(column.box) && rightOf(cell.box) > column.box.x;
-    const isLegPrice = (cell) =>
-        cell.isSure && priceEdges.some((edge) => Math.abs(edge - rightOf(cell.box)) < lineHeight);
+    const endsLikePrice = ({ box }) => priceEdges.some((edge) => Math.abs(edge - rightOf(box)) < lineHeight);
+    const isLegPrice = (cell) => cell.isSure && endsLikePrice(cell);
+    const isBlurredRow = (line) =>
+        isAllBlur(line) &&
+        line.cells.length > 1 &&
+        line.cells.some((blur) => endsLikePrice(blur) && blur.box.width < 4 * lineHeight);
     return {
         lineHeight,
         height,
@@ -35,6 +39,7 @@ function measure(legs) {
         column,
         isInColumn,
         isLegPrice,
+        isBlurredRow,
     };
 }
 
@@ -50,7 +55,7 @@ function rowsIn({ page, box }, { height, gap }) {
     );
 }
 
-/** Among lines that are in no leg: a price where prices stand, or unread ink about as tall as a leg. */
+/** Among lines that are in no leg: a price or its blur where prices stand, or unread ink about as tall as a leg. */
 function rowsAmong(lines, shape, isBetweenLegs) {
     const isPart = (cell) =>
         cell.role === "price" ? shape.isLegPrice(cell) : isBetweenLegs && ["match", "wording"].includes(cell.role);
@@ -62,6 +67,7 @@ function rowsAmong(lines, shape, isBetweenLegs) {
     const hasPrice = cellsOf(traces, "price").some(shape.isLegPrice);
     const isRow =
         (hasPrice && (isBetweenLegs || traces.some(({ cells }) => cells.some(isUnread)))) ||
+        traces.some(shape.isBlurredRow) ||
         region.box.height >= 0.6 * shape.height;
     return isRow ? rowsIn(region, shape) : [];
 }

@@ -1,6 +1,7 @@
 import { cellsOf, holds, mapFreeCells } from "./cells.js";
 import { unfoldColumns } from "./columns.js";
 import { markBareDates, markDates } from "./dates.js";
+import { dropCrosses, dropRowNumbers } from "./margins.js";
 import { markNoise } from "./noise.js";
 import { markPrices } from "./prices.js";
 import { markBankers, markMatches } from "./teams.js";
@@ -9,7 +10,7 @@ import { tidyPage } from "./tidy.js";
 import { markTotals } from "./totals.js";
 import { joinWrappedNames, joinWrappedPhrases, joinWrappedRows } from "./wrapped.js";
 
-/** An "X" after the price is the button that removes a row. Before the teams, a figure may be the row's number. */
+/** An "X" after the price is the button that removes a row. Before the teams, a mark may be its number or an icon. */
 function isFurniture(mark, line, lines) {
     const [[match], [price]] = [cellsOf([line], "match"), cellsOf([line], "price")];
     if (!(mark.box.x < match?.box.x)) return price?.isSure && mark.box.x > price.box.x;
@@ -22,6 +23,7 @@ function isFurniture(mark, line, lines) {
 /** A page's lines, with a role on every cell. */
 export function markLines(page, index, knowledge) {
     const steps = [
+        dropRowNumbers,
         markDates,
         markTotals,
         markTerms,
@@ -31,6 +33,7 @@ export function markLines(page, index, knowledge) {
         markBankers,
         joinWrappedNames,
         markMatches,
+        ...(page.isTyped ? [] : [dropCrosses]),
         joinWrappedRows,
         joinWrappedPhrases,
         unfoldColumns,
@@ -39,6 +42,7 @@ export function markLines(page, index, knowledge) {
     return mapFreeCells(lines, (cell, line) => {
         const role =
             knowledge.isTeam(cell.text) && !/[\d+-]/.test(cell.text) ? "plain" : knowledge.roleOf(cell.text).role;
-        return { ...cell, role: role === "mark" && isFurniture(cell, line, lines) ? "noise" : role };
+        const isNoise = (role === "mark" || cell.text === "O") && isFurniture(cell, line, lines);
+        return { ...cell, role: isNoise ? "noise" : role };
     });
 }

@@ -1,18 +1,18 @@
-import { anywhere, carveAll, loosely, mapFreeCells, wholly } from "./cells.js";
+import { anywhere, carveAll, loosely, mapFreeCells, overlap, wholly } from "./cells.js";
 
 const SETTLED = wholly(
-    "won|lost|settled|cashed out|(?:vint|pers|pagat|conclus|terminat)[ao]|vincente|perdente|ended|finished",
+    "won|lost|settled|cashed out|non vincente|(?:vint|pers|pagat|conclus|terminat)[ao]|vincente|perdente|ended|finished",
 );
 
 const FURNITURE =
-    wholly(`open|pending|running|live|in play|void|new|apert[ao]|in corso|in attesa|accettat[ao]|prematch|sport|sports
+    wholly(`open|pending|accepted|to run|vendut[ao]|(?:modifica|piazza) scommessa|cancella tutto|running|live|in play|void|new|apert[ao]|in corso|in attesa|accettat[ao]|prematch|sport|sports
     |(?:my |open |settled |all |edit |place )bets?|bet (?:slip|placed)|(?:bet )?receipt|share|remove(?: all)?|clear(?: all)?|delete|close|done|rebet
-    |(?:see|show|hide|view) (?:more|less|legs|details|selections|stats)|reuse selections?|(?:ticket|bet) details|watch live
+    |(?:see|show|hide|view) (?:more|less|legs|details|selections|picks|options|stats)|reuse selections?|(?:ticket|bet) details|watch live
     |gioca(?: ora)?|scommetti(?: ora)?|prenota|svuota(?: tutto)?|condividi|rimuovi|elimina|chiudi|rigioca|dettaglio?|statistiche
     |(?:la (?:mia|tua) )?schedina|ricevuta|biglietto|le mie (?:scommesse|giocate)|carrello|singol[ae]|singles?|multipl[ae]|sistemi`);
 
 const BADGES =
-    anywhere(`not start(?:ed)?|match tracker|early payout|pagamento anticipato|2 up|(?:odds |price |super )boost|boost(?:ed)?
+    anywhere(`not start(?:ed)?|match tracker|early payout|super odds|pagamento anticipato|2 up|(?:odds |price |super )boost|boost(?:ed)?
     |quota maggiorata|cash out(?: available| disponibile| unavailable)?|acca (?:insurance|freeze)|\\d+ (?:legs?|selections|selezioni|eventi|picks)`);
 
 const CODE_LABEL = loosely(
@@ -29,10 +29,14 @@ const FIELD_LABEL = new RegExp(
 );
 
 const SCORE =
-    /^(?:(?:ft|ht|final|live) ?score|score|result|risultato|ris)\W*\d+ ?[-:] ?\d+|(?:\b[12][th] )?\b\d{1,3}'(?:\+\d+)?(?=\s|$)/gi;
+    /^(?:(?:ft|ht|final|live) ?score|score|result|risultato|ris)\W*\d+ ?[-:] ?\d+|^(?=.*ft)(?:[hf]t:? ?\d[-:]\d\W*)+$|^[2-9]\d:[0-5]\d$|(?:\b[12][th] )?\b\d{1,3}'(?:\+\d+)?(?=\s|$)/gi;
 
 /** Beside "Pick", a settled slip's "Outcome" is what happened. */
 const OUTCOME = /^[o0]utcome/i;
+const WINNING_PICK = new RegExp(
+    `^${loosely("esito (?:vincente|certificato)|referto|winning (?:selection|outcome)")}`,
+    "i",
+);
 
 const COLUMN =
     wholly(`(?:(?:dt|date|data|time|ora|teams|events?|evento|match|partita|avv(?:enimento)?|pal|cod(?:e|ice)?|n|no|tip|pick|bet
@@ -43,15 +47,30 @@ function isTableHead({ cells }) {
     return heads.length >= 2 && heads.length >= cells.length / 2 && !cells.some(({ text }) => /\d|^x$/i.test(text));
 }
 
+const IDLE_COLUMN = wholly("result|risultato|score|punteggio|stat(?:o|us)|e/w(?: terms)?");
+
+/** The cells under the head of a column that says nothing of the bet. */
+function idleCells(lines) {
+    const row = lines.findIndex(isTableHead);
+    const heads = lines[row]?.cells.filter(({ text }) => IDLE_COLUMN.test(text)) ?? [];
+    const isUnder = (cell) => heads.some((head) => overlap(head, cell) && cell.box.width < 1.5 * head.box.width);
+    return lines.slice(row + 1).flatMap(({ cells }) => cells.filter(isUnder));
+}
+
+/** Whether a text is only a button or a status. */
+export const isControl = (text) => SETTLED.test(text) || FURNITURE.test(text);
+
 const noise = () => ({ role: "noise" });
 
 /** Sets aside buttons, badges, reference codes, field labels and the heads of columns. */
 export function markNoise(lines) {
     const hasPicks = lines.some(({ cells }) => /^pick/i.test(cells[0].text));
-    const isOutcome = ({ cells }) => hasPicks && OUTCOME.test(cells[0].text);
+    const isOutcome = ({ cells }) => WINNING_PICK.test(cells[0].text) || (hasPicks && OUTCOME.test(cells[0].text));
+    const idle = idleCells(lines);
     const plain = mapFreeCells(lines, (cell, line) => {
         if (SETTLED.test(cell.text)) return { ...cell, role: "settled" };
-        return FURNITURE.test(cell.text) || isTableHead(line) || isOutcome(line) ? { ...cell, ...noise() } : cell;
+        const isNoise = FURNITURE.test(cell.text) || isTableHead(line) || isOutcome(line) || idle.includes(cell);
+        return isNoise ? { ...cell, ...noise() } : cell;
     });
     return [BADGES, CODES, SCORE, FIELD_LABEL].reduce((marked, pattern) => carveAll(marked, pattern, noise), plain);
 }

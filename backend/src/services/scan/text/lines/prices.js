@@ -2,8 +2,8 @@ import { parseOdds } from "@novanta/rules/money/odds.js";
 import { carve, carveAll, cellsOf, holds, loosely, mapFreeCells, wholly } from "./cells.js";
 
 const LABEL_WORDS = "quota|odds|price";
-const LONE_LABEL = wholly(LABEL_WORDS);
-const LABEL = `(?<label>(?:@|(?<!\\p{L})(?:${loosely(LABEL_WORDS)}|q(?=[.:])))[\\s.:]*)`;
+export const PRICE_LABEL = wholly(LABEL_WORDS);
+const LABEL = `(?<label>(?:@|(?<!\\p{L}|match )(?:${loosely(LABEL_WORDS)}|q(?=[.:])))[\\s.:]*)`;
 const ALONE = "(?![.,/]?\\d|\\p{L}|\\s?%)";
 
 const pricePattern = (figure) => new RegExp(`${LABEL}?(?<figure>${figure})${ALONE}`, "giu");
@@ -94,7 +94,7 @@ export function markPrices(lines, { isTyped }) {
             : describeBroken([groups.figure]),
     );
     marked = mapFreeCells(marked, (cell, line) => {
-        if (LONE_LABEL.test(cell.text)) return { ...cell, role: "noise", isPriceLabel: true };
+        if (PRICE_LABEL.test(cell.text)) return { ...cell, role: "noise", isPriceLabel: true };
         const isLast = cell === line.cells.findLast(({ role }) => role !== "blur") && !holds(line, "price");
         return isLast ? carve(cell, BROKEN, (match) => describeBroken(match, isTyped)) : cell;
     });

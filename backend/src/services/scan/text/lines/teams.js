@@ -18,7 +18,7 @@ const HEADING = new RegExp(`${SPORT.source}|${COMPETITION.source}`, "giu");
 /** A `firm` separator makes a match of any two names. A `faint` one needs a team that we know, and any other two. */
 const SEPARATOR = new RegExp(
     [
-        /(?<firm>\s\d{1,2}\s?[-:]\s?\d{1,2}\s|\s(?:[vV][sS]?\.?|@|:|contro)\s|\s-\s?|-\s)/u,
+        /(?<firm>\s\d{1,2}\s?[-:]\s?\d{1,2}\s|\s(?:[vV][sS]?\.?|@|:|contro|[tT]o [bB]eat|TO BEAT|batte|BATTE)\s|\s-\s?|-\s)/u,
         /(?<dash>-)/u,
         /(?<faint>(?<=[\p{L}\d])\s?(?:vs?\.?|@)\s?(?=\p{Lu})|\s[yY]\s)/u,
         /\s(?:at|[^\d\s/&+])\s|[\s:.]/u,
@@ -75,8 +75,9 @@ function pairAt(text, separator, knowledge) {
     const needed = firm || (dash && !/\p{L}{3}/u.test(text.slice(to))) ? 0 : dash || faint ? 1 : 2;
     if (known < needed || !names.every(isName) || clubKey(names[0]) === clubKey(names[1])) return null;
     if (!firm && !(dash && known === 2) && knowledge.isTeam(text.slice(from, to))) return null;
-    const [home, away] = /@|at/.test(separator[0]) ? names.toReversed() : names;
-    return { from, to, teams: { home, away }, strength: known + (firm ? 1 : dash ? 0.5 : 0) };
+    const [home, away] = /@|\bat/.test(separator[0]) ? names.toReversed() : names;
+    const winner = /beat|batte/i.test(separator[0]) && home;
+    return { from, to, winner, teams: { home, away }, strength: known + (firm ? 1 : dash ? 0.5 : 0) };
 }
 
 function carveMatch(cell, knowledge) {
@@ -87,13 +88,16 @@ function carveMatch(cell, knowledge) {
     if (!best) return [cell];
     const { from, to, teams, strength } = best;
     const match = { ...pieceOf(cell, from, to), role: "match", teams, strength };
-    return [pieceOf(cell, 0, from), match, pieceOf(cell, to)].filter(Boolean);
+    const lead = cell.text.slice(0, from).replace(/\/ ?$/, "");
+    // "Arsenal to beat Everton" is both the match and the bet.
+    const claim = best.winner && { ...pieceOf(cell, from, to), text: `${best.winner} to win` };
+    return [pieceOf(cell, 0, lead.length), match, claim, pieceOf(cell, to)].filter(Boolean);
 }
 
 const BANKER =
-    /^(?:\(?[FB]\)?|\[[FB]\])(?=\s(?<rest>.+)|$)|\[[FB]\]$|(?<!\p{L})(?:F(?:iss[ao]|ISS[AO])|fiss[ao]|[bB]anker|BANKER)(?!\p{L})/gu;
+    /^(?:\(?[FB]\)?|\[[FB]\])(?=\s(?<rest>.+)|$)|\[[FB]\]$|(?<!\p{L}|[qQ](?:uota|UOTA) )(?:F(?:iss[ao]|ISS[AO])|fiss[ao]|[bB]anker|BANKER)(?!\p{L})/gu;
 
-/** Before anything but teams, "F" is an initial. */
+/** Before anything but teams, "F" is an initial. "Quota fissa" means fixed odds. */
 export function markBankers(lines, { isTeam }) {
     return carveAll(
         lines,

@@ -3,6 +3,7 @@ import { parseAmount } from "@novanta/rules/money/amounts.js";
 import { parseOdds } from "@novanta/rules/money/odds.js";
 import { NAMED_COVERS } from "@novanta/rules/slips/systems.js";
 import { anywhere, carveAll, loosely, textOf } from "./cells.js";
+import { isControl } from "./noise.js";
 
 const cover = (name, legs, least) => ({
     name,
@@ -24,7 +25,9 @@ const SIZES = [
     ["singola|single", "singole|singles"],
     ["doppia|double", "doppie|doubles"],
     ["tripla|treble", "triple|trebles"],
-    ...["quadrupl", "quintupl", "sestupl", "settupl", "ottupl"].map((stem) => [`${stem}a`, `${stem}e`]),
+    ...Object.entries({ quadrupl: "four", quintupl: "five", sestupl: "six", settupl: "seven", ottupl: "eight" }).map(
+        ([stem, count]) => [`${stem}a|${count}-? fold`, `${stem}e|${count}-? folds`],
+    ),
 ];
 
 const NEXT_SIZE = new RegExp(`(?<=\\d\\W*) (?=${loosely(SIZES.map(([, many]) => many).join("|"))})`, "i");
@@ -53,7 +56,7 @@ const PHRASES = [
     [`${WHOLE} (?=x)x?|x ${WHOLE}(?! €)`, (...n) => ({ combinations: either(...n) })],
     [`\\+\\d{3,}`, () => ({})],
     [
-        "n|no|number|tipo|type|bet|scommessa|giocata|integrale|ridotto|of|da|a|at|per|each|x|e|f|eur|gbp|tot(?:ale?)?",
+        "n|no|number|tipo|type|bet|win|a quota fissa|scommessa|giocata|integrale|ridotto|of|da|a|at|per|each|cad(?:auna)?|ciascuna|x|e|f|eur|gbp|tot(?:ale?)?",
         () => ({}),
     ],
 ].map(([words, describe]) => ({ pattern: anywhere(words), describe }));
@@ -61,13 +64,14 @@ const PHRASES = [
 /** What a text says of the slip, or null when it also says anything else. */
 function termsIn(text) {
     const terms = {};
-    let rest = text.replace(/(?<=\d)(?=\p{L})|(?<=\p{L}{3}|\bx)(?=\d)/giu, " ");
+    let rest = text.replace(/@ ?[\d.]+\/\d+/, "").replace(/(?<=\d)(?=\p{L})|(?<=\p{L}{3}|\bx)(?=\d)/giu, " ");
     for (const { pattern, describe } of PHRASES) {
         const [found] = rest.matchAll(pattern);
         if (found) Object.assign(terms, describe(...found.slice(1)));
         rest = rest.replace(pattern, " ");
     }
-    if (/\p{L}/u.test(rest)) return null;
+    const isPlainlySize = (terms.ratio || terms.k) && /comb|col/i.test(text) && terms.combinations;
+    if (/\p{L}/u.test(rest) && !isPlainlySize) return null;
     const figures = rest.match(new RegExp(`[€£$]\\s?${SUM}|${SUM}(?:\\s?€(?!\\s?\\d))?`, "g")) ?? [];
     const counts = figures.filter((figure) => /^\d+$/.test(figure));
     return {
@@ -87,7 +91,8 @@ function totalsBeside(text, cell) {
 }
 
 function markLine(line, followsSystem) {
-    const cells = line.cells.filter(({ role }) => !role || role === "money");
+    const isAside = ({ text }) => isControl(text) && !termsIn(text);
+    const cells = line.cells.filter((cell) => (!cell.role && !isAside(cell)) || cell.role === "money");
     const text = textOf(cells);
     const parts = text.split(NEXT_SIZE);
     const [terms, ...more] = parts.map(termsIn);
@@ -116,9 +121,16 @@ const BUILDER =
     anywhere(`bet builder\\+?|build a bet|same game (?:parlay|multi)(?:tm|\\+)?|sg[pm]x?|my combo|(?:crea|componi) (?:la tua )?(?:scommessa|combo)
     |request a bet|combo (?:builder|personalizzata)`);
 
+const OF_BUILDERS = /^\W*(?:double|treble|acca|accumulator|multiple|\d-? ?fold)(?!\p{L}| chance| result)/iu;
+
+/** "Bet Builder Double" heads the whole slip, and none of its builders. */
+const describeBuilder = ({ 0: words, index, input }) => ({
+    role: OF_BUILDERS.test(input.slice(index + words.length)) ? "noise" : "builder",
+});
+
 export function markTerms(lines) {
     const marked = [];
-    for (const line of carveAll(lines, BUILDER, () => ({ role: "builder" }))) {
+    for (const line of carveAll(lines, BUILDER, describeBuilder)) {
         const isBuilder = line.cells.some(({ role }) => role === "builder");
         marked.push(isBuilder ? line : markLine(line, marked.at(-1)?.cells[0]?.isSystem));
     }

@@ -12,6 +12,7 @@ const DANGLING_START = /^(?:vs?\.?|:)(?:\s|$)|^-(?!\d)|^@(?!\s*\d)/i;
 const plainText = (text) =>
     text
         .replace(/[™®]/g, "")
+        .replaceAll("🆚", " vs ")
         .replace(/[´’`]/g, "'")
         .replace(/º/g, "°")
         .normalize("NFKC")
@@ -21,6 +22,7 @@ const plainText = (text) =>
         .replace(/\s+/g, " ")
         .replace(/\b\d[\do]:[\do]{2}\b/gi, (time) => time.replace(/o/gi, "0"))
         .replace(/(?<=(?<![\d.,])[012]\d) ?: ?(?=[0-5]\d(?![.,]?\d))/g, ":")
+        .replace(/(?<=\d:[0-5]\d,)(?=\d\d?(?:\/| ?\p{L}{3}))|(?<=\p{Ll}{3})(?=\p{Lu}{4})/gu, " ")
         .trim();
 
 function tidyCell({ text, box, doubtful, doubts, highlighted = false }) {

@@ -1,6 +1,7 @@
 import { parseAmount } from "@novanta/rules/money/amounts.js";
 import { parseOdds } from "@novanta/rules/money/odds.js";
-import { carveAll, loosely, mapFreeCells, overlap } from "./cells.js";
+import { carveAll, cellsOf, loosely, mapFreeCells, overlap } from "./cells.js";
+import { PRICE_LABEL } from "./prices.js";
 
 /** For each field: labels that are clear anywhere, and labels that count only at the start of a cell. */
 const LABELS = {
@@ -20,17 +21,18 @@ const LABELS = {
     totalOdds: [
         "quota (?:tot(?:ale)?|complessiva|finale)|totale quot[ae]|moltiplicatore|(?:total|combined|overall|acca) (?:odds?|price)",
     ],
-    bonus: ["(?:max |importo |acca |multi )?bonus(?: multipla| max)?|(?:acca|multi) boost"],
+    bonus: ["(?:max |importo |acca |multi |win )?bonus(?: multipla| max)?|(?:acca|multi|win) boost"],
     stake: [
         `(?:tot(?:ale)? )?(?:puntata|importo)(?: (?:tot(?:ale)?|scommess[oa]|giocat[oa]|pagato|puntata))*
-        |tot(?:ale)? (?:giocat[oa]|scommess[oa]|pagato)|(?:total |free bet )?(?:staked?|wager)(?: amount)?|bet amount|total (?:bet|cost|paid)`,
+        |tot(?:ale)? (?:giocat[oa]|scommess[oa]|pagato)|(?:total |your |free bet )?(?:staked?|wager)(?: amount)?|bet amount|place bet|costo (?:biglietto|totale)|total (?:bet|cost|paid)`,
         "bet|payment|amount|risk|cost|costo|posta|giocat[ao]",
     ],
 };
 
 const CURRENCY = "(?:[€£$₦]|euro?|gbp|usd|ngn)";
+const RARER_CURRENCY = "(?:r|ksh|kes|ghs|tzs|ugx|aud|cad|chf)";
 // A currency sign is often read as a letter.
-const SIGN_BEFORE = `(?:\\(?${CURRENCY}\\)?|[efs](?=\\s?\\d))`;
+const SIGN_BEFORE = `(?:\\(?${CURRENCY}\\)?|(?:[efsn#]|${RARER_CURRENCY})(?=\\s?\\d))`;
 const FIGURE = "[+]?\\d(?:[\\d.,/]|(?<=[\\d.,])o|(?<=[.,]) (?=\\d\\d\\b)| (?=[.,]?\\d{2,3}\\b))*";
 const VALUE = `(?:${SIGN_BEFORE}[\\s:]*)?(?<figure>${FIGURE})(?:\\s?(?:${CURRENCY}|[ec](?!\\p{L})))?`;
 const PERCENT = "\\(?\\+?(?<percent>\\d+(?:[.,]\\d+)?)\\s?%\\)?";
@@ -62,7 +64,8 @@ function valueCellsOf(label, lines, row) {
         .slice(lines[row].cells.indexOf(label) + 1)
         .filter(({ text }) => !/^\D{1,3}$/.test(text));
     if (isValue(rest[0])) return rest.slice(0, rest[0].text.includes("%") && isValue(rest[1]) ? 2 : 1);
-    if (label.field === "ignored" || rest[0]?.role === "blur") return [];
+    const isUnread = rest[0] && (rest[0].role === "blur" || (!rest[0].role && /\d[.,]\d\d/.test(rest[0].text)));
+    if (label.field === "ignored" || isUnread) return [];
     const distance = ({ box }) => Math.abs(box.y + box.height / 2 - label.box.y - label.box.height * 0.6);
     return [lines[row + 1], lines[row - 1]]
         .filter((line) =>
@@ -76,9 +79,20 @@ function valueCellsOf(label, lines, row) {
         .slice(0, 1);
 }
 
+/** Beside "Stake" or "Returns", a bare "Odds" is the price of the whole slip. */
+function markBareOdds(lines) {
+    const hasLabel = (line) => cellsOf([line], "total").some(({ field }) => field !== "ignored");
+    const isFooter = (line) => hasLabel(line) && line.cells.filter(({ role }) => !role).length === 1;
+    return mapFreeCells(lines, (cell, line) =>
+        PRICE_LABEL.test(cell.text) && isFooter(line)
+            ? { ...cell, role: "total", field: "totalOdds", value: null }
+            : cell,
+    );
+}
+
 /** Marks labelled sums as "total" cells with a `field` and a `value`, and other sums of money as "money". */
 export function markTotals(lines) {
-    const labelled = PATTERNS.reduce(
+    const carved = PATTERNS.reduce(
         (marked, { field, pattern }) =>
             carveAll(
                 marked,
@@ -88,6 +102,7 @@ export function markTotals(lines) {
             ),
         mapFreeCells(lines, (cell) => ({ ...cell })),
     );
+    const labelled = markBareOdds(carved);
     labelled.forEach(({ cells }, row) => {
         for (const label of cells.filter(({ role, value }) => role === "total" && value === null)) {
             for (const cell of valueCellsOf(label, labelled, row)) {

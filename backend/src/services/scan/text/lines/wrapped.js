@@ -1,5 +1,6 @@
 // Puts together text that wraps inside its own column.
 import { clubKey } from "../../../names/clubs.js";
+import { gapBetween } from "../legs/spacing.js";
 import { holds, mapFreeCells, overlap, textOf } from "./cells.js";
 
 const AFTER_SEPARATOR = /\p{L}.*(?:\svs?\.?\s|-)\s*([\p{L} .'&]+)$/iu;
@@ -22,12 +23,19 @@ function glueOf(cell, below, line, { isTeam }) {
     return opensRow && areTeams() && clubKey(cell.text) !== clubKey(below.text) ? " - " : null;
 }
 
+/** Another column's text may be set half a line down, and so come between two lines of this one. */
+function cellBelow(cell, [next, afterNext]) {
+    const under = (line) => line?.cells.find((other) => overlap(cell, other));
+    const further = under(afterNext);
+    return under(next) ?? (further?.box.y < cell.box.y + 1.8 * cell.box.height ? further : undefined);
+}
+
 /** Joins each cell to the one below it, where `glueFor(cell, below, line)` gives something to join them with. */
 function joinDownwards(lines, glueFor) {
     const moved = new Set();
     return mapFreeCells(lines, (cell, line) => {
         if (moved.has(cell)) return [];
-        const below = lines[lines.indexOf(line) + 1]?.cells.find((other) => overlap(cell, other));
+        const below = cellBelow(cell, lines.slice(lines.indexOf(line) + 1));
         const glue = below && !below.role && glueFor(cell, below, line);
         if (!glue) return cell;
         moved.add(below);
@@ -72,8 +80,9 @@ export function joinWrappedRows(lines, { isTeam }) {
         row.cells[place] = { ...joined(above, rest), ...(away && { teams: { ...above.teams, away } }) };
         return true;
     }
-    return lines.map((line) => {
-        if (runsOn(line, row)) return { ...line, cells: line.cells.filter((cell) => !moveUp(cell)) };
+    return lines.map((line, index) => {
+        if (runsOn(line, row) && gapBetween(lines[index - 1], line) < 1)
+            return { ...line, cells: line.cells.filter((cell) => !moveUp(cell)) };
         row = { ...line, cells: [...line.cells] };
         return row;
     });

@@ -10,7 +10,8 @@ function takeThreshold(bag) {
     const minimums = bag.values("atLeast").map((count) => count - 0.5);
     if (!bag.takes("overUnder") && !minimums.length && !bag.has("bound", "beyond")) return null;
     const figures = bag.take("number");
-    const values = [...minimums, ...figures.map(({ value }) => value)];
+    // "Over 0" asks for one.
+    const values = [...minimums, ...figures.map(({ value }) => value || 0.5)];
     const line = agreed(figures.map(({ part }) => part)) && !minimums.length ? lineAmong(values) : agreed(values);
     // On a whole number, "fewer than 6" and "Over 6: No" have no push, which our Under has.
     const canPush = Number.isInteger(line);

@@ -2,17 +2,17 @@
 // Spaces in a phrase are optional when it is read, and "(a,b)" stands for each choice in turn.
 
 const MARKET_NAMES = {
-    result: `1x2|esito finale|(risultato,ris) finale|risultato|result|results|match (odds,betting,winner,outcome)|money line
-        |win draw win|wdw|winner|vincente (incontro,partita,match)|final result`,
+    result: `1x2|esito finale|(risultato,ris) finale|risultato|result|results|match (odds,odds 90,betting,winner,outcome)|money line
+        |ml|win draw win|wdw|winner|vincente (incontro,partita,match)|final result`,
     doubleChance: "doppia chance|double chance|dc|d chance",
     "doubleChance:1X": "dc in",
     "doubleChance:X2": "dc out",
     "doubleChance:12": "dc in/out",
     drawNoBet:
         "draw no bet|dnb|tie no bet|rimborso (in caso di,se,) (parita,pareggio)|pareggio (nessuna scommessa,rimborsato)",
-    bothScore: `(goal,gol) (/,) no (goal,gol)|(g,gg)/ng|gg ng|btts|bts|both (teams,team,) (to,) score|both teams will score
+    bothScore: `(goal,gol) (/,) no (goal,gol)|(g,gg)/ng|gg ng|btts|bts|both (teams,team,) (to,) score|(both teams will,will both teams) score
         |entrambe (le squadre,) (segnano,a segno,in gol)|segnano entrambe (le squadre,)`,
-    overUnder: "u/o|o/u|uo|under (/,) over|over (/,) under|un/ov|ov/un",
+    overUnder: "u/o|o/u|uo|under (/,) over|over (/,) under|overs/unders|un/ov|ov/un",
     range: "multi (gol,goal,goals)|multig|mg|(goal,goals) (range,band,bands)",
     exactScore: "(risultato,ris,risult) esatto|(correct,exact) score",
     halfFull: `(parziale,parz) (/,) (finale,fin)|(1,primo) tempo (/,) finale|1t/finale|pt/fin|ht (/,) ft|half time (/,) full time
@@ -49,11 +49,12 @@ const SCOPES = {
     "half:1h": "(1,1o,primo) tempo|tempo 1|1t|pt|(1st,first) half|1h|half time|ht",
     "half:2h": "(2,2o,secondo) tempo|tempo 2|2t|st|(2nd,second) half|2h",
     fullTime:
-        "finale|full time|ft|t r|(tempi,tempo) (regolamentari,regolamentare)|(regular,normal) time|90 (min,mins,minutes,minuti)",
-    "side:home": "(squadra,squadra di,squadra in,) casa|(squadra,team,sq) 1|home (team,)|w1",
-    "side:away": "(squadra,) (ospite,ospiti,trasferta,in trasferta)|(squadra,team,sq) 2|away (team,)|w2",
+        "finale|full time|ft|t r|(tempi,tempo) (regolamentari,regolamentare)|(regular,normal) time|(after,) 90 (min,mins,minutes,minuti)",
+    "side:home": "(squadra,squadra di,squadra in,) casa|(squadra,team,sq) 1|home (team,)|w1|individual total 1",
+    "side:away":
+        "(squadra,) (ospite,ospiti,trasferta,in trasferta)|(squadra,team,sq) 2|away (team,)|w2|individual total 2",
     team: "team|squadra",
-    player: "player|giocatore|giocat",
+    player: "player|players|player s|giocatore|giocat",
     keeper: "goal keeper|keeper|portiere",
     substitute: `(o,e,) (il suo,suo,) (sostituto,sost)|duo|super sub|sub on play on|or (his,) (substitute,sub,replacement)
         |safe sub`,
@@ -87,22 +88,22 @@ const PICKS = {
     overOrOr: "o",
 };
 
-const FILLER = `esito|pick|tip|market|selection|mercato|pronostico|selezione|scommessa|segno|multi esiti|combo (chance,)|si/no|s/n
+const FILLER = `esito|pick|tip|market|selection|mercato|pronostico|selezione|scommessa|segno|multi esiti|combo (chance,)|chance mix|settled using opta data|si/no|s/n
     |yes/no|total|totals|totale|totali|tot|somma|numero|number|match|game|partita|incontro|nell incontro|alternative|alternate
     |alt|line|max 2 per giocatore|to (have,make,record,commit,take,provide)|taken|made|realizza|effettua|effettuati
-    |effettuate|commette|fa|nel|nella|in|the|of|for|a|an|(inizia,) da|di|del|della|il|la|le|any time`;
+    |effettuate|commette|fa|nel|nella|in|the|of|for|by|con|a|an|(inizia,) da|di|del|della|il|la|le|any time`;
 
 /** Words of bets that we do not settle, or that change the rule of one that we do. */
 const FOREIGN = `plus|piu|ultra|extra|quasi|vantaggio|1up|altro|altri|other|any other|nessuno|nessuna|nessun|none|neither
     |no (goal,) scorer|ultimo|ultima|last|next|prossimo|prima|primi|entra|calcia|riceve|(segna goal,segna gol) 1|(to score,segna,goal,gol) (or,and,o,e) (fa,) assist
     |race|(primo,first,1st) (goal,gol,corner,card,team)|tempi|halves
-    |either|each|entrambi|ogni|minuto|minuti|min|mins|minute|minutes|fascia|recupero|rigore|rigori|penalty
+    |either|each|both teams to (receive,be,have,get)|for both teams|entrambi|ogni|minuto|minuti|min|mins|minute|minutes|fascia|recupero|rigore|rigori|penalty
     |penalties|espulso|espulsione|espulsioni|(sent,sending) off|(red,yellow) (card,cards)|(cartellino,cartellini) (rosso,rossi)|gialli|giallo
     |booking points|points|punti|fuorigioco|offside|offsides|rimesse|throw (in,ins)|(goal,free) (kick,kicks)|punizione|punizioni
     |tackle|tackles|contrasti|passes|passaggi|dribbling|subiti|subisce|fouled|fouls (won,drawn,suffered)|palo|pali|traversa
     |traverse|legni|woodwork|di testa|testa a testa|header|headed|destro|sinistro|(left,right) foot|fuori area|outside|inside|blocked
     |off target|fuori|autogol|autogoal|autorete|own goal|sostituzione|sostituzioni|sostituti|substitution|panchina|allenatore
-    |manager|arbitro|var|margine|margin|scarto|to nil|(vince,vincente) a (0,zero)|clean sheet|porta inviolata|ribaltone|rimonta
+    |manager|coach|any time correct score|(first,1st) player (booked,carded)|primo ammonito|arbitro|var|margine|margin|scarto|to nil|(vince,vincente) a (0,zero)|clean sheet|porta inviolata|ribaltone|rimonta
     |from behind|qualify|qualificazione|qualificata|passaggio turno|passa il turno|trophy|metodo|modalita|method|exact|exactly
     |esatti|esatto|esattamente|most|highest|maggior|migliore|marcatori|loro|combinazione|gruppi|cluster|multiplo|scorecast
     |wincast|(home,away) no bet|consecutivi|in a row|between|non|campo|sets|games|rebounds|yards|touchdown|runs|>|<`;

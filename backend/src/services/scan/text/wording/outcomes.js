@@ -63,6 +63,7 @@ function exactScore(bag) {
     if (!bag.takes("exactScore")) return null;
     const goals = takePair(bag)?.split("-").map(Number);
     // British slips name the winner, and put his goals first.
+    if (bag.has("side")) bag.take("wins");
     if (takeAgreed(bag, "side") === "away") goals?.sort((a, b) => a - b);
     if (goals && goals[0] === goals[1]) bag.takeIf(({ value }) => value === "X");
     return { base: "correct_score", pick: goals?.join("-"), named: true };

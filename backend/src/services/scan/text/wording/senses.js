@@ -70,6 +70,8 @@ function joinMinimums(tokens) {
 
 function settle(token, index, tokens) {
     const [before, after] = [token.opensPart ? undefined : tokens[index - 1], inSamePart(tokens[index + 1])];
+    const isPickOfTotal = token.opensPart && !after && tokens.some(({ kind }) => kind === "overUnder");
+    if (token.text === "0" && isPickOfTotal) return { ...token, kind: "bound", value: "over" };
     if (token.kind === "number") {
         return { ...token, direction: before?.kind === "plus" ? 1 : /(-|\(- )$/.test(token.lead) ? -1 : 0 };
     }

@@ -1,0 +1,55 @@
+import { expect, test } from "vitest";
+import { readPhotos, summaryOf } from "./typed-pages.js";
+
+const rowsOf = (...lines) => summaryOf(readPhotos(lines.join("\n")));
+
+test("the crosses that remove rows are no draws", () => {
+    expect(
+        rowsOf(
+            "Lecco - Novara              X",
+            "1X2            1         2.10",
+            "Bari - Empoli               X",
+            "U/O 2.5        Over      1.90",
+        ),
+    ).toEqual(["Lecco/Novara result 1 @2.1", "Bari/Empoli goals over 2.5 @1.9"]);
+});
+
+test("crosses in the column of the other picks are draws", () => {
+    const leg = (pick, match) => [`${pick}          3.10`, "Esito finale 1X2", match];
+    expect(rowsOf(...leg("X", "Lecco - Novara"), ...leg("X", "Bari - Empoli"), ...leg("2", "Pisa - Como"))).toEqual([
+        "Lecco/Novara result X @3.1",
+        "Bari/Empoli result X @3.1",
+        "Pisa/Como result 2 @3.1",
+    ]);
+});
+
+test("a row's number does not outweigh the name of a little-known team", () => {
+    expect(
+        rowsOf(
+            "1   Larne            6/4",
+            "    Match Betting",
+            "    Glenavon v Larne",
+            "2   Cliftonville     4/5",
+            "    Match Betting",
+            "    Cliftonville v Portadown",
+        ),
+    ).toEqual(["Glenavon/Larne result 2 @2.5", "Cliftonville/Portadown result 1 @1.8"]);
+});
+
+test("a table's column of results is no part of its bets", () => {
+    expect(
+        rowsOf(
+            "Evento            Scommessa           Esito    Quota    Risultato",
+            "Lecco - Novara    Risultato esatto    1-0      6,50     2-1",
+        ),
+    ).toEqual(["Lecco/Novara correct_score 1-0 @6.5"]);
+});
+
+test("a blurred first row keeps its place when only its bold line leaves a trace", () => {
+    const leg = (match) => ["", "Over 2.5            1.90", "Total Goals", match];
+    expect(rowsOf("~~~~~~~~            ~~~~", ...leg("Leeds v Fulham"), ...leg("Hull v Stoke"))).toEqual([
+        "? ? ? @?",
+        "Leeds/Fulham goals over 2.5 @1.9",
+        "Hull/Stoke goals over 2.5 @1.9",
+    ]);
+});
