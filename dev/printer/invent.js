@@ -66,8 +66,6 @@ function betFrom([markets, picks, lines], random) {
     return { market: random.pick(markets), pick: random.pick(picks), line: lines ? random.pick(lines) : null };
 }
 
-export const inventCommonBet = (random) => betFrom(random.pick(COMMON_BETS), random);
-
 /** A slip of one of the given `types` on some of the fixtures, in any market or only in some common `markets`. */
 export function inventSlip(fixtures, { language, oddsFormat, types, markets }, random) {
     const price = () => ODDS_FORMATS[oddsFormat].invent(random);

@@ -12,5 +12,10 @@ export function usePageInsets({ floating = false } = {}) {
     const edge = Math.max(useSafeAreaInsets().bottom, spacing.md);
     const bottom = edge + (inTabs ? sizes.tabBar : 0);
     const paddingBottom = bottom + spacing.lg + (floating ? sizes.button + spacing.md : 0);
-    return { inTabs, edge, bottom, content: { paddingHorizontal: spacing.gutter, paddingBottom } };
+    return {
+        inTabs,
+        edge,
+        bottom,
+        content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md, paddingBottom },
+    };
 }

@@ -39,7 +39,7 @@ const curator = { role: "curator" };
 
 test("a guest is asked to sign in, over the disclaimer", async () => {
     await renderScreen(CommunityScreen, { profile: null });
-    expect(screen.getByText("Sign in to see what others are backing")).toBeOnTheScreen();
+    expect(screen.getByText("See what others are backing")).toBeOnTheScreen();
     expect(screen.getByText(/No bets are placed or accepted/)).toBeOnTheScreen();
 });
 

@@ -4,7 +4,7 @@ import { useGate } from "@/hooks/useGate";
 import Teaser from "./Teaser";
 
 /** The teaser of a `feature` that this visitor lacks: it leads a guest to sign in, and a free account to the plans. */
-export default function AccessTeaser({ feature, subject = feature, style }) {
+export default function AccessTeaser({ feature, subject = feature, picture, style }) {
     const { t } = useTranslation();
     const { signedIn } = useAccount();
     const { demand } = useGate();
@@ -12,5 +12,5 @@ export default function AccessTeaser({ feature, subject = feature, style }) {
         ? [t("premium.seePlans"), t("premium.partOf")]
         : [t("actions.signIn"), t("guest.message")];
 
-    return <Teaser action={{ label, onPress: () => demand(feature) }} {...{ subject, note, style }} />;
+    return <Teaser action={{ label, onPress: () => demand(feature) }} {...{ subject, note, picture, style }} />;
 }

@@ -11,24 +11,30 @@ const BARS = [
     [72, 58],
 ];
 
+function SealedBars({ icon }) {
+    return (
+        <View aria-hidden style={styles.picture}>
+            {BARS.map(([home, away]) => (
+                <Row key={home} gap="xs" style={styles.faint}>
+                    <Bar mirrored value={home} tone={SIDE_TONES.home} style={styles.fill} />
+                    <Bar value={away} tone={SIDE_TONES.away} style={styles.fill} />
+                </Row>
+            ))}
+            <View style={styles.seal}>
+                <Icon name={icon} size={26} tone="attention" />
+            </View>
+        </View>
+    );
+}
+
 /** Stands in for a locked `subject`: what it holds, and the `action` that opens it, over a `note`. */
-export default function Teaser({ subject, action, note, icon = "lock", style }) {
+export default function Teaser({ subject, action, note, picture, icon = "lock", style }) {
     const { t } = useTranslation("analysis");
     const { title, points } = t(`teasers.${subject}`, { returnObjects: true });
 
     return (
         <Panel highlight style={[styles.panel, style]}>
-            <View aria-hidden style={styles.picture}>
-                {BARS.map(([home, away]) => (
-                    <Row key={home} gap="xs" style={styles.faint}>
-                        <Bar mirrored value={home} tone={SIDE_TONES.home} style={styles.fill} />
-                        <Bar value={away} tone={SIDE_TONES.away} style={styles.fill} />
-                    </Row>
-                ))}
-                <View style={styles.seal}>
-                    <Icon name={icon} size={26} tone="attention" />
-                </View>
-            </View>
+            {picture ?? <SealedBars icon={icon} />}
             <Text role="heading" aria-level={2} variant="heading" align="center">
                 {title}
             </Text>

@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
         alignItems: "center",
         gap: spacing.sm,
         paddingHorizontal: spacing.xl,
-        paddingVertical: spacing.xxl + spacing.lg,
+        paddingVertical: spacing.xxl,
     },
     halo: {
         width: 76,
@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
         borderWidth: 1,
     },
     message: { maxWidth: 320 },
-    action: { marginTop: spacing.md },
+    action: { minWidth: 200, marginTop: spacing.md },
 });

@@ -44,6 +44,6 @@ export default function QueryView({ query, skeleton = PANELS, inset = false, chi
 }
 
 const styles = StyleSheet.create({
-    inset: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
+    inset: { marginHorizontal: spacing.gutter, marginTop: spacing.md },
     loading: { gap: spacing.md },
 });

@@ -21,7 +21,15 @@ export default function RowSummary({ row, slipType, onPress, style }) {
             <Row>
                 <Icon name="check-circle-outline" size={22} tone="won" />
                 <View style={styles.words}>
-                    <Text variant="strong">{selectionLabel(betOf(row), format.language)}</Text>
+                    <Row align="flex-start">
+                        <Text variant="strong" style={styles.words}>
+                            {selectionLabel(betOf(row), format.language)}
+                        </Text>
+                        {slipType !== "builder" && (
+                            <Text variant="mono">{oddsText(selection.odds, format.language)}</Text>
+                        )}
+                        <Icon name="pencil-outline" tone="muted" label={t("actions.edit")} />
+                    </Row>
                     <Text variant="small" tone="muted">
                         {eventWords(row, format) ?? t("row.noMatch")}
                     </Text>
@@ -32,8 +40,6 @@ export default function RowSummary({ row, slipType, onPress, style }) {
                         </Row>
                     )}
                 </View>
-                {slipType !== "builder" && <Text variant="mono">{oddsText(selection.odds, format.language)}</Text>}
-                <Icon name="pencil-outline" tone="muted" label={t("actions.edit")} />
             </Row>
         </Panel>
     );

@@ -45,7 +45,7 @@ export default function Disclaimer({ lead, style }) {
 
 const styles = StyleSheet.create({
     disclaimer: { alignItems: "center" },
-    links: { justifyContent: "center", columnGap: spacing.md, rowGap: 0 },
-    link: { minHeight: sizes.target, minWidth: sizes.target, alignItems: "center", justifyContent: "center" },
+    links: { justifyContent: "center", gap: 0 },
+    link: { minHeight: sizes.target, paddingHorizontal: spacing.sm, justifyContent: "center" },
     underlined: { textDecorationLine: "underline" },
 });

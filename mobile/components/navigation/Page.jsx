@@ -60,8 +60,8 @@ export default function Page({ header, footer, floating, scroll = true, scrollRe
 const styles = StyleSheet.create({
     fill: { flex: 1 },
     column: { width: "100%", maxWidth: sizes.column, alignSelf: "center" },
-    header: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm, gap: spacing.sm },
-    content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.xs },
+    header: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, gap: spacing.sm },
+    content: { flexGrow: 1, gap: spacing.md },
     aboveFooter: { paddingBottom: spacing.lg },
     floating: { position: "absolute", right: spacing.gutter, marginBottom: spacing.md },
     footer: { backgroundColor: colors.bar, borderTopWidth: 1, borderTopColor: colors.hairline },

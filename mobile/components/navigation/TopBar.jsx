@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
         gap: spacing.sm,
         paddingHorizontal: spacing.gutter,
         paddingTop: spacing.sm,
-        paddingBottom: spacing.md,
+        paddingBottom: spacing.xs,
     },
     back: { marginRight: spacing.xs },
     title: { flex: 1, minHeight: sizes.target, justifyContent: "center" },

@@ -1,15 +1,15 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import { useRef, useState } from "react";
-import { RefreshControl, StyleSheet } from "react-native";
+import { Platform, RefreshControl, StyleSheet } from "react-native";
 import { colors, spacing } from "@/assets/themes/theme";
 import { QueryView, Skeleton, Spinner } from "@/components/base";
 import { usePageInsets } from "@/hooks/usePageInsets";
 
 const CARDS = [230, 130, 180].map((height) => <Skeleton key={height} height={height} />);
 
-// A slip added at the top comes into view, unless the user has scrolled away.
-const ANCHOR = { autoscrollToTopThreshold: spacing.xxl };
+// A slip added at the top comes into view, unless the user has scrolled away. Only phones have that threshold.
+const ANCHOR = { autoscrollToTopThreshold: spacing.xxl, disabled: Platform.OS === "web" };
 
 const keyOf = ({ id }) => id;
 

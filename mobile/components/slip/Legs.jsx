@@ -36,4 +36,4 @@ export default function Legs({ slip, matchId, rows = Infinity, withOdds, onPress
     );
 }
 
-const styles = StyleSheet.create({ legs: { gap: spacing.xxs }, more: { paddingTop: spacing.xs } });
+const styles = StyleSheet.create({ legs: { gap: spacing.xs }, more: { paddingTop: spacing.xs } });

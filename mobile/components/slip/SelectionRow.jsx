@@ -13,6 +13,8 @@ import { useWinMoment } from "./useWinMoment";
 
 const ICON_SIZE = 22;
 
+const tint = (tone) => ({ borderColor: alpha(colors[tone], 0.45), backgroundColor: alpha(colors[tone], 0.08) });
+
 function noteOf(selection, framed, { t, language }) {
     const { result, manualResult, state } = selection;
     const parts = [
@@ -24,28 +26,13 @@ function noteOf(selection, framed, { t, language }) {
     return capitalize(parts.filter(Boolean).join(" · "));
 }
 
-/** The live count if there is one, else the odds. `withOdds` keeps the odds under the count. */
-function Figures({ progress, odds, withOdds, tone, children }) {
-    const format = useFormat();
-    const price = odds == null ? null : format.odds(odds);
-    return (
-        <View style={styles.figures}>
-            <Text variant="mono" tone={tone}>
-                {progress?.text ?? price}
-            </Text>
-            {withOdds && progress && price ? (
-                <Text variant="monoSmall" tone="muted">
-                    {price}
-                </Text>
-            ) : null}
-            {children}
-        </View>
-    );
-}
-
-/** A selection with its state, its live value and what it still needs. One that decides the slip now is framed. */
+/**
+ * A selection with its state, its live count or else its odds, and what it still needs. One that decides the slip now
+ * is framed. `withOdds` keeps the odds under the count.
+ */
 export default function SelectionRow({ selection, showMatch = true, withOdds = false, onPress, style }) {
     const { t, i18n } = useTranslation("slips");
+    const format = useFormat();
     const { language } = i18n;
     const { state = "pending", deciding, banker, odds } = selection;
     const { glow, pop } = useWinMoment(state === "won");
@@ -55,16 +42,17 @@ export default function SelectionRow({ selection, showMatch = true, withOdds = f
     const chasing = framed && state !== "live_winning";
     const tone = chasing ? "attention" : look.tone;
     const progress = progressOf(selection, language);
+    const price = odds == null ? null : format.odds(odds);
     const note = noteOf(selection, framed, { t, language });
     const Container = onPress ? Touchable : View;
 
     return (
         <Container
             onPress={onPress && (() => onPress(selection))}
-            style={[styles.row, onPress && styles.target, framed && styles.framed, style]}
+            style={[styles.row, onPress && styles.target, framed && [styles.framed, tint(tone)], style]}
         >
             <Animated.View style={[StyleSheet.absoluteFill, styles.glow, glow]} />
-            <Row>
+            <Row align="flex-start">
                 <Animated.View style={pop}>
                     <Icon
                         name={chasing ? "lightning-bolt" : look.icon}
@@ -73,31 +61,39 @@ export default function SelectionRow({ selection, showMatch = true, withOdds = f
                         label={t(`states.${standing}`)}
                     />
                 </Animated.View>
-                <View style={styles.names}>
-                    <Row wrap gap="xs">
-                        <Text variant="strong" tone={state === "void" ? "muted" : "text"} style={styles.shrink}>
-                            {selectionLabel(selection, language)}
+                <View style={styles.fill}>
+                    <Row align="flex-start">
+                        <Row wrap gap="xs" style={styles.fill}>
+                            <Text variant="strong" tone={state === "void" ? "muted" : "text"} style={styles.shrink}>
+                                {selectionLabel(selection, language)}
+                            </Text>
+                            {banker ? <Badge icon="pin" tone="primary" label={t("row.banker")} /> : null}
+                            {deciding && !framed ? <Badge tone="attention" label={t("row.deciding")} /> : null}
+                        </Row>
+                        <Text variant="mono" tone={tone}>
+                            {progress?.text ?? price}
                         </Text>
-                        {banker ? <Badge icon="pin" tone="primary" label={t("row.banker")} /> : null}
                     </Row>
-                    {showMatch && <MatchLine selection={selection} />}
-                    {note && !framed ? (
-                        <Text variant="label" tone={selection.waiting ? "info" : tone}>
-                            {note}
-                        </Text>
-                    ) : null}
+                    <Row align="flex-start">
+                        <View style={styles.fill}>
+                            {showMatch && <MatchLine selection={selection} />}
+                            {note && !framed ? (
+                                <Text variant="label" tone={selection.waiting ? "info" : tone}>
+                                    {note}
+                                </Text>
+                            ) : null}
+                        </View>
+                        {withOdds && progress && price ? (
+                            <Text variant="monoSmall" tone="muted">
+                                {price}
+                            </Text>
+                        ) : null}
+                    </Row>
                 </View>
-                <Figures {...{ progress, odds, withOdds, tone }}>
-                    {deciding && !framed ? (
-                        <Text variant="tiny" tone="attention">
-                            {t("row.deciding")}
-                        </Text>
-                    ) : null}
-                </Figures>
             </Row>
             {framed && progress?.share != null && <Bar value={progress.share} max={1} tone={tone} />}
             {framed && (
-                <Text variant="label" tone="attention">
+                <Text variant="label" tone={tone}>
                     {note}
                 </Text>
             )}
@@ -119,11 +115,8 @@ const styles = StyleSheet.create({
         marginVertical: spacing.xxs,
         padding: spacing.sm,
         borderWidth: 1,
-        borderColor: alpha(colors.attention, 0.5),
-        backgroundColor: alpha(colors.attention, 0.1),
     },
     glow: { borderRadius: radius.tile, backgroundColor: alpha(colors.won, 0.22), pointerEvents: "none" },
-    names: { flex: 1 },
+    fill: { flex: 1 },
     shrink: { flexShrink: 1 },
-    figures: { alignItems: "flex-end" },
 });

@@ -34,24 +34,31 @@ export default function SlipHeading({ slip, title, badge = <StatusBadge slip={sl
     return (
         <Row style={style}>
             <ProgressRing slip={slip} style={styles.ring} />
-            <View style={styles.names}>
-                <Row wrap gap="xs">
-                    <Text variant="subheading" style={styles.title}>
-                        {title ?? slipTitle(slip, t)}
+            <View style={styles.lines}>
+                <Row align="flex-end">
+                    <Row wrap gap="xs" style={styles.fill}>
+                        <Text variant="subheading" style={styles.title}>
+                            {title ?? slipTitle(slip, t)}
+                        </Text>
+                        {badge}
+                    </Row>
+                    <Text
+                        variant={figure.value.length > 9 ? "strong" : "figure"}
+                        tone={figure.tone}
+                        align="right"
+                        style={styles.figure}
+                    >
+                        {figure.value}
                     </Text>
-                    {badge}
                 </Row>
-                <Text variant="small" tone="muted">
-                    {note ?? termsOf(slip, { t, format })}
-                </Text>
-            </View>
-            <View style={styles.figure}>
-                <Text variant={figure.value.length > 9 ? "strong" : "figure"} tone={figure.tone} align="right">
-                    {figure.value}
-                </Text>
-                <Text variant="small" tone="muted" align="right">
-                    {figure.label}
-                </Text>
+                <Row align="flex-start">
+                    <Text variant="small" tone="muted" style={styles.fill}>
+                        {note ?? termsOf(slip, { t, format })}
+                    </Text>
+                    <Text variant="small" tone="muted">
+                        {figure.label}
+                    </Text>
+                </Row>
             </View>
         </Row>
     );
@@ -59,7 +66,8 @@ export default function SlipHeading({ slip, title, badge = <StatusBadge slip={sl
 
 const styles = StyleSheet.create({
     ring: { marginRight: spacing.xxs },
-    names: { flex: 1, gap: spacing.xxs },
+    fill: { flex: 1 },
+    lines: { flex: 1, gap: spacing.xxs },
     title: { flexShrink: 1, marginRight: spacing.xxs },
-    figure: { maxWidth: "42%" },
+    figure: { maxWidth: "55%" },
 });

@@ -2,12 +2,13 @@ import { FEED_FILTERS } from "@novanta/rules/community.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { spacing } from "@/assets/themes/theme";
-import { IconButton, Row, SignInPrompt, Tabs } from "@/components/base";
+import AccessTeaser from "@/components/analysis/AccessTeaser";
+import { IconButton, Row, Tabs } from "@/components/base";
 import Disclaimer from "@/components/entities/Disclaimer";
 import Page from "@/components/navigation/Page";
 import { useAccount } from "@/context/account";
 import { useGo } from "@/hooks/useGo";
+import DrawnPosts from "./DrawnPosts";
 import Feed from "./Feed";
 
 export default function CommunityScreen() {
@@ -19,7 +20,7 @@ export default function CommunityScreen() {
     if (!signedIn) {
         return (
             <Page title={t("tabs.Community")}>
-                <SignInPrompt icon="account-group-outline" title={t("feed.guest")} />
+                <AccessTeaser feature="community" picture={<DrawnPosts />} />
                 <Disclaimer />
             </Page>
         );
@@ -27,7 +28,7 @@ export default function CommunityScreen() {
 
     const tabs = FEED_FILTERS.map((key) => ({ key, label: t(`feed.${key}.tab`) }));
     const header = (
-        <Row style={styles.header}>
+        <Row>
             <Tabs tabs={tabs} value={filter} onChange={setFilter} style={styles.tabs} />
             <IconButton icon="account-cog-outline" label={t("people.title")} onPress={() => go("People")} />
         </Row>
@@ -39,4 +40,4 @@ export default function CommunityScreen() {
     );
 }
 
-const styles = StyleSheet.create({ header: { marginBottom: spacing.xs }, tabs: { flex: 1 } });
+const styles = StyleSheet.create({ tabs: { flex: 1 } });

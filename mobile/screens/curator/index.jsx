@@ -1,8 +1,6 @@
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { spacing } from "@/assets/themes/theme";
 import { Button, EmptyState, QueryView, Tabs } from "@/components/base";
 import CuratedRecord from "@/components/community/CuratedRecord";
 import PostList from "@/components/community/PostList";
@@ -45,7 +43,7 @@ export default function CuratorScreen() {
     return (
         <Page
             title={t("tabs.Curator")}
-            header={<Tabs tabs={tabs} value={tab} onChange={setTab} style={styles.tabs} />}
+            header={<Tabs tabs={tabs} value={tab} onChange={setTab} />}
             floating={onPicks && add}
             scroll={!onPicks}
         >
@@ -53,5 +51,3 @@ export default function CuratorScreen() {
         </Page>
     );
 }
-
-const styles = StyleSheet.create({ tabs: { marginBottom: spacing.xs } });

@@ -46,6 +46,8 @@ export default function MatchList({ matches, slipCounts, collapsedKeys, onToggle
             data={listItems(matches, collapsedKeys)}
             renderItem={renderItem}
             keyExtractor={keyOf}
+            // Anchored to a match, the list would follow it down the day at the final whistle.
+            maintainVisibleContentPosition={{ disabled: true }}
             getItemType={typeOf}
             ListEmptyComponent={empty}
             ListFooterComponent={matches.length > 0 ? Credits : null}

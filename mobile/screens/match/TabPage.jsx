@@ -16,4 +16,4 @@ export default function TabPage({ label, children, style }) {
     );
 }
 
-const styles = StyleSheet.create({ page: { gap: spacing.md, paddingTop: spacing.xs } });
+const styles = StyleSheet.create({ page: { gap: spacing.md } });

@@ -6,7 +6,7 @@ import { spacing } from "@/assets/themes/theme";
 import { Button, Divider, ListRow, Panel, Text } from "@/components/base";
 import { useDraft } from "@/hooks/useDraft";
 import { fromCamera, fromLibrary } from "./photos";
-import Viewfinder from "./Viewfinder";
+import Viewfinder from "@/components/scan/Viewfinder";
 
 /** Each way to bring a slip in. */
 export default function Sources({ onPick, onPaste, style }) {

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { spacing } from "@/assets/themes/theme";
 import { Button, Text } from "@/components/base";
-import Viewfinder from "./Viewfinder";
+import Viewfinder from "@/components/scan/Viewfinder";
 
 const CAPTION_FROM_MS = { bets: 1200, fixtures: 2800, slow: 8000 };
 

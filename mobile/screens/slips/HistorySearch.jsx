@@ -52,6 +52,6 @@ export default function HistorySearch({ filter, reports, count, onChange, style 
 }
 
 const styles = StyleSheet.create({
-    search: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+    search: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
     field: { flex: 1 },
 });

@@ -1,11 +1,11 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { spacing } from "@/assets/themes/theme";
-import { IconButton, SignInPrompt, Tabs } from "@/components/base";
+import AccessTeaser from "@/components/analysis/AccessTeaser";
+import { IconButton, Tabs } from "@/components/base";
 import AccountActions from "@/components/navigation/AccountActions";
 import Page from "@/components/navigation/Page";
+import Viewfinder from "@/components/scan/Viewfinder";
 import { useAccount } from "@/context/account";
 import { useGo } from "@/hooks/useGo";
 import { slipsQuery } from "@/interfaces/routes/slips";
@@ -38,7 +38,7 @@ function OwnSlips() {
         <Page
             title={t("tabs.Slips")}
             actions={<Actions />}
-            header={<Tabs tabs={tabs} value={tab} onChange={setTab} style={styles.tabs} />}
+            header={<Tabs tabs={tabs} value={tab} onChange={setTab} />}
             floating={<NewSlipButton />}
             scroll={false}
         >
@@ -53,9 +53,7 @@ export default function SlipsScreen() {
     if (signedIn) return <OwnSlips />;
     return (
         <Page title={t("tabs.Slips")}>
-            <SignInPrompt icon="receipt-text-outline" title={t("empty.guest")} />
+            <AccessTeaser feature="slips" picture={<Viewfinder height={168} />} />
         </Page>
     );
 }
-
-const styles = StyleSheet.create({ tabs: { marginBottom: spacing.xs } });
