@@ -28,10 +28,10 @@ export async function openBus({ db, url, log }) {
         return Promise.all(handlers.map((handler) => track(topic, async () => handler(payload, { local }))));
     }
 
-    function notifyOthers(topic, payload) {
+    function notifyOthers(connection, topic, payload) {
         const message = JSON.stringify({ instance, topic, payload });
-        if (Buffer.byteLength(message) > MAX_NOTIFY_BYTES) return notifyOthers("resync", {});
-        return sql`select pg_notify(${CHANNEL}, ${message})`.execute(db);
+        if (Buffer.byteLength(message) > MAX_NOTIFY_BYTES) return notifyOthers(connection, "resync", {});
+        return sql`select pg_notify(${CHANNEL}, ${message})`.execute(connection);
     }
 
     function onMessage(text) {
@@ -49,8 +49,20 @@ export async function openBus({ db, url, log }) {
 
         /** Never rejects. Resolves once this instance's subscribers are done, for callers that want to wait. */
         publish(topic, payload) {
-            if (url && !closed) track(topic, () => notifyOthers(topic, payload));
+            if (url && !closed) track(topic, () => notifyOthers(db, topic, payload));
             return deliver(topic, payload, true);
+        },
+
+        /** Runs `work(trx, publish)` in a transaction. What it publishes is sent by the commit, so no crash can part the two. */
+        async transaction(work) {
+            const messages = [];
+            const result = await db.transaction().execute(async (trx) => {
+                const outcome = await work(trx, (topic, payload) => messages.push([topic, payload]));
+                if (url) for (const message of messages) await notifyOthers(trx, ...message);
+                return outcome;
+            });
+            for (const message of messages) deliver(...message, true);
+            return result;
         },
 
         async close() {

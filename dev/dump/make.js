@@ -24,14 +24,21 @@ async function answersTo(client, paths) {
 
 const clock = createTestClock("2027-01-10T12:00:00Z");
 const store = await startTestStore(clock);
-const api = await startTestApi({ clock, settings: store.settings, extend: store.extend });
+const settings = { PUBLIC_URL: "https://novanta.example", APP_URL: "novanta://app" };
+const api = await startTestApi({ clock, settings: { ...settings, ...store.settings }, extend: store.extend });
 try {
     const { DATABASE_URL } = api.ctx.config;
     const { reader, paths, ending } = await fillEveryTable(api, store);
     const empty = await emptyTables(DATABASE_URL);
     if (empty.length > 0) throw new Error(`dev/dump/fill.js leaves these tables empty: ${empty.join(", ")}`);
 
-    const expected = { now: clock.now(), email: reader.user.email, ending, answers: await answersTo(reader, paths) };
+    const expected = {
+        now: clock.now(),
+        settings,
+        email: reader.user.email,
+        ending,
+        answers: await answersTo(reader, paths),
+    };
     mkdirSync(folder, { recursive: true });
     writeFileSync(new URL("dump.sql", folder), execFileSync(postgresProgram("pg_dump"), ["--no-owner", DATABASE_URL]));
     writeFileSync(new URL("expected.json", folder), `${JSON.stringify(expected)}\n`);

@@ -24,8 +24,8 @@ describe.each(readdirSync(DUMPS))("the dump of version %s", (version) => {
     }
 
     test("migrates, reads as it did, and carries on settling and saving", async () => {
-        const { now, email, answers, ending } = JSON.parse(readFileSync(join(cwd, "expected.json"), "utf8"));
-        const api = await startTestApi({ now, settings: { DATABASE_URL: await restore() } });
+        const { now, settings, email, answers, ending } = JSON.parse(readFileSync(join(cwd, "expected.json"), "utf8"));
+        const api = await startTestApi({ now, settings: { ...settings, DATABASE_URL: await restore() } });
         onTestFinished(api.close);
         const reader = await signInByMail(api.url, api.inbox, email);
         for (const [path, answer] of Object.entries(answers)) {

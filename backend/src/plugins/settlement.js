@@ -11,10 +11,7 @@ export default async function ({ ctx }) {
     bus.subscribe("matches", ({ ids }) => ctx.settlement.catchUp(ids));
     bus.subscribe("settlement", (movement) => emitMovement(ctx, movement));
     bus.subscribe("penalty", (penalty) => emitPenalty(ctx, penalty));
-    bus.subscribe("resync", async () => {
-        await ctx.settlement.catchUp();
-        ctx.live.io.emit("slips", { ids: null });
-    });
+    bus.subscribe("resync", () => ctx.settlement.catchUp().finally(() => ctx.live.io.emit("slips", { ids: null })));
 
     jobs.every("settlement sweep", SWEEP_MS, ctx.settlement.catchUp);
     jobs.every("settlement deadlines", DEADLINE_CHECK_MS, ctx.settlement.meetDeadlines);

@@ -2,7 +2,7 @@ import { afterAll, beforeAll, expect, test } from "vitest";
 import { createLease } from "../../src/lease.js";
 import { checkSnapshots } from "../../src/services/feed/check.js";
 import { commitSnapshots } from "../../src/services/feed/store.js";
-import { startTestApi } from "../support/api.js";
+import { onPostgres, startTestApi } from "../support/api.js";
 import { openMatch } from "../support/slips.js";
 
 let api;
@@ -37,4 +37,18 @@ test("a change that was stored but never announced still reaches sockets and the
     await socket.emitWithAck("watch", []);
     expect(socket.received("matches")).toMatchObject([[{ status: "ft" }]]);
     expect((await api.get("/matches")).body.items).toMatchObject([{ status: "ft", scoreH: 2 }]);
+});
+
+test("a transaction's messages reach every instance if it commits, and none if it fails", async () => {
+    const instances = onPostgres ? [api, await api.startSibling()] : [api];
+    const heard = [];
+    for (const { ctx } of instances) ctx.bus.subscribe("trial", (word) => heard.push(word));
+
+    const failing = api.ctx.bus.transaction(async (trx, publish) => {
+        publish("trial", "failed");
+        throw new Error("rolled back");
+    });
+    await expect(failing).rejects.toThrow("rolled back");
+    await api.ctx.bus.transaction(async (trx, publish) => publish("trial", "committed"));
+    await expect.poll(() => heard, { timeout: 20_000 }).toEqual(instances.map(() => "committed"));
 });

@@ -73,6 +73,7 @@ const tidyName = (text) =>
 
 /** A clubs.txt file: under a country's heading, each club's line and then its `|` lines of aliases. */
 export function readClubList(text) {
+    if (text.includes("\0")) throw new Error("It holds a NUL character, which cannot be stored.");
     const clubs = new Map();
     let country, club;
     for (const line of text.split(/[\r\n]+/).map((raw) => raw.replace(/#.*/, "").trim())) {

@@ -14,32 +14,28 @@ function penaltyNotices({ id: matchId, snapshot: { status, home, away }, penalti
     }));
 }
 
-async function settleLocked(ctx, candidateIds) {
+async function settleLocked(ctx, candidateIds, publish) {
     const locked = await unsettledMatches(ctx, candidateIds).orderBy("matchId").forNoKeyUpdate("settlements").execute();
-    if (locked.length === 0) return { penalties: [], changed: [] };
+    if (locked.length === 0) return [];
     const matchIds = locked.map(({ matchId }) => matchId);
 
     const matches = await reviewMatches(ctx, matchIds);
     const { changes, run } = await reviseOutcomes(ctx, matches);
     const decidedIds = changes.filter((change) => change.resultChanged).map(({ id }) => id);
     if (decidedIds.length > 0) await settleSlipsOn(ctx, decidedIds, run);
-    await markSettled(ctx, [...matches.values()]);
-    return {
-        movement: changes.length > 0 && { matchIds, run, decided: decidedIds.length > 0 },
-        penalties: [...matches.values()].flatMap(penaltyNotices),
-        // Not a first bet or a deadline: those come long after the snapshot.
-        changed: [...matches.values()].filter(
-            ({ version, settledVersion }) => settledVersion > 0 && version > settledVersion,
-        ),
-    };
+    const settled = [...matches.values()];
+    await markSettled(ctx, settled);
+
+    for (const penalty of settled.flatMap(penaltyNotices)) publish("penalty", penalty);
+    if (changes.length > 0) publish("settlement", { matchIds, run, decided: decidedIds.length > 0 });
+    return settled;
 }
 
 /** One transaction takes matches from their stored snapshots to their slips, so a crash leaves all of it to do again. */
 export async function settleMatches(ctx, matchIds) {
-    const { movement, penalties, changed } = await ctx.db
-        .transaction()
-        .execute((db) => settleLocked({ ...ctx, db }, matchIds));
-    for (const { updatedAt } of changed) ctx.metrics?.noteSettled(updatedAt);
-    for (const penalty of penalties) ctx.bus.publish("penalty", penalty);
-    if (movement) ctx.bus.publish("settlement", movement);
+    const settled = await ctx.bus.transaction((db, publish) => settleLocked({ ...ctx, db }, matchIds, publish));
+    for (const { version, settledVersion, updatedAt } of settled) {
+        // Not a first bet or a deadline: those come long after the snapshot.
+        if (settledVersion > 0 && version > settledVersion) ctx.metrics?.noteSettled(updatedAt);
+    }
 }

@@ -2,7 +2,7 @@
 -- PostgreSQL database dump
 --
 
-\restrict znocUitWlaKgis3m5DJgucBscwMOP2tYc3fjg8Ze2owo5pTEzRUhbLl0ywy3r5a
+\restrict zUit27EyQ2VgDsQWtYowOaZc9Uqj1VplP7aiURe4osjnwB90CXmddux0OfiSyUU
 
 -- Dumped from database version 15.18 (Debian 15.18-0+deb12u1)
 -- Dumped by pg_dump version 15.18 (Debian 15.18-0+deb12u1)
@@ -597,8 +597,8 @@ CREATE TABLE public.users (
 --
 
 COPY public.assistant_messages (number, id, user_id, role, text, question_id, reply, understood, created_at) FROM stdin;
-1	77de58a5-a32f-492c-a33c-6284f305fff3	1fb93cf2-0789-4748-9f45-055d56b441e3	user	How are my slips doing?	\N	\N	\N	2027-01-10 15:00:00+00
-2	19c1f3e1-0281-4318-89c2-47cb55dbf301	1fb93cf2-0789-4748-9f45-055d56b441e3	assistant	You have 1 open slip. It has 1 selection won and 1 to be decided.	77de58a5-a32f-492c-a33c-6284f305fff3	{"kind": "answer", "link": null, "lock": null, "text": "You have 1 open slip. It has 1 selection won and 1 to be decided.", "basis": null, "cards": [{"type": "slips", "items": [{"link": {"id": "9630b7e8-70ce-424d-aa07-90affb686274", "kind": "slip"}, "note": "Aurelia 1 v Portonovo 1, Aurelia 2 v Portonovo 2", "label": "Multiple · €10.00", "value": "1/2"}]}], "intent": "my_slips", "choices": [], "emphasis": null, "language": "en", "citations": [{"to": null, "from": null, "label": "Open", "value": 1, "sample": null}, {"to": null, "from": null, "label": "Selections won", "value": 1, "sample": null}, {"to": null, "from": null, "label": "Selections to be decided", "value": 1, "sample": null}]}	{"teams": [], "intent": "my_slips", "isPast": false, "market": {}, "period": null, "isGuess": false, "leagues": [], "players": [], "boundary": null, "concepts": ["howIs", "slip", "mine"], "language": "en", "referees": [], "stadiums": [], "awaitsName": false}	2027-01-10 15:00:00+00
+1	436304a0-a5e4-4684-adec-3a73b8bb1de9	28315278-cd2f-4b10-8ad6-d6266ea03e92	user	How are my slips doing?	\N	\N	\N	2027-01-10 15:00:00+00
+2	1fe3d5e1-c795-4cea-8ac7-29fa6ce697e9	28315278-cd2f-4b10-8ad6-d6266ea03e92	assistant	You have 1 open slip. It has 1 selection won and 1 to be decided.	436304a0-a5e4-4684-adec-3a73b8bb1de9	{"kind": "answer", "link": null, "lock": null, "text": "You have 1 open slip. It has 1 selection won and 1 to be decided.", "basis": null, "cards": [{"type": "slips", "items": [{"link": {"id": "d8eeaea6-8a85-47de-8025-70d928bd856a", "kind": "slip"}, "note": "Aurelia 1 v Portonovo 1, Aurelia 2 v Portonovo 2", "label": "Multiple · €10.00", "value": "1/2"}]}], "intent": "my_slips", "choices": [], "emphasis": null, "language": "en", "citations": [{"to": null, "from": null, "label": "Open", "value": 1, "sample": null}, {"to": null, "from": null, "label": "Selections won", "value": 1, "sample": null}, {"to": null, "from": null, "label": "Selections to be decided", "value": 1, "sample": null}]}	{"teams": [], "intent": "my_slips", "isPast": false, "market": {}, "period": null, "isGuess": false, "leagues": [], "players": [], "boundary": null, "concepts": ["howIs", "slip", "mine"], "language": "en", "referees": [], "stadiums": [], "awaitsName": false}	2027-01-10 15:00:00+00
 \.
 
 
@@ -607,7 +607,7 @@ COPY public.assistant_messages (number, id, user_id, role, text, question_id, re
 --
 
 COPY public.blocks (blocker_id, blocked_id) FROM stdin;
-1fb93cf2-0789-4748-9f45-055d56b441e3	ba9cdc6f-f017-4a25-b3eb-96976abf0dea
+28315278-cd2f-4b10-8ad6-d6266ea03e92	bcc358f4-d401-4d4c-a3aa-f1fd23b0986b
 \.
 
 
@@ -616,7 +616,7 @@ COPY public.blocks (blocker_id, blocked_id) FROM stdin;
 --
 
 COPY public.follows (follower_id, author_id) FROM stdin;
-1fb93cf2-0789-4748-9f45-055d56b441e3	c0ecdce8-12ed-4795-beaa-b36948c30d54
+28315278-cd2f-4b10-8ad6-d6266ea03e92	f3748772-fe09-48a0-91b0-b3dd13ca992f
 \.
 
 
@@ -625,15 +625,15 @@ COPY public.follows (follower_id, author_id) FROM stdin;
 --
 
 COPY public.kysely_migration (name, "timestamp") FROM stdin;
-010-accounts	2027-01-07T04:41:06.682Z
-011-billing	2027-01-07T04:41:06.761Z
-020-matches	2027-01-07T04:41:07.033Z
-030-slips	2027-01-07T04:41:07.142Z
-040-statistics	2027-01-07T04:41:07.172Z
-050-assistant	2027-01-07T04:41:07.201Z
-060-history	2027-01-07T04:41:07.242Z
-070-community	2027-01-07T04:41:07.416Z
-080-leases	2027-01-07T04:41:07.432Z
+010-accounts	2027-01-07T04:52:45.165Z
+011-billing	2027-01-07T04:52:45.189Z
+020-matches	2027-01-07T04:52:45.286Z
+030-slips	2027-01-07T04:52:45.380Z
+040-statistics	2027-01-07T04:52:45.439Z
+050-assistant	2027-01-07T04:52:45.444Z
+060-history	2027-01-07T04:52:45.449Z
+070-community	2027-01-07T04:52:45.476Z
+080-leases	2027-01-07T04:52:45.498Z
 \.
 
 
@@ -669,7 +669,7 @@ azzurra	Lega Azzurra	\N	feed
 --
 
 COPY public.leases (name, instance, expires_at) FROM stdin;
-pull feed	b053d4e0-88bc-4232-81c6-fc206bd379f6	2027-01-10 15:00:20+00
+pull feed	4484ede0-1dc7-478f-b8fc-c2c66d4c172c	2027-01-10 15:00:20+00
 \.
 
 
@@ -766,7 +766,7 @@ a15	Player a15	FW	match-1-away	2027-01-10 13:00:00+00
 --
 
 COPY public.posts (id, number, kind, author_id, published_at, title, note, bet, bet_at_kickoff, in_record, late, withdrawn, moderation) FROM stdin;
-ec5aa44f-e629-46e5-b9c2-ebc142258650	1	slip	c0ecdce8-12ed-4795-beaa-b36948c30d54	2027-01-10 12:00:00+00	\N	\N	{"type": "single", "stake": 0, "systemK": null, "totalOdds": 2, "selections": [{"line": null, "odds": 2, "pick": "1", "group": null, "banker": false, "market": "result", "matchId": "match-1", "playerId": null, "eventName": null, "groupOdds": null, "outcomeId": 4, "playerName": null, "withSubstitute": false}], "systemSizes": null}	\N	t	\N	f	\N
+344e93ea-bb4a-4993-8ef2-da1da120eb42	1	slip	f3748772-fe09-48a0-91b0-b3dd13ca992f	2027-01-10 12:00:00+00	\N	\N	{"type": "single", "stake": 0, "systemK": null, "totalOdds": 2, "selections": [{"line": null, "odds": 2, "pick": "1", "group": null, "banker": false, "market": "result", "matchId": "match-1", "playerId": null, "eventName": null, "groupOdds": null, "outcomeId": 4, "playerName": null, "withSubstitute": false}], "systemSizes": null}	\N	t	\N	f	\N
 \.
 
 
@@ -775,7 +775,7 @@ ec5aa44f-e629-46e5-b9c2-ebc142258650	1	slip	c0ecdce8-12ed-4795-beaa-b36948c30d54
 --
 
 COPY public.presets (id, owner_id, name, thresholds, created_at) FROM stdin;
-9b3b3f44-24ac-449e-9b79-e0b1367ff3c7	1fb93cf2-0789-4748-9f45-055d56b441e3	Più gol	{"over_2_5": 65}	2027-01-10 15:00:00+00
+331c7d76-2af8-415d-b683-e448e74a56b0	28315278-cd2f-4b10-8ad6-d6266ea03e92	Più gol	{"over_2_5": 65}	2027-01-10 15:00:00+00
 \.
 
 
@@ -784,7 +784,7 @@ COPY public.presets (id, owner_id, name, thresholds, created_at) FROM stdin;
 --
 
 COPY public.reports (reporter_id, author_id, post_id, reason, created_at, ruled) FROM stdin;
-ba9cdc6f-f017-4a25-b3eb-96976abf0dea	c0ecdce8-12ed-4795-beaa-b36948c30d54	ec5aa44f-e629-46e5-b9c2-ebc142258650	spam	2027-01-10 15:00:00+00	f
+bcc358f4-d401-4d4c-a3aa-f1fd23b0986b	f3748772-fe09-48a0-91b0-b3dd13ca992f	344e93ea-bb4a-4993-8ef2-da1da120eb42	spam	2027-01-10 15:00:00+00	f
 \.
 
 
@@ -793,12 +793,12 @@ ba9cdc6f-f017-4a25-b3eb-96976abf0dea	c0ecdce8-12ed-4795-beaa-b36948c30d54	ec5aa4
 --
 
 COPY public.request_counts (key, count, resets_at) FROM stdin;
-42b4349f44c04863f29b43758a978ce5137dcb752bd3df1e890a23d65064515b	2	2027-01-10 13:00:00+00
-9a7ca8330bec748f6de2ffb63580ae6a57bc2b892d0010d38b9e2cf44e60b99b	6	2027-01-10 16:00:00+00
-4d45790e91b7ac60d11b0a1887d6aaa3fe6f1795e38e3aaa390dc452f60a97ce	1	2027-01-10 16:00:00+00
-91c6e9b26dfcb658a4ea9151af70930611db14b78d804978dc79c0f08a12c5ae	1	2027-01-10 15:15:00+00
-c995ff99f36d068808638c592cb925d6a7409e85ede1a5d7588a244969df3088	1	2027-01-11 15:00:00+00
-88e27d051f47ad9035fcbd7fb5d8915c813cd3fb437865574880c2a44254b411	1	2027-01-10 16:00:00+00
+c27ac48616a7f141b6b7ec46194470c5a03197e094052c02060fedb6956599e8	2	2027-01-10 13:00:00+00
+207086b2f7d0951f7735c43aa185b3c57f1b6c08d5da8d1f57cf32c3e9590654	6	2027-01-10 16:00:00+00
+17b00ad31c61a549d5da61e9fb8a630bffa1783e230fa57d3c1995e5047e5222	1	2027-01-10 16:00:00+00
+ee46563411c91625892a0737136dc96cd14de62219b4d3330c23e15737b2dabf	1	2027-01-10 15:15:00+00
+4ba4a0c8a5e9ad34c8aa94b98d5100749feb12dc71eda5cabd7efb8190552d37	1	2027-01-11 15:00:00+00
+f2c071a40cd256be141026428d053b0f30722296deed1077b7f4e6c688342f1d	1	2027-01-10 16:00:00+00
 \.
 
 
@@ -816,10 +816,10 @@ google_play	order-1	2027-01-10 15:00:00+00
 --
 
 COPY public.selections (slip_id, "position", id, owner_id, outcome_id, match_id, event_name, market, pick, line, player_id, player_name, with_substitute, odds, banker, "group", group_odds, manual_result, league_name) FROM stdin;
-30da1f43-d769-45bc-874b-bbb71db82d27	0	01c0e03e-04db-4684-8e77-29e8d367a626	1fb93cf2-0789-4748-9f45-055d56b441e3	1	match-1	\N	corners	over	2.5	\N	\N	f	1.85	f	\N	\N	\N	\N
-9630b7e8-70ce-424d-aa07-90affb686274	0	ed347ceb-1d58-4b17-af78-9fcc44d56e9f	1fb93cf2-0789-4748-9f45-055d56b441e3	2	match-1	\N	scorer	yes	1	h9	\N	f	2	f	\N	\N	\N	\N
-9630b7e8-70ce-424d-aa07-90affb686274	1	5e517a6b-6ad4-4b2c-9c6a-bc2be7a3c49f	1fb93cf2-0789-4748-9f45-055d56b441e3	3	match-2	\N	result	1	\N	\N	\N	f	2	f	\N	\N	\N	\N
-ec5aa44f-e629-46e5-b9c2-ebc142258650	0	f4afd98e-e921-4bf1-ad23-247d7057acd9	c0ecdce8-12ed-4795-beaa-b36948c30d54	4	match-1	\N	result	1	\N	\N	\N	f	2	f	\N	\N	\N	\N
+de0f4f18-1c7a-40ea-8a24-210707335635	0	6c5de5fd-bfef-4d34-a5d9-bf1b639dde25	28315278-cd2f-4b10-8ad6-d6266ea03e92	1	match-1	\N	corners	over	2.5	\N	\N	f	1.85	f	\N	\N	\N	\N
+d8eeaea6-8a85-47de-8025-70d928bd856a	0	e0fb09e7-d7aa-4721-b7b6-f05f2e5e8d26	28315278-cd2f-4b10-8ad6-d6266ea03e92	2	match-1	\N	scorer	yes	1	h9	\N	f	2	f	\N	\N	\N	\N
+d8eeaea6-8a85-47de-8025-70d928bd856a	1	07a9ba8b-c5ea-490b-9a7c-457e166b43d7	28315278-cd2f-4b10-8ad6-d6266ea03e92	3	match-2	\N	result	1	\N	\N	\N	f	2	f	\N	\N	\N	\N
+344e93ea-bb4a-4993-8ef2-da1da120eb42	0	349af819-9a7a-4d52-870a-f96cb0631210	f3748772-fe09-48a0-91b0-b3dd13ca992f	4	match-1	\N	result	1	\N	\N	\N	f	2	f	\N	\N	\N	\N
 \.
 
 
@@ -828,9 +828,9 @@ ec5aa44f-e629-46e5-b9c2-ebc142258650	0	f4afd98e-e921-4bf1-ad23-247d7057acd9	c0ec
 --
 
 COPY public.sessions (token_hash, user_id, created_at) FROM stdin;
-8c58cad13a11dc61c91ed9f2b79c8ac6c6bacfbb8c920c392f5ba1d7f50fd17e	1fb93cf2-0789-4748-9f45-055d56b441e3	2027-01-10 12:00:00+00
-b0c8a8130f6b5f2824b1b7251c774a70ec32bcf6a49f3e923d35059dae3a790c	c0ecdce8-12ed-4795-beaa-b36948c30d54	2027-01-10 12:00:00+00
-334297a15fc8e05d9bce4eeed0324089fe90e4602a4e4aad426fb8387b9f5487	ba9cdc6f-f017-4a25-b3eb-96976abf0dea	2027-01-10 12:00:00+00
+db3f1ec15f7213562f6c6870090fcd3830471a8bf38103ff2fbb2f03bfe857d4	28315278-cd2f-4b10-8ad6-d6266ea03e92	2027-01-10 12:00:00+00
+01c6192c66fd020f9e998543823a367d8896e26b455b174e4f65316ad8c02806	f3748772-fe09-48a0-91b0-b3dd13ca992f	2027-01-10 12:00:00+00
+edc33fc9002b71c745f00e592c6584385b6eea592f7baedb2e4e90ab36efb7bf	bcc358f4-d401-4d4c-a3aa-f1fd23b0986b	2027-01-10 12:00:00+00
 \.
 
 
@@ -849,7 +849,7 @@ match-1	3	2027-01-13 15:00:00+00	{"begunAt": 1799593200000, "closesAt": 17998524
 --
 
 COPY public.sign_in_codes (email, language, code_hash, link_hash, tries, expires_at) FROM stdin;
-dario@novanta.example	it	3c49c8f30cd035dd256e4f0a2f683131b8cdd57ed14bd81e5bfb7d427a376add	dbe3ce0d8dc719e6dfc617d81dce7d77fa54c37ab7eabef4baa930ca5f9c0739	0	2027-01-10 15:10:00+00
+dario@novanta.example	it	906f00682a9be13468b318cbc2b5420496bb83e89cb6bd811f19cf3438280196	07973e238b7a48add53f1b1f23699031b7d0722cbfe42b555a61be323f2ef77c	0	2027-01-10 15:10:00+00
 \.
 
 
@@ -858,9 +858,9 @@ dario@novanta.example	it	3c49c8f30cd035dd256e4f0a2f683131b8cdd57ed14bd81e5bfb7d4
 --
 
 COPY public.slips (id, number, owner_id, client_key, source, copied_from_id, published_at, created_at, type, stake, currency, free_bet, system_k, system_sizes, total_odds, bonus_percent, bonus_amount, outcome_ids, cash_out, manual_return, manual_bonus, corrected, status, return_amount, settled_at, settled_run, computed_status, computed_return) FROM stdin;
-9630b7e8-70ce-424d-aa07-90affb686274	2	1fb93cf2-0789-4748-9f45-055d56b441e3	\N	manual	\N	\N	2027-01-10 12:00:00+00	multiple	10	EUR	f	\N	\N	4	\N	\N	{2,3}	\N	\N	\N	f	open	\N	\N	\N	open	\N
-30da1f43-d769-45bc-874b-bbb71db82d27	1	1fb93cf2-0789-4748-9f45-055d56b441e3	\N	manual	\N	\N	2027-01-10 12:00:00+00	single	10	EUR	f	\N	\N	1.85	\N	\N	{1}	\N	\N	\N	f	won	18.5	2027-01-10 15:00:00+00	1	won	18.5
-ec5aa44f-e629-46e5-b9c2-ebc142258650	3	c0ecdce8-12ed-4795-beaa-b36948c30d54	\N	manual	\N	2027-01-10 12:00:00+00	2027-01-10 12:00:00+00	single	10	EUR	f	\N	\N	2	\N	\N	{4}	\N	\N	\N	f	won	20	2027-01-10 15:00:00+00	1	won	20
+d8eeaea6-8a85-47de-8025-70d928bd856a	2	28315278-cd2f-4b10-8ad6-d6266ea03e92	\N	manual	\N	\N	2027-01-10 12:00:00+00	multiple	10	EUR	f	\N	\N	4	\N	\N	{2,3}	\N	\N	\N	f	open	\N	\N	\N	open	\N
+de0f4f18-1c7a-40ea-8a24-210707335635	1	28315278-cd2f-4b10-8ad6-d6266ea03e92	\N	manual	\N	\N	2027-01-10 12:00:00+00	single	10	EUR	f	\N	\N	1.85	\N	\N	{1}	\N	\N	\N	f	won	18.5	2027-01-10 15:00:00+00	1	won	18.5
+344e93ea-bb4a-4993-8ef2-da1da120eb42	3	f3748772-fe09-48a0-91b0-b3dd13ca992f	\N	manual	\N	2027-01-10 12:00:00+00	2027-01-10 12:00:00+00	single	10	EUR	f	\N	\N	2	\N	\N	{4}	\N	\N	\N	f	won	20	2027-01-10 15:00:00+00	1	won	20
 \.
 
 
@@ -869,7 +869,7 @@ ec5aa44f-e629-46e5-b9c2-ebc142258650	3	c0ecdce8-12ed-4795-beaa-b36948c30d54	\N	m
 --
 
 COPY public.subscription_owners (store, subscription_id, user_id) FROM stdin;
-app_store	1	1fb93cf2-0789-4748-9f45-055d56b441e3
+app_store	1	28315278-cd2f-4b10-8ad6-d6266ea03e92
 \.
 
 
@@ -878,7 +878,7 @@ app_store	1	1fb93cf2-0789-4748-9f45-055d56b441e3
 --
 
 COPY public.subscriptions (store, id, period, order_id, sandbox, renews, ends_at, purchased_at, stated_at, check_at) FROM stdin;
-app_store	1	yearly	33247706149349	f	t	2028-01-10 15:00:00+00	2027-01-10 15:00:00+00	2027-01-10 15:00:00+00	2027-01-11 15:00:00+00
+app_store	1	yearly	77765581665956	f	t	2028-01-10 15:00:00+00	2027-01-10 15:00:00+00	2027-01-10 15:00:00+00	2027-01-11 15:00:00+00
 \.
 
 
@@ -911,9 +911,9 @@ match-1-home	Aurelia 1	["Città di Aurelia", "Aurelia Calcio"]	\N	first	feed
 --
 
 COPY public.trials (email_hash, ends_at) FROM stdin;
-2e67f17cafb6268d57655e3345efb8f6ca5d04eaa901f33aa75ca887f0d3a6a3	2027-01-24 12:00:00+00
-76e5524704c855de3d9b7a628be8062d0ed713d7b7b9cceb99ccec92edc0918f	2027-01-24 12:00:00+00
-c0db889dc0282279eacb8bbaaad01a8d8aa49d56eaf93d9de522e572fdf24146	2027-01-24 12:00:00+00
+a97bbb2053f1ea395010134c0bff5e4da52126711ecc8778c669abd8edf7fab0	2027-01-24 12:00:00+00
+f5f46a94a0bb391e530c4b8a6ffd61f4b9425b04ff684a12ce0fc0554ad5df5b	2027-01-24 12:00:00+00
+afebe6c9d56c5545e157a2cd7ffb5eab0ece8a0251b5cac0048e9b024c5c05fa	2027-01-24 12:00:00+00
 \.
 
 
@@ -922,7 +922,7 @@ c0db889dc0282279eacb8bbaaad01a8d8aa49d56eaf93d9de522e572fdf24146	2027-01-24 12:0
 --
 
 COPY public.usage (user_id, day, questions_used, unlocked_match_ids) FROM stdin;
-1fb93cf2-0789-4748-9f45-055d56b441e3	2027-01-10	1	{}
+28315278-cd2f-4b10-8ad6-d6266ea03e92	2027-01-10	1	{}
 \.
 
 
@@ -931,9 +931,9 @@ COPY public.usage (user_id, day, questions_used, unlocked_match_ids) FROM stdin;
 --
 
 COPY public.users (id, email, display_name, role, language, trial_ends_at, premium_until, penalty_notif, settled_notif, live_activity, created_at) FROM stdin;
-c0ecdce8-12ed-4795-beaa-b36948c30d54	bruno@novanta.example	Libero 4205	user	en	2026-12-11 12:00:00+00	\N	t	t	t	2027-01-10 12:00:00+00
-ba9cdc6f-f017-4a25-b3eb-96976abf0dea	carla@novanta.example	Capitano 6402	user	en	2027-01-24 12:00:00+00	\N	t	t	t	2027-01-10 12:00:00+00
-1fb93cf2-0789-4748-9f45-055d56b441e3	ada@novanta.example	Fantasista 6685	user	en	2026-12-11 12:00:00+00	2028-01-10 15:00:00+00	t	t	t	2027-01-10 12:00:00+00
+f3748772-fe09-48a0-91b0-b3dd13ca992f	bruno@novanta.example	Fantasista 1342	user	en	2026-12-11 12:00:00+00	\N	t	t	t	2027-01-10 12:00:00+00
+bcc358f4-d401-4d4c-a3aa-f1fd23b0986b	carla@novanta.example	Libero 5180	user	en	2027-01-24 12:00:00+00	\N	t	t	t	2027-01-10 12:00:00+00
+28315278-cd2f-4b10-8ad6-d6266ea03e92	ada@novanta.example	Bomber 9553	user	en	2026-12-11 12:00:00+00	2028-01-10 15:00:00+00	t	t	t	2027-01-10 12:00:00+00
 \.
 
 
@@ -1704,5 +1704,5 @@ ALTER TABLE ONLY public.usage
 -- PostgreSQL database dump complete
 --
 
-\unrestrict znocUitWlaKgis3m5DJgucBscwMOP2tYc3fjg8Ze2owo5pTEzRUhbLl0ywy3r5a
+\unrestrict zUit27EyQ2VgDsQWtYowOaZc9Uqj1VplP7aiURe4osjnwB90CXmddux0OfiSyUU
 
