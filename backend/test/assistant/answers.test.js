@@ -53,7 +53,11 @@ const ANSWERS = [
         "top_players",
         "Luca Sartori tops the list, averaging 2 shots on target over 6 matches.",
     ],
-    ["quale squadra subisce più gol", "top_teams", "Il Milan è in testa, con 1,67 gol subiti di media in 6 partite."],
+    [
+        "quale squadra subisce più gol",
+        "top_teams",
+        "Il Milan è in testa, con una media di 1,67 gol subiti in 6 partite.",
+    ],
     [
         "chi arbitra l'inter",
         "referee",
@@ -77,6 +81,10 @@ const ANSWERS = [
     ],
     ["what position are inter", "team_form", "Inter are 1st on points in Serie A. This season Inter have 13 points"],
     ["inter milan over 2.5 o gg?", "match_reading", "Over 2,5: 3 su 3 partite dell'Inter in casa"],
+    ["how many goals did sartori score in his last match", "player_stats", "has 2 goals in his last match"],
+    ["quanti gol ha fatto sartori contro il milan", "player_stats", "4 gol in 2 presenze contro il Milan"],
+    ["does sartori score more at home or away", "player_stats", "has 3 goals in his last 3 away"],
+    ["quanti gol ha fatto l'inter contro la roma", "head_to_head", "Gol: 2,5 a partita."],
     ["risultati del 6 dicembre", "live_score", "Roma–Milan 3–2"],
     ["squadre con più pareggi in casa", "top_teams", "A pari merito: il Milan e la Roma."],
 ];
@@ -190,7 +198,7 @@ it("follows the user's own slips, live and settled", async () => {
     expect(await converse("come va la mia schedina")).toMatchObject({ kind: "no_data", intent: "my_slips" });
 
     await match.send({ status: "ft", events: [event("goal", "home", 12)] });
-    expect((await ask("did I win")).text).toContain("1 slip settled, 1 won, for a balance of +€10.00");
+    expect((await ask("did I win")).text).toContain("1 slip settled, 1 won, for a profit of +€10.00");
     expect((await ask("ho vinto?")).text).toContain("+€\u00a010,00");
 });
 

@@ -9,11 +9,14 @@ import { playerFigure, seasonPlayers, sumByPlayer } from "./player-totals.js";
 
 const playedAtHome = ({ match, teamId }) => match.homeId === teamId;
 
-async function latestAppearances(db, archive, playerId, { last, split }) {
+async function latestAppearances(db, archive, playerId, { last, split, rivalId }) {
     const matchIds = await matchIdsOfPlayer(db, playerId);
     const matches = matchIds.flatMap((id) => archive.matches.get(id) ?? []).sort(byKickoff);
-    const appearances = await appearancesIn(db, split === "all" ? matches.slice(-last) : matches);
-    return appearances.filter((one) => one.playerId === playerId && inSplit(split, playedAtHome(one))).slice(-last);
+    const appearances = await appearancesIn(db, split === "all" && !rivalId ? matches.slice(-last) : matches);
+    const facesRival = (one) => !rivalId || rivalId === one.match[playedAtHome(one) ? "awayId" : "homeId"];
+    return appearances
+        .filter((one) => one.playerId === playerId && inSplit(split, playedAtHome(one)) && facesRival(one))
+        .slice(-last);
 }
 
 function besideNorm(sum, roleSum, key) {
@@ -38,14 +41,14 @@ function appearanceRow(names, appearance, keys) {
 
 /**
  * A player's averages over his last matches, each beside the norm of his role in the league and season of the latest.
- * Null for an unknown player.
+ * With `rivalId`, only matches against that team count. Null for an unknown player.
  */
-export async function playerStats(ctx, playerId, { last = RECENT_MATCHES.default, split = "all" } = {}) {
+export async function playerStats(ctx, playerId, { last = RECENT_MATCHES.default, split = "all", rivalId } = {}) {
     const { archive, names } = await readArchive(ctx);
     const player = names.players.get(playerId);
     if (!player) return null;
 
-    const appearances = await latestAppearances(ctx.db, archive, playerId, { last, split });
+    const appearances = await latestAppearances(ctx.db, archive, playerId, { last, split, rivalId });
     const season = appearances.at(-1)?.match.season;
     const role = player.role ?? null;
     const roleSum = season && role && (await seasonPlayers(ctx.db, season)).roles.get(role);

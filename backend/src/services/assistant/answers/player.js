@@ -8,6 +8,14 @@ import { answer, basisOf, cite, citeFigure, linkTo, locked, mentions, missing, s
 
 const SUMMARY = { outfield: ["goals", "assists", "shots_on_target"], keeper: ["saves"] };
 
+/** "Icardi contro il Milan" is his record against them. "Will he score against Milan?" is about his form. */
+function rivalOf(question) {
+    const looksAhead = question.period || question.market.line || mentions(question, "likely", "reading");
+    const [{ teamId }] = question.players[0].options;
+    const rival = question.teams.map(({ options }) => options[0]).find(({ id }) => id !== teamId);
+    return mentions(question, "versus") && !looksAhead && rival;
+}
+
 /** The engine counts a player's latest matches, so a season is as many of them as belong to the latest one. */
 async function statsOf({ ctx, question }) {
     const [id] = idsOf(question.players);
@@ -16,7 +24,12 @@ async function statsOf({ ctx, question }) {
         mentions(question, "howMany") &&
         !mentions(question, "lately", "average") &&
         PLAYER_METRICS[market.stat]?.rankBy === "total";
-    const { split, last } = scopeOf(market, isTally ? undefined : RECENT_MATCHES.default);
+    const usualLast = isTally ? undefined : RECENT_MATCHES.default;
+    const { split, last } = scopeOf(market, mentions(question, "latestOnly") ? 1 : usualLast);
+    const rival = rivalOf(question);
+    const againstRival = rival && (await playerStats(ctx, id, { split, last, rivalId: rival.id }));
+    if (againstRival?.matches > 0) return { ...againstRival, rival, isComplete: true };
+
     const stats = await playerStats(ctx, id, { split, last: last ?? RECENT_MATCHES.max });
     if (last) return stats;
 
@@ -24,7 +37,7 @@ async function statsOf({ ctx, question }) {
     const seasons = stats.lastMatches.map(({ matchId }) => matches.get(matchId)?.season.label);
     const played = seasons.filter((season) => season === seasons[0]).length;
     const ofSeason = played === stats.matches ? stats : await playerStats(ctx, id, { split, last: played });
-    return { ...ofSeason, isSeason: true };
+    return { ...ofSeason, isComplete: true };
 }
 
 /** In how many matches he passed the line that was asked, or scored or was booked at all. */
@@ -52,9 +65,11 @@ function describeFigure(turn, stats, key) {
     const isRating = key === "rating";
     const emphasis = isRating ? say.number(figure.value) : say.amount(figure.total, key);
     const hitRate = hitRateOf(turn, stats, key);
+    const isOneMatch = stats.matches === 1;
+    const tally = isOneMatch ? say.playerSummary(stats, [emphasis]) : say.playerFigure(stats, emphasis, figure);
     const sentences = [
-        isRating ? say.playerRating(stats, figure) : say.playerFigure(stats, emphasis, figure),
-        figure.band && say.playerNorm(stats.role, figure),
+        isRating ? say.playerRating(stats, figure) : tally,
+        figure.band && !isOneMatch && say.playerNorm(stats.role, figure),
         hitRate && say.hits(hitRate.label, hitRate.figure),
     ];
     return answer(sentences, {
@@ -109,17 +124,24 @@ async function answerPlayer(turn) {
     const keys = wanted.filter((key) => stats.figures[key]);
     if (keys.length === 0) return missing(turn, "figures", stats.player.name);
     const reply = isOneFigure ? describeFigure(turn, stats, market.stat) : describeAll(turn, stats, keys);
-    return { ...reply, basis: basisOf(turn, stats, !stats.isSeason), link: linkTo("player", stats.player) };
+    return { ...reply, basis: basisOf(turn, stats, !stats.isComplete), link: linkTo("player", stats.player) };
 }
 
-/** Several players are answered one after the other, so that they can be compared. */
+/** Several players, or home and away, are answered one after the other, so that they can be compared. */
 export async function answerPlayers(turn) {
     const { question } = turn;
+    const { market } = question;
+    const splits = market.split === "both" ? ["home", "away"] : [market.split];
+    const parts = question.players.flatMap((player) =>
+        splits.map((split) => ({ players: [player], market: { ...market, split } })),
+    );
     const replies = await Promise.all(
-        question.players.map((player) => answerPlayer({ ...turn, question: { ...question, players: [player] } })),
+        parts.map((part) => answerPlayer({ ...turn, question: { ...question, ...part } })),
     );
     if (replies.length === 1) return replies[0];
-    const named = ({ cards }, at) => cards.map((card) => ({ ...card, label: question.players[at].options[0].name }));
+    const labelOf = ({ players: [{ options }], market: { split } }) =>
+        [options[0].name, turn.say.labels[split]].filter(Boolean).join(" · ");
+    const named = ({ cards }, at) => cards.map((card) => ({ ...card, label: labelOf(parts[at]) }));
     return (
         replies.find(({ kind }) => kind !== "answer") ??
         answer(

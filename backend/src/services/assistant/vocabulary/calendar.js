@@ -5,7 +5,8 @@ export const DAY_WORDS = {
     tomorrow: { it: `domani, domattina`, en: `tomorrow` },
     yesterday: { it: `ieri, iersera`, en: `yesterday, last night` },
     today: {
-        it: `oggi, stasera, stanotte, stamattina, stamani, odiern(a|e|o|i), (questa|sta|in) (sera|serata), (questo|nel) pomeriggio, del giorno, della (serata|sera), di giornata`,
+        it: `oggi, stasera, stanotte, stamattina, stamani, odiern(a|e|o|i), (questa|sta|in) (sera|serata),
+            (questo|nel) pomeriggio, del giorno, della (serata|sera), di giornata`,
         en: `today, tonight, this (evening|afternoon|morning|lunchtime), of the (day|night), later END`,
     },
     weekend: { any: `weekend, week end`, it: `fine settimana, finesettimana` },

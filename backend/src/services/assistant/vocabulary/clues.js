@@ -26,6 +26,7 @@ export const CLUE_WORDS = {
         it: `che minuto (e|sono|siamo|stanno|sta)`,
         en: `what minute (is|are) (it|we|they|the|TEAM vs|TEAM TEAM)`,
     },
+    latestOnly: { it: `ultima (partita|gara)`, en: `(last|latest) (game|match|time out)` },
     nextMatch: { it: `prossim(a|o)`, en: `next` },
     whenPlays: {
         it: `(quando|ora|chi|dove) gioca, prossima partita, risultato, ha (vinto|perso), quanto (sta|ha fatto)`,

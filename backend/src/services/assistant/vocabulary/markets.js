@@ -172,7 +172,8 @@ export const MARKET_WORDS = {
     playerNoun: {
         it: `giocator(e|i), calciator(e|i), tirator(e|i), uom(o|ini), assistman, ammonit(o|i) (di|del|della|in),
             piu (ammonit|fallos|espuls|cattiv)(o|i), piu pericoloso`,
-        en: `player(|s), footballer(|s), shooter(|s), fouler(|s), assister(|s), provider(|s), creator(|s), most (booked|carded) END,
+        en: `player(|s), footballer(|s), shooter(|s), fouler(|s), assister(|s), provider(|s), creator(|s),
+            most (booked|carded) END,
             (goal|main|biggest) threat, magnet(|s), danger man, talisman, most dangerous (for|at|in)`,
     },
     forward: { it: `attaccant(e|i), centravanti, punte`, en: `striker(|s), forward(|s), attacker(|s), winger(|s)` },

@@ -38,7 +38,8 @@ export const PLAYER_NICKNAMES = {
     Bonaventura: "jack bonaventura",
 };
 
-/** Grounds by their everyday names, and cities, with the clubs that play there. Feeds give only a sponsor's name, or none. */
+/** Grounds by their everyday names, and cities, with the clubs that play there. Feeds give only a sponsor's name,
+            or none. */
 export const PLACES = {
     "san siro, meazza, milano": "Inter, Milan",
     "olimpico, stadio olimpico": "Roma, Lazio",

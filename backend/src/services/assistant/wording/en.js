@@ -34,8 +34,8 @@ const day = (date, today) => nearDay(date, today) ?? longDay(date, today);
 const onDay = (date, today) => nearDay(date, today) ?? `on ${longDay(date, today)}`;
 const inLeague = (name) => `in ${/league|\Bliga|cup|championship/i.test(name) ? "the " : ""}${name}`;
 const inSentence = (label) => label.toLowerCase().replace(/\w+ half/, "in the $&");
-const inAppearances = ({ split, isSeason }, sample) =>
-    `in ${isSeason ? count(sample, "appearance", "appearances") : `his ${last(sample)}`}${VENUES[split]}`;
+const inAppearances = ({ split, rival, isComplete }, sample) =>
+    `in ${isComplete ? count(sample, "appearance", "appearances") : `his ${last(sample)}`}${VENUES[split]}${rival ? ` against ${rival.name}` : ""}`;
 const ordinals = new Intl.PluralRules("en", { type: "ordinal" });
 const ordinal = (rank) => rank + ({ one: "st", two: "nd", few: "rd" }[ordinals.select(rank)] ?? "th");
 
@@ -210,7 +210,7 @@ export const en = {
         figures: (name) => `${name}: I have no matches with that figure yet.`,
         appearance: ([name, match]) => `I have no figures for ${name} in ${match}: he may not have played.`,
         statistic: () =>
-            "I don't keep that figure. I have goals, corners, cards, shots, fouls, saves, assists and ratings.",
+            "I don't keep that figure. I have goals, corners, cards, shots, fouls, saves, assists and ratings; by half, only teams' goals.",
         season: () => "I cover only the latest season. Earlier ones are on the team's page.",
         meetings: ([first, second]) => `I have no meetings between ${first.name} and ${second.name}.`,
         ranking: () => "I don't have enough matches for that ranking yet.",

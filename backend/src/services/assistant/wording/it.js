@@ -13,7 +13,7 @@ const OTHER_UNITS = {
     yellow_cards: ["ammonizione", "ammonizioni"],
     minutes: ["minuto", "minuti"],
     points: ["punto", "punti"],
-    rating: ["di voto", "di voto"],
+    rating: ["in pagella", "in pagella"],
 };
 const VENUES = { home: " in casa", away: " in trasferta", all: "" };
 const MOODS = {
@@ -34,8 +34,10 @@ const inLeague = (name) => `in ${name.replace(/^La /, "")}`;
 const inSentence = (label) => label.toLowerCase().replace(/\d° tempo/, "nel $&");
 const forAndAgainst = (scored, conceded) =>
     `${count(scored, "gol fatto", "gol fatti")} e ${count(conceded, "subito", "subiti")}`;
-const inAppearances = ({ split, isSeason }, sample) =>
-    (isSeason ? `in ${count(sample, "presenza", "presenze")}` : inLast(sample)) + VENUES[split];
+const inAppearances = ({ split, rival, isComplete }, sample) =>
+    (isComplete ? `in ${count(sample, "presenza", "presenze")}` : inLast(sample)) +
+    VENUES[split] +
+    (rival ? ` contro ${club(rival.name)}` : "");
 
 function period({ from, to }, today) {
     const [first, last] = [day(from, today), day(to, today)];
@@ -144,7 +146,7 @@ export const it = {
     playerSummary: ({ player, team, matches: sample, ...scope }, totals) =>
         `${player.name} (${team.name}) ${inAppearances(scope, sample)}: ${list(totals)}.`,
     leader: ({ isLowest, scope, split = "all", name, amount, isAverage, sample }) =>
-        `${capitalised(name)} ${isLowest ? "ha il dato più basso" : "è in testa"}${scope ? ` ${scope}` : ""}, con ${amount}${isAverage ? " di media" : ""} in ${matches(sample)}${VENUES[split]}.`,
+        `${capitalised(name)} ${isLowest ? "ha il dato più basso" : "è in testa"}${scope ? ` ${scope}` : ""}, con ${isAverage ? "una media di " : ""}${amount} in ${matches(sample)}${VENUES[split]}.`,
     withinTeam: (name) => club(name, "in"),
     withinLeague: inLeague,
     amongPlaying: (days) => `tra le squadre in campo ${days}`,
@@ -208,7 +210,8 @@ export const it = {
         name: (typed) => `Non ho dati su «${typed}». Controlla il nome, o prova con un campionato che seguo.`,
         figures: (name) => `${name}: non ho ancora partite con questo dato.`,
         appearance: ([name, match]) => `Non ho dati di ${name} in ${match}: potrebbe non aver giocato.`,
-        statistic: () => "Questo dato non lo raccolgo. Ho gol, angoli, cartellini, tiri, falli, parate, assist e voti.",
+        statistic: () =>
+            "Questo dato non lo raccolgo. Ho gol, angoli, cartellini, tiri, falli, parate, assist e voti; per tempo, solo i gol delle squadre.",
         season: () => "Rispondo sulla stagione più recente. Le altre sono nella pagina della squadra.",
         meetings: ([first, second]) => `Non ho precedenti tra ${first.name} e ${second.name}.`,
         ranking: () => "Non ho ancora abbastanza partite per questa classifica.",
