@@ -11,6 +11,40 @@ const backend = { regex: "(^@novanta/|\\.\\./)backend/", message: "Only rules/ i
 const nodeModules = { regex: "^node:", message: "This code also runs on phones." };
 const forbid = (...patterns) => ({ "no-restricted-imports": ["error", { patterns }] });
 
+// Node and browsers have these, so no test would fail. Hermes, which runs the app on phones, cannot be relied on to.
+const message = "Hermes may lack this, and the app would crash on a phone.";
+const notOnHermes = {
+    "no-restricted-properties": [
+        "error",
+        ...[
+            "toSorted",
+            "groupBy",
+            "fromAsync",
+            "withResolvers",
+            "formatToParts",
+            "formatRange",
+            "toWellFormed",
+            "isWellFormed",
+        ].map((property) => ({ property, message })),
+        { object: "Promise", property: "try", message },
+        { object: "RegExp", property: "escape", message },
+        { object: "Intl", allowProperties: ["Collator", "DateTimeFormat", "NumberFormat"], message },
+    ],
+    "no-restricted-globals": [
+        "error",
+        ...["Iterator", "FinalizationRegistry", "Buffer", "crypto"].map((name) => ({ name, message })),
+    ],
+    "no-restricted-syntax": [
+        "error",
+        ...[
+            "CallExpression[callee.object.name!='z'][callee.property.name=/^(union|intersection|(symmetricD|d)ifference|is(Sub|Super)setOf|isDisjointFrom)$/]",
+            "MemberExpression[property.name!='next'] > CallExpression.object[callee.object.name!='Object'][callee.property.name=/^(keys|values|entries|matchAll)$/]",
+            "Literal[regex.flags=/v/]",
+            "ImportDeclaration[source.value=/^dayjs.plugin.timezone/]",
+        ].map((selector) => ({ selector, message })),
+    ],
+};
+
 export default defineConfig([
     globalIgnores(["**/dist/", "**/.expo/", ".data/", "coverage/"]),
     js.configs.recommended,
@@ -36,6 +70,7 @@ export default defineConfig([
     { files: ["backend/src/**", "backend/*.js"], rules: forbid(tooling) },
     { files: ["rules/src/**"], rules: forbid(tooling, backend, nodeModules) },
     { files: ["mobile/**"], ignores: ["mobile/test/**"], rules: forbid(tooling, backend) },
+    { files: ["mobile/**", "adapters/**", "rules/src/**"], ignores: ["mobile/test/**"], rules: notOnHermes },
     { files: ["mobile/test/**"], languageOptions: { globals: globals.jest } },
     { ignores: ["mobile/**"], rules: { "expo/no-dynamic-env-var": "off", "expo/no-env-var-destructuring": "off" } },
 ]);
