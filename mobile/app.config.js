@@ -1,7 +1,16 @@
+const { withEntitlementsPlist } = require("expo/config-plugins");
 const english = require("./assets/native/en.json");
 const scheme = require("./assets/themes/scheme.json");
 
-const IDENTIFIER = "app.novanta";
+const IDENTIFIER = process.env.APP_IDENTIFIER || "app.novanta";
+const BUILD_NUMBER = process.env.BUILD_NUMBER || "1";
+
+// Other plugins claim Apple's push service, which the default channel's local notifications do not use.
+const withoutRemotePush = (config) =>
+    withEntitlementsPlist(config, (mod) => {
+        if (!process.env.PUSH_CHANNEL_MODULE) delete mod.modResults["aps-environment"];
+        return mod;
+    });
 
 module.exports = {
     name: "Novanta",
@@ -17,6 +26,7 @@ module.exports = {
     updates: { enabled: false },
     ios: {
         bundleIdentifier: IDENTIFIER,
+        buildNumber: BUILD_NUMBER,
         supportsTablet: true,
         config: { usesNonExemptEncryption: false },
         infoPlist: {
@@ -26,6 +36,7 @@ module.exports = {
     },
     android: {
         package: IDENTIFIER,
+        versionCode: Number(BUILD_NUMBER),
         allowBackup: false,
         adaptiveIcon: {
             foregroundImage: "./assets/images/adaptive-icon.png",
@@ -33,10 +44,18 @@ module.exports = {
             backgroundColor: scheme.primary,
         },
         permissions: ["android.permission.CAMERA", "android.permission.POST_NOTIFICATIONS"],
-        blockedPermissions: ["android.permission.RECORD_AUDIO", "android.permission.SYSTEM_ALERT_WINDOW"],
+        blockedPermissions: [
+            "android.permission.READ_EXTERNAL_STORAGE",
+            "android.permission.RECEIVE_BOOT_COMPLETED",
+            "android.permission.RECORD_AUDIO",
+            "android.permission.SYSTEM_ALERT_WINDOW",
+            "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
+        ],
     },
     web: { output: "single", favicon: "./assets/images/splash.png", themeColor: scheme.surface },
     plugins: [
+        // The first in the list has the last word.
+        withoutRemotePush,
         "expo-font",
         ["expo-localization", { supportedLocales: ["en", "it"] }],
         ["expo-secure-store", { faceIDPermission: false }],

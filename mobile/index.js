@@ -3,7 +3,7 @@ import App from "@/App";
 import { watchConnectivity } from "@/utils/connectivity";
 import { startCrashReports } from "@/utils/crashReports";
 
-// Bugsnag listens to NetInfo too, so NetInfo must first be pointed at our backend.
+// Bugsnag listens to NetInfo too, so NetInfo must be configured first.
 watchConnectivity();
 startCrashReports();
 registerRootComponent(App);

@@ -3,6 +3,7 @@ import { createContext, useContext, useEffect, useMemo, useRef, useState } from 
 import { useOnline } from "@/hooks/useOnline";
 import { useSocketEvent } from "@/hooks/useSocketEvent";
 import { patchProfile, profileQuery } from "@/interfaces/routes/profile";
+import { forgetCachedFiles } from "@/utils/cachedFiles";
 import { applyLanguage } from "@/utils/i18n";
 import { forgetAccountData } from "@/utils/queryCache";
 import { changeSession, sessionToken } from "@/utils/session";
@@ -69,6 +70,7 @@ function useSignOutCount() {
             sessionToken.subscribe((token) => {
                 if (token) return;
                 forgetAccountData(client);
+                forgetCachedFiles();
                 setCount((last) => last + 1);
             }),
         [client],

@@ -14,8 +14,8 @@ export default function TabNavigator() {
     return (
         <>
             <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-                {shown.map(({ name, component }) => (
-                    <Tabs.Screen key={name} name={name} component={component} />
+                {shown.map(({ name, getComponent }) => (
+                    <Tabs.Screen key={name} name={name} getComponent={getComponent} />
                 ))}
             </Tabs.Navigator>
             {allows("slips") && <SlipWatcher />}

@@ -22,6 +22,8 @@ const linking = {
 
 const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, primary: colors.primary, background: colors.surface } };
 const documentTitle = { enabled: false };
+// From iOS 26 a swipe anywhere would go back, also on a slider or a chart.
+const screenOptions = { headerShown: false, fullScreenGestureEnabled: false };
 
 export default function Navigation() {
     const { loading, signOutCount } = useAccount();
@@ -31,7 +33,7 @@ export default function Navigation() {
     // Signing out changes the group's key, which closes every screen along with what it held.
     return (
         <NavigationContainer linking={linking} theme={theme} documentTitle={documentTitle}>
-            <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Navigator screenOptions={screenOptions}>
                 <Stack.Group navigationKey={String(signOutCount)}>
                     <Stack.Screen name="Tabs" component={TabNavigator} />
                     {screens.map(({ path, ...screen }) => (

@@ -30,13 +30,10 @@ const renderNote = (routes, options) =>
     renderScreen(Note, { routes: { "GET /note": { text: "Mine" }, ...routes }, ...options });
 
 test("the whole app starts on Live for a guest", async () => {
-    jest.useFakeTimers();
     fakeRoutes({ "GET /status": sampleStatus(), "GET /matches": { items: [sampleMatch()] } });
     render(<App />);
     expect(await screen.findByText("Inter")).toBeOnTheScreen();
     expect(screen.getByRole("tab", { name: "Live" })).toBeSelected();
-    screen.unmount();
-    jest.useRealTimers();
 });
 
 test("a write that fails offers a retry, which ends as the first try would have", async () => {

@@ -14,7 +14,7 @@ jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-file-system", () => ({
     Paths: { cache: "file:///cache/" },
-    File: jest.fn((folder, name) => ({ uri: folder + name, create: jest.fn(), write: jest.fn() })),
+    File: jest.fn((cache, ...path) => ({ uri: cache + path.join("/"), create: jest.fn(), write: jest.fn() })),
 }));
 
 const figures = { staked: 30, profit: 2, roi: 6.67, won: 3, lost: 1, hitRate: 75 };
@@ -62,7 +62,7 @@ test("an export goes to the share sheet", async () => {
     await renderScreen(PerformanceScreen, { routes });
     await press(/Export your slips/);
     await waitFor(() =>
-        expect(shareAsync).toHaveBeenCalledWith("file:///cache/novanta-2027-01-10.csv", expect.anything()),
+        expect(shareAsync).toHaveBeenCalledWith("file:///cache/Exports/novanta-2027-01-10.csv", expect.anything()),
     );
 });
 

@@ -24,7 +24,7 @@ export default function FixtureCard({ match, form, tab = "analysis", corner, chi
             </Row>
             {SIDES.map((side) => (
                 <Row key={side}>
-                    <Monogram name={match[side].name} />
+                    <Monogram id={match[side].id} name={match[side].name} />
                     <Text variant="strong" numberOfLines={1} style={styles.fill}>
                         {match[side].name}
                     </Text>

@@ -26,7 +26,7 @@ export default function ResultRow({ result: { matchId, kickoff, home, away, scor
                     const tone = score[index] < score[1 - index] ? "muted" : "text";
                     return (
                         <Row key={id}>
-                            <Monogram name={name} size={22} />
+                            <Monogram id={id} name={name} size={22} />
                             <Text
                                 variant={tone === "muted" ? "body" : "strong"}
                                 tone={tone}

@@ -26,8 +26,7 @@ export default function Chip({
 
     return (
         <Touchable
-            aria-pressed={selected}
-            accessibilityState={{ selected }}
+            selected={selected}
             disabled={disabled}
             onPress={press}
             style={[styles.target, disabled && styles.disabled, style]}

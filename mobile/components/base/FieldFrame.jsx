@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet, View } from "react-native";
 import { colors, radius, sizes, spacing } from "@/assets/themes/theme";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import Icon from "./Icon";
 import Row from "./Row";
 import Text from "./Text";
@@ -12,6 +13,7 @@ function outlineOf({ error, flagged, focused }) {
 
 /** The box, label and error that Field and PickerField share. */
 export default function FieldFrame({ label, error, hint, flagged, focused, children, style, ...pressable }) {
+    useAnnouncement(error);
     const outline = outlineOf({ error, flagged, focused });
     const outlined = outline && { borderColor: outline, boxShadow: `inset 0 0 0 1px ${outline}` };
 

@@ -1,5 +1,15 @@
-import { StyleSheet, TextInput } from "react-native";
-import { colors, type } from "@/assets/themes/theme";
+import { Platform, StyleSheet, TextInput } from "react-native";
+import { alpha, colors, type } from "@/assets/themes/theme";
+
+// Android paints the selection in the very colour given, which would hide the selected text.
+const SELECTION = Platform.select({
+    ios: { selectionColor: colors.primary },
+    android: {
+        selectionColor: alpha(colors.primary, 0.35),
+        cursorColor: colors.primary,
+        selectionHandleColor: colors.primary,
+    },
+});
 
 /** A bare text input in the theme's colours. Whatever holds it draws its frame and its focus. */
 export default function Input({ style, ...props }) {
@@ -7,7 +17,7 @@ export default function Input({ style, ...props }) {
         <TextInput
             keyboardAppearance="dark"
             placeholderTextColor={colors.outline}
-            selectionColor={colors.primary}
+            {...SELECTION}
             maxFontSizeMultiplier={1.6}
             style={[styles.input, style]}
             {...props}

@@ -4,5 +4,5 @@ import { colors } from "@/assets/themes/theme";
 
 export default function Spinner({ tone = "primary", ...props }) {
     const { t } = useTranslation();
-    return <ActivityIndicator aria-label={t("states.loading")} color={colors[tone]} {...props} />;
+    return <ActivityIndicator accessibilityLabel={t("states.loading")} color={colors[tone]} {...props} />;
 }

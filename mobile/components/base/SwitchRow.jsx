@@ -15,7 +15,7 @@ export default function SwitchRow({ value, onValueChange, disabled = false, ...r
 
     const control = (
         <Switch
-            aria-label={row.title}
+            accessibilityLabel={row.title}
             value={value}
             onValueChange={change}
             disabled={disabled}

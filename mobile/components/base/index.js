@@ -10,6 +10,7 @@ export { default as Divider } from "./Divider";
 export { default as EmptyState } from "./EmptyState";
 export { default as FailedState } from "./FailedState";
 export { default as Field } from "./Field";
+export { default as FormScroller } from "./FormScroller";
 export { default as Glass } from "./Glass";
 export { default as Icon } from "./Icon";
 export { default as IconButton } from "./IconButton";

@@ -25,8 +25,7 @@ export default function DayButton({ day, selected, matchCount, hasSlips, onChoos
     return (
         <Touchable
             aria-label={description.filter(Boolean).join(", ")}
-            aria-pressed={selected}
-            accessibilityState={{ selected }}
+            selected={selected}
             onPress={choose}
             style={[styles.day, style, isToday && styles.today, selected && styles.selected]}
         >

@@ -39,6 +39,7 @@ export default function NumberField({ kind, value, invalid = false, onFocus, ...
             autoCorrect={false}
             autoComplete="off"
             enterKeyHint="done"
+            inputAccessoryViewButtonLabel={t("actions.done")}
             selectTextOnFocus
             maxLength={14}
             {...keys}

@@ -1,5 +1,6 @@
 import { clubColors } from "@/assets/themes/theme";
 import { clubInitials } from "@/utils/initials";
+import { crestUrl } from "@/utils/pictures";
 import Initials from "./Initials";
 
 function colorOf(name) {
@@ -7,7 +8,16 @@ function colorOf(name) {
     return clubColors[hash % clubColors.length];
 }
 
-/** A club's badge: its initials, on a colour that its name always gives. */
-export default function Monogram({ name, size = 24, style }) {
-    return <Initials letters={clubInitials(name)} size={size} fill={colorOf(name)} tone="white" style={style} />;
+/** A club's badge: its crest if there is one, else its initials on a colour that its name always gives. */
+export default function Monogram({ id, name, size = 24, style }) {
+    return (
+        <Initials
+            letters={clubInitials(name)}
+            size={size}
+            fill={colorOf(name)}
+            tone="white"
+            picture={crestUrl(id)}
+            style={style}
+        />
+    );
 }

@@ -13,7 +13,7 @@ export default function RankRow({ rank, name, club, note, value, share, onPress,
                     {rank}
                 </Text>
             </View>
-            <Monogram name={club} size={28} />
+            <Monogram id={club.id} name={club.name} size={28} />
             <View style={styles.names}>
                 <Text variant="strong" numberOfLines={2}>
                     {name}

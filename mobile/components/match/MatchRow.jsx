@@ -70,8 +70,8 @@ function MatchRow({ match, slipCount = 0, withDate = false, onPress, style }) {
     const format = useFormat();
     const go = useGo();
     const sides = [
-        { name: match.home.name, goals: match.scoreH, beaten: match.scoreH < match.scoreA },
-        { name: match.away.name, goals: match.scoreA, beaten: match.scoreA < match.scoreH },
+        { ...match.home, goals: match.scoreH, beaten: match.scoreH < match.scoreA },
+        { ...match.away, goals: match.scoreA, beaten: match.scoreA < match.scoreH },
     ];
     const toneOf = ({ beaten }) => (beaten && match.status === "ft" ? "muted" : "text");
     // A phone's screen reader says a row as one sentence; a browser's reads its content.
@@ -85,7 +85,7 @@ function MatchRow({ match, slipCount = 0, withDate = false, onPress, style }) {
                 <View style={styles.teams}>
                     {sides.map((side, index) => (
                         <Row key={index} style={styles.line}>
-                            <Monogram name={side.name} />
+                            <Monogram id={side.id} name={side.name} />
                             <Text
                                 variant={toneOf(side) === "muted" ? "body" : "strong"}
                                 tone={toneOf(side)}

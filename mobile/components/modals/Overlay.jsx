@@ -1,28 +1,29 @@
-import { Modal, Pressable, StyleSheet } from "react-native";
+import { useLayoutEffect } from "react";
+import { Keyboard, Platform, Pressable, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { colors } from "@/assets/themes/theme";
+import TopLayer from "./TopLayer";
 
 /** Dims the app behind a dialog or a sheet. A tap outside, Android's back button and Escape all close it. */
 export default function Overlay({ label, onClose, children, style }) {
+    // The keyboard of a field underneath would stay up, and cover it.
+    useLayoutEffect(() => {
+        if (Platform.OS !== "web") Keyboard.dismiss();
+    }, []);
+
     return (
-        <Modal
-            transparent
-            statusBarTranslucent
-            navigationBarTranslucent
-            animationType="fade"
-            aria-label={label}
-            onRequestClose={onClose}
-        >
+        <TopLayer label={label} onClose={onClose}>
             <GestureHandlerRootView style={[styles.stage, style]}>
                 <Pressable
                     accessible={false}
+                    importantForAccessibility="no"
                     tabIndex={-1}
                     onPress={onClose}
                     style={[StyleSheet.absoluteFill, styles.scrim]}
                 />
                 {children}
             </GestureHandlerRootView>
-        </Modal>
+        </TopLayer>
     );
 }
 

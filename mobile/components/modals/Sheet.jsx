@@ -1,12 +1,13 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radius, sizes, spacing } from "@/assets/themes/theme";
-import { IconButton, Row, Text } from "@/components/base";
+import { FormScroller, IconButton, Row, Text } from "@/components/base";
+import { useKeyboardShown } from "@/hooks/useKeyboardShown";
 import MessageHost from "./MessageHost";
 import Overlay from "./Overlay";
 
@@ -31,13 +32,12 @@ function useDragToClose(onClose) {
 
 function Card({ title, onClose, footer, scroll = true, tall = !scroll, children, style }) {
     const { t } = useTranslation();
-    const { bottom } = useSafeAreaInsets();
+    const safeArea = useSafeAreaInsets();
+    const paddingBottom = useKeyboardShown() ? 0 : Math.max(safeArea.bottom, spacing.md);
     const { drag, slide } = useDragToClose(onClose);
 
     return (
-        <Animated.View
-            style={[styles.card, tall && styles.fill, { paddingBottom: Math.max(bottom, spacing.md) }, slide]}
-        >
+        <Animated.View style={[styles.card, tall && styles.fill, { paddingBottom }, slide]}>
             <GestureDetector gesture={drag}>
                 <View collapsable={false} style={styles.head}>
                     <View style={styles.grip} />
@@ -50,9 +50,7 @@ function Card({ title, onClose, footer, scroll = true, tall = !scroll, children,
                 </View>
             </GestureDetector>
             {scroll ? (
-                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, style]}>
-                    {children}
-                </ScrollView>
+                <FormScroller contentContainerStyle={[styles.content, style]}>{children}</FormScroller>
             ) : (
                 <View style={[styles.fill, styles.content, style]}>{children}</View>
             )}
@@ -68,10 +66,11 @@ function Card({ title, onClose, footer, scroll = true, tall = !scroll, children,
 export default function Sheet({ visible, ...card }) {
     // It would otherwise cover a screen that opens over its own, such as the paywall.
     const focused = useIsFocused();
+    const { top } = useSafeAreaInsets();
     if (!visible || !focused) return null;
     return (
         <Overlay label={card.title} onClose={card.onClose}>
-            <KeyboardAvoidingView behavior="padding" style={styles.stage}>
+            <KeyboardAvoidingView behavior="padding" style={[styles.stage, { paddingTop: top }]}>
                 <Card {...card} />
             </KeyboardAvoidingView>
             <MessageHost inSheet />
@@ -85,7 +84,7 @@ const styles = StyleSheet.create({
     card: {
         width: "100%",
         maxWidth: sizes.column,
-        maxHeight: "88%",
+        maxHeight: "92%",
         borderTopLeftRadius: radius.bar,
         borderTopRightRadius: radius.bar,
         borderWidth: 1,

@@ -1,6 +1,7 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, sizes, spacing } from "@/assets/themes/theme";
+import FormScroller from "@/components/base/FormScroller";
 import { useKeyboardShown } from "@/hooks/useKeyboardShown";
 import { usePageInsets } from "@/hooks/usePageInsets";
 import Backdrop from "./Backdrop";
@@ -27,10 +28,10 @@ export default function Page({ header, footer, floating, scroll = true, scrollRe
                     <TopBar {...topBar} />
                     {header ? <View style={styles.header}>{header}</View> : null}
                     {scroll ? (
-                        <ScrollView
+                        <FormScroller
                             ref={scrollRef}
                             tabIndex={0}
-                            keyboardShouldPersistTaps="handled"
+
                             contentContainerStyle={[
                                 styles.content,
                                 insets.content,
@@ -39,7 +40,7 @@ export default function Page({ header, footer, floating, scroll = true, scrollRe
                             ]}
                         >
                             {children}
-                        </ScrollView>
+                        </FormScroller>
                     ) : (
                         <View style={[styles.fill, style]}>{children}</View>
                     )}

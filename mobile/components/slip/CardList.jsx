@@ -1,10 +1,11 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
-import { useRef, useState } from "react";
-import { Platform, RefreshControl, StyleSheet } from "react-native";
-import { colors, spacing } from "@/assets/themes/theme";
+import { useRef } from "react";
+import { Platform, StyleSheet } from "react-native";
+import { spacing } from "@/assets/themes/theme";
 import { QueryView, Skeleton, Spinner } from "@/components/base";
 import { usePageInsets } from "@/hooks/usePageInsets";
+import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 
 const CARDS = [230, 130, 180].map((height) => <Skeleton key={height} height={height} />);
 
@@ -17,14 +18,8 @@ const keyOf = ({ id }) => id;
 export default function CardList({ query, slips, renderCard, header, empty, floating = false, style }) {
     const { content } = usePageInsets({ floating });
     const list = useRef(null);
-    const [refreshing, setRefreshing] = useState(false);
+    const refreshControl = usePullToRefresh(query.refetch);
     useScrollToTop(list);
-
-    async function refresh() {
-        setRefreshing(true);
-        await query.refetch();
-        setRefreshing(false);
-    }
 
     return (
         <QueryView inset query={query} skeleton={CARDS}>
@@ -39,9 +34,7 @@ export default function CardList({ query, slips, renderCard, header, empty, floa
                     ListHeaderComponent={header}
                     ListEmptyComponent={empty}
                     ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
-                    refreshControl={
-                        <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={colors.primary} />
-                    }
+                    refreshControl={refreshControl}
                     keyboardShouldPersistTaps="handled"
                     showsVerticalScrollIndicator={false}
                     contentContainerStyle={content}

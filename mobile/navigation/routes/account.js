@@ -1,15 +1,10 @@
-import LegalScreen from "@/screens/legal";
-import PaywallScreen from "@/screens/paywall";
-import ProfileScreen from "@/screens/profile";
-import SignInScreen from "@/screens/sign-in";
-
 const options = { animation: "slide_from_bottom" };
 
 export default {
-    tabs: [{ name: "Profile", component: ProfileScreen, path: "profile" }],
+    tabs: [{ name: "Profile", getComponent: () => require("@/screens/profile").default, path: "profile" }],
     screens: [
-        { name: "SignIn", component: SignInScreen, path: "sign-in", options },
-        { name: "Paywall", component: PaywallScreen, path: "premium", options },
-        { name: "Legal", component: LegalScreen, path: "legal/:page" },
+        { name: "SignIn", getComponent: () => require("@/screens/sign-in").default, path: "sign-in", options },
+        { name: "Paywall", getComponent: () => require("@/screens/paywall").default, path: "premium", options },
+        { name: "Legal", getComponent: () => require("@/screens/legal").default, path: "legal/:page" },
     ],
 };

@@ -1,17 +1,10 @@
-import AnalysisScreen from "@/screens/analysis";
-import FiltersScreen from "@/screens/filters";
-import LeaderboardsScreen from "@/screens/leaderboards";
-import MatchScreen from "@/screens/match";
-import PlayerScreen from "@/screens/player";
-import TeamScreen from "@/screens/team";
-
 export default {
-    tabs: [{ name: "Analysis", component: AnalysisScreen, path: "analysis" }],
+    tabs: [{ name: "Analysis", getComponent: () => require("@/screens/analysis").default, path: "analysis" }],
     screens: [
-        { name: "Match", component: MatchScreen, path: "match/:matchId" },
-        { name: "Team", component: TeamScreen, path: "team/:teamId" },
-        { name: "Player", component: PlayerScreen, path: "player/:playerId" },
-        { name: "Leaderboards", component: LeaderboardsScreen, path: "leaderboards" },
-        { name: "Filters", component: FiltersScreen, path: "filters" },
+        { name: "Match", getComponent: () => require("@/screens/match").default, path: "match/:matchId" },
+        { name: "Team", getComponent: () => require("@/screens/team").default, path: "team/:teamId" },
+        { name: "Player", getComponent: () => require("@/screens/player").default, path: "player/:playerId" },
+        { name: "Leaderboards", getComponent: () => require("@/screens/leaderboards").default, path: "leaderboards" },
+        { name: "Filters", getComponent: () => require("@/screens/filters").default, path: "filters" },
     ],
 };

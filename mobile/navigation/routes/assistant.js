@@ -1,11 +1,9 @@
-import AssistantScreen from "@/screens/assistant";
-
 export default {
     tabs: [],
     screens: [
         {
             name: "Assistant",
-            component: AssistantScreen,
+            getComponent: () => require("@/screens/assistant").default,
             path: "assistant",
             options: { animation: "slide_from_bottom" },
         },

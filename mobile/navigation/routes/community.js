@@ -1,19 +1,22 @@
-import AuthorScreen from "@/screens/author";
-import CommunityScreen from "@/screens/community";
-import CuratorScreen from "@/screens/curator";
-import PeopleScreen from "@/screens/people";
-import PickEditorScreen from "@/screens/pick-editor";
-import PostScreen from "@/screens/post";
-
 export default {
     tabs: [
-        { name: "Community", component: CommunityScreen, path: "community" },
-        { name: "Curator", component: CuratorScreen, path: "curator", feature: "curation" },
+        { name: "Community", getComponent: () => require("@/screens/community").default, path: "community" },
+        {
+            name: "Curator",
+            getComponent: () => require("@/screens/curator").default,
+            path: "curator",
+            feature: "curation",
+        },
     ],
     screens: [
-        { name: "Post", component: PostScreen, path: "post/:postId" },
-        { name: "Author", component: AuthorScreen, path: "author/:authorId" },
-        { name: "People", component: PeopleScreen, path: "people" },
-        { name: "PickEditor", component: PickEditorScreen, path: "pick", options: { animation: "slide_from_bottom" } },
+        { name: "Post", getComponent: () => require("@/screens/post").default, path: "post/:postId" },
+        { name: "Author", getComponent: () => require("@/screens/author").default, path: "author/:authorId" },
+        { name: "People", getComponent: () => require("@/screens/people").default, path: "people" },
+        {
+            name: "PickEditor",
+            getComponent: () => require("@/screens/pick-editor").default,
+            path: "pick",
+            options: { animation: "slide_from_bottom" },
+        },
     ],
 };

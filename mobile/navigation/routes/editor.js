@@ -1,10 +1,7 @@
-import ScanScreen from "@/screens/scan";
-import SlipEditorScreen from "@/screens/slip-editor";
-
 export default {
     tabs: [],
     screens: [
-        { name: "Scan", component: ScanScreen, path: "scan" },
-        { name: "SlipEditor", component: SlipEditorScreen, path: "editor" },
+        { name: "Scan", getComponent: () => require("@/screens/scan").default, path: "scan" },
+        { name: "SlipEditor", getComponent: () => require("@/screens/slip-editor").default, path: "editor" },
     ],
 };

@@ -1,3 +1,4 @@
-import LiveScreen from "@/screens/live";
-
-export default { tabs: [{ name: "Live", component: LiveScreen, path: "live" }], screens: [] };
+export default {
+    tabs: [{ name: "Live", getComponent: () => require("@/screens/live").default, path: "live" }],
+    screens: [],
+};

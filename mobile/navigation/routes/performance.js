@@ -1,11 +1,11 @@
-import ImportScreen from "@/screens/import";
-import PerformanceScreen from "@/screens/performance";
-import PerformanceSlipsScreen from "@/screens/performance-slips";
-
 export default {
     screens: [
-        { name: "Performance", component: PerformanceScreen, path: "performance" },
-        { name: "PerformanceSlips", component: PerformanceSlipsScreen, path: "performance/slips" },
-        { name: "Import", component: ImportScreen, path: "import" },
+        { name: "Performance", getComponent: () => require("@/screens/performance").default, path: "performance" },
+        {
+            name: "PerformanceSlips",
+            getComponent: () => require("@/screens/performance-slips").default,
+            path: "performance/slips",
+        },
+        { name: "Import", getComponent: () => require("@/screens/import").default, path: "import" },
     ],
 };

@@ -1,9 +1,11 @@
-import SlipDetailScreen from "@/screens/slip-detail";
-import SlipsScreen from "@/screens/slips";
-
 export default {
-    tabs: [{ name: "Slips", component: SlipsScreen, path: "slips" }],
+    tabs: [{ name: "Slips", getComponent: () => require("@/screens/slips").default, path: "slips" }],
     screens: [
-        { name: "SlipDetail", component: SlipDetailScreen, path: "slip/:slipId", getId: ({ params }) => params.slipId },
+        {
+            name: "SlipDetail",
+            getComponent: () => require("@/screens/slip-detail").default,
+            path: "slip/:slipId",
+            getId: ({ params }) => params.slipId,
+        },
     ],
 };

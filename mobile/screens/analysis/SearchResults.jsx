@@ -27,7 +27,7 @@ function Found({ teams, players }) {
                     {teams.map(({ id, name, league }) => (
                         <ListRow
                             key={id}
-                            leading={<Monogram name={name} size={36} />}
+                            leading={<Monogram id={id} name={name} size={36} />}
                             title={name}
                             subtitle={league?.name}
                             onPress={() => go("Team", { teamId: id })}
@@ -40,7 +40,7 @@ function Found({ teams, players }) {
                     {players.map(({ id, name, role, team }) => (
                         <ListRow
                             key={id}
-                            leading={<Avatar name={name} size={36} />}
+                            leading={<Avatar playerId={id} name={name} size={36} />}
                             title={name}
                             subtitle={role ? `${label(ROLES[role])} · ${team.name}` : team.name}
                             onPress={() => go("Player", { playerId: id })}

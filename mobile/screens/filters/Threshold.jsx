@@ -40,7 +40,8 @@ export default function Threshold({ metricKey, amount, onChange, onRemove, style
                     onPress={() => change(amount - step)}
                 />
                 <Slider
-                    aria-label={name}
+                    accessibilityLabel={name}
+                    accessibilityValue={{ text: value(metric, amount) }}
                     aria-valuetext={value(metric, amount)}
                     aria-valuenow={Math.round((100 * (amount - min)) / (max - min))}
                     value={amount}

@@ -29,7 +29,7 @@ export default function Ranking({ query, oneLeague, style }) {
             <RankRow
                 rank={row.rank}
                 name={row.name}
-                club={row.team?.name ?? row.name}
+                club={row.team ?? row}
                 note={noteOf(row)}
                 value={value(metric, row.value, by === "total" ? 0 : 2)}
                 share={row.value / (items[0].value || 1)}

@@ -1,11 +1,12 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
-import { useRef, useState } from "react";
-import { RefreshControl, StyleSheet } from "react-native";
+import { useRef } from "react";
+import { StyleSheet } from "react-native";
 import { colors } from "@/assets/themes/theme";
 import { PanelSlice } from "@/components/base";
 import MatchRow from "@/components/match/MatchRow";
 import { usePageInsets } from "@/hooks/usePageInsets";
+import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import Credits from "./Credits";
 import { listItems } from "./dayList";
 import LeagueHeading from "./LeagueHeading";
@@ -18,14 +19,8 @@ const typeOf = ({ type }) => type;
 export default function MatchList({ matches, slipCounts, collapsedKeys, onToggleLeague, onRefresh, empty, style }) {
     const { content } = usePageInsets();
     const list = useRef(null);
-    const [refreshing, setRefreshing] = useState(false);
+    const refreshControl = usePullToRefresh(onRefresh);
     useScrollToTop(list);
-
-    async function refresh() {
-        setRefreshing(true);
-        await onRefresh();
-        setRefreshing(false);
-    }
 
     function renderItem({ item: { type, key, match, last, league, collapsed, total } }) {
         if (type === "part") return <PartHeading part={key} />;
@@ -51,7 +46,7 @@ export default function MatchList({ matches, slipCounts, collapsedKeys, onToggle
             getItemType={typeOf}
             ListEmptyComponent={empty}
             ListFooterComponent={matches.length > 0 ? Credits : null}
-            refreshControl={<RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={colors.primary} />}
+            refreshControl={refreshControl}
             showsVerticalScrollIndicator={false}
             contentContainerStyle={content}
             style={style}

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useRooms } from "@/hooks/useRooms";
@@ -39,8 +40,16 @@ function followUpdates(client, day) {
 /** The query of a day's matches, kept up to date by the socket. */
 export function useDayMatches(day) {
     const client = useQueryClient();
+    // Under another screen the cache moves on, and nothing is drawn until the list is back in view.
+    const notifyOnChangeProps = useIsFocused() ? undefined : [];
     useRooms([`day:${day}`]);
     useEffect(() => followUpdates(client, day), [client, day]);
     // A day hears no updates while another is shown, so going back to it always reads it again.
-    return useQuery({ ...dayQuery(day), staleTime: 0, refetchInterval: REREAD_MS, structuralSharing: keepNewest });
+    return useQuery({
+        ...dayQuery(day),
+        staleTime: 0,
+        refetchInterval: REREAD_MS,
+        structuralSharing: keepNewest,
+        notifyOnChangeProps,
+    });
 }

@@ -18,7 +18,7 @@ function Club({ team, form }) {
     const go = useGo();
     return (
         <Touchable onPress={() => go("Team", { teamId: team.id })} style={styles.club}>
-            <Monogram name={team.name} size={BADGE} />
+            <Monogram id={team.id} name={team.name} size={BADGE} />
             <Text variant="strong" align="center" numberOfLines={2} maxFontSizeMultiplier={1.2} style={styles.name}>
                 {team.name}
             </Text>

@@ -1,5 +1,5 @@
 import { PICK_LENGTH } from "@novanta/rules/community.js";
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Callout, Field, Text } from "@/components/base";
@@ -9,7 +9,7 @@ import SelectionList from "@/components/editor/SelectionList";
 import { flaggedRows, rowsOf, selectionsOf } from "@/components/editor/form/rows";
 import Sheet from "@/components/modals/Sheet";
 import Page from "@/components/navigation/Page";
-import { useDialog } from "@/context/dialog";
+import { useDiscardQuestion } from "@/hooks/useDiscardQuestion";
 import { useWrite } from "@/hooks/useWrite";
 import { previewPick, savePick } from "@/interfaces/routes/community";
 
@@ -29,13 +29,12 @@ function nextNeed({ title, rows }) {
 function useLeaving(changed) {
     const { t } = useTranslation("community");
     const navigation = useNavigation();
-    const { confirm } = useDialog();
     const [done, setDone] = useState(false);
 
-    usePreventRemove(changed && !done, async ({ data }) => {
-        const question = { title: t("compose.discardQuestion"), message: t("compose.discardConsequence") };
-        if (await confirm({ ...question, confirmLabel: t("compose.discard"), destructive: true }))
-            navigation.dispatch(data.action);
+    useDiscardQuestion(changed && !done, {
+        title: t("compose.discardQuestion"),
+        message: t("compose.discardConsequence"),
+        confirmLabel: t("compose.discard"),
     });
     useEffect(() => {
         if (done) navigation.goBack();

@@ -25,7 +25,7 @@ function Column({ appearance: { kickoff, atHome, home, away }, text, height, str
                 {text}
             </Text>
             <View style={[styles.bar, strong && styles.strong, { height }]} />
-            <Monogram name={opponent.name} size={BADGE} />
+            <Monogram id={opponent.id} name={opponent.name} size={BADGE} />
         </View>
     );
 }

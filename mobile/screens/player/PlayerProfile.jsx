@@ -27,7 +27,7 @@ export default function PlayerProfile({ playerId }) {
     const header = player && (
         <>
             <ProfileHeading
-                picture={<Avatar name={player.name} size={56} />}
+                picture={<Avatar playerId={player.id} name={player.name} size={56} />}
                 name={player.name}
                 notes={[role ? `${label(ROLES[role])} · ${team.name}` : team.name, t("matches", { count: matches })]}
                 trailing={

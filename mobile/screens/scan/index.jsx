@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { SignInPrompt } from "@/components/base";
 import Page from "@/components/navigation/Page";
 import { useAccount } from "@/context/account";
+import { useDiscardQuestion } from "@/hooks/useDiscardQuestion";
 import PasteForm from "./PasteForm";
 import Problem from "./Problem";
 import Sources from "./Sources";
@@ -16,6 +17,8 @@ export default function ScanScreen() {
     const { signedIn } = useAccount();
     const scan = useScan(useOpenScan());
     const [text, setText] = useState(null);
+    const isUnread = scan.images.length > 0 || Boolean(text?.trim());
+    useDiscardQuestion(isUnread, { title: t("scan.discardQuestion"), confirmLabel: t("scan.discard") });
 
     function leaveText() {
         setText(null);

@@ -41,7 +41,7 @@ export default function TeamProfile({ teamId }) {
     const header = known && (
         <>
             <ProfileHeading
-                picture={<Monogram name={known.team.name} size={56} />}
+                picture={<Monogram id={known.team.id} name={known.team.name} size={56} />}
                 name={known.team.name}
                 notes={[known.league?.name, t("matches", { count: known.matches })]}
             >

@@ -1,6 +1,16 @@
-import { configure } from "@testing-library/react-native";
+import { format } from "node:util";
+import { act, configure } from "@testing-library/react-native";
 
 configure({ asyncUtilTimeout: 10_000 });
+
+const complaints = [];
+for (const level of ["error", "warn"]) console[level] = (...parts) => complaints.push(format(...parts));
+afterEach(() => expect(complaints.splice(0)).toEqual([]));
+
+// Timers and animation frames, FlashList's among them, set state between a test's steps, so they run within act().
+// One that outlasts its test, as a query's for forgetting its data does, must not keep jest's worker alive.
+const startTimer = setTimeout;
+global.setTimeout = (task, ms, ...values) => startTimer(() => act(() => void task(...values)), ms).unref();
 
 jest.mock("@/utils/backendUrl", () => ({ backendUrl: "http://backend.test" }));
 jest.mock("@bugsnag/expo", () => ({ start: jest.fn(), notify: jest.fn() }));

@@ -29,8 +29,8 @@ export default function MatchPicker({ row, onAnswer, style }) {
                             key={match.id}
                             leading={
                                 <Row gap="xxs">
-                                    <Monogram name={match.home.name} />
-                                    <Monogram name={match.away.name} />
+                                    <Monogram id={match.home.id} name={match.home.name} />
+                                    <Monogram id={match.away.id} name={match.away.name} />
                                 </Row>
                             }
                             title={teamsOf(match)}

@@ -46,7 +46,7 @@ export default function PlayerPicker({ row, onAnswer, style }) {
                         {(player) => (
                             <ListRow
                                 key={player.id}
-                                leading={<Monogram name={match[player.side].name} />}
+                                leading={<Monogram id={match[player.side].id} name={match[player.side].name} />}
                                 title={player.name}
                                 subtitle={describe(player)}
                                 trailing={null}

@@ -17,7 +17,7 @@ export default function Tiles({ tiles, columns, style }) {
             {tiles.map((tile) => (
                 <View key={tile.label} style={[styles.cell, { width: `${Math.floor(1000 / columns) / 10}%` }]}>
                     <Touchable
-                        aria-pressed={tile.selected}
+                        selected={tile.selected}
                         onPress={() => press(tile)}
                         style={[styles.tile, tile.selected && styles.selected]}
                     >

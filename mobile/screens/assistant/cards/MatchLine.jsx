@@ -11,8 +11,8 @@ export default function MatchLine({ home, away, time, kickoff, live, note, value
     return (
         <LinkedLine link={link} value={value} tone={live ? "won" : "text"} style={style}>
             <Row gap="xxs">
-                <Monogram name={home.name} size={22} />
-                <Monogram name={away.name} size={22} />
+                <Monogram id={home.id} name={home.name} size={22} />
+                <Monogram id={away.id} name={away.name} size={22} />
             </Row>
             <View style={styles.names}>
                 <Text variant="label">{`${home.name} – ${away.name}`}</Text>

@@ -18,7 +18,7 @@ export default function PlayerSignals({ match, signals, style }) {
                 <View key={player.id}>
                     <Divider />
                     <ListRow
-                        leading={<Monogram name={match[side].name} />}
+                        leading={<Monogram id={match[side].id} name={match[side].name} />}
                         title={player.name}
                         tone={SIDE_TONES[side]}
                         onPress={() => go("Player", { playerId: player.id })}

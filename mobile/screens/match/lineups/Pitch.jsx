@@ -59,7 +59,7 @@ function Half({ lines, height, turned = false }) {
 function Caption({ team, note }) {
     return (
         <Row style={styles.caption}>
-            <Monogram name={team.name} />
+            <Monogram id={team.id} name={team.name} />
             <Text role="heading" aria-level={2} variant="strong" style={styles.fill}>
                 {team.name}
             </Text>

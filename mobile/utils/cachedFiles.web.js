@@ -1,0 +1,2 @@
+// A browser keeps no copy of a picked or saved file.
+export async function forgetCachedFiles() {}
