@@ -42,10 +42,10 @@ test("a range is of Rome days, both ends included", async () => {
 test("the assistant gives the same figures", async () => {
     const ask = async (text) => (await bettor.post("/assistant", { text })).body;
     expect(await ask("what's my ROI?")).toMatchObject({
-        text: "In all: 3 slips settled, 2 won, for a balance of +€2.00. ROI: 6.7%. Selections won: 75%.",
+        text: "In all: 3 slips settled, 2 won, for a profit of +€2.00. ROI: 6.7%. Selections won: 75%.",
         link: { kind: "performance" },
     });
-    expect((await ask("quanto ho vinto oggi?")).text).toMatch(/^Oggi: 3 schedine chiuse.* ROI: 6,7%/);
+    expect((await ask("quanto ho vinto oggi?")).text).toMatch(/^Oggi: 3 schedine concluse.* ROI: 6,7%/);
 });
 
 test("the next read follows every change to a slip", async () => {
