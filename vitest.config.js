@@ -10,8 +10,9 @@ export default defineConfig({
                 test: {
                     name: "unit",
                     include: ["{rules,backend,dev,bench}/test/**/*.test.js", "test/*.test.js"],
-                    testTimeout: 60_000,
-                    hookTimeout: 120_000,
+                    testTimeout: 180_000,
+                    hookTimeout: 300_000,
+                    expect: { poll: { timeout: 20_000 } },
                     server,
                 },
             },

@@ -1,8 +1,11 @@
 import { workerData } from "node:worker_threads";
 import { PGlite } from "@electric-sql/pglite";
 import { TYPE_PARSERS } from "@novanta/backend/db/connect.js";
+import { blankDatabase } from "./blank.js";
 
-const database = await PGlite.create({ dataDir: workerData.folder, parsers: TYPE_PARSERS });
+const { folder } = workerData;
+const storage = folder ? { dataDir: folder } : { loadDataDir: await blankDatabase() };
+const database = await PGlite.create({ ...storage, parsers: TYPE_PARSERS });
 
 export async function query({ text, values }) {
     try {

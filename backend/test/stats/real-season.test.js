@@ -58,7 +58,7 @@ describe.runIf(folder).each(COUNTRIES)("the real season of %s equals a count of 
             for (const { what, playerId } of raw.flatMap(({ marks }) => marks)) {
                 if (what === metric && playerId) totals[`wy${playerId}`] = (totals[`wy${playerId}`] ?? 0) + 1;
             }
-            const { items } = await rankPlayers(api.ctx, { metric, by: "total", limit: Infinity });
+            const { items } = await rankPlayers(api.ctx, { metric, by: "total", role: null, limit: Infinity });
             expect(Object.fromEntries(items.map(({ id, total }) => [id, total]))).toEqual(totals);
         },
     );
