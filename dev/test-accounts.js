@@ -1,6 +1,5 @@
+import { DAY_MS } from "@novanta/rules/days.js";
 import { ensureAccount } from "@novanta/backend/services/accounts/accounts.js";
-
-const DAY_MS = 86_400_000;
 
 /** Each kind of account, as the days until its trial and its paid period end. */
 export const ACCOUNT_KINDS = {

@@ -1,3 +1,4 @@
+import { HOUR_MS } from "@novanta/rules/days.js";
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { createContext, useContext, useEffect, useMemo, useRef, useState } from "react";
 import { useOnline } from "@/hooks/useOnline";
@@ -12,7 +13,6 @@ import { useStore } from "@/utils/store";
 import { useClock } from "./clock";
 
 const SOON_MS = 3000;
-const HOUR_MS = 3_600_000;
 const { queryKey: profileKey } = profileQuery;
 
 const AccountContext = createContext(null);

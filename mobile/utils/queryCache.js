@@ -1,10 +1,11 @@
+import { DAY_MS } from "@novanta/rules/days.js";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { QueryClient, onlineManager } from "@tanstack/react-query";
 import Constants from "expo-constants";
 import { sessionToken } from "./session";
 
-const WEEK_MS = 7 * 86_400_000;
+const WEEK_MS = 7 * DAY_MS;
 
 // Android cannot read back a stored value above 2 MB.
 const MAX_STORED_CHARACTERS = 1_700_000;

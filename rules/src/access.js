@@ -1,3 +1,5 @@
+import { DAY_MS } from "./days.js";
+
 /**
  * Who gets what. The backend enforces this table and the app draws from it.
  * `true` is unlimited, `false` is locked, and a number is an allowance for one Rome day.
@@ -23,8 +25,6 @@ export const FEATURES = {
 export const FREE_PREVIEW_ROWS = 3;
 
 export const TRIAL_DAYS = 14;
-
-const DAY_MS = 86_400_000;
 
 const isAhead = (end, now) => end != null && now < new Date(end);
 

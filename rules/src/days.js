@@ -1,7 +1,8 @@
 // A day is a "YYYY-MM-DD" string. The product's days are those of Rome, wherever the server or the phone is.
 export const ROME = "Europe/Rome";
 
-const DAY_MS = 86_400_000;
+export const HOUR_MS = 3_600_000;
+export const DAY_MS = 24 * HOUR_MS;
 
 const romeClock = new Intl.DateTimeFormat("en-GB", {
     timeZone: ROME,

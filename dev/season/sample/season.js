@@ -1,11 +1,10 @@
-import { addDays, romeDay, romeDayStart } from "@novanta/rules/days.js";
+import { DAY_MS, addDays, romeDay, romeDayStart } from "@novanta/rules/days.js";
 import { seasonOf } from "@novanta/rules/match/snapshot.js";
 import { seededRandom } from "../../random.js";
 import { createLeagues } from "./leagues.js";
 import { playMatch } from "./play.js";
 import { CHANNELS } from "./world.js";
 
-const DAY_MS = 86_400_000;
 const YEAR_MS = 365.25 * DAY_MS;
 const SLOT_MS = 30 * 60_000;
 const DAYS_BEHIND = 12;

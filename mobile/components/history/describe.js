@@ -1,3 +1,4 @@
+import { DAY_MS } from "@novanta/rules/days.js";
 import { marketLabel } from "@novanta/rules/markets/labels.js";
 import { ODDS_BANDS } from "@novanta/rules/performance/bands.js";
 
@@ -28,7 +29,7 @@ export function profitTone(profit) {
 
 /** A day, with its year unless it is within the last eleven months. */
 export const dayText = (day, { format, today }) =>
-    format.date(day, Date.parse(today) - Date.parse(day) < 330 * 86_400_000 ? "short" : "year");
+    format.date(day, Date.parse(today) - Date.parse(day) < 330 * DAY_MS ? "short" : "year");
 
 /** "12 Dec – 10 Jan". */
 export const rangeText = ({ from, to }, words) =>

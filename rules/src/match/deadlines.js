@@ -1,6 +1,7 @@
+import { HOUR_MS } from "../days.js";
+
 // The two clocks of settlement. `match` is `{ snapshot, callOffs, finishedAt, updatedAt }`; times are milliseconds.
 
-const HOUR_MS = 3_600_000;
 const CALL_OFF_GRACE_MS = 48 * HOUR_MS;
 const CORRECTION_WINDOW_MS = 72 * HOUR_MS;
 

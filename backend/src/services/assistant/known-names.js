@@ -1,11 +1,12 @@
 import { setImmediate as breathe } from "node:timers/promises";
+import { HOUR_MS } from "@novanta/rules/days.js";
 import { sql } from "kysely";
 import { listReferees } from "../stats/referees.js";
 import { createGazetteer } from "./understanding/gazetteer.js";
 
 const PLAYERS_PER_TURN = 1_000;
 /** Nothing announces a new stadium, so they are read again this often. */
-const STADIUMS_MS = 3_600_000;
+const STADIUMS_MS = HOUR_MS;
 
 async function readStadiums(db) {
     const { rows } = await sql`

@@ -5,13 +5,13 @@
  *   voidedOrderId    an order that was refunded
  *   pending, unacknowledged, unconfirmed    something is still to happen, so the store is asked again soon
  */
+import { DAY_MS } from "@novanta/rules/days.js";
 import { sql } from "kysely";
 import { Refusal } from "../../refusal.js";
 import { STORE_SETTINGS } from "../../settings/billing.js";
 import { fileStatement, isRevoked, longestSubscription } from "./ledger.js";
 
 const SOON_MS = 10 * 60_000;
-const DAY_MS = 86_400_000;
 // Both stores may recover a failed payment for this long.
 const RECOVERY_MS = 60 * DAY_MS;
 const CHECKS_PER_SWEEP = 50;

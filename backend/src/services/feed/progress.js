@@ -1,9 +1,10 @@
 import { isDeepStrictEqual } from "node:util";
+import { HOUR_MS } from "@novanta/rules/days.js";
 import { mergeSnapshots } from "./merge.js";
 import { withPastScores } from "./past-scores.js";
 import { isListing, trustRank } from "./sources.js";
 
-const MATCH_LENGTH_MS = 2 * 3_600_000;
+const MATCH_LENGTH_MS = 2 * HOUR_MS;
 
 const isCalledOff = (snapshot) => snapshot?.status === "postponed" || snapshot?.status === "abandoned";
 const asStored = (snapshot) => JSON.parse(JSON.stringify(snapshot));

@@ -1,8 +1,6 @@
-import { romeDay } from "@novanta/rules/days.js";
+import { HOUR_MS, romeDay } from "@novanta/rules/days.js";
 import { sql } from "kysely";
 import { isListing } from "./sources.js";
-
-const HOUR_MS = 3_600_000;
 
 /** A record is a stored match with `reports`: what each source last said of it. */
 function selectRecords(trx) {

@@ -1,3 +1,4 @@
+import { DAY_MS } from "@novanta/rules/days.js";
 import { seasonOf } from "@novanta/rules/match/snapshot.js";
 import Papa from "papaparse";
 import { findCountry } from "../feed/countries.js";
@@ -42,7 +43,7 @@ const COLUMN_OF_HEADING = new Map([
 const REQUIRED = ["Div", "Date", "HomeTeam", "AwayTeam"];
 const SEPARATORS = [",", ";", "\t", "|"];
 const BLANK = /^(|[-–—?.]+|#?n\/?a|nan|null|none)$/i;
-const SUMMER_BREAK_MS = 21 * 86_400_000;
+const SUMMER_BREAK_MS = 21 * DAY_MS;
 
 const columnOf = (heading) => COLUMN_OF_HEADING.get(foldedWords(heading).join(""));
 const isHeader = (cells) =>

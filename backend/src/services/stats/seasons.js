@@ -1,7 +1,8 @@
+import { DAY_MS } from "@novanta/rules/days.js";
 import { countBefore } from "./chronology.js";
 
 // A competition whose last match is this much older than the team's latest is one that the team has left.
-const STILL_PLAYING_MS = 45 * 86_400_000;
+const STILL_PLAYING_MS = 45 * DAY_MS;
 
 /** Each season in which the team had played by then, with its number of matches, the most recently played first. */
 export function spellsOfTeam(archive, teamId, before) {

@@ -1,4 +1,4 @@
-import { addDays } from "@novanta/rules/days.js";
+import { HOUR_MS, addDays } from "@novanta/rules/days.js";
 import { sql } from "kysely";
 import { findMatches } from "../../matches/matches.js";
 import { idsOf } from "../understanding/names.js";
@@ -6,7 +6,7 @@ import { mentions } from "./parts.js";
 
 const MOST_MATCHES = 5_000;
 /** A match that the feed never started stops being "next" this long after its kick-off. */
-const LATE_START_MS = 3 * 3_600_000;
+const LATE_START_MS = 3 * HOUR_MS;
 
 const optionsOf = (names) => names.flatMap(({ options }) => options);
 

@@ -1,5 +1,5 @@
 // Each reader takes a row and a column. It gives null for an empty cell, and throws a RowFault for one it cannot read.
-import { addDays, romeOffset } from "@novanta/rules/days.js";
+import { HOUR_MS, addDays, romeOffset } from "@novanta/rules/days.js";
 import { parseAmount, toCents } from "@novanta/rules/money/amounts.js";
 import { parseDecimal } from "@novanta/rules/money/numbers.js";
 import { parseOdds } from "@novanta/rules/money/odds.js";
@@ -12,7 +12,6 @@ const CURRENCIES = { EUR: /€|(?<![a-z])euro?(?![a-z])/i, GBP: /£|gbp/i, USD: 
 const TIME = /(?:,?\s+|T)(\d{1,2}[:.]\d{2}(?:[:.](\d{2}))?(?:\s*[ap]\.?m\.?)?)$/i;
 const ZONED = /^\d{4}-\d\d-\d\d[T ][\d:.]+(Z|[+-]\d\d:?\d\d)$/;
 const EARLIEST_DAY = "1990-01-01";
-const HOUR_MS = 3_600_000;
 
 const reader = (parse) => (row, column) => {
     if (!row.cells[column]) return null;
