@@ -53,3 +53,32 @@ test("a blurred first row keeps its place when only its bold line leaves a trace
         "Hull/Stoke goals over 2.5 @1.9",
     ]);
 });
+
+test("the matches on offer behind a basket are not its legs", () => {
+    expect(rowsOf("Como - Torino   1.70   3.60   5.25", "Pisa - Lecce", "Doppia Chance > X2   1.55")).toEqual([
+        "Pisa/Lecce double_chance X2 @1.55",
+    ]);
+});
+
+test("a scoreboard's halves are no picks", () => {
+    expect(rowsOf("Austin FC   +150", "Moneyline", "FC Dallas   1   0   1", "Austin FC   1   1   2", "Final")).toEqual([
+        "FC Dallas/Austin FC result 2 @2.5",
+    ]);
+});
+
+test("a stake in the heading that has lost its currency is not the total odds", () => {
+    const slip = readPhotos("Doppia 10,00\nPisa - Lecce\n1X2: 1   2.10\nRoma - Como\n1X2: X   3.00\nVincita 63,00");
+    expect(slip).toMatchObject({ stake: 10, totalOdds: 6.3 });
+});
+
+test("an unknown word of a market is not trusted as the player while another name is left over", () => {
+    const [row] = readPhotos("Sam Long   3.00\nPowerplay Goalscorer\nLeeds v Fulham").rows;
+    expect(row.isPlayerUnclear).toBe(true);
+});
+
+test("a boosted total leaves the prices alone, and offers the boost as a bonus", () => {
+    const legs = "Pisa - Lecce\n1X2: 1   2.15\nRoma - Como\n1X2: X   3.20";
+    const slip = readPhotos(`Double @ 8.60   Boosted\n2 selections\n${legs}\nTotal odds 8.60\nStake 10.00`);
+    expect(slip.rows.map(({ odds }) => odds)).toEqual([2.15, 3.2]);
+    expect(slip.offers.bonusAmount).toBe(17.2);
+});

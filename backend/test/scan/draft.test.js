@@ -45,6 +45,11 @@ describe("fixtures", () => {
         ]);
     });
 
+    test("a team backed to beat another may be the away side", async () => {
+        expect(await rowOf("Inter to beat Juventus @ 2.10")).toMatchObject({ matchId: "derby", pick: "1" });
+        expect(await rowOf("Juventus to beat Inter @ 3.40")).toMatchObject({ matchId: "derby", pick: "2" });
+    });
+
     test("two plausible matches are offered until a date tells them apart", async () => {
         const row = await rowOf("Manchester - Fulham  1  1.50");
         expect(row).toMatchObject({ matchId: null, state: "incomplete", causes: { matchId: "ambiguous" } });

@@ -31,6 +31,10 @@ describe("a market that we settle", () => {
         Total Goals by Man Utd: Over 0.5 => goals_away over 0.5
         Individual Total 1 | Under (1.5) => goals_home under 1.5
         Over 0 Goals in the 1st Half => goals_1h over 0.5
+        Conor Bradley | To Be Booked => player_card yes Conor Bradley
+        Sam Long | Player to Commit a Foul => player_fouls over 0.5 Sam Long
+        Sam Long - First Goalscorers => first_scorer yes Sam Long
+        Gol segnati dalla squadra di casa | Sotto 1,5 => goals_home under 1.5
         U/O 1.5 | 0 => goals over 1.5
         1X2 con Handicap (-2): 1 => handicap 1 -2
         Chance Mix: 1 o Over 2,5 => combo 1_or_over 2.5
@@ -143,6 +147,8 @@ describe("any other market keeps its printed words", () => {
         RISULTATO ESATTO: 1-0 / 2-0 / 3-0
         SQUADRA 1 SEGNA NEI 2 TEMPI: SI
         Man City | To Qualify
+        Man City -0.5 | Asian Handicap (0-1)
+        Rest of Match Goals | Over 0.5
         Anytime Correct Score | 1-0
         Sam Long | First Player Booked
         Coach to be Booked | Pep Guardiola

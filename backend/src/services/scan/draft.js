@@ -27,6 +27,7 @@ function selectionOf(row, link) {
     const missing = Object.keys(causes);
     return {
         ...{ home, away, market, pick, line, player, withSubstitute, odds, banker, group, groupOdds },
+        ...(link.isAwayWin && { home: away, away: home, pick: pick && "2" }),
         matchId: link.match?.id ?? null,
         match: link.match,
         playerId: link.player?.id ?? null,

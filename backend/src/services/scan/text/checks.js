@@ -85,7 +85,8 @@ function explainMismatch(legs, targets, printed) {
             ),
         };
     }
-    if (excess > 1 && excess <= BONUS_PER_LEG ** (legs.length - 2)) {
+    const isBoost = printed.isBoosted && legs.length > 1 && printed.legCount === legs.length;
+    if (excess > 1 && (isBoost || excess <= BONUS_PER_LEG ** (legs.length - 2))) {
         if (printed.bonus || printed.bonusPercent) return { legs };
         const bonusAmount = sumAmounts([printed.stake * (target.value - Math.floor(productOf(legs) * 100) / 100)]);
         return { legs, offers: bonusAmount ? { bonusAmount } : { bonusPercent: toHundredths((excess - 1) * 100) } };

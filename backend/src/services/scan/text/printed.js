@@ -29,6 +29,8 @@ export function readPrinted(lines) {
     const all = (field) =>
         sums.filter((cell) => cell.field === field && cell.value !== null).sort((a, b) => rank(b) - rank(a));
     const sum = (field) => all(field).find(isClear)?.value ?? null;
+    // A currency sign is often lost, so in "Double 10,00" a round figure may be the stake.
+    const mayBeStake = ({ isAside, text }) => isAside && /^[^@]*[.,][05]0$/.test(text) && !all("stake").length;
     const texts = lines.map(({ cells }) => textOf(cells));
     const says = (pattern) => texts.some((text) => text.search(pattern) >= 0);
     return {
@@ -38,7 +40,7 @@ export function readPrinted(lines) {
             .filter((cell) => rank(cell) === rank(all("stake").at(-1)))
             .map(({ value }) => value),
         unitStake: sum("unitStake"),
-        totalOdds: sum("totalOdds"),
+        totalOdds: all("totalOdds").every(mayBeStake) ? null : sum("totalOdds"),
         bonus: sum("bonus") || null,
         bonusPercent: sums.find(({ field, percent }) => field === "bonus" && percent)?.percent ?? null,
         potentialReturn: sum("potentialReturn") || null,
@@ -46,6 +48,7 @@ export function readPrinted(lines) {
         legCount: legCountOf(lines),
         currency: Object.keys(CURRENCIES).find((code) => says(CURRENCIES[code])) ?? null,
         freeBet: says(FREE_BET),
+        isBoosted: says(/boost|maggiorat/i),
         isItalian: says(ITALIAN),
         isSettled: cellsOf(lines, "settled").some(({ text }) => !/settled/i.test(text)),
     };

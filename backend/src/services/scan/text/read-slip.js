@@ -13,12 +13,14 @@ import { stitch } from "./stitch.js";
 import { readSystem } from "./system.js";
 
 /** A shop's bill has names and prices too. A slip has a market that we can name, or a team that we know. */
-function isCredible({ teams, bets, price }, { isTeam }) {
+function isCredible({ teams, bets, price }, { isTeam, roleOf }) {
     const hasBet = bets.some(({ market, pick, named, hasPick }) =>
         market === "other" ? named && hasPick : pick && (named || pick.length > 2),
     );
     const hasKnownTeam = teams && Object.values(teams).some(isTeam);
-    const isComplete = teams && price.value && !Object.keys(bets[0].doubts).length;
+    const isOfBet = ({ role, isAllKnown }) => role === "wording" && isAllKnown;
+    const isWorded = bets[0].words?.match(/\p{L}{4,}/gu)?.some((word) => isOfBet(roleOf(word)));
+    const isComplete = teams && price.value && (isWorded || !Object.keys(bets[0].doubts).length);
     return isComplete || (hasBet && (teams || price.value)) || (hasKnownTeam && (price.value || bets[0].named));
 }
 

@@ -1,3 +1,5 @@
+import { cellsOf } from "./lines/cells.js";
+
 const FIELDS = ["market", "pick", "line", "player", "odds", "groupOdds"];
 
 /** A value in doubt leaves its field and becomes an offer. An implausible one is not even offered. */
@@ -34,6 +36,7 @@ function rowOf(leg, bet, pricing) {
         date: leg.date?.readings ?? null,
         region: leg.region ?? null,
         isOutright: Boolean(bet.isOutright),
+        isWinnerFirst: cellsOf(leg.lines, "match").some((match) => match.isWinnerFirst),
         isPairingUnclear: Boolean(leg.isPairingUnclear),
         isPlayerUnclear: Boolean(bet.isPlayerUnclear),
     };

@@ -83,7 +83,9 @@ export function chooseBet(cells, teams, knowledge, isCondition = false) {
         /^\P{N}{3,}$/u.test(word) && bet.market !== "other" && !knowledge.roleOf(word).isAllKnown;
     if (!shaky.every(isNamePart)) return { bet: inDoubt(bet, "unreadable"), cost };
     // Such a name stands only if it proves to be a player of the match.
-    const hasRival = choices.some((other) => isSound(other.bet) && other.bet.player !== bet.player);
+    const leavesName = withRole(cells, "plain").some(({ text }) => !isTeam(text)) && !withRole(used, "plain").length;
+    const hasRival =
+        (bet.player && leavesName) || choices.some((other) => isSound(other.bet) && other.bet.player !== bet.player);
     return {
         bet: {
             ...bet,

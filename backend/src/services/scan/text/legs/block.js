@@ -27,11 +27,13 @@ function stackedTeams(lines, { isTeam }) {
         const [home, away] = cells.map(({ text }) => text.replace(/^(?:\d{3,}|vs?\.?)\s|\s(?:vs?\.?|\d)$/gi, ""));
         if (second.row - names[index].row > 2 || clubKey(home) === clubKey(away)) return [];
         const scores = [names[index].row, second.row].map((row) =>
-            cellsOf([lines[row]], "mark").find(({ text }) => /^\d$/.test(text)),
+            cellsOf([lines[row]], "mark").filter(({ text }) => /^\d$/.test(text)),
         );
-        const isScored = scores.every(Boolean) && scores[0] !== scores[1];
+        const isScored = scores.every((some) => some.length) && names[index].row !== second.row;
+        // A scoreboard may give each half as well as the total.
+        const figures = scores.flatMap((some) => some.slice(0, Math.min(scores[0].length, scores[1].length)));
         const cost = [cellsOf(lines, "wording").length ? 1.6 : 3, 0.8, 0.1][[home, away].filter(isTeam).length];
-        return { teams: { home, away }, cells: isScored ? [...cells, ...scores] : cells, cost };
+        return { teams: { home, away }, cells: isScored ? [...cells, ...figures] : cells, cost };
     });
 }
 

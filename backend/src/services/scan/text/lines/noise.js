@@ -1,7 +1,7 @@
 import { anywhere, carveAll, loosely, mapFreeCells, overlap, wholly } from "./cells.js";
 
 const SETTLED = wholly(
-    "won|lost|settled|cashed out|non vincente|(?:vint|pers|pagat|conclus|terminat)[ao]|vincente|perdente|ended|finished",
+    "won|lost|settled|cashed out|non vincente|(?:vint|pers|pagat|conclus|terminat)[ao]|vincente|perdente|ended|finished|final",
 );
 
 const FURNITURE =
@@ -9,10 +9,10 @@ const FURNITURE =
     |(?:my |open |settled |all |edit |place )bets?|bet (?:slip|placed)|(?:bet )?receipt|share|remove(?: all)?|clear(?: all)?|delete|close|done|rebet
     |(?:see|show|hide|view) (?:more|less|legs|details|selections|picks|options|stats)|reuse selections?|(?:ticket|bet) details|watch live
     |gioca(?: ora)?|scommetti(?: ora)?|prenota|svuota(?: tutto)?|condividi|rimuovi|elimina|chiudi|rigioca|dettaglio?|statistiche
-    |(?:la (?:mia|tua) )?schedina|ricevuta|biglietto|le mie (?:scommesse|giocate)|carrello|singol[ae]|singles?|multipl[ae]|sistemi`);
+    |(?:la (?:mia|tua) )?schedina|ricevuta|(?:il (?:mio|tuo) )?biglietto|le mie (?:scommesse|giocate)|carrello|singol[ae]|singles?|multipl[ae]|sistemi`);
 
 const BADGES =
-    anywhere(`not start(?:ed)?|match tracker|early payout|super odds|pagamento anticipato|2 up|(?:odds |price |super )boost|boost(?:ed)?
+    anywhere(`not start(?:ed)?|match tracker|early payout|super odds|2 goals ahead|enhanced (?:prices?|odds)|pagamento anticipato|2 up|(?:odds |price |super )boost|boost(?:ed)?
     |quota maggiorata|cash out(?: available| disponibile| unavailable)?|acca (?:insurance|freeze)|\\d+ (?:legs?|selections|selezioni|eventi|picks)`);
 
 const CODE_LABEL = loosely(
@@ -31,8 +31,9 @@ const FIELD_LABEL = new RegExp(
 const SCORE =
     /^(?:(?:ft|ht|final|live) ?score|score|result|risultato|ris)\W*\d+ ?[-:] ?\d+|^(?=.*ft)(?:[hf]t:? ?\d[-:]\d\W*)+$|^[2-9]\d:[0-5]\d$|(?:\b[12][th] )?\b\d{1,3}'(?:\+\d+)?(?=\s|$)/gi;
 
-/** Beside "Pick", a settled slip's "Outcome" is what happened. */
+/** Beside "Pick", a settled slip's "Outcome" is what happened. So is its "Result", if markets have a label too. */
 const OUTCOME = /^[o0]utcome/i;
+const OUTCOME_OR_RESULT = /^[o0]utcome|^result/i;
 const WINNING_PICK = new RegExp(
     `^${loosely("esito (?:vincente|certificato)|referto|winning (?:selection|outcome)")}`,
     "i",
@@ -57,15 +58,17 @@ function idleCells(lines) {
     return lines.slice(row + 1).flatMap(({ cells }) => cells.filter(isUnder));
 }
 
-/** Whether a text is only a button or a status. */
-export const isControl = (text) => SETTLED.test(text) || FURNITURE.test(text);
+/** Whether a text is only a button, a badge or a status. */
+export const isControl = (text) => SETTLED.test(text) || FURNITURE.test(text) || !text.replace(BADGES, "");
 
 const noise = () => ({ role: "noise" });
 
 /** Sets aside buttons, badges, reference codes, field labels and the heads of columns. */
 export function markNoise(lines) {
-    const hasPicks = lines.some(({ cells }) => /^pick/i.test(cells[0].text));
-    const isOutcome = ({ cells }) => WINNING_PICK.test(cells[0].text) || (hasPicks && OUTCOME.test(cells[0].text));
+    const hasLabel = (label) => lines.some(({ cells }) => label.test(cells[0].text));
+    const hasPicks = hasLabel(/^pick/i);
+    const outcome = hasLabel(/^market/i) ? OUTCOME_OR_RESULT : OUTCOME;
+    const isOutcome = ({ cells }) => WINNING_PICK.test(cells[0].text) || (hasPicks && outcome.test(cells[0].text));
     const idle = idleCells(lines);
     const plain = mapFreeCells(lines, (cell, line) => {
         if (SETTLED.test(cell.text)) return { ...cell, role: "settled" };

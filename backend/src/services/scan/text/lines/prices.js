@@ -1,4 +1,5 @@
 import { parseOdds } from "@novanta/rules/money/odds.js";
+import { sum } from "../../image/numbers.js";
 import { carve, carveAll, cellsOf, holds, loosely, mapFreeCells, wholly } from "./cells.js";
 
 const LABEL_WORDS = "quota|odds|price";
@@ -62,14 +63,22 @@ function doubtLeadingLines(line) {
     };
 }
 
+/** Three prices that make a bookmaker's book are a match on offer, on the page behind the slip. */
+function markOffer(line) {
+    const prices = cellsOf([line], "price");
+    const book = sum(prices.map(({ value }) => 1 / value));
+    const isOffer =
+        prices.length === 3 && line.cells.filter(({ role }) => !role).length <= 1 && book > 1 && book < 1.15;
+    return isOffer ? { ...line, cells: line.cells.map((cell) => ({ ...cell, role: "noise" })) } : line;
+}
+
 /** One "Quota" among unlabelled prices is the price of the whole slip. */
 function markLoneTotal(lines) {
-    const named = lines.flatMap(({ cells }) =>
-        cells.filter(
-            (cell, index) =>
-                cell.role === "price" && (/\p{L}/u.test(cell.label ?? "") || cells[index - 1]?.isPriceLabel),
-        ),
-    );
+    const named = lines.flatMap(({ cells }, row) => {
+        const isUnderLabel = lines[row - 1]?.cells.every(({ isPriceLabel }) => isPriceLabel);
+        const isNamed = (cell, index) => /\p{L}/u.test(cell.label ?? "") || cells[index - 1]?.isPriceLabel;
+        return cells.filter((cell, index) => cell.role === "price" && (isUnderLabel || isNamed(cell, index)));
+    });
     const others = cellsOf(lines, "price").filter((cell) => cell.isSure && cell !== named[0]);
     if (named.length !== 1 || !others.some(({ value }) => value <= named[0].value)) return lines;
     const asTotal = (cell) => (cell === named[0] ? { ...cell, role: "total", field: "totalOdds" } : cell);
@@ -98,5 +107,5 @@ export function markPrices(lines, { isTyped }) {
         const isLast = cell === line.cells.findLast(({ role }) => role !== "blur") && !holds(line, "price");
         return isLast ? carve(cell, BROKEN, (match) => describeBroken(match, isTyped)) : cell;
     });
-    return markLoneTotal(marked.map(doubtLeadingLines));
+    return markLoneTotal(marked.map(markOffer).map(doubtLeadingLines));
 }

@@ -87,7 +87,7 @@ function carveMatch(cell, knowledge) {
         .sort((a, b) => b.strength - a.strength || b.to - b.from - (a.to - a.from));
     if (!best) return [cell];
     const { from, to, teams, strength } = best;
-    const match = { ...pieceOf(cell, from, to), role: "match", teams, strength };
+    const match = { ...pieceOf(cell, from, to), role: "match", teams, strength, isWinnerFirst: Boolean(best.winner) };
     const lead = cell.text.slice(0, from).replace(/\/ ?$/, "");
     // "Arsenal to beat Everton" is both the match and the bet.
     const claim = best.winner && { ...pieceOf(cell, from, to), text: `${best.winner} to win` };

@@ -9,6 +9,9 @@ const RING = /^[O0](?:\s+(?=\p{L}|1X2)|$)/u;
 const SEPARATOR = /^(?:vs?\.?|[-@:])$/i;
 const DANGLING_START = /^(?:vs?\.?|:)(?:\s|$)|^-(?!\d)|^@(?!\s*\d)/i;
 
+/** Before a figure, ">" may mean "more than". */
+const ARROW_TO_PICK = / -?> (?=(?:over|under|(?:no ?)?goa?l|gg|ng|si|yes|no|1?x2?)\b)|(?<=1x2|finale|chance) -?> /gi;
+
 const plainText = (text) =>
     text
         .replace(/[™®]/g, "")
@@ -20,6 +23,7 @@ const plainText = (text) =>
         .replace(/[\p{Pd}−]/gu, "-")
         .replace(/[-_=*.]{3,}|[\p{Extended_Pictographic}\p{Regional_Indicator}\p{C}]|\ufe0f/gu, " ")
         .replace(/\s+/g, " ")
+        .replace(ARROW_TO_PICK, ": ")
         .replace(/\b\d[\do]:[\do]{2}\b/gi, (time) => time.replace(/o/gi, "0"))
         .replace(/(?<=(?<![\d.,])[012]\d) ?: ?(?=[0-5]\d(?![.,]?\d))/g, ":")
         .replace(/(?<=\d:[0-5]\d,)(?=\d\d?(?:\/| ?\p{L}{3}))|(?<=\p{Ll}{3})(?=\p{Lu}{4})/gu, " ")

@@ -14,7 +14,7 @@ const LABELS = {
         "unit stake|stake per (?:bet|line)|(?:importo|puntata) (?:per (?:comb(?:inazione)?|colonna)|unitari[ao])",
     ],
     potentialReturn: [
-        `(?:potenziale |possibile |totale )?vincita(?: (?:pot(?:enziale)?|tot(?:ale)?|massima|max|possibile|lorda|netta))*|vin max
+        `(?:potenzial[ei] |possibil[ei] |totale )?vincit[ae](?: (?:pot(?:enziale)?|tot(?:ale)?|massima|max|possibile|lorda|netta))*|vin max
         |(?:(?:total|est(?:imated)?|pot(?:ential)?|max(?:imum)?|possible) )+(?:returns?|payout|winnings|win)|to (?:return|pay|collect)`,
         "returns?|returned|payout|winnings|ritorno",
     ],
@@ -23,7 +23,7 @@ const LABELS = {
     ],
     bonus: ["(?:max |importo |acca |multi |win )?bonus(?: multipla| max)?|(?:acca|multi|win) boost"],
     stake: [
-        `(?:tot(?:ale)? )?(?:puntata|importo)(?: (?:tot(?:ale)?|scommess[oa]|giocat[oa]|pagato|puntata))*
+        `(?:tot(?:ale)? )?(?:puntata|importo)(?: (?:tot(?:ale)?|scommess[oa]|giocat[oa]|pagato|versato|puntata))*
         |tot(?:ale)? (?:giocat[oa]|scommess[oa]|pagato)|(?:total |your |free bet )?(?:staked?|wager)(?: amount)?|bet amount|place bet|costo (?:biglietto|totale)|total (?:bet|cost|paid)`,
         "bet|payment|amount|risk|cost|costo|posta|giocat[ao]",
     ],

@@ -42,6 +42,8 @@ export function handicap(bag) {
     const owned = starts.filter(({ owner }) => owner);
     const forHome = (owned.length ? owned : starts).map(({ amount, owner }) => (owner === "2" ? 0 - amount : amount));
     const homeLine = startingScore ?? lineAmong(forHome);
+    // A score that is not the start is that of a bet placed in play, which counts only the later goals.
+    if (startingScore !== null && forHome.length && lineAmong(forHome) !== startingScore) return null;
     // "Draw (Arsenal -1)" names a team only to say whose start it is.
     const isDraw = signs.some(({ value }) => value === "X") && signs.every(({ kind }) => kind !== "number");
     const pick = isDraw ? "X" : agreed(signs.map(signOf));

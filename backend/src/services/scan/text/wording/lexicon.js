@@ -3,33 +3,33 @@
 
 const MARKET_NAMES = {
     result: `1x2|esito finale|(risultato,ris) finale|risultato|result|results|match (odds,odds 90,betting,winner,outcome)|money line
-        |ml|win draw win|wdw|winner|vincente (incontro,partita,match)|final result`,
+        |ml|win draw win|home/draw/away|win market|who will win|wdw|winner|vincente (incontro,partita,match)|final result`,
     doubleChance: "doppia chance|double chance|dc|d chance",
-    "doubleChance:1X": "dc in",
-    "doubleChance:X2": "dc out",
-    "doubleChance:12": "dc in/out",
+    "doubleChance:1X": "(dc,doppia chance) in",
+    "doubleChance:X2": "(dc,doppia chance) out",
+    "doubleChance:12": "(dc,doppia chance) in/out",
     drawNoBet:
         "draw no bet|dnb|tie no bet|rimborso (in caso di,se,) (parita,pareggio)|pareggio (nessuna scommessa,rimborsato)",
-    bothScore: `(goal,gol) (/,) no (goal,gol)|(g,gg)/ng|gg ng|btts|bts|both (teams,team,) (to,) score|(both teams will,will both teams) score
-        |entrambe (le squadre,) (segnano,a segno,in gol)|segnano entrambe (le squadre,)`,
+    bothScore: `(goal,gol) (/,) no (goal,gol)|(g,gg)/ng|gg ng|btts|bts|both (teams,team,sides,) (to,) score|(both teams will,will both teams) score
+        |entrambe (le squadre,) (segnano,segneranno,a segno,in gol)|segnano entrambe (le squadre,)`,
     overUnder: "u/o|o/u|uo|under (/,) over|over (/,) under|overs/unders|un/ov|ov/un",
-    range: "multi (gol,goal,goals)|multig|mg|(goal,goals) (range,band,bands)",
-    exactScore: "(risultato,ris,risult) esatto|(correct,exact) score",
-    halfFull: `(parziale,parz) (/,) (finale,fin)|(1,primo) tempo (/,) finale|1t/finale|pt/fin|ht (/,) ft|half time (/,) full time
+    range: "multi (gol,goal,goals)|multig|mg|(goal,goals) (range,band,bands,bounds)",
+    exactScore: "(risultato,ris,risult,punteggio) esatto|(correct,exact) score",
+    halfFull: `(parziale,parz,intervallo) (/,) (finale,fin)|(1,primo) tempo (/,) finale|1t/finale|pt/fin|ht (/,) ft|half time (/,) full time
         |half/full (time,)|double result`,
     oddEven: "pari (/,) dispari|dispari/pari|p/d|odd (/,or,) even|even (/,or,) odd",
     handicap: "handicap|hand|hcp|hcap|handicap betting",
     "handicap:european": "1x2 h|handicap europeo|european handicap|eh",
     asian: "asian|asiatico|asiatici|ah|spread|2 way|testa a testa (con,) handicap|t/t handicap",
     threeWay: "3 way|three way",
-    scorer: `marcatore|marc|(goal,) (scorer,scorers)|(any time,anytime) (goal,) (scorer,scorers)|to score (at,) any time
+    scorer: `marcatore|marc|(goal,multi,) (scorer,scorers)|(any time,anytime) (goal,) (scorer,scorers)|to score (at,) any time
         |(segna,marcatore) in qualsiasi momento`,
     "scorer:2": "doppietta (o piu,)|brace",
     "scorer:3": "tripletta (o piu,)|hat trick",
     firstScorer:
-        "(primo,1,1o) (marcatore,marc)|(first,1st) (goal,) scorer|first player to score|(to score,goal scorers) first",
+        "(primo,1,1o) (marcatore,marc)|(first,1st) (goal,) (scorer,scorers)|first player to score|(to score,goal scorers) first",
     scores: "segna|segnano|to score|scores|score",
-    booked: `ammonito|(to be,to get,) (booked,carded)|(to be,) shown a card|to (get,receive) a card|riceve (un,) cartellino`,
+    booked: `ammonito|sanzionato|(to be,to get,) (booked,carded)|(to be,) shown a card|to (get,receive) a card|(riceve,ricevera) (un,) cartellino`,
     wins: "to win|win|wins|vince|vincente|vittoria",
 };
 
@@ -42,11 +42,11 @@ const STATISTICS = {
     "count:shots_on_target": "(shot,shots) on (target,goal)|sot|(tiri,tiro) (in porta,nello specchio)",
     "count:saves": "save|saves|parate|parata",
     "count:fouls": "(foul,fouls) (committed,conceded,)|(falli,fallo) (commessi,commesso,fatti,)",
-    "count:assists": "assist|assists|to assist|any time assist",
+    "count:assists": "assist|assists|to (give an,) assist|any time assist",
 };
 
 const SCOPES = {
-    "half:1h": "(1,1o,primo) tempo|tempo 1|1t|pt|(1st,first) half|1h|half time|ht",
+    "half:1h": "(1,1o,primo) tempo|tempo 1|1t|pt|(1st,first) half|1h|(to lead at,) half time|ht",
     "half:2h": "(2,2o,secondo) tempo|tempo 2|2t|st|(2nd,second) half|2h",
     fullTime:
         "finale|full time|ft|t r|(tempi,tempo) (regolamentari,regolamentare)|(regular,normal) time|(after,) 90 (min,mins,minutes,minuti)",
@@ -66,8 +66,8 @@ const PICKS = {
     "sign:X": "x|draw|the draw|tie|pareggio",
     "sign:1X": "1x",
     "sign:X2": "x2",
-    "bound:over": "over|ov",
-    "bound:under": "under|un|u",
+    "bound:over": "over|ov|sopra",
+    "bound:under": "under|un|u|sotto",
     "beyond:over": "piu di|more than|oltre",
     "beyond:under": "meno di|(less,fewer) than",
     "answer:yes": "si|yes",
@@ -77,7 +77,7 @@ const PICKS = {
     "parity:odd": "dispari|odd",
     "parity:even": "pari|even",
     leastOf: "almeno|at least",
-    "atLeast:1": "almeno (un,uno,una)|at least one|one or more",
+    "atLeast:1": "almeno (un,uno,una)|at least one|one or more|to (have,commit) a",
     "atLeast:2": "almeno due|at least two|two or more",
     "atLeast:3": "almeno tre|at least three|three or more",
     orMore: "o piu|or more",
@@ -90,18 +90,18 @@ const PICKS = {
 
 const FILLER = `esito|pick|tip|market|selection|mercato|pronostico|selezione|scommessa|segno|multi esiti|combo (chance,)|chance mix|settled using opta data|si/no|s/n
     |yes/no|total|totals|totale|totali|tot|somma|numero|number|match|game|partita|incontro|nell incontro|alternative|alternate
-    |alt|line|max 2 per giocatore|to (have,make,record,commit,take,provide)|taken|made|realizza|effettua|effettuati
+    |alt|line|max 2 per giocatore|to (have,make,record,commit,take,provide)|taken|made|(will be,) scored|how many|shown|segnati|battuti|dalla|durante|live|realizza|effettua|effettuati
     |effettuate|commette|fa|nel|nella|in|the|of|for|by|con|a|an|(inizia,) da|di|del|della|il|la|le|any time`;
 
 /** Words of bets that we do not settle, or that change the rule of one that we do. */
 const FOREIGN = `plus|piu|ultra|extra|quasi|vantaggio|1up|altro|altri|other|any other|nessuno|nessuna|nessun|none|neither
     |no (goal,) scorer|ultimo|ultima|last|next|prossimo|prima|primi|entra|calcia|riceve|(segna goal,segna gol) 1|(to score,segna,goal,gol) (or,and,o,e) (fa,) assist
-    |race|(primo,first,1st) (goal,gol,corner,card,team)|tempi|halves
+    |race|rest of|resto|remaining|(primo,first,1st) (goal,gol,corner,card,team)|tempi|halves
     |either|each|both teams to (receive,be,have,get)|for both teams|entrambi|ogni|minuto|minuti|min|mins|minute|minutes|fascia|recupero|rigore|rigori|penalty
     |penalties|espulso|espulsione|espulsioni|(sent,sending) off|(red,yellow) (card,cards)|(cartellino,cartellini) (rosso,rossi)|gialli|giallo
     |booking points|points|punti|fuorigioco|offside|offsides|rimesse|throw (in,ins)|(goal,free) (kick,kicks)|punizione|punizioni
     |tackle|tackles|contrasti|passes|passaggi|dribbling|subiti|subisce|fouled|fouls (won,drawn,suffered)|palo|pali|traversa
-    |traverse|legni|woodwork|di testa|testa a testa|header|headed|destro|sinistro|(left,right) foot|fuori area|outside|inside|blocked
+    |traverse|legni|woodwork|di testa|testa a testa|head to head|header|headed|destro|sinistro|(left,right) foot|fuori area|outside|inside|blocked
     |off target|fuori|autogol|autogoal|autorete|own goal|sostituzione|sostituzioni|sostituti|substitution|panchina|allenatore
     |manager|coach|any time correct score|(first,1st) player (booked,carded)|primo ammonito|arbitro|var|margine|margin|scarto|to nil|(vince,vincente) a (0,zero)|clean sheet|porta inviolata|ribaltone|rimonta
     |from behind|qualify|qualificazione|qualificata|passaggio turno|passa il turno|trophy|metodo|modalita|method|exact|exactly
@@ -115,7 +115,7 @@ const OUTRIGHT = `manif|manifestazione|antepost|outright|accoppiata|capocannonie
     |vincente (gruppo,girone,torneo,campionato)|(group,tournament,league) winner`;
 
 /** Never taken out of a longer word, as "MARCO", "MARCHAND" and "CASADEI" are names. */
-const STAND_ALONE = ["marc", "hand", "del", "di", "da", "la", "le", "il", "a", "an", "min", "var"];
+const STAND_ALONE = "marc hand del di da la le il a an min var con by ml live campo sotto sopra dalla resto".split(" ");
 
 function expand(phrase) {
     const choice = /\(([^)]*)\)/.exec(phrase);
