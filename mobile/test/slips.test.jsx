@@ -153,3 +153,10 @@ describe("the detail", () => {
         expect(remove).toHaveBeenCalledTimes(1);
     });
 });
+
+test("a lost slip keeps its live counts, but asks for nothing more", async () => {
+    const selections = [sampleSelection({ deciding: false })];
+    await renderDetail(sampleSlip({ status: "lost", returnAmount: 0, profit: -10, settledAt: NOW, selections }));
+    await see("9/9.5");
+    expect(screen.queryByText(/more corner/)).toBeNull();
+});

@@ -4,8 +4,9 @@ import { useDialog } from "@/context/dialog";
 import Text from "./Text";
 import Touchable from "./Touchable";
 
-function variantFor(value) {
-    const { length } = String(value);
+/** The one size at which all these values fit their tiles. */
+export function variantFor(...values) {
+    const length = Math.max(...values.map((value) => String(value).length));
     if (length <= 4) return "value";
     return length <= 6 ? "heading" : "subheading";
 }

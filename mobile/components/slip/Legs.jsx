@@ -6,13 +6,18 @@ import BuilderLeg from "./BuilderLeg";
 import { isPlaying, legsByUrgency } from "./describe";
 import SelectionRow from "./SelectionRow";
 
+// A lost slip needs nothing more, however its other matches go.
+const withoutNeeds = (slip) => ({ ...slip, selections: slip.selections.map((row) => ({ ...row, need: null })) });
+
 /**
  * A slip's selections, those in play first, with builders grouped. `matchId` keeps one match's. Beyond `rows` legs,
  * only those in play are drawn and the rest are counted.
  */
 export default function Legs({ slip, matchId, rows = Infinity, withOdds, onPress, style }) {
     const { t } = useTranslation("slips");
-    const legs = legsByUrgency(slip).filter((leg) => !matchId || leg.matchId === matchId);
+    const legs = legsByUrgency(slip.status === "lost" ? withoutNeeds(slip) : slip).filter(
+        (leg) => !matchId || leg.matchId === matchId,
+    );
     const shown = legs.filter((leg, index) => index < rows || leg.selections.some(isPlaying));
     const hidden = legs.slice(shown.length).flatMap((leg) => leg.selections).length;
     const shared = { showMatch: !matchId, onPress };

@@ -1,6 +1,7 @@
 import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { spacing } from "@/assets/themes/theme";
 import { NumberTile, Row, Text } from "@/components/base";
+import { variantFor } from "@/components/base/NumberTile";
 import FormStrip from "@/components/entities/FormStrip";
 import GoalBands from "@/components/entities/GoalBands";
 import BarLine from "./BarLine";
@@ -35,12 +36,18 @@ export default function ReplyCard({ card, language, style }) {
             </Row>
         );
     if (type === "tiles") {
+        const variant = variantFor(...items.map(({ value }) => value));
         return (
             <View style={[styles.stack, style]}>
                 {heading}
                 <Row wrap>
                     {items.map((tile) => (
-                        <NumberTile key={tile.label} {...tile} style={{ minWidth: roomFor(tile.label) * fontScale }} />
+                        <NumberTile
+                            key={tile.label}
+                            {...tile}
+                            variant={variant}
+                            style={{ minWidth: roomFor(tile.label) * fontScale }}
+                        />
                     ))}
                 </Row>
             </View>

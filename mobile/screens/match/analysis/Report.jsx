@@ -13,6 +13,19 @@ import Signals from "./Signals";
 // What the cache holds from an earlier day is not shown until today's unlock is granted.
 const WAITING = {};
 
+/** The first sentence is the verdict, and the rest its evidence. */
+function Reading({ text }) {
+    const cut = text.indexOf(". ") + 1;
+    return (
+        <Text>
+            <Text variant="strong" tone="white">
+                {text.slice(0, cut)}
+            </Text>
+            {text.slice(cut)}
+        </Text>
+    );
+}
+
 export default function Report({ match, unlocked }) {
     const { t } = useTranslation("match");
     const { language } = useFormat();
@@ -25,7 +38,7 @@ export default function Report({ match, unlocked }) {
             {(analysis) => (
                 <>
                     <Panel highlight icon="creation" title={t("analysis.reading")} note={allowance}>
-                        <Text>{analysis.reading?.[language] ?? t("analysis.noReading")}</Text>
+                        <Reading text={analysis.reading?.[language] ?? t("analysis.noReading")} />
                     </Panel>
                     <Signals match={match} signals={analysis.signals} />
                     <Comparison match={match} analysis={analysis} />

@@ -4,10 +4,10 @@ import SideEntry from "../SideEntry";
 import { momentText } from "../words";
 import SidesPanel from "./SidesPanel";
 
-export default function Booked({ booked, style }) {
+export default function Booked({ match, style }) {
     const { t } = useTranslation("match");
     return (
-        <SidesPanel title={t("overview.booked")} entries={booked} style={style}>
+        <SidesPanel title={t("overview.booked")} match={match} entries={match.booked} style={style}>
             {({ key, side, type, player, ...moment }) => (
                 <SideEntry
                     key={key}

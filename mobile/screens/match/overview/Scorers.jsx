@@ -4,12 +4,12 @@ import SideEntry from "../SideEntry";
 import { momentText } from "../words";
 import SidesPanel from "./SidesPanel";
 
-export default function Scorers({ scorers, style }) {
+export default function Scorers({ match, style }) {
     const { t } = useTranslation("match");
     const goalText = (goal) => [momentText(goal), goal.penalty && t("short.penalty")].filter(Boolean).join(" ");
 
     return (
-        <SidesPanel title={t("overview.scorers")} entries={scorers} style={style}>
+        <SidesPanel title={t("overview.scorers")} match={match} entries={match.scorers} style={style}>
             {({ key, side, player, ownGoal, goals }) => (
                 <SideEntry
                     key={key}

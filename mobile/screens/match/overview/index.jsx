@@ -19,7 +19,7 @@ export default function Overview({ match, unlocked, onOpen }) {
 
     return (
         <>
-            <Scorers scorers={match.scorers} />
+            <Scorers match={match} />
             {profile && <OwnSelections matchId={match.id} />}
             {summary.length > 0 && (
                 <Panel title={t("overview.summary")}>
@@ -28,7 +28,7 @@ export default function Overview({ match, unlocked, onOpen }) {
                 </Panel>
             )}
             <Standouts match={match} />
-            <Booked booked={match.booked} />
+            <Booked match={match} />
             <Setting match={match} />
             {match.hasAnalysis && (
                 <Panel highlight>
