@@ -12,8 +12,9 @@ export const randomSecret = () => randomBytes(32).toString("hex");
 /**
  * Starts the real backend with a local inbox. Unless `settings` names a DATABASE_URL it runs on the embedded
  * database, kept in `databaseFolder` or else in memory. With `webFolder` it also serves the app and the inbox page.
+ * It listens once `prepare(ctx)` is done and `webFolder`, which may be a promise, is ready.
  */
-export async function startStack({ settings = {}, databaseFolder, webFolder, clock, onMail, extend } = {}) {
+export async function startStack({ settings = {}, databaseFolder, webFolder, clock, onMail, extend, prepare } = {}) {
     const pool = settings.DATABASE_URL ? undefined : await openEmbeddedPool(databaseFolder);
     const inbox = await startInbox({ onMail });
     const port = settings.PORT ?? (await getPort({ host: "127.0.0.1" }));
@@ -32,9 +33,10 @@ export async function startStack({ settings = {}, databaseFolder, webFolder, clo
     });
 
     const app = await buildApp({ config, pool, clock, extend });
+    await prepare?.(app.ctx);
     if (webFolder) {
         addInboxPage(app, inbox);
-        await addWebApp(app, webFolder);
+        await addWebApp(app, await webFolder);
     }
     await app.listen({ host: config.HOST, port: config.PORT });
 

@@ -43,27 +43,29 @@ Novanta is running at ${url}
 
 await runCommand(async () => {
     const { speed, seasonFolder, dataFolder } = readStartOptions(process.argv.slice(2), process.env.INIT_CWD ?? ".");
-    const webFolder = await buildWebApp({ onBuild: () => console.log("Building the app, which can take two minutes") });
+    let season, authors;
+
+    async function prepare(ctx) {
+        for (const kind of Object.keys(ACCOUNT_KINDS)) await createTestAccount(ctx, { kind });
+        season = await playSeason(ctx, { folder: seasonFolder, speed, stateFolder: dataFolder, onProgress: console.log });
+        authors = seasonFolder ? null : await startSampleAuthors(ctx);
+    }
 
     const store = await startTestStore();
-    const stack = await startStack({
+    // Another process builds the app while this one stores the season.
+    const webFolder = buildWebApp({ onBuild: () => console.log("Building the app, which can take two minutes") });
+    const starting = startStack({
         settings: { ...store.settings, ...(await ownSettings(dataFolder)) },
         databaseFolder: dataFolder && join(dataFolder, "database"),
         webFolder,
+        prepare,
         onMail: ({ to, subject }) => console.log(`Mail to ${to}: ${subject}`),
         extend(app) {
             store.extend(app);
             addPrinterPage(app);
         },
     });
-    for (const kind of Object.keys(ACCOUNT_KINDS)) await createTestAccount(stack.ctx, { kind });
-    const season = await playSeason(stack.ctx, {
-        folder: seasonFolder,
-        speed,
-        stateFolder: dataFolder,
-        onProgress: console.log,
-    });
-    const authors = seasonFolder ? null : await startSampleAuthors(stack.ctx);
+    const [stack] = await Promise.all([starting, webFolder]);
 
     let stopping;
     const stop = () => (stopping ??= Promise.all([season.stop(), authors?.stop()]).then(stack.close));
