@@ -14,15 +14,13 @@ function selectMatches(db) {
 }
 
 function toMatch({ summary, leagueName, country, homeName, awayName, ...row }) {
-    return {
-        ...row,
-        ...summary,
+    return Object.assign(row, summary, {
         league: { id: row.leagueId, name: leagueName, country },
         home: { id: row.homeId, name: homeName },
         away: { id: row.awayId, name: awayName },
         kickoff: row.kickoff.toISOString(),
         updatedAt: row.updatedAt.toISOString(),
-    };
+    });
 }
 
 /** The matches that `narrow(query)` keeps, in order of kick-off. */

@@ -9,15 +9,14 @@ import { playersById } from "../settlement/players.js";
 function presentSelection(selection, deciding, { matches, players }) {
     const { state, result, manualResult, liveValue } = selection;
     const match = matches.get(selection.matchId) ?? null;
-    return {
-        ...selection,
-        ...(manualResult && settledAs(manualResult, liveValue)),
+    // V8 is five times slower at adding fields to a spread copy.
+    return Object.assign({}, selection, manualResult && settledAs(manualResult, liveValue), {
         computed: { state, result },
         deciding,
         match,
         leagueId: match?.leagueId ?? null,
         player: players.get(selection.playerId) ?? null,
-    };
+    });
 }
 
 function presentSlip(record, lookups) {
