@@ -1,4 +1,4 @@
-import { MD3DarkTheme, configureFonts } from "react-native-paper";
+import { configureFonts } from "react-native-paper";
 import scheme from "./scheme.json";
 
 /** A "#RRGGBB" colour at an opacity from 0 to 1. */
@@ -97,12 +97,16 @@ export const sizes = { target: 44, button: 50, tabBar: 66, column: 560 };
 export const shadows = { floating: { boxShadow: `0 8px 24px ${alpha("#000000", 0.45)}` } };
 export const springs = { snappy: { damping: 26, stiffness: 320, mass: 1 } };
 
+// Importing Paper's MD3DarkTheme would load every one of its components at start-up.
 export const paperTheme = {
-    ...MD3DarkTheme,
+    dark: true,
     fonts: configureFonts({ config: { fontFamily: fonts.regular, fontWeight: "normal" } }),
     colors: {
-        ...MD3DarkTheme.colors,
         ...scheme,
+        surfaceDisabled: alpha(scheme.onSurface, 0.12),
+        onSurfaceDisabled: alpha(scheme.onSurface, 0.38),
+        shadow: colors.scrim,
+        scrim: colors.scrim,
         backdrop: colors.scrim,
         elevation: {
             level0: "transparent",

@@ -12,6 +12,9 @@ import { listItems } from "./dayList";
 import LeagueHeading from "./LeagueHeading";
 import PartHeading from "./PartHeading";
 
+// A phone's default. A browser's is twice that, all drawn before the first row shows.
+const DRAW_AHEAD = 250;
+
 const keyOf = ({ key }) => key;
 const typeOf = ({ type }) => type;
 
@@ -44,6 +47,7 @@ export default function MatchList({ matches, slipCounts, collapsedKeys, onToggle
             // Anchored to a match, the list would follow it down the day at the final whistle.
             maintainVisibleContentPosition={{ disabled: true }}
             getItemType={typeOf}
+            drawDistance={DRAW_AHEAD}
             ListEmptyComponent={empty}
             ListFooterComponent={matches.length > 0 ? Credits : null}
             refreshControl={refreshControl}
