@@ -82,3 +82,7 @@ test("a boosted total leaves the prices alone, and offers the boost as a bonus",
     expect(slip.rows.map(({ odds }) => odds)).toEqual([2.15, 3.2]);
     expect(slip.offers.bonusAmount).toBe(17.2);
 });
+
+test("a pair of figures after a market is never dropped as the score", () => {
+    expect(rowsOf("Lecco - Novara", "1X2    0:1    1    3.40")).toEqual(["Lecco/Novara ? ? @3.4"]);
+});

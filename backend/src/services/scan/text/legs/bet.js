@@ -4,10 +4,9 @@ import { BLANK_BET, inDoubt } from "../wording/read-bet.js";
 const MOST_PLAIN_CELLS = 4;
 const MOST_CELLS_OF_OTHER = 4;
 const CLEAR_MARGIN = 0.05;
-const SCORE = /^\d ?[-:] ?\d$/;
 
 /** Plain text may be a heading, and a score may be that of the match. */
-const isOptional = ({ role, text }) => role === "plain" || SCORE.test(text);
+const isOptional = ({ role, mayBeScore }) => role === "plain" || mayBeScore;
 const withRole = (cells, role) => cells.filter((cell) => cell.role === role);
 export const isSound = ({ market, named, doubts }) => named && market !== "other" && Object.keys(doubts).length === 0;
 

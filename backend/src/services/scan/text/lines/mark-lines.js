@@ -20,6 +20,10 @@ function isFurniture(mark, line, lines) {
     );
 }
 
+/** After the teams, the time or the price, "2-1" may be how the match stands. After a market it is part of the bet. */
+const mayBeScore = (cell, { cells }) =>
+    /^\d ?[-:] ?\d$/.test(cell.text) && Boolean(cells[cells.indexOf(cell) - 1]?.role);
+
 /** A page's lines, with a role on every cell. */
 export function markLines(page, index, knowledge) {
     const steps = [
@@ -43,6 +47,6 @@ export function markLines(page, index, knowledge) {
         const role =
             knowledge.isTeam(cell.text) && !/[\d+-]/.test(cell.text) ? "plain" : knowledge.roleOf(cell.text).role;
         const isNoise = (role === "mark" || cell.text === "O") && isFurniture(cell, line, lines);
-        return { ...cell, role: isNoise ? "noise" : role };
+        return { ...cell, role: isNoise ? "noise" : role, mayBeScore: mayBeScore(cell, line) };
     });
 }

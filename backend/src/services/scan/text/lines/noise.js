@@ -48,12 +48,15 @@ function isTableHead({ cells }) {
     return heads.length >= 2 && heads.length >= cells.length / 2 && !cells.some(({ text }) => /\d|^x$/i.test(text));
 }
 
+const PICK_COLUMN = wholly("esito|segno|pronostico|pick|tip|selections?");
 const IDLE_COLUMN = wholly("result|risultato|score|punteggio|stat(?:o|us)|e/w(?: terms)?");
 
 /** The cells under the head of a column that says nothing of the bet. */
 function idleCells(lines) {
     const row = lines.findIndex(isTableHead);
-    const heads = lines[row]?.cells.filter(({ text }) => IDLE_COLUMN.test(text)) ?? [];
+    // With no other column for the pick, "Result" is that column.
+    if (!lines[row]?.cells.some(({ text }) => PICK_COLUMN.test(text))) return [];
+    const heads = lines[row].cells.filter(({ text }) => IDLE_COLUMN.test(text));
     const isUnder = (cell) => heads.some((head) => overlap(head, cell) && cell.box.width < 1.5 * head.box.width);
     return lines.slice(row + 1).flatMap(({ cells }) => cells.filter(isUnder));
 }
