@@ -131,6 +131,15 @@ describe("a free account", () => {
         expect(JSON.stringify(body)).not.toMatch(/angoli|corner|cartellini/i);
     });
 
+    it("gets three rows of a top 10, where Premium gets up to ten", async () => {
+        const [free, trial] = [await signIn(), await signIn("trial")];
+        const rows = async ({ ask }, top) => (await ask(`${top} giocatori per voto`)).body.cards[0].items.length;
+        expect([await rows(free, "top 10"), await rows(free, "top 2")]).toEqual([3, 2]);
+        expect([await rows(trial, "top"), await rows(trial, "top 10"), await rows(trial, "top 50")]).toEqual([
+            5, 10, 10,
+        ]);
+    });
+
     it("spends one of its matches on a reading, and is told when none is left", async () => {
         const { ask, usage, post } = await signIn();
         expect((await ask("come vedi inter milan")).body.text).not.toContain("segnale");

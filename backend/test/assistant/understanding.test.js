@@ -60,6 +60,39 @@ it.each([
     expect(read(text).period).toEqual({ from, to });
 });
 
+it.each([
+    ["top10 marcatori", 10],
+    ["top ten scorers", 10],
+    ["i 7 migliori marcatori", 7],
+    ["le prime dieci squadre per corner", 10],
+    ["top scorers in the top 5 leagues", undefined],
+    ["chi segna di più nei primi 10 minuti", undefined],
+    ["best 2+ sot players", undefined],
+])("reads the length of the ranking in %s", (text, rows) => {
+    expect(read(text).market.rows).toBe(rows);
+});
+
+it("lengthens a ranking without turning it over", () => {
+    expect(read("top 10", { previous: read("miglior difesa") }).market).toMatchObject({ order: "best", rows: 10 });
+});
+
+it("takes the top defences for the best ones", () => {
+    expect(["top 10 difese", "top defences in spain"].map((text) => read(text).market.order)).toEqual(["best", "best"]);
+});
+
+it.each([
+    ["precedenti chievo verona", 2],
+    ["chievo-verona", 2],
+    ["come vedi il chievo verona", 1],
+    ["forma chievo verona", 1],
+])("finds in %s %i clubs", (text, count) => {
+    expect(read(text).teams).toHaveLength(count);
+});
+
+it("does not take fouls won for fouls committed", () => {
+    expect(read("who gets fouled the most").market.stat).toBe("untracked");
+});
+
 it("takes the language from the words, and from the setting when they do not tell", () => {
     expect(read("how are inter doing").language).toBe("en");
     expect(read("come sta l'arsenal", { language: "en" }).language).toBe("it");

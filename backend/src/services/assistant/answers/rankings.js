@@ -11,10 +11,17 @@ import { obstacleTo, teamMetricsOf } from "./metrics.js";
 import { answer, asShown, cite, linkTo, locked, mentions, missing, scopeOf, shown } from "./parts.js";
 import { pointsTable } from "./team.js";
 
-export const RANKED_ROWS = 5;
+const RANKED_ROWS = { default: 5, max: 10 };
 const CONSIDERED_PLAYERS = 1_000;
 const LOWER_IS_BETTER = /goals_against|loss|failed_to_score/;
 const MISCONDUCT = /cards|fouls/;
+
+export const rowsAsked = ({ market }) => Math.min(market.rows ?? RANKED_ROWS.default, RANKED_ROWS.max);
+
+/** Without the feature, an account sees only the first rows. */
+export function rowsAllowed({ user, question }, feature) {
+    return Math.min(rowsAsked(question), isOpen(feature, user) ? Infinity : FREE_PREVIEW_ROWS);
+}
 
 function orderOf({ order }, key) {
     if (order === "best") return LOWER_IS_BETTER.test(key) ? "asc" : "desc";
@@ -92,14 +99,13 @@ export async function answerTopPlayers(turn) {
     const { market } = question;
     const metric = playerMetricOf(question);
     if (!(metric in PLAYER_METRICS) || market.half) return missing(turn, "statistic");
-    const seesAll = isOpen("leaderboards", user);
-    if (!seesAll && /cards/.test(metric)) return locked(turn, "leaderboards");
+    if (!isOpen("leaderboards", user) && /cards/.test(metric)) return locked(turn, "leaderboards");
 
     const by = mentions(question, "average") ? "average" : PLAYER_METRICS[metric].rankBy;
     const teamIds = idsOf(question.teams);
     const scope = scopeOf(market, teamIds.length && by === "average" ? RECENT_MATCHES.default : undefined);
     const order = orderOf(market, metric);
-    const limit = seesAll ? RANKED_ROWS : FREE_PREVIEW_ROWS;
+    const limit = rowsAllowed(turn, "leaderboards");
     const playing = await teamsPlaying(turn);
     const { items } = await rankPlayers(ctx, {
         metric,
@@ -136,7 +142,7 @@ async function rankByPoints({ ctx, say, question }, options) {
     const table = await pointsTable(ctx, options);
     const order = orderOf(question.market, "points");
     return {
-        items: (order === "asc" ? table.toReversed() : table).slice(0, RANKED_ROWS),
+        items: (order === "asc" ? table.toReversed() : table).slice(0, rowsAsked(question)),
         label: say.labels.points,
         kind: "total",
         order,
@@ -146,7 +152,7 @@ async function rankByPoints({ ctx, say, question }, options) {
 
 async function rankByMetric({ ctx, say, question }, options, { key, kind, label }) {
     const order = orderOf(question.market, key);
-    const { items } = await rankTeams(ctx, { ...options, metric: key, order, limit: RANKED_ROWS });
+    const { items } = await rankTeams(ctx, { ...options, metric: key, order, limit: rowsAsked(question) });
     const name = label[question.language];
     const amountOf = (value) =>
         kind === "pct" ? say.rateOf(name, value) : `${say.number(value)} ${name.toLowerCase()}`;

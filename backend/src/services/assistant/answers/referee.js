@@ -8,7 +8,7 @@ import { namesOneMatch } from "./find-matches.js";
 import { answerOnMatches } from "./match-day.js";
 import { matchList } from "./match-list.js";
 import { answer, basisOf, cite, citeFigure, locked, missing, tiles } from "./parts.js";
-import { RANKED_ROWS, rankingAnswer } from "./rankings.js";
+import { rankingAnswer, rowsAsked } from "./rankings.js";
 
 /** His record is that of the matches before this one, as on the match's page. */
 async function refereeOf({ ctx }, match) {
@@ -89,7 +89,7 @@ async function rankReferees(turn) {
     const order = question.market.order === "least" ? "asc" : "desc";
     const top = topRows(
         rows.filter(({ sample }) => sample >= least),
-        { order, limit: RANKED_ROWS },
+        { order, limit: rowsAsked(question) },
     );
     return rankingAnswer(turn, top, {
         label: say.labels[measure],

@@ -1,4 +1,3 @@
-import { FREE_PREVIEW_ROWS } from "@novanta/rules/access.js";
 import { hasStarted } from "@novanta/rules/match/clock.js";
 import { teamMetric } from "@novanta/rules/stats/team-metrics.js";
 import { isOpen } from "../../analysis/entitlements.js";
@@ -8,7 +7,7 @@ import { dayOfMatches, nextMatches } from "./find-matches.js";
 import { matchList, noMatches } from "./match-list.js";
 import { obstacleTo, teamMetricsOf } from "./metrics.js";
 import { answer, asShown, cite, missing, shown } from "./parts.js";
-import { RANKED_ROWS } from "./rankings.js";
+import { rowsAllowed } from "./rankings.js";
 
 export function citeSignal(say, label, { estimate, leagueRate, leagueSample, home, away }) {
     return [
@@ -31,12 +30,10 @@ function hasPick(key, { stat, pick }) {
     return /btts/.test(stat) ? key === stat : !pick || teamMetric(key).selection.pick === pick;
 }
 
-const rowsFor = (user) => (isOpen("signals", user) ? RANKED_ROWS : FREE_PREVIEW_ROWS);
-
 async function describeSignals(turn, matches, market) {
     const { ctx, user, say, today, question } = turn;
     const accepts = (key) => isOnMarket(key, market) && hasPick(key, market) && isOpen(teamMetric(key).feature, user);
-    const found = (await strongestSignals(ctx, matches, { accepts })).slice(0, rowsFor(user));
+    const found = (await strongestSignals(ctx, matches, { accepts })).slice(0, rowsAllowed(turn, "signals"));
     if (found.length === 0) return missing(turn, "signals");
 
     const labelOf = ({ metric }) => teamMetric(metric).label[question.language];
@@ -63,14 +60,14 @@ async function describeSignals(turn, matches, market) {
 
 /** A market that gives no signals is answered with what the two teams have done so far, and says so. */
 async function describeRecords(turn, matches, { key, kind, label }) {
-    const { ctx, user, say, today, question } = turn;
+    const { ctx, say, today, question } = turn;
     const ids = new Set(matches.map(({ id }) => id));
     const recordsOn = (date) => filterFixtures(ctx, { date, days: 1, thresholds: { [key]: 0 } }, { limit: Infinity });
     const found = (await Promise.all([...new Set(matches.map(({ day }) => day))].map(recordsOn)))
         .flatMap(({ items }) => items.filter(({ match }) => ids.has(match.id)))
         .map(({ match, numbers: [record] }) => ({ ...record, match }))
         .sort((first, second) => second.value - first.value)
-        .slice(0, rowsFor(user));
+        .slice(0, rowsAllowed(turn, "signals"));
     if (found.length === 0) return missing(turn, "ranking");
 
     const name = label[question.language];

@@ -3,6 +3,7 @@ import { CLUE_WORDS } from "../vocabulary/clues.js";
 import { COMPOUNDS } from "../vocabulary/compounds.js";
 import { MARKET_WORDS } from "../vocabulary/markets.js";
 import { TOPIC_WORDS } from "../vocabulary/topics.js";
+import { RANKINGS } from "./follow-up.js";
 import { compile, conceptsIn, sentenceOf } from "./patterns.js";
 
 const { despair, underAge, harm } = BOUNDARY_WORDS;
@@ -20,8 +21,9 @@ export function nameHints(words, language, previous) {
     const speaksOf = (concepts) => conceptsIn(sentenceOf(words), concepts).length > 0;
     return {
         isAboutReferees: speaksOf(REFEREES),
-        expectsLeague: previous?.leagues.length > 0 || speaksOf(LEAGUES),
-        expectsFixture: language === "it" || speaksOf(FIXTURES),
+        expectsLeague: previous?.leagues.length > 0 || RANKINGS.includes(previous?.intent) || speaksOf(LEAGUES),
+        isAboutFixture: speaksOf(FIXTURES),
+        language,
     };
 }
 

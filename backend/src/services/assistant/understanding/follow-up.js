@@ -26,7 +26,7 @@ const TOPICS = [
 ];
 const OF_A_MATCH = ["referee", "weather", "tv", "fixtures", "live_score", "match_reading", "head_to_head"];
 const OF_A_TEAM = ["team_form", "team_market_pct", "team_goal_bands"];
-const RANKINGS = ["top_players", "top_teams", "strongest_signal"];
+export const RANKINGS = ["top_players", "top_teams", "strongest_signal"];
 const TAKES_A_MARKET = [...RANKINGS, "team_market_pct", "player_stats", "match_reading", "head_to_head", "referee"];
 const COUNTS = [...PLAYER_STATS, "corners"];
 const NEARBY_LINE = 2;
@@ -44,8 +44,11 @@ function keepsStatistic(earlier, { market, has }) {
 /** A new statistic drops the old one's line and half; the split and the sample stay. */
 function mergeMarkets(earlier, question) {
     const stat = keepsStatistic(earlier, question) ? earlier.stat : question.market.stat;
-    const { split, last, order, role } = earlier;
-    return { ...(stat === earlier.stat ? earlier : { split, last, order, role }), ...question.market, stat };
+    const { split, last, order, role, rows } = earlier;
+    if (stat !== earlier.stat) return { split, last, order, role, rows, ...question.market, stat };
+    // After "best defence", "top 10" lengthens that list and does not turn it over.
+    const lengthens = order && !rows && question.market.rows && question.market.order === "most";
+    return { ...earlier, ...question.market, stat, ...(lengthens && { order }) };
 }
 
 /** "e contro la Roma?" keeps the first team, and "e il Milan?" replaces whoever was named. */

@@ -12,7 +12,7 @@ function cluesOf(question) {
         counts: isCounted(market) || Boolean(market.line || (market.half && !has("score"))),
         habitual:
             (has("frequency", "average", "season") && !has("now") && !(period && !market.stat)) || market.last > 0,
-        aboutPlayers: has("playerNoun", "scorer") || Boolean(market.role),
+        aboutPlayers: has("playerNoun", "scorer") || Boolean(market.role) || (has("foulsWon") && has("who")),
         // Words such as "result" or "best" are about football only beside a name, or when nothing else is talked of.
         onTopic:
             isNamed ||

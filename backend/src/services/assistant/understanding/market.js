@@ -2,7 +2,7 @@ import { PLAYER_METRICS, RECENT_MATCHES } from "@novanta/rules/stats/player-metr
 
 /** The first statistic whose concepts appear wins: "cartellini gialli" are yellows, and "over 9.5 corner" corners. */
 const STATISTICS = {
-    untracked: ["untrackedMarket"],
+    untracked: ["untrackedMarket", "foulsWon"],
     no_btts: ["noBtts"],
     btts: ["btts"],
     clean_sheet: ["cleanSheet"],
@@ -60,6 +60,19 @@ function readSample(sentence, has) {
     return has("season") ? "season" : undefined;
 }
 
+/** The length of a ranking: "top 10" and "i 10 migliori", but not "top 5 leagues" or "primi 10 minuti". */
+function readRows(sentence) {
+    const [, count] =
+        / (?:top|bottom|best|worst|prim[ei]|migliori|peggiori) ([1-9]\d*) (?!min|leagues|campionati|partite|giornate|ATLEAST)/.exec(
+            sentence,
+        ) ??
+        / (?:START|the|i|le|gli|dei|delle) ([1-9]\d*) (?:best|worst|most|top|migliori|peggiori|piu|teams|players|squadre|giocatori) /.exec(
+            sentence,
+        ) ??
+        [];
+    return count && Number(count);
+}
+
 function readOrder(has) {
     if (has("least")) return "least";
     return has("worst") ? "worst" : ["best", "most"].find((concept) => has(concept));
@@ -80,6 +93,7 @@ export function readMarket(sentence, has) {
         last: readSample(sentence, has),
         role: firstOf(ROLES, has),
         order: readOrder(has),
+        rows: readRows(sentence),
     };
     return Object.fromEntries(Object.entries(parts).filter(([, value]) => value !== undefined));
 }

@@ -8,8 +8,13 @@ const BEFORE_NO_NAME =
 const AUXILIARY = /^(are|do|did|have|will|can)$/;
 const ARTICLE = /^(the|in|il|lo|la|le|i|del|della|dei|al|alla)$/;
 const BEFORE_A_NATION = /^(for|of|l|la|dell|della|nell|nella)$/;
-/** Each is one club's name abroad, and also a fixture. */
-const TWO_CLUBS = ["inter milan", "lazio roma", "juventus torino"];
+/** Each is one club's name and also a fixture, with when it reads as the fixture. */
+const TWO_CLUBS = new Map([
+    ["inter milan", ({ isAboutFixture, language }) => isAboutFixture || language === "it"],
+    ["chievo verona", ({ isAboutFixture }, before) => isAboutFixture && !ARTICLE.test(before)],
+    ["lazio roma", () => true],
+    ["juventus torino", () => true],
+]);
 
 const isPerson = ({ kind }) => kind === "player" || kind === "referee";
 const isUnknownWord = (word) => !LEXICON.has(word) && /^\p{L}/u.test(word);
@@ -69,11 +74,11 @@ function findSpans(tokens, phrases) {
 }
 
 /** "Inter Milan" is a derby when no other team is named and the question reads like one about a match. */
-function splitFixture(spans, tokens, phrases, expectsFixture) {
+function splitFixture(spans, tokens, phrases, hints) {
     const teams = spans.filter(({ entities }) => entities[0]?.kind === "team");
     const own = teams.length === 1 ? tokens.slice(teams[0].from, teams[0].to) : [];
-    if (!TWO_CLUBS.includes(own.map(({ word }) => word).join(" "))) return spans;
-    if (own[0].word === "inter" && !expectsFixture && !own[1].afterDash) return spans;
+    const isFixture = TWO_CLUBS.get(own.map(({ word }) => word).join(" "));
+    if (!isFixture || !(own[1].afterDash || isFixture(hints, tokens[teams[0].from - 1]?.word))) return spans;
     const sides = own.map(({ word }, at) => ({
         from: teams[0].from + at,
         to: teams[0].from + at + 1,
@@ -104,9 +109,10 @@ function likeliestKind(entities, isAboutReferees) {
  * The names in a question, in order: `{ kind, options, from, to, start, end, doubtful }`, where `options` are all that
  * the name can mean. Words that we do not know have the kind "unknown". A doubtful name may be only a word.
  */
-export function findMentions(tokens, { phrases }, { isAboutReferees, expectsFixture, expectsLeague }) {
+export function findMentions(tokens, { phrases }, hints) {
+    const { isAboutReferees, expectsLeague } = hints;
     const found = findSpans(tokens, phrases).map((span) => (expectsLeague ? asLeague(span, tokens, phrases) : span));
-    const spans = splitFixture(found, tokens, phrases, expectsFixture);
+    const spans = splitFixture(found, tokens, phrases, hints);
     const mentions = spans.flatMap(({ from, to, entities, rank }) => {
         const kind = likeliestKind(entities, isAboutReferees);
         const own = tokens.slice(from, to);

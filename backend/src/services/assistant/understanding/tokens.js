@@ -29,7 +29,7 @@ function spellOut(piece) {
     if (ending === "s") return TAKES_IS.test(head) ? [head, "is"] : foldedWords(head);
     const word = foldedWords(head + ending).join("") || lower;
     if (SHORTHAND.has(word)) return SHORTHAND.get(word).split(" ");
-    return pick?.length > 3 ? [pick, line] : [word];
+    return pick?.length > 3 || pick === "top" ? [pick, line] : [word];
 }
 
 /** Some words depend on their neighbours: "u 2.5" is an Under, and "sei" is a number only after "ultime". */

@@ -127,7 +127,7 @@ export const BOUNDARY_WORDS = {
         any: `tennis, basket, nba, nfl, nhl, mlb, ufc, mma, f1, formula (1|uno|one), motogp, moto gp, rugby, golf,
             cricket, baseball, hockey, volley, padel, wimbledon, roland garros, atp, wta, super bowl, superbowl,
             esports, wrestling, lakers, celtics, warriors, lebron, sinner, djokovic, federer, nadal, alcaraz,
-            verstappen, leclerc, hamilton, tour de france, (us|australian) open`,
+            verstappen, leclerc, hamilton, tour de, (us|australian) open`,
         it: `pallavolo, pallacanestro, pallanuoto, pallamano, ciclismo, giro [d] (LEAGUE|TEAM), boxe, pugilato,
             ippica, cavall(o|i), nuoto, sci, atletica, olimpiadi, gran premio, eurolega, freccette, scacchi,
             (6|sei) nazioni, (la|della) ferrari, olimpia STADIUM, virtus TEAM, fortitudo`,

@@ -35,7 +35,7 @@ export const CLUE_WORDS = {
     },
     manyMatches: {
         it: `partite, gare, risultati, arbitri, programma`,
-        en: `games, matches, fixtures, scores, results, referees, refs`,
+        en: `games, matches, fixtures, scores, SCORE, results, referees, refs`,
     },
     unknownTeam: {
         it: `(il|lo|la|l|del|dello|della|dell) UNKNOWN`,

@@ -18,6 +18,7 @@ export const COMPOUNDS = {
         en: `kick(|s|ing) off, kick offs, kickoff(|s), ko time, (is|time) [the] ko, NAME ko`,
     },
     tv: { it: `(che|quale) rete` },
+    score: { en: `(latest|current|final|the|all|football|footy) scores, LEAGUE scores END` },
     realTime: { it: `tempo reale`, en: `real time, in play, (game|match|it) over [yet|now] END` },
     halves: {
         it: `(primo|1) [tempo] (o|e|oppure|vs|che) [nel|il|al|nella] (secondo tempo|2 tempo|secondo|ripresa),
@@ -35,12 +36,16 @@ export const COMPOUNDS = {
     },
     untrackedMarket: {
         it: `risultat(o|i) esatt(o|i), parziale finale, pari [o] dispari, prim(o|i) marcator(e|i), gol attesi,
-            fuori gioco, falli subiti, subisce [piu] falli, (gol|goal) di testa, segna(|no) per prim(a|o|i|e),
+            fuori gioco, (gol|goal) di testa, segna(|no) per prim(a|o|i|e),
             segna prima [il|la|l|lo] TEAM, (quale|che) campionato (ha|fa)`,
         en: `(correct|exact) score(|s|line), half time full time, odd [or] even,
             first (goalscorer|scorer|goal scorer), expected goals, throw ins, (free|goal) kicks,
-            fouls (won|drawn|suffered), scor(e|es|ed|ing) first END, (which|what) league (has|gets)`,
+            scor(e|es|ed|ing) first END, (which|what) league (has|gets)`,
         any: `ht ft`,
+    },
+    foulsWon: {
+        it: `falli subiti, (subisce|subiscono|subito) [piu|meno] falli, falli [ha] (subisce|subito)`,
+        en: `fouls (won|drawn|suffered), (get|gets|is|been|most) fouled`,
     },
     bothHalves: { it: `(entrambi i|tutti e 2 i|ambo i|nei 2) tempi, ogni tempo`, en: `both halves, (each|every) half` },
     firstHalf: {

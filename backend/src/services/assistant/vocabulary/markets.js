@@ -144,8 +144,10 @@ export const MARKET_WORDS = {
             (CORNERS|card|assist|BTTS) king(|s), merchants`,
     },
     best: {
-        it: `miglior(|e|i), meglio, piu (fort|solid)(e|i|a|o), piu (in forma|cald(a|e|o|i))`,
-        en: `best, greatest, strongest, hottest, tightest, meanest, stingiest, in form (teams|sides|players|strikers)`,
+        it: `miglior(|e|i), meglio, piu (fort|solid)(e|i|a|o), piu (in forma|cald(a|e|o|i)),
+            top [#] difese (END|LEAGUE|in|di|della)`,
+        en: `best, greatest, strongest, hottest, tightest, meanest, stingiest, in form (teams|sides|players|strikers),
+            top [#] defen(ces|ses) (END|LEAGUE|in)`,
     },
     least: { it: `meno, minor(|e), piu bass(o|a)`, en: `least, fewest, lowest, fewer, less, cleanest` },
     worst: {

@@ -49,7 +49,8 @@ export const TOPIC_WORDS = {
             (segna|segnano|subisce|subiscono|gol|sblocca) [spesso|piu] (presto|tardi|tardivi|IDIOM END),
             (segna|segnano|gol) subito, in extremis,
             part(e|ono|enza|enze) (forte|piano|bene|male|lent(a|o|e)|sprint|a razzo), distribu(zione|iti|isce),
-            minutaggio [dei] gol, tempistic(a|he), quando [e che] [la|il|l] [NAME] [di solito] (segna|segnano|subisce|
+            minutaggio [dei|delle] (gol|goal|reti),
+            tempistic(a|he), quando [e che] [la|il|l] [NAME] [di solito] (segna|segnano|subisce|
             subiscono|prende|prendono|incassa|concede|colpisce|tende), quando (fa|fanno|arrivano) ... (gol|goal),
             minut(o|i) (dei|del|in cui|gol), (gol|goal) per minut(o|i), (tra|dal) [il] # [min] (e|al) [il] #,
             (prima|ultima) (mezz ora|mezzora), novantesimo, al 90, periodo (della|di) (partita|gara),
@@ -141,7 +142,7 @@ export const TOPIC_WORDS = {
             (su|con) (cosa|che|chi|quale|quali) ... (punt|scommett)(o|are|ere|eresti|iamo),
             (miglior|migliore|migliori|buona|bella|qualche) (giocat(a|e)|scommess(a|e)|pick|occasion(e|i)),
             (giocat(a|e)|scommess(a|e)) (miglior(e|i)|del giorno|piu|top|forte|forti), da (giocare|puntare),
-            interessant(e|i), promettent(e|i), di valore, indicazion(e|i),
+            interessant(e|i), promettent(e|i), (di|vedi|trovi|trovo|c e|piu) valore, indicazion(e|i),
             (trend|tendenz(a|e)|statistic(a|he)|dato|dati|numeri) (piu|miglior(e|i)|fort(e|i)), spicca(|no), (fammi|
             dammi|crea|creami|preparami|prepara|proponi|costruisci|componi|fai) (una|la|un) (schedina|bolletta|
             multipla), (metto|mettere|inserire) (in|nella) (schedina|bolletta|multipla), ide(a|e) per,
