@@ -7,6 +7,7 @@ import SilentFeedBanner from "@/components/match/SilentFeedBanner";
 import Sheet from "@/components/modals/Sheet";
 import AccountActions from "@/components/navigation/AccountActions";
 import Page from "@/components/navigation/Page";
+import { useHasBeenShown } from "@/hooks/useHasBeenShown";
 import { statusQuery } from "@/interfaces/routes/status";
 import { toggled } from "@/utils/lists";
 import DayStrip from "./DayStrip";
@@ -48,6 +49,8 @@ export default function LiveScreen() {
     const { data: status } = useQuery(statusQuery);
     const { slipDays, slipCounts } = useSlipMarks({ from: days[0], to: days.at(-1) });
     const filters = useFilters();
+    // A hidden list measures every row as empty, and so would draw them all.
+    const shown = useHasBeenShown();
     const [collapsedKeys, setCollapsedKeys] = useState([]);
     const toggleLeague = useCallback((key) => setCollapsedKeys((keys) => toggled(keys, key)), []);
     const matches = filters.apply(query.data ?? [], slipCounts);
@@ -91,6 +94,7 @@ export default function LiveScreen() {
         <Page title={t("tabs.Live")} actions={actions} header={header} scroll={false}>
             <QueryView inset query={query} skeleton={<ListSkeleton />}>
                 {() =>
+                    shown &&
                     !filters.loading && (
                         <MatchList
                             key={listKey}
