@@ -113,6 +113,32 @@ describe("a market that we settle", () => {
         ROSSI M. U/O 0.5 FALLI COMMESSI: OVER => player_fouls over 0.5 ROSSI M.
         Bruno Fernandes | To Assist => player_assists over 0.5 Bruno Fernandes
         U/O Parate Giocatore | MAIGNAN M. Over 2,5 => player_saves over 2.5 MAIGNAN M.
+        Man Utd | Head To Head => result 2
+        Man City | Match Odds (90 mins) => result 1
+        Man City | 2Up - Instant Win => result 1
+        ES. FIN. 1X2: 1 => result 1
+        ESITO 1X2 P.T.: 1 => result_1h 1
+        Risultato all'intervallo | Pareggio => result_1h X
+        UND/OV 1,5 OSP.: OV => goals_away over 1.5
+        U/O TIRI IN P. 7,5: OVER => shots_on_target over 7.5
+        P/D: P => odd_even even
+        GOL/NOGOL: G => btts yes
+        Both Teams Not To Score => btts no
+        Total Goals | Fewer than 3 => goals under 2.5
+        Total Goals | 2 goals or fewer => goals under 2.5
+        Angoli | Più di 9 => corners over 9.5
+        Goal Line | Più di 2.0 => goals over 2
+        Total Goals | Over (+2.5) => goals over 2.5
+        Total 2 | Under (1.5) => goals_away under 1.5
+        Goal in First Half | Yes => goals_1h over 0.5
+        Total Goals | Between 1 and 3 => multigoal 1-3
+        Number of Goals in Match | 2 or 3 Goals => multigoal 2-3
+        Fascia gol | Da 2 a 4 => multigoal 2-4
+        Half Time Score | 0 - 0 => correct_score_1h 0-0
+        Man Utd not to lose => double_chance X2
+        (0-0) Man City -0.75 | Asian Handicap => asian_handicap 1 -0.75
+        Draw (-1) | Handicap (-1) => handicap X -1
+        Man Utd | Match Result and Both Teams To Score => combo 2+gg
         MULTIGOALSQUADRA2MULTIESITI:1-3 => multigoal_away 1-3
         X2+U/01.5:X2+0V => combo X2+over 1.5
         MULTIGOL O-2 CASA : S1 => multigoal_home 0-2
@@ -175,6 +201,8 @@ describe("a field is in doubt", () => {
         ["Both Teams to Score", { pick: "unreadable" }],
         ["Anytime Goalscorer", { player: "unreadable" }],
         ["HANDICAP ASIATICO -1,5: 2", { line: "ambiguous" }],
+        ["Draw -1 | Handicap Result", { line: "ambiguous" }],
+        ["1X2 + GG/NG: 1", { pick: "unreadable" }],
         ["Over 1.5 | Team Total Goals", { market: "ambiguous" }],
         ["U/O 3,5 CORNFR: OVER", { market: "unreadable" }],
     ])("%s", (printed, doubts) => expect(read(printed).doubts).toMatchObject(doubts));

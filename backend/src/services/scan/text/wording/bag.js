@@ -53,6 +53,12 @@ export function takePair(bag) {
         : null;
 }
 
+/** "At least 2" is Over 1.5, and "at most 2" is Under 2.5. */
+export const takeLimits = (bag) => [
+    ...bag.values("atLeast").map((count) => ({ pick: "over", line: count - 0.5 })),
+    ...bag.values("atMost").map((count) => ({ pick: "under", line: count + 0.5 })),
+];
+
 /** The line. An Asian one may be printed as its two halves: "2.5, 3.0" is 2.75. */
 export function lineAmong(values) {
     const [first, second, ...others] = distinct(values);

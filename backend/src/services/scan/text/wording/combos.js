@@ -41,7 +41,11 @@ function takeBothScore(bag, clauses) {
     const isJoined = ({ part }) => bag.tokens.some((token) => token.part === part && isJoiner(token));
     const answers = bag.takeIf((token) => token.kind === "answer" && isJoined(token));
     if (answers.length) return [agreed(answers.map(({ value }) => (value === "yes" ? "gg" : "ng")))];
-    const isMarketName = bag.has("result", "doubleChance", "overUnder") || heads.some(({ text }) => text.includes("/"));
+    // Under "Result and Both Teams to Score", British bookmakers print only the team.
+    const isTeamAlone = clauses.some(([first, ...rest]) => first.isName && !rest.length && !isJoined(first));
+    const isMarketName =
+        (bag.has("result", "doubleChance", "overUnder") && !isTeamAlone) ||
+        heads.some(({ text }) => text.includes("/"));
     return [isMarketName && heads.length === 1 ? null : "gg"];
 }
 

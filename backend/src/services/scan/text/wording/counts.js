@@ -1,26 +1,24 @@
 // Markets on how many of something there are, for the match, a team or a player.
 import { playerProfile, playerScore } from "../../../names/players.js";
 import { LIKELY } from "../../../names/words.js";
-import { agreed, lineAmong, takeAgreed } from "./bag.js";
+import { agreed, lineAmong, takeAgreed, takeLimits } from "./bag.js";
+import { isWhole } from "./senses.js";
 
 const OPPOSITE = { over: "under", under: "over" };
 
 /** "Over 1.5", "2+" and "at least 2: No" as a pick and a line. Null when there is no word of the kind. */
 function takeThreshold(bag) {
-    const minimums = bag.values("atLeast").map((count) => count - 0.5);
-    if (!bag.takes("overUnder") && !minimums.length && !bag.has("bound", "beyond")) return null;
+    const limits = takeLimits(bag);
+    if (!bag.takes("overUnder") && !limits.length && !bag.has("bound", "beyond")) return null;
     const figures = bag.take("number");
     // "Over 0" asks for one.
-    const values = [...minimums, ...figures.map(({ value }) => value || 0.5)];
-    const line = agreed(figures.map(({ part }) => part)) && !minimums.length ? lineAmong(values) : agreed(values);
-    // On a whole number, "fewer than 6" and "Over 6: No" have no push, which our Under has.
-    const canPush = Number.isInteger(line);
-    const bound = agreed([
-        ...bag.values("bound"),
-        ...(canPush ? [] : bag.values("beyond")),
-        ...minimums.map(() => "over"),
-    ]);
-    const isDenied = !canPush && takeAgreed(bag, "answer") === "no";
+    const values = [...limits.map(({ line }) => line), ...figures.map(({ value }) => value || 0.5)];
+    const printed = agreed(figures.map(({ part }) => part)) && !limits.length ? lineAmong(values) : agreed(values);
+    const bound = agreed([...bag.values("bound", "beyond"), ...limits.map(({ pick }) => pick)]);
+    // "Fewer than 6" has no push, so it is Under 5.5.
+    const isStrict = bag.has("beyond") && !bag.has("asian") && Number.isInteger(printed) && figures.every(isWhole);
+    const line = isStrict ? printed + (bound === "over" ? 0.5 : -0.5) : printed;
+    const isDenied = !Number.isInteger(line) && takeAgreed(bag, "answer") === "no";
     return { pick: isDenied ? OPPOSITE[bound] : bound, line };
 }
 
@@ -48,9 +46,11 @@ export function total(bag) {
     };
 }
 
-export function teamScores(bag) {
+/** "Arsenal to score", or "Goal in the first half: Yes". */
+export function anyGoal(bag) {
     const team = takeAgreed(bag, "side");
-    if (!team || !bag.takes("scores")) return null;
+    const isOfHalf = bag.has("goal") && bag.has("half") && bag.has("answer");
+    if (!(team && bag.takes("scores")) && !isOfHalf) return null;
     bag.take("goal");
     const isStatement = bag.tokens.some(({ isName }) => isName);
     const answer = takeAgreed(bag, "answer") ?? (isStatement ? "yes" : null);

@@ -17,7 +17,8 @@ function takeStartingScore(bag) {
     const colonPair = second > 0 && !bag.has("asian") ? bag.tokens.slice(second - 1, second + 1) : [];
     bag.takeIf((token) => colonPair.includes(token));
     const [home, away] = takeAgreed(bag, "pair")?.split("-") ?? colonPair.map(({ value }) => value);
-    return home === undefined ? null : home - away;
+    // At 0-0, a bet placed in play is the same as one placed before.
+    return home > 0 || away > 0 ? home - away : null;
 }
 
 /** The sign that a figure follows, and so belongs to: "Everton +1". */
@@ -52,7 +53,12 @@ export function handicap(bag) {
     if (!bag.has("asian") && (isThreeWay || isDraw || Number.isInteger(homeLine ?? 0))) {
         // Beside a bare "2", some bookmakers print the home team's start and others the away team's.
         const isEitherWay = !bag.has("side") && owned.length === starts.length && owned[0]?.owner === "2";
-        const doubts = [!named && "market", isEitherWay && "line"].filter(Boolean);
+        // Nor does "Draw -1" say whose start it is, unless the market repeats it.
+        const isDrawsOwn =
+            startingScore === null &&
+            signs.some(({ value, text }) => value === "X" && text.length > 1) &&
+            starts.every(({ owner, amount }) => owner === "X" || (!owner && amount !== homeLine));
+        const doubts = [!named && "market", (isEitherWay || isDrawsOwn) && "line"].filter(Boolean);
         return { base: "handicap", pick, line: homeLine, named, doubts };
     }
     const line = pick === "2" && homeLine !== null ? 0 - homeLine : homeLine;

@@ -11,8 +11,12 @@ function result(bag) {
 }
 
 function doubleChance(bag) {
-    const named = bag.has("doubleChance");
-    const signs = [...takeSigns(bag), ...bag.values("doubleChance").filter(Boolean)];
+    const named = bag.has("doubleChance", "unbeaten");
+    const signs = [
+        ...takeSigns(bag),
+        ...bag.take("unbeaten").map(() => "X"),
+        ...bag.values("doubleChance").filter(Boolean),
+    ];
     const singles = distinct(signs.filter((sign) => sign.length === 1));
     const doubles = signs.filter((sign) => sign.length === 2);
     const isJoined = singles.length === 2 && (bag.takes("or") || named);
@@ -53,6 +57,7 @@ function bothScore(bag) {
 function goalRange(bag) {
     const isBand = bag.has("pair") && bag.tokens.some(({ value }) => value === "goals");
     if (!bag.takes("range") && !isBand) return null;
+    bag.take("between");
     bag.takeIf(({ kind, value }) => kind === "goal" || value === "goals" || value === "yes");
     const team = takeAgreed(bag, "side");
     if (team) bag.take("team");
@@ -60,7 +65,8 @@ function goalRange(bag) {
 }
 
 function exactScore(bag) {
-    if (!bag.takes("exactScore")) return null;
+    const isScoreOfPeriod = bag.has("pair") && bag.has("half", "fullTime") && bag.takes("scores");
+    if (!bag.takes("exactScore") && !isScoreOfPeriod) return null;
     const goals = takePair(bag)?.split("-").map(Number);
     // British slips name the winner, and put his goals first.
     if (bag.has("side")) bag.take("wins");

@@ -2,14 +2,15 @@ import { marketCode, parseMarket } from "@novanta/rules/markets/codes.js";
 import { isPlausibleLine, isValidLine, needsLine } from "@novanta/rules/markets/lines.js";
 import { bagOf } from "./bag.js";
 import { combo } from "./combos.js";
-import { playerBet, takePlayer, teamScores, total } from "./counts.js";
+import { anyGoal, playerBet, takePlayer, total } from "./counts.js";
 import { handicap } from "./handicaps.js";
 import { OUTCOME_READERS } from "./outcomes.js";
 import { PLAYER_KINDS, meaningsOf } from "./senses.js";
 import { holdsMisspelling, looksMisread } from "./spelling.js";
 
-const READERS = [...OUTCOME_READERS, handicap, total, teamScores, combo, playerBet];
-const PICK_KINDS = ["answer", "bound", "beyond", "sign", "side", "both", "parity", "pair", "atLeast"];
+const READERS = [...OUTCOME_READERS, handicap, total, anyGoal, combo, playerBet];
+const PICK_KINDS = ["answer", "bound", "beyond", "sign", "side", "both", "parity", "pair", "atLeast", "atMost"];
+const OUTCOME_KINDS = ["result", "doubleChance", "drawNoBet", "handicap", "oddEven", "range", "halfFull"];
 const LONGEST_WORDS = 300;
 
 export const BLANK_BET = {
@@ -57,6 +58,12 @@ function isSpeck({ kind, text }) {
     return kind === "number" || (text.length === 1 && ["sign", "bound", "slash"].includes(kind));
 }
 
+/** "Corners 1X2" and "Card Handicap" are whole names of markets, though we settle those only on goals. */
+function isOutcomeOfStatistic(tokens) {
+    const statistic = tokens.find(({ kind, value }) => kind === "count" && value !== "goals");
+    return tokens.some(({ kind, part }) => part === statistic?.part && OUTCOME_KINDS.includes(kind));
+}
+
 function otherBet(tokens, words) {
     const bag = bagOf(tokens);
     const deed = tokens.find(({ kind }) => PLAYER_KINDS.includes(kind));
@@ -68,7 +75,7 @@ function otherBet(tokens, words) {
         market: "other",
         pick: words,
         player,
-        named: bag.has("foreign", "outright"),
+        named: bag.has("foreign", "outright", "extraTime") || isOutcomeOfStatistic(tokens),
         doubts: {},
     };
     const namesNoMarket = tokens.every(({ kind }) => [...PICK_KINDS, "and", "or", "slash", "filler"].includes(kind));
@@ -89,8 +96,11 @@ function interpret(tokens, words, isCondition) {
     const mayBePick =
         closest.named && !bet.pick && leftOver.every(({ kind }) => ["words", "or", "slash"].includes(kind));
     if (mayBePick || (leftOver.length <= 2 && leftOver.every(isSpeck))) return inDoubt(bet, "unreadable");
-    const differsOnlyInTime = leftOver.every(({ kind }) => kind === "extraTime") && !Object.keys(bet.doubts).length;
-    return { ...otherBet(tokens, words), ...(differsOnlyInTime && { named: true, inNormalTime: bet }) };
+    const other = otherBet(tokens, words);
+    if (Object.keys(bet.doubts).length > 0) return other;
+    if (leftOver.every(({ kind }) => kind === "extraTime")) return { ...other, named: true, inNormalTime: bet };
+    const isDenial = bet.named && leftOver.every(({ value }) => value === "no");
+    return { ...other, named: other.named || isDenial };
 }
 
 /**

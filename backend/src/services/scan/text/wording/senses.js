@@ -4,6 +4,14 @@ import { tokenise } from "./tokens.js";
 /** What a player can be backed to do. */
 export const PLAYER_KINDS = ["scorer", "firstScorer", "scores", "booked", "count"];
 
+/** A pick of one character that means something only under its market. The zero is a misread O. */
+const LETTER_PICKS = new Map([
+    ["0", ["overUnder", "bound", "over"]],
+    ["G", ["bothScore", "both", "gg"]],
+    ["P", ["oddEven", "parity", "even"]],
+    ["D", ["oddEven", "parity", "odd"]],
+]);
+
 export const isWhole = (token) => token?.kind === "number" && !/[.,]/.test(token.text);
 
 const isNamePart = (token) => token?.kind === "word" || token?.kind === "initial";
@@ -27,6 +35,12 @@ function isSurname(token, index, tokens) {
     return couldBeName && initial?.kind === "initial" && !isNamePart(next);
 }
 
+/** Letters with stops and no name beside them are those letters: "X.", "O. 2,5" or "P.T.". */
+function withoutStops(token) {
+    const [known, ...rest] = /^(\p{L}\.)+$/u.test(token.text) ? tokenise(token.text.replaceAll(".", "")) : [];
+    return known && known.kind !== "word" && !rest.length ? { ...token, kind: known.kind, value: known.value } : token;
+}
+
 /** Joins unknown words and initials into one `words` token each run. */
 function joinNames(tokens) {
     const joined = [];
@@ -39,17 +53,12 @@ function joinNames(tokens) {
             joined.push({ ...token, kind: "words", text });
         } else last.text += (last.text.endsWith(".") ? token.lead.slice(1) : token.lead) + text;
     });
-    // A letter with a stop and no name beside it is that letter: "X." or "O. 2,5".
-    return joined.map((token) => {
-        const letter = /^\p{L}\.$/u.test(token.text) && tokenise(token.text[0])[0];
-        return letter && letter.kind !== "word" ? { ...token, kind: letter.kind, value: letter.value } : token;
-    });
+    return joined.map(withoutStops);
 }
 
 /** In "2+ Shots" the plus means "or more". In "1+GOAL" it joins two picks. */
 function meansOrMore(tokens, index) {
     const [plus, next] = [tokens[index], inSamePart(tokens[index + 1])];
-    if (plus?.kind === "orMore") return true;
     if (plus?.kind !== "plus" || plus.opensPart) return false;
     if (next?.kind === "goal") return tokens.some(({ kind }) => ["words", "scores", "scorer"].includes(kind));
     return next
@@ -57,25 +66,62 @@ function meansOrMore(tokens, index) {
         : !plus.lead;
 }
 
-function joinMinimums(tokens) {
-    const joined = [];
-    for (let index = 0; index < tokens.length; index++) {
-        const [token, next] = [tokens[index], tokens[index + 1]];
-        const isMinimum = token.kind === "leastOf" ? isWhole(next) : isWhole(token) && meansOrMore(tokens, index + 1);
-        joined.push(isMinimum ? { ...token, kind: "atLeast", value: token.value ?? next.value } : token);
-        if (isMinimum) index++;
-    }
-    return joined;
+/** The word that makes a limit of the whole number at `index`: "at least 2", "2+" or "2 goals or fewer". */
+function limiterOf(tokens, index) {
+    const [before, , next, second] = [-1, 0, 1, 2].map((offset) => tokens[index + offset]);
+    if (["leastOf", "mostOf"].includes(before?.kind)) return before;
+    const suffix = ["count", "goal"].includes(next?.kind) ? second : next;
+    if (["orMore", "orFewer"].includes(suffix?.kind)) return suffix;
+    return meansOrMore(tokens, index + 1) ? next : null;
 }
+
+function joinLimits(tokens) {
+    const limiters = tokens.map((token, index) => isWhole(token) && limiterOf(tokens, index));
+    return tokens.flatMap((token, index) => {
+        if (!limiters[index]) return limiters.includes(token) ? [] : token;
+        const kind = ["mostOf", "orFewer"].includes(limiters[index].kind) ? "atMost" : "atLeast";
+        const first = limiters[index] === tokens[index - 1] ? limiters[index] : token;
+        return { ...first, kind, value: token.value };
+    });
+}
+
+/** "Between 1 and 3", "1 to 3", "da 1 a 3" and "2 or 3 goals" are ranges. */
+function joinRange(tokens) {
+    const at = tokens.findIndex((low, index) => {
+        const [before, , joiner, high, after] = [-1, 0, 1, 2, 3].map((offset) => tokens[index + offset]);
+        if (!isWhole(low) || !isWhole(high)) return false;
+        if (/^(to|a)$/i.test(joiner.text)) return true;
+        if (joiner.kind === "and") return before?.kind === "between";
+        return joiner.kind === "or" && high.value === low.value + 1 && after?.value === "goals";
+    });
+    if (at < 0) return tokens;
+    return tokens.toSpliced(at, 3, {
+        ...tokens[at],
+        kind: "pair",
+        value: `${tokens[at].value}-${tokens[at + 2].value}`,
+    });
+}
+
+/** "Total 2" is the away team's goals, when the line is printed elsewhere. */
+const isTeamOfTotal = (token, before, tokens) =>
+    /^total$/i.test(before?.text) &&
+    before.opensPart &&
+    /^ [12]$/.test(token.lead + token.text) &&
+    tokens.some((other) => other.kind === "number" && other.value !== token.value);
 
 function settle(token, index, tokens) {
     const [before, after] = [token.opensPart ? undefined : tokens[index - 1], inSamePart(tokens[index + 1])];
-    const isPickOfTotal = token.opensPart && !after && tokens.some(({ kind }) => kind === "overUnder");
-    if (token.text === "0" && isPickOfTotal) return { ...token, kind: "bound", value: "over" };
+    const [market, kind, value] = (token.opensPart && !after && LETTER_PICKS.get(token.text)) || [];
+    if (tokens.some((other) => other.kind === market)) return { ...token, kind, value };
+    if (isTeamOfTotal(token, before, tokens))
+        return { ...token, kind: "side", value: token.value === 1 ? "home" : "away" };
     if (token.kind === "number") {
         return { ...token, direction: before?.kind === "plus" ? 1 : /(-|\(- )$/.test(token.lead) ? -1 : 0 };
     }
-    if (token.kind === "plus") return { ...token, kind: "and" };
+    if (token.kind === "plus") {
+        const isSignOfLine = before?.kind === "bound" && after?.kind === "number" && !isWhole(after);
+        return { ...token, kind: isSignOfLine ? "filler" : "and" };
+    }
     if (token.kind !== "overOrOr") return token;
     const isOperand = (other) => other && !["plus", "and", "slash", "overUnder"].includes(other.kind);
     const isOr = isOperand(before) && isOperand(after) && (after.kind !== "number" || isWhole(after));
@@ -85,7 +131,7 @@ function settle(token, index, tokens) {
 /** The tokens of a text with their senses settled. Each has the number of its `part`. */
 export function meaningsOf(text, sideOf) {
     let part = 0;
-    return joinMinimums(joinNames(tokenise(text, sideOf)))
+    return joinRange(joinLimits(joinNames(tokenise(text, sideOf))))
         .map(settle)
         .map((token) => ({ ...token, part: (part += token.opensPart) }));
 }
