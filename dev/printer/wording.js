@@ -1,3 +1,5 @@
+import { capitalised } from "@novanta/rules/text.js";
+
 // How bookmakers word each market. An entry lists its variants, each as [market, pick].
 const STATISTICS = {
     corners: ["CORNER", "Corners"],
@@ -9,7 +11,6 @@ const STATISTICS = {
     assists: ["ASSIST", "Assists"],
 };
 
-const capital = (word) => word[0].toUpperCase() + word.slice(1);
 const signed = (line) => (line > 0 ? `+${line}` : `${line}`);
 const withComma = (line) => String(line).replace(".", ",");
 
@@ -70,7 +71,7 @@ function italian({ base, pick, line, player, home, away }) {
 function english({ base, pick, line, player, home, away }) {
     const side = (sign) => ({ 1: home, X: "Draw", 2: away })[sign];
     const sides = (signs) => [...signs].map(side).join(" or ");
-    const total = `${capital(pick)} ${line}`;
+    const total = `${capitalised(pick)} ${line}`;
     const statistic = STATISTICS[base.replace("player_", "")]?.[1];
     const [signs, goals = "gg"] = pick.split("+");
     const outcome = signs.length > 1 ? "Double Chance" : "Result";
@@ -81,19 +82,19 @@ function english({ base, pick, line, player, home, away }) {
         ],
         double_chance: [["Double Chance", sides(pick)]],
         draw_no_bet: [["Draw No Bet", side(pick)]],
-        btts: [["Both Teams to Score", capital(pick)]],
+        btts: [["Both Teams to Score", capitalised(pick)]],
         goals: [
             ["Total Goals", total],
-            [`Over/Under ${line} Goals`, capital(pick)],
+            [`Over/Under ${line} Goals`, capitalised(pick)],
         ],
         multigoal: [["Goal Range", pick]],
         correct_score: [["Correct Score", pick]],
         ht_ft: [["Half Time/Full Time", pick.split("/").map(side).join(" / ")]],
-        odd_even: [["Goals Odd/Even", capital(pick)]],
+        odd_even: [["Goals Odd/Even", capitalised(pick)]],
         handicap: [[`Handicap Result (${signed(line)})`, pick]],
         asian_handicap: [["Asian Handicap", `${side(pick)} (${signed(line)})`]],
         combo: line
-            ? [[`${outcome} & Total Goals`, `${sides(signs)} & ${capital(goals)} ${line}`]]
+            ? [[`${outcome} & Total Goals`, `${sides(signs)} & ${capitalised(goals)} ${line}`]]
             : [[`${outcome} & Both Teams to Score`, `${sides(signs)} & ${goals === "gg" ? "Yes" : "No"}`]],
         scorer: [[line === 2 ? "To Score 2 or More" : "Anytime Goalscorer", player]],
         first_scorer: [["First Goalscorer", player]],

@@ -1,3 +1,4 @@
+import { capitalised } from "@novanta/rules/text.js";
 import { addDays, romeDay } from "@novanta/rules/days.js";
 import dayjs from "dayjs";
 import "dayjs/locale/it";
@@ -23,8 +24,6 @@ const DATE_PATTERNS = {
     full: "dddd D MMMM",
     month: "MMMM YYYY",
 };
-
-export const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
 const numberFormats = new Map();
 
@@ -78,8 +77,8 @@ function dateWriters(language, today, now) {
     return {
         date,
         time,
-        day: (day, style) => capitalize(relativeTo(today, day, style)),
-        weekday: (day) => capitalize(day === today ? t("days.today") : date(day, "weekday")),
+        day: (day, style) => capitalised(relativeTo(today, day, style)),
+        weekday: (day) => capitalised(day === today ? t("days.today") : date(day, "weekday")),
         dateTime,
         recent: (instant) => (localDay(instant) === localDay(Date.now()) ? time(instant) : dateTime(instant)),
     };

@@ -1,10 +1,10 @@
+import { capitalised } from "@novanta/rules/text.js";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { sizes, spacing } from "@/assets/themes/theme";
 import { IconButton, Row, Text } from "@/components/base";
 import { useFormat } from "@/hooks/useFormat";
 import { addMonths, monthStart, weeksAround } from "@/utils/calendar";
-import { capitalize } from "@/utils/format";
 
 /** A month between its arrows. `month` is its first day, and `renderDay(day)` draws each of its days. */
 export default function MonthGrid({ month, onMonth, renderDay, style }) {
@@ -22,7 +22,7 @@ export default function MonthGrid({ month, onMonth, renderDay, style }) {
                     onPress={() => onMonth(addMonths(month, -1))}
                 />
                 <Text variant="subheading" aria-live="polite">
-                    {capitalize(format.date(month, "month"))}
+                    {capitalised(format.date(month, "month"))}
                 </Text>
                 <IconButton
                     icon="chevron-right"
@@ -35,7 +35,7 @@ export default function MonthGrid({ month, onMonth, renderDay, style }) {
                 <View aria-hidden style={styles.week}>
                     {weeks[0].map((day) => (
                         <Text key={day} variant="tiny" tone="muted" align="center" style={styles.weekday}>
-                            {capitalize(format.date(day, "weekday"))}
+                            {capitalised(format.date(day, "weekday"))}
                         </Text>
                     ))}
                 </View>

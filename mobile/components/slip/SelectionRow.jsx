@@ -1,3 +1,4 @@
+import { capitalised } from "@novanta/rules/text.js";
 import { progressOf, selectionLabel } from "@novanta/rules/markets/labels.js";
 import { needLabel } from "@novanta/rules/markets/needs.js";
 import { useTranslation } from "react-i18next";
@@ -6,7 +7,6 @@ import Animated from "react-native-reanimated";
 import { alpha, colors, radius, sizes, spacing } from "@/assets/themes/theme";
 import { Badge, Bar, Icon, Row, Text, Touchable } from "@/components/base";
 import { useFormat } from "@/hooks/useFormat";
-import { capitalize } from "@/utils/format";
 import { STATE_LOOKS, isPlaying } from "./describe";
 import MatchLine from "./MatchLine";
 import { useWinMoment } from "./useWinMoment";
@@ -23,7 +23,7 @@ function noteOf(selection, framed, { t, language }) {
         manualResult && t("row.manual"),
         needLabel(selection, language),
     ];
-    return capitalize(parts.filter(Boolean).join(" · "));
+    return capitalised(parts.filter(Boolean).join(" · "));
 }
 
 /**

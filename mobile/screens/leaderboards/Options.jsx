@@ -1,7 +1,7 @@
+import { capitalised } from "@novanta/rules/text.js";
 import { PLAYER_METRICS, ROLES } from "@novanta/rules/stats/player-metrics.js";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "@/hooks/useFormat";
-import { capitalize } from "@/utils/format";
 import OptionChip from "./OptionChip";
 
 /** What narrows a leaderboard. An option that is undefined is left to the backend. */
@@ -16,7 +16,7 @@ export default function Options({ board, onChange }) {
             {...{ options, labelOf, value }}
         />
     );
-    const roleName = (role) => (role ? capitalize(ROLES[role].plural[language]) : t("leaderboards.anyRole"));
+    const roleName = (role) => (role ? capitalised(ROLES[role].plural[language]) : t("leaderboards.anyRole"));
     const sampleName = (count) => (count ? t("leaderboards.atLeast", { count }) : t("leaderboards.usualSample"));
     const ofPlayers = board.of === "players";
 

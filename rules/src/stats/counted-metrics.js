@@ -1,3 +1,4 @@
+import { capitalised } from "../text.js";
 import { SCOPE_LABELS, UNITS } from "../markets/labels.js";
 import { decimalText } from "../money/numbers.js";
 import { average, rate } from "./metric-kinds.js";
@@ -17,8 +18,6 @@ const WORDS = {
     },
     it: { ofBoth: "tra le due squadre", inThe: "nel", goalIn: "Gol nel", over: "con più di", under: "con meno di" },
 };
-
-const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
 
 /** `write(language, words)` gives the words of a phrase, of which the empty ones are dropped. */
 function inBoth(write) {

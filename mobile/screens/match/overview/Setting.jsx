@@ -1,10 +1,10 @@
+import { capitalised } from "@novanta/rules/text.js";
 import { teamMetric } from "@novanta/rules/stats/team-metrics.js";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ListRow, Panel, Text } from "@/components/base";
 import { useFigures } from "@/hooks/useFigures";
 import { useFormat } from "@/hooks/useFormat";
-import { capitalize } from "@/utils/format";
 
 const CARDS = teamMetric("cards");
 const WEATHER_ICONS = new Map([
@@ -45,7 +45,7 @@ function Weather({ weather: { tempC, condition } }) {
     const { t } = useTranslation("match");
     const format = useFormat();
     const code = condition.toLowerCase();
-    const words = WEATHER_ICONS.has(code) ? t(`weather.${code}`) : capitalize(condition);
+    const words = WEATHER_ICONS.has(code) ? t(`weather.${code}`) : capitalised(condition);
 
     return (
         <ListRow

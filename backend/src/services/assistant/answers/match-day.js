@@ -1,4 +1,4 @@
-import { capitalised } from "../wording/format.js";
+import { capitalised } from "@novanta/rules/text.js";
 import { dayOfMatches, namesOneMatch, oneMatch } from "./find-matches.js";
 import { LISTED_MATCHES, matchList, noMatches } from "./match-list.js";
 import { answer, cite, linkTo, missing, tiles } from "./parts.js";

@@ -1,8 +1,8 @@
+import { capitalised } from "@novanta/rules/text.js";
 import { isOpen } from "../../analysis/entitlements.js";
 import { snapshotOf } from "../../analysis/lookups.js";
 import { defaultMinSample, topRows } from "../../stats/ranking.js";
 import { refereeStats } from "../../stats/referees.js";
-import { capitalised } from "../wording/format.js";
 import { idsOf } from "../understanding/names.js";
 import { namesOneMatch } from "./find-matches.js";
 import { answerOnMatches } from "./match-day.js";

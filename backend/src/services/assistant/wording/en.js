@@ -1,8 +1,9 @@
+import { capitalised } from "@novanta/rules/text.js";
 import { addDays } from "@novanta/rules/days.js";
 import { CRISIS_LINES, HELPLINES } from "@novanta/rules/helplines.js";
 import { UNITS } from "@novanta/rules/markets/labels.js";
 import { ROLES } from "@novanta/rules/stats/player-metrics.js";
-import { capitalised, formatsOf } from "./format.js";
+import { formatsOf } from "./format.js";
 
 const formats = formatsOf("en-GB", ["yesterday", "today", "tomorrow"]);
 const { number, percent, count, list, time, nearDay, longDay } = formats;

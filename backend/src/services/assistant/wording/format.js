@@ -4,8 +4,6 @@ import { decimalText } from "@novanta/rules/money/numbers.js";
 /** Answers write and cite numbers to two decimals at most. */
 export const asWritten = (value) => Math.round(value * 100) / 100;
 
-export const capitalised = (text) => text.charAt(0).toUpperCase() + text.slice(1);
-
 /** Numbers, money, lists and Rome's dates as one language writes them. */
 export function formatsOf(locale, [yesterday, today, tomorrow]) {
     const dates = (options) => new Intl.DateTimeFormat(locale, { timeZone: ROME, ...options });
