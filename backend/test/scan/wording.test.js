@@ -139,6 +139,27 @@ describe("a market that we settle", () => {
         (0-0) Man City -0.75 | Asian Handicap => asian_handicap 1 -0.75
         Draw (-1) | Handicap (-1) => handicap X -1
         Man Utd | Match Result and Both Teams To Score => combo 2+gg
+        1X2 II TEMPO: X => result_2h X
+        No. of Corners | Over 9.5 => corners over 9.5
+        Corners 3-Way | Under 10 => corners under 9.5
+        Match Goals | +2.5 => goals over 2.5
+        Over 2½ Goals => goals over 2.5
+        SOMMA GOAL CASA: >2 => goals_home over 2.5
+        MULTIGOL: 7+ => goals over 6.5
+        Goal Line | Over 2.0,2.5 => goals over 2.25
+        Asian Handicap | Man City -0.5/1 => asian_handicap 1 -0.75
+        Handicap (0) | Man City => asian_handicap 1 0
+        Man Utd not to score => goals_away under 0.5
+        A goal to be scored in the 1st half => goals_1h over 0.5
+        Man City to win and 3+ goals => combo 1+over 2.5
+        Result & Both Teams to Score | Man City (No) => combo 1+ng
+        Match Result and Over/Under 2.5 | Man City - Over => combo 1+over 2.5
+        Double Chance/Both Teams to Score | Man City or Draw/Yes => combo 1X+gg
+        Man Utd to win 2-0 => correct_score 0-2
+        Correct Score | Man Utd 2 Man City 1 => correct_score 1-2
+        Goalscorers | Sam Long - First => first_scorer yes Sam Long
+        Sam Long anytime => scorer yes 1 Sam Long
+        Sam Long segna un gol => scorer yes 1 Sam Long
         MULTIGOALSQUADRA2MULTIESITI:1-3 => multigoal_away 1-3
         X2+U/01.5:X2+0V => combo X2+over 1.5
         MULTIGOL O-2 CASA : S1 => multigoal_home 0-2
@@ -179,9 +200,24 @@ describe("any other market keeps its printed words", () => {
         Sam Long | First Player Booked
         Coach to be Booked | Pep Guardiola
         Man City | Win to Nil
+        Man City | Moneyline (2-way)
         Yes | Both Teams to Score in Both Halves
         `),
     )("%s", (printed) => expect(read(printed)).toMatchObject({ market: "other", pick: printed.replace(" | ", " ") }));
+});
+
+test.each(["Steven Davis", "Vincenzo Grifo", "Héctor Moreno", "Ángel di María", "Massimo Coda", "Min-Jae Kim"])(
+    "%s is a name, though it holds words of bets",
+    (player) => expect(summary(read(`${player} | Anytime Goalscorer`))).toBe(`scorer yes 1 ${player}`),
+);
+
+test.each([
+    ["Bodo/Glimt Total Goals: Over 1.5", "goals_away over 1.5"],
+    ["HT/FT: Bodo/Glimt / Bodo/Glimt", "ht_ft 2/2"],
+    ["HT/FT: Paris Saint-Germain - Bodo/Glimt", "ht_ft 1/2"],
+])("a slash or a dash in a team's name joins no picks: %s", (printed, expected) => {
+    const bet = readBet([printed], { sideOf: sideFinder({ home: "Paris Saint-Germain", away: "Bodo/Glimt" }) });
+    expect(summary(bet)).toBe(expected);
 });
 
 test("a bet that counts extra time is another market, with ours beside it", () => {
@@ -203,6 +239,7 @@ describe("a field is in doubt", () => {
         ["HANDICAP ASIATICO -1,5: 2", { line: "ambiguous" }],
         ["Draw -1 | Handicap Result", { line: "ambiguous" }],
         ["1X2 + GG/NG: 1", { pick: "unreadable" }],
+        ["Handicap 1 (-1)", { market: "ambiguous" }],
         ["Over 1.5 | Team Total Goals", { market: "ambiguous" }],
         ["U/O 3,5 CORNFR: OVER", { market: "unreadable" }],
     ])("%s", (printed, doubts) => expect(read(printed).doubts).toMatchObject(doubts));

@@ -2,7 +2,7 @@ import { isWhole } from "./senses.js";
 
 /** The tokens of one bet. A reader takes those that it understands, and any left over count against it. */
 export function bagOf(tokens) {
-    const left = new Set(tokens.filter(({ kind }) => kind !== "filler"));
+    const left = new Set(tokens.filter(({ kind }) => kind !== "filler" && kind !== "scored"));
     const takeIf = (test) => [...left].filter((token) => test(token) && left.delete(token));
     const take = (...kinds) => takeIf(({ kind }) => kinds.includes(kind));
     return {

@@ -1,15 +1,22 @@
-import { agreed, distinct, eitherOf, takeAgreed, takeSigns } from "./bag.js";
-import { isWhole } from "./senses.js";
+import { agreed, distinct, eitherOf, takeAgreed, takeLimits, takeSigns } from "./bag.js";
+import { isGoals, isWhole } from "./senses.js";
 
 const isJoiner = ({ kind }) => kind === "and" || kind === "or" || kind === "slash";
 const holds = (clause, ...kinds) => clause.some(({ kind }) => kinds.includes(kind));
-const isAboutTotal = (clause) => holds(clause, "bound", "beyond", "overUnder", "range", "pair");
+const isAboutTotal = (clause) => holds(clause, "bound", "beyond", "atLeast", "atMost", "overUnder", "range", "pair");
+
+/** Under a market that names a result, "Arsenal - Over" and "Arsenal (No)" are two picks with no joiner. */
+const followsOutcome = (token, tokens) =>
+    ["bound", "answer"].includes(token.kind) &&
+    /^ ?[-(,] ?$/.test(token.lead) &&
+    tokens[tokens.indexOf(token) - 1]?.isName &&
+    holds(tokens, "result", "doubleChance");
 
 /** The runs of tokens between joiners, lines and colons. */
 function clausesOf(tokens) {
     const clauses = [];
     for (const token of tokens) {
-        if (token.opensPart || isJoiner(token)) clauses.push([]);
+        if (token.opensPart || isJoiner(token) || followsOutcome(token, tokens)) clauses.push([]);
         if (!isJoiner(token) && token.kind !== "filler") clauses.at(-1).push(token);
     }
     return clauses.filter((clause) => clause.length > 0);
@@ -39,7 +46,9 @@ function takeBothScore(bag, clauses) {
     if (!heads.length) return [];
     // In "Arsenal & No" the answer is one part of the pick. Alone, it answers the whole bet.
     const isJoined = ({ part }) => bag.tokens.some((token) => token.part === part && isJoiner(token));
-    const answers = bag.takeIf((token) => token.kind === "answer" && isJoined(token));
+    const answers = bag.takeIf(
+        (token) => token.kind === "answer" && (isJoined(token) || followsOutcome(token, bag.tokens)),
+    );
     if (answers.length) return [agreed(answers.map(({ value }) => (value === "yes" ? "gg" : "ng")))];
     // Under "Result and Both Teams to Score", British bookmakers print only the team.
     const isTeamAlone = clauses.some(([first, ...rest]) => first.isName && !rest.length && !isJoined(first));
@@ -52,9 +61,20 @@ function takeBothScore(bag, clauses) {
 function takeOutcome(bag) {
     const isNamed = bag.takes("result", "doubleChance", "wins");
     const signs = distinct(takeSigns(bag));
-    const isSpeltOut = signs.length === 2 && signs.join("").length === 2 && bag.has("and");
+    const isSpeltOut =
+        signs.length === 2 && signs.join("").length === 2 && (bag.has("and") || (bag.has("or") && bag.has("slash")));
     if (isSpeltOut && (bag.takes("or") || (bag.has("doubleChance") && bag.has("slash")))) return [eitherOf(signs)];
     return isNamed || signs.length ? [agreed(signs)] : [];
+}
+
+function takeTotal(bag) {
+    const limits = takeLimits(bag);
+    if (!bag.takes("overUnder") && !limits.length && !bag.has("bound", "beyond")) return null;
+    const figures = bag.takeIf((token) => token.kind === "number" && !isWhole(token));
+    return {
+        pick: agreed([...bag.values("bound", "beyond"), ...limits.map(({ pick }) => pick)]),
+        line: agreed([...figures.map(({ value }) => value), ...limits.map(({ line }) => line)]),
+    };
 }
 
 export function combo(bag) {
@@ -62,17 +82,15 @@ export function combo(bag) {
     if (!bag.tokens.some(isJoiner) || hasMixedScopes(bag, clauses)) return null;
     const range = bag.has("range", "pair") ? [takeRange(bag, clauses)] : [];
     const both = takeBothScore(bag, clauses);
-    const hasTotal = bag.takes("overUnder") || bag.has("bound", "beyond");
-    const total = hasTotal ? [agreed(bag.values("bound", "beyond"))] : [];
-    const lines = bag.takeIf((token) => hasTotal && token.kind === "number" && !isWhole(token));
-    const parts = [...takeOutcome(bag), ...both, ...total, ...range];
+    const total = takeTotal(bag);
+    const parts = [...takeOutcome(bag), ...both, ...(total ? [total.pick] : []), ...range];
     if (parts.length < 2) return null;
-    bag.takeIf(({ kind, value }) => ["goal", "range", "slash"].includes(kind) || value === "goals" || value === "yes");
+    bag.takeIf((token) => isGoals(token) || ["range", "slash"].includes(token.kind) || token.value === "yes");
     const joiner = !bag.takes("and") && bag.takes("or") ? "_or_" : "+";
     return {
         base: "combo",
         pick: parts.includes(null) ? null : parts.join(joiner),
-        line: agreed(lines.map(({ value }) => value)),
+        line: total?.line,
         named: true,
     };
 }

@@ -15,11 +15,20 @@ function takeThreshold(bag) {
     const values = [...limits.map(({ line }) => line), ...figures.map(({ value }) => value || 0.5)];
     const printed = agreed(figures.map(({ part }) => part)) && !limits.length ? lineAmong(values) : agreed(values);
     const bound = agreed([...bag.values("bound", "beyond"), ...limits.map(({ pick }) => pick)]);
-    // "Fewer than 6" has no push, so it is Under 5.5.
-    const isStrict = bag.has("beyond") && !bag.has("asian") && Number.isInteger(printed) && figures.every(isWhole);
+    // "Fewer than 6" and a three-way "Under 6" have no push, so they are Under 5.5.
+    const isSpeltOut = bag.has("beyond") && !bag.has("asian", "twoWay") && figures.every(isWhole);
+    const isStrict = Number.isInteger(printed) && (bag.takes("threeWay") || isSpeltOut);
     const line = isStrict ? printed + (bound === "over" ? 0.5 : -0.5) : printed;
     const isDenied = !Number.isInteger(line) && takeAgreed(bag, "answer") === "no";
     return { pick: isDenied ? OPPOSITE[bound] : bound, line };
+}
+
+/** "Goals +2.5" is an Over. Beside a team it could be a handicap. */
+function takeSignedLine(bag) {
+    const [figure, other] = bag.tokens.filter(({ kind }) => kind === "number");
+    if (!figure?.direction || other || isWhole(figure) || bag.has("side", "handicap", "asian")) return null;
+    bag.takeIf((token) => token === figure || token.text === "+");
+    return { pick: figure.direction > 0 ? "over" : "under", line: figure.value };
 }
 
 function takeCounted(bag) {
@@ -29,11 +38,12 @@ function takeCounted(bag) {
 
 export function total(bag) {
     const counted = takeCounted(bag);
-    const threshold = takeThreshold(bag);
+    const threshold = takeThreshold(bag) ?? (counted && takeSignedLine(bag));
     if (!threshold && (!counted || counted === "goals" || bag.has("side", "number"))) return null;
     const team = takeAgreed(bag, "side");
     const base = counted ?? "goals";
-    bag.take("asian");
+    bag.take("asian", "twoWay");
+    const isOpenRange = bag.has("atLeast") && bag.takes("range");
     if (base === "saves") bag.take("keeper");
     if (base === "goals" && team) bag.take("scores");
     const lacksTeam = bag.takes("team") && !team;
@@ -41,7 +51,7 @@ export function total(bag) {
         base,
         team,
         ...threshold,
-        named: Boolean(counted) || bag.has("overUnder"),
+        named: Boolean(counted) || isOpenRange || bag.has("overUnder"),
         doubts: lacksTeam ? ["market"] : [],
     };
 }
@@ -49,11 +59,12 @@ export function total(bag) {
 /** "Arsenal to score", or "Goal in the first half: Yes". */
 export function anyGoal(bag) {
     const team = takeAgreed(bag, "side");
-    const isOfHalf = bag.has("goal") && bag.has("half") && bag.has("answer");
-    if (!(team && bag.takes("scores")) && !isOfHalf) return null;
+    const isScored = bag.has("scored");
+    const isOfHalf = bag.has("goal") && bag.has("half") && (bag.has("answer") || isScored);
+    if (!(team && bag.takes("scores", "blank")) && !isOfHalf) return null;
     bag.take("goal");
-    const isStatement = bag.tokens.some(({ isName }) => isName);
-    const answer = takeAgreed(bag, "answer") ?? (isStatement ? "yes" : null);
+    const isStatement = isScored || bag.tokens.some(({ isName }) => isName);
+    const answer = bag.has("blank") ? "no" : (takeAgreed(bag, "answer") ?? (isStatement ? "yes" : null));
     return { base: "goals", team, pick: { yes: "over", no: "under" }[answer], line: 0.5, named: true };
 }
 
@@ -86,6 +97,7 @@ function booking(bag, threshold) {
 
 function playerMarket(bag) {
     if (bag.takes("firstScorer")) {
+        bag.takeIf(({ kind, value, text }) => kind === "scorer" && !value && !/any/i.test(text));
         takeYes(bag);
         return { base: "first_scorer", pick: "yes" };
     }
@@ -105,7 +117,8 @@ export function playerBet(bag) {
     const isAboutPlayer = bag.takes("player") || bag.has("scorer", "firstScorer", "booked");
     const reading = (player || isAboutPlayer) && playerMarket(bag);
     if (!reading) return null;
-    bag.takeIf(({ isName }) => isName && player);
+    // His team may stand beside him. Uncapitalised words beside a team are the rest of a sentence about it.
+    bag.takeIf(({ isName }) => isName && /\p{Lu}/u.test(player ?? ""));
     // Beside "Over 1.5 Goals" alone, an unknown name is as likely a team or a heading as a scorer.
     const isBare = reading.base === "scorer" && !isAboutPlayer && !bag.has("scores", "atLeast", "substitute");
     return {

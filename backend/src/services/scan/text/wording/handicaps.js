@@ -1,5 +1,5 @@
 import { agreed, lineAmong, signOf, takeAgreed } from "./bag.js";
-import { isWhole } from "./senses.js";
+import { isGoals, isWhole } from "./senses.js";
 
 const isStart = (token) => token.kind === "number" && (token.direction !== 0 || !isWhole(token) || token.value === 0);
 const amountOf = ({ value, direction }) => (direction < 0 ? 0 - value : value);
@@ -29,6 +29,9 @@ function ownerOf(start, signs, tokens) {
     return token && signOf(token);
 }
 
+const followsHead = (sign, tokens) =>
+    isWhole(sign) && sign.lead === " " && tokens[tokens.indexOf(sign) - 1]?.kind === "handicap";
+
 export function handicap(bag) {
     const heads = bag.take("handicap", "asian");
     if (!heads.length && !(bag.has("side") && bag.tokens.some(({ direction }) => direction))) return null;
@@ -36,8 +39,9 @@ export function handicap(bag) {
     const figures = bag.takeIf(isStart);
     const signs = bag.takeIf(signOf);
     const isThreeWay = bag.takes("result", "threeWay") || heads.some(({ value }) => value === "european");
+    const isTwoWay = bag.takes("twoWay") || bag.has("asian");
     bag.takeIf(({ text }) => text === "+");
-    bag.takeIf(({ kind, value }) => kind === "goal" || value === "goals");
+    bag.takeIf(isGoals);
 
     const starts = figures.map((start) => ({ amount: amountOf(start), owner: ownerOf(start, signs, bag.tokens) }));
     const owned = starts.filter(({ owner }) => owner);
@@ -48,9 +52,9 @@ export function handicap(bag) {
     // "Draw (Arsenal -1)" names a team only to say whose start it is.
     const isDraw = signs.some(({ value }) => value === "X") && signs.every(({ kind }) => kind !== "number");
     const pick = isDraw ? "X" : agreed(signs.map(signOf));
-    const named = heads.length > 0;
+    const named = heads.length > 0 || isTwoWay;
 
-    if (!bag.has("asian") && (isThreeWay || isDraw || Number.isInteger(homeLine ?? 0))) {
+    if (!isTwoWay && (isThreeWay || isDraw || (homeLine !== 0 && Number.isInteger(homeLine ?? 0)))) {
         // Beside a bare "2", some bookmakers print the home team's start and others the away team's.
         const isEitherWay = !bag.has("side") && owned.length === starts.length && owned[0]?.owner === "2";
         // Nor does "Draw -1" say whose start it is, unless the market repeats it.
@@ -58,7 +62,9 @@ export function handicap(bag) {
             startingScore === null &&
             signs.some(({ value, text }) => value === "X" && text.length > 1) &&
             starts.every(({ owner, amount }) => owner === "X" || (!owner && amount !== homeLine));
-        const doubts = [!named && "market", (isEitherWay || isDrawsOwn) && "line"].filter(Boolean);
+        // "Handicap 1 (-1)" is refunded on a tie by some bookmakers, and lost by others.
+        const mayRefund = !isThreeWay && owned.length > 0 && signs.some((sign) => followsHead(sign, bag.tokens));
+        const doubts = [(!named || mayRefund) && "market", (isEitherWay || isDrawsOwn) && "line"].filter(Boolean);
         return { base: "handicap", pick, line: homeLine, named, doubts };
     }
     const line = pick === "2" && homeLine !== null ? 0 - homeLine : homeLine;

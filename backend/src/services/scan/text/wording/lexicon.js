@@ -2,36 +2,39 @@
 // Spaces in a phrase are optional when it is read, and "(a,b)" stands for each choice in turn.
 
 const MARKET_NAMES = {
-    result: `1x2|esito finale|ef|risultato finale|risultato|result|results|match (odds,betting,winner,outcome)|match odds 90 (min,mins,minutes,)|money line
-        |ml|win draw win|home/draw/away|win market|who will win|wdw|winner|vincente (incontro,partita,match)|final result|head to head|h2h`,
+    result: `1x2|1/x/2|esito finale|ef|risultato finale|risultato|result|results|match (odds,prices,betting,winner,outcome)|match odds 90 (min,mins,minutes,)|money line
+        |ml|win draw win|home/draw/away|win market|(who,which team) will win|chi (vince,vincera)|wdw|winner|vincente (incontro,partita,match)|final result|head to head|h2h`,
     doubleChance: "doppia (chance,possibilita)|double chance|dc",
     unbeaten: "(not to,to not,will not,won t) lose|to avoid defeat|non perde",
     "doubleChance:1X": "(dc,doppia chance) in",
     "doubleChance:X2": "(dc,doppia chance) out",
     "doubleChance:12": "(dc,doppia chance) in/out",
     drawNoBet:
-        "draw no bet|dnb|tie no bet|rimborso (in caso di,se,) (parita,pareggio)|pareggio (nessuna scommessa,rimborsato)",
+        "draw no bet|dnb|tie no bet|rimborso (in caso di,se,) (parita,pareggio,x)|pareggio (nessuna scommessa,rimborsato)",
     bothScore: `(goal,gol) (/,) no (goal,gol)|(g,gg)/ng|gg ng|btts|bts|both (teams,team,sides,) (to,) score|(both teams will,will both teams) score
         |entrambe (le squadre,) (segnano,segneranno,a segno,in gol)|segnano entrambe (le squadre,)`,
     overUnder: "u/o|o/u|uo|under (/,and,e,) over|over (/,or,) under|overs/unders",
-    range: "multi (gol,goal,goals)|multig|mg|m (gol,goal)|fascia (gol,goal)|(goal,goals) (range,band,bands,bounds)",
-    exactScore: "(risultato,punteggio) esatto|(correct,exact,final) score",
+    range: "multi (gol,goal,goals)|multig|mg|m (gol,goal)|(fascia,intervallo di) (gol,goal)|(goal,goals) (range,band,bands,bounds)",
+    exactScore: "(risultato,punteggio) (esatto,corretto)|(correct,exact,final) score",
     halfFull: `(parziale,intervallo) (/,) finale|(1,primo) tempo (/,) finale|pt/finale|ht (/,) ft|half time (/,) full time
         |half/full (time,)|double result`,
     oddEven: "pari (/,) dispari|dispari/pari|p/d|odd (/,or,) even|even (/,or,) odd",
     handicap: "handicap|hand|hcp|hcap|handicap betting",
     "handicap:european": "1x2 h|handicap europeo|european handicap|eh",
-    asian: "asian|asiatico|asiatici|ah|spread|2 way|testa a testa (con,) handicap|t/t handicap",
-    threeWay: "3 way|three way",
-    scorer: `marcatore|marc|(goal,multi,) (scorer,scorers)|(any time,anytime) (goal,) (scorer,scorers)|to score (at,) any time
-        |(segna,marcatore) in qualsiasi momento`,
+    asian: "asian|asiatico|asiatici|ah|spread|testa a testa (con,) handicap|t/t handicap",
+    twoWay: "(2,two) way|(a,) (2,due) (vie,opzioni,scelte)",
+    threeWay: "(3,three) way|(a,) (3,tre) (vie,opzioni,scelte)",
+    scorer: `marcatore|marcatori|marc|ags|atgs|(goal,multi,) (scorer,scorers)|(any time,anytime) (goal,) (scorer,scorers)|to score (at,) any time`,
+    anyTime: "(at,) any time|in qualsiasi momento",
     "scorer:2": "doppietta (o piu,)|brace",
     "scorer:3": "tripletta (o piu,)|hat trick",
     firstScorer:
-        "(primo,1,1o) (marcatore,marc)|(first,1st) (goal,) (scorer,scorers)|first player to score|(to score,goal scorers) first",
-    scores: "segna|segnano|to score|scores|score",
-    booked: `ammonito|sanzionato|(to be,to get,) (booked,carded)|(to be,) shown a card|to (get,receive) a card|(riceve,ricevera) (un,) cartellino`,
-    wins: "to win|win|wins|vince|vincente|vittoria",
+        "(primo,1,1o) (marcatore,marc)|(first,1st) (goal,) (scorer,scorers)|first player to score|(to score,goal scorers) first|fgs|to score (the,) (first,1st) goal|segna (per primo,il primo gol,il primo goal)",
+    scores: "segna|segnano|segnera|(to,will) score|scores|score",
+    scored: "(will,to) be scored",
+    blank: "(not to,to not,to fail to) score|non (segna,segnera)",
+    booked: `(sara,verra,viene,) ammonito|sanzionato|(to be,to get,) (booked,carded)|(to be,) shown a card|to (get,receive) a (card,booking)|(riceve,ricevera) (un,) cartellino`,
+    wins: "to win|to be winning|win|wins|vince|vincente|vittoria",
 };
 
 const STATISTICS = {
@@ -44,19 +47,20 @@ const STATISTICS = {
         "(shot,shots) on (target,goal)|sot|(tiri,tiro) (in porta,porta,nello specchio,nello specchio della porta)",
     "count:saves": "save|saves|parate|parata",
     "count:fouls": "(foul,fouls) (committed,conceded,)|(falli,fallo) (commessi,commesso,fatti,)",
-    "count:assists": "assist|assists|to (give an,) assist|any time assist",
+    "count:assists": "assist|assists|to (give an,) assist|to assist a goal|any time assist",
 };
 
 const SCOPES = {
-    "half:1h": "(1,1o,primo) tempo|tempo 1|1t|pt|(1st,first) half|1h|(to lead at,at,) half time|ht|(all,) intervallo",
-    "half:2h": "(2,2o,secondo) tempo|tempo 2|2t|st|(2nd,second) half|2h",
+    "half:1h":
+        "(1,1o,i,primo,fine primo) tempo|(tempo,half) 1|(esito,1x2) parziale|1t|pt|(1st,first) half|1h|(to lead at,at,) half time|ht|(all,) intervallo",
+    "half:2h": "(2,2o,ii,secondo) tempo|(tempo,half) 2|2t|st|(2nd,second) half|2h",
     fullTime:
-        "finale|full time|ft|t r|(tempi,tempo) (regolamentari,regolamentare)|(regular,normal) time|(after,) 90 (min,mins,minute,minutes,minuti)",
+        "finale|full time|ft|t r|(tempi,tempo) (regolamentari,regolamentare,reg)|(regular,normal) time|(after,) 90 (min,mins,minute,minutes,minuti)",
     "side:home": "(squadra,squadra di,squadra in,) casa|(squadra,team) 1|home (team,)|w1|individual total 1",
     "side:away":
         "(squadra,) (ospite,ospiti,trasferta,in trasferta)|(squadra,team) 2|away (team,)|w2|individual total 2",
     team: "team|squadra",
-    player: "player|players|player s|giocatore|giocat",
+    player: "player|players|player s|giocatore|giocatori|giocat",
     keeper: "goal keeper|keeper|portiere",
     substitute: `(o,e,) (il suo,suo,) (sostituto,sost)|duo|super sub|sub on play on|or (his,) (substitute,sub,replacement)
         |safe sub`,
@@ -65,13 +69,13 @@ const SCOPES = {
 };
 
 const PICKS = {
-    "sign:X": "x|draw|the draw|tie|pareggio",
+    "sign:X": "x|draw|the draw|match drawn|to end in a draw|tie|pareggio",
     "sign:1X": "1x",
     "sign:X2": "x2",
     "bound:over": "over|ov|sopra",
     "bound:under": "under|un|u|sotto",
-    "beyond:over": "piu di|more than|oltre",
-    "beyond:under": "meno di|(less,fewer) than",
+    "beyond:over": "piu di|more than|oltre|above|>",
+    "beyond:under": "meno di|(less,fewer) than|below|<",
     "answer:yes": "si|yes",
     "answer:no": "no",
     "both:gg": "gg|goal goal|gol gol",
@@ -83,6 +87,8 @@ const PICKS = {
     "atLeast:1": "almeno (un,uno,una)|at least one|one or more|to (have,commit) a",
     "atLeast:2": "almeno due|at least two|two or more",
     "atLeast:3": "almeno tre|at least three|three or more",
+    "atLeast:4": "almeno quattro|at least four|four or more",
+    "atLeast:5": "almeno cinque|at least five|five or more",
     orMore: "o piu|or more",
     orFewer: "o meno|or (fewer,less)",
     between: "between|tra|fra",
@@ -94,9 +100,9 @@ const PICKS = {
 };
 
 const FILLER = `esito|pick|tip|market|markets|opzioni aggiuntive|selection|mercato|pronostico|selezione|scommessa|segno|multi esiti|combo (chance,)|chance mix|settled using opta data|si/no|s/n
-    |yes/no|total|totals|totale|totali|tot|somma|numero|number|match|game|partita|incontro|nell incontro|alternative|alternate
-    |alt|line|max 2 per giocatore|to (have,make,record,commit,take,provide,receive,get)|taken|made|(will be,) scored|how many|shown|betting|times|volte|segnati|battuti|battute|dalla|durante|live|realizza|effettua|effettuati
-    |effettuate|commette|fa|nel|nella|in|the|of|for|by|con|a|an|(inizia,) da|di|del|della|il|la|le|any time`;
+    |yes/no|total|totals|totale|totali|tot|somma|numero|num|number|no of|(for,) both teams combined|match|game|partita|incontro|nell incontro|alternative|alternate
+    |alt|line|max 2 per giocatore|to (have,make,record,commit,take,provide,receive,get)|taken|made|scored|how many|shown|betting|times|volte|segnati|battuti|battute|dalla|durante|live|realizza|effettua|effettuati
+    |effettuate|commette|fornisce|fa|nel|nella|in|the|of|for|by|con|a|an|(inizia,) da|di|del|della|il|la|le|any time`;
 
 /** Offers that change a bet's price or pay it sooner, and leave its market as it is. */
 const OFFERS = `2 up|instant win|(vip,enhanced,boosted,super,top) (price,prices,odds)|(quota,quote) (top,maggiorata,maggiorate)`;
@@ -113,8 +119,8 @@ const FOREIGN = `plus|piu|ultra|extra|quasi|vantaggio|1up|altro|altri|other|any 
     |off target|fuori|autogol|autogoal|autorete|own goal|sostituzione|sostituzioni|sostituti|substitution|panchina|allenatore
     |manager|coach|any time correct score|team (first,1st) goal scorer|(first,1st) player (booked,carded)|primo ammonito|arbitro|var|margine|margin|scarto|to nil|(vince,vincente) a (0,zero)|clean sheet|porta inviolata|ribaltone|rimonta
     |from behind|qualify|qualificazione|qualificata|passaggio turno|passa il turno|trophy|metodo|modalita|method|exact|exactly
-    |esatti|esatto|esattamente|most|highest|maggior|migliore|marcatori|loro|combinazione|gruppi|cluster|multiplo|scorecast
-    |wincast|(home,away) no bet|consecutivi|in a row|non|campo|sets|games|rebounds|yards|touchdown|runs|>|<`;
+    |esatti|esatto|esattamente|most|highest|maggior|migliore|loro|combinazione|gruppi|cluster|multiplo|scorecast
+    |wincast|(home,away) no bet|consecutivi|in a row|non|not|only|teams to score|early goals|campo|sets|games|rebounds|yards|touchdown|runs|>|<`;
 
 /** Also foreign, unless they are what is left of one of our phrases after a misreading. */
 const FRAGMENTS = "primo|first|1st|tempo|half|both|entrambe";
@@ -124,7 +130,9 @@ const OUTRIGHT = `manif|manifestazione|antepost|outright|accoppiata|capocannonie
 
 /** Never taken out of a longer word, as "MARCO", "MARCHAND" and "CASADEI" are names. */
 const STAND_ALONE =
-    "ef tra fra marc hand del di da la le il a an min var con by ml live campo sotto sopra dalla resto".split(" ");
+    "vince fallo st ags fgs not ef tra fra marc hand del di da la le il a an min var con by ml live campo sotto sopra dalla resto".split(
+        " ",
+    );
 
 /** How narrow receipts clip a word, in whatever phrase. */
 const CLIPPED = {

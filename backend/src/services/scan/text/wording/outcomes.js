@@ -1,6 +1,7 @@
 // Markets on the score. Each reader gives `{ base, pick, line, team, named }`, or null when the bet is not its kind.
 // `named` says that the market was printed, and not only implied by its pick.
 import { agreed, distinct, eitherOf, takeAgreed, takePair, takeSigns } from "./bag.js";
+import { isGoals, isWhole } from "./senses.js";
 
 function result(bag) {
     const named = bag.takes("result", "wins") || bag.has("fullTime", "half");
@@ -40,7 +41,7 @@ function bothScore(bag) {
     const claims = bag.take("both", "goal").map(({ value }) => value !== "ng");
     const answers = bag.values("answer").map((answer) => answer === "yes");
     // "GOAL 1 TEMPO: SI" asks only whether anyone scores.
-    const asksForAnyGoal = bag.has("goal") && bag.has("half") && answers.length > 0;
+    const asksForAnyGoal = bag.has("goal") && bag.has("half") && (answers.length > 0 || bag.has("scored"));
     if (!named && (!claims.length || asksForAnyGoal)) return null;
     const [claim, answer] = [claims, answers].map((values) => (values.length ? agreed(values) : true));
     const isRead = claims.length + answers.length > 0 && claim !== null && answer !== null;
@@ -55,22 +56,34 @@ function bothScore(bag) {
 }
 
 function goalRange(bag) {
-    const isBand = bag.has("pair") && bag.tokens.some(({ value }) => value === "goals");
+    const isBand = bag.has("pair") && bag.tokens.some(isGoals);
     if (!bag.takes("range") && !isBand) return null;
     bag.take("between");
-    bag.takeIf(({ kind, value }) => kind === "goal" || value === "goals" || value === "yes");
+    bag.takeIf((token) => isGoals(token) || token.value === "yes");
     const team = takeAgreed(bag, "side");
     if (team) bag.take("team");
     return { base: "multigoal", team, pick: takePair(bag), named: true };
 }
 
+function takeScore(bag) {
+    const sides = distinct(bag.values("side"));
+    const goals = takePair(bag)?.split("-").map(Number);
+    if (sides.length === 2) {
+        const inTurn = goals ?? bag.takeIf(isWhole).map(({ value }) => value);
+        return sides[0] === "home" ? inTurn : inTurn.reverse();
+    }
+    // British slips name the winner, and put his goals first.
+    if (sides.length) bag.take("wins");
+    return sides[0] === "away" ? goals?.sort((a, b) => a - b) : goals;
+}
+
 function exactScore(bag) {
     const isScoreOfPeriod = bag.has("pair") && bag.has("half", "fullTime") && bag.takes("scores");
-    if (!bag.takes("exactScore") && !isScoreOfPeriod) return null;
-    const goals = takePair(bag)?.split("-").map(Number);
-    // British slips name the winner, and put his goals first.
-    if (bag.has("side")) bag.take("wins");
-    if (takeAgreed(bag, "side") === "away") goals?.sort((a, b) => a - b);
+    const isWinBy = bag.tokens.some(
+        ({ kind, lead }, index) => kind === "pair" && lead === " " && bag.tokens[index - 1]?.kind === "wins",
+    );
+    if (!bag.takes("exactScore") && !isScoreOfPeriod && !isWinBy) return null;
+    const goals = takeScore(bag);
     if (goals && goals[0] === goals[1]) bag.takeIf(({ value }) => value === "X");
     return { base: "correct_score", pick: goals?.join("-"), named: true };
 }
@@ -88,7 +101,7 @@ function oddOrEven(bag) {
     const named = bag.takes("oddEven");
     const parities = bag.values("parity");
     if (!named && !parities.length) return null;
-    bag.takeIf(({ kind, value }) => kind === "goal" || value === "goals");
+    bag.takeIf(isGoals);
     return { base: "odd_even", team: takeAgreed(bag, "side"), pick: agreed(parities), named };
 }
 

@@ -12,9 +12,14 @@ const LETTER_PICKS = new Map([
     ["D", ["oddEven", "parity", "odd"]],
 ]);
 
+const ALSO_NAMES = /^(destro|massimo|migliore|fin|min|ünder|marcin|a[iï]t)$/i;
+
 export const isWhole = (token) => token?.kind === "number" && !/[.,]/.test(token.text);
 
+export const isGoals = (token) => token?.kind === "goal" || token?.value === "goals";
+
 const isNamePart = (token) => token?.kind === "word" || token?.kind === "initial";
+const isCapitalised = (token) => isNamePart(token) && /^\p{Lu}/u.test(token.text);
 const inSamePart = (token) => (token?.opensPart ? undefined : token);
 
 /** "DI LORENZO", "O REILLY N." and "St Mirren" begin with words of the lexicon. */
@@ -22,7 +27,10 @@ function opensName(token, index, tokens) {
     const next = inSamePart(tokens[index + 1]);
     const isFirstName =
         /^marc$/i.test(token.text) && tokens.filter(({ kind }) => PLAYER_KINDS.includes(kind)).length > 1;
-    if (next?.kind === "word" && isFirstName) return true;
+    const isParticle =
+        /^(d[ai]|del|della|l[ae])$/.test(token.text) && isCapitalised(tokens[index - 1]) && isCapitalised(next);
+    const isClubPrefix = token.opensPart && /^(team|dc|un|tot)$/i.test(token.text);
+    if (next?.kind === "word" && (isFirstName || isParticle || isClubPrefix)) return true;
     if (next?.kind !== "word" || !/^(D[aiAI]|D(el|EL)(la|LA)?|L[aeAE]|S[tT]|O)$/.test(token.text)) return false;
     return token.text !== "O" || token.opensPart;
 }
@@ -30,6 +38,8 @@ function opensName(token, index, tokens) {
 /** Before an initial, even "DESTRO" or "UNDER" is a surname, and so is the end of "HEUNG-MIN". */
 function isSurname(token, index, tokens) {
     const [initial, next] = [inSamePart(tokens[index + 1]), inSamePart(tokens[index + 2])];
+    const isBesideName = isNamePart(initial) || (!token.opensPart && isNamePart(tokens[index - 1]));
+    if (ALSO_NAMES.test(token.text) && isBesideName && tokens[index - 1]?.kind !== "number") return true;
     if (token.lead === "-" && token.text.length <= 3 && token.kind === "foreign") return isNamePart(tokens[index - 1]);
     const couldBeName = ["foreign", "bound"].includes(token.kind) && /^\p{L}{4,}$/u.test(token.text);
     return couldBeName && initial?.kind === "initial" && !isNamePart(next);
@@ -54,6 +64,18 @@ function joinNames(tokens) {
         } else last.text += (last.text.endsWith(".") ? token.lead.slice(1) : token.lead) + text;
     });
     return joined.map(withoutStops);
+}
+
+/** "Bodo/Glimt" is one team, where "Inter/Inter" is a team twice. */
+function joinSlashedTeams(tokens) {
+    const isInsideName = (index) => {
+        const [first, slash, second] = [-1, 0, 1].map((offset) => tokens[index + offset]);
+        const isBetweenNames = slash?.kind === "slash" && first?.isName && second?.isName;
+        return isBetweenNames && first.value === second.value && first.text[0] !== second.text[0];
+    };
+    const dropped = new Set();
+    tokens.forEach((_, index) => !dropped.has(index - 1) && isInsideName(index) && dropped.add(index).add(index + 1));
+    return tokens.filter((_, index) => !dropped.has(index));
 }
 
 /** In "2+ Shots" the plus means "or more". In "1+GOAL" it joins two picks. */
@@ -92,7 +114,7 @@ function joinRange(tokens) {
         if (!isWhole(low) || !isWhole(high)) return false;
         if (/^(to|a)$/i.test(joiner.text)) return true;
         if (joiner.kind === "and") return before?.kind === "between";
-        return joiner.kind === "or" && high.value === low.value + 1 && after?.value === "goals";
+        return ["or", "overOrOr"].includes(joiner.kind) && high.value === low.value + 1 && isGoals(after);
     });
     if (at < 0) return tokens;
     return tokens.toSpliced(at, 3, {
@@ -109,6 +131,12 @@ const isTeamOfTotal = (token, before, tokens) =>
     /^ [12]$/.test(token.lead + token.text) &&
     tokens.some((other) => other.kind === "number" && other.value !== token.value);
 
+/** In "segna un gol", which has no line, "un" is not Under. */
+const isArticle = (token, after, tokens) =>
+    /^un$/i.test(token.text) &&
+    ["count", "goal"].includes(after?.kind) &&
+    tokens.every(({ kind }) => kind !== "number");
+
 function settle(token, index, tokens) {
     const [before, after] = [token.opensPart ? undefined : tokens[index - 1], inSamePart(tokens[index + 1])];
     const [market, kind, value] = (token.opensPart && !after && LETTER_PICKS.get(token.text)) || [];
@@ -118,6 +146,13 @@ function settle(token, index, tokens) {
     if (token.kind === "number") {
         return { ...token, direction: before?.kind === "plus" ? 1 : /(-|\(- )$/.test(token.lead) ? -1 : 0 };
     }
+    const isFirstOfScorers =
+        /^(first|primo)$/i.test(token.text) && !after && tokens.some(({ kind }) => kind === "scorer");
+    if (isFirstOfScorers) return { ...token, kind: "firstScorer" };
+    if (token.kind === "anyTime") {
+        return { ...token, kind: tokens.some((other) => PLAYER_KINDS.includes(other.kind)) ? "filler" : "scorer" };
+    }
+    if (isArticle(token, after, tokens)) return { ...token, kind: "atLeast", value: 1 };
     if (token.kind === "plus") {
         const isSignOfLine = before?.kind === "bound" && after?.kind === "number" && !isWhole(after);
         return { ...token, kind: isSignOfLine ? "filler" : "and" };
@@ -131,7 +166,7 @@ function settle(token, index, tokens) {
 /** The tokens of a text with their senses settled. Each has the number of its `part`. */
 export function meaningsOf(text, sideOf) {
     let part = 0;
-    return joinRange(joinLimits(joinNames(tokenise(text, sideOf))))
+    return joinRange(joinLimits(joinNames(joinSlashedTeams(tokenise(text, sideOf)))))
         .map(settle)
         .map((token) => ({ ...token, part: (part += token.opensPart) }));
 }

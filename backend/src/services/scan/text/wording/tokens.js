@@ -1,9 +1,19 @@
 // Cuts a text into the cheapest run of known phrases, numbers, team names and unknown words.
+import { plainFigures } from "./figures.js";
 import { LEXICON } from "./lexicon.js";
 import { mendSpelling } from "./spelling.js";
 import { streamOf } from "./stream.js";
 
-const COST = { token: 1, team: 1.5, lookalike: 0.6, straySpace: 1.5, unknown: 3, brokenWord: 3, brokenNumber: 9 };
+const COST = {
+    token: 1,
+    team: 1.5,
+    lookalike: 0.6,
+    straySpace: 1.5,
+    unknown: 3,
+    name: 5,
+    brokenWord: 3,
+    brokenNumber: 9,
+};
 const LOOKALIKES = { 0: "o", 1: "il", 5: "s", 6: "g", l: "1i/", i: "1l/", q: "o" };
 /** Rarer confusions, which would turn one short phrase into another. */
 const LOOKALIKES_IN_LONG_PHRASES = { t: "i", c: "g" };
@@ -42,7 +52,8 @@ const isWholeWord = (steps, from, to) => startsWord(steps, from) && startsWord(s
 function phrasesAt(steps, from) {
     const found = [];
     function walk(node, to, cost, exactNeeded) {
-        if (node.entry && exactNeeded <= 0 && (!node.entry.standsAlone || isWholeWord(steps, from, to)))
+        const standsAlone = () => isWholeWord(steps, from, to) && (cost === COST.token || to - from > 3);
+        if (node.entry && exactNeeded <= 0 && (!node.entry.standsAlone || standsAlone()))
             found.push(option(node.entry.kind, to, cost, node.entry.value));
         const step = steps[to];
         if (!step) return;
@@ -82,8 +93,11 @@ function unknownAt(steps, from, text) {
     const isInitial = isLetter && gap && /[.']/.test(text[at + 1] ?? "") && steps[from + 1]?.char !== ".";
     const found = isInitial ? [option("initial", from + 1, COST.token - 0.1)] : [];
     for (let to = from + 1; to <= steps.length; to++) {
-        found.push(option("word", to, COST.unknown + to - from));
-        if (steps[to]?.gap) break;
+        const ends = !steps[to] || steps[to].gap;
+        // A short capitalised word is rather a name than phrases run together: "Steven" is not "St even".
+        const isName = gap && ends && /^\p{Lu}\p{Ll}{2,7}$/u.test(text.slice(at, steps[to - 1].at + 1));
+        found.push(option("word", to, isName ? COST.name : COST.unknown + to - from));
+        if (ends) break;
     }
     return found;
 }
@@ -96,7 +110,7 @@ function teamsAt(steps, from, text, sideOf) {
         if (next && !next.gap && (next.isLetter || !steps[to - 1].isLetter)) continue;
         const value = !steps[to - 1].isSymbol && sideOf(text.slice(steps[from].at, steps[to - 1].at + 1));
         if (value) found.push(option("side", to, COST.team, value, true));
-        if (next?.gap === "line" || "/+".includes(next?.char)) break;
+        if (next?.gap === "line" || "/+".includes(next?.char) || text.startsWith(" - ", steps[to - 1].at + 1)) break;
         words++;
     }
     return found;
@@ -150,7 +164,7 @@ function cheapestPath(steps, text, sideOf) {
  * part is a line or what follows a colon. `sideOf(text)` says which of the match's teams a text names.
  */
 export function tokenise(printed, sideOf) {
-    const text = mendSpelling(printed);
+    const text = mendSpelling(plainFigures(printed));
     const steps = streamOf(text);
     return cheapestPath(steps, text, sideOf).map(({ from, last: { kind, value, isName, to } }) => ({
         kind,
