@@ -1,8 +1,9 @@
 import { clubProfile } from "../../names/clubs.js";
 import { foldedWords } from "../../names/fold.js";
 import { remembered } from "./remembered.js";
+import { PLAYER_KINDS } from "./wording/kinds.js";
 import { readBet } from "./wording/read-bet.js";
-import { PLAYER_KINDS, meaningsOf } from "./wording/senses.js";
+import { meaningsOf } from "./wording/senses.js";
 import { sideFinder } from "./wording/sides.js";
 
 const MUTE_KINDS = ["words", "filler", "number", "and", "or", "slash", "team", "player"];

@@ -1,4 +1,4 @@
-import { isWhole } from "./senses.js";
+import { holds, isWhole } from "./kinds.js";
 
 /** The tokens of one bet. A reader takes those that it understands, and any left over count against it. */
 export function bagOf(tokens) {
@@ -9,7 +9,7 @@ export function bagOf(tokens) {
         tokens,
         take,
         takeIf,
-        has: (...kinds) => tokens.some(({ kind }) => kinds.includes(kind)),
+        has: (...kinds) => holds(tokens, ...kinds),
         takes: (...kinds) => take(...kinds).length > 0,
         values: (...kinds) => take(...kinds).map(({ value }) => value),
         leftOver: () => [...left],

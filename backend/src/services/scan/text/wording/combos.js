@@ -1,8 +1,7 @@
 import { agreed, distinct, eitherOf, takeAgreed, takeLimits, takeSigns } from "./bag.js";
-import { isGoals, isWhole } from "./senses.js";
+import { holds, isGoals, isWhole } from "./kinds.js";
 
 const isJoiner = ({ kind }) => kind === "and" || kind === "or" || kind === "slash";
-const holds = (clause, ...kinds) => clause.some(({ kind }) => kinds.includes(kind));
 const isAboutTotal = (clause) => holds(clause, "bound", "beyond", "atLeast", "atMost", "overUnder", "range", "pair");
 
 /** Under a market that names a result, "Arsenal - Over" and "Arsenal (No)" are two picks with no joiner. */

@@ -2,7 +2,7 @@
 import { playerProfile, playerScore } from "../../../names/players.js";
 import { LIKELY } from "../../../names/words.js";
 import { agreed, lineAmong, takeAgreed, takeLimits } from "./bag.js";
-import { isWhole } from "./senses.js";
+import { isWhole } from "./kinds.js";
 
 const OPPOSITE = { over: "under", under: "over" };
 
@@ -43,7 +43,6 @@ export function total(bag) {
     const team = takeAgreed(bag, "side");
     const base = counted ?? "goals";
     bag.take("asian", "twoWay");
-    const isOpenRange = bag.has("atLeast") && bag.takes("range");
     if (base === "saves") bag.take("keeper");
     if (base === "goals" && team) bag.take("scores");
     const lacksTeam = bag.takes("team") && !team;
@@ -51,7 +50,7 @@ export function total(bag) {
         base,
         team,
         ...threshold,
-        named: Boolean(counted) || isOpenRange || bag.has("overUnder"),
+        named: Boolean(counted) || bag.has("overUnder"),
         doubts: lacksTeam ? ["market"] : [],
     };
 }
@@ -60,20 +59,22 @@ export function total(bag) {
 export function anyGoal(bag) {
     const team = takeAgreed(bag, "side");
     const isScored = bag.has("scored");
-    const isOfHalf = bag.has("goal") && bag.has("half") && (bag.has("answer") || isScored);
-    if (!(team && bag.takes("scores", "blank")) && !isOfHalf) return null;
+    const isAsked = bag.has("goal") && bag.has("half", "side") && (bag.has("answer") || isScored);
+    if (!(team && bag.takes("scores", "blank")) && !isAsked) return null;
     bag.take("goal");
     const isStatement = isScored || bag.tokens.some(({ isName }) => isName);
     const answer = bag.has("blank") ? "no" : (takeAgreed(bag, "answer") ?? (isStatement ? "yes" : null));
     return { base: "goals", team, pick: { yes: "over", no: "under" }[answer], line: 0.5, named: true };
 }
 
+const isSentence = (text) => text.split(" ").length > 5 || /(^| )to /i.test(text);
+
 /** The one name in the bet, which may be printed twice. */
 export function takePlayer(bag) {
     const names = bag.leftOver().filter(({ kind, text }) => kind === "words" && /\p{L}.*\p{L}.*\p{L}/u.test(text));
     const [fullest] = names.toSorted((a, b) => b.text.length - a.text.length);
     const isHim = ({ text }) => playerScore(playerProfile(text), playerProfile(fullest.text)) >= LIKELY;
-    if (!fullest || fullest.text.split(" ").length > 5 || !names.every(isHim)) return null;
+    if (!fullest || isSentence(fullest.text) || !names.every(isHim)) return null;
     bag.takeIf((token) => names.includes(token));
     return fullest.text;
 }

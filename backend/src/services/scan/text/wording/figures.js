@@ -5,9 +5,10 @@ function quarterLine(printed, ...halves) {
     return second - first === 0.5 ? String(first + 0.25) : printed;
 }
 
-/** Writes lines as plain decimals: "2½" is 2.5, "-0.5/1" is -0.75, and "2.0,2.5" is two figures. */
+/** Writes lines as plain figures that stand apart: "2½" is 2.5, "-0.5/1" is -0.75, and "Saka1+" is "Saka 1+". */
 export const plainFigures = (text) =>
     text
         .replace(/(?:(\d+) ?)?½/g, (_, whole = 0) => `${whole}.5`)
         .replace(/(\d\.[05]),(?=\d+\.[05])/g, "$1, ")
+        .replace(/(?<=\p{L}{3})(?=\d\+)/gu, " ")
         .replace(SPLIT_LINE, quarterLine);

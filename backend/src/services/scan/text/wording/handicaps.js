@@ -1,5 +1,10 @@
 import { agreed, lineAmong, signOf, takeAgreed } from "./bag.js";
-import { isGoals, isWhole } from "./senses.js";
+import { isGoals, isWhole } from "./kinds.js";
+
+const followsHead = (token, tokens) => isWhole(token) && tokens[tokens.indexOf(token) - 1]?.kind === "handicap";
+
+/** "Handicap (1)", which may have lost its minus. */
+const isUnsigned = (token, tokens) => followsHead(token, tokens) && token.lead.endsWith("(") && token.value > 0;
 
 const isStart = (token) => token.kind === "number" && (token.direction !== 0 || !isWhole(token) || token.value === 0);
 const amountOf = ({ value, direction }) => (direction < 0 ? 0 - value : value);
@@ -29,14 +34,22 @@ function ownerOf(start, signs, tokens) {
     return token && signOf(token);
 }
 
-const followsHead = (sign, tokens) =>
-    isWhole(sign) && sign.lead === " " && tokens[tokens.indexOf(sign) - 1]?.kind === "handicap";
+/** Whether a three-way handicap's figure could be either team's start. */
+function isStartUnclear(bag, starts, homeLine) {
+    // Beside a bare "2", some bookmakers print the home team's start and others the away team's.
+    const isBesideAway = !bag.has("side") && starts.every(({ owner }) => owner === "2");
+    // Nor does "Draw -1" say whose start it is, unless the market repeats it.
+    const isBesideDraw =
+        bag.tokens.some(({ value, text }) => value === "X" && !/x/i.test(text)) &&
+        starts.every(({ owner, amount }) => owner === "X" || (!owner && amount !== homeLine));
+    return isBesideAway || isBesideDraw;
+}
 
 export function handicap(bag) {
     const heads = bag.take("handicap", "asian");
     if (!heads.length && !(bag.has("side") && bag.tokens.some(({ direction }) => direction))) return null;
     const startingScore = takeStartingScore(bag);
-    const figures = bag.takeIf(isStart);
+    const figures = bag.takeIf((token) => isStart(token) || isUnsigned(token, bag.tokens));
     const signs = bag.takeIf(signOf);
     const isThreeWay = bag.takes("result", "threeWay") || heads.some(({ value }) => value === "european");
     const isTwoWay = bag.takes("twoWay") || bag.has("asian");
@@ -48,26 +61,22 @@ export function handicap(bag) {
     const forHome = (owned.length ? owned : starts).map(({ amount, owner }) => (owner === "2" ? 0 - amount : amount));
     const homeLine = startingScore ?? lineAmong(forHome);
     // A score that is not the start is that of a bet placed in play, which counts only the later goals.
-    if (startingScore !== null && forHome.length && lineAmong(forHome) !== startingScore) return null;
+    if (startingScore !== null && forHome.length && (isTwoWay || lineAmong(forHome) !== startingScore)) return null;
     // "Draw (Arsenal -1)" names a team only to say whose start it is.
     const isDraw = signs.some(({ value }) => value === "X") && signs.every(({ kind }) => kind !== "number");
     const pick = isDraw ? "X" : agreed(signs.map(signOf));
     const named = heads.length > 0 || isTwoWay;
+    const mayLackMinus = !figures.every(isStart);
 
     if (!isTwoWay && (isThreeWay || isDraw || (homeLine !== 0 && Number.isInteger(homeLine ?? 0)))) {
-        // Beside a bare "2", some bookmakers print the home team's start and others the away team's.
-        const isEitherWay = !bag.has("side") && owned.length === starts.length && owned[0]?.owner === "2";
-        // Nor does "Draw -1" say whose start it is, unless the market repeats it.
-        const isDrawsOwn =
-            startingScore === null &&
-            signs.some(({ value, text }) => value === "X" && text.length > 1) &&
-            starts.every(({ owner, amount }) => owner === "X" || (!owner && amount !== homeLine));
         // "Handicap 1 (-1)" is refunded on a tie by some bookmakers, and lost by others.
-        const mayRefund = !isThreeWay && owned.length > 0 && signs.some((sign) => followsHead(sign, bag.tokens));
-        const doubts = [(!named || mayRefund) && "market", (isEitherWay || isDrawsOwn) && "line"].filter(Boolean);
+        const mayRefund =
+            !isThreeWay && owned.length > 0 && signs.some((sign) => sign.lead === " " && followsHead(sign, bag.tokens));
+        const isUnclear = mayLackMinus || (startingScore === null && isStartUnclear(bag, starts, homeLine));
+        const doubts = [(!named || mayRefund) && "market", isUnclear && "line"].filter(Boolean);
         return { base: "handicap", pick, line: homeLine, named, doubts };
     }
     const line = pick === "2" && homeLine !== null ? 0 - homeLine : homeLine;
     const isEitherWay = pick === "2" && !owned.length && startingScore === null && line !== 0;
-    return { base: "asian_handicap", pick, line, named, doubts: isEitherWay ? ["line"] : [] };
+    return { base: "asian_handicap", pick, line, named, doubts: isEitherWay || mayLackMinus ? ["line"] : [] };
 }

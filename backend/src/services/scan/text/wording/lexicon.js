@@ -8,18 +8,18 @@ const MARKET_NAMES = {
     unbeaten: "(not to,to not,will not,won t) lose|to avoid defeat|non perde",
     "doubleChance:1X": "(dc,doppia chance) in",
     "doubleChance:X2": "(dc,doppia chance) out",
-    "doubleChance:12": "(dc,doppia chance) in/out",
+    "doubleChance:12": "(dc,doppia chance) in (/,) out",
     drawNoBet:
         "draw no bet|dnb|tie no bet|rimborso (in caso di,se,) (parita,pareggio,x)|pareggio (nessuna scommessa,rimborsato)",
     bothScore: `(goal,gol) (/,) no (goal,gol)|(g,gg)/ng|gg ng|btts|bts|both (teams,team,sides,) (to,) score|(both teams will,will both teams) score
-        |entrambe (le squadre,) (segnano,segneranno,a segno,in gol)|segnano entrambe (le squadre,)`,
+        |entrambe (le squadre,) (segnano,segneranno,a segno,in gol)|(segnano,gol di,goal di) entrambe (le squadre,)`,
     overUnder: "u/o|o/u|uo|under (/,and,e,) over|over (/,or,) under|overs/unders",
-    range: "multi (gol,goal,goals)|multig|mg|m (gol,goal)|(fascia,intervallo di) (gol,goal)|(goal,goals) (range,band,bands,bounds)",
+    range: "multi (gol,goal,goals)|multig|mg|(m,mlt,mult) (gol,goal)|(fascia,intervallo di) (gol,goal)|(goal,goals) (range,band,bands,bounds)",
     exactScore: "(risultato,punteggio) (esatto,corretto)|(correct,exact,final) score",
-    halfFull: `(parziale,intervallo) (/,) finale|(1,primo) tempo (/,) finale|pt/finale|ht (/,) ft|half time (/,) full time
+    halfFull: `(parziale,intervallo) (/,) finale|(1,primo) tempo (/,) finale|(1,primo) tempo/esito finale|pt/finale|p/f|ht (/,) ft|half time (/,) full time
         |half/full (time,)|double result`,
     oddEven: "pari (/,) dispari|dispari/pari|p/d|odd (/,or,) even|even (/,or,) odd",
-    handicap: "handicap|hand|hcp|hcap|handicap betting",
+    handicap: "handicap|hand|hcp|hcap|hnd|hdp|handicap betting",
     "handicap:european": "1x2 h|handicap europeo|european handicap|eh",
     asian: "asian|asiatico|asiatici|ah|spread|testa a testa (con,) handicap|t/t handicap",
     twoWay: "(2,two) way|(a,) (2,due) (vie,opzioni,scelte)",
@@ -32,19 +32,20 @@ const MARKET_NAMES = {
         "(primo,1,1o) (marcatore,marc)|(first,1st) (goal,) (scorer,scorers)|first player to score|(to score,goal scorers) first|fgs|to score (the,) (first,1st) goal|segna (per primo,il primo gol,il primo goal)",
     scores: "segna|segnano|segnera|(to,will) score|scores|score",
     scored: "(will,to) be scored",
+    concedes: "to concede",
     blank: "(not to,to not,to fail to) score|non (segna,segnera)",
-    booked: `(sara,verra,viene,) ammonito|sanzionato|(to be,to get,) (booked,carded)|(to be,) shown a card|to (get,receive) a (card,booking)|(riceve,ricevera) (un,) cartellino`,
-    wins: "to win|to be winning|win|wins|vince|vincente|vittoria",
+    booked: `(sara,verra,viene,) ammonito|ammonito o espulso|sanzionato|(to be,to get,) (booked,carded)|(to be,) shown a card|to (get,receive) a (card,booking)|(riceve,ricevera) (un,) cartellino`,
+    wins: "to win|to be winning|win|wins|vince|vincente|vincitore|vittoria",
 };
 
 const STATISTICS = {
     goal: "goal|gol",
     "count:goals": "goals|reti|goal line|somma (goal,gol)",
     "count:corners": "corner|corners|corner kicks|angoli|angolo|(calci,calcio) (d,di,) angolo",
-    "count:cards": `card|cards|bookings|cartellini|cartellino|punti cartellini|ammonizioni|ammonizione`,
+    "count:cards": `card|cards|bookings|cartellini|cartellino|punti cartellini|ammonizioni|ammoniti|ammonizione`,
     "count:shots": "shot|shots|tiri|tiro",
     "count:shots_on_target":
-        "(shot,shots) on (target,goal)|sot|(tiri,tiro) (in porta,porta,nello specchio,nello specchio della porta)",
+        "(shot,shots) on (target,goal)|sot|(tiri,tiro,conclusioni) (in porta,porta,nello specchio,nello specchio della porta)",
     "count:saves": "save|saves|parate|parata",
     "count:fouls": "(foul,fouls) (committed,conceded,)|(falli,fallo) (commessi,commesso,fatti,)",
     "count:assists": "assist|assists|to (give an,) assist|to assist a goal|any time assist",
@@ -52,18 +53,18 @@ const STATISTICS = {
 
 const SCOPES = {
     "half:1h":
-        "(1,1o,i,primo,fine primo) tempo|(tempo,half) 1|(esito,1x2) parziale|1t|pt|(1st,first) half|1h|(to lead at,at,) half time|ht|(all,) intervallo",
+        "(1,1o,i,primo) tempo|(alla,) fine (del,) (1,primo) tempo|(tempo,half) 1|(esito,1x2) parziale|1t|pt|(1st,first) half|1h|(to lead at,at,) half time|ht|(all,) intervallo",
     "half:2h": "(2,2o,ii,secondo) tempo|(tempo,half) 2|2t|st|(2nd,second) half|2h",
     fullTime:
-        "finale|full time|ft|t r|(tempi,tempo) (regolamentari,regolamentare,reg)|(regular,normal) time|(after,) 90 (min,mins,minute,minutes,minuti)",
+        "finale|full time|ft|t r|(tempi,tempo) (regolamentari,regolamentare,reg)|(escl,esclusi) (t s,suppl,supplementari,tempi supplementari)|(excl,excluding) (extra time,overtime)|(regular,normal) time|(after,) 90 (min,mins,minute,minutes,minuti)",
     "side:home": "(squadra,squadra di,squadra in,) casa|(squadra,team) 1|home (team,)|w1|individual total 1",
     "side:away":
-        "(squadra,) (ospite,ospiti,trasferta,in trasferta)|(squadra,team) 2|away (team,)|w2|individual total 2",
+        "(squadra,) (ospite,ospiti,trasferta,in trasferta,fuori casa)|(squadra,team) 2|away (team,)|w2|individual total 2",
     team: "team|squadra",
     player: "player|players|player s|giocatore|giocatori|giocat",
     keeper: "goal keeper|keeper|portiere",
-    substitute: `(o,e,) (il suo,suo,) (sostituto,sost)|duo|super sub|sub on play on|or (his,) (substitute,sub,replacement)
-        |safe sub`,
+    substitute: `(o,e,+,incl,incluso,) (il suo,suo,) (sostituto,sost)|(sostituto,sost) (incl,incluso)|duo|super sub|sub on play on|or (his,) (substitute,sub,replacement)
+        |(safe,impact,power) sub`,
     extraTime: `(inc,incl,inclusi) (t s,suppl,supplementari,tempi supplementari)
         |(inc,incl,including) (extra time,overtime,ot)|incl et`,
 };
@@ -78,8 +79,8 @@ const PICKS = {
     "beyond:under": "meno di|(less,fewer) than|below|<",
     "answer:yes": "si|yes",
     "answer:no": "no",
-    "both:gg": "gg|goal goal|gol gol",
-    "both:ng": "ng|no (goal,gol)|both teams (not to,to not) score",
+    "both:gg": "gg|goal (/,) goal|gol (/,) gol",
+    "both:ng": "ng|nog|no (goal,gol)|both teams (not to,to not) score",
     "parity:odd": "dispari|odd",
     "parity:even": "pari|even",
     leastOf: "almeno|at least",
@@ -99,10 +100,10 @@ const PICKS = {
     overOrOr: "o",
 };
 
-const FILLER = `esito|pick|tip|market|markets|opzioni aggiuntive|selection|mercato|pronostico|selezione|scommessa|segno|multi esiti|combo (chance,)|chance mix|settled using opta data|si/no|s/n
+const FILLER = `esito|pick|tip|market|markets|opzioni aggiuntive|selection|mercato|pronostico|selezione|scommessa|segno|multi esiti|(doppia,tripla,) combo|combo chance|(escl,esclusa) panchina|chance mix|settled using opta data|si/no|s/n
     |yes/no|total|totals|totale|totali|tot|somma|numero|num|number|no of|(for,) both teams combined|match|game|partita|incontro|nell incontro|alternative|alternate
-    |alt|line|max 2 per giocatore|to (have,make,record,commit,take,provide,receive,get)|taken|made|scored|how many|shown|betting|times|volte|segnati|battuti|battute|dalla|durante|live|realizza|effettua|effettuati
-    |effettuate|commette|fornisce|fa|nel|nella|in|the|of|for|by|con|a|an|(inizia,) da|di|del|della|il|la|le|any time`;
+    |alt|line|max 2 per giocatore|to (have,make,record,commit,take,provide,receive,get)|inclusive|starts|taken|made|scored|how many|shown|betting|times|volte|segnati|battuti|battute|dalla|durante|live|realizza|effettua|effettuati
+    |effettuate|commette|fornisce|fa|nel|nella|in|the|of|for|by|con|a|an|(inizia,) da|di|del|della|il|la|le`;
 
 /** Offers that change a bet's price or pay it sooner, and leave its market as it is. */
 const OFFERS = `2 up|instant win|(vip,enhanced,boosted,super,top) (price,prices,odds)|(quota,quote) (top,maggiorata,maggiorate)`;
@@ -118,8 +119,8 @@ const FOREIGN = `plus|piu|ultra|extra|quasi|vantaggio|1up|altro|altri|other|any 
     |traverse|legni|woodwork|di testa|testa a testa|header|headed|destro|sinistro|(left,right) foot|fuori area|outside|inside|blocked
     |off target|fuori|autogol|autogoal|autorete|own goal|sostituzione|sostituzioni|sostituti|substitution|panchina|allenatore
     |manager|coach|any time correct score|team (first,1st) goal scorer|(first,1st) player (booked,carded)|primo ammonito|arbitro|var|margine|margin|scarto|to nil|(vince,vincente) a (0,zero)|clean sheet|porta inviolata|ribaltone|rimonta
-    |from behind|qualify|qualificazione|qualificata|passaggio turno|passa il turno|trophy|metodo|modalita|method|exact|exactly
-    |esatti|esatto|esattamente|most|highest|maggior|migliore|loro|combinazione|gruppi|cluster|multiplo|scorecast
+    |to (lift,lead,trail,lose,keep,finish,miss,hit,advance,progress,reach,go through)|from behind|qualify|qualificazione|qualificata|passaggio turno|passa il turno|trophy|metodo|modalita|method|exact|exactly
+    |esatti|esatto|esattamente|most|highest|maggior|migliore (in campo,)|loro|combinazione|gruppi|cluster|multiplo|scorecast
     |wincast|(home,away) no bet|consecutivi|in a row|non|not|only|teams to score|early goals|campo|sets|games|rebounds|yards|touchdown|runs|>|<`;
 
 /** Also foreign, unless they are what is left of one of our phrases after a misreading. */
@@ -130,12 +131,14 @@ const OUTRIGHT = `manif|manifestazione|antepost|outright|accoppiata|capocannonie
 
 /** Never taken out of a longer word, as "MARCO", "MARCHAND" and "CASADEI" are names. */
 const STAND_ALONE =
-    "vince fallo st ags fgs not ef tra fra marc hand del di da la le il a an min var con by ml live campo sotto sopra dalla resto".split(
+    "nog hnd hdp vince fallo st ags fgs not ef tra fra marc hand del di da la le il a an min var con by ml live campo sotto sopra dalla resto".split(
         " ",
     );
 
 /** How narrow receipts clip a word, in whatever phrase. */
 const CLIPPED = {
+    angoli: "ang",
+    angolo: "ang",
     calci: "c",
     cartellini: "cart,cartell",
     chance: "ch",
@@ -148,11 +151,12 @@ const CLIPPED = {
     ospite: "osp",
     over: "ov",
     parziale: "parz",
-    porta: "p",
-    risultato: "ris,risult",
+    porta: "p,port",
+    risultato: "r,ris,risult",
     secondo: "sec",
     squadra: "sq",
     tempo: "t,tem,temp",
+    trasferta: "trasf",
     under: "un,und",
 };
 
@@ -179,13 +183,16 @@ const groups = {
     outright: OUTRIGHT,
 };
 
-export const LEXICON = Object.entries(groups).flatMap(([key, phrases]) => {
+/** A clipped word alone, or a phrase with a lone letter at one end, would be found inside other words. */
+const isEasilyMistaken = (clipped) => /^[a-z]+$|^[a-z] |[a-z] [a-z]$/.test(clipped);
+
+export const LEXICON = Object.entries(groups).flatMap(([key, text]) => {
     const [kind, value] = key.split(":");
-    return phrases
-        .split("|")
-        .flatMap(expand)
-        .flatMap((phrase) => [
-            { phrase, kind, value, standsAlone: STAND_ALONE.includes(phrase) },
-            ...clippingsOf(phrase).map((clipped) => ({ phrase: clipped, kind, value, standsAlone: true })),
-        ]);
+    const phrases = text.split("|").flatMap(expand);
+    return [
+        ...phrases.map((phrase) => ({ phrase, kind, value, standsAlone: STAND_ALONE.includes(phrase) })),
+        ...phrases
+            .flatMap(clippingsOf)
+            .map((phrase) => ({ phrase, kind, value, standsAlone: isEasilyMistaken(phrase), isClipped: true })),
+    ];
 });

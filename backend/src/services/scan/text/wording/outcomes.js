@@ -1,7 +1,7 @@
 // Markets on the score. Each reader gives `{ base, pick, line, team, named }`, or null when the bet is not its kind.
 // `named` says that the market was printed, and not only implied by its pick.
 import { agreed, distinct, eitherOf, takeAgreed, takePair, takeSigns } from "./bag.js";
-import { isGoals, isWhole } from "./senses.js";
+import { isGoals, isWhole } from "./kinds.js";
 
 function result(bag) {
     const named = bag.takes("result", "wins") || bag.has("fullTime", "half");
@@ -11,6 +11,12 @@ function result(bag) {
     return { base: "result", pick: agreed(signs), named };
 }
 
+/** "DC IN" offers 1X and its opposite, 2, which is a plain result. */
+function againstDoubleChance(bag) {
+    const [covered, pick] = [takeAgreed(bag, "doubleChance"), agreed(takeSigns(bag))];
+    return covered && pick?.length === 1 && !covered.includes(pick) ? { base: "result", pick, named: true } : null;
+}
+
 function doubleChance(bag) {
     const named = bag.has("doubleChance", "unbeaten");
     const signs = [
@@ -18,6 +24,7 @@ function doubleChance(bag) {
         ...bag.take("unbeaten").map(() => "X"),
         ...bag.values("doubleChance").filter(Boolean),
     ];
+    if (named) signs.push(...bag.takeIf(({ value }) => value === "1-2").map(() => "12"));
     const singles = distinct(signs.filter((sign) => sign.length === 1));
     const doubles = signs.filter((sign) => sign.length === 2);
     const isJoined = singles.length === 2 && (bag.takes("or") || named);
@@ -38,6 +45,8 @@ function drawNoBet(bag) {
 
 function bothScore(bag) {
     const named = bag.takes("bothScore");
+    // "Both teams score at least one goal" says no more than its first words.
+    if (named && bag.takeIf(({ kind, value }) => kind === "atLeast" && Number(value) === 1).length) bag.takeIf(isGoals);
     const claims = bag.take("both", "goal").map(({ value }) => value !== "ng");
     const answers = bag.values("answer").map((answer) => answer === "yes");
     // "GOAL 1 TEMPO: SI" asks only whether anyone scores.
@@ -107,6 +116,7 @@ function oddOrEven(bag) {
 
 export const OUTCOME_READERS = [
     result,
+    againstDoubleChance,
     doubleChance,
     drawNoBet,
     bothScore,

@@ -4,8 +4,9 @@ import { bagOf } from "./bag.js";
 import { combo } from "./combos.js";
 import { anyGoal, playerBet, takePlayer, total } from "./counts.js";
 import { handicap } from "./handicaps.js";
+import { PLAYER_KINDS } from "./kinds.js";
 import { OUTCOME_READERS } from "./outcomes.js";
-import { PLAYER_KINDS, meaningsOf } from "./senses.js";
+import { meaningsOf } from "./senses.js";
 import { holdsMisspelling, looksMisread } from "./spelling.js";
 
 const READERS = [...OUTCOME_READERS, handicap, total, anyGoal, combo, playerBet];

@@ -3,9 +3,9 @@ import { fold, foldedWords } from "../../../names/fold.js";
 import { LEXICON } from "./lexicon.js";
 
 const WORDS = new Set(
-    LEXICON.flatMap(({ phrase }) => [...phrase.split(/[ /]/), phrase.replaceAll(" ", "")]).filter((word) =>
-        /^[a-z]{4,}$/.test(word),
-    ),
+    LEXICON.filter(({ isClipped }) => !isClipped)
+        .flatMap(({ phrase }) => [...phrase.split(/[ /]/), phrase.replaceAll(" ", "")])
+        .filter((word) => /^[a-z]{4,}$/.test(word)),
 );
 
 const neighboursOf = (word) =>

@@ -10,7 +10,7 @@ const COST = {
     lookalike: 0.6,
     straySpace: 1.5,
     unknown: 3,
-    name: 5,
+    name: 6.5,
     brokenWord: 3,
     brokenNumber: 9,
 };

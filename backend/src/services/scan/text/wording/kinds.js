@@ -1,0 +1,11 @@
+/** What a player can be backed to do. */
+export const PLAYER_KINDS = ["scorer", "firstScorer", "scores", "booked", "count"];
+
+export const isWhole = (token) => token?.kind === "number" && !/[.,]/.test(token.text);
+
+export const isGoals = (token) => token?.kind === "goal" || token?.value === "goals";
+
+export const holds = (tokens, ...kinds) => tokens.some(({ kind }) => kinds.includes(kind));
+
+/** A following token, unless it opens another line or follows a colon. */
+export const inSamePart = (token) => (token?.opensPart ? undefined : token);
