@@ -11,13 +11,13 @@ const ENDS_WITH_PICK =
     /:\s?(?!\d\+ )(?:s[iìl1]|no|yes|[o0]ver|under|(?:no ?)?goa?l|gg|ng|[12x]{1,2}|\d-\d|[12x]\/[12x])(?:\s?\+.*|\s\d+[.,]5)?$/i;
 
 const FIGURES_OF_BET =
-    /^(?:[12] ?)?\(?(?:[+-]\d|\d{1,2}[.,][05]|(?<=\()0\))[\d.,]*\)?$|^[12] ?\/ ?[12]$|^\(?\d ?: ?\d\)?$/;
+    /^(?:[12] ?)?\(?(?:[+-]\d|\d{1,2}[.,][05]|(?<=\()0\))[\d.,]*\)?$|^[12] ?(?:\/|or) ?[12]$|^\(?\d ?: ?\d\)?$/;
 
 const lengthOf = (tokens) => tokens.reduce((sum, { text }) => sum + text.length, 0);
 
 /** "wording" belongs to a bet, a "mark" or "plain" text may, and "noise" does not. */
 function roleOfText(text, tokens) {
-    if (/^(?:\+?\d{1,2}|x)$/i.test(text)) return "mark";
+    if (/^(?:\+?\d{1,2}|\(\+2|\+2\)|[xXPDG])\.?$/.test(text)) return "mark";
     if (ENDS_WITH_PICK.test(text) || FIGURES_OF_BET.test(text)) return "wording";
     const unknown = tokens.filter(({ kind }) => kind === "words");
     const telling = tokens.filter(({ kind }) => !MUTE_KINDS.includes(kind));
@@ -49,6 +49,7 @@ export function createKnowledge(isListed = () => false, isTyped = false) {
             return {
                 role: roleOfText(text, tokens),
                 unknown,
+                isOnePhrase: tokens.length === 1,
                 isAllKnown: unknown.length === 0,
                 looseWords: unknown.length + tokens.filter(({ kind }) => kind === "fragment").length,
                 endsWithPick: ENDS_WITH_PICK.test(text),

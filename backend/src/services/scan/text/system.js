@@ -28,7 +28,7 @@ function sizeWithoutBankers({ k, n, combinations }, counts, bankers) {
     const fitting = options.filter((size) => counts.get(size) === combinations);
     if (bankers && n)
         return (combinations ? fitting : options).filter((size) => size === (n > counts.size ? k - bankers : k));
-    return fitting.length ? fitting : options;
+    return fitting.length || (bankers && combinations) ? fitting : options;
 }
 
 /** The stake of each size, from unit stakes or from totals, whichever adds up to the slip's stake. */

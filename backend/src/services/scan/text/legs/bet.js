@@ -1,9 +1,12 @@
 // Chooses which of a leg's cells make its bet. Costs are on the scale of costs.js.
+import { maxBy } from "../../image/numbers.js";
+import { textOf } from "../lines/cells.js";
 import { BLANK_BET, inDoubt } from "../wording/read-bet.js";
 
 const MOST_PLAIN_CELLS = 4;
 const MOST_CELLS_OF_OTHER = 4;
 const CLEAR_MARGIN = 0.05;
+const TEAM_OR_PLAYER = /^(?:shots|shots_on_target|fouls|saves)$/;
 
 /** Plain text may be a heading, and a score may be that of the match. */
 const isOptional = ({ role, mayBeScore }) => role === "plain" || mayBeScore;
@@ -44,7 +47,9 @@ function choicesOf(cells) {
 /** Whether the cells could as well be another bet with a stray word, or this one with a word lost. */
 function isAmbiguous({ bet, used }, cells, read, teams) {
     if (bet.market === "other" && used.length > MOST_CELLS_OF_OTHER) return true;
-    if (bet.named) return false;
+    // The same words make a player's market, so text that was left out may be his name.
+    if (bet.named)
+        return TEAM_OR_PLAYER.test(bet.market) && withRole(cells, "plain").some((cell) => !used.includes(cell));
     if (cells.filter(isOptional).some((cell) => !used.includes(cell))) return true;
     if (bet.market !== "other") return false;
     return !bet.hasPick || !teams || used.some((_, index) => isSound(read(used.toSpliced(index, 1))));
@@ -57,8 +62,7 @@ function shakyWords(used, { roleOf }) {
     return used.flatMap(({ doubts }) => doubts).filter(isShaky);
 }
 
-/** The best `{ bet, cost }` that the cells give. */
-export function chooseBet(cells, teams, knowledge, isCondition = false) {
+function bestChoice(cells, teams, knowledge, isCondition) {
     const read = (used) =>
         used.length
             ? knowledge.betOf(
@@ -92,4 +96,19 @@ export function chooseBet(cells, teams, knowledge, isCondition = false) {
         },
         cost,
     };
+}
+
+/** The best `{ bet, cost }` that the cells give. Those that `mayWrap` may be one sentence, broken even inside a name. */
+export function chooseBet(cells, teams, knowledge, { isCondition = false, mayWrap }) {
+    const sentence = {
+        ...cells[0],
+        role: "wording",
+        text: textOf(cells),
+        doubts: cells.flatMap(({ doubts }) => doubts),
+    };
+    const forms = mayWrap && cells.length > 1 ? [cells, [sentence]] : [cells];
+    return maxBy(
+        forms.map((form) => bestChoice(form, teams, knowledge, isCondition)),
+        ({ cost }) => -cost,
+    );
 }

@@ -1,10 +1,11 @@
 // Reads a run of lines as one leg, and says what speaks against that reading. Costs are on the scale of costs.js.
 import { clubKey } from "../../../names/clubs.js";
 import { rightOf } from "../../image/boxes.js";
-import { cellsOf, holds } from "../lines/cells.js";
+import { cellsOf, holds, overlap } from "../lines/cells.js";
 import { BLANK_BET, inDoubt } from "../wording/read-bet.js";
 import { chooseBet } from "./bet.js";
 import { isList, readConditions } from "./conditions.js";
+import { gapBetween } from "./spacing.js";
 
 export const MISSING = 2;
 export const SECOND_PRICE = 4;
@@ -25,7 +26,8 @@ function stackedTeams(lines, { isTeam }) {
     return names.slice(1).flatMap((second, index) => {
         const cells = [names[index].cell, second.cell];
         const [home, away] = cells.map(({ text }) => text.replace(/^(?:\d{3,}|vs?\.?)\s|\s(?:vs?\.?|\d)$/gi, ""));
-        if (second.row - names[index].row > 2 || clubKey(home) === clubKey(away)) return [];
+        const areApart = second.row - names[index].row > 2 || gapBetween(...cells) > 2.5;
+        if (areApart || clubKey(home) === clubKey(away)) return [];
         const scores = [names[index].row, second.row].map((row) =>
             cellsOf([lines[row]], "mark").filter(({ text }) => /^\d$/.test(text)),
         );
@@ -33,7 +35,11 @@ function stackedTeams(lines, { isTeam }) {
         // A scoreboard may give each half as well as the total.
         const figures = scores.flatMap((some) => some.slice(0, Math.min(scores[0].length, scores[1].length)));
         const cost = [cellsOf(lines, "wording").length ? 1.6 : 3, 0.8, 0.1][[home, away].filter(isTeam).length];
-        return { teams: { home, away }, cells: isScored ? [...cells, ...figures] : cells, cost };
+        return {
+            teams: { home, away },
+            cells: isScored ? [...cells, ...figures] : cells,
+            cost: cost + 0.05 * gapBetween(...cells),
+        };
     });
 }
 
@@ -114,7 +120,9 @@ function extraRows(lines, { box }, { roleOf }) {
 }
 
 function asSingle(lines, teams, price, knowledge) {
-    const { bet, cost } = chooseBet(cellsOf(lines, "wording", "mark", "plain"), teams, knowledge);
+    const cells = cellsOf(lines, "wording", "mark", "plain");
+    const mayWrap = cells.every((cell) => cell.role === "wording" && overlap(cell, cells[0]));
+    const { bet, cost } = chooseBet(cells, teams, knowledge, { mayWrap });
     const [blurs, rows] = [spareBlurs(lines, teams, price, bet), extraRows(lines, price, knowledge)];
     const runsOn = bet.market === "other" ? 0.3 * Math.max(0, lines.length - 2) : 0;
     return {

@@ -1,6 +1,5 @@
 // Splits a builder's lines into its conditions, which have no prices to tell them apart.
 import { fold } from "../../../names/fold.js";
-import { maxBy } from "../../image/numbers.js";
 import { cellsOf, pieceOf, textOf } from "../lines/cells.js";
 import { BLANK_BET, inDoubt } from "../wording/read-bet.js";
 import { chooseBet } from "./bet.js";
@@ -51,18 +50,7 @@ function readGroup(group, teams, knowledge) {
     const isBlurred = cellsOf(group, "blur").length > 0;
     if (cells.every(({ role, doubts }) => role !== "wording" && doubts.length && isBlurred))
         return { bet: BLANK_BET, cost: 0.3 * group.length ** 2 };
-    // What follows a bullet may be one sentence that wraps, even in the middle of a name.
-    const sentence = {
-        ...cells[0],
-        role: "wording",
-        text: textOf(cells),
-        doubts: cells.flatMap(({ doubts }) => doubts),
-    };
-    const forms = group[0].bulleted && cells.length > 1 ? [cells, [sentence]] : [cells];
-    const { bet, cost } = maxBy(
-        forms.map((form) => chooseBet(form, teams, knowledge, true)),
-        (choice) => -choice.cost,
-    );
+    const { bet, cost } = chooseBet(cells, teams, knowledge, { isCondition: true, mayWrap: group[0].bulleted });
     const isAside = cells.every(({ role, doubts }) => role !== "wording" && !doubts.length) && bet.doubts.market;
     if (isAside && !group[0].bulleted) return { bet: null, cost: 0.5 * cells.length };
     const runsOn = bet.market === "other" || bet.doubts.market ? 0.55 * (group.length - 1) : 0;

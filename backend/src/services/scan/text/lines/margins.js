@@ -1,24 +1,60 @@
 // What stands at the edge of each row and only looks like a pick: its number, and the cross that removes it.
 import { rightOf } from "../../image/boxes.js";
-import { mapFreeCells, overlap, pieceOf } from "./cells.js";
+import { maxBy } from "../../image/numbers.js";
+import { mapFreeCells, overlap, pieceOf, textOf } from "./cells.js";
 
-const ROW_NUMBER = /^(\d\d?)(?:[.)]\s?(?=\p{L})|[.)]\s|[.)]?$)/u;
+const ROW_NUMBER = /^[#[(]?(\d\d?|[A-J](?![.\p{L}]))(?:[.)\]](?!\d+(?![-/X\d]))\s?|$|(?<=^(?:#\d+|0\d|[A-J]))\s)/u;
+const PRICED_PICK = /^\d\.? \W*\d+[.,/]\d+$/;
+const RULE = /^1(?:\s|$)/;
 const CROSS = /^x(?:\s|$)/i;
 
 const withoutOpening = (lines, cells, pattern) =>
     mapFreeCells(lines, (cell) => (cells.includes(cell) ? pieceOf(cell, pattern.exec(cell.text)[0].length) : cell));
 
-/** Drops "1.", "2." and so on, where they count up. Alone, "1." may begin a club's name, and a bare "1" and "2" may be picks. */
-export function dropRowNumbers(lines) {
-    const numbered = [];
-    for (const { cells } of lines) {
-        const isNext = Number(ROW_NUMBER.exec(cells[0].text)?.[1]) === numbered.length + 1;
-        if (isNext && overlap(cells[0], numbered.at(-1) ?? cells[0])) numbered.push(cells[0]);
+function numberOf({ text }) {
+    const [, label] = ROW_NUMBER.exec(text) ?? [];
+    return Number(label) || "ABCDEFGHIJ".indexOf(label) + 1;
+}
+
+function countFrom(first, below) {
+    const numbered = [first];
+    for (const cell of below) {
+        const step = numberOf(cell) - numberOf(numbered.at(-1));
+        // A blurred row takes its number with it.
+        if ((step === 1 || (step === 2 && cell.text.length > 2)) && overlap(cell, numbered.at(-1))) numbered.push(cell);
     }
-    const least = numbered.some(({ text }) => /^\d+$/.test(text)) ? 3 : 2;
+    return numbered;
+}
+
+/** Drops "1.", "2." or "A)", "B)", where they count up. Alone, "1." may begin a club's name, and a bare "1" and "2" may be picks. */
+export function dropRowNumbers(lines) {
+    const openers = lines.filter(({ cells }) => !PRICED_PICK.test(textOf(cells))).map(({ cells }) => cells[0]);
+    const counts = openers.flatMap((cell, row) =>
+        [1, 2].includes(numberOf(cell)) ? [countFrom(cell, openers.slice(row + 1))] : [],
+    );
+    const numbered = maxBy(counts.reverse(), ({ length }) => length) ?? [];
+    const least = numbered.some(({ text }) => /^\d+$|^[A-J](?![)\]])/.test(text)) ? 3 : 2;
     return withoutOpening(lines, numbered.length >= least ? numbered : [], ROW_NUMBER).filter(
         ({ cells }) => cells.length,
     );
+}
+
+/** The cells that stand in the column of this one's first character. */
+const inColumnOf = ({ box }, cells) =>
+    cells.filter((cell) => overlap(cell, { box: { ...box, width: Math.min(box.width, box.height) } }));
+
+/** An upright rule is often read as "1". Unlike home wins, a column of them stands after picks, or among true bars. */
+export function dropRules(lines, { betOf }) {
+    const cells = lines.flatMap((line) => line.cells);
+    const bars = cells.filter(({ barBox }) => barBox).map(({ barBox }) => ({ box: barBox }));
+    const ones = cells.filter(({ text, barBox }) => RULE.test(text) && !barBox);
+    const afterPicks = lines.flatMap((line) =>
+        line.cells.filter(
+            (cell, index) => ones.includes(cell) && index > 0 && betOf([line.cells[index - 1].text]).hasPick,
+        ),
+    );
+    const isRule = (one) => inColumnOf(one, bars).length > 0 || inColumnOf(one, afterPicks).length > 2;
+    return withoutOpening(lines, ones.filter(isRule), RULE).filter((line) => line.cells.length);
 }
 
 /** A column of crosses in the margin holds draws only if the slip's other picks stand in it too. */
@@ -33,10 +69,7 @@ export function dropCrosses(lines, { betOf }) {
     if (crosses.length < 2) return lines;
 
     const picks = free.filter(({ text }) => !CROSS.test(text) && (/^[12]$/.test(text) || betOf([text]).hasPick));
-    const isButton = (cross) => {
-        const column = { box: { ...cross.box, width: Math.min(cross.box.width, cross.box.height) } };
-        const inColumn = (some) => some.filter((cell) => overlap(cell, column));
-        return inColumn(crosses).length > 1 && picks.length > 0 && inColumn(picks).length === 0;
-    };
+    const isButton = (cross) =>
+        inColumnOf(cross, crosses).length > 1 && picks.length > 0 && inColumnOf(cross, picks).length === 0;
     return withoutOpening(lines, crosses.filter(isButton), CROSS);
 }

@@ -1,19 +1,21 @@
 import { cellsOf, holds, mapFreeCells } from "./cells.js";
 import { unfoldColumns } from "./columns.js";
 import { markBareDates, markDates } from "./dates.js";
-import { dropCrosses, dropRowNumbers } from "./margins.js";
-import { markNoise } from "./noise.js";
+import { dropCrosses, dropRowNumbers, dropRules } from "./margins.js";
+import { markNoise, dropWatermarks } from "./noise.js";
 import { markPrices } from "./prices.js";
 import { markBankers, markMatches } from "./teams.js";
 import { markTerms } from "./terms.js";
 import { tidyPage } from "./tidy.js";
 import { markTotals } from "./totals.js";
-import { joinWrappedNames, joinWrappedPhrases, joinWrappedRows } from "./wrapped.js";
+import { joinWrappedNames } from "./wrapped-names.js";
+import { joinWrappedPhrases, joinWrappedRows } from "./wrapped.js";
 
 /** An "X" after the price is the button that removes a row. Before the teams, a mark may be its number or an icon. */
 function isFurniture(mark, line, lines) {
     const [[match], [price]] = [cellsOf([line], "match"), cellsOf([line], "price")];
-    if (!(mark.box.x < match?.box.x)) return price?.isSure && mark.box.x > price.box.x;
+    const opensLeg = () => cellsOf(lines, "match").some(({ box }) => box.x > price.box.x - box.height);
+    if (!(mark.box.x < match?.box.x)) return price?.isSure && mark.box.x > price.box.x && !opensLeg();
     const rows = lines.filter((other) => holds(other, "match"));
     return (
         !price || rows.every(({ cells }, index) => cells[0].text === String(index + 1) || /^x$/i.test(cells[0].text))
@@ -21,14 +23,19 @@ function isFurniture(mark, line, lines) {
 }
 
 /** After the teams, the time or the price, "2-1" may be how the match stands. After a market it is part of the bet. */
-const mayBeScore = (cell, { cells }) =>
-    /^\d ?[-:] ?\d$/.test(cell.text) && Boolean(cells[cells.indexOf(cell) - 1]?.role);
+function mayBeScore(cell, { cells }, { roleOf }) {
+    const [before, after] = [-1, 1].map((step) => cells[cells.indexOf(cell) + step]);
+    const isName = (other) => other && roleOf(other.text).role === "plain";
+    return /^\d ?[-:] ?\d$/.test(cell.text) && Boolean(before?.role || [before, after].every(isName));
+}
 
 /** A page's lines, with a role on every cell. */
 export function markLines(page, index, knowledge) {
     const steps = [
+        ...(page.isTyped ? [] : [dropRules]),
         dropRowNumbers,
         markDates,
+        dropWatermarks,
         markTotals,
         markTerms,
         markNoise,
@@ -47,6 +54,6 @@ export function markLines(page, index, knowledge) {
         const role =
             knowledge.isTeam(cell.text) && !/[\d+-]/.test(cell.text) ? "plain" : knowledge.roleOf(cell.text).role;
         const isNoise = (role === "mark" || cell.text === "O") && isFurniture(cell, line, lines);
-        return { ...cell, role: isNoise ? "noise" : role, mayBeScore: mayBeScore(cell, line) };
+        return { ...cell, role: isNoise ? "noise" : role, mayBeScore: mayBeScore(cell, line, knowledge) };
     });
 }

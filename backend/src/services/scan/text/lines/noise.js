@@ -23,13 +23,15 @@ const CODES = new RegExp(
     "giu",
 );
 
+const ADDRESS = /^\d+\w? .*\b(?:street|road|lane|avenue|square|rd)\b|^(?:via|viale|piazza|corso) .*\d/i;
+
 const FIELD_LABEL = new RegExp(
-    `(?:^|\\s)${loosely("(?:your )?(?:pick|selection)|^bet|tipo|type|market|tip|event|match|mercato|pronostico|selezione|(?:tipo )?scommessa|evento|partita|avvenimento|manifestazione")}\\s?:|^${loosely("pick|market")}(?=\\s)`,
+    `(?:^|\\s)${loosely("(?:your )?(?:pick|selection)|^bet|tipo|type|market|tip|event|match|mercato|pronostico|selezione|(?:tipo )?scomm(?:essa|[.])?|evento|partita|avvenimento|manifestazione")}\\s?:|^${loosely("pick|market")}(?=\\s)`,
     "giu",
 );
 
 const SCORE =
-    /^(?:(?:ft|ht|final|live) ?score|score|result|risultato|ris)\W*\d+ ?[-:] ?\d+|^(?=.*ft)(?:[hf]t:? ?\d[-:]\d\W*)+$|^[2-9]\d:[0-5]\d$|(?:\b[12][th] )?\b\d{1,3}'(?:\+\d+)?(?=\s|$)/gi;
+    /^(?:(?:ft|ht|final|live) ?score|score|result|risultato|ris)\W*\d+ ?[-:] ?\d+(?: ?\([^)]*\)?)?|^(?=.*ft)(?:[hf]t:? ?\d[-:]\d\W*)+$|^[2-9]\d:[0-5]\d$|(?:\b[12][th] )?\b\d{1,3}'(?:\+\d+)?(?=\s|$)/gi;
 
 /** Beside "Pick", a settled slip's "Outcome" is what happened. So is its "Result", if markets have a label too. */
 const OUTCOME = /^[o0]utcome/i;
@@ -66,8 +68,28 @@ export const isControl = (text) => SETTLED.test(text) || FURNITURE.test(text) ||
 
 const noise = () => ({ role: "noise" });
 
+/** Strange words that tower over the rest of their line are a logo printed across the slip. */
+export function dropWatermarks(lines, { isTeam, roleOf }) {
+    return mapFreeCells(lines, (cell, { cells }) => {
+        const towers =
+            cells.length > 2 && cells.every(({ box }) => box === cell.box || cell.box.height > 1.4 * box.height);
+        return towers && roleOf(cell.text).role === "plain" && !isTeam(cell.text) ? [] : cell;
+    });
+}
+
+const OPENING_LABEL = /^\p{L}{2,}(?=\.? ?:)/u;
+
+/** Fits the labels that this slip has made up: words that mean nothing in a bet, and open several lines with a colon. */
+function ownLabels(lines, { isTeam, roleOf }) {
+    const words = lines.flatMap(({ cells }) => OPENING_LABEL.exec(cells[0].text)?.[0].toLowerCase() ?? []);
+    const labels = words.filter(
+        (word, index) => words.indexOf(word) < index && roleOf(word).role === "plain" && !isTeam(word),
+    );
+    return labels.length ? [new RegExp(`^${loosely(labels.join("|"))}\\.? ?(?::|$)`, "giu")] : [];
+}
+
 /** Sets aside buttons, badges, reference codes, field labels and the heads of columns. */
-export function markNoise(lines) {
+export function markNoise(lines, knowledge) {
     const hasLabel = (label) => lines.some(({ cells }) => label.test(cells[0].text));
     const hasPicks = hasLabel(/^pick/i);
     const outcome = hasLabel(/^market/i) ? OUTCOME_OR_RESULT : OUTCOME;
@@ -75,8 +97,16 @@ export function markNoise(lines) {
     const idle = idleCells(lines);
     const plain = mapFreeCells(lines, (cell, line) => {
         if (SETTLED.test(cell.text)) return { ...cell, role: "settled" };
-        const isNoise = FURNITURE.test(cell.text) || isTableHead(line) || isOutcome(line) || idle.includes(cell);
+        const isNoise =
+            FURNITURE.test(cell.text) ||
+            ADDRESS.test(cell.text) ||
+            isTableHead(line) ||
+            isOutcome(line) ||
+            idle.includes(cell);
         return isNoise ? { ...cell, ...noise() } : cell;
     });
-    return [BADGES, CODES, SCORE, FIELD_LABEL].reduce((marked, pattern) => carveAll(marked, pattern, noise), plain);
+    return [BADGES, CODES, SCORE, FIELD_LABEL, ...ownLabels(lines, knowledge)].reduce(
+        (marked, pattern) => carveAll(marked, pattern, noise),
+        plain,
+    );
 }

@@ -2,7 +2,7 @@
 import { clubKey } from "../../../names/clubs.js";
 import { foldedWords } from "../../../names/fold.js";
 import { KNOWN_LEAGUE_NAMES } from "../../../names/leagues.js";
-import { anywhere, carve, carveAll, loosely, pieceOf } from "./cells.js";
+import { anywhere, carve, carveAll, cellsOf, loosely, mapFreeCells, overlap, pieceOf } from "./cells.js";
 
 const MOST_WORDS = 6;
 
@@ -15,11 +15,13 @@ const COMPETITION =
     |division[e]?|superliga|campionato|qualificazioni|qualifiers|international|internazionali|(?:girone|gruppo|group) [a-l]|giornata|matchday`);
 const HEADING = new RegExp(`${SPORT.source}|${COMPETITION.source}`, "giu");
 
+export const namesCompetition = (text) => text.search(HEADING) >= 0;
+
 /** A `firm` separator makes a match of any two names. A `faint` one needs a team that we know, and any other two. */
 const SEPARATOR = new RegExp(
     [
         /(?<firm>\s\d{1,2}\s?[-:]\s?\d{1,2}\s|\s(?:[vV][sS]?\.?|@|:|contro|[tT]o [bB]eat|TO BEAT|batte|BATTE)\s|\s-\s?|-\s)/u,
-        /(?<dash>-)/u,
+        /(?<dash>-|(?<!\/.*)\s\/\s(?!.*\/))/u,
         /(?<faint>(?<=[\p{L}\d])\s?(?:vs?\.?|@)\s?(?=\p{Lu})|\s[yY]\s)/u,
         /\s(?:at|[^\d\s/&+])\s|[\s:.]/u,
     ]
@@ -99,10 +101,16 @@ const BANKER =
 
 /** Before anything but teams, "F" is an initial. "Quota fissa" means fixed odds. */
 export function markBankers(lines, { isTeam }) {
-    return carveAll(
+    const marked = carveAll(
         lines,
         BANKER,
         ({ groups: { rest } }) => (!rest || /-|\svs?\s/i.test(rest) || isTeam(rest)) && { role: "banker" },
+    );
+    // A lone letter is easily misread, so in a column of these marks any other is one too.
+    const isInColumn = (cell) =>
+        cellsOf(marked, "banker").filter((mark) => mark.text.length === 1 && overlap(mark, cell)).length > 1;
+    return mapFreeCells(marked, (cell) =>
+        /^[^12XxOU]$/.test(cell.text) && isInColumn(cell) ? { ...cell, role: "banker" } : cell,
     );
 }
 
@@ -113,6 +121,7 @@ function withClearEdges(text, { roleOf }) {
     const isOfBet = (word) => word.length >= 4 && roleOf(word).isAllKnown;
     return text
         .replace(AGE_GROUP, "U$1")
+        .replace(/(?<=\p{L}{3} )O(?=[4-9](?![.,]?\d))/gu, "0")
         .replace(/(\p{L}+)-(?=(\p{L}+))/gu, (whole, left, right) =>
             [left, right].some(isOfBet) ? `${left} - ` : whole,
         );

@@ -56,7 +56,7 @@ const PHRASES = [
     [`${WHOLE} (?=x)x?|x ${WHOLE}(?! €)`, (...n) => ({ combinations: either(...n) })],
     [`\\+\\d{3,}`, () => ({})],
     [
-        "n|no|number|tipo|type|bet|win|a quota fissa|scommessa|giocata|integrale|ridotto|of|da|a|at|per|each|cad(?:auna)?|ciascuna|x|e|f|eur|gbp|tot(?:ale?)?",
+        "n|no|number|tipo|type|bet|win|a quota fissa|scommessa|giocata|integrale|ridotto|of|from|quota|odds|da|a|at|per|each|cad(?:auna)?|ciascuna|x|e|f|eur|gbp|tot(?:ale?)?",
         () => ({}),
     ],
 ].map(([words, describe]) => ({ pattern: anywhere(words), describe }));
@@ -64,7 +64,7 @@ const PHRASES = [
 /** What a text says of the slip, or null when it also says anything else. */
 function termsIn(text) {
     const terms = {};
-    let rest = text.replace(/@ ?[\d.]+\/\d+/, "").replace(/(?<=\d)(?=\p{L})|(?<=\p{L}{3}|\bx)(?=\d)/giu, " ");
+    let rest = text.replace(/@ ?[\d.]+\/\d+/, "").replace(/(?<=\d)(?=\p{L})(?!ine|eg)|(?<=\p{L}{3}|\bx)(?=\d)/giu, " ");
     for (const { pattern, describe } of PHRASES) {
         const [found] = rest.matchAll(pattern);
         if (found) Object.assign(terms, describe(...found.slice(1)));
@@ -99,7 +99,9 @@ function markLine(line, followsSystem) {
     if (!terms || more.includes(null)) return line;
     const { k, cover: named, ratio, legCount, isSystem, isMultiple, combinations } = terms;
     const isSize = Boolean(k || named || isSystem || (ratio && (followsSystem || /su|from|comb|bets|col/i.test(text))));
-    const isCount = combinations && /comb|col/i.test(text);
+    const isCount =
+        combinations &&
+        (/comb|col/i.test(text) || (/bet|ine/i.test(text) && (terms.amounts.length > 0 || combinations === 1)));
     if (!isSize && !isCount && !legCount && !isMultiple) return line;
     const [first] = cells;
     const others = line.cells.filter((cell) => !cells.includes(cell));

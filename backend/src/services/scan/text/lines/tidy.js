@@ -3,14 +3,18 @@ import { median } from "../../image/numbers.js";
 import { pieceOf } from "./cells.js";
 
 const LONGEST_BET = 400;
-const BULLET = /^(?:[•·○●◦▪✓✔√*>]\s*|\.\s?|[-o]\s+(?=[\p{Lu}\d])(?!\d+[.,]\d)|o$)/u;
+const BULLET = /^(?:[•·○●◦▪✓✔√*>]\s*|[-o]\s+(?=[\p{Lu}\d])(?!\d+[.,]\d)|o$)/u;
 /** A ring is also read as "O" or "0". One line may truly begin so; several do not. */
 const RING = /^[O0](?:\s+(?=\p{L}|1X2)|$)/u;
 const SEPARATOR = /^(?:vs?\.?|[-@:])$/i;
 const DANGLING_START = /^(?:vs?\.?|:)(?:\s|$)|^-(?!\d)|^@(?!\s*\d)/i;
 
 /** Before a figure, ">" may mean "more than". */
-const ARROW_TO_PICK = / -?> (?=(?:over|under|(?:no ?)?goa?l|gg|ng|si|yes|no|1?x2?)\b)|(?<=1x2|finale|chance) -?> /gi;
+const ARROW_TO_PICK = / [-=]?> (?=\p{L}|\d[-/x]|\d ?\+)|(?<=1x2|finale|chance|dc|bet|\)) [-=]?> /giu;
+/** A photo keeps only a dot or two at each end of a dotted leader. An initial's own dot stays. */
+const LEADER =
+    /(?: ?\.){2,}|^[.,](?= ?\S)| \.(?= |$)|(?<=[\p{L})]{2})\.(?=\d+[.,/]\d)|(?<=\d[.,/-]\d+|\)|\p{L}.* [12X])\.$/gu;
+const OPEN_END = /-$|(?<=\s)(?:vs?\.?|@)$/i;
 
 const plainText = (text) =>
     text
@@ -22,9 +26,13 @@ const plainText = (text) =>
         .replace(/[×✕]/g, "X")
         .replace(/[\p{Pd}−]/gu, "-")
         .replace(/[-_=*.]{3,}|[\p{Extended_Pictographic}\p{Regional_Indicator}\p{C}]|\ufe0f/gu, " ")
+        .replace(LEADER, " ")
         .replace(/\s+/g, " ")
+        .replace(/(?<=(?:^|[@:]) ?\d+) (?=[.,]\d\d(?![\d.,/]))/g, "")
+        .replace(/(?<!\d)(\d\d) ?\/ ?(\d\d) ?\/ ?(?=\d\d)/g, "$1/$2/")
+        .replace(/(?<=^| )[Il](?= (?![tT°]|-|vs? ))/g, "|")
         .replace(ARROW_TO_PICK, ": ")
-        .replace(/\b\d[\do]:[\do]{2}\b/gi, (time) => time.replace(/o/gi, "0"))
+        .replace(/\b\d[\do]:[\do]{2}(?=\b|[ap]m)/gi, (time) => time.replace(/o/gi, "0"))
         .replace(/(?<=(?<![\d.,])[012]\d) ?: ?(?=[0-5]\d(?![.,]?\d))/g, ":")
         .replace(/(?<=\d:[0-5]\d,)(?=\d\d?(?:\/| ?\p{L}{3}))|(?<=\p{Ll}{3})(?=\p{Lu}{4})/gu, " ")
         .trim();
@@ -32,7 +40,14 @@ const plainText = (text) =>
 function tidyCell({ text, box, doubtful, doubts, highlighted = false }) {
     const plain = plainText(text);
     const inDoubt = doubtful ? (doubts?.length ? doubts.map(plainText) : plain.split(" ")) : [];
-    const cell = { text: plain, box, doubts: inDoubt.filter(Boolean), highlighted };
+    const cell = {
+        text: plain,
+        box,
+        doubts: inDoubt.filter(Boolean),
+        highlighted,
+        openEnd: OPEN_END.exec(plain)?.[0],
+        barBox: plain.startsWith("|") && { ...box, width: box.height / 2 },
+    };
     return plain.length > LONGEST_BET ? { ...cell, role: "noise" } : cell;
 }
 
@@ -64,7 +79,8 @@ function tidyLine({ box, cells }, hasRings) {
     const kept = first
         ? [{ ...first, text: first.text.replace(bullet ?? "", "") }, ...others].filter(({ text }) => text)
         : [];
-    return { box, bulleted: Boolean(bullet), cells: joinDangling(kept).flatMap(splitAtBars).filter(Boolean) };
+    const bulleted = Boolean(bullet) || /^\.(?! ?\.)/.test(cells[0]?.text);
+    return { box, bulleted, cells: joinDangling(kept).flatMap(splitAtBars).filter(Boolean) };
 }
 
 /** Ink that is shaped like writing but gave no text becomes a "blur" cell. Icons and rules are left out. */

@@ -45,8 +45,8 @@ const PATTERNS = Object.entries(LABELS).map(([field, [clear, opening]]) => {
     return { field, pattern: new RegExp(`(?:${label})${tail}`, "giu") };
 });
 
-/** "Bet: 55.00" is a stake, but "Bet: 1X2" and "Giocata: 2" are not. */
-const PICK_AFTER_LABEL = /^(?:bet|giocata)\W*(?:(?:1|2|12)$|\d+(?:\s?[-/+(]|\s?(?!eur|gbp|usd|[ec]$)\p{L}))/iu;
+/** "Bet: 55.00" is a stake, but "Bet: 1X2", "Giocata: 2" and "To Win 2nd Half" are not. */
+const PICK_AFTER_LABEL = /^(?:bet|giocata|to win)\W*(?:(?:1|2|12)$|\d+(?:\s?[-/+(]|\s?(?!eur|gbp|usd|[ec]$)\p{L}))/iu;
 
 function valueOf(field, { figure, percent }) {
     // "70 36" has lost its point, or gained a space.
