@@ -3,7 +3,7 @@ import { clubKey } from "../../../names/clubs.js";
 import { rightOf } from "../../image/boxes.js";
 import { cellsOf, holds, overlap } from "../lines/cells.js";
 import { BLANK_BET, inDoubt } from "../wording/read-bet.js";
-import { chooseBet } from "./bet.js";
+import { chooseBet, isSound } from "./bet.js";
 import { isList, readConditions } from "./conditions.js";
 import { gapBetween } from "./spacing.js";
 
@@ -150,16 +150,25 @@ function readBets(lines, rest, { teams, price, priceCell }, knowledge) {
     if (cellsOf(lines, "builder").length) return asBuilder(lines, rest, teams, knowledge);
     const single = asSingle(rest, teams, price, knowledge);
     // With no heading, a builder shows as several bets under a price that is beside none of them.
-    const isPricedApart = !lines.some(
-        (line) => line.cells.includes(priceCell) && holds(line, "wording", "mark", "plain"),
+    const besidePrice = cellsOf(
+        lines.filter(({ cells }) => cells.includes(priceCell)),
+        "wording",
+        "mark",
+        "plain",
+    );
+    const isPricedApart = besidePrice.every(
+        ({ role, text }) => teams && role === "plain" && !knowledge.sideOf(text, teams),
     );
     const isHeadless = !teams && !priceCell;
     if (!(teams || isHeadless) || !isPricedApart || rest.length < 2 || single.cost < 0.5) return single;
     const { bets, cost } = readConditions(rest, teams, knowledge);
     const named = bets.filter((bet) => bet.named);
     if (isHeadless) return named.length > 1 ? { bets: [BLANK_BET, ...named], cost: single.cost } : single;
-    const isBuilder = named.filter(({ doubts }) => !doubts.pick).length > 1 && cost + 0.5 < single.cost;
-    return isBuilder ? { bets, cost: cost + 0.5 } : single;
+    const isPriceOfOne = besidePrice.some(({ text }) => bets.some(({ words }) => words?.includes(text)));
+    if (isPriceOfOne || named.filter(({ doubts }) => !doubts.pick).length < 2) return single;
+    // Any words can pass as one market that we do not know, however many bets they hold.
+    const hidesBets = single.bets[0].market === "other" && bets.filter(isSound).length > 1;
+    return hidesBets || cost + 0.5 < single.cost ? { bets, cost: cost + 0.5 } : single;
 }
 
 /** The likeliest leg in these lines: `{ teams, bets, price, lines, cost }`, and on which sides of the match its bet is. */

@@ -2,7 +2,7 @@
 import { fold } from "../../../names/fold.js";
 import { cellsOf, pieceOf, textOf } from "../lines/cells.js";
 import { BLANK_BET, inDoubt } from "../wording/read-bet.js";
-import { chooseBet } from "./bet.js";
+import { chooseBet, isSound } from "./bet.js";
 import { gapBetween } from "./spacing.js";
 
 const MOST_LINES = 4;
@@ -55,7 +55,12 @@ function readGroup(group, teams, knowledge) {
     if (isAside && !group[0].bulleted) return { bet: null, cost: 0.5 * cells.length };
     const runsOn = bet.market === "other" || bet.doubts.market ? 0.55 * (group.length - 1) : 0;
     const isBare = !bet.named && bet.market !== "other";
-    return { bet: isBlurred ? inDoubt(bet, "unreadable") : bet, cost: cost + runsOn + 0.5 * isBare + isBlurred + 0.05 };
+    // Two whole bets may also read as one that repeats itself.
+    const ownCost = isSound(bet) && bet.hasPick ? -0.01 : 0.05;
+    return {
+        bet: isBlurred ? inDoubt(bet, "unreadable") : bet,
+        cost: cost + runsOn + 0.5 * isBare + isBlurred + ownCost,
+    };
 }
 
 /** What the layout says against a group: a bullet, a finished "market: pick" or a wide gap inside it. */

@@ -38,15 +38,17 @@ function isWorthReading(lines, knowledge) {
     return leastCost < sum(lines.map((line) => costToSkip(line, knowledge)));
 }
 
-/** Three blurred lines in a row, after a builder that was read, are a leg of their own and not more conditions. */
-function endsInBlurredLeg(block, following) {
-    const runOf = (lines) => [...lines, null].findIndex((line) => !line || !isAllBlur(line));
-    const own = runOf(block.toReversed());
+/** Three blurred lines in a row, at the edge of several bets that were read, are a leg of their own and not more conditions. */
+function takesBlurredLeg(lines, from, to) {
+    const block = lines.slice(from, to);
+    const runOf = (some) => [...some, null].findIndex((line) => !line || !isAllBlur(line));
+    const isLong = (inside, outside) => runOf(inside) > 0 && runOf(inside) + runOf(outside) >= 3;
+    const isWhole =
+        cellsOf(block, "builder").length > 0 || (cellsOf(block, "match").length > 0 && block.some(isPriced));
     return (
-        own > 0 &&
-        own + runOf(following) >= 3 &&
-        cellsOf(block, "builder").length > 0 &&
-        cellsOf(block, "wording").length > 1
+        isWhole &&
+        cellsOf(block, "wording").length > 1 &&
+        (isLong(block.toReversed(), lines.slice(to)) || isLong(block, lines.slice(0, from).reverse()))
     );
 }
 
@@ -60,7 +62,7 @@ export function findLegs(lines, knowledge) {
     const legAt = remembered((_key, from, to) => {
         const block = candidates.slice(from, to);
         if (!couldBeLeg(block)) return null;
-        if (!isWorthReading(block, knowledge) || endsInBlurredLeg(block, candidates.slice(to, to + 2))) return NO_LEG;
+        if (!isWorthReading(block, knowledge) || takesBlurredLeg(candidates, from, to)) return NO_LEG;
         const leg = readBlock(block, knowledge);
         const cost = LEG_COST + leg.cost + spacingCost(from, to);
         return { ...leg, cost, firstRow: rows[from], lastRow: rows[to - 1] };

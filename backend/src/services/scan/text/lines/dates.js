@@ -17,7 +17,7 @@ const MONTHS = [
 const DAYS_AWAY = { ieri: -1, yesterday: -1, oggi: 0, stasera: 0, today: 0, tonight: 0, domani: 1, tomorrow: 1 };
 
 const MONTH = `(?<name>${MONTHS.join("|")})(?!\\p{L})\\.?`;
-const WEEKDAY = `(?<!\\p{L})(?:(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?|(?:lune|marte|mercole|giove|vener)d[iì]'?|sabato|domenica|lun|mar|mer|gio|ven|sab|dom)(?!\\p{L})`;
+const WEEKDAY = `(?<!\\p{L}|sheff\\w*\\.? )(?:(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?|(?:lune|marte|mercole|giove|vener)d[iì]'?|sabato|domenica|lun|mar|mer|gio|ven|sab|dom)(?!\\p{L})`;
 const CLOCK = "(?:[01]?\\d|2[0-3])";
 const AFTER_MINUTES =
     "(?<seconds>:[0-5]\\d)?(?:\\s?[ap]\\.?m\\.?)?(?:\\s?(?:[ecp][sd]?t|ces?t|gmt|bst|utc|ae[sd]t)(?!\\p{L}))?";

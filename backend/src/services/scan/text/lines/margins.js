@@ -3,7 +3,8 @@ import { rightOf } from "../../image/boxes.js";
 import { maxBy } from "../../image/numbers.js";
 import { mapFreeCells, overlap, pieceOf, textOf } from "./cells.js";
 
-const ROW_NUMBER = /^[#[(]?(\d\d?|[A-J](?![.\p{L}]))(?:[.)\]](?!\d+(?![-/X\d]))\s?|$|(?<=^(?:#\d+|0\d|[A-J]))\s)/u;
+const ROW_NUMBER =
+    /^(?:[#[(]|(?:leg|sel(?:ection|ezione)?|evento?|match|partita|n)[.°]? ?)?(\d\d?|[A-J](?![.\p{L}]))(?:[.)\]](?!\d+(?![-/X\d]))\s?|$|\s(?:- )?|(?<=\d)(?=\p{L}{3})|(?<=\p{L} \d+): )/iu;
 const PRICED_PICK = /^\d\.? \W*\d+[.,/]\d+$/;
 const RULE = /^1(?:\s|$)/;
 const CROSS = /^x(?:\s|$)/i;
@@ -16,27 +17,32 @@ function numberOf({ text }) {
     return Number(label) || "ABCDEFGHIJ".indexOf(label) + 1;
 }
 
+const formOf = ({ text }) =>
+    ROW_NUMBER.exec(text)?.[0]
+        .toLowerCase()
+        .replace(/\d+|\b[a-j]\b|\s/g, "");
+
+/** The cells that count up from this one in its column and its form, if they are too many to be chance. */
 function countFrom(first, below) {
     const numbered = [first];
-    for (const cell of below) {
+    const isBare = !formOf(first) && !first.text.startsWith("0");
+    for (const cell of below.filter((other) => formOf(other) === formOf(first))) {
         const step = numberOf(cell) - numberOf(numbered.at(-1));
         // A blurred row takes its number with it.
-        if ((step === 1 || (step === 2 && cell.text.length > 2)) && overlap(cell, numbered.at(-1))) numbered.push(cell);
+        const isNext = step === 1 || (step === 2 && (!isBare || numbered.length > 2));
+        if (isNext && Math.abs(cell.box.x - numbered.at(-1).box.x) < 0.8 * cell.box.height) numbered.push(cell);
     }
-    return numbered;
+    return numbered.length >= (isBare ? 3 : 2) ? numbered : [];
 }
 
 /** Drops "1.", "2." or "A)", "B)", where they count up. Alone, "1." may begin a club's name, and a bare "1" and "2" may be picks. */
 export function dropRowNumbers(lines) {
     const openers = lines.filter(({ cells }) => !PRICED_PICK.test(textOf(cells))).map(({ cells }) => cells[0]);
-    const counts = openers.flatMap((cell, row) =>
-        [1, 2].includes(numberOf(cell)) ? [countFrom(cell, openers.slice(row + 1))] : [],
+    const counts = openers.map((cell, row) =>
+        [1, 2].includes(numberOf(cell)) ? countFrom(cell, openers.slice(row + 1)) : [],
     );
-    const numbered = maxBy(counts.reverse(), ({ length }) => length) ?? [];
-    const least = numbered.some(({ text }) => /^\d+$|^[A-J](?![)\]])/.test(text)) ? 3 : 2;
-    return withoutOpening(lines, numbered.length >= least ? numbered : [], ROW_NUMBER).filter(
-        ({ cells }) => cells.length,
-    );
+    const numbered = maxBy(counts, ({ length }) => length) ?? [];
+    return withoutOpening(lines, numbered, ROW_NUMBER).filter(({ cells }) => cells.length);
 }
 
 /** The cells that stand in the column of this one's first character. */
@@ -46,7 +52,8 @@ const inColumnOf = ({ box }, cells) =>
 /** An upright rule is often read as "1". Unlike home wins, a column of them stands after picks, or among true bars. */
 export function dropRules(lines, { betOf }) {
     const cells = lines.flatMap((line) => line.cells);
-    const bars = cells.filter(({ barBox }) => barBox).map(({ barBox }) => ({ box: barBox }));
+    const priced = lines.filter((line) => /\d[.,/]\d/.test(line.cells.at(-1).text));
+    const bars = priced.flatMap((line) => line.cells.slice(1).flatMap(({ barBox }) => (barBox ? { box: barBox } : [])));
     const ones = cells.filter(({ text, barBox }) => RULE.test(text) && !barBox);
     const afterPicks = lines.flatMap((line) =>
         line.cells.filter(

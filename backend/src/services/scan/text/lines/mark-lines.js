@@ -3,6 +3,7 @@ import { unfoldColumns } from "./columns.js";
 import { markBareDates, markDates } from "./dates.js";
 import { dropCrosses, dropRowNumbers, dropRules } from "./margins.js";
 import { markNoise, dropWatermarks } from "./noise.js";
+import { markPeriods } from "./periods.js";
 import { markPrices } from "./prices.js";
 import { markBankers, markMatches } from "./teams.js";
 import { markTerms } from "./terms.js";
@@ -29,6 +30,15 @@ function mayBeScore(cell, { cells }, { roleOf }) {
     return /^\d ?[-:] ?\d$/.test(cell.text) && Boolean(before?.role || [before, after].every(isName));
 }
 
+/** Where no bet is printed beside a date, what is half understood there is a league or a code, which a leg may leave out. */
+function withPlainCaptions(lines, { roleOf, betOf }) {
+    const dated = lines.filter((line) => holds(line, "date", "time") && !holds(line, "price"));
+    const captions = cellsOf(dated, "wording");
+    if (captions.some(({ text }) => roleOf(text).isAllKnown || betOf([text]).named)) return lines;
+    const asPlain = (cell) => (captions.includes(cell) ? { ...cell, role: "plain" } : cell);
+    return lines.map((line) => ({ ...line, cells: line.cells.map(asPlain) }));
+}
+
 /** A page's lines, with a role on every cell. */
 export function markLines(page, index, knowledge) {
     const steps = [
@@ -46,14 +56,16 @@ export function markLines(page, index, knowledge) {
         markMatches,
         ...(page.isTyped ? [] : [dropCrosses]),
         joinWrappedRows,
+        markPeriods,
         joinWrappedPhrases,
         unfoldColumns,
     ];
     const lines = steps.reduce((marked, step) => step(marked, knowledge), tidyPage(page, index));
-    return mapFreeCells(lines, (cell, line) => {
+    const marked = mapFreeCells(lines, (cell, line) => {
         const role =
             knowledge.isTeam(cell.text) && !/[\d+-]/.test(cell.text) ? "plain" : knowledge.roleOf(cell.text).role;
         const isNoise = (role === "mark" || cell.text === "O") && isFurniture(cell, line, lines);
         return { ...cell, role: isNoise ? "noise" : role, mayBeScore: mayBeScore(cell, line, knowledge) };
     });
+    return withPlainCaptions(marked, knowledge);
 }

@@ -13,17 +13,21 @@ const FURNITURE =
 
 const BADGES =
     anywhere(`not start(?:ed)?|match tracker|early payout|super odds|2 goals ahead|enhanced (?:prices?|odds)|pagamento anticipato|2 up|(?:odds |price |super )boost|boost(?:ed)?
-    |quota maggiorata|cash out(?: available| disponibile| unavailable)?|acca (?:insurance|freeze)|\\d+ (?:legs?|selections|selezioni|eventi|picks)`);
+    |quota maggiorata|cash out(?: available| disponibile| unavailable)?|acca (?:insurance|freeze)|player must start
+    |(?:starts in|(?:inizia )?tra) \\d.*|(?:min )?\\d+ (?:legs?|selections|selezioni|eventi|picks)`);
 
 const CODE_LABEL = loosely(
-    "pal(?:insesto)?|avv(?:enimento)?|(?:game|bet|ticket|event) id|id|(?:booking )?code|cod(?:ice)?|(?:bet )?ref|cc|nc|pv|tm|ib",
+    `pal(?:insesto)?(?: / avv)?|avv(?:enimento)?|ev|(?:game|bet|ticket|event) id|id|(?:booking )?code|cod(?:ice)?|(?:bet )?ref|cc|nc|pv|tm|ib
+    |(?:slip|ticket|receipt|serial|shop|branch|till|term(?:inale?)?|op(?:eratore?)?|cassa|biglietto|ricevuta|concessione|agenzia)(?: n[or°]?)?`,
 );
 const CODES = new RegExp(
-    `(?<!\\p{L})${CODE_LABEL}(?:[\\s.:#-]+[a-z/]*|)\\d[\\da-z/-]*|(?<![\\w.,+/-])\\d{4,}[/-]\\d+|^#?\\d{4,}(?:[\\s/-]+\\d{3,})*$`,
+    `(?<!\\p{L})${CODE_LABEL}(?:[\\s.:#-]+[a-z/]*|)\\d[\\da-z/-]*|(?<![\\w.,+/-])\\d{4,}(?:[/-]\\d+)+|(?<![\\p{L}.])[pa]\\. ?\\d{3,}|^#?\\d{4,}(?:[\\s/-]+\\d{3,})*$`,
     "giu",
 );
 
 const ADDRESS = /^\d+\w? .*\b(?:street|road|lane|avenue|square|rd)\b|^(?:via|viale|piazza|corso) .*\d/i;
+
+const WARNING = /over 18s?(?![.,]?\d)|gamble ?aware|responsib|responsabil|vietato|dipendenza|fun stops/i;
 
 const FIELD_LABEL = new RegExp(
     `(?:^|\\s)${loosely("(?:your )?(?:pick|selection)|^bet|tipo|type|market|tip|event|match|mercato|pronostico|selezione|(?:tipo )?scomm(?:essa|[.])?|evento|partita|avvenimento|manifestazione")}\\s?:|^${loosely("pick|market")}(?=\\s)`,
@@ -31,7 +35,7 @@ const FIELD_LABEL = new RegExp(
 );
 
 const SCORE =
-    /^(?:(?:ft|ht|final|live) ?score|score|result|risultato|ris)\W*\d+ ?[-:] ?\d+(?: ?\([^)]*\)?)?|^(?=.*ft)(?:[hf]t:? ?\d[-:]\d\W*)+$|^[2-9]\d:[0-5]\d$|(?:\b[12][th] )?\b\d{1,3}'(?:\+\d+)?(?=\s|$)/gi;
+    /^(?:(?:ft|ht|final|live) ?score|score|live|result|risultato|ris)\W*\d+ ?[-:] ?\d+(?: ?\([^)]*\)?)?|^(?=.*ft)(?:[hf]t:? ?\d[-:]\d\W*)+$|^[2-9]\d:[0-5]\d$|(?:\b[12][th] )?\b\d{1,3}(?:\+\d+)?'(?:\+\d+)?(?=\s|$)/gi;
 
 /** Beside "Pick", a settled slip's "Outcome" is what happened. So is its "Result", if markets have a label too. */
 const OUTCOME = /^[o0]utcome/i;
@@ -98,8 +102,7 @@ export function markNoise(lines, knowledge) {
     const plain = mapFreeCells(lines, (cell, line) => {
         if (SETTLED.test(cell.text)) return { ...cell, role: "settled" };
         const isNoise =
-            FURNITURE.test(cell.text) ||
-            ADDRESS.test(cell.text) ||
+            [FURNITURE, ADDRESS, WARNING].some((pattern) => pattern.test(cell.text)) ||
             isTableHead(line) ||
             isOutcome(line) ||
             idle.includes(cell);

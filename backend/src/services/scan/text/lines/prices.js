@@ -34,14 +34,14 @@ function describeDecimal({ groups, index, input, 0: printed }) {
     return { ...price, isSure: !couldBeLine };
 }
 
-/** "1/2" may be a pick and "11/10" a date. Among decimal prices they are; otherwise the leg decides. */
+/** "1/2" may be a pick and "11/10" a date. Among decimal or labelled prices they are; otherwise the leg decides. */
 const describeFraction =
-    (amongDecimals) =>
+    (isUnlikePrices) =>
     ({ groups }) => {
         const isSure = !/^([12]\/[12]|[123]\d\/1[012])$/.test(groups.figure);
         return (
-            (isSure || groups.label || !amongDecimals) &&
-            priceOf(groups, { style: "fraction", isSure: isSure && !amongDecimals })
+            (isSure || groups.label || !isUnlikePrices) &&
+            priceOf(groups, { style: "fraction", isSure: isSure && !isUnlikePrices })
         );
     };
 
@@ -80,7 +80,13 @@ function markLoneTotal(lines) {
         return cells.filter((cell, index) => cell.role === "price" && (isUnderLabel || isNamed(cell, index)));
     });
     const others = cellsOf(lines, "price").filter((cell) => cell.isSure && cell !== named[0]);
-    if (named.length !== 1 || !others.some(({ value }) => value <= named[0].value)) return lines;
+    // The last figure may be a stake, which can exceed the total.
+    const ofLegs = others.length > 1 ? others.slice(0, -1) : others;
+    if (named.length !== 1 || !ofLegs.length || ofLegs.some(({ value }) => value > named[0].value)) return lines;
+    const parts = cellsOf(lines, "price", "builder");
+    const followsBuilder = parts[parts.indexOf(named[0]) - 1]?.role === "builder";
+    const product = others.reduce((total, { value }) => total * value, 1);
+    if (followsBuilder && Math.abs(named[0].value / product - 1) > 0.02) return lines;
     const asTotal = (cell) => (cell === named[0] ? { ...cell, role: "total", field: "totalOdds" } : cell);
     return lines.map((line) =>
         line.cells.some(({ role, text }) => role === "builder" || (!role && / vs? |-/.test(text)))
@@ -93,9 +99,11 @@ function markLoneTotal(lines) {
 export function markPrices(lines, { isTyped }) {
     let marked = carveAll(lines, DECIMAL, describeDecimal);
     const sure = (some, style) => cellsOf(some, "price").filter((cell) => cell.isSure && cell.style === style).length;
-    const amongDecimals =
-        sure(marked, "decimal") > sure(carveAll(marked, FRACTION, describeFraction(false)), "fraction");
-    marked = carveAll(marked, FRACTION, describeFraction(amongDecimals));
+    const withFractions = carveAll(marked, FRACTION, describeFraction(false));
+    const amongDecimals = sure(marked, "decimal") > sure(withFractions, "fraction");
+    const labelled = cellsOf(withFractions, "price").filter(({ label }) => label).length;
+    const amongLabelled = labelled > 1 && labelled >= sure(withFractions, "fraction");
+    marked = carveAll(marked, FRACTION, describeFraction(amongDecimals || amongLabelled));
     marked = carveAll(marked, AMERICAN, ({ groups }) => priceOf(groups, { style: "american", isSure: !amongDecimals }));
     marked = carveAll(marked, LABELLED, ({ groups }) =>
         isTyped || /^\d\d?$/.test(groups.figure)

@@ -1,5 +1,5 @@
 // Finds "home - away" in a cell, among whatever else is printed there.
-import { clubKey } from "../../../names/clubs.js";
+import { clubKey, clubProfile } from "../../../names/clubs.js";
 import { foldedWords } from "../../../names/fold.js";
 import { KNOWN_LEAGUE_NAMES } from "../../../names/leagues.js";
 import { anywhere, carve, carveAll, cellsOf, loosely, mapFreeCells, overlap, pieceOf } from "./cells.js";
@@ -11,8 +11,8 @@ export const HALF_AND_FULL = /half.?time|ht.?ft|parz/i;
 
 const SPORT = new RegExp(`^(?:\\d{3,}[\\s-]*)*${loosely("calcio|football|soccer")}(?=\\s*(?:$|[-/:>,]))`, "giu");
 const COMPETITION =
-    anywhere(`${KNOWN_LEAGUE_NAMES.toSorted((a, b) => b.length - a.length).join("|")}|serie d|league|lega|ligue|cup|coppa|copa
-    |division[e]?|superliga|campionato|qualificazioni|qualifiers|international|internazionali|(?:girone|gruppo|group) [a-l]|giornata|matchday`);
+    anywhere(`(?:prima|seconda?|terza|first) (?:division[e]?|categoria|lega|league)|${KNOWN_LEAGUE_NAMES.toSorted((a, b) => b.length - a.length).join("|")}|serie d|league|lega|ligue|cup|coppa|copa
+    |division[e]?|superliga|liga|premier(?:ship)?|conference|trophy|torneo|eccellenza|amichevol[ei]|friendl(?:y|ies)|campionato|qualificazioni|qualifiers|international|internazionali|(?:girone|gruppo|group) [a-l]|(?:ottavi|quarti) di finale|(?:1st|2nd) leg|giornata|matchday`);
 const HEADING = new RegExp(`${SPORT.source}|${COMPETITION.source}`, "giu");
 
 export const namesCompetition = (text) => text.search(HEADING) >= 0;
@@ -22,7 +22,7 @@ const SEPARATOR = new RegExp(
     [
         /(?<firm>\s\d{1,2}\s?[-:]\s?\d{1,2}\s|\s(?:[vV][sS]?\.?|@|:|contro|[tT]o [bB]eat|TO BEAT|batte|BATTE)\s|\s-\s?|-\s)/u,
         /(?<dash>-|(?<!\/.*)\s\/\s(?!.*\/))/u,
-        /(?<faint>(?<=[\p{L}\d])\s?(?:vs?\.?|@)\s?(?=\p{Lu})|\s[yY]\s)/u,
+        /(?<faint>(?<=[\p{L}\d])\s?(?:vs?\.?|VS\.?|@)\s?(?=\p{Lu})|\s[yY]\s)/u,
         /\s(?:at|[^\d\s/&+])\s|[\s:.]/u,
     ]
         .map(({ source }) => source)
@@ -43,7 +43,7 @@ const isYear = (word) => /^(?:[02-9]\d|1[89]\d\d|1\.)$/.test(word);
 const isParticle = (word) => /^(?:st|l[ae]|d[aie]|del|the|and|of|[&ea]|\p{L}\.)\.?$/iu.test(word);
 
 /** How many of `words`, which run away from the separator, make the team's name. */
-function nameLength(words, inOrder, { isTeam, roleOf }) {
+function nameLength(words, inOrder, { isTeam, roleOf, betOf }) {
     const isFigure = (word) => !isYear(word) && !/\p{L}.*\p{L}|^\(?u-?\d\d\)?$/iu.test(word) && /\d|^x$/i.test(word);
     const isOfBet = (word) => isFigure(word) || (!isYear(word) && !isParticle(word) && roleOf(word).isAllKnown);
     const reach = (test) => (words.some(test) ? words.findIndex(test) : words.length);
@@ -54,19 +54,30 @@ function nameLength(words, inOrder, { isTeam, roleOf }) {
         const isWhole = count >= plain || roleOf(inOrder(words.slice(count))).role === "wording";
         if (isWhole && !isParticle(words[count - 1]) && isTeam(inOrder(words.slice(0, count)))) return count;
     }
+    // "Team Altamura" and "DC United" open with a word of the lexicon, but with no pick.
+    const [opening, ...rest] = inOrder(words).split(" ");
+    const isPrefix = () =>
+        /^\p{L}+\.?$/u.test(opening) && !betOf([opening]).hasPick && (opening.length < 3 || !betOf([opening]).named);
+    if (rest.length === 1 && !isOfBet(rest[0]) && isOfBet(opening) && isPrefix()) return words.length;
     return plain <= MOST_WORDS ? plain : 0;
 }
+
+/** After a name, "(Women)" is part of it and "(Eccellenza)" is not. */
+const withoutAside = (name) =>
+    name
+        .replace(/ \((?![^)]{1,3}\))[^)]*\)?/, (aside) => (clubProfile(`Team${aside}`).squad ? aside : ":"))
+        .split(":")[0];
 
 function pairAt(text, separator, knowledge) {
     const { firm, dash, faint } = separator.groups;
     const afterAt = separator.index + separator[0].length;
     const before = text.slice(0, separator.index).split(NAME_EDGE).at(-1).trimStart().split(" ").reverse();
-    const after = text.slice(afterAt).split(NAME_EDGE)[0].trimEnd().split(" ");
+    const after = withoutAside(text.slice(afterAt).split(NAME_EDGE)[0]).trimEnd().split(" ");
     const backwards = (words) => words.toReversed().join(" ");
     const forwards = (words) => words.join(" ");
     const first = backwards(before.slice(0, nameLength(before, backwards, knowledge)));
     const second = forwards(after.slice(0, nameLength(after, forwards, knowledge)));
-    const names = [first.replace(/^\d[\dO]{1,4}\d\s?|^1\. (?!F\p{Lu}{1,2}\b)/u, ""), second].map(mendZeros);
+    const names = [first.replace(/^[([]?\d[\dO]{1,4}\d[)\]]?\s?|^1\. (?!F\p{Lu}{1,2}\b)/u, ""), second].map(mendZeros);
     const known = names.filter(knowledge.isTeam).length;
     // "Target" in "Shots on Target - Kane" is part of a phrase, and no name.
     const unknown = knowledge.roleOf(text).unknown.map((word) => mendZeros(word).toLowerCase());
@@ -76,6 +87,7 @@ function pairAt(text, separator, knowledge) {
     const [from, to] = [separator.index - first.length, afterAt + second.length];
     const needed = firm || (dash && !/\p{L}{3}/u.test(text.slice(to))) ? 0 : dash || faint ? 1 : 2;
     if (known < needed || !names.every(isName) || clubKey(names[0]) === clubKey(names[1])) return null;
+    if (names[0].search(SPORT) === 0) return null;
     if (!firm && !(dash && known === 2) && knowledge.isTeam(text.slice(from, to))) return null;
     const [home, away] = /@|\bat/.test(separator[0]) ? names.toReversed() : names;
     const winner = /beat|batte/i.test(separator[0]) && home;

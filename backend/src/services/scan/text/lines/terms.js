@@ -56,7 +56,7 @@ const PHRASES = [
     [`${WHOLE} (?=x)x?|x ${WHOLE}(?! €)`, (...n) => ({ combinations: either(...n) })],
     [`\\+\\d{3,}`, () => ({})],
     [
-        "n|no|number|tipo|type|bet|win|a quota fissa|scommessa|giocata|integrale|ridotto|of|from|quota|odds|da|a|at|per|each|cad(?:auna)?|ciascuna|x|e|f|eur|gbp|tot(?:ale?)?",
+        "n|no|number|tipo|type|bet|win|a quota fissa|scommessa|giocata|integrale|ridotto|of|from|any|perm|quota|odds|da|a|at|per|each|cad(?:auna)?|ciascuna|x|e|f|eur|gbp|tot(?:ale?)?",
         () => ({}),
     ],
 ].map(([words, describe]) => ({ pattern: anywhere(words), describe }));
@@ -101,7 +101,7 @@ function markLine(line, followsSystem) {
     const isSize = Boolean(k || named || isSystem || (ratio && (followsSystem || /su|from|comb|bets|col/i.test(text))));
     const isCount =
         combinations &&
-        (/comb|col/i.test(text) || (/bet|ine/i.test(text) && (terms.amounts.length > 0 || combinations === 1)));
+        (/comb|col/i.test(text) || (/bet|ine/i.test(text) && (terms.amounts.length > 0 || /^n/i.test(text))));
     if (!isSize && !isCount && !legCount && !isMultiple) return line;
     const [first] = cells;
     const others = line.cells.filter((cell) => !cells.includes(cell));
@@ -121,7 +121,7 @@ function markLine(line, followsSystem) {
 
 const BUILDER =
     anywhere(`bet builder\\+?|build a bet|same game (?:parlay|multi)(?:tm|\\+)?|sg[pm]x?|my combo|(?:crea|componi) (?:la tua )?(?:scommessa|combo)
-    |request a bet|combo (?:builder|personalizzata)`);
+    |request a bet|#your odds|(?:multipla|combo) stesso evento|combo (?:builder|personalizzata)`);
 
 const OF_BUILDERS = /^\W*(?:double|treble|acca|accumulator|multiple|\d-? ?fold)(?!\p{L}| chance| result)/iu;
 

@@ -13,7 +13,7 @@ const DANGLING_START = /^(?:vs?\.?|:)(?:\s|$)|^-(?!\d)|^@(?!\s*\d)/i;
 const ARROW_TO_PICK = / [-=]?> (?=\p{L}|\d[-/x]|\d ?\+)|(?<=1x2|finale|chance|dc|bet|\)) [-=]?> /giu;
 /** A photo keeps only a dot or two at each end of a dotted leader. An initial's own dot stays. */
 const LEADER =
-    /(?: ?\.){2,}|^[.,](?= ?\S)| \.(?= |$)|(?<=[\p{L})]{2})\.(?=\d+[.,/]\d)|(?<=\d[.,/-]\d+|\)|\p{L}.* [12X])\.$/gu;
+    /(?: ?\.){2,}|^[.,](?= ?\S)| \.(?= |$)|(?<=[\p{L})])\.(?=\d+[.,/]\d)|(?<=\d[.,/-]\d+|\)|\p{L}.* [12X])\.$/gu;
 const OPEN_END = /-$|(?<=\s)(?:vs?\.?|@)$/i;
 
 const plainText = (text) =>

@@ -1,6 +1,6 @@
 import { parseAmount } from "@novanta/rules/money/amounts.js";
 import { parseOdds } from "@novanta/rules/money/odds.js";
-import { carveAll, cellsOf, loosely, mapFreeCells, overlap } from "./cells.js";
+import { carveAll, cellsOf, holds, loosely, mapFreeCells, overlap, textOf } from "./cells.js";
 import { PRICE_LABEL } from "./prices.js";
 
 /** For each field: labels that are clear anywhere, and labels that count only at the start of a cell. */
@@ -14,7 +14,7 @@ const LABELS = {
         "unit stake|stake per (?:bet|line)|(?:importo|puntata) (?:per (?:comb(?:inazione)?|colonna)|unitari[ao])",
     ],
     potentialReturn: [
-        `(?:potenzial[ei] |possibil[ei] |totale )?vincit[ae](?: (?:pot(?:enziale)?|tot(?:ale)?|massima|max|possibile|lorda|netta))*|vin max
+        `(?:potenzial[ei] |possibil[ei] |totale )?vinc(?:it[ae]|(?=[. ]*(?:pot|tot|max)))(?: (?:pot(?:enziale)?|tot(?:ale)?|massima|max|possibile|lorda|netta))*|vin max
         |(?:(?:total|est(?:imated)?|pot(?:ential)?|max(?:imum)?|possible) )+(?:returns?|payout|winnings|win)|to (?:return|pay|collect)`,
         "returns?|returned|payout|winnings|ritorno",
     ],
@@ -24,7 +24,7 @@ const LABELS = {
     bonus: ["(?:max |importo |acca |multi |win )?bonus(?: multipla| max)?|(?:acca|multi|win) boost"],
     stake: [
         `(?:tot(?:ale)? )?(?:puntata|importo)(?: (?:tot(?:ale)?|scommess[oa]|giocat[oa]|pagato|versato|puntata))*
-        |tot(?:ale)? (?:giocat[oa]|scommess[oa]|pagato)|(?:total |your |free bet )?(?:staked?|wager)(?: amount)?|bet amount|place bet|costo (?:biglietto|totale)|total (?:bet|cost|paid)`,
+        |tot(?:ale)? (?:giocat[oa]|scommess[oa]|pagato)|(?:total |your |free bet )?(?:staked?|wager)(?: amount)?|bet amount|amount (?:paid|staked)|total[e]?(?= (?:eur|gbp|[€£]))|tot(?:ale)? (?:da pagare|biglietto)|place bet|costo (?:biglietto|totale)|total (?:bet|cost|paid)`,
         "bet|payment|amount|risk|cost|costo|posta|giocat[ao]",
     ],
 };
@@ -90,6 +90,16 @@ function markBareOdds(lines) {
     );
 }
 
+/** "Total" also names a market. It is the stake where the slip labels no other, and no price follows its round sum. */
+function markBareTotal(lines) {
+    const last = lines.findLast((line) => line.cells.some(isValue) && !holds(line, "total"));
+    const hasStake = cellsOf(lines, "total").some(({ field }) => field === "stake");
+    if (hasStake || !last || !/^t[o0]tale?\W+\d+[.,][05]0\W*$/i.test(textOf(last.cells))) return lines;
+    return mapFreeCells(lines, (cell) =>
+        cell === last.cells[0] ? { ...cell, role: "total", field: "stake", value: null } : cell,
+    );
+}
+
 /** Marks labelled sums as "total" cells with a `field` and a `value`, and other sums of money as "money". */
 export function markTotals(lines) {
     const carved = PATTERNS.reduce(
@@ -102,7 +112,7 @@ export function markTotals(lines) {
             ),
         mapFreeCells(lines, (cell) => ({ ...cell })),
     );
-    const labelled = markBareOdds(carved);
+    const labelled = markBareTotal(markBareOdds(carved));
     labelled.forEach(({ cells }, row) => {
         for (const label of cells.filter(({ role, value }) => role === "total" && value === null)) {
             for (const cell of valueCellsOf(label, labelled, row)) {

@@ -59,15 +59,15 @@ export function joinWrappedNames(lines, knowledge) {
     const isSide = ({ text }) => isTeam(text) || roleOf(text).role === "plain";
     function runsOn(cell, below) {
         const teams = sidesOf(cell);
-        if (!teams || isTeam(cell.text)) return false;
+        if (!teams || (isTeam(cell.text) && !FIRM_SEPARATOR.test(cell.text))) return false;
         if (isTeam(`${teams.away} ${below.text}`)) return true;
         return overflows(cell, below) && !Object.values(teams).every(isTeam) && !sideOf(below.text, teams);
     }
     return joinDownwards(lines, (cell, below, line) => {
         if (!NAME.test(below.text) || FIRM_SEPARATOR.test(below.text)) return null;
-        if (cell.openEnd && isSide(cell) && isSide(below) && !FIRM_SEPARATOR.test(cell.text)) {
-            return / vs?\.?$/i.test(cell.text) ? " " : ` ${cell.openEnd} `;
-        }
+        if (/ vs?\.?$/i.test(cell.text)) return " ";
+        if (cell.openEnd && isSide(cell) && isSide(below) && !FIRM_SEPARATOR.test(cell.text))
+            return ` ${cell.openEnd} `;
         if ((SECOND_SIDE.test(below.text) && isSide(cell)) || runsOn(cell, below)) return " ";
         return areStacked(cell, below, line, knowledge) && " - ";
     });

@@ -31,12 +31,19 @@ export function joinDownwards(lines, glueFor) {
 }
 
 /** Joins "TIRI" to the "IN PORTA" below it, as together they leave fewer words unexplained. */
-export function joinWrappedPhrases(lines, { roleOf, betOf }) {
+export function joinWrappedPhrases(lines, { roleOf, betOf, isTeam }) {
     const loose = (...cells) => roleOf(textOf(cells)).looseWords;
     const isCutShort = (cell, below) => / [&/+]$/.test(cell.text) || loose(cell, below) < loose(cell) + loose(below);
     const isPartOfName = ({ text }) => roleOf(text).isAllKnown && !betOf([text]).hasPick;
     const isOneName = (...cells) => roleOf(textOf(cells)).isOnePhrase && cells.every(isPartOfName);
-    return joinDownwards(lines, (cell, below) => (isCutShort(cell, below) || isOneName(cell, below)) && " ");
+    function splitsTeam(cell, below) {
+        const halves = [/(?<=\S )\p{L}+\.?$/u.exec(cell.text)?.[0], /^\p{L}+/u.exec(below.text)?.[0]];
+        return halves.every(Boolean) && isTeam(halves.join(" ")) && !halves.some(isTeam);
+    }
+    return joinDownwards(
+        lines,
+        (cell, below) => [isCutShort, isOneName, splitsTeam].some((test) => test(cell, below)) && " ",
+    );
 }
 
 const isFree = ({ role, isSure }) => !role || (role === "price" && !isSure);

@@ -13,7 +13,7 @@ export function sideFinder({ home, away }) {
     // A club's name forgives a stray figure or letter, but in a bet those are picks and joiners.
     const isOfTheBet = (word) => (PHRASES.has(word) || /^\d+$|[1-9]$/.test(word)) && !ownWords.has(word);
     return remembered((text) => {
-        if (fold(text).length < 2 || foldedWords(text).some(isOfTheBet)) return null;
+        if (/^(?:.?|del?|di)$/.test(fold(text)) || foldedWords(text).some(isOfTheBet)) return null;
         const given = clubProfile(text);
         const [forHome, forAway] = clubs.map((club) => clubScore(given, club));
         if (Math.max(forHome, forAway) < LIKELY || forHome === forAway) return null;
