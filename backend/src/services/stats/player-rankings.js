@@ -12,16 +12,23 @@ function poolsOf(archive, { teamIds, leagueIds }) {
     return teamIds.map((teamId) => [mainSeason(archive, teamId), [teamId]]).filter(([season]) => season);
 }
 
+/** A whole season's tallies are asked for most, and are few enough to keep. */
+function talliesOf({ table, wholeSeason }, season, teamIds, { metric, split = "all", last }) {
+    const gamesOfTeam = (teamId) => gamesOf(season, teamId, { split, last });
+    const tally = () => tallyPlayers(table, [].concat(...teamIds.map(gamesOfTeam)), metric);
+    if (split !== "all" || last || teamIds.length < season.teams.size) return tally();
+    return (wholeSeason[metric] ??= tally());
+}
+
 /** One season after the other, so that a ranking of many leagues holds one connection at a time. */
-async function rowsOf(db, pools, { metric, by, role, split, last }) {
+async function rowsOf(db, pools, { by, role, ...scope }) {
     const rows = [];
     for (const [season, teamIds] of pools) {
-        const { table, roles } = await seasonPlayers(db, season);
-        const games = teamIds.map((teamId) => gamesOf(season, teamId, { split, last }));
-        for (const { player, teamId, total, sample } of tallyPlayers(table, [].concat(...games), metric)) {
+        const players = await seasonPlayers(db, season);
+        for (const { player, teamId, total, sample } of talliesOf(players, season, teamIds, scope)) {
             if (role && player.role !== role) continue;
             const value = rounded(total / (by === "total" ? 1 : sample));
-            rows.push({ id: player.id, role: player.role, value, total, sample, teamId, season, roles });
+            rows.push({ id: player.id, role: player.role, value, total, sample, teamId, season, roles: players.roles });
         }
     }
     return rows;

@@ -38,6 +38,7 @@ export function seasonPlayers(db, season) {
         (appearances) => ({
             table: packAppearances(appearances),
             roles: sumAppearances(appearances, ({ role }) => role),
+            wholeSeason: {},
         }),
         (error) => {
             season.players = null;
