@@ -1,7 +1,5 @@
 import { expect, test } from "vitest";
-import { readPhotos, summaryOf } from "./typed-pages.js";
-
-const rowsOf = (...lines) => summaryOf(readPhotos(lines.join("\n")));
+import { readPhotos, rowsOf } from "./typed-pages.js";
 
 test("the crosses that remove rows are no draws", () => {
     expect(

@@ -30,3 +30,5 @@ export function summaryOf({ rows }) {
             .join(" ");
     });
 }
+
+export const rowsOf = (...lines) => summaryOf(readPhotos(lines.join("\n")));

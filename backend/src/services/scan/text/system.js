@@ -24,6 +24,8 @@ function printedSizes(lines) {
 
 /** Some bookmakers count the bankers in a size and some do not. The printed n or number of combinations tells. */
 function sizeWithoutBankers({ k, n, combinations }, counts, bankers) {
+    // A system of fewer legs than we read has a banker whose mark we missed.
+    if (n < counts.size) return [];
     const options = [...new Set([k, k - bankers])].filter((size) => counts.has(size));
     const fitting = options.filter((size) => counts.get(size) === combinations);
     if (bankers && n)
@@ -78,7 +80,10 @@ export function readSystem(lines, legs, printed) {
     if (
         !listed.length &&
         !bankers &&
-        !terms.some(({ isSystem, isSize, combinations }) => isSystem || (!isSize && combinations > 1))
+        !terms.some(
+            ({ isSystem, isSize, isMultiple, combinations }) =>
+                isSystem || (!isSize && combinations > 1 && !(isMultiple && combinations === legs.length)),
+        )
     )
         return printed.totalOdds ? null : asSingles(legs, printed);
 

@@ -46,6 +46,7 @@ function choicesOf(cells) {
 
 /** Whether the cells could as well be another bet with a stray word, or this one with a word lost. */
 function isAmbiguous({ bet, used }, cells, read, teams) {
+    if (used.some(({ mayBeClock }) => mayBeClock)) return true;
     if (bet.market === "other" && used.length > MOST_CELLS_OF_OTHER) return true;
     // The same words make a player's market, so text that was left out may be his name.
     if (bet.named)

@@ -62,11 +62,17 @@ function choosePrice(lines) {
     const ofBuilder = sure.filter((price) => heading?.cells.includes(price));
     // A figure that is printed twice is the line, in the market and again in the pick.
     const isOnce = (price) => prices.every((other) => other === price || other.value !== price.value);
+    const whole = prices.filter((price) => isOnce(price) && !price.isBroken);
+    const besideHeadings = cellsOf(
+        lines.filter((line) => holds(line, "heading", "time")),
+        "price",
+    );
     const rivals =
         [
             ofBuilder,
             sure,
-            prices.filter((price) => isOnce(price) && !price.isBroken).slice(-1),
+            whole.filter((price) => !besideHeadings.includes(price)).slice(-1),
+            whole.slice(-1),
             prices.filter(isOnce).slice(-1),
         ].find((some) => some.length) ?? [];
     const cell = rivals.at(-1);
@@ -124,10 +130,13 @@ function asSingle(lines, teams, price, knowledge) {
     const mayWrap = cells.every((cell) => cell.role === "wording" && overlap(cell, cells[0]));
     const { bet, cost } = chooseBet(cells, teams, knowledge, { mayWrap });
     const [blurs, rows] = [spareBlurs(lines, teams, price, bet), extraRows(lines, price, knowledge)];
+    // Two legs with the same market and pick read well as one.
+    const texts = cells.map(({ text }) => text);
+    const isRepeated = texts.length - new Set(texts).size > 1 && cellsOf(lines, "wording").length > 1;
     const runsOn = bet.market === "other" ? 0.3 * Math.max(0, lines.length - 2) : 0;
     return {
         bets: [blurs + rows ? inDoubt(bet, "unreadable") : bet],
-        cost: cost + runsOn + 2 * rows + blurs * (bet.named ? 0.9 : 0.2),
+        cost: cost + runsOn + 2 * (rows + isRepeated) + blurs * (bet.named ? 0.9 : 0.2),
     };
 }
 
@@ -149,16 +158,13 @@ function asBuilder(lines, rest, teams, knowledge) {
 function readBets(lines, rest, { teams, price, priceCell }, knowledge) {
     if (cellsOf(lines, "builder").length) return asBuilder(lines, rest, teams, knowledge);
     const single = asSingle(rest, teams, price, knowledge);
-    // With no heading, a builder shows as several bets under a price that is beside none of them.
-    const besidePrice = cellsOf(
-        lines.filter(({ cells }) => cells.includes(priceCell)),
-        "wording",
-        "mark",
-        "plain",
-    );
-    const isPricedApart = besidePrice.every(
-        ({ role, text }) => teams && role === "plain" && !knowledge.sideOf(text, teams),
-    );
+    // With no heading, a builder shows as several bets that all stand on one side of a price.
+    const priceRow = lines.findIndex(({ cells }) => cells.includes(priceCell));
+    const besidePrice = cellsOf(priceCell ? [lines[priceRow]] : [], "wording", "mark", "plain");
+    const isHeading = ({ role, text }) => teams && role === "plain" && !knowledge.sideOf(text, teams);
+    const hasBet = (some) => cellsOf(some, "wording").some((cell) => !isList(cell));
+    const isAmidBets = priceCell && [lines.slice(0, priceRow), lines.slice(priceRow)].every(hasBet);
+    const isPricedApart = besidePrice.every(isHeading) && !isAmidBets;
     const isHeadless = !teams && !priceCell;
     if (!(teams || isHeadless) || !isPricedApart || rest.length < 2 || single.cost < 0.5) return single;
     const { bets, cost } = readConditions(rest, teams, knowledge);

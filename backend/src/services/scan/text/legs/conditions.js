@@ -50,7 +50,8 @@ function readGroup(group, teams, knowledge) {
     const isBlurred = cellsOf(group, "blur").length > 0;
     if (cells.every(({ role, doubts }) => role !== "wording" && doubts.length && isBlurred))
         return { bet: BLANK_BET, cost: 0.3 * group.length ** 2 };
-    const { bet, cost } = chooseBet(cells, teams, knowledge, { isCondition: true, mayWrap: group[0].bulleted });
+    const mayWrap = group[0].bulleted || (group.length === 2 && /: \p{L}+ \p{L}+\.?$/u.test(textOf(cells)));
+    const { bet, cost } = chooseBet(cells, teams, knowledge, { isCondition: true, mayWrap });
     const isAside = cells.every(({ role, doubts }) => role !== "wording" && !doubts.length) && bet.doubts.market;
     if (isAside && !group[0].bulleted) return { bet: null, cost: 0.5 * cells.length };
     const runsOn = bet.market === "other" || bet.doubts.market ? 0.55 * (group.length - 1) : 0;

@@ -1,3 +1,4 @@
+import { markBankers } from "./bankers.js";
 import { cellsOf, holds, mapFreeCells } from "./cells.js";
 import { unfoldColumns } from "./columns.js";
 import { markBareDates, markDates } from "./dates.js";
@@ -5,7 +6,7 @@ import { dropCrosses, dropRowNumbers, dropRules } from "./margins.js";
 import { markNoise, dropWatermarks } from "./noise.js";
 import { markPeriods } from "./periods.js";
 import { markPrices } from "./prices.js";
-import { markBankers, markMatches } from "./teams.js";
+import { markMatches } from "./teams.js";
 import { markTerms } from "./terms.js";
 import { tidyPage } from "./tidy.js";
 import { markTotals } from "./totals.js";
@@ -14,6 +15,7 @@ import { joinWrappedPhrases, joinWrappedRows } from "./wrapped.js";
 
 /** An "X" after the price is the button that removes a row. Before the teams, a mark may be its number or an icon. */
 function isFurniture(mark, line, lines) {
+    if (mark === line.cells[0] && line.cells[1]?.role === "builder") return true;
     const [[match], [price]] = [cellsOf([line], "match"), cellsOf([line], "price")];
     const opensLeg = () => cellsOf(lines, "match").some(({ box }) => box.x > price.box.x - box.height);
     if (!(mark.box.x < match?.box.x)) return price?.isSure && mark.box.x > price.box.x && !opensLeg();
@@ -34,7 +36,8 @@ function mayBeScore(cell, { cells }, { roleOf }) {
 function withPlainCaptions(lines, { roleOf, betOf }) {
     const dated = lines.filter((line) => holds(line, "date", "time") && !holds(line, "price"));
     const captions = cellsOf(dated, "wording");
-    if (captions.some(({ text }) => roleOf(text).isAllKnown || betOf([text]).named)) return lines;
+    const isOfBet = ({ market, hasPick, player, isOutright }) => market !== "other" || hasPick || player || isOutright;
+    if (captions.some(({ text }) => roleOf(text).isAllKnown || isOfBet(betOf([text])))) return lines;
     const asPlain = (cell) => (captions.includes(cell) ? { ...cell, role: "plain" } : cell);
     return lines.map((line) => ({ ...line, cells: line.cells.map(asPlain) }));
 }

@@ -2,7 +2,7 @@
 import { clubKey, clubProfile } from "../../../names/clubs.js";
 import { foldedWords } from "../../../names/fold.js";
 import { KNOWN_LEAGUE_NAMES } from "../../../names/leagues.js";
-import { anywhere, carve, carveAll, cellsOf, loosely, mapFreeCells, overlap, pieceOf } from "./cells.js";
+import { anywhere, carve, loosely, pieceOf } from "./cells.js";
 
 const MOST_WORDS = 6;
 
@@ -22,8 +22,8 @@ const SEPARATOR = new RegExp(
     [
         /(?<firm>\s\d{1,2}\s?[-:]\s?\d{1,2}\s|\s(?:[vV][sS]?\.?|@|:|contro|[tT]o [bB]eat|TO BEAT|batte|BATTE)\s|\s-\s?|-\s)/u,
         /(?<dash>-|(?<!\/.*)\s\/\s(?!.*\/))/u,
-        /(?<faint>(?<=[\p{L}\d])\s?(?:vs?\.?|VS\.?|@)\s?(?=\p{Lu})|\s[yY]\s)/u,
-        /\s(?:at|[^\d\s/&+])\s|[\s:.]/u,
+        /(?<faint>(?<=[\p{L}\d])\s?(?:vs?\.?|VS\.?|@)\s?(?=\p{Lu})|\s(?:[yY]|at)\s)/u,
+        /\s[^\d\s/&+]\s|[\s:.]/u,
     ]
         .map(({ source }) => source)
         .join("|"),
@@ -106,24 +106,6 @@ function carveMatch(cell, knowledge) {
     // "Arsenal to beat Everton" is both the match and the bet.
     const claim = best.winner && { ...pieceOf(cell, from, to), text: `${best.winner} to win` };
     return [pieceOf(cell, 0, lead.length), match, claim, pieceOf(cell, to)].filter(Boolean);
-}
-
-const BANKER =
-    /^(?:\(?[FB]\)?|\[[FB]\])(?=\s(?<rest>.+)|$)|\[[FB]\]$|(?<!\p{L}|[qQ](?:uota|UOTA) )(?:F(?:iss[ao]|ISS[AO])|fiss[ao]|[bB]anker|BANKER)(?!\p{L})/gu;
-
-/** Before anything but teams, "F" is an initial. "Quota fissa" means fixed odds. */
-export function markBankers(lines, { isTeam }) {
-    const marked = carveAll(
-        lines,
-        BANKER,
-        ({ groups: { rest } }) => (!rest || /-|\svs?\s/i.test(rest) || isTeam(rest)) && { role: "banker" },
-    );
-    // A lone letter is easily misread, so in a column of these marks any other is one too.
-    const isInColumn = (cell) =>
-        cellsOf(marked, "banker").filter((mark) => mark.text.length === 1 && overlap(mark, cell)).length > 1;
-    return mapFreeCells(marked, (cell) =>
-        /^[^12XxOU]$/.test(cell.text) && isInColumn(cell) ? { ...cell, role: "banker" } : cell,
-    );
 }
 
 const AGE_GROUP = /(?<=\p{L} )under ?(1[5-9]|2[0-3])(?= -| vs? |$)(?<=-.*|(?= -| v))/giu;

@@ -30,8 +30,11 @@ const SIZES = [
     ),
 ];
 
-const NEXT_SIZE = new RegExp(`(?<=\\d\\W*) (?=${loosely(SIZES.map(([, many]) => many).join("|"))})`, "i");
-const COMBINATIONS = "comb(?:inazion[ei]|inations?)?|colonn[ae]|bets?|lines?|scommesse";
+const NEXT_SIZE = new RegExp(
+    ` (?=${loosely(SIZES.map(([, many]) => many).join("|"))})(?<=[a-z].*\\d\\W*)|(?<=\\d/\\d\\d?) ?[+,e-] (?=\\d+/\\d)`,
+    "i",
+);
+const COMBINATIONS = "comb(?:inazion[ei]|inations?)?|colonn[ae]|bets?|lines?|scommesse|bollette";
 const LEGS = "selections|legs|picks|events|eventi|avvenimenti|selezioni";
 const WHOLE = "(?<![\\d.,])(\\d{1,5})(?![.,]?\\d)";
 const SUM = "\\d+(?:[.,]\\d\\d?)?";
@@ -49,14 +52,14 @@ const PHRASES = [
         [many, () => ({ k: index + 1 })],
         [one, () => ({ legCount: index + 1 })],
     ]),
-    ["sistem[ai]|systems?", () => ({ isSystem: true })],
+    ["sist(?:em[ai])?|systems?", () => ({ isSystem: true })],
     ["multipl[ae]s?|accumulator|acca|parlay|multi", () => ({ isMultiple: true })],
-    [`${WHOLE} (?:/|su|from|out of|of) ${WHOLE}`, (k, n) => ({ ratio: [Number(k), Number(n)] })],
+    [`${WHOLE} (?:/|su|di|from|out of|of) ${WHOLE}`, (k, n) => ({ ratio: [Number(k), Number(n)] })],
     [`${WHOLE} (?:${COMBINATIONS})|(?:${COMBINATIONS}):? ${WHOLE}`, (...n) => ({ combinations: either(...n) })],
     [`${WHOLE} (?=x)x?|x ${WHOLE}(?! €)`, (...n) => ({ combinations: either(...n) })],
-    [`\\+\\d{3,}`, () => ({})],
+    [`\\+\\d{3,}|(?<=\\d [+(] )\\d (?:fiss[ae]|bankers?)`, () => ({})],
     [
-        "n|no|number|tipo|type|bet|win|a quota fissa|scommessa|giocata|integrale|ridotto|of|from|any|perm|quota|odds|da|a|at|per|each|cad(?:auna)?|ciascuna|x|e|f|eur|gbp|tot(?:ale?)?",
+        "n|no|number|tipo|type|bet|win|a quota fissa|scommessa|giocata|integrale|ridotto|sviluppo|of|from|any|perm|quota|odds|da|a|at|per|each|cad(?:auna)?|ciascuna|x|e|f|eur|gbp|tot(?:ale?)?",
         () => ({}),
     ],
 ].map(([words, describe]) => ({ pattern: anywhere(words), describe }));
@@ -70,7 +73,8 @@ function termsIn(text) {
         if (found) Object.assign(terms, describe(...found.slice(1)));
         rest = rest.replace(pattern, " ");
     }
-    const isPlainlySize = (terms.ratio || terms.k) && /comb|col/i.test(text) && terms.combinations;
+    const isPlainlySize =
+        (terms.ratio || terms.k) && (terms.isSystem || (/comb|col/i.test(text) && terms.combinations));
     if (/\p{L}/u.test(rest) && !isPlainlySize) return null;
     const figures = rest.match(new RegExp(`[€£$]\\s?${SUM}|${SUM}(?:\\s?€(?!\\s?\\d))?`, "g")) ?? [];
     const counts = figures.filter((figure) => /^\d+$/.test(figure));
@@ -85,12 +89,20 @@ function termsIn(text) {
 function totalsBeside(text, cell) {
     const [, sum] = /^[€£$ef]?\s?(\d+[.,]\d\d|(?<=[€£$])\d+)\s?€?\s?(?:\d+\W?)?\p{L}{3}/iu.exec(text) ?? [];
     const [price] =
-        /(?<![€£$ef]\s?|[\d.,])(?:\d+[.,]\d\d|\d+\/\d+|\+\d{3,})$/.exec(text.replace(/\p{L}{2,}/gu, "#")) ?? [];
+        /(?<![€£$ef]\s?|[\d.,])(?:\d+[.,]\d\d|(\d+)\/(?!\1$)\d+|\+\d{3,})$/.exec(text.replace(/\p{L}{2,}/gu, "#")) ??
+        [];
     const total = (field, value) => ({ ...cell, role: "total", field, value, isAside: true });
     return [sum && total("stake", parseAmount(sum)), price && total("totalOdds", parseOdds(price))].filter(Boolean);
 }
 
-function markLine(line, followsSystem) {
+/** A bare "1/2" may be a pick or a date. It is a size under a heading that lacks one, or in a system's table of stakes. */
+function listsSize({ ratio: [k, n], amounts, count }, above) {
+    const headings = above.map(({ cells }) => cells[0]?.isSystem && cells[0]);
+    const isTableRow = amounts.length + Boolean(count) > 1;
+    return k <= n && (isTableRow ? headings.some(Boolean) : headings.at(-1) && !headings.at(-1).ratio);
+}
+
+function markLine(line, above) {
     const isAside = ({ text }) => isControl(text) && !termsIn(text);
     const cells = line.cells.filter((cell) => (!cell.role && !isAside(cell)) || cell.role === "money");
     const text = textOf(cells);
@@ -98,10 +110,12 @@ function markLine(line, followsSystem) {
     const [terms, ...more] = parts.map(termsIn);
     if (!terms || more.includes(null)) return line;
     const { k, cover: named, ratio, legCount, isSystem, isMultiple, combinations } = terms;
-    const isSize = Boolean(k || named || isSystem || (ratio && (followsSystem || /su|from|comb|bets|col/i.test(text))));
+    const isSize = Boolean(
+        k || named || isSystem || (ratio && (listsSize(terms, above) || /su|from|comb|bets|col/i.test(text))),
+    );
     const isCount =
         combinations &&
-        (/comb|col/i.test(text) || (/bet|ine/i.test(text) && (terms.amounts.length > 0 || /^n/i.test(text))));
+        (/comb|col/i.test(text) || (/bet|ine/i.test(text) && (terms.amounts.length > 0 || /^[nl]/i.test(text))));
     if (!isSize && !isCount && !legCount && !isMultiple) return line;
     const [first] = cells;
     const others = line.cells.filter((cell) => !cells.includes(cell));
@@ -134,7 +148,7 @@ export function markTerms(lines) {
     const marked = [];
     for (const line of carveAll(lines, BUILDER, describeBuilder)) {
         const isBuilder = line.cells.some(({ role }) => role === "builder");
-        marked.push(isBuilder ? line : markLine(line, marked.at(-1)?.cells[0]?.isSystem));
+        marked.push(isBuilder ? line : markLine(line, marked));
     }
     return marked;
 }

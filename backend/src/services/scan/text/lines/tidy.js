@@ -3,7 +3,7 @@ import { median } from "../../image/numbers.js";
 import { pieceOf } from "./cells.js";
 
 const LONGEST_BET = 400;
-const BULLET = /^(?:[•·○●◦▪✓✔√*>]\s*|[-o]\s+(?=[\p{Lu}\d])(?!\d+[.,]\d)|o$)/u;
+const BULLET = /^(?:[•·○●◦▪✓✔√*>]\s*|[-=]>\s*|[-o]\s+(?=[\p{Lu}\d])(?!\d+[.,]\d)|o$)/u;
 /** A ring is also read as "O" or "0". One line may truly begin so; several do not. */
 const RING = /^[O0](?:\s+(?=\p{L}|1X2)|$)/u;
 const SEPARATOR = /^(?:vs?\.?|[-@:])$/i;
@@ -13,7 +13,7 @@ const DANGLING_START = /^(?:vs?\.?|:)(?:\s|$)|^-(?!\d)|^@(?!\s*\d)/i;
 const ARROW_TO_PICK = / [-=]?> (?=\p{L}|\d[-/x]|\d ?\+)|(?<=1x2|finale|chance|dc|bet|\)) [-=]?> /giu;
 /** A photo keeps only a dot or two at each end of a dotted leader. An initial's own dot stays. */
 const LEADER =
-    /(?: ?\.){2,}|^[.,](?= ?\S)| \.(?= |$)|(?<=[\p{L})])\.(?=\d+[.,/]\d)|(?<=\d[.,/-]\d+|\)|\p{L}.* [12X])\.$/gu;
+    /(?: ?\.){2,}|^[.,](?= ?\S)| \.(?= |$)|(?<=[\p{L})])\.(?=\d+[.,/]\d)|\.$(?<=(?:\d[.,/-]\d+|\)|\p{L}.* [12X])\.)/gu;
 const OPEN_END = /-$|(?<=\s)(?:vs?\.?|@)$/i;
 
 const plainText = (text) =>
@@ -28,7 +28,7 @@ const plainText = (text) =>
         .replace(/[-_=*.]{3,}|[\p{Extended_Pictographic}\p{Regional_Indicator}\p{C}]|\ufe0f/gu, " ")
         .replace(LEADER, " ")
         .replace(/\s+/g, " ")
-        .replace(/(?<=(?:^|[@:]) ?\d+) (?=[.,]\d\d(?![\d.,/]))/g, "")
+        .replace(/(?<=(?:^|[@:]) ?\d{1,4}) (?=[.,]\d\d(?![\d.,/]))/g, "")
         .replace(/(?<!\d)(\d\d) ?\/ ?(\d\d) ?\/ ?(?=\d\d)/g, "$1/$2/")
         .replace(/(?<=^| )[Il](?= (?![tT°]|-|vs? ))/g, "|")
         .replace(ARROW_TO_PICK, ": ")

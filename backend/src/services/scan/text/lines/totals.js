@@ -11,7 +11,7 @@ const LABELS = {
         "tax|tass[ae]|to win|profit|resto|change|contanti|cash",
     ],
     unitStake: [
-        "unit stake|stake per (?:bet|line)|(?:importo|puntata) (?:per (?:comb(?:inazione)?|colonna)|unitari[ao])",
+        "unit stake|stake per (?:bet|line|combination)|(?:importo|puntata|posta) (?:(?:per |a )?(?:comb(?:inazione)?|colonna)|unitari[ao])",
     ],
     potentialReturn: [
         `(?:potenzial[ei] |possibil[ei] |totale )?vinc(?:it[ae]|(?=[. ]*(?:pot|tot|max)))(?: (?:pot(?:enziale)?|tot(?:ale)?|massima|max|possibile|lorda|netta))*|vin max
@@ -19,11 +19,11 @@ const LABELS = {
         "returns?|returned|payout|winnings|ritorno",
     ],
     totalOdds: [
-        "quota (?:tot(?:ale)?|complessiva|finale)|totale quot[ae]|moltiplicatore|(?:total|combined|overall|acca) (?:odds?|price)",
+        "q(?:uota)? (?:tot(?:ale)?|complessiva|finale)|totale quot[ae]|moltiplicatore|(?:total|combined|overall|acca) (?:odds?|price)",
     ],
     bonus: ["(?:max |importo |acca |multi |win )?bonus(?: multipla| max)?|(?:acca|multi|win) boost"],
     stake: [
-        `(?:tot(?:ale)? )?(?:puntata|importo)(?: (?:tot(?:ale)?|scommess[oa]|giocat[oa]|pagato|versato|puntata))*
+        `(?:tot(?:ale)? )?(?:puntata|imp(?:orto)?)(?: (?:tot(?:ale)?|scommess[oa]|giocat[oa]|pagato|versato|puntata))*
         |tot(?:ale)? (?:giocat[oa]|scommess[oa]|pagato)|(?:total |your |free bet )?(?:staked?|wager)(?: amount)?|bet amount|amount (?:paid|staked)|total[e]?(?= (?:eur|gbp|[€£]))|tot(?:ale)? (?:da pagare|biglietto)|place bet|costo (?:biglietto|totale)|total (?:bet|cost|paid)`,
         "bet|payment|amount|risk|cost|costo|posta|giocat[ao]",
     ],

@@ -61,7 +61,7 @@ export function joinWrappedNames(lines, knowledge) {
         const teams = sidesOf(cell);
         if (!teams || (isTeam(cell.text) && !FIRM_SEPARATOR.test(cell.text))) return false;
         if (isTeam(`${teams.away} ${below.text}`)) return true;
-        return overflows(cell, below) && !Object.values(teams).every(isTeam) && !sideOf(below.text, teams);
+        return overflows(cell, below) && !isTeam(teams.away) && !sideOf(below.text, teams);
     }
     return joinDownwards(lines, (cell, below, line) => {
         if (!NAME.test(below.text) || FIRM_SEPARATOR.test(below.text)) return null;

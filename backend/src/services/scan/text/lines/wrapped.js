@@ -1,6 +1,6 @@
 // Puts together text that wraps inside its own column.
 import { gapBetween } from "../legs/spacing.js";
-import { holds, mapFreeCells, overlap, textOf } from "./cells.js";
+import { cellsOf, holds, mapFreeCells, overlap, textOf } from "./cells.js";
 
 const joined = (cell, rest, glue = " ") => ({
     ...cell,
@@ -31,14 +31,15 @@ export function joinDownwards(lines, glueFor) {
 }
 
 /** Joins "TIRI" to the "IN PORTA" below it, as together they leave fewer words unexplained. */
-export function joinWrappedPhrases(lines, { roleOf, betOf, isTeam }) {
+export function joinWrappedPhrases(lines, { roleOf, betOf }) {
     const loose = (...cells) => roleOf(textOf(cells)).looseWords;
     const isCutShort = (cell, below) => / [&/+]$/.test(cell.text) || loose(cell, below) < loose(cell) + loose(below);
     const isPartOfName = ({ text }) => roleOf(text).isAllKnown && !betOf([text]).hasPick;
     const isOneName = (...cells) => roleOf(textOf(cells)).isOnePhrase && cells.every(isPartOfName);
+    const names = cellsOf(lines, "match").flatMap(({ teams }) => Object.values(teams));
     function splitsTeam(cell, below) {
         const halves = [/(?<=\S )\p{L}+\.?$/u.exec(cell.text)?.[0], /^\p{L}+/u.exec(below.text)?.[0]];
-        return halves.every(Boolean) && isTeam(halves.join(" ")) && !halves.some(isTeam);
+        return halves.every(Boolean) && names.some((name) => name.includes(halves.join(" ")));
     }
     return joinDownwards(
         lines,

@@ -5,7 +5,11 @@ import { isGoals, isWhole } from "./kinds.js";
 
 function result(bag) {
     const named = bag.takes("result", "wins") || bag.has("fullTime", "half");
-    const signs = takeSigns(bag);
+    // Under "1X2", "pari" is a draw and not an even score.
+    const draws = bag.tokens.some(({ text }) => /1x2/i.test(text))
+        ? bag.takeIf(({ text }) => /^pari$/i.test(text)).map(() => "X")
+        : [];
+    const signs = [...takeSigns(bag), ...draws];
     if ((!named && !signs.length) || signs.some((sign) => sign.length > 1)) return null;
     bag.takeIf(({ kind, value }) => kind === "threeWay" || (value === "yes" && bag.has("wins")));
     return { base: "result", pick: agreed(signs), named };
@@ -54,6 +58,14 @@ function bothScore(bag) {
     if (!named && (!claims.length || asksForAnyGoal)) return null;
     const [claim, answer] = [claims, answers].map((values) => (values.length ? agreed(values) : true));
     const isRead = claims.length + answers.length > 0 && claim !== null && answer !== null;
+    // "GOL/NOGOL CASA" asks only whether that team scores.
+    const isOfOneTeam = [/l\W*no\W*go/i, /^(?:casa|ospite)$/i].every((word) =>
+        bag.tokens.some(({ text }) => word.test(text)),
+    );
+    if (isOfOneTeam) {
+        const pick = isRead ? (claim === answer ? "over" : "under") : null;
+        return { base: "goals", team: takeAgreed(bag, "side"), pick, line: 0.5, named };
+    }
     // A builder's condition reads "Both Teams to Score", with no "Yes".
     const isStatement = !claims.length && !answers.length && !bag.tokens.some(({ text }) => /\/|no|ng/i.test(text));
     return {
