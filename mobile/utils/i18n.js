@@ -11,7 +11,7 @@ import it from "@/assets/locales/it";
 const STORAGE_KEY = "novanta.language";
 const NAMESPACES = Object.keys(en);
 
-export const LANGUAGES = ["it", "en"];
+const LANGUAGES = ["it", "en"];
 
 const deviceLanguage = getLocales().find(({ languageCode }) => LANGUAGES.includes(languageCode))?.languageCode;
 

@@ -44,7 +44,7 @@ export function planOf({ trialEndsAt, premiumUntil }, now) {
 export const isPremium = (account, now) => planOf(account, now) !== "free";
 
 /** `profile` is null for a guest. */
-export function tierOf(profile) {
+function tierOf(profile) {
     if (!profile) return "guest";
     return profile.premium ? "premium" : "free";
 }

@@ -9,7 +9,7 @@ const REFUSALS = {
     curator_only: [403, "Only curators can do this."],
 };
 
-export function requireFeature(feature, user) {
+function requireFeature(feature, user) {
     const reason = lockReason(feature, user);
     if (!reason) return;
     const [status, message] = REFUSALS[reason];

@@ -6,7 +6,7 @@ export const centre = (text, style = {}) => ({ text, at: 0.5, align: "center", .
 
 export const RULE = { ornament: "rule", height: 0.8 };
 export const GAP = { ornament: "gap", height: 0.5 };
-export const BARCODE = { ornament: "barcode", height: 3 };
+const BARCODE = { ornament: "barcode", height: 3 };
 
 export const priceOf = (leg, style) => right(leg.price, 1, { row: leg.row, part: "odds", ...style });
 export const matchOf = (leg, style) => left(leg.match, 0, { row: leg.row, bold: true, ...style });

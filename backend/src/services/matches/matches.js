@@ -47,10 +47,7 @@ export async function resolveMatchId(ctx, id) {
     return (await resolveMatchIds(ctx, [id])).get(id) ?? null;
 }
 
-async function knownAs({ db }, table, id) {
-    const row = await db.selectFrom(table).select("knownAs").where("id", "=", id).executeTakeFirst();
+export async function resolveTeamId({ db }, id) {
+    const row = await db.selectFrom("teamIds").select("knownAs").where("id", "=", id).executeTakeFirst();
     return row?.knownAs ?? null;
 }
-
-export const resolveTeamId = (ctx, id) => knownAs(ctx, "teamIds", id);
-export const resolveLeagueId = (ctx, id) => knownAs(ctx, "leagueIds", id);
