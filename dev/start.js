@@ -47,7 +47,12 @@ await runCommand(async () => {
 
     async function prepare(ctx) {
         for (const kind of Object.keys(ACCOUNT_KINDS)) await createTestAccount(ctx, { kind });
-        season = await playSeason(ctx, { folder: seasonFolder, speed, stateFolder: dataFolder, onProgress: console.log });
+        season = await playSeason(ctx, {
+            folder: seasonFolder,
+            speed,
+            stateFolder: dataFolder,
+            onProgress: console.log,
+        });
         authors = seasonFolder ? null : await startSampleAuthors(ctx);
     }
 

@@ -29,12 +29,17 @@ function leaning({ total, sample }, leagueAverage, prior) {
     return (total + prior * leagueAverage) / ((sample + prior) * leagueAverage);
 }
 
+/** Whether both teams have enough matches in which a metric is known. A source can give goals and not their halves. */
+export function isOnRecord({ homeGames, awayGames }, key) {
+    return [homeGames, awayGames].every((games) => measure(games, key)?.sample >= MIN_MATCHES);
+}
+
 /** `{ usual, expected }`: each side's count in an average fixture and in this one. Null with too few matches. */
 export function expectedCounts({ season, homeGames, awayGames, refereeGames, before }, count, priors) {
     const [made, faced] = [`${count}_for`, `${count}_against`];
-    const [home, away] = [homeGames, awayGames].map((games) => [measure(games, made), measure(games, faced)]);
-    if (![home, away].every(([figure]) => figure?.sample >= MIN_MATCHES)) return null;
+    if (!isOnRecord({ homeGames, awayGames }, made)) return null;
 
+    const [home, away] = [homeGames, awayGames].map((games) => [measure(games, made), measure(games, faced)]);
     const usual = [made, faced].map((key) => leagueFigure(season, key, { split: "home", before }).value);
     const average = (usual[0] + usual[1]) / 2;
     if (average === 0) return null;

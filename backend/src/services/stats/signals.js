@@ -1,7 +1,7 @@
 import { teamMetric } from "@novanta/rules/stats/team-metrics.js";
 import { remembered } from "./archive.js";
 import { playedBefore } from "./chronology.js";
-import { countOfMarket, estimateMarket, expectedCounts } from "./estimate.js";
+import { countOfMarket, estimateMarket, expectedCounts, isOnRecord } from "./estimate.js";
 import { gameOf, gamesOf, leagueFigure, measure, rounded } from "./figures.js";
 import { seasonBefore } from "./seasons.js";
 
@@ -65,7 +65,7 @@ function workOutSignals(records) {
         .flatMap(([count, priors]) => {
             const counts = expectedCounts(records, count, priors);
             const markets = counts ? SIGNAL_MARKETS.filter((key) => countOfMarket(key) === count) : [];
-            return markets.map((key) => signalOf(key, records, counts));
+            return markets.filter((key) => isOnRecord(records, key)).map((key) => signalOf(key, records, counts));
         })
         .filter((signal) => signal?.strength >= WEAKEST_SIGNAL)
         .sort((first, second) => second.strength - first.strength);
