@@ -145,3 +145,8 @@ describe("search", () => {
         expect((await api.get("/matches/none/players")).status).toBe(404);
     });
 });
+
+test("sixty selections are read, and a list of 300 matches is refused", async () => {
+    expect((await draftOf("Inter - Juventus\n1X2: 1   1,10\n".repeat(60))).selections).toHaveLength(60);
+    await expect(draftOf("Inter - Juventus\n".repeat(300))).rejects.toMatchObject({ reason: "too_many_selections" });
+});

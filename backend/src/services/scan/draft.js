@@ -55,8 +55,8 @@ function missingOfSlip({ type, stake, systemK, totalOdds }) {
 /** The unsaved slip on some pages. It has no selections when they hold no slip. */
 export async function draftFromPages(ctx, user, pages) {
     const slip = await ctx.textPool.read(pages, await ctx.names.current());
+    if (!slip || slip.rows.length > MOST_SELECTIONS) throw tooLong();
     const { rows, printed, placed, ...terms } = slip;
-    if (rows.length > MOST_SELECTIONS) throw tooLong();
     const links = await linkRows(ctx, slip);
     const { stake, totalOdds, bonus, potentialReturn, legCount, currency, freeBet } = printed;
     const draft = {

@@ -1,4 +1,5 @@
 import { exact, product, toMoney } from "@novanta/rules/money/exact.js";
+import { MOST_SELECTIONS } from "@novanta/rules/slips/input.js";
 import { checkPrices, checkStake, isOneBuilder, withCountedLegs } from "./checks.js";
 import { createKnowledge } from "./knowledge.js";
 import { withHoles } from "./legs/holes.js";
@@ -11,6 +12,9 @@ import { readPrinted } from "./printed.js";
 import { rowsOf } from "./rows.js";
 import { stitch } from "./stitch.js";
 import { readSystem } from "./system.js";
+
+// A league's caption can look like a match too, so each selection is allowed two.
+const MOST_MATCHES = 2 * MOST_SELECTIONS;
 
 /** A shop's bill has names and prices too. A slip has a market that we can name, or a team that we know. */
 function isCredible({ teams, bets, price }, { isTeam, roleOf }) {
@@ -66,7 +70,8 @@ const DEFAULTS = { systemK: null, systemSizes: null, totalOdds: null, bonusAmoun
 
 /**
  * Reads the pages of one slip, with no I/O. The rows hold names as printed, and `causes` for the fields that were
- * not read for certain. `isListed(name)` says whether we hold matches of a team.
+ * not read for certain. `isListed(name)` says whether we hold matches of a team. Null when the pages name more
+ * matches than a slip can hold.
  */
 export function readSlip(pages, isListed) {
     const knowledge = createKnowledge(isListed, pages[0]?.isTyped);
@@ -74,6 +79,7 @@ export function readSlip(pages, isListed) {
         pages.map((page, index) => markLines(page, index, knowledge)),
         knowledge,
     );
+    if (cellsOf(lines, "match").length > MOST_MATCHES) return null;
     const printed = readPrinted(lines);
     const found = legsIn(lines, knowledge, { hasReturn: printed.potentialReturn !== null, isTyped: pages[0]?.isTyped });
     const system = readSystem(lines, withCountedLegs(found, printed), printed);
