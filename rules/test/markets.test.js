@@ -32,6 +32,8 @@ test("a line is plausible for its scope", () => {
     expect(isPlausibleLine("goals_1h", 0.5)).toBe(true);
     expect(isPlausibleLine("goals_1h", 9.5)).toBe(false);
     expect(isPlausibleLine("goals", 25)).toBe(false);
+    expect(isPlausibleLine("goals", 2.75)).toBe(true);
+    expect(isPlausibleLine("player_saves", 0.75)).toBe(false);
     expect(["goals", "corners", "corners_home"].map(defaultLine)).toEqual([2.5, 9.5, 4.5]);
 });
 

@@ -18,10 +18,11 @@ export function isValidLine(code, value) {
     return least < 0 || value > 0;
 }
 
-/** Whether a bookmaker would offer the line: a first half is not bet at Over 9.5 goals. */
+/** Whether a bookmaker would offer the line: a first half is not bet at Over 9.5 goals, nor a player at 0.75. */
 export function isPlausibleLine(code, value) {
     const market = parseMarket(code);
     if (!market?.line || !isValidLine(code, value)) return false;
+    if (market.player && !Number.isInteger(value * 2)) return false;
     const { least, most, typical } = market.line;
     const share = typical ? shareOfMatch(market) : 1;
     // Part of a match varies more than the whole, so its range shrinks by less than its share.
