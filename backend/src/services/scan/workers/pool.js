@@ -2,6 +2,8 @@ import { SHARE_ENV } from "node:worker_threads";
 import { Piscina } from "piscina";
 import { Refusal } from "../../../refusal.js";
 
+export const busy = () => new Refusal(429, "reader_busy", "Many slips are being read. Try again in a few seconds.");
+
 /** The workers that read images. They start with the first scan, since they are slow to load and large. */
 export function createScanPool({ config: { SCAN_WORKERS, SCAN_THREADS, SCAN_QUEUE }, log }) {
     let workers = null;
@@ -9,7 +11,7 @@ export function createScanPool({ config: { SCAN_WORKERS, SCAN_THREADS, SCAN_QUEU
 
     function requireRoom(count = 1) {
         if (pending > 0 && pending + count > SCAN_WORKERS + SCAN_QUEUE) {
-            throw new Refusal(429, "reader_busy", "Many slips are being read. Try again in a few seconds.");
+            throw busy();
         }
     }
 

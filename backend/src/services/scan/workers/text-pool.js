@@ -1,12 +1,12 @@
 import { Piscina } from "piscina";
 import { Refusal } from "../../../refusal.js";
 import { pageOfText } from "../text/pasted.js";
+import { busy } from "./pool.js";
 
 const MOST_CELLS = 1_000;
 const MOST_MS = 20_000;
 
 export const tooLong = () => new Refusal(422, "too_many_selections", "This is longer than a slip can be.");
-const busy = () => new Refusal(429, "reader_busy", "Many slips are being read. Try again in a few seconds.");
 
 /** The workers that turn pages of text into a slip. A long one takes too long for the event loop. */
 export function createTextPool({ config: { SCAN_WORKERS, SCAN_QUEUE }, log }) {
