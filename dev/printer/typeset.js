@@ -1,4 +1,4 @@
-import { readdirSync } from "node:fs";
+import { existsSync } from "node:fs";
 import { createRequire } from "node:module";
 import { join } from "node:path";
 import { GlobalFonts, createCanvas } from "@napi-rs/canvas";
@@ -8,13 +8,21 @@ const MARGIN = 45;
 const MEASURE = WIDTH - 2 * MARGIN;
 const SAMPLE = "ESITO FINALE 1X2 Over 2.5";
 
-function loadFont(family) {
-    if (GlobalFonts.has(family)) return;
-    const folder = join(createRequire(import.meta.url).resolve(`@fontsource/${family}`), "../files");
-    readdirSync(folder)
-        .filter((file) => /-latin-[47]00-normal\.woff2$/.test(file))
-        .forEach((file) => GlobalFonts.registerFromPath(join(folder, file), family));
+/**
+ * Registers one weight of `family` and returns its alias. Each weight needs its own, because the canvas draws all text
+ * of an alias in the face registered last. A family without a bold file gets a synthetic bold.
+ */
+function loadFont(family, isBold) {
+    const alias = isBold ? `${family}-bold` : family;
+    if (GlobalFonts.has(alias)) return alias;
+    const fontDirectory = join(createRequire(import.meta.url).resolve(`@fontsource/${family}`), "../files");
+    const fontPath = join(fontDirectory, `${family}-latin-${isBold ? 700 : 400}-normal.woff2`);
+    if (isBold && !existsSync(fontPath)) return loadFont(family, false);
+    GlobalFonts.registerFromPath(fontPath, alias);
+    return alias;
 }
+
+const formatFont = (family, size, isBold) => `${isBold ? "bold " : ""}${size}px "${loadFont(family, isBold)}"`;
 
 function wrap(pen, text, width) {
     const rows = [];
@@ -26,19 +34,19 @@ function wrap(pen, text, width) {
     return rows;
 }
 
-/** Gives every span and ornament its box. */
-function place(lines, { font: family, columns, leading }) {
-    const pen = createCanvas(1, 1).getContext("2d");
-    pen.font = `100px "${family}"`;
-    const em = (100 * MEASURE * SAMPLE.length) / (columns * pen.measureText(SAMPLE).width);
+/** Computes the bounding box of every span and ornament. */
+function layOutLines(lines, { font: family, columns, leading }) {
+    const context = createCanvas(1, 1).getContext("2d");
+    context.font = formatFont(family, 100, false);
+    const em = (100 * MEASURE * SAMPLE.length) / (columns * context.measureText(SAMPLE).width);
     let top = MARGIN;
 
     function placeSpan(span, pitch) {
         const { text, at, align, until = 1, size = 1, bold } = span;
-        const font = `${bold ? "bold " : ""}${Math.round(em * size)}px "${family}"`;
-        pen.font = font;
-        return (align === "left" ? wrap(pen, text, (until - at) * MEASURE) : [text]).map((row, index) => {
-            const { width } = pen.measureText(row);
+        const font = formatFont(family, Math.round(em * size), bold);
+        context.font = font;
+        return (align === "left" ? wrap(context, text, (until - at) * MEASURE) : [text]).map((row, index) => {
+            const { width } = context.measureText(row);
             const x = MARGIN + at * MEASURE - width * { left: 0, center: 0.5, right: 1 }[align];
             const y = top + (index + 0.5) * pitch - (em * size) / 2;
             return { ...span, text: row, font, index, box: { x, y, width, height: em * size } };
@@ -82,10 +90,9 @@ function drawSpan(pen, { text, font, box, tone = "ink", pill }, { palette }) {
     pen.fillText(text, box.x, box.y + box.height * 0.84);
 }
 
-/** Draws a layout's lines. Gives the canvas, and the spans with their boxes so that damage can aim at one. */
+/** Draws a layout's lines. Returns the canvas, and the spans with the boxes that damage functions target. */
 export function typeset(lines, style, random) {
-    loadFont(style.font);
-    const { items, height } = place(lines, style);
+    const { items, height } = layOutLines(lines, style);
     const canvas = createCanvas(WIDTH, height);
     const pen = canvas.getContext("2d");
     pen.fillStyle = style.palette.ground;

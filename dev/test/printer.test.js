@@ -1,8 +1,21 @@
 import { expect, test } from "vitest";
 import { startTestApi } from "../../backend/test/support/api.js";
 import { snapshot } from "../../backend/test/support/snapshots.js";
+import { left } from "../printer/layouts/parts.js";
 import { addPrinterPage } from "../printer/page.js";
 import { SETS, printFromSet } from "../printer/sets.js";
+import { typeset } from "../printer/typeset.js";
+
+function countInkPixels(font, spanStyle) {
+    const style = { font, columns: 44, leading: 1.2, palette: { ground: "#ffffff", ink: "#000000" } };
+    const { canvas } = typeset([[left("Inter - Milan 1.85", 0, spanStyle)]], style);
+    return canvas.data().filter((value, index) => index % 4 === 0 && value < 128).length;
+}
+
+test("regular text is lighter than bold text", () => {
+    const boldPixelCount = countInkPixels("roboto-mono", { bold: true });
+    expect(countInkPixels("roboto-mono", { bold: false })).toBeLessThan(boldPixelCount * 0.85);
+});
 
 test("a set's slip is the same each time", async () => {
     const [one, other] = await Promise.all([printFromSet("practice", 3), printFromSet("practice", 3)]);
