@@ -1,3 +1,6 @@
+import { readFile } from "node:fs/promises";
+import { simplifyModel } from "./onnx/simplify.js";
+
 /** Both networks take planes of blue, green and red, scaled to -1..1. */
 function toPlanes({ data, width, height }) {
     const size = width * height;
@@ -10,20 +13,25 @@ function toPlanes({ data, width, height }) {
     return planes;
 }
 
-/** Loads one of PP-OCRv4's networks, as a function from a raster to its output tensor. */
-export async function loadNetwork(path, options) {
-    // The runtime reads this as it loads, hence the late import, and workers that share the process's environment.
+/** Returns a function from a raster to the output tensor of the ONNX model `modelBytes`. */
+export async function createNetwork(modelBytes, sessionOptions) {
+    // ONNX Runtime reads this variable on import, so the import is dynamic and workers are started with SHARE_ENV.
     process.env.ORT_DISABLE_TELEMETRY = "1";
     const { InferenceSession, Tensor } = await import("onnxruntime-node");
-    const session = await InferenceSession.create(path, {
+    const session = await InferenceSession.create(modelBytes, {
         enableMemPattern: false,
         logSeverityLevel: 3,
         extra: { session: { set_denormal_as_zero: "1", intra_op: { allow_spinning: "0" } } },
-        ...options,
+        ...sessionOptions,
     });
     return async (raster) => {
         const input = new Tensor("float32", toPlanes(raster), [1, 3, raster.height, raster.width]);
         const outputs = await session.run({ [session.inputNames[0]]: input });
         return outputs[session.outputNames[0]];
     };
+}
+
+/** Calls `createNetwork` with the simplified form of the PP-OCRv4 model at `modelPath`. */
+export async function loadNetwork(modelPath, sessionOptions) {
+    return createNetwork(simplifyModel(await readFile(modelPath)), sessionOptions);
 }
