@@ -20,33 +20,38 @@ function slopesAlong({ spine }) {
     }));
 }
 
-/** Least squares, repeated with less and less weight on the samples that disagree. */
-function fitRobustly(samples) {
+/** Solves the normal equations of a weighted ridge regression, which penalizes high-order terms the most. */
+function solveLeastSquares(samples, weights, stiffness) {
+    const normalMatrix = TERMS.map(() => new Float64Array(TERMS.length));
+    const targets = TERMS.map(() => [0]);
+    samples.forEach(({ terms, slope }, index) => {
+        for (let row = 0; row < TERMS.length; row++) {
+            targets[row][0] += weights[index] * (terms[row] * slope);
+            for (let column = 0; column < TERMS.length; column++) {
+                normalMatrix[row][column] += weights[index] * (terms[row] * terms[column]);
+            }
+        }
+    });
+    TERMS.forEach(([powerX, powerY], row) => (normalMatrix[row][row] += stiffness * (0.1 + (powerX + powerY) ** 2)));
+    return solve(normalMatrix, targets).to1DArray();
+}
+
+/** Returns the coefficient of each of TERMS, by iteratively reweighted least squares. */
+function fitCoefficients(samples) {
     let weights = samples.map(({ trust }) => trust);
-    // On a page that is nearly flat the slopes are mostly noise, which a supple fit would follow.
-    const usualSlope =
-        quantile(
-            samples.map(({ slope }) => Math.abs(slope)),
-            0.7,
-        ) || 0;
-    const stiffness = STIFFNESS * clamp((BENT_SLOPE / usualSlope) ** 2, 1, 30);
-    let factors;
-    for (let round = 0; round < ROUNDS; round++) {
-        const weighted = (value) => sum(samples.map((sample, at) => weights[at] * value(sample)));
-        const normal = TERMS.map(([across, down], row) =>
-            TERMS.map((_, column) => {
-                const penalty = row === column ? stiffness * (0.1 + (across + down) ** 2) : 0;
-                return weighted(({ terms }) => terms[row] * terms[column]) + penalty;
-            }),
-        );
-        const targets = TERMS.map((_, row) => [weighted(({ terms, slope }) => terms[row] * slope)]);
-        factors = solve(normal, targets).to1DArray();
+    // On a nearly flat page the slopes are mostly noise, so the regularization is stronger.
+    const absoluteSlopes = samples.map(({ slope }) => Math.abs(slope));
+    const typicalSlope = quantile(absoluteSlopes, 0.7) || 0;
+    const stiffness = STIFFNESS * clamp((BENT_SLOPE / typicalSlope) ** 2, 1, 30);
+    let coefficients;
+    for (let iteration = 0; iteration < ROUNDS; iteration++) {
+        coefficients = solveLeastSquares(samples, weights, stiffness);
         weights = samples.map(({ terms, slope, trust }) => {
-            const error = slope - sum(terms.map((term, at) => term * factors[at]));
-            return trust / (1 + (error / OUTLIER_SLOPE) ** 2);
+            const residual = slope - terms.reduce((total, term, index) => total + term * coefficients[index], 0);
+            return trust / (1 + (residual / OUTLIER_SLOPE) ** 2);
         });
     }
-    return factors;
+    return coefficients;
 }
 
 /**
@@ -61,7 +66,7 @@ export function fitBend(bands) {
 
     function fitWith(drop) {
         const termsAt = ({ x, y }) => TERMS.map(([a, b]) => across(x) ** a * down(y - drop(x, y)) ** b);
-        const factors = fitRobustly(slopes.map((sample) => ({ ...sample, terms: termsAt(sample) })));
+        const factors = fitCoefficients(slopes.map((sample) => ({ ...sample, terms: termsAt(sample) })));
         return (x, y) => {
             const integrals = TERMS.map(([a, b], at) => (factors[at] * across(x) ** (a + 1) * down(y) ** b) / (a + 1));
             return (sum(integrals) * box.width) / 2;

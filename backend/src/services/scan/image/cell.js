@@ -1,7 +1,7 @@
 import { STEP, shapeOf } from "./glyphs.js";
 import { maxBy, sum } from "./numbers.js";
-import { withoutPen } from "./pen.js";
-import { cutStrip, edgeWidth, inBlackOnWhite, isStruck, measureStrip, softestPatch } from "./strip.js";
+import { removePenMarks } from "./pen.js";
+import { cutStrip, edgeWidth, isStruck, measureStrip, normalizeContrast, softestPatch } from "./strip.js";
 import { splitWords } from "./words.js";
 
 const SURE = 0.9;
@@ -17,8 +17,8 @@ const UNFINISHED_PRICE = /^@?\d+[.,]\d$/;
 const VIEWS = [
     (sheet, band, stretch) =>
         cutStrip(sheet, padded(band, 0.2, 0), band.length > LONG_BAND * band.thickness ? stretch : 1),
-    (sheet, band) => inBlackOnWhite(cutStrip(sheet, padded(band, 0.5, 0.1), 1.35)),
-    (sheet, band) => withoutPen(cutStrip(sheet, padded(band, 0.3, -0.08), 1.1)),
+    (sheet, band) => normalizeContrast(cutStrip(sheet, padded(band, 0.5, 0.1), 1.35)),
+    (sheet, band) => removePenMarks(cutStrip(sheet, padded(band, 0.3, -0.08), 1.1)),
 ];
 
 function padded(band, along, across) {

@@ -1,7 +1,7 @@
 import { findBlobs } from "./blobs.js";
 import { bottomOf, inPixels, intersect, rightOf } from "./boxes.js";
-import { cutPeaks, fillDips } from "./morphology.js";
-import { brightnessOf, resized } from "./raster.js";
+import { applyClosing, applyOpening, invertPixels } from "./morphology.js";
+import { getBrightness, resized } from "./raster.js";
 
 // Sizes are in pixels of a copy of the sheet in which a line of text is this high.
 const LINE = 16;
@@ -11,12 +11,16 @@ const WORD_REACH = [1, 2];
 const FAINTEST_SHARE = 0.13;
 const FAINTEST_INK = 9;
 
-/** Marks what is darker than its surroundings. Shadows and the edges of cards are too broad to count. */
-function inkMask(view, { lightInk, contrast }) {
-    const grey = lightInk ? brightnessOf(view).map((level) => 255 - level) : brightnessOf(view);
-    const ground = fillDips(grey, [1, view.width], GROUND_REACH);
-    const faintest = Math.max(FAINTEST_INK, FAINTEST_SHARE * contrast);
-    return grey.map((value, at) => (ground[at] - value > faintest ? 1 : 0));
+/** Returns 1 for each pixel that is darker than its local background. Shadows and card edges are too wide to count. */
+function createInkMask(view, { lightInk, contrast }) {
+    const brightness = lightInk ? invertPixels(getBrightness(view)) : getBrightness(view);
+    const background = applyClosing(brightness, [1, view.width], GROUND_REACH);
+    const threshold = Math.max(FAINTEST_INK, FAINTEST_SHARE * contrast);
+    const mask = new Uint8Array(brightness.length);
+    for (let index = 0; index < mask.length; index++) {
+        if (background[index] - brightness[index] > threshold) mask[index] = 1;
+    }
+    return mask;
 }
 
 function erase(mask, view, box) {
@@ -51,11 +55,11 @@ function looksLikeText({ box, area }) {
 export async function findUnreadInk(sheet, read, { lineHeight, lightInk, contrast }) {
     const scale = LINE / lineHeight;
     const view = await resized(sheet, scale);
-    const mask = inkMask(view, { lightInk, contrast });
+    const mask = createInkMask(view, { lightInk, contrast });
     read.forEach((box) => erase(mask, view, inPixels(box, scale)));
 
-    const words = fillDips(mask, [1], WORD_REACH);
-    const withoutRules = cutPeaks(words, [view.width], RULE_REACH);
+    const words = applyClosing(mask, [1], WORD_REACH);
+    const withoutRules = applyOpening(words, [view.width], RULE_REACH);
     return findBlobs(withoutRules, view.width)
         .map((blob) => ({ box: boundsOf(blob, view.width), area: blob.length }))
         .filter(looksLikeText)

@@ -2,6 +2,7 @@ import { boxOfBand, enclose } from "./boxes.js";
 
 const SAME_LEVEL = 0.25;
 const SAME_SIZE = 1.5;
+const MAX_TOUCHING_GAP = 0.15;
 
 function adjoins(left, right, reach, sizeRatio) {
     const [thin, thick] = [left.thickness, right.thickness].sort((a, b) => a - b);
@@ -32,3 +33,6 @@ export function joinNeighbours(bands, reach, sizeRatio = SAME_SIZE) {
     }
     return runs;
 }
+
+/** Joins the bands that are so close that the strip of each would include a letter of the other. */
+export const joinTouchingBands = (bands) => joinNeighbours(bands, MAX_TOUCHING_GAP);

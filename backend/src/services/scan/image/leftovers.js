@@ -3,7 +3,7 @@ import { readCell } from "./cell.js";
 import { joinNeighbours } from "./join.js";
 import { cellsNear, findMarks } from "./marks.js";
 import { maxBy } from "./numbers.js";
-import { withoutPen } from "./pen.js";
+import { removePenMarks } from "./pen.js";
 import { findSmudges } from "./smudges.js";
 import { isCertain, isLegible } from "./verdict.js";
 
@@ -47,7 +47,7 @@ export async function withLeftovers(networks, sheet, detected, usual, isOnPaper)
     const [overlooked, smudges] = [[], []];
     for (const { lightInk, belongs } of inksOf(detected)) {
         const ink = { ...usual, lightInk };
-        const surface = lightInk ? sheet : withoutPen(sheet);
+        const surface = lightInk ? sheet : removePenMarks(sheet);
         const isWanted = (band) => isOnPaper(band) && belongs(band);
         const marks = (await findMarks(surface, boxesOf(detected), ink)).filter(({ band }) => isWanted(band));
         overlooked.push(...(await readOverlooked(networks, surface, marks, detected, ink)));

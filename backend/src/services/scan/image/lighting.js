@@ -1,7 +1,7 @@
 import sharp from "sharp";
-import { fillDips } from "./morphology.js";
+import { applyClosing } from "./morphology.js";
 import { quantile } from "./numbers.js";
-import { brightnessOf, resized } from "./raster.js";
+import { getBrightness, resized } from "./raster.js";
 import { cutStrip, measureStrip } from "./strip.js";
 
 // In pixels of a copy of the sheet in which a line of text is this high.
@@ -22,7 +22,7 @@ export function isShadowed(photo, bands) {
 /** A sheet of dark print with its shadows lifted, by the brightness of the bare paper around each pixel. */
 export async function liftShadows(sheet, lineHeight) {
     const view = await resized(sheet, LINE / lineHeight);
-    const paper = fillDips(brightnessOf(view), [1, view.width], PAPER_REACH);
+    const paper = applyClosing(getBrightness(view), [1, view.width], PAPER_REACH);
     const lit = quantile(paper, 0.9);
     const gains = Float32Array.from({ length: 256 }, (_, level) => Math.min(MAX_GAIN, Math.max(1, lit / level)));
     const levels = await sharp(paper, { raw: { width: view.width, height: view.height, channels: 1 } })

@@ -1,31 +1,55 @@
-// Free of branches, which the grain of a photo would make the processor mispredict.
-const higher = (one, other) => one - ((one - other) & ((one - other) >> 31));
+const WORD_BYTES = 4;
+const HIGH_BITS = 0x80808080 | 0;
 
-/** Replaces each pixel by the highest or lowest of those around it, `stride` apart and as far as the steps add up to. */
-function spread(pixels, stride, steps, highest) {
-    const flip = highest ? 0 : 255;
-    let from = pixels;
-    for (const step of steps) {
-        const { length } = from;
-        const to = new Uint8Array(length);
-        const jump = step * stride;
-        for (let at = 0; at < length; at++) {
-            const before = from[at >= jump ? at - jump : at] ^ flip;
-            const after = from[at + jump < length ? at + jump : at] ^ flip;
-            to[at] = higher(from[at] ^ flip, higher(before, after)) ^ flip;
-        }
-        from = to;
-    }
-    return from;
+/** Returns the maximum of each pair of bytes in two 32-bit words, which compares four pixels without a branch. */
+function getBytewiseMaximum(first, second) {
+    const lowBitsDifference = (first | HIGH_BITS) - (second & ~HIGH_BITS);
+    const firstIsGreater = ((first & ~second) | (~(first ^ second) & lowBitsDifference)) & HIGH_BITS;
+    const mask = Math.imul(firstIsGreater >>> 7, 0xff);
+    return (first & mask) | (second & ~mask);
 }
 
-const spreadAll = (pixels, strides, steps, highest) =>
-    strides.reduce((from, stride) => spread(from, stride, steps, highest), pixels);
+/** Sets each pixel of `target` to the maximum of the `source` pixels at its index and `offset` before and after. */
+function dilateByOffset(source, target, start, end, offset) {
+    for (let index = start; index < end; index += WORD_BYTES) {
+        const neighbours = getBytewiseMaximum(
+            source.getInt32(index - offset, true),
+            source.getInt32(index + offset, true),
+        );
+        target.setInt32(index, getBytewiseMaximum(source.getInt32(index, true), neighbours), true);
+    }
+}
 
-/** Fills the dips that are narrower than twice the sum of `steps`. A stride is 1 for across, the width for down. */
-export const fillDips = (pixels, strides, steps) =>
-    spreadAll(spreadAll(pixels, strides, steps, true), strides, steps, false);
+function dilatePixels(pixels, strides, steps) {
+    const offsets = strides.flatMap((stride) => steps.map((step) => step * stride));
+    // Zero padding on both sides keeps every word read within bounds.
+    const start = Math.max(...offsets) + WORD_BYTES;
+    const end = start + pixels.length;
+    let [source, target] = [new Uint8Array(end + start), new Uint8Array(end + start)];
+    source.set(pixels, start);
+    for (const offset of offsets) {
+        dilateByOffset(new DataView(source.buffer), new DataView(target.buffer), start, end, offset);
+        [source, target] = [target.fill(0, end), source];
+    }
+    return source.subarray(start, end);
+}
 
-/** The reverse of `fillDips`: cuts off narrow peaks. */
-export const cutPeaks = (pixels, strides, steps) =>
-    spreadAll(spreadAll(pixels, strides, steps, false), strides, steps, true);
+/** Returns the negative of 8-bit `pixels`. */
+export function invertPixels(pixels) {
+    const inverted = new Uint8Array(pixels.length);
+    for (let index = 0; index < pixels.length; index++) inverted[index] = 255 - pixels[index];
+    return inverted;
+}
+
+const erodePixels = (pixels, strides, steps) => invertPixels(dilatePixels(invertPixels(pixels), strides, steps));
+
+/**
+ * Morphological closing: returns a copy of `pixels` without the minima that are narrower than twice the sum of `steps`.
+ * A stride of 1 is horizontal, and a stride of the image's width is vertical.
+ */
+export const applyClosing = (pixels, strides, steps) =>
+    erodePixels(dilatePixels(pixels, strides, steps), strides, steps);
+
+/** Morphological opening: like `applyClosing`, but removes narrow maxima. */
+export const applyOpening = (pixels, strides, steps) =>
+    dilatePixels(erodePixels(pixels, strides, steps), strides, steps);

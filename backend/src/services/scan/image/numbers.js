@@ -7,6 +7,15 @@ export function quantile(values, share) {
     return sorted[Math.round((sorted.length - 1) * share)];
 }
 
+/** `quantile` for a Uint8Array, from its histogram in linear time. */
+export function getByteQuantile(bytes, fraction) {
+    const histogram = new Uint32Array(256);
+    for (let index = 0; index < bytes.length; index++) histogram[bytes[index]]++;
+    const rank = Math.round((bytes.length - 1) * fraction);
+    let cumulativeCount = 0;
+    return histogram.findIndex((count) => (cumulativeCount += count) > rank);
+}
+
 export const median = (values) => quantile(values, 0.5);
 
 export function maxBy(items, score) {

@@ -1,6 +1,7 @@
+import sharp from "sharp";
 import { fitBend } from "./bend.js";
 import { sum } from "./numbers.js";
-import { fromRaster, toRaster } from "./raster.js";
+import { getBrightness } from "./raster.js";
 import { cutUpright } from "./warp.js";
 
 // Sizes are in pixels of a thumbnail in which a line of text is this high.
@@ -12,17 +13,21 @@ const MAX_LEAN = 0.2;
 const CLUTTER = 6;
 const MAX_ALIGNED_SHARE = 0.65;
 
-/** Marks the pixels where, with the text wiped away, the brightness changes from left to right. */
-async function brightnessSteps(thumbnail) {
-    const { data, width, height } = await toRaster(
-        fromRaster(thumbnail).median(Math.min(2 * LINE - 1, thumbnail.width, thumbnail.height)),
-    );
-    const steps = new Uint8Array(width * height).map((_, pixel) => {
-        const x = pixel % width;
-        const before = data[(pixel - Math.min(x, EDGE_REACH)) * 3 + 1];
-        const after = data[(pixel + Math.min(width - 1 - x, EDGE_REACH)) * 3 + 1];
-        return Math.abs(after - before) > 4 + EDGE_CONTRAST * Math.max(after, before);
-    });
+/** Returns `steps`, a mask of the horizontal changes in brightness that remain after a median filter removes the text. */
+async function findBrightnessSteps(thumbnail) {
+    const { width, height } = thumbnail;
+    const brightness = await sharp(getBrightness(thumbnail), { raw: { width, height, channels: 1 } })
+        .median(Math.min(2 * LINE - 1, width, height))
+        .toColourspace("b-w")
+        .raw()
+        .toBuffer();
+    const steps = new Uint8Array(width * height);
+    for (let index = 0; index < steps.length; index++) {
+        const x = index % width;
+        const left = brightness[index - Math.min(x, EDGE_REACH)];
+        const right = brightness[index + Math.min(width - 1 - x, EDGE_REACH)];
+        if (Math.abs(right - left) > 4 + EDGE_CONTRAST * Math.max(right, left)) steps[index] = 1;
+    }
     return { steps, width, height };
 }
 
@@ -84,7 +89,7 @@ export async function findPaper(photo, { angle, lineHeight }, frame, bands) {
     const meanOf = (axis) =>
         sum(small.map((band) => band[axis] * band.length ** 2)) / sum(small.map(({ length }) => length ** 2));
 
-    const map = await brightnessSteps(cutUpright(photo, angle, frame, scale));
+    const map = await findBrightnessSteps(cutUpright(photo, angle, frame, scale));
     const middle = { x: meanOf("x"), y: meanOf("y") };
     const sides = [1, -1].map((inward) => findSide(map, small, middle, inward)).filter(Boolean);
     const cluttered = sides.some((side) => beyond(side, small).length >= CLUTTER);

@@ -1,8 +1,12 @@
 import sharp from "sharp";
-import { median } from "./numbers.js";
+import { getByteQuantile } from "./numbers.js";
 
-const COLOUR_SAMPLES = 300;
+const SAMPLE_COUNT = 300;
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
+const SAMPLE_POSITIONS = Array.from({ length: SAMPLE_COUNT }, (_, index) => (index * GOLDEN_RATIO) % 1);
+// In pixels. JPEG can flatten the noise within one block, so the compared pixels are in different blocks.
+const UNIFORM_DISTANCE = 16;
+const MIN_UNIFORM_RATIO = 0.42;
 
 // The cache would keep users' images in memory, and none is ever opened twice.
 sharp.cache(false);
@@ -22,15 +26,29 @@ export function resized(raster, scale, round = Math.ceil) {
     );
 }
 
-/** One byte a pixel. Green stands for brightness. */
-export const brightnessOf = ({ data, width, height }) =>
-    new Uint8Array(width * height).map((_, at) => data[at * 3 + 1]);
+/** Returns one byte for each pixel: the green channel, which approximates brightness. */
+export function getBrightness({ data, width, height }) {
+    const brightness = new Uint8Array(width * height);
+    for (let index = 0; index < brightness.length; index++) brightness[index] = data[index * 3 + 1];
+    return brightness;
+}
 
-/** The median red, green and blue of a scatter of pixels: under text, the colour of the ground. */
-export function usualColour({ data, width, height }) {
-    const samples = Array.from(
-        { length: COLOUR_SAMPLES },
-        (_, at) => Math.floor(((at * GOLDEN_RATIO) % 1) * width * height) * 3,
-    );
-    return [0, 1, 2].map((channel) => median(samples.map((at) => data[at + channel])));
+/** Returns the byte offsets of SAMPLE_COUNT pixels that are spread evenly over a raster. */
+function getSampleOffsets({ width, height }) {
+    return SAMPLE_POSITIONS.map((position) => Math.floor(position * width * height) * 3);
+}
+
+/** Returns the median red, green and blue of a sample of pixels. */
+export function getBackgroundColour(raster) {
+    const offsets = getSampleOffsets(raster);
+    const sampleChannel = (channel) => new Uint8Array(offsets.map((offset) => raster.data[offset + channel]));
+    return [0, 1, 2].map((channel) => getByteQuantile(sampleChannel(channel), 0.5));
+}
+
+/** Whether much of the raster is exactly uniform in colour, which sensor noise and uneven light prevent in a photo. */
+export function isScreenshot(raster) {
+    const { data } = raster;
+    const isUniform = (offset) =>
+        [0, 1, 2].every((channel) => data[offset + channel] === data[offset + channel + UNIFORM_DISTANCE * 3]);
+    return getSampleOffsets(raster).filter(isUniform).length > MIN_UNIFORM_RATIO * SAMPLE_COUNT;
 }

@@ -1,6 +1,6 @@
 import { STEP } from "./glyphs.js";
-import { clamp, median, quantile, range, sum } from "./numbers.js";
-import { usualColour } from "./raster.js";
+import { clamp, getByteQuantile, median, quantile, range, sum } from "./numbers.js";
+import { getBackgroundColour } from "./raster.js";
 import { cutBand } from "./warp.js";
 
 const STRIP_HEIGHT = 48;
@@ -19,21 +19,42 @@ export function cutStrip(raster, band, stretch = 1) {
 // JPEG keeps brightness sharp and smears colour, so only brightness can show blur.
 const lumaAt = (data, at) => 0.3 * data[at] + 0.59 * data[at + 1] + 0.11 * data[at + 2];
 
-/** How fast the ink changes `across` a pixel, averaged with its neighbours `along` the edge to quiet the grain. */
-function slopeAt(ink, at, across, along) {
-    const ahead = ink[at + across - along] + ink[at + across] + ink[at + across + along];
-    const behind = ink[at - across - along] + ink[at - across] + ink[at - across + along];
-    return Math.abs(ahead - behind) / 6;
+/** The difference in ink `across` a pixel, summed with its two neighbours `along` the edge to suppress noise. */
+function sumGradient(ink, index, across, along) {
+    const ahead = ink[index + across - along] + ink[index + across] + ink[index + across + along];
+    const behind = ink[index - across - along] + ink[index - across] + ink[index - across + along];
+    return Math.abs(ahead - behind);
+}
+
+function measureColumns(ink, width) {
+    const darkest = new Float32Array(width);
+    const steepest = new Float32Array(width);
+    for (let x = 1; x < width - 1; x++) {
+        let maxInk = 0;
+        let maxGradient = 0;
+        for (let index = FIRST_ROW * width + x; index <= LAST_ROW * width + x; index += width) {
+            maxInk = Math.max(maxInk, ink[index]);
+            maxGradient = Math.max(
+                maxGradient,
+                sumGradient(ink, index, 1, 2 * width),
+                sumGradient(ink, index, width, 2),
+            );
+        }
+        darkest[x] = maxInk;
+        // Three differences, each over two pixels.
+        steepest[x] = maxGradient / 6;
+    }
+    return { darkest, steepest };
 }
 
 /**
- * Measures a strip: its `ground` colour, the `ink` of each pixel as its difference in brightness, and for each
- * column the `darkest` ink and the `steepest` change. `lightInk` says that the text is lighter than its ground.
+ * Measures a strip: its background colour (`ground`), each pixel's luma difference from it (`ink`), and each column's
+ * maximum ink (`darkest`) and maximum gradient (`steepest`). `lightInk` is true for text lighter than its background.
  */
 export function measureStrip(strip) {
     const { data, width, height } = strip;
-    const ground = usualColour(strip);
-    const groundLuma = lumaAt(ground, 0);
+    const ground = getBackgroundColour(strip);
+    const groundLuma = lumaAt(Uint8Array.from(ground), 0);
     const ink = new Uint8Array(width * height);
     let lightness = 0;
     for (let pixel = 0; pixel < ink.length; pixel++) {
@@ -42,30 +63,27 @@ export function measureStrip(strip) {
         lightness += difference;
     }
 
-    const darkest = new Float32Array(width);
-    const steepest = new Float32Array(width);
-    for (let y = FIRST_ROW; y <= LAST_ROW; y++) {
-        for (let x = 1, at = y * width + 1; x < width - 1; x++, at++) {
-            darkest[x] = Math.max(darkest[x], ink[at]);
-            steepest[x] = Math.max(steepest[x], slopeAt(ink, at, 1, 2 * width), slopeAt(ink, at, width, 2));
-        }
-    }
+    const { darkest, steepest } = measureColumns(ink, width);
     return { width, height, ground, ink, darkest, steepest, contrast: quantile(darkest, 0.9), lightInk: lightness > 0 };
 }
 
-/** The strip as black on white, whatever its colours were. */
-export function inBlackOnWhite({ data, width, height }) {
-    const ground = usualColour({ data, width, height });
-    const apart = (pixel, channel) => Math.abs(data[pixel * 3 + channel] - ground[channel]);
-    const distances = new Uint8Array(width * height).map((_, pixel) =>
-        Math.max(apart(pixel, 0), apart(pixel, 1), apart(pixel, 2)),
-    );
-    const black = quantile(distances, 0.98);
-    return {
-        data: new Uint8ClampedArray(data.length).map((_, at) => 245 - (225 * distances[(at / 3) | 0]) / black),
-        width,
-        height,
-    };
+/** Returns the strip as black text on white, whatever its colours. */
+export function normalizeContrast({ data, width, height }) {
+    const [red, green, blue] = getBackgroundColour({ data, width, height });
+    const distances = new Uint8Array(width * height);
+    for (let pixel = 0, index = 0; pixel < distances.length; pixel++, index += 3) {
+        distances[pixel] = Math.max(
+            Math.abs(data[index] - red),
+            Math.abs(data[index + 1] - green),
+            Math.abs(data[index + 2] - blue),
+        );
+    }
+    const blackDistance = getByteQuantile(distances, 0.98);
+    const output = new Uint8ClampedArray(data.length);
+    for (let pixel = 0, index = 0; pixel < distances.length; pixel++, index += 3) {
+        output[index] = output[index + 1] = output[index + 2] = 245 - (225 * distances[pixel]) / blackDistance;
+    }
+    return { data: new Uint8Array(output.buffer), width, height };
 }
 
 /** The share of the strip's height that the ink takes to reach full strength, between two columns. Blur raises it. */

@@ -1,52 +1,53 @@
 const MESH = 16;
 
-/** Fills `count` pixels from `out` on, sampling the source along a straight line. Weights are in 256ths. */
-function sampleRun({ data: pixels, width, height }, data, out, count, x, y, stepX, stepY) {
-    const stride = width * 3;
-    const [maxX, maxY] = [(width - 1) * 256 - 1, (height - 1) * 256 - 1];
-    for (let step = 0; step < count; step++) {
-        const fromX = Math.max(0, Math.min(maxX, ((x + step * stepX) * 256) | 0));
-        const fromY = Math.max(0, Math.min(maxY, ((y + step * stepY) * 256) | 0));
-        const across = fromX & 255;
-        const down = fromY & 255;
-        const first = (fromY >> 8) * stride + (fromX >> 8) * 3;
-        for (let at = first; at < first + 3; at++) {
-            const upper = pixels[at] * (256 - across) + pixels[at + 3] * across;
-            const lower = pixels[at + stride] * (256 - across) + pixels[at + stride + 3] * across;
-            data[out++] = (upper * (256 - down) + lower * down + 32768) >> 16;
+/** Bilinear interpolation of one channel, from the top left sample at `index`. Weights are in 256ths. */
+function interpolateChannel(pixels, index, stride, weightX, weightY) {
+    const upper = (pixels[index] << 8) + Math.imul(pixels[index + 3] - pixels[index], weightX);
+    const below = index + stride;
+    const lower = (pixels[below] << 8) + Math.imul(pixels[below + 3] - pixels[below], weightX);
+    return ((upper << 8) + Math.imul(lower - upper, weightY) + 32768) >> 16;
+}
+
+/** Fills the RGB `row` by sampling `source` along the polyline `xs`, `ys`, which has a vertex every MESH pixels. */
+function sampleRow({ data: pixels, width, height }, row, xs, ys) {
+    const stride = (width * 3) | 0;
+    const maxX = ((width - 1) * 256 - 1) | 0;
+    const maxY = ((height - 1) * 256 - 1) | 0;
+    for (let vertex = 0, offset = 0; offset < row.length; vertex++) {
+        const startX = xs[vertex] * 256;
+        const startY = ys[vertex] * 256;
+        const stepX = (xs[vertex + 1] * 256 - startX) / MESH;
+        const stepY = (ys[vertex + 1] * 256 - startY) / MESH;
+        for (let step = 0; step < MESH && offset < row.length; step++, offset += 3) {
+            const x = Math.max(0, Math.min(maxX, (startX + step * stepX) | 0));
+            const y = Math.max(0, Math.min(maxY, (startY + step * stepY) | 0));
+            const index = Math.imul(y >> 8, stride) + (x >> 8) * 3;
+            row[offset] = interpolateChannel(pixels, index, stride, x & 255, y & 255);
+            row[offset + 1] = interpolateChannel(pixels, index + 1, stride, x & 255, y & 255);
+            row[offset + 2] = interpolateChannel(pixels, index + 2, stride, x & 255, y & 255);
         }
     }
 }
 
 /**
- * A new raster whose pixel (x, y) comes from the point `locate(x, y)` of the source.
- * `locate` must be smooth: it is asked only at the corners of a mesh.
+ * Returns a raster whose pixel (x, y) is sampled at the point `locate(x, y)` of `source`.
+ * `locate` must be smooth, because it is evaluated only every MESH pixels.
  */
 export function warp(source, width, height, locate) {
     const data = new Uint8Array(width * height * 3);
-    const cornersAt = (y) =>
-        Array.from({ length: Math.ceil(width / MESH) + 1 }, (_, column) => locate(column * MESH, y));
-    let upper = cornersAt(0);
+    const vertexCount = Math.ceil(width / MESH) + 1;
+    const locateVertices = (y) => Array.from({ length: vertexCount }, (_, column) => locate(column * MESH, y));
+    const [xs, ys] = [new Float64Array(vertexCount), new Float64Array(vertexCount)];
+    let upper = locateVertices(0);
     for (let top = 0; top < height; top += MESH) {
-        const lower = cornersAt(top + MESH);
+        const lower = locateVertices(top + MESH);
         for (let y = top; y < Math.min(height, top + MESH); y++) {
-            const share = (y - top) / MESH;
-            const xs = upper.map((corner, at) => corner.x + (lower[at].x - corner.x) * share);
-            const ys = upper.map((corner, at) => corner.y + (lower[at].y - corner.y) * share);
-            for (let at = 0, left = 0; left < width; at++, left += MESH) {
-                const stepX = (xs[at + 1] - xs[at]) / MESH;
-                const stepY = (ys[at + 1] - ys[at]) / MESH;
-                sampleRun(
-                    source,
-                    data,
-                    (y * width + left) * 3,
-                    Math.min(MESH, width - left),
-                    xs[at],
-                    ys[at],
-                    stepX,
-                    stepY,
-                );
+            const weight = (y - top) / MESH;
+            for (let vertex = 0; vertex < vertexCount; vertex++) {
+                xs[vertex] = upper[vertex].x + (lower[vertex].x - upper[vertex].x) * weight;
+                ys[vertex] = upper[vertex].y + (lower[vertex].y - upper[vertex].y) * weight;
             }
+            sampleRow(source, data.subarray(y * width * 3, (y + 1) * width * 3), xs, ys);
         }
         upper = lower;
     }
