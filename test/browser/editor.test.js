@@ -184,6 +184,34 @@ test.each([
     expect(await page.evaluate(() => window.taps)).toBeLessThanOrEqual(8);
 });
 
+test("a number field keeps a digit typed in the same task as its focus event", async () => {
+    const phone = await app.open({ kind: "free", path: "editor" });
+    await enterHomeWins(phone, ["2"]);
+    const stakeField = fieldOf(phone, "Stake");
+
+    await stakeField.evaluate(async (input) => {
+        input.focus();
+        document.execCommand("insertText", false, "1");
+        // Timers set by the focus handler fire before this one.
+        await new Promise((resolve) => setTimeout(resolve));
+    });
+    await phone.page.keyboard.type("0");
+
+    expect(await stakeField.inputValue()).toBe("10");
+});
+
+test("typing in a number field after a tap replaces its value", async () => {
+    const phone = await app.open({ kind: "free", path: "editor" });
+    await enterHomeWins(phone, ["1.85"]);
+    const oddsField = fieldOf(phone, "Odds");
+    await oddsField.blur();
+
+    await oddsField.tap();
+    await phone.page.keyboard.type("3");
+
+    expect(await oddsField.inputValue()).toBe("3");
+});
+
 test("a 2/3 system is saved, and then edited into a Trixie", async () => {
     const phone = await app.open({ kind: "free", path: "editor" });
     await enterHomeWins(phone, ["2", "3", "4"]);

@@ -6,6 +6,9 @@ import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { Field } from "@/components/base";
 
+// react-native-web implements `selectTextOnFocus` with a timer, which also selects digits typed before it fires.
+const HAS_NATIVE_SELECT_ON_FOCUS = Platform.OS !== "web";
+
 const DECIMAL_KEYS = { inputMode: "decimal" };
 
 // The decimal pad has no slash for 17/20 and no minus for a handicap.
@@ -18,14 +21,15 @@ const KINDS = {
     percent: { parse: parseDecimal, keys: DECIMAL_KEYS },
 };
 
-/** A Field for a `kind` of number: odds, line, amount or percent. It objects only once the user has left it. */
+/** A Field for a `kind` of number: odds, line, amount or percent. It shows a validation error only after blur. */
 export default function NumberField({ kind, value, invalid = false, onFocus, ...field }) {
     const { t } = useTranslation("editor");
     const [typing, setTyping] = useState(false);
     const { parse, keys } = KINDS[kind];
-    const isWrong = !typing && value.trim() !== "" && (invalid || parse(value) === null);
+    const hasError = !typing && value.trim() !== "" && (invalid || parse(value) === null);
 
-    function focus() {
+    function handleFocus(event) {
+        if (!HAS_NATIVE_SELECT_ON_FOCUS) event.target.select();
         setTyping(true);
         onFocus?.();
     }
@@ -33,14 +37,14 @@ export default function NumberField({ kind, value, invalid = false, onFocus, ...
     return (
         <Field
             value={value}
-            error={isWrong ? t(`invalid.${kind}`) : null}
-            onFocus={focus}
+            error={hasError ? t(`invalid.${kind}`) : null}
+            onFocus={handleFocus}
             onBlur={() => setTyping(false)}
             autoCorrect={false}
             autoComplete="off"
             enterKeyHint="done"
             inputAccessoryViewButtonLabel={t("actions.done")}
-            selectTextOnFocus
+            selectTextOnFocus={HAS_NATIVE_SELECT_ON_FOCUS}
             maxLength={14}
             {...keys}
             {...field}
