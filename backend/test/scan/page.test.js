@@ -1,6 +1,5 @@
 import { readFile } from "node:fs/promises";
 import { printSlip } from "@novanta/dev/printer/print.js";
-import { printFromSet } from "@novanta/dev/printer/sets.js";
 import sharp from "sharp";
 import { afterAll, expect, test } from "vitest";
 import { inspectImage } from "../../src/services/scan/image/inspect.js";
@@ -70,7 +69,17 @@ test("a HEIC photo is read", async () => {
 });
 
 test("a price beside a pen's tick is read whole", async () => {
-    const { image, label } = await printFromSet("held-out", 32);
+    const match = { kickoff: "2027-01-10T17:30:00Z", league: "Serie A", home: "Verona", away: "Lecce" };
+    const { image, label } = await printSlip(
+        { stake: 20, selections: [{ ...match, market: "btts", pick: "no", line: null, player: null, odds: 3.42 }] },
+        {
+            layout: "headed",
+            oddsFormat: "point",
+            seed: 954943385,
+            font: "ibm-plex-mono",
+            damage: ["penMarks", "stain"],
+        },
+    );
     const { lines } = await read(image);
     const row = lines.find(({ cells }) => cells[0].text.startsWith(label.selections[0].marketText));
     expect(row.cells.at(-1)).toMatchObject({ text: "3.42", doubtful: false });

@@ -3,12 +3,8 @@ import { Piscina } from "piscina";
 import sharp from "sharp";
 import { toRaster } from "./raster.js";
 
-/** An image's pixels, no more of them than reading needs. */
-export async function toWorkingRaster(image) {
-    const { width, height } = (await image.metadata()).autoOrient;
-    const scale = Math.min(1, Math.sqrt(SCAN_PIXELS / (width * height)));
-    return toRaster(image.flatten({ background: "white" }).resize({ width: Math.ceil(width * scale) }));
-}
+/** Returns the factor, at most 1, that reduces an image to SCAN_PIXELS. */
+export const getWorkingScale = ({ width, height }) => Math.min(1, Math.sqrt(SCAN_PIXELS / (width * height)));
 
 /** sharp cannot decode HEIC, and the decoder that can frees its memory only when its thread ends. */
 async function decodeHeic(bytes) {
@@ -17,7 +13,12 @@ async function decodeHeic(bytes) {
     return worker.run(bytes).finally(() => worker.destroy());
 }
 
-/** The raster of an inspected upload, turned as its camera asks. */
+/** Returns the raster of an inspected upload, with its orientation applied and at most SCAN_PIXELS pixels. */
 export async function decodeImage({ bytes, heic }) {
-    return heic ? decodeHeic(bytes) : toWorkingRaster(sharp(bytes, { autoOrient: true, failOn: "error" }));
+    if (heic) return decodeHeic(bytes);
+    const image = sharp(bytes, { autoOrient: true, failOn: "error" });
+    const size = (await image.metadata()).autoOrient;
+    return toRaster(
+        image.flatten({ background: "white" }).resize({ width: Math.ceil(size.width * getWorkingScale(size)) }),
+    );
 }
