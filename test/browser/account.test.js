@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { askForCode } from "./support/sign-in.js";
+import { requestSignInCode } from "./support/sign-in.js";
 import { setUpApp } from "./support/suite.js";
 
 const app = setUpApp();
@@ -12,7 +12,7 @@ test("a new account shows a trial with 14 days left, and the paywall shows no ch
     const { page, tap, see, audit } = phone;
     await tap("Your account");
     expect(await audit()).toEqual([]);
-    await askForCode(phone, "Nuova@novanta.example");
+    await requestSignInCode(phone, "Nuova@novanta.example");
 
     const code = app.api.inbox.lastCodeFor("nuova@novanta.example");
     await page.keyboard.type(code === "000000" ? "000001" : "000000");
@@ -41,7 +41,7 @@ test("no code is sent until the user confirms being 18, and signing in returns t
     await see("Accounts are for adults");
     expect(app.api.inbox.lastMailTo(email)).toBeUndefined();
 
-    await askForCode(phone, email);
+    await requestSignInCode(phone, email);
     await page.keyboard.type(app.api.inbox.lastCodeFor(email));
     await see("Premium trial");
     expect(page.url()).toMatch(/\/app\/profile$/);
@@ -76,7 +76,8 @@ test("the name, language and alerts are kept in the account", async () => {
     await tap("Italiano");
     await see("Piano gratuito");
 
-    expect((await account.get("/me")).body).toMatchObject({
+    const getProfile = async () => (await account.get("/me")).body;
+    await expect.poll(getProfile).toMatchObject({
         displayName: "Giulia Moro",
         language: "it",
         penaltyNotif: false,

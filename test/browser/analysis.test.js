@@ -3,7 +3,7 @@ import { beforeAll, expect, test } from "vitest";
 import { fixture, smallSeason } from "../../backend/test/stats/league.js";
 import { createTestClock } from "../../backend/test/support/clock.js";
 import { event, lineup } from "../../backend/test/support/snapshots.js";
-import { askForCode } from "./support/sign-in.js";
+import { requestSignInCode } from "./support/sign-in.js";
 import { setUpApp } from "./support/suite.js";
 
 const clock = createTestClock("2027-01-10T12:00:00Z");
@@ -79,7 +79,7 @@ test("a guest who signs in from an analysis comes back to it", async () => {
     const email = "ospite@novanta.example";
     await phone.tap("Analysis", "tab");
     await phone.tap("Sign in");
-    await askForCode(phone, email);
+    await requestSignInCode(phone, email);
     await phone.page.getByLabel("Code from the e-mail").fill(app.api.inbox.lastCodeFor(email));
     await phone.page.getByRole("heading", { name: "The reading" }).waitFor();
     await expect.poll(() => leftEdgeOfTab(phone.page)).toBe(0);
