@@ -105,15 +105,17 @@ export function checkPrices(found, printed) {
     const targets = targetsOf(printed);
     const solid = found.filter((leg) => !isScrap(leg)).map(confirmed);
     const isPriced = (legs) => legs.length > 0 && legs.every(({ price }) => price.value !== null);
-    const makeTotal = (legs) => targets.some((target) => fits(legs, target));
+    const matchesTotal = (legs) => targets.some((target) => fits(legs, target));
     // Where the prices already make the total, what looked like another row was a logo or a stain.
-    const isWhole = isPriced(solid) && makeTotal(solid);
+    const hasUnlabelledTotal = () =>
+        !targets.length && solid.length > 1 && printed.unlabelled.some((value) => fits(solid, { value, slack: CENT }));
+    const isWhole = isPriced(solid) && (matchesTotal(solid) || hasUnlabelledTotal());
     if (isWhole) return { legs: isOneBuilder(solid) ? withCountedLegs(solid, printed) : solid };
 
     const legs = withCountedLegs(found, printed);
     const unread = legs.filter((leg) => !isRead(leg));
     if (!targets.length || !legs.length || unread.length > 1) return { legs };
-    if (!unread.length) return makeTotal(legs) ? { legs } : explainMismatch(legs, targets, printed);
+    if (!unread.length) return matchesTotal(legs) ? { legs } : explainMismatch(legs, targets, printed);
     const offer = impliedPrice(unread[0], legs, targets) ?? unread[0].price.value;
     return { legs: legs.map((leg) => (leg === unread[0] ? repriced(leg, offer, leg.price.doubt) : leg)) };
 }

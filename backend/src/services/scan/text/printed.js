@@ -1,5 +1,6 @@
 // What a slip says of itself as a whole.
 import { anywhere, cellsOf, textOf } from "./lines/cells.js";
+import { PRICE_LABEL } from "./lines/prices.js";
 
 const CURRENCIES = { EUR: /€|\beur\b|\d\s?euro/i, GBP: /£|\bgbp/i, USD: /\$\s?\d|\busd/i, NGN: /₦|\bngn/i };
 const FREE_BET = anywhere(
@@ -19,6 +20,21 @@ function legCountOf(lines) {
             (terms.isMultiple && terms.text.includes("(") ? terms.count : null),
     );
     return Math.max(0, ...counts.filter(Boolean)) || null;
+}
+
+/** Whether a stake or return label recurs with another value, and with a price between the two. */
+function hasSeveralBets(lines) {
+    const cells = cellsOf(lines, "total", "price", "match");
+    const getLabel = ({ field, text, isAside }) => field + (isAside ? "" : text.replace(/\P{L}/gu, "").toLowerCase());
+    const amounts = cells.filter((cell) => ["stake", "potentialReturn"].includes(cell.field) && isClear(cell));
+    const hasLegBetween = (first, second) =>
+        cells.slice(cells.indexOf(first), cells.indexOf(second)).some(({ role }) => role !== "total");
+    return amounts.some((first) =>
+        amounts.some(
+            (second) =>
+                getLabel(first) === getLabel(second) && first.value !== second.value && hasLegBetween(first, second),
+        ),
+    );
 }
 
 export function readPrinted(lines) {
@@ -41,6 +57,8 @@ export function readPrinted(lines) {
             .map(({ value }) => value),
         unitStake: sum("unitStake"),
         totalOdds: all("totalOdds").every(mayBeStake) ? null : sum("totalOdds"),
+        isTotalLabelled: all("totalOdds").every(({ isAside, text }) => !isAside && !PRICE_LABEL.test(text)),
+        hasSeveralBets: hasSeveralBets(lines),
         bonus: sum("bonus") || null,
         bonusPercent: sums.find(({ field, percent }) => field === "bonus" && percent)?.percent ?? null,
         potentialReturn: sum("potentialReturn") || null,

@@ -2,11 +2,12 @@ import { exact, product, toMoney } from "@novanta/rules/money/exact.js";
 import { MOST_SELECTIONS } from "@novanta/rules/slips/input.js";
 import { checkPrices, checkStake, isOneBuilder, withCountedLegs } from "./checks.js";
 import { createKnowledge } from "./knowledge.js";
+import { assignBankers } from "./legs/bankers.js";
 import { withHoles } from "./legs/holes.js";
 import { findLegs } from "./legs/segment.js";
 import { withStrays } from "./legs/strays.js";
-import { placingDate, withBankers, withDates, withSharedMatches } from "./legs/surroundings.js";
-import { cellsOf } from "./lines/cells.js";
+import { assignSharedMatches, placingDate, withDates } from "./legs/surroundings.js";
+import { cellsOf, holds } from "./lines/cells.js";
 import { markLines } from "./lines/mark-lines.js";
 import { readPrinted } from "./printed.js";
 import { rowsOf } from "./rows.js";
@@ -28,18 +29,30 @@ function isCredible({ teams, bets, price }, { isTeam, roleOf }) {
     return isComplete || (hasBet && (teams || price.value)) || (hasKnownTeam && (price.value || bets[0].named));
 }
 
-function legsIn(lines, knowledge, { hasReturn, isTyped }) {
-    const cut = findLegs(lines, knowledge);
-    if (!hasReturn && !cut.some((leg) => isCredible(leg, knowledge))) return [];
-    const steps = [withStrays, withBankers, withDates, withSharedMatches, ...(isTyped ? [] : [withHoles])];
-    return steps.reduce((legs, step) => step(legs, lines, knowledge), cut);
+/** Pasted text is offered as a bet, so a match with a price or any part of a bet is a row, however doubtful. */
+const isPastedRow = ({ teams, bets, price, lines }, { isTeam }) =>
+    Boolean(teams) &&
+    (bets[0].named ||
+        (price.value !== null &&
+            lines.some((line) => holds(line, "price") && line.cells.some(({ strength }) => strength >= 1))) ||
+        (bets[0].hasPick && Object.values(teams).every(isTeam)));
+
+function readLegs(lines, knowledge, { hasReturn, isTyped }) {
+    const legs = findLegs(lines, knowledge);
+    const isBet = (leg) => isCredible(leg, knowledge) || (isTyped && isPastedRow(leg, knowledge));
+    if (!hasReturn && !legs.some(isBet)) return [];
+    const steps = [withStrays, assignBankers, withDates, assignSharedMatches, ...(isTyped ? [] : [withHoles])];
+    return steps.reduce((result, step) => step(result, lines, knowledge), legs);
 }
 
-/** The price of a lone builder, or of a slip that says it is a single, may be printed only as its total odds. */
-function withLonePrice(legs, { totalOdds, legCount }) {
-    const isSingle = legs.length === 1 && legCount === 1 && !cellsOf(legs[0].lines, "blur").length;
-    const takesTotal = (isSingle || isOneBuilder(legs)) && legs[0].price.value === null && totalOdds;
-    return takesTotal ? [{ ...legs[0], price: { value: totalOdds, doubt: null } }] : legs;
+/**
+ * Prices a lone leg that has no price of its own. A builder's price is the slip's total odds. A single takes only a
+ * figure printed as its price ("Single @ 5/6"); one labelled as a total is offered by `checkPrices`.
+ */
+function assignLonePrice(legs, { totalOdds, isTotalLabelled, legCount }) {
+    if (legs.length !== 1 || legs[0].price.value !== null || !totalOdds) return legs;
+    const isOwnPrice = legCount === 1 && !isTotalLabelled && !cellsOf(legs[0].lines, "blur").length;
+    return isOwnPrice || isOneBuilder(legs) ? [{ ...legs[0], price: { value: totalOdds, doubt: null } }] : legs;
 }
 
 function typeOf(legs) {
@@ -47,23 +60,39 @@ function typeOf(legs) {
     return legs[0].bets.length > 1 ? "builder" : "single";
 }
 
-function asAccumulator(found, printed) {
-    const { legs, offers, warnings = [] } = checkPrices(withLonePrice(found, printed), printed);
+function readAccumulator(found, printed) {
+    const { legs, offers, warnings = [] } = checkPrices(assignLonePrice(found, printed), printed);
     const { stake, offer } = checkStake(legs, printed);
     const type = typeOf(legs);
     const prices = legs.map(({ price }) => (price.doubt ? null : price.value));
     const multiplied = prices.length > 1 && !prices.includes(null) ? toMoney(product(prices.map(exact))) : null;
     const offeredOdds = type === "builder" && !prices[0] && legs[0].price.value;
     return {
-        legs,
+        legs: legs.map((leg) => ({ ...leg, banker: false })),
         type,
         stake,
         totalOdds: type === "builder" ? prices[0] : (printed.totalOdds ?? (type === "single" ? prices[0] : multiplied)),
         bonusAmount: type === "multiple" ? printed.bonus : null,
         bonusPercent: type === "multiple" && !printed.bonus ? printed.bonusPercent : null,
         offers: { ...offers, ...(offer && { stake: offer }), ...(offeredOdds && { totalOdds: offeredOdds }) },
-        warnings: new Set(printed.stakes).size > 1 && !printed.totalOdds ? ["several_slips"] : warnings,
+        warnings,
     };
+}
+
+/** No printed total covers the legs of several bets, so none is checked and the stake is only offered. */
+const readSeveralBets = (legs, { stake }) => ({
+    legs,
+    type: typeOf(legs),
+    stake: null,
+    offers: stake ? { stake } : {},
+    warnings: ["several_slips"],
+});
+
+function readTerms(lines, legs, printed) {
+    const countedLegs = withCountedLegs(legs, printed);
+    const system = readSystem(lines, countedLegs, printed);
+    if (system) return { legs: countedLegs, type: "system", offers: {}, warnings: [], ...system };
+    return printed.hasSeveralBets && legs.length > 1 ? readSeveralBets(legs, printed) : readAccumulator(legs, printed);
 }
 
 const DEFAULTS = { systemK: null, systemSizes: null, totalOdds: null, bonusAmount: null, bonusPercent: null };
@@ -81,11 +110,11 @@ export function readSlip(pages, isListed) {
     );
     if (cellsOf(lines, "match").length > MOST_MATCHES) return null;
     const printed = readPrinted(lines);
-    const found = legsIn(lines, knowledge, { hasReturn: printed.potentialReturn !== null, isTyped: pages[0]?.isTyped });
-    const system = readSystem(lines, withCountedLegs(found, printed), printed);
-    const { legs, ...terms } = system
-        ? { legs: withCountedLegs(found, printed), type: "system", offers: {}, warnings: [], ...system }
-        : asAccumulator(found, printed);
+    const found = readLegs(lines, knowledge, {
+        hasReturn: printed.potentialReturn !== null,
+        isTyped: pages[0]?.isTyped,
+    });
+    const { legs, ...terms } = readTerms(lines, found, printed);
     return {
         ...DEFAULTS,
         ...terms,

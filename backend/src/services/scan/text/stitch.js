@@ -53,13 +53,27 @@ function append(first, second) {
     ];
 }
 
-function merge(first, second, { inFirst, inSecond, length }) {
-    const fuller = (a, b) =>
+const countDoubts = ({ cells }) => cells.flatMap(({ doubts }) => doubts).length;
+
+/** Of two readings of one line, the one with fewer doubts. A line cropped by the image's edge is shorter. */
+function chooseReading(first, second) {
+    const heightRatio = second.box.height / first.box.height;
+    const isCropped = Math.abs(Math.log(heightRatio)) > 0.2 || countDoubts(first) === countDoubts(second);
+    const isSecondBetter = isCropped
+        ? heightRatio > 1 && keyOf(first) !== keyOf(second)
+        : countDoubts(second) < countDoubts(first);
+    if (!isSecondBetter) return first;
+    const moveCell = (cell) => ({ ...cell, box: { ...cell.box, y: cell.box.y + first.box.y - second.box.y } });
+    return { ...first, cells: second.cells.map(moveCell) };
+}
+
+function mergeOverlap(first, second, { inFirst, inSecond, length }) {
+    const chooseFuller = (a, b) =>
         pricesIn(b) > pricesIn(a) || (pricesIn(b) === pricesIn(a) && b.length > a.length) ? b : a;
     return [
-        ...fuller(first.slice(0, inFirst), second.slice(0, inSecond)),
-        ...first.slice(inFirst, inFirst + length),
-        ...fuller(second.slice(inSecond + length), first.slice(inFirst + length)),
+        ...chooseFuller(first.slice(0, inFirst), second.slice(0, inSecond)),
+        ...first.slice(inFirst, inFirst + length).map((line, index) => chooseReading(line, second[inSecond + index])),
+        ...chooseFuller(second.slice(inSecond + length), first.slice(inFirst + length)),
     ];
 }
 
@@ -68,6 +82,6 @@ export function stitch([first = [], ...others], knowledge) {
     if (!others.length) return first;
     const runs = others.map((lines) => sharedRun(first, lines, knowledge));
     const next = Math.max(0, runs.findIndex(Boolean));
-    const joined = runs[next] ? merge(first, others[next], runs[next]) : append(first, others[next]);
+    const joined = runs[next] ? mergeOverlap(first, others[next], runs[next]) : append(first, others[next]);
     return stitch([joined, ...others.toSpliced(next, 1)], knowledge);
 }

@@ -77,15 +77,14 @@ export function readSystem(lines, legs, printed) {
     const listed = printedSizes(lines);
     const isWholeSlip = listed.length === 1 && listed[0].k >= legs.length && !listed[0].n;
     if (legs.length < 2 || isWholeSlip) return null;
-    if (
-        !listed.length &&
-        !bankers &&
-        !terms.some(
-            ({ isSystem, isSize, isMultiple, combinations }) =>
-                isSystem || (!isSize && combinations > 1 && !(isMultiple && combinations === legs.length)),
-        )
-    )
+    const hasSystemTerms = terms.some(
+        ({ isSystem, isSize, isMultiple, combinations }) =>
+            isSystem || (!isSize && combinations > 1 && !(isMultiple && combinations === legs.length)),
+    );
+    // A system has no total odds, so beside them a stray "F" does not make one.
+    if (!listed.length && !hasSystemTerms && (!bankers || printed.totalOdds))
         return printed.totalOdds ? null : asSingles(legs, printed);
+    if (legs.some(({ isBankerUnclear }) => isBankerUnclear)) return { ...NO_SIZE, stake: printed.stake };
 
     const total = terms.find(({ isSize, combinations }) => !isSize && combinations)?.combinations;
     const options = listed.length

@@ -63,15 +63,25 @@ function shakyWords(used, { roleOf }) {
     return used.flatMap(({ doubts }) => doubts).filter(isShaky);
 }
 
-function bestChoice(cells, teams, knowledge, isCondition) {
-    const read = (used) =>
-        used.length
-            ? knowledge.betOf(
-                  used.map(({ text }) => text),
-                  teams,
-                  isCondition,
-              )
-            : BLANK_BET;
+function readCells(cells, teams, knowledge, isCondition) {
+    if (cells.length === 0) return BLANK_BET;
+    const texts = cells.map(({ text }) => text);
+    if (teams || !cells.some(({ isOutright }) => isOutright)) return knowledge.betOf(texts, teams, isCondition);
+    const words = texts.join(" ");
+    return {
+        ...BLANK_BET,
+        market: "other",
+        pick: words,
+        words,
+        doubts: {},
+        named: true,
+        hasPick: cells.length > 1,
+        isOutright: true,
+    };
+}
+
+function findBestChoice(cells, teams, knowledge, isCondition) {
+    const read = (used) => readCells(used, teams, knowledge, isCondition);
     const isTeam = (text) => knowledge.isTeam(text) || knowledge.sideOf(text, teams);
     const choices = choicesOf(cells)
         .map((used) => ({ used, bet: read(used), cost: costOfChoice(read(used), used, cells, isTeam) }))
@@ -109,7 +119,7 @@ export function chooseBet(cells, teams, knowledge, { isCondition = false, mayWra
     };
     const forms = mayWrap && cells.length > 1 ? [cells, [sentence]] : [cells];
     return maxBy(
-        forms.map((form) => bestChoice(form, teams, knowledge, isCondition)),
+        forms.map((form) => findBestChoice(form, teams, knowledge, isCondition)),
         ({ cost }) => -cost,
     );
 }

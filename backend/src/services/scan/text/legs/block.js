@@ -1,7 +1,7 @@
 // Reads a run of lines as one leg, and says what speaks against that reading. Costs are on the scale of costs.js.
 import { clubKey } from "../../../names/clubs.js";
 import { rightOf } from "../../image/boxes.js";
-import { cellsOf, holds, overlap } from "../lines/cells.js";
+import { cellsOf, holds, isPriced, overlap } from "../lines/cells.js";
 import { BLANK_BET, inDoubt } from "../wording/read-bet.js";
 import { chooseBet, isSound } from "./bet.js";
 import { isList, readConditions } from "./conditions.js";
@@ -16,30 +16,19 @@ export const worthOf = ({ strength }) => (strength >= 1 ? 2 * strength + 1 : 1);
 
 export const isAllBlur = ({ cells }) => cells.length > 0 && cells.every(({ role }) => role === "blur");
 
-export const isPriced = (line) => line.cells.some(({ role, isSure }) => role === "price" && isSure);
-
 export const isWholeRow = (line) => [["match"], ["wording", "mark"], ["price"]].every((roles) => holds(line, ...roles));
 
-/** Two names one above the other, or side by side, with nothing between them. */
-function stackedTeams(lines, { isTeam }) {
-    const names = lines.flatMap((line, row) => cellsOf([line], "plain").map((cell) => ({ cell, row })));
+/** Pairs of names that are stacked or side by side with no separator. A weak match may be one hyphenated name. */
+function findStackedTeams(lines, { isTeam }) {
+    const isName = ({ role, strength }) => role === "plain" || (role === "match" && strength < 1);
+    const names = lines.flatMap(({ cells }, row) => cells.filter(isName).map((cell) => ({ cell, row })));
     return names.slice(1).flatMap((second, index) => {
         const cells = [names[index].cell, second.cell];
         const [home, away] = cells.map(({ text }) => text.replace(/^(?:\d{3,}|vs?\.?)\s|\s(?:vs?\.?|\d)$/gi, ""));
         const areApart = second.row - names[index].row > 2 || gapBetween(...cells) > 2.5;
         if (areApart || clubKey(home) === clubKey(away)) return [];
-        const scores = [names[index].row, second.row].map((row) =>
-            cellsOf([lines[row]], "mark").filter(({ text }) => /^\d$/.test(text)),
-        );
-        const isScored = scores.every((some) => some.length) && names[index].row !== second.row;
-        // A scoreboard may give each half as well as the total.
-        const figures = scores.flatMap((some) => some.slice(0, Math.min(scores[0].length, scores[1].length)));
         const cost = [cellsOf(lines, "wording").length ? 1.6 : 3, 0.8, 0.1][[home, away].filter(isTeam).length];
-        return {
-            teams: { home, away },
-            cells: isScored ? [...cells, ...figures] : cells,
-            cost: cost + 0.05 * gapBetween(...cells),
-        };
+        return { teams: { home, away }, cells, cost: cost + 0.05 * gapBetween(...cells) };
     });
 }
 
@@ -51,7 +40,7 @@ function teamChoices(lines, knowledge) {
         return { teams: match.teams, cells, cost: 0.15 * (3 - match.strength) + 0.5 * (cells.length - 1) };
     });
     if (matches.some(({ strength }) => strength >= 2)) return printed;
-    const stacked = stackedTeams(lines, knowledge).sort((a, b) => a.cost - b.cost);
+    const stacked = findStackedTeams(lines, knowledge).sort((a, b) => a.cost - b.cost);
     return [...printed, ...stacked.slice(0, 3), { teams: null, cells: [], cost: MISSING }];
 }
 

@@ -54,13 +54,15 @@ function readGroup(group, teams, knowledge) {
     const { bet, cost } = chooseBet(cells, teams, knowledge, { isCondition: true, mayWrap });
     const isAside = cells.every(({ role, doubts }) => role !== "wording" && !doubts.length) && bet.doubts.market;
     if (isAside && !group[0].bulleted) return { bet: null, cost: 0.5 * cells.length };
-    const runsOn = bet.market === "other" || bet.doubts.market ? 0.55 * (group.length - 1) : 0;
+    // Any text reads as "other", and two conditions can read as one combo.
+    const freeLineCount = bet.market === "other" || bet.doubts.market ? 1 : bet.market === "combo" ? 2 : Infinity;
+    const lengthCost = 0.55 * Math.max(0, group.length - freeLineCount);
     const isBare = !bet.named && bet.market !== "other";
     // Two whole bets may also read as one that repeats itself.
     const ownCost = isSound(bet) && bet.hasPick ? -0.01 : 0.05;
     return {
         bet: isBlurred ? inDoubt(bet, "unreadable") : bet,
-        cost: cost + runsOn + 0.5 * isBare + isBlurred + ownCost,
+        cost: cost + lengthCost + 0.5 * isBare + isBlurred + ownCost,
     };
 }
 

@@ -14,7 +14,7 @@ export const blankLeg = (region, cause = "unreadable") => ({
     region,
 });
 
-function measure(legs) {
+function measureLegs(legs) {
     const gaps = legs.slice(1).flatMap(({ region }, index) => {
         const above = legs[index].region;
         return above.page === region.page ? [Math.max(0, region.box.y - bottomOf(above.box))] : [];
@@ -27,6 +27,14 @@ function measure(legs) {
     const isInColumn = (cell) => cell.box.x < rightOf(column.box) && rightOf(cell.box) > column.box.x;
     const endsLikePrice = ({ box }) => priceEdges.some((edge) => Math.abs(edge - rightOf(box)) < lineHeight);
     const isLegPrice = (cell) => cell.isSure && endsLikePrice(cell);
+    const legMatches = legs.flatMap(({ lines }) => cellsOf(lines, "match"));
+    // A shop's name and address can look like a match, but they stand above a first leg that starts with its match.
+    const isHeader = ({ box }) => box.y < legs[0].region.box.y && !legs[0].hasBetAbove;
+    const isLegMatch = (cell) =>
+        cell.strength >= 1 &&
+        !isHeader(cell) &&
+        legMatches.every(({ text }) => text !== cell.text) &&
+        legMatches.some(({ box }) => Math.abs(box.x - cell.box.x) < lineHeight);
     const isBlurredRow = (line) =>
         isAllBlur(line) &&
         line.cells.length > 1 &&
@@ -39,6 +47,7 @@ function measure(legs) {
         column,
         isInColumn,
         isLegPrice,
+        isLegMatch,
         isBlurredRow,
     };
 }
@@ -47,37 +56,48 @@ const isUnread = ({ role, doubts, text }) =>
     role === "blur" || (text.length > 3 && doubts.join(" ").length > text.length / 2);
 
 /** Blank legs for the rows that a region has room for. */
-function rowsIn({ page, box }, { height, gap }) {
-    const count = Math.max(1, Math.round((box.height + gap / 2) / (height + gap)));
+function createBlankRows({ page, box }, { height, gap }, minCount = 1) {
+    const count = Math.max(1, minCount, Math.round((box.height + gap / 2) / (height + gap)));
     const share = box.height / count;
     return Array.from({ length: count }, (_, index) =>
         blankLeg({ page, box: { ...box, y: box.y + index * share, height: share } }),
     );
 }
 
-/** Among lines that are in no leg: a price or its blur where prices stand, or unread ink about as tall as a leg. */
-function rowsAmong(lines, shape, isBetweenLegs) {
-    const isPart = (cell) =>
-        cell.role === "price" ? shape.isLegPrice(cell) : isBetweenLegs && ["match", "wording"].includes(cell.role);
+/**
+ * Accounts for lines that are in no leg. A price in the price column, a match in the match column, or unread ink about
+ * as tall as a leg yields a blank row, which keeps the teams that were read.
+ */
+function findUnclaimedRows(lines, shape, isBetweenLegs) {
+    const isLegPart = (cell) =>
+        cell.role === "price"
+            ? shape.isLegPrice(cell)
+            : shape.isLegMatch(cell) || (isBetweenLegs && ["match", "wording"].includes(cell.role));
     const traces = lines.filter(({ cells }) =>
-        cells.some((cell) => shape.isInColumn(cell) && (isUnread(cell) || isPart(cell))),
+        cells.some((cell) => shape.isInColumn(cell) && (isUnread(cell) || isLegPart(cell))),
     );
     if (!traces.length) return [];
     const region = regionOf(traces);
-    const hasPrice = cellsOf(traces, "price").some(shape.isLegPrice);
+    const prices = cellsOf(traces, "price").filter(shape.isLegPrice);
+    const matches = cellsOf(traces, "match").filter(shape.isLegMatch);
+    const hasText = cellsOf(lines, "wording", "mark", "plain", "blur").length > 0;
     const isRow =
-        (hasPrice && (isBetweenLegs || traces.some(({ cells }) => cells.some(isUnread)))) ||
+        (prices.length > 0 && (isBetweenLegs || hasText)) ||
+        matches.length > 0 ||
         traces.some(shape.isBlurredRow) ||
         region.box.height >= 0.6 * shape.height;
-    return isRow ? rowsIn(region, shape) : [];
+    if (!isRow) return [];
+    const rows = createBlankRows(region, shape, Math.max(matches.length, isBetweenLegs ? prices.length : 1));
+    return rows.length === matches.length ? rows.map((row, index) => ({ ...row, teams: matches[index].teams })) : rows;
 }
 
 /** A row that has faded away leaves only a gap in the rhythm of the others. */
-function rowsInGap(above, below, lines, shape) {
+function findFadedRows(above, below, lines, shape) {
     const height = below.box.y - bottomOf(above.box) - 2 * shape.gap;
+    if (cellsOf(lines, "total", "terms").length > 0) return [];
     const isEmpty = lines.reduce((sum, { box }) => sum + box.height, 0) <= 2 * shape.gap;
     if (!shape.isRegular || !isEmpty || above.page !== below.page || height < 0.8 * shape.height) return [];
-    return rowsIn(
+    return createBlankRows(
         { page: above.page, box: { ...shape.column.box, y: bottomOf(above.box) + shape.gap, height } },
         shape,
     );
@@ -119,7 +139,7 @@ function besideBlur(leg, lines) {
 export function withHoles(found, lines) {
     const legs = found.map((leg) => ({ ...besideBlur(leg, lines), region: regionOf(leg.lines) }));
     if (!legs.length) return legs;
-    const shape = measure(legs);
+    const shape = measureLegs(legs);
     const fringes = [
         fringe(lines.slice(0, legs[0].firstRow).reverse(), legs[0], shape).reverse(),
         fringe(lines.slice(legs.at(-1).lastRow + 1), legs.at(-1), shape),
@@ -130,8 +150,8 @@ export function withHoles(found, lines) {
         const next = legs[index + 1];
         if (!next) return leg;
         const between = lines.slice(leg.lastRow + 1, next.firstRow);
-        const rows = rowsAmong(between, shape, true);
-        return [leg, ...(rows.length ? rows : rowsInGap(leg.region, next.region, between, shape))];
+        const rows = findUnclaimedRows(between, shape, true);
+        return [leg, ...(rows.length ? rows : findFadedRows(leg.region, next.region, between, shape))];
     });
-    return [...rowsAmong(fringes[0], shape), ...inner, ...rowsAmong(fringes[1], shape)];
+    return [...findUnclaimedRows(fringes[0], shape), ...inner, ...findUnclaimedRows(fringes[1], shape)];
 }

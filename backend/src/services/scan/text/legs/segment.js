@@ -1,10 +1,11 @@
 // Cuts a slip's lines into legs. Every way of cutting has a cost and the cheapest wins, so no layout needs to be known.
-import { sum } from "../../image/numbers.js";
-import { cellsOf, holds } from "../lines/cells.js";
+import { maxBy, sum } from "../../image/numbers.js";
+import { cellsOf, holds, isPriced } from "../lines/cells.js";
 import { HALF_AND_FULL } from "../lines/teams.js";
 import { remembered } from "../remembered.js";
-import { MISSING, SECOND_PRICE, isAllBlur, isPriced, isWholeRow, readBlock } from "./block.js";
+import { MISSING, SECOND_PRICE, isAllBlur, isWholeRow, readBlock } from "./block.js";
 import { LEG_ROLES, ORDERS, costToSkip, orderCost, spacingCosts } from "./costs.js";
+import { flagDisagreements } from "./rivals.js";
 
 const MOST_LINES = { leg: 8, unheadedBuilder: 14, builder: 32 };
 const MOST_PLAIN_CELLS = 6;
@@ -52,14 +53,34 @@ function takesBlurredLeg(lines, from, to) {
     );
 }
 
-const pairingOf = ({ teams, price }) => JSON.stringify([teams, price.value]);
+/**
+ * The cheapest path over `steps`, each `{ from, to, cost, leg? }` and sorted by `from`: `{ legs, cost, alternatives }`.
+ * An alternative is a leg with the cost of the cheapest path through it.
+ */
+function findCheapestPath(steps, lineCount) {
+    const prefixes = [{ legs: [], cost: 0 }];
+    for (const { from, to, cost, leg } of steps) {
+        const total = prefixes[from].cost + cost;
+        if (total < (prefixes[to]?.cost ?? Infinity))
+            prefixes[to] = { legs: prefixes[from].legs.concat(leg ?? []), cost: total };
+    }
+    const suffixCosts = Array(lineCount + 1)
+        .fill(Infinity)
+        .with(lineCount, 0);
+    for (const { from, to, cost } of steps.toReversed())
+        suffixCosts[from] = Math.min(suffixCosts[from], cost + suffixCosts[to]);
+    const alternatives = steps
+        .filter(({ leg }) => leg)
+        .map(({ from, to, cost, leg }) => ({ leg, cost: prefixes[from].cost + cost + suffixCosts[to] }));
+    return { ...prefixes[lineCount], alternatives };
+}
 
 /** The legs, top to bottom. Each has the indexes of its first and last line, `firstRow` and `lastRow`. */
 export function findLegs(lines, knowledge) {
     const rows = [...lines.keys()].filter((row) => holds(lines[row], ...LEG_ROLES));
     const candidates = rows.map((row) => lines[row]);
     const spacingCost = spacingCosts(lines, rows);
-    const legAt = remembered((_key, from, to) => {
+    const getLeg = remembered((_key, from, to) => {
         const block = candidates.slice(from, to);
         if (!couldBeLeg(block)) return null;
         if (!isWorthReading(block, knowledge) || takesBlurredLeg(candidates, from, to)) return NO_LEG;
@@ -68,25 +89,26 @@ export function findLegs(lines, knowledge) {
         return { ...leg, cost, firstRow: rows[from], lastRow: rows[to - 1] };
     });
 
-    function cheapestCut(order) {
-        const best = [{ legs: [], cost: 0 }];
-        function offer(to, legs, cost) {
-            if (cost < (best[to]?.cost ?? Infinity)) best[to] = { legs, cost };
+    function listSteps(order, from) {
+        const steps = [{ from, to: from + 1, cost: costToSkip(candidates[from], knowledge) }];
+        for (let to = from + 1; to <= rows.length; to++) {
+            const leg = getLeg(`${from} ${to}`, from, to);
+            if (!leg) break;
+            if (leg !== NO_LEG) steps.push({ from, to, leg, cost: leg.cost + orderCost(order, leg, knowledge) });
         }
-        for (let from = 0; from < rows.length; from++) {
-            const { legs, cost } = best[from];
-            offer(from + 1, legs, cost + costToSkip(lines[rows[from]], knowledge));
-            for (let to = from + 1; to <= rows.length; to++) {
-                const leg = legAt(`${from} ${to}`, from, to);
-                if (!leg) break;
-                offer(to, [...legs, leg], cost + leg.cost + orderCost(order, leg, knowledge));
-            }
-        }
-        return best[rows.length];
+        return steps;
     }
 
-    const [best, next] = ORDERS.map(cheapestCut).sort((a, b) => a.cost - b.cost);
-    const rival = next.cost - best.cost < CLEAR_MARGIN ? next : best;
-    const agreed = new Set(rival.legs.map(pairingOf));
-    return best.legs.map((leg) => ({ ...leg, isPairingUnclear: !agreed.has(pairingOf(leg)) }));
+    const paths = ORDERS.map((order) =>
+        findCheapestPath(
+            rows.flatMap((_, from) => listSteps(order, from)),
+            rows.length,
+        ),
+    );
+    const best = maxBy(paths, ({ cost }) => -cost);
+    const rivals = paths
+        .flatMap(({ alternatives }) => alternatives)
+        .filter(({ cost }) => cost - best.cost < CLEAR_MARGIN)
+        .map(({ leg }) => leg);
+    return best.legs.map((leg) => flagDisagreements(leg, rivals));
 }

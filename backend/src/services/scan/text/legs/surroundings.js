@@ -43,27 +43,20 @@ export function placingDate(legs, lines) {
     return (others.find((cell) => !isKickOff(cell)) ?? others[0])?.readings ?? null;
 }
 
-/** Sets `banker`. Where every leg shows the mark it is a switch, and only its colour says that it is on. */
-export function withBankers(legs, lines) {
-    const beside = neighbours(legs, lines, (line) => holds(line, "banker"));
-    const marks = legs.map(
-        (leg, index) => cellsOf([...spanOf(leg, lines), beside[index]].filter(Boolean), "banker")[0],
-    );
-    const areSwitches = marks.filter((mark) => !mark).length < 2 && marks.filter(Boolean).length > 1;
-    const isOn = (mark) =>
-        Boolean(mark) && (!areSwitches || (mark.highlighted && marks.some((other) => other?.highlighted === false)));
-    return legs.map((leg, index) => ({ ...leg, banker: isOn(marks[index]) }));
-}
-
 const isUnderMatch = ({ hasBetBelow, lines }) => hasBetBelow && !lines.some(isWholeRow);
 
 /** A system may print a match once, above several picks on it. */
-export function withSharedMatches(legs, lines) {
+export function assignSharedMatches(legs, lines) {
     if (!cellsOf(lines, "terms").some(({ isSize }) => isSize)) return legs;
+    // A gap narrower than the one between two matches has no room for a match line that faded away.
+    const matchGaps = legs
+        .slice(1)
+        .flatMap((leg, index) => (leg.teams ? gapBetween(legs[index].lines.at(-1), leg.lines[0]) : []));
+    const maxGap = matchGaps.length > 0 ? Math.max(1, Math.min(...matchGaps)) : 1;
     const shared = [];
     for (const leg of legs) {
         const above = shared.at(-1);
-        const follows = above?.lastRow === leg.firstRow - 1 && gapBetween(above.lines.at(-1), leg.lines[0]) < 1;
+        const follows = above?.lastRow === leg.firstRow - 1 && gapBetween(above.lines.at(-1), leg.lines[0]) < maxGap;
         const isBareBet = !leg.teams && !cellsOf(leg.lines, "blur", "plain").length;
         shared.push(
             follows && isBareBet && isUnderMatch(above)

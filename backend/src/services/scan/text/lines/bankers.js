@@ -18,10 +18,13 @@ export function markBankers(lines, { isTeam, roleOf }) {
         ({ groups, input }) => isMark(groups) && !LEGEND.test(input) && { role: "banker" },
     );
 
-    // A lone letter is easily misread, so in a column of these marks any other is one too.
+    // A lone letter is easily misread, so another one in the column of the marks is a mark too, or a lookalike of one.
     const letters = cellsOf(marked, "banker").filter(({ text }) => text.length === 1);
-    const isInColumn = (cell) => letters.filter((mark) => overlap(mark, cell)).length > 1;
-    return mapFreeCells(marked, (cell) =>
-        /^[^12XxOU]$/.test(cell.text) && isInColumn(cell) ? { ...cell, role: "banker" } : cell,
-    );
+    return mapFreeCells(marked, (cell) => {
+        const alignedCount = /^[^12XxOU]\.?$/.test(cell.text)
+            ? letters.filter((mark) => overlap(mark, cell)).length
+            : 0;
+        if (alignedCount > 1) return { ...cell, role: "banker" };
+        return alignedCount === 1 && /^[EFP]/.test(cell.text) ? { ...cell, role: "banker", isLookalike: true } : cell;
+    });
 }

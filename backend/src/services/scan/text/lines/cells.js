@@ -1,5 +1,5 @@
 // Each step of reading gives a `role` to the cells, or the pieces of cells, that it understands.
-import { intersect } from "../../image/boxes.js";
+import { intersect, rightOf } from "../../image/boxes.js";
 
 const LOOKALIKES = { o: "[o0]", i: "[il1]", l: "[l1i]", " ": "[\\s.]*" };
 
@@ -18,9 +18,19 @@ export const cellsOf = (lines, ...roles) =>
 
 export const holds = (line, ...roles) => line.cells.some(({ role }) => roles.includes(role));
 
+export const isPriced = (line) => line.cells.some(({ role, isSure }) => role === "price" && isSure);
+
 export const textOf = (cells) => cells.map(({ text }) => text).join(" ");
 
 export const overlap = (a, b) => intersect(a.box, b.box).width > 0;
+
+export const joinSideways = (left, right) => ({
+    ...left,
+    text: `${left.text} ${right.text}`,
+    box: { ...left.box, width: rightOf(right.box) - left.box.x },
+    doubts: [...left.doubts, ...right.doubts],
+    openEnd: right.openEnd,
+});
 
 /** Part of a cell, with its share of the box and of the doubt. Null when only punctuation is left. */
 export function pieceOf(cell, from, to = cell.text.length) {

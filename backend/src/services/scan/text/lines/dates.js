@@ -45,6 +45,9 @@ const TIME = new RegExp(
     "giu",
 );
 
+/** "00:00-09:59" is the part of the match that a bet covers. */
+const PLAY_INTERVAL = /\d:0[01] ?- ?\d\d?:(?:59|00)/;
+
 /** `{ day, month, year }` for each way to read the date. Even in London a slip may put the month first. */
 function readingsOf({ name, mark, ...fields }) {
     const day = Number(fields.day);
@@ -75,7 +78,7 @@ function describeDate({ groups }) {
 
 export function markDates(lines) {
     const dated = DATES.reduce((marked, pattern) => carveAll(marked, pattern, describeDate), lines);
-    return carveAll(dated, TIME, () => ({ role: "time" }));
+    return carveAll(dated, TIME, ({ input }) => !PLAY_INTERVAL.test(input) && { role: "time" });
 }
 
 /** "17/10" alone may be a price, so it is a date only once the prices are taken. */

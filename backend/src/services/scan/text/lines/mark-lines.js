@@ -3,11 +3,13 @@ import { cellsOf, holds, mapFreeCells } from "./cells.js";
 import { unfoldColumns } from "./columns.js";
 import { markBareDates, markDates } from "./dates.js";
 import { dropCrosses, dropRowNumbers, dropRules } from "./margins.js";
-import { markNoise, dropWatermarks } from "./noise.js";
+import { dropWatermarks, markNoise, markPayoutBadges } from "./noise.js";
+import { markOutrights } from "./outrights.js";
 import { markPeriods } from "./periods.js";
 import { markPrices } from "./prices.js";
+import { markScoreboards } from "./scoreboards.js";
 import { markMatches } from "./teams.js";
-import { markTerms } from "./terms.js";
+import { markSystemHeader, markTerms } from "./terms.js";
 import { tidyPage } from "./tidy.js";
 import { markTotals } from "./totals.js";
 import { joinWrappedNames } from "./wrapped-names.js";
@@ -49,9 +51,12 @@ export function markLines(page, index, knowledge) {
         dropRowNumbers,
         markDates,
         dropWatermarks,
+        markSystemHeader,
         markTotals,
         markTerms,
         markNoise,
+        markScoreboards,
+        markPayoutBadges,
         (lines) => markPrices(lines, page),
         markBareDates,
         markBankers,
@@ -70,5 +75,5 @@ export function markLines(page, index, knowledge) {
         const isNoise = (role === "mark" || cell.text === "O") && isFurniture(cell, line, lines);
         return { ...cell, role: isNoise ? "noise" : role, mayBeScore: mayBeScore(cell, line, knowledge) };
     });
-    return withPlainCaptions(marked, knowledge);
+    return withPlainCaptions(markOutrights(marked), knowledge);
 }

@@ -1,4 +1,4 @@
-import { anywhere, carveAll, loosely, mapFreeCells, overlap, wholly } from "./cells.js";
+import { anywhere, carveAll, loosely, mapFreeCells, overlap, textOf, wholly } from "./cells.js";
 
 const SETTLED = wholly(
     "won|lost|settled|cashed out|non vincente|(?:vint|pers|pagat|conclus|terminat)[ao]|vincente|perdente|ended|finished|final",
@@ -30,7 +30,7 @@ const ADDRESS = /^\d+\w? .*\b(?:street|road|lane|avenue|square|rd)\b|^(?:via|via
 const WARNING = /over 18s?(?![.,]?\d)|gamble ?aware|responsib|responsabil|vietato|dipendenza|fun stops/i;
 
 const FIELD_LABEL = new RegExp(
-    `(?:^|\\s)${loosely("(?:your )?(?:pick|selection)|^bet|tipo|type|market|tip|event|match|mercato|pronostico|selezione|(?:tipo )?scomm(?:essa|[.])?|evento|partita|avvenimento|manifestazione")}\\s?:|^${loosely("pick|market")}(?=\\s)`,
+    `(?:^|(?<!nessuna)\\s)${loosely("(?:your )?(?:pick|selection)|^bet|tipo|type|market|tip|event|match|mercato|pronostico|selezione|(?:tipo )?scomm(?:essa|[.])?|evento|partita|avvenimento|manifestazione")}\\s?:|^${loosely("pick|market")}(?=\\s)`,
     "giu",
 );
 
@@ -78,6 +78,20 @@ export function dropWatermarks(lines, { isTeam, roleOf }) {
         const towers =
             cells.length > 2 && cells.every(({ box }) => box === cell.box || cell.box.height > 1.4 * box.height);
         return towers && roleOf(cell.text).role === "plain" && !isTeam(cell.text) ? [] : cell;
+    });
+}
+
+const PAYOUT_BADGE = /(?<=^|\p{L} ?)\(?\+2\)?$/gu;
+
+/** A circled "+2" after the pick of a match result is an early-payout badge, not a handicap. */
+export function markPayoutBadges(lines, { betOf }) {
+    const isResultMarket = ({ text }) => betOf([text]).market === "result" && !betOf([text]).hasPick;
+    const namesHandicap = ({ cells }) => /handicap|spread/i.test(textOf(cells));
+    return lines.flatMap((line, row) => {
+        const hasBadge = line.cells.some(({ text }) => text.search(PAYOUT_BADGE) >= 0);
+        const isResult = hasBadge && lines[row + 1]?.cells.some(isResultMarket);
+        const neighbors = lines.slice(Math.max(0, row - 1), row + 3);
+        return isResult && !neighbors.some(namesHandicap) ? carveAll([line], PAYOUT_BADGE, noise) : line;
     });
 }
 

@@ -1,4 +1,5 @@
 import { parseOdds } from "@novanta/rules/money/odds.js";
+import { rightOf } from "../../image/boxes.js";
 import { sum } from "../../image/numbers.js";
 import { carve, carveAll, cellsOf, holds, loosely, mapFreeCells, wholly } from "./cells.js";
 
@@ -63,6 +64,20 @@ function doubtLeadingLines(line) {
     };
 }
 
+/** A figure that could also be a line or a pick is a price when it ends its line in the column of the other prices. */
+function confirmAlignedPrices(lines) {
+    const surePrices = cellsOf(lines, "price").filter(({ isSure }) => isSure);
+    const isInPriceColumn = ({ style, box }) =>
+        surePrices.filter(
+            (price) => price.style === style && Math.abs(rightOf(price.box) - rightOf(box)) < box.height / 2,
+        ).length > Math.max(1, surePrices.length / 2);
+    return lines.map((line) => {
+        const [price, ...others] = cellsOf([line], "price");
+        if (!price || others.length > 0 || price.isBroken || price.isShort || !isInPriceColumn(price)) return line;
+        return { ...line, cells: line.cells.map((cell) => (cell === price ? { ...cell, isSure: true } : cell)) };
+    });
+}
+
 /** Three prices that make a bookmaker's book are a match on offer, on the page behind the slip. */
 function markOffer(line) {
     const prices = cellsOf([line], "price");
@@ -115,5 +130,5 @@ export function markPrices(lines, { isTyped }) {
         const isLast = cell === line.cells.findLast(({ role }) => role !== "blur") && !holds(line, "price");
         return isLast ? carve(cell, BROKEN, (match) => describeBroken(match, isTyped)) : cell;
     });
-    return markLoneTotal(marked.map(markOffer).map(doubtLeadingLines));
+    return markLoneTotal(confirmAlignedPrices(marked.map(markOffer).map(doubtLeadingLines)));
 }

@@ -43,22 +43,23 @@ const isYear = (word) => /^(?:[02-9]\d|1[89]\d\d|1\.)$/.test(word);
 const isParticle = (word) => /^(?:st|l[ae]|d[aie]|del|the|and|of|[&ea]|\p{L}\.)\.?$/iu.test(word);
 
 /** How many of `words`, which run away from the separator, make the team's name. */
-function nameLength(words, inOrder, { isTeam, roleOf, betOf }) {
+function countNameWords(words, inOrder, { isTeam, roleOf, betOf }) {
     const isFigure = (word) => !isYear(word) && !/\p{L}.*\p{L}|^\(?u-?\d\d\)?$/iu.test(word) && /\d|^x$/i.test(word);
     const isOfBet = (word) => isFigure(word) || (!isYear(word) && !isParticle(word) && roleOf(word).isAllKnown);
-    const reach = (test) => (words.some(test) ? words.findIndex(test) : words.length);
-    const plain = reach(
+    const countUntil = (test) => (words.some(test) ? words.findIndex(test) : words.length);
+    const plain = countUntil(
         (word, index) => isOfBet(word) && !/^\(?u(nder)?\W?[12]\d\)?( |$)/i.test(words.slice(index).join(" ")),
     );
-    for (let count = Math.min(reach(isFigure), MOST_WORDS); count > 0; count--) {
+    for (let count = Math.min(countUntil(isFigure), MOST_WORDS); count > 0; count--) {
         const isWhole = count >= plain || roleOf(inOrder(words.slice(count))).role === "wording";
         if (isWhole && !isParticle(words[count - 1]) && isTeam(inOrder(words.slice(0, count)))) return count;
     }
     // "Team Altamura" and "DC United" open with a word of the lexicon, but with no pick.
-    const [opening, ...rest] = inOrder(words).split(" ");
+    const nameWords = words.slice(0, countUntil(isFigure));
+    const [opening, ...rest] = inOrder(nameWords).split(" ");
     const isPrefix = () =>
         /^\p{L}+\.?$/u.test(opening) && !betOf([opening]).hasPick && (opening.length < 3 || !betOf([opening]).named);
-    if (rest.length === 1 && !isOfBet(rest[0]) && isOfBet(opening) && isPrefix()) return words.length;
+    if (rest.length === 1 && !isOfBet(rest[0]) && isOfBet(opening) && isPrefix()) return nameWords.length;
     return plain <= MOST_WORDS ? plain : 0;
 }
 
@@ -75,8 +76,8 @@ function pairAt(text, separator, knowledge) {
     const after = withoutAside(text.slice(afterAt).split(NAME_EDGE)[0]).trimEnd().split(" ");
     const backwards = (words) => words.toReversed().join(" ");
     const forwards = (words) => words.join(" ");
-    const first = backwards(before.slice(0, nameLength(before, backwards, knowledge)));
-    const second = forwards(after.slice(0, nameLength(after, forwards, knowledge)));
+    const first = backwards(before.slice(0, countNameWords(before, backwards, knowledge)));
+    const second = forwards(after.slice(0, countNameWords(after, forwards, knowledge)));
     const names = [first.replace(/^[([]?\d[\dO]{1,4}\d[)\]]?\s?|^1\. (?!F\p{Lu}{1,2}\b)/u, ""), second].map(mendZeros);
     const known = names.filter(knowledge.isTeam).length;
     // "Target" in "Shots on Target - Kane" is part of a phrase, and no name.

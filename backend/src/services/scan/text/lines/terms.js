@@ -2,7 +2,7 @@
 import { parseAmount } from "@novanta/rules/money/amounts.js";
 import { parseOdds } from "@novanta/rules/money/odds.js";
 import { NAMED_COVERS } from "@novanta/rules/slips/systems.js";
-import { anywhere, carveAll, loosely, textOf } from "./cells.js";
+import { anywhere, carveAll, loosely, textOf, wholly } from "./cells.js";
 import { isControl } from "./noise.js";
 
 const cover = (name, legs, least) => ({
@@ -131,6 +131,23 @@ function markLine(line, above) {
     const cell = { ...first, ...terms, text, doubts: cells.flatMap(({ doubts }) => doubts), role: "terms", isSize };
     const sizes = more.map((size, index) => ({ ...first, ...size, text: parts[index + 1], role: "terms", isSize }));
     return { ...line, cells: [cell, ...sizes, ...(isSize || isCount ? [] : totalsBeside(text, cell)), ...others] };
+}
+
+const COUNT_COLUMN = anywhere("comb(?:inazioni|inations)?|col(?:onne)?|lines|bets");
+const SYSTEM_HEADER = wholly(
+    `(?:(?:sistem[ai]|system|tipo(?:logia)?|type|n(?:um|o|°)?|${COMBINATIONS}|col|puntata|importo|unit|stake|tot(?:ale?)?|vincita|max|min)\\W*){2,8}`,
+);
+
+/** Marks the header of a system's table, "Sistema Combinazioni Puntata", whose words are no totals and no bet. */
+export function markSystemHeader(lines) {
+    return lines.map((line) => {
+        const text = textOf(line.cells);
+        if (line.cells.length < 2 || text.search(COUNT_COLUMN) < 0 || !SYSTEM_HEADER.test(text)) return line;
+        const isSystem = /^s[iy]st/i.test(text);
+        return isSystem || /^t[iy]p/i.test(text)
+            ? { ...line, cells: [{ ...line.cells[0], text, role: "terms", amounts: [], isSystem }] }
+            : line;
+    });
 }
 
 const BUILDER =

@@ -1,6 +1,6 @@
-import { middleOf, rightOf } from "../../image/boxes.js";
+import { middleOf } from "../../image/boxes.js";
 import { median } from "../../image/numbers.js";
-import { pieceOf } from "./cells.js";
+import { joinSideways, pieceOf } from "./cells.js";
 
 const LONGEST_BET = 400;
 const BULLET = /^(?:[•·○●◦▪✓✔√*>]\s*|[-=]>\s*|[-o]\s+(?=[\p{Lu}\d])(?!\d+[.,]\d)|o$)/u;
@@ -51,21 +51,12 @@ function tidyCell({ text, box, doubtful, doubts, highlighted = false }) {
     return plain.length > LONGEST_BET ? { ...cell, role: "noise" } : cell;
 }
 
-/** "TORINO", "-", "UDINESE" is one thing, however wide the spaces. */
-function joinDangling(cells) {
+/** Joins the cells around a separator, however wide its spaces: "TORINO", "-", "UDINESE". */
+function joinAroundSeparators(cells) {
     const joined = [];
     for (const [index, cell] of cells.entries()) {
-        const last = joined.at(-1);
-        if (!last || !(SEPARATOR.test(cells[index - 1].text) || DANGLING_START.test(cell.text))) joined.push(cell);
-        else {
-            const box = { ...last.box, width: rightOf(cell.box) - last.box.x };
-            joined.splice(-1, 1, {
-                ...last,
-                box,
-                text: `${last.text} ${cell.text}`,
-                doubts: [...last.doubts, ...cell.doubts],
-            });
-        }
+        const isSplit = index > 0 && (SEPARATOR.test(cells[index - 1].text) || DANGLING_START.test(cell.text));
+        joined.push(isSplit ? joinSideways(joined.pop(), cell) : cell);
     }
     return joined;
 }
@@ -80,7 +71,8 @@ function tidyLine({ box, cells }, hasRings) {
         ? [{ ...first, text: first.text.replace(bullet ?? "", "") }, ...others].filter(({ text }) => text)
         : [];
     const bulleted = Boolean(bullet) || /^\.(?! ?\.)/.test(cells[0]?.text);
-    return { box, bulleted, cells: joinDangling(kept).flatMap(splitAtBars).filter(Boolean) };
+    const hasLeadingDash = Boolean(first?.text.startsWith("-"));
+    return { box, bulleted, hasLeadingDash, cells: joinAroundSeparators(kept).flatMap(splitAtBars).filter(Boolean) };
 }
 
 /** Ink that is shaped like writing but gave no text becomes a "blur" cell. Icons and rules are left out. */

@@ -5,8 +5,9 @@ import { PRICE_LABEL } from "./prices.js";
 
 /** For each field: labels that are clear anywhere, and labels that count only at the start of a cell. */
 const LABELS = {
+    balance: ["saldo|balance"],
     ignored: [
-        `saldo|balance|cash(?:ed)? out|vin(?:cita)? min(?:ima)?|min(?:imum)? (?:returns?|win|payout|stake)|profit boost
+        `cash(?:ed)? out|vin(?:cita)? min(?:ima)?|min(?:imum)? (?:returns?|win|payout|stake)|profit boost
         |(?:puntata|importo) min(?:im[ao])?|incassa`,
         "tax|tass[ae]|to win|profit|resto|change|contanti|cash",
     ],
@@ -59,7 +60,7 @@ function valueOf(field, { figure, percent }) {
 const isValue = (cell) => Boolean(cell) && !cell.role && LONE_VALUE.test(cell.text);
 
 /** A label's value is the next thing on its line, or else the nearest thing straight below or above it. */
-function valueCellsOf(label, lines, row) {
+function findValueCells(label, lines, row) {
     const rest = lines[row].cells
         .slice(lines[row].cells.indexOf(label) + 1)
         .filter(({ text }) => !/^\D{1,3}$/.test(text));
@@ -67,7 +68,10 @@ function valueCellsOf(label, lines, row) {
     const isUnread = rest[0] && (rest[0].role === "blur" || (!rest[0].role && /\d[.,]\d\d/.test(rest[0].text)));
     if (label.field === "ignored" || isUnread) return [];
     const distance = ({ box }) => Math.abs(box.y + box.height / 2 - label.box.y - label.box.height * 0.6);
-    return [lines[row + 1], lines[row - 1]]
+    // A cell in another column can form a line of its own between a label and its value.
+    const findAligned = (step) =>
+        [lines[row + step], lines[row + 2 * step]].find((line) => line?.cells.some((cell) => overlap(cell, label)));
+    return [findAligned(1), findAligned(-1)]
         .filter((line) =>
             line?.cells.every(
                 (cell) => isValue(cell) || cell.role === "value" || (!/\d/.test(cell.text) && cell.box.x > label.box.x),
@@ -81,7 +85,7 @@ function valueCellsOf(label, lines, row) {
 
 /** Beside "Stake" or "Returns", a bare "Odds" is the price of the whole slip. */
 function markBareOdds(lines) {
-    const hasLabel = (line) => cellsOf([line], "total").some(({ field }) => field !== "ignored");
+    const hasLabel = (line) => cellsOf([line], "total").some(({ field }) => !["ignored", "balance"].includes(field));
     const isFooter = (line) => hasLabel(line) && line.cells.filter(({ role }) => !role).length === 1;
     return mapFreeCells(lines, (cell, line) =>
         PRICE_LABEL.test(cell.text) && isFooter(line)
@@ -115,7 +119,7 @@ export function markTotals(lines) {
     const labelled = markBareTotal(markBareOdds(carved));
     labelled.forEach(({ cells }, row) => {
         for (const label of cells.filter(({ role, value }) => role === "total" && value === null)) {
-            for (const cell of valueCellsOf(label, labelled, row)) {
+            for (const cell of findValueCells(label, labelled, row)) {
                 Object.assign(label, valueOf(label.field, LONE_VALUE.exec(cell.text).groups), { doubts: cell.doubts });
                 cell.role = "value";
             }

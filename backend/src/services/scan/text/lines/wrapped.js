@@ -2,11 +2,15 @@
 import { gapBetween } from "../legs/spacing.js";
 import { cellsOf, holds, mapFreeCells, overlap, textOf } from "./cells.js";
 
-const joined = (cell, rest, glue = " ") => ({
-    ...cell,
-    text: cell.text + glue + rest.text,
-    box: { ...cell.box, height: rest.box.y + rest.box.height - cell.box.y },
-    doubts: [...cell.doubts, ...rest.doubts],
+/** One cell from two lines of text. It keeps the boxes of its first and last line for later joins. */
+export const joinCells = (upper, lower, glue = " ") => ({
+    ...upper,
+    text: upper.text + glue + lower.text,
+    box: { ...upper.box, height: lower.box.y + lower.box.height - upper.box.y },
+    firstText: upper.firstText ?? upper.text,
+    firstBox: upper.firstBox ?? upper.box,
+    lastBox: lower.lastBox ?? lower.box,
+    doubts: [...upper.doubts, ...lower.doubts],
 });
 
 /** Another column's text may be set half a line down, and so come between two lines of this one. */
@@ -26,7 +30,7 @@ export function joinDownwards(lines, glueFor) {
         const glue = below && !below.role && glueFor(cell, below, line);
         if (!glue) return cell;
         moved.add(below);
-        return joined(cell, below, glue);
+        return joinCells(cell, below, glue);
     });
 }
 
@@ -68,7 +72,7 @@ export function joinWrappedRows(lines) {
         const place = placeAbove(row, rest);
         const above = row.cells[place];
         if (!above || above.role) return false;
-        row.cells[place] = joined(above, rest);
+        row.cells[place] = joinCells(above, rest);
         return true;
     }
     return lines.map((line, index) => {

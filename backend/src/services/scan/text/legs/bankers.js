@@ -1,0 +1,61 @@
+// Assigns each banker mark to its leg.
+import { median } from "../../image/numbers.js";
+import { cellsOf, holds } from "../lines/cells.js";
+import { gapBetween } from "./spacing.js";
+
+/** In line heights: the least difference between two gaps that shows which leg is nearer. */
+const MIN_GAP_DIFFERENCE = 0.2;
+
+/** "above" or "below": where the mark at `row` is printed relative to its own leg. Null if the spacing does not tell. */
+function getMarkPosition(row, previous, next, lines) {
+    if (!previous || !next) return previous ? "below" : "above";
+    const getWidestGap = (from, to) => {
+        const span = lines.slice(from, to + 1);
+        return Math.max(...span.slice(1).map((line, index) => gapBetween(span[index], line)));
+    };
+    const difference = getWidestGap(previous.lastRow, row) - getWidestGap(row, next.firstRow);
+    if (Math.abs(difference) >= MIN_GAP_DIFFERENCE) return difference > 0 ? "above" : "below";
+    const [{ box }] = lines[row].cells;
+    const isIndented = box.x > median([previous, next].map((leg) => leg.lines[0].cells[0].box.x)) + box.height / 2;
+    const hasCaption = (from, to) =>
+        lines.slice(from, to).some((line) => holds(line, "date", "time", "heading", "noise"));
+    if (hasCaption(previous.lastRow + 1, row + 1))
+        return hasCaption(previous.firstRow - 1, previous.firstRow) ? "above" : "below";
+    return isIndented ? "below" : null;
+}
+
+/** Each mark as `{ cell, leg }`. `leg` is null for a mark that could belong to either of two legs. */
+function locateMarks(legs, lines) {
+    const marks = lines.flatMap((line, row) => {
+        const [cell] = cellsOf([line], "banker");
+        if (!cell) return [];
+        const leg = legs.find(({ firstRow, lastRow }) => firstRow <= row && row <= lastRow);
+        if (leg) return { cell, leg };
+        const previous = legs.findLast(({ lastRow }) => lastRow < row && row <= lastRow + 2);
+        const next = legs.find(({ firstRow }) => firstRow > row && row >= firstRow - 3);
+        return previous || next ? { cell, previous, next, position: getMarkPosition(row, previous, next, lines) } : [];
+    });
+    // A slip prints all of its marks in the same position.
+    const positions = new Set(marks.map(({ position }) => position).filter(Boolean));
+    const slipPosition = positions.size === 1 ? [...positions][0] : null;
+    return marks.map(({ cell, leg, previous, next, position }) => ({
+        cell,
+        leg: leg ?? { above: next, below: previous }[position ?? slipPosition] ?? null,
+    }));
+}
+
+/**
+ * Sets `banker`, and `isBankerUnclear` when a mark has no certain leg. Where every leg shows the mark it is a toggle,
+ * which is on only if highlighted.
+ */
+export function assignBankers(legs, lines) {
+    const marks = locateMarks(legs, lines);
+    const cells = legs.map((leg) => marks.find((mark) => mark.leg === leg)?.cell);
+    const unmarkedCount = legs.filter(({ teams }, index) => teams && !cells[index]).length;
+    const areToggles = unmarkedCount < 2 && cells.filter(Boolean).length > 1;
+    const isOn = (cell) =>
+        Boolean(cell) &&
+        (areToggles ? cell.highlighted && cells.some((other) => other?.highlighted === false) : !cell.isLookalike);
+    const isBankerUnclear = !areToggles && marks.some(({ cell, leg }) => !leg || cell.isLookalike);
+    return legs.map((leg, index) => ({ ...leg, banker: isOn(cells[index]), isBankerUnclear }));
+}
