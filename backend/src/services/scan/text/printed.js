@@ -1,5 +1,5 @@
 // What a slip says of itself as a whole.
-import { anywhere, cellsOf, textOf } from "./lines/cells.js";
+import { anywhere, cellsOf, isPriced, textOf } from "./lines/cells.js";
 import { PRICE_LABEL } from "./lines/prices.js";
 
 const CURRENCIES = { EUR: /€|\beur\b|\d\s?euro/i, GBP: /£|\bgbp/i, USD: /\$\s?\d|\busd/i, NGN: /₦|\bngn/i };
@@ -62,7 +62,12 @@ export function readPrinted(lines) {
         bonus: sum("bonus") || null,
         bonusPercent: sums.find(({ field, percent }) => field === "bonus" && percent)?.percent ?? null,
         potentialReturn: sum("potentialReturn") || null,
-        unlabelled: cellsOf(lines, "money", "price", "terms").flatMap(({ value, amounts }) => amounts ?? value),
+        unlabelled: [
+            ...cellsOf(lines, "money", "price", "terms").flatMap(({ value, amounts }) => amounts ?? value),
+            ...cellsOf(lines.slice(lines.findLastIndex(isPriced) + 1), "mark").map(({ text }) =>
+                /^\d+$/.test(text) ? Number(text) : NaN,
+            ),
+        ],
         legCount: legCountOf(lines),
         currency: Object.keys(CURRENCIES).find((code) => says(CURRENCIES[code])) ?? null,
         freeBet: says(FREE_BET),

@@ -137,15 +137,17 @@ function intruders(lines) {
     return cellsOf(lines.slice(0, start), "wording", "blur");
 }
 
-function asBuilder(lines, rest, teams, knowledge) {
-    const { bets, cost } = readConditions(rest, teams, knowledge);
+function readBuilder(lines, rest, teams, knowledge) {
+    const { bets: conditions, cost } = readConditions(rest, teams, knowledge);
+    const withSubstitute = cellsOf(lines, "noise").some(({ isSubstituteBadge }) => isSubstituteBadge);
+    const bets = conditions.map((bet) => (bet.player && withSubstitute ? { ...bet, withSubstitute } : bet));
     if (bets.length < 2) return { bets: [...bets, BLANK_BET], cost: cost + MISSING };
     // Under a heading, a condition that reads badly is still better kept than left out.
     return { bets, cost: cost / 2 + 2 * intruders(lines).length };
 }
 
 function readBets(lines, rest, { teams, price, priceCell }, knowledge) {
-    if (cellsOf(lines, "builder").length) return asBuilder(lines, rest, teams, knowledge);
+    if (cellsOf(lines, "builder").length) return readBuilder(lines, rest, teams, knowledge);
     const single = asSingle(rest, teams, price, knowledge);
     // With no heading, a builder shows as several bets that all stand on one side of a price.
     const priceRow = lines.findIndex(({ cells }) => cells.includes(priceCell));

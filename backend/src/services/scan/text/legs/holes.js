@@ -115,13 +115,17 @@ function fringe(outwards, { region }, shape) {
 }
 
 /** On curled paper every price can land a row off, leaving one spare at one end and a leg without at the other. */
-function withShiftedPrices(legs, [before, after], shape) {
-    const spare = (lines) =>
+function flagShiftedPrices(legs, [before, after], shape) {
+    const listSparePrices = (lines) =>
         cellsOf(
-            lines.filter(({ cells }) => cells.length === 1),
+            lines.filter((line) => line.cells.length === 1 || holds(line, "builder")),
             "price",
         ).filter(shape.isLegPrice);
-    const prices = [...spare(before), ...legs.map(({ price }) => price).filter(({ value }) => value), ...spare(after)];
+    const prices = [
+        ...listSparePrices(before),
+        ...legs.map(({ price }) => price).filter(({ value }) => value),
+        ...listSparePrices(after),
+    ];
     if (prices.length !== legs.length) return legs;
     return legs.map((leg, index) =>
         prices[index] === leg.price ? leg : { ...leg, price: { value: prices[index].value, doubt: "ambiguous" } },
@@ -129,22 +133,22 @@ function withShiftedPrices(legs, [before, after], shape) {
 }
 
 /** A pick with no market implies one, unless the market may be the blur on the next line. */
-function besideBlur(leg, lines) {
-    const isBlur = (line) => line?.cells.every(isUnread);
+function flagBetBesideBlur(leg, lines) {
+    const isBlur = (line) => line?.cells.length > 0 && line.cells.every(isUnread);
     const isExposed = !leg.lines.some(isWholeRow) && [lines[leg.firstRow - 1], lines[leg.lastRow + 1]].some(isBlur);
     return { ...leg, bets: leg.bets.map((bet) => (isExposed && !bet.named ? inDoubt(bet, "unreadable") : bet)) };
 }
 
 /** The legs, each with its `region`, and a blank leg wherever the image shows a row that gave nothing. */
 export function withHoles(found, lines) {
-    const legs = found.map((leg) => ({ ...besideBlur(leg, lines), region: regionOf(leg.lines) }));
+    const legs = found.map((leg) => ({ ...flagBetBesideBlur(leg, lines), region: regionOf(leg.lines) }));
     if (!legs.length) return legs;
     const shape = measureLegs(legs);
     const fringes = [
         fringe(lines.slice(0, legs[0].firstRow).reverse(), legs[0], shape).reverse(),
         fringe(lines.slice(legs.at(-1).lastRow + 1), legs.at(-1), shape),
     ];
-    const shifted = withShiftedPrices(legs, fringes, shape);
+    const shifted = flagShiftedPrices(legs, fringes, shape);
     if (shifted.some((leg, index) => leg !== legs[index])) return shifted;
     const inner = legs.flatMap((leg, index) => {
         const next = legs[index + 1];

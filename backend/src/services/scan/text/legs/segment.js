@@ -5,12 +5,11 @@ import { HALF_AND_FULL } from "../lines/teams.js";
 import { remembered } from "../remembered.js";
 import { MISSING, SECOND_PRICE, isAllBlur, isWholeRow, readBlock } from "./block.js";
 import { LEG_ROLES, ORDERS, costToSkip, orderCost, spacingCosts } from "./costs.js";
-import { flagDisagreements } from "./rivals.js";
+import { flagDisagreements, isOtherBet } from "./rivals.js";
 
 const MOST_LINES = { leg: 8, unheadedBuilder: 14, builder: 32 };
 const MOST_PLAIN_CELLS = 6;
 const LEG_COST = 0.5;
-const CLEAR_MARGIN = 0.25;
 const NO_LEG = { bets: [], lines: [], cost: Infinity };
 
 /** False once the lines plainly hold two legs. */
@@ -85,7 +84,9 @@ export function findLegs(lines, knowledge) {
         if (!couldBeLeg(block)) return null;
         if (!isWorthReading(block, knowledge) || takesBlurredLeg(candidates, from, to)) return NO_LEG;
         const leg = readBlock(block, knowledge);
-        const cost = LEG_COST + leg.cost + spacingCost(from, to);
+        // Any text reads as "other", so for that market the spacing is the only evidence against a stray line.
+        const spacingWeight = isOtherBet(leg) ? 2 : 1;
+        const cost = LEG_COST + leg.cost + spacingWeight * spacingCost(from, to);
         return { ...leg, cost, firstRow: rows[from], lastRow: rows[to - 1] };
     });
 
@@ -106,9 +107,8 @@ export function findLegs(lines, knowledge) {
         ),
     );
     const best = maxBy(paths, ({ cost }) => -cost);
-    const rivals = paths
-        .flatMap(({ alternatives }) => alternatives)
-        .filter(({ cost }) => cost - best.cost < CLEAR_MARGIN)
-        .map(({ leg }) => leg);
-    return best.legs.map((leg) => flagDisagreements(leg, rivals));
+    const rivals = paths.flatMap(({ alternatives }) =>
+        alternatives.map(({ leg, cost }) => ({ leg, margin: cost - best.cost })),
+    );
+    return flagDisagreements(best.legs, rivals);
 }

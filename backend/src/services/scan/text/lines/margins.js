@@ -7,6 +7,7 @@ const ROW_NUMBER =
     /^(?:[#[(]|(?:leg|sel(?:ection|ezione)?|evento?|match|partita|n)[.°]? ?)?(\d\d?|[A-J](?![.\p{L}]))(?:[.)\]](?!\d+(?![-/X\d]))\s?|$|\s(?:- )?|(?<=\d)(?=\p{L}{3})|(?<=\p{L} \d+): )/iu;
 const PRICED_PICK = /^\d\.? \W*\d+[.,/]\d+$/;
 const RULE = /^1(?:\s|$)/;
+const ICON = /^[^FB ] [\p{L}\d]{2}/u;
 const CROSS = /^x(?:\s|$)/i;
 
 const withoutOpening = (lines, cells, pattern) =>
@@ -75,8 +76,28 @@ export function dropCrosses(lines, { betOf }) {
     const crosses = free.filter((cell) => CROSS.test(cell.text) && isInMargin(cell));
     if (crosses.length < 2) return lines;
 
-    const picks = free.filter(({ text }) => !CROSS.test(text) && (/^[12]$/.test(text) || betOf([text]).hasPick));
+    const isPick = (text) => /^[12X]$/i.test(text) || betOf([text]).hasPick;
+    const picks = free.filter(({ text }) => !CROSS.test(text) && isPick(text));
+    const remainders = crosses
+        .map(({ text }) => text.replace(CROSS, ""))
+        .filter((text) => /^(?!or? |e |and )[\p{L}\d]/iu.test(text));
+    const hasOtherPicks = picks.length > 0 || remainders.some(isPick);
     const isButton = (cross) =>
-        inColumnOf(cross, crosses).length > 1 && picks.length > 0 && inColumnOf(cross, picks).length === 0;
+        inColumnOf(cross, crosses).length > 1 && hasOtherPicks && inColumnOf(cross, picks).length === 0;
     return withoutOpening(lines, crosses.filter(isButton), CROSS);
+}
+
+/** Drops a doubtful first character that hangs to the left of the next line's text: an icon read as part of the cell. */
+export function dropIcons(lines) {
+    const icons = lines.flatMap(({ cells: [cell] }, row) => {
+        const isIndented = (line) =>
+            line?.cells[0].box.x - cell.box.x > 0.7 * cell.box.height && overlap(line.cells[0], cell);
+        const isDoubtful = ICON.test(cell.text) && cell.doubts.includes(cell.text[0]);
+        return isDoubtful && [lines[row - 1], lines[row + 1]].some(isIndented) ? cell : [];
+    });
+    return mapFreeCells(lines, (cell) =>
+        icons.includes(cell)
+            ? pieceOf({ ...cell, doubts: cell.doubts.filter((word) => word !== cell.text[0]) }, 2)
+            : cell,
+    );
 }

@@ -2,18 +2,22 @@ import { markBankers } from "./bankers.js";
 import { cellsOf, holds, mapFreeCells } from "./cells.js";
 import { unfoldColumns } from "./columns.js";
 import { markBareDates, markDates } from "./dates.js";
-import { dropCrosses, dropRowNumbers, dropRules } from "./margins.js";
+import { dropCrosses, dropIcons, dropRowNumbers, dropRules } from "./margins.js";
 import { dropWatermarks, markNoise, markPayoutBadges } from "./noise.js";
 import { markOutrights } from "./outrights.js";
 import { markPeriods } from "./periods.js";
 import { markPrices } from "./prices.js";
-import { markScoreboards } from "./scoreboards.js";
+import { joinCenteredScoreboards, markScoreboards } from "./scoreboards.js";
 import { markMatches } from "./teams.js";
 import { markSystemHeader, markTerms } from "./terms.js";
 import { tidyPage } from "./tidy.js";
+import { markTitles } from "./titles.js";
 import { markTotals } from "./totals.js";
 import { joinWrappedNames } from "./wrapped-names.js";
-import { joinWrappedPhrases, joinWrappedRows } from "./wrapped.js";
+import { joinSplitWords, joinWrappedPhrases, joinWrappedRows } from "./wrapped.js";
+
+/** On a settled slip "Result: Draw" is the outcome. In a builder it is a condition. */
+const OUTCOME_LABEL = /^(?:result|risultato|outcome) ?:/i;
 
 /** An "X" after the price is the button that removes a row. Before the teams, a mark may be its number or an icon. */
 function isFurniture(mark, line, lines) {
@@ -47,7 +51,7 @@ function withPlainCaptions(lines, { roleOf, betOf }) {
 /** A page's lines, with a role on every cell. */
 export function markLines(page, index, knowledge) {
     const steps = [
-        ...(page.isTyped ? [] : [dropRules]),
+        ...(page.isTyped ? [] : [dropRules, dropIcons, joinSplitWords]),
         dropRowNumbers,
         markDates,
         dropWatermarks,
@@ -60,6 +64,7 @@ export function markLines(page, index, knowledge) {
         (lines) => markPrices(lines, page),
         markBareDates,
         markBankers,
+        joinCenteredScoreboards,
         joinWrappedNames,
         markMatches,
         ...(page.isTyped ? [] : [dropCrosses]),
@@ -69,11 +74,15 @@ export function markLines(page, index, knowledge) {
         unfoldColumns,
     ];
     const lines = steps.reduce((marked, step) => step(marked, knowledge), tidyPage(page, index));
+    const hasBuilder = cellsOf(lines, "builder").length > 0;
     const marked = mapFreeCells(lines, (cell, line) => {
         const role =
             knowledge.isTeam(cell.text) && !/[\d+-]/.test(cell.text) ? "plain" : knowledge.roleOf(cell.text).role;
-        const isNoise = (role === "mark" || cell.text === "O") && isFurniture(cell, line, lines);
-        return { ...cell, role: isNoise ? "noise" : role, mayBeScore: mayBeScore(cell, line, knowledge) };
+        const isScoreLike = mayBeScore(cell, line, knowledge);
+        const isLiveScore = isScoreLike && !holds(line, "price") && line.cells.some(({ text }) => /\d'/.test(text));
+        const isNoise = isLiveScore || ((role === "mark" || cell.text === "O") && isFurniture(cell, line, lines));
+        const mayBeOutcome = !hasBuilder && OUTCOME_LABEL.test(cell.text) && !holds(line, "price");
+        return { ...cell, role: isNoise ? "noise" : role, mayBeScore: isScoreLike || mayBeOutcome };
     });
-    return withPlainCaptions(markOutrights(marked), knowledge);
+    return withPlainCaptions(markOutrights(markTitles(marked, knowledge)), knowledge);
 }

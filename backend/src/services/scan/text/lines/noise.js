@@ -5,10 +5,10 @@ const SETTLED = wholly(
 );
 
 const FURNITURE =
-    wholly(`open|pending|accepted|to run|vendut[ao]|(?:modifica|piazza) scommessa|cancella tutto|running|live|in play|void|new|apert[ao]|in corso|in attesa|accettat[ao]|prematch|sport|sports
+    wholly(`open|pending|accepted|to run|vendut[ao]|(?:modifica|piazza) scommessa|cancella tutto|running|live|in-? play|void|new|apert[ao]|in corso|in attesa|accettat[ao]|prematch|sport|sports
     |(?:my |open |settled |all |edit |place )bets?|bet (?:slip|placed)|(?:bet )?receipt|share|remove(?: all)?|clear(?: all)?|delete|close|done|rebet
     |(?:see|show|hide|view) (?:more|less|legs|details|selections|picks|options|stats)|reuse selections?|(?:ticket|bet) details|watch live
-    |gioca(?: ora)?|scommetti(?: ora)?|prenota|svuota(?: tutto)?|condividi|rimuovi|elimina|chiudi|rigioca|dettaglio?|statistiche
+    |gioca(?: ora)?|scommetti(?: ora)?|prenota|svuota(?: tutto)?|condividi|(?:rimuovi|elimina)(?: tutt[oe])?|(?:mostra|nascondi) (?:opzioni|dettagli|selezioni|eventi)|chiudi|rigioca|dettaglio?|statistiche
     |(?:la (?:mia|tua) )?schedina|ricevuta|(?:il (?:mio|tuo) )?biglietto|le mie (?:scommesse|giocate)|carrello|singol[ae]|singles?|multipl[ae]|sistemi`);
 
 const BADGES =
@@ -28,6 +28,10 @@ const CODES = new RegExp(
 const ADDRESS = /^\d+\w? .*\b(?:street|road|lane|avenue|square|rd)\b|^(?:via|viale|piazza|corso) .*\d/i;
 
 const WARNING = /over 18s?(?![.,]?\d)|gamble ?aware|responsib|responsabil|vietato|dipendenza|fun stops/i;
+
+/** A sentence that addresses the reader, such as a promotion or an instruction. */
+const PROSE =
+    /^(?=(?:\S+ ){3})(?!.*(?::| - | vs? ))(?:.*\b(?:you|our|please|ottenere|ottieni)\b|(?:add|accept|check|keep|aggiungi|accett[ao]|consulta|conserva(?:re)?|verifica(?:re)?|controlla(?:re)?) )/i;
 
 const FIELD_LABEL = new RegExp(
     `(?:^|(?<!nessuna)\\s)${loosely("(?:your )?(?:pick|selection)|^bet|tipo|type|market|tip|event|match|mercato|pronostico|selezione|(?:tipo )?scomm(?:essa|[.])?|evento|partita|avvenimento|manifestazione")}\\s?:|^${loosely("pick|market")}(?=\\s)`,
@@ -116,7 +120,7 @@ export function markNoise(lines, knowledge) {
     const plain = mapFreeCells(lines, (cell, line) => {
         if (SETTLED.test(cell.text)) return { ...cell, role: "settled" };
         const isNoise =
-            [FURNITURE, ADDRESS, WARNING].some((pattern) => pattern.test(cell.text)) ||
+            [FURNITURE, ADDRESS, WARNING, PROSE].some((pattern) => pattern.test(cell.text)) ||
             isTableHead(line) ||
             isOutcome(line) ||
             idle.includes(cell);

@@ -1,5 +1,5 @@
 // Finds tournament bets whose market is part of a heading: "Serie A 2026/27", "Vincente", "Inter".
-import { anywhere, cellsOf, holds, textOf } from "./cells.js";
+import { anywhere, cellsOf, holds, isPriced, textOf } from "./cells.js";
 
 const OUTRIGHT_MARKET = anywhere(
     "vincente|vincitore|winner|to win|promoss[ao]|promozione|promotion|promoted|to finish",
@@ -18,10 +18,15 @@ function findCaption(lines, row, step) {
     return [];
 }
 
-const listCaptionCells = (line) => cellsOf([line], "heading", "settled", "wording");
+/** After the price, "Vincente" is the status of a settled bet. */
+const listCaptionCells = (line) =>
+    cellsOf([line], "heading", "settled", "wording").filter(({ box }) =>
+        cellsOf([line], "price").every((price) => box.x < price.box.x),
+    );
 
 /** Turns the market line of each such bet into one "wording" cell with `isOutright`. */
 export function markOutrights(lines) {
+    if (cellsOf(lines, "match").length >= lines.filter(isPriced).length) return lines;
     const marketLines = lines.flatMap((line, row) => {
         if (!holds(line, "price") || !holds(line, "plain") || holds(line, "match", "mark")) return [];
         const caption = [...findCaption(lines, row, -1), ...findCaption(lines, row, 1)];

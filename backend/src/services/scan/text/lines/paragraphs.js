@@ -12,7 +12,7 @@ const MIN_FILL_RATIO = 0.7;
 /** A joined cell's `box` spans all of its lines, and `lastBox` is its last line. */
 const getLastBox = (cell) => cell.lastBox ?? cell.box;
 
-const getCenterX = (box) => box.x + box.width / 2;
+export const getCenterX = (box) => box.x + box.width / 2;
 
 /** The x at which the text run of `cell` starts, including a date or code that precedes it. */
 function getRunStart({ cell, line }) {

@@ -113,11 +113,15 @@ function markLoneTotal(lines) {
 /** Marks "price" cells. One that is not `isSure` counts only for a leg with no other. Typed text loses no digits. */
 export function markPrices(lines, { isTyped }) {
     let marked = carveAll(lines, DECIMAL, describeDecimal);
-    const sure = (some, style) => cellsOf(some, "price").filter((cell) => cell.isSure && cell.style === style).length;
+    const countSure = (pricedLines, style) =>
+        cellsOf(pricedLines, "price").filter((cell) => cell.isSure && cell.style === style).length;
     const withFractions = carveAll(marked, FRACTION, describeFraction(false));
-    const amongDecimals = sure(marked, "decimal") > sure(withFractions, "fraction");
+    // An amount that lost its currency sign looks like a decimal price, so one does not outweigh several fractions.
+    const fractionCount = cellsOf(withFractions, "price").filter(({ style }) => style === "fraction").length;
+    const amongDecimals =
+        countSure(marked, "decimal") > Math.max(countSure(withFractions, "fraction"), fractionCount / 2);
     const labelled = cellsOf(withFractions, "price").filter(({ label }) => label).length;
-    const amongLabelled = labelled > 1 && labelled >= sure(withFractions, "fraction");
+    const amongLabelled = labelled > 1 && labelled >= countSure(withFractions, "fraction");
     marked = carveAll(marked, FRACTION, describeFraction(amongDecimals || amongLabelled));
     marked = carveAll(marked, AMERICAN, ({ groups }) => priceOf(groups, { style: "american", isSure: !amongDecimals }));
     marked = carveAll(marked, LABELLED, ({ groups }) =>

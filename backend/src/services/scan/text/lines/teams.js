@@ -17,6 +17,10 @@ const HEADING = new RegExp(`${SPORT.source}|${COMPETITION.source}`, "giu");
 
 export const namesCompetition = (text) => text.search(HEADING) >= 0;
 
+/** Whether `text` is a team, or words that are no bet and no competition. */
+export const isNameText = (text, { isTeam, roleOf }) =>
+    isTeam(text) || (roleOf(text).role === "plain" && !namesCompetition(text));
+
 /** A `firm` separator makes a match of any two names. A `faint` one needs a team that we know, and any other two. */
 const SEPARATOR = new RegExp(
     [

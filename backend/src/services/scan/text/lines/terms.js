@@ -2,7 +2,7 @@
 import { parseAmount } from "@novanta/rules/money/amounts.js";
 import { parseOdds } from "@novanta/rules/money/odds.js";
 import { NAMED_COVERS } from "@novanta/rules/slips/systems.js";
-import { anywhere, carveAll, loosely, textOf, wholly } from "./cells.js";
+import { anywhere, carveAll, holds, loosely, mapFreeCells, textOf, wholly } from "./cells.js";
 import { isControl } from "./noise.js";
 
 const cover = (name, legs, least) => ({
@@ -43,6 +43,7 @@ const either = (first, second) => Number(first ?? second);
 /** In order: each takes its words out of the line, so the next does not see them. */
 const PHRASES = [
     ...COVERS.map((each) => [each.name.toLowerCase(), () => ({ cover: each })]),
+    ["(?:fisse|bankers): \\d", () => ({})],
     [`${WHOLE}-? folds`, (k) => ({ k: Number(k) })],
     [
         `${WHOLE}-? (?:fold|leg|pick|${LEGS})|(?:n(?:um(?:ero)?)?°? )?(?:${LEGS}):? ${WHOLE}`,
@@ -161,11 +162,28 @@ const describeBuilder = ({ 0: words, index, input }) => ({
     role: OF_BUILDERS.test(input.slice(index + words.length)) ? "noise" : "builder",
 });
 
-export function markTerms(lines) {
+/** Beside a builder's heading, this applies to each of its player bets. */
+const SUBSTITUTE_BADGE = wholly("sub on play on|super sub|duo");
+
+const markSubstituteBadge = (line) =>
+    mapFreeCells([line], (cell) =>
+        SUBSTITUTE_BADGE.test(cell.text) ? { ...cell, role: "noise", isSubstituteBadge: true } : cell,
+    )[0];
+
+/** A heading may share its line with one button or badge that is not in our vocabulary. */
+function markHeading(line, linesAbove, { isTeam, roleOf }) {
+    const marked = markLine(line, linesAbove);
+    const [heading, badge] = line.cells;
+    if (marked !== line || line.cells.length !== 2 || badge.role || !/^(?!.* vs? )[\p{L} ]+$/iu.test(badge.text))
+        return marked;
+    if (roleOf(badge.text).role !== "plain" || isTeam(badge.text)) return line;
+    const withoutBadge = markLine({ ...line, cells: [heading, { ...badge, role: "plain" }] }, linesAbove);
+    return holds(withoutBadge, "terms") ? withoutBadge : line;
+}
+
+export function markTerms(lines, knowledge) {
     const marked = [];
-    for (const line of carveAll(lines, BUILDER, describeBuilder)) {
-        const isBuilder = line.cells.some(({ role }) => role === "builder");
-        marked.push(isBuilder ? line : markLine(line, marked));
-    }
+    for (const line of carveAll(lines, BUILDER, describeBuilder))
+        marked.push(holds(line, "builder") ? markSubstituteBadge(line) : markHeading(line, marked, knowledge));
     return marked;
 }

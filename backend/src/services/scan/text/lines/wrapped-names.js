@@ -1,9 +1,9 @@
 // Joins the lines of a match whose team names wrap.
 import { clubKey } from "../../../names/clubs.js";
 import { rightOf } from "../../image/boxes.js";
-import { holds, isPriced, joinSideways, mapFreeCells, overlap } from "./cells.js";
+import { holds, isPriced, mapFreeCells, overlap } from "./cells.js";
 import { isLineFull, isNextParagraphLine } from "./paragraphs.js";
-import { namesCompetition } from "./teams.js";
+import { isNameText } from "./teams.js";
 import { joinCells, joinDownwards } from "./wrapped.js";
 
 const TWO_SIDES = /^(?<home>.*[\p{L}\d].*?)(?:\s(?:vs?\.?|[@:])\s|\s?-\s?)(?<away>\p{L}[\p{L}\d .'&-]*)$/iu;
@@ -33,23 +33,8 @@ function joinPairs(lines, pairs) {
     });
 }
 
-const isNameText = (text, { isTeam, roleOf }) =>
-    isTeam(text) || (roleOf(text).role === "plain" && !namesCompetition(text));
-
 const isNamePart = ({ text }, knowledge) =>
     NAME.test(text) && !FIRM_SEPARATOR.test(text) && !INITIAL.test(text) && isNameText(text, knowledge);
-
-/** Joins the words of a name that the detector split at an ordinary space. */
-function joinSplitWords(line, knowledge) {
-    const cells = [];
-    for (const cell of line.cells) {
-        const previous = cells.at(-1);
-        const isWordGap = previous && cell.box.x - rightOf(previous.box) < cell.box.width / cell.text.length;
-        const isSplit = isWordGap && [previous, cell].every(({ role, text }) => !role && isNameText(text, knowledge));
-        cells.push(isSplit ? joinSideways(cells.pop(), cell) : cell);
-    }
-    return { ...line, cells };
-}
 
 /** Joins two lines that break at the separator: "Torino -" and "Udinese", or "Torino" and "v Udinese". */
 function joinAtSeparator(lines, knowledge) {
@@ -144,10 +129,7 @@ function joinStackedTeams(lines, { isTeam }) {
 
 /** Joins "Werder Bremen v RB" to the "Leipzig" below it, and "Leverkusen - Roma" to the "Bayer" above it. */
 export function joinWrappedNames(lines, knowledge) {
-    const withSeparators = joinAtSeparator(
-        lines.map((line) => joinSplitWords(line, knowledge)),
-        knowledge,
-    );
+    const withSeparators = joinAtSeparator(lines, knowledge);
     const withAwayNames = extendSide(withSeparators, "away", knowledge);
     return joinStackedTeams(extendSide(withAwayNames, "home", knowledge), knowledge);
 }

@@ -1,6 +1,8 @@
 // Puts together text that wraps inside its own column.
+import { rightOf } from "../../image/boxes.js";
 import { gapBetween } from "../legs/spacing.js";
-import { cellsOf, holds, mapFreeCells, overlap, textOf } from "./cells.js";
+import { cellsOf, holds, isPriced, joinSideways, mapFreeCells, overlap, textOf } from "./cells.js";
+import { isControl } from "./noise.js";
 
 /** One cell from two lines of text. It keeps the boxes of its first and last line for later joins. */
 export const joinCells = (upper, lower, glue = " ") => ({
@@ -13,8 +15,29 @@ export const joinCells = (upper, lower, glue = " ") => ({
     doubts: [...upper.doubts, ...lower.doubts],
 });
 
+/** Joins the words of a name or label that the detector split at an ordinary space. A bet's words stay apart. */
+export function joinSplitWords(lines, { isTeam, roleOf }) {
+    const isJoinable = ({ role, text, highlighted }) =>
+        !role && !highlighted && !isControl(text) && (isTeam(text) || ["plain", "noise"].includes(roleOf(text).role));
+    const isWordGap = (left, right) =>
+        /\p{L}$/u.test(left.text) &&
+        /^\p{L}{2}/u.test(right.text) &&
+        right.box.x - rightOf(left.box) < right.box.width / right.text.length;
+    return lines.map((line) => {
+        const cells = [];
+        for (const cell of line.cells) {
+            const isSplit =
+                cells.at(-1)?.text.length > 1 &&
+                isWordGap(cells.at(-1), cell) &&
+                [cells.at(-1), cell].every(isJoinable);
+            cells.push(isSplit ? joinSideways(cells.pop(), cell) : cell);
+        }
+        return { ...line, cells };
+    });
+}
+
 /** Another column's text may be set half a line down, and so come between two lines of this one. */
-export function cellBelow(cell, line, lines) {
+function cellBelow(cell, line, lines) {
     const [next, afterNext] = lines.slice(lines.indexOf(line) + 1);
     const under = (lower) => lower?.cells.find((other) => overlap(cell, other));
     const within = (other, gap) => (other && gapBetween(cell, other) < gap ? other : undefined);
@@ -27,7 +50,8 @@ export function joinDownwards(lines, glueFor) {
     return mapFreeCells(lines, (cell, line) => {
         if (moved.has(cell)) return [];
         const below = cellBelow(cell, line, lines);
-        const glue = below && !below.role && glueFor(cell, below, line);
+        const isNextRow = isPriced(line) && lines.some((other) => other.cells.includes(below) && isPriced(other));
+        const glue = below && !below.role && !isNextRow && glueFor(cell, below, line);
         if (!glue) return cell;
         moved.add(below);
         return joinCells(cell, below, glue);
