@@ -44,6 +44,8 @@ describe("clubs", () => {
         ["Juventus", "Juventus Women"],
         ["Inter Primavera", "Inter"],
         ["Lecco", "Lecce"],
+        ["1860 Munich", "Bayern München"],
+        ["BARCEL0NA", "Espanyol"],
         ["Austria", "Australia"],
         ["Oxford City", "Oxford United"],
         ["", "Roma"],
@@ -75,6 +77,8 @@ describe("players", () => {
         ["Lewandoski", "R. Lewandowski"],
         ["DEBRUYNE", "K. De Bruyne"],
         ["Lautaro", "Lautaro Martínez"],
+        ["Daniel Carvajal", "Dani Carvajal"],
+        ["Pablo Di Blasis", "Pablo De Blasis"],
     ])("%s is %s", (given, name) => expect(player(given, name)).toBeGreaterThanOrEqual(LIKELY));
 
     test.each([
@@ -83,6 +87,7 @@ describe("players", () => {
         ["Theo Hernandez", "L. Hernández"],
         ["Harry Maguire", "Harry Kane"],
         ["H.", "H. Kane"],
+        ["COSTA A.", "Alin Toșca"],
     ])("%s is not %s", (given, name) => expect(player(given, name)).toBeLessThan(PLAUSIBLE));
 });
 

@@ -1,7 +1,7 @@
 import { foldedWords } from "./fold.js";
 import { CLUBS } from "./known/clubs.js";
 import { COUNTRIES } from "./known/countries.js";
-import { pairWords, spellingScore, unglue } from "./words.js";
+import { mergeLookalikes, pairWords, scoreSpelling, unglue } from "./words.js";
 
 const FILLER = new Set(
     `fc afc cf cfc ac acf as asd ss ssc ssd us usd uc sc bc cd ud sd rc rcd ca sl sv vfb vfl fsv tsg bsc rsc ogc osc
@@ -52,6 +52,8 @@ export const KNOWN_TEAMS = [...CLUBS, ...COUNTRIES].map((row) => {
 
 const knownByName = new Map(KNOWN_TEAMS.flatMap((known) => known.spellings.map(({ compact }) => [compact, known])));
 
+const knownByMergedName = new Map([...knownByName].map(([compact, known]) => [mergeLookalikes(compact), known]));
+
 /** Equal for two names of one team ("FC Internazionale Milano", "Inter"). It never guesses, so it can merge records. */
 export function clubKey(name) {
     const { compact, squad } = spell(name);
@@ -61,7 +63,7 @@ export function clubKey(name) {
 /** A name made ready for `clubScore`, with its aliases and all that our table knows of it. */
 export function clubProfile(name, aliases = []) {
     const own = [name, ...aliases].map(spell);
-    const known = own.map(({ compact }) => knownByName.get(compact)).find(Boolean) ?? null;
+    const known = own.map(({ compact }) => knownByMergedName.get(mergeLookalikes(compact))).find(Boolean) ?? null;
     return {
         squad: own[0].squad,
         known,
@@ -77,7 +79,7 @@ function nameScore(given, name) {
         return pairing ? pairing.score * (0.78 + (0.19 * pairing.paired.size) / nameWords.length) : 0;
     };
     return Math.max(
-        spellingScore(given.compact, name.compact),
+        scoreSpelling(given.compact, name.compact),
         byWords(given.words, name.words) || byWords(unglue(given.compact, name.allWords), name.allWords),
         withoutGluedFiller(given.compact, name.compact),
     );

@@ -1,8 +1,18 @@
-import { PLAUSIBLE } from "./words.js";
+import { PLAUSIBLE, mergeLookalikes } from "./words.js";
 
-/** A misspelt or cut word keeps its beginning or its end, so only names that share one are scored. */
-const keysOf = (words) =>
-    words.filter((word) => word.length > 1).flatMap((word) => [word.slice(0, 3), `-${word.slice(-3)}`]);
+/** Up to this length, one edit can change both the first three and the last three letters of a word. */
+const MAX_SHORT_WORD_LENGTH = 6;
+
+/** A misspelt or truncated word keeps its prefix, its suffix or both end letters. Only names that share a key are scored. */
+const getIndexKeys = (words) =>
+    words
+        .filter((word) => word.length > 1)
+        .flatMap((word) => [
+            word.slice(0, 3),
+            `-${word.slice(-3)}`,
+            ...(word.length > 3 && word.length <= MAX_SHORT_WORD_LENGTH ? [`${word[0]}-${word.at(-1)}`] : []),
+        ])
+        .map(mergeLookalikes);
 
 /** Entries by id, and by names that need not be exact. */
 export function createNameIndex({ profileOf, wordsOf, scoreOf }) {
@@ -13,7 +23,7 @@ export function createNameIndex({ profileOf, wordsOf, scoreOf }) {
     function put(entry, profile = profileOf(entry.name)) {
         entries.set(entry.id, entry);
         profiles.set(entry.id, profile);
-        for (const key of keysOf(wordsOf(profile))) {
+        for (const key of getIndexKeys(wordsOf(profile))) {
             if (!idsByKey.has(key)) idsByKey.set(key, new Set());
             idsByKey.get(key).add(entry.id);
         }
@@ -22,7 +32,7 @@ export function createNameIndex({ profileOf, wordsOf, scoreOf }) {
     /** The plausible entries, best first, each with its `score`. */
     function find(text) {
         const given = profileOf(text);
-        const ids = new Set(keysOf(wordsOf(given)).flatMap((key) => [...(idsByKey.get(key) ?? [])]));
+        const ids = new Set(getIndexKeys(wordsOf(given)).flatMap((key) => [...(idsByKey.get(key) ?? [])]));
         return [...ids]
             .map((id) => ({ id, score: scoreOf(given, profiles.get(id)) }))
             .filter(({ score }) => score >= PLAUSIBLE)

@@ -1,5 +1,6 @@
+import { distance } from "fastest-levenshtein";
 import { foldedWords } from "./fold.js";
-import { pairWords, spellingScore } from "./words.js";
+import { pairWords, scoreSpelling } from "./words.js";
 
 /** A name made ready for `playerScore`. */
 export function playerProfile(name) {
@@ -22,7 +23,7 @@ function gluedScore(given, { words }) {
     const spellsOutInitial = first.length === 1 && surname.length >= 4 && given.compact.length >= surname.length + 3;
     if (spellsOutInitial && given.compact.startsWith(surname + first)) return 0.8;
     if (spellsOutInitial && given.compact.startsWith(first) && given.compact.endsWith(surname)) return 0.8;
-    return 0.9 * Math.max(...forms.slice(0, 2).map((form) => first.length > 1 && spellingScore(given.compact, form)));
+    return 0.9 * Math.max(...forms.slice(0, 2).map((form) => first.length > 1 && scoreSpelling(given.compact, form)));
 }
 
 /** "THURAMK" is his brother, not a misspelling of M. Thuram. */
@@ -38,6 +39,20 @@ function wordsScore(givenWords, words) {
     return pairing.score * (isFirstNameAlone ? 0.76 : 0.9);
 }
 
+/** Scores two full names that differ by one edit, or by the form of the first name: "Dani" and "Daniel", "Andy" and "Andrew". */
+function scoreVariant(given, player) {
+    const [firstName, ...surnames] = player.words;
+    const hasFullNames = [given, player].every(
+        ({ words }) => words.length > 1 && words.every((word) => word.length > 1),
+    );
+    if (!hasFullNames) return 0;
+    if (distance(given.compact, player.compact) === 1) return 0.8;
+    const [givenFirstName, ...extraWords] = given.words.filter((word) => !surnames.includes(word));
+    if (extraWords.length > 0 || givenFirstName?.[0] !== firstName[0]) return 0;
+    if (givenFirstName.startsWith(firstName)) return 0.85;
+    return givenFirstName[1] === firstName[1] ? 0.7 : 0;
+}
+
 /** How well a printed or typed name fits a player, from 0 to 1. Both come from `playerProfile`. */
 export function playerScore(given, player) {
     if (!given.compact || !player.compact) return 0;
@@ -46,5 +61,10 @@ export function playerScore(given, player) {
     // A slip may print more of a name than the feed does: "Carlos Casemiro" for "Casemiro".
     const isFuller = given.words.length > player.words.length;
     const asFullerName = isFuller ? wordsScore(player.words, given.words) * (player.words.length > 1 ? 0.9 : 0.8) : 0;
-    return Math.max(wordsScore(given.words, player.words), gluedScore(given, player), asFullerName);
+    return Math.max(
+        wordsScore(given.words, player.words),
+        gluedScore(given, player),
+        scoreVariant(given, player),
+        asFullerName,
+    );
 }

@@ -6,18 +6,25 @@ export const LIKELY = 0.75;
 export const PLAUSIBLE = 0.6;
 
 const LOOKALIKES = { 0: "o", 1: "i", l: "i", 5: "s", 8: "b", rn: "m" };
-const byShape = (word) => word.replace(/[0158l]|rn/g, (sign) => LOOKALIKES[sign]);
 
-/** 0.8 to 0.95 for a misspelling or a misreading, else 0. Longer words may hold more slips. */
-export function spellingScore(given, word) {
+/** Maps characters that OCR confuses to one representative, so that "r0ma" and "roma" are equal. */
+export const mergeLookalikes = (word) => word.replace(/[0158l]|rn/g, (chars) => LOOKALIKES[chars]);
+
+function isTransposition(given, word) {
+    const index = [...given].findIndex((char, charIndex) => char !== word[charIndex]);
+    return given.slice(0, index) + given[index + 1] + given[index] + given.slice(index + 2) === word;
+}
+
+/** Returns 0.8 to 0.95 when `given` is a misspelling or an OCR error of `word`, else 0. Longer words allow more edits. */
+export function scoreSpelling(given, word) {
     const length = Math.max(given.length, word.length);
-    const allowed = Math.min(given.length, word.length) >= 9 ? 2 : Number(length >= 5);
-    if (Math.abs(given.length - word.length) > allowed) return 0;
-    const slips = distance(given, word);
-    if (slips > 3) return 0;
-    if (byShape(given) === byShape(word)) return 0.95;
-    if (slips <= allowed) return 1 - slips / length;
-    return allowed && slips === 2 && [...given].sort().join() === [...word].sort().join() ? 0.8 : 0;
+    const maxEdits = Math.min(given.length, word.length) >= 9 ? 2 : Number(length >= 5);
+    if (Math.abs(given.length - word.length) > maxEdits) return 0;
+    const editCount = distance(given, word);
+    if (editCount > 3) return 0;
+    if (mergeLookalikes(given) === mergeLookalikes(word)) return 0.95;
+    if (editCount <= maxEdits) return 1 - editCount / length;
+    return maxEdits && isTransposition(given, word) ? 0.8 : 0;
 }
 
 /** "utd" for "united", "nottm" for "nottingham". */
@@ -32,7 +39,7 @@ function wordScore(given, word, hasCompany) {
     if (word.startsWith(given))
         return given.length >= 3 ? 0.8 + (0.15 * given.length) / word.length : 0.75 * hasCompany;
     if (hasCompany && word.length === 1 && given.startsWith(word)) return 0.85;
-    return spellingScore(given, word) || (hasCompany && isContraction(given, word) ? 0.8 : 0);
+    return scoreSpelling(given, word) || (hasCompany && isContraction(given, word) ? 0.8 : 0);
 }
 
 /**

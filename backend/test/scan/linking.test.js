@@ -1,0 +1,79 @@
+import { describe, expect, test } from "vitest";
+import { indexTeams } from "../../src/services/names/directory.js";
+import { chooseFixture, scoreTeams } from "../../src/services/scan/fixtures/find-fixture.js";
+import { choosePlayer } from "../../src/services/scan/fixtures/squads.js";
+
+const TODAY = "2026-08-01";
+
+/** Links the printed names to `fixtures`, given as `[home, away, day]`. A match's id is its index in `fixtures`. */
+function linkFixture([home, away], fixtures, when = {}) {
+    const meetings = fixtures.map(([homeId, awayId, day = TODAY], id) => ({ id, homeId, awayId, day }));
+    const teams = fixtures
+        .flatMap((fixture) => fixture.slice(0, 2))
+        .map((name) => ({ id: name, name, ownAliases: [] }));
+    const scores = scoreTeams({ findTeams: indexTeams(teams).find }, [home, away]);
+    return chooseFixture(meetings, {
+        homes: scores.get(home),
+        aways: scores.get(away),
+        when: { today: TODAY, ...when },
+    });
+}
+
+describe("team names", () => {
+    test.each([
+        ["R0MA", "AS Roma"],
+        ["H0FFENHElM", "TSG 1899 Hoffenheim"],
+        ["Toirno", "Torino FC"],
+        ["Wigan Athletic", "Wigan"],
+        ["Racing Strasbourg", "RC Strasbourg Alsace"],
+        ["Nottingham F", "Nottingham Forest FC"],
+    ])("links %s to %s", (printed, stored) => {
+        expect(linkFixture([printed, "Fulham"], [[stored, "Fulham"]]).matchId).toBe(0);
+    });
+
+    test("only offers a match when both names have extra words", () => {
+        expect(linkFixture(["Arsenal SRL", "Fulham SRL"], [["Arsenal", "Fulham"]])).toMatchObject({
+            matchId: null,
+            candidateIds: [0],
+        });
+    });
+
+    test("does not link a reserve team to the first team", () => {
+        expect(linkFixture(["Barcelona B", "Girona"], [["Barcelona", "Girona"]]).matchId).toBeNull();
+    });
+
+    test("only offers an inexact match when the exact teams meet on another date", () => {
+        const fixtures = [
+            ["Aurelia Nova", "Fulham"],
+            ["Aurelia", "Fulham", "2026-03-01"],
+        ];
+        expect(linkFixture(["Aurelia", "Fulham"], fixtures)).toMatchObject({ matchId: null, candidateIds: [0] });
+    });
+});
+
+describe("a date without a year", () => {
+    const linkByDate = (matchDay, when) => linkFixture(["Lazio", "Cagliari"], [["Lazio", "Cagliari", matchDay]], when);
+
+    test("links a match one month ahead", () => {
+        expect(linkByDate("2026-08-30", { date: [{ day: 30, month: 8 }] }).matchId).toBe(0);
+    });
+
+    test("does not link a match three months ahead", () => {
+        expect(linkByDate("2026-11-03", { date: [{ day: 4, month: 11 }] }).cause).toBe("other_date");
+    });
+
+    test("does not link a settled slip to a match one month ahead", () => {
+        expect(linkByDate("2026-08-30", { date: [{ day: 30, month: 8 }], isSettled: true }).cause).toBe("other_date");
+    });
+
+    test("never puts the placement date in the future", () => {
+        expect(linkByDate("2026-08-30", { placed: [{ day: 28, month: 8 }] }).cause).toBe("other_date");
+    });
+});
+
+test("offers a player whose first name has another form", () => {
+    const squads = [{ id: "robertson", name: "Andrew Robertson" }];
+    expect(choosePlayer(squads, "Andy Robertson")).toEqual({
+        candidates: [expect.objectContaining({ id: "robertson" })],
+    });
+});
