@@ -1,8 +1,8 @@
 import { describe, expect, test } from "vitest";
 import { readBet } from "../../src/services/scan/text/wording/read-bet.js";
-import { sideFinder } from "../../src/services/scan/text/wording/sides.js";
+import { createSideMatcher } from "../../src/services/scan/text/wording/sides.js";
 
-const sideOf = sideFinder({ home: "Man City", away: "Manchester Utd" });
+const sideOf = createSideMatcher({ home: "Man City", away: "Manchester Utd" });
 
 /** " | " stands between the lines or cells of a bet. */
 const read = (printed) => readBet(printed.split(" | "), { sideOf });
@@ -180,6 +180,35 @@ describe("a market that we settle", () => {
         GC/NG: NG => btts no
         U/O 8.5 TTRI IN PORTA: OVER => shots_on_target over 8.5
         U/O1.51T:OVER => goals_1h over 1.5
+        Man Utd −1.5 | Asian Handicap => asian_handicap 2 -1.5
+        2º Tempo - Esito 1×2: 1 => result_2h 1
+        U/O l,5: OVER => goals over 1.5
+        U/O 2 ,5: OVER => goals over 2.5
+        Over 2.S Goals => goals over 2.5
+        MULTIGOL l-3: SI => multigoal 1-3
+        PARZIALE/FINALE: l/X => ht_ft 1/X
+        Sam Long l+ Shots => player_shots over 0.5 Sam Long
+        Total Comers | Over 9.5 => corners over 9.5
+        Final Score: 1-1 => correct_score 1-1
+        Pareggio nessuna scommessa: 1 => draw_no_bet 1
+        Teams to Score: Both Teams => btts yes
+        Tutte e due le squadre segnano | No => btts no
+        Draw HT / Man City FT => ht_ft X/1
+        FT Man City / HT Draw => ht_ft X/1
+        X 1T + 2 FINALE: SI => ht_ft X/2
+        Either Team To Win => double_chance 12
+        Both teams to score & no draw => combo 12+gg
+        Più/Meno 2,5 gol | Meno => goals under 2.5
+        Tre o più gol => goals over 2.5
+        Nessun gol nel primo tempo => goals_1h under 0.5
+        Man Utd a segno | Sì => goals_away over 0.5
+        Man Utd to score 1-2 goals => multigoal_away 1-2
+        Multigol 1/3: SI => multigoal 1-3
+        N. Calci d'Angolo U/O 9,5: OVER => corners over 9.5
+        Giocatore riceve un'ammonizione | Sam Long => player_card yes Sam Long
+        Marcatore O REILLY N. => scorer yes 1 O REILLY N.
+        U/O 1.5 TIRI GIROUD O => player_shots over 1.5 GIROUD
+        SIMEONE G. AMMONITO: SI => player_card yes SIMEONE G.
         `),
     )("%s", (printed, expected) => expect(summary(read(printed))).toBe(expected));
 });
@@ -220,13 +249,42 @@ describe("any other market keeps its printed words", () => {
         Sam Long to Block 2+ Shots
         Man City | Moneyline (2-way)
         Yes | Both Teams to Score in Both Halves
+        Teams to Score | Man City Only
+        ESITO 1 PRIMO TEMPO O 1 FINALE: SI
+        X 1T + 1X FINALE: SI
+        MULTIGOAL MULTIESITI: 0
+        SIMEONE D. AMMONITO: SI
+        Mister Rossi ammonito
+        Defender to score
+        KANE H. O SAKA B. MARCATORE: SI
+        Sam Long to Receive 2+ Fouls
+        Over 24.5 | Multicorners
         `),
     )("%s", (printed) => expect(read(printed)).toMatchObject({ market: "other", pick: printed.replace(" | ", " ") }));
 });
 
-test.each(["Steven Davis", "Vincenzo Grifo", "Héctor Moreno", "Ángel di María", "Massimo Coda", "Min-Jae Kim"])(
-    "%s is a name, though it holds words of bets",
-    (player) => expect(summary(read(`${player} | Anytime Goalscorer`))).toBe(`scorer yes 1 ${player}`),
+test.each([
+    "Steven Davis",
+    "Vincenzo Grifo",
+    "Héctor Moreno",
+    "Ángel di María",
+    "Massimo Coda",
+    "Min-Jae Kim",
+    "Son",
+    "Pari",
+    "PARI F.",
+    "Cengiz Under",
+    "Even Hovland",
+    "Perry Ng",
+    "Lee Kang-In",
+    "Hwang In-Beom",
+    "Nico O Reilly",
+    "A. N'Diaye",
+    "ALBRIGHTON MARC",
+    "HAALAND E",
+    "GIROUD O",
+])("%s is a name, though it holds words of bets", (player) =>
+    expect(summary(read(`${player} | Anytime Goalscorer`))).toBe(`scorer yes 1 ${player}`),
 );
 
 test.each([
@@ -234,9 +292,33 @@ test.each([
     ["HT/FT: Bodo/Glimt / Bodo/Glimt", "ht_ft 2/2"],
     ["HT/FT: Paris Saint-Germain - Bodo/Glimt", "ht_ft 1/2"],
 ])("a slash or a dash in a team's name joins no picks: %s", (printed, expected) => {
-    const bet = readBet([printed], { sideOf: sideFinder({ home: "Paris Saint-Germain", away: "Bodo/Glimt" }) });
+    const bet = readBet([printed], { sideOf: createSideMatcher({ home: "Paris Saint-Germain", away: "Bodo/Glimt" }) });
     expect(summary(bet)).toBe(expected);
 });
+
+test.each([
+    ["DC United", "DC United or Draw", "double_chance X2"],
+    ["DC United", "DC: 1X", "double_chance 1X"],
+    ["Go Ahead Eagles", "Go Ahead Eagles +1.5 Asian Handicap", "asian_handicap 2 1.5"],
+    ["Casa Pia", "Casa Pia Over 0.5 Goals", "goals_away over 0.5"],
+    ["Casa Pia", "U/O 1,5 CASA: OVER", "goals_home over 1.5"],
+    ["1860 Munich", "1860 Munich +1 Handicap Result", "handicap 2 -1"],
+    ["Schalke", "Correct Score: Schalke 04 2-1", "correct_score 1-2"],
+    ["Mainz", "Match Result: 1. FSV Mainz 05", "result 2"],
+    ["Roma", "Roman Yaremchuk Over 1.5 Shots", "player_shots over 1.5 Roman Yaremchuk"],
+    ["Milan", "Milani to score", "goals_away over 0.5 market?"],
+    ["Bologna", "Marcatore: Orsolini R. (Bologna)", "scorer yes 1 Orsolini R."],
+])("separates the away team %s from the bet in %s", (away, printed, expected) => {
+    expect(summary(readBet([printed], { sideOf: createSideMatcher({ home: "Ajax", away }) }))).toBe(expected);
+});
+
+test.each(["Spagna", "Spagna U21", "Spagna Under 21"])(
+    "resolves %s to the away team of an under-21 fixture",
+    (pick) => {
+        const matchSide = createSideMatcher({ home: "Italia U21", away: "Spagna U21" });
+        expect(summary(readBet(["Risultato finale", pick], { sideOf: matchSide }))).toBe("result 2");
+    },
+);
 
 test("a bet that counts extra time is another market, with ours beside it", () => {
     expect(read("KANE H. SEGNA O SUO SOSTITUTO INCL. T.S.: SI")).toMatchObject({
@@ -257,6 +339,9 @@ describe("a field is in doubt", () => {
         ["HANDICAP ASIATICO -1,5: 2", { line: "ambiguous" }],
         ["Draw -1 | Handicap Result", { line: "ambiguous" }],
         ["1X2 + GG/NG: 1", { pick: "unreadable" }],
+        ["Head Scorers | Yes", { player: "unreadable" }],
+        ["Asian Handicap -0.75 | 2 AH -0.75", { line: "ambiguous" }],
+        ["ROSSI M. (ALL.) AMMONITO: SI", { market: "unreadable" }],
         ["Handicap 1 (-1)", { market: "ambiguous" }],
         ["1X2 HANDICAP (1): 2", { line: "ambiguous" }],
         ["Over 1.5 | Team Total Goals", { market: "ambiguous" }],

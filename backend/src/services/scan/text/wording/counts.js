@@ -1,8 +1,8 @@
 // Markets on how many of something there are, for the match, a team or a player.
-import { playerProfile, playerScore } from "../../../names/players.js";
-import { LIKELY } from "../../../names/words.js";
+import { isKnownCoach } from "../../../names/coaches.js";
 import { agreed, lineAmong, takeAgreed, takeLimits } from "./bag.js";
 import { isWhole } from "./kinds.js";
+import { takePlayer } from "./players.js";
 
 const OPPOSITE = { over: "under", under: "over" };
 
@@ -67,18 +67,6 @@ export function anyGoal(bag) {
     return { base: "goals", team, pick: { yes: "over", no: "under" }[answer], line: 0.5, named: true };
 }
 
-const isSentence = (text) => text.split(" ").length > 5 || /(^| )to /i.test(text);
-
-/** The one name in the bet, which may be printed twice. */
-export function takePlayer(bag) {
-    const names = bag.leftOver().filter(({ kind, text }) => kind === "words" && /\p{L}.*\p{L}.*\p{L}/u.test(text));
-    const [fullest] = names.toSorted((a, b) => b.text.length - a.text.length);
-    const isHim = ({ text }) => playerScore(playerProfile(text), playerProfile(fullest.text)) >= LIKELY;
-    if (!fullest || isSentence(fullest.text) || !names.every(isHim)) return null;
-    bag.takeIf((token) => names.includes(token));
-    return fullest.text;
-}
-
 const takeYes = (bag) => bag.takeIf(({ value }) => value === "yes");
 
 function scorer(bag, threshold) {
@@ -113,14 +101,15 @@ function playerMarket(bag) {
     return counted && { base: `player_${counted}`, ...threshold };
 }
 
-export function playerBet(bag) {
+export function readPlayerBet(bag) {
     const player = takePlayer(bag);
     const isAboutPlayer = bag.takes("player") || bag.has("scorer", "firstScorer", "booked");
     const reading = (player || isAboutPlayer) && playerMarket(bag);
-    if (!reading) return null;
-    // His team may stand beside him. Uncapitalised words beside a team are the rest of a sentence about it.
+    // Bookmakers print a coach's booking exactly like a player's, and match data has no cards for staff.
+    if (!reading || (reading.base === "player_card" && player && isKnownCoach(player))) return null;
+    // The player's team may be printed with him. A lower-case `player` is the rest of a sentence about that team.
     bag.takeIf(({ isName }) => isName && /\p{Lu}/u.test(player ?? ""));
-    // Beside "Over 1.5 Goals" alone, an unknown name is as likely a team or a heading as a scorer.
+    // With only "Over 1.5 Goals", an unknown name may be a team or a heading instead of a scorer.
     const isBare = reading.base === "scorer" && !isAboutPlayer && !bag.has("scores", "atLeast", "substitute");
     return {
         ...reading,

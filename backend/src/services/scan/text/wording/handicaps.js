@@ -45,18 +45,18 @@ function isStartUnclear(bag, starts, homeLine) {
     return isBesideAway || isBesideDraw;
 }
 
-export function handicap(bag) {
+export function readHandicap(bag) {
     const heads = bag.take("handicap", "asian");
     if (!heads.length && !(bag.has("side") && bag.tokens.some(({ direction }) => direction))) return null;
     const startingScore = takeStartingScore(bag);
-    const figures = bag.takeIf((token) => isStart(token) || isUnsigned(token, bag.tokens));
+    const numbers = bag.takeIf((token) => isStart(token) || isUnsigned(token, bag.tokens));
     const signs = bag.takeIf(signOf);
     const isThreeWay = bag.takes("result", "threeWay") || heads.some(({ value }) => value === "european");
     const isTwoWay = bag.takes("twoWay") || bag.has("asian");
     bag.takeIf(({ text }) => text === "+");
     bag.takeIf(isGoals);
 
-    const starts = figures.map((start) => ({ amount: amountOf(start), owner: ownerOf(start, signs, bag.tokens) }));
+    const starts = numbers.map((start) => ({ amount: amountOf(start), owner: ownerOf(start, signs, bag.tokens) }));
     const owned = starts.filter(({ owner }) => owner);
     const forHome = (owned.length ? owned : starts).map(({ amount, owner }) => (owner === "2" ? 0 - amount : amount));
     const homeLine = startingScore ?? lineAmong(forHome);
@@ -66,7 +66,7 @@ export function handicap(bag) {
     const isDraw = signs.some(({ value }) => value === "X") && signs.every(({ kind }) => kind !== "number");
     const pick = isDraw ? "X" : agreed(signs.map(signOf));
     const named = heads.length > 0 || isTwoWay;
-    const mayLackMinus = !figures.every(isStart);
+    const mayLackMinus = !numbers.every(isStart);
 
     if (!isTwoWay && (isThreeWay || isDraw || (homeLine !== 0 && Number.isInteger(homeLine ?? 0)))) {
         // "Handicap 1 (-1)" is refunded on a tie by some bookmakers, and lost by others.
@@ -77,6 +77,9 @@ export function handicap(bag) {
         return { base: "handicap", pick, line: homeLine, named, doubts };
     }
     const line = pick === "2" && homeLine !== null ? 0 - homeLine : homeLine;
-    const isEitherWay = pick === "2" && !owned.length && startingScore === null && line !== 0;
-    return { base: "asian_handicap", pick, line, named, doubts: isEitherWay || mayLackMinus ? ["line"] : [] };
+    // The market states the home team's line, so a bare "2" that repeats it may mean either team's.
+    const repeatsMarketLine = !bag.has("side") && starts.some(({ owner, amount }) => !owner && amount === line);
+    const isSignAmbiguous =
+        pick === "2" && (!owned.length || repeatsMarketLine) && startingScore === null && line !== 0;
+    return { base: "asian_handicap", pick, line, named, doubts: isSignAmbiguous || mayLackMinus ? ["line"] : [] };
 }

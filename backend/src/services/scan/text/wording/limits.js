@@ -21,7 +21,9 @@ function limiterOf(tokens, index) {
 }
 
 export function joinLimits(tokens) {
-    const limiters = tokens.map((token, index) => isWhole(token) && limiterOf(tokens, index));
+    const limiters = tokens.map(
+        (token, index) => (isWhole(token) || token.kind === "numeral") && limiterOf(tokens, index),
+    );
     return tokens.flatMap((token, index) => {
         if (!limiters[index]) return limiters.includes(token) ? [] : token;
         const kind = ["mostOf", "orFewer"].includes(limiters[index].kind) ? "atMost" : "atLeast";
@@ -30,19 +32,17 @@ export function joinLimits(tokens) {
     });
 }
 
-/** "Between 1 and 3", "1 to 3", "da 1 a 3" and "2 or 3 goals" are ranges. */
+/** Merges the first range into a `pair` token: "between 1 and 3", "1 to 3", "da 1 a 3", "2 or 3 goals", "Multigol 1/3". */
 export function joinRange(tokens) {
-    const at = tokens.findIndex((low, index) => {
-        const [before, , joiner, high, after] = [-1, 0, 1, 2, 3].map((offset) => tokens[index + offset]);
+    const startIndex = tokens.findIndex((low, index) => {
+        const [previous, , separator, high, next] = [-1, 0, 1, 2, 3].map((offset) => tokens[index + offset]);
         if (!isWhole(low) || !isWhole(high)) return false;
-        if (/^(to|a)$/i.test(joiner.text)) return true;
-        if (joiner.kind === "and") return before?.kind === "between";
-        return ["or", "overOrOr"].includes(joiner.kind) && high.value === low.value + 1 && isGoals(after);
+        if (/^(to|a)$/i.test(separator.text)) return true;
+        if (separator.kind === "slash") return holds(tokens, "range") && !holds(tokens, "plus", "and", "pair");
+        if (separator.kind === "and") return previous?.kind === "between";
+        return ["or", "overOrOr"].includes(separator.kind) && high.value === low.value + 1 && isGoals(next);
     });
-    if (at < 0) return tokens;
-    return tokens.toSpliced(at, 3, {
-        ...tokens[at],
-        kind: "pair",
-        value: `${tokens[at].value}-${tokens[at + 2].value}`,
-    });
+    if (startIndex < 0) return tokens;
+    const [low, , high] = tokens.slice(startIndex);
+    return tokens.toSpliced(startIndex, 3, { ...low, kind: "pair", value: `${low.value}-${high.value}` });
 }

@@ -2,32 +2,72 @@
 import { PLAYER_KINDS, holds, inSamePart } from "./kinds.js";
 import { tokenise } from "./tokens.js";
 
-/** Words of the lexicon that, beside an unknown word, are part of a name. */
-const ALSO_NAMES = /^(destro|massimo|migliore|fin|min|ünder|marcin|a[iï]t)$/i;
+/** Lexicon words that are also personal names, and belong to an adjacent unknown word. */
+const NAME_HOMOGRAPH = /^(destro|massimo|migliore|campo|fin|min|ünder|marcin|a[iï]t)$/i;
+/** Surnames whose "O'" may have lost its apostrophe. Before any other word, "O" may be the Italian "or". */
+const IRISH_SURNAME =
+    /^(br[iy][ae]n|conn(or|ell)|do(nnell|wda)|har[ae]|keeffe|leary|neill?|nien|re?ill?e?y|shea|sullivan|toole)$/i;
+/** Markets that require a player. */
+const PLAYER_MARKET_KINDS = ["scorer", "firstScorer", "booked"];
 
 const isNamePart = (token) => token?.kind === "word" || token?.kind === "initial";
 const isCapitalised = (token) => isNamePart(token) && /^\p{Lu}/u.test(token.text);
+const isAdjacent = (token) => !token.opensPart && /^\.?[ '’-]?$/.test(token.lead);
 
-/** "DI LORENZO", "O REILLY N." and "St Mirren" begin with words of the lexicon. */
-function opensName(token, index, tokens) {
-    const next = inSamePart(tokens[index + 1]);
-    const isFirstName = /^marc$/i.test(token.text) && holds(tokens.toSpliced(index, 1), ...PLAYER_KINDS);
-    const isParticle =
-        /^(d[ai]|del|della|l[ae])$/.test(token.text) && isCapitalised(tokens[index - 1]) && isCapitalised(next);
-    const isClubPrefix = token.opensPart && /^(team|dc|un|tot)$/i.test(token.text);
-    if (next?.kind === "word" && (isFirstName || isParticle || isClubPrefix)) return true;
-    if (next?.kind !== "word" || !/^(D[aiAI]|D(el|EL)(la|LA)?|L[aeAE]|S[tT]|O)$/.test(token.text)) return false;
-    return token.text !== "O" || token.opensPart;
+/** Whether `token` is a particle or a club's prefix: "DI LORENZO", "O REILLY N.", "St Mirren", "DC United". */
+function isNamePrefix({ text, opensPart }, { previous, next }) {
+    if (next?.kind !== "word") return false;
+    if (text === "O") return opensPart || IRISH_SURNAME.test(next.text);
+    if (/^(d[ai]|del|della|l[ae])$/.test(text)) return isCapitalised(previous) && isCapitalised(next);
+    return (
+        /^(D[aiAI]|D([ae]l|[AE]L)(l[aeo]|L[AEO])?|D(egli|EGLI)|L[aeAE]|S[tT])$/.test(text) ||
+        (opensPart && /^(team|dc|un|tot)$/i.test(text))
+    );
 }
 
-/** Before an initial, even "DESTRO" or "UNDER" is a surname, and so is the end of "HEUNG-MIN". */
-function isSurname(token, index, tokens) {
-    const [initial, next] = [inSamePart(tokens[index + 1]), inSamePart(tokens[index + 2])];
-    const isBesideName = isNamePart(initial) || (!token.opensPart && isNamePart(tokens[index - 1]));
-    if (ALSO_NAMES.test(token.text) && isBesideName && tokens[index - 1]?.kind !== "number") return true;
-    if (token.lead === "-" && token.text.length <= 3 && token.kind === "foreign") return isNamePart(tokens[index - 1]);
-    const couldBeName = ["foreign", "bound"].includes(token.kind) && /^\p{L}{4,}$/u.test(token.text);
-    return couldBeName && initial?.kind === "initial" && !isNamePart(next);
+/** Whether punctuation binds a short `token` to a name: "HEUNG-MIN", "In-Beom", "An. Miranchuk", "A. N'Diaye". */
+function isNameSyllable({ kind, text, lead }, { previous, next }) {
+    if (!["filler", "foreign"].includes(kind) || text.replace(". ", "").length > 3) return false;
+    if (lead === "-" && isNamePart(previous)) return true;
+    return kind === "filler" && next?.kind === "word" && (next.lead === "-" || /^\p{L}{1,2}\./u.test(text + next.lead));
+}
+
+/** Whether a pick word such as "Pari", "Ng" or "Under" has no function among the `others`, the bet's remaining tokens. */
+function isRedundantPick({ kind, text }, { next, others }) {
+    const hasPlayerMarket = holds(others, ...PLAYER_MARKET_KINDS);
+    const hasPlayerStatistic = others.some(({ kind, value }) => kind === "count" && value !== "goals");
+    if (/^marc$/i.test(text)) return holds(others, ...PLAYER_KINDS);
+    if (/^gol$/i.test(text)) return holds(others, "booked");
+    if (!/^(pari|even|odd|ng|under|over|o|u)$/i.test(text) || (kind === "overOrOr" && next)) return false;
+    if (hasPlayerMarket) return !holds(others, "number", "overUnder", "oddEven", "bothScore");
+    return hasPlayerStatistic && holds(others, "atLeast") && kind !== "overOrOr";
+}
+
+/** Whether a capital "A" or "E" next to a bare surname is an initial that has lost its period: "HAALAND E". */
+function isBareInitial({ text }, { others }) {
+    const countKinds = (...kinds) => others.filter(({ kind }) => kinds.includes(kind)).length;
+    return (
+        /^[AE]$/.test(text) && countKinds("word", "initial") === 1 && countKinds(...PLAYER_KINDS, "goal", "side") === 1
+    );
+}
+
+/** Whether the token at `index` is part of a name, although it may match the lexicon. */
+function isInName(tokens, index) {
+    const token = tokens[index];
+    if (isNamePart(token)) return true;
+    const [previous, next] = [token.opensPart ? undefined : tokens[index - 1], inSamePart(tokens[index + 1])];
+    const context = { previous, next, others: tokens.toSpliced(index, 1) };
+    if (!previous && !next)
+        return /^(pari|ng)$/i.test(token.text) && !holds(tokens, "word") && isRedundantPick(token, context);
+    if (!isNamePart(previous) && !isNamePart(next)) return false;
+    if (NAME_HOMOGRAPH.test(token.text) && tokens[index - 1]?.kind !== "number") return true;
+    if (isNamePrefix(token, context) || isNameSyllable(token, context)) return true;
+    // A word directly before a final initial is a surname: "UNDER C.", "PARI F.".
+    const canBeSurname =
+        ["foreign", "bound", "parity", "both"].includes(token.kind) && /^(\p{L}{4,}|ng)$/iu.test(token.text);
+    if (canBeSurname && next?.kind === "initial" && !isNamePart(inSamePart(tokens[index + 2]))) return true;
+    const touchesName = (isNamePart(previous) && isAdjacent(token)) || (isNamePart(next) && isAdjacent(next));
+    return touchesName && (token.isFuzzyName || isRedundantPick(token, context) || isBareInitial(token, context));
 }
 
 /** Letters with stops and no name beside them are those letters: "X.", "O. 2,5" or "P.T.". */
@@ -36,9 +76,9 @@ function withoutStops(token) {
     return known && known.kind !== "word" && !rest.length ? { ...token, kind: known.kind, value: known.value } : token;
 }
 
-/** As in "LOOKMAN A. (ATA)". */
+/** A three-letter club code, as in "LOOKMAN A. (ATA)". "(ALL.)" abbreviates "allenatore", a coach. */
 const isClubCode = (token, before) =>
-    token.kind === "words" && before?.kind === "words" && /\([A-Z]{3}$/.test(token.lead + token.text);
+    token.kind === "words" && before?.kind === "words" && /\((?!ALL)[A-Z]{3}$/.test(token.lead + token.text);
 
 /** Joins unknown words and initials into one `words` token each run. */
 export function joinNames(tokens) {
@@ -46,8 +86,7 @@ export function joinNames(tokens) {
     tokens.forEach((token, index) => {
         const last = joined.at(-1);
         const text = token.text + (token.kind === "initial" && !/^['’´`]/.test(tokens[index + 1]?.lead) ? "." : "");
-        if (!isNamePart(token) && !opensName(token, index, tokens) && !isSurname(token, index, tokens))
-            joined.push(token);
+        if (!isInName(tokens, index)) joined.push(token);
         else if (last?.kind !== "words" || token.opensPart || / - |\(/.test(token.lead)) {
             joined.push({ ...token, kind: "words", text });
         } else last.text += (last.text.endsWith(".") ? token.lead.slice(1) : token.lead) + text;

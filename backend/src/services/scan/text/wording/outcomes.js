@@ -1,6 +1,6 @@
 // Markets on the score. Each reader gives `{ base, pick, line, team, named }`, or null when the bet is not its kind.
 // `named` says that the market was printed, and not only implied by its pick.
-import { agreed, distinct, eitherOf, takeAgreed, takePair, takeSigns } from "./bag.js";
+import { agreed, distinct, eitherOf, signOf, takeAgreed, takePair, takeSigns } from "./bag.js";
 import { isGoals, isWhole } from "./kinds.js";
 
 function result(bag) {
@@ -76,13 +76,22 @@ function bothScore(bag) {
     };
 }
 
-function goalRange(bag) {
-    const isBand = bag.has("pair") && bag.tokens.some(isGoals);
-    if (!bag.takes("range") && !isBand) return null;
+function readGoalRange(bag) {
+    const hasGoalRange = bag.has("pair") && bag.tokens.some(isGoals);
+    if (!bag.takes("range") && !hasGoalRange) return null;
+    // "MULTIGOAL: 0" is an exact total, not a range.
+    if (
+        !bag.has("pair") &&
+        bag.tokens
+            .filter(isWhole)
+            .map(({ text }) => text)
+            .join() === "0"
+    )
+        return null;
     bag.take("between");
     bag.takeIf((token) => isGoals(token) || token.value === "yes");
     const team = takeAgreed(bag, "side");
-    if (team) bag.take("team");
+    if (team) bag.take("team", "scores");
     return { base: "multigoal", team, pick: takePair(bag), named: true };
 }
 
@@ -118,6 +127,20 @@ function halfAndFull(bag) {
     return { base: "ht_ft", pick: signs.join("/"), named, doubts: !named && bag.has("side") ? ["market", "pick"] : [] };
 }
 
+/** Half-time/full-time with a period on each outcome: "Draw HT / Arsenal FT" or "X 1T + 1 FINALE". */
+function readOutcomePerPeriod(bag) {
+    const isPeriod = ({ kind, value }) => kind === "fullTime" || value === "1h";
+    const layout = bag.tokens.map((token) => (isPeriod(token) ? "P" : signOf(token)?.length === 1 ? "S" : "")).join("");
+    if (layout !== "SPSP" && layout !== "PSPS") return null;
+    const [firstPeriod, secondPeriod] = bag.takeIf(isPeriod);
+    if (firstPeriod.kind === secondPeriod.kind) return null;
+    const signs = takeSigns(bag);
+    bag.take("slash", "and", "result", "wins");
+    bag.takeIf(({ value }) => value === "yes");
+    const pick = (firstPeriod.kind === "half" ? signs : signs.toReversed()).join("/");
+    return { base: "ht_ft", half: null, pick, named: true };
+}
+
 function oddOrEven(bag) {
     const named = bag.takes("oddEven");
     const parities = bag.values("parity");
@@ -132,8 +155,9 @@ export const OUTCOME_READERS = [
     doubleChance,
     drawNoBet,
     bothScore,
-    goalRange,
+    readGoalRange,
     exactScore,
     halfAndFull,
+    readOutcomePerPeriod,
     oddOrEven,
 ];

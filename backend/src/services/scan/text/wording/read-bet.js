@@ -2,14 +2,15 @@ import { marketCode, parseMarket } from "@novanta/rules/markets/codes.js";
 import { isPlausibleLine, isValidLine, needsLine } from "@novanta/rules/markets/lines.js";
 import { bagOf } from "./bag.js";
 import { combo } from "./combos.js";
-import { anyGoal, playerBet, takePlayer, total } from "./counts.js";
-import { handicap } from "./handicaps.js";
-import { PLAYER_KINDS } from "./kinds.js";
+import { anyGoal, readPlayerBet, total } from "./counts.js";
+import { readHandicap } from "./handicaps.js";
+import { PLAYER_KINDS, holds, isWhole } from "./kinds.js";
 import { OUTCOME_READERS } from "./outcomes.js";
+import { takePlayer } from "./players.js";
 import { meaningsOf } from "./senses.js";
 import { holdsMisspelling, looksMisread } from "./spelling.js";
 
-const READERS = [...OUTCOME_READERS, handicap, total, anyGoal, combo, playerBet];
+const READERS = [...OUTCOME_READERS, readHandicap, total, anyGoal, combo, readPlayerBet];
 const PICK_KINDS = ["answer", "bound", "beyond", "sign", "side", "both", "parity", "pair", "atLeast", "atMost"];
 const OUTCOME_KINDS = ["result", "doubleChance", "drawNoBet", "handicap", "oddEven", "range", "halfFull"];
 const LONGEST_WORDS = 300;
@@ -29,14 +30,21 @@ export function inDoubt(bet, cause) {
     return { ...bet, doubts: { ...Object.fromEntries(fields.map((field) => [field, cause])), ...bet.doubts } };
 }
 
-function attempt(reader, tokens) {
+/** "Milani to score" is a bet on a player, unless the word is a misread "Milan". */
+const mayBePlayerBet = ({ team, base }, tokens) =>
+    Boolean(team) &&
+    tokens.some(({ isFuzzyName }) => isFuzzyName) &&
+    (Boolean(parseMarket(`player_${base}`)) || holds(tokens, "scores"));
+
+function applyReader(reader, tokens) {
     const bag = bagOf(tokens);
     const reading = reader(bag);
     if (!reading) return null;
     const [half] = bag.tokens.filter(({ kind }) => kind === "half").map(({ value }) => value);
     bag.takeIf(({ kind, value }) => (half ? value === half : kind === "fullTime"));
-    const market = marketCode({ ...reading, half });
-    return parseMarket(market) && { ...reading, market, leftOver: bag.leftOver() };
+    const market = marketCode({ half, ...reading });
+    const doubts = mayBePlayerBet(reading, tokens) ? ["market"] : reading.doubts;
+    return parseMarket(market) && { ...reading, market, doubts, leftOver: bag.leftOver() };
 }
 
 /** A reading as a bet. `doubts` gives a cause for each field that is absent or must not be trusted. */
@@ -65,39 +73,44 @@ function isOutcomeOfStatistic(tokens) {
     return tokens.some(({ kind, part }) => part === statistic?.part && OUTCOME_KINDS.includes(kind));
 }
 
-function otherBet(tokens, words) {
-    const bag = bagOf(tokens);
-    const deed = tokens.find(({ kind }) => PLAYER_KINDS.includes(kind));
-    const player = deed
-        ? (takePlayer(bagOf(tokens.filter(({ part }) => part === deed.part))) ?? takePlayer(bag))
+/** "SOMMA GOAL: 2" and "MULTIGOAL: 0" are complete bets on an exact total. */
+const isExactTotal = (tokens) =>
+    isWhole(tokens.at(-1)) &&
+    tokens.some(({ kind, text }) => kind === "range" || (kind === "count" && /^somma/i.test(text)));
+
+/** "1X2 + KANE H. SEGNA" combines a result with a player market, which `combo` cannot express. */
+const isResultWithScorer = (tokens) =>
+    holds(tokens, "and") && holds(tokens, "result", "exactScore") && holds(tokens, "scorer", "firstScorer", "scores");
+
+function createOtherBet(tokens, words) {
+    const action = tokens.find(({ kind }) => PLAYER_KINDS.includes(kind));
+    const player = action
+        ? (takePlayer(bagOf(tokens.filter(({ part }) => part === action.part))) ?? takePlayer(bagOf(tokens)))
         : null;
-    const bet = {
-        ...BLANK_BET,
-        market: "other",
-        pick: words,
-        player,
-        named: bag.has("foreign", "outright", "extraTime") || isOutcomeOfStatistic(tokens),
-        doubts: {},
-    };
-    const namesNoMarket = tokens.every(({ kind }) => [...PICK_KINDS, "and", "or", "slash", "filler"].includes(kind));
+    const named =
+        holds(tokens, "foreign", "outright", "extraTime") ||
+        [isOutcomeOfStatistic, isExactTotal, isResultWithScorer].some((predicate) => predicate(tokens));
+    const bet = { ...BLANK_BET, market: "other", pick: words, player, named, doubts: {} };
+    const lacksMarket = tokens.every(({ kind }) => [...PICK_KINDS, "and", "or", "slash", "filler"].includes(kind));
     const isMisread = tokens.some(
-        ({ kind, text }) => kind === "words" && !text.endsWith(".") && holdsMisspelling(text, bet.named ? 5 : 4),
+        ({ kind, text }) =>
+            kind === "words" && !text.endsWith(".") && holdsMisspelling(text, named || text === player ? 5 : 4),
     );
-    return namesNoMarket || isMisread ? inDoubt(bet, "unreadable") : bet;
+    return lacksMarket || isMisread ? inDoubt(bet, "unreadable") : bet;
 }
 
 function interpret(tokens, words, isCondition) {
-    const [closest] = READERS.map((reader) => attempt(reader, tokens))
+    const [closest] = READERS.map((reader) => applyReader(reader, tokens))
         .filter(Boolean)
         .sort((a, b) => a.leftOver.length - b.leftOver.length);
-    if (!closest) return tokens.every(isSpeck) ? BLANK_BET : otherBet(tokens, words);
+    if (!closest) return tokens.every(isSpeck) ? BLANK_BET : createOtherBet(tokens, words);
     const { leftOver } = closest;
     const bet = betOf(closest, isCondition);
     if (leftOver.length === 0) return bet;
     const mayBePick =
         closest.named && !bet.pick && leftOver.every(({ kind }) => ["words", "or", "slash"].includes(kind));
     if (mayBePick || (leftOver.length <= 2 && leftOver.every(isSpeck))) return inDoubt(bet, "unreadable");
-    const other = otherBet(tokens, words);
+    const other = createOtherBet(tokens, words);
     if (Object.keys(bet.doubts).length > 0) return other;
     if (leftOver.every(({ kind }) => kind === "extraTime")) return { ...other, named: true, inNormalTime: bet };
     const isDenial = bet.named && leftOver.every(({ value }) => value === "no");

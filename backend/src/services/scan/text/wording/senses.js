@@ -2,7 +2,7 @@
 import { PLAYER_KINDS, holds, inSamePart, isWhole } from "./kinds.js";
 import { joinLimits, joinRange } from "./limits.js";
 import { joinNames, joinSlashedTeams } from "./names.js";
-import { spellOut } from "./shorthand.js";
+import { expandShorthand } from "./shorthand.js";
 import { tokenise } from "./tokens.js";
 
 /** "Total 2" is the away team's goals, when the line is printed elsewhere. */
@@ -38,6 +38,11 @@ const SENSES = {
         /^(first|primo)$/i.test(text) && !after && holds(tokens, "scorer") && { kind: "firstScorer" },
     // A foul conceded is one's own, and a goal or a corner is the other team's.
     concedes: (_token, { tokens }) => ({ kind: tokens.some(({ value }) => value === "fouls") ? "filler" : "foreign" }),
+    // A card received is the player's own, but a foul received is an opponent's.
+    receives: (_token, { tokens }) => ({ kind: tokens.some(({ value }) => value === "cards") ? "filler" : "foreign" }),
+    // "N. Angoli" abbreviates "numero".
+    words: ({ text }, { after }) =>
+        /^n\.?$/i.test(text) && ["count", "goal"].includes(after?.kind) && { kind: "filler" },
     anyTime: (_token, { tokens }) => ({ kind: holds(tokens, "side", ...PLAYER_KINDS) ? "filler" : "scorer" }),
 };
 
@@ -48,7 +53,7 @@ function settle(token, index, tokens) {
 
 /** The tokens of a text with their senses settled. Each has the number of its `part`. */
 export function meaningsOf(text, sideOf) {
-    const named = joinNames(joinSlashedTeams(tokenise(text, sideOf)).map(spellOut));
+    const named = joinNames(joinSlashedTeams(tokenise(text, sideOf)).map(expandShorthand));
     let part = 0;
     return joinRange(joinLimits(named))
         .map(settle)

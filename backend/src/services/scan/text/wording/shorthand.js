@@ -1,16 +1,21 @@
 // Picks so short that they mean something only under their market.
 import { holds, inSamePart } from "./kinds.js";
 
-const withHandicap = (sign) => ({ printed: [`${sign}H`, `H${sign}`], under: "handicap", kind: "sign", value: sign });
-
+/** A token whose text matches `pattern` becomes `kind` and `value` when the bet has a token of `marketKind`. */
 const SHORTHAND = [
-    // A misread O.
-    { printed: ["0"], under: "overUnder", kind: "bound", value: "over" },
-    { printed: ["G"], under: "bothScore", kind: "both", value: "gg" },
-    { printed: ["P"], under: "oddEven", kind: "parity", value: "even" },
-    { printed: ["D"], under: "oddEven", kind: "parity", value: "odd" },
-    { printed: ["S"], under: "range", kind: "answer", value: "yes" },
-    ...[..."1X2"].map(withHandicap),
+    // "0" is a misread "O".
+    { pattern: /^(0|pi[uù]|more)$/i, marketKind: "overUnder", kind: "bound", value: "over" },
+    { pattern: /^(meno|less)$/i, marketKind: "overUnder", kind: "bound", value: "under" },
+    { pattern: /^G$/, marketKind: "bothScore", kind: "both", value: "gg" },
+    { pattern: /^P$/, marketKind: "oddEven", kind: "parity", value: "even" },
+    { pattern: /^D$/, marketKind: "oddEven", kind: "parity", value: "odd" },
+    { pattern: /^S$/, marketKind: "range", kind: "answer", value: "yes" },
+    ...[..."1X2"].map((value) => ({
+        pattern: new RegExp(`^(${value}H|H${value})$`),
+        marketKind: "handicap",
+        kind: "sign",
+        value,
+    })),
 ];
 
 function standsAlone(token, index, tokens) {
@@ -24,8 +29,8 @@ const picksOutcome = (tokens) =>
     tokens.some(({ text, lead }) => /^[12]$/.test(text) && !/^$|-$/.test(lead)) ||
     /^[12]$/.test(tokens[0].text);
 
-export function spellOut(token, index, tokens) {
-    const short = SHORTHAND.find(({ printed, under }) => printed.includes(token.text) && holds(tokens, under));
-    if (!short || !standsAlone(token, index, tokens) || (short.kind === "sign" && picksOutcome(tokens))) return token;
-    return { ...token, kind: short.kind, value: short.value };
+export function expandShorthand(token, index, tokens) {
+    const rule = SHORTHAND.find(({ pattern, marketKind }) => pattern.test(token.text) && holds(tokens, marketKind));
+    if (!rule || !standsAlone(token, index, tokens) || (rule.kind === "sign" && picksOutcome(tokens))) return token;
+    return { ...token, kind: rule.kind, value: rule.value };
 }

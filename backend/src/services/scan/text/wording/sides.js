@@ -6,17 +6,46 @@ import { LEXICON } from "./lexicon.js";
 
 const PHRASES = new Set(LEXICON.map(({ phrase }) => phrase).filter((phrase) => phrase !== "a"));
 
-/** For a match's teams, a function that says which of them a text names: "home", "away" or null. */
-export function sideFinder({ home, away }) {
-    const clubs = [home, away].map((name) => clubProfile(name));
-    const ownWords = new Set(foldedWords(`${home} ${away}`));
-    // A club's name forgives a stray figure or letter, but in a bet those are picks and joiners.
-    const isOfTheBet = (word) => (PHRASES.has(word) || /^\d+$|[1-9]$/.test(word)) && !ownWords.has(word);
-    return remembered((text) => {
-        if (/^(?:.?|del?|di)$/.test(fold(text)) || foldedWords(text).some(isOfTheBet)) return null;
-        const given = clubProfile(text);
-        const [forHome, forAway] = clubs.map((club) => clubScore(given, club));
-        if (Math.max(forHome, forAway) < LIKELY || forHome === forAway) return null;
-        return forHome > forAway ? "home" : "away";
-    });
+const MIN_STRICT_SCORE = 0.95;
+
+/** Matches a single character, a preposition, or a text that ends with one. */
+const NON_TEAM_TEXT = /^(?:.?|del?|di)$| (?:a|to)$/;
+
+/** Numbers that belong to a club's name: "1. FC Köln", "1860 Munich", "Mainz 05", "Spagna Under 21". */
+const CLUB_NUMBER =
+    /^1\. ?(?=F\p{Lu})|\b1[89]\d\d\b|(?<=\p{L} )(?:0[4-9]|9[1-9]|(?:U|Under|UNDER)[ -]?(?:1[5-9]|2[0-3]))$/gu;
+
+/** Scores `text` against both clubs. A pick may omit the squad suffix of the fixture: "Italia" for "Italia U21". */
+function scoreSides(text, clubs) {
+    const profile = clubProfile(text);
+    const squad = profile.squad || (clubs[0].squad === clubs[1].squad ? clubs[0].squad : "");
+    return clubs.map((club) => clubScore({ ...profile, squad }, club));
 }
+
+/**
+ * Returns a function that maps a text to the team that it names: "home", "away" or null. With `strict`, it rejects a
+ * single word that only resembles a team, such as "Milani" for Milan.
+ */
+export function createSideMatcher({ home, away }) {
+    const clubs = [home, away].map((name) => clubProfile(name));
+    const teamWords = new Set(foldedWords(`${home} ${away}`));
+    // clubScore tolerates a stray digit or letter, but in a bet those are picks and conjunctions.
+    const isBetWord = (word) => (PHRASES.has(word) || /^\d+$|[1-9]$/.test(word)) && !teamWords.has(word);
+    const matchText = remembered((text) => {
+        if (NON_TEAM_TEXT.test(fold(text)) || foldedWords(text.replace(CLUB_NUMBER, "")).some(isBetWord)) return null;
+        const [homeScore, awayScore] = scoreSides(text, clubs);
+        const score = Math.max(homeScore, awayScore);
+        if (score < LIKELY || homeScore === awayScore) return null;
+        // In "Saka B. - Arsenal", the initial belongs to the player.
+        const words = foldedWords(text).filter((word) => word.length > 1);
+        if (score < 1 && scoreSides(words.join(" "), clubs).includes(1)) return null;
+        const isStrictMatch = score >= MIN_STRICT_SCORE || words.length > 1 || teamWords.has(words[0]);
+        return { side: homeScore > awayScore ? "home" : "away", isStrictMatch };
+    });
+    return (text, { strict = false } = {}) => {
+        const match = matchText(text);
+        return match && (match.isStrictMatch || !strict) ? match.side : null;
+    };
+}
+
+export { createSideMatcher as sideFinder };

@@ -11,15 +11,23 @@ const WORDS = new Set(
 const neighboursOf = (word) =>
     [...WORDS].filter((known) => Math.abs(known.length - word.length) <= 1 && distance(known, word) === 1);
 
-/** Mends a long word that is one letter from a single word of the lexicon. A shorter one could be a name. */
-export function mendSpelling(text) {
-    return text.replace(/\p{L}{9,}/gu, (printed) => {
-        const word = fold(printed);
-        const neighbours = WORDS.has(word) ? [] : neighboursOf(word);
-        // A letter too many at either end may be a word of its own whose space was lost: "FINALEX".
-        return neighbours.length === 1 && !word.includes(neighbours[0]) ? neighbours[0] : printed;
-    });
+const MIN_CORRECTED_LENGTH = 9;
+
+function correctWord(printed) {
+    const word = fold(printed);
+    if (WORDS.has(word)) return printed;
+    if (WORDS.has(word.replace("m", "rn"))) return word.replace("m", "rn");
+    if (WORDS.has(word.replace("rn", "m"))) return word.replace("rn", "m");
+    const neighbours = word.length < MIN_CORRECTED_LENGTH ? [] : neighboursOf(word);
+    // An extra letter at either end may be a separate token whose space was lost: "FINALEX".
+    return neighbours.length === 1 && !word.includes(neighbours[0]) ? neighbours[0] : printed;
 }
+
+/**
+ * Corrects the OCR confusion of "rn" with "m", and long words at edit distance 1 from exactly one lexicon word.
+ * A word below MIN_CORRECTED_LENGTH could be a name.
+ */
+export const correctSpelling = (text) => text.replace(/\p{L}{5,}/gu, correctWord);
 
 /** Whether an unknown word is more likely a misreading than a word that we lack. */
 export function looksMisread(printed) {

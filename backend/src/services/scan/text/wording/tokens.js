@@ -1,7 +1,7 @@
 // Cuts a text into the cheapest run of known phrases, numbers, team names and unknown words.
-import { plainFigures } from "./figures.js";
 import { LEXICON } from "./lexicon.js";
-import { mendSpelling } from "./spelling.js";
+import { normaliseNumbers } from "./normalise.js";
+import { correctSpelling } from "./spelling.js";
 import { streamOf } from "./stream.js";
 
 const COST = {
@@ -160,18 +160,22 @@ function cheapestPath(steps, text, sideOf) {
 }
 
 /**
- * Tokens `{ kind, value, text, lead, opensPart }`. `lead` is what stands between a token and the one before, and a
- * part is a line or what follows a colon. `sideOf(text)` says which of the match's teams a text names.
+ * Returns tokens `{ kind, value, text, lead, opensPart, isName, isFuzzyName }`. `lead` is the text between a token and
+ * the previous one, and a part starts at a line break or a colon. `sideOf` comes from `createSideMatcher`.
  */
 export function tokenise(printed, sideOf) {
-    const text = mendSpelling(plainFigures(printed));
+    const text = correctSpelling(normaliseNumbers(printed));
     const steps = streamOf(text);
-    return cheapestPath(steps, text, sideOf).map(({ from, last: { kind, value, isName, to } }) => ({
-        kind,
-        value,
-        isName,
-        text: text.slice(steps[from].at, steps[to - 1].at + 1),
-        lead: text.slice(from && steps[from - 1].at + 1, steps[from].at),
-        opensPart: steps[from].gap === "line",
-    }));
+    return cheapestPath(steps, text, sideOf).map(({ from, last: { kind, value, isName, to } }) => {
+        const tokenText = text.slice(steps[from].at, steps[to - 1].at + 1);
+        return {
+            kind,
+            value,
+            isName,
+            isFuzzyName: isName && !sideOf(tokenText, { strict: true }),
+            text: tokenText,
+            lead: text.slice(from && steps[from - 1].at + 1, steps[from].at),
+            opensPart: steps[from].gap === "line",
+        };
+    });
 }

@@ -1,0 +1,31 @@
+// Finds the player that a bet is about.
+import { foldedWords } from "../../../names/fold.js";
+import { playerProfile, playerScore } from "../../../names/players.js";
+import { LIKELY } from "../../../names/words.js";
+
+const MAX_NAME_WORDS = 5;
+
+/** Ordinary words that are absent from the lexicon and would otherwise pass for a name: "Any Defender to Score". */
+const COMMON_WORDS = new Set(
+    `to be is has have any anyone all every another same with without from his their when which there teams sides
+    substitute substitutes sub bench starter captain defender midfielder forward striker winger
+    fastest quickest earliest late early opening winning second third twice direct head foot volley chances created assisted
+    involvement involvements contributions special specials combined missed saved won lost double treble
+    qualsiasi qualunque tutti tutte stesso senza che su suo sua squadre subentrato titolare capitano difensore
+    centrocampista attaccante miglior secondo terzo decisivo giornata speciale speciali rovesciata volo tacco piede
+    sbagliato parato annullato doppio triplo combinati all`.split(/\s+/),
+);
+
+function canBeName(text) {
+    return text.split(" ").length <= MAX_NAME_WORDS && !foldedWords(text).some((word) => COMMON_WORDS.has(word));
+}
+
+/** Removes and returns the only player name in `bag`, which may be printed twice. Returns null for none or several. */
+export function takePlayer(bag) {
+    const names = bag.leftOver().filter(({ kind, text }) => kind === "words" && /\p{L}.*\p{L}.*\p{L}/u.test(text));
+    const [longest] = names.toSorted((a, b) => b.text.length - a.text.length);
+    const isSamePlayer = ({ text }) => playerScore(playerProfile(text), playerProfile(longest.text)) >= LIKELY;
+    if (!longest || !canBeName(longest.text) || !names.every(isSamePlayer)) return null;
+    bag.takeIf((token) => names.includes(token));
+    return longest.text;
+}
