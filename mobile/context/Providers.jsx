@@ -6,6 +6,7 @@ import MessageHost from "@/components/modals/MessageHost";
 import { AccountProvider } from "./account";
 import { ClockProvider } from "./clock";
 import { DialogProvider } from "./dialog";
+import { FormatProvider } from "./format";
 import { NoticeProvider } from "./notice";
 
 /** What every screen needs around it, below the query cache and above navigation. */
@@ -13,16 +14,18 @@ export default function Providers({ children }) {
     return (
         <GestureHandlerRootView style={styles.root}>
             <ClockProvider>
-                <AccountProvider>
-                    <DialogProvider>
-                        <NoticeProvider>
-                            <PaperProvider theme={paperTheme}>
-                                {children}
-                                <MessageHost />
-                            </PaperProvider>
-                        </NoticeProvider>
-                    </DialogProvider>
-                </AccountProvider>
+                <FormatProvider>
+                    <AccountProvider>
+                        <DialogProvider>
+                            <NoticeProvider>
+                                <PaperProvider theme={paperTheme}>
+                                    {children}
+                                    <MessageHost />
+                                </PaperProvider>
+                            </NoticeProvider>
+                        </DialogProvider>
+                    </AccountProvider>
+                </FormatProvider>
             </ClockProvider>
         </GestureHandlerRootView>
     );

@@ -1,6 +1,6 @@
 import { DarkTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useIsRestoring } from "@tanstack/react-query";
+import { Linking } from "react-native";
 import { colors } from "@/assets/themes/theme";
 import { useAccount } from "@/context/account";
 import { backendUrl } from "@/utils/backendUrl";
@@ -13,6 +13,8 @@ const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [n
 
 const linking = {
     prefixes: ["novanta://", backendUrl],
+    // The default has a 150 ms timeout, which drops the launch URL on a slow start.
+    getInitialURL: () => Linking.getInitialURL(),
     config: {
         path: "app",
         initialRouteName: "Tabs",
@@ -27,8 +29,7 @@ const screenOptions = { headerShown: false, fullScreenGestureEnabled: false };
 
 export default function Navigation() {
     const { loading, signOutCount } = useAccount();
-    const restoring = useIsRestoring();
-    if (restoring || loading) return null;
+    if (loading) return null;
 
     // Signing out changes the group's key, which closes every screen along with what it held.
     return (

@@ -30,13 +30,18 @@ i18n.use(initReactI18next).init({
     interpolation: { escapeValue: false },
 });
 
+// i18next emits `languageChanged` even for the current language, which re-renders every translated component.
+async function changeLanguage(language) {
+    if (language !== i18n.language) await i18n.changeLanguage(language);
+}
+
 export async function restoreLanguage() {
-    const stored = await AsyncStorage.getItem(STORAGE_KEY);
-    if (LANGUAGES.includes(stored)) await i18n.changeLanguage(stored);
+    const storedLanguage = await AsyncStorage.getItem(STORAGE_KEY);
+    if (LANGUAGES.includes(storedLanguage)) await changeLanguage(storedLanguage);
 }
 
 export async function applyLanguage(language) {
-    await i18n.changeLanguage(language);
+    await changeLanguage(language);
     await AsyncStorage.setItem(STORAGE_KEY, language);
 }
 

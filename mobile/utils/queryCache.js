@@ -2,6 +2,11 @@ import { DAY_MS } from "@novanta/rules/days.js";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { QueryClient, onlineManager } from "@tanstack/react-query";
+import {
+    persistQueryClientRestore,
+    persistQueryClientSave,
+    persistQueryClientSubscribe,
+} from "@tanstack/react-query-persist-client";
 import Constants from "expo-constants";
 import { sessionToken } from "./session";
 
@@ -42,6 +47,7 @@ export function serializeWithin(limit, cache) {
 }
 
 export const persistOptions = {
+    queryClient,
     persister: createAsyncStoragePersister({
         storage: AsyncStorage,
         key: "novanta.cache",
@@ -57,6 +63,14 @@ export const persistOptions = {
             state.data !== undefined && meta?.persist !== false && Boolean(meta?.public || sessionToken.get()),
     },
 };
+
+export const restoreQueryCache = () => persistQueryClientRestore(persistOptions);
+
+/** Writes the cache to storage now and after each change, until the returned function is called. */
+export function persistQueryCache() {
+    persistQueryClientSave(persistOptions);
+    return persistQueryClientSubscribe(persistOptions);
+}
 
 /** Forgets every query that is not marked `meta: { public: true }`, in memory and on disk. */
 export function forgetAccountData(client) {

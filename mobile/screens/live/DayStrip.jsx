@@ -2,11 +2,13 @@ import { memo, useEffect, useRef, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { colors, radius, sizes, spacing } from "@/assets/themes/theme";
 import { Text } from "@/components/base";
+import { useDeferredMount } from "@/hooks/useDeferredMount";
 import { useFormat } from "@/hooks/useFormat";
 import DayButton from "@/components/calendar/DayButton";
 
 const GAP = 5;
-const WIDE = 420;
+const WIDE_MIN_WIDTH = 420;
+const VISIBLE_DAY_COUNTS = { narrow: 5, wide: 7 };
 
 const Day = memo(function Day({ day, selected, hasSlips, onChoose }) {
     const format = useFormat();
@@ -23,18 +25,28 @@ const Day = memo(function Day({ day, selected, hasSlips, onChoose }) {
     );
 });
 
-function DayStrip({ days, day: chosen, slipDays, onChoose, style }) {
+function DayStrip({ days, day: selectedDay, slipDays, onChoose, style }) {
     const scroller = useRef(null);
     const centred = useRef(null);
     const [width, setWidth] = useState(0);
-    const shown = width > WIDE ? 7 : 5;
-    const step = (width + GAP) / shown;
-    const offset = (days.indexOf(chosen) - (shown - 1) / 2) * step;
+    const rendersOffscreenDays = useDeferredMount();
+    const visibleCount = width > WIDE_MIN_WIDTH ? VISIBLE_DAY_COUNTS.wide : VISIBLE_DAY_COUNTS.narrow;
+    const step = (width + GAP) / visibleCount;
+    const selectedIndex = days.indexOf(selectedDay);
+    const offset = (selectedIndex - (visibleCount - 1) / 2) * step;
 
     useEffect(() => {
         scroller.current.scrollTo({ x: offset, animated: centred.current === days });
         if (width > 0) centred.current = days;
     }, [days, offset, width]);
+
+    function renderDay(day, index) {
+        const isOffscreen = Math.abs(index - selectedIndex) > VISIBLE_DAY_COUNTS.wide / 2;
+        if (isOffscreen && !rendersOffscreenDays) return <View key={day} style={styles.placeholder} />;
+        return (
+            <Day key={day} day={day} selected={day === selectedDay} hasSlips={slipDays.has(day)} onChoose={onChoose} />
+        );
+    }
 
     return (
         <ScrollView
@@ -48,9 +60,7 @@ function DayStrip({ days, day: chosen, slipDays, onChoose, style }) {
             style={[styles.strip, width === 0 && styles.unmeasured, style]}
             contentContainerStyle={[styles.days, { width: days.length * step - GAP }]}
         >
-            {days.map((day) => (
-                <Day key={day} day={day} selected={day === chosen} hasSlips={slipDays.has(day)} onChoose={onChoose} />
-            ))}
+            {days.map(renderDay)}
         </ScrollView>
     );
 }
@@ -62,6 +72,7 @@ const styles = StyleSheet.create({
     unmeasured: { opacity: 0 },
     days: { gap: GAP },
     day: { flex: 1, minHeight: sizes.button, backgroundColor: colors.glass },
+    placeholder: { flex: 1, borderWidth: 1, borderColor: "transparent" },
     slipMark: {
         position: "absolute",
         bottom: spacing.xxs,

@@ -1,10 +1,11 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
-import { useRef } from "react";
+import { useMemo, useRef } from "react";
 import { StyleSheet } from "react-native";
 import { colors } from "@/assets/themes/theme";
 import { PanelSlice } from "@/components/base";
 import MatchRow from "@/components/match/MatchRow";
+import { useDeferredMount } from "@/hooks/useDeferredMount";
 import { usePageInsets } from "@/hooks/usePageInsets";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import Credits from "./Credits";
@@ -12,8 +13,9 @@ import { listItems } from "./dayList";
 import LeagueHeading from "./LeagueHeading";
 import PartHeading from "./PartHeading";
 
-// A phone's default. A browser's is twice that, all drawn before the first row shows.
-const DRAW_AHEAD = 250;
+const DRAW_DISTANCE = 250;
+// Enough to fill a tablet with the shortest items.
+const INITIAL_ITEM_COUNT = 30;
 
 const keyOf = ({ key }) => key;
 const typeOf = ({ type }) => type;
@@ -23,6 +25,9 @@ export default function MatchList({ matches, slipCounts, collapsedKeys, onToggle
     const { content } = usePageInsets();
     const list = useRef(null);
     const refreshControl = usePullToRefresh(onRefresh);
+    const items = useMemo(() => listItems(matches, collapsedKeys), [matches, collapsedKeys]);
+    // FlashList would otherwise lay out every item, and render offscreen rows, before the first frame.
+    const includesOffscreenItems = useDeferredMount();
     useScrollToTop(list);
 
     function renderItem({ item: { type, key, match, last, league, collapsed, total } }) {
@@ -41,13 +46,13 @@ export default function MatchList({ matches, slipCounts, collapsedKeys, onToggle
     return (
         <FlashList
             ref={list}
-            data={listItems(matches, collapsedKeys)}
+            data={includesOffscreenItems ? items : items.slice(0, INITIAL_ITEM_COUNT)}
             renderItem={renderItem}
             keyExtractor={keyOf}
             // Anchored to a match, the list would follow it down the day at the final whistle.
             maintainVisibleContentPosition={{ disabled: true }}
             getItemType={typeOf}
-            drawDistance={DRAW_AHEAD}
+            drawDistance={includesOffscreenItems ? DRAW_DISTANCE : 0}
             ListEmptyComponent={empty}
             ListFooterComponent={matches.length > 0 ? Credits : null}
             refreshControl={refreshControl}

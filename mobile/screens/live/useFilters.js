@@ -1,10 +1,14 @@
 import { isInPlay } from "@novanta/rules/match/clock.js";
 import { useState } from "react";
-import { useStoredState } from "@/hooks/useStoredState";
+import { prefetchStoredState, useStoredState } from "@/hooks/useStoredState";
+
+const LEAGUE_FILTER_NAME = "leagues";
+
+export const prefetchLeagueFilter = (client) => prefetchStoredState(client, LEAGUE_FILTER_NAME);
 
 /** The filters of Live. Only the choice of leagues is remembered. */
 export function useFilters() {
-    const [leagueIds, setLeagueIds, loading] = useStoredState("leagues", []);
+    const [leagueIds, setLeagueIds, loading] = useStoredState(LEAGUE_FILTER_NAME, []);
     const [live, setLive] = useState(false);
     const [onSlips, setOnSlips] = useState(false);
 
