@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { cleanup, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { requestCameraPermissionsAsync } from "expo-image-picker";
+import { launchCameraAsync, requestCameraPermissionsAsync } from "expo-image-picker";
 import { eraseDrafts } from "@/hooks/useDraft";
 import ScanScreen from "@/screens/scan";
 import SlipEditorScreen from "@/screens/slip-editor";
@@ -15,7 +15,7 @@ jest.mock("expo-image-picker", () => {
     const pick = async () => ({ assets: [{ uri: "file:///large.heic", width: 6048, height: 8064 }] });
     return {
         requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
-        launchCameraAsync: pick,
+        launchCameraAsync: jest.fn(pick),
         launchImageLibraryAsync: pick,
     };
 });
@@ -53,6 +53,13 @@ test("with the camera denied, the library and manual entry are offered", async (
     expect(screen.getByRole("button", { name: "Choose from library" })).toBeEnabled();
     await press(/Type it in/);
     expect(opened).toEqual([{ name: "SlipEditor" }]);
+});
+
+test("a permission denied while the camera launches offers the system settings", async () => {
+    launchCameraAsync.mockRejectedValueOnce({ code: "ERR_USER_REJECTED_PERMISSIONS" });
+    await renderScreen(ScanScreen);
+    await press("Take a photo");
+    expect(await screen.findByRole("button", { name: /settings/i })).toBeOnTheScreen();
 });
 
 test.each([

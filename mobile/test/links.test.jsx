@@ -41,3 +41,17 @@ test("a mailed link signs in while the app is open", async () => {
     await screen.findByRole("button", { name: /GM$/ });
     expect(calls).toContainEqual({ route: "POST /auth/verify", body: { token: "abc" } });
 });
+
+describe("on a slow start", () => {
+    beforeEach(() => jest.useFakeTimers());
+    afterEach(() => jest.useRealTimers());
+
+    test("a launch URL that resolves late still opens its screen", async () => {
+        let resolveUrl;
+        Linking.getInitialURL.mockReturnValue(new Promise((resolve) => (resolveUrl = resolve)));
+        await renderApp({});
+        await act(() => jest.advanceTimersByTimeAsync(1000));
+        await act(async () => resolveUrl("novanta://app/scan"));
+        expect(screen.getByRole("button", { name: "Take a photo" })).toBeOnTheScreen();
+    });
+});

@@ -5,7 +5,7 @@ import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { spacing } from "@/assets/themes/theme";
 import { Button, Divider, ListRow, Panel, Text } from "@/components/base";
 import { useDraft } from "@/hooks/useDraft";
-import { fromCamera, fromLibrary } from "./photos";
+import { launchCamera, launchLibrary } from "./photos";
 import Viewfinder from "@/components/scan/Viewfinder";
 
 /** Each way to bring a slip in. */
@@ -26,19 +26,19 @@ export default function Sources({ onPick, onPaste, style }) {
                     {t("scan.advice")}
                 </Text>
             </View>
-            <Button icon="camera" label={t("scan.camera")} onPress={() => onPick(fromCamera)} />
+            <Button icon="camera" label={t("scan.camera")} onPress={() => onPick(launchCamera)} />
             <Button
                 variant="tonal"
                 icon="image-multiple-outline"
                 label={t("scan.library")}
-                onPress={() => onPick(fromLibrary)}
+                onPress={() => onPick(launchLibrary)}
             />
             <Panel style={styles.others}>
                 <ListRow
                     icon="receipt-text-outline"
                     title={t("scan.parts")}
                     subtitle={t("scan.partsHint", { limit: MOST_SCAN_IMAGES })}
-                    onPress={() => onPick(fromCamera, { inParts: true })}
+                    onPress={() => onPick(launchCamera, { inParts: true })}
                 />
                 <Divider />
                 <ListRow

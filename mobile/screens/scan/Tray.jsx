@@ -5,19 +5,19 @@ import { StyleSheet, View } from "react-native";
 import { colors, radius, spacing } from "@/assets/themes/theme";
 import { Button, IconButton, Row } from "@/components/base";
 import { toggled } from "@/utils/lists";
-import { fromCamera, fromLibrary } from "./photos";
+import { launchCamera, launchLibrary } from "./photos";
 
 const WIDTH_BY_COUNT = { 1: "68%", 2: "47%" };
 
 /** The images of a slip that is not read yet: one being taken in parts, or one whose reading failed. */
-export default function Tray({ scan: { images, error, pick, send, keepImages }, style }) {
+export default function Tray({ scan: { images, error, pickImages, send, setImages }, style }) {
     const { t } = useTranslation("editor");
     const width = WIDTH_BY_COUNT[images.length] ?? "30%";
     const adding = (source) => ({
         variant: "outlined",
         compact: true,
         disabled: images.length >= MOST_SCAN_IMAGES,
-        onPress: () => pick(source),
+        onPress: () => pickImages(source),
         style: styles.fill,
     });
 
@@ -36,22 +36,22 @@ export default function Tray({ scan: { images, error, pick, send, keepImages }, 
                         <IconButton
                             icon="close"
                             label={t("scan.removePhoto", { number: index + 1 })}
-                            onPress={() => keepImages(toggled(images, image))}
+                            onPress={() => setImages(toggled(images, image))}
                             style={styles.remove}
                         />
                     </View>
                 ))}
             </Row>
             <Row>
-                <Button icon="camera-plus-outline" label={t("scan.addPhoto")} {...adding(fromCamera)} />
-                <Button icon="image-plus" label={t("scan.addImage")} {...adding(fromLibrary)} />
+                <Button icon="camera-plus-outline" label={t("scan.addPhoto")} {...adding(launchCamera)} />
+                <Button icon="image-plus" label={t("scan.addImage")} {...adding(launchLibrary)} />
             </Row>
             <Button
                 icon={error ? "refresh" : "line-scan"}
                 label={error ? t("actions.retry") : t("scan.read")}
                 onPress={() => send({ images })}
             />
-            <Button variant="text" label={t("scan.another")} onPress={() => keepImages([])} />
+            <Button variant="text" label={t("scan.another")} onPress={() => setImages([])} />
         </View>
     );
 }

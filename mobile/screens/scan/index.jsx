@@ -22,14 +22,14 @@ export default function ScanScreen() {
 
     function leaveText() {
         setText(null);
-        scan.keepImages([]);
+        scan.setImages([]);
     }
 
     function drawStep() {
         if (!signedIn) return <SignInPrompt icon="line-scan" />;
         if (scan.isReading) return <Waiting image={scan.images[0]} onCancel={scan.cancel} />;
         if (scan.images.length > 0) return <Tray scan={scan} />;
-        if (text === null) return <Sources onPick={scan.pick} onPaste={() => setText("")} />;
+        if (text === null) return <Sources onPick={scan.pickImages} onPaste={() => setText("")} />;
         return <PasteForm text={text} onChange={setText} onRead={() => scan.send({ text })} onLeave={leaveText} />;
     }
 

@@ -5,24 +5,27 @@ import { sendingSize } from "./photoSize";
 const JPEG_QUALITY = 0.88;
 const PORTRAIT = 3 / 4;
 
-const failure = (reason) => Object.assign(new Error(reason), { reason });
+const createPickerError = (reason) => Object.assign(new Error(reason), { reason });
 
-const assetsOf = (picking, reason) =>
-    picking.then(
-        ({ assets }) => assets ?? [],
-        () => Promise.reject(failure(reason)),
-    );
-
-/** Like `fromLibrary`, gives the images chosen, none if the user backed out, or fails with a `reason`. */
-export async function fromCamera() {
-    const { granted } = await requestCameraPermissionsAsync();
-    if (!granted) throw failure("camera_denied");
-    return assetsOf(launchCameraAsync(), "camera_unavailable");
+async function getAssets(resultPromise, failureReason) {
+    try {
+        return (await resultPromise).assets ?? [];
+    } catch ({ code }) {
+        // Before Android 10, launching the camera also requests the storage permission.
+        throw createPickerError(code === "ERR_USER_REJECTED_PERMISSIONS" ? "camera_denied" : failureReason);
+    }
 }
 
-export function fromLibrary(selectionLimit) {
+/** Like `launchLibrary`, resolves to the selected images, or none on cancellation. An error has a `reason`. */
+export async function launchCamera() {
+    const { granted } = await requestCameraPermissionsAsync();
+    if (!granted) throw createPickerError("camera_denied");
+    return getAssets(launchCameraAsync(), "camera_unavailable");
+}
+
+export function launchLibrary(selectionLimit) {
     const options = { allowsMultipleSelection: true, orderedSelection: true, selectionLimit };
-    return assetsOf(launchImageLibraryAsync(options), "not_an_image");
+    return getAssets(launchImageLibraryAsync(options), "not_an_image");
 }
 
 async function asSmallJpeg(asset) {

@@ -3,8 +3,11 @@ import { useMutation } from "@tanstack/react-query";
 import { useEffect, useRef, useState } from "react";
 import { scanSlip } from "@/interfaces/routes/editor";
 import { haptics } from "@/utils/haptics";
+import { useStore } from "@/utils/store";
 import { formFile } from "./formFile";
+import { launchWithBackup } from "./imageRecovery";
 import { shrink } from "./photos";
+import { scanImages } from "./scanImages";
 
 async function read({ images, text, signal }) {
     if (!images) return { slip: await scanSlip({ text, signal }), photos: [] };
@@ -17,11 +20,12 @@ async function read({ images, text, signal }) {
 
 /** The `images` chosen so far and their reading, which ends in `onRead({ slip, photos })`. A failure keeps them. */
 export function useScan(onRead) {
-    const [images, setImages] = useState([]);
+    const images = useStore(scanImages);
     const [error, setError] = useState(null);
     const request = useRef(null);
     const reading = useMutation({ mutationFn: read, gcTime: 0 });
     useEffect(() => () => request.current?.abort(), []);
+    useEffect(() => () => scanImages.set([]), []);
 
     function fail(cause) {
         haptics.failure();
@@ -34,26 +38,26 @@ export function useScan(onRead) {
         reading.mutate({ ...content, signal: request.current.signal }, { onSuccess: onRead, onError: fail });
     }
 
-    function keepImages(next) {
+    function setImages(nextImages) {
         setError(null);
-        setImages(next);
+        scanImages.set(nextImages);
     }
 
-    /** Adds images from `source`. The first are read at once, unless they are the start of a slip `inParts`. */
-    async function pick(source, { inParts = images.length > 0 } = {}) {
-        const picked = await source(MOST_SCAN_IMAGES - images.length).catch(fail);
-        if (!picked?.length) return;
-        keepImages([...images, ...picked]);
-        if (!inParts) send({ images: picked });
+    /** Appends the images that `launchPicker(limit)` returns, and uploads them at once unless `inParts`. */
+    async function pickImages(launchPicker, { inParts = images.length > 0 } = {}) {
+        const pickedImages = await launchWithBackup(() => launchPicker(MOST_SCAN_IMAGES - images.length)).catch(fail);
+        if (!pickedImages?.length) return;
+        setImages([...images, ...pickedImages]);
+        if (!inParts) send({ images: pickedImages });
     }
 
     return {
         images,
         error,
         isReading: reading.isPending,
-        pick,
+        pickImages,
         send,
-        keepImages,
+        setImages,
         cancel() {
             reading.reset();
             request.current.abort();
