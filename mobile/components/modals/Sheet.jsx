@@ -13,18 +13,20 @@ import Overlay from "./Overlay";
 
 const RISE = 240;
 const CLOSING_DRAG = 90;
-const SETTLE = { duration: 260, easing: Easing.out(Easing.cubic) };
+
+// Using `Easing` at module level would load Reanimated while the sheet is still closed.
+const createSlideAnimation = () => withTiming(0, { duration: 260, easing: Easing.out(Easing.cubic) });
 
 function useDragToClose(onClose) {
     const offset = useSharedValue(RISE);
-    useEffect(() => offset.set(withTiming(0, SETTLE)), [offset]);
+    useEffect(() => offset.set(createSlideAnimation()), [offset]);
 
     const drag = Gesture.Pan()
         .runOnJS(true)
         .activeOffsetY(spacing.sm)
         .onUpdate(({ translationY }) => offset.set(Math.max(translationY, 0)))
         .onEnd(({ translationY }) => {
-            offset.set(withTiming(0, SETTLE));
+            offset.set(createSlideAnimation());
             if (translationY > CLOSING_DRAG) onClose();
         });
     return { drag, slide: useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] })) };
