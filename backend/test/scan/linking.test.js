@@ -23,6 +23,7 @@ describe("team names", () => {
     test.each([
         ["R0MA", "AS Roma"],
         ["H0FFENHElM", "TSG 1899 Hoffenheim"],
+        ["RO MA", "AS Roma"],
         ["Toirno", "Torino FC"],
         ["Wigan Athletic", "Wigan"],
         ["Racing Strasbourg", "RC Strasbourg Alsace"],

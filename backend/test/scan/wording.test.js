@@ -196,6 +196,12 @@ describe("a market that we settle", () => {
         Draw HT / Man City FT => ht_ft X/1
         FT Man City / HT Draw => ht_ft X/1
         X 1T + 2 FINALE: SI => ht_ft X/2
+        Win/Draw/Win | Man Utd => result 2
+        More than two goals => goals over 2.5
+        8TTS: No => btts no
+        U/O0,51°TEMPO:OVER => goals_1h over 0.5
+        1X2 con Handicap (-l) | X => handicap X -1
+        1X2 & Over/Under 1.5 Home & Over 1.5 => combo 1+over 1.5
         Either Team To Win => double_chance 12
         Both teams to score & no draw => combo 12+gg
         Più/Meno 2,5 gol | Meno => goals under 2.5
@@ -256,6 +262,10 @@ describe("any other market keeps its printed words", () => {
         SIMEONE D. AMMONITO: SI
         Mister Rossi ammonito
         Defender to score
+        Goal 1-15 | Yes
+        Man City First Goalscorer | Sam Long
+        Man City vince la finale
+        1X2 + U/O 1.5 CASA: X + OVER
         KANE H. O SAKA B. MARCATORE: SI
         Sam Long to Receive 2+ Fouls
         Over 24.5 | Multicorners
@@ -307,6 +317,7 @@ test.each([
     ["Mainz", "Match Result: 1. FSV Mainz 05", "result 2"],
     ["Roma", "Roman Yaremchuk Over 1.5 Shots", "player_shots over 1.5 Roman Yaremchuk"],
     ["Milan", "Milani to score", "goals_away over 0.5 market?"],
+    ["Bayer Leverkusen", "BayerLeverkusensegna: Sì", "goals_away over 0.5"],
     ["Bologna", "Marcatore: Orsolini R. (Bologna)", "scorer yes 1 Orsolini R."],
 ])("separates the away team %s from the bet in %s", (away, printed, expected) => {
     expect(summary(readBet([printed], { sideOf: createSideMatcher({ home: "Ajax", away }) }))).toBe(expected);
@@ -342,6 +353,11 @@ describe("a field is in doubt", () => {
         ["Head Scorers | Yes", { player: "unreadable" }],
         ["Asian Handicap -0.75 | 2 AH -0.75", { line: "ambiguous" }],
         ["ROSSI M. (ALL.) AMMONITO: SI", { market: "unreadable" }],
+        ["Tom Webb Bookmakers | Match Result | Man City", { market: "ambiguous" }],
+        ["+ CORRECT SCORE 1-1", { market: "unreadable" }],
+        ["Combo Chance: X o GC", { market: "unreadable" }],
+        ["Tiri deviati | Over 5,5", { market: "ambiguous" }],
+        ["Man City to win and both teams to score No", { pick: "ambiguous" }],
         ["Handicap 1 (-1)", { market: "ambiguous" }],
         ["1X2 HANDICAP (1): 2", { line: "ambiguous" }],
         ["Over 1.5 | Team Total Goals", { market: "ambiguous" }],

@@ -39,7 +39,8 @@ function withTeamNames(row) {
 export function indexTeams(rows) {
     const index = createNameIndex({
         profileOf: clubProfile,
-        wordsOf: ({ spellings, nicknames }) => [...spellings, ...nicknames].flatMap(({ words }) => words),
+        wordsOf: ({ spellings, nicknames }) =>
+            [...spellings, ...nicknames].flatMap(({ words, compact }) => [...words, compact]),
         scoreOf: clubScore,
     });
     for (const { team, profile } of rows.map(withTeamNames)) index.put(team, profile);

@@ -187,6 +187,8 @@ export const CLUBS = [
     "AZ Alkmaar|AZ",
     "Go Ahead Eagles",
     "Casa Pia",
+    "Home Farm",
+    "Pari Nizhny Novgorod|Pari NN",
     "Club Brugge|Club Bruges",
     "Cercle Brugge|Cercle Bruges",
     "Standard Liège|Standard Liegi",

@@ -1,4 +1,4 @@
-import { agreed, distinct, eitherOf, takeAgreed, takeLimits, takeSigns } from "./bag.js";
+import { agreed, distinct, eitherOf, signOf, takeAgreed, takeLimits, takeSigns } from "./bag.js";
 import { holds, isGoals, isWhole } from "./kinds.js";
 
 const isJoiner = ({ kind }) => kind === "and" || kind === "or" || kind === "slash";
@@ -21,13 +21,20 @@ function clausesOf(tokens) {
     return clauses.filter((clause) => clause.length > 0);
 }
 
-/** Our combos share one span and count both teams: "1 1T + OVER 2.5" and "1 + OVER 1.5 CASA" are other bets. */
+/** In "1X2 & Over/Under 1.5 Home & Over 1.5" the market runs into the pick, and the only team is the outcome. */
+function isTeamOutcome({ tokens, has }) {
+    const [team, ...otherOutcomes] = tokens.filter((token) => signOf(token) && token.value !== "X");
+    const next = tokens[tokens.indexOf(team) + 1];
+    return has("result", "doubleChance") && otherOutcomes.length === 0 && Boolean(next) && isJoiner(next);
+}
+
+/** A `combo` has one period and counts both teams: "1 1T + OVER 2.5" and "1 + OVER 1.5 CASA" are other markets. */
 function hasMixedScopes(bag, clauses) {
-    if (clauses.some((clause) => holds(clause, "side") && isAboutTotal(clause))) return true;
-    const inHalf = clauses.filter((clause) => holds(clause, "half"));
-    if (!inHalf.length) return false;
-    const coversAll = inHalf.length > 1 || inHalf[0].length === 1 || clauses[0][0].kind === "half";
-    return !coversAll || bag.has("fullTime");
+    if (clauses.some((clause) => holds(clause, "side") && isAboutTotal(clause)) && !isTeamOutcome(bag)) return true;
+    const halfClauses = clauses.filter((clause) => holds(clause, "half"));
+    if (!halfClauses.length) return false;
+    const appliesToAll = halfClauses.length > 1 || halfClauses[0].length === 1 || clauses[0][0].kind === "half";
+    return !appliesToAll || bag.has("fullTime");
 }
 
 function takeRange(bag, clauses) {
@@ -76,7 +83,11 @@ function takeTotal(bag) {
     };
 }
 
-export function combo(bag) {
+/** In "Arsenal to win and both teams to score No", the answer may negate the last part or the whole bet. */
+const hasAmbiguousNegation = ({ tokens, has }) =>
+    has("wins", "or") && tokens.at(-1).value === "no" && tokens.at(-2)?.kind === "bothScore";
+
+export function readCombo(bag) {
     const clauses = clausesOf(bag.tokens);
     if (!bag.tokens.some(isJoiner) || hasMixedScopes(bag, clauses)) return null;
     const range = bag.has("range", "pair") ? [takeRange(bag, clauses)] : [];
@@ -91,5 +102,6 @@ export function combo(bag) {
         pick: parts.includes(null) ? null : parts.join(joiner),
         line: total?.line,
         named: true,
+        doubts: both[0] === "ng" && hasAmbiguousNegation(bag) ? ["pick"] : [],
     };
 }

@@ -1,7 +1,7 @@
 // Markets on how many of something there are, for the match, a team or a player.
 import { isKnownCoach } from "../../../names/coaches.js";
 import { agreed, lineAmong, takeAgreed, takeLimits } from "./bag.js";
-import { isWhole } from "./kinds.js";
+import { inSamePart, isWhole } from "./kinds.js";
 import { takePlayer } from "./players.js";
 
 const OPPOSITE = { over: "under", under: "over" };
@@ -101,7 +101,22 @@ function playerMarket(bag) {
     return counted && { base: `player_${counted}`, ...threshold };
 }
 
+/** "Arsenal First Goalscorer" counts only that team's goals. */
+const isTeamFirstScorer = (tokens) =>
+    tokens.some(
+        (token, index) => token.isName && token.opensPart && inSamePart(tokens[index + 1])?.kind === "firstScorer",
+    );
+
+/** A lower-case word after a capitalised statistic may qualify it instead of naming a player: "Tiri deviati". */
+const mayQualifyStatistic = (player, tokens) =>
+    /^\P{Lu}+$/u.test(player) &&
+    tokens.some(
+        ({ kind, text }, index) =>
+            kind === "count" && /\p{Lu}/u.test(text) && inSamePart(tokens[index + 1])?.text === player,
+    );
+
 export function readPlayerBet(bag) {
+    if (isTeamFirstScorer(bag.tokens)) return null;
     const player = takePlayer(bag);
     const isAboutPlayer = bag.takes("player") || bag.has("scorer", "firstScorer", "booked");
     const reading = (player || isAboutPlayer) && playerMarket(bag);
@@ -116,6 +131,6 @@ export function readPlayerBet(bag) {
         player,
         withSubstitute: bag.takes("substitute"),
         named: true,
-        doubts: isBare ? ["market"] : [],
+        doubts: isBare || mayQualifyStatistic(player ?? "", bag.tokens) ? ["market"] : [],
     };
 }

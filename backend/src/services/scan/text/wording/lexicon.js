@@ -3,7 +3,7 @@
 
 const MARKET_NAMES = {
     result: `1x2|1/x/2|esito finale|ef|risultato finale|risultato|result|results|match (odds,prices,betting,winner,outcome)|match odds 90 (min,mins,minutes,)|money line
-        |ml|win draw win|(90 minute,90 min) (betting,market)|home/draw/away|win market|(who,which team) will win|chi (vince,vincera)|wdw|winner|(vincente,vincitore) (dell,della,del,) (incontro,partita,match)|final result|quote partita|head to head|h2h`,
+        |ml|win (/,) draw (/,) win|w/d/w|(90 minute,90 min) (betting,market)|home/draw/away|win market|(who,which team) will win|chi (vince,vincera)|wdw|winner|(vincente,vincitore) (dell,della,del,) (incontro,partita,match)|final result|quote partita|head to head|h2h`,
     doubleChance: "doppia (chance,possibilita)|double chance|dc",
     unbeaten: "(not to,to not,will not,won t) lose|to avoid defeat|unbeaten|non (perde,perdera)|imbattuta",
     "doubleChance:1X": "(dc,doppia chance) in",
@@ -13,7 +13,8 @@ const MARKET_NAMES = {
         "(draw,tie,pareggio,x) no bet|dnb|(rimborso,rimborsata) (in caso di,se,con,) (parita,pareggio,x)|pareggio (nessuna scommessa,rimborsato)",
     bothScore: `(goal,gol) (/,) no (goal,gol)|(g,gg)/ng|gg ng|btts|bts|both (teams,team,sides,) (to,) score|(both teams will,will both teams) score
         |(entrambe,tutte e due) (le squadre,squadre,) (segnano,segneranno,a segno,in gol,in goal,in rete)|(segnano,segneranno,gol di,goal di) (entrambe,tutte e due) (le squadre,)`,
-    overUnder: "u/o|o/u|uo|under (/,and,e,) over|over (/,or,and,e,) under|overs/unders|piu/meno|sopra/sotto|more/less",
+    overUnder:
+        "u/o|o/u|uo|ou|under (/,and,e,) over|over (/,or,and,e,) under|overs/unders|piu (/,) meno|sopra/sotto|more/less",
     range: "multi (gol,goal,goals)|multig|mg|(m,mlt,mult) (gol,goal)|(fascia,fasce,intervallo,range) (di,) (gol,goal)|(goal,goals) (range,band,bands,bounds)",
     exactScore:
         "(risultato,punteggio) (esatto,corretto)|risultato finale esatto|punteggio finale|(correct,exact,final) (score,scoreline)|(correct,exact) result",
@@ -55,7 +56,7 @@ const STATISTICS = {
 
 const SCOPES = {
     "half:1h":
-        "(1,1o,i,primo) tempo|(alla,) fine (del,) (1,primo) tempo|(tempo,half) 1|(esito,1x2) parziale|1t|pt|(1st,first) half|1h|(to lead at,to be leading at,at,) half time|ht|(all,) intervallo",
+        "(1,1o,i,primo) tempo|al primo tempo|(alla,) fine (del,) (1,primo) tempo|(tempo,half) 1|(esito,1x2) parziale|1t|pt|(1st,first) half|1h|(to lead at,to be leading at,at,) half time|ht|(all,) intervallo",
     "half:2h": "(2,2o,ii,secondo) tempo|(tempo,half) 2|2t|st|(2nd,second) half|2h",
     fullTime:
         "finale|(a,) fine (partita,gara)|full time|ft|t r|(tempi,tempo) (regolamentari,regolamentare,reg)|(escl,esclusi) (t s,suppl,supplementari,tempi supplementari)|(excl,excluding) (extra time,overtime)|(regular,normal,reg) time|regulation (time,)|(full,whole,entire) (match,game)|(after,) 90 (min,mins,minute,minutes,minuti)",
@@ -72,7 +73,7 @@ const SCOPES = {
 };
 
 const PICKS = {
-    "sign:X": "x|draw|the draw|match drawn|to end in a draw|to draw|tie|pareggio|pareggia",
+    "sign:X": "x|draw|the draw|match drawn|to be drawn|to end in a draw|to draw|tie|pareggio|pareggia",
     "sign:1X": "1x",
     "sign:X2": "x2",
     "sign:12": "(either,any) team to win|no draw",
@@ -123,21 +124,22 @@ const FOREIGN = `plus|piu|ultra|extra|quasi|vantaggio|1up|altro|altri|other|any 
     |booking points|points|punti|fuorigioco|offside|offsides|rimesse|throw (in,ins)|(goal,free) (kick,kicks)|punizione|punizioni
     |tackle|tackles|contrasti|passes|passaggi|dribbling|subiti|subisce|(to be,) fouled|fouls (won,drawn,suffered)|palo|pali|traversa
     |traverse|legni|woodwork|di testa|testa a testa|header|headed|destro|sinistro|(left,right) foot|fuori area|outside|inside|blocked
-    |off target|fuori|autogol|autogoal|autorete|own goal|sostituzione|sostituzioni|sostituti|substitution|panchina|allenatore
-    |manager|coach|mister|tecnico|staff|multi corners|aggregate|shoot out|never down|(player,man) of the match|any time correct score|team (first,1st) goal scorer|(first,1st) player (booked,carded)|primo ammonito|arbitro|var|margine|margin|scarto|to nil|(vince,vincente) a (0,zero)|clean sheet|porta inviolata|ribaltone|rimonta
+    |off target|fuori|autogol|autogoal|autorete|own (goal,goals)|(goals,fouls) (against,allowed)|expected goals|annullati|respinti|crosses|substituted|supplementari|sostituzione|sostituzioni|sostituti|substitution|panchina|allenatore
+    |manager|coach|mister|(terzo,ter) posto|tecnico|staff|multi corners|aggregate|shoot out|never down|(player,man) of the match|any time correct score|team (first,1st) goal scorer|(first,1st) player (booked,carded)|primo ammonito|arbitro|var|margine|margin|scarto|to nil|(vince,vincente) a (0,zero)|clean sheet|porta inviolata|ribaltone|rimonta
     |to (lift,lead,trail,lose,keep,finish,miss,hit,advance,progress,reach,go through)|from behind|qualify|qualificazione|qualificata|passaggio turno|passa il turno|trophy|metodo|modalita|method|exact|exactly
     |esatti|esatto|esattamente|most|highest|maggior|migliore (in campo,)|loro|combinazione|gruppi|cluster|multiplo|scorecast
-    |wincast|(home,away) no bet|consecutivi|in a row|non|not|only|teams to score|early goals|campo|sets|games|rebounds|yards|touchdown|runs|>|<`;
+    |wincast|(home,away) no bet|consecutivi|in a row|non|not|only|teams to score|early goals|(2nd,3rd) goal|goal interval|to win the (tie,final)|vince la finale|(meta,) campo|sets|games|rebounds|yards|touchdown|runs|>|<`;
 
 /** Also foreign, unless they are what is left of one of our phrases after a misreading. */
 const FRAGMENTS = "primo|first|1st|tempo|half|both|entrambe";
 
 const OUTRIGHT = `manif|manifestazione|antepost|outright|accoppiata|capocannoniere|top (goal,) scorer|retrocessione|relegated
-    |vincente (gruppo,girone,torneo,campionato)|(group,tournament,league) winner`;
+    |vincente (gruppo,girone,torneo,campionato)|(group,tournament,league) winner|to win (the,) (group,tournament,league)|(prima e ultima,passaggio turno) (nel,del,) (girone,gruppo)
+    |ultima classificata|to finish (top,bottom)|to reach the (semi,quarter,) (final,finals)|(straight,dual) forecast`;
 
 /** Never taken out of a longer word, as "MARCO", "MARCHAND" and "CASADEI" are names. */
 const STAND_ALONE =
-    "nr dal dei one uno two due tre four five six sei mister nog hnd hdp vince fallo st ags fgs not ef tra fra marc hand del di da la le il a an min var con by ml live campo sotto sopra dalla resto".split(
+    "ou nr dal dei one uno two due tre four five six sei mister nog hnd hdp vince fallo st ags fgs not ef tra fra marc hand del di da la le il a an min var con by ml live campo sotto sopra dalla resto".split(
         " ",
     );
 

@@ -5,19 +5,29 @@ function quarterLine(printed, ...halves) {
     return second - first === 0.5 ? String(first + 0.25) : printed;
 }
 
-/** An "l" or "I" in a position where only the digit 1 is valid: "l,5", "l-3", "2-l", "l/X", "l+ Shots" and "1X2: l". */
-const MISREAD_ONE =
-    /(?<!\p{L})[lI](?=[.,]5(?![\d+])|\+ |-\d(?![.,]\d)|\/[12X](?!\p{L}))|(?<=\d-|[12X]\/)[lI](?![\p{L}\d.])|(?<=: ?)[lI]$/gu;
+/** Letters in positions where only a digit is valid, such as "l,5", "l-3", "(-l)", "l°T", "1X2: l", "2.S" and "9O". */
+const MISREAD_DIGITS = [
+    [/(?<!\p{L})[lI](?=[.,]5(?![\d+])|\+ |°|-\d(?![.,]\d)|\/[12X](?!\p{L})|2$)/gu, "1"],
+    [/(?<=[\d( ]-|[12X]\/)[lI](?![\p{L}\d.'])|(?<=: ?)[lI](?=$| \+)/gu, "1"],
+    [/(?<=\d[.,][27]?)S(?![\p{L}.])|(?<!\p{L})S(?=[.,]5(?![\d+]))/gu, "5"],
+    [/(?<=\b9|\d\.)O(?![\p{L}/.])|(?<![\p{L}/])O(?=:\d\b)/gu, "0"],
+];
 
-/** Rewrites symbols and numbers in ASCII: "2½" is 2.5, "−0.5/1" is -0.75, "1×2" is 1X2 and "Saka1+" is "Saka 1+". */
-export const normaliseNumbers = (text) =>
+const correctDigits = (text) =>
+    MISREAD_DIGITS.reduce((result, [pattern, digit]) => result.replace(pattern, digit), text);
+
+const normaliseSymbols = (text) =>
     text
         .replace(/[\p{Pd}−]/gu, "-")
         .replace(/[×✕]/g, "X")
         .replace(/[ºª]/g, "°")
-        .replace(MISREAD_ONE, "1")
+        .replace(/(?<!\d)0(?=['’]\p{Lu})/gu, "O");
+
+/** Rewrites symbols and numbers in ASCII: "2½" is 2.5, "−0.5/1" is -0.75, "1×2" is 1X2 and "Saka1+" is "Saka 1+". */
+export const normaliseNumbers = (text) =>
+    correctDigits(normaliseSymbols(text))
         .replace(/(?<=\d) (?=[.,]5(?!\d))/g, "")
-        .replace(/(?<=\d[.,])S(?![\p{L}.])/gu, "5")
+        .replace(/(?<=\d[.,]5)(?=[12]°)/g, " ")
         .replace(/(?:(\d+) ?)?½/g, (_, integer = 0) => `${integer}.5`)
         .replace(/(\d\.[05]),(?=\d+\.[05])/g, "$1, ")
         .replace(/(?<=\p{L}{3})(?=\d\+)/gu, " ")

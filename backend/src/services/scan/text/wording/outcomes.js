@@ -77,7 +77,9 @@ function bothScore(bag) {
 }
 
 function readGoalRange(bag) {
-    const hasGoalRange = bag.has("pair") && bag.tokens.some(isGoals);
+    // A two-digit range counts minutes: "Goal 1-15".
+    const hasGoalRange =
+        bag.tokens.some(({ kind, value }) => kind === "pair" && /^\d-\d$/.test(value)) && bag.tokens.some(isGoals);
     if (!bag.takes("range") && !hasGoalRange) return null;
     // "MULTIGOAL: 0" is an exact total, not a range.
     if (

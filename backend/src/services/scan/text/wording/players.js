@@ -10,9 +10,9 @@ const COMMON_WORDS = new Set(
     `to be is has have any anyone all every another same with without from his their when which there teams sides
     substitute substitutes sub bench starter captain defender midfielder forward striker winger
     fastest quickest earliest late early opening winning second third twice direct head foot volley chances created assisted
-    involvement involvements contributions special specials combined missed saved won lost double treble
+    involvement involvements contributions special specials super premium gold xl combined missed saved won lost double treble
     qualsiasi qualunque tutti tutte stesso senza che su suo sua squadre subentrato titolare capitano difensore
-    centrocampista attaccante miglior secondo terzo decisivo giornata speciale speciali rovesciata volo tacco piede
+    centrocampista attaccante miglior secondo terzo decisivo giornata speciale speciali solo unico rovesciata volo tacco piede
     sbagliato parato annullato doppio triplo combinati all`.split(/\s+/),
 );
 

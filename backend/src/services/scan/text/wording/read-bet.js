@@ -1,16 +1,16 @@
 import { marketCode, parseMarket } from "@novanta/rules/markets/codes.js";
 import { isPlausibleLine, isValidLine, needsLine } from "@novanta/rules/markets/lines.js";
 import { bagOf } from "./bag.js";
-import { combo } from "./combos.js";
+import { readCombo } from "./combos.js";
 import { anyGoal, readPlayerBet, total } from "./counts.js";
 import { readHandicap } from "./handicaps.js";
-import { PLAYER_KINDS, holds, isWhole } from "./kinds.js";
+import { PLAYER_KINDS, holds, isGoals, isWhole } from "./kinds.js";
 import { OUTCOME_READERS } from "./outcomes.js";
 import { takePlayer } from "./players.js";
 import { meaningsOf } from "./senses.js";
 import { holdsMisspelling, looksMisread } from "./spelling.js";
 
-const READERS = [...OUTCOME_READERS, readHandicap, total, anyGoal, combo, readPlayerBet];
+const READERS = [...OUTCOME_READERS, readHandicap, total, anyGoal, readCombo, readPlayerBet];
 const PICK_KINDS = ["answer", "bound", "beyond", "sign", "side", "both", "parity", "pair", "atLeast", "atMost"];
 const OUTCOME_KINDS = ["result", "doubleChance", "drawNoBet", "handicap", "oddEven", "range", "halfFull"];
 const LONGEST_WORDS = 300;
@@ -82,6 +82,10 @@ const isExactTotal = (tokens) =>
 const isResultWithScorer = (tokens) =>
     holds(tokens, "and") && holds(tokens, "result", "exactScore") && holds(tokens, "scorer", "firstScorer", "scores");
 
+/** A leading or trailing "+" or "&" is a bullet, or the remainder of a truncated combination. */
+const hasDanglingConjunction = (tokens) =>
+    (tokens[0].kind === "and" && tokens[1]?.kind !== "number") || tokens.at(-1).kind === "and";
+
 function createOtherBet(tokens, words) {
     const action = tokens.find(({ kind }) => PLAYER_KINDS.includes(kind));
     const player = action
@@ -92,29 +96,37 @@ function createOtherBet(tokens, words) {
         [isOutcomeOfStatistic, isExactTotal, isResultWithScorer].some((predicate) => predicate(tokens));
     const bet = { ...BLANK_BET, market: "other", pick: words, player, named, doubts: {} };
     const lacksMarket = tokens.every(({ kind }) => [...PICK_KINDS, "and", "or", "slash", "filler"].includes(kind));
+    // Without a known market name, a fragment such as "GC" is more likely an OCR error than a word.
+    const hasFragment = !named && tokens.some(({ kind, text }) => kind === "words" && text.length <= 3);
     const isMisread = tokens.some(
         ({ kind, text }) =>
             kind === "words" && !text.endsWith(".") && holdsMisspelling(text, named || text === player ? 5 : 4),
     );
-    return lacksMarket || isMisread ? inDoubt(bet, "unreadable") : bet;
+    return lacksMarket || hasFragment || isMisread || hasDanglingConjunction(tokens) ? inDoubt(bet, "unreadable") : bet;
 }
 
-function interpret(tokens, words, isCondition) {
+/** Whether `reading` names its market in full. In "U/O 3.5 NUTMEGS", goals are only the default statistic. */
+const hasMarketName = ({ named, base }, tokens) => named && (base !== "goals" || tokens.some(isGoals));
+
+function interpretTokens(tokens, words, isCondition) {
     const [closest] = READERS.map((reader) => applyReader(reader, tokens))
         .filter(Boolean)
         .sort((a, b) => a.leftOver.length - b.leftOver.length);
     if (!closest) return tokens.every(isSpeck) ? BLANK_BET : createOtherBet(tokens, words);
-    const { leftOver } = closest;
+    const { leftOver: unusedTokens } = closest;
     const bet = betOf(closest, isCondition);
-    if (leftOver.length === 0) return bet;
+    if (unusedTokens.length === 0) return bet;
     const mayBePick =
-        closest.named && !bet.pick && leftOver.every(({ kind }) => ["words", "or", "slash"].includes(kind));
-    if (mayBePick || (leftOver.length <= 2 && leftOver.every(isSpeck))) return inDoubt(bet, "unreadable");
+        closest.named && !bet.pick && unusedTokens.every(({ kind }) => ["words", "or", "slash"].includes(kind));
+    if (mayBePick || (unusedTokens.length <= 2 && unusedTokens.every(isSpeck))) return inDoubt(bet, "unreadable");
     const other = createOtherBet(tokens, words);
     if (Object.keys(bet.doubts).length > 0) return other;
-    if (leftOver.every(({ kind }) => kind === "extraTime")) return { ...other, named: true, inNormalTime: bet };
-    const isDenial = bet.named && leftOver.every(({ value }) => value === "no");
-    return { ...other, named: other.named || isDenial };
+    if (unusedTokens.every(({ kind }) => kind === "extraTime")) return { ...other, named: true, inNormalTime: bet };
+    // Unknown words next to a complete bet may change its rule, or may be unrelated text such as a shop's name.
+    const hasOnlyUnknownText = unusedTokens.every((token) => token.kind === "words" || isSpeck(token));
+    if (!other.named && hasOnlyUnknownText && hasMarketName(closest, tokens)) return inDoubt(other, "ambiguous");
+    const isNegated = bet.named && unusedTokens.every(({ value }) => value === "no");
+    return { ...other, named: other.named || isNegated };
 }
 
 /**
@@ -125,7 +137,7 @@ export function readBet(parts, { sideOf, isCondition = false } = {}) {
     const tokens = meaningsOf(parts.join("\n"), sideOf);
     const words = parts.join(" ").slice(0, LONGEST_WORDS);
     return {
-        ...interpret(tokens, words, isCondition),
+        ...interpretTokens(tokens, words, isCondition),
         words: words || null,
         hasPick: tokens.some(({ kind }) => PICK_KINDS.includes(kind)),
         isOutright: tokens.some(({ kind }) => kind === "outright"),

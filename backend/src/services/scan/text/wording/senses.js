@@ -43,6 +43,7 @@ const SENSES = {
     // "N. Angoli" abbreviates "numero".
     words: ({ text }, { after }) =>
         /^n\.?$/i.test(text) && ["count", "goal"].includes(after?.kind) && { kind: "filler" },
+    numeral: (_token, { before }) => before?.kind === "beyond" && { kind: "number", direction: 0 },
     anyTime: (_token, { tokens }) => ({ kind: holds(tokens, "side", ...PLAYER_KINDS) ? "filler" : "scorer" }),
 };
 

@@ -14,7 +14,7 @@ const COST = {
     brokenWord: 3,
     brokenNumber: 9,
 };
-const LOOKALIKES = { 0: "o", 1: "il", 5: "s", 6: "g", l: "1i/", i: "1l/", q: "o" };
+const LOOKALIKES = { 0: "o", 1: "il", 5: "s", 6: "g", 8: "b", l: "1i/", i: "1l/", q: "o" };
 /** Rarer confusions, which would turn one short phrase into another. */
 const LOOKALIKES_IN_LONG_PHRASES = { t: "i", c: "g" };
 const MOST_TEAM_WORDS = 5;
@@ -49,30 +49,31 @@ const option = (kind, to, cost, value, isName = false) => ({ kind, to, cost, val
 const startsWord = (steps, at) => !steps[at]?.isLetter || steps[at].gap || !steps[at - 1].isLetter;
 const isWholeWord = (steps, from, to) => startsWord(steps, from) && startsWord(steps, to);
 
-function phrasesAt(steps, from) {
-    const found = [];
-    function walk(node, to, cost, exactNeeded) {
-        const standsAlone = () => isWholeWord(steps, from, to) && (cost === COST.token || to - from > 3);
-        if (node.entry && exactNeeded <= 0 && (!node.entry.standsAlone || standsAlone()))
-            found.push(option(node.entry.kind, to, cost, node.entry.value));
+function findPhrases(steps, from) {
+    const matches = [];
+    function walkTrie(node, to, cost, requiredExactCount) {
+        const isStandalone = () => isWholeWord(steps, from, to) && (cost === COST.token || to - from > 3);
+        if (node.entry && requiredExactCount <= 0 && (!node.entry.standsAlone || isStandalone()))
+            matches.push(option(node.entry.kind, to, cost, node.entry.value));
         const step = steps[to];
         if (!step) return;
         const gap = to > from && step.gap;
-        // A phrase may wrap onto the next line, but a figure there is a pick of its own.
+        // A phrase may wrap onto the next line, but a number there is a separate pick.
         if (gap === "line" && [step, steps[to - 1]].some(({ isLetter, isSymbol }) => !isLetter && !isSymbol)) return;
-        const isStray = gap === "line" || (gap && !node.endsWord && !step.isSymbol && !steps[to - 1].isSymbol);
-        const price = cost + (isStray ? COST.straySpace : 0);
-        if (node.next.has(step.char)) walk(node.next.get(step.char), to + 1, price, exactNeeded - 1);
-        const rare = node.next.get(LOOKALIKES_IN_LONG_PHRASES[step.char]);
-        if (rare) walk(rare, to + 1, price + 2 * COST.lookalike, exactNeeded + 2);
-        // A lone letter after a word is an initial: "KONATE I. MARCATORE" is not "1 MARCATORE".
+        const isStrayGap = gap === "line" || (gap && !node.endsWord && !step.isSymbol && !steps[to - 1].isSymbol);
+        const nextCost = cost + (isStrayGap ? COST.straySpace : 0);
+        if (node.next.has(step.char)) walkTrie(node.next.get(step.char), to + 1, nextCost, requiredExactCount - 1);
+        const rareNode = gap !== "line" && node.next.get(LOOKALIKES_IN_LONG_PHRASES[step.char]);
+        if (rareNode) walkTrie(rareNode, to + 1, nextCost + 2 * COST.lookalike, requiredExactCount + 2);
+        // A single letter after a word is an initial: "KONATE I. MARCATORE" is not "1 MARCATORE".
         if (to === from && step.isLetter && step.gap === "space" && steps[to + 1]?.gap) return;
         for (const char of LOOKALIKES[step.char] ?? "") {
-            if (node.next.has(char)) walk(node.next.get(char), to + 1, price + COST.lookalike, exactNeeded);
+            if (node.next.has(char))
+                walkTrie(node.next.get(char), to + 1, nextCost + COST.lookalike, requiredExactCount);
         }
     }
-    walk(trie, from, COST.token, 1);
-    return found;
+    walkTrie(trie, from, COST.token, 1);
+    return matches;
 }
 
 function numbersAt(steps, chars, from) {
@@ -148,7 +149,7 @@ function cheapestPath(steps, text, sideOf) {
         }
     }
     for (let from = 0; from < steps.length; from++) {
-        offer(from, phrasesAt(steps, from));
+        offer(from, findPhrases(steps, from));
         if (/[\dol]/.test(chars[from])) offer(from, numbersAt(steps, chars, from));
         offer(from, teamsAt(steps, from, text, sideOf));
         if (chars[from] === "-") offer(from, [option("filler", from + 1, 0)]);
@@ -168,10 +169,10 @@ export function tokenise(printed, sideOf) {
     const steps = streamOf(text);
     return cheapestPath(steps, text, sideOf).map(({ from, last: { kind, value, isName, to } }) => {
         const tokenText = text.slice(steps[from].at, steps[to - 1].at + 1);
+        // A team's name that has lost its spaces ("Laziovincente") is first split off as an unknown word.
+        const side = kind === "word" && !isWholeWord(steps, from, to) && sideOf?.(tokenText, { strict: true });
         return {
-            kind,
-            value,
-            isName,
+            ...(side ? { kind: "side", value: side, isName: true } : { kind, value, isName }),
             isFuzzyName: isName && !sideOf(tokenText, { strict: true }),
             text: tokenText,
             lead: text.slice(from && steps[from - 1].at + 1, steps[from].at),
