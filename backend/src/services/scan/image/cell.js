@@ -2,6 +2,7 @@ import { STEP, shapeOf } from "./glyphs.js";
 import { maxBy, sum } from "./numbers.js";
 import { removePenMarks } from "./pen.js";
 import { cutStrip, edgeWidth, isStruck, measureStrip, normalizeContrast, softestPatch } from "./strip.js";
+import { eraseWatermark, isFaintText, measureGlyphContrasts, overlapsWatermark } from "./watermark.js";
 import { splitWords } from "./words.js";
 
 const SURE = 0.9;
@@ -13,12 +14,11 @@ const LONG_BAND = 4;
 const DECIMAL = /^\d+[.,]\d\d?$/;
 const UNFINISHED_PRICE = /^@?\d+[.,]\d$/;
 
-// Different ways to show a band to the network. What it misreads in one it seldom misreads alike in another.
+// Different preprocessings of a band. The network rarely makes the same error in two of them.
 const VIEWS = [
-    (sheet, band, stretch) =>
-        cutStrip(sheet, padded(band, 0.2, 0), band.length > LONG_BAND * band.thickness ? stretch : 1),
-    (sheet, band) => normalizeContrast(cutStrip(sheet, padded(band, 0.5, 0.1), 1.35)),
-    (sheet, band) => removePenMarks(cutStrip(sheet, padded(band, 0.3, -0.08), 1.1)),
+    (cut, band, stretch) => cut(padded(band, 0.2, 0), band.length > LONG_BAND * band.thickness ? stretch : 1),
+    (cut, band) => normalizeContrast(cut(padded(band, 0.5, 0.1), 1.35)),
+    (cut, band) => removePenMarks(cut(padded(band, 0.3, -0.08), 1.1)),
 ];
 
 function padded(band, along, across) {
@@ -33,7 +33,7 @@ async function readView(networks, strip) {
     const measures = measureStrip(strip);
     const glyphs = await networks.recognise(strip);
     const words = splitWords(glyphs, measures);
-    return { measures, glyphs, words, shape: words.map(({ text }) => shapeOf(text)).join("") };
+    return { strip, measures, glyphs, words, shape: words.map(({ text }) => shapeOf(text)).join("") };
 }
 
 function deservesSecondLook({ words, glyphs }) {
@@ -95,15 +95,28 @@ function judgeWord(word, { best, readings, sheet, band }) {
     };
 }
 
+/** Reads the first of VIEWS, and the others only as far as needed. `cut(band, stretch)` returns a strip. */
+async function readViews(networks, cut, band, stretch) {
+    const readViewAt = (index) => readView(networks, VIEWS[index](cut, band, stretch));
+    const readings = [await readViewAt(0)];
+    if (deservesSecondLook(readings[0])) readings.push(await readViewAt(1));
+    if (readings.at(-1).shape !== readings[0].shape) readings.push(await readViewAt(2));
+    return readings;
+}
+
 /**
- * Reads one band: once when it is plain, and in up to three views when it is not, or may be a price.
- * Gives its `words`, each `{ text, struck, doubtful, softness }`, and what its ink looks like.
+ * Reads one band of `sheet`, and on a screenshot reads it again without a watermark that overlaps it.
+ * Returns its `words`, each `{ text, struck, doubtful, softness }`, and the measurements of its ink.
  */
 export async function readCell(networks, sheet, band, stretch = 1) {
-    const read = (view) => readView(networks, VIEWS[view](sheet, band, stretch));
-    const readings = [await read(0)];
-    if (deservesSecondLook(readings[0])) readings.push(await read(1));
-    if (readings.at(-1).shape !== readings[0].shape) readings.push(await read(2));
+    const cut = (viewBand, viewStretch) => cutStrip(sheet, viewBand, viewStretch);
+    let readings = await readViews(networks, cut, band, stretch);
+    const [{ strip, glyphs }] = readings;
+    const glyphContrasts = sheet.isScreenshot ? measureGlyphContrasts(strip, glyphs.filter(isSignificant)) : [];
+    const hasWatermark = overlapsWatermark(glyphContrasts);
+    if (hasWatermark) {
+        readings = await readViews(networks, (...view) => eraseWatermark(cut(...view)), band, stretch);
+    }
 
     const best = bestOf(readings);
     const [{ measures }] = readings;
@@ -115,5 +128,6 @@ export async function readCell(networks, sheet, band, stretch = 1) {
         ground: measures.ground,
         contrast: measures.contrast,
         lightInk: measures.lightInk,
+        faint: !hasWatermark && isFaintText(glyphContrasts),
     };
 }

@@ -8,19 +8,18 @@ const LINE = 16;
 const GROUND_REACH = [1, 3, 9];
 const RULE_REACH = [1, 1];
 const WORD_REACH = [1, 2];
-const FAINTEST_SHARE = 0.13;
-const FAINTEST_INK = 9;
 
-/** Returns 1 for each pixel that is darker than its local background. Shadows and card edges are too wide to count. */
-function createInkMask(view, { lightInk, contrast }) {
+/**
+ * Returns the `depth` by which each pixel of a downscaled `sheet` is darker than its local background, or lighter with
+ * `lightInk`, with the copy's `width`, `height` and `scale`. Shadows and card edges are too wide to count.
+ */
+export async function measureInk(sheet, { lineHeight, lightInk }) {
+    const scale = LINE / lineHeight;
+    const view = await resized(sheet, scale);
     const brightness = lightInk ? invertPixels(getBrightness(view)) : getBrightness(view);
-    const background = applyClosing(brightness, [1, view.width], GROUND_REACH);
-    const threshold = Math.max(FAINTEST_INK, FAINTEST_SHARE * contrast);
-    const mask = new Uint8Array(brightness.length);
-    for (let index = 0; index < mask.length; index++) {
-        if (background[index] - brightness[index] > threshold) mask[index] = 1;
-    }
-    return mask;
+    const depth = applyClosing(brightness, [1, view.width], GROUND_REACH);
+    for (let index = 0; index < depth.length; index++) depth[index] -= brightness[index];
+    return { depth, width: view.width, height: view.height, scale };
 }
 
 function erase(mask, view, box) {
@@ -49,19 +48,19 @@ function looksLikeText({ box, area }) {
 }
 
 /**
- * The boxes of ink, shaped like text, that lies outside the `read` boxes. The detector overlooks lone characters,
- * and sees nothing at all in a blurred row.
+ * Returns the boxes of text-shaped ink deeper than `minDepth` outside `readBoxes`. The detector misses single
+ * characters, and finds nothing in a blurred row.
  */
-export async function findUnreadInk(sheet, read, { lineHeight, lightInk, contrast }) {
-    const scale = LINE / lineHeight;
-    const view = await resized(sheet, scale);
-    const mask = createInkMask(view, { lightInk, contrast });
-    read.forEach((box) => erase(mask, view, inPixels(box, scale)));
+export function findUnreadInk(inkMap, readBoxes, minDepth) {
+    const { depth, width, scale } = inkMap;
+    const mask = new Uint8Array(depth.length);
+    for (let index = 0; index < mask.length; index++) mask[index] = depth[index] > minDepth ? 1 : 0;
+    readBoxes.forEach((box) => erase(mask, inkMap, inPixels(box, scale)));
 
-    const words = applyClosing(mask, [1], WORD_REACH);
-    const withoutRules = applyOpening(words, [view.width], RULE_REACH);
-    return findBlobs(withoutRules, view.width)
-        .map((blob) => ({ box: boundsOf(blob, view.width), area: blob.length }))
+    const wordMask = applyClosing(mask, [1], WORD_REACH);
+    const maskWithoutRules = applyOpening(wordMask, [width], RULE_REACH);
+    return findBlobs(maskWithoutRules, width)
+        .map((blob) => ({ box: boundsOf(blob, width), area: blob.length }))
         .filter(looksLikeText)
         .map(({ box }) => inPixels(box, 1 / scale));
 }

@@ -1,10 +1,11 @@
 import { bandsOf, boxesOf, liesOn } from "./boxes.js";
 import { readCell } from "./cell.js";
+import { measureInk } from "./ink.js";
 import { joinNeighbours } from "./join.js";
-import { cellsNear, findMarks } from "./marks.js";
+import { cellsNear, findMarks, getButtonInteriors } from "./marks.js";
 import { maxBy } from "./numbers.js";
 import { removePenMarks } from "./pen.js";
-import { findSmudges } from "./smudges.js";
+import { findSmudges, isSmudgedCell } from "./smudges.js";
 import { isCertain, isLegible } from "./verdict.js";
 
 const MAX_READ = 24;
@@ -40,18 +41,27 @@ function rejoin(networks, sheet, detected, overlooked) {
 }
 
 /**
- * Looks at the ink that the detector passed over. Its sharp text, mostly lone picks such as "1", joins the `cells`,
- * and its unreadable text gives the bands of the `smudges`.
+ * Examines the ink outside the legible `readings`. Returns `cells`, which gain its sharp text (mostly single
+ * characters such as the pick "1"), and the bands of its unreadable text as `smudges`.
  */
-export async function withLeftovers(networks, sheet, detected, usual, isOnPaper) {
-    const [overlooked, smudges] = [[], []];
-    for (const { lightInk, belongs } of inksOf(detected)) {
-        const ink = { ...usual, lightInk };
+export async function readRemainingInk(networks, sheet, readings, medianInk, isOnPaper) {
+    const smudgedCells = readings.filter((cell) => isSmudgedCell(cell, medianInk));
+    const detectedCells = readings.filter((cell) => isLegible(cell) && !smudgedCells.includes(cell));
+    const detectedBoxes = boxesOf(detectedCells);
+    const [missedCells, smudges] = [[], []];
+    for (const { lightInk, belongs } of inksOf(detectedCells)) {
+        const ink = { ...medianInk, lightInk };
         const surface = lightInk ? sheet : removePenMarks(sheet);
-        const isWanted = (band) => isOnPaper(band) && belongs(band);
-        const marks = (await findMarks(surface, boxesOf(detected), ink)).filter(({ band }) => isWanted(band));
-        overlooked.push(...(await readOverlooked(networks, surface, marks, detected, ink)));
-        smudges.push(...(await findSmudges(surface, marks, [...detected, ...overlooked], ink)).filter(isWanted));
+        const isInScope = (band) => isOnPaper(band) && belongs(band);
+        const inkMap = await measureInk(surface, ink);
+        const marks = findMarks(surface, inkMap, detectedBoxes, ink).filter(({ band }) => isInScope(band));
+        const buttons = sheet.isScreenshot ? getButtonInteriors(marks, ink.lineHeight) : [];
+        for (const candidates of [marks, buttons]) {
+            const unread = candidates.filter(({ box }) => !liesOn(box, boxesOf(missedCells)));
+            missedCells.push(...(await readOverlooked(networks, surface, unread, detectedCells, ink)));
+        }
+        const cells = [...detectedCells, ...missedCells];
+        smudges.push(...(await findSmudges(surface, { marks, cells, smudgedCells }, ink)).filter(isInScope));
     }
-    return { cells: (await rejoin(networks, sheet, detected, overlooked)).filter(isLegible), smudges };
+    return { cells: (await rejoin(networks, sheet, detectedCells, missedCells)).filter(isLegible), smudges };
 }

@@ -1,38 +1,46 @@
 import { bandOfBox, grow } from "./boxes.js";
 import { findUnreadInk } from "./ink.js";
-import { clamp } from "./numbers.js";
-import { cutStrip, edgeWidth, measureStrip, ridgeHeight } from "./strip.js";
-import { isBlurred, vividness } from "./verdict.js";
+import { cutStrip, edgeWidth, measureStrip } from "./strip.js";
+import { getSoftnessFactor, isBlurred, vividness } from "./verdict.js";
 
 const MAX_MARKS = 200;
-const MAX_PALENESS = 1.5;
+const MIN_INK_DEPTH = 9;
+// As a fraction of the contrast of the page's text.
+const MIN_MARK_CONTRAST = 0.13;
+// As a fraction of a button's height.
+const BUTTON_PADDING = 0.14;
 const PALE = 0.6;
 const VIVID = 80;
 
 /** A coloured disc, such as the tick beside a price that won. */
 const isIcon = ({ width, height }, middle) => Math.abs(width - height) < height / 8 && vividness(middle) > VIVID;
 
-/**
- * The marks of ink outside the `taken` boxes, as `{ box, band, blurred, pale, ridge }`.
- * `size` seeks marks that many times as large as the page's text.
- */
-export async function findMarks(sheet, taken, usual, size = 1) {
-    const { lineHeight, lightInk } = usual;
-    const boxes = await findUnreadInk(sheet, taken, { ...usual, lineHeight: size * lineHeight });
+/** Returns the marks of `inkMap` outside `excludedBoxes`, each `{ box, band, blurred, pale }`. */
+export function findMarks(sheet, inkMap, excludedBoxes, medianInk) {
+    const { lineHeight, contrast } = medianInk;
+    const boxes = findUnreadInk(inkMap, excludedBoxes, Math.max(MIN_INK_DEPTH, MIN_MARK_CONTRAST * contrast));
     return boxes.slice(0, MAX_MARKS).map((box) => {
         const band = bandOfBox(grow(box, lineHeight / 5));
-        const middle = measureStrip(cutStrip(sheet, { ...band, thickness: lineHeight }));
-        // Blur also pales the ink, and then the camera's grain passes for sharp edges.
-        const paleness = clamp(Math.sqrt(usual.contrast / middle.contrast), 1, MAX_PALENESS);
-        const softness = edgeWidth(middle) * lineHeight * (box.width > lineHeight ? paleness : 1);
+        const measures = measureStrip(cutStrip(sheet, { ...band, thickness: lineHeight }));
+        const factor = box.width > lineHeight ? getSoftnessFactor(measures.contrast, medianInk) : 1;
+        const softness = edgeWidth(measures) * lineHeight * factor;
         return {
             box,
             band,
-            blurred: isBlurred({ softness }, usual) && !isIcon(box, middle),
-            pale: middle.contrast < PALE * usual.contrast,
-            ridge: ridgeHeight(cutStrip(sheet, band), lightInk),
+            blurred: isBlurred({ softness }, medianInk) && !isIcon(box, measures),
+            pale: measures.contrast < PALE * contrast,
         };
     });
+}
+
+/** Returns the interior of each button-sized mark as `{ box, band }`. The network reads no label inside an outline. */
+export function getButtonInteriors(marks, lineHeight) {
+    const isButtonSized = ({ width, height }) =>
+        [width, height].every((side) => side > 0.9 * lineHeight && side < 1.8 * lineHeight);
+    return marks
+        .filter(({ box }) => isButtonSized(box))
+        .map(({ box }) => grow(box, -BUTTON_PADDING * box.height))
+        .map((box) => ({ box, band: bandOfBox(box) }));
 }
 
 /** The cells whose middles are within `reach` of a band's, up or down. */

@@ -3,7 +3,7 @@ import { bandsOf, boxOfBand, inPixels } from "./boxes.js";
 import { readCell } from "./cell.js";
 import { detectBands } from "./detect.js";
 import { joinTouchingBands } from "./join.js";
-import { withLeftovers } from "./leftovers.js";
+import { readRemainingInk } from "./leftovers.js";
 import { liftShadows } from "./lighting.js";
 import { groupLines } from "./lines.js";
 import { sum } from "./numbers.js";
@@ -11,6 +11,7 @@ import { runsAlong } from "./orient.js";
 import { findPaper } from "./paper.js";
 import { straightenPhoto } from "./straighten.js";
 import { describeCell, isLegible, markHighlights, usualInk } from "./verdict.js";
+import { isWatermark } from "./watermark.js";
 
 const DETECTED_LINE_HEIGHT = 22;
 const MAX_DETECTED_PIXELS = 4_000_000;
@@ -47,11 +48,13 @@ async function readSheet(networks, straightened) {
     if (sum(bands.map(({ length, thickness }) => length / thickness)) > MAX_TEXT_LENGTH) return null;
 
     const readings = await Promise.all(bands.map((band) => readCell(networks, sheet, band, stretch)));
-    const cells = readings.filter(isLegible);
-    if (cells.length === 0) return null;
+    if (!readings.some(isLegible)) return null;
 
-    const medianInk = usualInk(cells);
-    return { sheet, page: toPage(sheet, await withLeftovers(networks, sheet, cells, medianInk, isOnPaper), medianInk) };
+    const medianInk = usualInk(readings.filter(isLegible));
+    const { cells, smudges } = await readRemainingInk(networks, sheet, readings, medianInk, isOnPaper);
+    const slipCells = cells.filter((cell) => !isWatermark(cell, lineHeight));
+    if (slipCells.length === 0) return null;
+    return { sheet, page: toPage(sheet, { cells: slipCells, smudges }, medianInk) };
 }
 
 /**

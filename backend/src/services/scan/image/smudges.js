@@ -1,16 +1,21 @@
-import { bandsOf, boxesOf, liesOn } from "./boxes.js";
+import { bandsOf, boxOfBand, boxesOf, liesOn } from "./boxes.js";
+import { measureInk } from "./ink.js";
 import { joinNeighbours } from "./join.js";
 import { cellsNear, findMarks } from "./marks.js";
+import { cutStrip, ridgeHeight } from "./strip.js";
+import { getSoftnessFactor, isBlurred } from "./verdict.js";
 
 const MIN_RIDGE = 7;
 const WORD_GAP = 1;
 // Heavy blur melts a row's lines into one cloud, which shows as text would if it were this much larger.
 const CLOUD_SIZE = 2.2;
+// In line heights.
+const MIN_SMUDGED_CELL_LENGTH = 1.6;
 
-/** Smeared or pixelated text keeps some sharp edges, but it pales as blurred text does. */
-function isLostText({ box, blurred, pale, ridge }, { lineHeight, contrast }) {
+/** Smeared or pixelated text keeps some sharp edges, but it loses contrast as blurred text does. */
+function isUnreadableText(sheet, { box, band, blurred, pale }, { lineHeight, contrast, lightInk }) {
     const isWide = blurred ? box.width > lineHeight / 3 : pale && box.width > 2 * lineHeight;
-    return isWide && ridge > Math.max(MIN_RIDGE, contrast / 15);
+    return isWide && ridgeHeight(cutStrip(sheet, band), lightInk) > Math.max(MIN_RIDGE, contrast / 15);
 }
 
 /** A crease or a stain lies anywhere, but text stands level with its neighbours or has room for a line of its own. */
@@ -21,11 +26,31 @@ function standsLikeText(band, cells, { lineHeight, lightInk }) {
     return hasRoom && band.length > 1.5 * lineHeight;
 }
 
-/** The bands of text that is past reading, among the marks and in the space that they and the cells leave. */
-export async function findSmudges(sheet, marks, cells, usual) {
-    const read = boxesOf(cells);
-    const large = await findMarks(sheet, [...read, ...boxesOf(marks)], usual, CLOUD_SIZE);
-    const clouds = large.filter(({ box, blurred }) => blurred && box.width > 3 * usual.lineHeight);
-    const lost = [...marks, ...clouds].filter((mark) => isLostText(mark, usual) && !liesOn(mark.box, read));
-    return joinNeighbours(bandsOf(lost), WORD_GAP).filter((band) => standsLikeText(band, cells, usual));
+/** Whether a detected cell is so blurred that its text is noise. A short one stays a doubtful cell. */
+export function isSmudgedCell(cell, medianInk) {
+    const { band, words, contrast } = cell;
+    const softness = cell.softness * getSoftnessFactor(contrast, medianInk);
+    return (
+        words.every(({ doubtful }) => doubtful) &&
+        band.length > MIN_SMUDGED_CELL_LENGTH * medianInk.lineHeight &&
+        isBlurred({ softness }, medianInk)
+    );
+}
+
+/** Returns the bands of unreadable text: `smudgedCells`, some of `marks`, and large blurs outside both and `cells`. */
+export async function findSmudges(sheet, { marks, cells, smudgedCells }, medianInk) {
+    const { lineHeight } = medianInk;
+    const cellBoxes = boxesOf(cells);
+    const coarseInkMap = await measureInk(sheet, { ...medianInk, lineHeight: CLOUD_SIZE * lineHeight });
+    const largeBlurs = findMarks(sheet, coarseInkMap, [...cellBoxes, ...boxesOf(marks)], medianInk).filter(
+        ({ box, blurred }) => blurred && box.width > 3 * lineHeight,
+    );
+    const unreadableMarks = [...marks, ...largeBlurs].filter(
+        (mark) => !liesOn(mark.box, cellBoxes) && isUnreadableText(sheet, mark, medianInk),
+    );
+    const markBands = joinNeighbours(bandsOf(unreadableMarks), WORD_GAP).filter((band) =>
+        standsLikeText(band, cells, medianInk),
+    );
+    const cellBands = bandsOf(smudgedCells).filter((band) => !liesOn(boxOfBand(band), markBands.map(boxOfBand)));
+    return [...markBands, ...cellBands];
 }

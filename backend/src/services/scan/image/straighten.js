@@ -61,7 +61,7 @@ export async function straightenPhoto(networks, photo) {
     if (isRendered && angle === 0 && !isBent && lineHeight * survey.scale >= MIN_REUSABLE_LINE_HEIGHT) {
         const isInTextArea = (band) => isOnPaper(band) && liesOn(boxOfBand(band), [textBox]);
         const detection = { bands: joinTouchingBands(bands), isOnPaper: isInTextArea };
-        return { sheet: photo, lineHeight, shadowed, stretch, detection };
+        return { sheet: { ...photo, isScreenshot: true }, lineHeight, shadowed, stretch, detection };
     }
 
     const frame = inPixels(intersect(textBox, grow(photoBox, 0, isBent ? lineHeight : 0)));

@@ -1,5 +1,5 @@
 import { STEP } from "./glyphs.js";
-import { clamp, getByteQuantile, median, quantile, range, sum } from "./numbers.js";
+import { clamp, getByteQuantile, median, quantile, range } from "./numbers.js";
 import { getBackgroundColour } from "./raster.js";
 import { cutBand } from "./warp.js";
 
@@ -67,8 +67,8 @@ export function measureStrip(strip) {
     return { width, height, ground, ink, darkest, steepest, contrast: quantile(darkest, 0.9), lightInk: lightness > 0 };
 }
 
-/** Returns the strip as black text on white, whatever its colours. */
-export function normalizeContrast({ data, width, height }) {
+/** Returns each pixel's largest difference from the background in any channel. */
+export function getColourDistances({ data, width, height }) {
     const [red, green, blue] = getBackgroundColour({ data, width, height });
     const distances = new Uint8Array(width * height);
     for (let pixel = 0, index = 0; pixel < distances.length; pixel++, index += 3) {
@@ -78,6 +78,12 @@ export function normalizeContrast({ data, width, height }) {
             Math.abs(data[index + 2] - blue),
         );
     }
+    return distances;
+}
+
+/** Returns the strip as black text on white, whatever its colours. */
+export function normalizeContrast({ data, width, height }) {
+    const distances = getColourDistances({ data, width, height });
     const blackDistance = getByteQuantile(distances, 0.98);
     const output = new Uint8ClampedArray(data.length);
     for (let pixel = 0, index = 0; pixel < distances.length; pixel++, index += 3) {
@@ -102,24 +108,30 @@ export function softestPatch({ ink, darkest, steepest, width, height, contrast }
     return Math.max(0, ...edges.slice(STEP).map((_, at) => Math.min(...edges.slice(at, at + STEP))));
 }
 
-/** The widest run of blank columns between two columns. */
-export function widestGap({ darkest, height }, from, to) {
-    const strongestNear = (x) => Math.max(...darkest.subarray(Math.max(0, x - height / 4), x + height / 4));
-    const threshold = INKED * Math.min(strongestNear(from), strongestNear(to));
-    let widest = 0;
-    for (let x = from, run = 0; x < to; x++) {
-        run = darkest[x] < threshold ? run + 1 : 0;
-        widest = Math.max(widest, run);
-    }
-    return widest;
+/** Returns the maximum ink within half a glyph of column `x`. */
+function getContrastAt({ darkest, height }, x) {
+    return Math.max(...darkest.subarray(Math.max(0, x - height / 4), x + height / 4));
 }
 
-/** Whether one unbroken stroke runs through the middle of the text, from one column to another. */
-export function isStruck({ ink, width, height, contrast }, from, to) {
-    const inkedShare = (y) =>
-        sum(ink.subarray(y * width + from, y * width + to).map((value) => value > 0.6 * contrast)) / (to - from);
-    const shares = Array.from({ length: height / 2 }, (_, at) => inkedShare(height / 4 + at));
-    return shares.slice(height / 8, -height / 8).includes(1) && median(shares) < 0.6;
+/** Returns the length of the longest run of blank columns between the columns `from` and `to`. */
+export function measureWidestGap(measures, from, to) {
+    const threshold = INKED * Math.min(getContrastAt(measures, from), getContrastAt(measures, to));
+    let maxLength = 0;
+    for (let x = from, length = 0; x < to; x++) {
+        length = measures.darkest[x] < threshold ? length + 1 : 0;
+        maxLength = Math.max(maxLength, length);
+    }
+    return maxLength;
+}
+
+/** Whether an unbroken stroke runs through the middle of the text between the columns `from` and `to`. */
+export function isStruck({ ink, darkest, width, height }, from, to) {
+    // Relative to the word itself, because a struck price is usually dimmer than the one that replaces it.
+    const threshold = 0.6 * quantile(darkest.subarray(from, to), 0.9);
+    const getInkedRatio = (y) =>
+        ink.subarray(y * width + from, y * width + to).filter((value) => value > threshold).length / (to - from);
+    const ratios = Array.from({ length: height / 2 }, (_, index) => getInkedRatio(height / 4 + index));
+    return ratios.slice(height / 8, -height / 8).includes(1) && median(ratios) < 0.6;
 }
 
 /** How much the middle of a strip differs from both its top and its bottom, as a line of text does and an edge does not. */

@@ -1,9 +1,10 @@
 import { grow, intersect } from "./boxes.js";
-import { median } from "./numbers.js";
+import { clamp, median } from "./numbers.js";
 
 const BLURRED_SOFTNESS = 1.7;
 // Edges narrower than this share of a line's height are sharp, however much sharper the rest of the page is.
 const SHARP_EDGE = 0.11;
+const MAX_SOFTNESS_FACTOR = 1.5;
 const PRICE = /^[@+-]?\d[\d.,/]+$/;
 const CERTAIN = 0.75;
 const HIGHLIGHT_DISTANCE = 45;
@@ -29,6 +30,10 @@ export function isCertain({ words, confidence }) {
     return /[\dXxF]|\p{L}{2}/u.test(textOf(words)) && confidence > CERTAIN && words.every(({ doubtful }) => !doubtful);
 }
 
+/** Corrects the softness of ink with low `contrast`: blur lowers it, and then noise is measured as sharp edges. */
+export const getSoftnessFactor = (contrast, medianInk) =>
+    clamp(Math.sqrt(medianInk.contrast / contrast), 1, MAX_SOFTNESS_FACTOR);
+
 export function isBlurred({ softness }, usual, height = usual.lineHeight) {
     return softness > Math.max(BLURRED_SOFTNESS * usual.softness, SHARP_EDGE * height);
 }
@@ -45,24 +50,30 @@ function cutWords(words, box, smudges) {
 
 const isStruckPrice = ({ text, struck }) => struck && PRICE.test(text);
 
-/**
- * A cell as a page gives it. `doubts` are the words that may be misread or cut. A price that is struck out in favour
- * of the next word is left out.
- */
-export function describeCell({ words: read, confidence, ground }, box, smudges, usual) {
-    const struck = read.every(isStruckPrice);
-    const words = read.filter((word, at) => !(isStruckPrice(word) && PRICE.test(read[at + 1]?.text)));
-    const cut = cutWords(words, box, smudges);
-    const doubts = words.filter((word) => word.doubtful || cut.includes(word) || isBlurred(word, usual, box.height));
-    const doubtful = doubts.length > 0;
+/** Removes each struck price that another price replaces, and the arrow between the two. */
+function removeReplacedPrices(words) {
+    const isArrow = (word) => /^\W+$/.test(word?.text);
+    const isPrice = (word) => PRICE.test(word?.text);
+    const isReplaced = (index) =>
+        index >= 0 && isStruckPrice(words[index]) && isPrice(words[index + (isArrow(words[index + 1]) ? 2 : 1)]);
+    return words.filter((word, index) => !isReplaced(isArrow(word) ? index - 1 : index));
+}
+
+/** Returns a cell in the page's format. `doubts` are the words that may be misread or truncated. */
+export function describeCell(cell, box, smudges, medianInk) {
+    const words = removeReplacedPrices(cell.words);
+    const truncatedWords = cutWords(words, box, smudges);
+    const doubts = words.filter(
+        (word) => word.doubtful || truncatedWords.includes(word) || isBlurred(word, medianInk, box.height),
+    );
     return {
         text: textOf(words),
         box,
-        confidence,
-        doubtful,
+        confidence: cell.confidence,
+        doubtful: doubts.length > 0,
         doubts: doubts.map(({ text }) => text),
-        struck: struck,
-        ground,
+        struck: cell.words.every(isStruckPrice),
+        ground: cell.ground,
     };
 }
 

@@ -1,6 +1,6 @@
 import { settleLookalikes } from "./lookalikes.js";
 import { median } from "./numbers.js";
-import { isSlash, widestGap } from "./strip.js";
+import { isSlash, measureWidestGap } from "./strip.js";
 
 // How much wider than the usual gap between letters a space is, as a share of the strip's height.
 const SPACE_WIDTHS = { hinted: 0.05, plain: 0.13, besideNarrow: 0.32 };
@@ -18,7 +18,7 @@ const textOf = (glyphs) => glyphs.map(({ character }) => character).join("");
 
 /** Weighs the network's hints against the gaps in the ink, since each alone both loses and invents spaces. */
 function spacesBefore(glyphs, measures) {
-    const gaps = glyphs.slice(1).map(({ x }, at) => widestGap(measures, glyphs[at].x, x) / measures.height);
+    const gaps = glyphs.slice(1).map(({ x }, at) => measureWidestGap(measures, glyphs[at].x, x) / measures.height);
     const usualGap = median(gaps);
     const pitch = median(glyphs.slice(1).map(({ x }, at) => x - glyphs[at].x));
     return glyphs.map(({ character, space, x }, at) => {

@@ -15,6 +15,7 @@ export function createTextPool({ config: { SCAN_WORKERS, SCAN_QUEUE }, log }) {
         minThreads: 0,
         maxThreads: SCAN_WORKERS,
         idleTimeout: Infinity,
+        resourceLimits: { maxYoungGenerationSizeMb: 8 },
     }).on("error", (error) => log.error({ err: error }, "a text worker failed"));
 
     async function read(pages, { teams, version }) {
