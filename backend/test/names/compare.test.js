@@ -1,6 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { clubKey, clubProfile, clubScore } from "../../src/services/names/clubs.js";
 import { fold } from "../../src/services/names/fold.js";
+import { club as withArticle } from "../../src/services/names/italian-articles.js";
 import { CLUBS } from "../../src/services/names/known/clubs.js";
 import { COUNTRIES } from "../../src/services/names/known/countries.js";
 import { leagueNames } from "../../src/services/names/leagues.js";
@@ -89,6 +90,10 @@ describe("players", () => {
         ["H.", "H. Kane"],
         ["COSTA A.", "Alin Toșca"],
     ])("%s is not %s", (given, name) => expect(player(given, name)).toBeLessThan(PLAUSIBLE));
+});
+
+test("elides the Italian article before an initialism that is spoken with a vowel", () => {
+    expect(withArticle("RB Leipzig", "di")).toBe("dell'RB Leipzig");
 });
 
 test("a league takes the names of its own country's competition", () => {

@@ -78,3 +78,8 @@ test("offers a player whose first name has another form", () => {
         candidates: [expect.objectContaining({ id: "robertson" })],
     });
 });
+
+test("offers both players of a surname when one is stored without a first name", () => {
+    const squads = [{ name: "Montoya" }, { name: "Walter Montoya" }];
+    expect(choosePlayer(squads, "MONTOYA").candidates).toMatchObject(squads);
+});

@@ -202,6 +202,11 @@ describe("a market that we settle", () => {
         U/O0,51°TEMPO:OVER => goals_1h over 0.5
         1X2 con Handicap (-l) | X => handicap X -1
         1X2 & Over/Under 1.5 Home & Over 1.5 => combo 1+over 1.5
+        A goal in the second half => goals_2h over 0.5
+        No Goal in 1st Half => goals_1h under 0.5
+        Esito Finale: Pari => result X
+        Man City -1 | 3-Way Spread => handicap 1 -1
+        Totale gol / Più di 1.5 => goals over 1.5
         Either Team To Win => double_chance 12
         Both teams to score & no draw => combo 12+gg
         Più/Meno 2,5 gol | Meno => goals under 2.5
@@ -262,6 +267,7 @@ describe("any other market keeps its printed words", () => {
         SIMEONE D. AMMONITO: SI
         Mister Rossi ammonito
         Defender to score
+        Man City to win by 1
         Goal 1-15 | Yes
         Man City First Goalscorer | Sam Long
         Man City vince la finale
@@ -286,6 +292,10 @@ test.each([
     "Cengiz Under",
     "Even Hovland",
     "Perry Ng",
+    "Che Adams",
+    "Micky van de Ven",
+    "Dong-Won Ji",
+    "DELL'ORCO C.",
     "Lee Kang-In",
     "Hwang In-Beom",
     "Nico O Reilly",
@@ -358,6 +368,7 @@ describe("a field is in doubt", () => {
         ["Combo Chance: X o GC", { market: "unreadable" }],
         ["Tiri deviati | Over 5,5", { market: "ambiguous" }],
         ["Man City to win and both teams to score No", { pick: "ambiguous" }],
+        ["Man City / Over 1.5", { market: "ambiguous" }],
         ["Handicap 1 (-1)", { market: "ambiguous" }],
         ["1X2 HANDICAP (1): 2", { line: "ambiguous" }],
         ["Over 1.5 | Team Total Goals", { market: "ambiguous" }],

@@ -10,15 +10,17 @@ const FORMS = {
     in: { il: "nel ", lo: "nello ", la: "nella ", l: "nell'" },
 };
 
-function articleOf(name) {
+function getArticle(name) {
     const folded = fold(name);
     if (/^h?[aeiou]/.test(folded)) return "l";
     if (FEMININE.test(folded)) return "la";
+    // The spoken names of these letters start with a vowel: l'RB Leipzig.
+    if (/^[FLMNRS][B-DF-HJ-NP-TV-Z]{1,2} /.test(name)) return "l";
     return /^(s[cpqtvwlmn][a-z]|st |[zxy]|gn)/.test(folded) ? "lo" : "il";
 }
 
 /** A club with its article, joined to "di" or "in" if given: l'Inter, della Roma, nello Stoke. */
-export const club = (name, preposition = "") => FORMS[preposition][articleOf(name)] + name;
+export const club = (name, preposition = "") => FORMS[preposition][getArticle(name)] + name;
 
 /** The article follows the spoken number: il 51%, l'80%, lo 0%. */
 export function thePercent(value) {

@@ -30,7 +30,8 @@ function isTeamOutcome({ tokens, has }) {
 
 /** A `combo` has one period and counts both teams: "1 1T + OVER 2.5" and "1 + OVER 1.5 CASA" are other markets. */
 function hasMixedScopes(bag, clauses) {
-    if (clauses.some((clause) => holds(clause, "side") && isAboutTotal(clause)) && !isTeamOutcome(bag)) return true;
+    const isTeamTotal = (clause) => holds(clause, "side") && isAboutTotal(clause);
+    if (clauses.some(isTeamTotal) && !isTeamOutcome(bag)) return true;
     const halfClauses = clauses.filter((clause) => holds(clause, "half"));
     if (!halfClauses.length) return false;
     const appliesToAll = halfClauses.length > 1 || halfClauses[0].length === 1 || clauses[0][0].kind === "half";
@@ -87,6 +88,10 @@ function takeTotal(bag) {
 const hasAmbiguousNegation = ({ tokens, has }) =>
     has("wins", "or") && tokens.at(-1).value === "no" && tokens.at(-2)?.kind === "bothScore";
 
+/** With no market name, the slash in "Lazio / Over 1.5" may separate a team total from its pick. */
+const mayBeTeamTotal = ({ has }) =>
+    has("side") && !has("and", "or", "result", "doubleChance", "wins", "bothScore", "both");
+
 export function readCombo(bag) {
     const clauses = clausesOf(bag.tokens);
     if (!bag.tokens.some(isJoiner) || hasMixedScopes(bag, clauses)) return null;
@@ -102,6 +107,8 @@ export function readCombo(bag) {
         pick: parts.includes(null) ? null : parts.join(joiner),
         line: total?.line,
         named: true,
-        doubts: both[0] === "ng" && hasAmbiguousNegation(bag) ? ["pick"] : [],
+        doubts: [mayBeTeamTotal(bag) && "market", both[0] === "ng" && hasAmbiguousNegation(bag) && "pick"].filter(
+            Boolean,
+        ),
     };
 }

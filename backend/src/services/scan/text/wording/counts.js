@@ -56,10 +56,10 @@ export function total(bag) {
 }
 
 /** "Arsenal to score", or "Goal in the first half: Yes". */
-export function anyGoal(bag) {
+export function readAnyGoal(bag) {
     const team = takeAgreed(bag, "side");
     const isScored = bag.has("scored");
-    const isAsked = bag.has("goal") && bag.has("half", "side") && (bag.has("answer") || isScored);
+    const isAsked = bag.has("goal") && (isScored || (bag.has("half", "side") && bag.has("answer")));
     if (!(team && bag.takes("scores", "blank")) && !isAsked) return null;
     bag.take("goal");
     const isStatement = isScored || bag.tokens.some(({ isName }) => isName);

@@ -52,7 +52,7 @@ export function readHandicap(bag) {
     const numbers = bag.takeIf((token) => isStart(token) || isUnsigned(token, bag.tokens));
     const signs = bag.takeIf(signOf);
     const isThreeWay = bag.takes("result", "threeWay") || heads.some(({ value }) => value === "european");
-    const isTwoWay = bag.takes("twoWay") || bag.has("asian");
+    const isTwoWay = bag.takes("twoWay") || (bag.has("asian") && !bag.has("threeWay"));
     bag.takeIf(({ text }) => text === "+");
     bag.takeIf(isGoals);
 

@@ -2,7 +2,7 @@
 // Spaces in a phrase are optional when it is read, and "(a,b)" stands for each choice in turn.
 
 const MARKET_NAMES = {
-    result: `1x2|1/x/2|esito finale|ef|risultato finale|risultato|result|results|match (odds,prices,betting,winner,outcome)|match odds 90 (min,mins,minutes,)|money line
+    result: `1x2|1/x/2|esito finale|ef|risultato finale|risultato|result|results|match (odds,prices,bet,betting,winner,outcome)|match odds 90 (min,mins,minutes,)|money line
         |ml|win (/,) draw (/,) win|w/d/w|(90 minute,90 min) (betting,market)|home/draw/away|win market|(who,which team) will win|chi (vince,vincera)|wdw|winner|(vincente,vincitore) (dell,della,del,) (incontro,partita,match)|final result|quote partita|head to head|h2h`,
     doubleChance: "doppia (chance,possibilita)|double chance|dc",
     unbeaten: "(not to,to not,will not,won t) lose|to avoid defeat|unbeaten|non (perde,perdera)|imbattuta",
@@ -11,7 +11,7 @@ const MARKET_NAMES = {
     "doubleChance:12": "(dc,doppia chance) in (/,) out",
     drawNoBet:
         "(draw,tie,pareggio,x) no bet|dnb|(rimborso,rimborsata) (in caso di,se,con,) (parita,pareggio,x)|pareggio (nessuna scommessa,rimborsato)",
-    bothScore: `(goal,gol) (/,) no (goal,gol)|(g,gg)/ng|gg ng|btts|bts|both (teams,team,sides,) (to,) score|(both teams will,will both teams) score
+    bothScore: `(goal,gol) (/,) no (goal,gol)|(g,gg)/ng|gg ng|btts|bts|both (teams,team,sides,) (to,) (score,find the net)|(both teams will,will both teams) score
         |(entrambe,tutte e due) (le squadre,squadre,) (segnano,segneranno,a segno,in gol,in goal,in rete)|(segnano,segneranno,gol di,goal di) (entrambe,tutte e due) (le squadre,)`,
     overUnder:
         "u/o|o/u|uo|ou|under (/,and,e,) over|over (/,or,and,e,) under|overs/unders|piu (/,) meno|sopra/sotto|more/less",
@@ -23,12 +23,12 @@ const MARKET_NAMES = {
     oddEven: "pari (/,o,) dispari|dispari (/,o) pari|p/d|odd (/,or,) even|even (/,or,) odd",
     handicap: "handicap|hand|hcp|hcap|hnd|hdp|handicap betting",
     "handicap:european": "1x2 h|handicap europeo|european handicap|eh",
-    asian: "asian|asiatico|asiatici|ah|spread|testa a testa (con,) handicap|t/t handicap",
+    asian: "asian|asiatico|asiatici|ah|(point,) spread|testa a testa (con,) handicap|t/t handicap",
     twoWay: "(2,two) way|(a,) (2,due) (vie,opzioni,scelte)",
     threeWay: "(3,three) way|(a,) (3,tre) (vie,opzioni,scelte)",
     scorer: `marcatore|marcatori|marc|ags|atgs|(goal,multi,) (scorer,scorers)|(any time,anytime) (goal,) (scorer,scorers)|to score (at,) any time`,
     anyTime: "(at,) any time|in (qualsiasi,qualunque) momento",
-    "scorer:2": "(una,) doppietta (o piu,)|brace|to score twice",
+    "scorer:2": "(una,) doppietta (o piu,)|brace",
     "scorer:3": "(una,) tripletta (o piu,)|hat trick",
     firstScorer:
         "(primo,1,1o) (marcatore,marc)|(first,1st) (goal,) (scorer,scorers)|first player to score|(to score,goal scorers) first|fgs|to score (the,) (first,1st) goal|segna (per primo,il primo gol,il primo goal)",
@@ -36,7 +36,7 @@ const MARKET_NAMES = {
     scored: "(will,to) be scored",
     concedes: "to concede|conceded|concedes",
     receives: "to receive|received|riceve|ricevera|ricevuti",
-    blank: "(not to,to not,to fail to) score|non (segna,segnera)",
+    blank: "(not to,to not,to fail to,fail to) score|non (segna,segnera)",
     booked: `(sara,verra,viene,) ammonito|ammonito o espulso|sanzionato|(to be,to get,) (booked,carded)|(to be,) shown a card|to (get,receive) a (card,booking)|(riceve,ricevera,prende) (un,) cartellino`,
     wins: "to win|to be winning|win|wins|vince|vincera|vincente|vincitore|vittoria",
 };
@@ -90,7 +90,8 @@ const PICKS = {
     leastOf: "almeno|at least",
     mostOf: "(al,) massimo|at most|(no,not) more than|non piu di",
     "atLeast:1": "almeno (un,uno,una)|at least once|to (have,commit) a",
-    "atMost:0": "nessun (gol,goal)|no goals in",
+    "atLeast:2": "(at least,) twice",
+    "atMost:0": "nessun (gol,goal)|no (goal,goals) in",
     "numeral:1": "one|uno",
     "numeral:2": "two|due",
     "numeral:3": "three|tre",
@@ -109,7 +110,7 @@ const PICKS = {
 
 const FILLER = `esito|pick|tip|market|markets|opzioni aggiuntive|selection|mercato|pronostico|selezione|scommessa|segno|multi esiti|(doppia,tripla,) combo|combo chance|(escl,esclusa) panchina|chance mix|settled using opta data|si/no|s/n
     |yes/no|total|totals|totale|totali|tot|somma|numero|num|nr|complessivi|number|no of|(for,) both teams combined|match|game|partita|incontro|(l,nell,dell) incontro|alternative|alternate
-    |alt|line|max 2 per giocatore|to (have,make,record,commit,take,provide,register,attempt,get)|inclusive|starts|taken|made|scored|how many|shown|betting|times|volte|segnati|battuti|battute|dal|dalla|dello|delle|dei|degli|durante|live|realizza|effettua|effettuati
+    |alt|line|max 2 per giocatore|to (have,make,record,commit,take,provide,register,attempt,get)|inclusive|starts|taken|made|scored|how many|shown|betting|times|volte|segnati|battuti|battute|dal|dalla|delle|dei|degli|durante|live|realizza|effettua|effettuati
     |effettuate|commette|fornisce|fa|nel|nella|in|the|of|for|by|con|a|an|(inizia,) da|di|del|della|il|la|le`;
 
 /** Offers that change a bet's price or pay it sooner, and leave its market as it is. */
@@ -125,7 +126,7 @@ const FOREIGN = `plus|piu|ultra|extra|quasi|vantaggio|1up|altro|altri|other|any 
     |tackle|tackles|contrasti|passes|passaggi|dribbling|subiti|subisce|(to be,) fouled|fouls (won,drawn,suffered)|palo|pali|traversa
     |traverse|legni|woodwork|di testa|testa a testa|header|headed|destro|sinistro|(left,right) foot|fuori area|outside|inside|blocked
     |off target|fuori|autogol|autogoal|autorete|own (goal,goals)|(goals,fouls) (against,allowed)|expected goals|annullati|respinti|crosses|substituted|supplementari|sostituzione|sostituzioni|sostituti|substitution|panchina|allenatore
-    |manager|coach|mister|(terzo,ter) posto|tecnico|staff|multi corners|aggregate|shoot out|never down|(player,man) of the match|any time correct score|team (first,1st) goal scorer|(first,1st) player (booked,carded)|primo ammonito|arbitro|var|margine|margin|scarto|to nil|(vince,vincente) a (0,zero)|clean sheet|porta inviolata|ribaltone|rimonta
+    |manager|coach|mister|(terzo,ter) posto|tecnico|staff|multi corners|aggregate|shoot out|never down|(player,man) of the match|any player|per tempo|goal involvements|chances created|any time correct score|team (first,1st) goal scorer|(first,1st) player (booked,carded)|primo ammonito|arbitro|var|margine|margin|scarto|to nil|(vince,vincente) a (0,zero)|clean sheet|porta inviolata|ribaltone|rimonta
     |to (lift,lead,trail,lose,keep,finish,miss,hit,advance,progress,reach,go through)|from behind|qualify|qualificazione|qualificata|passaggio turno|passa il turno|trophy|metodo|modalita|method|exact|exactly
     |esatti|esatto|esattamente|most|highest|maggior|migliore (in campo,)|loro|combinazione|gruppi|cluster|multiplo|scorecast
     |wincast|(home,away) no bet|consecutivi|in a row|non|not|only|teams to score|early goals|(2nd,3rd) goal|goal interval|to win the (tie,final)|vince la finale|(meta,) campo|sets|games|rebounds|yards|touchdown|runs|>|<`;
@@ -139,7 +140,7 @@ const OUTRIGHT = `manif|manifestazione|antepost|outright|accoppiata|capocannonie
 
 /** Never taken out of a longer word, as "MARCO", "MARCHAND" and "CASADEI" are names. */
 const STAND_ALONE =
-    "ou nr dal dei one uno two due tre four five six sei mister nog hnd hdp vince fallo st ags fgs not ef tra fra marc hand del di da la le il a an min var con by ml live campo sotto sopra dalla resto".split(
+    "ou nr dal dei delle degli one uno two due tre four five six sei mister nog hnd hdp vince fallo st ags fgs not ef tra fra marc hand del di da la le il a an min var con by ml live campo sotto sopra dalla resto".split(
         " ",
     );
 
@@ -189,6 +190,8 @@ const groups = {
     foreign: FOREIGN,
     fragment: FRAGMENTS,
     outright: OUTRIGHT,
+    // Listed so that "van de Ven" is not split into "v", "and" and "even".
+    word: "van de",
 };
 
 /** A clipped word alone, or a phrase with a lone letter at one end, would be found inside other words. */

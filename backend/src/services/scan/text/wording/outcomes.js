@@ -3,10 +3,10 @@
 import { agreed, distinct, eitherOf, signOf, takeAgreed, takePair, takeSigns } from "./bag.js";
 import { isGoals, isWhole } from "./kinds.js";
 
-function result(bag) {
+function readResult(bag) {
     const named = bag.takes("result", "wins") || bag.has("fullTime", "half");
     // Under "1X2", "pari" is a draw and not an even score.
-    const draws = bag.tokens.some(({ text }) => /1x2/i.test(text))
+    const draws = bag.tokens.some(({ text }) => /1x2|^esito/i.test(text) && bag.has("result"))
         ? bag.takeIf(({ text }) => /^pari$/i.test(text)).map(() => "X")
         : [];
     const signs = [...takeSigns(bag), ...draws];
@@ -47,14 +47,14 @@ function drawNoBet(bag) {
     return { base: "draw_no_bet", pick: agreed(takeSigns(bag)), named: true };
 }
 
-function bothScore(bag) {
+function readBothTeamsToScore(bag) {
     const named = bag.takes("bothScore");
     // "Both teams score at least one goal" says no more than its first words.
     if (named && bag.takeIf(({ kind, value }) => kind === "atLeast" && Number(value) === 1).length) bag.takeIf(isGoals);
     const claims = bag.take("both", "goal").map(({ value }) => value !== "ng");
     const answers = bag.values("answer").map((answer) => answer === "yes");
     // "GOAL 1 TEMPO: SI" asks only whether anyone scores.
-    const asksForAnyGoal = bag.has("goal") && bag.has("half") && (answers.length > 0 || bag.has("scored"));
+    const asksForAnyGoal = bag.has("goal") && (bag.has("scored") || (bag.has("half") && answers.length > 0));
     if (!named && (!claims.length || asksForAnyGoal)) return null;
     const [claim, answer] = [claims, answers].map((values) => (values.length ? agreed(values) : true));
     const isRead = claims.length + answers.length > 0 && claim !== null && answer !== null;
@@ -152,11 +152,11 @@ function oddOrEven(bag) {
 }
 
 export const OUTCOME_READERS = [
-    result,
+    readResult,
     againstDoubleChance,
     doubleChance,
     drawNoBet,
-    bothScore,
+    readBothTeamsToScore,
     readGoalRange,
     exactScore,
     halfAndFull,

@@ -7,13 +7,13 @@ const MAX_NAME_WORDS = 5;
 
 /** Ordinary words that are absent from the lexicon and would otherwise pass for a name: "Any Defender to Score". */
 const COMMON_WORDS = new Set(
-    `to be is has have any anyone all every another same with without from his their when which there teams sides
+    `to be has have any anyone all every another same with without from his their when which there teams sides
     substitute substitutes sub bench starter captain defender midfielder forward striker winger
-    fastest quickest earliest late early opening winning second third twice direct head foot volley chances created assisted
-    involvement involvements contributions special specials super premium gold xl combined missed saved won lost double treble
-    qualsiasi qualunque tutti tutte stesso senza che su suo sua squadre subentrato titolare capitano difensore
+    fastest quickest earliest late early opening winning second third direct head foot volley assisted
+    involvement contributions special specials super premium gold xl combined missed saved faced against allowed double treble
+    qualsiasi qualunque tutti tutte stesso senza suo sua squadre subentrato titolare capitano difensore
     centrocampista attaccante miglior secondo terzo decisivo giornata speciale speciali solo unico rovesciata volo tacco piede
-    sbagliato parato annullato doppio triplo combinati all`.split(/\s+/),
+    concessi sbagliato parato annullato doppio triplo combinati all`.split(/\s+/),
 );
 
 function canBeName(text) {

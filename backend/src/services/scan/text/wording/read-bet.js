@@ -2,7 +2,7 @@ import { marketCode, parseMarket } from "@novanta/rules/markets/codes.js";
 import { isPlausibleLine, isValidLine, needsLine } from "@novanta/rules/markets/lines.js";
 import { bagOf } from "./bag.js";
 import { readCombo } from "./combos.js";
-import { anyGoal, readPlayerBet, total } from "./counts.js";
+import { readAnyGoal, readPlayerBet, total } from "./counts.js";
 import { readHandicap } from "./handicaps.js";
 import { PLAYER_KINDS, holds, isGoals, isWhole } from "./kinds.js";
 import { OUTCOME_READERS } from "./outcomes.js";
@@ -10,7 +10,7 @@ import { takePlayer } from "./players.js";
 import { meaningsOf } from "./senses.js";
 import { holdsMisspelling, looksMisread } from "./spelling.js";
 
-const READERS = [...OUTCOME_READERS, readHandicap, total, anyGoal, readCombo, readPlayerBet];
+const READERS = [...OUTCOME_READERS, readHandicap, total, readAnyGoal, readCombo, readPlayerBet];
 const PICK_KINDS = ["answer", "bound", "beyond", "sign", "side", "both", "parity", "pair", "atLeast", "atMost"];
 const OUTCOME_KINDS = ["result", "doubleChance", "drawNoBet", "handicap", "oddEven", "range", "halfFull"];
 const LONGEST_WORDS = 300;
@@ -100,7 +100,10 @@ function createOtherBet(tokens, words) {
     const hasFragment = !named && tokens.some(({ kind, text }) => kind === "words" && text.length <= 3);
     const isMisread = tokens.some(
         ({ kind, text }) =>
-            kind === "words" && !text.endsWith(".") && holdsMisspelling(text, named || text === player ? 5 : 4),
+            kind === "words" &&
+            !text.endsWith(".") &&
+            !(named && text === player) &&
+            holdsMisspelling(text, named || text === player ? 5 : 4),
     );
     return lacksMarket || hasFragment || isMisread || hasDanglingConjunction(tokens) ? inDoubt(bet, "unreadable") : bet;
 }
@@ -129,17 +132,28 @@ function interpretTokens(tokens, words, isCondition) {
     return { ...other, named: other.named || isNegated };
 }
 
-/**
- * Reads the printed parts of one bet. A market is ours only when every word is accounted for; otherwise it is
- * `other`, or in doubt where what is left over looks like a misreading. `isCondition` is for a builder's legs.
- */
-export function readBet(parts, { sideOf, isCondition = false } = {}) {
-    const tokens = meaningsOf(parts.join("\n"), sideOf);
-    const words = parts.join(" ").slice(0, LONGEST_WORDS);
+function readText(text, { words, sideOf, isCondition }) {
+    const tokens = meaningsOf(text, sideOf);
     return {
         ...interpretTokens(tokens, words, isCondition),
         words: words || null,
-        hasPick: tokens.some(({ kind }) => PICK_KINDS.includes(kind)),
-        isOutright: tokens.some(({ kind }) => kind === "outright"),
+        hasPick: holds(tokens, ...PICK_KINDS),
+        isOutright: holds(tokens, "outright"),
     };
+}
+
+const isCertain = ({ named, doubts }) => named && Object.keys(doubts).length === 0;
+
+/**
+ * Reads one bet from its printed `parts`. A market is recognised only when it accounts for every token. Otherwise the
+ * bet is `other`, or has `doubts` when the remaining tokens look like OCR errors. `isCondition` marks a builder's leg.
+ */
+export function readBet(parts, { sideOf, isCondition = false } = {}) {
+    const text = parts.join("\n");
+    const options = { words: parts.join(" ").slice(0, LONGEST_WORDS), sideOf, isCondition };
+    const bet = readText(text, options);
+    if (isCertain(bet) || text.split(" / ").length !== 2) return bet;
+    // The slash may only separate the market from the pick: "Total Corners / Over 9.5".
+    const splitBet = readText(text.replace(" / ", "\n"), options);
+    return isCertain(splitBet) ? splitBet : bet;
 }

@@ -16,6 +16,8 @@ const isTeamOfTotal = (token, before, tokens) =>
 const SENSES = {
     number(token, { before, tokens }) {
         if (isTeamOfTotal(token, before, tokens)) return { kind: "side", value: token.value === 1 ? "home" : "away" };
+        // A winning margin: "Arsenal to win by 1".
+        if (/^(by|di)$/i.test(before?.text)) return { kind: "foreign" };
         if (token.text === "90" && holds(tokens, "result")) return { kind: "fullTime" };
         return { direction: before?.kind === "plus" ? 1 : /(-|\(- )$/.test(token.lead) ? -1 : 0 };
     },
@@ -44,6 +46,11 @@ const SENSES = {
     words: ({ text }, { after }) =>
         /^n\.?$/i.test(text) && ["count", "goal"].includes(after?.kind) && { kind: "filler" },
     numeral: (_token, { before }) => before?.kind === "beyond" && { kind: "number", direction: 0 },
+    // In "Goal in the 2nd half" and "Gol nel match", the goal is any goal and not the pick for both teams to score.
+    filler: ({ text }, { before, tokens }) =>
+        before?.kind === "goal" &&
+        /^(in|nel|nella|scored)$/i.test(text) &&
+        !holds(tokens, "bothScore") && { kind: "scored" },
     anyTime: (_token, { tokens }) => ({ kind: holds(tokens, "side", ...PLAYER_KINDS) ? "filler" : "scorer" }),
 };
 
