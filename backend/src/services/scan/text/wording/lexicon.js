@@ -2,75 +2,93 @@
 // Spaces in a phrase are optional when it is read, and "(a,b)" stands for each choice in turn.
 
 const MARKET_NAMES = {
-    result: `1x2|1/x/2|esito finale|ef|risultato finale|risultato|result|results|match (odds,prices,bet,betting,winner,outcome)|match odds 90 (min,mins,minutes,)|money line
-        |ml|win (/,) draw (/,) win|w/d/w|(90 minute,90 min) (betting,market)|home/draw/away|win market|(who,which team) will win|chi (vince,vincera)|wdw|winner|(vincente,vincitore) (dell,della,del,) (incontro,partita,match)|final result|quote partita|head to head|h2h`,
+    result: `1x2|1/x/2|esito finale|ef|risultato finale|risultato|result|results
+        |match (odds,prices,bet,betting,winner,outcome)|match odds 90 (min,mins,minutes,)|money line|ml
+        |win (/,) draw (/,) win|w/d/w|(90 minute,90 min) (betting,market)|home/draw/away|win market
+        |(who,which team) will win|chi (vince,vincera)|wdw|winner
+        |(vincente,vincitore) (dell,della,del,) (incontro,partita,match)|final result|quote partita|squadra vincente
+        |winning team|head to head|h2h`,
     doubleChance: "doppia (chance,possibilita)|double chance|dc",
     unbeaten: "(not to,to not,will not,won t) lose|to avoid defeat|unbeaten|non (perde,perdera)|imbattuta",
     "doubleChance:1X": "(dc,doppia chance) in",
     "doubleChance:X2": "(dc,doppia chance) out",
     "doubleChance:12": "(dc,doppia chance) in (/,) out",
-    drawNoBet:
-        "(draw,tie,pareggio,x) no bet|dnb|(rimborso,rimborsata) (in caso di,se,con,) (parita,pareggio,x)|pareggio (nessuna scommessa,rimborsato)",
-    bothScore: `(goal,gol) (/,) no (goal,gol)|(g,gg)/ng|gg ng|btts|bts|both (teams,team,sides,) (to,) (score,find the net)|(both teams will,will both teams) score
-        |(entrambe,tutte e due) (le squadre,squadre,) (segnano,segneranno,a segno,in gol,in goal,in rete)|(segnano,segneranno,gol di,goal di) (entrambe,tutte e due) (le squadre,)`,
+    drawNoBet: `(draw,tie,pareggio,x) no bet|dnb|(rimborso,rimborsata) (in caso di,se,con,) (parita,pareggio,x)
+        |pareggio (nessuna scommessa,rimborsato)`,
+    bothScore: `(goal,gol) (/,) no (goal,gol)|(g,gg)/ng|gg ng|btts|bts
+        |both (teams,team,sides,) (to,) (score,find the net)|(both teams will,will both teams) score
+        |(entrambe,tutte e due) (le squadre,squadre,) (segnano,segneranno,a segno,in gol,in goal,in rete)
+        |(segnano,segneranno,gol di,goal di) (entrambe,tutte e due) (le squadre,)`,
     overUnder:
         "u/o|o/u|uo|ou|under (/,and,e,) over|over (/,or,and,e,) under|overs/unders|piu (/,) meno|sopra/sotto|more/less",
-    range: "multi (gol,goal,goals)|multig|mg|(m,mlt,mult) (gol,goal)|(fascia,fasce,intervallo,range) (di,) (gol,goal)|(goal,goals) (range,band,bands,bounds)",
-    exactScore:
-        "(risultato,punteggio) (esatto,corretto)|risultato finale esatto|punteggio finale|(correct,exact,final) (score,scoreline)|(correct,exact) result",
-    halfFull: `(parziale,intervallo) (/,) finale|(1,primo) tempo (/,) (finale,fine partita)|(1,primo) tempo/(esito,risultato) finale|pt/finale|p/f|ht (/,) ft|half time (/,) full time
-        |half/full (time,)|double result|(ht/ft,half/full,half time/full time) double`,
+    range: `multi (gol,goal,goals)|multig|mg|(m,mlt,mult) (gol,goal)|(fascia,fasce,intervallo,range) (di,) (gol,goal)
+        |(goal,goals) (range,band,bands,bounds)`,
+    exactScore: `(risultato,punteggio) (esatto,corretto)|risultato finale esatto|punteggio finale
+        |(correct,exact,final) (score,scoreline)|(correct,exact) result`,
+    halfFull: `(parziale,intervallo) (/,) finale|(1,primo) tempo (/,) (finale,fine partita)
+        |(1,primo) tempo/(esito,risultato) finale|pt/finale|p/f|ht (/,) ft|half time (/,) full time|half/full (time,)
+        |double result|(ht/ft,half/full,half time/full time) double`,
     oddEven: "pari (/,o,) dispari|dispari (/,o) pari|p/d|odd (/,or,) even|even (/,or,) odd",
     handicap: "handicap|hand|hcp|hcap|hnd|hdp|handicap betting",
     "handicap:european": "1x2 h|handicap europeo|european handicap|eh",
     asian: "asian|asiatico|asiatici|ah|(point,) spread|testa a testa (con,) handicap|t/t handicap",
     twoWay: "(2,two) way|(a,) (2,due) (vie,opzioni,scelte)",
     threeWay: "(3,three) way|(a,) (3,tre) (vie,opzioni,scelte)",
-    scorer: `marcatore|marcatori|marc|ags|atgs|(goal,multi,) (scorer,scorers)|(any time,anytime) (goal,) (scorer,scorers)|to score (at,) any time`,
+    scorer: `marcatore|marcatori|marc|ags|atgs|(goal,multi,) (scorer,scorers)
+        |(any time,anytime) (goal,) (scorer,scorers)|to score (at,) any time`,
     anyTime: "(at,) any time|in (qualsiasi,qualunque) momento",
     "scorer:2": "(una,) doppietta (o piu,)|brace",
     "scorer:3": "(una,) tripletta (o piu,)|hat trick",
-    firstScorer:
-        "(primo,1,1o) (marcatore,marc)|(first,1st) (goal,) (scorer,scorers)|first player to score|(to score,goal scorers) first|fgs|to score (the,) (first,1st) goal|segna (per primo,il primo gol,il primo goal)",
+    firstScorer: `(primo,1,1o) (marcatore,marc)|(first,1st) (goal,) (scorer,scorers)|first player to score
+        |(to score,goal scorers) first|fgs|to score (the,) (first,1st) goal
+        |segna (per primo,il primo gol,il primo goal)`,
     scores: "segna|segnano|segnera|a segno|va in (gol,goal,rete)|(to,will) score|to find the net|scores|score",
     scored: "(will,to) be scored",
     concedes: "to concede|conceded|concedes",
     receives: "to receive|received|riceve|ricevera|ricevuti",
     blank: "(not to,to not,to fail to,fail to) score|non (segna,segnera)",
-    booked: `(sara,verra,viene,) ammonito|ammonito o espulso|sanzionato|(to be,to get,) (booked,carded)|(to be,) shown a card|to (get,receive) a (card,booking)|(riceve,ricevera,prende) (un,) cartellino`,
+    booked: `(sara,verra,viene,) ammonito|ammonito o espulso|sanzionato|(to be,to get,) (booked,carded)
+        |(to be,) shown a card|to (get,receive) a (card,booking)|(riceve,ricevera,prende) (un,) cartellino`,
     wins: "to win|to be winning|win|wins|vince|vincera|vincente|vincitore|vittoria",
 };
 
 const STATISTICS = {
     goal: "goal|gol",
-    "count:goals": "goals|reti|goal line|somma (goal,gol)",
+    "count:goals": `goals|reti|goal line|(somma,totale,totale di,numero,numero di) (goal,gol)
+        |(goal,gol) (totali,nell incontro)`,
     "count:corners": "corner|corners|corner kicks|angoli|angolo|(calci,calcio) (d,di,) angolo",
     "count:cards": `card|cards|bookings|cartellini|cartellino|punti cartellini|ammonizioni|ammoniti|ammonizione`,
     "count:shots": "shot|shots|shot attempts|shots attempted|tiri|tiro",
-    "count:shots_on_target":
-        "(shot,shots) on (target,goal)|sot|(tiri,tiro,conclusioni) (in porta,porta,nello specchio,nello specchio della porta)",
+    "count:shots_on_target": `(shot,shots) on (target,goal)|sot
+        |(tiri,tiro,conclusioni) (in porta,porta,nello specchio,nello specchio della porta)`,
     "count:saves": "save|saves|parate|parata",
     "count:fouls": "(foul,fouls) (committed,conceded,)|(falli,fallo) (commessi,commesso,fatti,)",
     "count:assists": "assist|assists|to (give an,) assist|to assist a goal|any time assist|uomo assist",
 };
 
 const SCOPES = {
-    "half:1h":
-        "(1,1o,i,primo) tempo|al primo tempo|(alla,) fine (del,) (1,primo) tempo|(tempo,half) 1|(esito,1x2) parziale|1t|pt|(1st,first) half|1h|(to lead at,to be leading at,at,) half time|ht|(all,) intervallo",
+    "half:1h": `(1,1o,i,primo) tempo|al primo tempo|(alla,) fine (del,) (1,primo) tempo|(tempo,half) 1
+        |(esito,1x2) parziale|1t|pt|(1st,first) half|1h|(to lead at,to be leading at,at,) half time|ht
+        |(all,) intervallo`,
     "half:2h": "(2,2o,ii,secondo) tempo|(tempo,half) 2|2t|st|(2nd,second) half|2h",
-    fullTime:
-        "finale|(a,) fine (partita,gara)|full time|ft|t r|(tempi,tempo) (regolamentari,regolamentare,reg)|(escl,esclusi) (t s,suppl,supplementari,tempi supplementari)|(excl,excluding) (extra time,overtime)|(regular,normal,reg) time|regulation (time,)|(full,whole,entire) (match,game)|(after,) 90 (min,mins,minute,minutes,minuti)",
+    fullTime: `finale|(a,) fine (partita,gara)|full time|ft|t r|(tempi,tempo) (regolamentari,regolamentare,reg)
+        |(escl,esclusi) (t s,suppl,supplementari,tempi supplementari)|(excl,excluding) (extra time,overtime)
+        |(regular,normal,reg) time|regulation (time,)|(full,whole,entire) (match,game)
+        |(after,) 90 (min,mins,minute,minutes,minuti)`,
     "side:home": "(squadra,squadra di,squadra in,) casa|(squadra,team) 1|home (team,)|w1|individual total 1",
-    "side:away":
-        "(squadra,) (ospite,ospiti,trasferta,in trasferta,fuori casa)|(squadra,team) 2|away (team,)|w2|individual total 2",
+    "side:away": `(squadra,) (ospite,ospiti,trasferta,in trasferta,fuori casa)|(squadra,team) 2|away (team,)|w2
+        |individual total 2`,
     team: "team|squadra",
     player: "player|players|player s|giocatore|giocatori|giocat",
     keeper: "goal keeper|keeper|goalie|portiere",
-    substitute: `(o,e,+,incl,incluso,) (il suo,suo,) (sostituto,sost)|(sostituto,sost) (incl,incluso)|duo|super sub|sub on play on|or (his,) (substitute,sub,replacement)
-        |(safe,impact,power) sub`,
+    substitute: `(o,e,+,incl,incluso,) (il suo,suo,) (sostituto,sost)|(sostituto,sost) (incl,incluso)|duo|super sub
+        |sub on play on|or (his,) (substitute,sub,replacement)|(safe,impact,power) sub`,
     extraTime: `(inc,incl,inclusi) (t s,suppl,supplementari,tempi supplementari)
         |(inc,incl,including) (extra time,overtime,ot)|incl et`,
 };
+
+const NUMERALS =
+    "one|uno two|due three|tre four|quattro five|cinque six|sei seven|sette eight|otto nine|nove ten|dieci".split(" ");
 
 const PICKS = {
     "sign:X": "x|draw|the draw|match drawn|to be drawn|to end in a draw|to draw|tie|pareggio|pareggia",
@@ -92,12 +110,7 @@ const PICKS = {
     "atLeast:1": "almeno (un,uno,una)|at least once|to (have,commit) a",
     "atLeast:2": "(at least,) twice",
     "atMost:0": "nessun (gol,goal)|no (goal,goals) in",
-    "numeral:1": "one|uno",
-    "numeral:2": "two|due",
-    "numeral:3": "three|tre",
-    "numeral:4": "four|quattro",
-    "numeral:5": "five|cinque",
-    "numeral:6": "six|sei",
+    ...Object.fromEntries(NUMERALS.map((phrases, index) => [`numeral:${index + 1}`, phrases])),
     orMore: "o piu|or more",
     orFewer: "o meno|or (fewer,less)",
     between: "between|tra|fra",
@@ -108,41 +121,56 @@ const PICKS = {
     overOrOr: "o",
 };
 
-const FILLER = `esito|pick|tip|market|markets|opzioni aggiuntive|selection|mercato|pronostico|selezione|scommessa|segno|multi esiti|(doppia,tripla,) combo|combo chance|(escl,esclusa) panchina|chance mix|settled using opta data|si/no|s/n
-    |yes/no|total|totals|totale|totali|tot|somma|numero|num|nr|complessivi|number|no of|(for,) both teams combined|match|game|partita|incontro|(l,nell,dell) incontro|alternative|alternate
-    |alt|line|max 2 per giocatore|to (have,make,record,commit,take,provide,register,attempt,get)|inclusive|starts|taken|made|scored|how many|shown|betting|times|volte|segnati|battuti|battute|dal|dalla|delle|dei|degli|durante|live|realizza|effettua|effettuati
-    |effettuate|commette|fornisce|fa|nel|nella|in|the|of|for|by|con|a|an|(inizia,) da|di|del|della|il|la|le`;
+const FILLER = `esito|pick|tip|market|markets|opzioni aggiuntive|selection|mercato|pronostico|selezione|scommessa
+    |segno|multi esiti|(doppia,tripla,) combo|combo chance|(escl,esclusa) panchina|chance mix|settled using opta data
+    |si/no|s/n|yes/no|total|totals|totale|totali|tot|somma|numero|num|nr|complessivi|number|no of
+    |(for,) both teams combined|match|game|partita|incontro|(l,nell,dell) incontro|alternative|alternate|alt|line
+    |max 2 per giocatore|to (have,make,record,commit,take,provide,register,attempt,get)|inclusive|starts|taken|made
+    |scored|how many|shown|betting|times|volte|segnati|battuti|battute|dal|dalla|delle|dei|degli|durante|live|realizza
+    |effettua|effettuati|effettuate|commette|fornisce|fa|nel|nella|in|the|of|for|by|con|a|an|(inizia,) da|di|del|della
+    |il|la|le`;
 
 /** Offers that change a bet's price or pay it sooner, and leave its market as it is. */
-const OFFERS = `2 up|instant win|(vip,enhanced,boosted,super,top) (price,prices,odds)|(quota,quote) (top,maggiorata,maggiorate)`;
+const OFFERS = `2 up|instant win|(vip,enhanced,boosted,super,top) (price,prices,odds)
+    |(quota,quote) (top,maggiorata,maggiorate)`;
 
 /** Words of bets that we do not settle, or that change the rule of one that we do. */
-const FOREIGN = `plus|piu|ultra|extra|quasi|vantaggio|1up|altro|altri|other|any other|nessuno|nessuna|nessun|none|neither
-    |no (goal,) scorer|ultimo|ultima|last|next|(2nd,second) goal scorer|secondo marcatore|prossimo|prima|primi|entra|calcia|(segna goal,segna gol) 1|(to score,score,segna,goal,gol) (or,and,o,e) (fa,) assist
-    |race|rest of|resto|remaining|(primo,first,1st) (goal,gol,corner,card,team)|tempi|halves
-    |either|each|both teams to (receive,be,have,get)|for both teams|entrambi|ogni|minuto|minuti|min|mins|minute|minutes|fascia|recupero|rigore|rigori|penalty
-    |penalties|espulso|espulsione|espulsioni|(sent,sending) off|(red,yellow) (card,cards)|(cartellino,cartellini) (rosso,rossi)|gialli|giallo
-    |booking points|points|punti|fuorigioco|offside|offsides|rimesse|throw (in,ins)|(goal,free) (kick,kicks)|punizione|punizioni
-    |tackle|tackles|contrasti|passes|passaggi|dribbling|subiti|subisce|(to be,) fouled|fouls (won,drawn,suffered)|palo|pali|traversa
-    |traverse|legni|woodwork|di testa|testa a testa|header|headed|destro|sinistro|(left,right) foot|fuori area|outside|inside|blocked
-    |off target|fuori|autogol|autogoal|autorete|own (goal,goals)|(goals,fouls) (against,allowed)|expected goals|annullati|respinti|crosses|substituted|supplementari|sostituzione|sostituzioni|sostituti|substitution|panchina|allenatore
-    |manager|coach|mister|(terzo,ter) posto|tecnico|staff|multi corners|aggregate|shoot out|never down|(player,man) of the match|any player|per tempo|goal involvements|chances created|any time correct score|team (first,1st) goal scorer|(first,1st) player (booked,carded)|primo ammonito|arbitro|var|margine|margin|scarto|to nil|(vince,vincente) a (0,zero)|clean sheet|porta inviolata|ribaltone|rimonta
-    |to (lift,lead,trail,lose,keep,finish,miss,hit,advance,progress,reach,go through)|from behind|qualify|qualificazione|qualificata|passaggio turno|passa il turno|trophy|metodo|modalita|method|exact|exactly
-    |esatti|esatto|esattamente|most|highest|maggior|migliore (in campo,)|loro|combinazione|gruppi|cluster|multiplo|scorecast
-    |wincast|(home,away) no bet|consecutivi|in a row|non|not|only|teams to score|early goals|(2nd,3rd) goal|goal interval|to win the (tie,final)|vince la finale|(meta,) campo|sets|games|rebounds|yards|touchdown|runs|>|<`;
+const FOREIGN = `plus|piu|ultra|extra|quasi|vantaggio|1up|altro|altri|other|any other|nessuno|nessuna|nessun|none
+    |neither|no (goal,) scorer|ultimo|ultima|last|next|(2nd,second) goal scorer|secondo marcatore|prossimo|prima|primi
+    |entra|calcia|(segna goal,segna gol) 1|(to score,score,segna,goal,gol) (or,and,o,e) (fa,) assist|race|rest of
+    |resto|remaining|(primo,first,1st) (goal,gol,corner,card,team)|tempi|halves|either|each
+    |both teams to (receive,be,have,get)|for both teams|entrambi|ogni|minuto|minuti|min|mins|minute|minutes|fascia
+    |recupero|rigore|rigori|penalty|penalties|espulso|espulsione|espulsioni|(sent,sending) off
+    |(red,yellow) (card,cards)|(cartellino,cartellini) (rosso,rossi)|gialli|giallo|booking points|points|punti
+    |fuorigioco|offside|offsides|rimesse|throw (in,ins)|(goal,free) (kick,kicks)|punizione|punizioni|tackle|tackles
+    |contrasti|passes|passaggi|dribbling|subiti|subisce|(to be,) fouled|fouls (won,drawn,suffered)|palo|pali|traversa
+    |traverse|legni|woodwork|di testa|testa a testa|header|headed|destro|sinistro|(left,right) foot|fuori area|outside
+    |inside|blocked|off target|fuori|autogol|autogoal|autorete|own (goal,goals)|(goals,fouls) (against,allowed)
+    |expected goals|annullati|respinti|crosses|substituted|supplementari|sostituzione|sostituzioni|sostituti
+    |substitution|panchina|allenatore|manager|coach|mister|(terzo,ter) posto|tecnico|staff|multi corners|aggregate
+    |shoot out|never down|(player,man) of the match|any player|per tempo|goal involvements|chances created
+    |any time correct score|team (first,1st) goal scorer|(first,1st) player (booked,carded)|primo ammonito|arbitro|var
+    |margine|margin|scarto|to nil|(vince,vincente) a (0,zero)|clean sheet|porta inviolata|ribaltone|rimonta
+    |to (lift,lead,trail,lose,keep,finish,miss,hit,advance,progress,reach,go through)|from behind|qualify
+    |qualificazione|qualificata|passaggio turno|passa il turno|trophy|metodo|modalita|method|exact|exactly|esatti
+    |esatto|esattamente|most|highest|maggior|migliore (in campo,)|loro|combinazione|gruppi|cluster|multiplo|scorecast
+    |wincast|(home,away) no bet|consecutivi|in a row|non|not|only|teams to score|early goals|(2nd,3rd) goal
+    |goal interval|to win the (tie,final)|vince la finale|(meta,) campo|sets|games|rebounds|yards|touchdown|runs|>|<`;
 
 /** Also foreign, unless they are what is left of one of our phrases after a misreading. */
 const FRAGMENTS = "primo|first|1st|tempo|half|both|entrambe";
 
-const OUTRIGHT = `manif|manifestazione|antepost|outright|accoppiata|capocannoniere|top (goal,) scorer|retrocessione|relegated
-    |vincente (gruppo,girone,torneo,campionato)|(group,tournament,league) winner|to win (the,) (group,tournament,league)|(prima e ultima,passaggio turno) (nel,del,) (girone,gruppo)
+const OUTRIGHT = `manif|manifestazione|antepost|outright|accoppiata|capocannoniere|top (goal,) scorer|retrocessione
+    |relegated|vincente (gruppo,girone,torneo,campionato)|(group,tournament,league) winner
+    |to win (the,) (group,tournament,league)|(prima e ultima,passaggio turno) (nel,del,) (girone,gruppo)
     |ultima classificata|to finish (top,bottom)|to reach the (semi,quarter,) (final,finals)|(straight,dual) forecast`;
 
 /** Never taken out of a longer word, as "MARCO", "MARCHAND" and "CASADEI" are names. */
-const STAND_ALONE =
-    "ou nr dal dei delle degli one uno two due tre four five six sei mister nog hnd hdp vince fallo st ags fgs not ef tra fra marc hand del di da la le il a an min var con by ml live campo sotto sopra dalla resto".split(
-        " ",
-    );
+const STAND_ALONE = [
+    ...NUMERALS.flatMap((phrases) => phrases.split("|")),
+    ...`ou nr dal dei delle degli mister nog hnd hdp vince fallo st ags fgs not ef tra fra marc hand del di da la le il a
+    an min var con by ml live campo sotto sopra dalla resto`.split(/\s+/),
+];
 
 /** How narrow receipts clip a word, in whatever phrase. */
 const CLIPPED = {

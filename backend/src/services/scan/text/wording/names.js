@@ -3,7 +3,7 @@ import { PLAYER_KINDS, holds, inSamePart } from "./kinds.js";
 import { tokenise } from "./tokens.js";
 
 /** Lexicon words that are also personal names, and belong to an adjacent unknown word. */
-const NAME_HOMOGRAPH = /^(destro|massimo|migliore|campo|fin|min|ünder|marcin|a[iï]t)$/i;
+const NAME_HOMOGRAPH = /^(destro|massimo|migliore|campo|ten|otto|fin|min|ünder|marcin|a[iï]t)$/i;
 /** Surnames whose "O'" may have lost its apostrophe. Before any other word, "O" may be the Italian "or". */
 const IRISH_SURNAME =
     /^(br[iy][ae]n|conn(or|ell)|do(nnell|wda)|har[ae]|keeffe|leary|neill?|nien|re?ill?e?y|shea|sullivan|toole)$/i;
