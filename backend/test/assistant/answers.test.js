@@ -56,7 +56,7 @@ const ANSWERS = [
     [
         "quale squadra subisce più gol",
         "top_teams",
-        "Il Milan è in testa, con una media di 1,67 gol subiti in 6 partite.",
+        "Il Milan ha il dato più alto, con una media di 1,67 gol subiti in 6 partite.",
     ],
     [
         "chi arbitra l'inter",
@@ -65,7 +65,7 @@ const ANSWERS = [
     ],
     ["che tempo fa a san siro", "weather", "pioggia, 6,5 °C"],
     ["where can I watch milan", "tv", "Inter v Milan, today at 20:45 Rome time, is on Canale Sport."],
-    ["chi gioca stasera", "fixtures", "Oggi ci sono 2 partite in calendario: "],
+    ["chi gioca stasera", "fixtures", "Stasera ci sono 2 partite in calendario: "],
     ["did roma win", "live_score", "Roma v Milan ended 3–2"],
     ["best game for over 2.5 today", "strongest_signal", "the best record so far is in Inter v Milan"],
     ["l'inter segna di più nel primo o nel secondo tempo?", "team_market_pct", "9 in 6 partite"],
@@ -77,7 +77,7 @@ const ANSWERS = [
     [
         "who shoots on target most away",
         "top_players",
-        "Marco Okafor tops the list, averaging 1.67 shots on target over 3 matches away.",
+        "Marco Okafor tops the list, averaging 1.67 shots on target over 3 matches away from home.",
     ],
     ["what position are inter", "team_form", "Inter are 1st on points in Serie A. This season Inter have 13 points"],
     ["inter milan over 2.5 o gg?", "match_reading", "Over 2,5: 3 su 3 partite dell'Inter in casa"],
@@ -87,6 +87,21 @@ const ANSWERS = [
     ["quanti gol ha fatto l'inter contro la roma", "head_to_head", "Gol: 2,5 a partita."],
     ["risultati del 6 dicembre", "live_score", "Roma–Milan 3–2"],
     ["squadre con più pareggi in casa", "top_teams", "A pari merito: il Milan e la Roma."],
+    ["punti dell'inter a novembre", "team_form", "In quel periodo l'Inter ha raccolto 10 punti in 5 partite"],
+    ["inter goals scored since 20 november", "team_market_pct", "per match: 7 in 3 matches."],
+    ["gol di sartori dal 25 novembre", "player_stats", "6 gol in 2 presenze"],
+    ["how often do inter not win", "team_market_pct", "Draws: 1 of 6 matches for Inter (17%). Defeats: 1 of 6"],
+    ["quanti 0-0 ha fatto la roma", "team_market_pct", "Under 0,5: 1 su 6 partite della Roma"],
+    ["inter goals per game", "team_market_pct", "That is 2 for them and 0.83 for their opponents."],
+    ["corner dell'inter in casa", "team_market_pct", "La media delle avversarie è di 3."],
+    ["quante ne ha vinte di fila l'inter", "team_form", "L'Inter viene da 2 vittorie di fila."],
+    ["when did lazio last win", "team_form", "Lazio have not won in 6 matches this season."],
+    ["who is fourth in serie a", "top_teams", "Lazio are 4th on points in Serie A."],
+    ["do inter score in the first 20 minutes", "team_goal_bands", "In minutes 1–30 Inter have scored 9 and conceded 3"],
+    ["quando segnano inter e milan", "team_goal_bands", "Il Milan segna di più nei minuti 76–90 (5 gol su 9)"],
+    ["when did sartori last score at home", "player_stats", "(Inter v Roma, 4–0)"],
+    ["who won the last inter v milan meeting", "head_to_head", "The latest, Milan v Inter, ended 1–1"],
+    ["chi ha segnato in roma milan", "live_score", "Paolo Ferri per la Roma; Marco Okafor per il Milan."],
 ];
 
 /** Dates, times and quarters of an hour are not figures. */
@@ -120,6 +135,14 @@ it("cites a number with its sample and period, and links to its screen", async (
 it.each([
     ["chi gioca dopodomani", /^Non trovo partite .+\. La prossima è .+, oggi alle/],
     ["am i in profit", /^I can't find any slips settled so far/],
+    ["inter senza sartori quanti gol fa", /^Non ho i numeri con questo filtro/],
+    ["inter win to nil", /^I can't filter the numbers that way/],
+    ["top scorers in november", /^I can't filter the numbers that way/],
+    ["gol di sartori a novembre", /^Non ho i numeri con questo filtro/],
+    ["risultato del milan alla 3 giornata", /^Non conosco il numero delle giornate/],
+    ["how many corners does sartori take", /^I don't keep that figure/],
+    ["quanti rossi da l'arbitro neri", /^Questo dato non lo raccolgo/],
+    ["which market am i best at", /on the Performance page/],
 ])("says what it lacks for %s, and uses no question", async (question, text) => {
     expect(await converse(question)).toMatchObject({ kind: "no_data", text: expect.stringMatching(text), left: 15 });
 });
@@ -200,6 +223,45 @@ it("follows the user's own slips, live and settled", async () => {
     await match.send({ status: "ft", events: [event("goal", "home", 12)] });
     expect((await ask("did I win")).text).toContain("1 slip settled, 1 won, for a profit of +€10.00");
     expect((await ask("ho vinto?")).text).toContain("+€\u00a010,00");
+});
+
+it("offers supported questions when it refuses an unknown topic", async () => {
+    expect(await converse("what car does sartori drive")).toMatchObject({
+        kind: "refusal",
+        choices: [{ text: "How is Luca Sartori doing?" }],
+        left: 15,
+    });
+});
+
+it("does not give the day's only goal signal, an Under, when asked where the goals are", async () => {
+    expect((await converse("goal signals today")).text).toContain("Under 3.5 in Roma v Lazio");
+    expect(await converse("where are the goals today")).toMatchObject({ kind: "no_data", intent: "strongest_signal" });
+});
+
+describe("matches outside the season", () => {
+    const CUP = { id: "cup", name: "Coppa Aurelia" };
+
+    it("does not list the scorer of an own goal as a scorer", async () => {
+        const home = { id: "borgovecchio", name: "Borgovecchio" };
+        const match = await openMatch(api, { league: CUP, home, kickoff: "2027-01-02T14:00:00Z" });
+        await match.send({
+            status: "ft",
+            lineups: { home: [], away: [{ id: "own-goal-scorer", name: "Ugo Zanier", role: "DF", starter: true }] },
+            events: [event("own_goal", "away", 12, { playerId: "own-goal-scorer" })],
+        });
+        expect((await converse("did borgovecchio win")).text).toContain("Goals: an own goal for Borgovecchio.");
+    });
+
+    it("lists only the matches from 18:00 for an evening", async () => {
+        await openMatch(api, { league: CUP, kickoff: "2027-02-02T16:59:00Z" });
+        await openMatch(api, { league: CUP, kickoff: "2027-02-02T17:00:00Z" });
+        expect((await converse("chi gioca il 2 febbraio sera")).text).toContain("in serata c'è 1 partita");
+    });
+
+    it("lists the whole day for an evening without matches", async () => {
+        await openMatch(api, { league: CUP, kickoff: "2027-02-03T14:00:00Z" });
+        expect((await converse("chi gioca il 3 febbraio sera")).text).toContain("3 febbraio c'è 1 partita");
+    });
 });
 
 it.each(["it", "en"])("suggests only questions that it can answer, in %s", async (language) => {

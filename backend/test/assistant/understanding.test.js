@@ -44,9 +44,9 @@ it.each([
 });
 
 it.each([
-    ["chi gioca stasera", WEDNESDAY, WEDNESDAY],
+    ["chi gioca oggi", WEDNESDAY, WEDNESDAY],
     ["partite di dopodomani", "2027-01-15", "2027-01-15"],
-    ["scores from last night", "2027-01-12", "2027-01-12"],
+    ["scores from yesterday", "2027-01-12", "2027-01-12"],
     ["fixtures this weekend", "2027-01-16", "2027-01-17"],
     ["risultati del weekend", "2027-01-09", "2027-01-10"],
     ["chi gioca domenica", "2027-01-17", "2027-01-17"],

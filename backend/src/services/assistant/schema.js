@@ -38,7 +38,7 @@ const card = z.discriminatedUnion("type", [
     cardOf("matches", { ...row, home: team, away: team, time: text, kickoff: instant.nullable(), live: z.boolean() }),
     cardOf("slips", { ...row, label: text }),
     z.object({ type: z.literal("form"), label: text, results: text }),
-    z.object({ type: z.literal("bands"), for: z.array(z.int()), against: z.array(z.int()) }),
+    z.object({ type: z.literal("bands"), label: text.optional(), for: z.array(z.int()), against: z.array(z.int()) }),
 ]);
 
 const citation = z.object({

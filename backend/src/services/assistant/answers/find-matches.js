@@ -1,4 +1,4 @@
-import { HOUR_MS, addDays } from "@novanta/rules/days.js";
+import { HOUR_MS, addDays, romeDayStart } from "@novanta/rules/days.js";
 import { sql } from "kysely";
 import { findMatches } from "../../matches/matches.js";
 import { idsOf } from "../understanding/names.js";
@@ -7,6 +7,8 @@ import { mentions } from "./parts.js";
 const MOST_MATCHES = 5_000;
 /** A match that the feed never started stops being "next" this long after its kick-off. */
 const LATE_START_MS = 3 * HOUR_MS;
+/** The evening runs from 18:00 to midnight in Rome. */
+const EVENING_DURATION_MS = 6 * HOUR_MS;
 
 const optionsOf = (names) => names.flatMap(({ options }) => options);
 
@@ -69,10 +71,22 @@ export function latestMatch({ ctx, question }) {
 
 export const wholeDay = ({ day }) => ({ from: day, to: day });
 
-/** The matches of the days that were named, or else of the next day that has any. */
-export async function dayOfMatches(turn, findNext = comingMatches) {
-    const period = turn.question.period ?? (await findNext(turn, 1)).map(wholeDay)[0];
-    return { period, matches: period ? await matchesIn(turn, period) : [] };
+const isEveningMatch = ({ day, kickoff, dateOnly }) =>
+    dateOnly || romeDayStart(addDays(day, 1)) - Date.parse(kickoff) <= EVENING_DURATION_MS;
+
+/**
+ * The `matches` of the requested period, or else of the next day that has any, with the period's `periodLabel`.
+ * An evening without matches falls back to its whole day.
+ */
+export async function findPeriodMatches(turn, findNext = comingMatches) {
+    const { say, today, question } = turn;
+    const period = question.period ?? (await findNext(turn, 1)).map(wholeDay)[0];
+    if (!period) return { matches: [] };
+    const matches = await matchesIn(turn, period);
+    const eveningMatches = period.isEvening ? matches.filter(isEveningMatch) : [];
+    return eveningMatches.length > 0
+        ? { matches: eveningMatches, periodLabel: say.evening(period.from, today) }
+        : { matches, periodLabel: say.period(period, today) };
 }
 
 /** The one match that a question means: on the day that it names, else the next one, else the last. */

@@ -17,7 +17,9 @@ import {
     shown,
     tiles,
 } from "./parts.js";
-import { statsOfTeams } from "./team.js";
+import { loadTeamStats } from "./team.js";
+
+const RESULTS = ["win", "draw", "loss"];
 
 async function answerForLeague(turn, [{ key, kind, label }]) {
     const { ctx, say, question } = turn;
@@ -29,7 +31,7 @@ async function answerForLeague(turn, [{ key, kind, label }]) {
 
     const [name, value] = [label[question.language], shown(say, figure.value, kind)];
     const source = { matches: figure.sample, split, ...periodOf(season.matches) };
-    return answer([say.leagueFigure(name, league.name, value, figure.sample, kind === "pct")], {
+    return answer([say.leagueFigure(name, league.name, value, source, kind === "pct")], {
         emphasis: value,
         citations: [cite(name, asShown(figure.value, kind), source), cite(say.labels.matches, figure.sample, source)],
         cards: [
@@ -57,14 +59,14 @@ function barLabel({ say, question }, { name, stats }) {
 
 async function answerForTeams(turn, metrics) {
     const { say, question } = turn;
-    const { stat, half, last } = question.market;
+    const { stat, half, side, last, dateRange } = question.market;
     const breakdown = isCount(stat) && !half ? { for: `${stat}_for`, against: `${stat}_against`, total: stat } : {};
-    const usualLast = mentions(question, "lately") ? FORM_MATCHES : undefined;
-    const all = await statsOfTeams(turn, {
-        usualLast,
+    const defaultLast = mentions(question, "lately") && !dateRange ? FORM_MATCHES : undefined;
+    const allStats = await loadTeamStats(turn, {
+        defaultLast,
         metrics: [...metrics.map(({ key }) => key), ...Object.values(breakdown)],
     });
-    const rows = all.flatMap((stats) =>
+    const rows = allStats.flatMap((stats) =>
         metrics.map(({ key, kind, label }) => ({
             key,
             kind,
@@ -76,38 +78,63 @@ async function answerForTeams(turn, metrics) {
     const empty = rows.find(({ figure }) => !figure);
     if (empty) return missing(turn, "figures", empty.stats.team.name);
 
-    const [{ kind, stats, figure }] = rows;
-    const isAlone = rows.length === 1;
+    const [{ key: firstKey, kind, stats, figure }] = rows;
+    const isSingle = rows.length === 1;
     const averages = Object.entries(breakdown).map(([side, key]) => [say.labels[side], stats.figures[key]?.value]);
+    // Without a stated side the question can mean either, so the answer gives both.
+    const givesBothSides = isSingle && !side && Object.values(breakdown).includes(firstKey);
+    const sideAverages = givesBothSides ? averages.slice(0, 2) : [];
+    const [own, opponents] = sideAverages.map(([, value]) => value);
     return answer(
         [
             ...rows.map((row) => describe(say, row)),
-            isAlone && (kind === "pct" ? say.leagueRate : say.leagueAverage)(figure.league),
+            givesBothSides &&
+                (firstKey === breakdown.total ? say.sideAverages(own, opponents) : say.opponentAverage(opponents)),
+            isSingle && (kind === "pct" ? say.leagueRate : say.leagueAverage)(figure.league),
         ],
         {
             emphasis: shown(say, figure.value, kind),
-            citations: rows.flatMap((row) =>
-                citeFigure(say, `${row.stats.team.name}: ${row.name}`, row.kind, row.figure, row.stats),
-            ),
+            citations: [
+                ...rows.flatMap((row) =>
+                    citeFigure(say, `${row.stats.team.name}: ${row.name}`, row.kind, row.figure, row.stats),
+                ),
+                ...sideAverages.map(([label, value]) =>
+                    cite(`${stats.team.name}: ${label}`, value, { ...stats, sample: figure.sample }),
+                ),
+            ],
             cards: [
-                ...(isAlone && kind === "avg" && averages.length ? [tiles(say, averages)] : []),
+                ...(isSingle && kind === "avg" && averages.length ? [tiles(say, averages)] : []),
                 bars(
                     say,
                     rows.map((row) => ({ ...row, label: barLabel(turn, row) })),
                 ),
             ],
             basis:
-                all.length === 1 ? basisOf(turn, stats, last > 0 || usualLast) : `${say.labels.season} ${stats.season}`,
+                allStats.length === 1
+                    ? basisOf(turn, stats, last > 0 || defaultLast)
+                    : `${say.labels.season} ${stats.season}`,
             link: linkTo("team", stats.team),
         },
     );
 }
 
+/** "How often do they not win?" is answered with the other two results. */
+function listTeamMetrics(question) {
+    const { market } = question;
+    if (!mentions(question, "negatedResult") || !RESULTS.includes(market.stat) || market.half)
+        return teamMetricsOf(question);
+    const otherResults = RESULTS.filter((stat) => stat !== market.stat);
+    return otherResults.flatMap((stat) => teamMetricsOf({ ...question, market: { stat } }));
+}
+
 export async function answerMarket(turn) {
-    const isOfTeams = turn.question.teams.length > 0;
     const { question } = turn;
-    const metrics = isOfTeams
-        ? teamMetricsOf(question)
-        : teamMetricsOf({ ...question, market: { ...question.market, side: undefined } }, null);
-    return obstacleTo(turn, metrics) ?? (isOfTeams ? answerForTeams : answerForLeague)(turn, metrics);
+    const { market } = question;
+    if (question.teams.length > 0) {
+        const metrics = listTeamMetrics(question);
+        return obstacleTo(turn, metrics) ?? answerForTeams(turn, metrics);
+    }
+    if (market.dateRange || market.last > 0) return missing(turn, "condition");
+    const metrics = teamMetricsOf({ ...question, market: { ...market, side: undefined } }, null);
+    return obstacleTo(turn, metrics) ?? answerForLeague(turn, metrics);
 }

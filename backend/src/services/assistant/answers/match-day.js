@@ -1,5 +1,5 @@
 import { capitalised } from "@novanta/rules/text.js";
-import { dayOfMatches, namesOneMatch, oneMatch } from "./find-matches.js";
+import { findPeriodMatches, namesOneMatch, oneMatch } from "./find-matches.js";
 import { LISTED_MATCHES, matchList, noMatches } from "./match-list.js";
 import { answer, cite, linkTo, missing, tiles } from "./parts.js";
 
@@ -8,14 +8,14 @@ import { answer, cite, linkTo, missing, tiles } from "./parts.js";
  * `describeMany(turn, matches, days)` for a day's.
  */
 export async function answerOnMatches(turn, { topic, isKnown, describeOne, describeMany }) {
-    const { say, today, question } = turn;
-    const { matches, period } = namesOneMatch(question)
+    const { say, question } = turn;
+    const { matches, periodLabel } = namesOneMatch(question)
         ? { matches: [await oneMatch(turn)].filter(Boolean) }
-        : await dayOfMatches(turn);
+        : await findPeriodMatches(turn);
     if (matches.length === 0) return noMatches(turn);
 
     const known = matches.filter(isKnown).slice(0, LISTED_MATCHES);
-    if (known.length > 1) return describeMany(turn, known, say.scheduled(say.period(period, today)));
+    if (known.length > 1) return describeMany(turn, known, say.scheduled(periodLabel));
     if (known.length === 1) return { ...(await describeOne(turn, known[0])), link: linkTo("match", known[0]) };
     return matches.length === 1
         ? missing(turn, topic, say.fixture(matches[0]), { link: linkTo("match", matches[0]) })

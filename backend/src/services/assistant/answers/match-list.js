@@ -1,3 +1,4 @@
+import { romeDay } from "@novanta/rules/days.js";
 import { hasStarted, isInPlay, minuteText } from "@novanta/rules/match/clock.js";
 import { latestMatch, nextMatches } from "./find-matches.js";
 import { linkTo, missing } from "./parts.js";
@@ -10,6 +11,11 @@ export const clockOf = (say, match) =>
 
 function timeOf({ say, today }, match) {
     return ["scheduled", "ft"].includes(match.status) ? say.shortDay(match.kickoff, today) : clockOf(say, match);
+}
+
+/** Converts a result row of the statistics engine to the shape of a match. */
+export function toFinishedMatch({ matchId, score: [scoreH, scoreA], ...row }) {
+    return { ...row, id: matchId, day: romeDay(row.kickoff), status: "ft", scoreH, scoreA };
 }
 
 /** A card of matches. `details` may give each row its own `value` and `note`; the value is otherwise the score. */

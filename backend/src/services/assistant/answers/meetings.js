@@ -1,6 +1,6 @@
 import { headToHead } from "../../stats/head-to-head.js";
 import { idsOf } from "../understanding/names.js";
-import { matchList } from "./match-list.js";
+import { matchList, toFinishedMatch } from "./match-list.js";
 import { obstacleTo, teamMetricsOf } from "./metrics.js";
 import { answer, basisOf, cite, citeFigure, missing, scopeOf, tiles } from "./parts.js";
 
@@ -21,16 +21,8 @@ export function citeMeetings({ labels }, meetings) {
     return numbers.map(([label, value]) => cite(label, value, meetings));
 }
 
-const asMatch = ({ matchId, score: [scoreH, scoreA], ...row }) => ({
-    ...row,
-    id: matchId,
-    status: "ft",
-    scoreH,
-    scoreA,
-});
-
 export async function answerMeetings(turn) {
-    const { ctx, say, question } = turn;
+    const { ctx, say, today, question } = turn;
     const metrics = askedMetrics(turn);
     const obstacle = obstacleTo(turn, metrics);
     if (obstacle) return obstacle;
@@ -42,16 +34,24 @@ export async function answerMeetings(turn) {
     if (meetings.matches === 0) return missing(turn, "meetings", meetings.teams);
 
     const { teams, wins, draws, lastMatches, figures } = meetings;
-    const asked = metrics
+    const [latest] = lastMatches;
+    const requestedFigures = metrics
         .filter(({ key }) => figures[key])
         .map(({ key, kind, label }) => [label[question.language], kind, figures[key]]);
-    const summary = meetings.matches === 1 ? say.onlyMeeting(lastMatches[0]) : say.meetings(meetings);
+    const latestDay = say.when(toFinishedMatch(latest), today);
+    const hasSeveral = meetings.matches > 1;
     return answer(
-        [summary, ...asked.map(([label, kind, figure]) => (kind === "pct" ? say.hits : say.perMatch)(label, figure))],
+        [
+            hasSeveral ? say.meetings(meetings) : say.onlyMeeting(latest, latestDay),
+            ...requestedFigures.map(([label, kind, figure]) =>
+                (kind === "pct" ? say.hits : say.perMatch)(label, figure),
+            ),
+            hasSeveral && say.latestMeeting(latest, latestDay),
+        ],
         {
             citations: [
                 ...citeMeetings(say, meetings),
-                ...asked.flatMap((one) => citeFigure(say, ...one, meetings)),
+                ...requestedFigures.flatMap((entry) => citeFigure(say, ...entry, meetings)),
                 ...lastMatches.map((meeting) => cite(say.fixture(meeting), meeting.score.join("–"))),
             ],
             cards: [
@@ -60,7 +60,7 @@ export async function answerMeetings(turn) {
                     [say.labels.drawn, draws],
                     [teams[1].name, wins[1]],
                 ]),
-                matchList(turn, lastMatches.map(asMatch)),
+                matchList(turn, lastMatches.map(toFinishedMatch)),
             ],
             basis: basisOf(turn, meetings),
         },

@@ -52,6 +52,14 @@ export function citeFigure(say, label, kind, figure, { from, to } = {}) {
     ];
 }
 
+/** A past game's score, and the number of games played since. */
+export function citePastGame(say, game, gamesSince) {
+    return [
+        cite(say.fixture(game), game.score.join("–")),
+        cite(say.labels.matches, gamesSince, { from: game.kickoff }),
+    ];
+}
+
 export const tiles = (say, pairs) => ({
     type: "tiles",
     items: pairs

@@ -3,6 +3,8 @@ import { findEntries } from "../../performance/filter.js";
 import { daysAsked } from "./match-list.js";
 import { answer, cite, missing, tiles } from "./parts.js";
 
+export const PERFORMANCE_LINK = { kind: "performance", id: "all" };
+
 /** A report's figures as `[label, value, text]`, rounded as the Performance screen shows them. */
 function figuresOf(say, { currency, total: { profit, roi, hitRate } }, isOneOfSeveral) {
     const label = (name) => (isOneOfSeveral ? `${say.labels[name]} (${currency})` : say.labels[name]);
@@ -40,6 +42,6 @@ export async function answerPerformance(turn) {
                 figures.map(([label, , text]) => [label, text]),
             ),
         ),
-        link: { kind: "performance", id: "all" },
+        link: PERFORMANCE_LINK,
     });
 }

@@ -8,8 +8,8 @@ import { idsOf } from "../understanding/names.js";
 import { matchesIn } from "./find-matches.js";
 import { daysAsked } from "./match-list.js";
 import { obstacleTo, teamMetricsOf } from "./metrics.js";
-import { answer, asShown, cite, linkTo, locked, mentions, missing, scopeOf, shown } from "./parts.js";
-import { pointsTable } from "./team.js";
+import { answer, asShown, cite, clarify, linkTo, locked, mentions, missing, scopeOf, shown } from "./parts.js";
+import { answerForm, pointsTable } from "./team.js";
 
 const RANKED_ROWS = { default: 5, max: 10 };
 const CONSIDERED_PLAYERS = 1_000;
@@ -50,6 +50,7 @@ export function rankingAnswer(turn, rows, { label, kind, order, amountOf, isTeam
         split,
         isLowest: order === "asc",
         isAverage: kind === "avg",
+        isTotal: kind === "total",
         sample: first.sample,
     };
     const items = rows.map(({ rank, name, note, link, value }) => ({
@@ -99,6 +100,7 @@ export async function answerTopPlayers(turn) {
     const { market } = question;
     const metric = playerMetricOf(question);
     if (!(metric in PLAYER_METRICS) || market.half) return missing(turn, "statistic");
+    if (market.dateRange) return missing(turn, "condition");
     if (!isOpen("leaderboards", user) && /cards/.test(metric)) return locked(turn, "leaderboards");
 
     const by = mentions(question, "average") ? "average" : PLAYER_METRICS[metric].rankBy;
@@ -159,10 +161,22 @@ async function rankByMetric({ ctx, say, question }, options, { key, kind, label 
     return { items, label: name, kind, order, amountOf };
 }
 
+/** "Who is third?" gets the record of the team in that row of one league's table. */
+async function answerPosition(turn) {
+    const { ctx, say, question } = turn;
+    const table = await pointsTable(ctx, { leagueIds: idsOf(question.leagues) });
+    if (new Set(table.map(({ league }) => league.id)).size > 1) return clarify(say.whichLeague);
+    const row = table[question.market.position - 1];
+    if (!row) return missing(turn, "ranking");
+    return answerForm({ ...turn, question: { ...question, teams: [{ options: [row] }] } });
+}
+
 export async function answerTopTeams(turn) {
     const { user, say, question } = turn;
-    const { stat = "points", half } = question.market;
+    const { stat = "points", half, split, last, dateRange, position } = question.market;
     if (mentions(question, "goalTiming")) return missing(turn, "statistic");
+    if (dateRange) return missing(turn, "condition");
+    if (position && stat === "points" && !split && !last) return answerPosition(turn);
     const metrics = stat === "points" && !half ? [] : teamMetricsOf(question);
     if (metrics?.length && !isOpen("leaderboards", user)) return locked(turn, "leaderboards");
     const obstacle = obstacleTo(turn, metrics);

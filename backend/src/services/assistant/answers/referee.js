@@ -7,7 +7,7 @@ import { idsOf } from "../understanding/names.js";
 import { namesOneMatch } from "./find-matches.js";
 import { answerOnMatches } from "./match-day.js";
 import { matchList } from "./match-list.js";
-import { answer, basisOf, cite, citeFigure, locked, missing, tiles } from "./parts.js";
+import { answer, basisOf, cite, citeFigure, locked, mentions, missing, tiles } from "./parts.js";
 import { rankingAnswer, rowsAsked } from "./rankings.js";
 
 /** His record is that of the matches before this one, as on the match's page. */
@@ -102,6 +102,7 @@ async function rankReferees(turn) {
 export async function answerReferee(turn) {
     const { ctx, question } = turn;
     if (question.market.stat === "untracked") return missing(turn, "statistic");
+    if (question.market.dateRange || mentions(question, "unsupportedCondition")) return missing(turn, "condition");
     if (question.referees.length > 0) {
         const [referee] = question.referees[0].options;
         const last = question.market.last > 0 ? question.market.last : undefined;

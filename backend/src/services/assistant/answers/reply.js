@@ -1,4 +1,5 @@
 import { needsCare } from "../understanding/scope.js";
+import { answerGoalBands } from "./goal-bands.js";
 import { answerMarket } from "./market.js";
 import { answerTv, answerWeather } from "./match-day.js";
 import { answerMeetings } from "./meetings.js";
@@ -11,7 +12,7 @@ import { answerReferee } from "./referee.js";
 import { answerFixtures, answerScore } from "./scores.js";
 import { answerSignals } from "./signals.js";
 import { answerSlips } from "./slips.js";
-import { answerForm, answerGoalBands } from "./team.js";
+import { answerForm } from "./team.js";
 
 /** Each intent's answer, how many teams it cannot do without, and whether it is made of the latest season. */
 const ANSWERS = {
@@ -34,22 +35,48 @@ const ANSWERS = {
 
 export const INTENTS = [...Object.keys(ANSWERS), "out_of_scope"];
 
-function guessesAt({ suggestions: suggest }, question) {
+function listGuesses({ say: { suggestions }, question }) {
     const [[player], [home, away]] = [question.players, question.teams].map((names) =>
         names.map(({ options }) => options[0]),
     );
-    if (question.intent.startsWith("top_")) return [suggest.shooters(home), suggest.scorers(home)];
-    if (player) return [suggest.player(player)];
-    if (away) return [suggest.reading, suggest.score, suggest.meetings].map((write) => write({ home, away }));
+    if (question.intent.startsWith("top_")) return [suggestions.shooters(home), suggestions.scorers(home)];
+    if (player) return [suggestions.player(player)];
+    if (away)
+        return [suggestions.reading, suggestions.score, suggestions.meetings].map((write) => write({ home, away }));
     return home
-        ? [suggest.form(home), suggest.overs(home), suggest.next(home)]
-        : [suggest.fixtures(), suggest.signal()];
+        ? [suggestions.form(home), suggestions.overs(home), suggestions.next(home)]
+        : [suggestions.fixtures(), suggestions.signal()];
 }
 
-async function write(turn) {
+const listGuessChoices = (turn) => listGuesses(turn).map((text) => ({ label: text, text }));
+
+/** An unknown topic may be an unfamiliar phrasing, so its refusal offers supported questions on the same names. */
+function writeBoundaryReply(turn) {
+    const { say, question } = turn;
+    const { boundary, teams, players } = question;
+    const hasResolvedNames = [...teams, ...players].every(({ options }) => options.length === 1 && options[0].id);
+    return {
+        kind: needsCare(question) ? "care" : "refusal",
+        text: say.boundaries[boundary],
+        choices: boundary === "unknownTopic" && hasResolvedNames ? listGuessChoices(turn) : [],
+    };
+}
+
+/** The key in `say.missing` of a filter that the engine does not support, or undefined. */
+function findUnsupportedFilter(question, isSeasonal) {
+    if (mentions(question, "roundNumber")) return "round";
+    // The engine counts red cards only together with yellows. On slips, "in the red" is a balance.
+    const asksForRedCards = mentions(question, "reds") && !mentions(question, "yellows", "slip");
+    if (asksForRedCards) return "statistic";
+    if (!isSeasonal) return undefined;
+    if (mentions(question, "earlierSeason")) return "season";
+    return mentions(question, "unsupportedCondition", "scoreline") ? "condition" : undefined;
+}
+
+async function writeReply(turn) {
     const { say, question } = turn;
     const { intent, boundary, teams, players, leagues, referees } = question;
-    if (boundary) return { kind: needsCare(question) ? "care" : "refusal", text: say.boundaries[boundary] };
+    if (boundary) return writeBoundaryReply(turn);
 
     const names = [...players, ...teams, ...leagues, ...referees];
     const unknown = names.find(({ options }) => options.every(({ id }) => !id));
@@ -57,19 +84,13 @@ async function write(turn) {
     const ambiguous = [...players, ...teams, ...referees].find(({ options }) => options.length > 1);
     if (ambiguous) return offerChoices(turn, ambiguous);
 
-    if (question.isGuess) {
-        return clarify(
-            say.unsure,
-            guessesAt(say, question).map((text) => ({ label: text, text })),
-        );
-    }
-
-    const { write: writeAnswer, teams: needed = 0, orLeague, seasonal } = ANSWERS[intent];
-    if (teams.length < needed && !(orLeague && leagues.length > 0))
-        return clarify(needed > 1 ? say.whichTeams : say.whichTeam);
-    // Red cards are counted only together with yellows.
-    if (seasonal && mentions(question, "reds") && !mentions(question, "yellows")) return missing(turn, "statistic");
-    return seasonal && mentions(question, "earlierSeason") ? missing(turn, "season") : writeAnswer(turn);
+    const { write: writeAnswer, teams: minTeamCount = 0, orLeague, seasonal } = ANSWERS[intent];
+    const unsupportedFilter = findUnsupportedFilter(question, seasonal);
+    if (unsupportedFilter) return missing(turn, unsupportedFilter);
+    if (question.isGuess) return clarify(say.unsure, listGuessChoices(turn));
+    if (teams.length < minTeamCount && !(orLeague && leagues.length > 0))
+        return clarify(minTeamCount > 1 ? say.whichTeams : say.whichTeam);
+    return writeAnswer(turn);
 }
 
 const distinct = (citations) => [
@@ -78,7 +99,7 @@ const distinct = (citations) => [
 
 /** The reply to an understood question. `unlocks` is the match whose analysis it shows. Nothing is spent here. */
 export async function replyTo(turn) {
-    const { citations = [], cards = [], choices = [], emphasis, basis, link, lock, ...reply } = await write(turn);
+    const { citations = [], cards = [], choices = [], emphasis, basis, link, lock, ...reply } = await writeReply(turn);
     const optional = { emphasis: emphasis ?? null, basis: basis ?? null, link: link ?? null, lock: lock ?? null };
     const { intent, language } = turn.question;
     return { ...reply, ...optional, intent, language, citations: distinct(citations), cards, choices };

@@ -2,7 +2,7 @@ import { addDays } from "@novanta/rules/days.js";
 import { hasStarted, isInPlay } from "@novanta/rules/match/clock.js";
 import {
     comingMatches,
-    dayOfMatches,
+    findPeriodMatches,
     latestMatch,
     matchesIn,
     namesOneMatch,
@@ -35,10 +35,16 @@ function listAnswer(turn, lead, matches) {
     });
 }
 
-async function scorersOf({ ctx, say }, { goals }) {
+/** The scorers by team. False when there is no goal, or a scorer is unknown. */
+async function describeScorers({ ctx, say }, match, { goals }) {
     const { players } = await ctx.names.current();
-    const names = goals.map(({ type, playerId }) => (type === "own_goal" ? say.ownGoal : players.get(playerId)?.name));
-    return names.length > 0 && names.every(Boolean) && say.scorers([...new Set(names)]);
+    const getScorerName = ({ ownGoal, playerId }) => (ownGoal ? say.ownGoal : players.get(playerId)?.name);
+    if (goals.length === 0 || !goals.every(getScorerName)) return false;
+    const teams = ["home", "away"].map((side) => ({
+        team: match[side],
+        names: [...new Set(goals.filter((goal) => goal.side === side).map(getScorerName))],
+    }));
+    return say.scorers(teams.filter(({ names }) => names.length > 0));
 }
 
 async function describeScore(turn, match) {
@@ -48,7 +54,10 @@ async function describeScore(turn, match) {
     const count = hasStarted(match) && askedCount(turn, facts);
     const goals = hasStarted(match) ? [cite(match.home.name, match.scoreH), cite(match.away.name, match.scoreA)] : [];
     return answer(
-        [say.score[match.status](match, scoreOf(match), moment), count ? count.sentence : await scorersOf(turn, facts)],
+        [
+            say.score[match.status](match, scoreOf(match), moment),
+            count ? count.sentence : await describeScorers(turn, match, facts),
+        ],
         {
             emphasis: hasStarted(match) ? scoreOf(match) : null,
             citations: [
@@ -93,15 +102,22 @@ export async function answerScore(turn) {
 
 async function answerNextMatch(turn) {
     const { say, today, question } = turn;
-    const asked = question.period ? await matchesIn(turn, question.period) : [];
+    const { rows: rowCount, dateRange } = question.market;
+    const periodMatches = question.period ? await matchesIn(turn, question.period) : [];
     const findNext = question.period || mentions(question, "nextMatch") ? nextMatches : comingMatches;
-    const matches = asked.length > 0 ? asked : await findNext(turn, NEXT_MATCHES);
+    const matches =
+        periodMatches.length > 0
+            ? periodMatches
+            : await findNext(turn, Math.min(rowCount ?? NEXT_MATCHES, LISTED_MATCHES));
     const [match] = matches;
     if (!match) return noMatches(turn);
+    if (dateRange && periodMatches.length > 1)
+        return listAnswer(turn, say.fixtures(matches.length, say.period(dateRange, today)), matches);
+    if (rowCount && matches.length > 1) return listAnswer(turn, say.nextMatches(matches.length), matches);
     if (match.status !== "scheduled") return describeScore(turn, match);
 
     const when = say.when(match, today);
-    const isAnotherDay = question.period && asked.length === 0;
+    const isAnotherDay = question.period && periodMatches.length === 0;
     return answer([isAnotherDay && say.noMatchThen(say.period(question.period, today)), say.nextMatch(match, when)], {
         emphasis: when,
         citations: matches.slice(0, LISTED_MATCHES).map((one) => citeMatch(turn, one)),
@@ -112,8 +128,8 @@ async function answerNextMatch(turn) {
 
 export async function answerFixtures(turn) {
     if (namesOneMatch(turn.question)) return answerNextMatch(turn);
-    const { period, matches } = await dayOfMatches(turn);
+    const { periodLabel, matches } = await findPeriodMatches(turn);
     if (matches.length === 0) return noMatches(turn);
     const unfinishedFirst = matches.toSorted((first, second) => (first.status === "ft") - (second.status === "ft"));
-    return listAnswer(turn, turn.say.fixtures(matches.length, turn.say.period(period, turn.today)), unfinishedFirst);
+    return listAnswer(turn, turn.say.fixtures(matches.length, periodLabel), unfinishedFirst);
 }

@@ -3,10 +3,10 @@ import { teamMetric } from "@novanta/rules/stats/team-metrics.js";
 import { isOpen } from "../../analysis/entitlements.js";
 import { filterFixtures } from "../../analysis/fixtures.js";
 import { SIGNAL_MARKETS, strongestSignals } from "../../stats/signals.js";
-import { dayOfMatches, nextMatches } from "./find-matches.js";
+import { findPeriodMatches, nextMatches } from "./find-matches.js";
 import { matchList, noMatches } from "./match-list.js";
-import { obstacleTo, teamMetricsOf } from "./metrics.js";
-import { answer, asShown, cite, missing, shown } from "./parts.js";
+import { isCount, obstacleTo, teamMetricsOf } from "./metrics.js";
+import { answer, asShown, cite, mentions, missing, shown } from "./parts.js";
 import { rowsAllowed } from "./rankings.js";
 
 export function citeSignal(say, label, { estimate, leagueRate, leagueSample, home, away }) {
@@ -91,16 +91,24 @@ async function describeRecords(turn, matches, { key, kind, label }) {
     });
 }
 
+/** "Where are the cards?" requests an Over, whereas "corner signals" accepts either pick. */
+function getSignalMarket(question) {
+    const { market } = question;
+    if (/^(win|loss|points)$/.test(market.stat)) return {};
+    if (market.pick || !isCount(market.stat) || mentions(question, "signalWord")) return market;
+    return { ...market, pick: market.order === "least" ? "under" : "over" };
+}
+
 export async function answerSignals(turn) {
     const { question } = turn;
-    const market = /^(win|loss|points)$/.test(question.market.stat) ? {} : question.market;
+    const market = getSignalMarket(question);
     const metrics = market.stat || market.half || market.line ? teamMetricsOf(question, null) : [];
     const obstacle = obstacleTo(turn, metrics);
     if (obstacle) return obstacle;
 
-    const { matches: all } = await dayOfMatches(turn, nextMatches);
-    const matches = all.filter(({ status }) => status === "scheduled");
-    if (matches.length === 0) return all.some(hasStarted) ? missing(turn, "unstarted") : noMatches(turn);
+    const { matches: periodMatches } = await findPeriodMatches(turn, nextMatches);
+    const matches = periodMatches.filter(({ status }) => status === "scheduled");
+    if (matches.length === 0) return periodMatches.some(hasStarted) ? missing(turn, "unstarted") : noMatches(turn);
     const givesSignals = SIGNAL_MARKETS.some((key) => isOnMarket(key, market));
     return givesSignals ? describeSignals(turn, matches, market) : describeRecords(turn, matches, metrics[0]);
 }

@@ -7,7 +7,7 @@ import { listSlips } from "../../slips/read.js";
 import { idsOf } from "../understanding/names.js";
 import { daysAsked } from "./match-list.js";
 import { answer, cite, linkTo, mentions, missing, tiles } from "./parts.js";
-import { answerPerformance } from "./performance.js";
+import { PERFORMANCE_LINK, answerPerformance } from "./performance.js";
 
 const READ_SLIPS = 50;
 const LISTED_SLIPS = 4;
@@ -87,6 +87,7 @@ function describeSettled(turn, slips, opening) {
 
 export async function answerSlips(turn) {
     const { ctx, user, say, question } = turn;
+    if (mentions(question, "slipBreakdown")) return missing(turn, "slipBreakdown", null, { link: PERFORMANCE_LINK });
     const { period } = question;
     const teamIds = idsOf(question.teams);
     const isOnTeams = ({ selections }) =>

@@ -41,14 +41,17 @@ function keepsStatistic(earlier, { market, has }) {
     return Boolean(market.side) || Math.abs((market.line ?? earlier.line) - earlier.line) <= NEARBY_LINE;
 }
 
-/** A new statistic drops the old one's line and half; the split and the sample stay. */
-function mergeMarkets(earlier, question) {
-    const stat = keepsStatistic(earlier, question) ? earlier.stat : question.market.stat;
-    const { split, last, order, role, rows } = earlier;
-    if (stat !== earlier.stat) return { split, last, order, role, rows, ...question.market, stat };
-    // After "best defence", "top 10" lengthens that list and does not turn it over.
-    const lengthens = order && !rows && question.market.rows && question.market.order === "most";
-    return { ...earlier, ...question.market, stat, ...(lengthens && { order }) };
+/** A new statistic resets the line and the half, and keeps the split and the sample. */
+function mergeMarkets(previousMarket, question) {
+    const { market } = question;
+    const stat = keepsStatistic(previousMarket, question) ? previousMarket.stat : market.stat;
+    const { last, dateRange, ...inherited } = previousMarket;
+    const sample = market.last || market.dateRange ? {} : { last, dateRange };
+    const { split, order, role, rows } = inherited;
+    if (stat !== inherited.stat) return { split, order, role, rows, ...sample, ...market, stat };
+    // After "best defence", "top 10" changes the row count but not the sort order.
+    const keepsOrder = order && !rows && market.rows && market.order === "most";
+    return { ...inherited, ...sample, ...market, stat, ...(keepsOrder && { order }) };
 }
 
 /** "e contro la Roma?" keeps the first team, and "e il Milan?" replaces whoever was named. */

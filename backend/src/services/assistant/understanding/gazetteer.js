@@ -1,7 +1,7 @@
 import { KNOWN_TEAMS, clubProfile } from "../../names/clubs.js";
 import { fold, foldedWords } from "../../names/fold.js";
 import { KNOWN_LEAGUE_NAMES } from "../../names/leagues.js";
-import { DERBIES, LEAGUE_NICKNAMES, PLACES, PLAYER_NICKNAMES } from "../vocabulary/nicknames.js";
+import { DERBIES, LEAGUE_NICKNAMES, PLACES, PLAYER_NICKNAMES, TEAM_NICKNAMES } from "../vocabulary/nicknames.js";
 import { LEXICON } from "./lexicon.js";
 import { createSpeller } from "./spelling.js";
 
@@ -46,6 +46,7 @@ function addTeams(book, teams) {
     for (const { names, nicknames } of KNOWN_TEAMS) {
         addTeam(book, { kind: "team", id: null, name: names[0] }, [...names, ...nicknames], RANK.withoutData);
     }
+    addNicknames(book, TEAM_NICKNAMES, "team");
     for (const [names, clubs] of Object.entries(DERBIES)) {
         const sides = listed(clubs).map((club) => book.find(club, "team"));
         listed(names).forEach((name) => book.add([name], { kind: "derby", sides }, RANK.name));

@@ -28,7 +28,9 @@ function asksForScore({ has, team, pair, player, period, isPast, counts, habitua
     if (has("reading") && !has("now")) return false;
     if (player) return false;
     if (has("form", "lately") && !period && !has("now")) return false;
-    if (team && isPast && !has("form", "fixtures")) return true;
+    if (has("unsupportedCondition") && !period) return false;
+    if (isPast && !has("form") && (counts ? team || !has("who") : !has("fixtures") && (team || !has("matchNoun"))))
+        return true;
     if (has("score", "realTime")) return !counts || has("now", "who", "lastMatch") || Boolean(period) || pair;
     if (has("now") && !has("form") && (has("fixtures", "matchNoun") || pair)) return true;
     return has("howIs") && !has("lately", "form") && (pair || has("now", "matchNoun") || (team && Boolean(period)));
@@ -38,6 +40,7 @@ function asksForScore({ has, team, pair, player, period, isPast, counts, habitua
 function asksForMeetings({ has, pair, team, player, period, counts, market, onTopic }) {
     if (player) return false;
     if (has("headToHead")) return pair || (onTopic && !counts && !(team && market.last));
+    if (pair && !period && has("versus") && has("frequency") && !counts) return true;
     if (!pair || period || !has("past")) return false;
     return has("versus") || !((has("form") && !has("score")) || (has("either") && counts && !has("between")));
 }
@@ -71,18 +74,21 @@ function asksForTeamRanking({ has, team, market, onTopic, counts }) {
     if (team || !(onTopic || counts)) return false;
     const hasMeasure = Boolean(market.stat || market.half) || has("form", "goalTiming");
     if (market.order) return hasMeasure || has("teamNoun") || Boolean(market.split);
-    return has("table") || (hasMeasure && (has("who") || (has("teamNoun") && !has("pronoun"))));
+    return has("table", "attack", "defence") || (hasMeasure && (has("who") || (has("teamNoun") && !has("pronoun"))));
 }
 
 /** One match that is still to come. Two teams side by side are enough, unless they are being compared. */
 function asksForReading({ has, team, pair, period, counts, habitual, market }) {
     if (!team) return has("reading") && has("matchNoun", "pronoun");
+    if (pair && has("reading") && has("matchNoun") && !has("manyMatches")) return true;
     if (pair && has("either") && !has("between") && (counts || has("form")) && !period) return false;
     if (pair && has("reading", "signal", "likely")) return true;
     if (pair && has("either") && (has("form") || (counts && (habitual || market.order)))) return false;
     if (pair) return !has("form") && (counts || !has("fixtures", "kickOff"));
     const isOneMatch = Boolean(period) || has("nextMatch");
     if (has("signal")) return !habitual;
+    if (has("about") && has("matchNoun") && !has("manyMatches", "fixtures", "kickOff", "form", "lately", "average"))
+        return true;
     if (has("reading")) return isOneMatch || !(habitual || has("form") || (has("opinion") && !has("matchNoun")));
     return isOneMatch && !habitual && (has("likely", "statistics") || Boolean(market.stat));
 }
@@ -127,7 +133,9 @@ function asksAboutPlayer({ has, player, players, market, strayWords }) {
 }
 
 /** "My acca", but not "build me an acca". */
-function asksAboutSlips({ has, team }) {
+function asksAboutSlips({ has, team, unexplained }) {
+    if (has("slipBreakdown")) return true;
+    if (has("betNoun") && has("mine") && unexplained.count === 0 && !has("signal", "slipAside")) return true;
     if (has("betNoun") && has("score", "howIs") && !team && !has("signal", "matchNoun")) return true;
     return has("slip") && (has("mine") || !has("signal")) && (has("need") || !has("slipAside"));
 }

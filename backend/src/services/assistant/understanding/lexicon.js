@@ -2,7 +2,7 @@ import { stemmer as englishStem } from "@orama/stemmers/english";
 import { stemmer as italianStem } from "@orama/stemmers/italian";
 import { closest } from "fastest-levenshtein";
 import { BOUNDARY_WORDS } from "../vocabulary/boundaries.js";
-import { DAY_WORDS, DIRECTION_WORDS, MONTHS, WEEKDAYS } from "../vocabulary/calendar.js";
+import { DAY_WORDS, DIRECTION_WORDS, MONTHS, RANGE_WORDS, WEEKDAYS } from "../vocabulary/calendar.js";
 import { CLUE_WORDS } from "../vocabulary/clues.js";
 import { COMPOUNDS } from "../vocabulary/compounds.js";
 import { EVERYDAY_WORDS, GRAMMAR_WORDS } from "../vocabulary/everyday.js";
@@ -13,12 +13,14 @@ import { wordsOf } from "./patterns.js";
 const SHORTEST_STEM = 4;
 
 const joined = ({ it, en }) => ({ it: it.join(" "), en: en.join(" ") });
-const FOOTBALL_LISTS = [
-    ...[COMPOUNDS, MARKET_WORDS, TOPIC_WORDS, CLUE_WORDS, DAY_WORDS, DIRECTION_WORDS].flatMap(Object.values),
+const NEUTRAL_LISTS = [
+    ...[DAY_WORDS, DIRECTION_WORDS].flatMap(Object.values),
     joined(WEEKDAYS),
     joined(MONTHS),
+    RANGE_WORDS,
     GRAMMAR_WORDS,
 ];
+const FOOTBALL_LISTS = [...[COMPOUNDS, MARKET_WORDS, TOPIC_WORDS, CLUE_WORDS].flatMap(Object.values), ...NEUTRAL_LISTS];
 const ALL_LISTS = [...FOOTBALL_LISTS, ...Object.values(BOUNDARY_WORDS), EVERYDAY_WORDS];
 
 function wordsIn(lists, languages = ["it", "en", "any"]) {
@@ -27,6 +29,8 @@ function wordsIn(lists, languages = ["it", "en", "any"]) {
 
 /** The words of questions that we answer. */
 export const FOOTBALL_LEXICON = wordsIn(FOOTBALL_LISTS);
+/** Grammar and calendar words, which need no concept to explain them. */
+export const NEUTRAL_LEXICON = wordsIn(NEUTRAL_LISTS);
 export const EVERYDAY_LEXICON = wordsIn([EVERYDAY_WORDS]);
 export const LEXICON = wordsIn(ALL_LISTS);
 

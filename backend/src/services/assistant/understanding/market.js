@@ -2,7 +2,7 @@ import { PLAYER_METRICS, RECENT_MATCHES } from "@novanta/rules/stats/player-metr
 
 /** The first statistic whose concepts appear wins: "cartellini gialli" are yellows, and "over 9.5 corner" corners. */
 const STATISTICS = {
-    untracked: ["untrackedMarket", "foulsWon"],
+    untracked: ["untrackedMarket", "untrackedStatistic", "foulsWon"],
     no_btts: ["noBtts"],
     btts: ["btts"],
     clean_sheet: ["cleanSheet"],
@@ -30,6 +30,15 @@ const HALVES = { each: ["halves", "bothHalves"], "1h": ["firstHalf"], "2h": ["se
 const SIDES = { against: ["conceded", "defence"], for: ["scored", "attack"] };
 const PICKS = { over: ["over", "atLeast"], under: ["under"] };
 
+const OPPOSITES = { over: "under", under: "over", btts: "no_btts", no_btts: "btts" };
+const GOALLESS = / (0 0|zero a zero|goalless) /;
+const IMPLIED_LINES = [
+    [GOALLESS, 0.5],
+    [/ (doppiett[ae]|braces?) /, 1.5],
+    [/ (triplett[ae]|hat tricks?) /, 2.5],
+];
+const ORDINALS = [/^second[oa]?$/, /^(third|terz[oa])$/, /^(fourth|quart[oa])$/, /^(fifth|quint[oa])$/];
+
 const RESULT_STATS = ["win", "loss", "draw", "points"];
 
 export const PLAYER_STATS = Object.keys(PLAYER_METRICS);
@@ -44,6 +53,8 @@ function readLine(sentence, stat, pick) {
     const [, decimal] =
         / (\d\d?)\.\d+ /.exec(sentence) ?? /(?:over|under) (\d\d?) (?:5|e mezzo) /i.exec(sentence) ?? [];
     if (decimal) return Number(decimal) + 0.5;
+    const impliedLine = IMPLIED_LINES.find(([pattern]) => pattern.test(sentence))?.[1];
+    if (impliedLine && stat === "goals") return impliedLine;
     if (sentence.includes("ATLEAST")) {
         const [, least = 1] = /ATLEAST (\d\d?) /.exec(sentence) ?? / (\d\d?) ATLEAST/.exec(sentence) ?? [];
         return Math.max(least - 0.5, 0.5);
@@ -55,17 +66,21 @@ function readLine(sentence, stat, pick) {
 }
 
 function readSample(sentence, has) {
-    const [, count] = / (?:ultim[ei]|last|past|previous|scorse) (\d+) (?!min)/.exec(sentence) ?? [];
+    const [, count] =
+        / (?:ultim[ei]|last|past|previous|scorse) (\d+) (?!min|days|giorni|weeks|settimane|months|mesi)/.exec(
+            sentence,
+        ) ?? [];
     if (count) return Math.min(Math.max(Number(count), 1), RECENT_MATCHES.max);
     return has("season") ? "season" : undefined;
 }
 
-/** The length of a ranking: "top 10" and "i 10 migliori", but not "top 5 leagues" or "primi 10 minuti". */
+/** The length of a list: "top 10", "i 10 migliori" and "next 3", but not "top 5 leagues" or "primi 10 minuti". */
 function readRows(sentence) {
     const [, count] =
         / (?:top|bottom|best|worst|prim[ei]|migliori|peggiori) ([1-9]\d*) (?!min|leagues|campionati|partite|giornate|ATLEAST)/.exec(
             sentence,
         ) ??
+        / (?:next|prossim[ei]) ([1-9]\d*) (?!days|giorni|weeks|settimane)/.exec(sentence) ??
         / (?:START|the|i|le|gli|dei|delle) ([1-9]\d*) (?:best|worst|most|top|migliori|peggiori|piu|teams|players|squadre|giocatori) /.exec(
             sentence,
         ) ??
@@ -73,27 +88,48 @@ function readRows(sentence) {
     return count && Number(count);
 }
 
+/** The table position in "chi è terzo" and "who is 7th", from the second down. */
+function readPosition(sentence) {
+    const [, ordinal = ""] = / (?:chi e|chi c e al|who is|who are) (?:in )?(\S+) /.exec(sentence) ?? [];
+    const index = ORDINALS.findIndex((pattern) => pattern.test(ordinal));
+    return index >= 0 ? index + 2 : parseInt(ordinal, 10) || undefined;
+}
+
 function readOrder(has) {
+    // In "chi non fa over" the negation already inverts the pick.
+    if (has("negatedSubject")) return has("negatedMarket") ? "most" : "least";
     if (has("least")) return "least";
     return has("worst") ? "worst" : ["best", "most"].find((concept) => has(concept));
 }
 
-/** What a question counts and over which matches. Only what it says is set, so a follow-up can fill in the rest. */
-export function readMarket(sentence, has) {
-    const half = firstOf(HALVES, has);
-    const named = firstOf(STATISTICS, has);
-    const line = readLine(sentence, named ?? "goals", firstOf(PICKS, has));
-    const parts = {
-        stat: named,
-        pick: firstOf(PICKS, has),
-        line,
-        half,
-        side: firstOf(SIDES, has),
+/** Cards and fouls that a team "concedes" are its own, and a 0-0 concerns both sides. */
+function readSide(sentence, stat, has) {
+    if (GOALLESS.test(sentence)) return undefined;
+    const side = firstOf(SIDES, has);
+    return side && /cards|fouls/.test(stat) ? "for" : side;
+}
+
+/**
+ * The statistic that a question requests and its sample. Only stated fields are set, so that a follow-up can inherit
+ * the others. `ranges` holds the question's `dateRange` and `minuteRange`.
+ */
+export function readMarket(sentence, has, ranges) {
+    const applyNegation = (value) => (has("negatedMarket") ? (OPPOSITES[value] ?? value) : value);
+    const stat = firstOf(STATISTICS, has);
+    const pick = firstOf(PICKS, has);
+    const fields = {
+        stat: applyNegation(stat),
+        pick: applyNegation(pick),
+        line: readLine(sentence, stat ?? "goals", pick),
+        half: firstOf(HALVES, has),
+        side: readSide(sentence, stat, has),
         split: firstOf(SPLITS, has),
-        last: readSample(sentence, has),
+        last: ranges.dateRange ? undefined : readSample(sentence, has),
         role: firstOf(ROLES, has),
         order: readOrder(has),
         rows: readRows(sentence),
+        position: has("table") ? readPosition(sentence) : undefined,
+        ...ranges,
     };
-    return Object.fromEntries(Object.entries(parts).filter(([, value]) => value !== undefined));
+    return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
 }

@@ -3,8 +3,7 @@ import { RANK } from "./gazetteer.js";
 import { EVERYDAY_LEXICON, FOOTBALL_LEXICON, LEXICON } from "./lexicon.js";
 
 const LONGEST_NAME = 6;
-const BEFORE_NO_NAME =
-    /^(a|an|which|what|how|very|so|too|that|this|my|your|un|una|che|chi|piu|quanti|cartellini|\d.*)$/;
+const BEFORE_NO_NAME = /^(a|an|which|what|how|very|so|too|that|this|my|your|un|una|che|chi|piu|quanti|cartellini)$/;
 const AUXILIARY = /^(are|do|did|have|will|can)$/;
 const ARTICLE = /^(the|in|il|lo|la|le|i|del|della|dei|al|alla)$/;
 const BEFORE_A_NATION = /^(for|of|l|la|dell|della|nell|nella)$/;
@@ -29,8 +28,9 @@ function readsAsName(tokens, at, phrases) {
     if (entity.kind === "team" && before === "the" && word.endsWith("s")) return true;
     if (!EVERYDAY_LEXICON.has(word)) return capital && !respelt && rank <= RANK.surname;
     if (capital || (entity.kind === "team" && AUXILIARY.test(before))) return true;
-    if (after === "one" || (isSmallTalk(after) && !phrases.has(after))) return false;
-    return !BEFORE_NO_NAME.test(before) && !(isPerson(entity) && ARTICLE.test(before));
+    if (after === "one" || (word === "nice" && after === "weather") || (isSmallTalk(after) && !phrases.has(after)))
+        return false;
+    return !BEFORE_NO_NAME.test(before) && !(isPerson(entity) && (ARTICLE.test(before) || /^\d/.test(before)));
 }
 
 function longestAt(tokens, at, phrases) {
@@ -117,8 +117,9 @@ export function findMentions(tokens, { phrases }, hints) {
         const kind = likeliestKind(entities, isAboutReferees);
         const own = tokens.slice(from, to);
         const [{ word, capital, start }] = own;
-        const isMereWord = own.length === 1 && (LEXICON.has(word) || rank === RANK.firstName);
-        const doubtful = !capital && (isMereWord || own.some(({ respelt }) => respelt));
+        const isCommonPhrase = kind === "referee" && own.every((token) => LEXICON.has(token.word));
+        const isCommonWord = own.length === 1 && (LEXICON.has(word) || rank === RANK.firstName);
+        const doubtful = !capital && (isCommonWord || isCommonPhrase || own.some(({ respelt }) => respelt));
         const place = { from, to, start, end: own.at(-1).end, doubtful };
         if (kind === "derby") return entities[0].sides.map((options) => ({ ...place, kind: "team", options }));
         return { ...place, kind, options: entities.filter((entity) => entity.kind === kind) };
@@ -132,8 +133,12 @@ export function findMentions(tokens, { phrases }, hints) {
         to - from === 1 && !tokens[from].capital && mentions[at - 1]?.kind === "team" && mentions[at - 1].to === from;
     const isOutweighed = ({ kind, doubtful }) =>
         doubtful && (hasClearName || (kind === "referee" && teamIds.length > 0));
-    const isSuspect = (mention, at) => isPerson(mention) && (isOutweighed(mention) || followsTeam(mention, at));
-    return mentions.filter((mention, at) => !isSuspect(mention, at) || belongs(mention));
+    // In "mourinhos united" the possessive is not a misspelt Moutinho.
+    const isPossessive = ({ from, to }, index) =>
+        tokens[from].respelt && mentions[index + 1]?.kind === "team" && mentions[index + 1].from === to;
+    const isSuspect = (mention, index) =>
+        isPerson(mention) && (isOutweighed(mention) || followsTeam(mention, index) || isPossessive(mention, index));
+    return mentions.filter((mention, index) => !isSuspect(mention, index) || belongs(mention));
 }
 
 /** The question's words with each name replaced by its kind in capitals, as patterns expect them. */

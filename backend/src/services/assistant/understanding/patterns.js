@@ -12,7 +12,7 @@ function toSource(phrase) {
         .replaceAll("(", "(?:")
         .replace(/\[([^\]]+)\] /g, "(?:(?:$1) )?")
         .replaceAll("... ", "(?:\\S+ ){0,5}")
-        .replaceAll("#", "\\d[\\d.]*(?:st|nd|rd|th|esimo)?")
+        .replaceAll("#", "\\d[\\d.]*(?:st|nd|rd|th|esimo|esima)?")
         .replaceAll("NAME", "(?:TEAM|PLAYER|UNKNOWN(?: UNKNOWN)?)");
 }
 

@@ -5,6 +5,7 @@ import { compile, conceptsIn, sentenceOf } from "./patterns.js";
 const DAYS = compile(DAY_WORDS);
 const DIRECTIONS = compile(DIRECTION_WORDS);
 const OFFSETS = { dayBeforeYesterday: -2, yesterday: -1, today: 0, tomorrow: 1, dayAfterTomorrow: 2 };
+const EVENING = / (stasera|stanotte|sera|serata|tonight|night|(?<!good )evening) /;
 /** First and last day, counted from Monday. */
 const STRETCHES = { weekend: [5, 6], midweek: [1, 3], week: [0, 6] };
 
@@ -13,11 +14,10 @@ function indexByName({ it, en }) {
 }
 
 const WEEKDAY_INDEX = indexByName(WEEKDAYS);
-const MONTH_INDEX = indexByName(MONTHS);
+export const MONTH_INDEX = indexByName(MONTHS);
 const weekdayOf = (day) => (new Date(day).getUTCDay() + 6) % 7;
-const oneDay = (day) => (day ? { from: day, to: day } : null);
 
-function calendarDay(year, month, date) {
+export function calendarDay(year, month, date) {
     const day = new Date(Date.UTC(year, month - 1, date));
     const exists = day.getUTCMonth() === month - 1 && year >= 1900 && year <= 2200;
     return exists ? day.toISOString().slice(0, 10) : null;
@@ -63,13 +63,19 @@ function stretch(name, today, { looksBack, weeks }) {
     return { from: addDays(today, first + 7 * shift), to: addDays(today, last + 7 * shift) };
 }
 
-/** The Rome days that a question names, as `{ from, to }`, or null. With `looksBack`, "Sunday" is the last one. */
+/**
+ * The Rome days that a question names, as `{ from, to, isEvening? }`, or null.
+ * With `looksBack`, a weekday is its latest occurrence.
+ */
 export function readPeriod(words, today, looksBack) {
     const sentence = sentenceOf(words);
     const [name] = conceptsIn(sentence, DAYS);
     const directions = conceptsIn(sentence, DIRECTIONS);
-    const bearing = { looksBack, weeks: directions.includes("coming") - directions.includes("gone") };
-    if (name in OFFSETS) return oneDay(addDays(today, OFFSETS[name]));
-    const day = writtenDay(words, today) ?? namedWeekday(words, today, bearing);
-    return oneDay(day) ?? (name ? stretch(name, today, bearing) : null);
+    const direction = { looksBack, weeks: directions.includes("coming") - directions.includes("gone") };
+    const day =
+        name in OFFSETS
+            ? addDays(today, OFFSETS[name])
+            : (writtenDay(words, today) ?? namedWeekday(words, today, direction));
+    if (!day) return name ? stretch(name, today, direction) : null;
+    return { from: day, to: day, ...(EVENING.test(sentence) && { isEvening: true }) };
 }

@@ -1,7 +1,8 @@
 import { distance } from "fastest-levenshtein";
-import { FOOTBALL_LEXICON, LEXICON, knownInflection } from "./lexicon.js";
+import { FOOTBALL_LEXICON, LEXICON, NEUTRAL_LEXICON, knownInflection } from "./lexicon.js";
 
 const KEYBOARD = "qwertyuiop asdfghjkl zxcvbnm";
+const SIMILAR_SOUNDS = ["aeiouy", "ijy", "ckq", "csz", "gj", "bv", "fvw", "dt", "bp"];
 const ELISION = /^(l|d|dell|all|nell|sull|dall|quest|com|qual|dov)([aeiouh].*)$/;
 /** Added to the cost of a slip, so that the commoner kind of word wins a tie. */
 const HANDICAPS = { football: 0, team: 0.12, league: 0.12, player: 0.24, everyday: 0.36 };
@@ -21,16 +22,22 @@ function isSwap(typed, word) {
     return typed.slice(0, at) + typed[at + 1] + typed[at] + typed.slice(at + 2) === word;
 }
 
-/** How unlikely it is that `word` was meant. Short words are too close to each other to allow much. */
-function slipCost(typed, word) {
-    const slips = distance(typed, word);
-    if (slips > 2) return Infinity;
+function isSimilarSound(typed, word) {
+    const index = firstDifference(typed, word);
+    return SIMILAR_SOUNDS.some((letters) => letters.includes(typed[index]) && letters.includes(word[index]));
+}
+
+/** The cost of correcting `typed` to `word`. Short words allow fewer edits, since they are close to many others. */
+function getEditCost(typed, word) {
+    const editCount = distance(typed, word);
+    if (editCount > 2) return Infinity;
     if (typed.length > 3 && withoutDoubles(typed) === withoutDoubles(word)) return 0.5;
-    if (slips === 2 && isSwap(typed, word)) return 0.7;
-    if (slips === 2) return Math.min(typed.length, word.length - 1) >= 7 ? 2 : Infinity;
+    if (editCount === 2 && isSwap(typed, word)) return 0.7;
+    if (editCount === 2) return Math.min(typed.length, word.length - 1) >= 7 ? 2 : Infinity;
     if (word.length > typed.length) return 0.9;
     if (typed.length >= 4 && isNextKey(typed, word)) return 0.95;
-    return typed.length >= 5 ? 1 : Infinity;
+    const isArbitrarySubstitution = typed.length === word.length && !isSimilarSound(typed, word);
+    return typed.length >= (isArbitrarySubstitution ? 7 : 5) ? 1 : Infinity;
 }
 
 /** `learn` adds a word of a name. `respell` replaces each token that it does not know by the words that were meant. */
@@ -58,7 +65,7 @@ export function createSpeller() {
     function nearest(typed) {
         let best = { cost: Infinity };
         for (const word of candidates(typed)) {
-            const cost = slipCost(typed, word) + handicaps.get(word);
+            const cost = getEditCost(typed, word) + handicaps.get(word);
             // An unknown name is often one letter from an everyday word: Rocchi, Alberto.
             const isFarFetched = handicaps.get(word) === HANDICAPS.everyday && typed.length < 8 && cost > 1.3;
             if (cost < best.cost && !isFarFetched) best = { word, cost };
@@ -66,27 +73,35 @@ export function createSpeller() {
         return best;
     }
 
-    function unglued(typed) {
+    /** Splits two words typed without a space. A short first half must be a grammar word: "regala" is not "re Gala". */
+    function splitJoinedWords(typed) {
         const isCommon = (word) => handicaps.get(word) <= HANDICAPS.team;
         for (let cut = 2; cut <= typed.length - 3; cut++) {
             const halves = [typed.slice(0, cut), typed.slice(cut)];
-            if (typed.length >= 6 && halves.every(isCommon)) return halves;
+            const isValidPrefix = cut > 2 || NEUTRAL_LEXICON.has(halves[0]);
+            if (typed.length >= 6 && isValidPrefix && halves.every(isCommon)) return halves;
         }
     }
 
-    function meantBy(typed) {
-        if (isKnown(typed) || !/^[a-z]{3,24}$/.test(typed)) return [typed];
-        if (typed.endsWith("s") && isKnown(typed.slice(0, -1))) return [typed.slice(0, -1)];
+    /** The `words` that `typed` stands for. `isUncertain` marks a correction of what may be a valid, unlisted word. */
+    function correctWord(typed) {
+        if (isKnown(typed) || !/^[a-z]{3,24}$/.test(typed)) return { words: [typed] };
+        if (typed.endsWith("s") && isKnown(typed.slice(0, -1))) return { words: [typed.slice(0, -1)] };
         const [, article, noun] = ELISION.exec(typed) ?? [];
-        if (noun?.length > 3 && isKnown(noun)) return [article, noun];
+        if (noun?.length > 3 && isKnown(noun)) return { words: [article, noun] };
         const { word, cost } = nearest(typed);
-        const meant = cost < SMALL_SLIP ? word : (knownInflection(typed) ?? word);
-        return meant ? [meant] : (unglued(typed) ?? [typed]);
+        if (cost < SMALL_SLIP) return { words: [word], isUncertain: typed.length <= 4 && !isSwap(typed, word) };
+        const correction = knownInflection(typed) ?? word;
+        return correction ? { words: [correction], isUncertain: true } : { words: splitJoinedWords(typed) ?? [typed] };
+    }
+
+    function respellToken(token) {
+        const { words, isUncertain } = correctWord(token.word);
+        const literalWord = isUncertain ? token.word : undefined;
+        return words.map((word) => ({ ...token, word, respelt: word !== token.word, literalWord }));
     }
 
     FOOTBALL_LEXICON.forEach((word) => learn(word, "football"));
     LEXICON.forEach((word) => learn(word, "everyday"));
-    const respellToken = (token) =>
-        meantBy(token.word).map((word) => ({ ...token, word, respelt: word !== token.word }));
     return { learn, respell: (tokens) => tokens.flatMap(respellToken) };
 }

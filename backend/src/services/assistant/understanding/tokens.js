@@ -16,12 +16,15 @@ const LINE_PICKS = {
     under: "under",
     "-": "under",
 };
+const NUMBER_WITH_UNIT = /^(\d+)(anni|enne|yo|yrs|euro|quid|min|mins|gol)$/;
 const TAKES_IS = /^(what|how|who|when|where|he|it|that|there)$/;
 const TAKES_NUMBER = /^(ultim[ei]|prim[ei]|last|top|over|under|di|than|almeno|least)$/;
 
 function spellOut(piece) {
     const lower = piece.toLowerCase().replace(",", ".");
     if (/^\d[\d./-]*$/.test(lower)) return [lower];
+    const quantity = NUMBER_WITH_UNIT.exec(lower);
+    if (quantity) return quantity.slice(1);
     const [, pick, line] = /^([a-z]+)(\d[\d.]*)$/.exec(lower) ?? [];
     if (Object.hasOwn(LINE_PICKS, pick)) return [LINE_PICKS[pick], line];
 

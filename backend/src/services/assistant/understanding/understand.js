@@ -1,67 +1,99 @@
 import { withoutSmallTalk } from "./clauses.js";
 import { careConcepts, nameHints, readConcepts } from "./concepts.js";
+import { readDateRange } from "./date-range.js";
 import { followUp } from "./follow-up.js";
-import { guessedIntent, isByDefault } from "./guesses.js";
+import { guessedIntent, needsConfirmation } from "./guesses.js";
 import { intentOf } from "./intent.js";
 import { FOOTBALL_LEXICON, languageOf } from "./lexicon.js";
-import { readMarket } from "./market.js";
+import { isCounted, readMarket } from "./market.js";
 import { findMentions, withPlaceholders } from "./mentions.js";
+import { readMinuteRange } from "./minute-range.js";
 import { groupNames, isAtOwnGround, narrowed, withoutTowns } from "./names.js";
 import { readPeriod } from "./period.js";
-import { boundaryOf, smallTalkOf } from "./scope.js";
+import { findBoundary, findUntrackedBoundary, smallTalkOf } from "./scope.js";
 import { nameStrangers } from "./strangers.js";
 import { tokenise } from "./tokens.js";
+import { findUnexplainedWords } from "./unexplained.js";
+
+/** These intents list what falls within a date range, instead of taking it as a sample. */
+const CALENDAR_INTENTS = ["fixtures", "live_score", "my_slips"];
 
 const wordsOf = (tokens) => tokens.map(({ word }) => word);
 const isStray = (word) => word === "UNKNOWN" || (/^\p{Ll}/u.test(word) && !FOOTBALL_LEXICON.has(word));
 
-function read(text, tokens, mentions, today) {
+function parseQuestion(text, tokens, mentions, today) {
     const words = withPlaceholders(tokens, mentions);
     const { concepts, sentence } = readConcepts(words);
-    const has = (...wanted) => wanted.some((concept) => concepts.has(concept));
+    const has = (...candidates) => candidates.some((concept) => concepts.has(concept));
     const names = groupNames(withoutTowns(mentions, tokens, has("weather")), text);
-    const period = readPeriod(words, today, has("score", "lastMatch"));
+    const dateRange = readDateRange(words, today, has("fixtures") && !has("lastMatch"));
+    const period = dateRange ? null : readPeriod(words, today, has("score", "lastMatch"));
+    const minuteRange = has("goalTiming") ? readMinuteRange(words, has) : undefined;
     if (isAtOwnGround(names)) concepts.add("home");
     return {
         has,
         words,
         concepts: [...concepts],
         ...names,
-        market: readMarket(sentence, has),
+        market: readMarket(sentence, has, { dateRange, minuteRange }),
         period,
         isPast: period?.to < today,
+        unexplained: findUnexplainedWords(sentence, [...concepts]),
         strayWords: words.filter(isStray).length,
     };
 }
 
+/** The parsed question with its `intent`, or with the `boundary` that keeps it from being answered. */
+function interpretTokens(tokens, { text, gazetteer, today, hints, previous, choice }) {
+    const mentions = findMentions(tokens, gazetteer, hints).map((name) => narrowed(name, ({ id }) => id === choice));
+    let question = parseQuestion(text, tokens, mentions, today);
+    const boundary = findBoundary(question);
+    if (boundary) return { ...question, boundary };
+
+    if (question.words.includes("UNKNOWN")) {
+        question = parseQuestion(text, tokens, nameStrangers(mentions, tokens, question), today);
+    }
+    question.intent = intentOf(question);
+    if (previous) question = followUp(question, previous);
+    return { ...question, boundary: findUntrackedBoundary(question) };
+}
+
+/** An uncertain spelling correction cannot override a stated statistic: "cards accumulated" is not an accumulator. */
+function interpretQuestion(tokens, context) {
+    const corrected = interpretTokens(tokens, context);
+    const isRevertible = ({ word, literalWord }) => literalWord && corrected.words.includes(word);
+    if (!tokens.some(isRevertible)) return corrected;
+
+    const literalTokens = tokens.map((token) => (isRevertible(token) ? { ...token, word: token.literalWord } : token));
+    const literal = interpretTokens(literalTokens, context);
+    const isOverridden = Boolean(corrected.boundary) || corrected.intent !== literal.intent;
+    const statesStatistic = isCounted(literal.market) || literal.has("form", "lately");
+    return isOverridden && statesStatistic && literal.intent ? literal : corrected;
+}
+
 /**
- * What a question asks: `{ language, intent, boundary, teams, players, leagues, referees, stadiums, market, period,
- * concepts }`. Each name holds the `options` that it can mean; an option without an id is one we have no data for.
- * With `isGuess`, the user is asked what was meant before anything is answered.
- * `previous` is this function's result for the question before, and `language` is used when the words do not tell.
- * `choice` is the id of the option that the user picked for an ambiguous name.
+ * Parses `text` into `{ language, intent, boundary, teams, players, leagues, referees, stadiums, market, period,
+ * concepts }`. Each name holds its candidate `options`; an option without an id has no data.
+ * With `isGuess`, the user must confirm the intent before it is answered.
+ * `previous` is this function's result for the preceding question, and `language` is the fallback language.
+ * `choice` is the id of the option that the user selected for an ambiguous name.
  */
 export function understand(text, { gazetteer, today, language, previous, choice }) {
-    const typed = gazetteer.respell(tokenise(text));
-    const tokens = withoutSmallTalk(typed, { gazetteer, today });
-    const hints = nameHints(wordsOf(tokens), languageOf(wordsOf(typed), language), previous);
-    const mentions = findMentions(tokens, gazetteer, hints).map((name) => narrowed(name, ({ id }) => id === choice));
-    let question = read(text, tokens, mentions, today);
-    const boundary = careConcepts(wordsOf(typed))[0] ?? boundaryOf(question);
-    if (!boundary) {
-        if (question.words.includes("UNKNOWN")) {
-            question = read(text, tokens, nameStrangers(mentions, tokens, question), today);
-        }
-        question.intent = intentOf(question);
-        if (previous) question = followUp(question, previous);
-    }
-    const guess = boundary || question.intent ? undefined : guessedIntent(question);
-    const { has, words, strayWords, intent = guess, ...parts } = question;
+    const allTokens = gazetteer.respell(tokenise(text));
+    const tokens = withoutSmallTalk(allTokens, { gazetteer, today });
+    const hints = nameHints(wordsOf(tokens), languageOf(wordsOf(allTokens), language), previous);
+    const question = interpretQuestion(tokens, { text, gazetteer, today, hints, previous, choice });
+    const boundary = careConcepts(wordsOf(allTokens))[0] ?? question.boundary;
+    const intent = boundary ? undefined : (question.intent ?? guessedIntent(question));
+    const { has, words, strayWords, unexplained, ...fields } = question;
+    const smallTalkWords = wordsOf(allTokens.filter((token) => !tokens.includes(token)));
+    const calendarRange = CALENDAR_INTENTS.includes(intent) ? question.market.dateRange : undefined;
     return {
-        ...parts,
-        language: languageOf([...words, ...wordsOf(typed.filter((token) => !tokens.includes(token)))], language),
+        ...fields,
+        period: question.period ?? calendarRange ?? null,
+        language: languageOf([...words, ...smallTalkWords], language),
         intent: intent ?? "out_of_scope",
-        isGuess: Boolean(guess) || isByDefault(question),
+        isGuess: Boolean(intent) && (!question.intent || needsConfirmation(question)),
         boundary: intent ? null : (boundary ?? smallTalkOf(question)),
     };
 }

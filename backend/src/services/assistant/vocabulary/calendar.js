@@ -25,6 +25,12 @@ export const DIRECTION_WORDS = {
     },
 };
 
+/** The words of the date ranges in understanding/date-range.js, listed so that the speller keeps them. */
+export const RANGE_WORDS = {
+    it: `natale, capodanno, anno, mese, mesi, settimane, giorni, inizio`,
+    en: `christmas, xmas, new year, month, months, weeks, days, after, start`,
+};
+
 /** From Monday. */
 export const WEEKDAYS = {
     it: ["lunedi", "martedi", "mercoledi", "giovedi", "venerdi", "sabato sab", "domenica dom"],

@@ -11,7 +11,7 @@ export const COMPOUNDS = {
             on the cards, (today|tonight|tomorrow|weekend|saturday|sunday|full|football) card,
             LEAGUE card (for|on|this|today|tonight|tomorrow),
             (give|gives|giving|gave) away, (player|players|one|ones) to watch, into account,
-            turn(|ed|ing) (a|the) corner, get a result`,
+            turn(|ed|ing) (a|the) corner, get a result, slip(|s|ped) up`,
     },
     kickOff: {
         it: `(calcio|fischio) (d|di) inizio, (calcio|fischio) (dinizio|iniziale)`,
@@ -35,14 +35,21 @@ export const COMPOUNDS = {
             (start|end) of [the] (first|second) half, (first|last|final|opening) half hour`,
     },
     untrackedMarket: {
-        it: `risultat(o|i) esatt(o|i), parziale finale, pari [o] dispari, prim(o|i) marcator(e|i), gol attesi,
-            fuori gioco, (gol|goal) di testa, segna(|no) per prim(a|o|i|e),
-            segna prima [il|la|l|lo] TEAM, (quale|che) campionato (ha|fa)`,
-        en: `(correct|exact) score(|s|line), half time full time, odd [or] even,
-            first (goalscorer|scorer|goal scorer), expected goals, throw ins, (free|goal) kicks,
+        it: `risultat(o|i) esatt(o|i), parziale finale, pari [o] dispari, prim(o|i) marcator(e|i),
+            segna(|no) per prim(a|o|i|e), segna prima [il|la|l|lo] TEAM, (quale|che) campionato (ha|fa)`,
+        en: `(correct|exact) score(|s|line), half time full time, odd [or] even, first (goalscorer|scorer|goal scorer),
             scor(e|es|ed|ing) first END, (which|what) league (has|gets)`,
         any: `ht ft`,
     },
+    untrackedStatistic: {
+        it: `gol attesi, fuori gioco, (gol|goal|colpi|colpo|segna) di (testa|destro|sinistro), [da] fuori area,
+            (gol|goal|tiri) da fuori, (gol|goal|segna) (su|da) (corner|angolo|calcio d angolo), calci piazzati,
+            (palla|palle) inattiv(a|e), calci(|o) di (rigore|punizione)`,
+        en: `expected (goals|assists), throw in(|s), (free|goal|spot) kick(|s), own goal(|s),
+            (goals|score) from corners`,
+    },
+    footballNews: { it: `(gioca|giochera|chi c e|chi va) in porta`, en: `(is|plays|starts|playing|be) in goal` },
+    assists: { it: `passaggi (vincenti|decisivi)` },
     foulsWon: {
         it: `falli subiti, (subisce|subiscono|subito) [piu|meno] falli, falli [ha] (subisce|subito)`,
         en: `fouls (won|drawn|suffered), (get|gets|is|been|most) fouled`,
@@ -63,11 +70,14 @@ export const COMPOUNDS = {
     noBtts: { any: `no (gol|goal|gg|btts), nogol, nogoal, ng, btts no`, en: `both teams (not to|to not|dont) score` },
     btts: {
         it: `(gol|goal) (gol|goal), golgol, goalgoal, (segno|esito|il|da|mercato) goal, (segno|esito) gol, (entrambe|
-            tutte e 2|ambedue) [le] [squadre] [che|vanno|sono|hanno] (a segno|segn(ano|ino|ato|eranno|are)|in (gol|
+            tutte e 2|ambedue) [le] [squadre] [che|vanno|sono|hanno] [spesso|sempre]
+            (a segno|segn(ano|ino|ato|eranno|are)|in (gol|
             goal|rete)),
-            (segn(ano|ino|ato|eranno|are)|a segno|gol di|in gol) (entrambe|tutte e 2|ambedue) [le] [squadre],
+            (segn(ano|ino|ato|eranno|are)|a segno|gol di|in gol) [spesso|sempre|mai|di solito] (entrambe|tutte e 2|
+            ambedue) [le] [squadre],
             segna(|no|to) e (subisce|subiscono|subito|prende) [gol]`,
-        en: `both [teams|team|sides] [to|have|will] (scor(e|ed|es|ing)|net|find the net),
+        en: `both [teams|team|sides] [tend|usually|often|normally|always|likely|going] [to|have|will]
+            (scor(e|ed|es|ing)|net|find the net),
             both (teams|sides) on the scoresheet, scor(e|es|ed|ing) and conced(e|es|ed|ing), goals at both ends`,
         any: `gg, btts, bts`,
     },
@@ -75,7 +85,7 @@ export const COMPOUNDS = {
         it: `(porta|porte|rete|reti) (inviolat(a|e)|imbattuta|chiusa),
             senza (subire|prendere|incassare) [gol|goal|reti],
             non [ha|hanno] (subisce|subiscono|subito|prende|prendono|preso) (gol|goal|reti), inviolata,
-            non (prende|subisce) mai [gol]`,
+            non (prende|subisce) mai (gol|END)`,
         en: `shutout(|s), shut outs, without conceding, to nil, never concede(|s)`,
         any: `clean sheet(|s), cleansheet(|s)`,
     },

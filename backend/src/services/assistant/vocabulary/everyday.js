@@ -21,7 +21,8 @@ export const GRAMMAR_WORDS = {
         usciti uscita finisce finiscono chiude colleziona produce estrae tiene tenuto mantiene resta rimane
         rimasta serve servono interessa primo alto alta alti alte basso bassa buono buona buoni forte forti bravo
         severo severi curiosita domanda gentilmente cortesia grazie mille ciao buonasera buongiorno salve veloce
-        rapido`,
+        rapido andando facendo finendo pensando finita finite chiuso raccolto supera superano girone linea
+        combinato smesso ricordi ricordami rivale`,
     en: `the an of on at to for from by with about into between among across around during since until than then and
         or but if is are was were be been being am do does did done doing have has had having will would can could
         shall should may might must not dont doesnt didnt isnt arent hasnt havent wont you he she it we they him
@@ -36,7 +37,7 @@ export const GRAMMAR_WORDS = {
         summary overview recap land lands landed hit hits end ends finish produce produces receive receives
         received collect rack racks hand hands dish dishes gives shows shown involving involved feature sees seen
         manage managed strict lenient happy time times wondering curiosity curious question kindly sorry thanks
-        cheers hi hey hello evening morning right story deal`,
+        cheers hi hey hello evening morning right story deal ahead happened line wise remind typical combined`,
 };
 
 /** Ordinary words. One of them is a name only where it is written or placed like one, and none is ever respelled. */
@@ -102,5 +103,6 @@ export const EVERYDAY_WORDS = {
         wtf lol outside inside without within below behind beyond today somewhere anyone everyone nobody lately
         barely hardly mostly simply truly honestly seriously basically curious interested thinking planning hoping
         trying backing fancying rubbish awful lovely massive tiny shaky sloppy dodgy deadly lethal clinical
-        wasteful exciting bother reckon beats bottle choke chase dominate press rely suffer thrive cope handle`,
+        wasteful exciting bother reckon beats bottle choke chase dominate press rely suffer thrive cope handle batter
+        gut`,
 };

@@ -22,6 +22,7 @@ export const PLAYER_NICKNAMES = {
     "De Bruyne": "kdb",
     "van Dijk": "vvd",
     Salah: "mo salah, momo salah",
+    "Alexis Sanchez": "alexis",
     Firmino: "bobby firmino",
     Aubameyang: "auba",
     Lacazette: "laca",
@@ -38,8 +39,10 @@ export const PLAYER_NICKNAMES = {
     Bonaventura: "jack bonaventura",
 };
 
-/** Grounds by their everyday names, and cities, with the clubs that play there. Feeds give only a sponsor's name,
-            or none. */
+/** Abbreviations that identify a club in a chat, but are too ambiguous for the club table that slips also use. */
+export const TEAM_NICKNAMES = { "Manchester United": "utd" };
+
+/** Common stadium and city names, with the clubs that play there. Feeds give only a sponsor's name, or none. */
 export const PLACES = {
     "san siro, meazza, milano": "Inter, Milan",
     "olimpico, stadio olimpico": "Roma, Lazio",

@@ -51,6 +51,7 @@ export const SHORTHAND = new Map(
         wknd: "weekend",
         wkend: "weekend",
         weekends: "weekend",
+        derbies: "derby",
         v: "vs",
         versus: "vs",
         l5: "last 5",

@@ -15,7 +15,7 @@ const OTHER_UNITS = {
     minutes: ["minute", "minutes"],
     points: ["point", "points"],
 };
-const VENUES = { home: " at home", away: " away", all: "" };
+const VENUES = { home: " at home", away: " away from home", all: "" };
 const MOODS = {
     great: "are in excellent form",
     good: "are in good form",
@@ -26,9 +26,14 @@ const LEADS = {
     person: { highest: "tops the list", lowest: "has the lowest figure" },
     team: { highest: "top the list", lowest: "have the lowest figure" },
 };
+const RESULT_VERBS = { W: "won", D: "drawn", L: "lost" };
+const RESULT_NOUNS = { W: ["win", "wins"], D: ["draw", "draws"], L: ["defeat", "defeats"] };
+const UNTRACKED_STATISTIC =
+    "I don't keep that figure. I have goals, corners, cards, shots, fouls, saves, assists and ratings; by half, only teams' goals.";
 const BANDS = { above: "above", normal: "in line with", below: "below" };
 
 const matches = (sample) => count(sample, "match", "matches");
+const countResults = (total, [one, many]) => (total ? count(total, one, many) : `no ${many}`);
 const last = (sample) => (sample === 1 ? "last match" : `last ${sample}`);
 const fixture = ({ home, away }) => `${home.name} v ${away.name}`;
 const day = (date, today) => nearDay(date, today) ?? longDay(date, today);
@@ -66,6 +71,7 @@ export const en = {
         lost: "Defeats",
         matches: "Matches",
         position: "Position",
+        run: "Current run",
         for: "For",
         against: "Against",
         total: "Total",
@@ -111,30 +117,44 @@ export const en = {
         `${team.name} ${mood ? `${MOODS[mood]}:` : "took"} ${points} from their ${last(sample)}${VENUES[split]}, scoring ${record.goalsFor} and conceding ${record.goalsAgainst}.`,
     seasonForm: ({ team, matches: sample, split, record }, points) =>
         `This season ${team.name} have ${points} from ${matches(sample)}${VENUES[split]}, scoring ${record.goalsFor} and conceding ${record.goalsAgainst}.`,
+    rangeForm: ({ team, matches: sample, split, record }, points) =>
+        `In that period ${team.name} took ${points} from ${matches(sample)}${VENUES[split]}, scoring ${record.goalsFor} and conceding ${record.goalsAgainst}.`,
     record: ({ won, drawn, lost }) =>
-        `${list([count(won, "win", "wins"), count(drawn, "draw", "draws"), count(lost, "defeat", "defeats")])}.`,
+        `That is ${list([countResults(won, RESULT_NOUNS.W), countResults(drawn, RESULT_NOUNS.D), countResults(lost, RESULT_NOUNS.L)])}.`,
+    currentRun: ({ team, split }, result, length) =>
+        length === 1
+            ? `${team.name} are coming off a ${RESULT_NOUNS[result][0]}${VENUES[split]}.`
+            : `${team.name} have ${RESULT_VERBS[result]} ${length} in a row${VENUES[split]}.`,
+    noSuchResult: ({ team, split }, result, sample) =>
+        `${team.name} have not ${RESULT_VERBS[result]} in ${matches(sample)}${VENUES[split]} this season.`,
     lastTime: ({ team, split }, result, game, when, since) =>
         `${team.name} last ${result === "W" ? "won" : "lost"}${VENUES[split]} ${when} (${fixture(game)}, ${game.score.join("–")})${since ? `, and have played ${matches(since)} since` : ""}.`,
+    lastGoal: ({ player, split }, game, when, since) =>
+        `${player.name} last scored${VENUES[split]} ${when} (${fixture(game)}, ${game.score.join("–")})${since ? `, and has played ${matches(since)} since` : ""}.`,
     position: ({ team, league }, rank) => `${team.name} are ${ordinal(rank)} on points ${inLeague(league.name)}.`,
     teamRate: (label, { team, split }, { total, sample, value }) =>
         `${label}: ${total} of ${matches(sample)} for ${team.name}${VENUES[split]} (${percent(value)}).`,
     teamAverage: (label, { team, split }, { value, total, sample }) =>
         `${team.name} average ${number(value)} ${inSentence(label)} per match${VENUES[split]}: ${number(total)} in ${matches(sample)}.`,
     matchAverage: (label, { team, split }, { value, sample }) =>
-        `${team.name} matches${VENUES[split]} average ${number(value)} ${inSentence(label)}, over ${sample} played.`,
+        `${team.name} matches${VENUES[split]} average ${number(value)} ${inSentence(label)} between both teams (${matches(sample)}).`,
+    sideAverages: (own, opponents) => `That is ${number(own)} for them and ${number(opponents)} for their opponents.`,
+    opponentAverage: (value) => `Their opponents average ${number(value)}.`,
     leagueRate: (value) => `The league rate is ${percent(value)}.`,
     leagueAverage: (value) => `The league average is ${number(value)}.`,
-    leagueFigure: (label, league, shown, sample, isRate) =>
-        `${label} ${inLeague(league)}: ${shown}${isRate ? "" : " per match"}, over ${matches(sample)}.`,
+    leagueFigure: (label, league, shown, { matches: sample, split }, isRate) =>
+        `${label}${VENUES[split]} ${inLeague(league)}: ${shown}${isRate ? "" : " per match"}, over ${matches(sample)}.`,
     band: (side, [from, to], goals, total) =>
         `${side === "for" ? "score" : "concede"} most in minutes ${from}–${to} (${goals} of ${count(total, "goal", "goals")})`,
     bands: ({ team, split }, peaks) => `${team.name}${VENUES[split]} ${list(peaks)}.`,
-    askedBand: ([from, to], scored, conceded) =>
-        `In minutes ${from}–${to} they have scored ${scored} and conceded ${conceded}.`,
+    bandPeaks: (peaks) => `They ${list(peaks)}.`,
+    askedBand: ({ team, split, goalBands }, [from, to], scored, conceded) =>
+        `In minutes ${from}–${to} ${team.name} have scored ${scored} and conceded ${conceded} in ${matches(goalBands.sample)}${VENUES[split]}.`,
     meetings: ({ teams, matches: sample, wins, draws }) =>
-        `In their last ${sample} meetings: ${list([...teams.map(({ name }, side) => `${wins[side] ? count(wins[side], "win", "wins") : "no wins"} for ${name}`), draws ? count(draws, "draw", "draws") : "no draws"])}.`,
-    onlyMeeting: (meeting) =>
-        `I have just one meeting on record: ${fixture(meeting)} ended ${meeting.score.join("–")}.`,
+        `In their last ${sample} meetings: ${list([...teams.map(({ name }, side) => `${countResults(wins[side], RESULT_NOUNS.W)} for ${name}`), countResults(draws, RESULT_NOUNS.D)])}.`,
+    onlyMeeting: (meeting, when) =>
+        `I have just one meeting on record: ${fixture(meeting)} ended ${meeting.score.join("–")} ${when}.`,
+    latestMeeting: (meeting, when) => `The latest, ${fixture(meeting)}, ended ${meeting.score.join("–")} ${when}.`,
     hits: (label, { total, sample }) => `${label}: ${total} of ${matches(sample)}.`,
     perMatch: (label, { value }) => `${label}: ${number(value)} per match.`,
     noFixture: "They aren't due to meet, so here is how they compare today.",
@@ -176,6 +196,9 @@ export const en = {
     scheduled: (days) => days,
     noMatchThen: (days) => `No match ${days}.`,
     nextMatch: (match, when) => `${fixture(match)} is ${when} (${match.league.name}).`,
+    evening: (date, today) =>
+        date === today ? "tonight" : `${onDay(date, today)} ${nearDay(date, today) ? "evening" : "in the evening"}`,
+    nextMatches: (total) => `Here are the next ${matches(total)}`,
     fixtures: (total, days) => `There ${total === 1 ? "is" : "are"} ${matches(total)} ${days}`,
     naming: (lead, names, hasMore) => `${lead}${hasMore ? ", including" : ":"} ${list(names)}.`,
     nearestMatch: (match, when) =>
@@ -188,8 +211,8 @@ export const en = {
         postponed: (match) => `${fixture(match)} has been postponed.`,
         abandoned: (match, score) => `${fixture(match)} was abandoned at ${score}.`,
     },
-    scorers: (names) => `Goals: ${list(names)}.`,
-    ownGoal: "own goal",
+    scorers: (teams) => `Goals: ${teams.map(({ team, names }) => `${list(names)} for ${team.name}`).join("; ")}.`,
+    ownGoal: "an own goal",
     liveMatches: (total) => `${matches(total)} ${total === 1 ? "is" : "are"} under way`,
     results: (total, days) => `${count(total, "result", "results")} ${days}`,
 
@@ -205,13 +228,15 @@ export const en = {
     whichOne: (typed) => `Who do you mean by “${typed}”?`,
     unsure: "I didn't quite follow. Did you mean this?",
     whichTeam: "Which team? Tell me its name.",
+    whichLeague: "Which league? Tell me its name.",
     whichTeams: "Between which two teams? Tell me their names.",
     missing: {
         name: (typed) => `I have no data on “${typed}”. Check the name, or try a league that I cover.`,
         figures: (name) => `${name}: I have no matches with that figure yet.`,
         appearance: ([name, match]) => `I have no figures for ${name} in ${match}: he may not have played.`,
-        statistic: () =>
-            "I don't keep that figure. I have goals, corners, cards, shots, fouls, saves, assists and ratings; by half, only teams' goals.",
+        statistic: () => UNTRACKED_STATISTIC,
+        condition: () => "I can't filter the numbers that way. Try asking for the whole season, at home or away.",
+        round: () => "I don't know the round numbers. Tell me the date, or the two teams.",
         season: () => "I cover only the latest season. Earlier ones are on the team's page.",
         meetings: ([first, second]) => `I have no meetings between ${first.name} and ${second.name}.`,
         ranking: () => "I don't have enough matches for that ranking yet.",
@@ -222,6 +247,7 @@ export const en = {
         referee: (what) => `I don't have the referee for ${what ?? "these matches"}.`,
         weather: (what) => `I don't have the weather for ${what ?? "these matches"}.`,
         tv: (what) => `I don't have the TV channels for ${what ?? "these matches"}.`,
+        slipBreakdown: () => "Your results by market, league and odds are on the Performance page.",
         settledSlips: (days) => `I can't find any slips settled ${days ?? "so far"}.`,
         slips: () => "I can't find any slips. Scan or type one under Slips, and I'll follow it.",
     },
@@ -243,9 +269,12 @@ export const en = {
         staking: "I don't advise on how much to stake. I can show you the numbers for a team or a match.",
         bookmaker:
             "Novanta takes no bets and has no odds, offers or bookmakers. I can help with statistics and with your slips.",
+        otherSquad: "I have no data on that women's, youth or reserve side. I can tell you about the men's first team.",
         otherSport: "I only follow football. Ask me about a team, a player or a match.",
         footballNews:
             "I have no data on that: I know match numbers, not the news. Ask me about form, goals, players or referees.",
+        untrackedStatistic: UNTRACKED_STATISTIC,
+        unknownTopic: "I can't answer that one. Ask me about form, goals, players or matches.",
         elsewhere: "I can't help with that. Ask me about teams, players, matches, referees or your slips.",
         gambling: `I didn't quite follow: I can help with statistics, matches and slips. ${IF_IT_WEIGHS}`,
         greeting: "Hello! Ask me about a team's form, who shoots on target most, or today's strongest signal.",
@@ -256,6 +285,7 @@ export const en = {
         signal: () => "Today's strongest signal",
         shooters: (team) => `Who shoots on target most${team ? ` for ${team.name}` : ""}?`,
         scorers: (team) => `Who scores most${team ? ` for ${team.name}` : ""}?`,
+        statistic: ({ name }, label) => `${name}: ${label}`,
         overs: ({ name }) => `Over 2.5 for ${name}`,
         meetings: (match) => `Past meetings of ${fixture(match)}`,
         fixtures: () => "What are the next matches?",

@@ -23,11 +23,20 @@ const MOODS = {
     mixed: "va a corrente alternata",
     poor: "è in difficoltà",
 };
+const RESULTS = {
+    W: { one: "vittoria", many: "vittorie", single: "una vittoria", none: "nessuna vittoria" },
+    D: { one: "pareggio", many: "pareggi", single: "un pareggio", none: "nessun pareggio" },
+    L: { one: "sconfitta", many: "sconfitte", single: "una sconfitta", none: "nessuna sconfitta" },
+};
+const UNTRACKED_STATISTIC =
+    "Questo dato non lo raccolgo. Ho gol, angoli, cartellini, tiri, falli, parate, assist e voti; per tempo, solo i gol delle squadre.";
 const BANDS = { above: "sopra la", normal: "in linea con la", below: "sotto la" };
 const ROLES = { GK: "dei portieri", DF: "dei difensori", MF: "dei centrocampisti", FW: "degli attaccanti" };
 
 const Club = (name) => capitalised(club(name));
 const matches = (sample) => count(sample, "partita", "partite");
+const countResults = (total, { one, many, none }) => (total ? count(total, one, many) : none);
+const describeGamesSince = (total) => (total ? `; da allora ha giocato ${matches(total)}` : "");
 const inLast = (sample) => (sample === 1 ? "nell'ultima" : `nelle ultime ${sample}`);
 const fixture = ({ home, away }) => `${home.name}–${away.name}`;
 const day = (date, today) => nearDay(date, today) ?? longDay(date, today);
@@ -65,6 +74,7 @@ export const it = {
         lost: "Sconfitte",
         matches: "Partite",
         position: "Posizione",
+        run: "Serie aperta",
         for: "A favore",
         against: "Contro",
         total: "Totale",
@@ -110,10 +120,18 @@ export const it = {
         `${Club(team.name)}${VENUES[split]} ${mood ? `${MOODS[mood]}:` : "ha raccolto"} ${points} ${inLast(sample)}, con ${forAndAgainst(record.goalsFor, record.goalsAgainst)}.`,
     seasonForm: ({ team, matches: sample, split, record }, points) =>
         `In stagione ${club(team.name)} ha ${points} in ${matches(sample)}${VENUES[split]}, con ${forAndAgainst(record.goalsFor, record.goalsAgainst)}.`,
+    rangeForm: ({ team, matches: sample, split, record }, points) =>
+        `In quel periodo ${club(team.name)} ha raccolto ${points} in ${matches(sample)}${VENUES[split]}, con ${forAndAgainst(record.goalsFor, record.goalsAgainst)}.`,
     record: ({ won, drawn, lost }) =>
-        `${list([count(won, "vittoria", "vittorie"), count(drawn, "pareggio", "pareggi"), count(lost, "sconfitta", "sconfitte")])}.`,
+        `Bilancio: ${list([countResults(won, RESULTS.W), countResults(drawn, RESULTS.D), countResults(lost, RESULTS.L)])}.`,
+    currentRun: ({ team, split }, result, length) =>
+        `${Club(team.name)}${VENUES[split]} viene da ${length === 1 ? RESULTS[result].single : `${length} ${RESULTS[result].many} di fila`}.`,
+    noSuchResult: ({ team, split }, result, sample) =>
+        `${Club(team.name)} non ha ancora ${result === "W" ? "vinto" : "perso"} in ${matches(sample)}${VENUES[split]}.`,
     lastTime: ({ team, split }, result, game, when, since) =>
-        `${result === "W" ? "Ultima vittoria" : "Ultima sconfitta"} ${club(team.name, "di")}${VENUES[split]}: ${fixture(game)} ${game.score.join("–")}, ${when}${since ? `; da allora ha giocato ${matches(since)}` : ""}.`,
+        `${result === "W" ? "Ultima vittoria" : "Ultima sconfitta"} ${club(team.name, "di")}${VENUES[split]}: ${fixture(game)} ${game.score.join("–")}, ${when}${describeGamesSince(since)}.`,
+    lastGoal: ({ player, split }, game, when, since) =>
+        `Ultimo gol di ${player.name}${VENUES[split]}: in ${fixture(game)} ${game.score.join("–")}, ${when}${describeGamesSince(since)}.`,
     position: ({ team, league }, rank) =>
         `Per punti ${club(team.name)} è in ${rank}ª posizione ${inLeague(league.name)}.`,
     teamRate: (label, { team, split }, { total, sample, value }) =>
@@ -122,17 +140,23 @@ export const it = {
         `${Club(team.name)}${VENUES[split]} ha una media di ${number(value)} ${inSentence(label)} a partita: ${number(total)} in ${matches(sample)}.`,
     matchAverage: (label, { team, split }, { value, sample }) =>
         `In ${matches(sample)} ${club(team.name, "di")}${VENUES[split]} la media è di ${number(value)} ${inSentence(label)}, avversarie comprese.`,
+    sideAverages: (own, opponents) =>
+        `Nel dettaglio: ${number(own)} per la squadra e ${number(opponents)} per le avversarie.`,
+    opponentAverage: (value) => `La media delle avversarie è di ${number(value)}.`,
     leagueRate: (value) => `La media del campionato è ${thePercent(value)}.`,
-    leagueAverage: (value) => `La media del campionato è ${number(value)}.`,
-    leagueFigure: (label, league, shown, sample, isRate) =>
-        `${label} in ${league}: ${shown}${isRate ? "" : " a partita"}, su ${matches(sample)}.`,
+    leagueAverage: (value) => `La media del campionato è di ${number(value)}.`,
+    leagueFigure: (label, league, shown, { matches: sample, split }, isRate) =>
+        `${label}${VENUES[split]} ${inLeague(league)}: ${shown}${isRate ? "" : " a partita"}, su ${matches(sample)}.`,
     band: (side, [from, to], goals, total) =>
         `${side === "for" ? "segna" : "subisce"} di più nei minuti ${from}–${to} (${goals} gol su ${total})`,
     bands: ({ team, split }, peaks) => `${Club(team.name)}${VENUES[split]} ${list(peaks)}.`,
-    askedBand: ([from, to], scored, conceded) => `Nei minuti ${from}–${to}: ${forAndAgainst(scored, conceded)}.`,
+    bandPeaks: (peaks) => `${capitalised(list(peaks))}.`,
+    askedBand: ({ team, split, goalBands }, [from, to], scored, conceded) =>
+        `Nei minuti ${from}–${to} ${club(team.name)} conta ${forAndAgainst(scored, conceded)} in ${matches(goalBands.sample)}${VENUES[split]}.`,
     meetings: ({ teams, matches: sample, wins, draws }) =>
-        `Negli ultimi ${sample} precedenti: ${list([...teams.map(({ name }, side) => `${wins[side] ? count(wins[side], "vittoria", "vittorie") : "nessuna vittoria"} ${club(name, "di")}`), draws ? count(draws, "pareggio", "pareggi") : "nessun pareggio"])}.`,
-    onlyMeeting: (meeting) => `Ho un solo precedente: ${fixture(meeting)} ${meeting.score.join("–")}.`,
+        `Negli ultimi ${sample} precedenti: ${list([...teams.map(({ name }, side) => `${countResults(wins[side], RESULTS.W)} ${club(name, "di")}`), countResults(draws, RESULTS.D)])}.`,
+    onlyMeeting: (meeting, when) => `Ho un solo precedente: ${fixture(meeting)} ${meeting.score.join("–")}, ${when}.`,
+    latestMeeting: (meeting, when) => `L'ultimo: ${fixture(meeting)} ${meeting.score.join("–")}, ${when}.`,
     hits: (label, { total, sample }) => `${label}: ${total} su ${matches(sample)}.`,
     perMatch: (label, { value }) => `${label}: ${number(value)} a partita.`,
     noFixture: "Non hanno una partita in calendario, quindi le confronto per come stanno oggi.",
@@ -146,14 +170,14 @@ export const it = {
     playerNorm: (role, { band, norm }) => `È ${BANDS[band]} media ${ROLES[role]} (${number(norm)}).`,
     playerSummary: ({ player, team, matches: sample, ...scope }, totals) =>
         `${player.name} (${team.name}) ${inAppearances(scope, sample)}: ${list(totals)}.`,
-    leader: ({ isLowest, scope, split = "all", name, amount, isAverage, sample }) =>
-        `${capitalised(name)} ${isLowest ? "ha il dato più basso" : "è in testa"}${scope ? ` ${scope}` : ""}, con ${isAverage ? "una media di " : ""}${amount} in ${matches(sample)}${VENUES[split]}.`,
+    leader: ({ isLowest, scope, split = "all", name, amount, isAverage, isTeam, isTotal, sample }) =>
+        `${capitalised(name)} ${(isTotal || !isTeam) && !isLowest ? "è in testa" : `ha il dato più ${isLowest ? "basso" : "alto"}`}${scope ? ` ${scope}` : ""}, con ${isAverage ? "una media di " : ""}${amount} in ${matches(sample)}${VENUES[split]}.`,
     withinTeam: (name) => club(name, "in"),
     withinLeague: inLeague,
     amongPlaying: (days) => `tra le squadre in campo ${days}`,
     level: (names) => `A pari merito: ${list(names)}.`,
     rateOf: (label, value) => `${thePercent(value)} di «${label}»`,
-    roleNorm: (role, norm) => `La media ${ROLES[role]} è ${number(norm)}.`,
+    roleNorm: (role, norm) => `La media ${ROLES[role]} è di ${number(norm)}.`,
     club,
     topRecord: (match, when, label, shown) =>
         `Su ${label} non do segnali, ma il dato più alto finora è quello di ${fixture(match)}, ${when}: ${shown} di media tra le due squadre.`,
@@ -176,6 +200,9 @@ export const it = {
     scheduled: (days) => `in programma ${days}`,
     noMatchThen: (days) => `Nessuna partita ${days}.`,
     nextMatch: (match, when) => `${fixture(match)} si gioca ${when} (${match.league.name}).`,
+    evening: (date, today) =>
+        date === today ? "stasera" : `${day(date, today)} ${nearDay(date, today) ? "sera" : "in serata"}`,
+    nextMatches: (total) => `Ecco le prossime ${matches(total)}`,
     fixtures: (total, days) =>
         `${capitalised(days)} ${total === 1 ? "c'è" : "ci sono"} ${matches(total)} in calendario`,
     naming: (lead, names, hasMore) => `${lead}${hasMore ? ", tra cui" : ":"} ${list(names)}.`,
@@ -189,7 +216,7 @@ export const it = {
         postponed: (match) => `${fixture(match)} è stata rinviata.`,
         abandoned: (match, score) => `${fixture(match)} è stata sospesa: era ${score}.`,
     },
-    scorers: (names) => `Gol: ${list(names)}.`,
+    scorers: (teams) => `Gol: ${teams.map(({ team, names }) => `${list(names)} per ${club(team.name)}`).join("; ")}.`,
     ownGoal: "autogol",
     liveMatches: (total) => `In questo momento ${total === 1 ? "c'è" : "ci sono"} ${matches(total)} in corso`,
     results: (total, days) => `${capitalised(days)} ${count(total, "risultato", "risultati")}`,
@@ -206,13 +233,16 @@ export const it = {
     whichOne: (typed) => `Chi intendi con «${typed}»?`,
     unsure: "Non ho capito bene. Intendevi questo?",
     whichTeam: "Di quale squadra? Scrivimi il suo nome.",
+    whichLeague: "In quale campionato? Scrivimi il suo nome.",
     whichTeams: "Tra quali due squadre? Scrivimi i loro nomi.",
     missing: {
         name: (typed) => `Non ho dati su «${typed}». Controlla il nome, o prova con un campionato che seguo.`,
         figures: (name) => `${name}: non ho ancora partite con questo dato.`,
         appearance: ([name, match]) => `Non ho dati di ${name} in ${match}: potrebbe non aver giocato.`,
-        statistic: () =>
-            "Questo dato non lo raccolgo. Ho gol, angoli, cartellini, tiri, falli, parate, assist e voti; per tempo, solo i gol delle squadre.",
+        statistic: () => UNTRACKED_STATISTIC,
+        condition: () =>
+            "Non ho i numeri con questo filtro. Prova a chiedermeli per tutta la stagione, in casa o in trasferta.",
+        round: () => "Non conosco il numero delle giornate. Dimmi la data, o le due squadre.",
         season: () => "Rispondo sulla stagione più recente. Le altre sono nella pagina della squadra.",
         meetings: ([first, second]) => `Non ho precedenti tra ${first.name} e ${second.name}.`,
         ranking: () => "Non ho ancora abbastanza partite per questa classifica.",
@@ -223,6 +253,7 @@ export const it = {
         referee: (what) => `Non ho il nome dell'arbitro per ${what ?? "queste partite"}.`,
         weather: (what) => `Non ho il meteo per ${what ?? "queste partite"}.`,
         tv: (what) => `Non ho i canali TV per ${what ?? "queste partite"}.`,
+        slipBreakdown: () => "I tuoi risultati per mercato, campionato e quota sono nella pagina Rendimento.",
         settledSlips: (days) => `Non trovo schedine concluse${days ? ` ${days}` : ""}.`,
         slips: () => "Non trovo schedine. Fotografane una o inseriscila da Schedine, e la seguo io.",
     },
@@ -245,9 +276,12 @@ export const it = {
         staking: "Non do consigli su quanto puntare. Posso mostrarti i numeri di una squadra o di una partita.",
         bookmaker:
             "Novanta non accetta scommesse e non tratta quote, bonus o bookmaker. Posso aiutarti con le statistiche e con le tue schedine.",
+        otherSquad: "Non ho dati su questa squadra femminile o giovanile. Posso dirti della prima squadra maschile.",
         otherSport: "Seguo solo il calcio. Chiedimi di una squadra, di un giocatore o di una partita.",
         footballNews:
             "Su questo non ho dati: conosco i numeri delle partite, non le notizie. Chiedimi di forma, gol, giocatori o arbitri.",
+        untrackedStatistic: UNTRACKED_STATISTIC,
+        unknownTopic: "Su questo non so rispondere. Chiedimi di forma, gol, giocatori o partite.",
         elsewhere: "Qui non so aiutarti. Rispondo su squadre, giocatori, partite, arbitri e sulle tue schedine.",
         gambling: `Non ho capito bene: rispondo su statistiche, partite e schedine. ${IF_IT_WEIGHS}`,
         greeting: "Ciao! Chiedimi la forma di una squadra, chi tira di più in porta o il segnale più forte di oggi.",
@@ -258,6 +292,7 @@ export const it = {
         signal: () => "Segnale più forte di oggi",
         shooters: (team) => `Chi tira di più in porta${team ? ` ${club(team.name, "in")}` : ""}?`,
         scorers: (team) => `Chi segna di più${team ? ` ${club(team.name, "in")}` : ""}?`,
+        statistic: ({ name }, label) => `${name}: ${label}`,
         overs: ({ name }) => `Over 2,5 ${club(name, "di")}`,
         meetings: (match) => `Precedenti di ${fixture(match)}`,
         fixtures: () => "Quali sono le prossime partite?",
