@@ -7,23 +7,22 @@ import { tooLong } from "./workers/text-pool.js";
 /** In the order in which the editor asks for them. */
 const FIELDS = ["matchId", "home", "away", "market", "playerId", "player", "pick", "line", "odds", "groupOdds"];
 
-function causesOf(row, { matchCause, player, playerCandidates }) {
+function listCauses(row, { matchCause, player, playerCause }) {
     const unread = !row.home && matchCause && (row.causes.market === "not_shown" ? "not_shown" : matchCause);
     const isSought = row.player && !player && row.market !== "other";
-    const playerCause = playerCandidates.length ? "ambiguous" : row.isPlayerUnclear && "unreadable";
     const causes = {
         ...row.causes,
         matchId: unread || matchCause,
         home: unread,
         away: unread,
-        playerId: row.causes.player ?? (isSought && playerCause),
+        playerId: row.causes.player ?? (isSought && (playerCause ?? (row.isPlayerUnclear && "unreadable"))),
     };
     return Object.fromEntries(FIELDS.filter((field) => causes[field]).map((field) => [field, causes[field]]));
 }
 
 function selectionOf(row, link) {
     const { home, away, market, pick, line, player, withSubstitute, odds, banker, group, groupOdds } = row;
-    const causes = causesOf(row, link);
+    const causes = listCauses(row, link);
     const missing = Object.keys(causes);
     return {
         ...{ home, away, market, pick, line, player, withSubstitute, odds, banker, group, groupOdds },

@@ -100,8 +100,18 @@ function explainMismatch(legs, targets, printed) {
     return { legs: legs.map((leg) => repriced(leg, leg.price.value, "total_differs")), warnings: ["total_differs"] };
 }
 
+/** Drops a row with no match whose price is the total odds or the return of the other legs, under a label that we do not know. */
+function dropTotalRows(legs, { stake }) {
+    const matchedLegs = legs.filter(({ teams }) => teams);
+    if (matchedLegs.length < 2 || !matchedLegs.every(isRead)) return legs;
+    const isTotal = ({ value }) =>
+        [1, stake].some((factor) => factor && fits(matchedLegs, { value: value / factor, slack: CENT / factor }));
+    return legs.filter(({ teams, price }) => teams || !price.value || !isTotal(price));
+}
+
 /** For a slip that is no system: `{ legs, offers, warnings }`. */
-export function checkPrices(found, printed) {
+export function checkPrices(allLegs, printed) {
+    const found = dropTotalRows(allLegs, printed);
     const targets = targetsOf(printed);
     const solid = found.filter((leg) => !isScrap(leg)).map(confirmed);
     const isPriced = (legs) => legs.length > 0 && legs.every(({ price }) => price.value !== null);

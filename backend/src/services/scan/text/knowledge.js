@@ -4,7 +4,7 @@ import { remembered } from "./remembered.js";
 import { PLAYER_KINDS } from "./wording/kinds.js";
 import { readBet } from "./wording/read-bet.js";
 import { meaningsOf } from "./wording/senses.js";
-import { sideFinder } from "./wording/sides.js";
+import { createSideMatcher } from "./wording/sides.js";
 
 const MUTE_KINDS = ["words", "filler", "number", "and", "or", "slash", "team", "player"];
 const ENDS_WITH_PICK =
@@ -35,7 +35,7 @@ function roleOfText(text, tokens) {
  * Typed text has lost no pick, so there, as in a builder, "Both teams to score" means yes.
  */
 export function createKnowledge(isListed = () => false, isTyped = false) {
-    const sidesOf = remembered((_key, teams) => teams && sideFinder(teams));
+    const sidesOf = remembered((_key, teams) => teams && createSideMatcher(teams));
     const bets = remembered((_key, parts, teams, isCondition) =>
         readBet(parts, { sideOf: sidesOf(JSON.stringify(teams), teams), isCondition: isCondition || isTyped }),
     );

@@ -6,6 +6,8 @@ import { BLANK_BET, inDoubt } from "../wording/read-bet.js";
 const MOST_PLAIN_CELLS = 4;
 const MOST_CELLS_OF_OTHER = 4;
 const CLEAR_MARGIN = 0.05;
+/** A short token at either end of a cell may be a bullet, an icon or a label. */
+const STRAY_EDGES = [/^\S{1,3} /, / \S{1,3}$/];
 const TEAM_OR_PLAYER = /^(?:shots|shots_on_target|fouls|saves)$/;
 
 /** Plain text may be a heading, and a score may be that of the match. */
@@ -53,7 +55,11 @@ function isAmbiguous({ bet, used }, cells, read, teams) {
         return TEAM_OR_PLAYER.test(bet.market) && withRole(cells, "plain").some((cell) => !used.includes(cell));
     if (cells.filter(isOptional).some((cell) => !used.includes(cell))) return true;
     if (bet.market !== "other") return false;
-    return !bet.hasPick || !teams || used.some((_, index) => isSound(read(used.toSpliced(index, 1))));
+    const variants = used.flatMap((cell, index) => [
+        used.toSpliced(index, 1),
+        ...STRAY_EDGES.map((edge) => used.with(index, { ...cell, text: cell.text.replace(edge, "") })),
+    ]);
+    return !bet.hasPick || !teams || variants.some((variant) => isSound(read(variant)));
 }
 
 /** The words that were read with doubt. A long word that the lexicon knows vouches for itself. */

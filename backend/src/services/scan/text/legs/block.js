@@ -27,7 +27,11 @@ function findStackedTeams(lines, { isTeam }) {
         const [home, away] = cells.map(({ text }) => text.replace(/^(?:\d{3,}|vs?\.?)\s|\s(?:vs?\.?|\d)$/gi, ""));
         const areApart = second.row - names[index].row > 2 || gapBetween(...cells) > 2.5;
         if (areApart || clubKey(home) === clubKey(away)) return [];
-        const cost = [cellsOf(lines, "wording").length ? 1.6 : 3, 0.8, 0.1][[home, away].filter(isTeam).length];
+        const isTableRow =
+            second.row === names[index].row && holds(lines[second.row], "mark") && isPriced(lines[second.row]);
+        const cost = [isTableRow || cellsOf(lines, "wording").length ? 1.6 : 3, 0.8, 0.1][
+            [home, away].filter(isTeam).length
+        ];
         return { teams: { home, away }, cells, cost: cost + 0.05 * gapBetween(...cells) };
     });
 }
@@ -175,7 +179,10 @@ export function readBlock(lines, knowledge) {
         const rest = betLines(lines, teams ? [...cells, priceCell] : [null, priceCell], knowledge);
         const { bets, cost } = readBets(lines, rest, { teams, price, priceCell }, knowledge);
         const isPick = ({ text }) =>
-            bets.some(({ market, words, isOutright }) => isOutright || (market === "ht_ft" && words.includes(text)));
+            bets.some(
+                ({ market, words, isOutright, hasPick }) =>
+                    (isOutright && !hasPick) || (market === "ht_ft" && words.includes(text)),
+            );
         const isPlayer = ({ strength, text }) => strength < 1 && bets.some(({ player }) => player?.includes(text));
         const spurned = cellsOf(lines, "match").filter(
             (cell) => !cells.includes(cell) && !isPick(cell) && !isPlayer(cell),

@@ -16,7 +16,9 @@ function spreadLists(line) {
     const items = [...line.cells[0].text.matchAll(LIST_ITEM)].map((item) =>
         pieceOf(line.cells[0], item.index, item.index + item[0].length),
     );
-    return items.filter(Boolean).map((cell) => ({ ...line, cells: [cell] }));
+    return items
+        .filter(Boolean)
+        .map((cell, index) => ({ ...line, bulleted: line.bulleted && index === 0, cells: [cell] }));
 }
 
 /** Some slips sum the conditions up in a line, and then list them. */
@@ -34,14 +36,16 @@ function withoutSummary(lines) {
 }
 
 /** A live slip counts each condition's progress on a bar below it. A pick would stand in line with the words. */
-function withoutCounters(lines) {
+function dropProgressCounters(lines) {
     const worded = cellsOf(lines, "wording");
     const isCounter = ({ role, box }) =>
         role === "mark" && !worded.some((cell) => Math.abs(cell.box.x - box.x) < box.height / 2);
-    const wantsSign = (line) => line && /1x2|esito|chance|risultato/i.test(textOf(line.cells));
+    const isListed = ({ bulleted, cells: [{ box }] }) =>
+        bulleted && worded.some((cell) => box.x < cell.box.x + 2 * box.height);
+    const expectsSign = (line) => line && /1x2|esito|chance|risultato/i.test(textOf(line.cells));
     return lines.filter(
         (line, row) =>
-            line.bulleted || !line.cells.every(isCounter) || [lines[row - 1], lines[row + 1]].some(wantsSign),
+            isListed(line) || !line.cells.every(isCounter) || [lines[row - 1], lines[row + 1]].some(expectsSign),
     );
 }
 
@@ -67,7 +71,14 @@ function readGroup(group, teams, knowledge) {
 }
 
 /** What the layout says against a group: a bullet, a finished "market: pick" or a wide gap inside it. */
-function layoutCosts(lines, knowledge) {
+function createLayoutCost(lines, teams, knowledge) {
+    const isWholeBet = ({ cells }) => {
+        const bet = knowledge.betOf(
+            cells.map(({ text }) => text),
+            teams,
+        );
+        return isSound(bet) && bet.hasPick;
+    };
     const closes = (line) => knowledge.roleOf(line.cells.map(({ text }) => text).join(" ")).endsWithPick;
     const leastGap = Math.min(...lines.slice(1).map((line, index) => gapBetween(lines[index], line)));
     const [hasBullets, hasClosers] = [lines.filter(({ bulleted }) => bulleted).length > 1, lines.some(closes)];
@@ -75,6 +86,7 @@ function layoutCosts(lines, knowledge) {
         3 *
             (below.bulleted ||
                 closes(above) ||
+                [above, below].every(isWholeBet) ||
                 [above, below].every(({ cells }) => /\p{L}: ?\p{L}/u.test(textOf(cells)))) +
         (gapBetween(above, below) > 1.4 * leastGap + 0.3);
     return (group) =>
@@ -89,8 +101,8 @@ export const identityOf = ({ market, pick, line, player, doubts }) =>
 
 /** `{ bets, cost }`. Each line has a `place`: above the match (negative), on its line, or below it. */
 export function readConditions(printed, teams, knowledge) {
-    const lines = withoutCounters(withoutSummary(printed)).flatMap(spreadLists);
-    const layoutCost = layoutCosts(lines, knowledge);
+    const lines = dropProgressCounters(withoutSummary(printed)).flatMap(spreadLists);
+    const layoutCost = createLayoutCost(lines, teams, knowledge);
     const best = [{ bets: [], cost: 0 }];
     for (let to = 1; to <= lines.length; to++) {
         for (let from = Math.max(0, to - MOST_LINES); from < to; from++) {

@@ -73,8 +73,10 @@ function findUnclaimedRows(lines, shape, isBetweenLegs) {
         cell.role === "price"
             ? shape.isLegPrice(cell)
             : shape.isLegMatch(cell) || (isBetweenLegs && ["match", "wording"].includes(cell.role));
-    const traces = lines.filter(({ cells }) =>
-        cells.some((cell) => shape.isInColumn(cell) && (isUnread(cell) || isLegPart(cell))),
+    const traces = lines.filter(
+        (line) =>
+            !holds(line, "total") &&
+            line.cells.some((cell) => shape.isInColumn(cell) && (isUnread(cell) || isLegPart(cell))),
     );
     if (!traces.length) return [];
     const region = regionOf(traces);
@@ -132,6 +134,17 @@ function flagShiftedPrices(legs, [before, after], shape) {
     );
 }
 
+/** A match left over at one end, with a leg that found no match line, means that the legs between may each be one off. */
+function flagShiftedMatches(legs) {
+    const isLeftOver = (leg) => leg.teams && leg.lines.length === 0;
+    const lacksMatch = ({ lines }) => lines.length > 0 && cellsOf(lines, "match", "blur").length === 0;
+    if (!legs.some(lacksMatch)) return legs;
+    const isShifted = (index) =>
+        (isLeftOver(legs[0]) && index <= legs.findLastIndex(lacksMatch)) ||
+        (isLeftOver(legs.at(-1)) && index >= legs.findIndex(lacksMatch));
+    return legs.map((leg, index) => (isShifted(index) ? { ...leg, isPairingUnclear: true } : leg));
+}
+
 /** A pick with no market implies one, unless the market may be the blur on the next line. */
 function flagBetBesideBlur(leg, lines) {
     const isBlur = (line) => line?.cells.length > 0 && line.cells.every(isUnread);
@@ -157,5 +170,9 @@ export function withHoles(found, lines) {
         const rows = findUnclaimedRows(between, shape, true);
         return [leg, ...(rows.length ? rows : findFadedRows(leg.region, next.region, between, shape))];
     });
-    return [...findUnclaimedRows(fringes[0], shape), ...inner, ...findUnclaimedRows(fringes[1], shape)];
+    return flagShiftedMatches([
+        ...findUnclaimedRows(fringes[0], shape),
+        ...inner,
+        ...findUnclaimedRows(fringes[1], shape),
+    ]);
 }

@@ -26,12 +26,12 @@ const PLACED = loosely(
     "(?:giocat|emess|piazzat|vendut)[oa](?: il)?|(?:bet )?placed(?: on| at)?|data(?: giocata| emissione| e ora)?|date",
 );
 const BEFORE = `(?<placed>(?<!\\p{L})${PLACED}[\\s:]*)?(?:${WEEKDAY}[\\s.,]*)?`;
-const YEAR = "(?:[\\s,]*(?<year>20\\d\\d)(?!:\\d\\d(?!:)))?";
+const YEAR = "(?:[\\s,/-]*(?<year>20\\d\\d|(?<=\\p{L}[/-])\\d\\d|[23]\\d(?=,? \\d\\d?:|$))(?!:\\d\\d(?!:)))?";
 
 const DATES = [
     "(?<!\\d)(?<year>20\\d\\d)[-/](?<month>\\d\\d)[-/](?<day>\\d\\d)",
     "(?<![\\d/])(?<day>\\d\\d?)(?<mark>[/.-])(?<month>\\d\\d?)\\k<mark>(?<year>20\\d\\d|\\d\\d)",
-    `(?<![\\d.,/-])(?<day>\\d\\d?)(?:st|nd|rd|th)?[\\s-]?${MONTH}${YEAR}`,
+    `(?<![\\d.,/-])(?<day>\\d\\d?)(?:st|nd|rd|th)?[\\s/-]?${MONTH}${YEAR}`,
     `(?<!\\p{L})${MONTH}\\s?(?<day>\\d\\d?)(?![/:]|\\s?[+-]\\d?)(?:st|nd|rd|th)?${YEAR}`,
     "(?<![\\d/])(?<day>\\d\\d?)(?<mark>/|(?<=\\d\\d)[.-])(?<month>\\d\\d?)\\.?(?=[\\s,-]*(?:ore\\s?)?\\d\\d?:\\d\\d)",
     `(?<!\\p{L})(?<relative>${Object.keys(DAYS_AWAY).join("|")})(?!\\p{L})`,

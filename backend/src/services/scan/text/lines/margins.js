@@ -93,7 +93,9 @@ export function dropIcons(lines) {
         const isIndented = (line) =>
             line?.cells[0].box.x - cell.box.x > 0.7 * cell.box.height && overlap(line.cells[0], cell);
         const isDoubtful = ICON.test(cell.text) && cell.doubts.includes(cell.text[0]);
-        return isDoubtful && [lines[row - 1], lines[row + 1]].some(isIndented) ? cell : [];
+        return isDoubtful && (/^[O0]/.test(cell.text) ? lines : [lines[row - 1], lines[row + 1]]).some(isIndented)
+            ? cell
+            : [];
     });
     return mapFreeCells(lines, (cell) =>
         icons.includes(cell)

@@ -1,17 +1,19 @@
+import { dropBackground } from "./background.js";
 import { markBankers } from "./bankers.js";
 import { cellsOf, holds, mapFreeCells } from "./cells.js";
 import { unfoldColumns } from "./columns.js";
 import { markBareDates, markDates } from "./dates.js";
+import { dropPriceLabels } from "./price-labels.js";
 import { dropCrosses, dropIcons, dropRowNumbers, dropRules } from "./margins.js";
 import { dropWatermarks, markNoise, markPayoutBadges } from "./noise.js";
 import { markOutrights } from "./outrights.js";
 import { markPeriods } from "./periods.js";
 import { markPrices } from "./prices.js";
-import { joinCenteredScoreboards, markScoreboards } from "./scoreboards.js";
+import { joinCenteredScoreboards, joinStackedScoreboards } from "./scoreboards.js";
 import { markMatches } from "./teams.js";
 import { markSystemHeader, markTerms } from "./terms.js";
 import { tidyPage } from "./tidy.js";
-import { markTitles } from "./titles.js";
+import { confirmAlignedMatches, markTitles } from "./titles.js";
 import { markTotals } from "./totals.js";
 import { joinWrappedNames } from "./wrapped-names.js";
 import { joinSplitWords, joinWrappedPhrases, joinWrappedRows } from "./wrapped.js";
@@ -38,6 +40,12 @@ function mayBeScore(cell, { cells }, { roleOf }) {
     return /^\d ?[-:] ?\d$/.test(cell.text) && Boolean(before?.role || [before, after].every(isName));
 }
 
+/** On an unpriced line with the minute of play, "2-1" is the score and "H2" the period. */
+const isLiveStatus = ({ text }, line) =>
+    /^(?:\d ?[-:] ?\d|H[12]|[12][HT])$/.test(text) &&
+    !holds(line, "price") &&
+    line.cells.some((cell) => /\d'/.test(cell.text));
+
 /** Where no bet is printed beside a date, what is half understood there is a league or a code, which a leg may leave out. */
 function withPlainCaptions(lines, { roleOf, betOf }) {
     const dated = lines.filter((line) => holds(line, "date", "time") && !holds(line, "price"));
@@ -51,7 +59,7 @@ function withPlainCaptions(lines, { roleOf, betOf }) {
 /** A page's lines, with a role on every cell. */
 export function markLines(page, index, knowledge) {
     const steps = [
-        ...(page.isTyped ? [] : [dropRules, dropIcons, joinSplitWords]),
+        ...(page.isTyped ? [] : [dropBackground, dropRules, dropIcons, joinSplitWords]),
         dropRowNumbers,
         markDates,
         dropWatermarks,
@@ -59,9 +67,10 @@ export function markLines(page, index, knowledge) {
         markTotals,
         markTerms,
         markNoise,
-        markScoreboards,
+        joinStackedScoreboards,
         markPayoutBadges,
         (lines) => markPrices(lines, page),
+        dropPriceLabels,
         markBareDates,
         markBankers,
         joinCenteredScoreboards,
@@ -78,11 +87,15 @@ export function markLines(page, index, knowledge) {
     const marked = mapFreeCells(lines, (cell, line) => {
         const role =
             knowledge.isTeam(cell.text) && !/[\d+-]/.test(cell.text) ? "plain" : knowledge.roleOf(cell.text).role;
-        const isScoreLike = mayBeScore(cell, line, knowledge);
-        const isLiveScore = isScoreLike && !holds(line, "price") && line.cells.some(({ text }) => /\d'/.test(text));
-        const isNoise = isLiveScore || ((role === "mark" || cell.text === "O") && isFurniture(cell, line, lines));
+        const isNoise =
+            isLiveStatus(cell, line) || ((role === "mark" || cell.text === "O") && isFurniture(cell, line, lines));
         const mayBeOutcome = !hasBuilder && OUTCOME_LABEL.test(cell.text) && !holds(line, "price");
-        return { ...cell, role: isNoise ? "noise" : role, mayBeScore: isScoreLike || mayBeOutcome };
+        return {
+            ...cell,
+            role: isNoise ? "noise" : role,
+            mayBeScore: mayBeScore(cell, line, knowledge) || mayBeOutcome,
+        };
     });
-    return withPlainCaptions(markOutrights(markTitles(marked, knowledge)), knowledge);
+    const finalSteps = [markTitles, confirmAlignedMatches, markOutrights, withPlainCaptions];
+    return finalSteps.reduce((result, step) => step(result, knowledge), marked);
 }

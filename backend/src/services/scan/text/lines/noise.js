@@ -7,7 +7,7 @@ const SETTLED = wholly(
 const FURNITURE =
     wholly(`open|pending|accepted|to run|vendut[ao]|(?:modifica|piazza) scommessa|cancella tutto|running|live|in-? play|void|new|apert[ao]|in corso|in attesa|accettat[ao]|prematch|sport|sports
     |(?:my |open |settled |all |edit |place )bets?|bet (?:slip|placed)|(?:bet )?receipt|share|remove(?: all)?|clear(?: all)?|delete|close|done|rebet
-    |(?:see|show|hide|view) (?:more|less|legs|details|selections|picks|options|stats)|reuse selections?|(?:ticket|bet) details|watch live
+    |(?:see|show|hide|view) (?:more|less|legs|details|selections|picks|options|stats)|reuse selections?|(?:ticket|bet) details|watch live|box score|play-by-play|no return
     |gioca(?: ora)?|scommetti(?: ora)?|prenota|svuota(?: tutto)?|condividi|(?:rimuovi|elimina)(?: tutt[oe])?|(?:mostra|nascondi) (?:opzioni|dettagli|selezioni|eventi)|chiudi|rigioca|dettaglio?|statistiche
     |(?:la (?:mia|tua) )?schedina|ricevuta|(?:il (?:mio|tuo) )?biglietto|le mie (?:scommesse|giocate)|carrello|singol[ae]|singles?|multipl[ae]|sistemi`);
 
@@ -34,7 +34,7 @@ const PROSE =
     /^(?=(?:\S+ ){3})(?!.*(?::| - | vs? ))(?:.*\b(?:you|our|please|ottenere|ottieni)\b|(?:add|accept|check|keep|aggiungi|accett[ao]|consulta|conserva(?:re)?|verifica(?:re)?|controlla(?:re)?) )/i;
 
 const FIELD_LABEL = new RegExp(
-    `(?:^|(?<!nessuna)\\s)${loosely("(?:your )?(?:pick|selection)|^bet|tipo|type|market|tip|event|match|mercato|pronostico|selezione|(?:tipo )?scomm(?:essa|[.])?|evento|partita|avvenimento|manifestazione")}\\s?:|^${loosely("pick|market")}(?=\\s)`,
+    `(?:^|(?<!nessuna)\\s)${loosely("(?:your )?(?:pick|selection)|^bet|tipo|type|market|tip|event|match|mercato|pronostico|selezione|(?:tipo )?scomm(?:essa|[.])?|evento|partita|avvenimento|manifestazione|^manif[.]?")}\\s?:|^${loosely("pick|market")}(?=\\s)`,
     "giu",
 );
 

@@ -3,9 +3,9 @@ import { rightOf } from "../../image/boxes.js";
 import { sum } from "../../image/numbers.js";
 import { carve, carveAll, cellsOf, holds, loosely, mapFreeCells, wholly } from "./cells.js";
 
-const LABEL_WORDS = "quota|odds|price";
+const LABEL_WORDS = "(?:a )?quota|q[.]?t[aà]|(?:at )?odds(?: of)?|price(?: taken)?";
 export const PRICE_LABEL = wholly(LABEL_WORDS);
-const LABEL = `(?<label>(?:@|(?<!\\p{L}|match )(?:${loosely(LABEL_WORDS)}|q(?=[.:])))[\\s.:]*)`;
+const LABEL = `(?<label>(?:@|(?<!\\p{L}|match )(?:${loosely(LABEL_WORDS)}|q(?=[.:=])|at(?= )))[\\s.:=]*)`;
 const ALONE = "(?![.,/]?\\d|\\p{L}|\\s?%)";
 
 const pricePattern = (figure) => new RegExp(`${LABEL}?(?<figure>${figure})${ALONE}`, "giu");

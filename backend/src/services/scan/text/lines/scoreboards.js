@@ -4,39 +4,39 @@ import { gapBetween } from "../legs/spacing.js";
 import { mapFreeCells, overlap, textOf } from "./cells.js";
 import { getCenterX } from "./paragraphs.js";
 import { isNameText } from "./teams.js";
+import { joinCells } from "./wrapped.js";
 
 const SCORE = /^[\dO](?: \d){0,2}$/;
 const MATCH_SEPARATOR = / (?:-|vs?\.?|[@:]) |\p{L}{3}-\p{L}{3}/iu;
 const CENTER_TEXT = /^(?:\d ?[-:] ?\d|vs?\.?)$/i;
-const MAX_STATUS_LENGTH = 3;
+const STATUS = /^(?!evs)\D{1,3}$/i;
 
-function readScoreRow({ cells }, { isTeam, roleOf }) {
+function readScoreRow({ cells }, knowledge) {
     const freeCells = cells.filter(({ role }) => !role);
     const scores = freeCells.filter(({ text }) => SCORE.test(text));
-    const isName = ({ text }) => isTeam(text) || (!MATCH_SEPARATOR.test(text) && roleOf(text).role === "plain");
-    const name = scores.length > 0 && freeCells.find(isName);
-    return name ? { name, scores } : null;
+    const [name, ...others] = freeCells.filter((cell) => !scores.includes(cell) && cell.text.length > 2);
+    const isRow = name && scores.length > 0 && others.length === 0;
+    return isRow && !MATCH_SEPARATOR.test(name.text) && isNameText(name.text, knowledge) ? { name, scores } : null;
 }
 
-/** Marks as noise each column of scores, and a status such as "FT" between its two rows. */
-export function markScoreboards(lines, knowledge) {
+/** Turns two stacked names with aligned scores into one "home - away" cell, without the scores or a status such as "FT". */
+export function joinStackedScoreboards(lines, knowledge) {
     const rows = lines.map((line) => readScoreRow(line, knowledge));
-    const noiseCells = rows.flatMap((home, index) => {
+    const replacements = new Map();
+    rows.forEach((home, index) => {
         const awayIndex = rows[index + 1] ? index + 1 : index + 2;
         const away = rows[awayIndex];
-        if (!home || !away || !overlap(home.name, away.name) || gapBetween(home.name, away.name) > 1.5) return [];
-        const filterAligned = (cells, others) => cells.filter((cell) => others.some((other) => overlap(cell, other)));
-        const scores = [...filterAligned(home.scores, away.scores), ...filterAligned(away.scores, home.scores)];
+        if (!home || !away || replacements.has(home.name) || gapBetween(home.name, away.name) > 1.5) return;
+        if (!overlap(home.name, away.name) || !overlap(home.scores.at(-1), away.scores.at(-1))) return;
         const statuses = lines
             .slice(index + 1, awayIndex)
             .flatMap(({ cells }) => cells)
-            .filter(
-                ({ text, box }) =>
-                    text.length <= MAX_STATUS_LENGTH && !/\d|evs/i.test(text) && box.x > rightOf(home.name.box),
-            );
-        return scores.length > 0 ? [...scores, ...statuses] : [];
+            .filter(({ text, box }) => STATUS.test(text) && box.x > rightOf(home.name.box));
+        for (const cell of [...home.scores, ...away.scores, ...statuses, away.name])
+            replacements.set(cell, { ...cell, role: "noise" });
+        replacements.set(home.name, joinCells(home.name, away.name, " - "));
     });
-    return mapFreeCells(lines, (cell) => (noiseCells.includes(cell) ? { ...cell, role: "noise" } : cell));
+    return mapFreeCells(lines, (cell) => replacements.get(cell) ?? cell);
 }
 
 /** Turns two names on either side of a centered score or kick-off time into one "home - away" cell. Either may wrap. */

@@ -27,7 +27,7 @@ const SEPARATOR = new RegExp(
         /(?<firm>\s\d{1,2}\s?[-:]\s?\d{1,2}\s|\s(?:[vV][sS]?\.?|@|:|contro|[tT]o [bB]eat|TO BEAT|batte|BATTE)\s|\s-\s?|-\s)/u,
         /(?<dash>-|(?<!\/.*)\s\/\s(?!.*\/))/u,
         /(?<faint>(?<=[\p{L}\d])\s?(?:vs?\.?|VS\.?|@)\s?(?=\p{Lu})|\s(?:[yY]|at)\s)/u,
-        /\s[^\d\s/&+]\s|[\s:.]/u,
+        /\s[^\d\s/&+oO]\s|[\s:.]/u,
     ]
         .map(({ source }) => source)
         .join("|"),

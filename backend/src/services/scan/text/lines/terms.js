@@ -60,7 +60,7 @@ const PHRASES = [
     [`${WHOLE} (?=x)x?|x ${WHOLE}(?! €)`, (...n) => ({ combinations: either(...n) })],
     [`\\+\\d{3,}|(?<=\\d [+(] )\\d (?:fiss[ae]|bankers?)`, () => ({})],
     [
-        "n|no|number|tipo|type|bet|win|a quota fissa|scommessa|giocata|integrale|ridotto|sviluppo|of|from|any|perm|quota|odds|da|a|at|per|each|cad(?:auna)?|ciascuna|x|e|f|eur|gbp|tot(?:ale?)?",
+        "n|no|number|svuota tutto|tipo|type|bet|win|a quota fissa|scommessa|giocata|integrale|ridotto|sviluppo|of|from|any|perm|quota|odds|da|a|at|per|each|cad(?:auna)?|ciascuna|x|e|f|eur|gbp|tot(?:ale?)?",
         () => ({}),
     ],
 ].map(([words, describe]) => ({ pattern: anywhere(words), describe }));
@@ -123,10 +123,13 @@ function markLine(line, above) {
     // "SINGOLA MULTIPLA SISTEMI" are tabs, all shown whichever is chosen.
     const areTabs = [legCount === 1 || k === 1, isMultiple, isSystem].filter(Boolean).length > 1;
     if (areTabs) {
-        const chosen = cells.filter(({ highlighted }) => highlighted);
+        const chosen = textOf(cells.filter(({ highlighted }) => highlighted));
+        const singles = /^sing(?:ol[ae]|les?)$/i.test(chosen) && { isSize: true, k: 1 };
         return {
             ...line,
-            cells: [{ ...first, text, role: "terms", amounts: [], isSystem: /^sistem|^system/i.test(textOf(chosen)) }],
+            cells: [
+                { ...first, text, role: "terms", amounts: [], isSystem: /^sistem|^system/i.test(chosen), ...singles },
+            ],
         };
     }
     const cell = { ...first, ...terms, text, doubts: cells.flatMap(({ doubts }) => doubts), role: "terms", isSize };

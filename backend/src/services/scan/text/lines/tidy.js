@@ -4,13 +4,14 @@ import { joinSideways, pieceOf } from "./cells.js";
 
 const LONGEST_BET = 400;
 const BULLET = /^(?:[•·○●◦▪✓✔√*>]\s*|[-=]>\s*|[-o]\s+(?=[\p{Lu}\d])(?!\d+[.,]\d)|o$)/u;
-/** A ring is also read as "O" or "0". One line may truly begin so; several do not. */
+/** A ring is also read as "O" or "0", and "+" may continue a combo. One line may truly begin so; several do not. */
 const RING = /^[O0](?:\s+(?=\p{L}|1X2)|$)/u;
+const SYMBOL = /^[+#~»›=](?:\s+|(?=\p{L})|$)/u;
 const SEPARATOR = /^(?:vs?\.?|[-@:])$/i;
 const DANGLING_START = /^(?:vs?\.?|:)(?:\s|$)|^-(?!\d)|^@(?!\s*\d)/i;
 
 /** Before a figure, ">" may mean "more than". */
-const ARROW_TO_PICK = / [-=]?> (?=\p{L}|\d[-/x]|\d ?\+)|(?<=1x2|finale|chance|dc|bet|\)) [-=]?> /giu;
+const ARROW_TO_PICK = / = (?=[\p{L}\d])| [-=]?> (?=\p{L}|\d[-/x]|\d ?\+)|(?<=1x2|finale|chance|dc|bet|\)) [-=]?> /giu;
 /** A photo keeps only a dot or two at each end of a dotted leader. An initial's own dot stays. */
 const LEADER =
     /(?: ?\.){2,}|^[.,](?= ?\S)| \.(?= |$)|(?<=[\p{L})])\.(?=\d+[.,/]\d)|\.$(?<=(?:\d[.,/-]\d+|\)|\p{L}.* [12X])\.)/gu;
@@ -24,6 +25,8 @@ const plainText = (text) =>
         .replace(/º/g, "°")
         .normalize("NFKC")
         .replace(/[×✕]/g, "X")
+        .replace(/\[(?![FB]\])/g, "(")
+        .replace(/(?<!\[[FB])\]/g, ")")
         .replace(/[\p{Pd}−]/gu, "-")
         .replace(/[-_=*.]{3,}|[\p{Extended_Pictographic}\p{Regional_Indicator}\p{C}]|\ufe0f/gu, " ")
         .replace(LEADER, " ")
@@ -64,9 +67,9 @@ function joinAroundSeparators(cells) {
 const splitAtBars = (cell) =>
     [...cell.text.matchAll(/[^|•·]+/g)].map((part) => pieceOf(cell, part.index, part.index + part[0].length));
 
-function tidyLine({ box, cells }, hasRings) {
+function tidyLine({ box, cells }, bulletPatterns) {
     const [first, ...others] = cells.filter(({ struck }) => !struck).map(tidyCell);
-    const bullet = (hasRings ? [BULLET, RING] : [BULLET]).find((pattern) => first && pattern.test(first.text));
+    const bullet = bulletPatterns.find((pattern) => first && pattern.test(first.text));
     const kept = first
         ? [{ ...first, text: first.text.replace(bullet ?? "", "") }, ...others].filter(({ text }) => text)
         : [];
@@ -91,7 +94,9 @@ function withBlurs(lines, smudges) {
 
 /** A page's lines with plain characters, no bullets and nothing that was struck out. Each notes its `page`. */
 export function tidyPage({ lines, smudges }, page) {
-    const hasRings = lines.filter(({ cells: [first] }) => first && RING.test(first.text.replace(/^o/, "O"))).length > 1;
-    const written = lines.map((line) => tidyLine(line, hasRings)).filter(({ cells }) => cells.length > 0);
+    const openings = lines.map(({ cells }) => cells[0]?.text.replace(/^o/, "O") ?? "");
+    const isRepeated = (pattern) => openings.filter((text) => pattern.test(text)).length > 1;
+    const bulletPatterns = [BULLET, ...[RING, SYMBOL].filter(isRepeated)];
+    const written = lines.map((line) => tidyLine(line, bulletPatterns)).filter(({ cells }) => cells.length > 0);
     return (written.length ? withBlurs(written, smudges) : []).map((line) => ({ ...line, page }));
 }

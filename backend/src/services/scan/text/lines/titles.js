@@ -30,3 +30,26 @@ export function markTitles(lines, { isTeam, sideOf }) {
         cells: line.cells.map((cell) => (titles.includes(cell) ? { ...cell, role: "heading", strength: 0 } : cell)),
     }));
 }
+
+/** Two unknown names count as much as a known team when they stand in the column of the slip's other matches. */
+export function confirmAlignedMatches(lines) {
+    const legCells = cellsOf(lines, "match", "price");
+    const isBetweenPrices = (cell) =>
+        [-1, 1].every((step) => legCells[legCells.indexOf(cell) + step]?.role !== "match");
+    const matches = legCells.filter((cell) => cell.role === "match" && isBetweenPrices(cell));
+    // The fraction of `strength` encodes the kind of separator.
+    const isConfirmed = (cell) =>
+        matches.includes(cell) &&
+        matches.some(
+            (other) =>
+                other !== cell &&
+                other.strength % 1 === cell.strength % 1 &&
+                Math.abs(other.box.x - cell.box.x) < cell.box.height,
+        );
+    return lines.map((line) => ({
+        ...line,
+        cells: line.cells.map((cell) =>
+            cell.strength < 1.5 && isConfirmed(cell) ? { ...cell, strength: cell.strength + 1 } : cell,
+        ),
+    }));
+}

@@ -7,7 +7,7 @@ import { PRICE_LABEL } from "./prices.js";
 const LABELS = {
     balance: ["saldo|balance"],
     ignored: [
-        `cash(?:ed)? (?:out|in)|about to pay|vin(?:cita)? min(?:ima)?|min(?:imum)? (?:returns?|win|payout|stake)|profit boost
+        `cash(?:ed)? (?:out|in)|about to pay|(?:live|current) odds|quota attuale|vin(?:cita)? min(?:ima)?|min(?:imum)? (?:returns?|win|payout|stake)|profit boost
         |(?:puntata|importo) min(?:im[ao])?|incassa`,
         "tax|tass[ae]|to win|profit|resto|change|contanti|cash",
     ],

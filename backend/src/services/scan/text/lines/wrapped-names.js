@@ -6,18 +6,18 @@ import { isLineFull, isNextParagraphLine } from "./paragraphs.js";
 import { isNameText } from "./teams.js";
 import { joinCells, joinDownwards } from "./wrapped.js";
 
-const TWO_SIDES = /^(?<home>.*[\p{L}\d].*?)(?:\s(?:vs?\.?|[@:])\s|\s?-\s?)(?<away>\p{L}[\p{L}\d .'&-]*)$/iu;
 const NAME = /^(?:[\p{L}&]|\d\d+ )[\p{L}\d .'&-]+$/u;
 const NAME_SUFFIX = /^(?:\p{Lu}{2}|0\d|9\d|U\d\d|\((?:W|F)\))$/u;
-const FIRM_SEPARATOR = /\S(?: -|- | (?:vs?\.?|[@:]) )/i;
+const FIRM_SEPARATOR = /(?<=\S)(?: - ?|- | (?:vs?\.?|[@:/]) )/i;
 const INITIAL = / \p{L}\.$/u;
 const SECOND_SIDE = /^vs?\.?\s\p{L}[\p{L}\d .'&-]+$/iu;
+const TRAILING_PICK = / [12X]{1,2}$/;
 const EVENT_CODE = /^\d{3,} /;
 
-/** Splits at the first spaced separator, or else at a hyphen. */
+/** Splits at the last spaced separator, or else at a hyphen. */
 function getSides({ text }) {
-    const firm = /^(?<home>.+?)(?: - ?|- | (?:vs?\.?|[@:]) )(?<away>.+)$/i.exec(text);
-    return TWO_SIDES.test(text) ? (firm ?? TWO_SIDES.exec(text)).groups : null;
+    const [home, away] = text.split(FIRM_SEPARATOR.test(text) ? FIRM_SEPARATOR : "-").slice(-2);
+    return /^\p{L}[\p{L}\d .'&-]*$/u.test(away ?? "") ? { home, away } : null;
 }
 
 const listFreeCells = (lines) =>
@@ -55,64 +55,79 @@ function joinAtSeparator(lines, knowledge) {
 
 /** Whether `part` is the only name near a player market that has no player in its own cell. */
 function isPlayerName(part, entries, knowledge) {
+    const { betOf, roleOf } = knowledge;
     const listNeighbors = ({ row }) => entries.filter((entry) => entry !== part && Math.abs(entry.row - row) <= 1);
-    const lacksPlayer = ({ cell }) =>
-        knowledge.roleOf(cell.text).role === "wording" && knowledge.betOf([cell.text]).doubts.player;
+    const lacksPlayer = ({ cell: { text } }) =>
+        roleOf(text).role === "wording" && betOf([part.cell.text, text]).player === part.cell.text;
     const market = listNeighbors(part).find(lacksPlayer);
     const isName = ({ cell }) => isNamePart(cell, knowledge) || INITIAL.test(cell.text);
     return Boolean(market) && ![part, market].flatMap(listNeighbors).some(isName);
 }
 
-/**
- * Extends the `side` ("home" or "away") of each match with the adjacent line of its paragraph. A name that is not a
- * known team is extended only if its line was full, and matches with room to spare have no such line.
- */
-function extendSide(lines, side, knowledge) {
-    const { isTeam, roleOf, sideOf } = knowledge;
-    const entries = listFreeCells(lines);
-    const isMatch = ({ cell }) =>
-        getSides(cell) && (FIRM_SEPARATOR.test(cell.text) || !isTeam(cell.text)) && isNameText(cell.text, knowledge);
-    const allMatches = entries.filter(isMatch);
-    const firmMatches = allMatches.filter(({ cell }) => FIRM_SEPARATOR.test(cell.text));
-    const matches = firmMatches.length >= allMatches.length / 2 ? firmMatches : allMatches;
-    const pageEdge = Math.max(...lines.flatMap(({ cells }) => cells.map(({ box }) => rightOf(box))));
-    const isSuffix = ({ text }) => side === "away" && NAME_SUFFIX.test(text) && roleOf(text).role !== "wording";
+function listMatches(entries, knowledge) {
+    const isFirm = ({ cell }) => FIRM_SEPARATOR.test(cell.text);
+    const matches = entries.filter(
+        (entry) =>
+            getSides(entry.cell) &&
+            (isFirm(entry) || !knowledge.isTeam(entry.cell.text)) &&
+            isNameText(entry.cell.text, knowledge),
+    );
+    // Among spaced separators, a bare hyphen is part of a name.
+    return matches.filter(isFirm).length >= matches.length / 2 ? matches.filter(isFirm) : matches;
+}
 
-    const pairs = matches.flatMap((match) => {
-        const toPair = (part) => (side === "home" ? { upper: part, lower: match } : { upper: match, lower: part });
-        const part = entries.find((entry) => isNextParagraphLine(toPair(entry).upper, toPair(entry).lower));
+/** Each match with the name-like `part` that adjoins its `side` in one paragraph, and whether the upper line `isFull`. */
+function listAdjacentParts(entries, matches, side, knowledge) {
+    const pageEdge = Math.max(...entries.flatMap(({ line }) => line.cells.map(({ box }) => rightOf(box))));
+    const isSuffix = ({ text }) =>
+        side === "away" && NAME_SUFFIX.test(text) && knowledge.roleOf(text).role !== "wording";
+    return matches.flatMap((match) => {
+        const orderLines = (part) => (side === "home" ? [part, match] : [match, part]);
+        const part = entries.find((entry) => isNextParagraphLine(...orderLines(entry)));
         if (!part || matches.includes(part) || !(isNamePart(part.cell, knowledge) || isSuffix(part.cell))) return [];
-        return [match, part].every(({ line }) => isPriced(line)) ? [] : { ...toPair(part), match, part };
-    });
-    const fullPairs = pairs.filter(({ upper, lower, match }) => {
+        if (isPriced(match.line) && isPriced(part.line)) return [];
+        const [upper, lower] = orderLines(part);
         const column = matches.filter(({ cell }) => overlap(cell, match.cell));
         const columnEdge = Math.max(...column.map(({ cell }) => rightOf(cell.box)));
-        return isLineFull(upper, lower, { columnEdge, pageEdge });
+        return { upper, lower, match, part, isFull: isLineFull(upper, lower, { columnEdge, pageEdge }) };
     });
-    const isSeparateField =
+}
+
+const hasCaption = ({ line }) => holds(line, "date", "time", "noise");
+
+/** Whether the slip's layout gives `part` another purpose: a pick beside its price, a caption, or the header. */
+function isOtherField({ match, part }, matches) {
+    const isBeforePrice = part.line.cells[part.line.cells.indexOf(part.cell) + 1]?.role === "price";
+    if (isBeforePrice) return matches.length > 1 && !matches.some(({ line }) => isPriced(line));
+    if (part.row > match.row || isPriced(part.line)) return false;
+    if (hasCaption(part)) return !matches.some(hasCaption);
+    return match === matches[0] && !matches.some(({ cell }) => cell.lastBox);
+}
+
+/**
+ * Extends the `side` ("home" or "away") of each match with the adjacent line of its paragraph. Unless the result is a
+ * known team, the upper line must be full, and matches with room to spare must have no such line.
+ */
+function extendSide(lines, side, knowledge) {
+    const { isTeam, betOf } = knowledge;
+    const entries = listFreeCells(lines);
+    const matches = listMatches(entries, knowledge);
+    const pairs = listAdjacentParts(entries, matches, side, knowledge);
+    const fullCount = pairs.filter(({ isFull }) => isFull).length;
+    const isFieldOfEveryLeg =
         new Set(pairs.map(({ part }) => part.cell.text)).size <= pairs.length / 2 ||
-        pairs.length - fullPairs.length > (matches.length - fullPairs.length) / 2;
-    const areMatchesPriced = matches.length === 1 || matches.some(({ line }) => isPriced(line));
-    const hasWrappedMatch = fullPairs.length > 1 || matches.some(({ cell }) => cell.lastBox);
+        pairs.length - fullCount > (matches.length - fullCount) / 2;
+    const hasOtherWraps = fullCount > 1 || matches.some(({ cell }) => cell.lastBox);
 
     function isWrapped(pair) {
         const teams = getSides(pair.match.cell);
         const partText = pair.part.cell.text.replace(EVENT_CODE, "");
         if (isTeam(side === "home" ? `${partText} ${teams.home}` : `${teams.away} ${partText}`)) return true;
-        if (isSeparateField || !fullPairs.includes(pair)) return false;
-        // A name beside a price is a pick, unless this slip prints prices beside its matches.
-        const { cell, line } = pair.part;
-        if (line.cells[line.cells.indexOf(cell) + 1]?.role === "price" && !areMatchesPriced) return false;
-        // A line of its own above the first match is the slip's header.
-        if (
-            side === "home" &&
-            pair.match === matches[0] &&
-            !hasWrappedMatch &&
-            !holds(line, "price", "date", "time", "noise")
-        )
-            return false;
-        if (matches.some((match) => sideOf(partText, getSides(match.cell)))) return false;
-        return !(isTeam(teams[side]) && matches.length < 3) && !isPlayerName(pair.part, entries, knowledge);
+        if (isFieldOfEveryLeg || !pair.isFull || isOtherField(pair, matches)) return false;
+        if (isTeam(teams[side]) && !hasOtherWraps) return false;
+        const endsWithPick = side === "away" && TRAILING_PICK.test(teams.away);
+        const isPick = matches.some(({ cell }) => betOf([partText], getSides(cell)).hasPick);
+        return !endsWithPick && !isPick && !isPlayerName(pair.part, entries, knowledge);
     }
     return joinPairs(lines, pairs.filter(isWrapped));
 }

@@ -77,31 +77,34 @@ export function joinWrappedPhrases(lines, { roleOf, betOf }) {
 
 const isFree = ({ role, isSure }) => !role || (role === "price" && !isSure);
 
-const placeAbove = (row, { box }) => row.cells.findLastIndex((cell) => cell.box.x <= box.x + 1.5 * box.height);
+const findColumnIndex = (row, { box }) => row.cells.findLastIndex((cell) => cell.box.x <= box.x + 1.5 * box.height);
 
 /** Under a row that holds match, bet and price, any bare text runs on from it. Under another, two columns must. */
 function runsOn(line, row) {
     if (!row || line.bulleted || !line.cells.every(isFree) || !holds(row, "price")) return false;
     if (holds(row, "match")) return row.cells.some(({ role }) => !role);
     const columns = new Set(
-        line.cells.filter(({ text }) => text.length > 2).map((cell) => row.cells[placeAbove(row, cell)]),
+        line.cells.filter(({ text }) => text.length > 2).map((cell) => row.cells[findColumnIndex(row, cell)]),
     );
     return columns.size > 1 && [...columns].every((cell) => cell && !cell.role);
 }
 
 /** In a table, joins what runs on below a row to the cell of its column. */
-export function joinWrappedRows(lines) {
+export function joinWrappedRows(lines, { isTeam }) {
     let row = null;
-    function moveUp(rest) {
-        const place = placeAbove(row, rest);
-        const above = row.cells[place];
+    function moveCellUp(cell) {
+        const index = findColumnIndex(row, cell);
+        const above = row.cells[index];
         if (!above || above.role) return false;
-        row.cells[place] = joinCells(above, rest);
+        row.cells[index] = joinCells(above, cell);
         return true;
     }
+    // A team below the match starts another row, whose separator and price were lost.
+    const startsRow = ({ cells: [first] }) =>
+        first && isTeam(first.text) && row.cells[findColumnIndex(row, first)]?.strength > 2;
     return lines.map((line, index) => {
-        if (runsOn(line, row) && gapBetween(lines[index - 1], line) < 1)
-            return { ...line, cells: line.cells.filter((cell) => !moveUp(cell)) };
+        if (runsOn(line, row) && !startsRow(line) && gapBetween(lines[index - 1], line) < 1)
+            return { ...line, cells: line.cells.filter((cell) => !moveCellUp(cell)) };
         row = { ...line, cells: [...line.cells] };
         return row;
     });

@@ -1,0 +1,37 @@
+// Drops what lies beside the slip, such as an odds sheet under the paper that the image stage could not crop.
+import { enclose, rightOf } from "../../image/boxes.js";
+import { median } from "../../image/numbers.js";
+
+const WORD = /\p{L}{3}/u;
+const DECIMAL = /^\d+[.,]\d\d?$/;
+const MIN_FIGURE_COUNT = 8;
+
+const hasWord = ({ text }) => WORD.test(text);
+const isDecimal = ({ text }) => DECIMAL.test(text);
+
+/** The first price after the last word of a line. */
+const findTrailingPrice = ({ cells }) =>
+    cells.slice(cells.findLastIndex(hasWord) + 1).find(({ text }) => /\d[.,]\d\d|\d\/\d/.test(text));
+
+/** Drops columns of figures outside the slip's words and price column, and any blur to the left of all text. */
+export function dropBackground(lines) {
+    const wordedLines = lines.filter(({ cells }) => cells.some(hasWord));
+    if (wordedLines.length === 0) return lines;
+    const cells = lines.flatMap((line) => line.cells);
+    const wordsBox = enclose(cells.filter(hasWord).map(({ box }) => box));
+    const priceEdges = wordedLines.flatMap((line) => findTrailingPrice(line) ?? []).map(({ box }) => rightOf(box));
+    const rightEdge = Math.max(rightOf(wordsBox), median(priceEdges) ?? 0);
+    const isSheet = (side) => side.filter(isDecimal).length >= Math.max(MIN_FIGURE_COUNT, wordedLines.length);
+    const sheet = [cells.filter(({ box }) => rightOf(box) < wordsBox.x), cells.filter(({ box }) => box.x > rightEdge)]
+        .filter(isSheet)
+        .flat();
+
+    const textLeft = Math.min(...cells.filter(({ text }) => text).map(({ box }) => box.x));
+    const isBackground = (cell) =>
+        sheet.includes(cell) || (cell.role === "blur" && rightOf(cell.box) < textLeft + cell.box.height / 2);
+    const slipLines =
+        sheet.length > 0 ? lines.slice(lines.indexOf(wordedLines[0]), lines.indexOf(wordedLines.at(-1)) + 1) : lines;
+    return slipLines
+        .map((line) => ({ ...line, cells: line.cells.filter((cell) => !isBackground(cell)) }))
+        .filter((line) => line.cells.length > 0);
+}
