@@ -46,7 +46,7 @@ const selection = z.looseObject({
     missing: z.array(z.string()),
     causes: z.record(z.string(), cause).describe("Why each missing field is missing"),
     offers: z
-        .object({ ...bet, player: text, odds: number, groupOdds: number })
+        .object({ ...bet, home: text, away: text, player: text, odds: number, groupOdds: number })
         .partial()
         .describe("Likely values of missing fields"),
     inNormalTime: z

@@ -9,24 +9,26 @@ const FIELDS = ["matchId", "home", "away", "market", "playerId", "player", "pick
 
 function listCauses(row, { matchCause, player, playerCause }) {
     const unread = !row.home && matchCause && (row.causes.market === "not_shown" ? "not_shown" : matchCause);
+    const teamsCause = unread || (row.home && row.isPairingUnclear && "ambiguous");
     const isSought = row.player && !player && row.market !== "other";
     const causes = {
         ...row.causes,
         matchId: unread || matchCause,
-        home: unread,
-        away: unread,
+        home: teamsCause,
+        away: teamsCause,
         playerId: row.causes.player ?? (isSought && (playerCause ?? (row.isPlayerUnclear && "unreadable"))),
     };
     return Object.fromEntries(FIELDS.filter((field) => causes[field]).map((field) => [field, causes[field]]));
 }
 
-function selectionOf(row, link) {
+function buildSelection(row, link) {
     const { home, away, market, pick, line, player, withSubstitute, odds, banker, group, groupOdds } = row;
     const causes = listCauses(row, link);
     const missing = Object.keys(causes);
     return {
         ...{ home, away, market, pick, line, player, withSubstitute, odds, banker, group, groupOdds },
         ...(link.isAwayWin && { home: away, away: home, pick: pick && "2" }),
+        ...(causes.home && { home: null, away: null }),
         matchId: link.match?.id ?? null,
         match: link.match,
         playerId: link.player?.id ?? null,
@@ -35,7 +37,7 @@ function selectionOf(row, link) {
         state: missing.length ? "incomplete" : "pending",
         missing,
         causes,
-        offers: row.offers,
+        offers: { ...row.offers, ...(causes.home && home && { home, away }) },
         inNormalTime: row.inNormalTime,
         candidates: { matches: link.matchCandidates, players: link.playerCandidates },
         region: missing.length ? row.region : null,
@@ -64,7 +66,7 @@ export async function draftFromPages(ctx, user, pages) {
         freeBet,
         missing: missingOfSlip(terms),
         printed: { stake, totalOdds, bonus, potentialReturn, legCount },
-        selections: rows.map((row, index) => selectionOf(row, links[index])),
+        selections: rows.map((row, index) => buildSelection(row, links[index])),
     };
     return { ...draft, savedSlipId: rows.length ? await savedTwinOf(ctx, user.id, draft) : null };
 }

@@ -3,6 +3,7 @@ import { sumAmounts } from "@novanta/rules/money/amounts.js";
 import { isOdds } from "@novanta/rules/money/odds.js";
 import { distance } from "fastest-levenshtein";
 import { blankLeg } from "./legs/holes.js";
+import { cellsOf } from "./lines/cells.js";
 
 /** Multiples earn a bonus of up to about this much for each leg from the third. */
 const BONUS_PER_LEG = 1.05;
@@ -106,10 +107,12 @@ function dropTotalRows(legs, { stake }) {
     if (matchedLegs.length < 2 || !matchedLegs.every(isRead)) return legs;
     const isTotal = ({ value }) =>
         [1, stake].some((factor) => factor && fits(matchedLegs, { value: value / factor, slack: CENT / factor }));
-    return legs.filter(({ teams, price }) => teams || !price.value || !isTotal(price));
+    return legs.filter(
+        ({ teams, price, lines }) => teams || !price.value || cellsOf(lines, "blur").length > 0 || !isTotal(price),
+    );
 }
 
-/** For a slip that is no system: `{ legs, offers, warnings }`. */
+/** For a slip that is no system: `{ legs, offers, warnings, isWhole }`. `isWhole` means that the prices make the total. */
 export function checkPrices(allLegs, printed) {
     const found = dropTotalRows(allLegs, printed);
     const targets = targetsOf(printed);
@@ -120,7 +123,7 @@ export function checkPrices(allLegs, printed) {
     const hasUnlabelledTotal = () =>
         !targets.length && solid.length > 1 && printed.unlabelled.some((value) => fits(solid, { value, slack: CENT }));
     const isWhole = isPriced(solid) && (matchesTotal(solid) || hasUnlabelledTotal());
-    if (isWhole) return { legs: isOneBuilder(solid) ? withCountedLegs(solid, printed) : solid };
+    if (isWhole) return { legs: isOneBuilder(solid) ? withCountedLegs(solid, printed) : solid, isWhole };
 
     const legs = withCountedLegs(found, printed);
     const unread = legs.filter((leg) => !isRead(leg));

@@ -3,7 +3,9 @@ import { MOST_SELECTIONS } from "@novanta/rules/slips/input.js";
 import { checkPrices, checkStake, isOneBuilder, withCountedLegs } from "./checks.js";
 import { createKnowledge } from "./knowledge.js";
 import { assignBankers } from "./legs/bankers.js";
-import { withHoles } from "./legs/holes.js";
+import { flagSplitLeg } from "./legs/blurs.js";
+import { addUnreadRows } from "./legs/holes.js";
+import { flagOutliers } from "./legs/outliers.js";
 import { findLegs } from "./legs/segment.js";
 import { withStrays } from "./legs/strays.js";
 import { assignSharedMatches, placingDate, withDates } from "./legs/surroundings.js";
@@ -37,11 +39,18 @@ const isPastedRow = ({ teams, bets, price, lines }, { isTeam }) =>
             lines.some((line) => holds(line, "price") && line.cells.some(({ strength }) => strength >= 1))) ||
         (bets[0].hasPick && Object.values(teams).every(isTeam)));
 
-function readLegs(lines, knowledge, { hasReturn, isTyped }) {
+function readLegs(lines, knowledge, { hasSlipTotals, isTyped }) {
     const legs = findLegs(lines, knowledge);
     const isBet = (leg) => isCredible(leg, knowledge) || (isTyped && isPastedRow(leg, knowledge));
-    if (!hasReturn && !legs.some(isBet)) return [];
-    const steps = [withStrays, assignBankers, withDates, assignSharedMatches, ...(isTyped ? [] : [withHoles])];
+    if (!hasSlipTotals && !legs.some(isBet)) return [];
+    const steps = [
+        flagOutliers,
+        withStrays,
+        assignBankers,
+        withDates,
+        assignSharedMatches,
+        ...(isTyped ? [] : [addUnreadRows]),
+    ];
     return steps.reduce((result, step) => step(result, lines, knowledge), legs);
 }
 
@@ -61,7 +70,8 @@ function typeOf(legs) {
 }
 
 function readAccumulator(found, printed) {
-    const { legs, offers, warnings = [] } = checkPrices(assignLonePrice(found, printed), printed);
+    const { legs: checkedLegs, offers, warnings = [], isWhole } = checkPrices(assignLonePrice(found, printed), printed);
+    const legs = isWhole ? checkedLegs : checkedLegs.map(flagSplitLeg);
     const { stake, offer } = checkStake(legs, printed);
     const type = typeOf(legs);
     const prices = legs.map(({ price }) => (price.doubt ? null : price.value));
@@ -91,7 +101,7 @@ const readSeveralBets = (legs, { stake }) => ({
 function readTerms(lines, legs, printed) {
     const countedLegs = withCountedLegs(legs, printed);
     const system = readSystem(lines, countedLegs, printed);
-    if (system) return { legs: countedLegs, type: "system", offers: {}, warnings: [], ...system };
+    if (system) return { legs: countedLegs.map(flagSplitLeg), type: "system", offers: {}, warnings: [], ...system };
     return printed.hasSeveralBets && legs.length > 1 ? readSeveralBets(legs, printed) : readAccumulator(legs, printed);
 }
 
@@ -111,7 +121,7 @@ export function readSlip(pages, isListed) {
     if (cellsOf(lines, "match").length > MOST_MATCHES) return null;
     const printed = readPrinted(lines);
     const found = readLegs(lines, knowledge, {
-        hasReturn: printed.potentialReturn !== null,
+        hasSlipTotals: printed.potentialReturn !== null || (printed.stake !== null && printed.legCount !== null),
         isTyped: pages[0]?.isTyped,
     });
     const { legs, ...terms } = readTerms(lines, found, printed);

@@ -81,8 +81,12 @@ export function readSystem(lines, legs, printed) {
         ({ isSystem, isSize, isMultiple, combinations }) =>
             isSystem || (!isSize && combinations > 1 && !(isMultiple && combinations === legs.length)),
     );
-    // A system has no total odds, so beside them a stray "F" does not make one.
-    if (!listed.length && !hasSystemTerms && (!bankers || printed.totalOdds))
+    // Beside total odds or a multiple's heading, a stray "F" does not make a system.
+    if (
+        !listed.length &&
+        !hasSystemTerms &&
+        (!bankers || printed.totalOdds || terms.some(({ isMultiple }) => isMultiple))
+    )
         return printed.totalOdds ? null : asSingles(legs, printed);
     if (legs.some(({ isBankerUnclear }) => isBankerUnclear)) return { ...NO_SIZE, stake: printed.stake };
 

@@ -96,7 +96,11 @@ function findBestChoice(cells, teams, knowledge, isCondition) {
     const isTied = choices.some(
         (other) => other.cost - cost < CLEAR_MARGIN && isSound(other.bet) && other.bet.pick !== bet.pick,
     );
-    if (isTied || isAmbiguous(choices[0], cells, read, teams)) return { bet: inDoubt(bet, "ambiguous"), cost };
+    const isForeignTeam = ({ role, text }) =>
+        role === "plain" && knowledge.isTeam(text) && !knowledge.sideOf(text, teams);
+    const spansTwoLegs = teams && bet.market === "other" && !bet.isOutright && used.some(isForeignTeam);
+    if (isTied || spansTwoLegs || isAmbiguous(choices[0], cells, read, teams))
+        return { bet: inDoubt(bet, "ambiguous"), cost };
 
     const shaky = shakyWords(used, knowledge);
     const isNamePart = (word) =>
@@ -109,6 +113,7 @@ function findBestChoice(cells, teams, knowledge, isCondition) {
     return {
         bet: {
             ...bet,
+            cellCount: used.length,
             isPlayerUnclear: hasRival || /\d/.test(bet.player) || shaky.some((word) => bet.player?.includes(word)),
         },
         cost,

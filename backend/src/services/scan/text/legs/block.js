@@ -49,7 +49,12 @@ function teamChoices(lines, knowledge) {
 }
 
 function choosePrice(lines) {
-    const prices = cellsOf(lines, "price");
+    // A figure that may be a pick or a line is not the price when a blur follows it.
+    const isBeforeBlur = (cell, line) =>
+        cellsOf([line], "blur").some(({ box }) => box.x > rightOf(cell.box) + box.height);
+    const prices = lines.flatMap((line) =>
+        cellsOf([line], "price").filter((cell) => cell.isSure || !isBeforeBlur(cell, line)),
+    );
     const sure = prices.filter(({ isSure }) => isSure);
     const heading = lines.find((line) => holds(line, "builder"));
     const ofBuilder = sure.filter((price) => heading?.cells.includes(price));
@@ -112,17 +117,22 @@ function spareBlurs(lines, teams, price, { doubts }) {
 }
 
 /** Signs of a second row: another "market: pick", or another line whose blur lies where the price does. */
-function extraRows(lines, { box }, { roleOf }) {
-    const closers = cellsOf(lines, "wording").filter(({ text }) => roleOf(text).endsWithPick);
+function countExtraRows(lines, { box }, { roleOf }) {
+    const wordings = cellsOf(lines, "wording");
+    const closerIndex = wordings.findIndex(({ text }) => roleOf(text).endsWithPick);
+    const laterBets =
+        closerIndex < 0
+            ? []
+            : wordings.slice(closerIndex + 1).filter(({ text, mayBeScore }) => text.includes(":") && !mayBeScore);
     const hidesPrice = (blur) => box && blur.box.x > box.x - 2 * box.width && rightOf(blur.box) > box.x;
-    return Math.max(0, closers.length - 1) + cellsOf(lines, "blur").filter(hidesPrice).length;
+    return laterBets.length + cellsOf(lines, "blur").filter(hidesPrice).length;
 }
 
 function asSingle(lines, teams, price, knowledge) {
     const cells = cellsOf(lines, "wording", "mark", "plain");
     const mayWrap = cells.every((cell) => cell.role === "wording" && overlap(cell, cells[0]));
     const { bet, cost } = chooseBet(cells, teams, knowledge, { mayWrap });
-    const [blurs, rows] = [spareBlurs(lines, teams, price, bet), extraRows(lines, price, knowledge)];
+    const [blurs, rows] = [spareBlurs(lines, teams, price, bet), countExtraRows(lines, price, knowledge)];
     // Two legs with the same market and pick read well as one.
     const texts = cells.map(({ text }) => text);
     const isRepeated = texts.length - new Set(texts).size > 1 && cellsOf(lines, "wording").length > 1;
@@ -142,12 +152,14 @@ function intruders(lines) {
 }
 
 function readBuilder(lines, rest, teams, knowledge) {
-    const { bets: conditions, cost } = readConditions(rest, teams, knowledge);
+    // With no teams, a blurred first line is the match and not a condition.
+    const skipCount = Number(!teams && isAllBlur(lines[0]));
+    const { bets: conditions, cost } = readConditions(rest.slice(skipCount), teams, knowledge);
     const withSubstitute = cellsOf(lines, "noise").some(({ isSubstituteBadge }) => isSubstituteBadge);
     const bets = conditions.map((bet) => (bet.player && withSubstitute ? { ...bet, withSubstitute } : bet));
     if (bets.length < 2) return { bets: [...bets, BLANK_BET], cost: cost + MISSING };
     // Under a heading, a condition that reads badly is still better kept than left out.
-    return { bets, cost: cost / 2 + 2 * intruders(lines).length };
+    return { bets, cost: cost / 2 + 2 * intruders(lines.slice(skipCount)).length };
 }
 
 function readBets(lines, rest, { teams, price, priceCell }, knowledge) {
@@ -164,7 +176,8 @@ function readBets(lines, rest, { teams, price, priceCell }, knowledge) {
     if (!(teams || isHeadless) || !isPricedApart || rest.length < 2 || single.cost < 0.5) return single;
     const { bets, cost } = readConditions(rest, teams, knowledge);
     const named = bets.filter((bet) => bet.named);
-    if (isHeadless) return named.length > 1 ? { bets: [BLANK_BET, ...named], cost: single.cost } : single;
+    if (isHeadless)
+        return named.length > 1 ? { bets: [BLANK_BET, ...named], cost: Math.min(single.cost, cost + 0.5) } : single;
     const isPriceOfOne = besidePrice.some(({ text }) => bets.some(({ words }) => words?.includes(text)));
     if (isPriceOfOne || named.filter(({ doubts }) => !doubts.pick).length < 2) return single;
     // Any words can pass as one market that we do not know, however many bets they hold.
@@ -196,6 +209,7 @@ export function readBlock(lines, knowledge) {
         return {
             teams,
             bets: spurned.some(({ strength }) => strength > 2) ? bets.map((bet) => inDoubt(bet, "ambiguous")) : bets,
+            isPairingUnclear: spurned.some(({ strength }) => strength >= 2),
             price,
             lines,
             hasBetAbove: above.length > 0 && !(bets.length > 1 && above.some((line) => line.cells.some(isList))),

@@ -57,7 +57,7 @@ function readGroup(group, teams, knowledge) {
     const mayWrap = group[0].bulleted || (group.length === 2 && /: \p{L}+ \p{L}+\.?$/u.test(textOf(cells)));
     const { bet, cost } = chooseBet(cells, teams, knowledge, { isCondition: true, mayWrap });
     const isAside = cells.every(({ role, doubts }) => role !== "wording" && !doubts.length) && bet.doubts.market;
-    if (isAside && !group[0].bulleted) return { bet: null, cost: 0.5 * cells.length };
+    if (isAside && !isBlurred && !group[0].bulleted) return { bet: null, cost: 0.5 * cells.length };
     // Any text reads as "other", and two conditions can read as one combo.
     const freeLineCount = bet.market === "other" || bet.doubts.market ? 1 : bet.market === "combo" ? 2 : Infinity;
     const lengthCost = 0.55 * Math.max(0, group.length - freeLineCount);

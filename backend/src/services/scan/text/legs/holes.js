@@ -1,9 +1,10 @@
 // Keeps a place for each row that could not be read.
 import { bottomOf, rightOf } from "../../image/boxes.js";
 import { median } from "../../image/numbers.js";
-import { cellsOf, holds } from "../lines/cells.js";
-import { BLANK_BET, inDoubt } from "../wording/read-bet.js";
-import { isAllBlur, isWholeRow } from "./block.js";
+import { cellsOf, holds, isPriced } from "../lines/cells.js";
+import { BLANK_BET } from "../wording/read-bet.js";
+import { isAllBlur } from "./block.js";
+import { flagBetsBesideBlur, isUnread } from "./blurs.js";
 import { boxAround, regionOf } from "./spacing.js";
 
 export const blankLeg = (region, cause = "unreadable") => ({
@@ -29,7 +30,7 @@ function measureLegs(legs) {
     const isLegPrice = (cell) => cell.isSure && endsLikePrice(cell);
     const legMatches = legs.flatMap(({ lines }) => cellsOf(lines, "match"));
     // A shop's name and address can look like a match, but they stand above a first leg that starts with its match.
-    const isHeader = ({ box }) => box.y < legs[0].region.box.y && !legs[0].hasBetAbove;
+    const isHeader = ({ box, strength }) => strength < 2 && box.y < legs[0].region.box.y && !legs[0].hasBetAbove;
     const isLegMatch = (cell) =>
         cell.strength >= 1 &&
         !isHeader(cell) &&
@@ -51,9 +52,6 @@ function measureLegs(legs) {
         isBlurredRow,
     };
 }
-
-const isUnread = ({ role, doubts, text }) =>
-    role === "blur" || (text.length > 3 && doubts.join(" ").length > text.length / 2);
 
 /** Blank legs for the rows that a region has room for. */
 function createBlankRows({ page, box }, { height, gap }, minCount = 1) {
@@ -89,7 +87,11 @@ function findUnclaimedRows(lines, shape, isBetweenLegs) {
         traces.some(shape.isBlurredRow) ||
         region.box.height >= 0.6 * shape.height;
     if (!isRow) return [];
-    const rows = createBlankRows(region, shape, Math.max(matches.length, isBetweenLegs ? prices.length : 1));
+    const rows = createBlankRows(
+        region,
+        shape,
+        Math.max(matches.length, traces.filter(shape.isBlurredRow).length + (isBetweenLegs ? prices.length : 0)),
+    );
     return rows.length === matches.length ? rows.map((row, index) => ({ ...row, teams: matches[index].teams })) : rows;
 }
 
@@ -145,17 +147,28 @@ function flagShiftedMatches(legs) {
     return legs.map((leg, index) => (isShifted(index) ? { ...leg, isPairingUnclear: true } : leg));
 }
 
-/** A pick with no market implies one, unless the market may be the blur on the next line. */
-function flagBetBesideBlur(leg, lines) {
-    const isBlur = (line) => line?.cells.length > 0 && line.cells.every(isUnread);
-    const isExposed = !leg.lines.some(isWholeRow) && [lines[leg.firstRow - 1], lines[leg.lastRow + 1]].some(isBlur);
-    return { ...leg, bets: leg.bets.map((bet) => (isExposed && !bet.named ? inDoubt(bet, "unreadable") : bet)) };
+/** A leg that has absorbed blurred lines may hide further rows: one for each spare price, or each leg's worth of height. */
+function findAbsorbedRows(leg, legs, shape) {
+    const blurredLines = leg.lines.filter(isAllBlur);
+    if (blurredLines.length === 0 || leg.bets.length > 1) return [];
+    const clearHeights = legs
+        .filter(({ lines, bets }) => bets.length === 1 && !lines.some(isAllBlur))
+        .map(({ region }) => region.box.height);
+    const countByHeight =
+        clearHeights.length > 0
+            ? Math.floor((leg.region.box.height + shape.gap) / (Math.max(...clearHeights) + shape.gap) + 0.4)
+            : 1;
+    const countByPrice = leg.lines.filter((line) => isPriced(line) || shape.isBlurredRow(line)).length;
+    return Array.from({ length: Math.max(countByHeight, countByPrice) - 1 }, () => blankLeg(regionOf(blurredLines)));
 }
 
 /** The legs, each with its `region`, and a blank leg wherever the image shows a row that gave nothing. */
-export function withHoles(found, lines) {
-    const legs = found.map((leg) => ({ ...flagBetBesideBlur(leg, lines), region: regionOf(leg.lines) }));
-    if (!legs.length) return legs;
+export function addUnreadRows(found, lines) {
+    const legs = found.map((leg) => ({ ...flagBetsBesideBlur(leg, found, lines), region: regionOf(leg.lines) }));
+    if (!legs.length) {
+        const traces = lines.filter((line) => holds(line, "blur", "wording", "match"));
+        return traces.length > 0 ? [blankLeg(regionOf(traces))] : [];
+    }
     const shape = measureLegs(legs);
     const fringes = [
         fringe(lines.slice(0, legs[0].firstRow).reverse(), legs[0], shape).reverse(),
@@ -165,10 +178,11 @@ export function withHoles(found, lines) {
     if (shifted.some((leg, index) => leg !== legs[index])) return shifted;
     const inner = legs.flatMap((leg, index) => {
         const next = legs[index + 1];
-        if (!next) return leg;
+        const ownRows = [leg, ...findAbsorbedRows(leg, legs, shape)];
+        if (!next) return ownRows;
         const between = lines.slice(leg.lastRow + 1, next.firstRow);
         const rows = findUnclaimedRows(between, shape, true);
-        return [leg, ...(rows.length ? rows : findFadedRows(leg.region, next.region, between, shape))];
+        return [...ownRows, ...(rows.length ? rows : findFadedRows(leg.region, next.region, between, shape))];
     });
     return flagShiftedMatches([
         ...findUnclaimedRows(fringes[0], shape),

@@ -32,7 +32,8 @@ export function flagDisagreements(legs, rivals) {
             ...leg,
             bets:
                 leg.bets.length === 1 && nearRivals.some(disputesBet) ? [inDoubt(leg.bets[0], "ambiguous")] : leg.bets,
-            isPairingUnclear: Boolean(leg.teams) && nearRivals.some((rival) => !hasSameTeams(rival, leg)),
+            isPairingUnclear:
+                Boolean(leg.teams) && (leg.isPairingUnclear || nearRivals.some((rival) => !hasSameTeams(rival, leg))),
         };
     });
 }

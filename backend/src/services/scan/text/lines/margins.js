@@ -6,8 +6,9 @@ import { mapFreeCells, overlap, pieceOf, textOf } from "./cells.js";
 const ROW_NUMBER =
     /^(?:[#[(]|(?:leg|sel(?:ection|ezione)?|evento?|match|partita|n)[.°]? ?)?(\d\d?|[A-J](?![.\p{L}]))(?:[.)\]](?!\d+(?![-/X\d]))\s?|$|\s(?:- )?|(?<=\d)(?=\p{L}{3})|(?<=\p{L} \d+): )/iu;
 const PRICED_PICK = /^\d\.? \W*\d+[.,/]\d+$/;
-const RULE = /^1(?:\s|$)/;
-const ICON = /^[^FB ] [\p{L}\d]{2}/u;
+const LEADING_STROKE = /^[1ILl](?: |$)/;
+const TRAILING_STROKE = / [1ILl]$/;
+const ICON = /^[^FB ] [\p{L}\d]/u;
 const CROSS = /^x(?:\s|$)/i;
 
 const withoutOpening = (lines, cells, pattern) =>
@@ -50,19 +51,47 @@ export function dropRowNumbers(lines) {
 const inColumnOf = ({ box }, cells) =>
     cells.filter((cell) => overlap(cell, { box: { ...box, width: Math.min(box.width, box.height) } }));
 
-/** An upright rule is often read as "1". Unlike home wins, a column of them stands after picks, or among true bars. */
+/** The lone strokes at the start and end of a line's cells, each with the `box` of its character. */
+function listStrokes({ cells }) {
+    return cells.flatMap((cell, index) => {
+        const width = cell.box.height / 2;
+        const [first, last] = [LEADING_STROKE, TRAILING_STROKE].map((pattern) => pattern.exec(cell.text)?.[0].trim());
+        return [
+            cell.barBox && index > 0 && { char: "|", box: cell.barBox },
+            first &&
+                !cell.barBox && {
+                    char: first,
+                    box: { ...cell.box, width },
+                    cell,
+                    previous: cells[index - 1],
+                    isLeading: true,
+                },
+            last && { char: last, box: { ...cell.box, x: rightOf(cell.box) - width, width }, cell },
+        ].filter(Boolean);
+    });
+}
+
+/** An upright rule is often read as "1" or "L". Unlike home wins, a column of them stands after picks, or among true bars. */
 export function dropRules(lines, { betOf }) {
-    const cells = lines.flatMap((line) => line.cells);
-    const priced = lines.filter((line) => /\d[.,/]\d/.test(line.cells.at(-1).text));
-    const bars = priced.flatMap((line) => line.cells.slice(1).flatMap(({ barBox }) => (barBox ? { box: barBox } : [])));
-    const ones = cells.filter(({ text, barBox }) => RULE.test(text) && !barBox);
-    const afterPicks = lines.flatMap((line) =>
-        line.cells.filter(
-            (cell, index) => ones.includes(cell) && index > 0 && betOf([line.cells[index - 1].text]).hasPick,
-        ),
+    const strokes = lines.flatMap(listStrokes);
+    const bars = lines
+        .filter((line) => /\d[.,/]\d/.test(line.cells.at(-1).text))
+        .flatMap(listStrokes)
+        .filter(({ char }) => char === "|");
+    const letters = strokes.filter(({ char }) => /\p{L}/u.test(char));
+    const afterPicks = strokes.filter(({ previous }) => previous && betOf([previous.text]).hasPick);
+    const countAligned = ({ box }, others) =>
+        others.filter((other) => Math.abs(other.box.x - box.x) < 0.75 * box.height).length;
+    const rules = strokes.filter(
+        (stroke) =>
+            countAligned(stroke, bars) > 0 || countAligned(stroke, letters) > 1 || countAligned(stroke, afterPicks) > 2,
     );
-    const isRule = (one) => inColumnOf(one, bars).length > 0 || inColumnOf(one, afterPicks).length > 2;
-    return withoutOpening(lines, ones.filter(isRule), RULE).filter((line) => line.cells.length);
+    return mapFreeCells(lines, (cell) => {
+        const edges = rules.filter((rule) => rule.cell === cell);
+        if (edges.length === 0) return cell;
+        const start = edges.some(({ isLeading }) => isLeading) ? 2 : 0;
+        return pieceOf(cell, start, cell.text.length - (edges.every(({ isLeading }) => isLeading) ? 0 : 2));
+    }).filter((line) => line.cells.length);
 }
 
 /** A column of crosses in the margin holds draws only if the slip's other picks stand in it too. */

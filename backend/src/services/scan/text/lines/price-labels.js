@@ -1,4 +1,5 @@
 // Learns a slip's own label for prices: the short word that precedes each of them and means nothing in a bet.
+import { rightOf } from "../../image/boxes.js";
 import { mapFreeCells, pieceOf } from "./cells.js";
 import { PRICE_LABEL } from "./prices.js";
 
@@ -20,6 +21,9 @@ export function dropPriceLabels(lines, { betOf, isTeam, roleOf }) {
         const [lastWord] = cell.text.split(" ").slice(-1);
         if (isBeforeWrappedPrice && (PRICE_LABEL.test(lastWord) || /^at$/i.test(lastWord)))
             return pieceOf(cell, 0, cell.text.length - lastWord.length);
+        const price = line.cells[line.cells.indexOf(cell) + 1];
+        // "@" is often read as a zero.
+        if (cell.text === "0" && price?.isSure && price.box.x - rightOf(cell.box) < cell.box.height) return [];
         const word = words[cells.indexOf(cell)];
         if (!isLabel(word)) return cell;
         const remainder = pieceOf(cell, 0, cell.text.length - word.length);

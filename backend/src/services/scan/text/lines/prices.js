@@ -30,7 +30,8 @@ function priceOf({ figure, label }, fields) {
 function describeDecimal({ groups, index, input, 0: printed }) {
     const price = /\d/.test(groups.figure) && priceOf(groups, { style: "decimal", isSure: true });
     if (!price || groups.label) return price;
-    const endsCell = !/[\p{L}\d]/u.test(input.slice(index + printed.length));
+    // A trailing "X" is the button that removes the row.
+    const endsCell = /^[^\p{L}\d]*(?: x)?$/iu.test(input.slice(index + printed.length));
     const couldBeLine = Number.isInteger(price.value * 4) && (!endsCell || LINE_WORD.test(input.slice(0, index)));
     return { ...price, isSure: !couldBeLine };
 }

@@ -160,9 +160,9 @@ const BUILDER =
 
 const OF_BUILDERS = /^\W*(?:double|treble|acca|accumulator|multiple|\d-? ?fold)(?!\p{L}| chance| result)/iu;
 
-/** "Bet Builder Double" heads the whole slip, and none of its builders. */
+/** "Bet Builder Double" or "SGP+" heads the whole slip, and none of its builders. */
 const describeBuilder = ({ 0: words, index, input }) => ({
-    role: OF_BUILDERS.test(input.slice(index + words.length)) ? "noise" : "builder",
+    role: OF_BUILDERS.test(input.slice(index + words.length)) || /^s.*[+x]$/i.test(words) ? "noise" : "builder",
 });
 
 /** Beside a builder's heading, this applies to each of its player bets. */

@@ -15,7 +15,7 @@ const LABELS = {
         "unit stake|stake per (?:bet|line|combination)|(?:importo|puntata|posta) (?:(?:per |a )?(?:comb(?:inazione)?|colonna)|unitari[ao])",
     ],
     potentialReturn: [
-        `(?:potenzial[ei] |possibil[ei] |totale )?vinc(?:it[ae]|(?=[. ]*(?:pot|tot|max)))(?: (?:pot(?:enziale)?|tot(?:ale)?|massima|max|possibile|lorda|netta))*|vin max
+        `(?:potenzial[ei] |possibil[ei] |totale )?vinc(?:it[ae]|(?=[. ]*(?:pot|tot|max)))(?: (?:pot(?:enziale)?|tot(?:ale)?|massima|max|possibile|lorda|netta|stimata|prevista|teorica|complessiva))*|vin max|(?:pagamento|ritorno|incasso) (?:potenziale|massimo|previsto|stimato)
         |(?:(?:total|est(?:imated)?|pot(?:ential)?|max(?:imum)?|possible) )+(?:returns?|payout|winnings|win)|to (?:return|pay|collect)`,
         "returns?|returned|payout|winnings|ritorno",
     ],

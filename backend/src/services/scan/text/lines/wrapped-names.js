@@ -124,7 +124,8 @@ function extendSide(lines, side, knowledge) {
         const partText = pair.part.cell.text.replace(EVENT_CODE, "");
         if (isTeam(side === "home" ? `${partText} ${teams.home}` : `${teams.away} ${partText}`)) return true;
         if (isFieldOfEveryLeg || !pair.isFull || isOtherField(pair, matches)) return false;
-        if (isTeam(teams[side]) && !hasOtherWraps) return false;
+        const areBothPhrases = [teams[side], partText].every((text) => /\p{L}{3} \p{L}{4}/u.test(text));
+        if ((isTeam(teams[side]) || areBothPhrases) && !hasOtherWraps) return false;
         const endsWithPick = side === "away" && TRAILING_PICK.test(teams.away);
         const isPick = matches.some(({ cell }) => betOf([partText], getSides(cell)).hasPick);
         return !endsWithPick && !isPick && !isPlayerName(pair.part, entries, knowledge);

@@ -1,0 +1,47 @@
+// What a blurred line puts in doubt in the text that was read around it.
+import { cellsOf, holds } from "../lines/cells.js";
+import { inDoubt } from "../wording/read-bet.js";
+import { isAllBlur, isWholeRow } from "./block.js";
+
+export const isUnread = ({ role, doubts, text }) =>
+    role === "blur" || (text.length > 3 && doubts.join(" ").length > text.length / 2);
+
+const isUnreadLine = (line) => line?.cells.length > 0 && line.cells.every(isUnread);
+
+function hasInnerBlur({ lines }) {
+    const readRows = [...lines.keys()].filter((row) => holds(lines[row], "match", "price", "wording", "plain"));
+    return lines.slice(readRows[0], readRows.at(-1)).some(isAllBlur);
+}
+
+/** A pick with no market implies one, and a lone name is the player, unless the real one may be a blurred line nearby. */
+export function flagBetsBesideBlur(leg, legs, lines) {
+    const isSelfContained =
+        leg.lines.some(isWholeRow) && !legs.some(({ hasBetAbove, hasBetBelow }) => hasBetAbove || hasBetBelow);
+    const neighbors = isSelfContained ? [] : [lines[leg.firstRow - 1], lines[leg.lastRow + 1]];
+    if (![...leg.lines, ...neighbors].some(isUnreadLine)) return leg;
+    const isLoneName = (player) => leg.lines.some(({ cells }) => cells.length === 1 && cells[0].text === player);
+    const flagBet = (bet) =>
+        bet.named && (bet.market !== "other" || bet.hasPick)
+            ? { ...bet, isPlayerUnclear: bet.isPlayerUnclear || isLoneName(bet.player) }
+            : inDoubt(bet, "unreadable");
+    // Two unknown names may be a title above the blurred match.
+    const mayBeTitle = hasInnerBlur(leg) && cellsOf(leg.lines, "match").some(({ isKnown }) => !isKnown);
+    return {
+        ...leg,
+        bets: leg.bets.map(flagBet),
+        isPairingUnclear: leg.isPairingUnclear || (mayBeTitle && leg.bets.length === 1),
+    };
+}
+
+/**
+ * A blurred line inside a leg may be the boundary of another, so that the match, bets and price on its two sides do not
+ * belong together. Apply this unless the prices make the printed total, which shows that no leg is missing.
+ */
+export function flagSplitLeg(leg) {
+    if (!hasInnerBlur(leg)) return leg;
+    return {
+        ...leg,
+        isPairingUnclear: Boolean(leg.teams),
+        price: { ...leg.price, doubt: leg.price.doubt ?? "ambiguous" },
+    };
+}

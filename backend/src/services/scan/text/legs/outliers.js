@@ -1,0 +1,44 @@
+// A slip prints all of its legs alike, so a leg that differs from the rest has lost a line or taken its neighbor's.
+import { cellsOf } from "../lines/cells.js";
+import { inDoubt } from "../wording/read-bet.js";
+
+const MIN_PEER_COUNT = 2;
+
+const hasMatchCell = ({ lines }) => cellsOf(lines, "match").length > 0;
+
+/** -1 if the bet is only above its match, 1 if it is only below, and otherwise 0. */
+const getBetSide = ({ hasBetAbove, hasBetBelow }) => hasBetBelow - hasBetAbove;
+
+function isInMatchColumn({ teams, lines }, peers) {
+    const { box } = lines.flatMap(({ cells }) => cells).find(({ text }) => text.includes(teams.home));
+    return peers.some((peer) =>
+        cellsOf(peer.lines, "match").some((match) => Math.abs(match.box.x - box.x) < 4 * box.height),
+    );
+}
+
+/** Compares each leg of one bet with the slip's other such legs, and flags the field in which it alone differs. */
+export function flagOutliers(legs, _lines, { isTeam }) {
+    const singles = legs.filter(({ bets }) => bets.length === 1);
+    return legs.map((leg) => {
+        const peers = singles.filter((other) => other !== leg && other.teams);
+        if (!singles.includes(leg) || peers.length === 0) return leg;
+        const [bet] = leg.bets;
+        const lacksMarket =
+            !bet.named &&
+            bet.cellCount === 1 &&
+            peers.length >= MIN_PEER_COUNT &&
+            peers.every(({ bets }) => bets[0].named && bets[0].cellCount > 1);
+        const isReversed = peers.every((peer) => getBetSide(peer) * getBetSide(leg) < 0);
+        const hasStrayNames =
+            leg.teams &&
+            !hasMatchCell(leg) &&
+            peers.every(hasMatchCell) &&
+            !Object.values(leg.teams).some(isTeam) &&
+            !isInMatchColumn(leg, peers);
+        return {
+            ...leg,
+            bets: lacksMarket ? [inDoubt(bet, "unreadable")] : leg.bets,
+            isPairingUnclear: leg.isPairingUnclear || isReversed || Boolean(hasStrayNames),
+        };
+    });
+}
