@@ -182,6 +182,7 @@ describe("a market that we settle", () => {
         U/O1.51T:OVER => goals_1h over 1.5
         Man Utd −1.5 | Asian Handicap => asian_handicap 2 -1.5
         2º Tempo - Esito 1×2: 1 => result_2h 1
+        OVER O 5 => goals over 0.5
         U/O l,5: OVER => goals over 1.5
         U/O 2 ,5: OVER => goals over 2.5
         Over 2.S Goals => goals over 2.5

@@ -1,6 +1,6 @@
 import { remembered } from "../../scan/text/remembered.js";
 import { readBet } from "../../scan/text/wording/read-bet.js";
-import { sideFinder } from "../../scan/text/wording/sides.js";
+import { createSideMatcher } from "../../scan/text/wording/sides.js";
 import { readBetCode } from "../cell-text.js";
 import { readFlag, readOdds } from "./cells.js";
 
@@ -12,7 +12,7 @@ const clipped = (text) => text?.slice(0, LONGEST_NAME) || null;
 function sidesOf(event) {
     const [home, away] =
         [/ (?:[-–—]|vs?\.?) /i, /[-–]/].map((joiner) => event.split(joiner)).find(({ length }) => length === 2) ?? [];
-    return home && away ? sideFinder({ home, away }) : () => null;
+    return home && away ? createSideMatcher({ home, away }) : () => null;
 }
 
 /** A bet in the owner's words, read as a scanned one is. Whatever is in doubt keeps those words, as another market. */

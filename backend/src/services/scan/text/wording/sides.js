@@ -47,5 +47,3 @@ export function createSideMatcher({ home, away }) {
         return match && (match.isStrictMatch || !strict) ? match.side : null;
     };
 }
-
-export { createSideMatcher as sideFinder };

@@ -1,0 +1,52 @@
+import { afterAll, beforeAll, expect, test } from "vitest";
+import { draftFromText } from "../../src/services/scan/draft.js";
+import { startTestApi } from "../support/api.js";
+import { snapshot } from "../support/snapshots.js";
+
+const SURNAMES = "Bianchi Neri Gallo Ferrari Greco Bruno Marino Villa Serra Leone Longo".split(" ");
+
+const createLineup = (firstName) =>
+    SURNAMES.map((surname) => ({
+        id: firstName + surname,
+        name: `${firstName} ${surname}`,
+        role: "MF",
+        starter: true,
+    }));
+
+const createMatch = (home, away, fields) =>
+    snapshot({
+        id: home + away,
+        home: { id: home, name: home },
+        away: { id: away, name: away },
+        kickoff: "2027-01-10T19:45:00Z",
+        ...fields,
+    });
+
+let api, user;
+
+beforeAll(async () => {
+    api = await startTestApi({ now: "2027-01-10T12:00:00Z" });
+    ({ user } = await api.signIn());
+    await api.feed(
+        createMatch("Inter", "Lazio", { lineups: { home: createLineup("Luca"), away: createLineup("Paolo") } }),
+        createMatch("Genoa", "Parma"),
+    );
+});
+afterAll(() => api.close());
+
+async function readBooking(teams, name) {
+    const { selections } = await draftFromText(api.ctx, user, `${teams}\n${name} AMMONITO: SI  3,50`);
+    return selections[0];
+}
+
+test("flags a booking of someone in neither squad", async () => {
+    expect(await readBooking("Inter - Lazio", "ZAMPA T.")).toMatchObject({ causes: { playerId: "ambiguous" } });
+});
+
+test("links a booking of a squad player", async () => {
+    expect(await readBooking("Inter - Lazio", "GALLO P.")).toMatchObject({ playerId: "PaoloGallo", missing: [] });
+});
+
+test("keeps a booking by name while the squads are unknown", async () => {
+    expect(await readBooking("Genoa - Parma", "ZAMPA T.")).toMatchObject({ playerName: "ZAMPA T.", missing: [] });
+});
