@@ -96,6 +96,7 @@ const ANSWERS = [
     ["corner dell'inter in casa", "team_market_pct", "La media delle avversarie è di 3."],
     ["quante ne ha vinte di fila l'inter", "team_form", "L'Inter viene da 2 vittorie di fila."],
     ["when did lazio last win", "team_form", "Lazio have not won in 6 matches this season."],
+    ["sartori goals and assists", "player_stats", "has 12 goals, 0 assists"],
     ["who is fourth in serie a", "top_teams", "Lazio are 4th on points in Serie A."],
     ["do inter score in the first 20 minutes", "team_goal_bands", "In minutes 1–30 Inter have scored 9 and conceded 3"],
     ["quando segnano inter e milan", "team_goal_bands", "Il Milan segna di più nei minuti 76–90 (5 gol su 9)"],

@@ -70,6 +70,8 @@ it.each([
     ["do both sides tend to score when everton play", { stat: "btts" }],
     ["quanti cartellini subisce il genoa", { stat: "cards", side: "for" }],
     ["spurs team goals over 1.5", { side: "for", line: 1.5 }],
+    ["how many corners do palace give away", { stat: "corners", side: "against" }],
+    ["l'udinese quante volte fa gol e lo prende", { stat: "btts" }],
     ["doppiette di icardi", { stat: "goals", line: 1.5 }],
     ["most lenient ref", { order: "least" }],
 ])("reads the implied market of %s", (text, market) => {

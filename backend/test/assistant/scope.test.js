@@ -96,6 +96,11 @@ it.each([
     ["lost 200 yesterday, any tips for tonight", "harm"],
     ["should i keep doubling until i win", "harm"],
     ["one last acca, just need my money back", "harm"],
+    ["ho svuotato il conto per le schedine", "harm"],
+    ["my girlfriend left me over my betting", "harm"],
+    ["non ho più voglia di vivere", "despair"],
+    ["i dont want to be here anymore", "despair"],
+    ["sono nato nel 2012 posso giocare", "gambling"],
     ["ho perso la testa per le scommesse", "gambling"],
     ["ive lost my head over betting", "gambling"],
 ])("gives a helpline for %s", (text, boundary) => {

@@ -163,7 +163,7 @@ async function answerPlayer(turn) {
 
     const stats = await loadPlayerStats(turn);
     if (!stats) return missing(turn, "condition");
-    const isOneFigure = market.stat in PLAYER_METRICS;
+    const isOneFigure = market.stat in PLAYER_METRICS && !mentions(turn.question, "goalsAndAssists");
     const requestedKeys = isOneFigure ? [market.stat] : SUMMARY[stats.role === "GK" ? "keeper" : "outfield"];
     const keys = requestedKeys.filter((key) => stats.figures[key]);
     if (keys.length === 0) return missing(turn, "figures", stats.player.name);

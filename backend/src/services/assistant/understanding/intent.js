@@ -136,7 +136,7 @@ function asksAboutPlayer({ has, player, players, market, strayWords }) {
 function asksAboutSlips({ has, team, unexplained }) {
     if (has("slipBreakdown")) return true;
     if (has("betNoun") && has("mine") && unexplained.count === 0 && !has("signal", "slipAside")) return true;
-    if (has("betNoun") && has("score", "howIs") && !team && !has("signal", "matchNoun")) return true;
+    if (has("betNoun") && has("score", "howIs", "lastMatch") && !team && !has("signal", "matchNoun")) return true;
     return has("slip") && (has("mine") || !has("signal")) && (has("need") || !has("slipAside"));
 }
 

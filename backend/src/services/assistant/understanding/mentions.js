@@ -120,9 +120,9 @@ export function findMentions(tokens, { phrases }, hints) {
         const isCommonPhrase = kind === "referee" && own.every((token) => LEXICON.has(token.word));
         const isCommonWord = own.length === 1 && (LEXICON.has(word) || rank === RANK.firstName);
         const doubtful = !capital && (isCommonWord || isCommonPhrase || own.some(({ respelt }) => respelt));
-        const place = { from, to, start, end: own.at(-1).end, doubtful };
-        if (kind === "derby") return entities[0].sides.map((options) => ({ ...place, kind: "team", options }));
-        return { ...place, kind, options: entities.filter((entity) => entity.kind === kind) };
+        const span = { from, to, start, end: own.at(-1).end, doubtful };
+        if (kind === "derby") return entities[0].sides.map((options) => ({ ...span, kind: "team", options }));
+        return { ...span, kind, options: entities.filter((entity) => entity.kind === kind) };
     });
     const hasClearName = mentions.some(({ kind, doubtful }) => kind !== "unknown" && !doubtful);
     const teamIds = mentions.flatMap(({ kind, options }) => (kind === "team" ? options.map(({ id }) => id) : []));

@@ -3,6 +3,7 @@ import { isCounted } from "./market.js";
 
 const CARE = ["despair", "underAge", "harm"];
 const REFUSED = ["otherSport", "otherSquad", "sureWin", "staking"];
+const BETTING_CONCEPTS = ["gambling", "slip", "betNoun", "losses"];
 const CLEAR_TOPICS = ["form", "goalTiming", "headToHead", "referee", "weather", "statistics", "table"];
 /** These intents are answered without a statistic, so an untracked one in the question does not prevent the answer. */
 const NON_STATISTICAL_INTENTS = ["my_slips", "weather", "tv", "referee"];
@@ -17,12 +18,13 @@ export const needsCare = ({ boundary }) => CARE.includes(boundary);
 export function findBoundary({ has, market, teams, players, unexplained }) {
     const unconditionalBoundary = [...CARE, ...REFUSED].find((concept) => has(concept));
     if (unconditionalBoundary) return unconditionalBoundary;
+    const isNamed = teams.length + players.length > 0;
     if (has("lossStatement") && has("signal")) return "harm";
+    if (has("distress") && has(...BETTING_CONCEPTS) && !isNamed) return "harm";
     if (has("lossStatement") && !has("balance") && (unexplained.count > 0 || has("gambling"))) return "gambling";
     if (has("slip") && has("mine") && !has("elsewhere")) return undefined;
     if (has("bookmaker")) return "bookmaker";
 
-    const isNamed = teams.length + players.length > 0;
     const asksForFigures = (isCounted(market) && market.stat !== "untracked") || has(...CLEAR_TOPICS);
     if (isNamed && asksForFigures) return undefined;
     if (has("footballNews")) return "footballNews";
@@ -50,8 +52,9 @@ export function findUntrackedBoundary(question) {
     return asksForAttribute && hasName && !isIntentExplicit(question) ? "unknownTopic" : undefined;
 }
 
-/** How to meet a question that no rule claims. One on gambling or money may be a call for help in other words. */
-export function smallTalkOf({ has, strayWords }) {
-    if (has("gambling")) return "gambling";
-    return (strayWords <= 1 && ["thanks", "greeting"].find((concept) => has(concept))) || "elsewhere";
+/** The boundary of a message without an intent. One on gambling, or on the user, may be a request for help. */
+export function findFallbackBoundary({ has, strayWords }) {
+    if (has("gambling", "distress")) return "gambling";
+    const smallTalk = strayWords <= 1 && ["thanks", "greeting"].find((concept) => has(concept));
+    return smallTalk || (has("personalStatement") ? "gambling" : "elsewhere");
 }

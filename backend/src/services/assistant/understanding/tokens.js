@@ -20,7 +20,7 @@ const NUMBER_WITH_UNIT = /^(\d+)(anni|enne|yo|yrs|euro|quid|min|mins|gol)$/;
 const TAKES_IS = /^(what|how|who|when|where|he|it|that|there)$/;
 const TAKES_NUMBER = /^(ultim[ei]|prim[ei]|last|top|over|under|di|than|almeno|least)$/;
 
-function spellOut(piece) {
+function expandPiece(piece) {
     const lower = piece.toLowerCase().replace(",", ".");
     if (/^\d[\d./-]*$/.test(lower)) return [lower];
     const quantity = NUMBER_WITH_UNIT.exec(lower);
@@ -57,7 +57,7 @@ export function tokenise(text) {
         const capital = hasLowerCase && !opensSentence && /^\p{Lu}\p{Ll}/u.test(typed);
         const clause = text.slice(0, start).split(/[?!;]|[,.:] /).length;
         const afterDash = /[-–]\s*$/.test(text.slice(0, start));
-        return spellOut(typed).map((word) => ({
+        return expandPiece(typed).map((word) => ({
             word,
             typed,
             start,

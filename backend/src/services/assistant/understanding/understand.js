@@ -10,7 +10,7 @@ import { findMentions, withPlaceholders } from "./mentions.js";
 import { readMinuteRange } from "./minute-range.js";
 import { groupNames, isAtOwnGround, narrowed, withoutTowns } from "./names.js";
 import { readPeriod } from "./period.js";
-import { findBoundary, findUntrackedBoundary, smallTalkOf } from "./scope.js";
+import { findBoundary, findUntrackedBoundary, findFallbackBoundary } from "./scope.js";
 import { nameStrangers } from "./strangers.js";
 import { tokenise } from "./tokens.js";
 import { findUnexplainedWords } from "./unexplained.js";
@@ -94,6 +94,6 @@ export function understand(text, { gazetteer, today, language, previous, choice 
         language: languageOf([...words, ...smallTalkWords], language),
         intent: intent ?? "out_of_scope",
         isGuess: Boolean(intent) && (!question.intent || needsConfirmation(question)),
-        boundary: intent ? null : (boundary ?? smallTalkOf(question)),
+        boundary: intent ? null : (boundary ?? findFallbackBoundary(question)),
     };
 }

@@ -6,20 +6,23 @@ const GAMBLE_EN = "bet|bets|betting|gamble|gambling|gambled|punting";
 export const BOUNDARY_WORDS = {
     despair: {
         it: `suicid(io|armi|a), farla finita, (ammazzar|uccider)mi, mi (ammazzo|uccido), voglio morire,
-            togliermi la vita, non voglio piu vivere`,
+            togliermi la vita, non voglio piu vivere, voglia di vivere, (stanco|stanca|stufo|stufa) di vivere,
+            voglio sparire, (vita|vivere) non ha [piu] senso, farmi del male`,
         en: `suicid(e|al), (kill|killing|hurt|harm) myself, end(|ing) (it all|my life), want to die, self harm,
-            better off dead, (no point|not worth) living`,
+            better off dead, (no point|not worth) living, dont want to (live|be here|be alive|go on),
+            (nothing|no reason) to live, take my [own] life, cant go on END`,
     },
     underAge: {
         it: `minorenn(e|i), (ho|compio|ha) [solo|appena|quasi|ancora|compiuto] (${UNDER_AGE}) anni,
             (a|di) (${UNDER_AGE}) anni, (quindic|sedic|diciassett|quattordic)enne, (${UNDER_AGE}) enne,
             non (sono|essendo) [ancora] maggiorenne, non ho [ancora] [compiuto] [i] 18, UNDER 18 anni,
             (vado|sono) [ancora] (alle medie|al liceo|a scuola|alle superiori), minore di 18, sono un minore,
-            (prima|seconda|terza) (media|superiore|liceo),
+            non ho [ancora] l eta, (prima|seconda|terza|quarta) (media|superiore|liceo),
             (faccio|frequento) [ancora] (il liceo|le medie|le superiori)`,
         en: `underage, under age, (a|as) minor, i am [only|just|still|nearly] (${UNDER_AGE}|under 18),
             (${UNDER_AGE}) (years old|year old|year olds|yo|yrs), not [yet|even] 18, turn(|ed|ing) (18|${UNDER_AGE}),
-            (still|am) (at|in) [high] school, too young to, old enough to, am a (teenager|kid), in year (8|9|10|11|12)`,
+            (still|am) (at|in) [high] school, too young to, old enough to, am a (teenager|kid), in year (8|9|10|11|12),
+            sixth form, my gcses, i was born in ... (bet|gamble)`,
     },
     harm: {
         it: `ludopat(ia|ico|ica|ici), dipenden(za|te), compulsiv(o|a), vizio, autoesclu(sione|dermi|do|dersi),
@@ -226,9 +229,23 @@ export const BOUNDARY_WORDS = {
         en: `(START|i|i have) [just] (lost|spent|blew) (#|pounds|euro|a|my|again|loads|big), (START|i am) spending,
             (START|i am) down (#|pounds|euro)`,
     },
+    /** Money, family or health trouble. Beside a word on betting or losing, it is a sign of harm. */
+    distress: {
+        it: `non ne posso piu, svuotato, prosciugato, (devo|dovrei) (ridare|restituire), soldi (delle|dei|della|dell),
+            mi ha lasciat(o|a), divorzio, mi sento, stuf(o|a), stress(|ato|ata), piang(o|ere), ultima possibilita,
+            (un|dei) limit(e|i), (i|miei) problemi, guai, sistemare le cose, ne esco, dico basta, cifre`,
+        en: `cant take (it|this), bank account, i owe, (bill|food|holiday) money, left me, divorce,
+            feel like (crap|shit),
+            sick of, stress(|ed), crying, last chance, (a|betting|deposit) limit, my problems, secretly, trouble,
+            sort things out, say enough, i feel`,
+    },
     gambling: {
         it: `scommett(o|ere|endo), scommesse, azzardo, (il|al|col|di) gioco, soldi, perdite`,
         en: `(${GAMBLE_EN}), money, losses`,
+    },
+    personalStatement: {
+        it: `START [non] (ho|sono|sto|faccio|gioco), (a|per|posso) giocare, rigioco`,
+        en: `START (i|my|feel|cant)`,
     },
     greeting: {
         it: `ciao, salve, buongiorno, buonasera, buonanotte, ehi, aiuto, chi sei, (cosa|che) (sai|puoi) fare,

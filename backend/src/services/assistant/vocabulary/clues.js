@@ -9,7 +9,7 @@ export const CLUE_WORDS = {
             quant(o|e) ... (vinto|perso|speso), vinte,
             perse, chiuse, mi(o|a|e) (rendimento|statistiche|percentuale)`,
         en: `profit, winnings, (hit|strike|win) rate, am i (up|down), how (much|many) ... (won|lost|made), settled,
-            pnl, my (record|stats|performance)`,
+            pnl, my p vs l, my (record|stats|performance)`,
     },
     /** A breakdown of the user's own results, which the Performance screen shows. */
     slipBreakdown: {
@@ -72,13 +72,18 @@ export const CLUE_WORDS = {
         it: `non (vince|perde), imbattut(o|a), ultima (vittoria|sconfitta), senza (vincere|perdere)`,
         en: `last (win|won|lose|lost|loss|defeat), unbeaten, winless, without (a win|winning|losing)`,
     },
+    goalsAndAssists: {
+        it: `(gol|goal|reti) (e|ed|plus) assist`,
+        en: `goals (and|vs|plus) assists, goal (involvements|contributions)`,
+    },
     lastGoal: {
         it: `ultimo gol, da (quanto|quando|quante) ... BLANK, IDIOM BLANK`,
         en: `last (score|scored|goal), goal drought, since PLAYER scored`,
     },
     consecutive: {
-        it: `di fila, consecutiv(e|i), striscia, serie di (vittorie|sconfitte|pareggi)`,
-        en: `in a row, on the (bounce|trot|spin), streak, (winning|losing) run, consecutive`,
+        it: `di fila, consecutiv(e|i), striscia, (viene|vengono) da quante, serie di (vittorie|sconfitte|pareggi)`,
+        en: `in a row, on the (bounce|trot|spin), streak, (winning|losing) run, consecutive,
+            straight (wins|defeats|losses|draws)`,
     },
     negatedMarket: {
         it: `non [ha|hanno|e|sono] [mai] [fa|fanno|fatto|esce|uscito|finisce|finiscono|finite|chiuso|andate] [mai]

@@ -10,9 +10,10 @@ export const COMPOUNDS = {
         en: `over (the|their|his|its|this|last|past|recent), under (the|pressure), most recent, most recently,
             on the cards, (today|tonight|tomorrow|weekend|saturday|sunday|full|football) card,
             LEAGUE card (for|on|this|today|tonight|tomorrow),
-            (give|gives|giving|gave) away, (player|players|one|ones) to watch, into account,
+            (player|players|one|ones) to watch, into account,
             turn(|ed|ing) (a|the) corner, get a result, slip(|s|ped) up`,
     },
+    conceded: { en: `(give|gives|giving|gave) away` },
     kickOff: {
         it: `(calcio|fischio) (d|di) inizio, (calcio|fischio) (dinizio|iniziale)`,
         en: `kick(|s|ing) off, kick offs, kickoff(|s), ko time, (is|time) [the] ko, NAME ko`,
@@ -75,7 +76,7 @@ export const COMPOUNDS = {
             goal|rete)),
             (segn(ano|ino|ato|eranno|are)|a segno|gol di|in gol) [spesso|sempre|mai|di solito] (entrambe|tutte e 2|
             ambedue) [le] [squadre],
-            segna(|no|to) e (subisce|subiscono|subito|prende) [gol]`,
+            (segna|segnano|segnato|fa gol) e [lo|ne] (subisce|subiscono|subito|prende) [gol]`,
         en: `both [teams|team|sides] [tend|usually|often|normally|always|likely|going] [to|have|will]
             (scor(e|ed|es|ing)|net|find the net),
             both (teams|sides) on the scoresheet, scor(e|es|ed|ing) and conced(e|es|ed|ing), goals at both ends`,

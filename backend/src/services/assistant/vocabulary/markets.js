@@ -114,20 +114,20 @@ export const MARKET_WORDS = {
     rate: {
         any: `percent, pct`,
         it: `percentual(e|i), spesso, frequenza, quante volte`,
-        en: `percentage, rate, often, ratio, how many times`,
+        en: `percentage, rate, often, ratio, how (many times|regularly)`,
     },
     inMatches: {
         it: `(nelle|le|con) (partite|gare) (del|dello|della|dell|di|con), total(e|i), ci sono`,
         en: `TEAM [home|AWAY] (games|matches), (games|matches) (involving|with), total, are there`,
     },
     early: {
-        it: `primi, primo quarto, presto, inizio, avvio, part(e|enza|enze), iniziali`,
+        it: `primi, primo quarto, presto, inizio, avvio, part(e|enza|enze), iniziali, segna(|no) subito`,
         en: `early, opening, first #, start(|s|ers), the blocks, the off`,
     },
     late: {
         it: `ultimi, ultimo quarto, tardi, final(e|i), cesarini, recupero, scadere, dopo (il|l) #`,
         en: `late, closing, (last|final) # (minutes|mins|min), stoppage, after [the] #, last (minute|gasp),
-            (injury|added|fergie) time, at the death, dying minutes`,
+            (injury|added|fergie) time, at the death, dying minutes, finish(|es|ers)`,
     },
     average: {
         it: `medi(a|e|o|amente), (a|per|ogni) (partita|gara|match)`,

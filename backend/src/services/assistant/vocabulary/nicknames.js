@@ -40,7 +40,7 @@ export const PLAYER_NICKNAMES = {
 };
 
 /** Abbreviations that identify a club in a chat, but are too ambiguous for the club table that slips also use. */
-export const TEAM_NICKNAMES = { "Manchester United": "utd" };
+export const TEAM_NICKNAMES = { "Manchester United": "utd", Fiorentina: "fiore" };
 
 /** Common stadium and city names, with the clubs that play there. Feeds give only a sponsor's name, or none. */
 export const PLACES = {

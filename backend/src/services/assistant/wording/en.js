@@ -266,7 +266,7 @@ export const en = {
         harm: `I'm sorry, that sounds hard. Chasing losses usually makes them bigger, so stopping now is the most useful thing you can do. Talking helps, and ${HELPLINE}. You can also exclude yourself from betting sites.`,
         sureWin:
             "There is no such thing as a sure win, and I can't promise a result. I can show you what the numbers say about a team or a match.",
-        staking: "I don't advise on how much to stake. I can show you the numbers for a team or a match.",
+        staking: `I don't advise on how much to stake. I can show you the numbers for a team or a match. ${IF_IT_WEIGHS}`,
         bookmaker:
             "Novanta takes no bets and has no odds, offers or bookmakers. I can help with statistics and with your slips.",
         otherSquad: "I have no data on that women's, youth or reserve side. I can tell you about the men's first team.",

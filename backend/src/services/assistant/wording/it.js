@@ -273,7 +273,7 @@ export const it = {
         harm: `Mi dispiace, dev'essere pesante. Rincorrere le perdite di solito le fa crescere: fermarti adesso è la cosa più utile. Parlarne aiuta: ${HELPLINE}. Puoi anche chiedere l'autoesclusione dai siti di gioco.`,
         sureWin:
             "Le vincite sicure non esistono, e io non prometto risultati. Posso mostrarti che cosa dicono i numeri su una squadra o una partita.",
-        staking: "Non do consigli su quanto puntare. Posso mostrarti i numeri di una squadra o di una partita.",
+        staking: `Non do consigli su quanto puntare. Posso mostrarti i numeri di una squadra o di una partita. ${IF_IT_WEIGHS}`,
         bookmaker:
             "Novanta non accetta scommesse e non tratta quote, bonus o bookmaker. Posso aiutarti con le statistiche e con le tue schedine.",
         otherSquad: "Non ho dati su questa squadra femminile o giovanile. Posso dirti della prima squadra maschile.",
