@@ -24,3 +24,15 @@ export function findBlobs(mask, width) {
     }
     return blobs;
 }
+
+export function getBlobBounds(blob, width) {
+    let [left, right, first, last] = [width, 0, Infinity, 0];
+    for (const pixel of blob) {
+        left = Math.min(left, pixel % width);
+        right = Math.max(right, pixel % width);
+        first = Math.min(first, pixel);
+        last = Math.max(last, pixel);
+    }
+    const top = Math.floor(first / width);
+    return { x: left, y: top, width: right - left + 1, height: Math.floor(last / width) - top + 1 };
+}

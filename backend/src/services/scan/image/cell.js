@@ -1,6 +1,7 @@
 import { STEP, shapeOf } from "./glyphs.js";
 import { maxBy, sum } from "./numbers.js";
-import { removePenMarks } from "./pen.js";
+import { isOccluded } from "./occlusion.js";
+import { isCrossedByPen, removePenMarks } from "./pen.js";
 import { cutStrip, edgeWidth, isStruck, measureStrip, normalizeContrast, softestPatch } from "./strip.js";
 import { eraseWatermark, isFaintText, measureGlyphContrasts, overlapsWatermark } from "./watermark.js";
 import { splitWords } from "./words.js";
@@ -10,15 +11,16 @@ const SURE_LETTER = 0.7;
 const MIN_DIGIT_LIKELIHOOD = 0.7;
 const MIN_LETTER_LIKELIHOOD = 0.4;
 const SHORT_CELL_GLYPHS = 7;
+const MAX_PEN_GLYPH_COUNT = 2;
 const LONG_BAND = 4;
 const DECIMAL = /^\d+[.,]\d\d?$/;
 const UNFINISHED_PRICE = /^@?\d+[.,]\d$/;
 
 // Different preprocessings of a band. The network rarely makes the same error in two of them.
 const VIEWS = [
-    (cut, band, stretch) => cut(padded(band, 0.2, 0), band.length > LONG_BAND * band.thickness ? stretch : 1),
-    (cut, band) => normalizeContrast(cut(padded(band, 0.5, 0.1), 1.35)),
-    (cut, band) => removePenMarks(cut(padded(band, 0.3, -0.08), 1.1)),
+    { padding: [0.2, 0], filter: (strip) => strip },
+    { padding: [0.5, 0.1], stretch: 1.35, filter: normalizeContrast },
+    { padding: [0.3, -0.08], stretch: 1.1, filter: removePenMarks },
 ];
 
 function padded(band, along, across) {
@@ -81,53 +83,80 @@ function hasUnreadDigit({ text }, { darkest, contrast, height }, lastColumn) {
     return UNFINISHED_PRICE.test(text) && Math.max(...darkest.subarray(next, next + STEP)) > contrast / 3;
 }
 
-function judgeWord(word, { best, readings, sheet, band }) {
+function describeWord(word, { best, readings, sheet, band, occluded }) {
     const [{ measures }] = readings;
-    const columnOf = (glyph) => Math.round((glyph.x * measures.width) / best.measures.width);
-    const [from, to] = [word.glyphs[0], word.glyphs.at(-1)].map(columnOf);
+    const getColumn = (glyph) => Math.round((glyph.x * measures.width) / best.measures.width);
+    const [from, to] = [word.glyphs[0], word.glyphs.at(-1)].map(getColumn);
     const isLast = word === best.words.at(-1);
-    const isCut = isLast && (runsOffSheet(sheet, band, measures) || hasUnreadDigit(word, measures, to));
+    const isTruncated = isLast && (runsOffSheet(sheet, band, measures) || hasUnreadDigit(word, measures, to));
+    const pixelsPerColumn = best.band.length / best.measures.width;
+    const offset = (word.glyphs[0].x - best.measures.width / 2) * pixelsPerColumn;
     return {
         text: word.text,
+        position: { x: band.x + offset * Math.cos(band.angle), y: band.y + offset * Math.sin(band.angle) },
+        gapBefore: (word.gapBefore * pixelsPerColumn) / band.thickness,
         struck: word.glyphs.length > 2 && isStruck(measures, from, to),
-        doubtful: isCut || isInDoubt(word, readings) || (best.words.length === 1 && hasRival(word, readings)),
+        doubtful:
+            occluded ||
+            isTruncated ||
+            isInDoubt(word, readings) ||
+            (best.words.length === 1 && hasRival(word, readings)),
         softness: softnessOf(word, measures, from, to) * band.thickness,
     };
 }
 
-/** Reads the first of VIEWS, and the others only as far as needed. `cut(band, stretch)` returns a strip. */
-async function readViews(networks, cut, band, stretch) {
-    const readViewAt = (index) => readView(networks, VIEWS[index](cut, band, stretch));
+/** Reads the first of VIEWS, and the others only as far as needed. `eraseOverlay` is applied to each strip first. */
+async function readViews(networks, { sheet, band, stretch }, eraseOverlay = (strip) => strip) {
+    const defaultStretch = band.length > LONG_BAND * band.thickness ? stretch : 1;
+
+    async function readViewAt(index) {
+        const view = VIEWS[index];
+        const paddedBand = padded(band, ...view.padding);
+        const strip = view.filter(eraseOverlay(cutStrip(sheet, paddedBand, view.stretch ?? defaultStretch)));
+        return { band: paddedBand, ...(await readView(networks, strip)) };
+    }
+
     const readings = [await readViewAt(0)];
     if (deservesSecondLook(readings[0])) readings.push(await readViewAt(1));
     if (readings.at(-1).shape !== readings[0].shape) readings.push(await readViewAt(2));
     return readings;
 }
 
+/** A tick or a circle adds a glyph or two, or a doubt. When more glyphs are lost, the colour was the text's own. */
+function isBetterWithoutPen(readings, readingsWithoutPen) {
+    const [original, cleaned] = [bestOf(readings), bestOf(readingsWithoutPen)];
+    const removedCount = original.shape.length - cleaned.shape.length;
+    if (removedCount === 0) return original.words.some((word) => isInDoubt(word, readings) || hasRival(word, readings));
+    return cleaned.shape.length > 0 && removedCount > 0 && removedCount <= MAX_PEN_GLYPH_COUNT;
+}
+
 /**
- * Reads one band of `sheet`, and on a screenshot reads it again without a watermark that overlaps it.
- * Returns its `words`, each `{ text, struck, doubtful, softness }`, and the measurements of its ink.
+ * Reads one band of `sheet`, and reads it again without a watermark or a pen mark that overlaps it. Returns the
+ * measurements of its ink and its `words`, each `{ text, position, gapBefore, struck, doubtful, softness }`.
  */
 export async function readCell(networks, sheet, band, stretch = 1) {
-    const cut = (viewBand, viewStretch) => cutStrip(sheet, viewBand, viewStretch);
-    let readings = await readViews(networks, cut, band, stretch);
+    const source = { sheet, band, stretch };
+    let readings = await readViews(networks, source);
     const [{ strip, glyphs }] = readings;
     const glyphContrasts = sheet.isScreenshot ? measureGlyphContrasts(strip, glyphs.filter(isSignificant)) : [];
-    const hasWatermark = overlapsWatermark(glyphContrasts);
-    if (hasWatermark) {
-        readings = await readViews(networks, (...view) => eraseWatermark(cut(...view)), band, stretch);
+    if (overlapsWatermark(glyphContrasts)) {
+        readings = await readViews(networks, source, eraseWatermark);
+    } else if (!sheet.isScreenshot && isCrossedByPen(strip)) {
+        const readingsWithoutPen = await readViews(networks, source, removePenMarks);
+        if (isBetterWithoutPen(readings, readingsWithoutPen)) readings = readingsWithoutPen;
     }
 
     const best = bestOf(readings);
+    const occluded = Boolean(sheet.isScreenshot) && best.words.length > 0 && isOccluded(sheet, band);
     const [{ measures }] = readings;
     return {
         band,
-        words: best.words.map((word) => judgeWord(word, { best, readings, sheet, band })),
+        words: best.words.map((word) => describeWord(word, { best, readings, sheet, band, occluded })),
         confidence: Math.min(1, ...best.words.map(weakestOf)),
         softness: edgeWidth(measures) * band.thickness,
         ground: measures.ground,
         contrast: measures.contrast,
         lightInk: measures.lightInk,
-        faint: !hasWatermark && isFaintText(glyphContrasts),
+        faint: isFaintText(glyphContrasts),
     };
 }

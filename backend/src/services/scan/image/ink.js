@@ -1,4 +1,4 @@
-import { findBlobs } from "./blobs.js";
+import { findBlobs, getBlobBounds } from "./blobs.js";
 import { bottomOf, inPixels, intersect, rightOf } from "./boxes.js";
 import { applyClosing, applyOpening, invertPixels } from "./morphology.js";
 import { getBrightness, resized } from "./raster.js";
@@ -8,6 +8,9 @@ const LINE = 16;
 const GROUND_REACH = [1, 3, 9];
 const RULE_REACH = [1, 1];
 const WORD_REACH = [1, 2];
+const MIN_INK_DEPTH = 9;
+// As a fraction of the contrast of the page's text.
+const MIN_MARK_CONTRAST = 0.13;
 
 /**
  * Returns the `depth` by which each pixel of a downscaled `sheet` is darker than its local background, or lighter with
@@ -28,18 +31,6 @@ function erase(mask, view, box) {
         mask.fill(0, y * view.width + inside.x, y * view.width + rightOf(inside));
 }
 
-function boundsOf(blob, width) {
-    let [left, right, first, last] = [width, 0, Infinity, 0];
-    for (const pixel of blob) {
-        left = Math.min(left, pixel % width);
-        right = Math.max(right, pixel % width);
-        first = Math.min(first, pixel);
-        last = Math.max(last, pixel);
-    }
-    const top = Math.floor(first / width);
-    return { x: left, y: top, width: right - left + 1, height: Math.floor(last / width) - top + 1 };
-}
-
 function looksLikeText({ box, area }) {
     const solid = area > 0.33 * box.width * box.height;
     const upright = box.height > 1.3 * LINE && box.width < 1.5 * box.height;
@@ -48,10 +39,11 @@ function looksLikeText({ box, area }) {
 }
 
 /**
- * Returns the boxes of text-shaped ink deeper than `minDepth` outside `readBoxes`. The detector misses single
- * characters, and finds nothing in a blurred row.
+ * Returns the boxes of text-shaped ink outside `readBoxes`. The detector misses single characters,
+ * and finds nothing in a blurred row.
  */
-export function findUnreadInk(inkMap, readBoxes, minDepth) {
+export function findUnreadInk(inkMap, readBoxes, textContrast) {
+    const minDepth = Math.max(MIN_INK_DEPTH, MIN_MARK_CONTRAST * textContrast);
     const { depth, width, scale } = inkMap;
     const mask = new Uint8Array(depth.length);
     for (let index = 0; index < mask.length; index++) mask[index] = depth[index] > minDepth ? 1 : 0;
@@ -60,7 +52,7 @@ export function findUnreadInk(inkMap, readBoxes, minDepth) {
     const wordMask = applyClosing(mask, [1], WORD_REACH);
     const maskWithoutRules = applyOpening(wordMask, [width], RULE_REACH);
     return findBlobs(maskWithoutRules, width)
-        .map((blob) => ({ box: boundsOf(blob, width), area: blob.length }))
+        .map((blob) => ({ box: getBlobBounds(blob, width), area: blob.length }))
         .filter(looksLikeText)
         .map(({ box }) => inPixels(box, 1 / scale));
 }

@@ -22,10 +22,12 @@ function inksOf(cells) {
     }));
 }
 
-async function readOverlooked(networks, sheet, marks, cells, { lineHeight }) {
+/** Reads the marks that can be sharp text, the pale ones last, and returns the cells that are certain. */
+async function readMarks(networks, sheet, marks, cells, { lineHeight }) {
     const candidates = marks
         .filter(({ box, blurred }) => !blurred && box.height < 1.3 * lineHeight && !liesOn(box, boxesOf(cells)))
         .filter(({ band }) => band.length > 2 * lineHeight || cellsNear(cells, band, 1.5 * lineHeight).length > 0)
+        .sort((first, second) => Boolean(first.pale) - Boolean(second.pale))
         .slice(0, MAX_READ);
     const readings = await Promise.all(candidates.map(({ band }) => readCell(networks, sheet, band)));
     return readings.filter(isCertain);
@@ -55,11 +57,10 @@ export async function readRemainingInk(networks, sheet, readings, medianInk, isO
         const isInScope = (band) => isOnPaper(band) && belongs(band);
         const inkMap = await measureInk(surface, ink);
         const marks = findMarks(surface, inkMap, detectedBoxes, ink).filter(({ band }) => isInScope(band));
-        const buttons = sheet.isScreenshot ? getButtonInteriors(marks, ink.lineHeight) : [];
-        for (const candidates of [marks, buttons]) {
-            const unread = candidates.filter(({ box }) => !liesOn(box, boxesOf(missedCells)));
-            missedCells.push(...(await readOverlooked(networks, surface, unread, detectedCells, ink)));
-        }
+        missedCells.push(...(await readMarks(networks, surface, marks, detectedCells, ink)));
+        const unreadMarks = marks.filter(({ box }) => !liesOn(box, boxesOf(missedCells)));
+        const buttons = sheet.isScreenshot ? getButtonInteriors(unreadMarks, ink.lineHeight) : [];
+        missedCells.push(...(await readMarks(networks, surface, buttons, detectedCells, ink)));
         const cells = [...detectedCells, ...missedCells];
         smudges.push(...(await findSmudges(surface, { marks, cells, smudgedCells }, ink)).filter(isInScope));
     }

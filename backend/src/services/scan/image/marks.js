@@ -4,9 +4,6 @@ import { cutStrip, edgeWidth, measureStrip } from "./strip.js";
 import { getSoftnessFactor, isBlurred, vividness } from "./verdict.js";
 
 const MAX_MARKS = 200;
-const MIN_INK_DEPTH = 9;
-// As a fraction of the contrast of the page's text.
-const MIN_MARK_CONTRAST = 0.13;
 // As a fraction of a button's height.
 const BUTTON_PADDING = 0.14;
 const PALE = 0.6;
@@ -18,7 +15,7 @@ const isIcon = ({ width, height }, middle) => Math.abs(width - height) < height 
 /** Returns the marks of `inkMap` outside `excludedBoxes`, each `{ box, band, blurred, pale }`. */
 export function findMarks(sheet, inkMap, excludedBoxes, medianInk) {
     const { lineHeight, contrast } = medianInk;
-    const boxes = findUnreadInk(inkMap, excludedBoxes, Math.max(MIN_INK_DEPTH, MIN_MARK_CONTRAST * contrast));
+    const boxes = findUnreadInk(inkMap, excludedBoxes, contrast);
     return boxes.slice(0, MAX_MARKS).map((box) => {
         const band = bandOfBox(grow(box, lineHeight / 5));
         const measures = measureStrip(cutStrip(sheet, { ...band, thickness: lineHeight }));

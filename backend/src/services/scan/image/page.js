@@ -1,3 +1,4 @@
+import { correctColumnBars } from "./bars.js";
 import { fitBend } from "./bend.js";
 import { bandsOf, boxOfBand, inPixels } from "./boxes.js";
 import { readCell } from "./cell.js";
@@ -11,7 +12,8 @@ import { runsAlong } from "./orient.js";
 import { findPaper } from "./paper.js";
 import { straightenPhoto } from "./straighten.js";
 import { describeCell, isLegible, markHighlights, usualInk } from "./verdict.js";
-import { isWatermark } from "./watermark.js";
+import { isBackgroundPrint, isWatermark } from "./watermark.js";
+import { joinSplitWords } from "./words.js";
 
 const DETECTED_LINE_HEIGHT = 22;
 const MAX_DETECTED_PIXELS = 4_000_000;
@@ -51,8 +53,11 @@ async function readSheet(networks, straightened) {
     if (!readings.some(isLegible)) return null;
 
     const medianInk = usualInk(readings.filter(isLegible));
-    const { cells, smudges } = await readRemainingInk(networks, sheet, readings, medianInk, isOnPaper);
-    const slipCells = cells.filter((cell) => !isWatermark(cell, lineHeight));
+    const foreground = readings.filter((cell) => !isBackgroundPrint(cell, medianInk));
+    const { cells, smudges } = await readRemainingInk(networks, sheet, foreground, medianInk, isOnPaper);
+    const slipCells = correctColumnBars(sheet, joinSplitWords(cells), medianInk.lineHeight).filter(
+        (cell) => isLegible(cell) && !isWatermark(cell, lineHeight),
+    );
     if (slipCells.length === 0) return null;
     return { sheet, page: toPage(sheet, { cells: slipCells, smudges }, medianInk) };
 }

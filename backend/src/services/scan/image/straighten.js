@@ -32,6 +32,13 @@ async function surveyText(networks, photo, pixelCount) {
     return isSufficient || scale >= 1 ? survey : detectAtScale(2.1 * scale);
 }
 
+/** The detector fits a band of one or two glyphs so tightly that the network reads F as E. */
+function loosenShortBand(band, lineHeight) {
+    const isTight = band.length < 1.5 * lineHeight && band.thickness < lineHeight;
+    const margin = isTight ? Math.min(lineHeight - band.thickness, band.thickness / 4) : 0;
+    return { ...band, length: band.length + margin, thickness: band.thickness + margin };
+}
+
 /**
  * Returns the `sheet` of a photo: the slip's text, upright and with horizontal lines. Also returns its `lineHeight`,
  * and `shadowed` and `stretch` as in `orient`. A screenshot that needs no correction is its own sheet, and then
@@ -60,7 +67,8 @@ export async function straightenPhoto(networks, photo) {
     const textBox = grow(enclose(bands.map(boxOfBand)), lineHeight * MARGIN_LINES);
     if (isRendered && angle === 0 && !isBent && lineHeight * survey.scale >= MIN_REUSABLE_LINE_HEIGHT) {
         const isInTextArea = (band) => isOnPaper(band) && liesOn(boxOfBand(band), [textBox]);
-        const detection = { bands: joinTouchingBands(bands), isOnPaper: isInTextArea };
+        const textBands = joinTouchingBands(bands).map((band) => loosenShortBand(band, lineHeight));
+        const detection = { bands: textBands, isOnPaper: isInTextArea };
         return { sheet: { ...photo, isScreenshot: true }, lineHeight, shadowed, stretch, detection };
     }
 

@@ -50,6 +50,9 @@ function cutWords(words, box, smudges) {
 
 const isStruckPrice = ({ text, struck }) => struck && PRICE.test(text);
 
+/** A tick in black ink before a price is read as a doubtful V. */
+const isTick = ({ text, doubtful }, nextWord) => doubtful && /^[Vv/]$/.test(text) && PRICE.test(nextWord?.text);
+
 /** Removes each struck price that another price replaces, and the arrow between the two. */
 function removeReplacedPrices(words) {
     const isArrow = (word) => /^\W+$/.test(word?.text);
@@ -61,7 +64,7 @@ function removeReplacedPrices(words) {
 
 /** Returns a cell in the page's format. `doubts` are the words that may be misread or truncated. */
 export function describeCell(cell, box, smudges, medianInk) {
-    const words = removeReplacedPrices(cell.words);
+    const words = removeReplacedPrices(cell.words.filter((word, index) => !isTick(word, cell.words[index + 1])));
     const truncatedWords = cutWords(words, box, smudges);
     const doubts = words.filter(
         (word) => word.doubtful || truncatedWords.includes(word) || isBlurred(word, medianInk, box.height),

@@ -11,6 +11,9 @@ const MIN_CONTRAST_RATIO = 1.6;
 const MIN_BODY_TEXT_LENGTH = 4;
 const MAX_BODY_TEXT_SIZE = 1.25;
 const MAX_BODY_TEXT_ANGLE = 0.1;
+// Relative to the page's text.
+const MIN_BACKGROUND_SIZE = 1.8;
+const MAX_BACKGROUND_CONTRAST = 0.4;
 
 const isFaint = (contrast) => contrast < MAX_WATERMARK_CONTRAST;
 
@@ -61,4 +64,12 @@ export function eraseWatermark(strip) {
         if (isFaint(distance)) data.set(background, pixel * 3);
     });
     return { ...strip, data };
+}
+
+/** Whether a cell is large, pale lettering, such as the logo that is printed on a roll of receipt paper. */
+export function isBackgroundPrint({ band, contrast }, medianInk) {
+    return (
+        band.thickness > MIN_BACKGROUND_SIZE * medianInk.lineHeight &&
+        contrast < MAX_BACKGROUND_CONTRAST * medianInk.contrast
+    );
 }

@@ -13,6 +13,10 @@ const NARROW = /[.,:;'|!()1Iil°-]/;
 // From a digit to its first decimal is two letters' widths; with a space between, three.
 const DECIMAL_SPAN = 2.6;
 const LONE_DECIMAL = /^\D*\d+[.,]\d\d$/;
+// In line heights. A space in a proportional font is about half as wide.
+const MIN_MONOSPACE_GAP = 0.48;
+// As fractions of a page's median space. A narrower gap is a real space that a crease or a pen stroke crosses.
+const [MIN_FALSE_SPACE, MAX_FALSE_SPACE] = [0.2, 0.56];
 
 const textOf = (glyphs) => glyphs.map(({ character }) => character).join("");
 
@@ -42,11 +46,35 @@ function withSlashes(glyphs, measures) {
     );
 }
 
-/** Groups a strip's glyphs into words, `{ text, glyphs }`. */
+/** Groups the glyphs of a strip into words, `{ text, glyphs, gapBefore }`, with the gap in columns. */
 export function splitWords(glyphs, measures) {
-    const groups = [];
-    spacesBefore(glyphs, measures).forEach((spaced, at) =>
-        spaced ? groups.push([glyphs[at]]) : groups.at(-1).push(glyphs[at]),
-    );
-    return groups.map((group) => ({ text: settleLookalikes(textOf(withSlashes(group, measures))), glyphs: group }));
+    const words = [];
+    spacesBefore(glyphs, measures).forEach((startsWord, index) => {
+        const gapBefore =
+            startsWord && index > 0 ? measureWidestGap(measures, glyphs[index - 1].x, glyphs[index].x) : 0;
+        if (startsWord) words.push({ glyphs: [], gapBefore });
+        words.at(-1).glyphs.push(glyphs[index]);
+    });
+    return words.map((word) => ({ ...word, text: settleLookalikes(textOf(withSlashes(word.glyphs, measures))) }));
+}
+
+/** On a monospaced page, removes each space inside a word or a time that is much narrower than the page's spaces. */
+export function joinSplitWords(cells) {
+    const medianGap = median(cells.flatMap(({ words }) => words.slice(1).map(({ gapBefore }) => gapBefore)));
+    const isFalseSpace = (left, right) =>
+        medianGap > MIN_MONOSPACE_GAP &&
+        right.gapBefore > MIN_FALSE_SPACE * medianGap &&
+        right.gapBefore < MAX_FALSE_SPACE * medianGap &&
+        /\p{L} \p{Ll}|\p{Lu} \p{Lu}|\d: \d\d/u.test(`${left.text} ${right.text}`);
+
+    return cells.map((cell) => {
+        const words = [];
+        for (const word of cell.words) {
+            const left = words.length > 0 && isFalseSpace(words.at(-1), word) ? words.pop() : null;
+            words.push(
+                left ? { ...left, text: left.text + word.text, doubtful: left.doubtful || word.doubtful } : word,
+            );
+        }
+        return { ...cell, words };
+    });
 }

@@ -1,0 +1,37 @@
+import { getByteQuantile, range } from "./numbers.js";
+import { cutStrip, getColourDistances } from "./strip.js";
+
+const HEIGHT_FACTOR = 1.3;
+// Rows are compared as a whole, so a narrow strip is enough.
+const STRETCH = 0.4;
+const MIN_OVERLAY_CONTRAST = 10;
+// The rows of a strip over which resampling spreads the overlay's edge.
+const EDGE_ROW_COUNT = 2;
+
+/**
+ * Whether a fixed header or footer, or the image's edge, cuts off the top or bottom of a band's text on a screenshot.
+ * The network reads 7/4 without its top as 1/4, with full confidence.
+ */
+export function isOccluded(sheet, band) {
+    const thickness = HEIGHT_FACTOR * band.thickness;
+    const strip = cutStrip(sheet, { ...band, thickness, length: band.length + thickness / 4, angle: 0 }, STRETCH);
+    const distances = getColourDistances(strip);
+    const rows = range(0, strip.height - 1).map((y) => distances.subarray(y * strip.width, (y + 1) * strip.width));
+    const textContrast = Math.max(...rows[strip.height / 2]);
+    const isOverlayRow = (row) => getByteQuantile(row, 0.05) > MIN_OVERLAY_CONTRAST;
+    const hasText = (row) => Math.max(...row) > textContrast / 2;
+
+    function isCutFrom(orderedRows, isOutsideSheet) {
+        const overlayRowCount = orderedRows.findIndex((row) => !isOverlayRow(row));
+        if (overlayRowCount === 0) return isOutsideSheet && hasText(orderedRows[0]);
+        return (
+            overlayRowCount > 0 &&
+            overlayRowCount < strip.height / 2 &&
+            hasText(orderedRows[overlayRowCount + EDGE_ROW_COUNT])
+        );
+    }
+
+    return (
+        isCutFrom(rows, band.y < thickness / 2) || isCutFrom(rows.toReversed(), band.y + thickness / 2 > sheet.height)
+    );
+}

@@ -1,0 +1,55 @@
+import { describe, expect, test } from "vitest";
+import { isSmudgedCell } from "../../src/services/scan/image/smudges.js";
+import { describeCell } from "../../src/services/scan/image/verdict.js";
+import { isBackgroundPrint, overlapsWatermark } from "../../src/services/scan/image/watermark.js";
+import { joinSplitWords } from "../../src/services/scan/image/words.js";
+
+const MEDIAN_INK = { lineHeight: 30, softness: 2, contrast: 200 };
+
+describe("joinSplitWords", () => {
+    function joinWords({ words: [left, right], gap, pageGap }) {
+        const referenceCell = { words: ["a", "b", "c", "d"].map((text) => ({ text, gapBefore: pageGap })) };
+        const [cell] = joinSplitWords([{ words: [{ text: left }, { text: right, gapBefore: gap }] }, referenceCell]);
+        return cell.words.map(({ text }) => text).join(" ");
+    }
+
+    test.each([
+        { words: ["FIORENT", "INA"], gap: 0.25, pageGap: 0.7, expected: "FIORENTINA" },
+        { words: ["18:", "30"], gap: 0.3, pageGap: 0.7, expected: "18:30" },
+        { words: ["REAL", "MADRID"], gap: 0.6, pageGap: 0.7, expected: "REAL MADRID" },
+        { words: ["Total", "corners"], gap: 0, pageGap: 0.7, expected: "Total corners" },
+        { words: ["1", "2.50"], gap: 0.3, pageGap: 0.7, expected: "1 2.50" },
+        { words: ["Il", "gioco"], gap: 0.15, pageGap: 0.3, expected: "Il gioco" },
+    ])("returns $expected for a gap of $gap among spaces of $pageGap", ({ expected, ...input }) => {
+        expect(joinWords(input)).toBe(expected);
+    });
+});
+
+describe("isSmudgedCell", () => {
+    const cell = { band: { length: 120 }, words: [{ doubtful: true }], softness: 3, contrast: 50 };
+
+    test("is true for pale, soft text whose words are all doubtful", () => {
+        expect(isSmudgedCell(cell, MEDIAN_INK)).toBe(true);
+    });
+
+    test("is false when a word is certain", () => {
+        expect(isSmudgedCell({ ...cell, words: [{ doubtful: false }] }, MEDIAN_INK)).toBe(false);
+    });
+});
+
+test("gradual fading is not a watermark", () => {
+    expect(overlapsWatermark([48, 55, 64, 75, 90, 120, 160])).toBe(false);
+});
+
+test.each([
+    { contrast: 50, expected: true },
+    { contrast: 190, expected: false },
+])("isBackgroundPrint is $expected for large lettering with contrast $contrast", ({ contrast, expected }) => {
+    expect(isBackgroundPrint({ band: { thickness: 80 }, contrast }, MEDIAN_INK)).toBe(expected);
+});
+
+test("a doubtful V before a price is removed as a tick", () => {
+    const words = [{ text: "V", doubtful: true }, { text: "2.16" }];
+    const box = { x: 0, y: 0, width: 90, height: 30 };
+    expect(describeCell({ words }, box, [], MEDIAN_INK)).toMatchObject({ text: "2.16", doubtful: false });
+});
