@@ -1,3 +1,4 @@
+import { foldText } from "@novanta/rules/text.js";
 import { FlashList } from "@shopify/flash-list";
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
@@ -7,19 +8,14 @@ import { useFormat } from "@/hooks/useFormat";
 import { leaguesQuery } from "@/interfaces/routes/live";
 import { toggled } from "@/utils/lists";
 
-const plain = (text) =>
-    text
-        .normalize("NFD")
-        .replace(/[\u0300-\u036f]/g, "")
-        .toLowerCase();
-
 /** Chooses the leagues to show. With none chosen, all are shown. */
 export default function LeaguePicker({ leagueIds, onChange }) {
     const { t } = useTranslation("live");
     const format = useFormat();
     const query = useQuery(leaguesQuery);
     const [search, setSearch] = useState("");
-    const isSought = ({ name, country }) => plain(`${name} ${format.country(country)}`).includes(plain(search.trim()));
+    const matchesSearch = ({ name, country }) =>
+        foldText(`${name} ${format.country(country)}`).includes(foldText(search));
 
     const renderLeague = ({ item: { id, name, country } }) => (
         <CheckRow
@@ -38,7 +34,7 @@ export default function LeaguePicker({ leagueIds, onChange }) {
             <QueryView query={query}>
                 {(leagues) => (
                     <FlashList
-                        data={leagues.filter(isSought)}
+                        data={leagues.filter(matchesSearch)}
                         keyExtractor={({ id }) => id}
                         renderItem={renderLeague}
                         keyboardShouldPersistTaps="handled"

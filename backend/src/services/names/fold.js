@@ -1,17 +1,7 @@
-// Letters that Unicode does not split into a base letter and an accent.
-const PLAIN_LETTERS = { ß: "ss", ø: "o", æ: "ae", œ: "oe", đ: "d", ð: "d", þ: "th", ł: "l", ı: "i" };
+import { foldText } from "@novanta/rules/text.js";
 
-/** Lower case, without accents, with one space for each run of punctuation: "Saint-Étienne" is "saint etienne". */
-export function fold(text) {
-    return text
-        .toLowerCase()
-        .normalize("NFD")
-        .replace(/\p{M}/gu, "")
-        .replace(/[ßøæœđðþłı]/g, (letter) => PLAIN_LETTERS[letter])
-        .replace(/[^\p{L}\p{N}]+/gu, " ")
-        .trim();
-}
+export { foldText as fold };
 
 export function foldedWords(text) {
-    return fold(text).split(" ").filter(Boolean);
+    return foldText(text).split(" ").filter(Boolean);
 }
