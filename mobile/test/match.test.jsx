@@ -68,3 +68,8 @@ test("a crowded line of the pitch is split, and a side with unknown roles is not
     expect(lines.map(({ length }) => length)).toEqual([1, 3, 3, 3, 1]);
     expect(formationOf(side("? GK DF DF DF MF MF MF MF MF MF"))).toBeNull();
 });
+
+test("a signal states its level", async () => {
+    await renderMatch(sampleDetail(), { tab: "analysis" });
+    expect(await screen.findByText("Fair signal · league 52%")).toBeOnTheScreen();
+});

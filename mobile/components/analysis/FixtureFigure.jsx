@@ -1,19 +1,20 @@
 import { StyleSheet } from "react-native";
-import { Icon, Row, Text } from "@/components/base";
+import { spacing } from "@/assets/themes/theme";
+import { Row, Text } from "@/components/base";
 import { useFigures } from "@/hooks/useFigures";
 
-/** A line of a FixtureCard: a metric, a `note` to weigh it by, and its `amount`. */
-export default function FixtureFigure({ icon, metric, amount, note, style }) {
+/** A row of a FixtureCard: a `leading` icon, the label of `metric`, a `note` and the formatted `amount`. */
+export default function FixtureFigure({ leading, metric, amount, note, style }) {
     const { label, value } = useFigures();
     return (
         <Row style={style}>
-            <Icon name={icon} size={16} tone="primary" />
-            <Text variant="label" style={styles.label}>
-                {label(metric)}
-            </Text>
-            <Text variant="caption" tone="muted">
-                {note}
-            </Text>
+            {leading}
+            <Row wrap spread gap="xxs" style={styles.texts}>
+                <Text variant="label">{label(metric)}</Text>
+                <Text variant="caption" tone="muted">
+                    {note}
+                </Text>
+            </Row>
             <Text variant="strong" tone="primary" align="right" style={styles.amount}>
                 {value(metric, amount)}
             </Text>
@@ -21,4 +22,4 @@ export default function FixtureFigure({ icon, metric, amount, note, style }) {
     );
 }
 
-const styles = StyleSheet.create({ label: { flex: 1 }, amount: { minWidth: 42 } });
+const styles = StyleSheet.create({ texts: { flex: 1, columnGap: spacing.sm }, amount: { minWidth: 42 } });

@@ -5,8 +5,8 @@ import { Bar, IconButton, Row, Text, Touchable } from "@/components/base";
 import { useFigures } from "@/hooks/useFigures";
 import { useFormat } from "@/hooks/useFormat";
 
-/** A market with its rate. A tap shows the lines of its `explanation`, and `onAdd` puts it on a slip. */
-export default function SignalRow({ title, note, percent, baseline, tone, explanation, onAdd, style }) {
+/** A market with its rate. A tap shows the lines of its `explanation`, and `onAdd` adds it to a slip. */
+export default function SignalRow({ title, badge, note, percent, baseline, tone, explanation, onAdd, style }) {
     const { t } = useTranslation("analysis");
     const format = useFormat();
     const { explain } = useFigures();
@@ -14,15 +14,20 @@ export default function SignalRow({ title, note, percent, baseline, tone, explan
     return (
         <Row gap="md" style={style}>
             <Touchable onPress={() => explain(title, explanation, onAdd)} style={styles.body}>
-                <Row>
-                    <View style={styles.texts}>
-                        <Text variant="strong">{title}</Text>
-                        <Text variant="small" tone="muted">
-                            {note}
-                        </Text>
-                    </View>
-                    <Text variant="figure">{format.percent(percent)}</Text>
-                </Row>
+                <View>
+                    <Row>
+                        <Row style={styles.heading}>
+                            <Text variant="strong" style={styles.title}>
+                                {title}
+                            </Text>
+                            {badge}
+                        </Row>
+                        <Text variant="figure">{format.percent(percent)}</Text>
+                    </Row>
+                    <Text variant="small" tone="muted">
+                        {note}
+                    </Text>
+                </View>
                 <Bar value={percent} baseline={baseline} tone={tone} />
             </Touchable>
             {onAdd ? (
@@ -34,5 +39,6 @@ export default function SignalRow({ title, note, percent, baseline, tone, explan
 
 const styles = StyleSheet.create({
     body: { flex: 1, minHeight: sizes.target, gap: spacing.xs, paddingVertical: spacing.xs },
-    texts: { flex: 1 },
+    title: { flexShrink: 1 },
+    heading: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import { teamMetric } from "@novanta/rules/stats/team-metrics.js";
 import { useTranslation } from "react-i18next";
 import FixtureCard from "@/components/analysis/FixtureCard";
 import FixtureFigure from "@/components/analysis/FixtureFigure";
+import SignalMeter from "@/components/analysis/SignalMeter";
 import { Badge } from "@/components/base";
 import { useAccount } from "@/context/account";
 import { useFormat } from "@/hooks/useFormat";
@@ -20,7 +21,7 @@ export default function Fixture({ fixture: { match, form, hasAnalysis, signal },
         >
             {signal && (
                 <FixtureFigure
-                    icon="creation"
+                    leading={<SignalMeter signal={signal} />}
                     metric={teamMetric(signal.metric)}
                     amount={signal.estimate}
                     note={t("inLeague", { value: format.percent(signal.leagueRate) })}

@@ -1,12 +1,16 @@
 import { teamMetric } from "@novanta/rules/stats/team-metrics.js";
+import { useTranslation } from "react-i18next";
 import FixtureCard from "@/components/analysis/FixtureCard";
 import FixtureFigure from "@/components/analysis/FixtureFigure";
-import { Text } from "@/components/base";
+import { Icon, Text } from "@/components/base";
 import { useFigures } from "@/hooks/useFigures";
 import { useFormat } from "@/hooks/useFormat";
 
-/** A fixture that passed, with each number that it passed by and the two sides' figures behind it. */
+const CHECK_ICON = <Icon name="check" size={16} tone="primary" />;
+
+/** A fixture that meets the thresholds, with each metric's average and its home and away values. */
 export default function FoundFixture({ fixture: { match, numbers }, style }) {
+    const { t } = useTranslation("analysis");
     const format = useFormat();
     const { value } = useFigures();
     const day = (
@@ -20,8 +24,11 @@ export default function FoundFixture({ fixture: { match, numbers }, style }) {
             {numbers.length > 0 &&
                 numbers.map(({ metric: key, value: amount, home, away }) => {
                     const metric = teamMetric(key);
-                    const note = [home, away].map((figure) => value(metric, figure.value)).join(" · ");
-                    return <FixtureFigure key={key} icon="check" {...{ metric, amount, note }} />;
+                    const note = t("filters.sides", {
+                        home: value(metric, home.value),
+                        away: value(metric, away.value),
+                    });
+                    return <FixtureFigure key={key} leading={CHECK_ICON} {...{ metric, amount, note }} />;
                 })}
         </FixtureCard>
     );

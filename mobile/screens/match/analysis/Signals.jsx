@@ -1,11 +1,13 @@
+import { getSignalLevel } from "@novanta/rules/stats/signal-levels.js";
 import { teamMetric } from "@novanta/rules/stats/team-metrics.js";
 import { useTranslation } from "react-i18next";
+import SignalMeter from "@/components/analysis/SignalMeter";
 import SignalRow from "@/components/analysis/SignalRow";
 import { Panel } from "@/components/base";
 import { useFigures } from "@/hooks/useFigures";
 import { useSlipAdder } from "@/hooks/useSlipAdder";
 
-const STRONGEST = 3;
+const MAX_SIGNAL_COUNT = 3;
 
 function Signal({ match, signal }) {
     const { t } = useTranslation("analysis");
@@ -17,7 +19,8 @@ function Signal({ match, signal }) {
     return (
         <SignalRow
             title={label(metric)}
-            note={t("signals.note", { league })}
+            badge={<SignalMeter signal={signal} />}
+            note={`${t(`signals.levels.${getSignalLevel(signal)}`)} · ${t("inLeague", { value: league })}`}
             percent={signal.estimate}
             baseline={signal.leagueRate}
             explanation={[
@@ -35,8 +38,8 @@ export default function Signals({ match, signals, style }) {
     const { t } = useTranslation("analysis");
     if (!signals?.length) return null;
     return (
-        <Panel title={t("signals.title")} style={style}>
-            {signals.slice(0, STRONGEST).map((signal) => (
+        <Panel title={t("signals.title")} note={t("signals.note")} style={style}>
+            {signals.slice(0, MAX_SIGNAL_COUNT).map((signal) => (
                 <Signal key={signal.metric} match={match} signal={signal} />
             ))}
         </Panel>
