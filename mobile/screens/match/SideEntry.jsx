@@ -3,7 +3,7 @@ import { sizes, spacing } from "@/assets/themes/theme";
 import { Text, Touchable } from "@/components/base";
 import { useGo } from "@/hooks/useGo";
 
-/** A `mark` and a `title` in one side's half of a panel. It opens the `player`, if he is known. */
+/** A `mark`, `title` and `notes`, right-aligned when `mirrored`. A tap opens `player`, if given. */
 export default function SideEntry({ mark, player, title, notes, mirrored = false, style }) {
     const go = useGo();
     const Container = player ? Touchable : View;
@@ -29,7 +29,13 @@ export default function SideEntry({ mark, player, title, notes, mirrored = false
 }
 
 const styles = StyleSheet.create({
-    entry: { flexDirection: "row", alignItems: "center", gap: spacing.sm, minHeight: sizes.target },
+    entry: {
+        flexDirection: "row",
+        alignItems: "center",
+        gap: spacing.sm,
+        minHeight: sizes.target,
+        paddingVertical: spacing.xs,
+    },
     mirrored: { flexDirection: "row-reverse" },
     texts: { flex: 1 },
 });

@@ -24,7 +24,7 @@ export default function Analysis({ match, unlock }) {
             : [
                   "lock",
                   t("premium.seePlans"),
-                  t("analysis.spent", { limit: matches.limit, when: format.dateTime(resetsAt) }),
+                  t("billing:standing.unlock_limit", { limit: matches.limit, time: format.time(resetsAt) }),
               ];
     return <Teaser subject="matchAnalysis" action={{ label, onPress: unlock.spend }} {...{ icon, note }} />;
 }

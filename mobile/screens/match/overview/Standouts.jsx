@@ -1,13 +1,12 @@
 import { PLAYER_METRICS } from "@novanta/rules/stats/player-metrics.js";
-import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { colors, radius, spacing } from "@/assets/themes/theme";
+import { StyleSheet, View } from "react-native";
+import { sizes, spacing } from "@/assets/themes/theme";
 import Rating from "@/components/analysis/Rating";
-import { Button, Panel, Row, Text, Touchable } from "@/components/base";
+import { Button, Panel, Text, Touchable } from "@/components/base";
+import Monogram from "@/components/entities/Monogram";
 import { useFigures } from "@/hooks/useFigures";
 import { useGo } from "@/hooks/useGo";
-import { surnameOf } from "../words";
 
 export default function Standouts({ match, style }) {
     const { t } = useTranslation("match");
@@ -20,24 +19,23 @@ export default function Standouts({ match, style }) {
     return (
         <Panel style={style}>
             {groups.map((group) => (
-                <Fragment key={group}>
+                <View key={group}>
                     <Text role="heading" aria-level={2} variant="strong">
                         {t(`overview.${group}`)}
                     </Text>
-                    <Row align="stretch">
-                        {match[group].map(({ id, name, side, rating }) => (
-                            <Touchable key={id} onPress={() => go("Player", { playerId: id })} style={styles.player}>
-                                <Rating value={rating} style={styles.rating} />
-                                <Text variant="label" align="center" numberOfLines={1}>
-                                    {surnameOf(name)}
-                                </Text>
-                                <Text variant="caption" tone="muted" align="center" numberOfLines={1}>
+                    {match[group].map(({ id, name, side, rating }) => (
+                        <Touchable key={id} onPress={() => go("Player", { playerId: id })} style={styles.player}>
+                            <Monogram id={match[side].id} name={match[side].name} size={28} />
+                            <View style={styles.names}>
+                                <Text variant="label">{name}</Text>
+                                <Text variant="caption" tone="muted">
                                     {match[side].name}
                                 </Text>
-                            </Touchable>
-                        ))}
-                    </Row>
-                </Fragment>
+                            </View>
+                            <Rating value={rating} />
+                        </Touchable>
+                    ))}
+                </View>
             ))}
             <Button compact variant="text" label={t("overview.aboutRatings")} onPress={explainRatings} />
         </Panel>
@@ -46,11 +44,11 @@ export default function Standouts({ match, style }) {
 
 const styles = StyleSheet.create({
     player: {
-        flex: 1,
-        paddingVertical: spacing.md,
-        paddingHorizontal: spacing.xs,
-        borderRadius: radius.tile,
-        backgroundColor: colors.surface,
+        flexDirection: "row",
+        alignItems: "center",
+        gap: spacing.sm,
+        minHeight: sizes.target,
+        paddingVertical: spacing.xs,
     },
-    rating: { alignSelf: "center", marginBottom: spacing.sm },
+    names: { flex: 1 },
 });
