@@ -7,7 +7,7 @@ import PeopleScreen from "@/screens/people";
 import PickEditorScreen from "@/screens/pick-editor";
 import PostScreen from "@/screens/post";
 import { press, pushEvent, renderScreen } from "./support/render";
-import { offline } from "./support/routes";
+import { offline, refusal } from "./support/routes";
 import { NOW, sampleMatch } from "./support/samples";
 
 const marco = { id: "u2", displayName: "Marco Riva", following: false };
@@ -41,6 +41,12 @@ test("a guest is asked to sign in, over the disclaimer", async () => {
     await renderScreen(CommunityScreen, { profile: null });
     expect(screen.getByText("See what others are backing")).toBeOnTheScreen();
     expect(screen.getByText(/No bets are placed or accepted/)).toBeOnTheScreen();
+});
+
+test("a guest who opens a shared post is told to sign in to view it", async () => {
+    const routes = { "GET /community/posts/p1": refusal(401, "sign_in_required") };
+    await renderScreen(PostScreen, { profile: null, params: { postId: "p1" }, routes });
+    expect(screen.getByText("A slip was shared with you. Sign in to follow it live.")).toBeOnTheScreen();
 });
 
 test("the feed recovers from a failure, moves live, and opens a copy in the editor", async () => {

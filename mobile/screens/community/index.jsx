@@ -2,13 +2,11 @@ import { FEED_FILTERS } from "@novanta/rules/community.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import AccessTeaser from "@/components/analysis/AccessTeaser";
 import { IconButton, Row, Tabs } from "@/components/base";
-import Disclaimer from "@/components/entities/Disclaimer";
+import CommunityTeaser from "@/components/community/CommunityTeaser";
 import Page from "@/components/navigation/Page";
 import { useAccount } from "@/context/account";
 import { useGo } from "@/hooks/useGo";
-import DrawnPosts from "./DrawnPosts";
 import Feed from "./Feed";
 
 export default function CommunityScreen() {
@@ -20,8 +18,7 @@ export default function CommunityScreen() {
     if (!signedIn) {
         return (
             <Page title={t("tabs.Community")}>
-                <AccessTeaser feature="community" picture={<DrawnPosts />} />
-                <Disclaimer />
+                <CommunityTeaser />
             </Page>
         );
     }

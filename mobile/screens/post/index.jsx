@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { Callout, QueryView } from "@/components/base";
+import CommunityTeaser from "@/components/community/CommunityTeaser";
 import Gone from "@/components/community/Gone";
 import PostActions from "@/components/community/PostActions";
 import PostCard from "@/components/community/PostCard";
@@ -8,6 +9,7 @@ import RecordPanel from "@/components/community/RecordPanel";
 import { useLivePosts } from "@/components/community/useLivePosts";
 import Disclaimer from "@/components/entities/Disclaimer";
 import Page from "@/components/navigation/Page";
+import { useAccount } from "@/context/account";
 import { useGo } from "@/hooks/useGo";
 import { POSTS, authorQuery, postQuery } from "@/interfaces/routes/community";
 import { cachedSlip, slipsIn } from "@/utils/slipCache";
@@ -38,12 +40,22 @@ function Post({ post }) {
 export default function PostScreen({ route }) {
     const { t } = useTranslation("community");
     const { postId } = route.params;
+    const { signedIn } = useAccount();
     const client = useQueryClient();
     const go = useGo();
     const query = useQuery({ ...postQuery(postId), ...cachedSlip(client, postId, POSTS) });
-    const gone = query.error?.status === 404;
-    const post = gone ? undefined : query.data;
+    const isNotFound = query.error?.status === 404;
+    const post = isNotFound ? undefined : query.data;
     useLivePosts(slipsIn(post));
+
+    if (!signedIn) {
+        return (
+            <Page title={t("post.title")} actions={null}>
+                <Callout icon="link-variant" text={t("post.signInToView")} />
+                <CommunityTeaser />
+            </Page>
+        );
+    }
 
     return (
         <Page
@@ -51,7 +63,7 @@ export default function PostScreen({ route }) {
             actions={null}
             footer={post && <PostActions prominent post={post} onHidden={() => go("Community")} />}
         >
-            {gone ? <Gone what="post" /> : <QueryView query={query}>{(data) => <Post post={data} />}</QueryView>}
+            {isNotFound ? <Gone what="post" /> : <QueryView query={query}>{(data) => <Post post={data} />}</QueryView>}
         </Page>
     );
 }
