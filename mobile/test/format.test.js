@@ -2,7 +2,7 @@ import { addMonths, monthRange, weeksAround } from "@/utils/calendar";
 import { applyUpdates, keepNewest, listItems } from "@/screens/live/dayList";
 import { createFormat } from "@/utils/format";
 import { i18n } from "@/utils/i18n";
-import { clubInitials, initialsOf } from "@/utils/initials";
+import { getClubInitials, initialsOf } from "@/utils/initials";
 import { matchClock } from "@/utils/matchClock";
 import { NOW, sampleMatch } from "./support/samples";
 
@@ -41,8 +41,12 @@ test.each([
 });
 
 test("initials pass over club prefixes and numbers", () => {
-    expect(["1. FC Köln", "Real Madrid", "PSG", "Schalke 04"].map(clubInitials)).toEqual(["Kö", "RM", "PS", "Sc"]);
+    expect(["1. FC Köln", "Real Madrid", "PSG", "Schalke 04"].map(getClubInitials)).toEqual(["Kö", "RM", "PS", "Sc"]);
     expect(["Giulia Moro", "Tifoso 1234", "🦅"].map(initialsOf)).toEqual(["GM", "Ti", "🦅"]);
+});
+
+test("club initials ignore an ampersand", () => {
+    expect(getClubInitials("Brighton & Hove Albion")).toBe("BH");
 });
 
 test("weeks start on Monday, and a month with a clock change has each day once", () => {

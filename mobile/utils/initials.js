@@ -8,8 +8,8 @@ export function initialsOf(name) {
     return second && !/\d/.test(second[0]) ? first[0] + second[0] : first.slice(0, 2).join("");
 }
 
-/** A club's initials pass over such parts of its name as "FC", "1." and "1909". */
-export function clubInitials(name) {
-    const words = name.split(" ").filter((word) => !/^([A-Z]{2,3}|[\d.]+)$/.test(word));
+/** Returns a club's initials, ignoring such tokens of `name` as "FC", "1.", "1909" and "&". */
+export function getClubInitials(name) {
+    const words = name.split(" ").filter((word) => !/^([A-Z]{2,3}|[\d.&]+)$/.test(word));
     return initialsOf(words.join(" ") || name);
 }

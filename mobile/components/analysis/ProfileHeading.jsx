@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 import { Row, Text } from "@/components/base";
 
-const LONG_NAME = 18;
+const MAX_HEADING_LENGTH = 18;
 
-/** Whose profile this is. `children` face the name, or drop below it on a narrow phone; `trailing` never drops. */
+/** The header of a team or player. `children` wrap below `name` on a narrow screen; `trailing` never wraps. */
 export default function ProfileHeading({ picture, name, notes, trailing, children, style }) {
     return (
         <Row gap="md" style={style}>
@@ -13,13 +13,13 @@ export default function ProfileHeading({ picture, name, notes, trailing, childre
                     <Text
                         role="heading"
                         aria-level={2}
-                        variant={name.length > LONG_NAME ? "subheading" : "heading"}
+                        variant={name.length > MAX_HEADING_LENGTH ? "subheading" : "heading"}
                         numberOfLines={2}
                     >
                         {name}
                     </Text>
                     {notes.filter(Boolean).map((note) => (
-                        <Text key={note} variant="small" tone="muted" numberOfLines={1}>
+                        <Text key={note} variant="small" tone="muted">
                             {note}
                         </Text>
                     ))}

@@ -1,11 +1,13 @@
+import { useContext, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { alpha, colors, radius, sizes, spacing } from "@/assets/themes/theme";
 import { haptics } from "@/utils/haptics";
+import { ChipRowContext } from "./ChipRow";
 import Icon from "./Icon";
 import Text from "./Text";
 import Touchable from "./Touchable";
 
-/** A choice when `selected` is given, else a small action. Its target is taller than its outline. */
+/** A toggle when `selected` is defined, otherwise a small button. Its touch target is taller than its outline. */
 export default function Chip({
     label,
     selected,
@@ -18,8 +20,19 @@ export default function Chip({
     ...props
 }) {
     const tone = selected ? "onPrimaryContainer" : "text";
+    const scrollToChip = useContext(ChipRowContext);
+    const layout = useRef(null);
 
-    function press() {
+    useEffect(() => {
+        if (selected) scrollToChip?.(layout.current);
+    }, [selected, scrollToChip]);
+
+    function handleLayout({ nativeEvent }) {
+        layout.current = nativeEvent.layout;
+        if (selected) scrollToChip?.(layout.current);
+    }
+
+    function handlePress() {
         haptics.select();
         onPress();
     }
@@ -28,7 +41,8 @@ export default function Chip({
         <Touchable
             selected={selected}
             disabled={disabled}
-            onPress={press}
+            onPress={handlePress}
+            onLayout={handleLayout}
             style={[styles.target, disabled && styles.disabled, style]}
             {...props}
         >

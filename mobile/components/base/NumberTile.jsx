@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { colors, radius, spacing } from "@/assets/themes/theme";
 import { useDialog } from "@/context/dialog";
+import { useCompactLayout } from "@/hooks/useCompactLayout";
 import Text from "./Text";
 import Touchable from "./Touchable";
 
@@ -21,12 +22,15 @@ export default function NumberTile({
     style,
 }) {
     const { inform } = useDialog();
+    const isCompact = useCompactLayout();
+    // "100%" at the "value" size overflows a third of a compact panel.
+    const valueVariant = isCompact && variant === "value" ? "heading" : variant;
     const Container = explanation ? Touchable : View;
-    const explain = () => inform({ title: `${label}: ${value}`, message: explanation });
+    const showExplanation = () => inform({ title: `${label}: ${value}`, message: explanation });
 
     return (
-        <Container onPress={explanation ? explain : undefined} style={[styles.tile, style]}>
-            <Text variant={variant} tone={tone} numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
+        <Container onPress={explanation ? showExplanation : undefined} style={[styles.tile, style]}>
+            <Text variant={valueVariant} tone={tone} numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
                 {value}
             </Text>
             <Text variant="label" tone="muted">

@@ -1,5 +1,5 @@
 import { clubColors } from "@/assets/themes/theme";
-import { clubInitials } from "@/utils/initials";
+import { getClubInitials } from "@/utils/initials";
 import { crestUrl } from "@/utils/pictures";
 import Initials from "./Initials";
 
@@ -12,7 +12,7 @@ function colorOf(name) {
 export default function Monogram({ id, name, size = 24, style }) {
     return (
         <Initials
-            letters={clubInitials(name)}
+            letters={getClubInitials(name)}
             size={size}
             fill={colorOf(name)}
             tone="white"

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { sizes, spacing } from "@/assets/themes/theme";
 import IconButton from "@/components/base/IconButton";
 import Text from "@/components/base/Text";
+import { useCompactLayout } from "@/hooks/useCompactLayout";
 import { useGo } from "@/hooks/useGo";
 import { usePageInsets } from "@/hooks/usePageInsets";
 import AccountActions from "./AccountActions";
@@ -17,7 +18,8 @@ export default function TopBar({ title, close = false, onBack, actions = <Accoun
     const { inTabs } = usePageInsets();
     const navigation = useNavigation();
     const go = useGo();
-    const leave = () => (navigation.canGoBack() ? navigation.goBack() : go("Live"));
+    const stackTitleVariant = useCompactLayout() ? "subheading" : "heading";
+    const goBack = () => (navigation.canGoBack() ? navigation.goBack() : go("Live"));
 
     return (
         <View style={[styles.bar, style]}>
@@ -25,7 +27,7 @@ export default function TopBar({ title, close = false, onBack, actions = <Accoun
                 <IconButton
                     icon={close ? "close" : "arrow-left"}
                     label={close ? t("actions.close") : t("actions.back")}
-                    onPress={onBack ?? leave}
+                    onPress={onBack ?? goBack}
                     style={styles.back}
                 />
             )}
@@ -33,7 +35,7 @@ export default function TopBar({ title, close = false, onBack, actions = <Accoun
                 {title ? (
                     <Text
                         role="heading"
-                        variant={inTabs ? "title" : "heading"}
+                        variant={inTabs ? "title" : stackTitleVariant}
                         numberOfLines={inTabs ? 1 : 2}
                         maxFontSizeMultiplier={1.2}
                     >

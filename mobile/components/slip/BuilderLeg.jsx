@@ -6,7 +6,7 @@ import { useFormat } from "@/hooks/useFormat";
 import MatchLine from "./MatchLine";
 import SelectionRow from "./SelectionRow";
 
-/** Selections on one match that share a price. `alone` is for a slip that is nothing else, and says so itself. */
+/** Selections on one match that share a price. `alone` omits the frame and price, for a slip of type builder. */
 export default function BuilderLeg({ leg, alone, showMatch, onPress, style }) {
     const { t } = useTranslation("slips");
     const format = useFormat();
@@ -24,7 +24,7 @@ export default function BuilderLeg({ leg, alone, showMatch, onPress, style }) {
                     </Text>
                 </Row>
             )}
-            {showMatch && <MatchLine selection={leg.selections[0]} />}
+            {showMatch && <MatchLine selection={leg.selections[0]} style={styles.match} />}
             {leg.selections.map((selection, index) => (
                 <SelectionRow
                     key={selection.id ?? index}
@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
         borderRadius: radius.field,
         backgroundColor: colors.glass,
     },
+    match: { marginVertical: spacing.xs },
     odds: { flexGrow: 1 },
     struck: { textDecorationLine: "line-through" },
 });

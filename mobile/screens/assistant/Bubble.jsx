@@ -1,10 +1,12 @@
 import { StyleSheet } from "react-native";
 import { radius, spacing } from "@/assets/themes/theme";
 import { Panel } from "@/components/base";
+import { useCompactLayout } from "@/hooks/useCompactLayout";
 
-/** A panel on the assistant's side of the chat. */
+/** The container of an assistant message. It takes the full width in the compact layout. */
 export default function Bubble({ style, ...props }) {
-    return <Panel style={[styles.bubble, style]} {...props} />;
+    const isCompact = useCompactLayout();
+    return <Panel style={[styles.bubble, !isCompact && styles.inset, style]} {...props} />;
 }
 
-const styles = StyleSheet.create({ bubble: { marginRight: spacing.lg, borderBottomLeftRadius: radius.sm } });
+const styles = StyleSheet.create({ bubble: { borderBottomLeftRadius: radius.sm }, inset: { marginRight: spacing.lg } });

@@ -4,17 +4,17 @@ import { sizes, spacing } from "@/assets/themes/theme";
 import { Icon, Row, Text, Touchable } from "@/components/base";
 import { useOpenLink } from "./useOpenLink";
 
-const SAYS_IT_WAS_FREE = ["no_data", "locked"];
+const UNCOUNTED_REPLY_KINDS = ["no_data", "locked"];
 
-/** What the numbers are drawn from, and the screen that holds more of them. */
+/** The reply's sample (`basis`) and its `link` to the related screen. */
 export default function ReplyFooter({ reply: { kind, language, basis, link }, style }) {
     const { t } = useTranslation("assistant", { lng: language });
     const open = useOpenLink();
-    const note = SAYS_IT_WAS_FREE.includes(kind) ? t("notCounted") : basis;
+    const note = UNCOUNTED_REPLY_KINDS.includes(kind) ? t("notCounted") : basis;
     if (!note && !link) return null;
 
     return (
-        <Row spread style={style}>
+        <Row wrap spread style={style}>
             <Text variant="small" tone="muted" style={styles.note}>
                 {note}
             </Text>
@@ -31,6 +31,6 @@ export default function ReplyFooter({ reply: { kind, language, basis, link }, st
 }
 
 const styles = StyleSheet.create({
-    note: { flex: 1 },
+    note: { flexShrink: 1 },
     link: { flexDirection: "row", alignItems: "center", minHeight: sizes.target, marginVertical: -spacing.sm },
 });

@@ -19,9 +19,10 @@ export default function Ranking({ query, oneLeague, style }) {
         return <EmptyState icon="podium" title={t("leaderboards.none")} message={t("leaderboards.noneHint")} />;
     }
 
-    function noteOf(row) {
-        const played = metric.kind === "pct" ? sample(metric, row) : t("matches", { count: row.sample });
-        return [row.team?.name ?? (!oneLeague && row.league.name), played].filter(Boolean).join(" · ");
+    function formatNote(row) {
+        const sampleText = metric.kind === "pct" ? sample(metric, row) : t("matches", { count: row.sample });
+        const nonBreakingSample = sampleText.replaceAll(" ", "\u00A0");
+        return [row.team?.name ?? (!oneLeague && row.league.name), nonBreakingSample].filter(Boolean).join(" · ");
     }
 
     const renderRow = ({ item: row, index }) => (
@@ -30,7 +31,7 @@ export default function Ranking({ query, oneLeague, style }) {
                 rank={row.rank}
                 name={row.name}
                 club={row.team ?? row}
-                note={noteOf(row)}
+                note={formatNote(row)}
                 value={value(metric, row.value, by === "total" ? 0 : 2)}
                 share={row.value / (items[0].value || 1)}
                 onPress={() => (of === "teams" ? go("Team", { teamId: row.id }) : go("Player", { playerId: row.id }))}

@@ -10,29 +10,29 @@ import { useFormat } from "@/hooks/useFormat";
 import { useKeyboardShown } from "@/hooks/useKeyboardShown";
 import Figure from "./Figure";
 
-/** The faults that the button itself names. Any other is spelt out above it. */
-const PLAIN_NEEDS = ["system_size", "builder_odds_missing", "stake_missing"];
+/** Faults that appear in the save button's label. Any other appears in a Callout. */
+const BUTTON_FAULTS = ["system_size", "builder_odds_missing", "stake_missing"];
 
-function saveLabel(t, { rows }, { slip, flagged, faults }) {
+function getSaveLabel(t, { rows }, { slip, flagged, faults }) {
     if (slip) return t("save.ready");
     if (rows.length === 0) return t("save.needs.selections");
     if (flagged > 0) return t("save.rows", { count: flagged });
-    return t(`save.needs.${PLAIN_NEEDS.find((need) => faults.includes(need)) ?? "check"}`);
+    return t(`save.needs.${BUTTON_FAULTS.find((fault) => faults.includes(fault)) ?? "check"}`);
 }
 
 export default function Footer({ draft, review, currency, stakeRef, saving, onChange, onSave, style }) {
     const { t } = useTranslation("editor");
     const format = useFormat();
-    // Above a small phone's keyboard, the rows need the room more than a button that cannot be pressed.
+    // A disabled save button is hidden while the keyboard is open, to leave more height for the rows.
     const showsSave = !useKeyboardShown() || review.slip;
     const stakeField = stakeFieldOf(draft);
-    const fault = review.faults.find((each) => !PLAIN_NEEDS.includes(each));
+    const fault = review.faults.find((each) => !BUTTON_FAULTS.includes(each));
     const printedOdds = review.totalOdds === null && draft.reading?.printed.totalOdds;
     const odds = printedOdds || review.totalOdds;
 
-    const input = (field, itsFault) => ({
+    const getInputProps = (field, fieldFault) => ({
         value: draft[field],
-        flagged: review.flagged === 0 && review.faults.includes(itsFault),
+        flagged: review.flagged === 0 && review.faults.includes(fieldFault),
         onChangeText: (text) => onChange({ [field]: text }),
         style: styles.input,
     });
@@ -40,7 +40,7 @@ export default function Footer({ draft, review, currency, stakeRef, saving, onCh
     return (
         <>
             {fault && <Callout icon="alert" tone="attention" text={faultLabel(fault, format.language)} />}
-            <Row gap="md" align="flex-start" style={style}>
+            <Row wrap gap="xxs" align="flex-start" style={[styles.totals, style]}>
                 {stakeField === "sizeStakes" ? (
                     <Figure
                         label={t("totals.stake")}
@@ -53,11 +53,15 @@ export default function Footer({ draft, review, currency, stakeRef, saving, onCh
                         kind="amount"
                         label={t(`totals.${stakeField}`)}
                         prefix={format.currency(currency)}
-                        {...input(stakeField, "stake_missing")}
+                        {...getInputProps(stakeField, "stake_missing")}
                     />
                 )}
                 {draft.type === "builder" ? (
-                    <NumberField kind="odds" label={t("totals.odds")} {...input("totalOdds", "builder_odds_missing")} />
+                    <NumberField
+                        kind="odds"
+                        label={t("totals.odds")}
+                        {...getInputProps("totalOdds", "builder_odds_missing")}
+                    />
                 ) : (
                     <Figure
                         variant="mono"
@@ -74,13 +78,19 @@ export default function Footer({ draft, review, currency, stakeRef, saving, onCh
                 />
             </Row>
             {showsSave && (
-                <Button label={saveLabel(t, draft, review)} disabled={!review.slip} loading={saving} onPress={onSave} />
+                <Button
+                    label={getSaveLabel(t, draft, review)}
+                    disabled={!review.slip}
+                    loading={saving}
+                    onPress={onSave}
+                />
             )}
         </>
     );
 }
 
 const styles = StyleSheet.create({
+    totals: { columnGap: spacing.md },
     input: { flexGrow: 1, flexBasis: 100 },
-    figure: { flexGrow: 1, flexShrink: 1, minWidth: 64, paddingTop: spacing.sm - 1 },
+    figure: { flexGrow: 1, minWidth: 64, paddingTop: spacing.sm - 1 },
 });

@@ -9,15 +9,15 @@ import MatchLine from "./MatchLine";
 import RankLine from "./RankLine";
 import SlipLine from "./SlipLine";
 
-const MIN_TILE = 76;
-const LETTER_WIDTH = 8;
+const MIN_TILE_WIDTH = 76;
+const CHARACTER_WIDTH = 8.5;
 const LINES = { bars: BarLine, ranking: RankLine, matches: MatchLine, slips: SlipLine };
 
-/** A tile moves to the next line rather than break a word of its label. */
-const roomFor = (label) =>
-    Math.max(MIN_TILE, ...label.split(/[ -]/).map(({ length }) => length * LETTER_WIDTH + spacing.lg));
+/** Estimates the tile width that fits the longest word of `label` on one line. */
+const getMinTileWidth = (label) =>
+    Math.max(MIN_TILE_WIDTH, ...label.split(/[ -]/).map(({ length }) => length * CHARACTER_WIDTH + spacing.lg));
 
-/** One card of a reply. The backend has already worded its labels and numbers. */
+/** One card of a reply. Its labels and numbers arrive localised from the backend. */
 export default function ReplyCard({ card, language, style }) {
     const { fontScale } = useWindowDimensions();
     const { type, label, items } = card;
@@ -46,7 +46,7 @@ export default function ReplyCard({ card, language, style }) {
                             key={tile.label}
                             {...tile}
                             variant={variant}
-                            style={{ minWidth: roomFor(tile.label) * fontScale }}
+                            style={{ minWidth: getMinTileWidth(tile.label) * fontScale }}
                         />
                     ))}
                 </Row>
@@ -56,8 +56,8 @@ export default function ReplyCard({ card, language, style }) {
     const Line = LINES[type];
     return Line ? (
         <View style={[type === "bars" && styles.stack, style]}>
-            {items.map((item, at) => (
-                <Line key={at} {...item} />
+            {items.map((item, index) => (
+                <Line key={index} {...item} />
             ))}
         </View>
     ) : null;
