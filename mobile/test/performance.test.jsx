@@ -1,3 +1,4 @@
+import { UNNAMED_EVENT } from "@novanta/rules/slips/input.js";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { shareAsync } from "expo-sharing";
@@ -94,4 +95,16 @@ test("an import is previewed, and saved only when confirmed", async () => {
     expect(calls.map(({ route }) => route)).not.toContain("POST /slips/import");
     await press("Import 2 slips");
     expect(await screen.findByText("2 slips imported")).toBeOnTheScreen();
+});
+
+test("the import preview omits the placeholder of an unnamed event", async () => {
+    const selections = [{ eventName: UNNAMED_EVENT, market: "goals", pick: "over", line: 2.5 }];
+    const sample = [wonSlip({ day: "2027-01-01", selections })];
+    const counts = { added: 1, duplicates: 0, skipped: 0, open: 0 };
+    const preview = { ...counts, problems: [], from: "2027-01-01", to: "2027-01-01", totals: [], sample };
+    getDocumentAsync.mockResolvedValue({ assets: [{ uri: "file:///bets.csv", name: "bets.csv", size: 9 }] });
+    await renderScreen(ImportScreen, { routes: { "POST /slips/import/preview": preview } });
+    await press("Choose a file");
+    await screen.findByText("Over 2.5 goals");
+    expect(screen.queryByText(UNNAMED_EVENT)).toBeNull();
 });

@@ -5,39 +5,39 @@ import { useStale } from "@/hooks/useStale";
 import FailedState from "./FailedState";
 import PremiumLock from "./PremiumLock";
 import SignInPrompt from "./SignInPrompt";
-import Skeleton from "./Skeleton";
+import SkeletonPanel from "./SkeletonPanel";
 import StaleBanner from "./StaleBanner";
 
-const PANELS = [112, 168, 112].map((height, index) => <Skeleton key={index} height={height} />);
+const DEFAULT_SKELETON = [3, 4].map((rowCount) => <SkeletonPanel key={rowCount} rowCount={rowCount} />);
 
-// These answers say that the cached data is no longer the user's to see.
-const WITHDRAWN = [401, 403, 404];
+// After a response with one of these statuses, cached data must not be shown.
+const CACHE_INVALIDATING_STATUSES = [401, 403, 404];
 
 /**
- * Draws a query: its `skeleton` while loading, its failure, or `children(data)`, under a banner when stale.
+ * Renders `query`: its `skeleton` while loading, its failure, or `children(data)`, under a banner when stale.
  * `inset` adds the page's gutters to those states, for a page that does not scroll.
  */
-export default function QueryView({ query, skeleton = PANELS, inset = false, children, style }) {
+export default function QueryView({ query, skeleton = DEFAULT_SKELETON, inset = false, children, style }) {
     const { t } = useTranslation();
     const stale = useStale(query);
     const { data, error, dataUpdatedAt, refetch } = query;
-    const frame = [inset && styles.inset, style];
+    const stateStyle = [inset && styles.inset, style];
 
-    if (error?.reason === "sign_in_required") return <SignInPrompt style={frame} />;
-    if (error?.reason === "premium_required") return <PremiumLock title={t("premium.locked")} style={frame} />;
-    if (error && (data === undefined || WITHDRAWN.includes(error.status))) {
-        return <FailedState error={error} onRetry={refetch} style={frame} />;
+    if (error?.reason === "sign_in_required") return <SignInPrompt style={stateStyle} />;
+    if (error?.reason === "premium_required") return <PremiumLock title={t("premium.locked")} style={stateStyle} />;
+    if (error && (data === undefined || CACHE_INVALIDATING_STATUSES.includes(error.status))) {
+        return <FailedState error={error} onRetry={refetch} style={stateStyle} />;
     }
     if (data === undefined) {
         return (
-            <View accessible role="progressbar" aria-label={t("states.loading")} style={[styles.loading, frame]}>
+            <View accessible role="progressbar" aria-label={t("states.loading")} style={[styles.loading, stateStyle]}>
                 {skeleton}
             </View>
         );
     }
     return (
         <>
-            {stale && <StaleBanner updatedAt={dataUpdatedAt} onRetry={refetch} style={frame} />}
+            {stale && <StaleBanner updatedAt={dataUpdatedAt} onRetry={refetch} style={stateStyle} />}
             {children(data)}
         </>
     );

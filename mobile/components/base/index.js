@@ -26,6 +26,7 @@ export { default as Row } from "./Row";
 export { default as SearchField } from "./SearchField";
 export { default as SignInPrompt } from "./SignInPrompt";
 export { default as Skeleton } from "./Skeleton";
+export { default as SkeletonPanel } from "./SkeletonPanel";
 export { default as Spinner } from "./Spinner";
 export { default as StaleBanner } from "./StaleBanner";
 export { default as SwitchRow } from "./SwitchRow";

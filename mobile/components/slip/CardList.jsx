@@ -3,29 +3,29 @@ import { FlashList } from "@shopify/flash-list";
 import { useRef } from "react";
 import { Platform, StyleSheet } from "react-native";
 import { spacing } from "@/assets/themes/theme";
-import { QueryView, Skeleton, Spinner } from "@/components/base";
+import { QueryView, SkeletonPanel, Spinner } from "@/components/base";
 import { usePageInsets } from "@/hooks/usePageInsets";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 
-const CARDS = [230, 130, 180].map((height) => <Skeleton key={height} height={height} />);
+const SKELETON = [3, 2].map((rowCount) => <SkeletonPanel key={rowCount} rowCount={rowCount} headerIconSize={50} />);
 
 // A slip added at the top comes into view, unless the user has scrolled away. Only phones have that threshold.
 const ANCHOR = { autoscrollToTopThreshold: spacing.xxl, disabled: Platform.OS === "web" };
 
 const keyOf = ({ id }) => id;
 
-/** The `slips` of an infinite query, read a page at a time. `renderCard(slip, style)` draws each. */
+/** The `slips` of an infinite query, fetched page by page. `renderCard(slip, style)` renders each. */
 export default function CardList({ query, slips, renderCard, header, empty, floating = false, style }) {
     const { content } = usePageInsets({ floating });
-    const list = useRef(null);
+    const listRef = useRef(null);
     const refreshControl = usePullToRefresh(query.refetch);
-    useScrollToTop(list);
+    useScrollToTop(listRef);
 
     return (
-        <QueryView inset query={query} skeleton={CARDS}>
+        <QueryView inset query={query} skeleton={SKELETON}>
             {() => (
                 <FlashList
-                    ref={list}
+                    ref={listRef}
                     data={slips}
                     keyExtractor={keyOf}
                     renderItem={({ item }) => renderCard(item, styles.card)}

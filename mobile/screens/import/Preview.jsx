@@ -1,52 +1,53 @@
 import { selectionLabel } from "@novanta/rules/markets/labels.js";
+import { UNNAMED_EVENT } from "@novanta/rules/slips/input.js";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { spacing } from "@/assets/themes/theme";
-import { Callout, Divider, NumberTile, Panel, Row, Text } from "@/components/base";
+import { colors, spacing } from "@/assets/themes/theme";
+import { Callout, NumberTile, Panel, Row, Text } from "@/components/base";
 import { profitTone, rangeText } from "@/components/history/describe";
+import StatusBadge from "@/components/slip/StatusBadge";
 import { useClock } from "@/context/clock";
 import { useFormat } from "@/hooks/useFormat";
 import Problems from "./Problems";
 
-function Line({ title, details, profit, currency, state }) {
+function ProfitRow({ title, badge, details, profit, currency }) {
     const format = useFormat();
     return (
-        <Row align="flex-start">
-            <View style={styles.fill}>
-                <Text variant="strong" numberOfLines={2}>
-                    {title}
-                </Text>
-                {details.map((text, index) => (
-                    <Text key={index} variant="small" tone="muted" numberOfLines={2}>
-                        {text}
+        <View style={styles.row}>
+            <Row align="flex-start">
+                <Row wrap style={styles.heading}>
+                    <Text variant="strong" numberOfLines={2} style={styles.title}>
+                        {title}
                     </Text>
-                ))}
-            </View>
-            <View>
-                <Text variant="strong" tone={profitTone(profit)} align="right">
+                    {badge}
+                </Row>
+                <Text variant="strong" tone={profitTone(profit)}>
                     {format.money(profit, currency, { signed: true })}
                 </Text>
-                <Text variant="small" tone="muted" align="right">
-                    {state}
+            </Row>
+            {details.filter(Boolean).map((text) => (
+                <Text key={text} variant="small" tone="muted" numberOfLines={2}>
+                    {text}
                 </Text>
-            </View>
-        </Row>
+            ))}
+        </View>
     );
 }
 
-function SampledSlip({ slip: { day, type, status, stake, currency, totalOdds, profit, selections } }) {
+function SampledSlip({ slip }) {
     const { t } = useTranslation("slips");
     const format = useFormat();
-    const isSingle = selections.length === 1;
+    const { day, type, stake, currency, totalOdds, profit, selections } = slip;
+    const eventNames = selections.map(({ eventName }) => eventName).filter((name) => name && name !== UNNAMED_EVENT);
     const details = [
-        [...new Set(selections.flatMap(({ eventName }) => eventName ?? []))].join(", "),
+        [...new Set(eventNames)].join(", "),
         `${format.date(day, "year")} · ${t("card.terms", { stake: format.money(stake, currency), odds: format.odds(totalOdds) })}`,
     ];
-    const title = isSingle ? selectionLabel(selections[0], format.language) : t(`types.${type}`);
-    return <Line {...{ title, details, profit, currency }} state={t(`status.${status}`)} />;
+    const title = selections.length === 1 ? selectionLabel(selections[0], format.language) : t(`types.${type}`);
+    return <ProfitRow badge={<StatusBadge slip={slip} />} {...{ title, details, profit, currency }} />;
 }
 
-/** What a file would add. Its first slips are shown as read, so that a wrong date or amount is seen before saving. */
+/** The result of a dry-run import. Lists the first parsed slips, so that a wrong date or amount is seen before saving. */
 export default function Preview({ preview, style }) {
     const { t } = useTranslation("performance");
     const format = useFormat();
@@ -79,13 +80,12 @@ export default function Preview({ preview, style }) {
                         <SampledSlip key={index} slip={slip} />
                     ))}
                     {added > sample.length && (
-                        <Text variant="label" tone="muted">
+                        <Text variant="label" tone="muted" align="center" style={styles.row}>
                             {t("import.more", { count: added - sample.length })}
                         </Text>
                     )}
-                    {totals.length > 0 && <Divider />}
                     {totals.map(({ currency, staked, profit }) => (
-                        <Line
+                        <ProfitRow
                             key={currency}
                             title={t("import.total")}
                             details={[t("import.staked", { staked: format.money(staked, currency) })]}
@@ -98,4 +98,9 @@ export default function Preview({ preview, style }) {
     );
 }
 
-const styles = StyleSheet.create({ preview: { gap: spacing.md }, fill: { flex: 1 } });
+const styles = StyleSheet.create({
+    preview: { gap: spacing.md },
+    row: { paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.hairline },
+    heading: { flex: 1, rowGap: 0 },
+    title: { flexShrink: 1 },
+});

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Button, Callout, EmptyState, ListRow, SignInPrompt, Skeleton } from "@/components/base";
+import FiguresSkeleton from "@/components/analysis/FiguresSkeleton";
+import { Button, Callout, EmptyState, ListRow, Panel, SignInPrompt } from "@/components/base";
 import Page from "@/components/navigation/Page";
 import { useAccount } from "@/context/account";
 import { wordError } from "@/utils/i18n";
@@ -25,9 +26,9 @@ export default function ImportScreen({ navigation }) {
 
     if (saving.data) {
         const { added, problems, skipped } = saving.data;
-        const finish = () => navigation.popTo("Performance", { period: "all" });
+        const openPerformance = () => navigation.popTo("Performance", { period: "all" });
         return (
-            <Page {...page} footer={<Button icon="chart-line" label={t("import.finish")} onPress={finish} />}>
+            <Page {...page} footer={<Button icon="chart-line" label={t("import.finish")} onPress={openPerformance} />}>
                 <EmptyState
                     icon="check"
                     tone="won"
@@ -39,9 +40,9 @@ export default function ImportScreen({ navigation }) {
         );
     }
 
-    const count = preview.data?.added;
-    const footer = count ? (
-        <Button label={t("import.confirm", { count })} loading={saving.isPending} onPress={confirm} />
+    const newSlipCount = preview.data?.added;
+    const footer = newSlipCount ? (
+        <Button label={t("import.confirm", { count: newSlipCount })} loading={saving.isPending} onPress={confirm} />
     ) : (
         <Button
             icon="folder-open-outline"
@@ -50,18 +51,25 @@ export default function ImportScreen({ navigation }) {
             onPress={choose}
         />
     );
-    const change = count ? (
+    const changeButton = newSlipCount ? (
         <Button compact variant="text" label={t("import.change")} disabled={saving.isPending} onPress={choose} />
     ) : null;
 
     return (
         <Page {...page} footer={footer}>
             {fileName ? (
-                <ListRow icon="file-table-outline" title={fileName} subtitle={t("import.unsaved")} trailing={change} />
+                <Panel>
+                    <ListRow
+                        icon="file-table-outline"
+                        title={fileName}
+                        subtitle={t("import.unsaved")}
+                        trailing={changeButton}
+                    />
+                </Panel>
             ) : null}
             {preview.isPending && (
                 <View accessible role="progressbar" aria-label={t("states.loading")}>
-                    <Skeleton height={320} />
+                    <FiguresSkeleton />
                 </View>
             )}
             {preview.isError && <Callout icon="alert-circle-outline" tone="lost" text={wordError(preview.error)} />}

@@ -10,48 +10,61 @@ import { useFormat } from "@/hooks/useFormat";
 import { nearestTo, plot } from "./plot";
 
 const HEIGHT = 132;
+const STROKE_WIDTH = 2.5;
 
-function Drawing({ points, zero, width, held }) {
-    const fill = useId().replace(/\W/g, "");
-    const last = points.at(-1);
-    const color = last.profit < 0 ? colors.lost : colors.primary;
-    const line = `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join("L")}`;
-    const dot = held ?? last;
+/** Draws `points` in the profit colour above the y coordinate `zeroY`, and in the loss colour below it. */
+function Chart({ points, zeroY, width, selectedPoint }) {
+    const idPrefix = useId().replace(/\W/g, "");
+    const path = `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join("L")}`;
+    const marker = selectedPoint ?? points.at(-1);
+    const markerColor = marker.profit < 0 ? colors.lost : colors.primary;
+    const vertical = { gradientUnits: "userSpaceOnUse", x1: 0, x2: 0, y1: 0, y2: HEIGHT };
 
     return (
-        <Svg width={width} height={HEIGHT} style={styles.untouched}>
+        <Svg width={width} height={HEIGHT} style={styles.chart}>
             <Defs>
-                <LinearGradient id={fill} gradientUnits="userSpaceOnUse" x1={0} x2={0} y1={0} y2={HEIGHT}>
-                    <Stop offset={0} stopColor={color} stopOpacity={0.38} />
-                    <Stop offset={zero / HEIGHT} stopColor={color} stopOpacity={0.03} />
-                    <Stop offset={1} stopColor={color} stopOpacity={0.3} />
+                <LinearGradient id={`${idPrefix}fill`} {...vertical}>
+                    <Stop offset={0} stopColor={colors.primary} stopOpacity={0.38} />
+                    <Stop offset={zeroY / HEIGHT} stopColor={colors.muted} stopOpacity={0.03} />
+                    <Stop offset={1} stopColor={colors.lost} stopOpacity={0.3} />
+                </LinearGradient>
+                <LinearGradient id={`${idPrefix}stroke`} {...vertical}>
+                    <Stop offset={(zeroY + STROKE_WIDTH / 2) / HEIGHT} stopColor={colors.primary} />
+                    <Stop offset={(zeroY + STROKE_WIDTH) / HEIGHT} stopColor={colors.lost} />
                 </LinearGradient>
             </Defs>
-            <Path d={`${line}V${zero}Z`} fill={`url(#${fill})`} />
-            <Line x1={0} x2={width} y1={zero} y2={zero} stroke={colors.outline} strokeDasharray="3 4" />
-            <Path d={line} fill="none" stroke={color} strokeWidth={2.5} strokeLinejoin="round" strokeLinecap="round" />
-            {held && <Line x1={held.x} x2={held.x} y1={0} y2={HEIGHT} stroke={colors.border} />}
-            <Circle cx={dot.x} cy={dot.y} r={5} fill={color} stroke={colors.surface} strokeWidth={2} />
+            <Path d={`${path}V${zeroY}Z`} fill={`url(#${idPrefix}fill)`} />
+            <Line x1={0} x2={width} y1={zeroY} y2={zeroY} stroke={colors.outline} strokeDasharray="3 4" />
+            <Path
+                d={path}
+                fill="none"
+                stroke={`url(#${idPrefix}stroke)`}
+                strokeWidth={STROKE_WIDTH}
+                strokeLinejoin="round"
+                strokeLinecap="round"
+            />
+            {selectedPoint && <Line x1={marker.x} x2={marker.x} y1={0} y2={HEIGHT} stroke={colors.border} />}
+            <Circle cx={marker.x} cy={marker.y} r={5} fill={markerColor} stroke={colors.surface} strokeWidth={2} />
         </Svg>
     );
 }
 
-/** The profit so far on each day of the range. A finger on it reads out that day. */
+/** Cumulative profit for each day of `range`. Touching the chart shows the nearest day's value. */
 export default function ProfitCurve({ report: { curve, total, currency }, range, style }) {
     const { t } = useTranslation("performance");
     const format = useFormat();
     const { today } = useClock();
     const [width, setWidth] = useState(0);
-    const [fingerX, setFingerX] = useState(null);
+    const [touchX, setTouchX] = useState(null);
 
     const days = { from: range.from ?? curve[0].day, to: range.to ?? curve.at(-1).day };
     const { points, zero } = plot(curve, days, { width, height: HEIGHT });
-    const held = fingerX === null ? null : nearestTo(fingerX, points.slice(1));
+    const selectedPoint = touchX === null ? null : nearestTo(touchX, points.slice(1));
     const signed = (amount) => format.money(amount, currency, { signed: true });
-    const follow = ({ nativeEvent }) => setFingerX(nativeEvent.locationX);
-    const release = () => setFingerX(null);
-    const note = held
-        ? `${dayText(held.day, { format, today })} · ${signed(held.profit)}`
+    const trackTouch = ({ nativeEvent }) => setTouchX(nativeEvent.locationX);
+    const clearTouch = () => setTouchX(null);
+    const note = selectedPoint
+        ? `${dayText(selectedPoint.day, { format, today })} · ${signed(selectedPoint.profit)}`
         : t("curve.note", {
               count: total.slips,
               staked: format.money(total.staked, currency, { digits: total.staked < 10 ? 2 : 0 }),
@@ -69,13 +82,13 @@ export default function ProfitCurve({ report: { curve, total, currency }, range,
                     })}
                     onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
                     onStartShouldSetResponder={() => true}
-                    onResponderGrant={follow}
-                    onResponderMove={follow}
-                    onResponderRelease={release}
-                    onResponderTerminate={release}
+                    onResponderGrant={trackTouch}
+                    onResponderMove={trackTouch}
+                    onResponderRelease={clearTouch}
+                    onResponderTerminate={clearTouch}
                     style={styles.box}
                 >
-                    {width > 0 && <Drawing {...{ points, zero, width, held }} />}
+                    {width > 0 && <Chart zeroY={zero} {...{ points, width, selectedPoint }} />}
                 </View>
                 <Text variant="caption" tone="muted" style={{ marginTop: zero - type.caption.lineHeight / 2 }}>
                     {format.money(0, currency, { digits: 0 })}
@@ -94,5 +107,5 @@ export default function ProfitCurve({ report: { curve, total, currency }, range,
 
 const styles = StyleSheet.create({
     box: { flex: 1, height: HEIGHT },
-    untouched: { pointerEvents: "none" },
+    chart: { pointerEvents: "none" },
 });

@@ -2,7 +2,8 @@ import { addDays } from "@novanta/rules/days.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Chip, ChipRow, EmptyState, QueryView, SignInPrompt, Skeleton } from "@/components/base";
+import FiguresSkeleton from "@/components/analysis/FiguresSkeleton";
+import { Chip, ChipRow, EmptyState, QueryView, SignInPrompt } from "@/components/base";
 import RangeChip from "@/components/history/RangeChip";
 import Page from "@/components/navigation/Page";
 import { useAccount } from "@/context/account";
@@ -12,7 +13,6 @@ import Report from "./Report";
 import TransferPanel from "./TransferPanel";
 
 const DAYS_OF_PERIOD = { week: 7, month: 30, all: null };
-const SKELETON = [72, 210, 44, 240].map((height) => <Skeleton key={height} height={height} />);
 
 const lastDays = (count, today) => (count ? { from: addDays(today, 1 - count), to: today } : {});
 
@@ -20,11 +20,11 @@ function OwnPerformance({ route, navigation }) {
     const { t } = useTranslation("performance");
     const { today } = useClock();
     const [dates, setDates] = useState(null);
-    const asked = route.params?.period;
-    const period = Object.keys(DAYS_OF_PERIOD).find((name) => name === asked) ?? (dates ? null : "month");
+    const requestedPeriod = route.params?.period;
+    const period = Object.keys(DAYS_OF_PERIOD).find((name) => name === requestedPeriod) ?? (dates ? null : "month");
     const query = usePerformance(period ? lastDays(DAYS_OF_PERIOD[period], today) : dates);
 
-    function choose(name, days = null) {
+    function selectPeriod(name, days = null) {
         navigation.setParams({ period: name });
         setDates(days);
     }
@@ -32,27 +32,32 @@ function OwnPerformance({ route, navigation }) {
     const chips = (
         <ChipRow>
             {Object.keys(DAYS_OF_PERIOD).map((name) => (
-                <Chip key={name} label={t(`range.${name}`)} selected={name === period} onPress={() => choose(name)} />
+                <Chip
+                    key={name}
+                    label={t(`range.${name}`)}
+                    selected={name === period}
+                    onPress={() => selectPeriod(name)}
+                />
             ))}
-            <RangeChip range={period ? null : dates} onChoose={(days) => choose(undefined, days)} />
+            <RangeChip range={period ? null : dates} onChoose={(days) => selectPeriod(undefined, days)} />
         </ChipRow>
     );
-    const empty =
+    const emptyStateProps =
         period === "all"
-            ? { title: t("empty.all"), message: t("empty.allHint") }
+            ? { title: t("empty.all") }
             : {
                   title: t("empty.range"),
-                  action: { label: t("empty.showAll"), variant: "tonal", onPress: () => choose("all") },
+                  action: { label: t("empty.showAll"), variant: "tonal", onPress: () => selectPeriod("all") },
               };
 
     return (
         <Page title={t("title")} header={chips}>
-            <QueryView query={query} skeleton={SKELETON}>
+            <QueryView query={query} skeleton={<FiguresSkeleton />}>
                 {({ currencies, range }) =>
                     currencies.length > 0 ? (
                         <Report reports={currencies} range={range} style={query.isPlaceholderData && styles.outdated} />
                     ) : (
-                        <EmptyState icon="chart-line" {...empty} />
+                        <EmptyState icon="chart-line" message={t("empty.allHint")} {...emptyStateProps} />
                     )
                 }
             </QueryView>

@@ -2,6 +2,7 @@ import { RECENT_MATCHES, ROLES } from "@novanta/rules/stats/player-metrics.js";
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import FiguresSkeleton from "@/components/analysis/FiguresSkeleton";
 import NextMatch from "@/components/analysis/NextMatch";
 import ProfileHeading from "@/components/analysis/ProfileHeading";
 import { EmptyState, IconButton, QueryView, Tabs } from "@/components/base";
@@ -20,9 +21,9 @@ export default function PlayerProfile({ playerId }) {
     const go = useGo();
     const [last, setLast] = useState(RECENT_MATCHES.default);
     const query = useQuery(playerQuery(playerId, { last }));
-    // The heading and its tabs outlast a span that fails to load.
-    const { data: usual } = useQuery(playerQuery(playerId, { last: RECENT_MATCHES.default }));
-    const { player, team, role, matches } = query.data ?? usual ?? {};
+    // Fallback data, so that the header stays rendered when the selected span fails to load.
+    const { data: defaultStats } = useQuery(playerQuery(playerId, { last: RECENT_MATCHES.default }));
+    const { player, team, role, matches } = query.data ?? defaultStats ?? {};
 
     const header = player && (
         <>
@@ -50,7 +51,7 @@ export default function PlayerProfile({ playerId }) {
 
     return (
         <Page title={t("player.title")} header={header}>
-            <QueryView query={query}>
+            <QueryView query={query} skeleton={<FiguresSkeleton />}>
                 {(stats) =>
                     stats.matches > 0 ? (
                         <RecentFigures stats={stats} />

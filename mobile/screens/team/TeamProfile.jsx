@@ -1,6 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import FiguresSkeleton from "@/components/analysis/FiguresSkeleton";
 import NextMatch from "@/components/analysis/NextMatch";
 import ProfileHeading from "@/components/analysis/ProfileHeading";
 import { Chip, ChipRow, EmptyState, QueryView, Tabs } from "@/components/base";
@@ -33,34 +34,34 @@ export default function TeamProfile({ teamId }) {
     const { t } = useTranslation("analysis");
     const [scope, setScope] = useState(LATEST);
     const query = useQuery(teamQuery(teamId, scope));
-    const narrow = (change) => setScope({ ...scope, ...change });
-    // The heading and its tabs outlast a split that fails to load.
-    const { data: latest } = useQuery(teamQuery(teamId, LATEST));
-    const known = query.data ?? latest;
+    const updateScope = (change) => setScope({ ...scope, ...change });
+    // Fallback data, so that the header stays rendered when the selected split fails to load.
+    const { data: latestStats } = useQuery(teamQuery(teamId, LATEST));
+    const headerStats = query.data ?? latestStats;
 
-    const header = known && (
+    const header = headerStats && (
         <>
             <ProfileHeading
-                picture={<Monogram id={known.team.id} name={known.team.name} size={56} />}
-                name={known.team.name}
-                notes={[known.league?.name, t("matches", { count: known.matches })]}
+                picture={<Monogram id={headerStats.team.id} name={headerStats.team.name} size={56} />}
+                name={headerStats.team.name}
+                notes={[headerStats.league?.name, t("matches", { count: headerStats.matches })]}
             >
-                <FormStrip form={known.form} />
+                <FormStrip form={headerStats.form} />
             </ProfileHeading>
             <Tabs
                 tabs={SPLITS.map((key) => ({ key, label: t(`splits.${key}`) }))}
                 value={scope.split}
-                onChange={(split) => narrow({ split })}
+                onChange={(split) => updateScope({ split })}
             />
         </>
     );
 
     return (
         <Page title={t("team.title")} header={header}>
-            <QueryView query={query}>
+            <QueryView query={query} skeleton={<FiguresSkeleton />}>
                 {(stats) => (
                     <>
-                        <Seasons stats={stats} onChoose={narrow} />
+                        <Seasons stats={stats} onChoose={updateScope} />
                         {stats.matches > 0 ? (
                             <SeasonFigures stats={stats} />
                         ) : (

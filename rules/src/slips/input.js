@@ -10,6 +10,9 @@ import { MOST_SYSTEM_LEGS } from "./systems.js";
 export const SLIP_TYPES = ["single", "multiple", "system", "builder"];
 export const MOST_SELECTIONS = 60;
 
+/** The `eventName` of an imported selection whose row names no event. */
+export const UNNAMED_EVENT = "–";
+
 /** Absent, null and empty all mean that there is no value. */
 const optional = (schema, fallback = null) =>
     z.preprocess((value) => (value === "" ? null : value), schema.nullish()).transform((value) => value ?? fallback);

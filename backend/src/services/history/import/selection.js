@@ -1,10 +1,10 @@
+import { UNNAMED_EVENT } from "@novanta/rules/slips/input.js";
 import { remembered } from "../../scan/text/remembered.js";
 import { readBet } from "../../scan/text/wording/read-bet.js";
 import { createSideMatcher } from "../../scan/text/wording/sides.js";
 import { readBetCode } from "../cell-text.js";
 import { readFlag, readOdds } from "./cells.js";
 
-const UNNAMED = "–";
 const LONGEST_NAME = 200;
 
 const clipped = (text) => text?.slice(0, LONGEST_NAME) || null;
@@ -37,7 +37,7 @@ export function createSelectionReader() {
             return { ...readBetCode(code, bet), ...ours, eventName, odds, banker };
         }
         const parts = [...new Set([market, player, bet].map(clipped).filter(Boolean))];
-        const name = eventName ?? UNNAMED;
+        const name = eventName ?? UNNAMED_EVENT;
         return { ...betOf([name, ...parts].join("\n"), parts, name), eventName: name, odds, banker };
     };
 }
