@@ -4,15 +4,18 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { colors } from "@/assets/themes/theme";
 import TopLayer from "./TopLayer";
 
-/** Dims the app behind a dialog or a sheet. A tap outside, Android's back button and Escape all close it. */
-export default function Overlay({ label, onClose, children, style }) {
+/**
+ * Dims the app behind a dialog or a sheet. A tap outside, Android's back button and Escape all close it.
+ * `inert` hides it from a browser's assistive technology while another overlay covers it.
+ */
+export default function Overlay({ label, inert, onClose, children, style }) {
     // The keyboard of a field underneath would stay up, and cover it.
     useLayoutEffect(() => {
         if (Platform.OS !== "web") Keyboard.dismiss();
     }, []);
 
     return (
-        <TopLayer label={label} onClose={onClose}>
+        <TopLayer label={label} inert={inert} onClose={onClose}>
             <GestureHandlerRootView style={[styles.stage, style]}>
                 <Pressable
                     accessible={false}

@@ -7,7 +7,9 @@ import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from "
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radius, sizes, spacing } from "@/assets/themes/theme";
 import { FormScroller, IconButton, Row, Text } from "@/components/base";
+import { useDialog } from "@/context/dialog";
 import { useKeyboardShown } from "@/hooks/useKeyboardShown";
+import { useStore } from "@/utils/store";
 import MessageHost from "./MessageHost";
 import Overlay from "./Overlay";
 
@@ -69,9 +71,10 @@ export default function Sheet({ visible, ...card }) {
     // It would otherwise cover a screen that opens over its own, such as the paywall.
     const focused = useIsFocused();
     const { top } = useSafeAreaInsets();
+    const isDialogOpen = Boolean(useStore(useDialog().current));
     if (!visible || !focused) return null;
     return (
-        <Overlay label={card.title} onClose={card.onClose}>
+        <Overlay label={card.title} inert={isDialogOpen} onClose={card.onClose}>
             <KeyboardAvoidingView behavior="padding" style={[styles.stage, { paddingTop: top }]}>
                 <Card {...card} />
             </KeyboardAvoidingView>

@@ -1,7 +1,7 @@
 import { Modal } from "react-native";
 
-/** Draws its child over the whole app. Android's back button and Escape call `onClose`. */
-export default function TopLayer({ label, onClose, children }) {
+/** Renders `children` above the app. Android's back button and Escape call `onClose`. */
+export default function TopLayer({ label, inert, onClose, children }) {
     return (
         <Modal
             transparent
@@ -9,6 +9,7 @@ export default function TopLayer({ label, onClose, children }) {
             navigationBarTranslucent
             animationType="fade"
             aria-label={label}
+            inert={inert}
             onRequestClose={onClose}
         >
             {children}
