@@ -86,6 +86,12 @@ it("closes the input at the limit and offers Premium", async () => {
     expect(opened).toEqual([{ name: "Paywall", params: { reason: "question_limit", resetsAt: usage.resetsAt } }]);
 });
 
+it("shows the label of a goal bands card", async () => {
+    const cards = [{ ...reply.cards.find(({ type }) => type === "bands"), label: "Inter at home" }];
+    await renderScreen(AssistantScreen, { routes: routesWith([{ ...reply, cards }, question]) });
+    expect(await screen.findByText("Inter at home")).toBeOnTheScreen();
+});
+
 it("asks a guest to sign in", async () => {
     const { opened } = await renderScreen(AssistantScreen, { profile: null });
     await press("Sign in");

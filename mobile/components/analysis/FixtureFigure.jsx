@@ -1,5 +1,4 @@
 import { StyleSheet } from "react-native";
-import { spacing } from "@/assets/themes/theme";
 import { Row, Text } from "@/components/base";
 import { useFigures } from "@/hooks/useFigures";
 
@@ -9,7 +8,7 @@ export default function FixtureFigure({ leading, metric, amount, note, style }) 
     return (
         <Row style={style}>
             {leading}
-            <Row wrap spread gap="xxs" style={styles.texts}>
+            <Row wrap spread gap="xs" style={styles.texts}>
                 <Text variant="label">{label(metric)}</Text>
                 <Text variant="caption" tone="muted">
                     {note}
@@ -22,4 +21,4 @@ export default function FixtureFigure({ leading, metric, amount, note, style }) 
     );
 }
 
-const styles = StyleSheet.create({ texts: { flex: 1, columnGap: spacing.sm }, amount: { minWidth: 42 } });
+const styles = StyleSheet.create({ texts: { flex: 1 }, amount: { minWidth: 42 } });

@@ -18,7 +18,7 @@ export default function TopBar({ title, close = false, onBack, actions = <Accoun
     const { inTabs } = usePageInsets();
     const navigation = useNavigation();
     const go = useGo();
-    const stackTitleVariant = useCompactLayout() ? "subheading" : "heading";
+    const stackTitleVariant = useCompactLayout() ? "figure" : "heading";
     const goBack = () => (navigation.canGoBack() ? navigation.goBack() : go("Live"));
 
     return (

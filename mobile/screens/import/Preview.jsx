@@ -101,6 +101,6 @@ export default function Preview({ preview, style }) {
 const styles = StyleSheet.create({
     preview: { gap: spacing.md },
     row: { paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.hairline },
-    heading: { flex: 1, rowGap: 0 },
+    heading: { flex: 1 },
     title: { flexShrink: 1 },
 });

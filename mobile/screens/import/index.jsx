@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import FiguresSkeleton from "@/components/analysis/FiguresSkeleton";
-import { Button, Callout, EmptyState, ListRow, Panel, SignInPrompt } from "@/components/base";
+import { Button, Callout, EmptyState, IconButton, ListRow, Panel, SignInPrompt } from "@/components/base";
 import Page from "@/components/navigation/Page";
 import { useAccount } from "@/context/account";
 import { wordError } from "@/utils/i18n";
@@ -52,19 +52,19 @@ export default function ImportScreen({ navigation }) {
         />
     );
     const changeButton = newSlipCount ? (
-        <Button compact variant="text" label={t("import.change")} disabled={saving.isPending} onPress={choose} />
+        <IconButton
+            icon="folder-open-outline"
+            label={t("import.chooseAnother")}
+            disabled={saving.isPending}
+            onPress={choose}
+        />
     ) : null;
 
     return (
         <Page {...page} footer={footer}>
             {fileName ? (
                 <Panel>
-                    <ListRow
-                        icon="file-table-outline"
-                        title={fileName}
-                        subtitle={t("import.unsaved")}
-                        trailing={changeButton}
-                    />
+                    <ListRow title={fileName} subtitle={t("import.unsaved")} trailing={changeButton} />
                 </Panel>
             ) : null}
             {preview.isPending && (

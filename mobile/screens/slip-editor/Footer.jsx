@@ -40,7 +40,7 @@ export default function Footer({ draft, review, currency, stakeRef, saving, onCh
     return (
         <>
             {fault && <Callout icon="alert" tone="attention" text={faultLabel(fault, format.language)} />}
-            <Row wrap gap="xxs" align="flex-start" style={[styles.totals, style]}>
+            <Row wrap align="flex-start" style={style}>
                 {stakeField === "sizeStakes" ? (
                     <Figure
                         label={t("totals.stake")}
@@ -90,7 +90,6 @@ export default function Footer({ draft, review, currency, stakeRef, saving, onCh
 }
 
 const styles = StyleSheet.create({
-    totals: { columnGap: spacing.md },
-    input: { flexGrow: 1, flexBasis: 100 },
-    figure: { flexGrow: 1, minWidth: 64, paddingTop: spacing.sm - 1 },
+    input: { flexGrow: 1, flexBasis: 98 },
+    figure: { flexGrow: 1, minWidth: 64, paddingLeft: spacing.xxs, paddingTop: spacing.sm - 1 },
 });

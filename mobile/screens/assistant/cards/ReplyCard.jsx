@@ -27,7 +27,13 @@ export default function ReplyCard({ card, language, style }) {
         </Text>
     ) : null;
 
-    if (type === "bands") return <GoalBands bands={card} language={language} style={style} />;
+    if (type === "bands")
+        return (
+            <View style={style}>
+                {heading}
+                <GoalBands bands={card} language={language} />
+            </View>
+        );
     if (type === "form")
         return (
             <Row spread style={style}>
