@@ -22,7 +22,7 @@ const normaliseSymbols = (text) =>
         .replace(/[×✕]/g, "X")
         .replace(/[ºª]/g, "°")
         // "OVER O 5" is a line of 0.5 that has lost its decimal separator, not a line of 5.
-        .replace(/(?<=(?:ver|under|u\/o) [ol]) (?=5\b)/gi, ".")
+        .replace(/(?<=(?:ver|under|u\/o) [ol])\s(?=5\b)/gi, ".")
         .replace(/(?<!\d)0(?=['’]\p{Lu})/gu, "O");
 
 /** Rewrites symbols and numbers in ASCII: "2½" is 2.5, "−0.5/1" is -0.75, "1×2" is 1X2 and "Saka1+" is "Saka 1+". */
