@@ -29,8 +29,8 @@ function drawSpans(context, ...spans) {
     }
 }
 
-/** Returns the lines that `draw(context)` adds below BASE_LINES on a screenshot. A doubtful cell is "?". */
-async function readDrawnLines(draw) {
+/** Returns the page of a screenshot with BASE_LINES and whatever `draw(context)` adds below them. */
+async function readDrawnPage(draw) {
     const canvas = createCanvas(640, 420);
     const context = canvas.getContext("2d");
     context.fillStyle = "white";
@@ -41,6 +41,12 @@ async function readDrawnLines(draw) {
     draw(context);
 
     const [{ page }] = await pool.read([await inspectImage(await canvas.encode("png"))]);
+    return page;
+}
+
+/** Returns the text of the lines that `draw(context)` adds, with "?" for a doubtful cell. */
+async function readDrawnLines(draw) {
+    const page = await readDrawnPage(draw);
     return page.lines
         .slice(BASE_LINES.length)
         .map(({ cells }) => cells.map(({ text, doubtful }) => (doubtful ? "?" : text)).join(" "));
@@ -107,4 +113,15 @@ test.each([
         context.fillRect(0, top, context.canvas.width, 40);
     });
     expect(lines).toEqual(["?"]);
+});
+
+test("the padding of a dark button is not a smudge", async () => {
+    const page = await readDrawnPage((context) => {
+        context.fillStyle = "#1c8c4c";
+        context.fillRect(20, ROW_Y - 42, 600, 64);
+        context.fillStyle = "white";
+        context.font = "bold 24px overlay-test";
+        context.fillText("SCOMMETTI", 240, ROW_Y);
+    });
+    expect(page.smudges).toEqual([]);
 });

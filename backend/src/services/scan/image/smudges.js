@@ -1,9 +1,9 @@
-import { bandsOf, boxOfBand, boxesOf, liesOn } from "./boxes.js";
+import { bandsOf, boxOfBand, boxesOf, intersect, liesOn } from "./boxes.js";
 import { measureInk } from "./ink.js";
 import { joinNeighbours } from "./join.js";
 import { cellsNear, findMarks } from "./marks.js";
 import { cutStrip, ridgeHeight } from "./strip.js";
-import { getSoftnessFactor, isBlurred } from "./verdict.js";
+import { getSoftnessFactor, isBlurred, isCertain } from "./verdict.js";
 
 const MIN_RIDGE = 7;
 const WORD_GAP = 1;
@@ -26,6 +26,13 @@ function standsLikeText(band, cells, { lineHeight, lightInk }) {
     return hasRoom && band.length > 1.5 * lineHeight;
 }
 
+/** The part of a dark button above or below its light label looks like a smudge of dark ink, and vice versa. */
+function isButtonPadding({ band }, cells, { lightInk }) {
+    return boxesOf(cells.filter((cell) => cell.lightInk !== lightInk && isCertain(cell)))
+        .map((box) => intersect(box, boxOfBand(band)))
+        .some(({ width, height }) => height > 0 && width > 0.7 * band.length);
+}
+
 /** Whether a detected cell is so blurred that its text is noise. A short one stays a doubtful cell. */
 export function isSmudgedCell(cell, medianInk) {
     const { band, words, contrast } = cell;
@@ -46,7 +53,10 @@ export async function findSmudges(sheet, { marks, cells, smudgedCells }, medianI
         ({ box, blurred }) => blurred && box.width > 3 * lineHeight,
     );
     const unreadableMarks = [...marks, ...largeBlurs].filter(
-        (mark) => !liesOn(mark.box, cellBoxes) && isUnreadableText(sheet, mark, medianInk),
+        (mark) =>
+            !liesOn(mark.box, cellBoxes) &&
+            !isButtonPadding(mark, cells, medianInk) &&
+            isUnreadableText(sheet, mark, medianInk),
     );
     const markBands = joinNeighbours(bandsOf(unreadableMarks), WORD_GAP).filter((band) =>
         standsLikeText(band, cells, medianInk),
