@@ -125,3 +125,8 @@ test("the padding of a dark button is not a smudge", async () => {
     });
     expect(page.smudges).toEqual([]);
 });
+
+test("the numeral of a half is not a column bar", async () => {
+    const [line] = await readDrawnLines((context) => drawSpans(context, ["OVER 1.5 I TEMPO"]));
+    expect(line).toMatch(/^OVER 1\.5 ?[Il] ?TEMPO$/);
+});

@@ -41,9 +41,13 @@ export function correctColumnBars(sheet, cells, lineHeight) {
 
     const barHeight = MIN_BAR_TO_DIGIT_RATIO * digitHeight;
     const isOneGlyph = ({ text }) => text.length === 1;
-    const certainBars = words
-        .filter(isOneGlyph)
-        .filter((word) => startsWithStroke(word, word.text === "1" ? barHeight : 0));
+    // A stroke of a digit's height can be the pick 1, or among other words the numeral of "I Tempo".
+    const isAmbiguous = ({ text }, cell) => text === "1" || (text !== "|" && cell.words.length > 1);
+    const certainBars = cells.flatMap((cell) =>
+        cell.words.filter(
+            (word) => isOneGlyph(word) && startsWithStroke(word, isAmbiguous(word, cell) ? barHeight : 0),
+        ),
+    );
     const isInBarColumn = ({ position }) =>
         certainBars.some((bar) => Math.abs(bar.position.x - position.x) < lineHeight / 3);
 

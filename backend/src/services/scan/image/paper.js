@@ -13,7 +13,7 @@ const MAX_LEAN = 0.2;
 const CLUTTER = 6;
 const MAX_ALIGNED_SHARE = 0.65;
 
-/** Returns `steps`, a mask of the horizontal changes in brightness that remain after a median filter removes the text. */
+/** Returns `steps`, a mask of the horizontal changes in brightness after a median filter removes the text. */
 async function findBrightnessSteps(thumbnail) {
     const { width, height } = thumbnail;
     const brightness = await sharp(getBrightness(thumbnail), { raw: { width, height, channels: 1 } })

@@ -27,7 +27,7 @@ export function removePenMarks({ data, width, height }) {
     return { data: new Uint8Array(output.buffer), width, height };
 }
 
-/** Whether ballpoint reaches the top or bottom edge of a strip, as a tick or a circle does and coloured text does not. */
+/** Whether ballpoint reaches the top or bottom of a strip, as a tick or a circle does and coloured text does not. */
 export function isCrossedByPen(strip) {
     const { data, width } = strip;
     const cleaned = removePenMarks(strip).data;

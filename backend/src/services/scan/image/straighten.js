@@ -21,7 +21,7 @@ const MARGIN_LINES = 5;
 const MAX_LINE_HEIGHT = 48;
 const MAX_SHEET_PIXELS = 7_000_000;
 
-/** Detects `bands` on a downscaled copy, or on a larger one when the text is too small. Also returns the `scale` used. */
+/** Returns the `bands` of a downscaled copy and its `scale`, which is raised when the text is too small. */
 async function surveyText(networks, photo, pixelCount) {
     const { width, height } = photo;
     const detectAtScale = async (scale) => ({ scale, bands: await detectBands(networks, photo, scale) });
