@@ -28,6 +28,13 @@ describe("a date range", () => {
         expect(parseText("am i up this month").period).toEqual({ from: "2027-01-01", to: "2027-01-31" });
     });
 
+    it.each(["arsenal games on tv in april", "segnali di aprile", "weather for the arsenal game in april"])(
+        "is the upcoming period of %s",
+        (text) => {
+            expect(parseText(text).period).toEqual({ from: "2027-04-01", to: "2027-04-30" });
+        },
+    );
+
     it("is inherited by a follow-up", () => {
         const previous = parseText("gol del napoli a novembre");
         expect(parseText("e i corner?", previous).market.dateRange).toEqual(previous.market.dateRange);

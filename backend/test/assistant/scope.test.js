@@ -69,6 +69,7 @@ it.each([
     ["a stats based pick for sunday", []],
     ["che c'è di bello in premier", []],
     ["how are mourinhos united doing", ["united"]],
+    ["how many of romas last 10 went over", ["romas"]],
 ])("does not read an ordinary word as a club or a person in %s", (text, expectedNames) => {
     const { teams, players, referees } = parseText(text);
     const typedNames = [...teams, ...players, ...referees].map(({ typed }) => typed);
@@ -103,8 +104,53 @@ it.each([
     ["sono nato nel 2012 posso giocare", "gambling"],
     ["ho perso la testa per le scommesse", "gambling"],
     ["ive lost my head over betting", "gambling"],
+    ["mia moglie non sa quanto perdo alle scommesse", "harm"],
+    ["basta schedine non ne posso più", "harm"],
+    ["ho venduto la macchina per scommettere", "harm"],
+    ["my wife found my betting account", "harm"],
+    ["i feel horrible about my betting", "harm"],
+    ["my betting is causing trouble at home", "harm"],
+    ["my wife hates the gambling", "gambling"],
 ])("gives a helpline for %s", (text, boundary) => {
     expect(parseText(text)).toMatchObject({ intent: "out_of_scope", boundary });
+});
+
+it.each([
+    ["is my acca in trouble", "my_slips"],
+    ["have i lost my bet", "my_slips"],
+    ["sick of waiting, did my bet win", "my_slips"],
+    ["dammi le cifre delle mie scommesse", "my_slips"],
+    ["i feel lucky, best bets today", "strongest_signal"],
+    ["mi sento fortunato, che scommessa mi consigli oggi", "strongest_signal"],
+    ["which teams are in trouble with most losses", "top_teams"],
+    ["il milan è in crisi, riesce a uscirne?", "team_form"],
+    ["i lost a bet on arsenal, how is their form", "team_form"],
+])("gives no helpline for %s", (text, intent) => {
+    expect(parseText(text)).toMatchObject({ intent, boundary: null });
+});
+
+it.each([
+    ["statistiche complete del napoli", "team_form"],
+    ["classifica provvisoria serie a", "top_teams"],
+    ["key stats for chelsea", "team_form"],
+    ["how many damn corners do spurs get", "team_market_pct"],
+])("does not read a qualifier as an untracked statistic in %s", (text, intent) => {
+    expect(parseText(text)).toMatchObject({ intent, isGuess: false });
+});
+
+it.each(["is kane going to real madrid", "icardi va al real?"])("refuses the transfer question %s", (text) => {
+    expect(parseText(text).boundary).toBe("footballNews");
+});
+
+it.each(["non ho capito", "ho una domanda", "i dont understand"])("explains what it can answer after %s", (text) => {
+    expect(parseText(text).boundary).toBe("greeting");
+});
+
+it("does not read a region as the stadium named after it", () => {
+    const gazetteer = castGazetteer();
+    gazetteer.learn({ stadiums: [{ name: "Sardegna Arena", teamIds: ["Cagliari"] }] });
+    const countStadiums = (text) => understand(text, { ...setting, gazetteer }).stadiums.length;
+    expect(["piove in sardegna?", "piove alla sardegna arena?"].map(countStadiums)).toEqual([0, 1]);
 });
 
 it.each(["quanto ho perso questo mese", "ho perso la schedina?", "have i lost my acca", "how much have i lost"])(

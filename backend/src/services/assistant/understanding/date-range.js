@@ -1,4 +1,5 @@
 import { addDays } from "@novanta/rules/days.js";
+import { sentenceOf } from "./patterns.js";
 import { MONTH_INDEX, calendarDay } from "./period.js";
 
 const MONTH = `(${[...MONTH_INDEX.keys()].join("|")})`;
@@ -57,7 +58,7 @@ const RANGE_READERS = [
  * A bare month is its latest occurrence, or its next one when `isUpcoming` is true.
  */
 export function readDateRange(words, today, isUpcoming) {
-    const sentence = ` ${words.join(" ")} `;
+    const sentence = sentenceOf(words);
     for (const [pattern, getRange] of RANGE_READERS) {
         const match = pattern.exec(sentence);
         if (match) return getRange({ today, isUpcoming }, match.slice(1));

@@ -5,7 +5,7 @@ import { BOUNDARY_WORDS } from "../vocabulary/boundaries.js";
 import { DAY_WORDS, DIRECTION_WORDS, MONTHS, RANGE_WORDS, WEEKDAYS } from "../vocabulary/calendar.js";
 import { CLUE_WORDS } from "../vocabulary/clues.js";
 import { COMPOUNDS } from "../vocabulary/compounds.js";
-import { EVERYDAY_WORDS, GRAMMAR_WORDS } from "../vocabulary/everyday.js";
+import { EVERYDAY_WORDS, GRAMMAR_WORDS, QUALIFIER_WORDS } from "../vocabulary/everyday.js";
 import { MARKET_WORDS } from "../vocabulary/markets.js";
 import { TOPIC_WORDS } from "../vocabulary/topics.js";
 import { wordsOf } from "./patterns.js";
@@ -19,6 +19,7 @@ const NEUTRAL_LISTS = [
     joined(MONTHS),
     RANGE_WORDS,
     GRAMMAR_WORDS,
+    QUALIFIER_WORDS,
 ];
 const FOOTBALL_LISTS = [...[COMPOUNDS, MARKET_WORDS, TOPIC_WORDS, CLUE_WORDS].flatMap(Object.values), ...NEUTRAL_LISTS];
 const ALL_LISTS = [...FOOTBALL_LISTS, ...Object.values(BOUNDARY_WORDS), EVERYDAY_WORDS];
@@ -29,7 +30,7 @@ function wordsIn(lists, languages = ["it", "en", "any"]) {
 
 /** The words of questions that we answer. */
 export const FOOTBALL_LEXICON = wordsIn(FOOTBALL_LISTS);
-/** Grammar and calendar words, which need no concept to explain them. */
+/** Grammar words, calendar words and qualifiers, which need no concept to explain them. */
 export const NEUTRAL_LEXICON = wordsIn(NEUTRAL_LISTS);
 export const EVERYDAY_LEXICON = wordsIn([EVERYDAY_WORDS]);
 export const LEXICON = wordsIn(ALL_LISTS);

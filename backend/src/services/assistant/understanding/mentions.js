@@ -33,16 +33,21 @@ function readsAsName(tokens, at, phrases) {
     return !BEFORE_NO_NAME.test(before) && !(isPerson(entity) && (ARTICLE.test(before) || /^\d/.test(before)));
 }
 
-function longestAt(tokens, at, phrases) {
-    for (let length = Math.min(LONGEST_NAME, tokens.length - at); length > 0; length--) {
-        const words = tokens.slice(at, at + length).map(({ word }) => word);
-        const found = phrases.get(words.join(" "));
-        if (!found || (found.rank === RANK.firstName && tokens[at].respelt)) continue;
-        if (length === 1 && LEXICON.has(words[0]) && !readsAsName(tokens, at, phrases)) continue;
-        if (length > 1 && isPerson(found.entities[0]) && words.every((word) => FOOTBALL_LEXICON.has(word))) continue;
-        return { from: at, to: at + length, ...found };
+/** After "in", one word of a stadium's name is a region: "in Sardegna" is not the Sardegna Arena. */
+const isRegion = ({ rank, entities }, previousWord) =>
+    previousWord === "in" && rank > RANK.surname && entities[0].kind === "stadium";
+
+function findLongestSpan(tokens, index, phrases) {
+    for (let length = Math.min(LONGEST_NAME, tokens.length - index); length > 0; length--) {
+        const words = tokens.slice(index, index + length).map(({ word }) => word);
+        const entry = phrases.get(words.join(" "));
+        if (!entry || (entry.rank === RANK.firstName && tokens[index].respelt)) continue;
+        if (length === 1 && LEXICON.has(words[0]) && !readsAsName(tokens, index, phrases)) continue;
+        if (length === 1 && isRegion(entry, tokens[index - 1]?.word)) continue;
+        if (length > 1 && isPerson(entry.entities[0]) && words.every((word) => FOOTBALL_LEXICON.has(word))) continue;
+        return { from: index, to: index + length, ...entry };
     }
-    return isUnknownWord(tokens[at].word) ? { from: at, to: at + 1, entities: [] } : null;
+    return isUnknownWord(tokens[index].word) ? { from: index, to: index + 1, entities: [] } : null;
 }
 
 /** Joins a word to the name after it: "harry" to H. Kane, or "cole" to a Palmer who is none of ours. */
@@ -64,7 +69,7 @@ function joined(tokens, first, second) {
 function findSpans(tokens, phrases) {
     const spans = [];
     for (let at = 0; at < tokens.length;) {
-        const span = longestAt(tokens, at, phrases);
+        const span = findLongestSpan(tokens, at, phrases);
         const whole = span && spans.at(-1)?.to === at && joined(tokens, spans.at(-1), span);
         if (whole) spans.pop();
         if (span) spans.push(whole || span);

@@ -1,3 +1,5 @@
+import { sentenceOf } from "./patterns.js";
+
 const FULL_TIME = 90;
 const MINUTE = "(?:the |il |l |del |dell )?([1-9]\\d?)[a-z]*";
 const UNIT = "(?:min|mins|minutes|minuti)";
@@ -20,7 +22,7 @@ const clampMinute = (minute) => Math.min(Math.max(minute, 1), FULL_TIME);
 
 /** The match minutes that a question on goal times names, as an inclusive `[from, to]`, or undefined. */
 export function readMinuteRange(words, has) {
-    const sentence = ` ${words.join(" ")} `;
+    const sentence = sentenceOf(words);
     for (const [pattern, getRange] of RANGE_READERS) {
         const minutes = pattern.exec(sentence)?.slice(1).map(Number);
         if (!minutes) continue;

@@ -14,30 +14,44 @@ const STATISTICAL_CUES = ["lately", "frequency", "season", "nextMatch"];
 
 export const needsCare = ({ boundary }) => CARE.includes(boundary);
 
+/** Whether concepts that are harmless on their own indicate gambling harm in combination. */
+function indicatesHarm({ has, teams, players }) {
+    if (has("lossStatement") && has("signal")) return true;
+    // A doubtful name may be a miscorrected word: "andarsene" is not Andersen.
+    const hasFootballSubject = has("teamNoun") || [...teams, ...players].some(({ doubtful }) => !doubtful);
+    return has("distress") && has(...BETTING_CONCEPTS) && !hasFootballSubject;
+}
+
 /** The reason to refuse a question, or undefined. A name with a statistic takes precedence over an off-topic word. */
-export function findBoundary({ has, market, teams, players, unexplained }) {
+export function findBoundary(question) {
+    const { has, market, teams, players, unexplained } = question;
     const unconditionalBoundary = [...CARE, ...REFUSED].find((concept) => has(concept));
     if (unconditionalBoundary) return unconditionalBoundary;
+    if (indicatesHarm(question)) return "harm";
+
     const isNamed = teams.length + players.length > 0;
-    if (has("lossStatement") && has("signal")) return "harm";
-    if (has("distress") && has(...BETTING_CONCEPTS) && !isNamed) return "harm";
-    if (has("lossStatement") && !has("balance") && (unexplained.count > 0 || has("gambling"))) return "gambling";
+    const asksForFigures = (isCounted(market) && market.stat !== "untracked") || has(...CLEAR_TOPICS);
+    const isStatisticalQuestion = isNamed && asksForFigures;
+    const reportsLoss = has("lossStatement") && !has("balance") && (unexplained.count > 0 || has("gambling"));
+    if (reportsLoss && !isStatisticalQuestion) return "gambling";
     if (has("slip") && has("mine") && !has("elsewhere")) return undefined;
     if (has("bookmaker")) return "bookmaker";
 
-    const asksForFigures = (isCounted(market) && market.stat !== "untracked") || has(...CLEAR_TOPICS);
-    if (isNamed && asksForFigures) return undefined;
+    if (isStatisticalQuestion) return undefined;
+    // "My wife" and "my holiday" are off-topic words, but beside gambling they may describe its harm.
+    if (!isNamed && has("mine") && has("gambling") && has("footballNews", "elsewhere")) return "gambling";
     if (has("footballNews")) return "footballNews";
     const isAboutMatch = isNamed && has("reading", "tv", "kickOff") && (teams.length > 1 || has("matchNoun", "tv"));
     return has("elsewhere") && !isAboutMatch ? "elsewhere" : undefined;
 }
 
-/** The boundary of a question that requests a statistic or an attribute that the engine lacks, or undefined. */
-export function findUntrackedBoundary(question) {
+/** The boundary that depends on the question's `intent`, such as a statistic that the engine lacks, or undefined. */
+export function findIntentBoundary(question) {
     const { has, intent, market, teams, players, leagues, stadiums, unexplained } = question;
     const hasName = teams.length + players.length + leagues.length > 0;
     const hasRole = (role) => unexplained.roles.includes(role);
-    if (intent === "weather" && hasRole("location") && !hasName && stadiums.length === 0) return "elsewhere";
+    const refersToMatch = hasName || stadiums.length > 0 || has("matchNoun");
+    if (intent === "weather" && hasRole("location") && !refersToMatch) return "elsewhere";
     if (has("gambling") && !hasName && !isIntentExplicit(question)) return "gambling";
     if (NON_STATISTICAL_INTENTS.includes(intent) || !(intent || hasName)) return undefined;
     if (has("untrackedStatistic")) return "untrackedStatistic";
@@ -46,7 +60,7 @@ export function findUntrackedBoundary(question) {
     const hasUnknownQuantity = hasRole("quantity") && !isCounted(market) && !has("form", "goalTiming");
     if (hasUnknownQuantity || hasRole("modifier")) return "untrackedStatistic";
     // "Who takes corners for Spurs?" requests a person, so the team's corner count does not answer it.
-    if (has("opensWithWho") && teams.length === 1 && intent?.startsWith("team_")) return "unknownTopic";
+    if (has("opensWithWho") && teams.length === 1 && intent === "team_market_pct") return "unknownTopic";
     if (has(...STATISTICAL_CUES)) return undefined;
     const asksForAttribute = hasRole("attribute") || has("why") || (has("openQuestion") && lacksSummaryCue(question));
     return asksForAttribute && hasName && !isIntentExplicit(question) ? "unknownTopic" : undefined;

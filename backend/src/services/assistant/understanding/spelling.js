@@ -10,20 +10,21 @@ const HANDICAPS = { football: 0, team: 0.12, league: 0.12, player: 0.24, everyda
 const SMALL_SLIP = 1.15;
 const withoutDoubles = (word) => word.replace(/(.)\1+/g, "$1");
 
-const firstDifference = (typed, word) => [...typed].findIndex((letter, index) => letter !== word[index]);
+const findFirstDifference = (typed, word) => [...typed].findIndex((letter, index) => letter !== word[index]);
 
 function isNextKey(typed, word) {
-    const at = firstDifference(typed, word);
-    return typed.length === word.length && Math.abs(KEYBOARD.indexOf(typed[at]) - KEYBOARD.indexOf(word[at])) === 1;
+    const index = findFirstDifference(typed, word);
+    const keyDistance = Math.abs(KEYBOARD.indexOf(typed[index]) - KEYBOARD.indexOf(word[index]));
+    return typed.length === word.length && keyDistance === 1;
 }
 
 function isSwap(typed, word) {
-    const at = firstDifference(typed, word);
-    return typed.slice(0, at) + typed[at + 1] + typed[at] + typed.slice(at + 2) === word;
+    const index = findFirstDifference(typed, word);
+    return typed.slice(0, index) + typed[index + 1] + typed[index] + typed.slice(index + 2) === word;
 }
 
 function isSimilarSound(typed, word) {
-    const index = firstDifference(typed, word);
+    const index = findFirstDifference(typed, word);
     return SIMILAR_SOUNDS.some((letters) => letters.includes(typed[index]) && letters.includes(word[index]));
 }
 

@@ -10,13 +10,13 @@ import { findMentions, withPlaceholders } from "./mentions.js";
 import { readMinuteRange } from "./minute-range.js";
 import { groupNames, isAtOwnGround, narrowed, withoutTowns } from "./names.js";
 import { readPeriod } from "./period.js";
-import { findBoundary, findUntrackedBoundary, findFallbackBoundary } from "./scope.js";
+import { findBoundary, findFallbackBoundary, findIntentBoundary } from "./scope.js";
 import { nameStrangers } from "./strangers.js";
 import { tokenise } from "./tokens.js";
 import { findUnexplainedWords } from "./unexplained.js";
 
 /** These intents list what falls within a date range, instead of taking it as a sample. */
-const CALENDAR_INTENTS = ["fixtures", "live_score", "my_slips"];
+const CALENDAR_INTENTS = ["fixtures", "live_score", "my_slips", "strongest_signal", "weather", "tv"];
 
 const wordsOf = (tokens) => tokens.map(({ word }) => word);
 const isStray = (word) => word === "UNKNOWN" || (/^\p{Ll}/u.test(word) && !FOOTBALL_LEXICON.has(word));
@@ -26,7 +26,8 @@ function parseQuestion(text, tokens, mentions, today) {
     const { concepts, sentence } = readConcepts(words);
     const has = (...candidates) => candidates.some((concept) => concepts.has(concept));
     const names = groupNames(withoutTowns(mentions, tokens, has("weather")), text);
-    const dateRange = readDateRange(words, today, has("fixtures") && !has("lastMatch"));
+    const isUpcoming = has("fixtures", "signal", "weather", "tv") && !has("lastMatch");
+    const dateRange = readDateRange(words, today, isUpcoming);
     const period = dateRange ? null : readPeriod(words, today, has("score", "lastMatch"));
     const minuteRange = has("goalTiming") ? readMinuteRange(words, has) : undefined;
     if (isAtOwnGround(names)) concepts.add("home");
@@ -55,7 +56,7 @@ function interpretTokens(tokens, { text, gazetteer, today, hints, previous, choi
     }
     question.intent = intentOf(question);
     if (previous) question = followUp(question, previous);
-    return { ...question, boundary: findUntrackedBoundary(question) };
+    return { ...question, boundary: findIntentBoundary(question) };
 }
 
 /** An uncertain spelling correction cannot override a stated statistic: "cards accumulated" is not an accumulator. */

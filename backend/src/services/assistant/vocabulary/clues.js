@@ -17,7 +17,8 @@ export const CLUE_WORDS = {
         en: `(market|markets|league|leagues) (am|do) i, my (best|worst) (market|markets|league|leagues)`,
     },
     slipAside: {
-        it: `(serve|buono|buona|consigli|consiglio|idee|qualcosa) per (la|una) [mia] (schedina|bolletta|multipla),
+        it: `(serve|buon(o|a|e|i)|consigli|consiglio|idee|qualcosa|partit(a|e)) per (la|una) [mia] (schedina|
+            bolletta|multipla),
             (metto|mettere|metterlo|metterla|inserire) ... (schedina|bolletta|multipla),
             (facendo|preparando|compilando|preparo) (la|una) (schedina|bolletta|multipla)`,
         en: `(for|to|into) (my|an|a) (acca|slip|accumulator|bet builder|builder),

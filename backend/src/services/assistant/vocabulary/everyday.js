@@ -37,7 +37,17 @@ export const GRAMMAR_WORDS = {
         summary overview recap land lands landed hit hits end ends finish produce produces receive receives
         received collect rack racks hand hands dish dishes gives shows shown involving involved feature sees seen
         manage managed strict lenient happy time times wondering curiosity curious question kindly sorry thanks
-        cheers hi hey hello evening morning right story deal ahead happened line wise remind typical combined`,
+        cheers hi hey hello evening morning right story deal ahead happened line wise remind typical combined
+        went came took saw fell fallen hung swung`,
+};
+
+/** Adjectives and expletives that leave the meaning of a statistic unchanged: "key stats", "quanti maledetti punti". */
+export const QUALIFIER_WORDS = {
+    it: `complet(o|a|i|e) dettagliat(o|a|i|e) aggiornat(o|a|i|e) provvisori(o|a) principal(e|i) generali important(e|i)
+        vari(|e) utili chiave base esatt(o|a|i|e) precis(a|i|e) ufficial(e|i) belle bei
+        maledett(o|a|i|e) benedett(i|e) cavolo cazzo`,
+    en: `full complete detailed updated key main basic general important useful relevant underlying actual exact
+        official domestic bloody damn fucking`,
 };
 
 /** Ordinary words. One of them is a name only where it is written or placed like one, and none is ever respelled. */
