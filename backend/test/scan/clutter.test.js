@@ -84,3 +84,57 @@ test("a boosted total leaves the prices alone, and offers the boost as a bonus",
 test("a pair of figures after a market is never dropped as the score", () => {
     expect(rowsOf("Lecco - Novara", "1X2    0:1    1    3.40")).toEqual(["Lecco/Novara ? ? @3.4"]);
 });
+
+test("remove buttons in the same cell as the picks are no draws", () => {
+    const rows = rowsOf(
+        "X Over      2.10",
+        "  U/O 2.5",
+        "  Pisa - Lecce",
+        "X GG        1.80",
+        "  GG/NG",
+        "  Roma - Como",
+    );
+    expect(rows).toEqual(["Pisa/Lecce goals over 2.5 @2.1", "Roma/Como btts yes @1.8"]);
+});
+
+test("an early-payout badge does not merge two conditions into a combo", () => {
+    const rows = rowsOf(
+        "Bet Builder   2.20",
+        "Leeds   +2",
+        "Full Time Result",
+        "Over 2.5",
+        "Total Goals",
+        "Hull - Leeds",
+    );
+    expect(rows).toEqual(["Hull/Leeds result 2", "Hull/Leeds goals over 2.5"]);
+});
+
+test("a promotion below the last leg is no part of its bet", () => {
+    const rows = rowsOf(
+        "Home     3.20",
+        "Hull vs Leeds",
+        "Draw No Bet",
+        "Add more qualifying selections to boost your bonus",
+    );
+    expect(rows).toEqual(["Hull/Leeds draw_no_bet 1 @3.2"]);
+});
+
+test("the current live price is not the price of the bet", () => {
+    const rows = rowsOf("Yes @ 2.02   GG/NG", "Live Odds   1.92", "Hull vs Leeds", "72'   H2   0:1");
+    expect(rows).toEqual(["Hull/Leeds btts yes @2.02"]);
+});
+
+test("a score centered between two names makes them the match", () => {
+    const rows = rowsOf(
+        "Lumezzane                       3,25",
+        "Risultato finale",
+        "Pergolettese    3-2        Lumezzane",
+    );
+    expect(rows).toEqual(["Pergolettese/Lumezzane result 2 @3.25"]);
+});
+
+test("an odds sheet beside the paper gives no rows", () => {
+    const slipLines = ["Pisa - Lecce", "Esito finale: 1   2.10", "Roma - Como", "Esito finale: X   3.00"];
+    const rows = rowsOf(...slipLines.map((line) => `4.32  6.17  1.09    ${line}`));
+    expect(rows).toEqual(["Pisa/Lecce result 1 @2.1", "Roma/Como result X @3"]);
+});

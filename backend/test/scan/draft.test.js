@@ -1,8 +1,9 @@
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { draftSchema } from "../../src/services/scan/draft-schema.js";
-import { draftFromText } from "../../src/services/scan/draft.js";
+import { draftFromPages, draftFromText } from "../../src/services/scan/draft.js";
 import { startTestApi } from "../support/api.js";
 import { snapshot } from "../support/snapshots.js";
+import { photoOf } from "./typed-pages.js";
 
 const team = (name) => ({ id: name.toLowerCase(), name });
 const forward = (id, name) => ({ id, name, role: "FW", starter: true });
@@ -149,4 +150,15 @@ describe("search", () => {
 test("sixty selections are read, and a list of 300 matches is refused", async () => {
     expect((await draftOf("Inter - Juventus\n1X2: 1   1,10\n".repeat(60))).selections).toHaveLength(60);
     await expect(draftOf("Inter - Juventus\n".repeat(300))).rejects.toMatchObject({ reason: "too_many_selections" });
+});
+
+test("teams that may belong to another leg are offered and not filled in", async () => {
+    const page = photoOf("Inter - Juventus\n~~~~~~~~~~\nU/O 2,5   OVER   2,10");
+    const [row] = (await draftFromPages(api.ctx, bettor.user, [page])).selections;
+    expect(row).toMatchObject({
+        matchId: null,
+        home: null,
+        causes: { home: "ambiguous" },
+        offers: { home: "Inter", away: "Juventus" },
+    });
 });

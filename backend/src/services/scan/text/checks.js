@@ -2,11 +2,13 @@
 import { sumAmounts } from "@novanta/rules/money/amounts.js";
 import { isOdds } from "@novanta/rules/money/odds.js";
 import { distance } from "fastest-levenshtein";
+import { isSound } from "./legs/bet.js";
 import { blankLeg } from "./legs/holes.js";
 import { cellsOf } from "./lines/cells.js";
 
 /** Multiples earn a bonus of up to about this much for each leg from the third. */
 const BONUS_PER_LEG = 1.05;
+const MAX_LEG_COUNT = 30;
 const CENT = 0.01;
 const FLOAT_DUST = 1e-9;
 /** American prices are themselves rounded, and a fractional one is often multiplied as two decimals. */
@@ -55,10 +57,11 @@ const confirmed = (leg) => (leg.price.isLegible ? repriced(leg, leg.price.value,
 export const isOneBuilder = (legs) => legs.length === 1 && legs[0].bets.length > 1;
 
 /** Adds a blank row for each leg that the slip counts and the image does not show. */
-export function withCountedLegs(legs, { legCount }) {
+export function addCountedLegs(legs, { legCount }) {
     const conditions = legs.flatMap(({ bets }) => bets).length;
-    const lacking = Math.max(0, Math.min(legCount ?? 0, 30) - conditions);
-    const blanks = Array.from({ length: lacking }, () => blankLeg(null, "not_shown"));
+    // A count above the maximum is misread, and shows only that some leg may be missing.
+    const missingCount = legCount > MAX_LEG_COUNT ? 1 : Math.max(0, (legCount ?? 0) - conditions);
+    const blanks = Array.from({ length: missingCount }, () => blankLeg(null, "not_shown"));
     return isOneBuilder(legs)
         ? [{ ...legs[0], bets: [...legs, ...blanks].flatMap(({ bets }) => bets) }]
         : [...legs, ...blanks];
@@ -102,14 +105,20 @@ function explainMismatch(legs, targets, printed) {
 }
 
 /** Drops a row with no match whose price is the total odds or the return of the other legs, under a label that we do not know. */
-function dropTotalRows(legs, { stake }) {
+function dropTotalRows(legs, { stake, unlabelled }) {
     const matchedLegs = legs.filter(({ teams }) => teams);
-    if (matchedLegs.length < 2 || !matchedLegs.every(isRead)) return legs;
+    if (matchedLegs.length === 0 || !matchedLegs.every(isRead)) return legs;
+    const stakes = stake
+        ? [stake]
+        : unlabelled.filter(
+              (amount) =>
+                  Number.isInteger(amount) && legs.every(({ teams, price }) => !teams || price.value !== amount),
+          );
+    const factors = matchedLegs.length > 1 ? [1, ...stakes] : stakes.filter((factor) => factor > 1);
     const isTotal = ({ value }) =>
-        [1, stake].some((factor) => factor && fits(matchedLegs, { value: value / factor, slack: CENT / factor }));
-    return legs.filter(
-        ({ teams, price, lines }) => teams || !price.value || cellsOf(lines, "blur").length > 0 || !isTotal(price),
-    );
+        factors.some((factor) => fits(matchedLegs, { value: value / factor, slack: CENT / factor }));
+    const isLeg = ({ teams, bets, lines }) => teams || bets.some(isSound) || cellsOf(lines, "blur").length > 0;
+    return legs.filter((leg) => isLeg(leg) || !leg.price.value || !isTotal(leg.price));
 }
 
 /** For a slip that is no system: `{ legs, offers, warnings, isWhole }`. `isWhole` means that the prices make the total. */
@@ -123,9 +132,9 @@ export function checkPrices(allLegs, printed) {
     const hasUnlabelledTotal = () =>
         !targets.length && solid.length > 1 && printed.unlabelled.some((value) => fits(solid, { value, slack: CENT }));
     const isWhole = isPriced(solid) && (matchesTotal(solid) || hasUnlabelledTotal());
-    if (isWhole) return { legs: isOneBuilder(solid) ? withCountedLegs(solid, printed) : solid, isWhole };
+    if (isWhole) return { legs: isOneBuilder(solid) ? addCountedLegs(solid, printed) : solid, isWhole };
 
-    const legs = withCountedLegs(found, printed);
+    const legs = addCountedLegs(found, printed);
     const unread = legs.filter((leg) => !isRead(leg));
     if (!targets.length || !legs.length || unread.length > 1) return { legs };
     if (!unread.length) return matchesTotal(legs) ? { legs } : explainMismatch(legs, targets, printed);

@@ -1,6 +1,6 @@
 import { exact, product, toMoney } from "@novanta/rules/money/exact.js";
 import { MOST_SELECTIONS } from "@novanta/rules/slips/input.js";
-import { checkPrices, checkStake, isOneBuilder, withCountedLegs } from "./checks.js";
+import { checkPrices, checkStake, isOneBuilder, addCountedLegs } from "./checks.js";
 import { createKnowledge } from "./knowledge.js";
 import { assignBankers } from "./legs/bankers.js";
 import { flagSplitLeg } from "./legs/blurs.js";
@@ -99,7 +99,7 @@ const readSeveralBets = (legs, { stake }) => ({
 });
 
 function readTerms(lines, legs, printed) {
-    const countedLegs = withCountedLegs(legs, printed);
+    const countedLegs = addCountedLegs(legs, printed);
     const system = readSystem(lines, countedLegs, printed);
     if (system) return { legs: countedLegs.map(flagSplitLeg), type: "system", offers: {}, warnings: [], ...system };
     return printed.hasSeveralBets && legs.length > 1 ? readSeveralBets(legs, printed) : readAccumulator(legs, printed);

@@ -36,7 +36,7 @@ function findStackedTeams(lines, { isTeam }) {
     });
 }
 
-function teamChoices(lines, knowledge) {
+function listTeamChoices(lines, knowledge) {
     const matches = cellsOf(lines, "match");
     const isRepeat = (cell, match) => cell.teams.home === match.teams.home && cell.teams.away === match.teams.away;
     const printed = matches.map((match) => {
@@ -188,7 +188,7 @@ function readBets(lines, rest, { teams, price, priceCell }, knowledge) {
 /** The likeliest leg in these lines: `{ teams, bets, price, lines, cost }`, and on which sides of the match its bet is. */
 export function readBlock(lines, knowledge) {
     const { cell: priceCell, price, cost: priceCost } = choosePrice(lines);
-    const legs = teamChoices(lines, knowledge).map(({ teams, cells, cost: teamsCost }) => {
+    const legs = listTeamChoices(lines, knowledge).map(({ teams, cells, cost: teamsCost }) => {
         const rest = betLines(lines, teams ? [...cells, priceCell] : [null, priceCell], knowledge);
         const { bets, cost } = readBets(lines, rest, { teams, price, priceCell }, knowledge);
         const isPick = ({ text }) =>

@@ -85,7 +85,7 @@ function createLayoutCost(lines, teams, knowledge) {
     const joinCost = (above, below) =>
         3 *
             (below.bulleted ||
-                closes(above) ||
+                (closes(above) && !/^\d+[.,]5(?!\d)/.test(below.cells[0].text)) ||
                 [above, below].every(isWholeBet) ||
                 [above, below].every(({ cells }) => /\p{L}: ?\p{L}/u.test(textOf(cells)))) +
         (gapBetween(above, below) > 1.4 * leastGap + 0.3);

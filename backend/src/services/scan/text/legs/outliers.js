@@ -3,6 +3,8 @@ import { cellsOf } from "../lines/cells.js";
 import { inDoubt } from "../wording/read-bet.js";
 
 const MIN_PEER_COUNT = 2;
+/** A bare "1" or "Over 2.5" implies these, though other markets have the same picks. */
+const IMPLIED_MARKETS = ["result", "goals"];
 
 const hasMatchCell = ({ lines }) => cellsOf(lines, "match").length > 0;
 
@@ -25,6 +27,7 @@ export function flagOutliers(legs, _lines, { isTeam }) {
         const [bet] = leg.bets;
         const lacksMarket =
             !bet.named &&
+            IMPLIED_MARKETS.includes(bet.market) &&
             bet.cellCount === 1 &&
             peers.length >= MIN_PEER_COUNT &&
             peers.every(({ bets }) => bets[0].named && bets[0].cellCount > 1);

@@ -46,6 +46,9 @@ export function pieceOf(cell, from, to = cell.text.length) {
     };
 }
 
+export const mapCells = (lines, change) =>
+    lines.map((line) => ({ ...line, cells: line.cells.map((cell) => change(cell, line)) }));
+
 /** Replaces each cell that has no role yet with what `change(cell, line)` gives: a cell, several, or none. */
 export function mapFreeCells(lines, change) {
     return lines.map((line) => ({

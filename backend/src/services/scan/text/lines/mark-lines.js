@@ -3,7 +3,8 @@ import { markBankers } from "./bankers.js";
 import { cellsOf, holds, mapFreeCells } from "./cells.js";
 import { unfoldColumns } from "./columns.js";
 import { markBareDates, markDates } from "./dates.js";
-import { dropPriceLabels } from "./price-labels.js";
+import { confirmAlignedMatches, markPairPicks, markTitles } from "./false-matches.js";
+import { dropPriceLabels, markFieldLabels } from "./labels.js";
 import { dropCrosses, dropIcons, dropRowNumbers, dropRules } from "./margins.js";
 import { dropWatermarks, markNoise, markPayoutBadges } from "./noise.js";
 import { markOutrights } from "./outrights.js";
@@ -13,7 +14,6 @@ import { joinCenteredScoreboards, joinStackedScoreboards } from "./scoreboards.j
 import { markMatches } from "./teams.js";
 import { markSystemHeader, markTerms } from "./terms.js";
 import { tidyPage } from "./tidy.js";
-import { confirmAlignedMatches, markTitles } from "./titles.js";
 import { markTotals } from "./totals.js";
 import { joinWrappedNames } from "./wrapped-names.js";
 import { joinSplitWords, joinWrappedPhrases, joinWrappedRows } from "./wrapped.js";
@@ -67,6 +67,7 @@ export function markLines(page, index, knowledge) {
         markTotals,
         markTerms,
         markNoise,
+        markFieldLabels,
         joinStackedScoreboards,
         markPayoutBadges,
         (lines) => markPrices(lines, page),
@@ -96,6 +97,6 @@ export function markLines(page, index, knowledge) {
             mayBeScore: mayBeScore(cell, line, knowledge) || mayBeOutcome,
         };
     });
-    const finalSteps = [markTitles, confirmAlignedMatches, markOutrights, withPlainCaptions];
+    const finalSteps = [markPairPicks, markTitles, confirmAlignedMatches, markOutrights, withPlainCaptions];
     return finalSteps.reduce((result, step) => step(result, knowledge), marked);
 }

@@ -33,17 +33,12 @@ const WARNING = /over 18s?(?![.,]?\d)|gamble ?aware|responsib|responsabil|vietat
 const PROSE =
     /^(?=(?:\S+ ){3})(?!.*(?::| - | vs? ))(?:.*\b(?:you|our|please|ottenere|ottieni)\b|(?:add|accept|check|keep|aggiungi|accett[ao]|consulta|conserva(?:re)?|verifica(?:re)?|controlla(?:re)?) )/i;
 
-const FIELD_LABEL = new RegExp(
-    `(?:^|(?<!nessuna)\\s)${loosely("(?:your )?(?:pick|selection)|^bet|tipo|type|market|tip|event|match|mercato|pronostico|selezione|(?:tipo )?scomm(?:essa|[.])?|evento|partita|avvenimento|manifestazione|^manif[.]?")}\\s?:|^${loosely("pick|market")}(?=\\s)`,
-    "giu",
-);
-
 const SCORE =
     /^(?:(?:ft|ht|final|live) ?score|score|live|result|risultato|ris)\W*\d+ ?[-:] ?\d+(?: ?\([^)]*\)?)?|^(?=.*ft)(?:[hf]t:? ?\d[-:]\d\W*)+$|^[2-9]\d:[0-5]\d$|(?:\b[12][th] )?\b\d{1,3}(?:\+\d+)?'(?:\+\d+)?(?=\s|$)/gi;
 
 /** Beside "Pick", a settled slip's "Outcome" is what happened. So is its "Result", if markets have a label too. */
 const OUTCOME = /^[o0]utcome/i;
-const OUTCOME_OR_RESULT = /^[o0]utcome|^result/i;
+const OUTCOME_OR_RESULT = /^[o0]utcome|^result(?! ?[&/+]| and )/i;
 const WINNING_PICK = new RegExp(
     `^${loosely("esito (?:vincente|certificato)|referto|winning (?:selection|outcome)")}`,
     "i",
@@ -99,23 +94,13 @@ export function markPayoutBadges(lines, { betOf }) {
     });
 }
 
-const OPENING_LABEL = /^\p{L}{2,}(?=\.? ?:)/u;
-
-/** Fits the labels that this slip has made up: words that mean nothing in a bet, and open several lines with a colon. */
-function ownLabels(lines, { isTeam, roleOf }) {
-    const words = lines.flatMap(({ cells }) => OPENING_LABEL.exec(cells[0].text)?.[0].toLowerCase() ?? []);
-    const labels = words.filter(
-        (word, index) => words.indexOf(word) < index && roleOf(word).role === "plain" && !isTeam(word),
-    );
-    return labels.length ? [new RegExp(`^${loosely(labels.join("|"))}\\.? ?(?::|$)`, "giu")] : [];
-}
-
-/** Sets aside buttons, badges, reference codes, field labels and the heads of columns. */
-export function markNoise(lines, knowledge) {
+/** Sets aside buttons, badges, reference codes and the heads of columns. */
+export function markNoise(lines) {
     const hasLabel = (label) => lines.some(({ cells }) => label.test(cells[0].text));
-    const hasPicks = hasLabel(/^pick/i);
+    const hasPicks = hasLabel(/^(?:your )?(?:pick|selection\b(?! ?\d))/i);
     const outcome = hasLabel(/^market/i) ? OUTCOME_OR_RESULT : OUTCOME;
-    const isOutcome = ({ cells }) => WINNING_PICK.test(cells[0].text) || (hasPicks && outcome.test(cells[0].text));
+    const isOutcome = ({ cells, bulleted }) =>
+        WINNING_PICK.test(cells[0].text) || (hasPicks && !bulleted && outcome.test(cells[0].text));
     const idle = idleCells(lines);
     const plain = mapFreeCells(lines, (cell, line) => {
         if (SETTLED.test(cell.text)) return { ...cell, role: "settled" };
@@ -126,8 +111,12 @@ export function markNoise(lines, knowledge) {
             idle.includes(cell);
         return isNoise ? { ...cell, ...noise() } : cell;
     });
-    return [BADGES, CODES, SCORE, FIELD_LABEL, ...ownLabels(lines, knowledge)].reduce(
-        (marked, pattern) => carveAll(marked, pattern, noise),
-        plain,
+    // Alone before a price, "Final Score: 1-1" is the bet.
+    const isScoreBet = ({ cells }) => /^(?:final score|risultato)\W*\d ?[-:] ?\d \W*\d+[.,/]\d+$/i.test(textOf(cells));
+    return plain.flatMap((line) =>
+        [BADGES, CODES, ...(isScoreBet(line) ? [] : [SCORE])].reduce(
+            (marked, pattern) => carveAll(marked, pattern, noise),
+            [line],
+        ),
     );
 }

@@ -18,9 +18,11 @@ export const getCenterX = (box) => box.x + box.width / 2;
 function getRunStart({ cell, line }) {
     if (cell.lastBox) return cell.lastBox.x;
     const isAdjacent = (box, start) => start - rightOf(box) < MAX_WORD_GAP * box.height;
-    return line.cells
+    const start = line.cells
         .slice(0, line.cells.indexOf(cell))
-        .reduceRight((start, { box }) => (isAdjacent(box, start) ? box.x : start), cell.box.x);
+        .reduceRight((x, { box }) => (isAdjacent(box, x) ? box.x : x), cell.box.x);
+    // The line's box still covers a row number that was dropped.
+    return start === line.cells[0].box.x ? line.box.x : start;
 }
 
 /** Whether `lower` is aligned directly below `upper`, in the same font size. Both are `{ cell, line }`. */

@@ -3,9 +3,9 @@ import { rightOf } from "../../image/boxes.js";
 import { sum } from "../../image/numbers.js";
 import { carve, carveAll, cellsOf, holds, loosely, mapFreeCells, wholly } from "./cells.js";
 
-const LABEL_WORDS = "(?:a )?quota|q[.]?t[aà]|(?:at )?odds(?: of)?|price(?: taken)?";
+const LABEL_WORDS = "(?:a )?quota|q[.]?t[aà]?|molt|(?:at )?odds(?: of)?|price(?: taken)?";
 export const PRICE_LABEL = wholly(LABEL_WORDS);
-const LABEL = `(?<label>(?:@|(?<!\\p{L}|match )(?:${loosely(LABEL_WORDS)}|q(?=[.:=])|at(?= )))[\\s.:=]*)`;
+const LABEL = `(?<label>(?:@|(?<!\\p{L}|match )(?:${loosely(LABEL_WORDS)}|q(?=[.:= ])|(?:at|sp)(?= )))[\\s.:=]*)`;
 const ALONE = "(?![.,/]?\\d|\\p{L}|\\s?%)";
 
 const pricePattern = (figure) => new RegExp(`${LABEL}?(?<figure>${figure})${ALONE}`, "giu");
@@ -16,7 +16,7 @@ const FRACTION = pricePattern("(?<![\\d.,/x-])[1-9]\\d{0,3}/[1-9]\\d{0,2}(?![+-]
 const AMERICAN = pricePattern("(?<![\\w.,])[+-][1-9]\\d{2,4}");
 const LABELLED = new RegExp(`${LABEL}(?<figure>\\d{1,4}(?:[.,]\\d)?)${ALONE}`, "giu");
 /** "185" has lost its point, and "3,9" may have lost a digit. */
-const BROKEN = /(?<=^|\s)(?:[1-9]\d{2}|\d{1,2}[.,][1-46-9]?)$|^(?![012]$|12$)\d{1,2}(?:[.,][05]|[ :]\d\d)?$/g;
+const BROKEN = /(?<=^|\s)(?:[1-9]\d{2}|\d{1,2}[.,][1-46-9]?)$|^(?![012]$|12(?::12)?$)\d{1,2}(?:[.,][05]|[ :]\d\d)?$/g;
 
 const LINE_WORD = /(?:over|under|\b[ou]|u\/[o0]|di|than|handicap|asiatico|line|goals?|gol)\W*$/i;
 
@@ -92,7 +92,7 @@ function markOffer(line) {
 function markLoneTotal(lines) {
     const named = lines.flatMap(({ cells }, row) => {
         const isUnderLabel = lines[row - 1]?.cells.every(({ isPriceLabel }) => isPriceLabel);
-        const isNamed = (cell, index) => /\p{L}/u.test(cell.label ?? "") || cells[index - 1]?.isPriceLabel;
+        const isNamed = (cell, index) => /\p{L}{4}/u.test(cell.label ?? "") || cells[index - 1]?.isPriceLabel;
         return cells.filter((cell, index) => cell.role === "price" && (isUnderLabel || isNamed(cell, index)));
     });
     const others = cellsOf(lines, "price").filter((cell) => cell.isSure && cell !== named[0]);

@@ -5,13 +5,13 @@ import { joinSideways, pieceOf } from "./cells.js";
 const LONGEST_BET = 400;
 const BULLET = /^(?:[•·○●◦▪✓✔√*>]\s*|[-=]>\s*|[-o]\s+(?=[\p{Lu}\d])(?!\d+[.,]\d)|o$)/u;
 /** A ring is also read as "O" or "0", and "+" may continue a combo. One line may truly begin so; several do not. */
-const RING = /^[O0](?:\s+(?=\p{L}|1X2)|$)/u;
+const RING = /^[O0](?:\s+(?!SUO |SOST)(?=\p{L}|1X2)|$)/u;
 const SYMBOL = /^[+#~»›=](?:\s+|(?=\p{L})|$)/u;
 const SEPARATOR = /^(?:vs?\.?|[-@:])$/i;
 const DANGLING_START = /^(?:vs?\.?|:)(?:\s|$)|^-(?!\d)|^@(?!\s*\d)/i;
 
 /** Before a figure, ">" may mean "more than". */
-const ARROW_TO_PICK = / = (?=[\p{L}\d])| [-=]?> (?=\p{L}|\d[-/x]|\d ?\+)|(?<=1x2|finale|chance|dc|bet|\)) [-=]?> /giu;
+const ARROW_TO_PICK = / (?:=|[-=]>) (?=[\p{L}\d])| > (?=\p{L}|\d[-/x]|\d ?\+)|(?<=1x2|finale|chance|dc|bet|\)) > /giu;
 /** A photo keeps only a dot or two at each end of a dotted leader. An initial's own dot stays. */
 const LEADER =
     /(?: ?\.){2,}|^[.,](?= ?\S)| \.(?= |$)|(?<=[\p{L})])\.(?=\d+[.,/]\d)|\.$(?<=(?:\d[.,/-]\d+|\)|\p{L}.* [12X])\.)/gu;
@@ -96,7 +96,7 @@ function withBlurs(lines, smudges) {
 export function tidyPage({ lines, smudges }, page) {
     const openings = lines.map(({ cells }) => cells[0]?.text.replace(/^o/, "O") ?? "");
     const isRepeated = (pattern) => openings.filter((text) => pattern.test(text)).length > 1;
-    const bulletPatterns = [BULLET, ...[RING, SYMBOL].filter(isRepeated)];
+    const bulletPatterns = [BULLET, ...[SYMBOL, RING].filter(isRepeated).slice(0, 1)];
     const written = lines.map((line) => tidyLine(line, bulletPatterns)).filter(({ cells }) => cells.length > 0);
     return (written.length ? withBlurs(written, smudges) : []).map((line) => ({ ...line, page }));
 }

@@ -15,17 +15,17 @@ const LABELS = {
         "unit stake|stake per (?:bet|line|combination)|(?:importo|puntata|posta) (?:(?:per |a )?(?:comb(?:inazione)?|colonna)|unitari[ao])",
     ],
     potentialReturn: [
-        `(?:potenzial[ei] |possibil[ei] |totale )?vinc(?:it[ae]|(?=[. ]*(?:pot|tot|max)))(?: (?:pot(?:enziale)?|tot(?:ale)?|massima|max|possibile|lorda|netta|stimata|prevista|teorica|complessiva))*|vin max|(?:pagamento|ritorno|incasso) (?:potenziale|massimo|previsto|stimato)
-        |(?:(?:total|est(?:imated)?|pot(?:ential)?|max(?:imum)?|possible) )+(?:returns?|payout|winnings|win)|to (?:return|pay|collect)`,
+        `(?:potenzial[ei] |possibil[ei] |totale |importo )?vinc(?:it[ae]|(?=[. ]*(?:pot|tot|max)))(?: (?:pot(?:enziale)?|tot(?:ale)?|massima|max|possibile|lorda|netta|stimata|prevista|teorica|complessiva))*|vin max|(?:pagamento|ritorno|incasso) (?:potenziale|massimo|previsto|stimato)
+        |(?:(?:total|est(?:imated)?|pot(?:ential)?|max(?:imum)?|possible) )+(?:returns?|payout|winnings|win)|to (?:return|pay|collect)|you could win`,
         "returns?|returned|payout|winnings|ritorno",
     ],
     totalOdds: [
-        "q(?:uota)? (?:tot(?:ale)?|complessiva|finale)|totale quot[ae]|moltiplicatore|(?:total|combined|overall|acca) (?:odds?|price)",
+        "q(?:uota)? (?:tot(?:ale)?|complessiva|finale)|totale quot[ae]|molt(?:iplicatore)? tot(?:ale)?|moltiplicatore|prodotto quote|(?:total|combined|overall|acca|accumulated) (?:odds?|price)",
     ],
     bonus: ["(?:max |importo |acca |multi |win )?bonus(?: multipla| max)?|(?:acca|multi|win) boost"],
     stake: [
-        `(?:tot(?:ale)? )?(?:puntata|imp(?:orto)?)(?: (?:tot(?:ale)?|scommess[oa]|giocat[oa]|pagato|versato|puntata))*
-        |tot(?:ale)? (?:giocat[oa]|scommess[oa]|pagato)|(?:total |your |free bet )?(?:staked?|wager)(?: amount)?|bet amount|amount (?:paid|staked)|total[e]?(?= (?:eur|gbp|[€£]))|tot(?:ale)? (?:da pagare|biglietto)|place bet|costo (?:biglietto|totale)|total (?:bet|cost|paid)`,
+        `(?:tot(?:ale)? )?(?:puntata|imp(?:orto)?)(?: (?:tot(?:ale)?|scommess[oa]|giocat[oa]|pagato|versato|puntata))*|somma giocata|outlay
+        |tot(?:ale)? (?:giocat[oa]|scommess[oa]|pagato)|(?:total |your |free bet )?(?:staked?|wager)(?: amount)?|bet amount|amount (?:paid|staked|wagered)|total[e]?(?= (?:eur|gbp|[€£]))|tot(?:ale)? (?:da pagare|biglietto)|place bet|costo (?:biglietto|totale)|total (?:bet|cost|paid)`,
         "bet|payment|amount|risk|cost|costo|posta|giocat[ao]",
     ],
 };

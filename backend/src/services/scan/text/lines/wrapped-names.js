@@ -3,7 +3,7 @@ import { clubKey } from "../../../names/clubs.js";
 import { rightOf } from "../../image/boxes.js";
 import { holds, isPriced, mapFreeCells, overlap } from "./cells.js";
 import { isLineFull, isNextParagraphLine } from "./paragraphs.js";
-import { isNameText } from "./teams.js";
+import { isNameText, namesCompetition } from "./teams.js";
 import { joinCells, joinDownwards } from "./wrapped.js";
 
 const NAME = /^(?:[\p{L}&]|\d\d+ )[\p{L}\d .'&-]+$/u;
@@ -44,7 +44,7 @@ function joinAtSeparator(lines, knowledge) {
         if (!lower || !NAME.test(lower.cell.text)) return [];
         const texts = [upper.cell.text, lower.cell.text];
         if (texts.some((text) => FIRM_SEPARATOR.test(text))) return [];
-        if (/ vs?\.?$/i.test(texts[0]) || (SECOND_SIDE.test(texts[1]) && isNameText(texts[0], knowledge)))
+        if (/ (?:vs?\.?|\/)$/i.test(texts[0]) || (SECOND_SIDE.test(texts[1]) && isNameText(texts[0], knowledge)))
             return { upper, lower };
         const separator = upper.cell.openEnd ?? (lower.line.hasLeadingDash && "-");
         const areNames = separator && texts.every((text) => isNameText(text, knowledge));
@@ -60,7 +60,10 @@ function isPlayerName(part, entries, knowledge) {
     const lacksPlayer = ({ cell: { text } }) =>
         roleOf(text).role === "wording" && betOf([part.cell.text, text]).player === part.cell.text;
     const market = listNeighbors(part).find(lacksPlayer);
-    const isName = ({ cell }) => isNamePart(cell, knowledge) || INITIAL.test(cell.text);
+    const isName = ({ cell }) =>
+        isNamePart(cell, knowledge) ||
+        INITIAL.test(cell.text) ||
+        (roleOf(cell.text).unknown.length > 0 && betOf([cell.text]).hasPick);
     return Boolean(market) && ![part, market].flatMap(listNeighbors).some(isName);
 }
 
@@ -70,7 +73,7 @@ function listMatches(entries, knowledge) {
         (entry) =>
             getSides(entry.cell) &&
             (isFirm(entry) || !knowledge.isTeam(entry.cell.text)) &&
-            isNameText(entry.cell.text, knowledge),
+            (isNameText(entry.cell.text, knowledge) || / vs?\.? /i.test(entry.cell.text)),
     );
     // Among spaced separators, a bare hyphen is part of a name.
     return matches.filter(isFirm).length >= matches.length / 2 ? matches.filter(isFirm) : matches;
@@ -96,9 +99,12 @@ function listAdjacentParts(entries, matches, side, knowledge) {
 const hasCaption = ({ line }) => holds(line, "date", "time", "noise");
 
 /** Whether the slip's layout gives `part` another purpose: a pick beside its price, a caption, or the header. */
-function isOtherField({ match, part }, matches) {
+function isOtherField({ match, part }, matches, entries) {
     const isBeforePrice = part.line.cells[part.line.cells.indexOf(part.cell) + 1]?.role === "price";
-    if (isBeforePrice) return matches.length > 1 && !matches.some(({ line }) => isPriced(line));
+    const isPricedPick = (entry) =>
+        entry.line !== part.line && isPriced(entry.line) && !matches.some(({ line }) => line === entry.line);
+    if (isBeforePrice)
+        return entries.some(isPricedPick) && !matches.some(({ cell, line }) => cell.lastBox || isPriced(line));
     if (part.row > match.row || isPriced(part.line)) return false;
     if (hasCaption(part)) return !matches.some(hasCaption);
     return match === matches[0] && !matches.some(({ cell }) => cell.lastBox);
@@ -114,6 +120,11 @@ function extendSide(lines, side, knowledge) {
     const matches = listMatches(entries, knowledge);
     const pairs = listAdjacentParts(entries, matches, side, knowledge);
     const fullCount = pairs.filter(({ isFull }) => isFull).length;
+    const step = side === "home" ? -1 : 1;
+    const hasCompetitionLine = ({ row }) =>
+        entries.some((entry) => entry.row === row + step && namesCompetition(entry.cell.text));
+    const isBeyond = ({ row, cell, line }, { part }) =>
+        row === part.row + step && !isPriced(line) && knowledge.roleOf(cell.text).role === "plain";
     const isFieldOfEveryLeg =
         new Set(pairs.map(({ part }) => part.cell.text)).size <= pairs.length / 2 ||
         pairs.length - fullCount > (matches.length - fullCount) / 2;
@@ -123,11 +134,20 @@ function extendSide(lines, side, knowledge) {
         const teams = getSides(pair.match.cell);
         const partText = pair.part.cell.text.replace(EVENT_CODE, "");
         if (isTeam(side === "home" ? `${partText} ${teams.home}` : `${teams.away} ${partText}`)) return true;
-        if (isFieldOfEveryLeg || !pair.isFull || isOtherField(pair, matches)) return false;
+        if (isFieldOfEveryLeg || !pair.isFull || isOtherField(pair, matches, entries)) return false;
+        // Where other matches have their competition, this line is a competition that we do not know.
+        if (
+            matches.some(hasCompetitionLine) &&
+            !isPriced(pair.part.line) &&
+            !entries.some((entry) => isBeyond(entry, pair))
+        )
+            return false;
+        if (isTeam(partText) && !FIRM_SEPARATOR.test(pair.match.cell.text)) return false;
         const areBothPhrases = [teams[side], partText].every((text) => /\p{L}{3} \p{L}{4}/u.test(text));
         if ((isTeam(teams[side]) || areBothPhrases) && !hasOtherWraps) return false;
         const endsWithPick = side === "away" && TRAILING_PICK.test(teams.away);
-        const isPick = matches.some(({ cell }) => betOf([partText], getSides(cell)).hasPick);
+        const isPick =
+            !NAME_SUFFIX.test(partText) && matches.some(({ cell }) => betOf([partText], getSides(cell)).hasPick);
         return !endsWithPick && !isPick && !isPlayerName(pair.part, entries, knowledge);
     }
     return joinPairs(lines, pairs.filter(isWrapped));

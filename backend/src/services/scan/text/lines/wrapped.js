@@ -3,6 +3,7 @@ import { rightOf } from "../../image/boxes.js";
 import { gapBetween } from "../legs/spacing.js";
 import { cellsOf, holds, isPriced, joinSideways, mapFreeCells, overlap, textOf } from "./cells.js";
 import { isControl } from "./noise.js";
+import { isLineFull, isNextParagraphLine } from "./paragraphs.js";
 
 /** One cell from two lines of text. It keeps the boxes of its first and last line for later joins. */
 export const joinCells = (upper, lower, glue = " ") => ({
@@ -18,7 +19,10 @@ export const joinCells = (upper, lower, glue = " ") => ({
 /** Joins the words of a name or label that the detector split at an ordinary space. A bet's words stay apart. */
 export function joinSplitWords(lines, { isTeam, roleOf }) {
     const isJoinable = ({ role, text, highlighted }) =>
-        !role && !highlighted && !isControl(text) && (isTeam(text) || ["plain", "noise"].includes(roleOf(text).role));
+        !role &&
+        !highlighted &&
+        !isControl(text) &&
+        (isTeam(text) || ["plain", "noise"].includes(roleOf(text).role) || /^odd ?:/i.test(text));
     const isWordGap = (left, right) =>
         /\p{L}$/u.test(left.text) &&
         /^\p{L}{2}/u.test(right.text) &&
@@ -37,11 +41,14 @@ export function joinSplitWords(lines, { isTeam, roleOf }) {
 }
 
 /** Another column's text may be set half a line down, and so come between two lines of this one. */
-function cellBelow(cell, line, lines) {
+function findCellBelow(cell, line, lines) {
     const [next, afterNext] = lines.slice(lines.indexOf(line) + 1);
-    const under = (lower) => lower?.cells.find((other) => overlap(cell, other));
-    const within = (other, gap) => (other && gapBetween(cell, other) < gap ? other : undefined);
-    return under(next) ? within(under(next), 1.3) : within(under(afterNext), 0.95);
+    const findUnder = (lower) => lower?.cells.find((other) => overlap(cell, other));
+    const [below, maxGap] = findUnder(next) ? [findUnder(next), 1.3] : [findUnder(afterNext), 0.95];
+    if (below && gapBetween(cell, below) < maxGap) return below;
+    // After a label, text wraps back to the label's margin.
+    const first = line.cells.indexOf(cell) === 1 && line.cells[0].role === "noise" && next?.cells[0];
+    return first && isNextParagraphLine({ cell, line }, { cell: first, line: next }) ? first : undefined;
 }
 
 /** Joins each cell to the one below it, where `glueFor(cell, below, line)` gives something to join them with. */
@@ -49,7 +56,7 @@ export function joinDownwards(lines, glueFor) {
     const moved = new Set();
     return mapFreeCells(lines, (cell, line) => {
         if (moved.has(cell)) return [];
-        const below = cellBelow(cell, line, lines);
+        const below = findCellBelow(cell, line, lines);
         const isNextRow = isPriced(line) && lines.some((other) => other.cells.includes(below) && isPriced(other));
         const glue = below && !below.role && !isNextRow && glueFor(cell, below, line);
         if (!glue) return cell;
@@ -59,20 +66,41 @@ export function joinDownwards(lines, glueFor) {
 }
 
 /** Joins "TIRI" to the "IN PORTA" below it, as together they leave fewer words unexplained. */
-export function joinWrappedPhrases(lines, { roleOf, betOf }) {
+export function joinWrappedPhrases(lines, { roleOf, betOf, isTeam }) {
     const loose = (...cells) => roleOf(textOf(cells)).looseWords;
-    const isCutShort = (cell, below) => / [&/+]$/.test(cell.text) || loose(cell, below) < loose(cell) + loose(below);
+    const isCutShort = (cell, below) =>
+        / (?:[&/+oe]|or|and)$/i.test(cell.text) || loose(cell, below) < loose(cell) + loose(below);
     const isPartOfName = ({ text }) => roleOf(text).isAllKnown && !betOf([text]).hasPick;
-    const isOneName = (...cells) => roleOf(textOf(cells)).isOnePhrase && cells.every(isPartOfName);
+    const isOneName = (cell, below) => roleOf(textOf([cell, below])).isOnePhrase && [cell, below].every(isPartOfName);
     const names = cellsOf(lines, "match").flatMap(({ teams }) => Object.values(teams));
     function splitsTeam(cell, below) {
         const halves = [/(?<=\S )\p{L}+\.?$/u.exec(cell.text)?.[0], /^\p{L}+/u.exec(below.text)?.[0]];
         return halves.every(Boolean) && names.some((name) => name.includes(halves.join(" ")));
     }
-    return joinDownwards(
-        lines,
-        (cell, below) => [isCutShort, isOneName, splitsTeam].some((test) => test(cell, below)) && " ",
-    );
+    const pageEdge = Math.max(...lines.flatMap(({ cells }) => cells.map(({ box }) => rightOf(box))));
+    function splitsPlayer(cell, below, line) {
+        const firstName = betOf([cell.text]).player ?? cell.text;
+        const isLoneWord = /^\p{L}{3,}$/u.test(firstName) && cell.text.endsWith(firstName);
+        const isSurname = /^(?:\p{L}{2,3} )?[\p{L}'-]+$/u.test(below.text);
+        if (
+            !isLoneWord ||
+            !isSurname ||
+            ![firstName, below.text].every((text) => !isTeam(text) && roleOf(text).role !== "wording")
+        )
+            return false;
+        const pair = [
+            { cell, line },
+            { cell: below, line: lines.find(({ cells }) => cells.includes(below)) },
+        ];
+        return (
+            isNextParagraphLine(...pair) &&
+            isLineFull(...pair, { columnEdge: rightOf(cell.lastBox ?? cell.box), pageEdge })
+        );
+    }
+    const checks = [isCutShort, isOneName, splitsTeam, splitsPlayer];
+    const getGlue = (cell, below, line) => checks.some((check) => check(cell, below, line)) && " ";
+    // The second pass adds a third line.
+    return joinDownwards(joinDownwards(lines, getGlue), getGlue);
 }
 
 const isFree = ({ role, isSure }) => !role || (role === "price" && !isSure);

@@ -1,0 +1,82 @@
+// Tells a match from other text of the same form: "Olanda - Eerste Divisie", a shop and its town, or a pick.
+import { clubKey } from "../../../names/clubs.js";
+import { COUNTRIES } from "../../../names/known/countries.js";
+import { cellsOf, holds, isPriced, mapCells } from "./cells.js";
+import { HALF_AND_FULL } from "./teams.js";
+
+const COUNTRY_KEYS = new Set(COUNTRIES.map((row) => clubKey(row.split(/[|;]/)[0])));
+
+function listLinesBetween(lines, pair) {
+    const rows = pair.map((cell) => lines.findIndex(({ cells }) => cells.includes(cell)));
+    return lines.slice(Math.min(...rows) + 1, Math.max(...rows));
+}
+
+/** The slip's type or time stamp ends its header, so a surplus match above them is the shop's name and town. */
+function findShopName(lines) {
+    const [first, second] = cellsOf(lines, "match", "price");
+    if (!second || first.role !== "match" || first.strength > 2) return null;
+    const lastMatchRow = lines.findLastIndex((line) => holds(line, "match"));
+    const footerRow = lines.findIndex((line, row) => row > lastMatchRow && holds(line, "total"));
+    const pricedCount = lines.slice(0, footerRow < 0 ? undefined : footerRow).filter(isPriced).length;
+    const isSurplus = second.role === "match" || cellsOf(lines, "match").length > pricedCount;
+    const endsHeader = ({ role, isStamp, isPlacing }) => role === "terms" || isStamp || isPlacing;
+    const isInHeader = listLinesBetween(lines, [first, second]).some(({ cells }) => cells.some(endsHeader));
+    return isSurplus && isInHeader ? first : null;
+}
+
+/** Marks as a heading the shop's name, and "country - league" where no part of a bet separates it from a match. */
+export function markTitles(lines, { isTeam, sideOf }) {
+    const legCells = cellsOf(lines, "match", "price", "wording", "mark");
+    function isTitle(cell, index) {
+        if (cell.role !== "match" || isTeam(cell.teams.away)) return false;
+        const isOtherMatch = (other) =>
+            other?.role === "match" &&
+            !sideOf(cell.teams.home, other.teams) &&
+            cellsOf(listLinesBetween(lines, [cell, other]), "blur").length === 0;
+        if (COUNTRY_KEYS.has(clubKey(cell.teams.home)))
+            return [legCells[index - 1], legCells[index + 1]].some(isOtherMatch);
+        const isAligned = ({ role, box }) => role === "match" && Math.abs(box.x - cell.box.x) < 2 * box.height;
+        return index === 0 && !cell.isKnown && isOtherMatch(legCells[1]) && !legCells.slice(1).some(isAligned);
+    }
+    const titles = [findShopName(lines), ...legCells.filter(isTitle)];
+    return mapCells(lines, (cell) => (titles.includes(cell) ? { ...cell, role: "heading", strength: 0 } : cell));
+}
+
+/** Two unknown names count as much as a known team when they stand in the column of the slip's other matches. */
+export function confirmAlignedMatches(lines) {
+    const legCells = cellsOf(lines, "match", "price");
+    const isBetweenPrices = (cell) =>
+        [-1, 1].every((step) => legCells[legCells.indexOf(cell) + step]?.role !== "match");
+    const matches = legCells.filter((cell) => cell.role === "match" && isBetweenPrices(cell));
+    // The fraction of `strength` encodes the kind of separator.
+    const isConfirmed = (cell) =>
+        matches.includes(cell) &&
+        matches.some(
+            (other) =>
+                other !== cell &&
+                other.strength % 1 === cell.strength % 1 &&
+                Math.abs(other.box.x - cell.box.x) < cell.box.height,
+        );
+    return mapCells(lines, (cell) =>
+        cell.strength < 1.5 && isConfirmed(cell) ? { ...cell, strength: cell.strength + 1 } : cell,
+    );
+}
+
+/** Marks a pair of teams that is a pick: of half-time/full-time beside its own match, or of a tournament's forecast. */
+export function markPairPicks(lines, { betOf, sideOf }) {
+    return mapCells(lines, (cell, line) => {
+        if (cell.role !== "match") return cell;
+        const row = lines.indexOf(line);
+        const isForecast = ({ text }) => betOf([text]).isOutright && !betOf([text]).hasPick;
+        const above = lines[row - 1];
+        if (above && isPriced(line) && !isPriced(above) && cellsOf([above], "wording").some(isForecast))
+            return { ...cell, role: "wording", strength: 0 };
+
+        const nearby = lines.slice(Math.max(0, row - 2), row + 3);
+        const isOwnMatch = ({ text, teams }) =>
+            !text.includes("/") && Object.values(cell.teams).every((name) => sideOf(name, teams));
+        const isHalfAndFull = cellsOf(nearby, "wording").some(({ text }) => HALF_AND_FULL.test(text));
+        const isPick = isHalfAndFull && cell.text.includes("/") && cellsOf(nearby, "match").some(isOwnMatch);
+        return isPick ? { ...cell, role: "wording", strength: 0 } : cell;
+    });
+}

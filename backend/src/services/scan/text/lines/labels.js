@@ -1,0 +1,100 @@
+// Sets aside the labels of a leg's fields. A label outside our vocabulary is learned from the slip: a word that
+// recurs at one position in most legs and means nothing in a bet.
+import { rightOf } from "../../image/boxes.js";
+import { isSound } from "../legs/bet.js";
+import { carveAll, loosely, mapFreeCells, pieceOf } from "./cells.js";
+import { PRICE_LABEL } from "./prices.js";
+
+const COLON_LABELS = `(?:your )?(?:pick|selection)|^bet(?: type)?|tipo|type|market|tip|event|match|mercato|pronostico|selezione|^outcome|^game
+    |(?:tipo )?scomm(?:essa|[.])?|evento|partita|avvenimento|^gioco|^classe`;
+const BARE_LABELS = `pick|market|mkt|selection|sel|fixture|event|backing|kick.?off|starts|evento|ev|avv|partita|incontro|gara|inizio
+    |tipo|mercato|merc|pronostico|pron|selezione|scelta`;
+const FIELD_LABEL = new RegExp(
+    `(?:^|(?<!nessuna)\\s)${loosely(COLON_LABELS)}\\s?:|^${loosely(BARE_LABELS)}(?:\\.? ?:|\\.?(?=\\s|$))`,
+    "giu",
+);
+const COMPETITION_FIELD = new RegExp(
+    `^${loosely("manif(?:estazione)?|comp(?:etition|etizione)?|torneo|league")}\\.? ?:[^:]*$`,
+    "giu",
+);
+/** An event code or a padded row number before a leg's text. */
+const LEADING_CODE = /^(?:\(?\d{3,5}\)?|0\d|#\d\d?)(?= [\p{L}\d])/gu;
+const OPENING_WORD = /^(?<word>\p{L}{2,})(?<punctuation>\.? ?:|\.?(?= )) ?(?<rest>.*)/u;
+const LAST_WORD = /(?<=^| )(?:\p{L}{1,2}|\p{L}[\p{L}.]*\.\p{L}+\.?|\p{L}{2,6}[.:]+):?$/u;
+const MIN_SHARE = 0.75;
+
+const describeNoise = () => ({ role: "noise" });
+
+function learnOpeningLabels(lines, { betOf, isTeam, roleOf }) {
+    const openings = lines.flatMap(
+        ({ cells }) => OPENING_WORD.exec(cells.find(({ role }) => !role)?.text ?? "")?.groups ?? [],
+    );
+    return openings.flatMap(({ word }) => {
+        const uses = openings.filter((opening) => opening.word.toLowerCase() === word.toLowerCase());
+        if (uses.length < 2 || roleOf(word).role !== "plain" || isTeam(word)) return [];
+        if (uses.filter(({ punctuation }) => punctuation.endsWith(":")).length > 1)
+            return `${loosely(word.toLowerCase())}\\.? ?(?::|$)`;
+        // With no colon the word could name a statistic or a player, but neither opens three different whole markets.
+        const bets = uses.map(({ rest }) => betOf([rest]));
+        const markets = new Set(
+            bets.filter(({ market, player }) => market && market !== "other" && !player).map(({ market }) => market),
+        );
+        return markets.size > 2 ? `${loosely(word.toLowerCase())}\\.?(?= )` : [];
+    });
+}
+
+export function markFieldLabels(lines, knowledge) {
+    const { isTeam, roleOf } = knowledge;
+    const firstCells = lines.map(({ cells }) => cells[0]);
+    const withoutCodes = carveAll(
+        lines,
+        LEADING_CODE,
+        (_, cell) => firstCells.includes(cell) && !isTeam(cell.text) && describeNoise(),
+    );
+    const withHeadings = carveAll(withoutCodes, COMPETITION_FIELD, () => ({ role: "heading" }));
+    const opensPhrase = ({ 0: label, input }) =>
+        !label.endsWith(":") &&
+        label !== input &&
+        roleOf(input.slice(label.length + 1)).looseWords > roleOf(input).looseWords;
+    const marked = carveAll(withHeadings, FIELD_LABEL, (match) => !opensPhrase(match) && describeNoise());
+    const learned = [...new Set(learnOpeningLabels(marked, knowledge))];
+    return learned.length > 0
+        ? carveAll(marked, new RegExp(`^(?:${learned.join("|")})`, "giu"), describeNoise)
+        : marked;
+}
+
+export function dropPriceLabels(lines, { betOf, isTeam, roleOf }) {
+    const cells = lines.flatMap((line) => line.cells.filter((_, index) => line.cells[index + 1]?.isSure));
+    const words = cells.map(({ role, text }) => !role && LAST_WORD.exec(text)?.[0]);
+    // After a pick, "x" is a multiplication sign and not a draw.
+    const followsPick = (cell) => {
+        const lineCells = lines.find((line) => line.cells.includes(cell)).cells;
+        const previous = lineCells[lineCells.indexOf(cell) - 1];
+        const bet = betOf([cell.text.slice(0, -2) || (previous && !previous.role ? previous.text : "")]);
+        return isSound(bet) || (bet.hasPick && !bet.named);
+    };
+    const isMeaningless = (word) =>
+        /^x$/i.test(word)
+            ? cells.some(followsPick)
+            : ["plain", "noise"].includes(roleOf(word).role) && !betOf([word]).hasPick && !isTeam(word);
+    const isLabel = (word) =>
+        word &&
+        words.filter((other) => other === word).length >= Math.max(2, MIN_SHARE * cells.length) &&
+        isMeaningless(word);
+    return mapFreeCells(lines, (cell, line) => {
+        const isBeforeWrappedPrice =
+            cell === line.cells.at(-1) && lines[lines.indexOf(line) + 1]?.cells[0]?.role === "price";
+        const [lastWord] = cell.text.split(" ").slice(-1);
+        if (isBeforeWrappedPrice && (PRICE_LABEL.test(lastWord) || /^at$/i.test(lastWord)))
+            return pieceOf(cell, 0, cell.text.length - lastWord.length);
+        const price = line.cells[line.cells.indexOf(cell) + 1];
+        // "@" is often read as a zero.
+        if (cell.text === "0" && price?.isSure && price.box.x - rightOf(cell.box) < cell.box.height) return [];
+        const word = words[cells.indexOf(cell)];
+        if (!isLabel(word)) return cell;
+        const remainder = pieceOf(cell, 0, cell.text.length - word.length);
+        // "SOST." after "O SUO" completes a phrase.
+        const endsPhrase = remainder && roleOf(remainder.text).looseWords > roleOf(cell.text).looseWords;
+        return endsPhrase ? cell : remainder;
+    });
+}

@@ -1,0 +1,101 @@
+import { describe, expect, test } from "vitest";
+import { pageOfText } from "../../src/services/scan/text/pasted.js";
+import { readSlip } from "../../src/services/scan/text/read-slip.js";
+import { readPhotos, rowsOf, summaryOf } from "./typed-pages.js";
+
+const LEGS = [
+    ["TORINO - UDINESE", "ESITO FINALE 1X2      1        1,85"],
+    ["ROMA - LAZIO", "U/O 2,5               OVER     2,10"],
+    ["LECCE - PISA", "GOAL/NO GOAL          GOAL     1,72"],
+    ["GENOA - COMO", "DOPPIA CHANCE         X2       1,40"],
+];
+
+describe("no row is dropped", () => {
+    test("for a price in the price column after the last leg", () => {
+        expect(rowsOf(...LEGS.flat(), "Zzyzx Qwrt                     3,40")).toHaveLength(5);
+    });
+
+    test("for two unknown teams whose bet is cropped", () => {
+        expect(rowsOf(...LEGS.flat(), "PERGOLETTESE - LUMEZZANE").at(-1)).toBe("PERGOLETTESE/LUMEZZANE ? ? @?");
+    });
+
+    test("for a single that is wholly blurred", () => {
+        expect(rowsOf("SINGLE", "~~~~~~~~~~", "~~~~~~~~~~~~~~", "Stake 3.00", "Returns 8.25")).toEqual(["? ? ? @?"]);
+    });
+
+    test.each([
+        ["Pergolettese - Lumezzane U/O 2.5 1.85", "Pergolettese/Lumezzane goals ? 2.5 @1.85"],
+        ["Pergolettese - Lumezzane @1.85", "Pergolettese/Lumezzane ? ? @1.85"],
+        ["Inter - Milan X2", "Inter/Milan double_chance X2 @?"],
+    ])("for the pasted single %s", (text, expected) => {
+        expect(summaryOf(readSlip([pageOfText(text)]))).toEqual([expected]);
+    });
+});
+
+describe("a leg unlike the others is flagged", () => {
+    test("when it alone has no market", () => {
+        const rows = rowsOf(...LEGS.flat(), "BARI - EMPOLI", "                      1        2,30");
+        expect(rows.at(-1)).toBe("BARI/EMPOLI ? ? @2.3");
+    });
+
+    test("when a blurred line separates its match from its price", () => {
+        const { rows } = readPhotos([...LEGS[0], "ROMA - LAZIO", "~~~~~~~~~~", LEGS[1][1]].join("\n"));
+        expect(rows[1]).toMatchObject({ isPairingUnclear: true, odds: null, offers: { odds: 2.1 } });
+    });
+});
+
+describe("a single with no price beside its pick", () => {
+    test("takes the price in its heading", () => {
+        expect(rowsOf("Single @ 1.85", "Pisa - Lecce", "1X2: 1")).toEqual(["Pisa/Lecce result 1 @1.85"]);
+    });
+
+    test("is only offered the total odds", () => {
+        const { rows } = readPhotos("Singola\nPisa - Lecce\n1X2: 1\nQuota totale 1,85");
+        expect(rows[0]).toMatchObject({ odds: null, offers: { odds: 1.85 } });
+    });
+});
+
+test("two bets with one stake each give a warning and no stake", () => {
+    const lines = [
+        ...LEGS[0],
+        ...LEGS[1],
+        "Stake 5.00   Returns 19.42",
+        ...LEGS[2],
+        ...LEGS[3],
+        "Stake 5.00   Returns 12.04",
+    ];
+    expect(readPhotos(lines.join("\n"))).toMatchObject({ stake: null, warnings: ["several_slips"] });
+});
+
+test("a misread leg count adds one row", () => {
+    expect(rowsOf("Sistema 2/491", ...LEGS.flat())).toHaveLength(5);
+});
+
+describe("a banker mark on a line between two legs", () => {
+    const readSystem = (...markLines) =>
+        readPhotos([...LEGS[0], ...markLines, ...LEGS.slice(1).flat(), "Sistema 2/3", "Importo 3,00"].join("\n"));
+    const findBankerIndex = ({ rows }) => rows.findIndex(({ banker }) => banker);
+
+    test("belongs to the leg below when that is nearer", () => {
+        expect(findBankerIndex(readSystem("", "FISSA"))).toBe(1);
+    });
+
+    test("belongs to the leg above when that is nearer", () => {
+        expect(findBankerIndex(readSystem("FISSA", ""))).toBe(0);
+    });
+
+    test("leaves the banker and the size to the user when both are as near", () => {
+        const slip = readSystem("FISSA");
+        expect([findBankerIndex(slip), slip.systemK]).toEqual([-1, null]);
+    });
+});
+
+test("the header of a system's table is no part of the last bet", () => {
+    const table = ["Sistema     Combinazioni     Puntata", "2/4         6                1,00", "Importo totale 6,00"];
+    expect(rowsOf(...LEGS.flat(), ...table).at(-1)).toBe("GENOA/COMO double_chance X2 @1.4");
+});
+
+test("of two images, the one that reads a shared line without doubt is used", () => {
+    const text = LEGS.flat().join("\n");
+    expect(readPhotos(text.replace("2,10", "2,10?"), text).rows[1].odds).toBe(2.1);
+});

@@ -1,0 +1,87 @@
+import { describe, expect, test } from "vitest";
+import { readPhotos, rowsOf } from "./typed-pages.js";
+
+describe("labels", () => {
+    test("a short word before every price is learned", () => {
+        const rows = rowsOf("Pisa - Lecce", "1X2: 1 kv 2.10", "Roma - Como", "U/O 2.5: Over kv 1.80");
+        expect(rows).toEqual(["Pisa/Lecce result 1 @2.1", "Roma/Como goals over 2.5 @1.8"]);
+    });
+
+    test("a draw before every price is not learned", () => {
+        const rows = rowsOf("Pisa - Lecce", "1X2    X    3.10", "Roma - Como", "1X2    X    3.30");
+        expect(rows).toEqual(["Pisa/Lecce result X @3.1", "Roma/Como result X @3.3"]);
+    });
+
+    test("a word that opens three different markets is learned", () => {
+        const rows = rowsOf(
+            "Pisa - Lecce",
+            "Dicitura 1X2: 1   2.10",
+            "Roma - Como",
+            "Dicitura U/O 2.5: Over   1.80",
+            "Bari - Empoli",
+            "Dicitura GG/NG: GG   1.70",
+        );
+        expect(rows[0]).toBe("Pisa/Lecce result 1 @2.1");
+    });
+
+    test("need no colon", () => {
+        expect(rowsOf("Ev. Pisa - Lecce", "Merc. 1X2", "Sel. 2    3.10")).toEqual(["Pisa/Lecce result 2 @3.1"]);
+    });
+
+    test("of a competition do not make a tournament bet", () => {
+        expect(rowsOf("Manif.: Serie A", "Pisa - Lecce", "1X2: 1    Q.ta 2,10")).toEqual(["Pisa/Lecce result 1 @2.1"]);
+    });
+
+    test("a repeated symbol is the bullet of a builder's conditions", () => {
+        const rows = rowsOf(
+            "Milan v Napoli",
+            "Bet Builder at 4.50",
+            "+ Total Goals, Under 2.5",
+            "+ Total Corners, Over 8.5",
+        );
+        expect(rows).toEqual(["Milan/Napoli goals under 2.5", "Milan/Napoli corners over 8.5"]);
+    });
+
+    test("total odds under an unknown label are no row", () => {
+        const rows = rowsOf("Pisa - Lecce    1    2.10", "Roma - Como     X    3.00", "Vkupen koef.         6.30");
+        expect(rows).toHaveLength(2);
+    });
+});
+
+describe("text in the form of a match", () => {
+    test("a country and its league are a heading", () => {
+        const rows = rowsOf("OLANDA - EERSTE DIVISIE", "Helmond - Telstar", "1X2: 1    2.10");
+        expect(rows).toEqual(["Helmond/Telstar result 1 @2.1"]);
+    });
+
+    test("a shop and its town are a heading", () => {
+        const rows = rowsOf("Tabaccheria Rossi - Bari", "15/01/2027 11:42:07", "Pisa - Lecce", "1X2: 1    2.10");
+        expect(rows).toEqual(["Pisa/Lecce result 1 @2.1"]);
+    });
+
+    test("a half-time/full-time pick above its market is the pick", () => {
+        const rows = rowsOf("Sunderland - Burnley", "Burnley / Sunderland", "Half Time / Full Time    21.00");
+        expect(rows).toEqual(["Sunderland/Burnley ht_ft 2/1 @21"]);
+    });
+
+    test("a group forecast has no match", () => {
+        const rows = rowsOf("Prima e ultima nel girone", "Brasile - Haiti    1.30", "Vincita potenziale 13,00");
+        expect(rows).toEqual(["? other @1.3"]);
+    });
+});
+
+test("a tournament winner under its competition is a row", () => {
+    const rows = rowsOf("Serie A 2026/27", "Vincente", "Inter     2.20", "Pisa - Lecce", "1X2: 1    2.10");
+    expect(rows).toEqual(["? other @2.2", "Pisa/Lecce result 1 @2.1"]);
+});
+
+test("a substitute badge on a builder's heading applies to its player bets", () => {
+    const { rows } = readPhotos(
+        "Bet Builder   4.50   SUB ON PLAY ON\nLeeds v Fulham\nSam Long to Score\nOver 2.5 Goals",
+    );
+    expect(rows.map(({ withSubstitute }) => withSubstitute)).toEqual([true, false]);
+});
+
+test("an interval of play stays in the bet", () => {
+    expect(rowsOf("Leeds v Fulham", "Over 0.5    3.10", "Total Goals 00:00-09:59")[0]).not.toContain("goals over");
+});
