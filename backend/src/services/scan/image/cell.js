@@ -1,7 +1,7 @@
 import { STEP, shapeOf } from "./glyphs.js";
 import { maxBy, sum } from "./numbers.js";
 import { isOccluded } from "./occlusion.js";
-import { isCrossedByPen, removePenMarks } from "./pen.js";
+import { removePenMarks } from "./pen.js";
 import { cutStrip, edgeWidth, isStruck, measureStrip, normalizeContrast, softestPatch } from "./strip.js";
 import { eraseWatermark, isFaintText, measureGlyphContrasts, overlapsWatermark } from "./watermark.js";
 import { splitWords } from "./words.js";
@@ -11,7 +11,6 @@ const SURE_LETTER = 0.7;
 const MIN_DIGIT_LIKELIHOOD = 0.7;
 const MIN_LETTER_LIKELIHOOD = 0.4;
 const SHORT_CELL_GLYPHS = 7;
-const MAX_PEN_GLYPH_COUNT = 2;
 const LONG_BAND = 4;
 const DECIMAL = /^\d+[.,]\d\d?$/;
 const UNFINISHED_PRICE = /^@?\d+[.,]\d$/;
@@ -122,16 +121,8 @@ async function readViews(networks, { sheet, band, stretch }, eraseOverlay = (str
     return readings;
 }
 
-/** A tick or a circle adds a glyph or two, or a doubt. When more glyphs are lost, the colour was the text's own. */
-function isBetterWithoutPen(readings, readingsWithoutPen) {
-    const [original, cleaned] = [bestOf(readings), bestOf(readingsWithoutPen)];
-    const removedCount = original.shape.length - cleaned.shape.length;
-    if (removedCount === 0) return original.words.some((word) => isInDoubt(word, readings) || hasRival(word, readings));
-    return cleaned.shape.length > 0 && removedCount > 0 && removedCount <= MAX_PEN_GLYPH_COUNT;
-}
-
 /**
- * Reads one band of `sheet`, and reads it again without a watermark or a pen mark that overlaps it. Returns the
+ * Reads one band of `sheet`, and on a screenshot reads it again without a watermark that overlaps it. Returns the
  * measurements of its ink and its `words`, each `{ text, position, gapBefore, struck, doubtful, softness }`.
  */
 export async function readCell(networks, sheet, band, stretch = 1) {
@@ -139,12 +130,7 @@ export async function readCell(networks, sheet, band, stretch = 1) {
     let readings = await readViews(networks, source);
     const [{ strip, glyphs }] = readings;
     const glyphContrasts = sheet.isScreenshot ? measureGlyphContrasts(strip, glyphs.filter(isSignificant)) : [];
-    if (overlapsWatermark(glyphContrasts)) {
-        readings = await readViews(networks, source, eraseWatermark);
-    } else if (!sheet.isScreenshot && isCrossedByPen(strip)) {
-        const readingsWithoutPen = await readViews(networks, source, removePenMarks);
-        if (isBetterWithoutPen(readings, readingsWithoutPen)) readings = readingsWithoutPen;
-    }
+    if (overlapsWatermark(glyphContrasts)) readings = await readViews(networks, source, eraseWatermark);
 
     const best = bestOf(readings);
     const occluded = Boolean(sheet.isScreenshot) && best.words.length > 0 && isOccluded(sheet, band);

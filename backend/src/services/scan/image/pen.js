@@ -3,9 +3,6 @@ import { getBackgroundColour } from "./raster.js";
 // How much redder or bluer than the paper a pixel must be to count as ballpoint, in part and in full.
 const FAINT_TINT = 14;
 const FULL_TINT = 36;
-const EDGE_ROW_COUNT = 6;
-const MIN_PEN_CONTRAST = 50;
-const MIN_PEN_PIXEL_COUNT = 4;
 
 /** Returns a copy of the raster in which red and blue ballpoint is blended into the paper's colour. */
 export function removePenMarks({ data, width, height }) {
@@ -25,18 +22,4 @@ export function removePenMarks({ data, width, height }) {
         }
     }
     return { data: new Uint8Array(output.buffer), width, height };
-}
-
-/** Whether ballpoint reaches the top or bottom of a strip, as a tick or a circle does and coloured text does not. */
-export function isCrossedByPen(strip) {
-    const { data, width } = strip;
-    const cleaned = removePenMarks(strip).data;
-    const edgeBytes = EDGE_ROW_COUNT * width * 3;
-    let penPixelCount = 0;
-    for (const start of [0, data.length - edgeBytes]) {
-        for (let greenIndex = start + 1; greenIndex < start + edgeBytes; greenIndex += 3) {
-            if (cleaned[greenIndex] - data[greenIndex] > MIN_PEN_CONTRAST) penPixelCount++;
-        }
-    }
-    return penPixelCount >= MIN_PEN_PIXEL_COUNT;
 }

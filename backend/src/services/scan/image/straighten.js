@@ -65,7 +65,10 @@ export async function straightenPhoto(networks, photo) {
     // Correcting a negligible bend would only blur the text.
     const isBent = quantile(displacements, 0.95) > lineHeight / 3;
     const textBox = grow(enclose(bands.map(boxOfBand)), lineHeight * MARGIN_LINES);
-    if (isRendered && angle === 0 && !isBent && lineHeight * survey.scale >= MIN_REUSABLE_LINE_HEIGHT) {
+    const shift = fitLean(bands, lineHeight);
+    const isSkewed = bands.some(({ x, y }) => Math.abs(shift(x, y)) > lineHeight / 3);
+    const isAxisAligned = angle === 0 && !isBent && !isSkewed;
+    if (isRendered && isAxisAligned && lineHeight * survey.scale >= MIN_REUSABLE_LINE_HEIGHT) {
         const isInTextArea = (band) => isOnPaper(band) && liesOn(boxOfBand(band), [textBox]);
         const textBands = joinTouchingBands(bands).map((band) => loosenShortBand(band, lineHeight));
         const detection = { bands: textBands, isOnPaper: isInTextArea };
@@ -74,7 +77,7 @@ export async function straightenPhoto(networks, photo) {
 
     const frame = inPixels(intersect(textBox, grow(photoBox, 0, isBent ? lineHeight : 0)));
     const scale = Math.min(1, MAX_LINE_HEIGHT / lineHeight, Math.sqrt(MAX_SHEET_PIXELS / (frame.width * frame.height)));
-    const corrections = { shift: fitLean(bands, lineHeight), drop: isBent ? drop : undefined };
+    const corrections = { shift, drop: isBent ? drop : undefined };
     return {
         sheet: cutUpright(photo, angle, frame, scale, corrections),
         lineHeight: lineHeight * scale,
