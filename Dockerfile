@@ -16,5 +16,5 @@ USER node
 EXPOSE 8090
 HEALTHCHECK --interval=10s --timeout=5s --start-period=60s \
     CMD ["node", "-e", "fetch(`http://127.0.0.1:${process.env.PORT}/health`).then(({ ok }) => process.exit(ok ? 0 : 1))"]
-ENTRYPOINT ["node", "backend/novanta.js"]
+ENTRYPOINT ["./backend/novanta.js"]
 CMD ["serve"]

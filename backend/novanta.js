@@ -1,4 +1,6 @@
-#!/usr/bin/env node
+#!/usr/bin/env -S MALLOC_ARENA_MAX=1 node --max-old-space-size=1536
+// Both options lower peak memory and must be set before Node starts. With one malloc arena, threads reuse each
+// other's freed image buffers. With a heap limit under 2 GB, V8 collects garbage before the heap doubles.
 const COMMANDS = new Map([
     ["serve", "./server.js"],
     ["import", "./import.js"],
