@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { isSmudgedCell } from "../../src/services/scan/image/smudges.js";
+import { isShadow, isSmudgedCell } from "../../src/services/scan/image/smudges.js";
 import { describeCell } from "../../src/services/scan/image/verdict.js";
 import { isBackgroundPrint, overlapsWatermark } from "../../src/services/scan/image/watermark.js";
 import { joinSplitWords } from "../../src/services/scan/image/words.js";
@@ -52,4 +52,12 @@ test("a doubtful V before a price is removed as a tick", () => {
     const words = [{ text: "V", doubtful: true }, { text: "2.16" }];
     const box = { x: 0, y: 0, width: 90, height: 30 };
     expect(describeCell({ words }, box, [], MEDIAN_INK)).toMatchObject({ text: "2.16", doubtful: false });
+});
+
+test.each([
+    { position: "over", x: 140, expected: true },
+    { position: "beside", x: 195, expected: false },
+])("isShadow is $expected for a dark area $position legible text", ({ x, expected }) => {
+    const cell = { band: { x: 100, y: 50, length: 200, thickness: 30 }, words: [{ text: "Udinese" }], confidence: 1 };
+    expect(isShadow({ x, y: 0, width: 200, height: 100 }, [cell], MEDIAN_INK)).toBe(expected);
 });

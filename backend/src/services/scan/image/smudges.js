@@ -33,6 +33,14 @@ function isButtonPadding({ band }, cells, { lightInk }) {
         .some(({ width, height }) => height > 0 && width > 0.7 * band.length);
 }
 
+/** Whether the box of a large blur contains legible text. A shadow passes over text, whereas blur destroys it. */
+export function isShadow(box, cells, { lineHeight }) {
+    return boxesOf(cells.filter(isCertain)).some((cellBox) => {
+        const overlap = intersect(box, cellBox);
+        return overlap.width > lineHeight && overlap.height > 0.9 * cellBox.height;
+    });
+}
+
 /** Whether a detected cell is so blurred that its text is noise. A short one stays a doubtful cell. */
 export function isSmudgedCell(cell, medianInk) {
     const { band, words, contrast } = cell;
@@ -50,7 +58,7 @@ export async function findSmudges(sheet, { marks, cells, smudgedCells }, medianI
     const cellBoxes = boxesOf(cells);
     const coarseInkMap = await measureInk(sheet, { ...medianInk, lineHeight: CLOUD_SIZE * lineHeight });
     const largeBlurs = findMarks(sheet, coarseInkMap, [...cellBoxes, ...boxesOf(marks)], medianInk).filter(
-        ({ box, blurred }) => blurred && box.width > 3 * lineHeight,
+        ({ box, blurred }) => blurred && box.width > 3 * lineHeight && !isShadow(box, cells, medianInk),
     );
     const unreadableMarks = [...marks, ...largeBlurs].filter(
         (mark) =>
