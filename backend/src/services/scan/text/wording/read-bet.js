@@ -8,12 +8,13 @@ import { PLAYER_KINDS, holds, isGoals, isWhole } from "./kinds.js";
 import { OUTCOME_READERS } from "./outcomes.js";
 import { takePlayer } from "./players.js";
 import { meaningsOf } from "./senses.js";
-import { holdsMisspelling, looksMisread } from "./spelling.js";
+import { applyCorrections, findCorrections, holdsMisspelling, looksMisread } from "./spelling.js";
 
 const READERS = [...OUTCOME_READERS, readHandicap, total, readAnyGoal, readCombo, readPlayerBet];
 const PICK_KINDS = ["answer", "bound", "beyond", "sign", "side", "both", "parity", "pair", "atLeast", "atMost"];
 const OUTCOME_KINDS = ["result", "doubleChance", "drawNoBet", "handicap", "oddEven", "range", "halfFull"];
 const LONGEST_WORDS = 300;
+const MAX_UNCERTAIN_CORRECTION_COUNT = 3;
 
 export const BLANK_BET = {
     market: null,
@@ -144,6 +145,29 @@ function readText(text, { words, sideOf, isCondition }) {
 
 const isCertain = ({ named, doubts }) => named && Object.keys(doubts).length === 0;
 
+/** Reads `text`, where a lone spaced slash may only separate the market from the pick: "Total Corners / Over 9.5". */
+function readSlashedText(text, options) {
+    const bet = readText(text, options);
+    if (isCertain(bet) || text.split(" / ").length !== 2) return bet;
+    const splitBet = readText(text.replace(" / ", "\n"), options);
+    return isCertain(splitBet) ? splitBet : bet;
+}
+
+const isSameSelection = (first, second) =>
+    ["market", "pick", "line", "withSubstitute"].every((field) => first[field] === second[field]);
+
+/**
+ * Returns the complete bets that `text` gives when words that could also be names, such as "Cosa", are corrected
+ * one at a time or all together. No correction may end up in a player's name.
+ */
+function readCorrectedBets(text, options) {
+    const corrections = findCorrections(text).filter((correction) => !correction.isCertain);
+    if (corrections.length > MAX_UNCERTAIN_CORRECTION_COUNT) return [];
+    return [...corrections.map((correction) => [correction]), ...(corrections.length > 1 ? [corrections] : [])]
+        .map((subset) => readSlashedText(applyCorrections(text, subset), options))
+        .filter((bet) => isCertain(bet) && bet.market !== "other" && text.includes(bet.player ?? ""));
+}
+
 /**
  * Reads one bet from its printed `parts`. A market is recognised only when it accounts for every token. Otherwise the
  * bet is `other`, or has `doubts` when the remaining tokens look like OCR errors. `isCondition` marks a builder's leg.
@@ -151,9 +175,12 @@ const isCertain = ({ named, doubts }) => named && Object.keys(doubts).length ===
 export function readBet(parts, { sideOf, isCondition = false } = {}) {
     const text = parts.join("\n");
     const options = { words: parts.join(" ").slice(0, LONGEST_WORDS), sideOf, isCondition };
-    const bet = readText(text, options);
-    if (isCertain(bet) || text.split(" / ").length !== 2) return bet;
-    // The slash may only separate the market from the pick: "Total Corners / Over 9.5".
-    const splitBet = readText(text.replace(" / ", "\n"), options);
-    return isCertain(splitBet) ? splitBet : bet;
+    const bet = readSlashedText(text, options);
+    const correctedBets = readCorrectedBets(text, options);
+    const [correctedBet] = correctedBets;
+    if (!correctedBet || (isCertain(bet) && isSameSelection(bet, correctedBet))) return bet;
+    // "Cosa Over 0.5 Cartellini" is valid both as printed, for a player, and with "casa", for the home team.
+    const isValidAsPrinted = bet.market === "other" ? isCertain(bet) : Boolean(bet.player) && !bet.doubts.pick;
+    const isAmbiguous = isValidAsPrinted || !correctedBets.every((other) => isSameSelection(other, correctedBet));
+    return isAmbiguous ? inDoubt(bet, "ambiguous") : correctedBet;
 }

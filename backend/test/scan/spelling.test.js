@@ -1,0 +1,47 @@
+import { describe, expect, test } from "vitest";
+import { readBet } from "../../src/services/scan/text/wording/read-bet.js";
+import { createSideMatcher } from "../../src/services/scan/text/wording/sides.js";
+
+const sideOf = createSideMatcher({ home: "Girona", away: "Everton" });
+
+/** Reads `printed`, in which " | " separates the cells of a bet. */
+const readPrintedBet = (printed) => readBet(printed.split(" | "), { sideOf });
+
+describe("a misread keyword", () => {
+    test.each([
+        ["Ouer/Under 3,5 | Ouer", { market: "goals", pick: "over", line: 3.5 }],
+        ["U/O 1,5 2T | UNOER", { market: "goals_2h", pick: "under", line: 1.5 }],
+        ["DC + U/O 1.5 | 1X + DVER", { market: "combo", pick: "1X+over", line: 1.5 }],
+        ["Both Teans to Score | No", { market: "btts", pick: "no" }],
+        ["Uincente incontro | Girona", { market: "result", pick: "1" }],
+        ["Rinborso in caso di parita | 2", { market: "draw_no_bet", pick: "2" }],
+        ["Half Tine/Full Tine | Draw/Awoy", { market: "ht_ft", pick: "X/2" }],
+        ["TOTHL FOULS COMMITTED | UNDER 21.5", { market: "fouls", pick: "under", line: 21.5 }],
+        ["U/O 9,5 CORNFR: OVER", { market: "corners", pick: "over", line: 9.5 }],
+        ["U/O 9,5 Comer: OVER", { market: "corners", pick: "over", line: 9.5 }],
+        ["RISULTRTD ESATTO: 2-1", { market: "correct_score", pick: "2-1" }],
+        ["KANE H. PRINO MARCATORE", { market: "first_scorer", player: "KANE H." }],
+        ["Timo Werner Ouer 1.5 Shots on Tanget", { market: "player_shots_on_target", player: "Timo Werner" }],
+    ])("is corrected in %s", (printed, expected) => {
+        const { doubts, ...bet } = readPrintedBet(printed);
+        expect(doubts).toEqual({});
+        expect(bet).toMatchObject({ player: null, ...expected });
+    });
+
+    test.each([
+        ["the glyphs are not confusable", "U/O 2.5 | OXER"],
+        ["the word is a short pick", "GG/NG | HG"],
+        ["the word is also valid as a player", "Cosa Over 0.5 Cartellini"],
+        ["the word is also valid as a scorer", "Gama Over 0.5 Goals"],
+    ])("is flagged when %s", (_reason, printed) => {
+        expect(readPrintedBet(printed).doubts).toHaveProperty("pick");
+    });
+});
+
+test.each(["Neuer", "SARR", "CASH M.", "Rick Karsdorp", "Sagna", "RUSSO A.", "Vittorio Parigini", "Drew Conner"])(
+    "keeps the name %s, which resembles a keyword",
+    (player) => {
+        const bet = readPrintedBet(`${player} AMMONITO: SI`);
+        expect([bet.market, bet.player, bet.doubts]).toEqual(["player_card", player, {}]);
+    },
+);
