@@ -373,6 +373,16 @@ describe("a field is in doubt", () => {
         ["Handicap 1 (-1)", { market: "ambiguous" }],
         ["1X2 HANDICAP (1): 2", { line: "ambiguous" }],
         ["Over 1.5 | Team Total Goals", { market: "ambiguous" }],
-        ["U/O 3,5 CORNFR: OVER", { market: "unreadable" }],
+        ["U/O 3,5 CORNXR: OVER", { market: "unreadable" }],
+        ["1T Over 0,5 + Gol", { market: "ambiguous" }],
+        ["1T U/O 0,5 + GG/NG: OVER + GG", { market: "ambiguous" }],
+        ["1st Half Man City & Over 2.5", { market: "ambiguous" }],
+        ["Asian Handicap | Man City ( 1.5)", { line: "ambiguous" }],
+        ["Asian Handicap -1.5 | Man City 1.5", { line: "ambiguous" }],
+        ["Asian Handicap | Man Utd 0.0, 0.5", { line: "ambiguous" }],
+        ["HANDICAP ASIATICO 0,75: 1", { line: "ambiguous" }],
+        ["Asian Handicap | (+1.25)", { pick: "unreadable", line: "unreadable" }],
+        ["Asian Handicap | 1 | Man Utd (+1.25)", { pick: "unreadable", line: "unreadable" }],
+        ["Handicap Result | (+1)", { pick: "unreadable", line: "ambiguous" }],
     ])("%s", (printed, doubts) => expect(read(printed).doubts).toMatchObject(doubts));
 });

@@ -92,6 +92,12 @@ const hasAmbiguousNegation = ({ tokens, has }) =>
 const mayBeTeamTotal = ({ has }) =>
     has("side") && !has("and", "or", "result", "doubleChance", "wins", "bothScore", "both");
 
+/** In "1T Over 0,5 + Gol", the half may apply to the first clause only. In "1T 1X2 + U/O" it names the whole market. */
+function hasAmbiguousHalf(clauses) {
+    const [halfClause, ...otherHalfClauses] = clauses.filter((clause) => holds(clause, "half"));
+    return halfClause?.length > 1 && otherHalfClauses.length === 0 && !holds(halfClause, "result", "doubleChance");
+}
+
 export function readCombo(bag) {
     const clauses = clausesOf(bag.tokens);
     if (!bag.tokens.some(isJoiner) || hasMixedScopes(bag, clauses)) return null;
@@ -107,8 +113,9 @@ export function readCombo(bag) {
         pick: parts.includes(null) ? null : parts.join(joiner),
         line: total?.line,
         named: true,
-        doubts: [mayBeTeamTotal(bag) && "market", both[0] === "ng" && hasAmbiguousNegation(bag) && "pick"].filter(
-            Boolean,
-        ),
+        doubts: [
+            (mayBeTeamTotal(bag) || hasAmbiguousHalf(clauses)) && "market",
+            both[0] === "ng" && hasAmbiguousNegation(bag) && "pick",
+        ].filter(Boolean),
     };
 }

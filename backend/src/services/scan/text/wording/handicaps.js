@@ -56,9 +56,14 @@ export function readHandicap(bag) {
     bag.takeIf(({ text }) => text === "+");
     bag.takeIf(isGoals);
 
-    const starts = numbers.map((start) => ({ amount: amountOf(start), owner: ownerOf(start, signs, bag.tokens) }));
+    const starts = numbers.map((start) => ({
+        amount: amountOf(start),
+        owner: ownerOf(start, signs, bag.tokens),
+        isSigned: start.direction !== 0,
+    }));
     const owned = starts.filter(({ owner }) => owner);
-    const forHome = (owned.length ? owned : starts).map(({ amount, owner }) => (owner === "2" ? 0 - amount : amount));
+    const usedStarts = owned.length ? owned : starts;
+    const forHome = usedStarts.map(({ amount, owner }) => (owner === "2" ? 0 - amount : amount));
     const homeLine = startingScore ?? lineAmong(forHome);
     // A score that is not the start is that of a bet placed in play, which counts only the later goals.
     if (startingScore !== null && forHome.length && (isTwoWay || lineAmong(forHome) !== startingScore)) return null;
@@ -66,16 +71,23 @@ export function readHandicap(bag) {
     const isDraw = signs.some(({ value }) => value === "X") && signs.every(({ kind }) => kind !== "number");
     const pick = isDraw ? "X" : agreed(signs.map(signOf));
     const named = heads.length > 0 || isTwoWay;
-    const mayLackMinus = !numbers.every(isStart);
+    // A minus is the first glyph that a crease or fading erases, so "(1.5)" is not known to be positive.
+    const isLineUnsigned = startingScore === null && homeLine !== 0 && !usedStarts.some(({ isSigned }) => isSigned);
+    const mayLackMinus = isLineUnsigned || !numbers.every(isStart);
 
     if (!isTwoWay && (isThreeWay || isDraw || (homeLine !== 0 && Number.isInteger(homeLine ?? 0)))) {
         // "Handicap 1 (-1)" is refunded on a tie by some bookmakers, and lost by others.
         const mayRefund =
             !isThreeWay && owned.length > 0 && signs.some((sign) => sign.lead === " " && followsHead(sign, bag.tokens));
-        const isUnclear = mayLackMinus || (startingScore === null && isStartUnclear(bag, starts, homeLine));
+        // A figure outside the market's name belongs to the pick, so its side is unknown when the pick is.
+        const lacksSide = !pick && !numbers.some(({ part }) => heads.some((head) => head.part === part));
+        const isUnclear =
+            mayLackMinus || (startingScore === null && (lacksSide || isStartUnclear(bag, starts, homeLine)));
         const doubts = [(!named || mayRefund) && "market", isUnclear && "line"].filter(Boolean);
         return { base: "handicap", pick, line: homeLine, named, doubts };
     }
+    // An Asian line is stored for the picked team, so it has no sign without a pick.
+    if (pick !== "1" && pick !== "2") return { base: "asian_handicap", pick: null, line: null, named };
     const line = pick === "2" && homeLine !== null ? 0 - homeLine : homeLine;
     // The market states the home team's line, so a bare "2" that repeats it may mean either team's.
     const repeatsMarketLine = !bag.has("side") && starts.some(({ owner, amount }) => !owner && amount === line);
