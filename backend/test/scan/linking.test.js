@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { indexTeams } from "../../src/services/names/directory.js";
-import { chooseFixture, scoreTeams } from "../../src/services/scan/fixtures/find-fixture.js";
+import { addMisreadTeams, chooseFixture, scoreTeams } from "../../src/services/scan/fixtures/find-fixture.js";
 import { choosePlayer } from "../../src/services/scan/fixtures/squads.js";
 
 const TODAY = "2026-08-01";
@@ -11,7 +11,7 @@ function linkFixture([home, away], fixtures, when = {}) {
     const teams = fixtures
         .flatMap((fixture) => fixture.slice(0, 2))
         .map((name) => ({ id: name, name, ownAliases: [] }));
-    const scores = scoreTeams({ findTeams: indexTeams(teams).find }, [home, away]);
+    const scores = addMisreadTeams(scoreTeams({ findTeams: indexTeams(teams).find }, [home, away]), teams);
     return chooseFixture(meetings, {
         homes: scores.get(home),
         aways: scores.get(away),
@@ -28,6 +28,9 @@ describe("team names", () => {
         ["Wigan Athletic", "Wigan"],
         ["Racing Strasbourg", "RC Strasbourg Alsace"],
         ["Nottingham F", "Nottingham Forest FC"],
+        ["CUMO", "Como 1907"],
+        ["Rona", "AS Roma"],
+        ["Ualencla", "Valencia CF"],
     ])("links %s to %s", (printed, stored) => {
         expect(linkFixture([printed, "Fulham"], [[stored, "Fulham"]]).matchId).toBe(0);
     });
@@ -37,6 +40,14 @@ describe("team names", () => {
             matchId: null,
             candidateIds: [0],
         });
+    });
+
+    test("only offers a match when both names are misread", () => {
+        expect(linkFixture(["Rona", "Cono"], [["Roma", "Como"]])).toMatchObject({ matchId: null, candidateIds: [0] });
+    });
+
+    test("does not link a short name that differs by dissimilar glyphs", () => {
+        expect(linkFixture(["Rosa", "Fulham"], [["Roma", "Fulham"]]).matchId).toBeNull();
     });
 
     test("does not link a reserve team to the first team", () => {
@@ -82,4 +93,24 @@ test("offers a player whose first name has another form", () => {
 test("offers both players of a surname when one is stored without a first name", () => {
     const squads = [{ name: "Montoya" }, { name: "Walter Montoya" }];
     expect(choosePlayer(squads, "MONTOYA").candidates).toMatchObject(squads);
+});
+
+describe("a name that matches no player", () => {
+    const squads = ["Nico Pavan", "Harry Kane", "Daan van Dijk", "Marcus Thuram", "Rodri"].map((name) => ({ name }));
+
+    test.each([
+        ["PAURN N.", "Nico Pavan"],
+        ["PAVAN M.", "Nico Pavan"],
+        ["KANF H.", "Harry Kane"],
+        ["ANE H.", "Harry Kane"],
+        ["KAMEH", "Harry Kane"],
+        ["UAN DIJX D.", "Daan van Dijk"],
+        ["BDDRI", "Rodri"],
+    ])("offers the player that %s may be a misreading of", (printed, name) => {
+        expect(choosePlayer(squads, printed)).toEqual({ candidates: [expect.objectContaining({ name })] });
+    });
+
+    test.each(["THURAM K.", "Khephren Thuram", "Harry Wilson", "PELLEGRINI N."])("leaves %s unknown", (printed) => {
+        expect(choosePlayer(squads, printed)).toEqual({ candidates: [] });
+    });
 });
