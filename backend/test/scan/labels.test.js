@@ -24,6 +24,32 @@ describe("labels", () => {
         expect(rows[0]).toBe("Pisa/Lecce result 1 @2.1");
     });
 
+    test("an unknown word in the column of labels is a label", () => {
+        const rows = rowsOf(
+            "Event     Leeds - Fulham",
+            "Market    Anytime Goalscorer",
+            "Choice    Sam Long",
+            "Price     2/1",
+        );
+        expect(rows).toEqual(["Leeds/Fulham scorer yes 1 Sam Long @3"]);
+    });
+
+    test("a round sum beside the totals is the stake when its label suggests one", () => {
+        expect(readPhotos("Pisa - Lecce\n1X2: 1    2.10\nBet Total    5.00\nCash    20.00").stake).toBe(5);
+    });
+
+    test("a bullet before each pick does not start a condition", () => {
+        const rows = rowsOf(
+            "Pisa - Lecce",
+            "My Combo   2,55",
+            "Risultato finale",
+            "> Pisa",
+            "Primo marcatore",
+            "> Bardi N.",
+        );
+        expect(rows).toEqual(["Pisa/Lecce result 1", "Pisa/Lecce first_scorer yes Bardi N."]);
+    });
+
     test("need no colon", () => {
         expect(rowsOf("Ev. Pisa - Lecce", "Merc. 1X2", "Sel. 2    3.10")).toEqual(["Pisa/Lecce result 2 @3.1"]);
     });

@@ -171,3 +171,11 @@ describe("a system", () => {
 
     test("has no size when a banker's mark was lost", () => expect(banked("Roma - Lazio").systemK).toBeNull());
 });
+
+test("a separator read as u still parts the teams", () => {
+    expect(rowsOf("Lecco us Novara", LECCO[1])).toEqual([BOTH[0]]);
+});
+
+test("a doubtful line is trusted when the market repeats it clearly", () => {
+    expect(rowsOf(BARI[0], "Under/Over 2.5 Goals", "Over 2.5?      1.90")).toEqual([BOTH[1]]);
+});

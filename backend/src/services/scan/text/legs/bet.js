@@ -62,11 +62,16 @@ function isAmbiguous({ bet, used }, cells, read, teams) {
     return !bet.hasPick || !teams || variants.some((variant) => isSound(read(variant)));
 }
 
-/** The words that were read with doubt. A long word that the lexicon knows vouches for itself. */
-function shakyWords(used, { roleOf }) {
-    const isShaky = (word) =>
-        /\d/.test(word) || (/\p{L}/u.test(word) && !(/\p{L}{4}/u.test(word) && roleOf(word).isAllKnown));
-    return used.flatMap(({ doubts }) => doubts).filter(isShaky);
+/** The words that were read with doubt, except a long word of the lexicon and a line that another cell repeats clearly. */
+function listDoubtfulWords(used, { roleOf }) {
+    const isRepeatedLine = (word) =>
+        /^\d+[.,]5$/.test(word) &&
+        used.some(({ text, doubts }) => text.split(" ").includes(word) && !doubts.includes(word));
+    const isDoubtful = (word) =>
+        /\d/.test(word)
+            ? !isRepeatedLine(word)
+            : /\p{L}/u.test(word) && !(/\p{L}{4}/u.test(word) && roleOf(word).isAllKnown);
+    return used.flatMap(({ doubts }) => doubts).filter(isDoubtful);
 }
 
 function readCells(cells, teams, knowledge, isCondition) {
@@ -102,10 +107,10 @@ function findBestChoice(cells, teams, knowledge, isCondition) {
     if (isTied || spansTwoLegs || isAmbiguous(choices[0], cells, read, teams))
         return { bet: inDoubt(bet, "ambiguous"), cost };
 
-    const shaky = shakyWords(used, knowledge);
+    const doubtfulWords = listDoubtfulWords(used, knowledge);
     const isNamePart = (word) =>
         /^\P{N}{3,}$/u.test(word) && bet.market !== "other" && !knowledge.roleOf(word).isAllKnown;
-    if (!shaky.every(isNamePart)) return { bet: inDoubt(bet, "unreadable"), cost };
+    if (!doubtfulWords.every(isNamePart)) return { bet: inDoubt(bet, "unreadable"), cost };
     // Such a name stands only if it proves to be a player of the match.
     const leavesName = withRole(cells, "plain").some(({ text }) => !isTeam(text)) && !withRole(used, "plain").length;
     const hasRival =
@@ -114,7 +119,8 @@ function findBestChoice(cells, teams, knowledge, isCondition) {
         bet: {
             ...bet,
             cellCount: used.length,
-            isPlayerUnclear: hasRival || /\d/.test(bet.player) || shaky.some((word) => bet.player?.includes(word)),
+            isPlayerUnclear:
+                hasRival || /\d/.test(bet.player) || doubtfulWords.some((word) => bet.player?.includes(word)),
         },
         cost,
     };

@@ -49,6 +49,15 @@ function dropProgressCounters(lines) {
     );
 }
 
+/** A bullet on every second line, from the second on, marks a pick and not the start of a condition. */
+function dropPickBullets(lines) {
+    const marksPicks =
+        lines.at(-1)?.bulleted && lines.every(({ bulleted }, row) => !bulleted || lines[row - 1]?.bulleted === false);
+    return marksPicks && lines.filter(({ bulleted }) => bulleted).length > 1
+        ? lines.map((line) => ({ ...line, bulleted: false }))
+        : lines;
+}
+
 function readGroup(group, teams, knowledge) {
     const cells = cellsOf(group, "wording", "mark", "plain");
     const isBlurred = cellsOf(group, "blur").length > 0;
@@ -101,7 +110,7 @@ export const identityOf = ({ market, pick, line, player, doubts }) =>
 
 /** `{ bets, cost }`. Each line has a `place`: above the match (negative), on its line, or below it. */
 export function readConditions(printed, teams, knowledge) {
-    const lines = dropProgressCounters(withoutSummary(printed)).flatMap(spreadLists);
+    const lines = dropPickBullets(dropProgressCounters(withoutSummary(printed))).flatMap(spreadLists);
     const layoutCost = createLayoutCost(lines, teams, knowledge);
     const best = [{ bets: [], cost: 0 }];
     for (let to = 1; to <= lines.length; to++) {

@@ -1,13 +1,14 @@
 // Drops what lies beside the slip, such as an odds sheet under the paper that the image stage could not crop.
 import { enclose, rightOf } from "../../image/boxes.js";
-import { median } from "../../image/numbers.js";
+import { quantile } from "../../image/numbers.js";
+import { textOf } from "./cells.js";
 
 const WORD = /\p{L}{3}/u;
-const DECIMAL = /^\d+[.,]\d\d?$/;
+const DECIMAL = /\d[.,]\d/g;
 const MIN_FIGURE_COUNT = 8;
 
 const hasWord = ({ text }) => WORD.test(text);
-const isDecimal = ({ text }) => DECIMAL.test(text);
+const countDecimals = (cells) => textOf(cells).match(DECIMAL)?.length ?? 0;
 
 /** The first price after the last word of a line. */
 const findTrailingPrice = ({ cells }) =>
@@ -19,9 +20,10 @@ export function dropBackground(lines) {
     if (wordedLines.length === 0) return lines;
     const cells = lines.flatMap((line) => line.cells);
     const wordsBox = enclose(cells.filter(hasWord).map(({ box }) => box));
+    // The slip's own price is the nearest one, and at least every fourth line has it.
     const priceEdges = wordedLines.flatMap((line) => findTrailingPrice(line) ?? []).map(({ box }) => rightOf(box));
-    const rightEdge = Math.max(rightOf(wordsBox), median(priceEdges) ?? 0);
-    const isSheet = (side) => side.filter(isDecimal).length >= Math.max(MIN_FIGURE_COUNT, wordedLines.length);
+    const rightEdge = Math.max(rightOf(wordsBox), quantile(priceEdges, 0.2) ?? 0);
+    const isSheet = (side) => countDecimals(side) >= Math.max(MIN_FIGURE_COUNT, wordedLines.length);
     const sheet = [cells.filter(({ box }) => rightOf(box) < wordsBox.x), cells.filter(({ box }) => box.x > rightEdge)]
         .filter(isSheet)
         .flat();

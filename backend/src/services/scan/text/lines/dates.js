@@ -78,7 +78,13 @@ function describeDate({ groups }) {
 
 export function markDates(lines) {
     const dated = DATES.reduce((marked, pattern) => carveAll(marked, pattern, describeDate), lines);
-    return carveAll(dated, TIME, ({ input }) => !PLAY_INTERVAL.test(input) && { role: "time" });
+    return dated.flatMap((line, row) => {
+        const continuesSheffield = /sheff\w*\.?$/i.test(
+            dated[row - 1]?.cells.findLast(({ role }) => !role)?.text ?? "",
+        );
+        const isTime = ({ input }) => !PLAY_INTERVAL.test(input) && !(continuesSheffield && /^wed\w*$/i.test(input));
+        return carveAll([line], TIME, (match) => isTime(match) && { role: "time" });
+    });
 }
 
 /** "17/10" alone may be a price, so it is a date only once the prices are taken. */

@@ -43,6 +43,24 @@ function learnOpeningLabels(lines, { betOf, isTeam, roleOf }) {
     });
 }
 
+/** In a form of two columns, an unknown word that lines up with the known labels is a label too. */
+function markLabelColumn(lines, { isTeam, roleOf }) {
+    const fields = lines
+        .map(({ cells }) => cells)
+        .filter(([label, value]) => value && /^\p{L}{3,}[.:]*$/u.test(label.text));
+    const knownFields = fields.filter(([{ role, text }]) => role === "noise" || PRICE_LABEL.test(text));
+    const isAligned = (a, b) =>
+        [0, 1].every((index) => Math.abs(a[index].box.x - b[index].box.x) < a[index].box.height / 2);
+    const labels = fields
+        .filter(
+            (field) =>
+                new Set(knownFields.filter((known) => isAligned(field, known)).map(([{ text }]) => text)).size > 1,
+        )
+        .map(([label]) => label)
+        .filter(({ text }) => roleOf(text).role === "plain" && !isTeam(text));
+    return mapFreeCells(lines, (cell) => (labels.includes(cell) ? { ...cell, role: "noise" } : cell));
+}
+
 export function markFieldLabels(lines, knowledge) {
     const { isTeam, roleOf } = knowledge;
     const firstCells = lines.map(({ cells }) => cells[0]);
@@ -56,7 +74,8 @@ export function markFieldLabels(lines, knowledge) {
         !label.endsWith(":") &&
         label !== input &&
         roleOf(input.slice(label.length + 1)).looseWords > roleOf(input).looseWords;
-    const marked = carveAll(withHeadings, FIELD_LABEL, (match) => !opensPhrase(match) && describeNoise());
+    const withKnownLabels = carveAll(withHeadings, FIELD_LABEL, (match) => !opensPhrase(match) && describeNoise());
+    const marked = markLabelColumn(withKnownLabels, knowledge);
     const learned = [...new Set(learnOpeningLabels(marked, knowledge))];
     return learned.length > 0
         ? carveAll(marked, new RegExp(`^(?:${learned.join("|")})`, "giu"), describeNoise)

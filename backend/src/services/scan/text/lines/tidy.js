@@ -1,9 +1,9 @@
-import { middleOf } from "../../image/boxes.js";
-import { median } from "../../image/numbers.js";
+import { grow, intersect, middleOf } from "../../image/boxes.js";
+import { median, sum } from "../../image/numbers.js";
 import { joinSideways, pieceOf } from "./cells.js";
 
 const LONGEST_BET = 400;
-const BULLET = /^(?:[•·○●◦▪✓✔√*>]\s*|[-=]>\s*|[-o]\s+(?=[\p{Lu}\d])(?!\d+[.,]\d)|o$)/u;
+const BULLET = /^(?:[•·○●◦▪✓✔√*>]+\s*|[-=]>\s*|[-o]\s+(?=[\p{Lu}\d])(?!\d+[.,]\d)|o$)/u;
 /** A ring is also read as "O" or "0", and "+" may continue a combo. One line may truly begin so; several do not. */
 const RING = /^[O0](?:\s+(?!SUO |SOST)(?=\p{L}|1X2)|$)/u;
 const SYMBOL = /^[+#~»›=](?:\s+|(?=\p{L})|$)/u;
@@ -17,7 +17,7 @@ const LEADER =
     /(?: ?\.){2,}|^[.,](?= ?\S)| \.(?= |$)|(?<=[\p{L})])\.(?=\d+[.,/]\d)|\.$(?<=(?:\d[.,/-]\d+|\)|\p{L}.* [12X])\.)/gu;
 const OPEN_END = /-$|(?<=\s)(?:vs?\.?|@)$/i;
 
-const plainText = (text) =>
+const normalizeText = (text) =>
     text
         .replace(/[™®]/g, "")
         .replaceAll("🆚", " vs ")
@@ -34,6 +34,7 @@ const plainText = (text) =>
         .replace(/(?<=(?:^|[@:]) ?\d{1,4}) (?=[.,]\d\d(?![\d.,/]))/g, "")
         .replace(/(?<!\d)(\d\d) ?\/ ?(\d\d) ?\/ ?(?=\d\d)/g, "$1/$2/")
         .replace(/(?<=^| )[Il](?= (?![tT°]|-|vs? ))/g, "|")
+        .replace(/(?<=\p{L}{2}\.? )u(?=s?\.? \p{Lu}\p{L})/gu, "v")
         .replace(ARROW_TO_PICK, ": ")
         .replace(/\b\d[\do]:[\do]{2}(?=\b|[ap]m)/gi, (time) => time.replace(/o/gi, "0"))
         .replace(/(?<=(?<![\d.,])[012]\d) ?: ?(?=[0-5]\d(?![.,]?\d))/g, ":")
@@ -41,8 +42,8 @@ const plainText = (text) =>
         .trim();
 
 function tidyCell({ text, box, doubtful, doubts, highlighted = false }) {
-    const plain = plainText(text);
-    const inDoubt = doubtful ? (doubts?.length ? doubts.map(plainText) : plain.split(" ")) : [];
+    const plain = normalizeText(text);
+    const inDoubt = doubtful ? (doubts?.length ? doubts.map(normalizeText) : plain.split(" ")) : [];
     const cell = {
         text: plain,
         box,
@@ -78,18 +79,27 @@ function tidyLine({ box, cells }, bulletPatterns) {
     return { box, bulleted, hasLeadingDash, cells: joinAroundSeparators(kept).flatMap(splitAtBars).filter(Boolean) };
 }
 
-/** Ink that is shaped like writing but gave no text becomes a "blur" cell. Icons and rules are left out. */
-function withBlurs(lines, smudges) {
+/**
+ * Ink that is shaped like writing but gave no text becomes a "blur" cell on each line that it covers, and a line of its
+ * own where it leaves room for one. Icons and rules are left out.
+ */
+function addBlurs(lines, smudges) {
     const height = median(lines.map(({ box }) => box.height));
-    const all = lines.map((line) => ({ ...line, cells: [...line.cells] }));
+    const allLines = lines.map((line) => ({ ...line, cells: [...line.cells] }));
     for (const box of smudges) {
-        if (box.height < 0.45 * height || box.width < Math.max(1.5 * height, 1.5 * box.height)) continue;
+        if (box.height < 0.45 * height || box.width < 1.5 * Math.max(height, box.height)) continue;
         const blur = { role: "blur", text: "", box, doubts: [] };
-        const line = all.find((other) => Math.abs(middleOf(other.box) - middleOf(box)) < other.box.height / 2);
-        if (line && box.height < 2 * line.box.height) line.cells.push(blur);
-        else all.push({ box, bulleted: false, cells: [blur] });
+        const levelLine = allLines.find((line) => Math.abs(middleOf(line.box) - middleOf(box)) < line.box.height / 2);
+        const coveredLines = allLines.filter((line) => intersect(line.box, box).height > 0.7 * line.box.height);
+        const coveredHeight = sum(
+            lines.map((line) => Math.max(0, intersect(grow(line.box, 0, height / 6), box).height)),
+        );
+        if (levelLine && box.height < 2 * levelLine.box.height) levelLine.cells.push(blur);
+        else if (box.height - coveredHeight < 0.3 * height)
+            coveredLines.forEach(({ cells }) => cells.push({ ...blur }));
+        else allLines.push({ box, bulleted: false, cells: [blur] });
     }
-    return all.sort((a, b) => middleOf(a.box) - middleOf(b.box));
+    return allLines.sort((a, b) => middleOf(a.box) - middleOf(b.box));
 }
 
 /** A page's lines with plain characters, no bullets and nothing that was struck out. Each notes its `page`. */
@@ -98,5 +108,5 @@ export function tidyPage({ lines, smudges }, page) {
     const isRepeated = (pattern) => openings.filter((text) => pattern.test(text)).length > 1;
     const bulletPatterns = [BULLET, ...[SYMBOL, RING].filter(isRepeated).slice(0, 1)];
     const written = lines.map((line) => tidyLine(line, bulletPatterns)).filter(({ cells }) => cells.length > 0);
-    return (written.length ? withBlurs(written, smudges) : []).map((line) => ({ ...line, page }));
+    return (written.length ? addBlurs(written, smudges) : []).map((line) => ({ ...line, page }));
 }

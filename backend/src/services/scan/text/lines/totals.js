@@ -24,7 +24,7 @@ const LABELS = {
     ],
     bonus: ["(?:max |importo |acca |multi |win )?bonus(?: multipla| max)?|(?:acca|multi|win) boost"],
     stake: [
-        `(?:tot(?:ale)? )?(?:puntata|imp(?:orto)?)(?: (?:tot(?:ale)?|scommess[oa]|giocat[oa]|pagato|versato|puntata))*|somma giocata|outlay
+        `(?:tot(?:ale)? )?(?:puntata|imp(?:orto)?)(?: (?:tot(?:ale)?|scommess[oa]|giocat[oa]|pagato|versato|puntata))*|somma giocata|(?:total )?outlay
         |tot(?:ale)? (?:giocat[oa]|scommess[oa]|pagato)|(?:total |your |free bet )?(?:staked?|wager)(?: amount)?|bet amount|amount (?:paid|staked|wagered)|total[e]?(?= (?:eur|gbp|[€£]))|tot(?:ale)? (?:da pagare|biglietto)|place bet|costo (?:biglietto|totale)|total (?:bet|cost|paid)`,
         "bet|payment|amount|risk|cost|costo|posta|giocat[ao]",
     ],
@@ -94,18 +94,34 @@ function markBareOdds(lines) {
     );
 }
 
-/** "Total" also names a market. It is the stake where the slip labels no other, and no price follows its round sum. */
-function markBareTotal(lines) {
-    const last = lines.findLast((line) => line.cells.some(isValue) && !holds(line, "total"));
-    const hasStake = cellsOf(lines, "total").some(({ field }) => field === "stake");
-    if (hasStake || !last || !/^t[o0]tale?\W+\d+[.,][05]0\W*$/i.test(textOf(last.cells))) return lines;
+const BARE_TOTAL = /^t[o0]tale?\W+\d+[.,][05]0\W*$/i;
+const STAKE_LIKE = new RegExp(
+    `^(?=.*${loosely("total|import|puntat|giocat|somma|stake|amount|paid")})\\D+\\d+[.,][05]0\\D{0,5}$`,
+    "i",
+);
+
+/**
+ * Where no stake is labelled, it is a round sum under a label that suggests one, next to the other totals. "Total" alone
+ * also names a market, so it counts only where no price follows it.
+ */
+function markLooseStake(lines, { roleOf }) {
+    const row = lines.findLastIndex((line) => line.cells.some(isValue) && !holds(line, "total"));
+    if (row < 0 || cellsOf(lines, "total").some(({ field }) => field === "stake")) return lines;
+    const { cells } = lines[row];
+    const isBesideTotals = [lines[row - 1], lines[row + 1]].some((line) => line && holds(line, "total"));
+    const isStakeLike =
+        isBesideTotals &&
+        cells.length === 2 &&
+        STAKE_LIKE.test(textOf(cells)) &&
+        roleOf(cells[0].text).role !== "wording";
+    if (!isStakeLike && !BARE_TOTAL.test(textOf(cells))) return lines;
     return mapFreeCells(lines, (cell) =>
-        cell === last.cells[0] ? { ...cell, role: "total", field: "stake", value: null } : cell,
+        cell === cells[0] ? { ...cell, role: "total", field: "stake", value: null } : cell,
     );
 }
 
 /** Marks labelled sums as "total" cells with a `field` and a `value`, and other sums of money as "money". */
-export function markTotals(lines) {
+export function markTotals(lines, knowledge) {
     const carved = PATTERNS.reduce(
         (marked, { field, pattern }) =>
             carveAll(
@@ -116,7 +132,7 @@ export function markTotals(lines) {
             ),
         mapFreeCells(lines, (cell) => ({ ...cell })),
     );
-    const labelled = markBareTotal(markBareOdds(carved));
+    const labelled = markLooseStake(markBareOdds(carved), knowledge);
     labelled.forEach(({ cells }, row) => {
         for (const label of cells.filter(({ role, value }) => role === "total" && value === null)) {
             for (const cell of findValueCells(label, labelled, row)) {

@@ -69,7 +69,8 @@ export function joinDownwards(lines, glueFor) {
 export function joinWrappedPhrases(lines, { roleOf, betOf, isTeam }) {
     const loose = (...cells) => roleOf(textOf(cells)).looseWords;
     const isCutShort = (cell, below) =>
-        / (?:[&/+oe]|or|and)$/i.test(cell.text) || loose(cell, below) < loose(cell) + loose(below);
+        / (?:[&/+oe]|or|and)$/i.test(cell.text) ||
+        (!isTeam(below.text) && loose(cell, below) < loose(cell) + loose(below));
     const isPartOfName = ({ text }) => roleOf(text).isAllKnown && !betOf([text]).hasPick;
     const isOneName = (cell, below) => roleOf(textOf([cell, below])).isOnePhrase && [cell, below].every(isPartOfName);
     const names = cellsOf(lines, "match").flatMap(({ teams }) => Object.values(teams));
