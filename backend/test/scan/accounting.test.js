@@ -12,7 +12,7 @@ const LEGS = [
 
 describe("no row is dropped", () => {
     test("for a price in the price column after the last leg", () => {
-        expect(rowsOf(...LEGS.flat(), "Zzyzx Qwrt                     3,40")).toHaveLength(5);
+        expect(rowsOf(...LEGS.flat(), "Zzyzx Qwrt            1        3,40")).toHaveLength(5);
     });
 
     test("for two unknown teams whose bet is cropped", () => {
@@ -36,6 +36,16 @@ describe("a leg unlike the others is flagged", () => {
     test("when it alone has no market", () => {
         const rows = rowsOf(...LEGS.flat(), "BARI - EMPOLI", "                      1        2,30");
         expect(rows.at(-1)).toBe("BARI/EMPOLI ? ? @2.3");
+    });
+
+    test("when it alone has its price above its match", () => {
+        const rows = rowsOf(
+            ...LEGS.flat(),
+            "                               5,50",
+            "BARI - EMPOLI",
+            "ESITO FINALE 1X2      1",
+        );
+        expect(rows.at(-1)).toBe("BARI/EMPOLI result 1 @?");
     });
 
     test("when a blurred line separates its match from its price", () => {
@@ -98,4 +108,13 @@ test("the header of a system's table is no part of the last bet", () => {
 test("of two images, the one that reads a shared line without doubt is used", () => {
     const text = LEGS.flat().join("\n");
     expect(readPhotos(text.replace("2,10", "2,10?"), text).rows[1].odds).toBe(2.1);
+});
+
+test("amounts under unknown labels add no row, and the stake among them is offered", () => {
+    const slip = readPhotos(
+        [...LEGS[0], ...LEGS[1], "", "TOT STK                       10,00", "EST RTN                       38,85"].join(
+            "\n",
+        ),
+    );
+    expect(slip).toMatchObject({ rows: { length: 2 }, stake: null, offers: { stake: 10 } });
 });

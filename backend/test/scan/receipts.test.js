@@ -179,3 +179,7 @@ test("a separator read as u still parts the teams", () => {
 test("a doubtful line is trusted when the market repeats it clearly", () => {
     expect(rowsOf(BARI[0], "Under/Over 2.5 Goals", "Over 2.5?      1.90")).toEqual([BOTH[1]]);
 });
+
+test("a speck between the date and the time leaves the date whole", () => {
+    expect(readPhotos(["10-Jan-27.11:39", ...LECCO].join("\n")).placed).toEqual([{ day: 10, month: 1, year: 2027 }]);
+});

@@ -142,6 +142,17 @@ export function checkPrices(allLegs, printed) {
     return { legs: legs.map((leg) => (leg === unread[0] ? repriced(leg, offer, leg.price.doubt) : leg)) };
 }
 
+/** Where neither has a label that we know, the printed figure that the total odds turn into another printed figure. */
+function findUnlabelledStake(legs, figures) {
+    if (legs.length === 0 || !legs.every(isRead)) return null;
+    const amounts = figures.filter((figure) => legs.every(({ price }) => price.value !== figure));
+    return (
+        amounts.find((stake) =>
+            amounts.some((payout) => Math.abs(stake * productOf(legs) - payout) <= CENT && payout > stake),
+        ) ?? null
+    );
+}
+
 /** `{ stake, offer }`: a stake that the return contradicts by a digit or a lost point is in doubt. */
 export function checkStake(
     legs,
@@ -154,7 +165,8 @@ export function checkStake(
         implied > 0 &&
         Math.round(implied * 100) % 5 === 0 &&
         Math.abs(implied * odds + bonus - potentialReturn) <= 2 * CENT;
-    if (!isRound) return { stake, offer: stake === null ? unclearStake : null };
+    if (!isRound)
+        return { stake, offer: stake === null ? (unclearStake ?? findUnlabelledStake(legs, unlabelled)) : null };
     if (stake === null)
         return [unclearStake, ...unlabelled].includes(implied)
             ? { stake: implied, offer: null }

@@ -179,6 +179,12 @@ function readBets(lines, rest, { teams, price, priceCell }, knowledge) {
     if (isHeadless)
         return named.length > 1 ? { bets: [BLANK_BET, ...named], cost: Math.min(single.cost, cost + 0.5) } : single;
     const isPriceOfOne = besidePrice.some(({ text }) => bets.some(({ words }) => words?.includes(text)));
+    // Lines of "market: pick" that cannot be read as one bet are a builder's conditions, however badly each was read.
+    const colonLineCount = rest.filter((line) =>
+        cellsOf([line], "wording").some(({ text }) => /\p{L}: \S/u.test(text)),
+    ).length;
+    if (colonLineCount > 1 && bets.length >= colonLineCount && single.bets[0].doubts.market)
+        return { bets, cost: Math.min(single.cost, cost + 0.5) };
     if (isPriceOfOne || named.filter(({ doubts }) => !doubts.pick).length < 2) return single;
     // Any words can pass as one market that we do not know, however many bets they hold.
     const hidesBets = single.bets[0].market === "other" && bets.filter(isSound).length > 1;

@@ -1,6 +1,6 @@
 // Splits a builder's lines into its conditions, which have no prices to tell them apart.
 import { fold } from "../../../names/fold.js";
-import { cellsOf, pieceOf, textOf } from "../lines/cells.js";
+import { cellsOf, holds, pieceOf, textOf } from "../lines/cells.js";
 import { BLANK_BET, inDoubt } from "../wording/read-bet.js";
 import { chooseBet, isSound } from "./bet.js";
 import { gapBetween } from "./spacing.js";
@@ -58,6 +58,13 @@ function dropPickBullets(lines) {
         : lines;
 }
 
+/** A blur on a line of its own that starts to the right of every condition is a damaged rule. */
+function dropStrayBlurs(lines) {
+    const starts = lines.filter((line) => holds(line, "wording")).map(({ cells }) => cells[0].box);
+    const isStray = ({ role, box }) => role === "blur" && starts.every((start) => box.x > start.x + 4 * start.height);
+    return starts.length > 0 ? lines.filter(({ cells }) => !cells.every(isStray)) : lines;
+}
+
 function readGroup(group, teams, knowledge) {
     const cells = cellsOf(group, "wording", "mark", "plain");
     const isBlurred = cellsOf(group, "blur").length > 0;
@@ -110,7 +117,7 @@ export const identityOf = ({ market, pick, line, player, doubts }) =>
 
 /** `{ bets, cost }`. Each line has a `place`: above the match (negative), on its line, or below it. */
 export function readConditions(printed, teams, knowledge) {
-    const lines = dropPickBullets(dropProgressCounters(withoutSummary(printed))).flatMap(spreadLists);
+    const lines = dropPickBullets(dropProgressCounters(withoutSummary(dropStrayBlurs(printed)))).flatMap(spreadLists);
     const layoutCost = createLayoutCost(lines, teams, knowledge);
     const best = [{ bets: [], cost: 0 }];
     for (let to = 1; to <= lines.length; to++) {

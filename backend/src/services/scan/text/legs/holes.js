@@ -80,9 +80,10 @@ function findUnclaimedRows(lines, shape, isBetweenLegs) {
     const region = regionOf(traces);
     const prices = cellsOf(traces, "price").filter(shape.isLegPrice);
     const matches = cellsOf(traces, "match").filter(shape.isLegMatch);
-    const hasText = cellsOf(lines, "wording", "mark", "plain", "blur").length > 0;
+    // Outside the legs, a figure with only unknown words is a total under a label that we do not know.
+    const hasBetText = lines.some((line) => holds(line, "wording", "mark") || line.cells.some(isUnread));
     const isRow =
-        (prices.length > 0 && (isBetweenLegs || hasText)) ||
+        (prices.length > 0 && (isBetweenLegs || hasBetText)) ||
         matches.length > 0 ||
         traces.some(shape.isBlurredRow) ||
         region.box.height >= 0.6 * shape.height;

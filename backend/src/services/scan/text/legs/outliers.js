@@ -1,5 +1,5 @@
 // A slip prints all of its legs alike, so a leg that differs from the rest has lost a line or taken its neighbor's.
-import { cellsOf } from "../lines/cells.js";
+import { cellsOf, holds } from "../lines/cells.js";
 import { inDoubt } from "../wording/read-bet.js";
 
 const MIN_PEER_COUNT = 2;
@@ -10,6 +10,13 @@ const hasMatchCell = ({ lines }) => cellsOf(lines, "match").length > 0;
 
 /** -1 if the bet is only above its match, 1 if it is only below, and otherwise 0. */
 const getBetSide = ({ hasBetAbove, hasBetBelow }) => hasBetBelow - hasBetAbove;
+
+/** -1 if the price is above the match line, 1 if it is below, and otherwise 0. */
+function getPriceSide({ lines, price }) {
+    const matchRow = lines.findIndex((line) => holds(line, "match"));
+    const priceRow = lines.findIndex(({ cells }) => cells.some(({ box }) => box === price.box));
+    return matchRow < 0 || priceRow < 0 ? 0 : Math.sign(priceRow - matchRow);
+}
 
 function isInMatchColumn({ teams, lines }, peers) {
     const { box } = lines.flatMap(({ cells }) => cells).find(({ text }) => text.includes(teams.home));
@@ -31,7 +38,9 @@ export function flagOutliers(legs, _lines, { isTeam }) {
             bet.cellCount === 1 &&
             peers.length >= MIN_PEER_COUNT &&
             peers.every(({ bets }) => bets[0].named && bets[0].cellCount > 1);
-        const isReversed = peers.every((peer) => getBetSide(peer) * getBetSide(leg) < 0);
+        const isReversed = (getSide) =>
+            peers.every((peer) => getSide(peer) * getSide(leg) <= 0) &&
+            peers.filter((peer) => getSide(peer) * getSide(leg) < 0).length > peers.length / 2;
         const hasStrayNames =
             leg.teams &&
             !hasMatchCell(leg) &&
@@ -41,7 +50,8 @@ export function flagOutliers(legs, _lines, { isTeam }) {
         return {
             ...leg,
             bets: lacksMarket ? [inDoubt(bet, "unreadable")] : leg.bets,
-            isPairingUnclear: leg.isPairingUnclear || isReversed || Boolean(hasStrayNames),
+            price: isReversed(getPriceSide) ? { ...leg.price, doubt: "ambiguous", isLegible: false } : leg.price,
+            isPairingUnclear: leg.isPairingUnclear || isReversed(getBetSide) || Boolean(hasStrayNames),
         };
     });
 }

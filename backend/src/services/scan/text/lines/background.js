@@ -5,6 +5,7 @@ import { textOf } from "./cells.js";
 
 const WORD = /\p{L}{3}/u;
 const DECIMAL = /\d[.,]\d/g;
+const MAX_FIGURES_PER_LINE = 4;
 const MIN_FIGURE_COUNT = 8;
 
 const hasWord = ({ text }) => WORD.test(text);
@@ -34,6 +35,7 @@ export function dropBackground(lines) {
     const slipLines =
         sheet.length > 0 ? lines.slice(lines.indexOf(wordedLines[0]), lines.indexOf(wordedLines.at(-1)) + 1) : lines;
     return slipLines
+        .filter((line) => wordedLines.includes(line) || countDecimals(line.cells) <= MAX_FIGURES_PER_LINE)
         .map((line) => ({ ...line, cells: line.cells.filter((cell) => !isBackground(cell)) }))
         .filter((line) => line.cells.length > 0);
 }

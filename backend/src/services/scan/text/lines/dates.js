@@ -21,7 +21,7 @@ const WEEKDAY = `(?<!\\p{L}|sheff\\w*\\.? )(?:(?:mon|tues?|wed(?:nes)?|thu(?:rs?
 const CLOCK = "(?:[01]?\\d|2[0-3])";
 const AFTER_MINUTES =
     "(?<seconds>:[0-5]\\d)?(?:\\s?[ap]\\.?m\\.?)?(?:\\s?(?:[ecp][sd]?t|ces?t|gmt|bst|utc|ae[sd]t)(?!\\p{L}))?";
-const THEN_TIME = `(?:[\\s,-]*(?:(?:ore|alle|at|h)\\s?)?${CLOCK}(?::(?<minutes>[0-5]\\d)|(?<=[12]\\d)\\.(?:00|15|30|45))${AFTER_MINUTES})?(?![.,]?\\d)`;
+const THEN_TIME = `(?:[\\s,.;_-]*(?:(?:ore|alle|at|h)\\s?)?${CLOCK}(?::(?<minutes>[0-5]\\d)|(?<=[12]\\d)\\.(?:00|15|30|45))${AFTER_MINUTES})?(?![.,]?\\d)`;
 const PLACED = loosely(
     "(?:giocat|emess|piazzat|vendut)[oa](?: il)?|(?:bet )?placed(?: on| at)?|data(?: giocata| emissione| e ora)?|date",
 );

@@ -84,7 +84,7 @@ export function markFieldLabels(lines, knowledge) {
 
 export function dropPriceLabels(lines, { betOf, isTeam, roleOf }) {
     const cells = lines.flatMap((line) => line.cells.filter((_, index) => line.cells[index + 1]?.isSure));
-    const words = cells.map(({ role, text }) => !role && LAST_WORD.exec(text)?.[0]);
+    const words = cells.map(({ role, text }) => !role && LAST_WORD.exec(text)?.[0].toUpperCase());
     // After a pick, "x" is a multiplication sign and not a draw.
     const followsPick = (cell) => {
         const lineCells = lines.find((line) => line.cells.includes(cell)).cells;

@@ -12,7 +12,7 @@ const pricePattern = (figure) => new RegExp(`${LABEL}?(?<figure>${figure})${ALON
 const DECIMAL = pricePattern(
     "(?<![\\d.,/+]|(?:^|[\\s(\\p{L}])-)(?:\\d[\\do]{0,3}|(?<!\\p{L})[li])(?:[.,]|(?<=^\\d+)[.,] )[\\dol]{2}\\d?",
 );
-const FRACTION = pricePattern("(?<![\\d.,/x-])[1-9]\\d{0,3}/[1-9]\\d{0,2}(?![+-])|(?<!\\p{L})(?:evs|evens)");
+const FRACTION = pricePattern("(?<![\\d.,/x-])[1-9]\\d{0,3}/[1-9]\\d{0,2}(?![+-])|(?<!\\p{L})(?:e[vu]s|e[vu]ens)");
 const AMERICAN = pricePattern("(?<![\\w.,])[+-][1-9]\\d{2,4}");
 const LABELLED = new RegExp(`${LABEL}(?<figure>\\d{1,4}(?:[.,]\\d)?)${ALONE}`, "giu");
 /** "185" has lost its point, and "3,9" may have lost a digit. */
@@ -20,15 +20,15 @@ const BROKEN = /(?<=^|\s)(?:[1-9]\d{2}|\d{1,2}[.,][1-46-9]?)$|^(?![012]$|12(?::1
 
 const LINE_WORD = /(?:over|under|\b[ou]|u\/[o0]|di|than|handicap|asiatico|line|goals?|gol)\W*$/i;
 
-function priceOf({ figure, label }, fields) {
+function parsePrice({ figure, label }, fields) {
     const value = parseOdds(
-        /^ev/i.test(figure) ? figure : figure.replace(/o/gi, "0").replace(/[li]/gi, "1").replace(" ", ""),
+        /^e/i.test(figure) ? "evens" : figure.replace(/o/gi, "0").replace(/[li]/gi, "1").replace(" ", ""),
     );
     return value !== null && { role: "price", value, label, ...fields, isSure: Boolean(label) || fields.isSure };
 }
 
 function describeDecimal({ groups, index, input, 0: printed }) {
-    const price = /\d/.test(groups.figure) && priceOf(groups, { style: "decimal", isSure: true });
+    const price = /\d/.test(groups.figure) && parsePrice(groups, { style: "decimal", isSure: true });
     if (!price || groups.label) return price;
     // A trailing "X" is the button that removes the row.
     const endsCell = /^[^\p{L}\d]*(?: x)?$/iu.test(input.slice(index + printed.length));
@@ -43,7 +43,7 @@ const describeFraction =
         const isSure = !/^([12]\/[12]|[123]\d\/1[012])$/.test(groups.figure);
         return (
             (isSure || groups.label || !isUnlikePrices) &&
-            priceOf(groups, { style: "fraction", isSure: isSure && !isUnlikePrices })
+            parsePrice(groups, { style: "fraction", isSure: isSure && !isUnlikePrices })
         );
     };
 
@@ -124,10 +124,12 @@ export function markPrices(lines, { isTyped }) {
     const labelled = cellsOf(withFractions, "price").filter(({ label }) => label).length;
     const amongLabelled = labelled > 1 && labelled >= countSure(withFractions, "fraction");
     marked = carveAll(marked, FRACTION, describeFraction(amongDecimals || amongLabelled));
-    marked = carveAll(marked, AMERICAN, ({ groups }) => priceOf(groups, { style: "american", isSure: !amongDecimals }));
+    marked = carveAll(marked, AMERICAN, ({ groups }) =>
+        parsePrice(groups, { style: "american", isSure: !amongDecimals }),
+    );
     marked = carveAll(marked, LABELLED, ({ groups }) =>
         isTyped || /^\d\d?$/.test(groups.figure)
-            ? priceOf(groups, { style: "decimal" })
+            ? parsePrice(groups, { style: "decimal" })
             : describeBroken([groups.figure]),
     );
     marked = mapFreeCells(marked, (cell, line) => {

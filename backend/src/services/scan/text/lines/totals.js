@@ -38,7 +38,10 @@ const FIGURE = "[+]?\\d(?:[\\d.,/]|(?<=[\\d.,])o|(?<=[.,]) (?=\\d\\d\\b)| (?=[.,
 const VALUE = `(?:${SIGN_BEFORE}[\\s:]*)?(?<figure>${FIGURE})(?:\\s?(?:${CURRENCY}|[ec](?!\\p{L})))?`;
 const PERCENT = "\\(?\\+?(?<percent>\\d+(?:[.,]\\d+)?)\\s?%\\)?";
 const LONE_VALUE = new RegExp(`^@?\\s?(?:${PERCENT}|${VALUE})$`, "iu");
-const MONEY = new RegExp(`${CURRENCY}\\s?\\d[\\d.,]*|\\d[\\d.,]*\\s?${CURRENCY}(?!\\p{L})`, "giu");
+const MONEY = new RegExp(
+    `${CURRENCY}\\s?\\d[\\d.,]*|\\d[\\d.,]*\\s?${CURRENCY}(?!\\p{L})|^\\d{1,3}(?:[.,]\\d{3})+[.,]\\d\\d$`,
+    "giu",
+);
 
 const PATTERNS = Object.entries(LABELS).map(([field, [clear, opening]]) => {
     const label = `(?<!\\p{L})${loosely(clear)}${opening ? `|^${loosely(opening)}(?!\\+?\\d{3}$)` : ""}`;
@@ -71,10 +74,15 @@ function findValueCells(label, lines, row) {
     // A cell in another column can form a line of its own between a label and its value.
     const findAligned = (step) =>
         [lines[row + step], lines[row + 2 * step]].find((line) => line?.cells.some((cell) => overlap(cell, label)));
+    const isHeaderRow = cellsOf([lines[row]], "total").length > 2;
     return [findAligned(1), findAligned(-1)]
-        .filter((line) =>
+        .filter((line, index) =>
             line?.cells.every(
-                (cell) => isValue(cell) || cell.role === "value" || (!/\d/.test(cell.text) && cell.box.x > label.box.x),
+                (cell) =>
+                    (isHeaderRow && index === 0) ||
+                    isValue(cell) ||
+                    cell.role === "value" ||
+                    (!/\d/.test(cell.text) && cell.box.x > label.box.x),
             ),
         )
         .flatMap(({ cells }) => cells.filter((cell) => isValue(cell) && overlap(cell, label)))

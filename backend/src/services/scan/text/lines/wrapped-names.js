@@ -145,10 +145,10 @@ function extendSide(lines, side, knowledge) {
         if (isTeam(partText) && !FIRM_SEPARATOR.test(pair.match.cell.text)) return false;
         const areBothPhrases = [teams[side], partText].every((text) => /\p{L}{3} \p{L}{4}/u.test(text));
         if ((isTeam(teams[side]) || areBothPhrases) && !hasOtherWraps) return false;
-        const endsWithPick = side === "away" && TRAILING_PICK.test(teams.away);
+        const endsWithBet = side === "away" && (TRAILING_PICK.test(teams.away) || betOf([teams.away]).named);
         const isPick =
             !NAME_SUFFIX.test(partText) && matches.some(({ cell }) => betOf([partText], getSides(cell)).hasPick);
-        return !endsWithPick && !isPick && !isPlayerName(pair.part, entries, knowledge);
+        return !endsWithBet && !isPick && !isPlayerName(pair.part, entries, knowledge);
     }
     return joinPairs(lines, pairs.filter(isWrapped));
 }
