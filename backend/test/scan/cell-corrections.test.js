@@ -1,4 +1,5 @@
 import { describe, expect, test } from "vitest";
+import { hasUnreadDigit } from "../../src/services/scan/image/cell.js";
 import { isShadow, isSmudgedCell } from "../../src/services/scan/image/smudges.js";
 import { describeCell } from "../../src/services/scan/image/verdict.js";
 import { isBackgroundPrint, overlapsWatermark } from "../../src/services/scan/image/watermark.js";
@@ -60,4 +61,12 @@ test.each([
 ])("isShadow is $expected for a dark area $position legible text", ({ x, expected }) => {
     const cell = { band: { x: 100, y: 50, length: 200, thickness: 30 }, words: [{ text: "Udinese" }], confidence: 1 };
     expect(isShadow({ x, y: 0, width: 200, height: 100 }, [cell], MEDIAN_INK)).toBe(expected);
+});
+
+test.each([
+    { label: "Odds", expected: true },
+    { label: "Over", expected: false },
+])("hasUnreadDigit is $expected for ink after $label 2.5", ({ label, expected }) => {
+    const measures = { darkest: new Float32Array(200).fill(150), contrast: 200, height: 48 };
+    expect(hasUnreadDigit([{ text: label }, { text: "2.5" }], measures, 100)).toBe(expected);
 });

@@ -13,6 +13,7 @@ const MIN_LETTER_LIKELIHOOD = 0.4;
 const SHORT_CELL_GLYPHS = 7;
 const LONG_BAND = 4;
 const DECIMAL = /^\d+[.,]\d\d?$/;
+const TOTAL_LINE = /(over|under) \d+[.,]5$/i;
 const UNFINISHED_PRICE = /^@?\d+[.,]\d$/;
 
 // Different preprocessings of a band. The network rarely makes the same error in two of them.
@@ -77,9 +78,12 @@ function runsOffSheet(sheet, band, { darkest, contrast }) {
     return band.x + band.length / 2 >= sheet.width && darkest.at(-2) > contrast / 2;
 }
 
-function hasUnreadDigit({ text }, { darkest, contrast, height }, lastColumn) {
-    const next = lastColumn + Math.round(0.55 * height);
-    return UNFINISHED_PRICE.test(text) && Math.max(...darkest.subarray(next, next + STEP)) > contrast / 3;
+/** Whether ink follows a number with one decimal. After "Over 2.5" that is a pen's circle or a highlighter's end. */
+export function hasUnreadDigit(words, { darkest, contrast, height }, lastColumn) {
+    if (!UNFINISHED_PRICE.test(words.at(-1).text) || TOTAL_LINE.test(words.map(({ text }) => text).join(" ")))
+        return false;
+    const nextColumn = lastColumn + Math.round(0.55 * height);
+    return Math.max(...darkest.subarray(nextColumn, nextColumn + STEP)) > contrast / 3;
 }
 
 function describeWord(word, { best, readings, sheet, band, occluded }) {
@@ -87,7 +91,7 @@ function describeWord(word, { best, readings, sheet, band, occluded }) {
     const getColumn = (glyph) => Math.round((glyph.x * measures.width) / best.measures.width);
     const [from, to] = [word.glyphs[0], word.glyphs.at(-1)].map(getColumn);
     const isLast = word === best.words.at(-1);
-    const isTruncated = isLast && (runsOffSheet(sheet, band, measures) || hasUnreadDigit(word, measures, to));
+    const isTruncated = isLast && (runsOffSheet(sheet, band, measures) || hasUnreadDigit(best.words, measures, to));
     const pixelsPerColumn = best.band.length / best.measures.width;
     const offset = (word.glyphs[0].x - best.measures.width / 2) * pixelsPerColumn;
     return {

@@ -12,6 +12,8 @@ const MIN_EDGE_LENGTH = 8 * LINE;
 const MAX_LEAN = 0.2;
 const CLUTTER = 6;
 const MAX_ALIGNED_SHARE = 0.65;
+const MIN_SPANNED_TEXT_RATIO = 0.8;
+const MIN_HALF_WIDTH = 3 * LINE;
 
 /** Returns `steps`, a mask of the horizontal changes in brightness after a median filter removes the text. */
 async function findBrightnessSteps(thumbnail) {
@@ -63,14 +65,30 @@ function isSideOfPaper(edge, bands) {
     return crossing.length === 0 && aligned.length <= MAX_ALIGNED_SHARE * outside.length;
 }
 
-/** Walks outward from the middle of the text to the first edge with nothing of the slip beyond it. */
-function findSide(map, bands, middle, inward) {
+/**
+ * Whether an edge is long enough for a side. The edge of a shadow or a stain spans only part of the text. So can a side
+ * that fades into the table, which is accepted when there is clutter beyond it to exclude.
+ */
+function spansText(edge, bands, centre) {
+    const sumWeights = (group) => sum(group.map(({ length }) => length ** 2));
+    const innerBands = bands.filter((band) => edge.depthOf(band) > 0);
+    const spannedRatio = sumWeights(innerBands.filter((band) => isAlongside(edge, band))) / sumWeights(innerBands);
+    const excludesClutter = beyond(edge, bands).length >= CLUTTER && edge.depthOf(centre) > MIN_HALF_WIDTH;
+    return spannedRatio >= MIN_SPANNED_TEXT_RATIO || excludesClutter;
+}
+
+/** Returns the first side of the paper outward from `centre`. `inward` is 1 for the left side and -1 for the right. */
+function findSide(stepMask, bands, centre, inward) {
     const edges = [];
-    for (let x = middle.x; x > 0 && x < map.width; x -= inward)
-        edges.push(edgeThrough(map, { x, y: middle.y }, inward));
-    const isStrongest = (edge, at) =>
-        edges.slice(at + 1, at + 1 + EDGE_REACH).every((next) => !next || next.score <= 1.1 * edge.score);
-    return edges.find((edge, at) => edge && isStrongest(edge, at) && isSideOfPaper(edge, bands));
+    for (let x = centre.x; x > 0 && x < stepMask.width; x -= inward) {
+        edges.push(edgeThrough(stepMask, { x, y: centre.y }, inward));
+    }
+    const isLocalMaximum = (edge, index) =>
+        edges.slice(index + 1, index + 1 + EDGE_REACH).every((next) => !next || next.score <= 1.1 * edge.score);
+    return edges.find(
+        (edge, index) =>
+            edge && isLocalMaximum(edge, index) && isSideOfPaper(edge, bands) && spansText(edge, bands, centre),
+    );
 }
 
 /**

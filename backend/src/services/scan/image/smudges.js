@@ -33,12 +33,12 @@ function isButtonPadding({ band }, cells, { lightInk }) {
         .some(({ width, height }) => height > 0 && width > 0.7 * band.length);
 }
 
-/** Whether the box of a large blur contains legible text. A shadow passes over text, whereas blur destroys it. */
+/** Whether a large blur lies over legible text or beside several legible lines. A blurred row replaces its lines. */
 export function isShadow(box, cells, { lineHeight }) {
-    return boxesOf(cells.filter(isCertain)).some((cellBox) => {
-        const overlap = intersect(box, cellBox);
-        return overlap.width > lineHeight && overlap.height > 0.9 * cellBox.height;
-    });
+    const overlaps = boxesOf(cells.filter(isCertain))
+        .filter((cellBox) => intersect(box, cellBox).height > 0.9 * cellBox.height)
+        .map((cellBox) => intersect(box, cellBox));
+    return overlaps.some(({ y, width }) => width > lineHeight || Math.abs(y - overlaps[0].y) > lineHeight / 2);
 }
 
 /** Whether a detected cell is so blurred that its text is noise. A short one stays a doubtful cell. */
@@ -58,7 +58,7 @@ export async function findSmudges(sheet, { marks, cells, smudgedCells }, medianI
     const cellBoxes = boxesOf(cells);
     const coarseInkMap = await measureInk(sheet, { ...medianInk, lineHeight: CLOUD_SIZE * lineHeight });
     const largeBlurs = findMarks(sheet, coarseInkMap, [...cellBoxes, ...boxesOf(marks)], medianInk).filter(
-        ({ box, blurred }) => blurred && box.width > 3 * lineHeight && !isShadow(box, cells, medianInk),
+        ({ box, blurred, pale }) => blurred && pale && box.width > 3 * lineHeight && !isShadow(box, cells, medianInk),
     );
     const unreadableMarks = [...marks, ...largeBlurs].filter(
         (mark) =>

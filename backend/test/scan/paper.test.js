@@ -1,0 +1,28 @@
+import { expect, test } from "vitest";
+import { range } from "../../src/services/scan/image/numbers.js";
+import { findPaper } from "../../src/services/scan/image/paper.js";
+
+const FRAME = { x: 0, y: 0, width: 600, height: 800 };
+const LINE_HEIGHT = 20;
+
+const createBand = (x, y, length) => ({ x, y, length, thickness: LINE_HEIGHT, angle: 0, spine: [] });
+
+/** Whether a price at x = 520 is on the paper when the photo is dark right of x = 400, from `top` to `bottom`. */
+async function isPriceOnPaper({ top, bottom }) {
+    const { width, height } = FRAME;
+    const data = new Uint8Array(width * height * 3).fill(235);
+    for (let y = top; y < bottom; y++) data.fill(150, (y * width + 400) * 3, (y + 1) * width * 3);
+    const price = createBand(520, 415, 60);
+    const bands = [...range(0, 20).map((row) => createBand(200, 100 + 30 * row, 260)), price];
+
+    const isOnPaper = await findPaper({ data, width, height }, { angle: 0, lineHeight: LINE_HEIGHT }, FRAME, bands);
+    return isOnPaper(price);
+}
+
+test("text beyond an edge that spans the slip is off the paper", async () => {
+    expect(await isPriceOnPaper({ top: 40, bottom: 760 })).toBe(false);
+});
+
+test("text beyond the edge of a stain is on the paper", async () => {
+    expect(await isPriceOnPaper({ top: 280, bottom: 540 })).toBe(true);
+});
