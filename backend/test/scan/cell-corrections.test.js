@@ -1,5 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { hasUnreadDigit } from "../../src/services/scan/image/cell.js";
+import { findGlyphsInNoise } from "../../src/services/scan/image/marks.js";
 import { isShadow, isSmudgedCell } from "../../src/services/scan/image/smudges.js";
 import { describeCell } from "../../src/services/scan/image/verdict.js";
 import { isBackgroundPrint, overlapsWatermark } from "../../src/services/scan/image/watermark.js";
@@ -69,4 +70,16 @@ test.each([
 ])("hasUnreadDigit is $expected for ink after $label 2.5", ({ label, expected }) => {
     const measures = { darkest: new Float32Array(200).fill(150), contrast: 200, height: 48 };
     expect(hasUnreadDigit([{ text: label }, { text: "2.5" }], measures, 100)).toBe(expected);
+});
+
+test("a glyph is found in noise that exceeds the threshold of marks", () => {
+    const box = { x: 100, y: 15, width: 5, height: 10 };
+    const inkMap = { depth: new Uint8Array(200 * 40).fill(20), width: 200, height: 40, scale: 1 };
+    for (let y = box.y; y < box.y + box.height; y++) {
+        const start = y * inkMap.width + box.x;
+        inkMap.depth.fill(70, start, start + box.width);
+    }
+    const cell = { band: { x: 30, y: 20, length: 50, thickness: 16 } };
+
+    expect(findGlyphsInNoise(inkMap, [cell], [], { lineHeight: 16, contrast: 100 })).toMatchObject([{ box }]);
 });

@@ -2,7 +2,7 @@ import { bandsOf, boxesOf, liesOn } from "./boxes.js";
 import { readCell } from "./cell.js";
 import { measureInk } from "./ink.js";
 import { joinNeighbours } from "./join.js";
-import { cellsNear, findMarks, getButtonInteriors } from "./marks.js";
+import { cellsNear, findGlyphsInNoise, findMarks, getButtonInteriors } from "./marks.js";
 import { maxBy } from "./numbers.js";
 import { removePenMarks } from "./pen.js";
 import { findSmudges, isSmudgedCell } from "./smudges.js";
@@ -59,8 +59,12 @@ export async function readRemainingInk(networks, sheet, readings, medianInk, isO
         const marks = findMarks(surface, inkMap, detectedBoxes, ink).filter(({ band }) => isInScope(band));
         missedCells.push(...(await readMarks(networks, surface, marks, detectedCells, ink)));
         const unreadMarks = marks.filter(({ box }) => !liesOn(box, boxesOf(missedCells)));
-        const buttons = sheet.isScreenshot ? getButtonInteriors(unreadMarks, ink.lineHeight) : [];
-        missedCells.push(...(await readMarks(networks, surface, buttons, detectedCells, ink)));
+        const hiddenGlyphs = sheet.isScreenshot
+            ? getButtonInteriors(unreadMarks, ink.lineHeight)
+            : findGlyphsInNoise(inkMap, [...detectedCells, ...missedCells], marks, ink).filter(({ band }) =>
+                  isInScope(band),
+              );
+        missedCells.push(...(await readMarks(networks, surface, hiddenGlyphs, detectedCells, ink)));
         const cells = [...detectedCells, ...missedCells];
         smudges.push(...(await findSmudges(surface, { marks, cells, smudgedCells }, ink)).filter(isInScope));
     }
