@@ -114,3 +114,7 @@ describe("a name that matches no player", () => {
         expect(choosePlayer(squads, printed)).toEqual({ candidates: [] });
     });
 });
+
+test("links a full name that is printed surname first and has one wrong letter", () => {
+    expect(choosePlayer([{ name: "Ciro Esposito" }], "ESPOSITO CTRO").found).toMatchObject({ name: "Ciro Esposito" });
+});

@@ -2,7 +2,7 @@ import { describe, expect, test } from "vitest";
 import { readBet } from "../../src/services/scan/text/wording/read-bet.js";
 import { createSideMatcher } from "../../src/services/scan/text/wording/sides.js";
 
-const sideOf = createSideMatcher({ home: "Girona", away: "Everton" });
+const sideOf = createSideMatcher({ home: "Girona", away: "Como" });
 
 /** Reads `printed`, in which " | " separates the cells of a bet. */
 const readPrintedBet = (printed) => readBet(printed.split(" | "), { sideOf });
@@ -13,6 +13,8 @@ describe("a misread keyword", () => {
         ["U/O 1,5 2T | UNOER", { market: "goals_2h", pick: "under", line: 1.5 }],
         ["DC + U/O 1.5 | 1X + DVER", { market: "combo", pick: "1X+over", line: 1.5 }],
         ["Both Teans to Score | No", { market: "btts", pick: "no" }],
+        ["Bolh Ieams to Score | No", { market: "btts", pick: "no" }],
+        ["Tatal Goals: Ovar 1.5", { market: "goals", pick: "over", line: 1.5 }],
         ["Uincente incontro | Girona", { market: "result", pick: "1" }],
         ["Rinborso in caso di parita | 2", { market: "draw_no_bet", pick: "2" }],
         ["Half Tine/Full Tine | Draw/Awoy", { market: "ht_ft", pick: "X/2" }],
@@ -30,6 +32,10 @@ describe("a misread keyword", () => {
 
     test.each([
         ["the glyphs are not confusable", "U/O 2.5 | OXER"],
+        ["a letter is lost and the rest reads as a player", "2+ Mtch Goals"],
+        ["a letter is lost and the rest reads as another market", "Both Tams To Score - Yes"],
+        ["a letter is lost and the rest reads as a combo", "Under/Ove 1,5 Squadra 1 | Over"],
+        ["the misread letter is itself a token", "Totalo Girona | Over 1.5"],
         ["the word is a short pick", "GG/NG | HG"],
         ["the word is also valid as a player", "Cosa Over 0.5 Cartellini"],
         ["the word is also valid as a scorer", "Gama Over 0.5 Goals"],
@@ -45,3 +51,13 @@ test.each(["Neuer", "SARR", "CASH M.", "Rick Karsdorp", "Sagna", "RUSSO A.", "Vi
         expect([bet.market, bet.player, bet.doubts]).toEqual(["player_card", player, {}]);
     },
 );
+
+test("finds the side of a short team name that has a confused glyph", () => {
+    const bet = readPrintedBet("FULL TIME RESULT | CUMO");
+    expect([bet.market, bet.pick, bet.doubts]).toEqual(["result", "2", {}]);
+});
+
+test("does not take a team of the match for a misread keyword", () => {
+    const bet = readPrintedBet("Como Over 1.5 Goals");
+    expect([bet.market, bet.doubts]).toEqual(["goals_away", {}]);
+});

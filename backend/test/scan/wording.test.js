@@ -38,6 +38,7 @@ describe("a market that we settle", () => {
         U/O 1.5 | 0 => goals over 1.5
         1X2 con Handicap (-2): 1 => handicap 1 -2
         Chance Mix: 1 o Over 2,5 => combo 1_or_over 2.5
+        Man City & Over 2.5 | Result/Total Goal => combo 1+over 2.5
         Tie | Moneyline (3-way) => result X
         1 TEMPO: ESITO 1X2: 2 => result_1h 2
         1X2 2° TEMPO | 1 => result_2h 1
@@ -327,7 +328,7 @@ test.each([
     ["Schalke", "Correct Score: Schalke 04 2-1", "correct_score 1-2"],
     ["Mainz", "Match Result: 1. FSV Mainz 05", "result 2"],
     ["Roma", "Roman Yaremchuk Over 1.5 Shots", "player_shots over 1.5 Roman Yaremchuk"],
-    ["Milan", "Milani to score", "goals_away over 0.5 market?"],
+    ["Milan", "Milani to score", "goals_away over 0.5 market? pick? line?"],
     ["Bayer Leverkusen", "BayerLeverkusensegna: Sì", "goals_away over 0.5"],
     ["Bologna", "Marcatore: Orsolini R. (Bologna)", "scorer yes 1 Orsolini R."],
 ])("separates the away team %s from the bet in %s", (away, printed, expected) => {
@@ -369,7 +370,7 @@ describe("a field is in doubt", () => {
         ["Combo Chance: X o GC", { market: "unreadable" }],
         ["Tiri deviati | Over 5,5", { market: "ambiguous" }],
         ["Man City to win and both teams to score No", { pick: "ambiguous" }],
-        ["Man City / Over 1.5", { market: "ambiguous" }],
+        ["Man City / Over 1.5", { market: "ambiguous", pick: "ambiguous", line: "ambiguous" }],
         ["Handicap 1 (-1)", { market: "ambiguous" }],
         ["1X2 HANDICAP (1): 2", { line: "ambiguous" }],
         ["Over 1.5 | Team Total Goals", { market: "ambiguous" }],

@@ -46,7 +46,8 @@ function scoreVariant(given, player) {
         ({ words }) => words.length > 1 && words.every((word) => word.length > 1),
     );
     if (!hasFullNames) return 0;
-    if (distance(given.compact, player.compact) === 1) return 0.8;
+    const compactForms = [player.compact, surnames.join("") + firstName];
+    if (compactForms.some((form) => distance(given.compact, form) === 1)) return 0.8;
     const [givenFirstName, ...extraWords] = given.words.filter((word) => !surnames.includes(word));
     if (extraWords.length > 0 || givenFirstName?.[0] !== firstName[0]) return 0;
     if (givenFirstName.startsWith(firstName)) return 0.85;

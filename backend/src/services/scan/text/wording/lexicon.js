@@ -54,7 +54,7 @@ const MARKET_NAMES = {
 
 const STATISTICS = {
     goal: "goal|gol",
-    "count:goals": `goals|reti|goal line|(somma,totale,totale di,numero,numero di) (goal,gol)
+    "count:goals": `goals|reti|goal line|(somma,total,totale,totale di,numero,numero di) (goal,gol)
         |(goal,gol) (totali,nell incontro)`,
     "count:corners": "corner|corners|corner kicks|angoli|angolo|(calci,calcio) (d,di,) angolo",
     "count:cards": `card|cards|bookings|cartellini|cartellino|punti cartellini|ammonizioni|ammoniti|ammonizione`,

@@ -8,13 +8,14 @@ import { PLAYER_KINDS, holds, isGoals, isWhole } from "./kinds.js";
 import { OUTCOME_READERS } from "./outcomes.js";
 import { takePlayer } from "./players.js";
 import { meaningsOf } from "./senses.js";
-import { applyCorrections, findCorrections, holdsMisspelling, looksMisread } from "./spelling.js";
+import { applyCorrections, findCorrections, findSuspectedErrors, holdsMisspelling, looksMisread } from "./spelling.js";
 
 const READERS = [...OUTCOME_READERS, readHandicap, total, readAnyGoal, readCombo, readPlayerBet];
 const PICK_KINDS = ["answer", "bound", "beyond", "sign", "side", "both", "parity", "pair", "atLeast", "atMost"];
 const OUTCOME_KINDS = ["result", "doubleChance", "drawNoBet", "handicap", "oddEven", "range", "halfFull"];
 const LONGEST_WORDS = 300;
 const MAX_UNCERTAIN_CORRECTION_COUNT = 3;
+const MAX_SUSPECTED_ERROR_COUNT = 6;
 
 export const BLANK_BET = {
     market: null,
@@ -48,8 +49,8 @@ function applyReader(reader, tokens) {
     return parseMarket(market) && { ...reading, market, doubts, leftOver: bag.leftOver() };
 }
 
-/** A reading as a bet. `doubts` gives a cause for each field that is absent or must not be trusted. */
-function betOf(reading, isCondition) {
+/** Converts `reading` to a bet. `doubts` gives a cause for each field that is absent or must not be trusted. */
+function createBet(reading, isCondition) {
     const { market, player = null, withSubstitute = false, named } = reading;
     const rules = parseMarket(market);
     const printedPick = reading.pick ?? reading.impliedPick;
@@ -60,7 +61,9 @@ function betOf(reading, isCondition) {
     if (!pick || (!reading.pick && !isCondition)) doubts.pick = "unreadable";
     if (hasLine && !isPlausibleLine(market, line)) doubts.line = line === null ? "unreadable" : "implausible";
     if (rules.player && !player) doubts.player = "unreadable";
-    return { market, pick, line, player, withSubstitute, named, doubts };
+    const bet = { market, pick, line, player, withSubstitute, named, doubts };
+    // The pick and the line are coded per market, so they are in doubt whenever the market is.
+    return doubts.market ? inDoubt(bet, doubts.market) : bet;
 }
 
 function isSpeck({ kind, text }) {
@@ -118,7 +121,7 @@ function interpretTokens(tokens, words, isCondition) {
         .sort((a, b) => a.leftOver.length - b.leftOver.length);
     if (!closest) return tokens.every(isSpeck) ? BLANK_BET : createOtherBet(tokens, words);
     const { leftOver: unusedTokens } = closest;
-    const bet = betOf(closest, isCondition);
+    const bet = createBet(closest, isCondition);
     if (unusedTokens.length === 0) return bet;
     const mayBePick =
         closest.named && !bet.pick && unusedTokens.every(({ kind }) => ["words", "or", "slash"].includes(kind));
@@ -153,20 +156,40 @@ function readSlashedText(text, options) {
     return isCertain(splitBet) ? splitBet : bet;
 }
 
+const isSupported = ({ market, doubts }) => market !== "other" && Object.keys(doubts).length === 0;
+
 const isSameSelection = (first, second) =>
     ["market", "pick", "line", "withSubstitute"].every((field) => first[field] === second[field]);
+
+/** A team of the match is no misread keyword, although "Como" is one edit from "combo". */
+const excludeTeamNames = (corrections, { sideOf }) =>
+    corrections.filter(({ printed }) => !sideOf?.(printed, { strict: true }));
 
 /**
  * Returns the complete bets that `text` gives when words that could also be names, such as "Cosa", are corrected
  * one at a time or all together. No correction may end up in a player's name.
  */
 function readCorrectedBets(text, options) {
-    const corrections = findCorrections(text).filter((correction) => !correction.isCertain);
+    const corrections = excludeTeamNames(findCorrections(text), options).filter((correction) => !correction.isCertain);
     if (corrections.length > MAX_UNCERTAIN_CORRECTION_COUNT) return [];
     return [...corrections.map((correction) => [correction]), ...(corrections.length > 1 ? [corrections] : [])]
         .map((subset) => readSlashedText(applyCorrections(text, subset), options))
-        .filter((bet) => isCertain(bet) && bet.market !== "other" && text.includes(bet.player ?? ""));
+        .filter((bet) => bet.named && isSupported(bet) && text.includes(bet.player ?? ""));
 }
+
+/** Whether one edit of an unknown word turns `bet` into another complete bet, as in "2+ Mtch Goals". */
+function mayHideKeyword(bet, text, options) {
+    return excludeTeamNames(findSuspectedErrors(text), options)
+        .slice(0, MAX_SUSPECTED_ERROR_COUNT)
+        .some((correction) => {
+            const otherBet = readSlashedText(applyCorrections(text, [correction]), options);
+            return isSupported(otherBet) && !isSameSelection(bet, otherBet);
+        });
+}
+
+/** Whether `bet` needs no correction. "Cosa Over 0.5 Gol" is a player's bet, although "casa" would fit too. */
+const isValidAsPrinted = (bet) =>
+    isCertain(bet) || (bet.market !== "other" && Boolean(bet.player) && bet.doubts.pick !== "unreadable");
 
 /**
  * Reads one bet from its printed `parts`. A market is recognised only when it accounts for every token. Otherwise the
@@ -175,12 +198,10 @@ function readCorrectedBets(text, options) {
 export function readBet(parts, { sideOf, isCondition = false } = {}) {
     const text = parts.join("\n");
     const options = { words: parts.join(" ").slice(0, LONGEST_WORDS), sideOf, isCondition };
-    const bet = readSlashedText(text, options);
-    const correctedBets = readCorrectedBets(text, options);
-    const [correctedBet] = correctedBets;
-    if (!correctedBet || (isCertain(bet) && isSameSelection(bet, correctedBet))) return bet;
-    // "Cosa Over 0.5 Cartellini" is valid both as printed, for a player, and with "casa", for the home team.
-    const isValidAsPrinted = bet.market === "other" ? isCertain(bet) : Boolean(bet.player) && !bet.doubts.pick;
-    const isAmbiguous = isValidAsPrinted || !correctedBets.every((other) => isSameSelection(other, correctedBet));
-    return isAmbiguous ? inDoubt(bet, "ambiguous") : correctedBet;
+    const printedBet = readSlashedText(text, options);
+    const validBets = [printedBet].filter(isValidAsPrinted).concat(readCorrectedBets(text, options));
+    const [bet = printedBet, ...rivalBets] = validBets;
+    if (!rivalBets.every((rivalBet) => isSameSelection(bet, rivalBet))) return inDoubt(printedBet, "ambiguous");
+    if (bet !== printedBet || bet.doubts.market) return bet;
+    return mayHideKeyword(bet, text, options) ? inDoubt(bet, "unreadable") : bet;
 }

@@ -1,5 +1,6 @@
 import { clubProfile, clubScore } from "../../../names/clubs.js";
 import { fold, foldedWords } from "../../../names/fold.js";
+import { mayBeMisreadTeam } from "../../../names/misread-names.js";
 import { LIKELY } from "../../../names/words.js";
 import { remembered } from "../remembered.js";
 import { LEXICON } from "./lexicon.js";
@@ -19,7 +20,8 @@ const CLUB_NUMBER =
 function scoreSides(text, clubs) {
     const profile = clubProfile(text);
     const squad = profile.squad || (clubs[0].squad === clubs[1].squad ? clubs[0].squad : "");
-    return clubs.map((club) => clubScore({ ...profile, squad }, club));
+    const given = { ...profile, squad };
+    return clubs.map((club) => clubScore(given, club) || (mayBeMisreadTeam(given, club) ? LIKELY : 0));
 }
 
 /**

@@ -9,8 +9,19 @@ const WORDS = new Set(
         .filter((word) => /^[a-z]{4,}$/.test(word)),
 );
 
-const neighboursOf = (word) =>
-    [...WORDS].filter((known) => Math.abs(known.length - word.length) <= 1 && distance(known, word) === 1);
+/** Every word of the lexicon, including the short and clipped ones that WORDS omits. */
+const LEXICON_TOKENS = new Set(LEXICON.flatMap(({ phrase }) => phrase.split(/[ /]/)));
+
+const WORDS_BY_LENGTH = [];
+for (const word of WORDS) (WORDS_BY_LENGTH[word.length] ??= []).push(word);
+
+const listKeywords = (length) => WORDS_BY_LENGTH[length] ?? [];
+
+/** Returns the keywords at edit distance 1 from `word`. */
+const findNeighbours = (word) =>
+    [-1, 0, 1].flatMap((offset) =>
+        listKeywords(word.length + offset).filter((keyword) => distance(keyword, word) === 1),
+    );
 
 /** Shorter words, such as "NO", "GG" and "OV", carry a whole pick in one letter and are never corrected. */
 const CORRECTABLE_WORD = /\p{L}{4,}/gu;
@@ -18,6 +29,8 @@ const CORRECTABLE_WORD = /\p{L}{4,}/gu;
 const MIN_DISTINCTIVE_LENGTH = 7;
 /** From this length, any one edit or two glyph confusions are corrected. */
 const MIN_LONG_WORD_LENGTH = 9;
+
+const HALF_LINE = /\d[.,]5(?!\d)/;
 
 const LIGATURE_CONFUSIONS = [
     ["m", "rn"],
@@ -29,9 +42,12 @@ const LIGATURE_CONFUSIONS = [
 /** The phrases of supported markets, and each pair of adjacent words in them. */
 const SUPPORTED_PHRASES = new Set(
     LEXICON.filter(({ kind, isClipped }) => !isClipped && !["foreign", "outright"].includes(kind)).flatMap(
-        ({ phrase }) => {
+        ({ phrase, kind }) => {
             const words = phrase.split(/ ?\/ ?| /);
-            return [words.join(""), ...words.slice(1).map((word, index) => `${words[index]} ${word}`)];
+            const wordPairs = words.slice(1).map((word, index) => `${words[index]} ${word}`);
+            const statisticPairs =
+                kind === "count" ? [`total ${phrase}`, `match ${phrase}`, `totale ${phrase}`, `${phrase} totali`] : [];
+            return [words.join(""), ...wordPairs, ...statisticPairs];
         },
     ),
 );
@@ -48,10 +64,12 @@ function findKeywords(printed) {
     ];
     const keywords = variants.filter((variant) => WORDS.has(variant));
     if (keywords.length > 0 || word.length < MIN_LONG_WORD_LENGTH) return keywords;
-    const neighbours = neighboursOf(word);
+    const neighbours = findNeighbours(word);
     // An extra letter at either end may be a separate token whose space was lost: "FINALEX".
     if (neighbours.some((neighbour) => word.includes(neighbour))) return [];
-    return neighbours.length > 0 ? neighbours : [...WORDS].filter((keyword) => countConfusions(word, keyword) === 2);
+    return neighbours.length > 0
+        ? neighbours
+        : listKeywords(word.length).filter((keyword) => countConfusions(word, keyword) === 2);
 }
 
 const getSyllablePattern = (word) => word.replace(/[^aeiouy]+/g, "C").replace(/[aeiouy]+/g, "V");
@@ -65,22 +83,35 @@ function mayBeIntended(word, keyword, isInPhrase) {
     return keyword.length < MIN_DISTINCTIVE_LENGTH && getSyllablePattern(word) === getSyllablePattern(keyword);
 }
 
-/** Whether `keyword` forms a part of a supported phrase with the word before or after it. */
-const continuesPhrase = (textBefore, keyword, textAfter) =>
-    SUPPORTED_PHRASES.has(`${foldedWords(textBefore).at(-1)} ${keyword}`) ||
-    SUPPORTED_PHRASES.has(`${keyword} ${foldedWords(textAfter)[0]}`);
+/** Whether `keyword`, in place of `printed` at `index`, forms a supported phrase with an adjacent word of `text`. */
+const continuesPhrase = (text, { printed, index, keyword }) =>
+    SUPPORTED_PHRASES.has(`${foldedWords(text.slice(0, index)).at(-1)} ${keyword}`) ||
+    SUPPORTED_PHRASES.has(`${keyword} ${foldedWords(text.slice(index + printed.length))[0]}`);
 
 /** Returns `{ printed, index, keyword, isCertain }` for each word of `text` that is an OCR error of exactly one keyword. */
 export function findCorrections(text) {
     return [...text.matchAll(CORRECTABLE_WORD)].flatMap(({ 0: printed, index }) => {
         const keywords = findKeywords(printed);
-        const phraseKeywords = keywords.filter((keyword) =>
-            continuesPhrase(text.slice(0, index), keyword, text.slice(index + printed.length)),
-        );
+        const phraseKeywords = keywords.filter((keyword) => continuesPhrase(text, { printed, index, keyword }));
         const [keyword, ...otherKeywords] = phraseKeywords.length > 0 ? phraseKeywords : keywords;
         if (!keyword || otherKeywords.length > 0) return [];
-        const isCertain = !mayBeIntended(fold(printed), keyword, phraseKeywords.length > 0);
+        const isBoundOfLine = ["over", "under"].includes(keyword) && HALF_LINE.test(text);
+        const isCertain = isBoundOfLine || !mayBeIntended(fold(printed), keyword, phraseKeywords.length > 0);
         return { printed, index, keyword, isCertain };
+    });
+}
+
+/**
+ * Returns `{ printed, index, keyword }` for each keyword that is one arbitrary edit from an unknown word of `text`.
+ * That is evidence enough to flag a bet, but not to correct it.
+ */
+export function findSuspectedErrors(text) {
+    return [...text.matchAll(/\p{L}{3,}/gu)].flatMap(({ 0: printed, index }) => {
+        const word = fold(printed);
+        if (WORDS.has(word) || LEXICON_TOKENS.has(word)) return [];
+        return findNeighbours(word)
+            .filter((keyword) => SUPPORTED_PHRASES.has(keyword) || continuesPhrase(text, { printed, index, keyword }))
+            .map((keyword) => ({ printed, index, keyword }));
     });
 }
 
@@ -95,7 +126,8 @@ export const applyCorrections = (text, corrections) =>
 /** Applies the corrections of `text` that hold whatever the rest of the bet says. */
 export function correctSpelling(text) {
     const corrections = findCorrections(text).filter(({ isCertain }) => isCertain);
-    return applyCorrections(text, corrections);
+    // A corrected word can be the context that confirms its neighbour: "Bolh Ieams to Score".
+    return corrections.length > 0 ? correctSpelling(applyCorrections(text, corrections)) : text;
 }
 
 /** Whether an unknown word is more likely a misreading than a word that we lack. */
@@ -108,4 +140,4 @@ export function looksMisread(printed) {
 
 /** Whether some word of a text is one letter away from a word that we know. */
 export const holdsMisspelling = (text, shortest = 5) =>
-    foldedWords(text).some((word) => word.length >= shortest && !WORDS.has(word) && neighboursOf(word).length > 0);
+    foldedWords(text).some((word) => word.length >= shortest && !WORDS.has(word) && findNeighbours(word).length > 0);
