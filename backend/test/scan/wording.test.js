@@ -39,6 +39,18 @@ describe("a market that we settle", () => {
         1X2 con Handicap (-2): 1 => handicap 1 -2
         Chance Mix: 1 o Over 2,5 => combo 1_or_over 2.5
         Man City & Over 2.5 | Result/Total Goal => combo 1+over 2.5
+        Esito Finale 1X2 T.R. > 2 => result 2
+        DCIN>1X => double_chance 1X
+        U/O 2.5 > UNDER => goals under 2.5
+        Half Time / Full Time > 1/2 => ht_ft 1/2
+        1X2 HANDICAP (-2) -> 2 => handicap 2 -2
+        Total Goals > 2.5 => goals over 2.5
+        Total Goals >= 3 => goals over 2.5
+        Corners ≤ 9 => corners under 9.5
+        NO.181 | UNDER | OVER/UNDER 1.5 GOALS => goals under 1.5
+        NO.123 | NO | BOTH TEAMS TO SCORE => btts no
+        RIS. ESATTO <1-1> => correct_score 1-1
+        Doppia Chance // 12 => double_chance 12
         Tie | Moneyline (3-way) => result X
         1 TEMPO: ESITO 1X2: 2 => result_1h 2
         1X2 2° TEMPO | 1 => result_2h 1
@@ -375,6 +387,9 @@ describe("a field is in doubt", () => {
         ["1X2 HANDICAP (1): 2", { line: "ambiguous" }],
         ["Over 1.5 | Team Total Goals", { market: "ambiguous" }],
         ["U/O 3,5 CORNXR: OVER", { market: "unreadable" }],
+        ["U/O 2.5 >", { pick: "unreadable" }],
+        ["NO 145 | OVER 7.5 | TOTAL SHOTS ON TARGET", { pick: "unreadable", line: "unreadable" }],
+        ["UNDER/OVER 2.5 | + UNDER", { market: "unreadable" }],
         ["1T Over 0,5 + Gol", { market: "ambiguous" }],
         ["1T U/O 0,5 + GG/NG: OVER + GG", { market: "ambiguous" }],
         ["1st Half Man City & Over 2.5", { market: "ambiguous" }],

@@ -19,8 +19,10 @@ function takeThreshold(bag) {
     const isSpeltOut = bag.has("beyond") && !bag.has("asian", "twoWay") && figures.every(isWhole);
     const isStrict = Number.isInteger(printed) && (bag.takes("threeWay") || isSpeltOut);
     const line = isStrict ? printed + (bound === "over" ? 0.5 : -0.5) : printed;
-    const isDenied = !Number.isInteger(line) && takeAgreed(bag, "answer") === "no";
-    return { pick: isDenied ? OPPOSITE[bound] : bound, line };
+    const isNegated = !Number.isInteger(line) && takeAgreed(bag, "answer") === "no";
+    // Without one clear line the bet may hold stray text, and the "No" may belong to that.
+    if (isNegated && line === null) return { pick: null, line };
+    return { pick: isNegated ? OPPOSITE[bound] : bound, line };
 }
 
 /** "Goals +2.5" is an Over. Beside a team it could be a handicap. */

@@ -16,11 +16,21 @@ const MISREAD_DIGITS = [
 const correctDigits = (text) =>
     MISREAD_DIGITS.reduce((result, [pattern, digit]) => result.replace(pattern, digit), text);
 
+/** A mark between a market and its pick. A plain ">" or "<" before a figure is excluded, as it may be a comparison. */
+const DIVIDER = /[-=>]>+|\/{2,}|[→»›]|[<>](?! ?(?:\d|[ols][.,]5))/gi;
+/** A cell such as "NO.142", in which "no" is not an answer. */
+const EVENT_NUMBER = /^no\. ?\d+$/gim;
+
 const normaliseSymbols = (text) =>
     text
         .replace(/[\p{Pd}−]/gu, "-")
         .replace(/[×✕]/g, "X")
         .replace(/[ºª]/g, "°")
+        .replace(/>=|≥/g, " at least ")
+        .replace(/<=|≤/g, " at most ")
+        .replace(/<([^<>\n]+)>(?! ?\d)/g, "\n$1\n")
+        .replace(DIVIDER, "\n")
+        .replace(EVENT_NUMBER, "")
         // "OVER O 5" is a line of 0.5 that has lost its decimal separator, not a line of 5.
         .replace(/(?<=(?:ver|under|u\/o) [ol])\s(?=5\b)/gi, ".")
         .replace(/(?<!\d)0(?=['’]\p{Lu})/gu, "O");

@@ -13,6 +13,7 @@ import { applyCorrections, findCorrections, findSuspectedErrors, holdsMisspellin
 const READERS = [...OUTCOME_READERS, readHandicap, total, readAnyGoal, readCombo, readPlayerBet];
 const PICK_KINDS = ["answer", "bound", "beyond", "sign", "side", "both", "parity", "pair", "atLeast", "atMost"];
 const OUTCOME_KINDS = ["result", "doubleChance", "drawNoBet", "handicap", "oddEven", "range", "halfFull"];
+const SEPARATORS = [" / ", ">"];
 const LONGEST_WORDS = 300;
 const MAX_UNCERTAIN_CORRECTION_COUNT = 3;
 const MAX_SUSPECTED_ERROR_COUNT = 6;
@@ -125,7 +126,8 @@ function interpretTokens(tokens, words, isCondition) {
     if (unusedTokens.length === 0) return bet;
     const mayBePick =
         closest.named && !bet.pick && unusedTokens.every(({ kind }) => ["words", "or", "slash"].includes(kind));
-    if (mayBePick || (unusedTokens.length <= 2 && unusedTokens.every(isSpeck))) return inDoubt(bet, "unreadable");
+    const isStrayMark = (token) => isSpeck(token) || (token.opensPart && token.text === "+");
+    if (mayBePick || (unusedTokens.length <= 2 && unusedTokens.every(isStrayMark))) return inDoubt(bet, "unreadable");
     const other = createOtherBet(tokens, words);
     if (Object.keys(bet.doubts).length > 0) return other;
     if (unusedTokens.every(({ kind }) => kind === "extraTime")) return { ...other, named: true, inNormalTime: bet };
@@ -148,12 +150,14 @@ function readText(text, { words, sideOf, isCondition }) {
 
 const isCertain = ({ named, doubts }) => named && Object.keys(doubts).length === 0;
 
-/** Reads `text`, where a lone spaced slash may only separate the market from the pick: "Total Corners / Over 9.5". */
-function readSlashedText(text, options) {
+/** Reads `text`, where one of SEPARATORS may only divide the market from the pick: "Total Corners / Over 9.5", "1X2 > 2". */
+function readSeparatedText(text, options) {
     const bet = readText(text, options);
-    if (isCertain(bet) || text.split(" / ").length !== 2) return bet;
-    const splitBet = readText(text.replace(" / ", "\n"), options);
-    return isCertain(splitBet) ? splitBet : bet;
+    if (isCertain(bet)) return bet;
+    const splitBets = SEPARATORS.filter((separator) => text.split(separator).length === 2).map((separator) =>
+        readText(text.replace(separator, "\n"), options),
+    );
+    return splitBets.find(isCertain) ?? bet;
 }
 
 const isSupported = ({ market, doubts }) => market !== "other" && Object.keys(doubts).length === 0;
@@ -173,7 +177,7 @@ function readCorrectedBets(text, options) {
     const corrections = excludeTeamNames(findCorrections(text), options).filter((correction) => !correction.isCertain);
     if (corrections.length > MAX_UNCERTAIN_CORRECTION_COUNT) return [];
     return [...corrections.map((correction) => [correction]), ...(corrections.length > 1 ? [corrections] : [])]
-        .map((subset) => readSlashedText(applyCorrections(text, subset), options))
+        .map((subset) => readSeparatedText(applyCorrections(text, subset), options))
         .filter((bet) => bet.named && isSupported(bet) && text.includes(bet.player ?? ""));
 }
 
@@ -182,7 +186,7 @@ function mayHideKeyword(bet, text, options) {
     return excludeTeamNames(findSuspectedErrors(text), options)
         .slice(0, MAX_SUSPECTED_ERROR_COUNT)
         .some((correction) => {
-            const otherBet = readSlashedText(applyCorrections(text, [correction]), options);
+            const otherBet = readSeparatedText(applyCorrections(text, [correction]), options);
             return isSupported(otherBet) && !isSameSelection(bet, otherBet);
         });
 }
@@ -198,7 +202,7 @@ const isValidAsPrinted = (bet) =>
 export function readBet(parts, { sideOf, isCondition = false } = {}) {
     const text = parts.join("\n");
     const options = { words: parts.join(" ").slice(0, LONGEST_WORDS), sideOf, isCondition };
-    const printedBet = readSlashedText(text, options);
+    const printedBet = readSeparatedText(text, options);
     const validBets = [printedBet].filter(isValidAsPrinted).concat(readCorrectedBets(text, options));
     const [bet = printedBet, ...rivalBets] = validBets;
     if (!rivalBets.every((rivalBet) => isSameSelection(bet, rivalBet))) return inDoubt(printedBet, "ambiguous");
