@@ -390,6 +390,8 @@ describe("a field is in doubt", () => {
         ["U/O 2.5 >", { pick: "unreadable" }],
         ["NO 145 | OVER 7.5 | TOTAL SHOTS ON TARGET", { pick: "unreadable", line: "unreadable" }],
         ["UNDER/OVER 2.5 | + UNDER", { market: "unreadable" }],
+        ["Won | Total Shots | Under 26.5", { market: "ambiguous", line: "implausible" }],
+        ["Leg 2 | Total Fouls | Under 24.5", { market: "ambiguous", line: "unreadable" }],
         ["1T Over 0,5 + Gol", { market: "ambiguous" }],
         ["1T U/O 0,5 + GG/NG: OVER + GG", { market: "ambiguous" }],
         ["1st Half Man City & Over 2.5", { market: "ambiguous" }],

@@ -1,4 +1,6 @@
 // Markets on how many of something there are, for the match, a team or a player.
+import { parseMarket } from "@novanta/rules/markets/codes.js";
+import { isPlausibleLine } from "@novanta/rules/markets/lines.js";
 import { isKnownCoach } from "../../../names/coaches.js";
 import { agreed, lineAmong, takeAgreed, takeLimits } from "./bag.js";
 import { inSamePart, isWhole } from "./kinds.js";
@@ -117,6 +119,10 @@ const mayQualifyStatistic = (player, tokens) =>
             kind === "count" && /\p{Lu}/u.test(text) && inSamePart(tokens[index + 1])?.text === player,
     );
 
+/** With no line that suits a player, the name may be stray text beside a match total: "Won", "Under 26.5 Shots". */
+const mayBeMatchTotal = ({ base, line = null }) =>
+    base.startsWith("player_") && Boolean(parseMarket(base.replace("player_", ""))) && !isPlausibleLine(base, line);
+
 export function readPlayerBet(bag) {
     if (isTeamFirstScorer(bag.tokens)) return null;
     const player = takePlayer(bag);
@@ -133,6 +139,9 @@ export function readPlayerBet(bag) {
         player,
         withSubstitute: bag.takes("substitute"),
         named: true,
-        doubts: isBare || mayQualifyStatistic(player ?? "", bag.tokens) ? ["market"] : [],
+        doubts:
+            isBare || (!isAboutPlayer && mayBeMatchTotal(reading)) || mayQualifyStatistic(player ?? "", bag.tokens)
+                ? ["market"]
+                : [],
     };
 }
