@@ -15,6 +15,7 @@ describe("a misread keyword", () => {
         ["Both Teans to Score | No", { market: "btts", pick: "no" }],
         ["Bolh Ieams to Score | No", { market: "btts", pick: "no" }],
         ["Tatal Goals: Ovar 1.5", { market: "goals", pick: "over", line: 1.5 }],
+        ["2 - 1X2 1° IEMPO", { market: "result_1h", pick: "2" }],
         ["Uincente incontro | Girona", { market: "result", pick: "1" }],
         ["Rinborso in caso di parita | 2", { market: "draw_no_bet", pick: "2" }],
         ["Half Tine/Full Tine | Draw/Awoy", { market: "ht_ft", pick: "X/2" }],

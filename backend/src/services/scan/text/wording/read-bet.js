@@ -8,7 +8,14 @@ import { PLAYER_KINDS, holds, isGoals, isWhole } from "./kinds.js";
 import { OUTCOME_READERS } from "./outcomes.js";
 import { takePlayer } from "./players.js";
 import { meaningsOf } from "./senses.js";
-import { applyCorrections, findCorrections, findSuspectedErrors, holdsMisspelling, looksMisread } from "./spelling.js";
+import {
+    applyCorrections,
+    correctSpelling,
+    findCorrections,
+    findSuspectedErrors,
+    holdsMisspelling,
+    looksMisread,
+} from "./spelling.js";
 
 const READERS = [...OUTCOME_READERS, readHandicap, total, readAnyGoal, readCombo, readPlayerBet];
 const PICK_KINDS = ["answer", "bound", "beyond", "sign", "side", "both", "parity", "pair", "atLeast", "atMost"];
@@ -182,7 +189,8 @@ function readCorrectedBets(text, options) {
 }
 
 /** Whether one edit of an unknown word turns `bet` into another complete bet, as in "2+ Mtch Goals". */
-function mayHideKeyword(bet, text, options) {
+function mayHideKeyword(bet, printedText, options) {
+    const text = correctSpelling(printedText);
     return excludeTeamNames(findSuspectedErrors(text), options)
         .slice(0, MAX_SUSPECTED_ERROR_COUNT)
         .some((correction) => {
