@@ -130,3 +130,13 @@ test("the numeral of a half is not a column bar", async () => {
     const [line] = await readDrawnLines((context) => drawSpans(context, ["OVER 1.5 I TEMPO"]));
     expect(line).toMatch(/^OVER 1\.5 ?[Il] ?TEMPO$/);
 });
+
+test("a price on a rounded button is not doubtful", async () => {
+    const lines = await readDrawnLines((context) => {
+        context.fillStyle = "#ffcc00";
+        context.roundRect(30, ROW_Y - 26, context.measureText("3.30").width + 20, 32, 16);
+        context.fill();
+        drawSpans(context, ["3.30"]);
+    });
+    expect(lines).toEqual(["3.30"]);
+});

@@ -1,5 +1,5 @@
 import { getByteQuantile, range } from "./numbers.js";
-import { cutStrip, getColourDistances } from "./strip.js";
+import { cutStrip, measureStrip } from "./strip.js";
 
 const HEIGHT_FACTOR = 1.3;
 // Rows are compared as a whole, so a narrow strip is enough.
@@ -7,6 +7,7 @@ const STRETCH = 0.4;
 const MIN_OVERLAY_CONTRAST = 10;
 // The rows of a strip over which resampling spreads the overlay's edge.
 const EDGE_ROW_COUNT = 2;
+const CORNER_COLUMN_COUNT = 10;
 
 /**
  * Whether a fixed header or footer, or the image's edge, cuts off the top or bottom of a band's text on a screenshot.
@@ -15,11 +16,13 @@ const EDGE_ROW_COUNT = 2;
 export function isOccluded(sheet, band) {
     const thickness = HEIGHT_FACTOR * band.thickness;
     const strip = cutStrip(sheet, { ...band, thickness, length: band.length + thickness / 4, angle: 0 }, STRETCH);
-    const distances = getColourDistances(strip);
-    const rows = range(0, strip.height - 1).map((y) => distances.subarray(y * strip.width, (y + 1) * strip.width));
+    const { ink } = measureStrip(strip);
+    const rows = range(0, strip.height - 1).map((y) => ink.subarray(y * strip.width, (y + 1) * strip.width));
     const textContrast = Math.max(...rows[strip.height / 2]);
     const isOverlayRow = (row) => getByteQuantile(row, 0.05) > MIN_OVERLAY_CONTRAST;
-    const hasText = (row) => Math.max(...row) > textContrast / 2;
+    // The ends of a row can hold the rounded corners of a button.
+    const margin = Math.min(CORNER_COLUMN_COUNT, strip.width / 4);
+    const hasText = (row) => Math.max(...row.subarray(margin, -margin)) > textContrast / 2;
 
     function isCutFrom(orderedRows, isOutsideSheet) {
         const overlayRowCount = orderedRows.findIndex((row) => !isOverlayRow(row));
