@@ -4,7 +4,7 @@ import MatchScreen from "@/screens/match";
 import { formationOf } from "@/screens/match/lineups/formation";
 import { analysisRoutes, liveDetail, sampleDetail } from "./support/analysis";
 import { press, pushEvent, renderScreen } from "./support/render";
-import { sampleMatch, sampleProfile } from "./support/samples";
+import { NOW, sampleMatch, sampleProfile, sampleStatus } from "./support/samples";
 
 const renderMatch = (detail, { tab, routes, ...options } = {}) =>
     renderScreen(MatchScreen, {
@@ -28,6 +28,24 @@ test("a guest follows a live match through its tabs, and is asked to sign in for
     await press("Analysis", "tab");
     await press("Sign in");
     expect(opened).toEqual([{ name: "Player", params: { playerId: "away8" } }, { name: "SignIn" }]);
+});
+
+describe("while the feed is silent", () => {
+    const DELAY_BANNER = /^Scores are delayed/;
+    const routes = { "GET /status": sampleStatus({ feed: { updatedAt: NOW, silent: true } }) };
+
+    test("a match in play shows the delay banner", async () => {
+        await renderMatch(liveDetail, { routes });
+        expect(await screen.findByText(DELAY_BANNER)).toBeOnTheScreen();
+    });
+
+    test("the delay banner is removed at full time", async () => {
+        await renderMatch(liveDetail, { routes });
+        await screen.findByText(DELAY_BANNER);
+        await pushEvent("matches", [sampleMatch({ status: "ft", version: 2 })]);
+        await screen.findByText("Full time");
+        expect(screen.queryByText(DELAY_BANNER)).toBeNull();
+    });
 });
 
 test("a source with scores only leaves no empty rows", async () => {

@@ -1,7 +1,9 @@
+import { isInPlay } from "@novanta/rules/match/clock.js";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryView, Tabs } from "@/components/base";
 import Pager from "@/components/base/Pager";
+import SilentFeedBanner from "@/components/match/SilentFeedBanner";
 import Page from "@/components/navigation/Page";
 import Analysis from "./analysis";
 import Lineups from "./lineups";
@@ -20,8 +22,8 @@ function MatchDetail({ matchId, firstTab }) {
     const unlock = useUnlock(match);
     const [tab, setTab] = useState(firstTab);
 
-    // Asking for the analysis spends a free match, by a tap here or on the way in. A swipe never does.
-    function choose(key) {
+    // Opening the analysis by a tap or through `firstTab` consumes a free unlock. A swipe does not.
+    function selectTab(key) {
         setTab(key);
         if (key === "analysis") unlock.spend();
     }
@@ -35,11 +37,12 @@ function MatchDetail({ matchId, firstTab }) {
     const header = match && (
         <>
             <Scoreboard match={match} />
-            <Tabs tabs={TABS.map((key) => ({ key, label: t(`sections.${key}`) }))} value={tab} onChange={choose} />
+            <Tabs tabs={TABS.map((key) => ({ key, label: t(`sections.${key}`) }))} value={tab} onChange={selectTab} />
+            {isInPlay(match) && <SilentFeedBanner query={query} />}
         </>
     );
     const pages = {
-        overview: <Overview match={match} unlocked={unlock.isOpen} onOpen={choose} />,
+        overview: <Overview match={match} unlocked={unlock.isOpen} onOpen={selectTab} />,
         stats: <Stats match={match} />,
         lineups: <Lineups match={match} />,
         analysis: <Analysis match={match} unlock={unlock} />,

@@ -26,6 +26,6 @@ export default function OpenSlips({ query, style }) {
 }
 
 const styles = StyleSheet.create({
-    banner: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
+    banner: { marginHorizontal: spacing.gutter, marginTop: spacing.md },
     above: { marginBottom: spacing.md },
 });
