@@ -42,6 +42,13 @@ test("Performance shows one currency at a time, and a row opens its slips", asyn
     expect(opened).toEqual([{ name: "PerformanceSlips", params }]);
 });
 
+test("a breakdown row with a null ROI states that no stake is counted", async () => {
+    const byMarket = [{ key: "corners", ...figures, staked: 0, roi: null }];
+    const response = { currencies: [{ ...report("EUR"), byMarket }] };
+    await renderScreen(PerformanceScreen, { routes: { "GET /performance": response } });
+    expect(await screen.findByText("No stake counted")).toBeOnTheScreen();
+});
+
 test("Performance that did not load can be tried again", async () => {
     const rendered = await renderScreen(PerformanceScreen, { routes: { "GET /performance": offline } });
     await screen.findByText("No connection");

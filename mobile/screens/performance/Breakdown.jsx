@@ -29,7 +29,7 @@ function TableRow({ row: { label, profit, staked, roi, hitRate, won, lost }, cur
             <Bar value={hitRate} />
             <Row>
                 <Text variant="caption" tone="muted" style={styles.fill}>
-                    {t("table.money", {
+                    {t(roi === null ? "table.noStake" : "table.money", {
                         roi: format.percent(roi, { digits: 1 }),
                         staked: format.money(staked, currency),
                     })}
