@@ -45,7 +45,8 @@ export default function Disclaimer({ lead, style }) {
 
 const styles = StyleSheet.create({
     disclaimer: { alignItems: "center" },
-    links: { justifyContent: "center", gap: 0 },
+    // The negative margin offsets the outer links' padding, so that the row fits on one line at 320 pt.
+    links: { alignSelf: "stretch", justifyContent: "center", gap: 0, marginHorizontal: -spacing.sm },
     link: { minHeight: sizes.target, paddingHorizontal: spacing.sm, justifyContent: "center" },
     underlined: { textDecorationLine: "underline" },
 });

@@ -39,7 +39,12 @@ export default function Viewfinder({ image, height, sweeping = false, style }) {
         <View aria-hidden style={[styles.frame, { height, width: Math.min(height, 280) }, style]}>
             <View style={styles.window}>
                 {image ? (
-                    <Image source={{ uri: image.uri }} cachePolicy="none" style={StyleSheet.absoluteFill} />
+                    <Image
+                        source={{ uri: image.uri }}
+                        contentFit="contain"
+                        cachePolicy="none"
+                        style={StyleSheet.absoluteFill}
+                    />
                 ) : (
                     <DrawnSlip />
                 )}
