@@ -121,6 +121,15 @@ it.each(ANSWERS)("answers %s from the engine, and cites every number", async (qu
     expect(uncited(reply)).toEqual([]);
 });
 
+it("shows the totals of a form answer's sentence in its tiles", async () => {
+    const { cards } = await converse("come sta l'inter?");
+    expect(cards.find(({ type }) => type === "tiles").items).toMatchObject([
+        { label: "Punti", value: "10" },
+        { label: "Gol fatti", value: "9" },
+        { label: "Subiti", value: "4" },
+    ]);
+});
+
 it("cites a number with its sample and period, and links to its screen", async () => {
     const { citations, link } = await converse("over 2.5 inter in casa");
     expect(citations[0]).toEqual({

@@ -107,7 +107,7 @@ export async function answerForm(turn) {
     const { market } = question;
     const asksForSeason = mentions(question, "table") || (market.stat && !mentions(question, "form", "lately"));
     const defaultLast = asksForSeason || market.dateRange ? undefined : FORM_MATCHES;
-    const allStats = await loadTeamStats(turn, { defaultLast, metrics: ["goals_for", "goals_against"] });
+    const allStats = await loadTeamStats(turn, { defaultLast, metrics: [] });
     const empty = allStats.find(({ matches }) => matches === 0);
     if (empty) return missing(turn, "figures", empty.team.name);
 
@@ -116,12 +116,12 @@ export async function answerForm(turn) {
     const isLatest = Boolean(scopeOf(market, defaultLast).last);
     const position = isSingle && (await positionOf(turn, stats));
     const streak = isSingle && (await describeStreak(turn, stats));
-    const buildCards = ({ team, split, form, record, figures }) => [
+    const buildCards = ({ team, split, form, record }) => [
         { type: "form", label: say.labels[split] ?? team.name, results: form },
         tiles(say, [
             [say.labels.points, record.points],
-            [say.labels.scored, figures.goals_for.value],
-            [say.labels.conceded, figures.goals_against.value],
+            [say.labels.scored, record.goalsFor],
+            [say.labels.conceded, record.goalsAgainst],
         ]),
     ];
     const sentences = [
