@@ -118,3 +118,13 @@ test("amounts under unknown labels add no row, and the stake among them is offer
     );
     expect(slip).toMatchObject({ rows: { length: 2 }, stake: null, offers: { stake: 10 } });
 });
+
+test("a price centered beside several conditions is a builder's", () => {
+    const slip = readPhotos("Inter - Lazio\n1X2: 1\nU/O 2.5: OVER         4.60\nGOAL/NO GOAL: GOAL");
+    expect(slip).toMatchObject({ type: "builder", totalOdds: 4.6, rows: { length: 3 } });
+});
+
+test("a collapsed builder gives one flagged row for each leg that it counts", () => {
+    const slip = readPhotos("Same Game Multi @ 2.55\n3 Legs    Stake $10.00\nLeeds v Fulham\nSee More");
+    expect([slip.type, ...summaryOf(slip)]).toEqual(["builder", ...Array(3).fill("Leeds/Fulham ? ?")]);
+});

@@ -138,3 +138,20 @@ test("an odds sheet beside the paper gives no rows", () => {
     const rows = rowsOf(...slipLines.map((line) => `4.32  6.17  1.09    ${line}`));
     expect(rows).toEqual(["Pisa/Lecce result 1 @2.1", "Roma/Como result X @3"]);
 });
+
+test("a summary of the picks is no part of the first leg", () => {
+    const legs = [
+        "Sam Long    +260",
+        "Anytime Goalscorer",
+        "Leeds v Fulham",
+        "Over 2.5    +190",
+        "Total Goals",
+        "Hull v Stoke",
+    ];
+    expect(rowsOf("Sam Long, Over 2.5", ...legs)[0]).toBe("Leeds/Fulham scorer yes 1 Sam Long @3.6");
+});
+
+test("the cross of a lost leg is no draw", () => {
+    const rows = rowsOf("Pisa - Lecce", "U/O 2.5", "  OVER     2.65", "Roma - Como", "U/O 2.5", "X OVER     2.29");
+    expect(rows[1]).toBe("Roma/Como goals over 2.5 @2.29");
+});

@@ -111,3 +111,39 @@ test("a substitute badge on a builder's heading applies to its player bets", () 
 test("an interval of play stays in the bet", () => {
     expect(rowsOf("Leeds v Fulham", "Over 0.5    3.10", "Total Goals 00:00-09:59")[0]).not.toContain("goals over");
 });
+
+test.each([
+    "ITA1 Pisa - Lecce",
+    "N° 123 Pisa - Lecce",
+    "A1234 Pisa - Lecce",
+    "123 - Pisa - Lecce",
+    "1/1 Pisa - Lecce",
+    "Pisa - Lecce [4102]",
+])("the code in %s is no part of a name or a bet", (matchLine) =>
+    expect(rowsOf(matchLine, "1X2    1    2.10")).toEqual(["Pisa/Lecce result 1 @2.1"]),
+);
+
+test("a price in two notations is one price", () => {
+    expect(rowsOf("Leeds v Fulham", "Match Result", "Leeds    4/6 (1.67)")).toEqual(["Leeds/Fulham result 1 @1.67"]);
+});
+
+test("a title with its own separator does not shift the matches that follow their bets", () => {
+    const rows = rowsOf("Punto Verde - Centro Nord", "1X2: 1    2.10", "Pisa v Lecce", "1X2: 2    3.10", "Roma v Como");
+    expect(rows).toEqual(["Pisa/Lecce result 1 @2.1", "Roma/Como result 2 @3.1"]);
+});
+
+test("the count in a leg's counter is no pick", () => {
+    const rows = rowsOf(
+        "Selection 1 of 2",
+        "Pisa - Lecce",
+        "1X2",
+        "1",
+        "1.75",
+        "Selection 2 of 2",
+        "Roma - Como",
+        "1X2",
+        "X",
+        "3.10",
+    );
+    expect(rows).toEqual(["Pisa/Lecce result 1 @1.75", "Roma/Como result X @3.1"]);
+});

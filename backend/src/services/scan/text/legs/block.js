@@ -2,9 +2,10 @@
 import { clubKey } from "../../../names/clubs.js";
 import { rightOf } from "../../image/boxes.js";
 import { cellsOf, holds, isPriced, overlap } from "../lines/cells.js";
-import { BLANK_BET, inDoubt } from "../wording/read-bet.js";
-import { chooseBet, isSound } from "./bet.js";
-import { isList, readConditions } from "./conditions.js";
+import { inDoubt } from "../wording/read-bet.js";
+import { chooseBet } from "./bet.js";
+import { readBuilder, readUnheadedBuilder } from "./builders.js";
+import { isList } from "./conditions.js";
 import { gapBetween } from "./spacing.js";
 
 export const MISSING = 2;
@@ -13,8 +14,6 @@ const BLURRED = 1.2;
 
 /** What it costs not to take a pair of names as a match. */
 export const worthOf = ({ strength }) => (strength >= 1 ? 2 * strength + 1 : 1);
-
-export const isAllBlur = ({ cells }) => cells.length > 0 && cells.every(({ role }) => role === "blur");
 
 export const isWholeRow = (line) => [["match"], ["wording", "mark"], ["price"]].every((roles) => holds(line, ...roles));
 
@@ -143,52 +142,10 @@ function asSingle(lines, teams, price, knowledge) {
     };
 }
 
-/** The cells above a builder's heading that belong to something else, such as the leg before. */
-function intruders(lines) {
-    const rowOf = (...roles) => lines.findIndex((line) => holds(line, ...roles));
-    const hasConditionsBelow = cellsOf(lines.slice(rowOf("builder") + 1), "wording", "blur").length > 0;
-    const start = hasConditionsBelow ? rowOf("builder") : rowOf("builder", "match", "price");
-    return cellsOf(lines.slice(0, start), "wording", "blur");
-}
-
-function readBuilder(lines, rest, teams, knowledge) {
-    // With no teams, a blurred first line is the match and not a condition.
-    const skipCount = Number(!teams && isAllBlur(lines[0]));
-    const { bets: conditions, cost } = readConditions(rest.slice(skipCount), teams, knowledge);
-    const withSubstitute = cellsOf(lines, "noise").some(({ isSubstituteBadge }) => isSubstituteBadge);
-    const bets = conditions.map((bet) => (bet.player && withSubstitute ? { ...bet, withSubstitute } : bet));
-    if (bets.length < 2) return { bets: [...bets, BLANK_BET], cost: cost + MISSING };
-    // Under a heading, a condition that reads badly is still better kept than left out.
-    return { bets, cost: cost / 2 + 2 * intruders(lines.slice(skipCount)).length };
-}
-
 function readBets(lines, rest, { teams, price, priceCell }, knowledge) {
     if (cellsOf(lines, "builder").length) return readBuilder(lines, rest, teams, knowledge);
     const single = asSingle(rest, teams, price, knowledge);
-    // With no heading, a builder shows as several bets that all stand on one side of a price.
-    const priceRow = lines.findIndex(({ cells }) => cells.includes(priceCell));
-    const besidePrice = cellsOf(priceCell ? [lines[priceRow]] : [], "wording", "mark", "plain");
-    const isHeading = ({ role, text }) => teams && role === "plain" && !knowledge.sideOf(text, teams);
-    const hasBet = (some) => cellsOf(some, "wording").some((cell) => !isList(cell));
-    const isAmidBets = priceCell && [lines.slice(0, priceRow), lines.slice(priceRow)].every(hasBet);
-    const isPricedApart = besidePrice.every(isHeading) && !isAmidBets;
-    const isHeadless = !teams && !priceCell;
-    if (!(teams || isHeadless) || !isPricedApart || rest.length < 2 || single.cost < 0.5) return single;
-    const { bets, cost } = readConditions(rest, teams, knowledge);
-    const named = bets.filter((bet) => bet.named);
-    if (isHeadless)
-        return named.length > 1 ? { bets: [BLANK_BET, ...named], cost: Math.min(single.cost, cost + 0.5) } : single;
-    const isPriceOfOne = besidePrice.some(({ text }) => bets.some(({ words }) => words?.includes(text)));
-    // Lines of "market: pick" that cannot be read as one bet are a builder's conditions, however badly each was read.
-    const colonLineCount = rest.filter((line) =>
-        cellsOf([line], "wording").some(({ text }) => /\p{L}: \S/u.test(text)),
-    ).length;
-    if (colonLineCount > 1 && bets.length >= colonLineCount && single.bets[0].doubts.market)
-        return { bets, cost: Math.min(single.cost, cost + 0.5) };
-    if (isPriceOfOne || named.filter(({ doubts }) => !doubts.pick).length < 2) return single;
-    // Any words can pass as one market that we do not know, however many bets they hold.
-    const hidesBets = single.bets[0].market === "other" && bets.filter(isSound).length > 1;
-    return hidesBets || cost + 0.5 < single.cost ? { bets, cost: cost + 0.5 } : single;
+    return readUnheadedBuilder(lines, rest, { teams, priceCell, single }, knowledge) ?? single;
 }
 
 /** The likeliest leg in these lines: `{ teams, bets, price, lines, cost }`, and on which sides of the match its bet is. */

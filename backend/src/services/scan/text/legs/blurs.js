@@ -1,7 +1,7 @@
 // What a blurred line puts in doubt in the text that was read around it.
-import { cellsOf, holds } from "../lines/cells.js";
+import { cellsOf, holds, isAllBlur } from "../lines/cells.js";
 import { inDoubt } from "../wording/read-bet.js";
-import { isAllBlur, isWholeRow } from "./block.js";
+import { isWholeRow } from "./block.js";
 
 export const isUnread = ({ role, doubts, text }) =>
     role === "blur" || (text.length > 3 && doubts.join(" ").length > text.length / 2);

@@ -1,9 +1,8 @@
 // Keeps a place for each row that could not be read.
 import { bottomOf, rightOf } from "../../image/boxes.js";
 import { median } from "../../image/numbers.js";
-import { cellsOf, holds, isPriced } from "../lines/cells.js";
+import { cellsOf, holds, isAllBlur, isPriced } from "../lines/cells.js";
 import { BLANK_BET } from "../wording/read-bet.js";
-import { isAllBlur } from "./block.js";
 import { flagBetsBesideBlur, isUnread } from "./blurs.js";
 import { boxAround, regionOf } from "./spacing.js";
 

@@ -1,9 +1,9 @@
 // Cuts a slip's lines into legs. Every way of cutting has a cost and the cheapest wins, so no layout needs to be known.
 import { maxBy, sum } from "../../image/numbers.js";
-import { cellsOf, holds, isPriced } from "../lines/cells.js";
+import { cellsOf, holds, isAllBlur, isPriced } from "../lines/cells.js";
 import { HALF_AND_FULL } from "../lines/teams.js";
 import { remembered } from "../remembered.js";
-import { MISSING, SECOND_PRICE, isAllBlur, isWholeRow, readBlock } from "./block.js";
+import { MISSING, SECOND_PRICE, isWholeRow, readBlock } from "./block.js";
 import { LEG_ROLES, ORDERS, costToSkip, orderCost, spacingCosts } from "./costs.js";
 import { flagDisagreements, isOtherBet } from "./rivals.js";
 

@@ -18,6 +18,8 @@ export const cellsOf = (lines, ...roles) =>
 
 export const holds = (line, ...roles) => line.cells.some(({ role }) => roles.includes(role));
 
+export const isAllBlur = ({ cells }) => cells.length > 0 && cells.every(({ role }) => role === "blur");
+
 export const isPriced = (line) => line.cells.some(({ role, isSure }) => role === "price" && isSure);
 
 export const textOf = (cells) => cells.map(({ text }) => text).join(" ");

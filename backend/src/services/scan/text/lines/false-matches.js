@@ -1,17 +1,20 @@
 // Tells a match from other text of the same form: "Olanda - Eerste Divisie", a shop and its town, or a pick.
 import { clubKey } from "../../../names/clubs.js";
 import { COUNTRIES } from "../../../names/known/countries.js";
-import { cellsOf, holds, isPriced, mapCells } from "./cells.js";
+import { anywhere, cellsOf, holds, isPriced, mapCells } from "./cells.js";
 import { HALF_AND_FULL } from "./teams.js";
 
 const COUNTRY_KEYS = new Set(COUNTRIES.map((row) => clubKey(row.split(/[|;]/)[0])));
+const TITLE_WORDS = anywhere(
+    "^sports? - (?:football|calcio|soccer)|scommesse|quota fissa|fixed odds|ricevuta|receipt|agenzia|bookmakers?|betting",
+);
 
 function listLinesBetween(lines, pair) {
     const rows = pair.map((cell) => lines.findIndex(({ cells }) => cells.includes(cell)));
     return lines.slice(Math.min(...rows) + 1, Math.max(...rows));
 }
 
-/** The slip's type or time stamp ends its header, so a surplus match above them is the shop's name and town. */
+/** The slip's type or time stamp ends its header, so a surplus match above them, or with its own separator, is the shop's name and town. */
 function findShopName(lines) {
     const [first, second] = cellsOf(lines, "match", "price");
     if (!second || first.role !== "match" || first.strength > 2) return null;
@@ -21,7 +24,13 @@ function findShopName(lines) {
     const isSurplus = second.role === "match" || cellsOf(lines, "match").length > pricedCount;
     const endsHeader = ({ role, isStamp, isPlacing }) => role === "terms" || isStamp || isPlacing;
     const isInHeader = listLinesBetween(lines, [first, second]).some(({ cells }) => cells.some(endsHeader));
-    return isSurplus && isInHeader ? first : null;
+    const getSeparator = ({ text, teams }) => text.replace(teams.home, "").replace(teams.away, "").trim();
+    const isUnlikeOthers =
+        !first.isKnown &&
+        cellsOf(lines, "match")
+            .slice(1)
+            .every((match) => getSeparator(match) !== getSeparator(first));
+    return isSurplus && (isInHeader || (isUnlikeOthers && pricedCount > 0)) ? first : null;
 }
 
 /** Marks as a heading the shop's name, and "country - league" where no part of a bet separates it from a match. */
@@ -29,6 +38,7 @@ export function markTitles(lines, { isTeam, sideOf }) {
     const legCells = cellsOf(lines, "match", "price", "wording", "mark");
     function isTitle(cell, index) {
         if (cell.role !== "match" || isTeam(cell.teams.away)) return false;
+        if (!cell.isKnown && cell.text.search(TITLE_WORDS) >= 0) return true;
         const isOtherMatch = (other) =>
             other?.role === "match" &&
             !sideOf(cell.teams.home, other.teams) &&

@@ -1,6 +1,7 @@
 // Sets aside the labels of a leg's fields. A label outside our vocabulary is learned from the slip: a word that
 // recurs at one position in most legs and means nothing in a bet.
 import { rightOf } from "../../image/boxes.js";
+import { range } from "../../image/numbers.js";
 import { isSound } from "../legs/bet.js";
 import { carveAll, loosely, mapFreeCells, pieceOf } from "./cells.js";
 import { PRICE_LABEL } from "./prices.js";
@@ -18,7 +19,11 @@ const COMPETITION_FIELD = new RegExp(
     "giu",
 );
 /** An event code or a padded row number before a leg's text. */
-const LEADING_CODE = /^(?:\(?\d{3,5}\)?|0\d|#\d\d?)(?= [\p{L}\d])/gu;
+const LEADING_CODE = /^(?:\(?\d[\dOo]{2,4}\)?|0\d|#\d+)(?= [\p{L}\d])/gu;
+/** Before a match, also letters with digits, as in "ITA1" and "N° 123", or a counter such as "2/4". */
+const CODE_BEFORE_MATCH =
+    /^(?:\p{L}{1,4}[.°#]? ?\d{3,}|\p{L}{1,3}[.°#] ?\d+|\p{Lu}{3}\d|\d{3,}|\d\d?\/(?<count>\d\d?))(?=(?::| -)? \p{L}.*(?:-| (?:vs?\.?|[/:x]) )\s?\p{L})/giu;
+const CODE_AFTER_MATCH = /(?<=(?:-| vs?\.? | [/:x] ).*\p{L} )\(\d{3,}\)?$/giu;
 const OPENING_WORD = /^(?<word>\p{L}{2,})(?<punctuation>\.? ?:|\.?(?= )) ?(?<rest>.*)/u;
 const LAST_WORD = /(?<=^| )(?:\p{L}{1,2}|\p{L}[\p{L}.]*\.\p{L}+\.?|\p{L}{2,6}[.:]+):?$/u;
 const MIN_SHARE = 0.75;
@@ -61,15 +66,23 @@ function markLabelColumn(lines, { isTeam, roleOf }) {
     return mapFreeCells(lines, (cell) => (labels.includes(cell) ? { ...cell, role: "noise" } : cell));
 }
 
-export function markFieldLabels(lines, knowledge) {
-    const { isTeam, roleOf } = knowledge;
+function markCodes(lines, { isTeam }) {
     const firstCells = lines.map(({ cells }) => cells[0]);
-    const withoutCodes = carveAll(
+    const counterTexts = firstCells.flatMap(({ text }) => /^\d\d?\/\d\d? /.exec(text) ?? []);
+    const isCounter = ({ count }) =>
+        range(1, Number(count)).every((index) => counterTexts.includes(`${index}/${count} `));
+    const describeCode = ({ groups }, cell) =>
+        firstCells.includes(cell) && !isTeam(cell.text) && (!groups?.count || isCounter(groups)) && describeNoise();
+    const marked = [CODE_BEFORE_MATCH, LEADING_CODE].reduce(
+        (result, pattern) => carveAll(result, pattern, describeCode),
         lines,
-        LEADING_CODE,
-        (_, cell) => firstCells.includes(cell) && !isTeam(cell.text) && describeNoise(),
     );
-    const withHeadings = carveAll(withoutCodes, COMPETITION_FIELD, () => ({ role: "heading" }));
+    return carveAll(marked, CODE_AFTER_MATCH, describeNoise);
+}
+
+export function markFieldLabels(lines, knowledge) {
+    const { roleOf } = knowledge;
+    const withHeadings = carveAll(markCodes(lines, knowledge), COMPETITION_FIELD, () => ({ role: "heading" }));
     const opensPhrase = ({ 0: label, input }) =>
         !label.endsWith(":") &&
         label !== input &&

@@ -4,12 +4,15 @@ import { maxBy } from "../../image/numbers.js";
 import { mapFreeCells, overlap, pieceOf, textOf } from "./cells.js";
 
 const ROW_NUMBER =
-    /^(?:[#[(]|(?:leg|sel(?:ection|ezione)?|evento?|match|partita|n)[.°]? ?)?(\d\d?|[A-J](?![.\p{L}]))(?:[.)\]](?!\d+(?![-/X\d]))\s?|$|\s(?:- )?|(?<=\d)(?=\p{L}{3})|(?<=\p{L} \d+): )/iu;
+    /^(?:[#[(]|(?:leg|sel(?:ection|ezione)?|evento?|match|partita|n)[.°]? ?)?(\d\d?|[A-J](?![.\p{L}]))(?:[.)\]](?!\d+(?![-/X\d]))\s?|(?<=\p{L} \d+) (?:of|di) \d+$|$|\s(?:- )?|(?<=\d)(?=\p{L}{3})|(?<=\p{L} \d+): )/iu;
 const PRICED_PICK = /^\d\.? \W*\d+[.,/]\d+$/;
 const LEADING_STROKE = /^[1ILl](?: |$)/;
 const TRAILING_STROKE = / [1ILl]$/;
 const ICON = /^[^FB ] [\p{L}\d]/u;
+const CROSS_BEFORE_PICK = /^x (?:over|under|s[iì]|yes|no|(?:no ?)?goa?l)\b/i;
 const CROSS = /^x(?:\s|$)/i;
+
+const endsWithPrice = ({ cells }) => /\d[.,/]\d/.test(cells.at(-1).text);
 
 const withoutOpening = (lines, cells, pattern) =>
     mapFreeCells(lines, (cell) => (cells.includes(cell) ? pieceOf(cell, pattern.exec(cell.text)[0].length) : cell));
@@ -75,7 +78,7 @@ function listStrokes({ cells }) {
 export function dropRules(lines, { betOf }) {
     const strokes = lines.flatMap(listStrokes);
     const bars = lines
-        .filter((line) => /\d[.,/]\d/.test(line.cells.at(-1).text))
+        .filter(endsWithPrice)
         .flatMap(listStrokes)
         .filter(({ char }) => char === "|");
     const letters = strokes.filter(({ char }) => /\p{L}/u.test(char));
@@ -116,15 +119,18 @@ export function dropCrosses(lines, { betOf }) {
     return withoutOpening(lines, crosses.filter(isButton), CROSS);
 }
 
-/** Drops a doubtful first character that hangs to the left of the next line's text: an icon read as part of the cell. */
+/** Drops an icon read as a cell's first character: a doubtful one or a cross, hanging to the left of other lines' text. */
 export function dropIcons(lines) {
     const icons = lines.flatMap(({ cells: [cell] }, row) => {
-        const isIndented = (line) =>
-            line?.cells[0].box.x - cell.box.x > 0.7 * cell.box.height && overlap(line.cells[0], cell);
+        const isIndented = ({ cells: [other] }) => {
+            const indent = (other.box.x - cell.box.x) / cell.box.height;
+            return indent > 0.7 && indent < 2.5 && overlap(other, cell);
+        };
         const isDoubtful = ICON.test(cell.text) && cell.doubts.includes(cell.text[0]);
-        return isDoubtful && (/^[O0]/.test(cell.text) ? lines : [lines[row - 1], lines[row + 1]]).some(isIndented)
-            ? cell
-            : [];
+        const likeLines = lines.filter((line) => line.cells.length > 1 && endsWithPrice(line));
+        if (isDoubtful)
+            return [...likeLines, ...lines.slice(Math.max(0, row - 1), row + 2)].some(isIndented) ? cell : [];
+        return CROSS_BEFORE_PICK.test(cell.text) && endsWithPrice(lines[row]) && likeLines.some(isIndented) ? cell : [];
     });
     return mapFreeCells(lines, (cell) =>
         icons.includes(cell)

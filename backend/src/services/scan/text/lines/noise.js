@@ -94,6 +94,14 @@ export function markPayoutBadges(lines, { betOf }) {
     });
 }
 
+/** A comma-separated line that only repeats the picks of several legs below it. */
+function isSummary(cell, line, lines) {
+    const items = cell.text.split(/, ?(?=\p{L})/u);
+    if (items.length < 2 || line.cells.length > 1) return false;
+    const laterTexts = lines.slice(lines.indexOf(line) + 1).map(({ cells }) => cells[0].text);
+    return items.filter((item) => laterTexts.includes(item)).length > Math.max(1, items.length - 2);
+}
+
 /** Sets aside buttons, badges, reference codes and the heads of columns. */
 export function markNoise(lines) {
     const hasLabel = (label) => lines.some(({ cells }) => label.test(cells[0].text));
@@ -107,6 +115,7 @@ export function markNoise(lines) {
         const isNoise =
             [FURNITURE, ADDRESS, WARNING, PROSE].some((pattern) => pattern.test(cell.text)) ||
             isTableHead(line) ||
+            isSummary(cell, line, lines) ||
             isOutcome(line) ||
             idle.includes(cell);
         return isNoise ? { ...cell, ...noise() } : cell;

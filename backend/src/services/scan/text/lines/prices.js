@@ -53,6 +53,18 @@ function describeBroken([text], isTyped) {
     return value && { role: "price", value, style: "decimal", isSure: false, isShort, isBroken: !(isShort && isTyped) };
 }
 
+/** "4/6 (1.67)" is one price in two notations. */
+function mergeNotations(line) {
+    const [first, second] = cellsOf([line], "price").slice(-2);
+    if (!second || first.style === second.style || Math.abs(first.value - second.value) > 0.01) return line;
+    // "1/2" and "2/1" are also half-time/full-time picks, so those count only when the two are printed as one cell.
+    if (!first.isSure && second.box.x - rightOf(first.box) > 3 * (first.box.width / first.text.length)) return line;
+    return {
+        ...line,
+        cells: line.cells.flatMap((cell) => (cell === first ? [] : cell === second ? { ...cell, isSure: true } : cell)),
+    };
+}
+
 /** Of two prices on a line, the first may be the bet's line: "Over  2.25  1.90". */
 function doubtLeadingLines(line) {
     const isLine = (cell, next) =>
@@ -137,5 +149,5 @@ export function markPrices(lines, { isTyped }) {
         const isLast = cell === line.cells.findLast(({ role }) => role !== "blur") && !holds(line, "price");
         return isLast ? carve(cell, BROKEN, (match) => describeBroken(match, isTyped)) : cell;
     });
-    return markLoneTotal(confirmAlignedPrices(marked.map(markOffer).map(doubtLeadingLines)));
+    return markLoneTotal(confirmAlignedPrices(marked.map(markOffer).map(mergeNotations).map(doubtLeadingLines)));
 }

@@ -35,6 +35,7 @@ const normalizeText = (text) =>
         .replace(/(?<!\d)(\d\d) ?\/ ?(\d\d) ?\/ ?(?=\d\d)/g, "$1/$2/")
         .replace(/(?<=^| )[Il](?= (?![tT°]|-|vs? ))/g, "|")
         .replace(/(?<=\p{L}{2}\.? )u(?=s?\.? \p{Lu}\p{L})/gu, "v")
+        .replace(/^x(?=\d+[.,]\d\d$)/i, "@")
         .replace(ARROW_TO_PICK, ": ")
         .replace(/\b\d[\do]:[\do]{2}(?=\b|[ap]m)/gi, (time) => time.replace(/o/gi, "0"))
         .replace(/(?<=(?<![\d.,])[012]\d) ?: ?(?=[0-5]\d(?![.,]?\d))/g, ":")

@@ -16,7 +16,7 @@ const LABELS = {
     ],
     potentialReturn: [
         `(?:potenzial[ei] |possibil[ei] |totale |importo )?vinc(?:it[ae]|(?=[. ]*(?:pot|tot|max)))(?: (?:pot(?:enziale)?|tot(?:ale)?|massima|max|possibile|lorda|netta|stimata|prevista|teorica|complessiva))*|vin max|(?:pagamento|ritorno|incasso) (?:potenziale|massimo|previsto|stimato)
-        |(?:(?:total|est(?:imated)?|pot(?:ential)?|max(?:imum)?|possible) )+(?:returns?|payout|winnings|win)|to (?:return|pay|collect)|you could win`,
+        |(?:(?:total|est(?:imated)?|pot(?:ential)?|max(?:imum)?|poss(?:ible)?) )+(?:returns?|payout|winnings|win)|to (?:return|pay|collect)|you could win`,
         "returns?|returned|payout|winnings|ritorno",
     ],
     totalOdds: [
@@ -24,7 +24,7 @@ const LABELS = {
     ],
     bonus: ["(?:max |importo |acca |multi |win )?bonus(?: multipla| max)?|(?:acca|multi|win) boost"],
     stake: [
-        `(?:tot(?:ale)? )?(?:puntata|imp(?:orto)?)(?: (?:tot(?:ale)?|scommess[oa]|giocat[oa]|pagato|versato|puntata))*|somma giocata|(?:total )?outlay
+        `(?:tot(?:ale)? )?(?:puntata|imp(?:orto)?)(?: (?:tot(?:ale)?|scommess[oa]|giocat[oa]|pagato|versato|puntata))*|somma giocata|hai (?:giocato|puntato)|you (?:staked|bet|paid)|(?:total )?outlay
         |tot(?:ale)? (?:giocat[oa]|scommess[oa]|pagato)|(?:total |your |free bet )?(?:staked?|wager)(?: amount)?|bet amount|amount (?:paid|staked|wagered)|total[e]?(?= (?:eur|gbp|[€£]))|tot(?:ale)? (?:da pagare|biglietto)|place bet|costo (?:biglietto|totale)|total (?:bet|cost|paid)`,
         "bet|payment|amount|risk|cost|costo|posta|giocat[ao]",
     ],

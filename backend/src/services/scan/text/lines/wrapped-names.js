@@ -69,11 +69,15 @@ function isPlayerName(part, entries, knowledge) {
 
 function listMatches(entries, knowledge) {
     const isFirm = ({ cell }) => FIRM_SEPARATOR.test(cell.text);
+    const isTeamAfterCompetition = (cell) =>
+        namesCompetition(getSides(cell).home) && isNameText(getSides(cell).away, knowledge);
     const matches = entries.filter(
         (entry) =>
             getSides(entry.cell) &&
             (isFirm(entry) || !knowledge.isTeam(entry.cell.text)) &&
-            (isNameText(entry.cell.text, knowledge) || / vs?\.? /i.test(entry.cell.text)),
+            (isNameText(entry.cell.text, knowledge) ||
+                isTeamAfterCompetition(entry.cell) ||
+                / vs?\.? /i.test(entry.cell.text)),
     );
     // Among spaced separators, a bare hyphen is part of a name.
     return matches.filter(isFirm).length >= matches.length / 2 ? matches.filter(isFirm) : matches;
@@ -100,6 +104,7 @@ const hasCaption = ({ line }) => holds(line, "date", "time", "noise");
 
 /** Whether the slip's layout gives `part` another purpose: a pick beside its price, a caption, or the header. */
 function isOtherField({ match, part }, matches, entries) {
+    if (holds(part.line, "builder")) return true;
     const isBeforePrice = part.line.cells[part.line.cells.indexOf(part.cell) + 1]?.role === "price";
     const isPricedPick = (entry) =>
         entry.line !== part.line && isPriced(entry.line) && !matches.some(({ line }) => line === entry.line);
@@ -108,6 +113,18 @@ function isOtherField({ match, part }, matches, entries) {
     if (part.row > match.row || isPriced(part.line)) return false;
     if (hasCaption(part)) return !matches.some(hasCaption);
     return match === matches[0] && !matches.some(({ cell }) => cell.lastBox);
+}
+
+/** Whether `part` stands where other matches have their competition, and no competition can follow it. */
+function isUnknownCompetition({ match, part }, matches, entries, { roleOf }) {
+    const step = Math.sign(part.row - match.row);
+    const listNext = ({ row }) => entries.filter((entry) => entry.row === row + step);
+    const isCompetition = ({ cell }) => namesCompetition(cell.text);
+    const mayBeCompetition = (entry) =>
+        isCompetition(entry) || (!isPriced(entry.line) && roleOf(entry.cell.text).role === "plain");
+    return (
+        !isPriced(part.line) && matches.flatMap(listNext).some(isCompetition) && !listNext(part).some(mayBeCompetition)
+    );
 }
 
 /**
@@ -120,11 +137,6 @@ function extendSide(lines, side, knowledge) {
     const matches = listMatches(entries, knowledge);
     const pairs = listAdjacentParts(entries, matches, side, knowledge);
     const fullCount = pairs.filter(({ isFull }) => isFull).length;
-    const step = side === "home" ? -1 : 1;
-    const hasCompetitionLine = ({ row }) =>
-        entries.some((entry) => entry.row === row + step && namesCompetition(entry.cell.text));
-    const isBeyond = ({ row, cell, line }, { part }) =>
-        row === part.row + step && !isPriced(line) && knowledge.roleOf(cell.text).role === "plain";
     const isFieldOfEveryLeg =
         new Set(pairs.map(({ part }) => part.cell.text)).size <= pairs.length / 2 ||
         pairs.length - fullCount > (matches.length - fullCount) / 2;
@@ -135,13 +147,7 @@ function extendSide(lines, side, knowledge) {
         const partText = pair.part.cell.text.replace(EVENT_CODE, "");
         if (isTeam(side === "home" ? `${partText} ${teams.home}` : `${teams.away} ${partText}`)) return true;
         if (isFieldOfEveryLeg || !pair.isFull || isOtherField(pair, matches, entries)) return false;
-        // Where other matches have their competition, this line is a competition that we do not know.
-        if (
-            matches.some(hasCompetitionLine) &&
-            !isPriced(pair.part.line) &&
-            !entries.some((entry) => isBeyond(entry, pair))
-        )
-            return false;
+        if (isUnknownCompetition(pair, matches, entries, knowledge)) return false;
         if (isTeam(partText) && !FIRM_SEPARATOR.test(pair.match.cell.text)) return false;
         const areBothPhrases = [teams[side], partText].every((text) => /\p{L}{3} \p{L}{4}/u.test(text));
         if ((isTeam(teams[side]) || areBothPhrases) && !hasOtherWraps) return false;
@@ -154,10 +160,10 @@ function extendSide(lines, side, knowledge) {
 }
 
 /** In a table, two teams may be stacked at the start of a row. */
-function joinStackedTeams(lines, { isTeam }) {
+function joinStackedTeams(lines, { isTeam, roleOf }) {
     return joinDownwards(lines, (cell, below, line) => {
         const [next, afterNext] = line.cells.slice(line.cells.indexOf(cell) + 1);
-        const startsRow = afterNext && !next.role && holds(line, "price");
+        const startsRow = afterNext && !next.role && (holds(line, "price") || roleOf(next.text).role === "wording");
         if (!startsRow || !NAME.test(below.text) || clubKey(cell.text) === clubKey(below.text)) return null;
         return isTeam(cell.text) && isTeam(below.text) && !isTeam(`${cell.text} ${below.text}`) && " - ";
     });

@@ -1,0 +1,73 @@
+// Reads a run of lines as a bet builder, with or without a heading. Costs are on the scale of costs.js.
+import { middleOf } from "../../image/boxes.js";
+import { cellsOf, holds, isAllBlur } from "../lines/cells.js";
+import { BLANK_BET } from "../wording/read-bet.js";
+import { isSound } from "./bet.js";
+import { isList, readConditions } from "./conditions.js";
+import { boxAround } from "./spacing.js";
+
+const MISSING_CONDITION_COST = 2;
+const NO_HEADING_COST = 0.5;
+
+/** The cells above a builder's heading that belong to something else, such as the leg before. */
+function countForeignCells(lines) {
+    const findRow = (...roles) => lines.findIndex((line) => holds(line, ...roles));
+    const hasConditionsBelow = cellsOf(lines.slice(findRow("builder") + 1), "wording", "blur").length > 0;
+    const startRow = hasConditionsBelow ? findRow("builder") : findRow("builder", "match", "price");
+    return cellsOf(lines.slice(0, startRow), "wording", "blur").length;
+}
+
+/** `{ bets, cost }` for `lines` that hold a builder's heading. `betLines` are those lines without match and price. */
+export function readBuilder(lines, betLines, teams, knowledge) {
+    // With no teams, a blurred first line is the match and not a condition.
+    const skipCount = Number(!teams && isAllBlur(lines[0]));
+    const { bets: conditions, cost } = readConditions(betLines.slice(skipCount), teams, knowledge);
+    const withSubstitute = cellsOf(lines, "noise").some(({ isSubstituteBadge }) => isSubstituteBadge);
+    const bets = conditions.map((bet) => (bet.player && withSubstitute ? { ...bet, withSubstitute } : bet));
+    if (bets.length < 2) return { bets: [bets[0] ?? BLANK_BET, BLANK_BET], cost: cost + MISSING_CONDITION_COST };
+    // Under a heading, a condition that reads badly is still better kept than left out.
+    return { bets, cost: cost / 2 + 2 * countForeignCells(lines.slice(skipCount)) };
+}
+
+/** Whether the price stands apart from every bet: on one side of them all, or centered beside several "market: pick" lines. */
+function isSharedPrice(lines, teams, priceCell, { roleOf, sideOf }) {
+    const wordings = cellsOf(lines, "wording");
+    const isCentered = () =>
+        Math.abs(middleOf(boxAround(wordings)) - middleOf(priceCell.box)) < priceCell.box.height / 4;
+    if (wordings.filter(({ text }) => roleOf(text).endsWithPick).length > 1 && isCentered()) return true;
+
+    const priceRow = lines.findIndex(({ cells }) => cells.includes(priceCell));
+    const isHeading = ({ role, text }) => role === "plain" && !sideOf(text, teams);
+    const hasBet = (part) => cellsOf(part, "wording").some((cell) => !isList(cell));
+    const isBetweenBets = [lines.slice(0, priceRow), lines.slice(priceRow)].every(hasBet);
+    return cellsOf([lines[priceRow]], "wording", "mark", "plain").every(isHeading) && !isBetweenBets;
+}
+
+/** `{ bets, cost }` when the lines read better as several conditions than as the `single` bet, and otherwise null. */
+export function readUnheadedBuilder(lines, betLines, { teams, priceCell, single }, knowledge) {
+    if (betLines.length < 2 || single.cost < NO_HEADING_COST) return null;
+    if (priceCell && !(teams && isSharedPrice(lines, teams, priceCell, knowledge))) return null;
+    const conditions = readConditions(betLines, teams, knowledge);
+    const { bets } = conditions;
+    const cost = conditions.cost + NO_HEADING_COST;
+    const namedBets = bets.filter(({ named }) => named);
+    if (!teams)
+        return namedBets.length > 1 ? { bets: [BLANK_BET, ...namedBets], cost: Math.min(single.cost, cost) } : null;
+
+    // Lines of "market: pick" that cannot be read as one bet are conditions, however badly each was read.
+    const colonLineCount = betLines.filter((line) =>
+        cellsOf([line], "wording").some(({ text }) => /\p{L}: \S/u.test(text)),
+    ).length;
+    if (colonLineCount > 1 && bets.length >= colonLineCount && single.bets[0].doubts.market)
+        return { bets, cost: Math.min(single.cost, cost) };
+
+    const besidePrice = cellsOf(
+        lines.filter(({ cells }) => cells.includes(priceCell)),
+        "plain",
+    );
+    const isPriceOfOne = besidePrice.some(({ text }) => bets.some(({ words }) => words?.includes(text)));
+    if (isPriceOfOne || namedBets.filter(({ doubts }) => !doubts.pick).length < 2) return null;
+    // Any words can pass as one market that we do not know, however many bets they hold.
+    const hidesBets = single.bets[0].market === "other" && bets.filter(isSound).length > 1;
+    return hidesBets || cost < single.cost ? { bets, cost } : null;
+}
