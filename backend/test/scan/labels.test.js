@@ -147,3 +147,8 @@ test("the count in a leg's counter is no pick", () => {
     );
     expect(rows).toEqual(["Pisa/Lecce result 1 @1.75", "Roma/Como result X @3.1"]);
 });
+
+test("a hyphenated surname does not displace a match of unknown teams", () => {
+    const rows = rowsOf("Helmond v Telstar", "Anytime Goalscorer", "Morgan Gibbs-White    3.10");
+    expect(rows).toEqual(["Helmond/Telstar scorer yes 1 Morgan Gibbs-White @3.1"]);
+});

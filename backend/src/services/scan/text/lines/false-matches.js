@@ -16,20 +16,20 @@ function listLinesBetween(lines, pair) {
 
 /** The slip's type or time stamp ends its header, so a surplus match above them, or with its own separator, is the shop's name and town. */
 function findShopName(lines) {
-    const [first, second] = cellsOf(lines, "match", "price");
+    // A weak match may be a player's hyphenated surname.
+    const legCells = cellsOf(lines, "match", "price").filter(({ role, strength }) => role === "price" || strength >= 1);
+    const matches = legCells.filter(({ role }) => role === "match");
+    const [first, second] = legCells;
     if (!second || first.role !== "match" || first.strength > 2) return null;
     const lastMatchRow = lines.findLastIndex((line) => holds(line, "match"));
     const footerRow = lines.findIndex((line, row) => row > lastMatchRow && holds(line, "total"));
     const pricedCount = lines.slice(0, footerRow < 0 ? undefined : footerRow).filter(isPriced).length;
-    const isSurplus = second.role === "match" || cellsOf(lines, "match").length > pricedCount;
+    const isSurplus = second.role === "match" || matches.length > pricedCount;
     const endsHeader = ({ role, isStamp, isPlacing }) => role === "terms" || isStamp || isPlacing;
     const isInHeader = listLinesBetween(lines, [first, second]).some(({ cells }) => cells.some(endsHeader));
     const getSeparator = ({ text, teams }) => text.replace(teams.home, "").replace(teams.away, "").trim();
     const isUnlikeOthers =
-        !first.isKnown &&
-        cellsOf(lines, "match")
-            .slice(1)
-            .every((match) => getSeparator(match) !== getSeparator(first));
+        !first.isKnown && matches.slice(1).every((match) => getSeparator(match) !== getSeparator(first));
     return isSurplus && (isInHeader || (isUnlikeOthers && pricedCount > 0)) ? first : null;
 }
 

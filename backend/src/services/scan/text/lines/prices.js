@@ -59,9 +59,10 @@ function mergeNotations(line) {
     if (!second || first.style === second.style || Math.abs(first.value - second.value) > 0.01) return line;
     // "1/2" and "2/1" are also half-time/full-time picks, so those count only when the two are printed as one cell.
     if (!first.isSure && second.box.x - rightOf(first.box) > 3 * (first.box.width / first.text.length)) return line;
+    const price = { ...(second.style === "fraction" ? second : first), isSure: true };
     return {
         ...line,
-        cells: line.cells.flatMap((cell) => (cell === first ? [] : cell === second ? { ...cell, isSure: true } : cell)),
+        cells: line.cells.filter((cell) => cell !== second).map((cell) => (cell === first ? price : cell)),
     };
 }
 

@@ -83,7 +83,7 @@ function readPairAt(text, separator, knowledge) {
     const first = backwards(before.slice(0, countNameWords(before, backwards, knowledge)));
     const second = forwards(after.slice(0, countNameWords(after, forwards, knowledge)));
     const names = [
-        first.replace(/^[([]?\d[\dO]{1,4}\d[)\]]?\s?|^(?=\D{0,2}\d)[\dOSB]{4,5} |^1\. (?!F\p{Lu}{1,2}\b)/u, ""),
+        first.replace(/^[([]?\d[\dO]{1,4}\d[)\]]?\s?|^(?=\D{0,2}\d)[\dOSB]{4,5} |^\d\d?-|^1\. (?!F\p{Lu}{1,2}\b)/u, ""),
         second,
     ].map(mendZeros);
     const known = names.filter(knowledge.isTeam).length;
