@@ -26,6 +26,12 @@ function gluedScore(given, { words }) {
     return 0.9 * Math.max(...forms.slice(0, 2).map((form) => first.length > 1 && scoreSpelling(given.compact, form)));
 }
 
+/** Returns a profile's name without spaces, with the first name or its initial before or after the surname. */
+export function listCompactForms({ words: [firstName, ...surnames] }) {
+    const surname = surnames.join("");
+    return [firstName, firstName[0]].flatMap((prefix) => [prefix + surname, surname + prefix]);
+}
+
 /** "THURAMK" is his brother, not a misspelling of M. Thuram. */
 function hasOtherInitial({ compact }, { words: [first, ...rest] }) {
     return compact.slice(0, -1) === rest.join("") && compact.at(-1) !== first[0];

@@ -32,7 +32,9 @@ function solveLeastSquares(samples, weights, stiffness) {
             }
         }
     });
-    TERMS.forEach(([powerX, powerY], row) => (normalMatrix[row][row] += stiffness * (0.1 + (powerX + powerY) ** 2)));
+    TERMS.forEach(([powerX, powerY], row) => {
+        normalMatrix[row][row] += stiffness * (0.1 + (powerX + powerY) ** 2);
+    });
     return solve(normalMatrix, targets).to1DArray();
 }
 

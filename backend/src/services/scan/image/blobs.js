@@ -26,13 +26,13 @@ export function findBlobs(mask, width) {
 }
 
 export function getBlobBounds(blob, width) {
-    let [left, right, first, last] = [width, 0, Infinity, 0];
+    let [left, right, firstPixel, lastPixel] = [width, 0, Infinity, 0];
     for (const pixel of blob) {
         left = Math.min(left, pixel % width);
         right = Math.max(right, pixel % width);
-        first = Math.min(first, pixel);
-        last = Math.max(last, pixel);
+        firstPixel = Math.min(firstPixel, pixel);
+        lastPixel = Math.max(lastPixel, pixel);
     }
-    const top = Math.floor(first / width);
-    return { x: left, y: top, width: right - left + 1, height: Math.floor(last / width) - top + 1 };
+    const top = Math.floor(firstPixel / width);
+    return { x: left, y: top, width: right - left + 1, height: Math.floor(lastPixel / width) - top + 1 };
 }

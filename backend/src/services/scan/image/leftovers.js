@@ -50,7 +50,8 @@ export async function readRemainingInk(networks, sheet, readings, medianInk, isO
     const smudgedCells = readings.filter((cell) => isSmudgedCell(cell, medianInk));
     const detectedCells = readings.filter((cell) => isLegible(cell) && !smudgedCells.includes(cell));
     const detectedBoxes = boxesOf(detectedCells);
-    const [missedCells, smudges] = [[], []];
+    const missedCells = [];
+    const smudges = [];
     for (const { lightInk, belongs } of inksOf(detectedCells)) {
         const ink = { ...medianInk, lightInk };
         const surface = lightInk ? sheet : removePenMarks(sheet);

@@ -7,13 +7,17 @@ export function quantile(values, share) {
     return sorted[Math.round((sorted.length - 1) * share)];
 }
 
-/** `quantile` for a Uint8Array, from its histogram in linear time. */
+/** `quantile` for a Uint8Array, from its histogram in linear time. Returns -1 when `bytes` is empty. */
 export function getByteQuantile(bytes, fraction) {
     const histogram = new Uint32Array(256);
     for (let index = 0; index < bytes.length; index++) histogram[bytes[index]]++;
     const rank = Math.round((bytes.length - 1) * fraction);
     let cumulativeCount = 0;
-    return histogram.findIndex((count) => (cumulativeCount += count) > rank);
+    for (let value = 0; value < histogram.length; value++) {
+        cumulativeCount += histogram[value];
+        if (cumulativeCount > rank) return value;
+    }
+    return -1;
 }
 
 export const median = (values) => quantile(values, 0.5);

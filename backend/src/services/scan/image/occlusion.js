@@ -24,7 +24,7 @@ export function isOccluded(sheet, band) {
     const margin = Math.min(CORNER_COLUMN_COUNT, strip.width / 4);
     const hasText = (row) => Math.max(...row.subarray(margin, -margin)) > textContrast / 2;
 
-    function isCutFrom(orderedRows, isOutsideSheet) {
+    function isEdgeOccluded(orderedRows, isOutsideSheet) {
         const overlayRowCount = orderedRows.findIndex((row) => !isOverlayRow(row));
         if (overlayRowCount === 0) return isOutsideSheet && hasText(orderedRows[0]);
         return (
@@ -35,6 +35,7 @@ export function isOccluded(sheet, band) {
     }
 
     return (
-        isCutFrom(rows, band.y < thickness / 2) || isCutFrom(rows.toReversed(), band.y + thickness / 2 > sheet.height)
+        isEdgeOccluded(rows, band.y < thickness / 2) ||
+        isEdgeOccluded(rows.toReversed(), band.y + thickness / 2 > sheet.height)
     );
 }

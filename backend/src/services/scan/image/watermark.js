@@ -21,13 +21,11 @@ const isFaint = (contrast) => contrast < MAX_WATERMARK_CONTRAST;
 export function measureGlyphContrasts(strip, glyphs) {
     const distances = getColourDistances(strip);
     return glyphs.map(({ x }) => {
+        const startColumn = Math.max(0, x - GLYPH_RADIUS);
+        const endColumn = Math.min(strip.width, x + GLYPH_RADIUS);
         let maxDistance = 0;
         for (let row = strip.height / 4; row < (strip.height * 3) / 4; row++) {
-            for (
-                let column = Math.max(0, x - GLYPH_RADIUS);
-                column < Math.min(strip.width, x + GLYPH_RADIUS);
-                column++
-            ) {
+            for (let column = startColumn; column < endColumn; column++) {
                 maxDistance = Math.max(maxDistance, distances[row * strip.width + column]);
             }
         }

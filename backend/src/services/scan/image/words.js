@@ -16,7 +16,8 @@ const LONE_DECIMAL = /^\D*\d+[.,]\d\d$/;
 // In line heights. A space in a proportional font is about half as wide.
 const MIN_MONOSPACE_GAP = 0.48;
 // As fractions of a page's median space. A narrower gap is a real space that a crease or a pen stroke crosses.
-const [MIN_FALSE_SPACE, MAX_FALSE_SPACE] = [0.2, 0.56];
+const MIN_FALSE_SPACE = 0.2;
+const MAX_FALSE_SPACE = 0.56;
 
 const textOf = (glyphs) => glyphs.map(({ character }) => character).join("");
 
@@ -70,10 +71,12 @@ export function joinSplitWords(cells) {
     return cells.map((cell) => {
         const words = [];
         for (const word of cell.words) {
-            const left = words.length > 0 && isFalseSpace(words.at(-1), word) ? words.pop() : null;
-            words.push(
-                left ? { ...left, text: left.text + word.text, doubtful: left.doubtful || word.doubtful } : word,
-            );
+            if (words.length > 0 && isFalseSpace(words.at(-1), word)) {
+                const left = words.pop();
+                words.push({ ...left, text: left.text + word.text, doubtful: left.doubtful || word.doubtful });
+            } else {
+                words.push(word);
+            }
         }
         return { ...cell, words };
     });

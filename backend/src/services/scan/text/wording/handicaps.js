@@ -79,7 +79,7 @@ export function readHandicap(bag) {
         // "Handicap 1 (-1)" is refunded on a tie by some bookmakers, and lost by others.
         const mayRefund =
             !isThreeWay && owned.length > 0 && signs.some((sign) => sign.lead === " " && followsHead(sign, bag.tokens));
-        // A figure outside the market's name belongs to the pick, so its side is unknown when the pick is.
+        // A number outside the market's name belongs to the pick, so its side is unknown when the pick is.
         const lacksSide = !pick && !numbers.some(({ part }) => heads.some((head) => head.part === part));
         const isUnclear =
             mayLackMinus || (startingScore === null && (lacksSide || isStartUnclear(bag, starts, homeLine)));

@@ -32,20 +32,20 @@ function isNameSyllable({ kind, text, lead }, { previous, next }) {
     return kind === "filler" && next?.kind === "word" && (next.lead === "-" || /^\p{L}{1,2}\./u.test(text + next.lead));
 }
 
-/** Whether a pick word such as "Pari", "Ng" or "Under" has no function among the `others`, the bet's remaining tokens. */
-function isRedundantPick({ kind, text }, { next, others }) {
-    const hasPlayerMarket = holds(others, ...PLAYER_MARKET_KINDS);
-    const hasPlayerStatistic = others.some(({ kind, value }) => kind === "count" && value !== "goals");
-    if (/^marc$/i.test(text)) return holds(others, ...PLAYER_KINDS);
-    if (/^gol$/i.test(text)) return holds(others, "booked");
+/** Whether a pick word such as "Pari", "Ng" or "Under" has no function among the bet's `otherTokens`. */
+function isRedundantPick({ kind, text }, { next, otherTokens }) {
+    const hasPlayerMarket = holds(otherTokens, ...PLAYER_MARKET_KINDS);
+    const hasPlayerStatistic = otherTokens.some(({ kind, value }) => kind === "count" && value !== "goals");
+    if (/^marc$/i.test(text)) return holds(otherTokens, ...PLAYER_KINDS);
+    if (/^gol$/i.test(text)) return holds(otherTokens, "booked");
     if (!/^(pari|even|odd|ng|under|over|o|u)$/i.test(text) || (kind === "overOrOr" && next)) return false;
-    if (hasPlayerMarket) return !holds(others, "number", "overUnder", "oddEven", "bothScore");
-    return hasPlayerStatistic && holds(others, "atLeast") && kind !== "overOrOr";
+    if (hasPlayerMarket) return !holds(otherTokens, "number", "overUnder", "oddEven", "bothScore");
+    return hasPlayerStatistic && holds(otherTokens, "atLeast") && kind !== "overOrOr";
 }
 
 /** Whether a capital "A" or "E" next to a bare surname is an initial that has lost its period: "HAALAND E". */
-function isBareInitial({ text }, { others }) {
-    const countKinds = (...kinds) => others.filter(({ kind }) => kinds.includes(kind)).length;
+function isBareInitial({ text }, { otherTokens }) {
+    const countKinds = (...kinds) => otherTokens.filter(({ kind }) => kinds.includes(kind)).length;
     return (
         /^[AE]$/.test(text) && countKinds("word", "initial") === 1 && countKinds(...PLAYER_KINDS, "goal", "side") === 1
     );
@@ -56,7 +56,7 @@ function isInName(tokens, index) {
     const token = tokens[index];
     if (isNamePart(token)) return true;
     const [previous, next] = [token.opensPart ? undefined : tokens[index - 1], inSamePart(tokens[index + 1])];
-    const context = { previous, next, others: tokens.toSpliced(index, 1) };
+    const context = { previous, next, otherTokens: tokens.toSpliced(index, 1) };
     if (!previous && !next)
         return /^(pari|ng)$/i.test(token.text) && !holds(tokens, "word") && isRedundantPick(token, context);
     if (!isNamePart(previous) && !isNamePart(next)) return false;

@@ -1,7 +1,7 @@
 const SPLIT_LINE = /(?<![\d.,/])(\d{1,2}(?:[.,][05])?) ?\/ ?[+-]?(\d{1,2}(?:[.,][05])?)(?![\d.,/])/g;
 
-function quarterLine(printed, ...halves) {
-    const [first, second] = halves.slice(0, 2).map((half) => Number(half.replace(",", ".")));
+function mergeSplitLine(printed, firstText, secondText) {
+    const [first, second] = [firstText, secondText].map((text) => Number(text.replace(",", ".")));
     return second - first === 0.5 ? String(first + 0.25) : printed;
 }
 
@@ -16,7 +16,7 @@ const MISREAD_DIGITS = [
 const correctDigits = (text) =>
     MISREAD_DIGITS.reduce((result, [pattern, digit]) => result.replace(pattern, digit), text);
 
-/** A mark between a market and its pick. A plain ">" or "<" before a figure is excluded, as it may be a comparison. */
+/** A mark between a market and its pick. A plain ">" or "<" before a number is excluded, as it may be a comparison. */
 const DIVIDER = /[-=>]>+|\/{2,}|[→»›]|[<>](?! ?(?:\d|[ols][.,]5))/gi;
 /** A cell such as "NO.142", in which "no" is not an answer. */
 const EVENT_NUMBER = /^no\. ?\d+$/gim;
@@ -43,4 +43,4 @@ export const normaliseNumbers = (text) =>
         .replace(/(?:(\d+) ?)?½/g, (_, integer = 0) => `${integer}.5`)
         .replace(/(\d\.[05]),(?=\d+\.[05])/g, "$1, ")
         .replace(/(?<=\p{L}{3})(?=\d\+)/gu, " ")
-        .replace(SPLIT_LINE, quarterLine);
+        .replace(SPLIT_LINE, mergeSplitLine);

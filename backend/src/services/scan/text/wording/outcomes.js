@@ -82,14 +82,8 @@ function readGoalRange(bag) {
         bag.tokens.some(({ kind, value }) => kind === "pair" && /^\d-\d$/.test(value)) && bag.tokens.some(isGoals);
     if (!bag.takes("range") && !hasGoalRange) return null;
     // "MULTIGOAL: 0" is an exact total, not a range.
-    if (
-        !bag.has("pair") &&
-        bag.tokens
-            .filter(isWhole)
-            .map(({ text }) => text)
-            .join() === "0"
-    )
-        return null;
+    const integers = bag.tokens.filter(isWhole);
+    if (!bag.has("pair") && integers.length === 1 && integers[0].text === "0") return null;
     bag.take("between");
     bag.takeIf((token) => isGoals(token) || token.value === "yes");
     const team = takeAgreed(bag, "side");
@@ -132,8 +126,11 @@ function halfAndFull(bag) {
 /** Half-time/full-time with a period on each outcome: "Draw HT / Arsenal FT" or "X 1T + 1 FINALE". */
 function readOutcomePerPeriod(bag) {
     const isPeriod = ({ kind, value }) => kind === "fullTime" || value === "1h";
-    const layout = bag.tokens.map((token) => (isPeriod(token) ? "P" : signOf(token)?.length === 1 ? "S" : "")).join("");
-    if (layout !== "SPSP" && layout !== "PSPS") return null;
+    const layout = bag.tokens
+        .filter((token) => isPeriod(token) || signOf(token)?.length === 1)
+        .map((token) => (isPeriod(token) ? "period" : "sign"))
+        .join(" ");
+    if (layout !== "sign period sign period" && layout !== "period sign period sign") return null;
     const [firstPeriod, secondPeriod] = bag.takeIf(isPeriod);
     if (firstPeriod.kind === secondPeriod.kind) return null;
     const signs = takeSigns(bag);

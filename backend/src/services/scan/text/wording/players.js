@@ -3,9 +3,9 @@ import { foldedWords } from "../../../names/fold.js";
 import { playerProfile, playerScore } from "../../../names/players.js";
 import { LIKELY } from "../../../names/words.js";
 
-const MAX_NAME_WORDS = 5;
+const MAX_NAME_WORD_COUNT = 5;
 
-/** Ordinary words that are absent from the lexicon and would otherwise pass for a name: "Any Defender to Score". */
+/** Ordinary words that are absent from the lexicon and would otherwise be read as a name: "Any Defender to Score". */
 const COMMON_WORDS = new Set(
     `to be has have any anyone all every another same with without from his their when which there teams sides
     substitute substitutes sub bench starter captain defender midfielder forward striker winger
@@ -17,15 +17,15 @@ const COMMON_WORDS = new Set(
 );
 
 function canBeName(text) {
-    return text.split(" ").length <= MAX_NAME_WORDS && !foldedWords(text).some((word) => COMMON_WORDS.has(word));
+    return text.split(" ").length <= MAX_NAME_WORD_COUNT && !foldedWords(text).some((word) => COMMON_WORDS.has(word));
 }
 
 /** Removes and returns the only player name in `bag`, which may be printed twice. Returns null for none or several. */
 export function takePlayer(bag) {
     const names = bag.leftOver().filter(({ kind, text }) => kind === "words" && /\p{L}.*\p{L}.*\p{L}/u.test(text));
-    const [longest] = names.toSorted((a, b) => b.text.length - a.text.length);
-    const isSamePlayer = ({ text }) => playerScore(playerProfile(text), playerProfile(longest.text)) >= LIKELY;
-    if (!longest || !canBeName(longest.text) || !names.every(isSamePlayer)) return null;
+    const [longestName] = names.toSorted((a, b) => b.text.length - a.text.length);
+    const isSamePlayer = ({ text }) => playerScore(playerProfile(text), playerProfile(longestName.text)) >= LIKELY;
+    if (!longestName || !canBeName(longestName.text) || !names.every(isSamePlayer)) return null;
     bag.takeIf((token) => names.includes(token));
-    return longest.text;
+    return longestName.text;
 }

@@ -172,7 +172,7 @@ const isSupported = ({ market, doubts }) => market !== "other" && Object.keys(do
 const isSameSelection = (first, second) =>
     ["market", "pick", "line", "withSubstitute"].every((field) => first[field] === second[field]);
 
-/** A team of the match is no misread keyword, although "Como" is one edit from "combo". */
+/** A team of the match is not a misread keyword, although "Como" is one edit from "combo". */
 const excludeTeamNames = (corrections, { sideOf }) =>
     corrections.filter(({ printed }) => !sideOf?.(printed, { strict: true }));
 
@@ -194,8 +194,8 @@ function mayHideKeyword(bet, printedText, options) {
     return excludeTeamNames(findSuspectedErrors(text), options)
         .slice(0, MAX_SUSPECTED_ERROR_COUNT)
         .some((correction) => {
-            const otherBet = readSeparatedText(applyCorrections(text, [correction]), options);
-            return isSupported(otherBet) && !isSameSelection(bet, otherBet);
+            const correctedBet = readSeparatedText(applyCorrections(text, [correction]), options);
+            return isSupported(correctedBet) && !isSameSelection(bet, correctedBet);
         });
 }
 
@@ -212,8 +212,9 @@ export function readBet(parts, { sideOf, isCondition = false } = {}) {
     const options = { words: parts.join(" ").slice(0, LONGEST_WORDS), sideOf, isCondition };
     const printedBet = readSeparatedText(text, options);
     const validBets = [printedBet].filter(isValidAsPrinted).concat(readCorrectedBets(text, options));
-    const [bet = printedBet, ...rivalBets] = validBets;
-    if (!rivalBets.every((rivalBet) => isSameSelection(bet, rivalBet))) return inDoubt(printedBet, "ambiguous");
+    const [bet = printedBet, ...alternativeBets] = validBets;
+    if (!alternativeBets.every((alternativeBet) => isSameSelection(bet, alternativeBet)))
+        return inDoubt(printedBet, "ambiguous");
     if (bet !== printedBet || bet.doubts.market) return bet;
     return mayHideKeyword(bet, text, options) ? inDoubt(bet, "unreadable") : bet;
 }
