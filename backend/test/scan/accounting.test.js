@@ -128,3 +128,8 @@ test("a collapsed builder gives one flagged row for each leg that it counts", ()
     const slip = readPhotos("Same Game Multi @ 2.55\n3 Legs    Stake $10.00\nLeeds v Fulham\nSee More");
     expect([slip.type, ...summaryOf(slip)]).toEqual(["builder", ...Array(3).fill("Leeds/Fulham ? ?")]);
 });
+
+test("a match left over at the top flags the teams down to the leg that has none", () => {
+    const { rows } = readPhotos([LEGS[0][0], ...LEGS[1], LEGS[2][1], ...LEGS[3]].join("\n"));
+    expect(rows.map(({ isPairingUnclear }) => isPairingUnclear)).toEqual([true, true, true, false]);
+});

@@ -138,7 +138,7 @@ function flagShiftedPrices(legs, [before, after], shape) {
 
 /** A match left over at one end, with a leg that found no match line, means that the legs between may each be one off. */
 function flagShiftedMatches(legs) {
-    const isLeftOver = (leg) => leg.teams && leg.lines.length === 0;
+    const isLeftOver = ({ teams, bets, price }) => teams && price.value === null && !bets[0].words;
     const lacksMatch = ({ lines }) => lines.length > 0 && cellsOf(lines, "match", "blur").length === 0;
     if (!legs.some(lacksMatch)) return legs;
     const isShifted = (index) =>

@@ -16,8 +16,8 @@ function listLinesBetween(lines, pair) {
 
 /** The slip's type or time stamp ends its header, so a surplus match above them, or with its own separator, is the shop's name and town. */
 function findShopName(lines) {
-    // A weak match may be a player's hyphenated surname.
-    const legCells = cellsOf(lines, "match", "price").filter(({ role, strength }) => role === "price" || strength >= 1);
+    const mayBeSurname = ({ strength, text }) => strength < 1 && /^(?:\S+ )?\p{L}+-\p{L}+(?: \p{L}\.)?$/u.test(text);
+    const legCells = cellsOf(lines, "match", "price").filter((cell) => !mayBeSurname(cell));
     const matches = legCells.filter(({ role }) => role === "match");
     const [first, second] = legCells;
     if (!second || first.role !== "match" || first.strength > 2) return null;
