@@ -85,7 +85,7 @@ test("a pair of figures after a market is never dropped as the score", () => {
     expect(rowsOf("Lecco - Novara", "1X2    0:1    1    3.40")).toEqual(["Lecco/Novara ? ? @3.4"]);
 });
 
-test("remove buttons in the same cell as the picks are no draws", () => {
+test("remove buttons in the same cell as the picks are not draws", () => {
     const rows = rowsOf(
         "X Over      2.10",
         "  U/O 2.5",
@@ -109,7 +109,7 @@ test("an early-payout badge does not merge two conditions into a combo", () => {
     expect(rows).toEqual(["Hull/Leeds result 2", "Hull/Leeds goals over 2.5"]);
 });
 
-test("a promotion below the last leg is no part of its bet", () => {
+test("a promotion below the last leg is not part of its bet", () => {
     const rows = rowsOf(
         "Home     3.20",
         "Hull vs Leeds",
@@ -139,7 +139,7 @@ test("an odds sheet beside the paper gives no rows", () => {
     expect(rows).toEqual(["Pisa/Lecce result 1 @2.1", "Roma/Como result X @3"]);
 });
 
-test("a summary of the picks is no part of the first leg", () => {
+test("a summary of the picks is not part of the first leg", () => {
     const legs = [
         "Sam Long    +260",
         "Anytime Goalscorer",
@@ -151,7 +151,7 @@ test("a summary of the picks is no part of the first leg", () => {
     expect(rowsOf("Sam Long, Over 2.5", ...legs)[0]).toBe("Leeds/Fulham scorer yes 1 Sam Long @3.6");
 });
 
-test("the cross of a lost leg is no draw", () => {
+test("the cross of a lost leg is not a draw", () => {
     const rows = rowsOf("Pisa - Lecce", "U/O 2.5", "  OVER     2.65", "Roma - Como", "U/O 2.5", "X OVER     2.29");
     expect(rows[1]).toBe("Roma/Como goals over 2.5 @2.29");
 });

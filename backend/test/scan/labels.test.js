@@ -34,7 +34,7 @@ describe("labels", () => {
         expect(rows).toEqual(["Leeds/Fulham scorer yes 1 Sam Long @3"]);
     });
 
-    test("a round sum beside the totals is the stake when its label suggests one", () => {
+    test("a round amount beside the totals is the stake when its label suggests one", () => {
         expect(readPhotos("Pisa - Lecce\n1X2: 1    2.10\nBet Total    5.00\nCash    20.00").stake).toBe(5);
     });
 
@@ -68,7 +68,7 @@ describe("labels", () => {
         expect(rows).toEqual(["Milan/Napoli goals under 2.5", "Milan/Napoli corners over 8.5"]);
     });
 
-    test("total odds under an unknown label are no row", () => {
+    test("total odds under an unknown label are not a row", () => {
         const rows = rowsOf("Pisa - Lecce    1    2.10", "Roma - Como     X    3.00", "Vkupen koef.         6.30");
         expect(rows).toHaveLength(2);
     });
@@ -119,7 +119,7 @@ test.each([
     "123 - Pisa - Lecce",
     "1/1 Pisa - Lecce",
     "Pisa - Lecce [4102]",
-])("the code in %s is no part of a name or a bet", (matchLine) =>
+])("the code in %s is not part of a name or a bet", (matchLine) =>
     expect(rowsOf(matchLine, "1X2    1    2.10")).toEqual(["Pisa/Lecce result 1 @2.1"]),
 );
 
@@ -132,7 +132,7 @@ test("a title with its own separator does not shift the matches that follow thei
     expect(rows).toEqual(["Pisa/Lecce result 1 @2.1", "Roma/Como result 2 @3.1"]);
 });
 
-test("the count in a leg's counter is no pick", () => {
+test("the count in a leg's counter is not a pick", () => {
     const rows = rowsOf(
         "Selection 1 of 2",
         "Pisa - Lecce",

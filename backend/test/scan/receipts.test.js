@@ -172,7 +172,7 @@ describe("a system", () => {
     test("has no size when a banker's mark was lost", () => expect(banked("Roma - Lazio").systemK).toBeNull());
 });
 
-test("a separator read as u still parts the teams", () => {
+test("a separator read as u still separates the teams", () => {
     expect(rowsOf("Lecco us Novara", LECCO[1])).toEqual([BOTH[0]]);
 });
 
@@ -180,6 +180,6 @@ test("a doubtful line is trusted when the market repeats it clearly", () => {
     expect(rowsOf(BARI[0], "Under/Over 2.5 Goals", "Over 2.5?      1.90")).toEqual([BOTH[1]]);
 });
 
-test("a speck between the date and the time leaves the date whole", () => {
+test("a stray period between the date and the time does not truncate the date", () => {
     expect(readPhotos(["10-Jan-27.11:39", ...LECCO].join("\n")).placed).toEqual([{ day: 10, month: 1, year: 2027 }]);
 });

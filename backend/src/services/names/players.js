@@ -9,9 +9,10 @@ export function playerProfile(name) {
 }
 
 /** The name as it reads when its spaces are lost: HARRYKANE, KANEHARRY, KANEH, HKANE, DEBRUYNE. */
-function gluedForms([first, ...rest]) {
+function gluedForms(words) {
+    const [first, ...rest] = words;
     const surname = rest.join("");
-    return surname ? [first + surname, surname + first, surname + first[0], first[0] + surname, surname] : [first];
+    return surname ? [...listCompactForms({ words }), surname] : [first];
 }
 
 function gluedScore(given, { words }) {

@@ -121,7 +121,7 @@ function dropTotalRows(legs, { stake, unlabelled }) {
     return legs.filter((leg) => isLeg(leg) || !leg.price.value || !isTotal(leg.price));
 }
 
-/** For a slip that is no system: `{ legs, offers, warnings, isWhole }`. `isWhole` means that the prices make the total. */
+/** For a slip that is not a system: `{ legs, offers, warnings, isWhole }`. `isWhole` means that the prices make the total. */
 export function checkPrices(allLegs, printed) {
     const found = dropTotalRows(allLegs, printed);
     const targets = targetsOf(printed);
@@ -142,10 +142,10 @@ export function checkPrices(allLegs, printed) {
     return { legs: legs.map((leg) => (leg === unread[0] ? repriced(leg, offer, leg.price.doubt) : leg)) };
 }
 
-/** Where neither has a label that we know, the printed figure that the total odds turn into another printed figure. */
-function findUnlabelledStake(legs, figures) {
+/** For a stake and a return without known labels, returns the printed amount whose product with the total odds is also printed. */
+function findUnlabelledStake(legs, numbers) {
     if (legs.length === 0 || !legs.every(isRead)) return null;
-    const amounts = figures.filter((figure) => legs.every(({ price }) => price.value !== figure));
+    const amounts = numbers.filter((number) => legs.every(({ price }) => price.value !== number));
     return (
         amounts.find((stake) =>
             amounts.some((payout) => Math.abs(stake * productOf(legs) - payout) <= CENT && payout > stake),

@@ -1,6 +1,6 @@
 import { exact, product, toMoney } from "@novanta/rules/money/exact.js";
 import { MOST_SELECTIONS } from "@novanta/rules/slips/input.js";
-import { checkPrices, checkStake, isOneBuilder, addCountedLegs } from "./checks.js";
+import { addCountedLegs, checkPrices, checkStake, isOneBuilder } from "./checks.js";
 import { createKnowledge } from "./knowledge.js";
 import { assignBankers } from "./legs/bankers.js";
 import { flagSplitLeg } from "./legs/blurs.js";
@@ -56,7 +56,7 @@ function readLegs(lines, knowledge, { hasSlipTotals, isTyped }) {
 
 /**
  * Prices a lone leg that has no price of its own. A builder's price is the slip's total odds. A single takes only a
- * figure printed as its price ("Single @ 5/6"); one labelled as a total is offered by `checkPrices`.
+ * number printed as its price ("Single @ 5/6"); one labelled as a total is offered by `checkPrices`.
  */
 function assignLonePrice(legs, { totalOdds, isTotalLabelled, legCount }) {
     if (legs.length !== 1 || legs[0].price.value !== null || !totalOdds) return legs;

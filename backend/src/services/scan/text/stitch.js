@@ -68,12 +68,12 @@ function chooseReading(first, second) {
 }
 
 function mergeOverlap(first, second, { inFirst, inSecond, length }) {
-    const chooseFuller = (a, b) =>
+    const chooseMoreCompleteLines = (a, b) =>
         pricesIn(b) > pricesIn(a) || (pricesIn(b) === pricesIn(a) && b.length > a.length) ? b : a;
     return [
-        ...chooseFuller(first.slice(0, inFirst), second.slice(0, inSecond)),
+        ...chooseMoreCompleteLines(first.slice(0, inFirst), second.slice(0, inSecond)),
         ...first.slice(inFirst, inFirst + length).map((line, index) => chooseReading(line, second[inSecond + index])),
-        ...chooseFuller(second.slice(inSecond + length), first.slice(inFirst + length)),
+        ...chooseMoreCompleteLines(second.slice(inSecond + length), first.slice(inFirst + length)),
     ];
 }
 

@@ -3,10 +3,10 @@ import { median } from "../../image/numbers.js";
 import { cellsOf, holds } from "../lines/cells.js";
 import { gapBetween } from "./spacing.js";
 
-/** In line heights: the least difference between two gaps that shows which leg is nearer. */
+/** In line heights: the minimum difference between two gaps that shows which leg is nearer. */
 const MIN_GAP_DIFFERENCE = 0.2;
 
-/** "above" or "below": where the mark at `row` is printed relative to its own leg. Null if the spacing does not tell. */
+/** "above" or "below": where the mark at `row` is printed relative to its own leg. Null if the spacing is ambiguous. */
 function getMarkPosition(row, previous, next, lines) {
     if (!previous || !next) return previous ? "below" : "above";
     const getWidestGap = (from, to) => {
@@ -38,10 +38,10 @@ function locateMarks(legs, lines) {
     // A slip prints all of its marks in the same position.
     const positions = new Set(marks.map(({ position }) => position).filter(Boolean));
     const slipPosition = positions.size === 1 ? [...positions][0] : null;
-    return marks.map(({ cell, leg, previous, next, position }) => ({
-        cell,
-        leg: leg ?? { above: next, below: previous }[position ?? slipPosition] ?? null,
-    }));
+    return marks.map(({ cell, leg, previous, next, position }) => {
+        const legByPosition = { above: next, below: previous };
+        return { cell, leg: leg ?? legByPosition[position ?? slipPosition] ?? null };
+    });
 }
 
 /**
@@ -53,9 +53,9 @@ export function assignBankers(legs, lines) {
     const cells = legs.map((leg) => marks.find((mark) => mark.leg === leg)?.cell);
     const unmarkedCount = legs.filter(({ teams }, index) => teams && !cells[index]).length;
     const areToggles = unmarkedCount < 2 && cells.filter(Boolean).length > 1;
-    const isOn = (cell) =>
+    const isSelected = (cell) =>
         Boolean(cell) &&
         (areToggles ? cell.highlighted && cells.some((other) => other?.highlighted === false) : !cell.isLookalike);
     const isBankerUnclear = !areToggles && marks.some(({ cell, leg }) => !leg || cell.isLookalike);
-    return legs.map((leg, index) => ({ ...leg, banker: isOn(cells[index]), isBankerUnclear }));
+    return legs.map((leg, index) => ({ ...leg, banker: isSelected(cells[index]), isBankerUnclear }));
 }

@@ -47,7 +47,7 @@ function choicesOf(cells) {
 }
 
 /** Whether the cells could as well be another bet with a stray word, or this one with a word lost. */
-function isAmbiguous({ bet, used }, cells, read, teams) {
+function isAmbiguous({ bet, used }, cells, readUsedCells, teams) {
     if (used.some(({ mayBeClock }) => mayBeClock)) return true;
     if (bet.market === "other" && used.length > MOST_CELLS_OF_OTHER) return true;
     // The same words make a player's market, so text that was left out may be his name.
@@ -59,7 +59,7 @@ function isAmbiguous({ bet, used }, cells, read, teams) {
         used.toSpliced(index, 1),
         ...STRAY_EDGES.map((edge) => used.with(index, { ...cell, text: cell.text.replace(edge, "") })),
     ]);
-    return !bet.hasPick || !teams || variants.some((variant) => isSound(read(variant)));
+    return !bet.hasPick || !teams || variants.some((variant) => isSound(readUsedCells(variant)));
 }
 
 /** The words that were read with doubt, except a long word of the lexicon and a line that another cell repeats clearly. */
@@ -92,10 +92,14 @@ function readCells(cells, teams, knowledge, isCondition) {
 }
 
 function findBestChoice(cells, teams, knowledge, isCondition) {
-    const read = (used) => readCells(used, teams, knowledge, isCondition);
+    const readUsedCells = (used) => readCells(used, teams, knowledge, isCondition);
     const isTeam = (text) => knowledge.isTeam(text) || knowledge.sideOf(text, teams);
     const choices = choicesOf(cells)
-        .map((used) => ({ used, bet: read(used), cost: costOfChoice(read(used), used, cells, isTeam) }))
+        .map((used) => ({
+            used,
+            bet: readUsedCells(used),
+            cost: costOfChoice(readUsedCells(used), used, cells, isTeam),
+        }))
         .sort((a, b) => a.cost - b.cost);
     const [{ bet, used, cost }] = choices;
     const isTied = choices.some(
@@ -104,7 +108,7 @@ function findBestChoice(cells, teams, knowledge, isCondition) {
     const isForeignTeam = ({ role, text }) =>
         role === "plain" && knowledge.isTeam(text) && !knowledge.sideOf(text, teams);
     const spansTwoLegs = teams && bet.market === "other" && !bet.isOutright && used.some(isForeignTeam);
-    if (isTied || spansTwoLegs || isAmbiguous(choices[0], cells, read, teams))
+    if (isTied || spansTwoLegs || isAmbiguous(choices[0], cells, readUsedCells, teams))
         return { bet: inDoubt(bet, "ambiguous"), cost };
 
     const doubtfulWords = listDoubtfulWords(used, knowledge);

@@ -28,9 +28,8 @@ function findStackedTeams(lines, { isTeam }) {
         if (areApart || clubKey(home) === clubKey(away)) return [];
         const isTableRow =
             second.row === names[index].row && holds(lines[second.row], "mark") && isPriced(lines[second.row]);
-        const cost = [isTableRow || cellsOf(lines, "wording").length ? 1.6 : 3, 0.8, 0.1][
-            [home, away].filter(isTeam).length
-        ];
+        const costByKnownTeamCount = [isTableRow || cellsOf(lines, "wording").length ? 1.6 : 3, 0.8, 0.1];
+        const cost = costByKnownTeamCount[[home, away].filter(isTeam).length];
         return { teams: { home, away }, cells, cost: cost + 0.05 * gapBetween(...cells) };
     });
 }
@@ -48,7 +47,7 @@ function listTeamChoices(lines, knowledge) {
 }
 
 function choosePrice(lines) {
-    // A figure that may be a pick or a line is not the price when a blur follows it.
+    // A number that may be a pick or a line is not the price when a blur follows it.
     const isBeforeBlur = (cell, line) =>
         cellsOf([line], "blur").some(({ box }) => box.x > rightOf(cell.box) + box.height);
     const prices = lines.flatMap((line) =>
@@ -118,11 +117,11 @@ function spareBlurs(lines, teams, price, { doubts }) {
 /** Signs of a second row: another "market: pick", or another line whose blur lies where the price does. */
 function countExtraRows(lines, { box }, { roleOf }) {
     const wordings = cellsOf(lines, "wording");
-    const closerIndex = wordings.findIndex(({ text }) => roleOf(text).endsWithPick);
+    const firstPickIndex = wordings.findIndex(({ text }) => roleOf(text).endsWithPick);
     const laterBets =
-        closerIndex < 0
+        firstPickIndex < 0
             ? []
-            : wordings.slice(closerIndex + 1).filter(({ text, mayBeScore }) => text.includes(":") && !mayBeScore);
+            : wordings.slice(firstPickIndex + 1).filter(({ text, mayBeScore }) => text.includes(":") && !mayBeScore);
     const hidesPrice = (blur) => box && blur.box.x > box.x - 2 * box.width && rightOf(blur.box) > box.x;
     return laterBets.length + cellsOf(lines, "blur").filter(hidesPrice).length;
 }

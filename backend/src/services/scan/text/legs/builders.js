@@ -61,13 +61,13 @@ export function readUnheadedBuilder(lines, betLines, { teams, priceCell, single 
     if (colonLineCount > 1 && bets.length >= colonLineCount && single.bets[0].doubts.market)
         return { bets, cost: Math.min(single.cost, cost) };
 
-    const besidePrice = cellsOf(
+    const cellsBesidePrice = cellsOf(
         lines.filter(({ cells }) => cells.includes(priceCell)),
         "plain",
     );
-    const isPriceOfOne = besidePrice.some(({ text }) => bets.some(({ words }) => words?.includes(text)));
-    if (isPriceOfOne || namedBets.filter(({ doubts }) => !doubts.pick).length < 2) return null;
-    // Any words can pass as one market that we do not know, however many bets they hold.
+    const isPriceOfOneBet = cellsBesidePrice.some(({ text }) => bets.some(({ words }) => words?.includes(text)));
+    if (isPriceOfOneBet || namedBets.filter(({ doubts }) => !doubts.pick).length < 2) return null;
+    // Any text reads as one "other" market, however many bets it contains.
     const hidesBets = single.bets[0].market === "other" && bets.filter(isSound).length > 1;
     return hidesBets || cost < single.cost ? { bets, cost } : null;
 }

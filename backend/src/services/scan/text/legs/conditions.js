@@ -65,6 +65,12 @@ function dropStrayBlurs(lines) {
     return starts.length > 0 ? lines.filter(({ cells }) => !cells.every(isStray)) : lines;
 }
 
+/** The number of lines that `bet` may span at no cost. Any text reads as "other", and two conditions can read as a combo. */
+function getFreeLineCount({ market, doubts }) {
+    if (market === "other" || doubts.market) return 1;
+    return market === "combo" ? 2 : Infinity;
+}
+
 function readGroup(group, teams, knowledge) {
     const cells = cellsOf(group, "wording", "mark", "plain");
     const isBlurred = cellsOf(group, "blur").length > 0;
@@ -74,9 +80,7 @@ function readGroup(group, teams, knowledge) {
     const { bet, cost } = chooseBet(cells, teams, knowledge, { isCondition: true, mayWrap });
     const isAside = cells.every(({ role, doubts }) => role !== "wording" && !doubts.length) && bet.doubts.market;
     if (isAside && !isBlurred && !group[0].bulleted) return { bet: null, cost: 0.5 * cells.length };
-    // Any text reads as "other", and two conditions can read as one combo.
-    const freeLineCount = bet.market === "other" || bet.doubts.market ? 1 : bet.market === "combo" ? 2 : Infinity;
-    const lengthCost = 0.55 * Math.max(0, group.length - freeLineCount);
+    const lengthCost = 0.55 * Math.max(0, group.length - getFreeLineCount(bet));
     const isBare = !bet.named && bet.market !== "other";
     // Two whole bets may also read as one that repeats itself.
     const ownCost = isSound(bet) && bet.hasPick ? -0.01 : 0.05;

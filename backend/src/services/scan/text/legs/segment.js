@@ -3,9 +3,9 @@ import { maxBy, sum } from "../../image/numbers.js";
 import { cellsOf, holds, isAllBlur, isPriced } from "../lines/cells.js";
 import { HALF_AND_FULL } from "../lines/teams.js";
 import { remembered } from "../remembered.js";
+import { flagDisagreements, isOtherBet } from "./alternatives.js";
 import { MISSING, SECOND_PRICE, isWholeRow, readBlock } from "./block.js";
 import { LEG_ROLES, ORDERS, costToSkip, orderCost, spacingCosts } from "./costs.js";
-import { flagDisagreements, isOtherBet } from "./rivals.js";
 
 const MOST_LINES = { leg: 8, unheadedBuilder: 14, builder: 32 };
 const MOST_PLAIN_CELLS = 6;
@@ -63,9 +63,8 @@ function findCheapestPath(steps, lineCount) {
         if (total < (prefixes[to]?.cost ?? Infinity))
             prefixes[to] = { legs: prefixes[from].legs.concat(leg ?? []), cost: total };
     }
-    const suffixCosts = Array(lineCount + 1)
-        .fill(Infinity)
-        .with(lineCount, 0);
+    const suffixCosts = Array(lineCount + 1).fill(Infinity);
+    suffixCosts[lineCount] = 0;
     for (const { from, to, cost } of steps.toReversed())
         suffixCosts[from] = Math.min(suffixCosts[from], cost + suffixCosts[to]);
     const alternatives = steps
@@ -107,8 +106,8 @@ export function findLegs(lines, knowledge) {
         ),
     );
     const best = maxBy(paths, ({ cost }) => -cost);
-    const rivals = paths.flatMap(({ alternatives }) =>
-        alternatives.map(({ leg, cost }) => ({ leg, margin: cost - best.cost })),
+    const alternatives = paths.flatMap((path) =>
+        path.alternatives.map(({ leg, cost }) => ({ leg, margin: cost - best.cost })),
     );
-    return flagDisagreements(best.legs, rivals);
+    return flagDisagreements(best.legs, alternatives);
 }

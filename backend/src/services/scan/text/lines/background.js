@@ -5,8 +5,8 @@ import { textOf } from "./cells.js";
 
 const WORD = /\p{L}{3}/u;
 const DECIMAL = /\d[.,]\d/g;
-const MAX_FIGURES_PER_LINE = 4;
-const MIN_FIGURE_COUNT = 8;
+const MAX_DECIMALS_PER_LINE = 4;
+const MIN_DECIMAL_COUNT = 8;
 
 const hasWord = ({ text }) => WORD.test(text);
 const countDecimals = (cells) => textOf(cells).match(DECIMAL)?.length ?? 0;
@@ -15,7 +15,7 @@ const countDecimals = (cells) => textOf(cells).match(DECIMAL)?.length ?? 0;
 const findTrailingPrice = ({ cells }) =>
     cells.slice(cells.findLastIndex(hasWord) + 1).find(({ text }) => /\d[.,]\d\d|\d\/\d/.test(text));
 
-/** Drops columns of figures outside the slip's words and price column, and any blur to the left of all text. */
+/** Drops columns of numbers outside the slip's words and price column, and any blur to the left of all text. */
 export function dropBackground(lines) {
     const wordedLines = lines.filter(({ cells }) => cells.some(hasWord));
     if (wordedLines.length === 0) return lines;
@@ -24,18 +24,23 @@ export function dropBackground(lines) {
     // The slip's own price is the nearest one, and at least every fourth line has it.
     const priceEdges = wordedLines.flatMap((line) => findTrailingPrice(line) ?? []).map(({ box }) => rightOf(box));
     const rightEdge = Math.max(rightOf(wordsBox), quantile(priceEdges, 0.2) ?? 0);
-    const isSheet = (side) => countDecimals(side) >= Math.max(MIN_FIGURE_COUNT, wordedLines.length);
-    const sheet = [cells.filter(({ box }) => rightOf(box) < wordsBox.x), cells.filter(({ box }) => box.x > rightEdge)]
-        .filter(isSheet)
+    const isOddsSheet = (side) => countDecimals(side) >= Math.max(MIN_DECIMAL_COUNT, wordedLines.length);
+    const oddsSheetCells = [
+        cells.filter(({ box }) => rightOf(box) < wordsBox.x),
+        cells.filter(({ box }) => box.x > rightEdge),
+    ]
+        .filter(isOddsSheet)
         .flat();
 
     const textLeft = Math.min(...cells.filter(({ text }) => text).map(({ box }) => box.x));
     const isBackground = (cell) =>
-        sheet.includes(cell) || (cell.role === "blur" && rightOf(cell.box) < textLeft + cell.box.height / 2);
+        oddsSheetCells.includes(cell) || (cell.role === "blur" && rightOf(cell.box) < textLeft + cell.box.height / 2);
     const slipLines =
-        sheet.length > 0 ? lines.slice(lines.indexOf(wordedLines[0]), lines.indexOf(wordedLines.at(-1)) + 1) : lines;
+        oddsSheetCells.length > 0
+            ? lines.slice(lines.indexOf(wordedLines[0]), lines.indexOf(wordedLines.at(-1)) + 1)
+            : lines;
     return slipLines
-        .filter((line) => wordedLines.includes(line) || countDecimals(line.cells) <= MAX_FIGURES_PER_LINE)
+        .filter((line) => wordedLines.includes(line) || countDecimals(line.cells) <= MAX_DECIMALS_PER_LINE)
         .map((line) => ({ ...line, cells: line.cells.filter((cell) => !isBackground(cell)) }))
         .filter((line) => line.cells.length > 0);
 }

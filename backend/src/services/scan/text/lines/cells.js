@@ -26,7 +26,7 @@ export const textOf = (cells) => cells.map(({ text }) => text).join(" ");
 
 export const overlap = (a, b) => intersect(a.box, b.box).width > 0;
 
-export const joinSideways = (left, right) => ({
+export const joinAdjacentCells = (left, right) => ({
     ...left,
     text: `${left.text} ${right.text}`,
     box: { ...left.box, width: rightOf(right.box) - left.box.x },
@@ -48,8 +48,8 @@ export function pieceOf(cell, from, to = cell.text.length) {
     };
 }
 
-export const mapCells = (lines, change) =>
-    lines.map((line) => ({ ...line, cells: line.cells.map((cell) => change(cell, line)) }));
+export const mapCells = (lines, transformCell) =>
+    lines.map((line) => ({ ...line, cells: line.cells.map((cell) => transformCell(cell, line)) }));
 
 /** Replaces each cell that has no role yet with what `change(cell, line)` gives: a cell, several, or none. */
 export function mapFreeCells(lines, change) {

@@ -1,4 +1,4 @@
-// Sets aside the labels of a leg's fields. A label outside our vocabulary is learned from the slip: a word that
+// Marks as noise the labels of a leg's fields. A label outside our vocabulary is learned from the slip: a word that
 // recurs at one position in most legs and means nothing in a bet.
 import { rightOf } from "../../image/boxes.js";
 import { range } from "../../image/numbers.js";
@@ -26,7 +26,7 @@ const CODE_BEFORE_MATCH =
 const CODE_AFTER_MATCH = /(?<=(?:-| vs?\.? | [/:x] ).*\p{L} )\(\d{3,}\)?$/giu;
 const OPENING_WORD = /^(?<word>\p{L}{2,})(?<punctuation>\.? ?:|\.?(?= )) ?(?<rest>.*)/u;
 const LAST_WORD = /(?<=^| )(?:\p{L}{1,2}|\p{L}[\p{L}.]*\.\p{L}+\.?|\p{L}{2,6}[.:]+):?$/u;
-const MIN_SHARE = 0.75;
+const MIN_LABEL_RATIO = 0.75;
 
 const describeNoise = () => ({ role: "noise" });
 
@@ -111,12 +111,12 @@ export function dropPriceLabels(lines, { betOf, isTeam, roleOf }) {
             : ["plain", "noise"].includes(roleOf(word).role) && !betOf([word]).hasPick && !isTeam(word);
     const isLabel = (word) =>
         word &&
-        words.filter((other) => other === word).length >= Math.max(2, MIN_SHARE * cells.length) &&
+        words.filter((other) => other === word).length >= Math.max(2, MIN_LABEL_RATIO * cells.length) &&
         isMeaningless(word);
     return mapFreeCells(lines, (cell, line) => {
         const isBeforeWrappedPrice =
             cell === line.cells.at(-1) && lines[lines.indexOf(line) + 1]?.cells[0]?.role === "price";
-        const [lastWord] = cell.text.split(" ").slice(-1);
+        const lastWord = cell.text.split(" ").at(-1);
         if (isBeforeWrappedPrice && (PRICE_LABEL.test(lastWord) || /^at$/i.test(lastWord)))
             return pieceOf(cell, 0, cell.text.length - lastWord.length);
         const price = line.cells[line.cells.indexOf(cell) + 1];

@@ -127,10 +127,12 @@ export function dropIcons(lines) {
             return indent > 0.7 && indent < 2.5 && overlap(other, cell);
         };
         const isDoubtful = ICON.test(cell.text) && cell.doubts.includes(cell.text[0]);
-        const likeLines = lines.filter((line) => line.cells.length > 1 && endsWithPrice(line));
+        const pricedLines = lines.filter((line) => line.cells.length > 1 && endsWithPrice(line));
         if (isDoubtful)
-            return [...likeLines, ...lines.slice(Math.max(0, row - 1), row + 2)].some(isIndented) ? cell : [];
-        return CROSS_BEFORE_PICK.test(cell.text) && endsWithPrice(lines[row]) && likeLines.some(isIndented) ? cell : [];
+            return [...pricedLines, ...lines.slice(Math.max(0, row - 1), row + 2)].some(isIndented) ? cell : [];
+        return CROSS_BEFORE_PICK.test(cell.text) && endsWithPrice(lines[row]) && pricedLines.some(isIndented)
+            ? cell
+            : [];
     });
     return mapFreeCells(lines, (cell) =>
         icons.includes(cell)

@@ -16,7 +16,7 @@ import { markSystemHeader, markTerms } from "./terms.js";
 import { tidyPage } from "./tidy.js";
 import { markTotals } from "./totals.js";
 import { joinWrappedNames } from "./wrapped-names.js";
-import { joinSplitWords, joinWrappedPhrases, joinWrappedRows } from "./wrapped.js";
+import { joinSplitCells, joinWrappedPhrases, joinWrappedRows } from "./wrapped.js";
 
 /** On a settled slip "Result: Draw" is the outcome. In a builder it is a condition. */
 const OUTCOME_LABEL = /^(?:result|risultato|outcome) ?:/i;
@@ -59,7 +59,7 @@ function withPlainCaptions(lines, { roleOf, betOf }) {
 /** A page's lines, with a role on every cell. */
 export function markLines(page, index, knowledge) {
     const steps = [
-        ...(page.isTyped ? [] : [dropBackground, dropRules, dropIcons, joinSplitWords]),
+        ...(page.isTyped ? [] : [dropBackground, dropRules, dropIcons, joinSplitCells]),
         dropRowNumbers,
         markDates,
         dropWatermarks,

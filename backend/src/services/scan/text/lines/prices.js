@@ -78,7 +78,7 @@ function doubtLeadingLines(line) {
     };
 }
 
-/** A figure that could also be a line or a pick is a price when it ends its line in the column of the other prices. */
+/** A number that could also be a line or a pick is a price when it ends its line in the column of the other prices. */
 function confirmAlignedPrices(lines) {
     const surePrices = cellsOf(lines, "price").filter(({ isSure }) => isSure);
     const isInPriceColumn = ({ style, box }) =>
@@ -127,15 +127,15 @@ function markLoneTotal(lines) {
 /** Marks "price" cells. One that is not `isSure` counts only for a leg with no other. Typed text loses no digits. */
 export function markPrices(lines, { isTyped }) {
     let marked = carveAll(lines, DECIMAL, describeDecimal);
-    const countSure = (pricedLines, style) =>
+    const countSurePrices = (pricedLines, style) =>
         cellsOf(pricedLines, "price").filter((cell) => cell.isSure && cell.style === style).length;
     const withFractions = carveAll(marked, FRACTION, describeFraction(false));
     // An amount that lost its currency sign looks like a decimal price, so one does not outweigh several fractions.
     const fractionCount = cellsOf(withFractions, "price").filter(({ style }) => style === "fraction").length;
     const amongDecimals =
-        countSure(marked, "decimal") > Math.max(countSure(withFractions, "fraction"), fractionCount / 2);
+        countSurePrices(marked, "decimal") > Math.max(countSurePrices(withFractions, "fraction"), fractionCount / 2);
     const labelled = cellsOf(withFractions, "price").filter(({ label }) => label).length;
-    const amongLabelled = labelled > 1 && labelled >= countSure(withFractions, "fraction");
+    const amongLabelled = labelled > 1 && labelled >= countSurePrices(withFractions, "fraction");
     marked = carveAll(marked, FRACTION, describeFraction(amongDecimals || amongLabelled));
     marked = carveAll(marked, AMERICAN, ({ groups }) =>
         parsePrice(groups, { style: "american", isSure: !amongDecimals }),

@@ -11,12 +11,14 @@ const MATCH_SEPARATOR = / (?:-|vs?\.?|[@:]) |\p{L}{3}-\p{L}{3}/iu;
 const CENTER_TEXT = /^(?:\d ?[-:] ?\d|vs?\.?)$/i;
 const STATUS = /^(?!evs)\D{1,3}$/i;
 
+const isSingleName = (text, knowledge) => !MATCH_SEPARATOR.test(text) && isNameText(text, knowledge);
+
 function readScoreRow({ cells }, knowledge) {
     const freeCells = cells.filter(({ role }) => !role);
     const scores = freeCells.filter(({ text }) => SCORE.test(text));
     const [name, ...others] = freeCells.filter((cell) => !scores.includes(cell) && cell.text.length > 2);
     const isRow = name && scores.length > 0 && others.length === 0;
-    return isRow && !MATCH_SEPARATOR.test(name.text) && isNameText(name.text, knowledge) ? { name, scores } : null;
+    return isRow && isSingleName(name.text, knowledge) ? { name, scores } : null;
 }
 
 /** Turns two stacked names with aligned scores into one "home - away" cell, without the scores or a status such as "FT". */
@@ -46,15 +48,17 @@ export function joinCenteredScoreboards(lines, knowledge) {
     const isCenter = ({ role, text, box }) =>
         (role ? ["time", "date"].includes(role) : CENTER_TEXT.test(text)) &&
         Math.abs(getCenterX(box) - pageCenter) < box.height;
-    const isName = ({ text }) => !MATCH_SEPARATOR.test(text) && isNameText(text, knowledge);
     const replacements = new Map();
     for (const center of cells.filter(isCenter)) {
         const isLevel = ({ box }) => Math.abs(middleOf(box) - middleOf(center.box)) < 0.8 * box.height;
         const neighbors = cells.filter(
             (cell) => !cell.role && cell !== center && cell.text.length > 1 && isLevel(cell),
         );
-        const sides = [true, false].map((isLeft) => neighbors.filter(({ box }) => box.x < center.box.x === isLeft));
-        if (!sides.every((side) => side.length > 0 && isName({ text: textOf(side) }))) continue;
+        const sides = [
+            neighbors.filter(({ box }) => box.x < center.box.x),
+            neighbors.filter(({ box }) => box.x >= center.box.x),
+        ];
+        if (!sides.every((side) => side.length > 0 && isSingleName(textOf(side), knowledge))) continue;
         for (const cell of center.role ? neighbors : [...neighbors, center]) replacements.set(cell, []);
         const box = enclose(neighbors.map((cell) => cell.box));
         replacements.set(sides[0][0], { ...sides[0][0], text: sides.map(textOf).join(" - "), box });

@@ -17,7 +17,7 @@ const HEADING = new RegExp(`${SPORT.source}|${COMPETITION.source}`, "giu");
 
 export const namesCompetition = (text) => text.search(HEADING) >= 0;
 
-/** Whether `text` is a team, or words that are no bet and no competition. */
+/** Whether `text` is a team, or words that are neither a bet nor a competition. */
 export const isNameText = (text, { isTeam, roleOf }) =>
     isTeam(text) || (roleOf(text).role === "plain" && !namesCompetition(text));
 
@@ -50,16 +50,16 @@ const isParticle = (word) => /^(?:st|l[ae]|d[aie]|del|the|and|of|[&ea]|\p{L}\.)\
 function countNameWords(words, inOrder, { isTeam, roleOf, betOf }) {
     const isFigure = (word) => !isYear(word) && !/\p{L}.*\p{L}|^\(?u-?\d\d\)?$/iu.test(word) && /\d|^x$/i.test(word);
     const isOfBet = (word) => isFigure(word) || (!isYear(word) && !isParticle(word) && roleOf(word).isAllKnown);
-    const countUntil = (test) => (words.some(test) ? words.findIndex(test) : words.length);
-    const plain = countUntil(
+    const countWordsUntil = (test) => (words.some(test) ? words.findIndex(test) : words.length);
+    const plain = countWordsUntil(
         (word, index) => isOfBet(word) && !/^\(?u(nder)?\W?[12]\d\)?( |$)/i.test(words.slice(index).join(" ")),
     );
-    for (let count = Math.min(countUntil(isFigure), MOST_WORDS); count > 0; count--) {
+    for (let count = Math.min(countWordsUntil(isFigure), MOST_WORDS); count > 0; count--) {
         const isWhole = count >= plain || roleOf(inOrder(words.slice(count))).role === "wording";
         if (isWhole && !isParticle(words[count - 1]) && isTeam(inOrder(words.slice(0, count)))) return count;
     }
     // "Team Altamura" and "DC United" open with a word of the lexicon, but with no pick.
-    const nameWords = words.slice(0, countUntil(isFigure));
+    const nameWords = words.slice(0, countWordsUntil(isFigure));
     const [opening, ...rest] = inOrder(nameWords).split(" ");
     const isPrefix = () =>
         /^\p{L}+\.?$/u.test(opening) && !betOf([opening]).hasPick && (opening.length < 3 || !betOf([opening]).named);

@@ -142,7 +142,7 @@ const SYSTEM_HEADER = wholly(
     `(?:(?:sistem[ai]|system|tipo(?:logia)?|type|n(?:um|o|°)?|${COMBINATIONS}|col|puntata|importo|unit|stake|tot(?:ale?)?|vincita|max|min)\\W*){2,8}`,
 );
 
-/** Marks the header of a system's table, "Sistema Combinazioni Puntata", whose words are no totals and no bet. */
+/** Marks the header of a system's table, "Sistema Combinazioni Puntata", whose words are neither totals nor a bet. */
 export function markSystemHeader(lines) {
     return lines.map((line) => {
         const text = textOf(line.cells);

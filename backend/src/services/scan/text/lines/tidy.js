@@ -1,6 +1,6 @@
 import { grow, intersect, middleOf } from "../../image/boxes.js";
 import { median, sum } from "../../image/numbers.js";
-import { joinSideways, pieceOf } from "./cells.js";
+import { joinAdjacentCells, pieceOf } from "./cells.js";
 
 const LONGEST_BET = 400;
 const BULLET = /^(?:[•·○●◦▪✓✔√*>]+\s*|[-=]>\s*|[-o]\s+(?=[\p{Lu}\d])(?!\d+[.,]\d)|o$)/u;
@@ -61,7 +61,7 @@ function joinAroundSeparators(cells) {
     const joined = [];
     for (const [index, cell] of cells.entries()) {
         const isSplit = index > 0 && (SEPARATOR.test(cells[index - 1].text) || DANGLING_START.test(cell.text));
-        joined.push(isSplit ? joinSideways(joined.pop(), cell) : cell);
+        joined.push(isSplit ? joinAdjacentCells(joined.pop(), cell) : cell);
     }
     return joined;
 }

@@ -72,10 +72,10 @@ function findValueCells(label, lines, row) {
     if (label.field === "ignored" || isUnread) return [];
     const distance = ({ box }) => Math.abs(box.y + box.height / 2 - label.box.y - label.box.height * 0.6);
     // A cell in another column can form a line of its own between a label and its value.
-    const findAligned = (step) =>
+    const findAlignedLine = (step) =>
         [lines[row + step], lines[row + 2 * step]].find((line) => line?.cells.some((cell) => overlap(cell, label)));
     const isHeaderRow = cellsOf([lines[row]], "total").length > 2;
-    return [findAligned(1), findAligned(-1)]
+    return [findAlignedLine(1), findAlignedLine(-1)]
         .filter((line, index) =>
             line?.cells.every(
                 (cell) =>
@@ -109,10 +109,10 @@ const STAKE_LIKE = new RegExp(
 );
 
 /**
- * Where no stake is labelled, it is a round sum under a label that suggests one, next to the other totals. "Total" alone
+ * Where no stake is labelled, it is a round amount under a label that suggests one, next to the other totals. "Total" alone
  * also names a market, so it counts only where no price follows it.
  */
-function markLooseStake(lines, { roleOf }) {
+function markInferredStake(lines, { roleOf }) {
     const row = lines.findLastIndex((line) => line.cells.some(isValue) && !holds(line, "total"));
     if (row < 0 || cellsOf(lines, "total").some(({ field }) => field === "stake")) return lines;
     const { cells } = lines[row];
@@ -140,7 +140,7 @@ export function markTotals(lines, knowledge) {
             ),
         mapFreeCells(lines, (cell) => ({ ...cell })),
     );
-    const labelled = markLooseStake(markBareOdds(carved), knowledge);
+    const labelled = markInferredStake(markBareOdds(carved), knowledge);
     labelled.forEach(({ cells }, row) => {
         for (const label of cells.filter(({ role, value }) => role === "total" && value === null)) {
             for (const cell of findValueCells(label, labelled, row)) {

@@ -29,7 +29,7 @@ function joinPairs(lines, pairs) {
     return mapFreeCells(lines, (cell) => {
         if (disjoint.some(({ lower }) => lower.cell === cell)) return [];
         const pair = disjoint.find(({ upper }) => upper.cell === cell);
-        return pair ? joinCells(cell, pair.lower.cell, pair.glue) : cell;
+        return pair ? joinCells(cell, pair.lower.cell, pair.delimiter) : cell;
     });
 }
 
@@ -48,7 +48,7 @@ function joinAtSeparator(lines, knowledge) {
             return { upper, lower };
         const separator = upper.cell.openEnd ?? (lower.line.hasLeadingDash && "-");
         const areNames = separator && texts.every((text) => isNameText(text, knowledge));
-        return areNames ? { upper, lower, glue: ` ${separator} ` } : [];
+        return areNames ? { upper, lower, delimiter: ` ${separator} ` } : [];
     });
     return joinPairs(lines, pairs);
 }
@@ -118,12 +118,14 @@ function isOtherField({ match, part }, matches, entries) {
 /** Whether `part` stands where other matches have their competition, and no competition can follow it. */
 function isUnknownCompetition({ match, part }, matches, entries, { roleOf }) {
     const step = Math.sign(part.row - match.row);
-    const listNext = ({ row }) => entries.filter((entry) => entry.row === row + step);
+    const listNextEntries = ({ row }) => entries.filter((entry) => entry.row === row + step);
     const isCompetition = ({ cell }) => namesCompetition(cell.text);
     const mayBeCompetition = (entry) =>
         isCompetition(entry) || (!isPriced(entry.line) && roleOf(entry.cell.text).role === "plain");
     return (
-        !isPriced(part.line) && matches.flatMap(listNext).some(isCompetition) && !listNext(part).some(mayBeCompetition)
+        !isPriced(part.line) &&
+        matches.flatMap(listNextEntries).some(isCompetition) &&
+        !listNextEntries(part).some(mayBeCompetition)
     );
 }
 

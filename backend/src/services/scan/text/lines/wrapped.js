@@ -1,14 +1,14 @@
 // Puts together text that wraps inside its own column.
 import { rightOf } from "../../image/boxes.js";
 import { gapBetween } from "../legs/spacing.js";
-import { cellsOf, holds, isPriced, joinSideways, mapFreeCells, overlap, textOf } from "./cells.js";
+import { cellsOf, holds, isPriced, joinAdjacentCells, mapFreeCells, overlap, textOf } from "./cells.js";
 import { isControl } from "./noise.js";
 import { isLineFull, isNextParagraphLine } from "./paragraphs.js";
 
 /** One cell from two lines of text. It keeps the boxes of its first and last line for later joins. */
-export const joinCells = (upper, lower, glue = " ") => ({
+export const joinCells = (upper, lower, delimiter = " ") => ({
     ...upper,
-    text: upper.text + glue + lower.text,
+    text: upper.text + delimiter + lower.text,
     box: { ...upper.box, height: lower.box.y + lower.box.height - upper.box.y },
     firstText: upper.firstText ?? upper.text,
     firstBox: upper.firstBox ?? upper.box,
@@ -17,7 +17,7 @@ export const joinCells = (upper, lower, glue = " ") => ({
 });
 
 /** Joins the words of a name or label that the detector split at an ordinary space. A bet's words stay apart. */
-export function joinSplitWords(lines, { isTeam, roleOf }) {
+export function joinSplitCells(lines, { isTeam, roleOf }) {
     const isJoinable = ({ role, text, highlighted }) =>
         !role &&
         !highlighted &&
@@ -34,7 +34,7 @@ export function joinSplitWords(lines, { isTeam, roleOf }) {
                 cells.at(-1)?.text.length > 1 &&
                 isWordGap(cells.at(-1), cell) &&
                 [cells.at(-1), cell].every(isJoinable);
-            cells.push(isSplit ? joinSideways(cells.pop(), cell) : cell);
+            cells.push(isSplit ? joinAdjacentCells(cells.pop(), cell) : cell);
         }
         return { ...line, cells };
     });
@@ -43,32 +43,34 @@ export function joinSplitWords(lines, { isTeam, roleOf }) {
 /** Another column's text may be set half a line down, and so come between two lines of this one. */
 function findCellBelow(cell, line, lines) {
     const [next, afterNext] = lines.slice(lines.indexOf(line) + 1);
-    const findUnder = (lower) => lower?.cells.find((other) => overlap(cell, other));
-    const [below, maxGap] = findUnder(next) ? [findUnder(next), 1.3] : [findUnder(afterNext), 0.95];
+    const findOverlappingCell = (lower) => lower?.cells.find((other) => overlap(cell, other));
+    const nextLineCell = findOverlappingCell(next);
+    const below = nextLineCell ?? findOverlappingCell(afterNext);
+    const maxGap = nextLineCell ? 1.3 : 0.95;
     if (below && gapBetween(cell, below) < maxGap) return below;
     // After a label, text wraps back to the label's margin.
     const first = line.cells.indexOf(cell) === 1 && line.cells[0].role === "noise" && next?.cells[0];
     return first && isNextParagraphLine({ cell, line }, { cell: first, line: next }) ? first : undefined;
 }
 
-/** Joins each cell to the one below it, where `glueFor(cell, below, line)` gives something to join them with. */
-export function joinDownwards(lines, glueFor) {
+/** Joins each cell to the one below it, where `getDelimiter(cell, below, line)` gives something to join them with. */
+export function joinDownwards(lines, getDelimiter) {
     const moved = new Set();
     return mapFreeCells(lines, (cell, line) => {
         if (moved.has(cell)) return [];
         const below = findCellBelow(cell, line, lines);
         const isNextRow = isPriced(line) && lines.some((other) => other.cells.includes(below) && isPriced(other));
-        const glue = below && !below.role && !isNextRow && glueFor(cell, below, line);
-        if (!glue) return cell;
+        const delimiter = below && !below.role && !isNextRow && getDelimiter(cell, below, line);
+        if (!delimiter) return cell;
         moved.add(below);
-        return joinCells(cell, below, glue);
+        return joinCells(cell, below, delimiter);
     });
 }
 
 /** Joins "TIRI" to the "IN PORTA" below it, as together they leave fewer words unexplained. */
 export function joinWrappedPhrases(lines, { roleOf, betOf, isTeam }) {
     const loose = (...cells) => roleOf(textOf(cells)).looseWords;
-    const isCutShort = (cell, below) =>
+    const isPhraseIncomplete = (cell, below) =>
         / (?:[&/+oe]|or|and)$/i.test(cell.text) ||
         (!isTeam(below.text) && loose(cell, below) < loose(cell) + loose(below));
     const isPartOfName = ({ text }) => roleOf(text).isAllKnown && !betOf([text]).hasPick;
@@ -98,10 +100,10 @@ export function joinWrappedPhrases(lines, { roleOf, betOf, isTeam }) {
             isLineFull(...pair, { columnEdge: rightOf(cell.lastBox ?? cell.box), pageEdge })
         );
     }
-    const checks = [isCutShort, isOneName, splitsTeam, splitsPlayer];
-    const getGlue = (cell, below, line) => checks.some((check) => check(cell, below, line)) && " ";
+    const checks = [isPhraseIncomplete, isOneName, splitsTeam, splitsPlayer];
+    const getDelimiter = (cell, below, line) => checks.some((check) => check(cell, below, line)) && " ";
     // The second pass adds a third line.
-    return joinDownwards(joinDownwards(lines, getGlue), getGlue);
+    return joinDownwards(joinDownwards(lines, getDelimiter), getDelimiter);
 }
 
 const isFree = ({ role, isSure }) => !role || (role === "price" && !isSure);
