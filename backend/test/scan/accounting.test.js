@@ -100,7 +100,7 @@ describe("a banker mark on a line between two legs", () => {
     });
 });
 
-test("the header of a system's table is no part of the last bet", () => {
+test("the header of a system's table is not part of the last bet", () => {
     const table = ["Sistema     Combinazioni     Puntata", "2/4         6                1,00", "Importo totale 6,00"];
     expect(rowsOf(...LEGS.flat(), ...table).at(-1)).toBe("GENOA/COMO double_chance X2 @1.4");
 });
@@ -110,13 +110,17 @@ test("of two images, the one that reads a shared line without doubt is used", ()
     expect(readPhotos(text.replace("2,10", "2,10?"), text).rows[1].odds).toBe(2.1);
 });
 
-test("amounts under unknown labels add no row, and the stake among them is offered", () => {
-    const slip = readPhotos(
-        [...LEGS[0], ...LEGS[1], "", "TOT STK                       10,00", "EST RTN                       38,85"].join(
-            "\n",
-        ),
-    );
-    expect(slip).toMatchObject({ rows: { length: 2 }, stake: null, offers: { stake: 10 } });
+describe("amounts under unknown labels", () => {
+    const footer = ["TOT STK                       10,00", "EST RTN                       38,85"];
+    const text = [...LEGS[0], ...LEGS[1], "", ...footer].join("\n");
+
+    test("add no row", () => {
+        expect(readPhotos(text).rows).toHaveLength(2);
+    });
+
+    test("give only an offer for the stake", () => {
+        expect(readPhotos(text)).toMatchObject({ stake: null, offers: { stake: 10 } });
+    });
 });
 
 test("a price centered beside several conditions is a builder's", () => {
@@ -129,7 +133,7 @@ test("a collapsed builder gives one flagged row for each leg that it counts", ()
     expect([slip.type, ...summaryOf(slip)]).toEqual(["builder", ...Array(3).fill("Leeds/Fulham ? ?")]);
 });
 
-test("a match left over at the top flags the teams down to the leg that has none", () => {
+test("an unpaired match at the top flags the teams down to the leg that has none", () => {
     const { rows } = readPhotos([LEGS[0][0], ...LEGS[1], LEGS[2][1], ...LEGS[3]].join("\n"));
     expect(rows.map(({ isPairingUnclear }) => isPairingUnclear)).toEqual([true, true, true, false]);
 });

@@ -50,11 +50,11 @@ describe("labels", () => {
         expect(rows).toEqual(["Pisa/Lecce result 1", "Pisa/Lecce first_scorer yes Bardi N."]);
     });
 
-    test("need no colon", () => {
+    test("a known label needs no colon", () => {
         expect(rowsOf("Ev. Pisa - Lecce", "Merc. 1X2", "Sel. 2    3.10")).toEqual(["Pisa/Lecce result 2 @3.1"]);
     });
 
-    test("of a competition do not make a tournament bet", () => {
+    test("a competition's label does not make a tournament bet", () => {
         expect(rowsOf("Manif.: Serie A", "Pisa - Lecce", "1X2: 1    Q.ta 2,10")).toEqual(["Pisa/Lecce result 1 @2.1"]);
     });
 

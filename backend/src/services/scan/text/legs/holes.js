@@ -79,7 +79,7 @@ function findUnclaimedRows(lines, shape, isBetweenLegs) {
     const region = regionOf(traces);
     const prices = cellsOf(traces, "price").filter(shape.isLegPrice);
     const matches = cellsOf(traces, "match").filter(shape.isLegMatch);
-    // Outside the legs, a figure with only unknown words is a total under a label that we do not know.
+    // Outside the legs, a number with only unknown words is a total under a label that we do not know.
     const hasBetText = lines.some((line) => holds(line, "wording", "mark") || line.cells.some(isUnread));
     const isRow =
         (prices.length > 0 && (isBetweenLegs || hasBetText)) ||
@@ -136,14 +136,14 @@ function flagShiftedPrices(legs, [before, after], shape) {
     );
 }
 
-/** A match left over at one end, with a leg that found no match line, means that the legs between may each be one off. */
+/** An unpaired match at one end, with a leg that found no match line, means that the legs between may each be one off. */
 function flagShiftedMatches(legs) {
-    const isLeftOver = ({ teams, bets, price }) => teams && price.value === null && !bets[0].words;
+    const isUnpairedMatch = ({ teams, bets, price }) => teams && price.value === null && !bets[0].words;
     const lacksMatch = ({ lines }) => lines.length > 0 && cellsOf(lines, "match", "blur").length === 0;
     if (!legs.some(lacksMatch)) return legs;
     const isShifted = (index) =>
-        (isLeftOver(legs[0]) && index <= legs.findLastIndex(lacksMatch)) ||
-        (isLeftOver(legs.at(-1)) && index >= legs.findIndex(lacksMatch));
+        (isUnpairedMatch(legs[0]) && index <= legs.findLastIndex(lacksMatch)) ||
+        (isUnpairedMatch(legs.at(-1)) && index >= legs.findIndex(lacksMatch));
     return legs.map((leg, index) => (isShifted(index) ? { ...leg, isPairingUnclear: true } : leg));
 }
 

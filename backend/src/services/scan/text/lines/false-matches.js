@@ -1,4 +1,4 @@
-// Tells a match from other text of the same form: "Olanda - Eerste Divisie", a shop and its town, or a pick.
+// Distinguishes a match from other text of the same form: "Olanda - Eerste Divisie", a shop and its town, or a pick.
 import { clubKey } from "../../../names/clubs.js";
 import { COUNTRIES } from "../../../names/known/countries.js";
 import { anywhere, cellsOf, holds, isPriced, mapCells } from "./cells.js";
@@ -82,11 +82,11 @@ export function markPairPicks(lines, { betOf, sideOf }) {
         if (above && isPriced(line) && !isPriced(above) && cellsOf([above], "wording").some(isForecast))
             return { ...cell, role: "wording", strength: 0 };
 
-        const nearby = lines.slice(Math.max(0, row - 2), row + 3);
+        const nearbyLines = lines.slice(Math.max(0, row - 2), row + 3);
         const isOwnMatch = ({ text, teams }) =>
             !text.includes("/") && Object.values(cell.teams).every((name) => sideOf(name, teams));
-        const isHalfAndFull = cellsOf(nearby, "wording").some(({ text }) => HALF_AND_FULL.test(text));
-        const isPick = isHalfAndFull && cell.text.includes("/") && cellsOf(nearby, "match").some(isOwnMatch);
+        const isHalfAndFull = cellsOf(nearbyLines, "wording").some(({ text }) => HALF_AND_FULL.test(text));
+        const isPick = isHalfAndFull && cell.text.includes("/") && cellsOf(nearbyLines, "match").some(isOwnMatch);
         return isPick ? { ...cell, role: "wording", strength: 0 } : cell;
     });
 }
