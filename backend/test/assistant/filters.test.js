@@ -3,8 +3,8 @@ import { understand } from "../../src/services/assistant/understanding/understan
 import { castGazetteer } from "./cast.js";
 
 const TODAY = "2027-01-13";
-const setting = { gazetteer: castGazetteer(), today: TODAY, language: "it" };
-const parseText = (text, previous) => understand(text, { ...setting, previous });
+const parserOptions = { gazetteer: castGazetteer(), today: TODAY, language: "it" };
+const parseText = (text, previous) => understand(text, { ...parserOptions, previous });
 
 describe("a date range", () => {
     it.each([

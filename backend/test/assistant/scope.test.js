@@ -2,8 +2,8 @@ import { describe, expect, it } from "vitest";
 import { understand } from "../../src/services/assistant/understanding/understand.js";
 import { castGazetteer } from "./cast.js";
 
-const setting = { gazetteer: castGazetteer(), today: "2027-01-13", language: "it" };
-const parseText = (text) => understand(text, setting);
+const parserOptions = { gazetteer: castGazetteer(), today: "2027-01-13", language: "it" };
+const parseText = (text) => understand(text, parserOptions);
 
 describe("an untracked statistic", () => {
     it.each(["xg della roma nelle ultime 5", "tiri da fuori area di dybala", "free kick goals by messi"])(
@@ -146,11 +146,13 @@ it.each(["non ho capito", "ho una domanda", "i dont understand"])("explains what
     expect(parseText(text).boundary).toBe("greeting");
 });
 
-it("does not read a region as the stadium named after it", () => {
+it.each([
+    ["piove in sardegna?", 0],
+    ["piove alla sardegna arena?", 1],
+])("distinguishes a region from the stadium named after it in %s", (text, stadiumCount) => {
     const gazetteer = castGazetteer();
     gazetteer.learn({ stadiums: [{ name: "Sardegna Arena", teamIds: ["Cagliari"] }] });
-    const countStadiums = (text) => understand(text, { ...setting, gazetteer }).stadiums.length;
-    expect(["piove in sardegna?", "piove alla sardegna arena?"].map(countStadiums)).toEqual([0, 1]);
+    expect(understand(text, { ...parserOptions, gazetteer }).stadiums).toHaveLength(stadiumCount);
 });
 
 it.each(["quanto ho perso questo mese", "ho perso la schedina?", "have i lost my acca", "how much have i lost"])(

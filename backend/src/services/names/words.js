@@ -10,7 +10,8 @@ const LOOKALIKES = { 0: "o", 1: "i", l: "i", 5: "s", 8: "b", rn: "m" };
 /** Maps characters that OCR confuses to one representative, so that "r0ma" and "roma" are equal. */
 export const mergeLookalikes = (word) => word.replace(/[0158l]|rn/g, (chars) => LOOKALIKES[chars]);
 
-function isTransposition(given, word) {
+/** Whether `given` is `word` with two adjacent letters swapped. */
+export function isTransposition(given, word) {
     const index = [...given].findIndex((char, charIndex) => char !== word[charIndex]);
     return given.slice(0, index) + given[index + 1] + given[index] + given.slice(index + 2) === word;
 }

@@ -42,7 +42,7 @@ function describeBands({ say, question }, stats) {
         source,
         sentences: [
             ...requestedSpans.map((span) =>
-                say.askedBand(stats, getMinutes(...span), countGoals("for", span), countGoals("against", span)),
+                say.requestedBand(stats, getMinutes(...span), countGoals("for", span), countGoals("against", span)),
             ),
             requestedSpans.length > 0 ? say.bandPeaks(peaks) : say.bands(stats, peaks),
         ],
@@ -60,8 +60,8 @@ export async function answerGoalBands(turn) {
     const { say, question } = turn;
     if (isCounted(question.market) && question.market.stat !== "goals") return missing(turn, "statistic");
     const allStats = await loadTeamStats(turn, { metrics: [] });
-    const empty = allStats.find((stats) => listSides(question, stats).length === 0);
-    if (empty) return missing(turn, "figures", empty.team.name);
+    const statsWithoutGoals = allStats.find((stats) => listSides(question, stats).length === 0);
+    if (statsWithoutGoals) return missing(turn, "figures", statsWithoutGoals.team.name);
 
     const isSingle = allStats.length === 1;
     const descriptions = allStats.map((stats) => describeBands(turn, stats));

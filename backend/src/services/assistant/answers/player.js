@@ -74,7 +74,7 @@ function computeHitRate(turn, stats, key) {
     if (!isOpen("playerSignals", turn.user) || key === "rating" || !isRequested) return null;
     const { line = 0.5, pick = "over" } = market;
     const values = stats.lastMatches.flatMap(({ values }) => values[key] ?? []);
-    const hitCount = values.filter((value) => value > line === (pick === "over")).length;
+    const hitCount = values.filter((value) => (pick === "over" ? value > line : value <= line)).length;
     const preset = Object.values(HIT_RATES).find(
         ({ count, atLeast }) => pick === "over" && count === key && atLeast === line + 0.5,
     );

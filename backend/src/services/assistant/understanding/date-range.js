@@ -1,6 +1,6 @@
 import { addDays } from "@novanta/rules/days.js";
 import { sentenceOf } from "./patterns.js";
-import { MONTH_INDEX, calendarDay } from "./period.js";
+import { MONTH_INDEX, formatCalendarDay } from "./period.js";
 
 const MONTH = `(${[...MONTH_INDEX.keys()].join("|")})`;
 const SINCE = "(?:since|after|da|dal|dall|dopo) (?:the )?(?:inizio (?:di |dell )?|start of (?:the )?)?";
@@ -24,7 +24,7 @@ function getNamedMonthRange(today, name, isUpcoming) {
 
 /** From the latest occurrence of `month` (1–12) and `date` until `today`. Undefined for an invalid date. */
 function getRangeSince(today, month, date) {
-    const candidates = [getYear(today), getYear(today) - 1].map((year) => calendarDay(year, month, date));
+    const candidates = [getYear(today), getYear(today) - 1].map((year) => formatCalendarDay(year, month, date));
     const from = candidates.find((day) => day && day <= today);
     return from && { from, to: today };
 }

@@ -65,13 +65,13 @@ function readLine(sentence, stat, pick) {
     return lostItsPoint ? whole / 10 : Math.max(Number(whole) + (pick === "under" ? -0.5 : 0.5), 0.5);
 }
 
-function readSample(sentence, has) {
+function readSample(sentence, hasConcept) {
     const [, count] =
         / (?:ultim[ei]|last|past|previous|scorse) (\d+) (?!min|days|giorni|weeks|settimane|months|mesi)/.exec(
             sentence,
         ) ?? [];
     if (count) return Math.min(Math.max(Number(count), 1), RECENT_MATCHES.max);
-    return has("season") ? "season" : undefined;
+    return hasConcept("season") ? "season" : undefined;
 }
 
 /** The length of a list: "top 10", "i 10 migliori" and "next 3", but not "top 5 leagues" or "primi 10 minuti". */
@@ -95,17 +95,17 @@ function readPosition(sentence) {
     return index >= 0 ? index + 2 : parseInt(ordinal, 10) || undefined;
 }
 
-function readOrder(has) {
+function readOrder(hasConcept) {
     // In "chi non fa over" the negation already inverts the pick.
-    if (has("negatedSubject")) return has("negatedMarket") ? "most" : "least";
-    if (has("least")) return "least";
-    return has("worst") ? "worst" : ["best", "most"].find((concept) => has(concept));
+    if (hasConcept("negatedSubject")) return hasConcept("negatedMarket") ? "most" : "least";
+    if (hasConcept("least")) return "least";
+    return hasConcept("worst") ? "worst" : ["best", "most"].find((concept) => hasConcept(concept));
 }
 
 /** Cards and fouls that a team "concedes" are its own, and a 0-0 concerns both sides. */
-function readSide(sentence, stat, has) {
+function readSide(sentence, stat, hasConcept) {
     if (GOALLESS.test(sentence)) return undefined;
-    const side = firstOf(SIDES, has);
+    const side = firstOf(SIDES, hasConcept);
     return side && /cards|fouls/.test(stat) ? "for" : side;
 }
 
@@ -113,22 +113,22 @@ function readSide(sentence, stat, has) {
  * The statistic that a question requests and its sample. Only stated fields are set, so that a follow-up can inherit
  * the others. `ranges` holds the question's `dateRange` and `minuteRange`.
  */
-export function readMarket(sentence, has, ranges) {
-    const applyNegation = (value) => (has("negatedMarket") ? (OPPOSITES[value] ?? value) : value);
-    const stat = firstOf(STATISTICS, has);
-    const pick = firstOf(PICKS, has);
+export function readMarket(sentence, hasConcept, ranges) {
+    const applyNegation = (value) => (hasConcept("negatedMarket") ? (OPPOSITES[value] ?? value) : value);
+    const stat = firstOf(STATISTICS, hasConcept);
+    const pick = firstOf(PICKS, hasConcept);
     const fields = {
         stat: applyNegation(stat),
         pick: applyNegation(pick),
         line: readLine(sentence, stat ?? "goals", pick),
-        half: firstOf(HALVES, has),
-        side: readSide(sentence, stat, has),
-        split: firstOf(SPLITS, has),
-        last: ranges.dateRange ? undefined : readSample(sentence, has),
-        role: firstOf(ROLES, has),
-        order: readOrder(has),
+        half: firstOf(HALVES, hasConcept),
+        side: readSide(sentence, stat, hasConcept),
+        split: firstOf(SPLITS, hasConcept),
+        last: ranges.dateRange ? undefined : readSample(sentence, hasConcept),
+        role: firstOf(ROLES, hasConcept),
+        order: readOrder(hasConcept),
         rows: readRows(sentence),
-        position: has("table") ? readPosition(sentence) : undefined,
+        position: hasConcept("table") ? readPosition(sentence) : undefined,
         ...ranges,
     };
     return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));

@@ -17,16 +17,16 @@ const WEEKDAY_INDEX = indexByName(WEEKDAYS);
 export const MONTH_INDEX = indexByName(MONTHS);
 const weekdayOf = (day) => (new Date(day).getUTCDay() + 6) % 7;
 
-export function calendarDay(year, month, date) {
+export function formatCalendarDay(year, month, date) {
     const day = new Date(Date.UTC(year, month - 1, date));
     const exists = day.getUTCMonth() === month - 1 && year >= 1900 && year <= 2200;
     return exists ? day.toISOString().slice(0, 10) : null;
 }
 
 function nearestDay(today, month, date, year) {
-    if (year) return calendarDay(year < 100 ? 2000 + year : year, month, date);
+    if (year) return formatCalendarDay(year < 100 ? 2000 + year : year, month, date);
     const gap = (day) => Math.abs(Date.parse(day) - Date.parse(today));
-    const days = [-1, 0, 1].flatMap((shift) => calendarDay(parseInt(today, 10) + shift, month, date) ?? []);
+    const days = [-1, 0, 1].flatMap((shift) => formatCalendarDay(parseInt(today, 10) + shift, month, date) ?? []);
     return days.sort((first, second) => gap(first) - gap(second))[0];
 }
 
@@ -34,7 +34,7 @@ function nearestDay(today, month, date, year) {
 function writtenDay(words, today) {
     for (const [at, word] of words.entries()) {
         const parts = word.split(/[/-]/).map(Number);
-        if (/^\d+-/.test(word)) return calendarDay(...parts);
+        if (/^\d+-/.test(word)) return formatCalendarDay(...parts);
         if (/^\d+\//.test(word)) return nearestDay(today, parts[1], parts[0], parts[2]);
         if (!MONTH_INDEX.has(word)) continue;
         const around = [words[at - 1] === "of" ? words[at - 2] : words[at - 1], words[at + 1], words[at + 2]];

@@ -1,4 +1,5 @@
 import { distance } from "fastest-levenshtein";
+import { isTransposition } from "../../names/words.js";
 import { FOOTBALL_LEXICON, LEXICON, NEUTRAL_LEXICON, knownInflection } from "./lexicon.js";
 
 const KEYBOARD = "qwertyuiop asdfghjkl zxcvbnm";
@@ -18,11 +19,6 @@ function isNextKey(typed, word) {
     return typed.length === word.length && keyDistance === 1;
 }
 
-function isSwap(typed, word) {
-    const index = findFirstDifference(typed, word);
-    return typed.slice(0, index) + typed[index + 1] + typed[index] + typed.slice(index + 2) === word;
-}
-
 function isSimilarSound(typed, word) {
     const index = findFirstDifference(typed, word);
     return SIMILAR_SOUNDS.some((letters) => letters.includes(typed[index]) && letters.includes(word[index]));
@@ -33,7 +29,7 @@ function getEditCost(typed, word) {
     const editCount = distance(typed, word);
     if (editCount > 2) return Infinity;
     if (typed.length > 3 && withoutDoubles(typed) === withoutDoubles(word)) return 0.5;
-    if (editCount === 2 && isSwap(typed, word)) return 0.7;
+    if (editCount === 2 && isTransposition(typed, word)) return 0.7;
     if (editCount === 2) return Math.min(typed.length, word.length - 1) >= 7 ? 2 : Infinity;
     if (word.length > typed.length) return 0.9;
     if (typed.length >= 4 && isNextKey(typed, word)) return 0.95;
@@ -91,7 +87,8 @@ export function createSpeller() {
         const [, article, noun] = ELISION.exec(typed) ?? [];
         if (noun?.length > 3 && isKnown(noun)) return { words: [article, noun] };
         const { word, cost } = nearest(typed);
-        if (cost < SMALL_SLIP) return { words: [word], isUncertain: typed.length <= 4 && !isSwap(typed, word) };
+        if (cost < SMALL_SLIP)
+            return { words: [word], isUncertain: typed.length <= 4 && !isTransposition(typed, word) };
         const correction = knownInflection(typed) ?? word;
         return correction ? { words: [correction], isUncertain: true } : { words: splitJoinedWords(typed) ?? [typed] };
     }

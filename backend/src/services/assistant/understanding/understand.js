@@ -24,19 +24,19 @@ const isStray = (word) => word === "UNKNOWN" || (/^\p{Ll}/u.test(word) && !FOOTB
 function parseQuestion(text, tokens, mentions, today) {
     const words = withPlaceholders(tokens, mentions);
     const { concepts, sentence } = readConcepts(words);
-    const has = (...candidates) => candidates.some((concept) => concepts.has(concept));
-    const names = groupNames(withoutTowns(mentions, tokens, has("weather")), text);
-    const isUpcoming = has("fixtures", "signal", "weather", "tv") && !has("lastMatch");
+    const hasConcept = (...candidates) => candidates.some((concept) => concepts.has(concept));
+    const names = groupNames(withoutTowns(mentions, tokens, hasConcept("weather")), text);
+    const isUpcoming = hasConcept("fixtures", "signal", "weather", "tv") && !hasConcept("lastMatch");
     const dateRange = readDateRange(words, today, isUpcoming);
-    const period = dateRange ? null : readPeriod(words, today, has("score", "lastMatch"));
-    const minuteRange = has("goalTiming") ? readMinuteRange(words, has) : undefined;
+    const period = dateRange ? null : readPeriod(words, today, hasConcept("score", "lastMatch"));
+    const minuteRange = hasConcept("goalTiming") ? readMinuteRange(words, hasConcept) : undefined;
     if (isAtOwnGround(names)) concepts.add("home");
     return {
-        has,
+        has: hasConcept,
         words,
         concepts: [...concepts],
         ...names,
-        market: readMarket(sentence, has, { dateRange, minuteRange }),
+        market: readMarket(sentence, hasConcept, { dateRange, minuteRange }),
         period,
         isPast: period?.to < today,
         unexplained: findUnexplainedWords(sentence, [...concepts]),

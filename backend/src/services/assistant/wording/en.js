@@ -148,7 +148,7 @@ export const en = {
         `${side === "for" ? "score" : "concede"} most in minutes ${from}–${to} (${goals} of ${count(total, "goal", "goals")})`,
     bands: ({ team, split }, peaks) => `${team.name}${VENUES[split]} ${list(peaks)}.`,
     bandPeaks: (peaks) => `They ${list(peaks)}.`,
-    askedBand: ({ team, split, goalBands }, [from, to], scored, conceded) =>
+    requestedBand: ({ team, split, goalBands }, [from, to], scored, conceded) =>
         `In minutes ${from}–${to} ${team.name} have scored ${scored} and conceded ${conceded} in ${matches(goalBands.sample)}${VENUES[split]}.`,
     meetings: ({ teams, matches: sample, wins, draws }) =>
         `In their last ${sample} meetings: ${list([...teams.map(({ name }, side) => `${countResults(wins[side], RESULT_NOUNS.W)} for ${name}`), countResults(draws, RESULT_NOUNS.D)])}.`,
@@ -285,7 +285,6 @@ export const en = {
         signal: () => "Today's strongest signal",
         shooters: (team) => `Who shoots on target most${team ? ` for ${team.name}` : ""}?`,
         scorers: (team) => `Who scores most${team ? ` for ${team.name}` : ""}?`,
-        statistic: ({ name }, label) => `${name}: ${label}`,
         overs: ({ name }) => `Over 2.5 for ${name}`,
         meetings: (match) => `Past meetings of ${fixture(match)}`,
         fixtures: () => "What are the next matches?",

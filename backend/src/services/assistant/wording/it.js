@@ -151,7 +151,7 @@ export const it = {
         `${side === "for" ? "segna" : "subisce"} di più nei minuti ${from}–${to} (${goals} gol su ${total})`,
     bands: ({ team, split }, peaks) => `${Club(team.name)}${VENUES[split]} ${list(peaks)}.`,
     bandPeaks: (peaks) => `${capitalised(list(peaks))}.`,
-    askedBand: ({ team, split, goalBands }, [from, to], scored, conceded) =>
+    requestedBand: ({ team, split, goalBands }, [from, to], scored, conceded) =>
         `Nei minuti ${from}–${to} ${club(team.name)} conta ${forAndAgainst(scored, conceded)} in ${matches(goalBands.sample)}${VENUES[split]}.`,
     meetings: ({ teams, matches: sample, wins, draws }) =>
         `Negli ultimi ${sample} precedenti: ${list([...teams.map(({ name }, side) => `${countResults(wins[side], RESULTS.W)} ${club(name, "di")}`), countResults(draws, RESULTS.D)])}.`,
@@ -292,7 +292,6 @@ export const it = {
         signal: () => "Segnale più forte di oggi",
         shooters: (team) => `Chi tira di più in porta${team ? ` ${club(team.name, "in")}` : ""}?`,
         scorers: (team) => `Chi segna di più${team ? ` ${club(team.name, "in")}` : ""}?`,
-        statistic: ({ name }, label) => `${name}: ${label}`,
         overs: ({ name }) => `Over 2,5 ${club(name, "di")}`,
         meetings: (match) => `Precedenti di ${fixture(match)}`,
         fixtures: () => "Quali sono le prossime partite?",
