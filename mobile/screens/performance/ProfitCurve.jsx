@@ -18,17 +18,17 @@ function Chart({ points, zeroY, width, selectedPoint }) {
     const path = `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join("L")}`;
     const marker = selectedPoint ?? points.at(-1);
     const markerColor = marker.profit < 0 ? colors.lost : colors.primary;
-    const vertical = { gradientUnits: "userSpaceOnUse", x1: 0, x2: 0, y1: 0, y2: HEIGHT };
+    const verticalGradient = { gradientUnits: "userSpaceOnUse", x1: 0, x2: 0, y1: 0, y2: HEIGHT };
 
     return (
         <Svg width={width} height={HEIGHT} style={styles.chart}>
             <Defs>
-                <LinearGradient id={`${idPrefix}fill`} {...vertical}>
+                <LinearGradient id={`${idPrefix}fill`} {...verticalGradient}>
                     <Stop offset={0} stopColor={colors.primary} stopOpacity={0.38} />
                     <Stop offset={zeroY / HEIGHT} stopColor={colors.muted} stopOpacity={0.03} />
                     <Stop offset={1} stopColor={colors.lost} stopOpacity={0.3} />
                 </LinearGradient>
-                <LinearGradient id={`${idPrefix}stroke`} {...vertical}>
+                <LinearGradient id={`${idPrefix}stroke`} {...verticalGradient}>
                     <Stop offset={(zeroY + STROKE_WIDTH / 2) / HEIGHT} stopColor={colors.primary} />
                     <Stop offset={(zeroY + STROKE_WIDTH) / HEIGHT} stopColor={colors.lost} />
                 </LinearGradient>

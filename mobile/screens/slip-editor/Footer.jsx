@@ -26,7 +26,7 @@ export default function Footer({ draft, review, currency, stakeRef, saving, onCh
     // A disabled save button is hidden while the keyboard is open, to leave more height for the rows.
     const showsSave = !useKeyboardShown() || review.slip;
     const stakeField = stakeFieldOf(draft);
-    const fault = review.faults.find((each) => !BUTTON_FAULTS.includes(each));
+    const fault = review.faults.find((code) => !BUTTON_FAULTS.includes(code));
     const printedOdds = review.totalOdds === null && draft.reading?.printed.totalOdds;
     const odds = printedOdds || review.totalOdds;
 
