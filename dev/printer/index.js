@@ -1,4 +1,4 @@
-// Writes labelled images: node dev/printer/index.js practice|held-out COUNT FOLDER
+// Writes labelled images: node dev/printer/index.js practice|held-out COUNT DIRECTORY
 import { mkdir, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { SETS, SET_FIXTURES, printFromSet } from "./sets.js";

@@ -1,7 +1,7 @@
 import { expose } from "./damage/lens.js";
-import { PAPER_DAMAGE, blurRow } from "./damage/paper.js";
+import { PAPER_DAMAGE, PRINT_DAMAGE, blurRow } from "./damage/paper.js";
 import { frameScene, fromCanvas } from "./damage/scene.js";
-import { HELD_OUT_RECEIPTS } from "./layouts/held-out.js";
+import { HELD_OUT_RECEIPTS } from "./layouts/held-out/index.js";
 import { RECEIPTS } from "./layouts/receipts.js";
 import { SCREENS } from "./layouts/screens.js";
 import { seededRandom } from "../random.js";
@@ -24,12 +24,12 @@ const PALETTES = {
  */
 export async function printSlip(slip, options = {}) {
     const { language = "it", layout = language === "it" ? "agency" : "shop", seed = 1, damage = [], blur } = options;
-    const { set, screen, oddsFormats } = LAYOUTS[layout];
+    const { set: buildLines, screen, oddsFormats, getWording = wordSelection } = LAYOUTS[layout];
     const { font = screen ? "roboto" : "roboto-mono", oddsFormat = oddsFormats[0] } = options;
     const random = seededRandom(seed);
 
     const selections = slip.selections.map((selection) => ({
-        ...wordSelection(selection, language, random),
+        ...getWording(selection, language, random),
         ...selection,
     }));
     const worded = { type: selections.length > 1 ? "multiple" : "single", stake: 10, ...slip, selections };
@@ -45,8 +45,13 @@ export async function printSlip(slip, options = {}) {
               leading: random.between(1.15, 1.5),
               dashed: random.chance(0.7),
           };
-    const sheet = typeset(set(writeTicket(worded, { language, oddsFormat }), random), { ...style, font }, random);
+    const sheet = typeset(
+        buildLines(writeTicket(worded, { language, oddsFormat }), random),
+        { ...style, font },
+        random,
+    );
 
+    damage.forEach((name) => PRINT_DAMAGE[name]?.(sheet, random));
     if (blur) blurRow(sheet, blur);
     damage.forEach((name) => PAPER_DAMAGE[name]?.(sheet, random));
     const image = screen

@@ -1,5 +1,5 @@
 import { inventFixtures, inventSlip } from "./invent.js";
-import { HELD_OUT_RECEIPTS } from "./layouts/held-out.js";
+import { HELD_OUT_RECEIPTS } from "./layouts/held-out/index.js";
 import { RECEIPTS } from "./layouts/receipts.js";
 import { SCREENS } from "./layouts/screens.js";
 import { LAYOUTS, printSlip } from "./print.js";
@@ -37,13 +37,6 @@ export const SETS = {
             "arimo",
             "tinos",
             "roboto-condensed",
-        ],
-        screenFonts: ["roboto", "open-sans", "lato", "montserrat", "barlow", "roboto-condensed"],
-        addedDamage: [],
-    },
-    "held-out": {
-        layouts: Object.keys(HELD_OUT_RECEIPTS),
-        paperFonts: [
             "ibm-plex-mono",
             "anonymous-pro",
             "cousine",
@@ -55,7 +48,13 @@ export const SETS = {
             "titillium-web",
             "archivo-narrow",
         ],
+        screenFonts: ["roboto", "open-sans", "lato", "montserrat", "barlow", "roboto-condensed"],
         addedDamage: ["stain", "wornPrintHead", "glare", "crumpling", "shake", "compression"],
+    },
+    "held-out": {
+        layouts: Object.keys(HELD_OUT_RECEIPTS),
+        paperFonts: ["fira-mono", "noto-sans-mono", "red-hat-mono", "source-code-pro", "pt-sans-narrow", "inter"],
+        addedDamage: ["thermalDots", "showThrough", "rollEndStripe", "dimLight"],
     },
 };
 

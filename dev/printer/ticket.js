@@ -1,5 +1,6 @@
 import { ROME } from "@novanta/rules/days.js";
-import { possibleSizes } from "@novanta/rules/slips/systems.js";
+import { exact, toNumber } from "@novanta/rules/money/exact.js";
+import { combinationSums, possibleSizes } from "@novanta/rules/slips/systems.js";
 import { ODDS_FORMATS } from "./odds.js";
 
 const WORDS = {
@@ -47,12 +48,33 @@ function legsOf(selections) {
     return [...legs.values()];
 }
 
-/** Everything that a layout prints, as text. */
-export function writeTicket({ type, stake, systemK, selections, bonusPercent = 0 }, { language, oddsFormat }) {
+const multiplyOdds = (legs) => legs.reduce((product, { odds }) => product * odds, 1);
+
+/** The size, unit stake and return range of a system whose size `k` excludes its bankers. */
+function getSystemTerms({ stake, systemK, selections }, legs) {
+    const combinationCount = possibleSizes(selections).find(({ k }) => k === systemK).combinations;
+    const unitStake = stake / combinationCount;
+    const freeLegs = legs.filter(({ banker }) => !banker).sort((first, second) => first.odds - second.odds);
+    const bankerReturn = unitStake * multiplyOdds(legs.filter(({ banker }) => banker));
+    const oddsSum = toNumber(combinationSums(freeLegs.map(({ odds }) => exact(odds)))[systemK]);
+    return {
+        k: systemK,
+        n: freeLegs.length,
+        combinationCount,
+        unitStake,
+        minReturn: bankerReturn * multiplyOdds(freeLegs.slice(0, systemK)),
+        maxReturn: bankerReturn * oddsSum,
+    };
+}
+
+/** The content that a layout prints: formatted text, and the `amounts` or `system` terms behind `totals`. */
+export function writeTicket(slip, { language, oddsFormat }) {
+    const { type, stake, selections, bonusPercent = 0 } = slip;
     const words = WORDS[language];
-    const { write } = ODDS_FORMATS[oddsFormat];
+    const { write: formatOdds } = ODDS_FORMATS[oddsFormat];
     const currency = oddsFormat === "american" ? "$" : "£";
-    const money = (sum) => (language === "it" ? `${ODDS_FORMATS.comma.write(sum)} €` : currency + sum.toFixed(2));
+    const formatMoney = (amount) =>
+        language === "it" ? `${ODDS_FORMATS.comma.write(amount)} €` : currency + amount.toFixed(2);
 
     const legs = legsOf(selections).map((bets) => {
         const [{ home, away, kickoff, league = "", banker, odds, groupOdds, row }] = bets;
@@ -62,32 +84,33 @@ export function writeTicket({ type, stake, systemK, selections, bonusPercent = 0
             home,
             away,
             league,
+            kickoff,
+            banker,
             odds: odds ?? groupOdds,
-            price: write(odds ?? groupOdds),
+            price: formatOdds(odds ?? groupOdds),
             match: `${banker ? `${words.banker}  ` : ""}${home} ${words.versus} ${away}`,
             date: kickoff ? inRome(kickoff, { day: "2-digit", month: "2-digit", year: "2-digit" }) : "",
             time: kickoff ? inRome(kickoff, { hour: "2-digit", minute: "2-digit" }) : "",
         };
     });
+    const ticket = { language, words, type, stake, legs, formatMoney };
+    const stakeTotal = [words.stake, formatMoney(stake)];
 
-    const product = legs.reduce((total, { odds }) => total * odds, 1);
+    if (type === "system") {
+        const system = getSystemTerms(slip, legs);
+        const size = `${system.k}/${system.n}`;
+        const sizeTotal = [size, `${system.combinationCount} ${words.betsAt} ${formatMoney(system.unitStake)}`];
+        return { ...ticket, system, title: `${words.system} ${size}`, totals: [stakeTotal, sizeTotal] };
+    }
+
+    const product = multiplyOdds(legs);
     const bonus = (stake * product * bonusPercent) / 100;
+    const amounts = { totalOdds: Math.floor(product * 100 + 1e-6) / 100, bonus, payout: stake * product + bonus };
     const totals = [
-        [words.stake, money(stake)],
-        [words.odds, write(Math.floor(product * 100 + 1e-6) / 100)],
-        ...(bonus ? [["Bonus", money(bonus)]] : []),
-        [words.payout, money(stake * product + bonus)],
+        stakeTotal,
+        [words.odds, formatOdds(amounts.totalOdds)],
+        ...(bonus ? [["Bonus", formatMoney(bonus)]] : []),
+        [words.payout, formatMoney(amounts.payout)],
     ];
-    if (type !== "system") return { language, words, legs, title: words[type], totals };
-
-    const free = selections.filter(({ banker }) => !banker).length;
-    const bets = possibleSizes(selections).find(({ k }) => k === systemK).combinations;
-    const size = `${systemK}/${free}`;
-    return {
-        language,
-        words,
-        legs,
-        title: `${words.system} ${size}`,
-        totals: [totals[0], [size, `${bets} ${words.betsAt} ${money(stake / bets)}`]],
-    };
+    return { ...ticket, amounts, title: words[type], totals };
 }

@@ -6,6 +6,7 @@ import { GlobalFonts, createCanvas } from "@napi-rs/canvas";
 const WIDTH = 1000;
 const MARGIN = 45;
 const MEASURE = WIDTH - 2 * MARGIN;
+const LEADER_PITCH = 18;
 const SAMPLE = "ESITO FINALE 1X2 Over 2.5";
 
 /**
@@ -78,16 +79,28 @@ function drawOrnament(pen, { ornament, box }, { palette, dashed }, random) {
     }
 }
 
-function drawSpan(pen, { text, font, box, tone = "ink", pill }, { palette }) {
-    if (pill) {
-        pen.fillStyle = palette.accent;
-        pen.beginPath();
-        pen.roundRect(box.x - 20, box.y - 10, box.width + 40, box.height + 20, 20);
-        pen.fill();
+/** Draws dots from the end of `box` to `leaderEnd`, a fraction of the text width. */
+function drawLeader(context, box, leaderEnd) {
+    for (let x = MARGIN + leaderEnd * MEASURE; x > box.x + box.width + LEADER_PITCH; x -= LEADER_PITCH) {
+        context.fillRect(x, box.y + box.height * 0.84 - 3, 3, 3);
     }
-    pen.font = font;
-    pen.fillStyle = pill ? palette.ground : palette[tone];
-    pen.fillText(text, box.x, box.y + box.height * 0.84);
+}
+
+function drawSpan(context, { text, font, box, tone = "ink", pill, inverse, leaderEnd }, { palette }) {
+    if (pill) {
+        context.fillStyle = palette.accent;
+        context.beginPath();
+        context.roundRect(box.x - 20, box.y - 10, box.width + 40, box.height + 20, 20);
+        context.fill();
+    }
+    if (inverse) {
+        context.fillStyle = palette.ink;
+        context.fillRect(MARGIN, box.y - 4, MEASURE, box.height + 8);
+    }
+    context.font = font;
+    context.fillStyle = pill || inverse ? palette.ground : palette[tone];
+    context.fillText(text, box.x, box.y + box.height * 0.84);
+    if (leaderEnd) drawLeader(context, box, leaderEnd);
 }
 
 /** Draws a layout's lines. Returns the canvas, and the spans with the boxes that damage functions target. */

@@ -1,7 +1,7 @@
 import { capitalised } from "@novanta/rules/text.js";
 
 // How bookmakers word each market. An entry lists its variants, each as [market, pick].
-const STATISTICS = {
+export const STATISTICS = {
     corners: ["CORNER", "Corners"],
     cards: ["CARTELLINI", "Cards"],
     shots: ["TIRI TOTALI", "Shots"],
@@ -11,8 +11,8 @@ const STATISTICS = {
     assists: ["ASSIST", "Assists"],
 };
 
-const signed = (line) => (line > 0 ? `+${line}` : `${line}`);
-const withComma = (line) => String(line).replace(".", ",");
+export const signed = (line) => (line > 0 ? `+${line}` : `${line}`);
+export const withComma = (line) => String(line).replace(".", ",");
 
 function italian({ base, pick, line, player, home, away }) {
     const PICK = pick.toUpperCase();

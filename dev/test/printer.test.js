@@ -3,8 +3,12 @@ import { startTestApi } from "../../backend/test/support/api.js";
 import { snapshot } from "../../backend/test/support/snapshots.js";
 import { left } from "../printer/layouts/parts.js";
 import { addPrinterPage } from "../printer/page.js";
+import { printSlip } from "../printer/print.js";
 import { SETS, printFromSet } from "../printer/sets.js";
+import { writeTicket } from "../printer/ticket.js";
 import { typeset } from "../printer/typeset.js";
+
+const SELECTION = { home: "Inter", away: "Milan", market: "result", pick: "1", odds: 1.85 };
 
 function countInkPixels(font, spanStyle) {
     const style = { font, columns: 44, leading: 1.2, palette: { ground: "#ffffff", ink: "#000000" } };
@@ -30,6 +34,26 @@ test("the held-out set shares no font or layout with the practice set", () => {
             .flat()
             .filter((name) => practised.includes(name)),
     ).toEqual([]);
+});
+
+test.each(SETS["held-out"].layouts)("the held-out set prints the layout %s", async (layout) => {
+    const { label } = await printFromSet("held-out", SETS["held-out"].layouts.indexOf(layout));
+    expect(label).toMatchObject({ kind: "paper", layout });
+});
+
+test.each(SETS["held-out"].addedDamage)("the held-out damage %s changes the photo", async (damageName) => {
+    const clean = await printSlip({ selections: [SELECTION] });
+    const damaged = await printSlip({ selections: [SELECTION] }, { damage: [damageName] });
+    expect(damaged.image.equals(clean.image)).toBe(false);
+});
+
+test("a system's return range includes its banker", () => {
+    const selections = [1.5, 2, 1.8, 3].map((odds, index) => ({ matchId: `m${index}`, odds, banker: index === 0 }));
+    const slip = { type: "system", stake: 3, systemK: 2, selections };
+    expect(writeTicket(slip, { language: "it", oddsFormat: "comma" }).system).toMatchObject({
+        minReturn: expect.closeTo(5.4),
+        maxReturn: expect.closeTo(22.5),
+    });
 });
 
 test("the printer's page gives a photo once there is a match to bet on", async ({ onTestFinished }) => {

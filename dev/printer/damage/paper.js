@@ -1,6 +1,12 @@
 import { enclose, grow } from "@novanta/backend/services/scan/image/boxes.js";
 import { createCanvas } from "@napi-rs/canvas";
 
+// 80 mm of paper at 8 dots per mm.
+const THERMAL_DOT_COUNT = 640;
+const THERMAL_INK_THRESHOLD = 175;
+const BACK_PRINT_WORDS =
+    "conservare la ricevuta entro 90 giorni 18+ rules apply 0800 123 456 keep away from heat".split(" ");
+
 /** Blurs one selection's row beyond reading, or only its `part`, such as "odds", or the last `share` of that. */
 export function blurRow({ canvas, pen, spans, ground }, { row, part, strength = 0.22, share = 1 }) {
     const targets = spans.filter((span) => span.row === row && (!part || span.part === part));
@@ -82,5 +88,57 @@ function wornPrintHead({ canvas, pen, ground }, random) {
     }
 }
 
+/** Redraws the sheet as the 1-bit raster of a thermal head, with uneven heat from dot to dot. */
+function rasterizeToDots({ canvas, pen: context, ground }, random) {
+    const raster = createCanvas(THERMAL_DOT_COUNT, Math.round((canvas.height * THERMAL_DOT_COUNT) / canvas.width));
+    const rasterContext = raster.getContext("2d");
+    rasterContext.drawImage(canvas, 0, 0, raster.width, raster.height);
+    const pixels = rasterContext.getImageData(0, 0, raster.width, raster.height);
+    for (let offset = 0; offset < pixels.data.length; offset += 4) {
+        const alpha = pixels.data[offset + 1] < THERMAL_INK_THRESHOLD ? random.int(150, 255) : 0;
+        pixels.data.set([38, 36, 42, alpha], offset);
+    }
+    rasterContext.putImageData(pixels, 0, 0);
+    context.fillStyle = ground;
+    context.fillRect(0, 0, canvas.width, canvas.height);
+    context.drawImage(raster, 0, 0, canvas.width, canvas.height);
+}
+
+/** Draws the terms printed on the back of the roll, mirrored and faint. */
+function drawShowThrough({ canvas, pen: context, spans }, random) {
+    context.save();
+    context.setTransform(-1, 0, 0, 1, canvas.width, 0);
+    context.font = spans[1].font;
+    context.fillStyle = "#20305a";
+    context.globalAlpha = random.between(0.08, 0.15);
+    const lineHeight = random.int(44, 60);
+    for (let y = random.int(20, 60); y < canvas.height; y += lineHeight) {
+        context.fillText(random.shuffle(BACK_PRINT_WORDS).join(" "), 40, y);
+    }
+    context.restore();
+}
+
+/** Draws the pink band that marks the last metre of a paper roll. */
+function drawRollEndStripe(sheet, random) {
+    const width = random.between(110, 190);
+    const inset = random.between(10, 70);
+    const x = random.pick([inset, sheet.canvas.width - inset - width]);
+    sheet.pen.globalCompositeOperation = "multiply";
+    const colors = ["#ffffff", "#fab0c4", "#f79cb4", "#fab4c6", "#f79cb4", "#ffffff"];
+    wash(sheet, sheet.pen.createLinearGradient(x, 0, x + width, 0), colors);
+    sheet.pen.globalCompositeOperation = "source-over";
+}
+
+/** Damage done by the printer. It precedes `blurRow`, whose grey levels a 1-bit raster would erase. */
+export const PRINT_DAMAGE = { thermalDots: rasterizeToDots };
+
 /** What can happen to the paper before it is photographed. */
-export const PAPER_DAMAGE = { fading, creases, penMarks, stain, wornPrintHead };
+export const PAPER_DAMAGE = {
+    fading,
+    creases,
+    penMarks,
+    stain,
+    wornPrintHead,
+    showThrough: drawShowThrough,
+    rollEndStripe: drawRollEndStripe,
+};

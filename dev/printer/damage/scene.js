@@ -17,21 +17,22 @@ function drawOddsSheet(pen, { width, height }, random) {
     }
 }
 
-function drawLight(pen, { width, height }, damage, random) {
+function drawLight(context, { width, height }, damage, random) {
     const [x, y] = [random.between(0.3, 0.7) * width, random.between(0.3, 0.7) * height];
     const lights = {
         shadow: [
-            pen.createLinearGradient(x, y, x + random.between(-90, 90), y + random.between(30, 120)),
+            context.createLinearGradient(x, y, x + random.between(-90, 90), y + random.between(30, 120)),
             "#00000000",
             "#00001090",
         ],
-        glare: [pen.createRadialGradient(x, y, 30, x, y, 380), "#ffffffa0", "#ffffff00"],
+        glare: [context.createRadialGradient(x, y, 30, x, y, 380), "#ffffffa0", "#ffffff00"],
+        dimLight: [context.createRadialGradient(x, y, 100, x, y, height * 0.7), "#5a300058", "#201000b8"],
     };
-    for (const [gradient, from, to] of damage.map((name) => lights[name]).filter(Boolean)) {
-        gradient.addColorStop(0, from);
-        gradient.addColorStop(1, to);
-        pen.fillStyle = gradient;
-        pen.fillRect(0, 0, width, height);
+    for (const [gradient, startColor, endColor] of damage.map((name) => lights[name]).filter(Boolean)) {
+        gradient.addColorStop(0, startColor);
+        gradient.addColorStop(1, endColor);
+        context.fillStyle = gradient;
+        context.fillRect(0, 0, width, height);
     }
 }
 

@@ -6,7 +6,7 @@ export const centre = (text, style = {}) => ({ text, at: 0.5, align: "center", .
 
 export const RULE = { ornament: "rule", height: 0.8 };
 export const GAP = { ornament: "gap", height: 0.5 };
-const BARCODE = { ornament: "barcode", height: 3 };
+export const BARCODE = { ornament: "barcode", height: 3 };
 
 export const priceOf = (leg, style) => right(leg.price, 1, { row: leg.row, part: "odds", ...style });
 export const matchOf = (leg, style) => left(leg.match, 0, { row: leg.row, bold: true, ...style });
@@ -42,3 +42,7 @@ export function shopReceipt(ticket, random, body, totals = totalLines(ticket.tot
         BARCODE,
     ];
 }
+
+export const isBuilder = (leg) => leg.bets.length > 1;
+
+export const generateDigits = (random, length) => Array.from({ length }, () => random.int(0, 9)).join("");
