@@ -60,6 +60,7 @@ export async function answerGoalBands(turn) {
     const { say, question } = turn;
     if (isCounted(question.market) && question.market.stat !== "goals") return missing(turn, "statistic");
     const allStats = await loadTeamStats(turn, { metrics: [] });
+    if (!allStats) return missing(turn, "condition");
     const statsWithoutGoals = allStats.find((stats) => listSides(question, stats).length === 0);
     if (statsWithoutGoals) return missing(turn, "figures", statsWithoutGoals.team.name);
 

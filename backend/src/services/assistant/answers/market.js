@@ -66,6 +66,7 @@ async function answerForTeams(turn, metrics) {
         defaultLast,
         metrics: [...metrics.map(({ key }) => key), ...Object.values(breakdown)],
     });
+    if (!allStats) return missing(turn, "condition");
     const rows = allStats.flatMap((stats) =>
         metrics.map(({ key, kind, label }) => ({
             key,

@@ -51,8 +51,9 @@ async function loadPlayerStats({ ctx, question }) {
         PLAYER_METRICS[market.stat]?.rankBy === "total";
     const defaultLast = asksForTotal ? undefined : RECENT_MATCHES.default;
     const { split, last } = scopeOf(market, mentions(question, "latestOnly") ? 1 : defaultLast);
-    if (market.dateRange) return loadDateRangeStats(ctx, playerId, split, market.dateRange);
     const rival = rivalOf(question);
+    if (market.dateRange && rival) return null;
+    if (market.dateRange) return loadDateRangeStats(ctx, playerId, split, market.dateRange);
     const rivalStats = rival && (await playerStats(ctx, playerId, { split, last, rivalId: rival.id }));
     if (rivalStats?.matches > 0) return { ...rivalStats, rival, isComplete: true };
 

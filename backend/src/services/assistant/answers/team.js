@@ -1,7 +1,7 @@
 import { addDays, romeDayStart } from "@novanta/rules/days.js";
 import { gamesOf } from "../../stats/figures.js";
 import { readArchive, resultRow } from "../../stats/names.js";
-import { mainSeason } from "../../stats/seasons.js";
+import { mainSeason, spellsOfTeam } from "../../stats/seasons.js";
 import { rankTeams } from "../../stats/team-rankings.js";
 import { FORM_MATCHES, teamStats } from "../../stats/team-stats.js";
 import { idsOf } from "../understanding/names.js";
@@ -12,25 +12,38 @@ import { answer, basisOf, cite, citePastGame, linkTo, mentions, missing, scopeOf
 const MOODS = { great: 2.4, good: 1.7, mixed: 1, poor: 0 };
 const MOOD_SAMPLE = 3;
 
-/** The engine's `last` and `before` options that select a team's matches within `dateRange`. */
+/**
+ * The engine's `last` and `before` options that select a team's matches within `dateRange`.
+ * The engine reads one season at a time, so this is null when those matches belong to several.
+ */
 async function getDateRangeScope(ctx, teamId, split, dateRange) {
     const { archive } = await readArchive(ctx);
     const [start, before] = [dateRange.from, addDays(dateRange.to, 1)].map((day) => romeDayStart(day).getTime());
     const season = mainSeason(archive, teamId, before);
+    const spansSeasons = spellsOfTeam(archive, teamId, before).some(
+        (spell) => spell.lastKickoff >= start && spell.season.label !== season.label,
+    );
+    if (spansSeasons) return null;
     const countGamesBefore = (instant) => gamesOf(season, teamId, { split, before: instant }).length;
     return { before, last: countGamesBefore(before) - countGamesBefore(start) };
 }
 
-/** The statistics of each named team, with one entry per venue when home is compared with away. */
-export function loadTeamStats({ ctx, question }, { defaultLast, metrics }) {
+/**
+ * The statistics of each named team, with one entry per venue when home is compared with away.
+ * Null when the question's date range is unsupported.
+ */
+export async function loadTeamStats({ ctx, question }, { defaultLast, metrics }) {
     const { market } = question;
     const scope = scopeOf(market, defaultLast);
     const splits = market.split === "both" ? ["home", "away"] : [scope.split];
     async function loadSplit(teamId, split) {
-        const rangeScope = market.dateRange && (await getDateRangeScope(ctx, teamId, split, market.dateRange));
-        return teamStats(ctx, teamId, { ...scope, ...rangeScope, split, metrics });
+        const rangeScope = market.dateRange ? await getDateRangeScope(ctx, teamId, split, market.dateRange) : {};
+        return rangeScope && teamStats(ctx, teamId, { ...scope, ...rangeScope, split, metrics });
     }
-    return Promise.all(idsOf(question.teams).flatMap((teamId) => splits.map((split) => loadSplit(teamId, split))));
+    const allStats = await Promise.all(
+        idsOf(question.teams).flatMap((teamId) => splits.map((split) => loadSplit(teamId, split))),
+    );
+    return allStats.includes(null) ? null : allStats;
 }
 
 /** Leagues break ties in different ways, so teams level on points share a place. */
@@ -108,6 +121,7 @@ export async function answerForm(turn) {
     const asksForSeason = mentions(question, "table") || (market.stat && !mentions(question, "form", "lately"));
     const defaultLast = asksForSeason || market.dateRange ? undefined : FORM_MATCHES;
     const allStats = await loadTeamStats(turn, { defaultLast, metrics: [] });
+    if (!allStats) return missing(turn, "condition");
     const empty = allStats.find(({ matches }) => matches === 0);
     if (empty) return missing(turn, "figures", empty.team.name);
 
