@@ -11,8 +11,8 @@ export const STATISTICS = {
     assists: ["ASSIST", "Assists"],
 };
 
-export const signed = (line) => (line > 0 ? `+${line}` : `${line}`);
-export const withComma = (line) => String(line).replace(".", ",");
+export const formatSignedLine = (line) => (line > 0 ? `+${line}` : `${line}`);
+export const formatDecimalComma = (line) => String(line).replace(".", ",");
 
 function italian({ base, pick, line, player, home, away }) {
     const PICK = pick.toUpperCase();
@@ -39,7 +39,7 @@ function italian({ base, pick, line, player, home, away }) {
             ["GOAL/NO GOAL", yes ? "GOAL" : "NOGOAL"],
         ],
         goals: [
-            [`U/O ${withComma(line)}`, PICK],
+            [`U/O ${formatDecimalComma(line)}`, PICK],
             [`UNDER/OVER ${line}`, PICK],
         ],
         multigoal: [
@@ -52,8 +52,8 @@ function italian({ base, pick, line, player, home, away }) {
             ["ESITO 1 TEMPO/FINALE", pick.replace("/", "-")],
         ],
         odd_even: [["PARI/DISPARI", pick === "odd" ? "DISPARI" : "PARI"]],
-        handicap: [[`1X2 HANDICAP (${signed(line)})`, pick]],
-        asian_handicap: [["HANDICAP ASIATICO", `${pick} (${signed(line)})`]],
+        handicap: [[`1X2 HANDICAP (${formatSignedLine(line)})`, pick]],
+        asian_handicap: [["HANDICAP ASIATICO", `${pick} (${formatSignedLine(line)})`]],
         combo: [[pick.split("+").map(partName).join(" + "), PICK.replace("+", " + ")]],
         scorer:
             line === 2
@@ -91,8 +91,8 @@ function english({ base, pick, line, player, home, away }) {
         correct_score: [["Correct Score", pick]],
         ht_ft: [["Half Time/Full Time", pick.split("/").map(side).join(" / ")]],
         odd_even: [["Goals Odd/Even", capitalised(pick)]],
-        handicap: [[`Handicap Result (${signed(line)})`, pick]],
-        asian_handicap: [["Asian Handicap", `${side(pick)} (${signed(line)})`]],
+        handicap: [[`Handicap Result (${formatSignedLine(line)})`, pick]],
+        asian_handicap: [["Asian Handicap", `${side(pick)} (${formatSignedLine(line)})`]],
         combo: line
             ? [[`${outcome} & Total Goals`, `${sides(signs)} & ${capitalised(goals)} ${line}`]]
             : [[`${outcome} & Both Teams to Score`, `${sides(signs)} & ${goals === "gg" ? "Yes" : "No"}`]],

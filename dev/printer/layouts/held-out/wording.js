@@ -1,12 +1,12 @@
 // Market wording of the held-out layouts. A variant is [marketText, pickText].
 import { capitalised } from "@novanta/rules/text.js";
-import { STATISTICS, signed, withComma, wordSelection } from "../../wording.js";
+import { STATISTICS, formatSignedLine, formatDecimalComma, wordSelection } from "../../wording.js";
 
 const HELD_OUT_WORDING_PROBABILITY = 0.6;
 
 function listItalianVariants({ market, pick, line, player }) {
     const upperPick = pick.toUpperCase();
-    const overUnder = `U/O ${withComma(line)}`;
+    const overUnder = `U/O ${formatDecimalComma(line)}`;
     const playerName = player?.toUpperCase();
     const variantsByMarket = {
         result: [
@@ -24,7 +24,7 @@ function listItalianVariants({ market, pick, line, player }) {
         ],
         goals: [
             [overUnder, upperPick.slice(0, 2)],
-            ["UNDER/OVER", `${upperPick} ${withComma(line)}`],
+            ["UNDER/OVER", `${upperPick} ${formatDecimalComma(line)}`],
         ],
         goals_1h: [[`${overUnder} 1T`, upperPick]],
         goals_2h: [[`${overUnder} TEMPO 2`, upperPick]],
@@ -33,7 +33,7 @@ function listItalianVariants({ market, pick, line, player }) {
         corners: [[`${overUnder} CALCI D'ANGOLO`, upperPick]],
         multigoal_home: [["MULTIGOAL SQUADRA 1", pick]],
         correct_score: [["RISULTATO ESATTO 26 ESITI", pick]],
-        handicap: [[`1X2 H (${signed(line)})`, pick]],
+        handicap: [[`1X2 H (${formatSignedLine(line)})`, pick]],
         scorer: [[line === 2 ? "DOPPIETTA" : "MARCATORE", playerName]],
         first_scorer: [["1° MARCATORE", playerName]],
         player_card: [[`${playerName} AMMONITO`, "SI"]],
