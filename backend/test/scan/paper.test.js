@@ -7,11 +7,13 @@ const LINE_HEIGHT = 20;
 
 const createBand = (x, y, length) => ({ x, y, length, thickness: LINE_HEIGHT, angle: 0, spine: [] });
 
-/** Whether a price at x = 520 is on the paper when the photo is dark right of x = 400, from `top` to `bottom`. */
-async function isPriceOnPaper({ top, bottom }) {
+/** Whether a price at x = 520 is on the paper when the photo has `colour` right of x = 400, from `top` to `bottom`. */
+async function isPriceOnPaper({ top, bottom, colour = [150, 150, 150] }) {
     const { width, height } = FRAME;
     const data = new Uint8Array(width * height * 3).fill(235);
-    for (let y = top; y < bottom; y++) data.fill(150, (y * width + 400) * 3, (y + 1) * width * 3);
+    for (let y = top; y < bottom; y++) {
+        for (let x = 400; x < width; x++) data.set(colour, (y * width + x) * 3);
+    }
     const price = createBand(520, 415, 60);
     const bands = [...range(0, 20).map((row) => createBand(200, 100 + 30 * row, 260)), price];
 
@@ -25,4 +27,8 @@ test("text beyond an edge that spans the slip is off the paper", async () => {
 
 test("text beyond the edge of a stain is on the paper", async () => {
     expect(await isPriceOnPaper({ top: 280, bottom: 540 })).toBe(true);
+});
+
+test("text on the pink stripe at the end of a roll is on the paper", async () => {
+    expect(await isPriceOnPaper({ top: 40, bottom: 760, colour: [230, 150, 175] })).toBe(true);
 });

@@ -1,7 +1,7 @@
 import sharp from "sharp";
 import { fitBend } from "./bend.js";
 import { sum } from "./numbers.js";
-import { getBrightness } from "./raster.js";
+import { getMaxChannel } from "./raster.js";
 import { cutUpright } from "./warp.js";
 
 // Sizes are in pixels of a thumbnail in which a line of text is this high.
@@ -15,10 +15,13 @@ const MAX_ALIGNED_SHARE = 0.65;
 const MIN_SPANNED_TEXT_RATIO = 0.8;
 const MIN_HALF_WIDTH = 3 * LINE;
 
-/** Returns `steps`, a mask of the horizontal changes in brightness after a median filter removes the text. */
+/**
+ * Returns `steps`, a mask of the horizontal changes in brightness after a median filter removes the text.
+ * The coloured stripe at the end of a paper roll makes no step.
+ */
 async function findBrightnessSteps(thumbnail) {
     const { width, height } = thumbnail;
-    const brightness = await sharp(getBrightness(thumbnail), { raw: { width, height, channels: 1 } })
+    const brightness = await sharp(getMaxChannel(thumbnail), { raw: { width, height, channels: 1 } })
         .median(Math.min(2 * LINE - 1, width, height))
         .toColourspace("b-w")
         .raw()
