@@ -49,6 +49,19 @@ test("a row melted into a cloud leaves a smudge where it stood", async () => {
     expect(smudges.filter(({ y }) => y < topOf("1,29") || y > topOf("Puntata"))).toEqual([]);
 });
 
+test("print that shows through from the back is not read", async () => {
+    const { texts } = await read(await print({ damage: ["showThrough"] }));
+    expect(texts.map((text) => text.replaceAll(" ", ""))).toEqual(
+        expect.arrayContaining(["CC-1594PV-66937TM-2", "Quotatotale5,78", "Vincitapotenziale57,86"]),
+    );
+});
+
+test("a blurred row is not erased with the print that shows through", async () => {
+    const { cells, smudges } = await read(await print({ blur: { row: 1, strength: 0.55 }, damage: ["showThrough"] }));
+    const getTop = (text) => cells.find((cell) => cell.text === text).box.y;
+    expect(smudges.filter(({ y }) => y > getTop("1,29") && y < getTop("Puntata"))).not.toEqual([]);
+});
+
 test("a small slip is found on a large screen", async () => {
     const input = await sharp(await print({ layout: "shareCard" }))
         .resize(400)

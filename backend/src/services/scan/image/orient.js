@@ -9,6 +9,8 @@ const LEADING_BANDS = 16;
 const UPRIGHT_SAMPLES = 8;
 const CLEAR_LEAD = 10;
 const BEST_PITCH = 20;
+// In line heights.
+const SAMPLE_LENGTH = 6;
 
 /** The angle from one direction to another, where opposite directions are the same. */
 const turnBetween = (from, to) => Math.atan(Math.tan(to - from));
@@ -16,20 +18,26 @@ const turnBetween = (from, to) => Math.atan(Math.tan(to - from));
 export const runsAlong = (band, angle) =>
     band.spine.length === 0 || Math.abs(turnBetween(angle, band.angle)) < SAME_DIRECTION;
 
-const legibility = ({ readings }) =>
-    sum(readings.flat().map(({ character, likelihood }) => (/\w/.test(character) ? 2 * likelihood ** 4 - 1 : 0)));
+/** Adds up to 1 for each likely alphanumeric glyph, and subtracts up to 1 for each unlikely one. */
+export const scoreLegibility = (glyphs) =>
+    sum(glyphs.map(({ character, likelihood }) => (/\w/.test(character) ? 2 * likelihood ** 4 - 1 : 0)));
 
-/** Reads bands both ways up until one is clearly the more legible, and gives that way's `angle` and `readings`. */
+/** Returns a strip of the middle of `band`, in the one of its two reading directions that is nearer to `angle`. */
+export function cutSampleStrip(photo, band, angle) {
+    const length = Math.min(band.length, band.thickness * SAMPLE_LENGTH);
+    return cutStrip(photo, { ...band, length, angle: angle + turnBetween(angle, band.angle) });
+}
+
+/** Reads `bands` in both directions until one is clearly more legible, and returns its `angle` and `readings`. */
 async function readUpright(networks, photo, bands, direction) {
-    const ways = [direction, direction + Math.PI].map((angle) => ({ angle, readings: [] }));
+    const candidates = [direction, direction + Math.PI].map((angle) => ({ angle, readings: [] }));
+    const getScore = ({ readings }) => scoreLegibility(readings.flat());
     for (const band of bands.slice(0, UPRIGHT_SAMPLES)) {
-        const length = Math.min(band.length, band.thickness * 6);
-        const read = (angle) =>
-            networks.recognise(cutStrip(photo, { ...band, length, angle: angle + turnBetween(angle, band.angle) }));
-        await Promise.all(ways.map(async ({ angle, readings }) => readings.push(await read(angle))));
-        if (Math.abs(legibility(ways[0]) - legibility(ways[1])) > CLEAR_LEAD) break;
+        const readBand = (angle) => networks.recognise(cutSampleStrip(photo, band, angle));
+        await Promise.all(candidates.map(async ({ angle, readings }) => readings.push(await readBand(angle))));
+        if (Math.abs(getScore(candidates[0]) - getScore(candidates[1])) > CLEAR_LEAD) break;
     }
-    return maxBy(ways, legibility);
+    return maxBy(candidates, getScore);
 }
 
 /** Squeezing a wide face saves time, and stretching a narrow one keeps its double letters apart. */

@@ -10,6 +10,7 @@ import { groupLines } from "./lines.js";
 import { sum } from "./numbers.js";
 import { runsAlong } from "./orient.js";
 import { findPaper } from "./paper.js";
+import { detectFrontText, findUndetectedBands } from "./show-through.js";
 import { straightenPhoto } from "./straighten.js";
 import { describeCell, isLegible, markHighlights, usualInk } from "./verdict.js";
 import { isBackgroundPrint, isWatermark } from "./watermark.js";
@@ -20,7 +21,10 @@ const MAX_DETECTED_PIXELS = 4_000_000;
 // In line heights. The longest slips hold half as much, and reading a newspaper would hold up the queue.
 const MAX_TEXT_LENGTH = 3000;
 
-/** Returns `{ bands, isOnPaper }` for `sheet`, or null without text. The paper's edges are found on `shadowedSheet`. */
+/**
+ * Returns `{ bands, undetectedBands, isOnPaper }` for `sheet`, or null without text.
+ * The paper's edges are found on `shadowedSheet`.
+ */
 async function detectText(networks, sheet, shadowedSheet, lineHeight) {
     const { width, height } = sheet;
     const scale = Math.min(DETECTED_LINE_HEIGHT / lineHeight, Math.sqrt(MAX_DETECTED_PIXELS / (width * height)));
@@ -29,7 +33,8 @@ async function detectText(networks, sheet, shadowedSheet, lineHeight) {
 
     const bands = joinTouchingBands(horizontalBands);
     const isOnPaper = await findPaper(shadowedSheet, { angle: 0, lineHeight }, { x: 0, y: 0, width, height }, bands);
-    return { bands: bands.filter(isOnPaper), isOnPaper };
+    const undetectedBands = await findUndetectedBands(sheet, bands, lineHeight);
+    return { bands: bands.filter(isOnPaper), undetectedBands: undetectedBands.filter(isOnPaper), isOnPaper };
 }
 
 function toPage({ width, height }, { cells, smudges }, usual) {
@@ -42,8 +47,12 @@ function toPage({ width, height }, { cells, smudges }, usual) {
 
 async function readSheet(networks, straightened) {
     const { lineHeight, shadowed, stretch } = straightened;
-    const sheet = shadowed ? await liftShadows(straightened.sheet, lineHeight) : straightened.sheet;
-    const detection = straightened.detection ?? (await detectText(networks, sheet, straightened.sheet, lineHeight));
+    const litSheet = shadowed ? await liftShadows(straightened.sheet, lineHeight) : straightened.sheet;
+    const detectSheetText = (raster) => detectText(networks, raster, straightened.sheet, lineHeight);
+    // Show-through that was too faint for the survey can appear at this resolution.
+    const { raster: sheet, detection } = straightened.detection
+        ? { raster: litSheet, detection: straightened.detection }
+        : await detectFrontText(networks, litSheet, detectSheetText);
     if (!detection) return null;
 
     const { bands, isOnPaper } = detection;

@@ -7,6 +7,7 @@ import { clamp, median, quantile } from "./numbers.js";
 import { orient, runsAlong } from "./orient.js";
 import { findPaper } from "./paper.js";
 import { isScreenshot } from "./raster.js";
+import { detectFrontText } from "./show-through.js";
 import { cutUpright, turn } from "./warp.js";
 
 const SURVEY_PIXELS = 400_000;
@@ -44,9 +45,11 @@ function loosenShortBand(band, lineHeight) {
  * and `shadowed` and `stretch` as in `orient`. A screenshot that needs no correction is its own sheet, and then
  * `detection` holds the survey's `{ bands, isOnPaper }`. Returns null when the photo has no text.
  */
-export async function straightenPhoto(networks, photo) {
-    const isRendered = isScreenshot(photo);
-    const survey = await surveyText(networks, photo, isRendered ? SCREENSHOT_SURVEY_PIXELS : SURVEY_PIXELS);
+export async function straightenPhoto(networks, original) {
+    const isRendered = isScreenshot(original);
+    const { raster: photo, detection: survey } = isRendered
+        ? { raster: original, detection: await surveyText(networks, original, SCREENSHOT_SURVEY_PIXELS) }
+        : await detectFrontText(networks, original, (raster) => surveyText(networks, raster, SURVEY_PIXELS));
     const orientation = await orient(networks, photo, survey.bands);
     if (!orientation) return null;
 

@@ -1,0 +1,133 @@
+import { bandOfBox, bandsOf, boxOfBand, grow } from "./boxes.js";
+import { findUnreadInk, measureInk } from "./ink.js";
+import { applyClosing } from "./morphology.js";
+import { clamp, median, quantile, sum } from "./numbers.js";
+import { cutSampleStrip, orient, runsAlong, scoreLegibility } from "./orient.js";
+import { fromRaster, getBrightness, toRaster } from "./raster.js";
+import { measureStrip } from "./strip.js";
+
+// An opacity is the contrast of ink as a fraction of its background's brightness.
+const MIN_FAINT_OPACITY = 0.03;
+const MAX_FAINT_OPACITY = 0.24;
+// Relative to the opacity of the page's strongest text.
+const MAX_FAINT_RATIO = 0.5;
+const MIN_ASPECT_RATIO = 1.7;
+const MAX_BAND_COUNT = 150;
+const SAMPLE_COUNT = 6;
+// In units of `scoreLegibility`, which gives a certain character 1.
+const MIN_BACK_MARGIN = 4;
+const MIN_FRONT_MARGIN = 3;
+// Strokes are fully erased up to the erased opacity, and unchanged from this multiple of it.
+const PRESERVED_OPACITY_RATIO = 1.5;
+const NOISE_MARGIN = 1.25;
+// In line heights. The detector marks only part of the height of a faint line.
+const MIN_SAMPLE_HEIGHT = 0.8;
+const MAX_STROKE_RADIUS = 0.14;
+
+function measureOpacity(photo, band) {
+    const { contrast, ground, lightInk } = measureStrip(cutSampleStrip(photo, band, band.angle));
+    return { band, lightInk, opacity: contrast / ground[1] };
+}
+
+const getOpacities = (samples) => samples.map(({ opacity }) => opacity);
+
+/** Splits the long bands of dark print into `faint` and `strong` samples, each `{ band, opacity }`, longest first. */
+function splitByOpacity(photo, bands) {
+    const samples = bands
+        .filter(({ length, thickness }) => length > MIN_ASPECT_RATIO * thickness)
+        .sort((first, second) => second.length - first.length)
+        .slice(0, MAX_BAND_COUNT)
+        .map((band) => measureOpacity(photo, band))
+        .filter(({ lightInk }) => !lightInk);
+    const threshold = Math.min(MAX_FAINT_OPACITY, MAX_FAINT_RATIO * quantile(getOpacities(samples), 0.9));
+    return {
+        faint: samples.filter(({ opacity }) => opacity > MIN_FAINT_OPACITY && opacity < threshold),
+        strong: samples.filter(({ opacity }) => opacity >= threshold),
+    };
+}
+
+/**
+ * Returns the sample's `opacity` and its `mirrorMargin`: how much more legible it is when mirrored.
+ * A sample that scores below `minForwardScore` is not read mirrored, and has a margin of 0.
+ */
+async function compareWithMirror(networks, { strip, opacity }, minForwardScore) {
+    const scoreStrip = async (raster) => Math.max(0, scoreLegibility(await networks.recognise(raster)));
+    const forwardScore = await scoreStrip(strip);
+    if (forwardScore < minForwardScore) return { opacity, mirrorMargin: 0 };
+
+    const mirroredScore = await scoreStrip(await toRaster(fromRaster(strip).flop()));
+    return { opacity, mirrorMargin: mirroredScore - forwardScore };
+}
+
+/**
+ * Detects print on the back of the paper: faint `bands` that are legible only when mirrored. Returns the
+ * `{ opacity, lineHeight }` for `eraseFaintStrokes`, or null. `opacity` stays below that of faded print on the front.
+ */
+async function detectShowThrough(networks, photo, bands) {
+    const { faint, strong } = splitByOpacity(photo, bands);
+    const orientation = faint.length > 0 && (await orient(networks, photo, bandsOf(strong)));
+    if (!orientation) return null;
+
+    const { angle, lineHeight } = orientation;
+    const compareSample = ({ band, opacity }, minForwardScore) => {
+        const thickness = Math.max(band.thickness, MIN_SAMPLE_HEIGHT * lineHeight);
+        const strip = cutSampleStrip(photo, { ...band, thickness }, angle);
+        return compareWithMirror(networks, { strip, opacity }, minForwardScore);
+    };
+    const candidates = faint.filter(({ band }) => runsAlong(band, angle));
+    const results = await Promise.all(candidates.slice(0, SAMPLE_COUNT).map((sample) => compareSample(sample, 0)));
+    const backPrint = results.filter(({ mirrorMargin }) => mirrorMargin > 0);
+    if (sum(backPrint.map(({ mirrorMargin }) => mirrorMargin)) < MIN_BACK_MARGIN) return null;
+
+    // The remaining candidates are read only to find faded print on the front.
+    const remaining = candidates.slice(SAMPLE_COUNT);
+    results.push(...(await Promise.all(remaining.map((sample) => compareSample(sample, MIN_FRONT_MARGIN)))));
+    const frontPrint = [...strong, ...results.filter(({ mirrorMargin }) => mirrorMargin < -MIN_FRONT_MARGIN)];
+    const maxOpacity = Math.min(...getOpacities(frontPrint)) / PRESERVED_OPACITY_RATIO;
+    return { opacity: Math.min(NOISE_MARGIN * median(getOpacities(backPrint)), maxOpacity), lineHeight };
+}
+
+/**
+ * Returns a copy of `photo` without the thin strokes of at most `opacity`. Blurred text is wider than a stroke, so it
+ * belongs to the background that replaces them and is preserved however faint it is.
+ */
+export function eraseFaintStrokes(photo, { opacity, lineHeight }) {
+    const brightness = getBrightness(photo);
+    const radius = Math.max(2, Math.round(MAX_STROKE_RADIUS * lineHeight));
+    const steps = [1, ...Array(Math.floor(radius / 2)).fill(2)];
+    const background = applyClosing(brightness, [1, photo.width], steps);
+    // Opacity is measured against bare paper, so that the low-contrast detail within soft print is unchanged.
+    const paper = applyClosing(background, [1, photo.width], [radius, 3 * radius]);
+    const preservedOpacity = PRESERVED_OPACITY_RATIO * opacity;
+    const data = new Uint8ClampedArray(photo.data);
+    for (let pixel = 0; pixel < brightness.length; pixel++) {
+        const contrast = background[pixel] - brightness[pixel];
+        if (contrast === 0) continue;
+        const pixelOpacity = 1 - brightness[pixel] / paper[pixel];
+        const weight = clamp((preservedOpacity - pixelOpacity) / (preservedOpacity - opacity), 0, 1);
+        for (let index = pixel * 3; index < pixel * 3 + 3; index++) data[index] += weight * contrast;
+    }
+    return { ...photo, data: new Uint8Array(data.buffer) };
+}
+
+/** Returns bands for the word-shaped ink of an upright `sheet` outside `bands`. The detector skips most faint print. */
+export async function findUndetectedBands(sheet, bands, lineHeight) {
+    const inkMap = await measureInk(sheet, { lineHeight, lightInk: false });
+    return findUnreadInk(inkMap, bands.map(boxOfBand), 0)
+        .filter(({ height }) => height < lineHeight)
+        .map((box) => bandOfBox(grow(box, lineHeight / 8)));
+}
+
+/**
+ * Runs `detectText(raster)`, which resolves to `{ bands, undetectedBands? }` or null, and repeats it after erasing any
+ * show-through. Returns the final `raster` and its `detection`.
+ */
+export async function detectFrontText(networks, raster, detectText) {
+    const detection = await detectText(raster);
+    const { bands = [], undetectedBands = [] } = detection ?? {};
+    const showThrough = await detectShowThrough(networks, raster, [...bands, ...undetectedBands]);
+    if (!showThrough) return { raster, detection };
+
+    const cleaned = eraseFaintStrokes(raster, showThrough);
+    return { raster: cleaned, detection: await detectText(cleaned) };
+}
