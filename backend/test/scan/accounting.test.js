@@ -52,6 +52,14 @@ describe("a leg unlike the others is flagged", () => {
         const { rows } = readPhotos([...LEGS[0], "ROMA - LAZIO", "~~~~~~~~~~", LEGS[1][1]].join("\n"));
         expect(rows[1]).toMatchObject({ isPairingUnclear: true, odds: null, offers: { odds: 2.1 } });
     });
+
+    test("when a blurred line splits it in an image of several bets", () => {
+        const firstBet = [...LEGS[0], "ROMA - LAZIO", "~~~~~~~~~~", LEGS[1][1], "Stake 5.00   Returns 29.42"];
+        const secondBet = ["LECCE - PISA", "GOAL/NO GOAL          GOAL     1,72", "Stake 5.00   Returns 8.60"];
+        const { rows, warnings } = readPhotos([...firstBet, ...secondBet].join("\n"));
+        expect(warnings).toEqual(["several_slips"]);
+        expect(rows[1]).toMatchObject({ isPairingUnclear: true, odds: null, offers: { odds: 2.1 } });
+    });
 });
 
 describe("a single with no price beside its pick", () => {

@@ -69,9 +69,7 @@ function typeOf(legs) {
     return legs[0].bets.length > 1 ? "builder" : "single";
 }
 
-function readAccumulator(found, printed) {
-    const { legs: checkedLegs, offers, warnings = [], isWhole } = checkPrices(assignLonePrice(found, printed), printed);
-    const legs = isWhole ? checkedLegs : checkedLegs.map(flagSplitLeg);
+function readAccumulator(legs, printed, { offers, warnings = [] }) {
     const { stake, offer } = checkStake(legs, printed);
     const type = typeOf(legs);
     const prices = legs.map(({ price }) => (price.doubt ? null : price.value));
@@ -98,11 +96,20 @@ const readSeveralBets = (legs, { stake }) => ({
     warnings: ["several_slips"],
 });
 
-function readTerms(lines, legs, printed) {
+/** Returns the checked `legs`, and `createTerms` for the slip's type. `isWhole` means that the prices make the total. */
+function checkLegs(lines, legs, printed) {
     const countedLegs = addCountedLegs(legs, printed);
     const system = readSystem(lines, countedLegs, printed);
-    if (system) return { legs: countedLegs.map(flagSplitLeg), type: "system", offers: {}, warnings: [], ...system };
-    return printed.hasSeveralBets && legs.length > 1 ? readSeveralBets(legs, printed) : readAccumulator(legs, printed);
+    if (system)
+        return { legs: countedLegs, createTerms: () => ({ type: "system", offers: {}, warnings: [], ...system }) };
+    if (printed.hasSeveralBets && legs.length > 1) return { legs, createTerms: readSeveralBets };
+    return { ...checkPrices(assignLonePrice(legs, printed), printed), createTerms: readAccumulator };
+}
+
+function readTerms(lines, foundLegs, printed) {
+    const { createTerms, ...check } = checkLegs(lines, foundLegs, printed);
+    const legs = check.isWhole ? check.legs : check.legs.map(flagSplitLeg);
+    return { legs, ...createTerms(legs, printed, check) };
 }
 
 const DEFAULTS = { systemK: null, systemSizes: null, totalOdds: null, bonusAmount: null, bonusPercent: null };
