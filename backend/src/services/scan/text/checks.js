@@ -99,6 +99,11 @@ function explainMismatch(legs, targets, printed) {
     if (excess > 1 && printed.legCount !== legs.length && !mayBeBoosted) {
         return { legs: [...legs, blankLeg(null, "not_shown")], warnings: ["legs_missing"] };
     }
+    // The last leg may have lost its price and taken the stake from the footer below it.
+    if (!printed.totalOdds && legs.at(-1).price.value === printed.stake) {
+        const lastLeg = repriced(legs.at(-1), implied.at(-1) ?? printed.stake, "total_differs");
+        return { legs: legs.with(-1, lastLeg), warnings: ["total_differs"] };
+    }
     // A return alone is weak evidence against the prices: the stake may be misread, or tax taken off.
     if (!printed.totalOdds) return { legs, warnings: ["total_differs"] };
     return { legs: legs.map((leg) => repriced(leg, leg.price.value, "total_differs")), warnings: ["total_differs"] };

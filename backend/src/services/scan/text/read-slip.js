@@ -3,11 +3,11 @@ import { MOST_SELECTIONS } from "@novanta/rules/slips/input.js";
 import { addCountedLegs, checkPrices, checkStake, isOneBuilder } from "./checks.js";
 import { createKnowledge } from "./knowledge.js";
 import { assignBankers } from "./legs/bankers.js";
-import { flagSplitLeg } from "./legs/blurs.js";
+import { flagUnconfirmedLeg } from "./legs/blurs.js";
 import { addUnreadRows } from "./legs/holes.js";
 import { flagOutliers } from "./legs/outliers.js";
 import { findLegs } from "./legs/segment.js";
-import { withStrays } from "./legs/strays.js";
+import { addStrayBets } from "./legs/strays.js";
 import { assignSharedMatches, placingDate, withDates } from "./legs/surroundings.js";
 import { cellsOf, holds } from "./lines/cells.js";
 import { markLines } from "./lines/mark-lines.js";
@@ -45,7 +45,7 @@ function readLegs(lines, knowledge, { hasSlipTotals, isTyped }) {
     if (!hasSlipTotals && !legs.some(isBet)) return [];
     const steps = [
         flagOutliers,
-        withStrays,
+        addStrayBets,
         assignBankers,
         withDates,
         assignSharedMatches,
@@ -108,7 +108,7 @@ function checkLegs(lines, legs, printed) {
 
 function readTerms(lines, foundLegs, printed) {
     const { createTerms, ...check } = checkLegs(lines, foundLegs, printed);
-    const legs = check.isWhole ? check.legs : check.legs.map(flagSplitLeg);
+    const legs = check.isWhole ? check.legs : check.legs.map(flagUnconfirmedLeg);
     return { legs, ...createTerms(legs, printed, check) };
 }
 

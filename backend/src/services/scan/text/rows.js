@@ -14,7 +14,7 @@ function withhold(values, causes) {
     };
 }
 
-function rowOf(leg, bet, pricing) {
+function createRow(leg, bet, pricing) {
     const { market, pick, line, player, withSubstitute, words } = bet;
     const { field, group } = pricing;
     const price = { odds: null, groupOdds: null, ...(field && { [field]: leg.price.value }) };
@@ -38,7 +38,7 @@ function rowOf(leg, bet, pricing) {
         isOutright: Boolean(bet.isOutright),
         isWinnerFirst: cellsOf(leg.lines, "match").some((match) => match.isWinnerFirst),
         isPairingUnclear: Boolean(leg.isPairingUnclear),
-        isPlayerUnclear: Boolean(bet.isPlayerUnclear),
+        isPlayerUnclear: Boolean(bet.isPlayerUnclear || (player && bet.doubts.market)),
     };
 }
 
@@ -47,6 +47,6 @@ export function rowsOf(legs, type) {
     return legs.flatMap((leg, index) => {
         const isGroup = leg.bets.length > 1 && type !== "builder";
         const field = type === "builder" ? null : isGroup ? "groupOdds" : "odds";
-        return leg.bets.map((bet) => rowOf(leg, bet, { field, group: isGroup ? `builder-${index + 1}` : null }));
+        return leg.bets.map((bet) => createRow(leg, bet, { field, group: isGroup ? `builder-${index + 1}` : null }));
     });
 }

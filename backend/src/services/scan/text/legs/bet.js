@@ -46,7 +46,7 @@ function choicesOf(cells) {
     );
 }
 
-/** Whether the cells could as well be another bet with a stray word, or this one with a word lost. */
+/** Whether the cells could as well be two bets, another bet with a stray word, or this one with a word lost. */
 function isAmbiguous({ bet, used }, cells, readUsedCells, teams) {
     if (used.some(({ mayBeClock }) => mayBeClock)) return true;
     if (bet.market === "other" && used.length > MOST_CELLS_OF_OTHER) return true;
@@ -59,7 +59,9 @@ function isAmbiguous({ bet, used }, cells, readUsedCells, teams) {
         used.toSpliced(index, 1),
         ...STRAY_EDGES.map((edge) => used.with(index, { ...cell, text: cell.text.replace(edge, "") })),
     ]);
-    return !bet.hasPick || !teams || variants.some((variant) => isSound(readUsedCells(variant)));
+    const isCompleteBet = (part) => isSound(readUsedCells(part)) && readUsedCells(part).hasPick;
+    const isTwoBets = used.some((_cell, index) => [used.slice(0, index), used.slice(index)].every(isCompleteBet));
+    return !bet.hasPick || !teams || isTwoBets || variants.some((variant) => isSound(readUsedCells(variant)));
 }
 
 /** The words that were read with doubt, except a long word of the lexicon and a line that another cell repeats clearly. */

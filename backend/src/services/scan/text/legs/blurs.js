@@ -33,15 +33,19 @@ export function flagBetsBesideBlur(leg, legs, lines) {
     };
 }
 
+/** Whether the match or most bets of `leg` are unreadable, and a doubtfully read number in it could be its real price. */
+function mayHidePrice({ teams, bets, lines }) {
+    const isUnreadable = !teams || bets.filter(({ doubts }) => doubts.market).length > bets.length / 2;
+    const doubtfulWords = lines.flatMap(({ cells }) => cells.flatMap(({ doubts }) => doubts));
+    return isUnreadable && doubtfulWords.some((word) => /\d.*\d/.test(word));
+}
+
 /**
- * A blurred line inside a leg may be the boundary of another, so that the match, bets and price on its two sides do not
- * belong together. Apply this unless the prices make the printed total, which shows that no leg is missing.
+ * Flags the fields of `leg` that only the printed total could confirm. A blurred line inside it may be the boundary of
+ * another leg, so that the match, bets and price on its two sides do not belong together.
  */
-export function flagSplitLeg(leg) {
-    if (!hasInnerBlur(leg)) return leg;
-    return {
-        ...leg,
-        isPairingUnclear: Boolean(leg.teams),
-        price: { ...leg.price, doubt: leg.price.doubt ?? "ambiguous" },
-    };
+export function flagUnconfirmedLeg(leg) {
+    const price = { ...leg.price, doubt: leg.price.doubt ?? "ambiguous" };
+    if (hasInnerBlur(leg)) return { ...leg, price, isPairingUnclear: Boolean(leg.teams) };
+    return mayHidePrice(leg) ? { ...leg, price } : leg;
 }

@@ -3,7 +3,7 @@ import { middleOf } from "../../image/boxes.js";
 import { cellsOf, holds, isAllBlur } from "../lines/cells.js";
 import { BLANK_BET } from "../wording/read-bet.js";
 import { isSound } from "./bet.js";
-import { isList, readConditions } from "./conditions.js";
+import { hasMarketAndPick, isList, readConditions } from "./conditions.js";
 import { boxAround } from "./spacing.js";
 
 const MISSING_CONDITION_COST = 2;
@@ -51,8 +51,11 @@ export function readUnheadedBuilder(lines, betLines, { teams, priceCell, single 
     const { bets } = conditions;
     const cost = conditions.cost + NO_HEADING_COST;
     const namedBets = bets.filter(({ named }) => named);
-    if (!teams)
-        return namedBets.length > 1 ? { bets: [BLANK_BET, ...namedBets], cost: Math.min(single.cost, cost) } : null;
+    if (!teams) {
+        // Without `teams`, a condition that names a team is not recognised, but it still needs a row.
+        const keptBets = bets.filter(({ named, words }) => named || (words && hasMarketAndPick(words)));
+        return keptBets.length > 1 ? { bets: [BLANK_BET, ...keptBets], cost: Math.min(single.cost, cost) } : null;
+    }
 
     // Lines of "market: pick" that cannot be read as one bet are conditions, however badly each was read.
     const colonLineCount = betLines.filter((line) =>

@@ -6,6 +6,9 @@ import { chooseBet, isSound } from "./bet.js";
 import { gapBetween } from "./spacing.js";
 
 const MOST_LINES = 4;
+const MERGED_CONDITION_COST = 2;
+const MARKET_WITH_SEPARATOR = /\p{L}{3}(?: ?: ?| - )\S/u;
+const MARKET_WITH_LINE = /\p{L}{4}.* (?:over|under) \d+[.,]5/iu;
 const LIST_ITEM = /(?:[^,;]|(?<=\d),(?=\d))+/g;
 
 export const isList = (cell) => /(?<!\d),|,(?!\d)/.test(cell.text);
@@ -71,6 +74,9 @@ function getFreeLineCount({ market, doubts }) {
     return market === "combo" ? 2 : Infinity;
 }
 
+/** Whether `text` has both a market and a pick, however badly either was read. */
+export const hasMarketAndPick = (text) => MARKET_WITH_SEPARATOR.test(text) || MARKET_WITH_LINE.test(text);
+
 function readGroup(group, teams, knowledge) {
     const cells = cellsOf(group, "wording", "mark", "plain");
     const isBlurred = cellsOf(group, "blur").length > 0;
@@ -79,14 +85,18 @@ function readGroup(group, teams, knowledge) {
     const mayWrap = group[0].bulleted || (group.length === 2 && /: \p{L}+ \p{L}+\.?$/u.test(textOf(cells)));
     const { bet, cost } = chooseBet(cells, teams, knowledge, { isCondition: true, mayWrap });
     const isAside = cells.every(({ role, doubts }) => role !== "wording" && !doubts.length) && bet.doubts.market;
-    if (isAside && !isBlurred && !group[0].bulleted) return { bet: null, cost: 0.5 * cells.length };
+    const mayBeCondition = isBlurred || group[0].bulleted || MARKET_WITH_LINE.test(textOf(cells));
+    if (isAside && !mayBeCondition) return { bet: null, cost: 0.5 * cells.length };
     const lengthCost = 0.55 * Math.max(0, group.length - getFreeLineCount(bet));
+    const isUnrecognised = bet.doubts.market || (bet.market === "other" && !bet.named);
+    const conditionCount = isUnrecognised ? group.filter((line) => hasMarketAndPick(textOf(line.cells))).length : 1;
+    const mergeCost = MERGED_CONDITION_COST * Math.max(0, conditionCount - 1);
     const isBare = !bet.named && bet.market !== "other";
     // Two whole bets may also read as one that repeats itself.
     const ownCost = isSound(bet) && bet.hasPick ? -0.01 : 0.05;
     return {
         bet: isBlurred ? inDoubt(bet, "unreadable") : bet,
-        cost: cost + lengthCost + 0.5 * isBare + isBlurred + ownCost,
+        cost: cost + lengthCost + mergeCost + 0.5 * isBare + isBlurred + ownCost,
     };
 }
 

@@ -80,7 +80,10 @@ function findUnclaimedRows(lines, shape, isBetweenLegs) {
     const prices = cellsOf(traces, "price").filter(shape.isLegPrice);
     const matches = cellsOf(traces, "match").filter(shape.isLegMatch);
     // Outside the legs, a number with only unknown words is a total under a label that we do not know.
-    const hasBetText = lines.some((line) => holds(line, "wording", "mark") || line.cells.some(isUnread));
+    const hasBetText = lines.some(
+        (line) =>
+            holds(line, "wording", "mark") || (holds(line, "time") && isPriced(line)) || line.cells.some(isUnread),
+    );
     const isRow =
         (prices.length > 0 && (isBetweenLegs || hasBetText)) ||
         matches.length > 0 ||
@@ -107,15 +110,16 @@ function findFadedRows(above, below, lines, shape) {
     );
 }
 
-/** The lines beyond the first or last leg that could be one more: those near it, and short of the slip's totals. */
-function fringe(outwards, { region }, shape) {
-    const reach = shape.height + shape.gap + shape.lineHeight;
-    const isBeyond = (line) =>
+/** Returns the leading `outerLines` that could be one more leg: those near `region`, up to the totals or column headers. */
+function listFringeLines(outerLines, { region }, shape) {
+    const maxDistance = shape.height + shape.gap + shape.lineHeight;
+    const isOutside = (line) =>
         line.page !== region.page ||
         holds(line, "total", "terms") ||
+        line.cells.some(({ isColumnHeader }) => isColumnHeader) ||
         Math.max(bottomOf(line.box) - bottomOf(region.box), region.box.y - line.box.y) >
-            reach * (isAllBlur(line) ? 2 : 1);
-    return outwards.slice(0, outwards.some(isBeyond) ? outwards.findIndex(isBeyond) : undefined);
+            maxDistance * (isAllBlur(line) ? 2 : 1);
+    return outerLines.slice(0, outerLines.some(isOutside) ? outerLines.findIndex(isOutside) : undefined);
 }
 
 /** On curled paper every price can land a row off, leaving one spare at one end and a leg without at the other. */
@@ -171,8 +175,8 @@ export function addUnreadRows(found, lines) {
     }
     const shape = measureLegs(legs);
     const fringes = [
-        fringe(lines.slice(0, legs[0].firstRow).reverse(), legs[0], shape).reverse(),
-        fringe(lines.slice(legs.at(-1).lastRow + 1), legs.at(-1), shape),
+        listFringeLines(lines.slice(0, legs[0].firstRow).reverse(), legs[0], shape).reverse(),
+        listFringeLines(lines.slice(legs.at(-1).lastRow + 1), legs.at(-1), shape),
     ];
     const shifted = flagShiftedPrices(legs, fringes, shape);
     if (shifted.some((leg, index) => leg !== legs[index])) return shifted;

@@ -1,41 +1,52 @@
-import { cellsOf, textOf } from "../lines/cells.js";
+import { cellsOf, holds, textOf } from "../lines/cells.js";
 import { inDoubt } from "../wording/read-bet.js";
 import { holdsMisspelling } from "../wording/spelling.js";
 import { isSound } from "./bet.js";
-import { identityOf, readConditions } from "./conditions.js";
+import { hasMarketAndPick, identityOf, readConditions } from "./conditions.js";
 import { blankLeg } from "./holes.js";
 import { gapBetween } from "./spacing.js";
 
-const MOST_ROWS_AWAY = 4;
+const MAX_ROW_DISTANCE = 4;
 
-function followsBuilder(line, { bets, lines }) {
-    return bets.length > 1 && line.box.y > lines.at(-1).box.y && gapBetween(lines.at(-1), line) < 1;
+/** Whether the line at `row` continues the builder `leg`: below it, with no gap, total or price in between. */
+function continuesBuilder(row, leg, lines) {
+    const span = lines.slice(leg.lastRow, row + 1);
+    return (
+        leg.bets.length > 1 &&
+        span.length > 1 &&
+        cellsOf(span.slice(1, -1), "total", "terms", "price").length === 0 &&
+        span.slice(1).every((line, index) => line.box.y > span[index].box.y && gapBetween(span[index], line) < 1)
+    );
 }
 
-/** The bet on a line that is in no leg, if it is plainly one. A list only sums up the legs. */
-function betOn(line, neighbour, knowledge) {
+/** Returns the bet on `line`, which is in no leg, or null unless it is clearly one. A list only summarises the legs. */
+function readStrayBet(line, { teams, isInBuilder }, knowledge) {
     const cells = cellsOf([line], "wording", "mark", "plain");
     const text = textOf(cells);
     if (!cells.length || /,\s?\p{L}/u.test(text)) return null;
-    const [bet] = readConditions([{ ...line, cells, bulleted: true }], neighbour.teams, knowledge).bets;
-    if (followsBuilder(line, neighbour) && (line.bulleted || holdsMisspelling(text))) return bet;
+    const [bet] = readConditions([{ ...line, cells, bulleted: true }], teams, knowledge).bets;
+    const isCondition = () =>
+        line.bulleted || holdsMisspelling(text) || (holds(line, "wording") && hasMarketAndPick(text));
+    if (isInBuilder && isCondition()) return bet;
     return bet && (isSound(bet) || (bet.named && /: ?\S/.test(text) && (bet.hasPick || bet.line))) ? bet : null;
 }
 
 /** Keeps each bet that has lost both its match and its price: in the builder that it follows, or as a leg of its own. */
-export function withStrays(legs, lines, knowledge) {
+export function addStrayBets(legs, lines, knowledge) {
     if (!legs.length) return legs;
     const known = new Set(legs.flatMap(({ bets }) => bets.map(identityOf)));
     const strays = lines.flatMap((line, row) => {
-        const neighbour = legs.findLast(({ firstRow }) => firstRow <= row) ?? legs[0];
-        const isNear = row >= neighbour.firstRow - MOST_ROWS_AWAY && row <= neighbour.lastRow + MOST_ROWS_AWAY;
-        const bet = isNear && !neighbour.lines.includes(line) && betOn(line, neighbour, knowledge);
+        const nearestLeg = legs.findLast(({ firstRow }) => firstRow <= row) ?? legs[0];
+        const isNear = row >= nearestLeg.firstRow - MAX_ROW_DISTANCE && row <= nearestLeg.lastRow + MAX_ROW_DISTANCE;
+        if (!isNear || nearestLeg.lines.includes(line)) return [];
+        const isInBuilder = continuesBuilder(row, nearestLeg, lines);
+        const bet = readStrayBet(line, { teams: nearestLeg.teams, isInBuilder }, knowledge);
         const isTitle = bet && row < legs[0].firstRow && known.has(identityOf(bet));
-        return bet && !isTitle ? { bet, line, row, builder: followsBuilder(line, neighbour) && neighbour } : [];
+        return bet && !isTitle ? { bet, line, row, builder: isInBuilder && nearestLeg } : [];
     });
-    const conditionsOf = (leg) =>
+    const listConditions = (leg) =>
         strays.filter(({ builder }) => builder === leg).map(({ bet }) => inDoubt(bet, "ambiguous"));
-    const asLeg = ({ bet, line, row }) => ({
+    const createLeg = ({ bet, line, row }) => ({
         ...blankLeg(null),
         bets: [bet],
         lines: [line],
@@ -44,7 +55,7 @@ export function withStrays(legs, lines, knowledge) {
         isStray: true,
     });
     return [
-        ...legs.map((leg) => ({ ...leg, bets: [...leg.bets, ...conditionsOf(leg)] })),
-        ...strays.filter(({ builder }) => !builder).map(asLeg),
+        ...legs.map((leg) => ({ ...leg, bets: [...leg.bets, ...listConditions(leg)] })),
+        ...strays.filter(({ builder }) => !builder).map(createLeg),
     ].sort((a, b) => a.firstRow - b.firstRow);
 }

@@ -23,7 +23,7 @@ const AFTER_MINUTES =
     "(?<seconds>:[0-5]\\d)?(?:\\s?[ap]\\.?m\\.?)?(?:\\s?(?:[ecp][sd]?t|ces?t|gmt|bst|utc|ae[sd]t)(?!\\p{L}))?";
 const THEN_TIME = `(?:[\\s,.;_-]*(?:(?:ore|alle|at|h)\\s?)?${CLOCK}(?::(?<minutes>[0-5]\\d)|(?<=[12]\\d)\\.(?:00|15|30|45))${AFTER_MINUTES})?(?![.,]?\\d)`;
 const PLACED = loosely(
-    "(?:giocat|emess|piazzat|vendut)[oa](?: il)?|(?:bet )?placed(?: on| at)?|data(?: giocata| emissione| e ora)?|date",
+    "(?:giocat|emess|piazzat|vendut)[oa](?: il| del)?|(?:bet )?placed(?: on| at)?|data(?: giocata| emissione| e ora)?|date",
 );
 const BEFORE = `(?<placed>(?<!\\p{L})${PLACED}[\\s:]*)?(?:${WEEKDAY}[\\s.,]*)?`;
 const YEAR = "(?:[\\s,/-]*(?<year>20\\d\\d|(?<=\\p{L}[/-])\\d\\d|[23]\\d(?=,? \\d\\d?:|$))(?!:\\d\\d(?!:)))?";
@@ -41,7 +41,7 @@ const DAY_AND_MONTH = new RegExp(`${BEFORE}(?<![\\d/])(?<day>\\d\\d)(?<mark>/)(?
 
 // "12:12" is a double chance and its pick.
 const TIME = new RegExp(
-    `(?:${WEEKDAY}[\\s.,]*|(?:time|ora|ore|kick.?off|ko)[\\s:]*)?(?<![\\dx.,])${CLOCK}:(?!12(?!:))[0-5]\\d${AFTER_MINUTES}(?![.,]?\\d)|\\bore\\s?${CLOCK}[.,]\\d\\d|^${WEEKDAY}\\.?$`,
+    `(?:${WEEKDAY}[\\s.,]*|(?:time|ora|ore|kick.?off|k[o0])[\\s:]*)?(?<![\\dx.,])${CLOCK}:(?!12(?!:))[0-5]\\d${AFTER_MINUTES}(?![.,]?\\d)|\\bore\\s?${CLOCK}[.,]\\d\\d|^${WEEKDAY}\\.?$`,
     "giu",
 );
 

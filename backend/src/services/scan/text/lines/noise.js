@@ -18,7 +18,7 @@ const BADGES =
 
 const CODE_LABEL = loosely(
     `pal(?:insesto)?(?: / avv)?|avv(?:enimento)?|ev|(?:game|bet|ticket|event) id|id|(?:booking )?code|cod(?:ice)?|(?:bet )?ref|cc|nc|pv|tm|ib
-    |(?:slip|ticket|receipt|serial|shop|branch|till|term(?:inale?)?|op(?:eratore?)?|cassa|biglietto|ricevuta|concessione|agenzia)(?: n[or°]?)?`,
+    |(?:slip|ticket|receipt|serial|shop|branch|till|term(?:inale?)?|op(?:eratore?)?|cassa|biglietto|ric(?:evuta)?|concessione|agenzia)(?: n[or°]?)?`,
 );
 const CODES = new RegExp(
     `(?<!\\p{L})${CODE_LABEL}(?:[\\s.:#-]+[a-z/]*|)\\d[\\da-z/-]*|(?<![\\w.,+/-])\\d{4,}(?:[/-]\\d+)+|(?<![\\p{L}.])[pa]\\. ?\\d{3,}|^#?\\d{4,}(?:[\\s/-]+\\d{3,})*$`,
@@ -27,11 +27,11 @@ const CODES = new RegExp(
 
 const ADDRESS = /^\d+\w? .*\b(?:street|road|lane|avenue|square|rd)\b|^(?:via|viale|piazza|corso) .*\d/i;
 
-const WARNING = /over 18s?(?![.,]?\d)|gamble ?aware|responsib|responsabil|vietato|dipendenza|fun stops/i;
+const WARNING = /[o0]ver 18s?(?![.,]?\d)|gamble ?aware|responsib|responsabil|vietato|dipendenza|fun stops/i;
 
 /** A sentence that addresses the reader, such as a promotion or an instruction. */
 const PROSE =
-    /^(?=(?:\S+ ){3})(?!.*(?::| - | vs? ))(?:.*\b(?:you|our|please|ottenere|ottieni)\b|(?:add|accept|check|keep|aggiungi|accett[ao]|consulta|conserva(?:re)?|verifica(?:re)?|controlla(?:re)?) )/i;
+    /^(?=(?:\S+ ){3})(?!.*(?::| - | vs? ))(?:.*\b(?:you|our|please|ottenere|ottieni)\b|(?:(?:all )?bets are|add|accept|check|keep|aggiungi|accett[ao]|consulta|conserva(?:re)?|verifica(?:re)?|controlla(?:re)?) )/i;
 
 const SCORE =
     /^(?:(?:ft|ht|final|live) ?score|score|live|result|risultato|ris)\W*\d+ ?[-:] ?\d+(?: ?\([^)]*\)?)?|^(?=.*ft)(?:[hf]t:? ?\d[-:]\d\W*)+$|^[2-9]\d:[0-5]\d$|(?:\b[12][th] )?\b\d{1,3}(?:\+\d+)?'(?:\+\d+)?(?=\s|$)/gi;
@@ -112,9 +112,9 @@ export function markNoise(lines) {
     const idle = idleCells(lines);
     const plain = mapFreeCells(lines, (cell, line) => {
         if (SETTLED.test(cell.text)) return { ...cell, role: "settled" };
+        if (isTableHead(line)) return { ...cell, role: "noise", isColumnHeader: true };
         const isNoise =
             [FURNITURE, ADDRESS, WARNING, PROSE].some((pattern) => pattern.test(cell.text)) ||
-            isTableHead(line) ||
             isSummary(cell, line, lines) ||
             isOutcome(line) ||
             idle.includes(cell);

@@ -127,15 +127,17 @@ function markLoneTotal(lines) {
 /** Marks "price" cells. One that is not `isSure` counts only for a leg with no other. Typed text loses no digits. */
 export function markPrices(lines, { isTyped }) {
     let marked = carveAll(lines, DECIMAL, describeDecimal);
-    const countSurePrices = (pricedLines, style) =>
-        cellsOf(pricedLines, "price").filter((cell) => cell.isSure && cell.style === style).length;
+    // Counts lines, as one row of an odds sheet behind the slip can hold more prices than the slip does.
+    const countPricedLines = (pricedLines, style) =>
+        pricedLines.filter((line) => cellsOf([line], "price").some((cell) => cell.isSure && cell.style === style))
+            .length;
     const withFractions = carveAll(marked, FRACTION, describeFraction(false));
     // An amount that lost its currency sign looks like a decimal price, so one does not outweigh several fractions.
     const fractionCount = cellsOf(withFractions, "price").filter(({ style }) => style === "fraction").length;
     const amongDecimals =
-        countSurePrices(marked, "decimal") > Math.max(countSurePrices(withFractions, "fraction"), fractionCount / 2);
+        countPricedLines(marked, "decimal") > Math.max(countPricedLines(withFractions, "fraction"), fractionCount / 2);
     const labelled = cellsOf(withFractions, "price").filter(({ label }) => label).length;
-    const amongLabelled = labelled > 1 && labelled >= countSurePrices(withFractions, "fraction");
+    const amongLabelled = labelled > 1 && labelled >= countPricedLines(withFractions, "fraction");
     marked = carveAll(marked, FRACTION, describeFraction(amongDecimals || amongLabelled));
     marked = carveAll(marked, AMERICAN, ({ groups }) =>
         parsePrice(groups, { style: "american", isSure: !amongDecimals }),

@@ -86,14 +86,19 @@ function termsIn(text) {
     };
 }
 
-/** "£10.00 Double 3.60" also holds the stake and the price of the whole slip. */
-function totalsBeside(text, cell) {
-    const [, sum] = /^[€£$ef]?\s?(\d+[.,]\d\d|(?<=[€£$])\d+)\s?€?\s?(?:\d+\W?)?\p{L}{3}/iu.exec(text) ?? [];
-    const [price] =
-        /(?<![€£$ef]\s?|[\d.,])(?:\d+[.,]\d\d|(\d+)\/(?!\1$)\d+|\+\d{3,})$/.exec(text.replace(/\p{L}{2,}/gu, "#")) ??
-        [];
-    const total = (field, value) => ({ ...cell, role: "total", field, value, isAside: true });
-    return [sum && total("stake", parseAmount(sum)), price && total("totalOdds", parseOdds(price))].filter(Boolean);
+/** In "Single 1 x 20.00", the amount is the stake per line, although its currency sign may be lost. */
+const LINE_STAKE = /(?<![\d.,€£$])\d+ ?x ?\S?\d+[.,]\d\d$/i;
+
+/** Returns the "total" cells of a heading such as "£10.00 Double 3.60", which holds the slip's stake and price. */
+function readHeadingTotals(text, cell) {
+    const [, stake] = /^[€£$ef]?\s?(\d+[.,]\d\d|(?<=[€£$])\d+)\s?€?\s?(?:\d+\W?)?\p{L}{3}/iu.exec(text) ?? [];
+    const priceText = text.replace(LINE_STAKE, "").replace(/\p{L}{2,}/gu, "#");
+    const [price] = /(?<![€£$ef]\s?|[\d.,])(?:\d+[.,]\d\d|(\d+)\/(?!\1$)\d+|\+\d{3,})$/.exec(priceText) ?? [];
+    const createTotal = (field, value) => ({ ...cell, role: "total", field, value, isAside: true });
+    return [
+        stake && createTotal("stake", parseAmount(stake)),
+        price && createTotal("totalOdds", parseOdds(price)),
+    ].filter(Boolean);
 }
 
 /** A bare "1/2" may be a pick or a date. It is a size under a heading that lacks one, or in a system's table of stakes. */
@@ -134,7 +139,7 @@ function markLine(line, above) {
     }
     const cell = { ...first, ...terms, text, doubts: cells.flatMap(({ doubts }) => doubts), role: "terms", isSize };
     const sizes = more.map((size, index) => ({ ...first, ...size, text: parts[index + 1], role: "terms", isSize }));
-    return { ...line, cells: [cell, ...sizes, ...(isSize || isCount ? [] : totalsBeside(text, cell)), ...others] };
+    return { ...line, cells: [cell, ...sizes, ...(isSize || isCount ? [] : readHeadingTotals(text, cell)), ...others] };
 }
 
 const COUNT_COLUMN = anywhere("comb(?:inazioni|inations)?|col(?:onne)?|lines|bets");

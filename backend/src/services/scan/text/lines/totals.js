@@ -52,9 +52,9 @@ const PATTERNS = Object.entries(LABELS).map(([field, [clear, opening]]) => {
 /** "Bet: 55.00" is a stake, but "Bet: 1X2", "Giocata: 2" and "To Win 2nd Half" are not. */
 const PICK_AFTER_LABEL = /^(?:bet|giocata|to win)\W*(?:(?:1|2|12)$|\d+(?:\s?[-/+(]|\s?(?!eur|gbp|usd|[ec]$)\p{L}))/iu;
 
-function valueOf(field, { figure, percent }) {
-    // "70 36" has lost its point, or gained a space.
-    const digits = /\d \d\d$/.test(figure) ? null : figure?.replace(/o/gi, "0").replace(/ |[.,]$/g, "");
+function parseValue(field, { figure, percent }) {
+    // "70 36" and "080" have lost a decimal separator, or are not amounts.
+    const digits = /\d \d\d$|^0\d+$/.test(figure) ? null : figure?.replace(/o/gi, "0").replace(/ |[.,]$/g, "");
     const asAmount = digits && parseAmount(digits.replace("+", ""));
     const value = field === "totalOdds" && digits ? (parseOdds(digits) ?? asAmount) : asAmount;
     return { value: value ?? null, ...(percent && { percent: parseAmount(percent) }) };
@@ -62,11 +62,13 @@ function valueOf(field, { figure, percent }) {
 
 const isValue = (cell) => Boolean(cell) && !cell.role && LONE_VALUE.test(cell.text);
 
-/** A label's value is the next thing on its line, or else the nearest thing straight below or above it. */
+/** Whether `cell` is a stain or a remnant of a leader: a few non-digits, or doubtful text with no amount in it. */
+const isStrayText = (cell) => /^\D{1,3}$/.test(cell.text) || (cell.doubts.length > 0 && !/\d[.,]\d\d/.test(cell.text));
+
+/** Returns the cells of `label`'s value: the next on its line, or else the nearest straight below or above it. */
 function findValueCells(label, lines, row) {
-    const rest = lines[row].cells
-        .slice(lines[row].cells.indexOf(label) + 1)
-        .filter(({ text }) => !/^\D{1,3}$/.test(text));
+    const followingCells = lines[row].cells.slice(lines[row].cells.indexOf(label) + 1);
+    const rest = followingCells.filter((cell) => !isStrayText(cell) || cell === followingCells.findLast(isValue));
     if (isValue(rest[0])) return rest.slice(0, rest[0].text.includes("%") && isValue(rest[1]) ? 2 : 1);
     const isUnread = rest[0] && (rest[0].role === "blur" || (!rest[0].role && /\d[.,]\d\d/.test(rest[0].text)));
     if (label.field === "ignored" || isUnread) return [];
@@ -136,7 +138,7 @@ export function markTotals(lines, knowledge) {
                 marked,
                 pattern,
                 ({ groups, input }) =>
-                    !PICK_AFTER_LABEL.test(input) && { role: "total", field, ...valueOf(field, groups) },
+                    !PICK_AFTER_LABEL.test(input) && { role: "total", field, ...parseValue(field, groups) },
             ),
         mapFreeCells(lines, (cell) => ({ ...cell })),
     );
@@ -144,7 +146,9 @@ export function markTotals(lines, knowledge) {
     labelled.forEach(({ cells }, row) => {
         for (const label of cells.filter(({ role, value }) => role === "total" && value === null)) {
             for (const cell of findValueCells(label, labelled, row)) {
-                Object.assign(label, valueOf(label.field, LONE_VALUE.exec(cell.text).groups), { doubts: cell.doubts });
+                Object.assign(label, parseValue(label.field, LONE_VALUE.exec(cell.text).groups), {
+                    doubts: cell.doubts,
+                });
                 cell.role = "value";
             }
         }

@@ -13,8 +13,19 @@ const MISREAD_DIGITS = [
     [/(?<=\b9|\d\.)O(?![\p{L}/.])|(?<![\p{L}/])O(?=:\d\b)/gu, "0"],
 ];
 
+/** Digits in positions where none is valid: "Result 8 Total Goals", "MUNOZ 1. U/O 0.5" and the row number in "01 Leeds". */
+const FALSE_DIGITS = [
+    [/(?<=(?:chance|result) )8(?= (?:total|both|btts|over\/|under\/))/gi, "&"],
+    [/(?<=(?:chance|result) & .*\p{L} )8(?= (?:(?:over|under) \d+[.,]5|yes$|no$))/gimsu, "&"],
+    [/(?<=^(?!SQUADRA|TEAM|TEMPO|ESITO|SEGNO)\p{Lu}{3,} )1(?=\. (?:U\/[O0] |SEGNA|CARTELLINO|AMMONITO))/gmu, "I"],
+    [/^01 (?=\p{L}{2})/gu, ""],
+];
+
 const correctDigits = (text) =>
-    MISREAD_DIGITS.reduce((result, [pattern, digit]) => result.replace(pattern, digit), text);
+    [...MISREAD_DIGITS, ...FALSE_DIGITS].reduce(
+        (result, [pattern, replacement]) => result.replace(pattern, replacement),
+        text,
+    );
 
 /** A mark between a market and its pick. A plain ">" or "<" before a number is excluded, as it may be a comparison. */
 const DIVIDER = /[-=>]>+|\/{2,}|[→»›]|[<>](?! ?(?:\d|[ols][.,]5))/gi;

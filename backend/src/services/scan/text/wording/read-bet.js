@@ -3,6 +3,7 @@ import { isPlausibleLine, isValidLine, needsLine } from "@novanta/rules/markets/
 import { bagOf } from "./bag.js";
 import { readCombo } from "./combos.js";
 import { readAnyGoal, readPlayerBet, total } from "./counts.js";
+import { hasMisreadEnding, isDebris, isSpeck } from "./debris.js";
 import { readHandicap } from "./handicaps.js";
 import { PLAYER_KINDS, holds, isGoals, isWhole } from "./kinds.js";
 import { OUTCOME_READERS } from "./outcomes.js";
@@ -14,7 +15,6 @@ import {
     findCorrections,
     findSuspectedErrors,
     holdsMisspelling,
-    looksMisread,
 } from "./spelling.js";
 
 const READERS = [...OUTCOME_READERS, readHandicap, total, readAnyGoal, readCombo, readPlayerBet];
@@ -53,7 +53,7 @@ function applyReader(reader, tokens) {
     const [half] = bag.tokens.filter(({ kind }) => kind === "half").map(({ value }) => value);
     bag.takeIf(({ kind, value }) => (half ? value === half : kind === "fullTime"));
     const market = marketCode({ half, ...reading });
-    const doubts = mayBePlayerBet(reading, tokens) ? ["market"] : reading.doubts;
+    const doubts = mayBePlayerBet(reading, tokens) || hasMisreadEnding(tokens) ? ["market"] : reading.doubts;
     return parseMarket(market) && { ...reading, market, doubts, leftOver: bag.leftOver() };
 }
 
@@ -72,11 +72,6 @@ function createBet(reading, isCondition) {
     const bet = { market, pick, line, player, withSubstitute, named, doubts };
     // The pick and the line are coded per market, so they are in doubt whenever the market is.
     return doubts.market ? inDoubt(bet, doubts.market) : bet;
-}
-
-function isSpeck({ kind, text }) {
-    if (kind === "words") return looksMisread(text);
-    return kind === "number" || (text.length === 1 && ["sign", "bound", "slash"].includes(kind));
 }
 
 /** "Corners 1X2" and "Card Handicap" are whole names of markets, though we settle those only on goals. */
@@ -98,6 +93,17 @@ const isResultWithScorer = (tokens) =>
 const hasDanglingConjunction = (tokens) =>
     (tokens[0].kind === "and" && tokens[1]?.kind !== "number") || tokens.at(-1).kind === "and";
 
+/** Whether `tokens` make a complete bet when one unknown word stands for a team, as it would if a name were misread. */
+function mayHideTeam(tokens) {
+    if (!holds(tokens, ...OUTCOME_KINDS)) return false;
+    const variants = tokens.flatMap((token, index) =>
+        token.kind === "words"
+            ? ["home", "away"].map((value) => tokens.with(index, { ...token, kind: "side", value }))
+            : [],
+    );
+    return variants.some((variant) => READERS.some((reader) => applyReader(reader, variant)?.leftOver.length === 0));
+}
+
 function createOtherBet(tokens, words) {
     const action = tokens.find(({ kind }) => PLAYER_KINDS.includes(kind));
     const player = action
@@ -117,7 +123,10 @@ function createOtherBet(tokens, words) {
             !(named && text === player) &&
             holdsMisspelling(text, named || text === player ? 5 : 4),
     );
-    return lacksMarket || hasFragment || isMisread || hasDanglingConjunction(tokens) ? inDoubt(bet, "unreadable") : bet;
+    const hasDebris = !named && tokens.some(isDebris);
+    if (lacksMarket || hasFragment || isMisread || hasDebris || hasDanglingConjunction(tokens))
+        return inDoubt(bet, "unreadable");
+    return !named && mayHideTeam(tokens) ? inDoubt(bet, "ambiguous") : bet;
 }
 
 /** Whether `reading` names its market in full. In "U/O 3.5 NUTMEGS", goals are only the default statistic. */

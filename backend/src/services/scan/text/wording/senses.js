@@ -22,7 +22,8 @@ const SENSES = {
         return { direction: before?.kind === "plus" ? 1 : /(-|\(- )$/.test(token.lead) ? -1 : 0 };
     },
     plus(_token, { before, after }) {
-        const isSignOfLine = before?.kind === "bound" && after?.kind === "number" && !isWhole(after);
+        const isSignOfLine =
+            ["bound", "overUnder"].includes(before?.kind) && after?.kind === "number" && !isWhole(after);
         return { kind: isSignOfLine ? "filler" : "and" };
     },
     overOrOr(_token, { before, after }) {

@@ -1,0 +1,39 @@
+// Tokens that OCR adds to a bet, and that are no part of its wording.
+import { holds, inSamePart, isWhole } from "./kinds.js";
+import { looksMisread } from "./spelling.js";
+
+/** The double chance "12" is the largest number that is a pick. */
+const MAX_PICK_NUMBER = 12;
+/** Token kinds that can follow a quantity, as in "25 or more shots" and "15 minutes". */
+const QUANTITY_FOLLOWERS = ["count", "or", "and", "filler", "words"];
+
+/** Whether the token is short enough to be an OCR error, if a bet leaves it unused. */
+export function isSpeck({ kind, text }) {
+    if (kind === "words") return looksMisread(text);
+    return kind === "number" || (text.length === 1 && ["sign", "bound", "slash"].includes(kind));
+}
+
+/** Whether `token` is a number that opens a cell and is neither a pick nor a quantity: "05 Draw", "81 TEMPO". */
+function isStrayNumber({ opensPart, value }, next) {
+    const hasLeadingZero = value === 0 && next.kind === "number" && next.lead === "";
+    const isTooLarge = value > MAX_PICK_NUMBER && next.lead === " " && !QUANTITY_FOLLOWERS.includes(next.kind);
+    return opensPart && (hasLeadingZero || isTooLarge);
+}
+
+/** Whether the token at `index` is a letter fused to a word ("OESITO"), a misread initial ("MUNOZ 1.") or a stray number. */
+export function isDebris(token, index, tokens) {
+    const next = inSamePart(tokens[index + 1]);
+    if (!next) return false;
+    if (!isWhole(token)) return token.text.length === 1 && /^\p{L}{5}/u.test(token.text + next.lead + next.text);
+    const isMisreadInitial = tokens[index - 1]?.kind === "words" && next.lead.startsWith(".");
+    return isMisreadInitial || isStrayNumber(token, next);
+}
+
+/** Whether the last of `tokens` is a known word that is more likely misread: "Over 1O" for 10, "CARTELLINO: ST" for "SI". */
+export function hasMisreadEnding(tokens) {
+    const [previous, last] = [tokens.at(-2), tokens.at(-1)];
+    if (last.text === "O") return last.lead === "" && isWhole(previous);
+    return (
+        last.text === "ST" && last.opensPart && holds(tokens, "words") && !holds(tokens, "answer", "bound", "atLeast")
+    );
+}
