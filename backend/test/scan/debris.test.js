@@ -28,6 +28,7 @@ describe("a bet with OCR debris", () => {
     test.each([
         ["a plus before its line", "U/O +2,5     OV", "goals over 2.5"],
         ["& read as 8", "Double Chance 8 Total Goals: Draw or Lazio 8 Under 1.5", "combo X2+under 1.5"],
+        ["& read as 8 before the market", "Lazio 8 No     Result 8 Both Teams to Score", "combo 2+ng"],
         ["the initial I read as 1", "MUNOZ 1. U/O 0.5 ASSIST: OVER", "player_assists over 0.5 MUNOZ I."],
         ["the row number 01", "01 Lazio     Match Odds", "result 2"],
     ])("is read despite %s", (_description, text, expected) => {
@@ -118,6 +119,16 @@ test("a garbled first leg keeps a row when its line has a time and a price", () 
         ...SECOND_LEG.map((line) => `    ${line}`),
     );
     expect(rows).toHaveLength(3);
+});
+
+test("a condition with a misread initial is not joined to the one above", () => {
+    const rows = rowsOf("ROMA - LAZIO", "G/NG: GOL", "MUNOZ 1. U/O 0.5 ASSIST: OVER", "My Combo     3,10");
+    expect(rows).toEqual(["ROMA/LAZIO btts yes", "ROMA/LAZIO player_assists over 0.5 MUNOZ I."]);
+});
+
+test("a market that is fused with its pick keeps the words that wrap below it", () => {
+    const rows = rowsOf("ROMA - LAZIO", "DYBALA P. U/O 0.5 TIRI OVER     2,10", "IN PORTA", "", ...FIRST_LEG);
+    expect(rows[0]).toBe("ROMA/LAZIO player_shots_on_target over 0.5 DYBALA P. @2.1");
 });
 
 describe("no extra row", () => {

@@ -8,6 +8,7 @@ const MOST_CELLS_OF_OTHER = 4;
 const CLEAR_MARGIN = 0.05;
 /** A short token at either end of a cell may be a bullet, an icon or a label. */
 const STRAY_EDGES = [/^\S{1,3} /, / \S{1,3}$/];
+const FUSED_PICK = /^(.*\d[.,]5 .+) (over|under)$/i;
 const TEAM_OR_PLAYER = /^(?:shots|shots_on_target|fouls|saves)$/;
 
 /** Plain text may be a heading, and a score may be that of the match. */
@@ -132,7 +133,21 @@ function findBestChoice(cells, teams, knowledge, isCondition) {
     };
 }
 
-/** The best `{ bet, cost }` that the cells give. Those that `mayWrap` may be one sentence, broken even inside a name. */
+/**
+ * A market that fills its column can fuse with the pick and wrap below it: "U/O 0.5 TIRI OVER" above "IN PORTA".
+ * Returns `cells` with the market rejoined, once for each position where that may have happened.
+ */
+function listUnwrappedForms(cells) {
+    return cells.slice(1).flatMap((tail, index) => {
+        const head = cells[index];
+        const [, market, pick] = FUSED_PICK.exec(head.text) ?? [];
+        if (!market || tail.role !== "plain" || Math.abs(head.box.x - tail.box.x) > tail.box.height) return [];
+        const joined = { ...head, text: `${market} ${tail.text} ${pick}`, doubts: [...head.doubts, ...tail.doubts] };
+        return [cells.toSpliced(index, 2, joined)];
+    });
+}
+
+/** Returns the cheapest `{ bet, cost }` for `cells`. With `mayWrap` they may be one sentence, broken even inside a name. */
 export function chooseBet(cells, teams, knowledge, { isCondition = false, mayWrap }) {
     const sentence = {
         ...cells[0],
@@ -140,7 +155,7 @@ export function chooseBet(cells, teams, knowledge, { isCondition = false, mayWra
         text: textOf(cells),
         doubts: cells.flatMap(({ doubts }) => doubts),
     };
-    const forms = mayWrap && cells.length > 1 ? [cells, [sentence]] : [cells];
+    const forms = [cells, ...(mayWrap && cells.length > 1 ? [[sentence]] : listUnwrappedForms(cells))];
     return maxBy(
         forms.map((form) => findBestChoice(form, teams, knowledge, isCondition)),
         ({ cost }) => -cost,

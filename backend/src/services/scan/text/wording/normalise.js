@@ -17,7 +17,11 @@ const MISREAD_DIGITS = [
 const FALSE_DIGITS = [
     [/(?<=(?:chance|result) )8(?= (?:total|both|btts|over\/|under\/))/gi, "&"],
     [/(?<=(?:chance|result) & .*\p{L} )8(?= (?:(?:over|under) \d+[.,]5|yes$|no$))/gimsu, "&"],
-    [/(?<=^(?!SQUADRA|TEAM|TEMPO|ESITO|SEGNO)\p{Lu}{3,} )1(?=\. (?:U\/[O0] |SEGNA|CARTELLINO|AMMONITO))/gmu, "I"],
+    [/(?<=\p{L} )8(?= (?:(?:over|under) \d+[.,]5|yes|no)\b.*(?:chance|result) & )/gisu, "&"],
+    [
+        /(?<=(?<!\p{L})(?!SQUADRA|TEAM|TEMPO|ESITO|SEGNO)\p{Lu}{3,} )1(?=\. (?:U\/[O0] |SEGNA|CARTELLINO|AMMONITO))/gmu,
+        "I",
+    ],
     [/^01 (?=\p{L}{2})/gu, ""],
 ];
 
