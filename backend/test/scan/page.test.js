@@ -62,6 +62,18 @@ test("a blurred row is not erased with the print that shows through", async () =
     expect(smudges.filter(({ y }) => y > getTop("1,29") && y < getTop("Puntata"))).not.toEqual([]);
 });
 
+test("a row as faint as the print that shows through is read", async () => {
+    const background = { r: 240, g: 238, b: 230, alpha: 0.9 };
+    const secondRowOverlay = {
+        input: { create: { width: 1500, height: 170, channels: 4, background } },
+        left: 0,
+        top: 940,
+    };
+    const photo = sharp(await print({ damage: ["showThrough"] }));
+    const { texts } = await read(await photo.composite([secondRowOverlay]).jpeg({ quality: 90 }).toBuffer());
+    expect(texts.join("\n")).toMatch(/LECCE.*PARMA/);
+});
+
 test("a small slip is found on a large screen", async () => {
     const input = await sharp(await print({ layout: "shareCard" }))
         .resize(400)

@@ -17,8 +17,12 @@ const SAMPLE_COUNT = 6;
 // In units of `scoreLegibility`, which gives a certain character 1.
 const MIN_BACK_MARGIN = 4;
 const MIN_FRONT_MARGIN = 3;
+const MIN_FORWARD_SCORE = 2;
 // Strokes are fully erased up to the erased opacity, and unchanged from this multiple of it.
 const PRESERVED_OPACITY_RATIO = 1.5;
+// Front print below this multiple of the erased opacity would lose its thin strokes.
+const MIN_SAFE_OPACITY_RATIO = 2;
+// Relative to the median opacity of the back print.
 const NOISE_MARGIN = 1.25;
 // In line heights. The detector marks only part of the height of a faint line.
 const MIN_SAMPLE_HEIGHT = 0.8;
@@ -46,22 +50,17 @@ function splitByOpacity(photo, bands) {
     };
 }
 
-/**
- * Returns the sample's `opacity` and its `mirrorMargin`: how much more legible it is when mirrored.
- * A sample that scores below `minForwardScore` is not read mirrored, and has a margin of 0.
- */
-async function compareWithMirror(networks, { strip, opacity }, minForwardScore) {
+/** Returns how much more legible `strip` is when mirrored, or 0 when it scores below `minForwardScore` unmirrored. */
+async function measureMirrorMargin(networks, strip, minForwardScore) {
     const scoreStrip = async (raster) => Math.max(0, scoreLegibility(await networks.recognise(raster)));
     const forwardScore = await scoreStrip(strip);
-    if (forwardScore < minForwardScore) return { opacity, mirrorMargin: 0 };
-
-    const mirroredScore = await scoreStrip(await toRaster(fromRaster(strip).flop()));
-    return { opacity, mirrorMargin: mirroredScore - forwardScore };
+    if (forwardScore < minForwardScore) return 0;
+    return (await scoreStrip(await toRaster(fromRaster(strip).flop()))) - forwardScore;
 }
 
 /**
  * Detects print on the back of the paper: faint `bands` that are legible only when mirrored. Returns the
- * `{ opacity, lineHeight }` for `eraseFaintStrokes`, or null. `opacity` stays below that of faded print on the front.
+ * options for `eraseFaintStrokes`, or null. `preservedBands` are the faded print on the front.
  */
 async function detectShowThrough(networks, photo, bands) {
     const { faint, strong } = splitByOpacity(photo, bands);
@@ -69,10 +68,10 @@ async function detectShowThrough(networks, photo, bands) {
     if (!orientation) return null;
 
     const { angle, lineHeight } = orientation;
-    const compareSample = ({ band, opacity }, minForwardScore) => {
+    const compareSample = async ({ band, opacity }, minForwardScore) => {
         const thickness = Math.max(band.thickness, MIN_SAMPLE_HEIGHT * lineHeight);
         const strip = cutSampleStrip(photo, { ...band, thickness }, angle);
-        return compareWithMirror(networks, { strip, opacity }, minForwardScore);
+        return { band, opacity, mirrorMargin: await measureMirrorMargin(networks, strip, minForwardScore) };
     };
     const candidates = faint.filter(({ band }) => runsAlong(band, angle));
     const results = await Promise.all(candidates.slice(0, SAMPLE_COUNT).map((sample) => compareSample(sample, 0)));
@@ -81,17 +80,41 @@ async function detectShowThrough(networks, photo, bands) {
 
     // The remaining candidates are read only to find faded print on the front.
     const remaining = candidates.slice(SAMPLE_COUNT);
-    results.push(...(await Promise.all(remaining.map((sample) => compareSample(sample, MIN_FRONT_MARGIN)))));
-    const frontPrint = [...strong, ...results.filter(({ mirrorMargin }) => mirrorMargin < -MIN_FRONT_MARGIN)];
-    const maxOpacity = Math.min(...getOpacities(frontPrint)) / PRESERVED_OPACITY_RATIO;
-    return { opacity: Math.min(NOISE_MARGIN * median(getOpacities(backPrint)), maxOpacity), lineHeight };
+    results.push(...(await Promise.all(remaining.map((sample) => compareSample(sample, MIN_FORWARD_SCORE)))));
+    const backOpacity = NOISE_MARGIN * median(getOpacities(backPrint));
+    // A price is too short to reach MIN_FRONT_MARGIN, so any margin suffices for ink darker than the back print.
+    const isFrontPrint = ({ opacity, mirrorMargin }) => mirrorMargin < (opacity > backOpacity ? 0 : -MIN_FRONT_MARGIN);
+    const opacity = Math.min(backOpacity, Math.min(...getOpacities(strong)) / PRESERVED_OPACITY_RATIO);
+    const fadedPrint = results.filter(
+        (result) => isFrontPrint(result) && result.opacity < MIN_SAFE_OPACITY_RATIO * opacity,
+    );
+    return { opacity, lineHeight, preservedBands: bandsOf(fadedPrint) };
+}
+
+/** Returns a mask of the pixels within `bands`, each extended by `lineHeight` at both ends for undetected glyphs. */
+function createBandMask({ width, height }, bands, lineHeight) {
+    const mask = new Uint8Array(width * height);
+    for (const band of bands) {
+        const [cos, sin] = [Math.cos(band.angle), Math.sin(band.angle)];
+        const halfLength = band.length / 2 + lineHeight;
+        const halfThickness = Math.max(band.thickness, lineHeight) / 2;
+        // Half-pixel steps leave no gaps in a rotated band.
+        for (let along = -halfLength; along <= halfLength; along += 0.5) {
+            for (let across = -halfThickness; across <= halfThickness; across += 0.5) {
+                const x = clamp(Math.round(band.x + along * cos - across * sin), 0, width - 1);
+                const y = clamp(Math.round(band.y + along * sin + across * cos), 0, height - 1);
+                mask[y * width + x] = 1;
+            }
+        }
+    }
+    return mask;
 }
 
 /**
- * Returns a copy of `photo` without the thin strokes of at most `opacity`. Blurred text is wider than a stroke, so it
- * belongs to the background that replaces them and is preserved however faint it is.
+ * Returns a copy of `photo` without the thin strokes of at most `opacity` outside `preservedBands`. Blurred text is
+ * wider than a stroke, so it belongs to the background that replaces them and is preserved however faint it is.
  */
-export function eraseFaintStrokes(photo, { opacity, lineHeight }) {
+export function eraseFaintStrokes(photo, { opacity, lineHeight, preservedBands = [] }) {
     const brightness = getBrightness(photo);
     const radius = Math.max(2, Math.round(MAX_STROKE_RADIUS * lineHeight));
     const steps = [1, ...Array(Math.floor(radius / 2)).fill(2)];
@@ -99,10 +122,11 @@ export function eraseFaintStrokes(photo, { opacity, lineHeight }) {
     // Opacity is measured against bare paper, so that the low-contrast detail within soft print is unchanged.
     const paper = applyClosing(background, [1, photo.width], [radius, 3 * radius]);
     const preservedOpacity = PRESERVED_OPACITY_RATIO * opacity;
+    const preservedMask = createBandMask(photo, preservedBands, lineHeight);
     const data = new Uint8ClampedArray(photo.data);
     for (let pixel = 0; pixel < brightness.length; pixel++) {
         const contrast = background[pixel] - brightness[pixel];
-        if (contrast === 0) continue;
+        if (contrast === 0 || preservedMask[pixel]) continue;
         const pixelOpacity = 1 - brightness[pixel] / paper[pixel];
         const weight = clamp((preservedOpacity - pixelOpacity) / (preservedOpacity - opacity), 0, 1);
         for (let index = pixel * 3; index < pixel * 3 + 3; index++) data[index] += weight * contrast;
