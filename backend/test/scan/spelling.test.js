@@ -33,9 +33,9 @@ describe("a misread keyword", () => {
 
     test.each([
         ["the glyphs are not confusable", "U/O 2.5 | OXER"],
-        ["a letter is lost and the rest reads as a player", "2+ Mtch Goals"],
+        ["a letter is lost and the rest reads as a player", "2+ Mach Goals"],
         ["a letter is lost and the rest reads as another market", "Both Tams To Score - Yes"],
-        ["a letter is lost and the rest reads as a combo", "Under/Ove 1,5 Squadra 1 | Over"],
+        ["a letter is lost and the rest reads as a combo", "Under/Oer 1,5 Squadra 1 | Over"],
         ["the misread letter is itself a token", "Totalo Girona | Over 1.5"],
         ["the word is a short pick", "GG/NG | HG"],
         ["the word is also valid as a player", "Cosa Over 0.5 Cartellini"],

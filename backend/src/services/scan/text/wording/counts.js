@@ -48,6 +48,7 @@ export function total(bag) {
     const base = counted ?? "goals";
     bag.take("asian", "twoWay");
     if (base === "saves") bag.take("keeper");
+    if (base === "corners" && team && bag.has("atLeast")) bag.take("wins");
     if (base === "goals" && team) bag.take("scores");
     const lacksTeam = bag.takes("team") && !team;
     return {

@@ -2,85 +2,96 @@
 // Spaces in a phrase are optional when it is read, and "(a,b)" stands for each choice in turn.
 
 const MARKET_NAMES = {
-    result: `1x2|1/x/2|esito finale|ef|risultato finale|risultato|result|results
+    result: `1x2|1/x/2|esito finale|ef|risultato finale|risultato|result|results|ftr|mr|(esito,) fisso
+        |esito (gara,incontro,partita)|outright match (result,betting)
         |match (odds,prices,bet,betting,winner,outcome)|match odds 90 (min,mins,minutes,)|money line|ml
         |win (/,) draw (/,) win|w/d/w|(90 minute,90 min) (betting,market)|home/draw/away|win market
         |(who,which team) will win|chi (vince,vincera)|wdw|winner
         |(vincente,vincitore) (dell,della,del,) (incontro,partita,match)|final result|quote partita|squadra vincente
         |winning team|head to head|h2h`,
-    doubleChance: "doppia (chance,possibilita)|double chance|dc",
+    doubleChance: "doppia (chance,possibilita,)|doppio esito|double chance|dc|d ch",
     unbeaten: "(not to,to not,will not,won t) lose|to avoid defeat|unbeaten|non (perde,perdera)|imbattuta",
     "doubleChance:1X": "(dc,doppia chance) in",
     "doubleChance:X2": "(dc,doppia chance) out",
     "doubleChance:12": "(dc,doppia chance) in (/,) out",
     drawNoBet: `(draw,tie,pareggio,x) no bet|dnb|(rimborso,rimborsata) (in caso di,se,con,) (parita,pareggio,x)
-        |pareggio (nessuna scommessa,rimborsato)`,
-    bothScore: `(goal,gol) (/,) no (goal,gol)|(g,gg)/ng|gg ng|btts|bts
-        |both (teams,team,sides,) (to,) (score,find the net)|(both teams will,will both teams) score
-        |(entrambe,tutte e due) (le squadre,squadre,) (segnano,segneranno,a segno,in gol,in goal,in rete)
-        |(segnano,segneranno,gol di,goal di) (entrambe,tutte e due) (le squadre,)`,
-    overUnder:
-        "u/o|o/u|uo|ou|under (/,and,e,) over|over (/,or,and,e,) under|overs/unders|piu (/,) meno|sopra/sotto|more/less",
-    range: `multi (gol,goal,goals)|multig|mg|(m,mlt,mult) (gol,goal)|(fascia,fasce,intervallo,range) (di,) (gol,goal)
+        |pareggio (nessuna scommessa,rimborsato,escluso)|(senza,escluso,nulla in caso di) pareggio
+        |1 2 (rimborso x,dnb)|(money,stake) back (if,on) (a,) draw|draw refund`,
+    bothScore: `(goal,gol) (/,) no (goal,gol)|(g,gg,gol,goal)/ng|gg ng|btts|bts
+        |both (teams,team,sides,) (to,) (score,find the net)|(both teams will,will both teams,each team to) score
+        |both teams scoring|goals galore|goal rush
+        |(entrambe,ambedue,tutte e due) (le squadre,squadre,) (segnano,segneranno,realizzano)
+        |(entrambe,ambedue,tutte e due) (le squadre,squadre,) (vanno,) (a segno,in gol,in goal,in rete)
+        |(segnano,segneranno,a segno,gol di,goal di,gol,goal) (entrambe,tutte e due) (le squadre,squadre,)`,
+    overUnder: `u/o|o/u|uo|ou|(under,un) (/,and,e,) (over,ov)|(over,ov) (/,or,and,e,) (under,un)|overs/unders
+        |piu (/,) meno|sopra/sotto|more/less`,
+    range: `multi (gol,goal,goals)|multig|mg|(m,mlt) (gol,goal)|(fascia,fasce,intervallo,range) (di,) (gol,goal)
         |(goal,goals) (range,band,bands,bounds)`,
     exactScore: `(risultato,punteggio) (esatto,corretto)|risultato finale esatto|punteggio finale
-        |(correct,exact,final) (score,scoreline)|(correct,exact) result`,
+        |(correct,exact,final) (score,scoreline)|(correct,exact) result|score betting|cs|c/s|c (/,) score|r (e,es)`,
     halfFull: `(parziale,intervallo) (/,) finale|(1,primo) tempo (/,) (finale,fine partita)
-        |(1,primo) tempo/(esito,risultato) finale|pt/finale|p/f|ht (/,) ft|half time (/,) full time|half/full (time,)
+        |(1,primo) tempo/(esito,risultato) finale|(pt,1t)/(finale,ft,f)|p/f|ht (/,) ft|h/t (/,) f/t|45/90
+        |half time (/,&,and,) full time|half/full (time,)
         |double result|(ht/ft,half/full,half time/full time) double`,
-    oddEven: "pari (/,o,) dispari|dispari (/,o) pari|p/d|odd (/,or,) even|even (/,or,) odd",
+    oddEven: "pari (/,o,) dispari|dispari (/,o) pari|p/d|o/e|odd (/,or,) even|even (/,or,) odd",
     handicap: "handicap|hand|hcp|hcap|hnd|hdp|handicap betting",
-    "handicap:european": "1x2 h|handicap europeo|european handicap|eh",
-    asian: "asian|asiatico|asiatici|ah|(point,) spread|testa a testa (con,) handicap|t/t handicap",
+    "handicap:european": "1x2 h|handicap europeo|(european,euro) handicap|eh",
+    asian: "asian|(h,handicap,) asiatico|asiatic(a,i)|ah|ahc|(point,) spread|testa a testa (con,) handicap|t/t handicap",
     twoWay: "(2,two) way|(a,) (2,due) (vie,opzioni,scelte)",
     threeWay: "(3,three) way|(a,) (3,tre) (vie,opzioni,scelte)",
-    scorer: `marcatore|marcatori|marc|ags|atgs|(goal,multi,) (scorer,scorers)
+    scorer: `marcatore|marcatori|marc|goleador|ags|atgs|(goal,g,g/,multi,) (scorer,scorers)|g/s
         |(any time,anytime) (goal,) (scorer,scorers)|to score (at,) any time`,
-    anyTime: "(at,) any time|in (qualsiasi,qualunque) momento",
+    anyTime: "(at,) any time|a/t|(in,) (qualsiasi,qualunque) momento|sempre",
     "scorer:2": "(una,) doppietta (o piu,)|brace",
     "scorer:3": "(una,) tripletta (o piu,)|hat trick",
-    firstScorer: `(primo,1,1o) (marcatore,marc)|(first,1st) (goal,) (scorer,scorers)|first player to score
+    firstScorer: `(primo,1,1o) (marcatore,marc)|(first,1st,opening) (goal,g,g/,) (scorer,scorers)|first player to score
         |(to score,goal scorers) first|fgs|to score (the,) (first,1st) goal
-        |segna (per primo,il primo gol,il primo goal)`,
-    scores: "segna|segnano|segnera|a segno|va in (gol,goal,rete)|(to,will) score|to find the net|scores|score",
+        |segna (per primo,il primo gol,il primo goal)|autore (del,) primo (gol,goal)|primo giocatore a segnare
+        |to open the scoring|(first,1st) g/s`,
+    firstGoal: "(primo,first,1st,opening) (goal,gol)",
+    scores: "segna|segnano|segnera|a segno|va in (gol,goal,rete)|(to,will) score|to (find the,) net|scores|score",
     scored: "(will,to) be scored",
     concedes: "to concede|conceded|concedes",
     receives: "to receive|received|riceve|ricevera|ricevuti",
     blank: "(not to,to not,to fail to,fail to) score|non (segna,segnera)",
-    booked: `(sara,verra,viene,) ammonito|ammonito o espulso|sanzionato|(to be,to get,) (booked,carded)
+    booked: `(sara,verra,viene,) ammonito|ammonito o espulso|sanzionato|(to be,to get,) (booked,carded,cautioned)
         |(to be,) shown a card|to (get,receive) a (card,booking)|(riceve,ricevera,prende) (un,) cartellino`,
-    wins: "to win|to be winning|win|wins|vince|vincera|vincente|vincitore|vittoria",
+    wins: "to win|to be winning|win|wins|vince|vincera|vincente|vincitore|vittoria|victory",
 };
 
 const STATISTICS = {
     goal: "goal|gol",
     "count:goals": `goals|reti|goal line|(somma,total,totale,totale di,numero,numero di) (goal,gol)
         |(goal,gol) (totali,nell incontro)`,
-    "count:corners": "corner|corners|corner kicks|angoli|angolo|(calci,calcio) (d,di,) angolo",
-    "count:cards": `card|cards|bookings|cartellini|cartellino|punti cartellini|ammonizioni|ammoniti|ammonizione`,
-    "count:shots": "shot|shots|shot attempts|shots attempted|tiri|tiro",
-    "count:shots_on_target": `(shot,shots) on (target,goal)|sot
-        |(tiri,tiro,conclusioni) (in porta,porta,nello specchio,nello specchio della porta)`,
+    "count:corners": `corner|corners|corner kicks|angoli|angolo|(calci,calcio,c) (d,di,) angolo
+        |tiri dalla bandierina`,
+    "count:cards": `card|cards|booking|bookings|cartellini|cartellino|punti cartellini|ammonizioni|ammoniti|ammonizione`,
+    "count:shots": "shot|shots|(shot,goal) attempts|shots attempted|tiri|tiro|conclusioni",
+    "count:shots_on_target": `(shot,shots) on (target,goal)|sot|sog|on target shots
+        |(tiri,tiro,conclusioni) (in porta,porta,specchio,nello specchio,nello specchio della porta)`,
     "count:saves": "save|saves|parate|parata",
     "count:fouls": "(foul,fouls) (committed,conceded,)|(falli,fallo) (commessi,commesso,fatti,)",
-    "count:assists": "assist|assists|to (give an,) assist|to assist a goal|any time assist|uomo assist",
+    "count:assists": `assist|assists|to (give an,) assist|to (assist,set up) a goal|any time assist|uomo assist
+        |assist man`,
 };
 
 const SCOPES = {
-    "half:1h": `(1,1o,i,primo) tempo|al primo tempo|(alla,) fine (del,) (1,primo) tempo|(tempo,half) 1
-        |(esito,1x2) parziale|1t|pt|(1st,first) half|1h|(to lead at,to be leading at,at,) half time|ht
-        |(all,) intervallo`,
-    "half:2h": "(2,2o,ii,secondo) tempo|(tempo,half) 2|2t|st|(2nd,second) half|2h",
-    fullTime: `finale|(a,) fine (partita,gara)|full time|ft|t r|(tempi,tempo) (regolamentari,regolamentare,reg)
+    "half:1h": `(1,1o,i,pr,primo) tempo|al primo tempo|(alla,) fine (del,) (1,primo) tempo|(tempo,half) 1
+        |(esito,1x2,) parziale|1t|(primo,1o) t|pt|(1st,first) (half,period)|1h|h1|fh|ht|h/t|(all,) intervallo
+        |(to lead at,to be leading at,leading at,at,) half time|prima frazione|al 45`,
+    "half:2h": `(2,2o,ii,secondo) tempo|(tempo,half) 2|2t|(secondo,2o) t|st|(2nd,second) (half,period)|2h|h2|sh
+        |seconda frazione|ripresa`,
+    fullTime: `finale|(a,) fine (partita,gara)|full time|ft|f/t|t r|(tempi,tempo) (regolamentari,regolamentare,reg)
         |(escl,esclusi) (t s,suppl,supplementari,tempi supplementari)|(excl,excluding) (extra time,overtime)
         |(regular,normal,reg) time|regulation (time,)|(full,whole,entire) (match,game)
         |(after,) 90 (min,mins,minute,minutes,minuti)`,
-    "side:home": "(squadra,squadra di,squadra in,) casa|(squadra,team) 1|home (team,)|w1|individual total 1",
-    "side:away": `(squadra,) (ospite,ospiti,trasferta,in trasferta,fuori casa)|(squadra,team) 2|away (team,)|w2
-        |individual total 2`,
-    team: "team|squadra",
-    player: "player|players|player s|giocatore|giocatori|giocat",
-    keeper: "goal keeper|keeper|goalie|portiere",
+    "side:home": `(squadra,sq,squadra di,squadra in,padroni di,) casa|(squadra,sq,team) 1|home (team,side,)|w1|hosts
+        |(squadra,) (ospitante,interna)|individual total 1`,
+    "side:away": `(squadra,sq,) (ospite,ospiti,trasferta,in trasferta,fuori casa,esterna)|(squadra,sq,team) 2
+        |away (team,side,)|w2|visitors|individual total 2`,
+    team: "team|squadra|sq",
+    player: "player|players|player s|giocatore (che,)|giocatori",
+    keeper: "goal keeper|keeper|goalie|gk|portiere|portieri",
     substitute: `(o,e,+,incl,incluso,) (il suo,suo,) (sostituto,sost)|(sostituto,sost) (incl,incluso)|duo|super sub
         |sub on play on|or (his,) (substitute,sub,replacement)|(safe,impact,power) sub`,
     extraTime: `(inc,incl,inclusi) (t s,suppl,supplementari,tempi supplementari)
@@ -91,12 +102,12 @@ const NUMERALS =
     "one|uno two|due three|tre four|quattro five|cinque six|sei seven|sette eight|otto nine|nove ten|dieci".split(" ");
 
 const PICKS = {
-    "sign:X": "x|draw|the draw|match drawn|to be drawn|to end in a draw|to draw|tie|pareggio|pareggia",
+    "sign:X": "x|draw|the draw|match drawn|to be drawn|to end in a draw|to draw|tie|pareggio|pareggia|parita",
     "sign:1X": "1x",
     "sign:X2": "x2",
     "sign:12": "(either,any) team to win|no draw",
-    "bound:over": "over|ov|sopra",
-    "bound:under": "under|un|u|sotto",
+    "bound:over": "over|overs|ov|sopra",
+    "bound:under": "under|unders|un|u|sotto",
     "beyond:over": "piu di|(superiore,superiori) a|maggiore di|(more,greater,higher) than|oltre|above|>",
     "beyond:under": "meno di|(inferiore,inferiori) a|minore di|(less,fewer,lower) than|below|<",
     "answer:yes": "si|yes",
@@ -116,7 +127,7 @@ const PICKS = {
     between: "between|tra|fra",
     plus: "+",
     slash: "/",
-    and: "&|and|e",
+    and: "&|and|with|e|ed",
     or: "or|oppure",
     overOrOr: "o",
 };
@@ -126,9 +137,10 @@ const FILLER = `esito|pick|tip|market|markets|opzioni aggiuntive|selection|merca
     |si/no|s/n|yes/no|total|totals|totale|totali|tot|somma|numero|num|nr|complessivi|number|no of
     |(for,) both teams combined|match|game|partita|incontro|(l,nell,dell) incontro|alternative|alternate|alt|line
     |max 2 per giocatore|to (have,make,record,commit,take,provide,register,attempt,get)|inclusive|starts|taken|made
-    |scored|how many|shown|betting|times|volte|segnati|battuti|battute|dal|dalla|delle|dei|degli|durante|live|realizza
+    |scored|how many|shown|betting|times|volte|battuti|battute|dal|dalla|delle|dei|degli|durante|live|realizza
     |effettua|effettuati|effettuate|commette|fornisce|fa|nel|nella|in|the|of|for|by|con|a|an|(inizia,) da|di|del|della
-    |il|la|le`;
+    |il|la|le|al|gara|linea|combinata|quanti|nel corso|(verranno,saranno,) (segnati,segnate,realizzati)|estratti
+    |mostrati|fischiati|assegnati|serve|count|awarded|issued`;
 
 /** Offers that change a bet's price or pay it sooner, and leave its market as it is. */
 const OFFERS = `2 up|instant win|(vip,enhanced,boosted,super,top) (price,prices,odds)
@@ -138,10 +150,10 @@ const OFFERS = `2 up|instant win|(vip,enhanced,boosted,super,top) (price,prices,
 const FOREIGN = `plus|piu|ultra|extra|quasi|vantaggio|1up|altro|altri|other|any other|nessuno|nessuna|nessun|none
     |neither|no (goal,) scorer|ultimo|ultima|last|next|(2nd,second) goal scorer|secondo marcatore|prossimo|prima|primi
     |entra|calcia|(segna goal,segna gol) 1|(to score,score,segna,goal,gol) (or,and,o,e) (fa,) assist|race|rest of
-    |resto|remaining|(primo,first,1st) (goal,gol,corner,card,team)|tempi|halves|either|each
+    |resto|remaining|(primo,first,1st) (corner,card,team)|tempi|halves|either|each
     |both teams to (receive,be,have,get)|for both teams|entrambi|ogni|minuto|minuti|min|mins|minute|minutes|fascia
     |recupero|rigore|rigori|penalty|penalties|espulso|espulsione|espulsioni|(sent,sending) off
-    |(red,yellow) (card,cards)|(cartellino,cartellini) (rosso,rossi)|gialli|giallo|booking points|points|punti
+    |(red,yellow) (card,cards)|(cartellino,cartellini) (rosso,rossi)|gialli|giallo|booking (points,pts)|points|pts|punti
     |fuorigioco|offside|offsides|rimesse|throw (in,ins)|(goal,free) (kick,kicks)|punizione|punizioni|tackle|tackles
     |contrasti|passes|passaggi|dribbling|subiti|subisce|(to be,) fouled|fouls (won,drawn,suffered)|palo|pali|traversa
     |traverse|legni|woodwork|di testa|testa a testa|header|headed|destro|sinistro|(left,right) foot|fuori area|outside
@@ -155,7 +167,7 @@ const FOREIGN = `plus|piu|ultra|extra|quasi|vantaggio|1up|altro|altri|other|any 
     |qualificazione|qualificata|passaggio turno|passa il turno|trophy|metodo|modalita|method|exact|exactly|esatti
     |esatto|esattamente|most|highest|maggior|migliore (in campo,)|loro|combinazione|gruppi|cluster|multiplo|scorecast
     |wincast|(home,away) no bet|consecutivi|in a row|non|not|only|teams to score|early goals|(2nd,3rd) goal
-    |goal interval|to win the (tie,final)|vince la finale|(meta,) campo|sets|games|rebounds|yards|touchdown|runs|>|<`;
+    |goal interval|to win the (tie,final)|vince la finale|(meta,) campo|possesso (palla,)|pen|to qualify|possession|sets|games|rebounds|yards|touchdown|runs|>|<`;
 
 /** Also foreign, unless they are what is left of one of our phrases after a misreading. */
 const FRAGMENTS = "primo|first|1st|tempo|half|both|entrambe";
@@ -169,45 +181,19 @@ const OUTRIGHT = `manif|manifestazione|antepost|outright|accoppiata|capocannonie
 const STAND_ALONE = [
     ...NUMERALS.flatMap((phrases) => phrases.split("|")),
     ...`ou nr dal dei delle degli mister nog hnd hdp vince fallo st ags fgs not ef tra fra marc hand del di da la le il a
-    an min var con by ml live campo sotto sopra dalla resto`.split(/\s+/),
+    an min var con by ml live campo sotto sopra dalla resto al ed gara man mr cs fh sh gk sog ftr ahc pts count with serve`.split(
+        /\s+/,
+    ),
 ];
 
-/** How narrow receipts clip a word, in whatever phrase. */
-const CLIPPED = {
-    angoli: "ang",
-    angolo: "ang",
-    calci: "c",
-    cartellini: "cart,cartell",
-    chance: "ch",
-    dispari: "disp",
-    doppia: "d,dop,dopp",
-    esatto: "es,esat",
-    esito: "es",
-    finale: "fin",
-    handicap: "handic",
-    ospite: "osp",
-    over: "ov",
-    parziale: "parz",
-    porta: "p,port",
-    risultato: "r,ris,risult",
-    secondo: "sec",
-    squadra: "sq",
-    tempo: "t,tem,temp",
-    trasferta: "trasf",
-    under: "un,und",
-};
+/** A phrase with a lone letter at one end, such as "r e", would also be found inside other words. */
+const isStandalone = (phrase) => STAND_ALONE.includes(phrase) || /^[cdhr] /.test(phrase);
 
 function expand(phrase) {
     const choice = /\(([^)]*)\)/.exec(phrase);
     if (!choice) return [phrase.replace(/\s+/g, " ").trim()];
     return choice[1].split(",").flatMap((option) => expand(phrase.replace(choice[0], option)));
 }
-
-/** One or two letters stand for a word only inside a longer phrase. */
-const clippingsOf = (phrase) =>
-    expand(phrase.replace(/[a-z]+/g, (word) => (CLIPPED[word] ? `(${word},${CLIPPED[word]})` : word))).filter(
-        (clipped) => clipped !== phrase && clipped.length > 2,
-    );
 
 const groups = {
     ...MARKET_NAMES,
@@ -222,19 +208,15 @@ const groups = {
     word: "van de",
 };
 
-/** A clipped word alone, or a phrase with a lone letter at one end, would be found inside other words. */
-const isEasilyMistaken = (clipped) => /^[a-z]+$|^[a-z] |[a-z] [a-z]$/.test(clipped);
-
 const NUMERIC_KINDS = ["atLeast", "atMost", "numeral"];
 
 export const LEXICON = Object.entries(groups).flatMap(([key, text]) => {
     const [kind, suffix] = key.split(":");
     const value = NUMERIC_KINDS.includes(kind) ? Number(suffix) : suffix;
-    const phrases = text.split("|").flatMap(expand);
-    return [
-        ...phrases.map((phrase) => ({ phrase, kind, value, standsAlone: STAND_ALONE.includes(phrase) })),
-        ...phrases
-            .flatMap(clippingsOf)
-            .map((phrase) => ({ phrase, kind, value, standsAlone: isEasilyMistaken(phrase), isClipped: true })),
-    ];
+    return text
+        .split("|")
+        .flatMap(expand)
+        .map((phrase) => ({ phrase, kind, value, standsAlone: isStandalone(phrase) }));
 });
+
+export const LEXICON_WORDS = new Set(LEXICON.flatMap(({ phrase }) => phrase.split(/[ /]/)));

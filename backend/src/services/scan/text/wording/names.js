@@ -20,7 +20,7 @@ function isNamePrefix({ text, opensPart }, { previous, next }) {
     if (text === "O") return opensPart || IRISH_SURNAME.test(next.text);
     if (/^(d[ai]|del|della|l[ae])$/.test(text)) return isCapitalised(previous) && isCapitalised(next);
     return (
-        /^(D[aiAI]|D([ae]l|[AE]L)(l[aeo]|L[AEO])?|D(egli|EGLI)|L[aeAE]|S[tT])$/.test(text) ||
+        /^(D[aiAI]|D([ae]l|[AE]L)(l[aeo]|L[AEO])?|D(egli|EGLI)|L[aeAE]|S[tT]|A[lL]|Ed)$/.test(text) ||
         (opensPart && /^(team|dc|un|tot)$/i.test(text))
     );
 }

@@ -7,7 +7,7 @@ function mergeSplitLine(printed, firstText, secondText) {
 
 /** Letters in positions where only a digit is valid, such as "l,5", "l-3", "(-l)", "l°T", "1X2: l", "2.S" and "9O". */
 const MISREAD_DIGITS = [
-    [/(?<!\p{L})[lI](?=[.,]5(?![\d+])|\+ |°|-\d(?![.,]\d)|\/[12X](?!\p{L})|2$)/gu, "1"],
+    [/(?<!\p{L})[lI](?=[.,]5(?![\d+])|\+ |°|-\d(?![.,]\d)|\/[12X](?!\p{L})|2$|st\b)/gu, "1"],
     [/(?<=[\d( ]-|[12X]\/)[lI](?![\p{L}\d.'])|(?<=: ?)[lI](?=$| \+)/gu, "1"],
     [/(?<=\d[.,][27]?)S(?![\p{L}.])|(?<!\p{L})S(?=[.,]5(?![\d+]))/gu, "5"],
     [/(?<=\b9|\d\.)O(?![\p{L}/.])|(?<![\p{L}/])O(?=:\d\b)/gu, "0"],
@@ -22,6 +22,7 @@ const FALSE_DIGITS = [
         /(?<=(?<!\p{L})(?!SQUADRA|TEAM|TEMPO|ESITO|SEGNO)\p{Lu}{3,} )1(?=\. (?:U\/[O0] |SEGNA|CARTELLINO|AMMONITO))/gmu,
         "I",
     ],
+    [/\b8(?=TTS)/g, "B"],
     [/^01 (?=\p{L}{2})/gu, ""],
 ];
 
@@ -41,6 +42,7 @@ const normaliseSymbols = (text) =>
         .replace(/[\p{Pd}−]/gu, "-")
         .replace(/[×✕]/g, "X")
         .replace(/[ºª]/g, "°")
+        .replace(/(?<!handicap ?)(?:\+ ?\/ ?-|- ?\/ ?\+|±)/gi, " u/o ")
         .replace(/>=|≥/g, " at least ")
         .replace(/<=|≤/g, " at most ")
         .replace(/<([^<>\n]+)>(?! ?\d)/g, "\n$1\n")

@@ -20,6 +20,8 @@ import {
 const READERS = [...OUTCOME_READERS, readHandicap, total, readAnyGoal, readCombo, readPlayerBet];
 const PICK_KINDS = ["answer", "bound", "beyond", "sign", "side", "both", "parity", "pair", "atLeast", "atMost"];
 const OUTCOME_KINDS = ["result", "doubleChance", "drawNoBet", "handicap", "oddEven", "range", "halfFull"];
+/** Markets whose picks, such as "1X", "X/1" and "2-1", few others have. */
+const DISTINCTIVE_KINDS = ["doubleChance", "halfFull", "exactScore"];
 const SEPARATORS = [" / ", ">"];
 const LONGEST_WORDS = 300;
 const MAX_UNCERTAIN_CORRECTION_COUNT = 3;
@@ -39,6 +41,8 @@ export function inDoubt(bet, cause) {
     const fields = ["market", "pick", ...(bet.line === null ? [] : ["line"])];
     return { ...bet, doubts: { ...Object.fromEntries(fields.map((field) => [field, cause])), ...bet.doubts } };
 }
+
+const isSupported = ({ market, doubts }) => market !== "other" && Object.keys(doubts).length === 0;
 
 /** "Milani to score" is a bet on a player, unless the word is a misread "Milan". */
 const mayBePlayerBet = ({ team, base }, tokens) =>
@@ -93,15 +97,26 @@ const isResultWithScorer = (tokens) =>
 const hasDanglingConjunction = (tokens) =>
     (tokens[0].kind === "and" && tokens[1]?.kind !== "number") || tokens.at(-1).kind === "and";
 
-/** Whether `tokens` make a complete bet when one unknown word stands for a team, as it would if a name were misread. */
-function mayHideTeam(tokens) {
-    if (!holds(tokens, ...OUTCOME_KINDS)) return false;
-    const variants = tokens.flatMap((token, index) =>
-        token.kind === "words"
-            ? ["home", "away"].map((value) => tokens.with(index, { ...token, kind: "side", value }))
-            : [],
+/** Whether `reading` names its market in full. In "U/O 3.5 NUTMEGS", goals are only the default statistic. */
+const hasMarketName = ({ named, base }, tokens) => named && (base !== "goals" || tokens.some(isGoals));
+
+function isCompleteBet(tokens) {
+    return READERS.map((reader) => applyReader(reader, tokens)).some(
+        (reading) =>
+            reading?.leftOver.length === 0 && hasMarketName(reading, tokens) && isSupported(createBet(reading)),
     );
-    return variants.some((variant) => READERS.some((reader) => applyReader(reader, variant)?.leftOver.length === 0));
+}
+
+/** Whether `tokens` make one of our bets when an unknown word stands for a team, a market's name or nothing. */
+function mayHideSupportedBet(tokens) {
+    if (holds(tokens, "words") && holds(tokens, "bothScore", "drawNoBet", "range", ...DISTINCTIVE_KINDS)) return true;
+    const teams = holds(tokens, ...OUTCOME_KINDS) ? ["home", "away"].map((value) => ({ kind: "side", value })) : [];
+    const meanings = [...teams, ...["filler", ...DISTINCTIVE_KINDS].map((kind) => ({ kind }))];
+    return tokens.some(
+        (token, index) =>
+            token.kind === "words" &&
+            meanings.some((meaning) => isCompleteBet(tokens.with(index, { ...token, ...meaning }))),
+    );
 }
 
 function createOtherBet(tokens, words) {
@@ -126,11 +141,8 @@ function createOtherBet(tokens, words) {
     const hasDebris = !named && tokens.some(isDebris);
     if (lacksMarket || hasFragment || isMisread || hasDebris || hasDanglingConjunction(tokens))
         return inDoubt(bet, "unreadable");
-    return !named && mayHideTeam(tokens) ? inDoubt(bet, "ambiguous") : bet;
+    return !named && mayHideSupportedBet(tokens) ? inDoubt(bet, "ambiguous") : bet;
 }
-
-/** Whether `reading` names its market in full. In "U/O 3.5 NUTMEGS", goals are only the default statistic. */
-const hasMarketName = ({ named, base }, tokens) => named && (base !== "goals" || tokens.some(isGoals));
 
 function interpretTokens(tokens, words, isCondition) {
     const [closest] = READERS.map((reader) => applyReader(reader, tokens))
@@ -175,8 +187,6 @@ function readSeparatedText(text, options) {
     );
     return splitBets.find(isCertain) ?? bet;
 }
-
-const isSupported = ({ market, doubts }) => market !== "other" && Object.keys(doubts).length === 0;
 
 const isSameSelection = (first, second) =>
     ["market", "pick", "line", "withSubstitute"].every((field) => first[field] === second[field]);

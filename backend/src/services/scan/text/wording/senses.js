@@ -39,6 +39,11 @@ const SENSES = {
     // "Goalscorers: Kane - First".
     fragment: ({ text }, { after, tokens }) =>
         /^(first|primo)$/i.test(text) && !after && holds(tokens, "scorer") && { kind: "firstScorer" },
+    // Beside nothing but a full name, "1st Goal" is the first scorer.
+    firstGoal(_token, { before, after, tokens }) {
+        const hasPlayer = tokens.some(({ kind, text }) => kind === "words" && /[ .]/.test(text));
+        return { kind: hasPlayer && !before && !after && tokens.length === 2 ? "firstScorer" : "foreign" };
+    },
     // A foul conceded is one's own, and a goal or a corner is the other team's.
     concedes: (_token, { tokens }) => ({ kind: tokens.some(({ value }) => value === "fouls") ? "filler" : "foreign" }),
     // A card received is the player's own, but a foul received is an opponent's.

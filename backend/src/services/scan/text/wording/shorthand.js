@@ -10,6 +10,13 @@ const SHORTHAND = [
     { pattern: /^P$/, marketKind: "oddEven", kind: "parity", value: "even" },
     { pattern: /^D$/, marketKind: "oddEven", kind: "parity", value: "odd" },
     { pattern: /^S$/, marketKind: "range", kind: "answer", value: "yes" },
+    { pattern: /^[SY]$/, marketKind: "bothScore", kind: "answer", value: "yes" },
+    { pattern: /^N$/, marketKind: "bothScore", kind: "answer", value: "no" },
+    ...["result", "halfFull"].flatMap((marketKind) => [
+        { pattern: /^H$/, marketKind, kind: "sign", value: "1" },
+        { pattern: /^D$/, marketKind, kind: "sign", value: "X" },
+        { pattern: /^A$/, marketKind, kind: "sign", value: "2" },
+    ]),
     ...[..."1X2"].map((value) => ({
         pattern: new RegExp(`^(${value}H|H${value})$`),
         marketKind: "handicap",
@@ -19,8 +26,11 @@ const SHORTHAND = [
 ];
 
 function standsAlone(token, index, tokens) {
-    const after = inSamePart(tokens[index + 1]);
-    return (token.opensPart || tokens[index - 1].kind === "plus") && (!after || after.kind === "plus");
+    const isBoundary = (neighbour) => !neighbour || ["plus", "slash"].includes(neighbour.kind);
+    const next = inSamePart(tokens[index + 1]);
+    const opensPick = token.opensPart || token.lead.endsWith("(") || isBoundary(tokens[index - 1]);
+    // "Più 2,5" carries its line.
+    return opensPick && (isBoundary(next) || (token.text.length > 2 && next.kind === "number"));
 }
 
 /** Where an outcome is picked already, "1H" is the first half. */

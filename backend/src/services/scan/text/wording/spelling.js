@@ -1,16 +1,14 @@
 import { distance } from "fastest-levenshtein";
 import { fold, foldedWords } from "../../../names/fold.js";
 import { countConfusions, getConfusableLetters } from "../../../names/glyphs.js";
-import { LEXICON } from "./lexicon.js";
+import { findAbbreviations } from "./abbreviations.js";
+import { LEXICON, LEXICON_WORDS } from "./lexicon.js";
 
 const WORDS = new Set(
-    LEXICON.filter(({ isClipped }) => !isClipped)
-        .flatMap(({ phrase }) => [...phrase.split(/[ /]/), phrase.replaceAll(" ", "")])
-        .filter((word) => /^[a-z]{4,}$/.test(word)),
+    LEXICON.flatMap(({ phrase }) => [...phrase.split(/[ /]/), phrase.replaceAll(" ", "")]).filter((word) =>
+        /^[a-z]{4,}$/.test(word),
+    ),
 );
-
-/** Every word of the lexicon, including the short and clipped ones that WORDS omits. */
-const LEXICON_TOKENS = new Set(LEXICON.flatMap(({ phrase }) => phrase.split(/[ /]/)));
 
 const WORDS_BY_LENGTH = [];
 for (const word of WORDS) (WORDS_BY_LENGTH[word.length] ??= []).push(word);
@@ -41,15 +39,13 @@ const LIGATURE_CONFUSIONS = [
 
 /** The phrases of supported markets, and each pair of adjacent words in them. */
 const SUPPORTED_PHRASES = new Set(
-    LEXICON.filter(({ kind, isClipped }) => !isClipped && !["foreign", "outright"].includes(kind)).flatMap(
-        ({ phrase, kind }) => {
-            const words = phrase.split(/ ?\/ ?| /);
-            const wordPairs = words.slice(1).map((word, index) => `${words[index]} ${word}`);
-            const statisticPairs =
-                kind === "count" ? [`total ${phrase}`, `match ${phrase}`, `totale ${phrase}`, `${phrase} totali`] : [];
-            return [words.join(""), ...wordPairs, ...statisticPairs];
-        },
-    ),
+    LEXICON.filter(({ kind }) => !["foreign", "outright"].includes(kind)).flatMap(({ phrase, kind }) => {
+        const words = phrase.split(/ ?\/ ?| /);
+        const wordPairs = words.slice(1).map((word, index) => `${words[index]} ${word}`);
+        const statisticPairs =
+            kind === "count" ? [`total ${phrase}`, `match ${phrase}`, `totale ${phrase}`, `${phrase} totali`] : [];
+        return [words.join(""), ...wordPairs, ...statisticPairs];
+    }),
 );
 
 /** Returns the lexicon words of which `printed` can be a misreading, from the first kind of error that explains it. */
@@ -89,7 +85,7 @@ const continuesPhrase = (text, { printed, index, keyword }) =>
     SUPPORTED_PHRASES.has(`${keyword} ${foldedWords(text.slice(index + printed.length))[0]}`);
 
 /** Returns `{ printed, index, keyword, isCertain }` for each word of `text` that is an OCR error of exactly one keyword. */
-export function findCorrections(text) {
+function findMisreadings(text) {
     return [...text.matchAll(CORRECTABLE_WORD)].flatMap(({ 0: printed, index }) => {
         const keywords = findKeywords(printed);
         const phraseKeywords = keywords.filter((keyword) => continuesPhrase(text, { printed, index, keyword }));
@@ -101,6 +97,15 @@ export function findCorrections(text) {
     });
 }
 
+/** Returns the abbreviations and the misreadings of `text`, in order. A word that could be either is an abbreviation. */
+export function findCorrections(text) {
+    const abbreviations = findAbbreviations(text);
+    const isAbbreviated = (word) =>
+        abbreviations.some(({ printed, index }) => word.index >= index && word.index < index + printed.length);
+    const misreadings = findMisreadings(text).filter((misreading) => !isAbbreviated(misreading));
+    return [...abbreviations, ...misreadings].sort((a, b) => a.index - b.index);
+}
+
 /**
  * Returns `{ printed, index, keyword }` for each keyword that is one arbitrary edit from an unknown word of `text`.
  * That is evidence enough to flag a bet, but not to correct it.
@@ -108,7 +113,7 @@ export function findCorrections(text) {
 export function findSuspectedErrors(text) {
     return [...text.matchAll(/\p{L}{3,}/gu)].flatMap(({ 0: printed, index }) => {
         const word = fold(printed);
-        if (WORDS.has(word) || LEXICON_TOKENS.has(word)) return [];
+        if (WORDS.has(word) || LEXICON_WORDS.has(word)) return [];
         return findNeighbours(word)
             .filter((keyword) => SUPPORTED_PHRASES.has(keyword) || continuesPhrase(text, { printed, index, keyword }))
             .map((keyword) => ({ printed, index, keyword }));

@@ -23,7 +23,7 @@ const NUMBERS = [
     ["filler", /\d{1,2}esiti/y],
     ["pair", /(\d{1,2}|o)-(\d{1,2}|o)/y],
     ["pair", /(\d)-(\d)/y],
-    ...[/\d/y, /(?!0\d)\d+(\.\d+)?/y, /[1-9l]?[\dol]\.[05]/y, /[1-9]?[\dol]\.[27]5/y].map((pattern) => [
+    ...[/\d/y, /[1-9]\d/y, /(?!0\d)\d+(\.\d+)?/y, /[1-9l]?[\dol]\.[05]/y, /[1-9]?[\dol]\.[27]5/y].map((pattern) => [
         "number",
         pattern,
     ]),
