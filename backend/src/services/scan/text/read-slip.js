@@ -4,11 +4,12 @@ import { addCountedLegs, checkPrices, checkStake, isOneBuilder } from "./checks.
 import { createKnowledge } from "./knowledge.js";
 import { assignBankers } from "./legs/bankers.js";
 import { flagUnconfirmedLeg } from "./legs/blurs.js";
+import { findLegsWithoutCaptions } from "./legs/captions.js";
 import { addUnreadRows } from "./legs/holes.js";
-import { flagOutliers } from "./legs/outliers.js";
-import { findLegs } from "./legs/segment.js";
+import { confirmStatements, flagOutliers } from "./legs/outliers.js";
 import { addStrayBets } from "./legs/strays.js";
 import { assignSharedMatches, placingDate, withDates } from "./legs/surroundings.js";
+import { isolateBody } from "./lines/body.js";
 import { cellsOf, holds } from "./lines/cells.js";
 import { markLines } from "./lines/mark-lines.js";
 import { readPrinted } from "./printed.js";
@@ -39,12 +40,13 @@ const isPastedRow = ({ teams, bets, price, lines }, { isTeam }) =>
             lines.some((line) => holds(line, "price") && line.cells.some(({ strength }) => strength >= 1))) ||
         (bets[0].hasPick && Object.values(teams).every(isTeam)));
 
-function readLegs(lines, knowledge, { hasSlipTotals, isTyped }) {
-    const legs = findLegs(lines, knowledge);
+function readLegs(slipLines, knowledge, { hasSlipTotals, isTyped }) {
+    const { legs, lines } = findLegsWithoutCaptions(isolateBody(slipLines, knowledge), knowledge);
     const isBet = (leg) => isCredible(leg, knowledge) || (isTyped && isPastedRow(leg, knowledge));
     if (!hasSlipTotals && !legs.some(isBet)) return [];
     const steps = [
         flagOutliers,
+        confirmStatements,
         addStrayBets,
         assignBankers,
         withDates,

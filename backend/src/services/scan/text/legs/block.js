@@ -5,7 +5,7 @@ import { cellsOf, holds, isPriced, overlap } from "../lines/cells.js";
 import { inDoubt } from "../wording/read-bet.js";
 import { chooseBet } from "./bet.js";
 import { readBuilder, readUnheadedBuilder } from "./builders.js";
-import { isList } from "./conditions.js";
+import { isList } from "./condition-lines.js";
 import { gapBetween } from "./spacing.js";
 
 export const MISSING = 2;
@@ -98,6 +98,7 @@ function betLines(lines, taken, knowledge) {
     return lines
         .map((line, row) => ({
             ...line,
+            label: line.cells[0]?.isFieldLabel ? line.cells[0].text.toLowerCase() : null,
             place: matchRow < 0 ? 0 : row - matchRow,
             cells: line.cells
                 .filter((cell) => !taken.includes(cell))

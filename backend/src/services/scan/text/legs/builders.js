@@ -3,10 +3,10 @@ import { middleOf } from "../../image/boxes.js";
 import { cellsOf, holds, isAllBlur } from "../lines/cells.js";
 import { BLANK_BET } from "../wording/read-bet.js";
 import { isSound } from "./bet.js";
-import { hasMarketAndPick, isList, readConditions } from "./conditions.js";
+import { isList } from "./condition-lines.js";
+import { MISSING_CONDITION_COST, hasMarketAndPick, readConditions } from "./conditions.js";
 import { boxAround } from "./spacing.js";
 
-const MISSING_CONDITION_COST = 2;
 const NO_HEADING_COST = 0.5;
 
 /** The cells above a builder's heading that belong to something else, such as the leg before. */
@@ -43,11 +43,24 @@ function isSharedPrice(lines, teams, priceCell, { roleOf, sideOf }) {
     return cellsOf([lines[priceRow]], "wording", "mark", "plain").every(isHeading) && !isBetweenBets;
 }
 
+/** A comma-separated list of whole bets is a builder wherever its price stands. Returns null for other text. */
+function readStatementList(betLines, teams, knowledge) {
+    if (!teams || !betLines[0]?.cells.some(isList) || !holds(betLines[0], "wording")) return null;
+    const { bets, cost } = readConditions(betLines, teams, knowledge);
+    const isBuilder = bets.every(({ named }) => named) && bets.filter(isSound).length > 1;
+    return isBuilder && bets.length > betLines.length ? { bets, cost: cost / 2 } : null;
+}
+
 /** `{ bets, cost }` when the lines read better as several conditions than as the `single` bet, and otherwise null. */
 export function readUnheadedBuilder(lines, betLines, { teams, priceCell, single }, knowledge) {
-    if (betLines.length < 2 || single.cost < NO_HEADING_COST) return null;
-    if (priceCell && !(teams && isSharedPrice(lines, teams, priceCell, knowledge))) return null;
-    const conditions = readConditions(betLines, teams, knowledge);
+    if (single.cost < NO_HEADING_COST) return null;
+    if (betLines.length < 2 || (priceCell && !(teams && isSharedPrice(lines, teams, priceCell, knowledge))))
+        return readStatementList(betLines, teams, knowledge);
+    const priceLine = lines.find(({ cells }) => cells.includes(priceCell));
+    // Unknown words beside the shared price are the bookmaker's own name for a builder.
+    const isHeading = (line) => line.box === priceLine?.box && !holds(line, "wording", "blur");
+    const conditionLines = betLines.filter((line) => !isHeading(line));
+    const conditions = readConditions(conditionLines, teams, knowledge);
     const { bets } = conditions;
     const cost = conditions.cost + NO_HEADING_COST;
     const namedBets = bets.filter(({ named }) => named);
@@ -64,13 +77,12 @@ export function readUnheadedBuilder(lines, betLines, { teams, priceCell, single 
     if (colonLineCount > 1 && bets.length >= colonLineCount && single.bets[0].doubts.market)
         return { bets, cost: Math.min(single.cost, cost) };
 
-    const cellsBesidePrice = cellsOf(
-        lines.filter(({ cells }) => cells.includes(priceCell)),
-        "plain",
-    );
-    const isPriceOfOneBet = cellsBesidePrice.some(({ text }) => bets.some(({ words }) => words?.includes(text)));
+    // The words may instead be a pick beside its own price, such as a player's name.
+    const isPriceOfOneBet =
+        conditionLines.length < betLines.length && readConditions(betLines, teams, knowledge).cost < conditions.cost;
     if (isPriceOfOneBet || namedBets.filter(({ doubts }) => !doubts.pick).length < 2) return null;
     // Any text reads as one "other" market, however many bets it contains.
-    const hidesBets = single.bets[0].market === "other" && bets.filter(isSound).length > 1;
+    const completeBets = namedBets.filter((bet) => isSound(bet) || ((bet.hasPick || bet.player) && !bet.doubts.pick));
+    const hidesBets = !isSound(single.bets[0]) && completeBets.length > 1;
     return hidesBets || cost < single.cost ? { bets, cost } : null;
 }

@@ -1,83 +1,40 @@
 // Splits a builder's lines into its conditions, which have no prices to tell them apart.
-import { fold } from "../../../names/fold.js";
-import { cellsOf, holds, pieceOf, textOf } from "../lines/cells.js";
+import { maxBy, range, sum } from "../../image/numbers.js";
+import { cellsOf, textOf } from "../lines/cells.js";
+import { isWrappedLine } from "../lines/paragraphs.js";
+import { remembered } from "../remembered.js";
 import { BLANK_BET, inDoubt } from "../wording/read-bet.js";
 import { chooseBet, isSound } from "./bet.js";
+import { listItemSequences, prepareConditionLines } from "./condition-lines.js";
 import { gapBetween } from "./spacing.js";
 
-const MOST_LINES = 4;
+const MAX_GROUP_SIZE = 4;
+/** A builder prints all of its conditions in the same number of lines, apart from wrapping. */
+const LINE_COUNTS = [1, 2];
+const LINE_COUNT_COST = { wrapped: 0.15, extra: 0.7, lacking: 0.75 };
 const MERGED_CONDITION_COST = 2;
+const LIST_COST = 0.5;
+export const MISSING_CONDITION_COST = 2;
+
 const MARKET_WITH_SEPARATOR = /\p{L}{3}(?: ?: ?| - )\S/u;
 const MARKET_WITH_LINE = /\p{L}{4}.* (?:over|under) \d+[.,]5/iu;
-const LIST_ITEM = /(?:[^,;]|(?<=\d),(?=\d))+/g;
-
-export const isList = (cell) => /(?<!\d),|,(?!\d)/.test(cell.text);
-
-/** "Arsenal to win, Over 2.5 Goals" is two conditions. */
-function spreadLists(line) {
-    if (line.cells.length !== 1 || !cellsOf([line], "wording").some(isList)) return line;
-    const items = [...line.cells[0].text.matchAll(LIST_ITEM)].map((item) =>
-        pieceOf(line.cells[0], item.index, item.index + item[0].length),
-    );
-    return items
-        .filter(Boolean)
-        .map((cell, index) => ({ ...line, bulleted: line.bulleted && index === 0, cells: [cell] }));
-}
-
-/** Some slips sum the conditions up in a line, and then list them. */
-function withoutSummary(lines) {
-    const keyOf = ({ cells }) => fold(textOf(cells)).replaceAll(" ", "");
-    const repeats = (line) =>
-        line.cells.some(isList) &&
-        lines.filter((other) => other !== line && keyOf(other) && keyOf(line).includes(keyOf(other))).length > 1;
-    const listed = lines.filter(({ place }) => place > 0);
-    const isSummed = cellsOf(
-        lines.filter(({ place }) => place < 0),
-        "wording",
-    ).some(isList);
-    return isSummed && cellsOf(listed, "wording").length > 1 ? listed : lines.filter((line) => !repeats(line));
-}
-
-/** A live slip counts each condition's progress on a bar below it. A pick would stand in line with the words. */
-function dropProgressCounters(lines) {
-    const worded = cellsOf(lines, "wording");
-    const isCounter = ({ role, box }) =>
-        role === "mark" && !worded.some((cell) => Math.abs(cell.box.x - box.x) < box.height / 2);
-    const isListed = ({ bulleted, cells: [{ box }] }) =>
-        bulleted && worded.some((cell) => box.x < cell.box.x + 2 * box.height);
-    const expectsSign = (line) => line && /1x2|esito|chance|risultato/i.test(textOf(line.cells));
-    return lines.filter(
-        (line, row) =>
-            isListed(line) || !line.cells.every(isCounter) || [lines[row - 1], lines[row + 1]].some(expectsSign),
-    );
-}
-
-/** A bullet on every second line, from the second on, marks a pick and not the start of a condition. */
-function dropPickBullets(lines) {
-    const marksPicks =
-        lines.at(-1)?.bulleted && lines.every(({ bulleted }, row) => !bulleted || lines[row - 1]?.bulleted === false);
-    return marksPicks && lines.filter(({ bulleted }) => bulleted).length > 1
-        ? lines.map((line) => ({ ...line, bulleted: false }))
-        : lines;
-}
-
-/** A blur on a line of its own that starts to the right of every condition is a damaged rule. */
-function dropStrayBlurs(lines) {
-    const starts = lines.filter((line) => holds(line, "wording")).map(({ cells }) => cells[0].box);
-    const isStray = ({ role, box }) => role === "blur" && starts.every((start) => box.x > start.x + 4 * start.height);
-    return starts.length > 0 ? lines.filter(({ cells }) => !cells.every(isStray)) : lines;
-}
-
-/** The number of lines that `bet` may span at no cost. Any text reads as "other", and two conditions can read as a combo. */
-function getFreeLineCount({ market, doubts }) {
-    if (market === "other" || doubts.market) return 1;
-    return market === "combo" ? 2 : Infinity;
-}
+const PICK_SEPARATOR = /\S(?: ?: | [-/»>] )\S|\S \(.*\p{L}.*\)$/u;
+const TWO_PICKS = /: .+ [+&/] .+: /;
 
 /** Whether `text` has both a market and a pick, however badly either was read. */
 export const hasMarketAndPick = (text) => MARKET_WITH_SEPARATOR.test(text) || MARKET_WITH_LINE.test(text);
 
-function readGroup(group, teams, knowledge) {
+/** Equal for two printings of one bet. A bet in doubt equals no other. */
+export const identityOf = ({ market, pick, line, player, doubts }) =>
+    doubts.market ? Symbol() : [market, pick, line, player].join();
+
+/** Whether a line is in two parts, as a market and its pick are. */
+const isPair = ({ cells }) => cells.length > 1 || PICK_SEPARATOR.test(cells[0].text);
+
+const isWhole = ({ bet }) => Boolean(bet?.hasPick) && isSound(bet);
+
+/** `{ bet, cost }` for the lines of `group` as one condition. `bet` is null for text that is no condition. */
+export function readCondition(group, teams, knowledge) {
     const cells = cellsOf(group, "wording", "mark", "plain");
     const isBlurred = cellsOf(group, "blur").length > 0;
     if (cells.every(({ role, doubts }) => role !== "wording" && doubts.length && isBlurred))
@@ -87,61 +44,127 @@ function readGroup(group, teams, knowledge) {
     const isAside = cells.every(({ role, doubts }) => role !== "wording" && !doubts.length) && bet.doubts.market;
     const mayBeCondition = isBlurred || group[0].bulleted || MARKET_WITH_LINE.test(textOf(cells));
     if (isAside && !mayBeCondition) return { bet: null, cost: 0.5 * cells.length };
-    const lengthCost = 0.55 * Math.max(0, group.length - getFreeLineCount(bet));
-    const isUnrecognised = bet.doubts.market || (bet.market === "other" && !bet.named);
-    const conditionCount = isUnrecognised ? group.filter((line) => hasMarketAndPick(textOf(line.cells))).length : 1;
-    const mergeCost = MERGED_CONDITION_COST * Math.max(0, conditionCount - 1);
     const isBare = !bet.named && bet.market !== "other";
     // Two whole bets may also read as one that repeats itself.
     const ownCost = isSound(bet) && bet.hasPick ? -0.01 : 0.05;
     return {
         bet: isBlurred ? inDoubt(bet, "unreadable") : bet,
-        cost: cost + lengthCost + mergeCost + 0.5 * isBare + isBlurred + ownCost,
+        cost: cost + 0.5 * isBare + isBlurred + ownCost + MERGED_CONDITION_COST * TWO_PICKS.test(textOf(cells)),
     };
 }
 
-/** What the layout says against a group: a bullet, a finished "market: pick" or a wide gap inside it. */
-function createLayoutCost(lines, teams, knowledge) {
-    const isWholeBet = ({ cells }) => {
-        const bet = knowledge.betOf(
-            cells.map(({ text }) => text),
-            teams,
-        );
-        return isSound(bet) && bet.hasPick;
-    };
-    const closes = (line) => knowledge.roleOf(line.cells.map(({ text }) => text).join(" ")).endsWithPick;
-    const leastGap = Math.min(...lines.slice(1).map((line, index) => gapBetween(lines[index], line)));
-    const [hasBullets, hasClosers] = [lines.filter(({ bulleted }) => bulleted).length > 1, lines.some(closes)];
-    const joinCost = (above, below) =>
-        3 *
-            (below.bulleted ||
-                (closes(above) && !/^\d+[.,]5(?!\d)/.test(below.cells[0].text)) ||
-                [above, below].every(isWholeBet) ||
-                [above, below].every(({ cells }) => /\p{L}: ?\p{L}/u.test(textOf(cells)))) +
-        (gapBetween(above, below) > 1.4 * leastGap + 0.3);
-    return (group) =>
-        group.slice(1).reduce((cost, line, index) => cost + joinCost(group[index], line), 0) +
-        0.6 * (hasBullets && !group[0].bulleted) +
-        0.6 * (hasClosers && !closes(group.at(-1)));
+/** Whether `group`, which does not read as a known market, is two conditions. Any text reads as "other". */
+function hidesConditions(group, readGroup) {
+    const { bet } = readGroup(group);
+    if (!bet || isSound(bet)) return false;
+    const isUnrecognised = bet.doubts.market || (bet.market === "other" && !bet.named);
+    if (isUnrecognised && group.filter(({ cells }) => hasMarketAndPick(textOf(cells))).length > 1) return true;
+    function isComplete(part) {
+        const partBet = readGroup(part).bet;
+        if (!partBet || (partBet.doubts.pick && !partBet.doubts.market)) return false;
+        const signs = [partBet.named, partBet.hasPick || partBet.player, part.some(isPair)];
+        return isSound(partBet) || signs.filter(Boolean).length > 1;
+    }
+    return range(1, group.length - 1).some((index) => [group.slice(0, index), group.slice(index)].every(isComplete));
 }
 
-/** Equal for two printings of one bet. A bet in doubt equals no other. */
-export const identityOf = ({ market, pick, line, player, doubts }) =>
-    doubts.market ? Symbol() : [market, pick, line, player].join();
-
-/** `{ bets, cost }`. Each line has a `place`: above the match (negative), on its line, or below it. */
-export function readConditions(printed, teams, knowledge) {
-    const lines = dropPickBullets(dropProgressCounters(withoutSummary(dropStrayBlurs(printed)))).flatMap(spreadLists);
-    const layoutCost = createLayoutCost(lines, teams, knowledge);
-    const best = [{ bets: [], cost: 0 }];
+/** The cheapest `{ bets, cost }` over all partitions of `lines` into runs, where `readRun` gives `{ bet, cost }`. */
+function findCheapestPartition(lines, readRun) {
+    const prefixes = [{ bets: [], cost: 0 }];
     for (let to = 1; to <= lines.length; to++) {
-        for (let from = Math.max(0, to - MOST_LINES); from < to; from++) {
-            const group = lines.slice(from, to);
-            const { bet, cost } = readGroup(group, teams, knowledge);
-            const total = best[from].cost + cost + (bet === BLANK_BET ? 0 : layoutCost(group));
-            if (total < (best[to]?.cost ?? Infinity)) best[to] = { bets: [...best[from].bets, bet], cost: total };
+        for (let from = Math.max(0, to - MAX_GROUP_SIZE); from < to; from++) {
+            const { bet, cost } = readRun(lines.slice(from, to));
+            const total = prefixes[from].cost + cost;
+            if (total < (prefixes[to]?.cost ?? Infinity))
+                prefixes[to] = { bets: prefixes[from].bets.concat(bet ?? []), cost: total };
         }
     }
-    const { bets, cost } = best.at(-1);
-    return { bets: [...new Map(bets.filter(Boolean).map((bet) => [identityOf(bet), bet])).values()], cost };
+    const { bets, cost } = prefixes.at(-1);
+    return { bets: [...new Map(bets.map((bet) => [identityOf(bet), bet])).values()], cost };
+}
+
+function memoizeByRun(lines, readRun) {
+    const readOnce = remembered((_key, run) => readRun(run));
+    return (run) => readOnce(`${lines.indexOf(run[0])} ${run.length}`, run);
+}
+
+/** Returns the cost of a group's layout: a bullet, a finished "market: pick" or a wide gap inside it, and its line count. */
+function createLayoutCost(lines, readGroup, { roleOf }) {
+    const isWholeBet = (line) => isWhole(readGroup([line]));
+    const isWholePair = (line) => isPair(line) && isWholeBet(line);
+    const endsWithPick = ({ cells }) => roleOf(textOf(cells)).endsWithPick;
+    const minGap = Math.min(...lines.slice(1).map((line, index) => gapBetween(lines[index], line)));
+    const hasBullets = lines.filter(({ bulleted }) => bulleted).length > 1;
+    const isBoundary = (above, below) =>
+        below.bulleted ||
+        (endsWithPick(above) && !/^\d+[.,]5(?!\d)/.test(below.cells[0].text)) ||
+        [above, below].every(isWholeBet) ||
+        [above, below].every(({ cells }) => /\p{L}: ?\p{L}/u.test(textOf(cells)));
+    const getJoinCost = (above, below) =>
+        (isBoundary(above, below) ? 3 : 0) + (gapBetween(above, below) > 1.4 * minGap + 0.3);
+
+    function getLineCountCost(group, lineCount) {
+        const mergeCost = MERGED_CONDITION_COST * group.some(isWholePair);
+        if (group.length < lineCount) return mergeCost || LINE_COUNT_COST.lacking;
+        const wrapCount = group.slice(1).filter((line, index) => isWrappedLine(group[index], line)).length;
+        const extraCount = Math.max(0, group.length - lineCount - wrapCount);
+        return (
+            LINE_COUNT_COST.wrapped * (group.length - lineCount - extraCount) +
+            (mergeCost || LINE_COUNT_COST.extra) * extraCount
+        );
+    }
+
+    return (group, lineCount) =>
+        sum(group.slice(1).map((line, index) => getJoinCost(group[index], line))) +
+        getLineCountCost(group, lineCount) +
+        0.6 * (hasBullets && !group[0].bulleted) +
+        0.6 * (lines.some(endsWithPick) && !endsWithPick(group.at(-1)));
+}
+
+/** The readings of `lines` in which each condition starts a line, one for each of LINE_COUNTS. */
+function readStackedConditions(lines, teams, knowledge) {
+    const readGroup = memoizeByRun(lines, (group) => readCondition(group, teams, knowledge));
+    const getLayoutCost = createLayoutCost(lines, readGroup, knowledge);
+    const arePairs = lines.filter(isPair).length > lines.length / 2;
+    return LINE_COUNTS.map((lineCount) =>
+        findCheapestPartition(lines, (group) => {
+            const { bet, cost } = readGroup(group);
+            if (!bet || bet === BLANK_BET) return { bet, cost };
+            const isShort = group.length < lineCount || (arePairs && group.length === 1 && !isPair(group[0]));
+            const lacksPick = isShort && !bet.hasPick && !bet.player;
+            const mayHideBet = group.length > lineCount && group.some((line) => isWhole(readGroup([line])));
+            return {
+                bet: bet.market === "other" && (lacksPick || mayHideBet) ? inDoubt(bet, "ambiguous") : bet,
+                cost:
+                    cost + getLayoutCost(group, lineCount) + MERGED_CONDITION_COST * hidesConditions(group, readGroup),
+            };
+        }),
+    );
+}
+
+/** Reads the `items` of running text. A separator may also be part of a condition, as in "Vardy, Jamie" and "1 + Over". */
+function readListedConditions(items, teams, knowledge) {
+    const lines = items.map((item) => ({ cells: [item] }));
+    const readGroup = memoizeByRun(lines, (group) => {
+        const cells = group.flatMap((line) => line.cells);
+        const text = cells.map((cell, index) => (index > 0 ? cell.delimiter : "") + cell.text).join("");
+        const cell = { ...cells[0], role: "wording", text, doubts: cells.flatMap(({ doubts }) => doubts) };
+        return readCondition([{ cells: [cell] }], teams, knowledge);
+    });
+    const { bets, cost } = findCheapestPartition(lines, (group) => {
+        const { bet, cost: betCost } = readGroup(group);
+        const joinCost = isSound(bet) ? 0 : 0.55 * (group.length - 1);
+        return { bet, cost: betCost + joinCost + MERGED_CONDITION_COST * hidesConditions(group, readGroup) };
+    });
+    return { bets, cost: cost + LIST_COST };
+}
+
+/** `{ bets, cost }`. Each line has a `place`: above the match (negative), on its line, or below it. */
+export function readConditions(printedLines, teams, knowledge) {
+    const lines = prepareConditionLines(printedLines);
+    const readings = [
+        ...readStackedConditions(lines, teams, knowledge),
+        ...listItemSequences(lines).map((items) => readListedConditions(items, teams, knowledge)),
+    ];
+    return maxBy(readings, ({ bets, cost }) => -cost - MISSING_CONDITION_COST * (bets.length < 2));
 }

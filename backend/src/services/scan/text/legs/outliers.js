@@ -1,10 +1,12 @@
 // A slip prints all of its legs alike, so a leg that differs from the rest has lost a line or taken its neighbor's.
 import { cellsOf, holds } from "../lines/cells.js";
 import { inDoubt } from "../wording/read-bet.js";
+import { isSound } from "./bet.js";
 
 const MIN_PEER_COUNT = 2;
 /** A bare "1" or "Over 2.5" implies these, though other markets have the same picks. */
 const IMPLIED_MARKETS = ["result", "goals"];
+const STATEMENT = / to |^(?:over|under) /i;
 
 const hasMatchCell = ({ lines }) => cellsOf(lines, "match").length > 0;
 
@@ -54,4 +56,23 @@ export function flagOutliers(legs, _lines, { isTeam }) {
             isPairingUnclear: leg.isPairingUnclear || isReversed(getBetSide) || Boolean(hasStrayNames),
         };
     });
+}
+
+const isStatement = ({ cellCount, words }) => cellCount === 1 && !/[:(]| - |\b(?:yes|no)\b/i.test(words);
+
+/** Where the legs are statements with no separate pick ("Leeds to win"), "Both teams to score" has not lost its "Yes". */
+export function confirmStatements(legs) {
+    const bets = legs.flatMap((leg) => leg.bets);
+    const hasBlur = legs.some(({ lines }) => cellsOf(lines, "blur").length > 0);
+    if (
+        hasBlur ||
+        bets.filter(isStatement).length < 0.75 * bets.length ||
+        !bets.some((bet) => isSound(bet) && STATEMENT.test(bet.words))
+    )
+        return legs;
+    function confirmPick(bet) {
+        const isImplied = bet.pick && bet.doubts.pick === "unreadable" && Object.keys(bet.doubts).length === 1;
+        return isImplied && isStatement(bet) && STATEMENT.test(bet.words) ? { ...bet, doubts: {} } : bet;
+    }
+    return legs.map((leg) => ({ ...leg, bets: leg.bets.map(confirmPick) }));
 }

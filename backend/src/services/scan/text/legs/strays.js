@@ -2,7 +2,7 @@ import { cellsOf, holds, textOf } from "../lines/cells.js";
 import { inDoubt } from "../wording/read-bet.js";
 import { holdsMisspelling } from "../wording/spelling.js";
 import { isSound } from "./bet.js";
-import { hasMarketAndPick, identityOf, readConditions } from "./conditions.js";
+import { hasMarketAndPick, identityOf, readCondition } from "./conditions.js";
 import { blankLeg } from "./holes.js";
 import { gapBetween } from "./spacing.js";
 
@@ -24,7 +24,7 @@ function readStrayBet(line, { teams, isInBuilder }, knowledge) {
     const cells = cellsOf([line], "wording", "mark", "plain");
     const text = textOf(cells);
     if (!cells.length || /,\s?\p{L}/u.test(text)) return null;
-    const [bet] = readConditions([{ ...line, cells, bulleted: true }], teams, knowledge).bets;
+    const { bet } = readCondition([{ ...line, cells, bulleted: true }], teams, knowledge);
     const isCondition = () =>
         line.bulleted || holdsMisspelling(text) || (holds(line, "wording") && hasMarketAndPick(text));
     if (isInBuilder && isCondition()) return bet;

@@ -1,21 +1,36 @@
-import { carveAll, cellsOf, mapFreeCells, overlap } from "./cells.js";
+import { carveAll, cellsOf, joinAdjacentCells, mapFreeCells, overlap } from "./cells.js";
 import { namesCompetition } from "./teams.js";
 
-/** "Quota fissa" means fixed odds, and "(F)" after both teams means women. */
-const BANKER =
-    /^(?:\(?[FB]\)?|\[[FB]\])(?=\s(?<rest>.+)|$)|\[[FB]\]$|(?<!\(F\).*)(?<closing>\(F\))$|(?<!\p{L}|[qQ](?:uota|UOTA) )(?:F(?:iss[ao]|ISS[AO])|fiss[ao]|[bB]anker|BANKER)(?!\p{L})/gu;
+/** "Quota fissa" means fixed odds. */
+const WORD_MARK =
+    /(?<!\p{L}|quota )[<*]*(?:fiss[ao]|banker|bnk|bkr|fix)(?!\p{L})[)\]>*]*(?:\W+(?<answer>s[iì]|yes|no)$)?/giu;
+const LETTER_MARK = /^[FB](?=\s(?<rest>.+)|$)|[[<{*]+[FB](?:[\]>}*]+|$)|^\(?[FB][)*]/gu;
+/** These have other meanings too, so they count only on a system. "(F)" after both teams means women. */
+const SYSTEM_MARK =
+    /(?<!\(F\).*)\((?:[FB]|bank|base|fixed)\)?$|(?<=^|- )(?:bank|base|fixed)$|^\((?:bank|base|fixed)\)/giu;
 const LEGEND = /^\W*[FB*]\W* ?[=:] ?(?:fiss|banker)/i;
+const ANSWER = /^(?:s[iì]|yes|no)$/i;
+
+/** Joins a form's "Banker" to the "Yes" or "No" beside it. */
+function joinAnswer(line) {
+    const [label, answer, ...others] = line.cells;
+    const isField =
+        answer && others.length === 0 && ANSWER.test(answer.text) && /^(?:fissa|banker):?$/i.test(label.text);
+    return isField ? { ...line, cells: [joinAdjacentCells(label, answer)] } : line;
+}
 
 export function markBankers(lines, { isTeam, roleOf }) {
     const isSystem = cellsOf(lines, "terms").some(({ isSize }) => isSize);
     const opensRow = (rest) => namesCompetition(rest) || roleOf(rest.split(" ")[0]).isAllKnown;
     // Before a name that is no team's, "F" is an initial.
-    const isMark = ({ rest, closing }) =>
-        rest ? /-|\svs?\s/i.test(rest) || isTeam(rest) || (isSystem && opensRow(rest)) : isSystem || !closing;
-    const marked = carveAll(
-        lines,
-        BANKER,
-        ({ groups, input }) => isMark(groups) && !LEGEND.test(input) && { role: "banker" },
+    const isInitial = (rest) => !(/-|\svs?\.?\s/i.test(rest) || isTeam(rest) || (isSystem && opensRow(rest)));
+    function describeMark({ groups: { rest, answer } = {}, input }) {
+        if (LEGEND.test(input) || (rest && isInitial(rest))) return null;
+        return { role: /^no$/i.test(answer) ? "noise" : "banker" };
+    }
+    const marked = [WORD_MARK, LETTER_MARK, ...(isSystem ? [SYSTEM_MARK] : [])].reduce(
+        (result, pattern) => carveAll(result, pattern, describeMark),
+        lines.map(joinAnswer),
     );
 
     // A lone letter is easily misread, so another one in the column of the marks is a mark too, or a lookalike of one.

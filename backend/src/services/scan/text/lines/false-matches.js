@@ -2,12 +2,17 @@
 import { clubKey } from "../../../names/clubs.js";
 import { COUNTRIES } from "../../../names/known/countries.js";
 import { anywhere, cellsOf, holds, isPriced, mapCells } from "./cells.js";
-import { HALF_AND_FULL } from "./teams.js";
 
 const COUNTRY_KEYS = new Set(COUNTRIES.map((row) => clubKey(row.split(/[|;]/)[0])));
+/** The markets whose pick can name both teams. */
+const PAIR_MARKET = /^(?:ht_ft|double_chance)/;
 const TITLE_WORDS = anywhere(
     "^sports? - (?:football|calcio|soccer)|scommesse|quota fissa|fixed odds|ricevuta|receipt|agenzia|bookmakers?|betting",
 );
+
+/** OCR often loses the spaces around a dash. */
+const hasSimilarSeparator = (a, b) =>
+    a.separator === b.separator || [a, b].every(({ separator }) => ["dash", "hyphen"].includes(separator));
 
 function listLinesBetween(lines, pair) {
     const rows = pair.map((cell) => lines.findIndex(({ cells }) => cells.includes(cell)));
@@ -27,9 +32,7 @@ function findShopName(lines) {
     const isSurplus = second.role === "match" || matches.length > pricedCount;
     const endsHeader = ({ role, isStamp, isPlacing }) => role === "terms" || isStamp || isPlacing;
     const isInHeader = listLinesBetween(lines, [first, second]).some(({ cells }) => cells.some(endsHeader));
-    const getSeparator = ({ text, teams }) => text.replace(teams.home, "").replace(teams.away, "").trim();
-    const isUnlikeOthers =
-        !first.isKnown && matches.slice(1).every((match) => getSeparator(match) !== getSeparator(first));
+    const isUnlikeOthers = !first.isKnown && !matches.slice(1).some((match) => hasSimilarSeparator(match, first));
     return isSurplus && (isInHeader || (isUnlikeOthers && pricedCount > 0)) ? first : null;
 }
 
@@ -58,13 +61,12 @@ export function confirmAlignedMatches(lines) {
     const isBetweenPrices = (cell) =>
         [-1, 1].every((step) => legCells[legCells.indexOf(cell) + step]?.role !== "match");
     const matches = legCells.filter((cell) => cell.role === "match" && isBetweenPrices(cell));
-    // The fraction of `strength` encodes the kind of separator.
     const isConfirmed = (cell) =>
         matches.includes(cell) &&
         matches.some(
             (other) =>
                 other !== cell &&
-                other.strength % 1 === cell.strength % 1 &&
+                other.separator === cell.separator &&
                 Math.abs(other.box.x - cell.box.x) < cell.box.height,
         );
     return mapCells(lines, (cell) =>
@@ -72,7 +74,7 @@ export function confirmAlignedMatches(lines) {
     );
 }
 
-/** Marks a pair of teams that is a pick: of half-time/full-time beside its own match, or of a tournament's forecast. */
+/** Marks a pair of teams that is a pick: of a PAIR_MARKET beside its own match, or of a tournament's forecast. */
 export function markPairPicks(lines, { betOf, sideOf }) {
     return mapCells(lines, (cell, line) => {
         if (cell.role !== "match") return cell;
@@ -82,11 +84,15 @@ export function markPairPicks(lines, { betOf, sideOf }) {
         if (above && isPriced(line) && !isPriced(above) && cellsOf([above], "wording").some(isForecast))
             return { ...cell, role: "wording", strength: 0 };
 
+        const isOwnMatch = ({ separator, strength, teams }) =>
+            separator !== cell.separator &&
+            (strength > cell.strength || separator === "versus") &&
+            Object.values(cell.teams).every((name) => sideOf(name, teams));
         const nearbyLines = lines.slice(Math.max(0, row - 2), row + 3);
-        const isOwnMatch = ({ text, teams }) =>
-            !text.includes("/") && Object.values(cell.teams).every((name) => sideOf(name, teams));
-        const isHalfAndFull = cellsOf(nearbyLines, "wording").some(({ text }) => HALF_AND_FULL.test(text));
-        const isPick = isHalfAndFull && cell.text.includes("/") && cellsOf(nearbyLines, "match").some(isOwnMatch);
+        const hasPairMarket = cellsOf(nearbyLines, "wording").some(({ text }) =>
+            PAIR_MARKET.test(betOf([text]).market),
+        );
+        const isPick = hasPairMarket && cell.separator !== "score" && cellsOf(lines, "match").some(isOwnMatch);
         return isPick ? { ...cell, role: "wording", strength: 0 } : cell;
     });
 }

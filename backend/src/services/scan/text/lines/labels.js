@@ -29,6 +29,7 @@ const LAST_WORD = /(?<=^| )(?:\p{L}{1,2}|\p{L}[\p{L}.]*\.\p{L}+\.?|\p{L}{2,6}[.:
 const MIN_LABEL_RATIO = 0.75;
 
 const describeNoise = () => ({ role: "noise" });
+const describeLabel = () => ({ role: "noise", isFieldLabel: true });
 
 function learnOpeningLabels(lines, { betOf, isTeam, roleOf }) {
     const openings = lines.flatMap(
@@ -87,11 +88,11 @@ export function markFieldLabels(lines, knowledge) {
         !label.endsWith(":") &&
         label !== input &&
         roleOf(input.slice(label.length + 1)).looseWords > roleOf(input).looseWords;
-    const withKnownLabels = carveAll(withHeadings, FIELD_LABEL, (match) => !opensPhrase(match) && describeNoise());
+    const withKnownLabels = carveAll(withHeadings, FIELD_LABEL, (match) => !opensPhrase(match) && describeLabel());
     const marked = markLabelColumn(withKnownLabels, knowledge);
     const learned = [...new Set(learnOpeningLabels(marked, knowledge))];
     return learned.length > 0
-        ? carveAll(marked, new RegExp(`^(?:${learned.join("|")})`, "giu"), describeNoise)
+        ? carveAll(marked, new RegExp(`^(?:${learned.join("|")})`, "giu"), describeLabel)
         : marked;
 }
 

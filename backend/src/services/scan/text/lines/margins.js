@@ -5,6 +5,8 @@ import { mapFreeCells, overlap, pieceOf, textOf } from "./cells.js";
 
 const ROW_NUMBER =
     /^(?:[#[(]|(?:leg|sel(?:ection|ezione)?|evento?|match|partita|n)[.°]? ?)?(\d\d?|[A-J](?![.\p{L}]))(?:[.)\]](?!\d+(?![-/X\d]))\s?|(?<=\p{L} \d+) (?:of|di) \d+$|$|\s(?:- )?|(?<=\d)(?=\p{L}{3})|(?<=\p{L} \d+): )/iu;
+/** A single is numbered too, but "1." also begins "1. FC Köln" and "1. Tempo". */
+const LONE_ROW_NUMBER = /^0?1(?:\)|\.(?! (?:f[cs]v?\b|t\b|tempo|half|marc|goa?l))) \p{L}/iu;
 const PRICED_PICK = /^\d\.? \W*\d+[.,/]\d+$/;
 const LEADING_STROKE = /^[1ILl](?: |$)/;
 const TRAILING_STROKE = / [1ILl]$/;
@@ -19,7 +21,7 @@ const withoutOpening = (lines, cells, pattern) =>
 
 function numberOf({ text }) {
     const [, label] = ROW_NUMBER.exec(text) ?? [];
-    return Number(label) || "ABCDEFGHIJ".indexOf(label) + 1;
+    return Number(label) || "ABCDEFGHIJ".indexOf(label?.toUpperCase()) + 1;
 }
 
 const formOf = ({ text }) =>
@@ -37,17 +39,20 @@ function countFrom(first, below) {
         const isNext = step === 1 || (step === 2 && (!isBare || numbered.length > 2));
         if (isNext && Math.abs(cell.box.x - numbered.at(-1).box.x) < 0.8 * cell.box.height) numbered.push(cell);
     }
-    return numbered.length >= (isBare ? 3 : 2) ? numbered : [];
+    return numbered.length >= (isBare ? 3 : 2) || LONE_ROW_NUMBER.test(first.text) ? numbered : [];
 }
 
-/** Drops "1.", "2." or "A)", "B)", where they count up. Alone, "1." may begin a club's name, and a bare "1" and "2" may be picks. */
+/** Drops "1.", "2." or "A)", "B)", where they count up. A bare "1" and "2" may be picks. */
 export function dropRowNumbers(lines) {
     const openers = lines.filter(({ cells }) => !PRICED_PICK.test(textOf(cells))).map(({ cells }) => cells[0]);
     const counts = openers.map((cell, row) =>
         [1, 2].includes(numberOf(cell)) ? countFrom(cell, openers.slice(row + 1)) : [],
     );
-    const numbered = maxBy(counts, ({ length }) => length) ?? [];
-    return withoutOpening(lines, numbered, ROW_NUMBER).filter(({ cells }) => cells.length);
+    // Each builder numbers its own conditions, so a punctuated form may count up several times.
+    const listItems = counts.flat().filter(formOf);
+    const numbered = [...listItems, ...(maxBy(counts, ({ length }) => length) ?? [])];
+    const bulletedLines = lines.map((line) => (listItems.includes(line.cells[0]) ? { ...line, bulleted: true } : line));
+    return withoutOpening(bulletedLines, numbered, ROW_NUMBER).filter(({ cells }) => cells.length);
 }
 
 /** The cells that stand in the column of this one's first character. */

@@ -1,5 +1,6 @@
 import { dropBackground } from "./background.js";
 import { markBankers } from "./bankers.js";
+import { markBuilderHeadings } from "./builder-headings.js";
 import { cellsOf, holds, mapFreeCells } from "./cells.js";
 import { unfoldColumns } from "./columns.js";
 import { markBareDates, markDates } from "./dates.js";
@@ -9,7 +10,7 @@ import { dropCrosses, dropIcons, dropRowNumbers, dropRules } from "./margins.js"
 import { dropWatermarks, markNoise, markPayoutBadges } from "./noise.js";
 import { markOutrights } from "./outrights.js";
 import { markPeriods } from "./periods.js";
-import { markPrices } from "./prices.js";
+import { markLoneTotal, markPrices } from "./prices.js";
 import { joinCenteredScoreboards, joinStackedScoreboards } from "./scoreboards.js";
 import { markMatches } from "./teams.js";
 import { markSystemHeader, markTerms } from "./terms.js";
@@ -56,6 +57,18 @@ function withPlainCaptions(lines, { roleOf, betOf }) {
     return lines.map((line) => ({ ...line, cells: line.cells.map(asPlain) }));
 }
 
+const CODE = /\S*\d{3}(?![.,]5\b)\S*|\b\p{Lu}{3}\d\b/gu;
+
+/** The role of text that no step has claimed. With a code such as "A:9385" or "FRA1" in it, it is rarely a bet. */
+function getTextRole(text, { isTeam, roleOf, betOf }) {
+    if (isTeam(text) && !/[\d+-]/.test(text)) return "plain";
+    const { role } = roleOf(text);
+    const remainder = text.replace(CODE, "");
+    if (remainder === text || role === "noise" || betOf([text]).named) return role;
+    if (!/[\p{L}\d]/u.test(remainder)) return /\p{L}{4}/u.test(text) ? role : "noise";
+    return betOf([remainder]).named || betOf([remainder]).market !== "other" ? role : "plain";
+}
+
 /** A page's lines, with a role on every cell. */
 export function markLines(page, index, knowledge) {
     const steps = [
@@ -72,6 +85,7 @@ export function markLines(page, index, knowledge) {
         markPayoutBadges,
         (lines) => markPrices(lines, page),
         dropPriceLabels,
+        markBuilderHeadings,
         markBareDates,
         markBankers,
         joinCenteredScoreboards,
@@ -86,8 +100,7 @@ export function markLines(page, index, knowledge) {
     const lines = steps.reduce((marked, step) => step(marked, knowledge), tidyPage(page, index));
     const hasBuilder = cellsOf(lines, "builder").length > 0;
     const marked = mapFreeCells(lines, (cell, line) => {
-        const role =
-            knowledge.isTeam(cell.text) && !/[\d+-]/.test(cell.text) ? "plain" : knowledge.roleOf(cell.text).role;
+        const role = getTextRole(cell.text, knowledge);
         const isNoise =
             isLiveStatus(cell, line) || ((role === "mark" || cell.text === "O") && isFurniture(cell, line, lines));
         const mayBeOutcome = !hasBuilder && OUTCOME_LABEL.test(cell.text) && !holds(line, "price");
@@ -97,6 +110,13 @@ export function markLines(page, index, knowledge) {
             mayBeScore: mayBeScore(cell, line, knowledge) || mayBeOutcome,
         };
     });
-    const finalSteps = [markPairPicks, markTitles, confirmAlignedMatches, markOutrights, withPlainCaptions];
+    const finalSteps = [
+        markPairPicks,
+        markTitles,
+        confirmAlignedMatches,
+        markLoneTotal,
+        markOutrights,
+        withPlainCaptions,
+    ];
     return finalSteps.reduce((result, step) => step(result, knowledge), marked);
 }

@@ -69,6 +69,13 @@ function idleCells(lines) {
 /** Whether a text is only a button, a badge or a status. */
 export const isControl = (text) => SETTLED.test(text) || FURNITURE.test(text) || !text.replace(BADGES, "");
 
+const STATUS_LABEL =
+    /^(?:result|risultato|ris|esito|stat[ou]s?|outcome|score|punteggio)(?: scommessa| evento)?[.:]* (?=\S)/i;
+
+/** "Result: Pending" names no market. */
+const isStatusField = (text) =>
+    STATUS_LABEL.test(text) && isControl(text.replace(STATUS_LABEL, "")) && !/final$|live$/i.test(text);
+
 const noise = () => ({ role: "noise" });
 
 /** Strange words that tower over the rest of their line are a logo printed across the slip. */
@@ -108,7 +115,9 @@ export function markNoise(lines) {
     const hasPicks = hasLabel(/^(?:your )?(?:pick|selection\b(?! ?\d))/i);
     const outcome = hasLabel(/^market/i) ? OUTCOME_OR_RESULT : OUTCOME;
     const isOutcome = ({ cells, bulleted }) =>
-        WINNING_PICK.test(cells[0].text) || (hasPicks && !bulleted && outcome.test(cells[0].text));
+        WINNING_PICK.test(cells[0].text) ||
+        isStatusField(textOf(cells)) ||
+        (hasPicks && !bulleted && outcome.test(cells[0].text));
     const idle = idleCells(lines);
     const plain = mapFreeCells(lines, (cell, line) => {
         if (SETTLED.test(cell.text)) return { ...cell, role: "settled" };

@@ -39,14 +39,22 @@ export function isNextParagraphLine(upper, lower) {
 
 /**
  * Whether the first word of `lower` had no room after `upper`. The column extends at least to `columnEdge`, and at
- * most to the next cell on either line, or else to `pageEdge`.
+ * most to the next cell on either line, or else to the page's edge.
  */
-export function isLineFull(upper, lower, { columnEdge, pageEdge }) {
+export function isLineFull(upper, lower, columnEdge = rightOf(getLastBox(upper.cell))) {
     const upperBox = getLastBox(upper.cell);
     const { text, box, firstText = text } = lower.cell;
     const wordEnd = rightOf(upperBox) + (box.width * (text.split(" ")[0].length + 1.5)) / firstText.length;
     const obstacles = [...upper.line.cells, ...lower.line.cells].filter((cell) => cell.box.x >= columnEdge);
-    const limit = Math.min(pageEdge, ...obstacles.map((cell) => cell.box.x));
+    const limit = Math.min(upper.line.pageEdge, ...obstacles.map((cell) => cell.box.x));
     const start = getRunStart(upper);
     return wordEnd > columnEdge && wordEnd - start > MIN_FILL_RATIO * (limit - start);
 }
+
+export const isWrappedCell = (upper, lower) => isNextParagraphLine(upper, lower) && isLineFull(upper, lower);
+
+/** Whether every cell of the line `below` continues a cell of the line `above`. */
+export const isWrappedLine = (above, below) =>
+    below.cells.every((lower) =>
+        above.cells.some((upper) => isWrappedCell({ cell: upper, line: above }, { cell: lower, line: below })),
+    );

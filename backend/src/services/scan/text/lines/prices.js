@@ -12,7 +12,9 @@ const pricePattern = (figure) => new RegExp(`${LABEL}?(?<figure>${figure})${ALON
 const DECIMAL = pricePattern(
     "(?<![\\d.,/+]|(?:^|[\\s(\\p{L}])-)(?:\\d[\\do]{0,3}|(?<!\\p{L})[li])(?:[.,]|(?<=^\\d+)[.,] )[\\dol]{2}\\d?",
 );
-const FRACTION = pricePattern("(?<![\\d.,/x-])[1-9]\\d{0,3}/[1-9]\\d{0,2}(?![+-])|(?<!\\p{L})(?:e[vu]s|e[vu]ens)");
+const FRACTION = pricePattern(
+    "(?<![\\d.,/x-])[1-9]\\d{0,3}/[1-9]\\d{0,2}(?![+-])|(?<!\\p{L})(?:e[vu]n?s|evn|e[vu]ens|even money)",
+);
 const AMERICAN = pricePattern("(?<![\\w.,])[+-][1-9]\\d{2,4}");
 const LABELLED = new RegExp(`${LABEL}(?<figure>\\d{1,4}(?:[.,]\\d)?)${ALONE}`, "giu");
 /** "185" has lost its point, and "3,9" may have lost a digit. */
@@ -102,7 +104,7 @@ function markOffer(line) {
 }
 
 /** One "Quota" among unlabelled prices is the price of the whole slip. */
-function markLoneTotal(lines) {
+export function markLoneTotal(lines) {
     const named = lines.flatMap(({ cells }, row) => {
         const isUnderLabel = lines[row - 1]?.cells.every(({ isPriceLabel }) => isPriceLabel);
         const isNamed = (cell, index) => /\p{L}{4}/u.test(cell.label ?? "") || cells[index - 1]?.isPriceLabel;
@@ -115,13 +117,12 @@ function markLoneTotal(lines) {
     const parts = cellsOf(lines, "price", "builder");
     const followsBuilder = parts[parts.indexOf(named[0]) - 1]?.role === "builder";
     const product = others.reduce((total, { value }) => total * value, 1);
-    if (followsBuilder && Math.abs(named[0].value / product - 1) > 0.02) return lines;
+    const hasMatchAfter = (cells) => cells.slice(cells.indexOf(named[0])).some(({ strength }) => strength >= 2);
+    const legCells = cellsOf(lines, "price", "match");
+    const isBetweenLegs = [legCells, legCells.toReversed()].every(hasMatchAfter);
+    if ((followsBuilder || isBetweenLegs) && Math.abs(named[0].value / product - 1) > 0.02) return lines;
     const asTotal = (cell) => (cell === named[0] ? { ...cell, role: "total", field: "totalOdds" } : cell);
-    return lines.map((line) =>
-        line.cells.some(({ role, text }) => role === "builder" || (!role && / vs? |-/.test(text)))
-            ? line
-            : { ...line, cells: line.cells.map(asTotal) },
-    );
+    return lines.map((line) => (holds(line, "builder", "match") ? line : { ...line, cells: line.cells.map(asTotal) }));
 }
 
 /** Marks "price" cells. One that is not `isSure` counts only for a leg with no other. Typed text loses no digits. */
@@ -152,5 +153,5 @@ export function markPrices(lines, { isTyped }) {
         const isLast = cell === line.cells.findLast(({ role }) => role !== "blur") && !holds(line, "price");
         return isLast ? carve(cell, BROKEN, (match) => describeBroken(match, isTyped)) : cell;
     });
-    return markLoneTotal(confirmAlignedPrices(marked.map(markOffer).map(mergeNotations).map(doubtLeadingLines)));
+    return confirmAlignedPrices(marked.map(markOffer).map(mergeNotations).map(doubtLeadingLines));
 }

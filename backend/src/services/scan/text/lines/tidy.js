@@ -1,4 +1,4 @@
-import { grow, intersect, middleOf } from "../../image/boxes.js";
+import { grow, intersect, middleOf, rightOf } from "../../image/boxes.js";
 import { median, sum } from "../../image/numbers.js";
 import { joinAdjacentCells, pieceOf } from "./cells.js";
 
@@ -67,7 +67,9 @@ function joinAroundSeparators(cells) {
 }
 
 const splitAtBars = (cell) =>
-    [...cell.text.matchAll(/[^|•·]+/g)].map((part) => pieceOf(cell, part.index, part.index + part[0].length));
+    [...cell.text.matchAll(/[^|•·]+/g)].map(({ index, 0: text }) =>
+        pieceOf({ ...cell, followsBar: index > 0 }, index, index + text.length),
+    );
 
 function tidyLine({ box, cells }, bulletPatterns) {
     const [first, ...others] = cells.filter(({ struck }) => !struck).map(tidyCell);
@@ -103,11 +105,12 @@ function addBlurs(lines, smudges) {
     return allLines.sort((a, b) => middleOf(a.box) - middleOf(b.box));
 }
 
-/** A page's lines with plain characters, no bullets and nothing that was struck out. Each notes its `page`. */
+/** A page's lines with plain characters, no bullets and nothing that was struck out. Each notes its `page` and that page's right edge. */
 export function tidyPage({ lines, smudges }, page) {
     const openings = lines.map(({ cells }) => cells[0]?.text.replace(/^o/, "O") ?? "");
     const isRepeated = (pattern) => openings.filter((text) => pattern.test(text)).length > 1;
     const bulletPatterns = [BULLET, ...[SYMBOL, RING].filter(isRepeated).slice(0, 1)];
     const written = lines.map((line) => tidyLine(line, bulletPatterns)).filter(({ cells }) => cells.length > 0);
-    return (written.length ? addBlurs(written, smudges) : []).map((line) => ({ ...line, page }));
+    const pageEdge = Math.max(...written.flatMap(({ cells }) => cells.map(({ box }) => rightOf(box))));
+    return (written.length ? addBlurs(written, smudges) : []).map((line) => ({ ...line, page, pageEdge }));
 }

@@ -85,7 +85,6 @@ function listMatches(entries, knowledge) {
 
 /** Each match with the name-like `part` that adjoins its `side` in one paragraph, and whether the upper line `isFull`. */
 function listAdjacentParts(entries, matches, side, knowledge) {
-    const pageEdge = Math.max(...entries.flatMap(({ line }) => line.cells.map(({ box }) => rightOf(box))));
     const isSuffix = ({ text }) =>
         side === "away" && NAME_SUFFIX.test(text) && knowledge.roleOf(text).role !== "wording";
     return matches.flatMap((match) => {
@@ -96,7 +95,7 @@ function listAdjacentParts(entries, matches, side, knowledge) {
         const [upper, lower] = orderLines(part);
         const column = matches.filter(({ cell }) => overlap(cell, match.cell));
         const columnEdge = Math.max(...column.map(({ cell }) => rightOf(cell.box)));
-        return { upper, lower, match, part, isFull: isLineFull(upper, lower, { columnEdge, pageEdge }) };
+        return { upper, lower, match, part, isFull: isLineFull(upper, lower, columnEdge) };
     });
 }
 

@@ -3,7 +3,7 @@ import { rightOf } from "../../image/boxes.js";
 import { gapBetween } from "../legs/spacing.js";
 import { cellsOf, holds, isPriced, joinAdjacentCells, mapFreeCells, overlap, textOf } from "./cells.js";
 import { isControl } from "./noise.js";
-import { isLineFull, isNextParagraphLine } from "./paragraphs.js";
+import { isNextParagraphLine, isWrappedCell } from "./paragraphs.js";
 
 /** One cell from two lines of text. It keeps the boxes of its first and last line for later joins. */
 export const joinCells = (upper, lower, delimiter = " ") => ({
@@ -80,7 +80,6 @@ export function joinWrappedPhrases(lines, { roleOf, betOf, isTeam }) {
         const halves = [/(?<=\S )\p{L}+\.?$/u.exec(cell.text)?.[0], /^\p{L}+/u.exec(below.text)?.[0]];
         return halves.every(Boolean) && names.some((name) => name.includes(halves.join(" ")));
     }
-    const pageEdge = Math.max(...lines.flatMap(({ cells }) => cells.map(({ box }) => rightOf(box))));
     function splitsPlayer(cell, below, line) {
         const firstName = betOf([cell.text]).player ?? cell.text;
         const isLoneWord = /^\p{L}{3,}$/u.test(firstName) && cell.text.endsWith(firstName);
@@ -91,14 +90,7 @@ export function joinWrappedPhrases(lines, { roleOf, betOf, isTeam }) {
             ![firstName, below.text].every((text) => !isTeam(text) && roleOf(text).role !== "wording")
         )
             return false;
-        const pair = [
-            { cell, line },
-            { cell: below, line: lines.find(({ cells }) => cells.includes(below)) },
-        ];
-        return (
-            isNextParagraphLine(...pair) &&
-            isLineFull(...pair, { columnEdge: rightOf(cell.lastBox ?? cell.box), pageEdge })
-        );
+        return isWrappedCell({ cell, line }, { cell: below, line: lines.find(({ cells }) => cells.includes(below)) });
     }
     const checks = [isPhraseIncomplete, isOneName, splitsTeam, splitsPlayer];
     const getDelimiter = (cell, below, line) => checks.some((check) => check(cell, below, line)) && " ";

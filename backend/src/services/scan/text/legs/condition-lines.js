@@ -1,0 +1,91 @@
+// Prepares the lines of a builder for the search for its conditions.
+import { fold } from "../../../names/fold.js";
+import { cellsOf, holds, pieceOf, textOf } from "../lines/cells.js";
+
+const COMMA = /(?<!\d)[,;]|[,;](?!\d)/g;
+const LIST_SEPARATORS = [COMMA, /(?:^| )\+(?: |$)/g, /(?:^| )(?:&|and|e)(?: |$)|, /gi, /(?:^| )\/+(?: |$)/g];
+
+export const isList = (cell) => cell.text.search(COMMA) >= 0;
+
+/** Some slips sum the conditions up in a line, and then list them. */
+function dropSummary(lines) {
+    const keyOf = ({ cells }) => fold(textOf(cells)).replaceAll(" ", "");
+    const repeats = (line) =>
+        line.cells.some(isList) &&
+        lines.filter((other) => other !== line && keyOf(other) && keyOf(line).includes(keyOf(other))).length > 1;
+    const listed = lines.filter(({ place }) => place > 0);
+    const isSummed = cellsOf(
+        lines.filter(({ place }) => place < 0),
+        "wording",
+    ).some(isList);
+    return isSummed && cellsOf(listed, "wording").length > 1 ? listed : lines.filter((line) => !repeats(line));
+}
+
+/** A live slip counts each condition's progress on a bar below it. A pick has a label, or is aligned with other text. */
+function dropProgressCounters(lines) {
+    const textCells = cellsOf(lines, "wording", "plain");
+    const isCounter = ({ role, box }) =>
+        role === "mark" && !textCells.some((cell) => Math.abs(cell.box.x - box.x) < box.height / 2);
+    const isListed = ({ bulleted, label, cells: [{ box }] }) =>
+        label || (bulleted && textCells.some((cell) => box.x < cell.box.x + 2 * box.height));
+    const expectsSign = (line) => line && /1x2|esito|chance|risultato/i.test(textOf(line.cells));
+    return lines.filter(
+        (line, row) =>
+            isListed(line) || !line.cells.every(isCounter) || [lines[row - 1], lines[row + 1]].some(expectsSign),
+    );
+}
+
+/** A bullet on every second line, from the second on, marks a pick and not the start of a condition. */
+function dropPickBullets(lines) {
+    const marksPicks =
+        lines.at(-1)?.bulleted && lines.every(({ bulleted }, row) => !bulleted || lines[row - 1]?.bulleted === false);
+    return marksPicks && lines.filter(({ bulleted }) => bulleted).length > 1
+        ? lines.map((line) => ({ ...line, bulleted: false }))
+        : lines;
+}
+
+/** A blur on a line of its own that starts to the right of every condition is a damaged rule. */
+function dropStrayBlurs(lines) {
+    const starts = lines.filter((line) => holds(line, "wording")).map(({ cells }) => cells[0].box);
+    const isStray = ({ role, box }) => role === "blur" && starts.every((start) => box.x > start.x + 4 * start.height);
+    return starts.length > 0 ? lines.filter(({ cells }) => !cells.every(isStray)) : lines;
+}
+
+/** A recurrence of the first line's label, such as "Sel:", starts a condition as a bullet does. */
+const markLabelsAsBullets = (lines) =>
+    lines.map((line) => (line.label && line.label === lines[0].label ? { ...line, bulleted: true } : line));
+
+export const prepareConditionLines = (lines) =>
+    markLabelsAsBullets(dropPickBullets(dropProgressCounters(dropSummary(dropStrayBlurs(lines)))));
+
+/** Splits `cell` at each `separator`. An item keeps the separator before it in `delimiter`, so that it can be rejoined. */
+function splitCell(cell, separator) {
+    const boundaries = [{ index: 0, 0: "" }, ...cell.text.matchAll(separator)];
+    return boundaries.map(({ index, 0: delimiter }, position) => ({
+        cell: pieceOf(cell, index + delimiter.length, boundaries[position + 1]?.index),
+        delimiter,
+    }));
+}
+
+function splitList(lines, separator) {
+    const items = [];
+    let delimiter = "";
+    for (const part of lines.flatMap(({ cells }) => cells).flatMap((cell) => splitCell(cell, separator))) {
+        delimiter += part.delimiter || " ";
+        if (!part.cell) continue;
+        items.push({ ...part.cell, delimiter });
+        delimiter = "";
+    }
+    return items;
+}
+
+/** Returns the items of `lines` as running text, "Arsenal to win, Over 2.5 Goals", once for each separator that occurs. */
+export function listItemSequences(lines) {
+    if (cellsOf(lines, "blur").length > 0 || lines.filter(({ bulleted }) => bulleted).length > 1) return [];
+    const cells = cellsOf(lines, "wording");
+    // Upright bars have already split a list into cells.
+    const hasBars = lines.some((line) => cellsOf([line], "wording").some(({ followsBar }) => followsBar));
+    return LIST_SEPARATORS.filter(
+        (separator) => cells.some(({ text }) => text.search(separator) >= 0) || (separator === COMMA && hasBars),
+    ).map((separator) => splitList(lines, separator));
+}
