@@ -7,9 +7,13 @@ import { meaningsOf } from "./wording/senses.js";
 import { createSideMatcher } from "./wording/sides.js";
 
 const MUTE_KINDS = ["words", "filler", "number", "and", "or", "slash", "team", "player"];
+/** "Melbourne Victory", "Team Altamura", "Tre Fiori". */
+const NAME_KINDS = ["wins", "foreign", "fragment", "filler", "team", "numeral"];
+/** These only open a name, as in "Casa Pia" and "Odd Grenland". So do two letters that are no pick: "DC United". */
+const PREFIX_KINDS = ["side", "parity"];
 const ENDS_WITH_PICK =
     /:\s?(?!\d\+ )(?:s[iìl1]|no|yes|[o0]ver|under|(?:no ?)?goa?l|gg|ng|[12x]{1,2}|\d-\d|[12x]\/[12x])(?:\s?\+.*|\s\d+[.,]5)?$/i;
-
+const PICK_WITH_LINE = /\b(?:over|under) \d+[.,]5/i;
 const FIGURES_OF_BET =
     /^(?:[12] ?)?\(?(?:[+-]\d|\d{1,2}[.,][05]|(?<=\()0\))[\d.,]*\)?$|^[12] ?(?:\/|or) ?[12]$|^\(?\d ?: ?\d\)?$|^12\W+12\)?$/;
 
@@ -18,7 +22,7 @@ const lengthOf = (tokens) => tokens.reduce((sum, { text }) => sum + text.length,
 /** "wording" belongs to a bet, a "mark" or "plain" text may, and "noise" does not. */
 function roleOfText(text, tokens) {
     if (/^(?:\+?\d{1,2}°?|\(\+2|\+2\)|[xXPDG]|[12X]H|H[12X])\.?$/.test(text)) return "mark";
-    if (ENDS_WITH_PICK.test(text) || FIGURES_OF_BET.test(text)) return "wording";
+    if (ENDS_WITH_PICK.test(text) || PICK_WITH_LINE.test(text) || FIGURES_OF_BET.test(text)) return "wording";
     const unknown = tokens.filter(({ kind }) => kind === "words");
     const telling = tokens.filter(({ kind }) => !MUTE_KINDS.includes(kind));
     const isAboutPlayer = unknown.length === 1 && telling.some(({ kind }) => PLAYER_KINDS.includes(kind));
@@ -28,6 +32,15 @@ function roleOfText(text, tokens) {
         return figures !== text && (/^(?:1|2|12)$/.test(figures) || FIGURES_OF_BET.test(figures)) ? "wording" : "noise";
     }
     return lengthOf(unknown) < 3 || text.split(" ").length > 9 ? "noise" : "plain";
+}
+
+/** Whether `tokens` are unknown words with one word of the lexicon that a club's name may hold. */
+function isNameWithKeyword(tokens) {
+    const [keyword, ...others] = tokens.filter(({ kind, text }) => kind !== "words" && text !== "-");
+    if (!keyword || others.length > 0 || tokens.length === 1 || !/^\p{L}+$/u.test(keyword.text)) return false;
+    if (NAME_KINDS.includes(keyword.kind)) return true;
+    const isPrefix = PREFIX_KINDS.includes(keyword.kind) || /^(?!gg|ng|no|si|ov|un)\p{L}{2}$/iu.test(keyword.text);
+    return isPrefix && keyword === tokens[0];
 }
 
 /**
@@ -49,6 +62,7 @@ export function createKnowledge(isListed = () => false, isTyped = false) {
             return {
                 role: roleOfText(text, tokens),
                 unknown,
+                mayBeName: isNameWithKeyword(tokens),
                 isOnePhrase: tokens.length === 1,
                 isAllKnown: unknown.length === 0,
                 looseWords: unknown.length + tokens.filter(({ kind }) => kind === "fragment").length,

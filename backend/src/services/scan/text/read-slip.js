@@ -8,7 +8,7 @@ import { findLegsWithoutCaptions } from "./legs/captions.js";
 import { addUnreadRows } from "./legs/holes.js";
 import { confirmStatements, flagOutliers } from "./legs/outliers.js";
 import { addStrayBets } from "./legs/strays.js";
-import { assignSharedMatches, placingDate, withDates } from "./legs/surroundings.js";
+import { assignSharedMarkets, assignSharedMatches, placingDate, withDates } from "./legs/surroundings.js";
 import { isolateBody } from "./lines/body.js";
 import { cellsOf, holds } from "./lines/cells.js";
 import { markLines } from "./lines/mark-lines.js";
@@ -45,6 +45,7 @@ function readLegs(slipLines, knowledge, { hasSlipTotals, isTyped }) {
     const isBet = (leg) => isCredible(leg, knowledge) || (isTyped && isPastedRow(leg, knowledge));
     if (!hasSlipTotals && !legs.some(isBet)) return [];
     const steps = [
+        assignSharedMarkets,
         flagOutliers,
         confirmStatements,
         addStrayBets,
@@ -128,11 +129,12 @@ export function readSlip(pages, isListed) {
         knowledge,
     );
     if (cellsOf(lines, "match").length > MOST_MATCHES) return null;
-    const printed = readPrinted(lines);
+    const { potentialReturn, stake, legCount } = readPrinted(lines);
     const found = readLegs(lines, knowledge, {
-        hasSlipTotals: printed.potentialReturn !== null || (printed.stake !== null && printed.legCount !== null),
+        hasSlipTotals: potentialReturn !== null || (stake !== null && legCount !== null),
         isTyped: pages[0]?.isTyped,
     });
+    const printed = readPrinted(lines, found);
     const { legs, ...terms } = readTerms(lines, found, printed);
     return {
         ...DEFAULTS,

@@ -1,4 +1,5 @@
 // Chooses which of a leg's cells make its bet. Costs are on the scale of costs.js.
+import { isPlausibleLine } from "@novanta/rules/markets/lines.js";
 import { maxBy } from "../../image/numbers.js";
 import { textOf } from "../lines/cells.js";
 import { BLANK_BET, inDoubt } from "../wording/read-bet.js";
@@ -47,13 +48,15 @@ function choicesOf(cells) {
     );
 }
 
+const mayBePlayerMarket = ({ market, line }) =>
+    TEAM_OR_PLAYER.test(market) && (line === null || isPlausibleLine(`player_${market}`, line));
+
 /** Whether the cells could as well be two bets, another bet with a stray word, or this one with a word lost. */
 function isAmbiguous({ bet, used }, cells, readUsedCells, teams) {
     if (used.some(({ mayBeClock }) => mayBeClock)) return true;
     if (bet.market === "other" && used.length > MOST_CELLS_OF_OTHER) return true;
     // The same words make a player's market, so text that was left out may be his name.
-    if (bet.named)
-        return TEAM_OR_PLAYER.test(bet.market) && withRole(cells, "plain").some((cell) => !used.includes(cell));
+    if (bet.named) return mayBePlayerMarket(bet) && withRole(cells, "plain").some((cell) => !used.includes(cell));
     if (cells.filter(isOptional).some((cell) => !used.includes(cell))) return true;
     if (bet.market !== "other") return false;
     const variants = used.flatMap((cell, index) => [

@@ -6,7 +6,7 @@ import { inDoubt } from "../wording/read-bet.js";
 import { chooseBet } from "./bet.js";
 import { readBuilder, readUnheadedBuilder } from "./builders.js";
 import { isList } from "./condition-lines.js";
-import { gapBetween } from "./spacing.js";
+import { boxAround, gapBetween } from "./spacing.js";
 
 export const MISSING = 2;
 export const SECOND_PRICE = 4;
@@ -17,20 +17,43 @@ export const worthOf = ({ strength }) => (strength >= 1 ? 2 * strength + 1 : 1);
 
 export const isWholeRow = (line) => [["match"], ["wording", "mark"], ["price"]].every((roles) => holds(line, ...roles));
 
+/** Whether words of a bet stand between two cells, on their line or in their column. */
+function hasBetBetween(pair, lines) {
+    const cells = lines.flatMap((line) => line.cells);
+    const span = { box: boxAround(pair) };
+    return cells
+        .slice(...pair.map((cell) => cells.indexOf(cell)))
+        .some((cell) => cell.role === "wording" && /\p{L}/u.test(cell.text) && overlap(cell, span));
+}
+
 /** Pairs of names that are stacked or side by side with no separator. A weak match may be one hyphenated name. */
-function findStackedTeams(lines, { isTeam }) {
-    const isName = ({ role, strength }) => role === "plain" || (role === "match" && strength < 1);
+function findStackedTeams(lines, { isTeam, roleOf }) {
+    const isName = ({ role, strength, text }) =>
+        role === "plain" || (role === "match" && strength < 1) || (role === "wording" && roleOf(text).mayBeName);
     const names = lines.flatMap(({ cells }, row) => cells.filter(isName).map((cell) => ({ cell, row })));
     return names.slice(1).flatMap((second, index) => {
         const cells = [names[index].cell, second.cell];
         const [home, away] = cells.map(({ text }) => text.replace(/^(?:\d{3,}|vs?\.?)\s|\s(?:vs?\.?|\d)$/gi, ""));
         const areApart = second.row - names[index].row > 2 || gapBetween(...cells) > 2.5;
-        if (areApart || clubKey(home) === clubKey(away)) return [];
+        if (areApart || hasBetBetween(cells, lines) || clubKey(home) === clubKey(away)) return [];
         const isTableRow =
             second.row === names[index].row && holds(lines[second.row], "mark") && isPriced(lines[second.row]);
         const costByKnownTeamCount = [isTableRow || cellsOf(lines, "wording").length ? 1.6 : 3, 0.8, 0.1];
         const cost = costByKnownTeamCount[[home, away].filter(isTeam).length];
         return { teams: { home, away }, cells, cost: cost + 0.05 * gapBetween(...cells) };
+    });
+}
+
+/** "Leeds/Fulham" is usually a half-time/full-time pick, so it is a match only in a leg that has no other. */
+function findSlashedTeams(lines, { isTeam, roleOf }) {
+    return cellsOf(lines, "plain").flatMap((cell) => {
+        const names = cell.text.split("/").map((name) => name.trim());
+        if (names.length !== 2 || !names.every((name) => isTeam(name) || roleOf(name).role === "plain")) return [];
+        return {
+            teams: { home: names[0], away: names[1] },
+            cells: [cell],
+            cost: 1 - 0.3 * names.filter(isTeam).length,
+        };
     });
 }
 
@@ -42,7 +65,9 @@ function listTeamChoices(lines, knowledge) {
         return { teams: match.teams, cells, cost: 0.15 * (3 - match.strength) + 0.5 * (cells.length - 1) };
     });
     if (matches.some(({ strength }) => strength >= 2)) return printed;
-    const stacked = findStackedTeams(lines, knowledge).sort((a, b) => a.cost - b.cost);
+    const stacked = [...findStackedTeams(lines, knowledge), ...findSlashedTeams(lines, knowledge)].sort(
+        (a, b) => a.cost - b.cost,
+    );
     return [...printed, ...stacked.slice(0, 3), { teams: null, cells: [], cost: MISSING }];
 }
 
@@ -153,7 +178,7 @@ export function readBlock(lines, knowledge) {
     const { cell: priceCell, price, cost: priceCost } = choosePrice(lines);
     const legs = listTeamChoices(lines, knowledge).map(({ teams, cells, cost: teamsCost }) => {
         const rest = betLines(lines, teams ? [...cells, priceCell] : [null, priceCell], knowledge);
-        const { bets, cost } = readBets(lines, rest, { teams, price, priceCell }, knowledge);
+        const { bets, cost, needsTotal } = readBets(lines, rest, { teams, price, priceCell }, knowledge);
         const isPick = ({ text }) =>
             bets.some(
                 ({ market, words, isOutright, hasPick }) =>
@@ -174,6 +199,7 @@ export function readBlock(lines, knowledge) {
             bets: spurned.some(({ strength }) => strength > 2) ? bets.map((bet) => inDoubt(bet, "ambiguous")) : bets,
             isPairingUnclear: spurned.some(({ strength }) => strength >= 2),
             price,
+            needsTotal,
             lines,
             hasBetAbove: above.length > 0 && !(bets.length > 1 && above.some((line) => line.cells.some(isList))),
             hasBetBelow: worded.some(({ place }) => place > 0),

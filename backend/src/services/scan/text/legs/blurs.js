@@ -46,6 +46,6 @@ function mayHidePrice({ teams, bets, lines }) {
  */
 export function flagUnconfirmedLeg(leg) {
     const price = { ...leg.price, doubt: leg.price.doubt ?? "ambiguous" };
-    if (hasInnerBlur(leg)) return { ...leg, price, isPairingUnclear: Boolean(leg.teams) };
+    if (hasInnerBlur(leg) || leg.needsTotal) return { ...leg, price, isPairingUnclear: Boolean(leg.teams) };
     return mayHidePrice(leg) ? { ...leg, price } : leg;
 }

@@ -5,7 +5,7 @@ import { BLANK_BET } from "../wording/read-bet.js";
 import { isSound } from "./bet.js";
 import { isList } from "./condition-lines.js";
 import { MISSING_CONDITION_COST, hasMarketAndPick, readConditions } from "./conditions.js";
-import { boxAround } from "./spacing.js";
+import { boxAround, gapBetween } from "./spacing.js";
 
 const NO_HEADING_COST = 0.5;
 
@@ -43,19 +43,27 @@ function isSharedPrice(lines, teams, priceCell, { roleOf, sideOf }) {
     return cellsOf([lines[priceRow]], "wording", "mark", "plain").every(isHeading) && !isBetweenBets;
 }
 
-/** A comma-separated list of whole bets is a builder wherever its price stands. Returns null for other text. */
-function readStatementList(betLines, teams, knowledge) {
-    if (!teams || !betLines[0]?.cells.some(isList) || !holds(betLines[0], "wording")) return null;
+/**
+ * Reads whole bets with one price beside one of them as a builder, or returns null. A comma-separated list is one for
+ * certain. Stacked bets may be legs that lost their match and price, so that reading `needsTotal` to confirm it.
+ */
+function readBetsAroundPrice(betLines, teams, knowledge) {
+    const isListed = cellsOf(betLines.slice(0, 1), "wording").some(isList);
+    const isStacked =
+        betLines.length > 1 &&
+        betLines.every((line, row) => holds(line, "wording") && (row === 0 || gapBetween(betLines[row - 1], line) < 1));
+    if (!isListed && !isStacked) return null;
     const { bets, cost } = readConditions(betLines, teams, knowledge);
-    const isBuilder = bets.every(({ named }) => named) && bets.filter(isSound).length > 1;
-    return isBuilder && bets.length > betLines.length ? { bets, cost: cost / 2 } : null;
+    if (bets.some(({ doubts }) => doubts.pick) || bets.filter(isSound).length < 2) return null;
+    if (bets.length > betLines.length) return isListed ? { bets, cost: cost / 2 } : null;
+    return { bets, cost: cost / 2 + NO_HEADING_COST, needsTotal: true };
 }
 
 /** `{ bets, cost }` when the lines read better as several conditions than as the `single` bet, and otherwise null. */
 export function readUnheadedBuilder(lines, betLines, { teams, priceCell, single }, knowledge) {
     if (single.cost < NO_HEADING_COST) return null;
     if (betLines.length < 2 || (priceCell && !(teams && isSharedPrice(lines, teams, priceCell, knowledge))))
-        return readStatementList(betLines, teams, knowledge);
+        return teams && readBetsAroundPrice(betLines, teams, knowledge);
     const priceLine = lines.find(({ cells }) => cells.includes(priceCell));
     // Unknown words beside the shared price are the bookmaker's own name for a builder.
     const isHeading = (line) => line.box === priceLine?.box && !holds(line, "wording", "blur");

@@ -9,10 +9,7 @@ const MIN_LEG_RATIO = 0.75;
 const MAX_ROW_DISTANCE = 4;
 const MAX_ATTEMPT_COUNT = 4;
 
-const listSoundBets = (legs) => legs.flatMap(({ bets, teams }) => (teams ? bets.filter(isSound) : []));
-
-const isUnresolved = ({ bets }) =>
-    bets.some(({ market, named, doubts }) => doubts.market || (market === "other" && !named));
+const isUnresolved = ({ market, named, doubts }) => Boolean(doubts.market) || (market === "other" && !named);
 
 /** Groups the text cells around `legs` by their position relative to the match line, and by their text without digits. */
 function listRecurringGroups(legs, lines) {
@@ -33,29 +30,30 @@ function listRecurringGroups(legs, lines) {
     return [...groups.values()].filter(({ size }) => size >= minSize).map((cells) => [...cells]);
 }
 
-/** The recurring groups that an unresolved leg has absorbed, and in which no cell is a market, a pick or a team. */
+const areIdentical = (cells) => cells.every(({ text }) => text === cells[0].text);
+
+/** The recurring groups that are in unresolved legs, and in which no cell is a team or part of a readable bet. */
 function listCaptionCandidates(legs, lines, { betOf, isTeam, roleOf }) {
-    const isUsedBy = (leg, cell, test) =>
-        leg.lines.some(({ cells }) => cells.includes(cell)) &&
-        leg.bets.some((bet) => test(bet) && bet.words?.includes(cell.text));
-    const isBetText = (cell) =>
-        (betOf([cell.text]).named && !betOf([cell.text]).doubts.market) ||
-        roleOf(cell.text).isAllKnown ||
-        isTeam(cell.text) ||
-        legs.some((leg) => isUsedBy(leg, cell, isSound));
-    const unresolvedCells = cellsOf(
-        legs.filter(isUnresolved).flatMap((leg) => leg.lines),
-        "wording",
-        "plain",
-    );
-    return listRecurringGroups(legs, lines).filter(
-        (cells) => cells.some((cell) => unresolvedCells.includes(cell)) && !cells.some(isBetText),
-    );
+    const findLeg = (cell) => legs.find((leg) => leg.lines.some(({ cells }) => cells.includes(cell)));
+    const isInUnresolvedLeg = (cell) => findLeg(cell)?.bets.some(isUnresolved);
+    const isUsed = (cell) =>
+        isTeam(cell.text) || findLeg(cell)?.bets.some((bet) => !isUnresolved(bet) && bet.words.includes(cell.text));
+    const isBetText = ({ text }) => (betOf([text]).named && !betOf([text]).doubts.market) || roleOf(text).isAllKnown;
+    return listRecurringGroups(legs, lines).filter((cells) => {
+        if (!cells.some(isInUnresolvedLeg) || cells.some(isUsed)) return false;
+        return !cells.some(isBetText) || (areIdentical(cells) && betOf([cells[0].text]).doubts.market);
+    });
 }
 
-/** Whether `retriedLegs` keep every sound bet of `legs` and add more. No one word modifies two different markets. */
-function isImprovement(retriedLegs, legs) {
-    const [retriedBets, bets] = [retriedLegs, legs].map(listSoundBets);
+/**
+ * Whether `retriedLegs`, read without `cells`, keep every readable bet of `legs` and add more. No word modifies two
+ * different markets, but varying text may be the unknown markets of bare picks.
+ */
+function isImprovement(retriedLegs, legs, cells) {
+    const isReadable = (bet) => isSound(areIdentical(cells) ? { ...bet, named: true } : bet);
+    const [retriedBets, bets] = [retriedLegs, legs].map((someLegs) =>
+        someLegs.flatMap((leg) => (leg.teams ? leg.bets.filter(isReadable) : [])),
+    );
     const identities = retriedBets.map(identityOf);
     return (
         retriedBets.length > bets.length &&
@@ -66,11 +64,13 @@ function isImprovement(retriedLegs, legs) {
 
 /** Returns `{ legs, lines }`, where each caption that kept a bet from being read has become noise. */
 export function findLegsWithoutCaptions(lines, knowledge, legs = findLegs(lines, knowledge)) {
-    if (!legs.some(isUnresolved)) return { legs, lines };
-    for (const cells of listCaptionCandidates(legs, lines, knowledge).slice(0, MAX_ATTEMPT_COUNT)) {
+    if (!legs.some(({ bets }) => bets.some(isUnresolved))) return { legs, lines };
+    const groups = listCaptionCandidates(legs, lines, knowledge).slice(0, MAX_ATTEMPT_COUNT);
+    for (const cells of groups.length > 1 ? [...groups, groups.flat()] : groups) {
         const retriedLines = mapCells(lines, (cell) => (cells.includes(cell) ? { ...cell, role: "noise" } : cell));
         const retriedLegs = findLegs(retriedLines, knowledge);
-        if (isImprovement(retriedLegs, legs)) return findLegsWithoutCaptions(retriedLines, knowledge, retriedLegs);
+        if (isImprovement(retriedLegs, legs, cells))
+            return findLegsWithoutCaptions(retriedLines, knowledge, retriedLegs);
     }
     return { legs, lines };
 }

@@ -1,6 +1,7 @@
-// What is printed beside a leg and not in it: its date, its banker's mark and sometimes its match.
+// What is printed beside a leg and not in it: its date, and sometimes its match or its market.
 import { cellsOf, holds } from "../lines/cells.js";
-import { isWholeRow } from "./block.js";
+import { inDoubt } from "../wording/read-bet.js";
+import { isWholeRow, readBlock } from "./block.js";
 import { gapBetween } from "./spacing.js";
 
 const isKickOff = (cell) => !cell.isPlacing && !cell.isStamp;
@@ -65,4 +66,24 @@ export function assignSharedMatches(legs, lines) {
         );
     }
     return shared;
+}
+
+/** A coupon prints a market once, above all the matches that it applies to. */
+export function assignSharedMarkets(legs, _lines, knowledge) {
+    const hasMarketHeading = ({ hasBetAbove, lines: [line] }) =>
+        hasBetAbove && holds(line, "wording", "plain") && !holds(line, "price", "match");
+    return legs.map((leg, index) => {
+        const headIndex = legs.slice(0, index).findLastIndex(hasMarketHeading);
+        const followers = legs.slice(headIndex + 1, index + 1);
+        const isBare = ({ teams, bets, hasBetAbove, lines }) =>
+            teams && !hasBetAbove && bets.length === 1 && lines.length < legs[headIndex].lines.length;
+        if (headIndex < 0 || !followers.every(isBare) || leg.bets[0].named) return leg;
+        const { bets } = readBlock([legs[headIndex].lines[0], ...leg.lines], knowledge);
+        // A gap with room for a line may have held the leg's own market.
+        const hasGap = followers.some(
+            ({ lines }, offset) => gapBetween(legs[headIndex + offset].lines.at(-1), lines[0]) > 1.4,
+        );
+        const isRegular = legs.filter(hasMarketHeading).length < legs.length / 2;
+        return { ...leg, bets: hasGap && !isRegular ? [inDoubt(leg.bets[0], "ambiguous")] : bets };
+    });
 }

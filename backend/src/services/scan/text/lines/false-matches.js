@@ -1,6 +1,9 @@
 // Distinguishes a match from other text of the same form: "Olanda - Eerste Divisie", a shop and its town, or a pick.
 import { clubKey } from "../../../names/clubs.js";
 import { COUNTRIES } from "../../../names/known/countries.js";
+import { bottomOf, middleOf } from "../../image/boxes.js";
+import { isWholeRow } from "../legs/block.js";
+import { gapBetween } from "../legs/spacing.js";
 import { anywhere, cellsOf, holds, isPriced, mapCells } from "./cells.js";
 
 const COUNTRY_KEYS = new Set(COUNTRIES.map((row) => clubKey(row.split(/[|;]/)[0])));
@@ -36,23 +39,53 @@ function findShopName(lines) {
     return isSurplus && (isInHeader || (isUnlikeOthers && pricedCount > 0)) ? first : null;
 }
 
-/** Marks as a heading the shop's name, and "country - league" where no part of a bet separates it from a match. */
-export function markTitles(lines, { isTeam, sideOf }) {
+const isCountry = (name) => COUNTRY_KEYS.has(clubKey(name));
+
+/** Marks as headings the matches for which `isTitle(cell, [previous, next])` holds, given the matches that adjoin `cell`. */
+function markHeadings(lines, { sideOf }, isTitle) {
     const legCells = cellsOf(lines, "match", "price", "wording", "mark");
-    function isTitle(cell, index) {
-        if (cell.role !== "match" || isTeam(cell.teams.away)) return false;
-        if (!cell.isKnown && cell.text.search(TITLE_WORDS) >= 0) return true;
+    const titles = legCells.filter((cell, index) => {
         const isOtherMatch = (other) =>
             other?.role === "match" &&
-            !sideOf(cell.teams.home, other.teams) &&
+            !Object.values(cell.teams).some((name) => sideOf(name, other.teams)) &&
             cellsOf(listLinesBetween(lines, [cell, other]), "blur").length === 0;
-        if (COUNTRY_KEYS.has(clubKey(cell.teams.home)))
-            return [legCells[index - 1], legCells[index + 1]].some(isOtherMatch);
-        const isAligned = ({ role, box }) => role === "match" && Math.abs(box.x - cell.box.x) < 2 * box.height;
-        return index === 0 && !cell.isKnown && isOtherMatch(legCells[1]) && !legCells.slice(1).some(isAligned);
-    }
-    const titles = [findShopName(lines), ...legCells.filter(isTitle)];
+        const neighbors = [legCells[index - 1], legCells[index + 1]];
+        return (
+            cell.role === "match" &&
+            isTitle(
+                cell,
+                neighbors.map((other) => isOtherMatch(other) && other),
+            )
+        );
+    });
     return mapCells(lines, (cell) => (titles.includes(cell) ? { ...cell, role: "heading", strength: 0 } : cell));
+}
+
+/** Marks as a heading the shop's name, and a competition's where no part of a bet separates it from a match. */
+export function markTitles(lines, knowledge) {
+    const shopName = findShopName(lines);
+    const marked = markHeadings(lines, knowledge, (cell, neighbors) => {
+        if (cell === shopName || (!cell.isKnown && cell.text.search(TITLE_WORDS) >= 0)) return true;
+        const { home, away } = cell.teams;
+        const hasHeading = holds(
+            lines.find(({ cells }) => cells.includes(cell)),
+            "heading",
+        );
+        if (/(?:football|soccer)$/i.test(home) && (isCountry(away) || (hasHeading && !cell.isKnown))) return true;
+        if (cell.separator === "versus" || [home, away].every(knowledge.isTeam)) return false;
+        return [home, away].some(isCountry) && neighbors.some(Boolean);
+    });
+    const [first, ...others] = cellsOf(marked, "match");
+    return markHeadings(marked, knowledge, (cell, [, next]) => {
+        if (cell.isKnown || cell.separator === "versus" || !next) return false;
+        const isAligned = ({ box }) => Math.abs(box.x - cell.box.x) < 2 * box.height;
+        // There is no room for a bet between the two.
+        const isDirectlyAbove = gapBetween(cell, next) < 1 && middleOf(next.box) > bottomOf(cell.box);
+        return (
+            (cell === first && !others.some(isAligned)) ||
+            (isDirectlyAbove && Math.min(cell.strength, next.strength) >= 1 && !marked.some(isWholeRow))
+        );
+    });
 }
 
 /** Two unknown names count as much as a known team when they stand in the column of the slip's other matches. */

@@ -3,12 +3,17 @@
 import { rightOf } from "../../image/boxes.js";
 import { range } from "../../image/numbers.js";
 import { isSound } from "../legs/bet.js";
+import { gapBetween } from "../legs/spacing.js";
+import { holdsMisspelling } from "../wording/spelling.js";
 import { carveAll, loosely, mapFreeCells, pieceOf } from "./cells.js";
 import { PRICE_LABEL } from "./prices.js";
+import { isNameText } from "./teams.js";
+import { joinCells } from "./wrapped.js";
 
-const COLON_LABELS = `(?:your )?(?:pick|selection)|^bet(?: type)?|tipo|type|market|tip|event|match|mercato|pronostico|selezione|^outcome|^game
+const COLON_LABELS = `(?:your |my )?(?:pick|selection|choice|prediction)|(?:(?:la |il )?tu[ao] )?(?:scelta|pronostico)|^(?:la tua )?giocata
+    |^(?:your )?bet(?: type| on)?|tipo|type|market|tip|event|match|mercato|pronostico|selezione|^outcome|^game
     |(?:tipo )?scomm(?:essa|[.])?|evento|partita|avvenimento|^gioco|^classe`;
-const BARE_LABELS = `pick|market|mkt|selection|sel|fixture|event|backing|kick.?off|starts|evento|ev|avv|partita|incontro|gara|inizio
+const BARE_LABELS = `pick|market|mkt|selection|sel|fixture|event|backing|(?:you )?(?:backed|picked)|hai scelto|kick.?off|starts|evento|ev|avv|partita|incontro|gara|inizio
     |tipo|mercato|merc|pronostico|pron|selezione|scelta`;
 const FIELD_LABEL = new RegExp(
     `(?:^|(?<!nessuna)\\s)${loosely(COLON_LABELS)}\\s?:|^${loosely(BARE_LABELS)}(?:\\.? ?:|\\.?(?=\\s|$))`,
@@ -25,6 +30,9 @@ const CODE_BEFORE_MATCH =
     /^(?:\p{L}{1,4}[.°#]? ?\d{3,}|\p{L}{1,3}[.°#] ?\d+|\p{Lu}{3}\d|\d{3,}|\d\d?\/(?<count>\d\d?))(?=(?::| -)? \p{L}.*(?:-| (?:vs?\.?|[/:x]) )\s?\p{L})/giu;
 const CODE_AFTER_MATCH = /(?<=(?:-| vs?\.? | [/:x] ).*\p{L} )\(\d{3,}\)?$/giu;
 const OPENING_WORD = /^(?<word>\p{L}{2,})(?<punctuation>\.? ?:|\.?(?= )) ?(?<rest>.*)/u;
+const UNKNOWN_LABEL = /^\p{L}[\p{L}.]+(?: [\p{L}.]+){0,2}(?= ?: ?\S)/u;
+const TEAM_FIELD =
+    /^(?:(?<home>home(?: team)?|(?:squadra (?:di )?|sq\. ?)?casa|(?:team|squadra) [1a])|(?<away>away(?: team)?|(?:squadra |sq\. ?)?(?:ospit[ei]|trasferta)|(?:team|squadra) [2b]))(?: ?: ?(?<value>.+)|:?$)/i;
 const LAST_WORD = /(?<=^| )(?:\p{L}{1,2}|\p{L}[\p{L}.]*\.\p{L}+\.?|\p{L}{2,6}[.:]+):?$/u;
 const MIN_LABEL_RATIO = 0.75;
 
@@ -94,6 +102,36 @@ export function markFieldLabels(lines, knowledge) {
     return learned.length > 0
         ? carveAll(marked, new RegExp(`^(?:${learned.join("|")})`, "giu"), describeLabel)
         : marked;
+}
+
+/** Splits "Category: Match Result" at the colon. The unknown words become a cell that a leg may use or leave out. */
+export function splitUnknownLabels(lines, { betOf, isTeam, roleOf }) {
+    return mapFreeCells(lines, (cell) => {
+        const [label] = UNKNOWN_LABEL.exec(cell.text) ?? [];
+        if (!label || cell.doubts.length > 0 || roleOf(label).role !== "plain" || isTeam(label)) return cell;
+        if (holdsMisspelling(label) || isSound(betOf([cell.text]))) return cell;
+        return [pieceOf(cell, 0, label.length), pieceOf(cell, label.length)];
+    });
+}
+
+/** Turns "Home: Leeds" and "Away: Fulham", on one line or two, into one "home - away" cell. */
+export function joinLabelledTeams(lines, knowledge) {
+    const fields = lines.flatMap(({ cells }) =>
+        cells.flatMap((cell, index) => {
+            const { home, away, value } = (!cell.role && TEAM_FIELD.exec(cell.text)?.groups) || {};
+            const name = value ? pieceOf(cell, cell.text.length - value.length) : cells[index + 1];
+            const isField = (home || away) && name && !name.role && isNameText(name.text, knowledge);
+            return isField ? { isHome: Boolean(home), name, cells: [cell, name] } : [];
+        }),
+    );
+    const replacements = new Map();
+    fields.slice(1).forEach((away, index) => {
+        const home = fields[index];
+        if (!home.isHome || away.isHome || gapBetween(home.name, away.name) > 1.5) return;
+        for (const cell of [...home.cells, ...away.cells]) replacements.set(cell, []);
+        replacements.set(home.cells[0], joinCells(home.name, away.name, " - "));
+    });
+    return mapFreeCells(lines, (cell) => replacements.get(cell) ?? cell).filter(({ cells }) => cells.length > 0);
 }
 
 export function dropPriceLabels(lines, { betOf, isTeam, roleOf }) {

@@ -5,13 +5,14 @@ import { cellsOf, holds, mapFreeCells } from "./cells.js";
 import { unfoldColumns } from "./columns.js";
 import { markBareDates, markDates } from "./dates.js";
 import { confirmAlignedMatches, markPairPicks, markTitles } from "./false-matches.js";
-import { dropPriceLabels, markFieldLabels } from "./labels.js";
+import { dropPriceLabels, joinLabelledTeams, markFieldLabels, splitUnknownLabels } from "./labels.js";
 import { dropCrosses, dropIcons, dropRowNumbers, dropRules } from "./margins.js";
 import { dropWatermarks, markNoise, markPayoutBadges } from "./noise.js";
 import { markOutrights } from "./outrights.js";
 import { markPeriods } from "./periods.js";
-import { markLoneTotal, markPrices } from "./prices.js";
+import { markLoneTotal, markPrices, markRepeatedTotals } from "./prices.js";
 import { joinCenteredScoreboards, joinStackedScoreboards } from "./scoreboards.js";
+import { isMatchReport, mayBeScore } from "./scores.js";
 import { markMatches } from "./teams.js";
 import { markSystemHeader, markTerms } from "./terms.js";
 import { tidyPage } from "./tidy.js";
@@ -33,19 +34,6 @@ function isFurniture(mark, line, lines) {
         !price || rows.every(({ cells }, index) => cells[0].text === String(index + 1) || /^x$/i.test(cells[0].text))
     );
 }
-
-/** After the teams, the time or the price, "2-1" may be how the match stands. After a market it is part of the bet. */
-function mayBeScore(cell, { cells }, { roleOf }) {
-    const [before, after] = [-1, 1].map((step) => cells[cells.indexOf(cell) + step]);
-    const isName = (other) => other && roleOf(other.text).role === "plain";
-    return /^\d ?[-:] ?\d$/.test(cell.text) && Boolean(before?.role || [before, after].every(isName));
-}
-
-/** On an unpriced line with the minute of play, "2-1" is the score and "H2" the period. */
-const isLiveStatus = ({ text }, line) =>
-    /^(?:\d ?[-:] ?\d|H[12]|[12][HT])$/.test(text) &&
-    !holds(line, "price") &&
-    line.cells.some((cell) => /\d'/.test(cell.text));
 
 /** Where no bet is printed beside a date, what is half understood there is a league or a code, which a leg may leave out. */
 function withPlainCaptions(lines, { roleOf, betOf }) {
@@ -80,6 +68,7 @@ export function markLines(page, index, knowledge) {
         markTotals,
         markTerms,
         markNoise,
+        joinLabelledTeams,
         markFieldLabels,
         joinStackedScoreboards,
         markPayoutBadges,
@@ -95,6 +84,7 @@ export function markLines(page, index, knowledge) {
         joinWrappedRows,
         markPeriods,
         joinWrappedPhrases,
+        splitUnknownLabels,
         unfoldColumns,
     ];
     const lines = steps.reduce((marked, step) => step(marked, knowledge), tidyPage(page, index));
@@ -102,7 +92,8 @@ export function markLines(page, index, knowledge) {
     const marked = mapFreeCells(lines, (cell, line) => {
         const role = getTextRole(cell.text, knowledge);
         const isNoise =
-            isLiveStatus(cell, line) || ((role === "mark" || cell.text === "O") && isFurniture(cell, line, lines));
+            isMatchReport(cell, line, lines) ||
+            ((role === "mark" || cell.text === "O") && isFurniture(cell, line, lines));
         const mayBeOutcome = !hasBuilder && OUTCOME_LABEL.test(cell.text) && !holds(line, "price");
         return {
             ...cell,
@@ -115,6 +106,7 @@ export function markLines(page, index, knowledge) {
         markTitles,
         confirmAlignedMatches,
         markLoneTotal,
+        markRepeatedTotals,
         markOutrights,
         withPlainCaptions,
     ];

@@ -6,7 +6,7 @@ const SETTLED = wholly(
 
 const FURNITURE =
     wholly(`open|pending|accepted|to run|vendut[ao]|(?:modifica|piazza) scommessa|cancella tutto|running|live|in-? play|void|new|apert[ao]|in corso|in attesa|accettat[ao]|prematch|sport|sports
-    |(?:my |open |settled |all |edit |place )bets?|bet (?:slip|placed)|(?:bet )?receipt|share|remove(?: all)?|clear(?: all)?|delete|close|done|rebet
+    |(?:my |open |settled |all |edit |place )bets?|(?:clear )?bet (?:slip|placed)|(?:load |share )?booking code|codice prenotazione|(?:bet )?receipt|share|remove(?: all)?|clear(?: all)?|delete|close|done|rebet
     |(?:see|show|hide|view) (?:more|less|legs|details|selections|picks|options|stats)|reuse selections?|(?:ticket|bet) details|watch live|box score|play-by-play|no return
     |gioca(?: ora)?|scommetti(?: ora)?|prenota|svuota(?: tutto)?|condividi|(?:rimuovi|elimina)(?: tutt[oe])?|(?:mostra|nascondi) (?:opzioni|dettagli|selezioni|eventi)|chiudi|rigioca|dettaglio?|statistiche
     |(?:la (?:mia|tua) )?schedina|ricevuta|(?:il (?:mio|tuo) )?biglietto|le mie (?:scommesse|giocate)|carrello|singol[ae]|singles?|multipl[ae]|sistemi`);
@@ -14,6 +14,7 @@ const FURNITURE =
 const BADGES =
     anywhere(`not start(?:ed)?|match tracker|early payout|super odds|2 goals ahead|enhanced (?:prices?|odds)|pagamento anticipato|2 up|(?:odds |price |super )boost|boost(?:ed)?
     |quota maggiorata|cash out(?: available| disponibile| unavailable)?|acca (?:insurance|freeze)|player must start
+    |best (?:odds|price)(?: guaranteed)?|win only|(?:each-? way|e/w)[: ]*no|90 min(?:ute)?s only|was \\d+[/.]\\d+|(?:round|turno|week) \\d+
     |(?:starts in|(?:inizia )?tra) \\d.*|(?:min )?\\d+ (?:legs?|selections|selezioni|eventi|picks)`);
 
 const CODE_LABEL = loosely(
@@ -31,7 +32,7 @@ const WARNING = /[o0]ver 18s?(?![.,]?\d)|gamble ?aware|responsib|responsabil|vie
 
 /** A sentence that addresses the reader, such as a promotion or an instruction. */
 const PROSE =
-    /^(?=(?:\S+ ){3})(?!.*(?::| - | vs? ))(?:.*\b(?:you|our|please|ottenere|ottieni)\b|(?:(?:all )?bets are|add|accept|check|keep|aggiungi|accett[ao]|consulta|conserva(?:re)?|verifica(?:re)?|controlla(?:re)?) )/i;
+    /^(?=(?:\S+ ){3})(?!.*(?::| - | vs? |(?: at|@) ?\d+[/.]\d))(?:.*\b(?:you|our|please|ottenere|ottieni)\b|(?:(?:all )?bets are|add|accept|check|keep|aggiungi|accett[ao]|consulta|conserva(?:re)?|verifica(?:re)?|controlla(?:re)?) )/i;
 
 const SCORE =
     /^(?:(?:ft|ht|final|live) ?score|score|live|result|risultato|ris)\W*\d+ ?[-:] ?\d+(?: ?\([^)]*\)?)?|^(?=.*ft)(?:[hf]t:? ?\d[-:]\d\W*)+$|^[2-9]\d:[0-5]\d$|(?:\b[12][th] )?\b\d{1,3}(?:\+\d+)?'(?:\+\d+)?(?=\s|$)/gi;
@@ -69,6 +70,8 @@ function idleCells(lines) {
 /** Whether a text is only a button, a badge or a status. */
 export const isControl = (text) => SETTLED.test(text) || FURNITURE.test(text) || !text.replace(BADGES, "");
 
+/** What follows the score on its line, up to a price, is the outcome that won: "Result: (1:0) 3:1 - Over 2.5". */
+const SCORE_REPORT = /^(?:result|risultato|(?:ft |final )?score): ?\(?\d+ ?[-:] ?\d+\)? (?!.*\d[.,/]\d\d)/i;
 const STATUS_LABEL =
     /^(?:result|risultato|ris|esito|stat[ou]s?|outcome|score|punteggio)(?: scommessa| evento)?[.:]* (?=\S)/i;
 
@@ -117,6 +120,7 @@ export function markNoise(lines) {
     const isOutcome = ({ cells, bulleted }) =>
         WINNING_PICK.test(cells[0].text) ||
         isStatusField(textOf(cells)) ||
+        SCORE_REPORT.test(textOf(cells)) ||
         (hasPicks && !bulleted && outcome.test(cells[0].text));
     const idle = idleCells(lines);
     const plain = mapFreeCells(lines, (cell, line) => {

@@ -1,9 +1,9 @@
 import { parseOdds } from "@novanta/rules/money/odds.js";
 import { rightOf } from "../../image/boxes.js";
 import { sum } from "../../image/numbers.js";
-import { carve, carveAll, cellsOf, holds, loosely, mapFreeCells, wholly } from "./cells.js";
+import { carve, carveAll, cellsOf, holds, isPriced, loosely, mapCells, mapFreeCells, wholly } from "./cells.js";
 
-const LABEL_WORDS = "(?:a )?quota|q[.]?t[aà]?|molt|(?:at )?odds(?: of)?|price(?: taken)?";
+const LABEL_WORDS = "(?:a )?quota|q[.]?t[aà]?|molt|coeff?(?:iciente?)?|(?:at )?odds(?: of)?|price(?: taken)?";
 export const PRICE_LABEL = wholly(LABEL_WORDS);
 const LABEL = `(?<label>(?:@|(?<!\\p{L}|match )(?:${loosely(LABEL_WORDS)}|q(?=[.:= ])|(?:at|sp)(?= )))[\\s.:=]*)`;
 const ALONE = "(?![.,/]?\\d|\\p{L}|\\s?%)";
@@ -15,6 +15,8 @@ const DECIMAL = pricePattern(
 const FRACTION = pricePattern(
     "(?<![\\d.,/x-])[1-9]\\d{0,3}/[1-9]\\d{0,2}(?![+-])|(?<!\\p{L})(?:e[vu]n?s|evn|e[vu]ens|even money)",
 );
+/** "6-4" is also a score or a range. */
+const DASHED_FRACTION = pricePattern("(?<![\\d.,/-])[1-9]\\d{0,2}(?:-| to )[1-9]\\d?(?=\\)?$)");
 const AMERICAN = pricePattern("(?<![\\w.,])[+-][1-9]\\d{2,4}");
 const LABELLED = new RegExp(`${LABEL}(?<figure>\\d{1,4}(?:[.,]\\d)?)${ALONE}`, "giu");
 /** "185" has lost its point, and "3,9" may have lost a digit. */
@@ -24,7 +26,13 @@ const LINE_WORD = /(?:over|under|\b[ou]|u\/[o0]|di|than|handicap|asiatico|line|g
 
 function parsePrice({ figure, label }, fields) {
     const value = parseOdds(
-        /^e/i.test(figure) ? "evens" : figure.replace(/o/gi, "0").replace(/[li]/gi, "1").replace(" ", ""),
+        /^e/i.test(figure)
+            ? "evens"
+            : figure
+                  .replace(/(?<=\d)(?:-| to )/i, "/")
+                  .replace(/o/gi, "0")
+                  .replace(/[li]/gi, "1")
+                  .replace(" ", ""),
     );
     return value !== null && { role: "price", value, label, ...fields, isSure: Boolean(label) || fields.isSure };
 }
@@ -125,6 +133,32 @@ export function markLoneTotal(lines) {
     return lines.map((line) => (holds(line, "builder", "match") ? line : { ...line, cells: line.cells.map(asTotal) }));
 }
 
+/** Where no leg has a price of its own, a label of total odds that recurs once for each match is the label of a price. */
+export function markRepeatedTotals(lines) {
+    const cells = cellsOf(lines, "match", "total").filter(
+        ({ role, field }) => role === "match" || field === "totalOdds",
+    );
+    const prices = cells.filter((cell, index) => cell.value && cells[index - 1]?.role === "match");
+    if (prices.length < 2 || lines.filter(isPriced).length >= prices.length) return lines;
+    return mapCells(lines, (cell) =>
+        prices.includes(cell) ? { ...cell, role: "price", field: null, style: "decimal", isSure: true } : cell,
+    );
+}
+
+/** "6-4" is a price after a label, or as the last cell of several lines on a slip with fewer prices in other notations. */
+function markDashedFractions(lines) {
+    const lastCells = lines
+        .filter(({ cells }) => cells.length > 1)
+        .map(({ cells }) => cells.at(-1))
+        .filter(({ role, text }) => !role && text.search(DASHED_FRACTION) === 0);
+    const isNotation = lastCells.length > Math.max(1, 2 * lines.filter(isPriced).length);
+    return carveAll(lines, DASHED_FRACTION, ({ groups }, cell) => {
+        const isLone = / to /i.test(groups.figure) && !lines.some(isPriced);
+        const isPrice = /@|odds|price/i.test(groups.label) || ((isNotation || isLone) && lastCells.includes(cell));
+        return isPrice && parsePrice(groups, { style: "fraction", isSure: true });
+    });
+}
+
 /** Marks "price" cells. One that is not `isSure` counts only for a leg with no other. Typed text loses no digits. */
 export function markPrices(lines, { isTyped }) {
     let marked = carveAll(lines, DECIMAL, describeDecimal);
@@ -143,7 +177,7 @@ export function markPrices(lines, { isTyped }) {
     marked = carveAll(marked, AMERICAN, ({ groups }) =>
         parsePrice(groups, { style: "american", isSure: !amongDecimals }),
     );
-    marked = carveAll(marked, LABELLED, ({ groups }) =>
+    marked = carveAll(markDashedFractions(marked), LABELLED, ({ groups }) =>
         isTyped || /^\d\d?$/.test(groups.figure)
             ? parsePrice(groups, { style: "decimal" })
             : describeBroken([groups.figure]),

@@ -2,7 +2,8 @@
 import { clubKey, clubProfile } from "../../../names/clubs.js";
 import { foldedWords } from "../../../names/fold.js";
 import { KNOWN_LEAGUE_NAMES } from "../../../names/leagues.js";
-import { anywhere, carve, loosely, pieceOf } from "./cells.js";
+import { isSound } from "../legs/bet.js";
+import { anywhere, carve, carveAll, loosely, pieceOf } from "./cells.js";
 
 const MOST_WORDS = 6;
 
@@ -10,8 +11,9 @@ const MOST_WORDS = 6;
 export const HALF_AND_FULL = /half.?time|ht.?ft|parz|double result|\/ ?finale/i;
 
 const SPORT = new RegExp(`^(?:\\d{3,}[\\s-]*)*${loosely("calcio|football|soccer")}(?=\\s*(?:$|[-/:>,]))`, "giu");
+const SPORT_PREFIX = /^(?:calcio|football|soccer)(?= \p{L}.*(?:-| vs?\.? ))/giu;
 const COMPETITION =
-    anywhere(`(?:prima|seconda?|terza|first) (?:division[e]?|categoria|lega|league)|${KNOWN_LEAGUE_NAMES.toSorted((a, b) => b.length - a.length).join("|")}|serie d|league|lega|ligue|cup|coppa|copa
+    anywhere(`(?:prima|seconda?|terza|first) (?:division[e]?|categoria|lega|league)|${KNOWN_LEAGUE_NAMES.toSorted((a, b) => b.length - a.length).join("|")}|serie d|league|lega|ligue|cup|coupes?|coppa|copa
     |division[e]?|superliga|liga|premier(?:ship)?|conference|trophy|torneo|eccellenza|amichevol[ei]|friendl(?:y|ies)|campionato|qualificazioni|qualifiers|international|internazionali|(?:girone|gruppo|group) [a-l]|(?:ottavi|quarti) di finale|(?:1st|2nd) leg|giornata|matchday`);
 const HEADING = new RegExp(`${SPORT.source}|${COMPETITION.source}`, "giu");
 
@@ -19,24 +21,19 @@ export const namesCompetition = (text) => text.search(HEADING) >= 0;
 
 /** Whether `text` is a team, or words that are neither a bet nor a competition. */
 export const isNameText = (text, { isTeam, roleOf }) =>
-    isTeam(text) || (roleOf(text).role === "plain" && !namesCompetition(text));
+    isTeam(text) || ((roleOf(text).role === "plain" || roleOf(text).mayBeName) && !namesCompetition(text));
 
 /** A `firm` separator makes a match of any two names. A `faint` one needs a team that we know, and any other two. */
-const SEPARATOR = new RegExp(
-    [
-        /(?<firm>\s\d{1,2}\s?[-:]\s?\d{1,2}\s|\s(?:[vV][sS]?\.?|@|:|contro|[tT]o [bB]eat|TO BEAT|batte|BATTE)\s|\s-\s?|-\s)/u,
-        /(?<dash>-|(?<!\/.*)\s\/\s(?!.*\/))/u,
-        /(?<faint>(?<=[\p{L}\d])\s?(?:vs?\.?|VS\.?|@)\s?(?=\p{Lu})|\s(?:[yY]|at)\s)/u,
-        /\s[^\d\s/&+oO]\s(?![-@:/] |[vV][sS]?\.? )|[\s:.]/u,
-    ]
-        .map(({ source }) => source)
-        .join("|"),
-    "gu",
-);
+const SEPARATORS = [
+    /(?<firm>\s\d{1,2}\s?[-:]\s?\d{1,2}\s|\s(?:[vV][sS]?\.?|@|:|contro|CONTRO|[vV]ersus|VERSUS|against|[tT]o [bB]eat|TO BEAT|batte|BATTE)\s|\s-\s?|-\s)/gu,
+    /(?<dash>(?<!\s)-(?!\s)|(?<!\/.*)\s\/\s(?!.*\/)|\s(?:[~_\\]|x(?= \p{Lu})|\/\/|::|<>)\s)/gu,
+    /(?<faint>(?<=[\p{L}\d])\s?(?:vs?\.?|VS\.?|@)\s?(?=\p{Lu})|\s(?:[yY]|at)\s)/gu,
+    /\s[^\d\s/&+oO]\s|(?<![-@:/]|\s[vV][sS]?\.?)[\s:.](?![-@:/]|[vV][sS]?\.?\s)/gu,
+];
 
 const SEPARATOR_KINDS = {
     score: /\d/,
-    versus: /[vy@]|at|contro/i,
+    versus: /[vy@]|at|contro|against/i,
     dash: /\s-|-\s/,
     hyphen: /-/,
     slash: /\//,
@@ -63,19 +60,22 @@ function countNameWords(words, inOrder, { isTeam, roleOf, betOf }) {
     const isFigure = (word) => !isYear(word) && !/\p{L}.*\p{L}|^\(?u-?\d\d\)?$/iu.test(word) && /\d|^x$/i.test(word);
     const isOfBet = (word) => isFigure(word) || (!isYear(word) && !isParticle(word) && roleOf(word).isAllKnown);
     const countWordsUntil = (test) => (words.some(test) ? words.findIndex(test) : words.length);
+    const getRemainder = (count) => inOrder(words.slice(count));
+    // A short word of the lexicon, as in "Sogndal IL", is part of the name unless a bet starts with it.
+    const startsBet = (word, index) =>
+        !/^\p{Lu}\p{L}{1,3}$/u.test(word) || betOf([getRemainder(index)]).named || betOf([getRemainder(index)]).hasPick;
     const plain = countWordsUntil(
-        (word, index) => isOfBet(word) && !/^\(?u(nder)?\W?[12]\d\)?( |$)/i.test(words.slice(index).join(" ")),
+        (word, index) =>
+            isOfBet(word) &&
+            startsBet(word, index) &&
+            !/^\(?u(nder)?\W?[12]\d\)?( |$)/i.test(words.slice(index).join(" ")),
     );
     for (let count = Math.min(countWordsUntil(isFigure), MOST_WORDS); count > 0; count--) {
-        const isWhole = count >= plain || roleOf(inOrder(words.slice(count))).role === "wording";
+        const isWhole = count >= plain || roleOf(getRemainder(count)).role === "wording";
         if (isWhole && !isParticle(words[count - 1]) && isTeam(inOrder(words.slice(0, count)))) return count;
     }
-    // "Team Altamura" and "DC United" open with a word of the lexicon, but with no pick.
     const nameWords = words.slice(0, countWordsUntil(isFigure));
-    const [opening, ...rest] = inOrder(nameWords).split(" ");
-    const isPrefix = () =>
-        /^\p{L}+\.?$/u.test(opening) && !betOf([opening]).hasPick && (opening.length < 3 || !betOf([opening]).named);
-    if (rest.length === 1 && !isOfBet(rest[0]) && isOfBet(opening) && isPrefix()) return nameWords.length;
+    if (nameWords.length < MOST_WORDS && roleOf(inOrder(nameWords)).mayBeName) return nameWords.length;
     return plain <= MOST_WORDS ? plain : 0;
 }
 
@@ -86,7 +86,7 @@ const withoutAside = (name) =>
         .split(":")[0];
 
 function readPairAt(text, separator, knowledge) {
-    const { firm, dash, faint } = separator.groups;
+    const { firm, dash, faint } = separator.groups ?? {};
     const afterAt = separator.index + separator[0].length;
     const before = text.slice(0, separator.index).split(NAME_EDGE).at(-1).trimStart().split(" ").reverse();
     const after = withoutAside(text.slice(afterAt).split(NAME_EDGE)[0]).trimEnd().split(" ");
@@ -105,7 +105,8 @@ function readPairAt(text, separator, knowledge) {
         knowledge.isTeam(name) ||
         (/\p{L}.*\p{L}.*\p{L}/u.test(name) && unknown.some((word) => word.length > 1 && sharesWord(name, word)));
     const [from, to] = [separator.index - first.length, afterAt + second.length];
-    const needed = firm || (dash && !/\p{L}{3}/u.test(text.slice(to))) ? 0 : dash || faint ? 1 : 2;
+    const endsClearly = () => !/\p{L}{3}/u.test(text.slice(to)) || isSound(knowledge.betOf([text.slice(to)]));
+    const needed = firm || (dash && endsClearly()) ? 0 : dash || faint ? 1 : 2;
     if (known < needed || !names.every(isName) || clubKey(names[0]) === clubKey(names[1])) return null;
     if (names[0].search(SPORT) === 0 || [before[0], after[0]].some((word) => /^(?:and|e|&)$/i.test(word) && !firm))
         return null;
@@ -126,7 +127,7 @@ function readPairAt(text, separator, knowledge) {
 const isVersus = ({ separator }) => separator === "versus";
 
 function carveMatch(cell, knowledge) {
-    const [best] = [...cell.text.matchAll(SEPARATOR)]
+    const [best] = SEPARATORS.flatMap((pattern) => [...cell.text.matchAll(pattern)])
         .map((separator) => readPairAt(cell.text, separator, knowledge))
         .filter(Boolean)
         .sort((a, b) => b.strength - a.strength || isVersus(b) - isVersus(a) || b.to - b.from - (a.to - a.from));
@@ -149,11 +150,20 @@ function carveMatch(cell, knowledge) {
 
 const AGE_GROUP = /(?<=\p{L} )under ?(1[5-9]|2[0-3])(?= -| vs? |$)(?<=-.*|(?= -| v))/giu;
 
+/** Home, away, neutral ground or a league position. */
+const TEAM_NOTE = /(?<=\p{L}) ?\((?:[han]|neutr[oa]l?|\d\d?(?:°|st|nd|rd|th))\)(?<=(?:-| vs?\.? ).*|(?= ?-| v))/giu;
+const COUNTRY_CODE =
+    /^(?:ITA|ENG|ING|ESP|SPA|GER|FRA|POR|NED|OLA|BEL|SCO|TUR|SUI|AUT|BRA|ARG|INT|EUR):? (?=\p{L}{2}.*(?:-| vs?\.? ))/u;
+const BRACKETED_OPPONENT = / \((?:vs?\.?|at) (\p{L}[^)]+)\)?$/iu;
+
 /** Keeps the words of a bet out of a team's name, and "Under 21" in it. */
 function withClearEdges(text, { roleOf }) {
     const isOfBet = (word) => word.length >= 4 && roleOf(word).isAllKnown;
     return text
         .replace(AGE_GROUP, "U$1")
+        .replace(TEAM_NOTE, "")
+        .replace(COUNTRY_CODE, "")
+        .replace(BRACKETED_OPPONENT, " to beat $1")
         .replace(/(?<=\p{L}{3} )O(?=[4-9](?![.,]?\d))/gu, "0")
         .replace(/(\p{L}+)-(?=(\p{L}+))/gu, (whole, left, right) =>
             [left, right].some(isOfBet) ? `${left} - ` : whole,
@@ -171,9 +181,15 @@ function markCell(printed, knowledge) {
     return pieces.map((piece) => (hasHeading && !piece.role && !isBet(piece) ? { ...piece, role: "heading" } : piece));
 }
 
+/** The sport may open a club's name ("Calcio Padova"), but not those of several. */
+function markSportColumn(lines) {
+    const cells = lines.flatMap((line) => line.cells).filter(({ text }) => text.search(SPORT_PREFIX) === 0);
+    return cells.length > 1 ? carveAll(lines, SPORT_PREFIX, () => ({ role: "noise" })) : lines;
+}
+
 /** Marks "match" cells, each with its `teams`, its kind of `separator` and a `strength` from 0 to 3, and the headings of competitions. */
 export function markMatches(lines, knowledge) {
-    return lines.map((line) => {
+    return markSportColumn(lines).map((line) => {
         const cells = [];
         line.cells.forEach((cell, index) => {
             // Between a sure match and its price there is only the bet, however much it looks like another match.

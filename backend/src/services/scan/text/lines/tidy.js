@@ -3,7 +3,8 @@ import { median, sum } from "../../image/numbers.js";
 import { joinAdjacentCells, pieceOf } from "./cells.js";
 
 const LONGEST_BET = 400;
-const BULLET = /^(?:[•·○●◦▪✓✔√*>]+\s*|[-=]>\s*|[-o]\s+(?=[\p{Lu}\d])(?!\d+[.,]\d)|o$)/u;
+const BULLET =
+    /^(?:[•·○●◦▪✓✔√*>]+\s*|[-=]>\s*|\d(?:\.[1-4]|[a-f][.)]) (?=\p{Lu})|[-o]\s+(?=[\p{Lu}\d])(?!\d+[.,]\d)|o$)/u;
 /** A ring is also read as "O" or "0", and "+" may continue a combo. One line may truly begin so; several do not. */
 const RING = /^[O0](?:\s+(?!SUO |SOST)(?=\p{L}|1X2)|$)/u;
 const SYMBOL = /^[+#~»›=](?:\s+|(?=\p{L})|$)/u;
@@ -37,6 +38,7 @@ const normalizeText = (text) =>
         .replace(/(?<=\p{L}{2}\.? )u(?=s?\.? \p{Lu}\p{L})/gu, "v")
         .replace(/^x(?=\d+[.,]\d\d$)/i, "@")
         .replace(ARROW_TO_PICK, ": ")
+        .replace(/(?<=\p{L}{2})=(?=[\p{L}\d])/gu, ": ")
         .replace(/\b\d[\do]:[\do]{2}(?=\b|[ap]m)/gi, (time) => time.replace(/o/gi, "0"))
         .replace(/(?<=(?<![\d.,])[012]\d) ?: ?(?=[0-5]\d(?![.,]?\d))/g, ":")
         .replace(/(?<=\d:[0-5]\d,)(?=\d\d?(?:\/| ?\p{L}{3}))|(?<=\p{Ll}{3})(?=\p{Lu}{4})/gu, " ")

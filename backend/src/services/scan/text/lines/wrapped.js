@@ -1,5 +1,6 @@
 // Puts together text that wraps inside its own column.
 import { rightOf } from "../../image/boxes.js";
+import { isSound } from "../legs/bet.js";
 import { gapBetween } from "../legs/spacing.js";
 import { cellsOf, holds, isPriced, joinAdjacentCells, mapFreeCells, overlap, textOf } from "./cells.js";
 import { isControl } from "./noise.js";
@@ -113,7 +114,7 @@ function runsOn(line, row) {
 }
 
 /** In a table, joins what runs on below a row to the cell of its column. */
-export function joinWrappedRows(lines, { isTeam }) {
+export function joinWrappedRows(lines, { isTeam, betOf }) {
     let row = null;
     function moveCellUp(cell) {
         const index = findColumnIndex(row, cell);
@@ -125,8 +126,20 @@ export function joinWrappedRows(lines, { isTeam }) {
     // A team below the match starts another row, whose separator and price were lost.
     const startsRow = ({ cells: [first] }) =>
         first && isTeam(first.text) && row.cells[findColumnIndex(row, first)]?.strength > 2;
+    function isWholeBet({ cells }) {
+        const bet = betOf(
+            cells.filter(({ role }) => !role).map(({ text }) => text),
+            cellsOf([row], "match")[0]?.teams,
+        );
+        return isSound(bet);
+    }
     return lines.map((line, index) => {
-        if (runsOn(line, row) && !startsRow(line) && gapBetween(lines[index - 1], line) < 1)
+        if (
+            runsOn(line, row) &&
+            !startsRow(line) &&
+            ![line, row].every(isWholeBet) &&
+            gapBetween(lines[index - 1], line) < 1
+        )
             return { ...line, cells: line.cells.filter((cell) => !moveCellUp(cell)) };
         row = { ...line, cells: [...line.cells] };
         return row;
