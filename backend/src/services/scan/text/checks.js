@@ -2,21 +2,16 @@
 import { sumAmounts } from "@novanta/rules/money/amounts.js";
 import { isOdds } from "@novanta/rules/money/odds.js";
 import { distance } from "fastest-levenshtein";
-import { isSound } from "./legs/bet.js";
+import { CENT, isLikelyLeg, isRead, isRoundAmount, productOf, toHundredths } from "./arithmetic.js";
 import { blankLeg } from "./legs/holes.js";
-import { cellsOf } from "./lines/cells.js";
 
 /** Multiples earn a bonus of up to about this much for each leg from the third. */
 const BONUS_PER_LEG = 1.05;
 const MAX_LEG_COUNT = 30;
-const CENT = 0.01;
 const FLOAT_DUST = 1e-9;
 /** American prices are themselves rounded, and a fractional one is often multiplied as two decimals. */
 const SLACK_PER_LEG = { decimal: 0, fraction: 0.004, american: 0.004 };
 
-const productOf = (legs) => legs.reduce((product, { price }) => product * price.value, 1);
-const isRead = ({ price }) => price.value !== null && !price.doubt;
-const toHundredths = (value) => Math.round(value * 100) / 100;
 const differInOneDigit = (a, b) => distance(a.toFixed(2), b.toFixed(2)) === 1;
 
 /** The slip's total odds as it prints them, and as its return implies them: `{ value, slack }`. */
@@ -110,7 +105,7 @@ function explainMismatch(legs, targets, printed) {
 }
 
 /** Drops a row with no match whose price is the total odds or the return of the other legs, under a label that we do not know. */
-function dropTotalRows(legs, { stake, unlabelled }) {
+function dropTotalRows(legs, { stake, unlabelled, reconciledAmounts = [] }) {
     const matchedLegs = legs.filter(({ teams }) => teams);
     if (matchedLegs.length === 0 || !matchedLegs.every(isRead)) return legs;
     const stakes = stake
@@ -121,9 +116,9 @@ function dropTotalRows(legs, { stake, unlabelled }) {
           );
     const factors = matchedLegs.length > 1 ? [1, ...stakes] : stakes.filter((factor) => factor > 1);
     const isTotal = ({ value }) =>
+        reconciledAmounts.includes(value) ||
         factors.some((factor) => fits(matchedLegs, { value: value / factor, slack: CENT / factor }));
-    const isLeg = ({ teams, bets, lines }) => teams || bets.some(isSound) || cellsOf(lines, "blur").length > 0;
-    return legs.filter((leg) => isLeg(leg) || !leg.price.value || !isTotal(leg.price));
+    return legs.filter((leg) => isLikelyLeg(leg) || !leg.price.value || !isTotal(leg.price));
 }
 
 /** For a slip that is not a system: `{ legs, offers, warnings, isWhole }`. `isWhole` means that the prices make the total. */
@@ -147,17 +142,6 @@ export function checkPrices(allLegs, printed) {
     return { legs: legs.map((leg) => (leg === unread[0] ? repriced(leg, offer, leg.price.doubt) : leg)) };
 }
 
-/** For a stake and a return without known labels, returns the printed amount whose product with the total odds is also printed. */
-function findUnlabelledStake(legs, numbers) {
-    if (legs.length === 0 || !legs.every(isRead)) return null;
-    const amounts = numbers.filter((number) => legs.every(({ price }) => price.value !== number));
-    return (
-        amounts.find((stake) =>
-            amounts.some((payout) => Math.abs(stake * productOf(legs) - payout) <= CENT && payout > stake),
-        ) ?? null
-    );
-}
-
 /** `{ stake, offer }`: a stake that the return contradicts by a digit or a lost point is in doubt. */
 export function checkStake(
     legs,
@@ -167,11 +151,8 @@ export function checkStake(
     const odds = productOf(legs);
     const implied = canCheck ? toHundredths((potentialReturn - bonus) / odds) : null;
     const isRound =
-        implied > 0 &&
-        Math.round(implied * 100) % 5 === 0 &&
-        Math.abs(implied * odds + bonus - potentialReturn) <= 2 * CENT;
-    if (!isRound)
-        return { stake, offer: stake === null ? (unclearStake ?? findUnlabelledStake(legs, unlabelled)) : null };
+        implied > 0 && isRoundAmount(implied) && Math.abs(implied * odds + bonus - potentialReturn) <= 2 * CENT;
+    if (!isRound) return { stake, offer: stake === null ? unclearStake : null };
     if (stake === null)
         return [unclearStake, ...unlabelled].includes(implied)
             ? { stake: implied, offer: null }

@@ -1,15 +1,17 @@
 // What a slip says of itself as a whole.
+import { reconcileTotals } from "./arithmetic.js";
 import { anywhere, cellsOf, isPriced, textOf } from "./lines/cells.js";
 import { PRICE_LABEL } from "./lines/prices.js";
 
 const CURRENCIES = { EUR: /€|\beur\b|\d\s?euro/i, GBP: /£|\bgbp/i, USD: /\$\s?\d|\busd/i, NGN: /₦|\bngn/i };
 const FREE_BET = anywhere(
-    "free bet(?: stake| used| applied)|bet credits? used|^free bet|(?:giocata|scommessa) gratuita",
+    `(?:free bet(?: stake| used| applied)|bet credits? used|^free bet|free bet\\)|(?:giocata|scommessa) gratuita)
+    (?!\\D*(?:0[.,]00|no$))`,
 );
 const ITALIAN = anywhere("quota|puntata|importo|vincita|esito|calcio|giocato|multipla|singola|tempo");
 
 const isClear = ({ value, doubts }) => value !== null && !doubts.some((word) => /\d/.test(word));
-const rank = ({ text, isAside }) => (isAside ? 0 : /tot/i.test(text) ? 2 : 1);
+const rank = ({ isAside, isInferred, isGrandTotal }) => (isAside || isInferred ? 0 : isGrandTotal ? 2 : 1);
 
 function legCountOf(lines) {
     const counts = cellsOf(lines, "terms").map(
@@ -37,11 +39,31 @@ function hasSeveralBets(lines) {
     );
 }
 
-export function readPrinted(lines) {
-    const sums = cellsOf(
-        lines.filter((line) => !cellsOf([line], "terms").some(({ k }) => k)),
+/** An amount beside a size is that size's, but "Sistema 2/3" may also head the only stake of the slip. */
+function listSlipTotals(lines) {
+    const getLinesWithout = (isSize) => lines.filter((line) => !cellsOf([line], "terms").some(isSize));
+    const totals = cellsOf(
+        getLinesWithout(({ k, ratio }) => k || ratio),
         "total",
     );
+    return totals.some(({ field }) => field === "stake")
+        ? totals
+        : cellsOf(
+              getLinesWithout(({ k }) => k),
+              "total",
+          );
+}
+
+/** Whether a "terms" cell is like "3 bets x £2.00". Beside "Treble", a bare number may be the price. */
+const holdsUnitStake = (cell) =>
+    !cell.isSize &&
+    cell.combinations &&
+    cell.amounts.length === 1 &&
+    (!cell.isFold || /[€£$]/.test(cell.text)) &&
+    isClear(cell);
+
+function readLabelledTerms(lines) {
+    const sums = listSlipTotals(lines);
     const all = (field) =>
         sums.filter((cell) => cell.field === field && cell.value !== null).sort((a, b) => rank(b) - rank(a));
     const sum = (field) => all(field).find(isClear)?.value ?? null;
@@ -49,13 +71,21 @@ export function readPrinted(lines) {
     const mayBeStake = ({ isAside, text }) => isAside && /^[^@]*[.,][05]0$/.test(text) && !all("stake").length;
     const texts = lines.map(({ cells }) => textOf(cells));
     const says = (pattern) => texts.some((text) => text.search(pattern) >= 0);
+    const labelledStakes = all("stake").filter(({ isInferred }) => !isInferred);
+    const terms = cellsOf(lines, "terms");
+    const unitStake = sum("unitStake") ?? terms.find(holdsUnitStake)?.amounts[0] ?? null;
+    const isOneCombination =
+        terms.some(({ combinations }) => combinations === 1) &&
+        !terms.some(({ isSize, combinations }) => isSize || combinations > 1);
     return {
-        stake: sum("stake"),
-        unclearStake: all("stake")[0]?.value ?? null,
-        stakes: all("stake")
-            .filter((cell) => rank(cell) === rank(all("stake").at(-1)))
+        stake: sum("stake") ?? (isOneCombination ? unitStake : null),
+        isStakeInferred: Boolean(all("stake").find(isClear)?.isInferred),
+        inferredStakes: all("stake")
+            .filter(({ isInferred }) => isInferred)
             .map(({ value }) => value),
-        unitStake: sum("unitStake"),
+        unclearStake: all("stake")[0]?.value ?? null,
+        stakes: labelledStakes.filter((cell) => rank(cell) === rank(labelledStakes.at(-1))).map(({ value }) => value),
+        unitStake,
         totalOdds: all("totalOdds").every(mayBeStake) ? null : sum("totalOdds"),
         isTotalLabelled: all("totalOdds").every(({ isAside, text }) => !isAside && !PRICE_LABEL.test(text)),
         hasSeveralBets: hasSeveralBets(lines),
@@ -63,6 +93,7 @@ export function readPrinted(lines) {
         bonusPercent: sums.find(({ field, percent }) => field === "bonus" && percent)?.percent ?? null,
         potentialReturn: sum("potentialReturn") || null,
         unlabelled: [
+            ...all("share").map(({ value }) => value),
             ...cellsOf(lines, "money", "price", "terms").flatMap(({ value, amounts }) => amounts ?? value),
             ...cellsOf(lines.slice(lines.findLastIndex(isPriced) + 1), "mark").map(({ text }) =>
                 /^\d+$/.test(text) ? Number(text) : NaN,
@@ -76,3 +107,6 @@ export function readPrinted(lines) {
         isSettled: cellsOf(lines, "settled").some(({ text }) => !/settled/i.test(text)),
     };
 }
+
+/** Returns the totals and terms that `lines` print. Given the slip's `legs`, it also finds totals under unknown labels. */
+export const readPrinted = (lines, legs = []) => reconcileTotals(readLabelledTerms(lines), legs);

@@ -1,22 +1,46 @@
 import { sumAmounts } from "@novanta/rules/money/amounts.js";
 import { exact, product, toNumber } from "@novanta/rules/money/exact.js";
 import { combinationSums, possibleSizes } from "@novanta/rules/slips/systems.js";
+import { sum } from "../image/numbers.js";
+import { CENT } from "./arithmetic.js";
 import { cellsOf } from "./lines/cells.js";
 
-/** Each size that is printed: `{ k, n, combinations, amounts, isUnit }`. */
-function printedSizes(lines) {
-    const sizes = cellsOf(lines, "terms")
-        .filter(({ isSize }) => isSize)
-        .flatMap((terms) => {
-            const line = lines.find(({ cells }) => cells.includes(terms));
-            const stakes = cellsOf([line], "total").filter(({ field, value }) => /stake/i.test(field) && value);
-            const amounts = [...terms.amounts, ...stakes.map(({ value }) => value)].filter(Boolean);
-            const isUnit = /x|@|\b(?:da|at|of|per|each)\b|^\W?\d+[.,]/i.test(terms.text.replace(/trixie/i, ""));
-            if (terms.cover)
-                return terms.cover.sizes.map((k) => ({ k, amounts: amounts.slice(0, 1), isUnit, isCover: true }));
-            const [k, n] = terms.ratio ?? [terms.k];
-            return k ? [{ k, n, combinations: terms.combinations ?? terms.count, amounts, isUnit }] : [];
-        });
+/** Returns `{ counts, bankerCount, getBestOdds }`. `counts` maps each possible size to its number of combinations. */
+function describeLegs(legs) {
+    const slots = legs.map(({ teams, banker }) => ({ matchId: teams && JSON.stringify(teams), banker }));
+    const listPrices = (areBankers) =>
+        legs.filter(({ banker }) => Boolean(banker) === areBankers).map(({ price }) => exact(price.value ?? 0));
+    const sums = combinationSums(listPrices(false));
+    return {
+        counts: new Map(possibleSizes(slots).map(({ k, combinations }) => [k, combinations])),
+        bankerCount: listPrices(true).length,
+        getBestOdds: (k) => toNumber(product([sums[k], ...listPrices(true)])),
+    };
+}
+
+/** Returns `{ k, n, combinations, amounts, isUnit }` for each size that a "terms" cell of `lines` names. */
+function readSizes(terms, lines, { counts, getBestOdds }) {
+    const line = lines.find(({ cells }) => cells.includes(terms));
+    const stakes = cellsOf([line], "total").filter(({ field, isAside }) => /stake/i.test(field) && !isAside);
+    // A treble shows its price where the doubles show their stake.
+    const isPrice = (amount) => terms.isFold && Math.abs(amount - getBestOdds(counts.size)) <= CENT;
+    const amounts = [...terms.amounts, ...stakes.map(({ value }) => value)].filter((value) => value && !isPrice(value));
+    const isUnit = /x|@|\b(?:da|at?|of|per|each|cad)\b|^\W?\d+[.,]/i.test(terms.text.replace(/trixie/i, ""));
+    if (terms.cover) return terms.cover.sizes.map((k) => ({ k, amounts: amounts.slice(0, 1), isUnit, isCover: true }));
+    const size = { combinations: terms.combinations ?? terms.count, amounts, isUnit };
+    if (terms.errorCount && !terms.ratio) return [{ ...size, k: counts.size - terms.errorCount, n: counts.size }];
+    const [k, n] = terms.ratio ?? [terms.k];
+    if (terms.isSize && k) return [{ ...size, k, n }];
+    return terms.isFold ? [{ ...size, k: terms.legCount, isSingular: !terms.isSize }] : [];
+}
+
+function listPlayedSizes(lines, shape) {
+    const named = cellsOf(lines, "terms").flatMap((terms) => readSizes(terms, lines, shape));
+    // "Double" heads a multiple. It is a size with several combinations ("Double x3"), or with a stake among other sizes.
+    const isSize = ({ isSingular, k, combinations }) =>
+        !isSingular ||
+        (combinations > 1 && [k, k - shape.bankerCount].some((size) => shape.counts.get(size) === combinations));
+    const sizes = named.filter((size) => isSize(size) || (size.amounts.length > 0 && named.some(isSize)));
     // A basket lists every size, and only those with a stake are played.
     const staked = sizes.filter(({ amounts }) => amounts.length);
     return [...new Map((staked.length ? staked : sizes).map((size) => [size.k, size])).values()];
@@ -27,15 +51,13 @@ function sizeWithoutBankers({ k, n, combinations }, counts, bankers) {
     // A system of fewer legs than we read has a banker whose mark we missed.
     if (n < counts.size) return [];
     const options = [...new Set([k, k - bankers])].filter((size) => counts.has(size));
-    const fitting = options.filter((size) => counts.get(size) === combinations);
-    if (bankers && n)
-        return (combinations ? fitting : options).filter((size) => size === (n > counts.size ? k - bankers : k));
-    return fitting.length || (bankers && combinations) ? fitting : options;
+    const fitting = options.filter((size) => !combinations || counts.get(size) === combinations);
+    return bankers && n ? fitting.filter((size) => size === (n > counts.size ? k - bankers : k)) : fitting;
 }
 
 /** The stake of each size, from unit stakes or from totals, whichever adds up to the slip's stake. */
 function stakesOf(sizes, { stake, unitStake }) {
-    const everyCombination = sizes.reduce((sum, { count }) => sum + count, 0);
+    const everyCombination = sum(sizes.map(({ count }) => count));
     const sharedUnit = unitStake ?? (sizes.length === 1 || sizes[0].isCover ? stake / everyCombination : null);
     const byUnit = sizes.map(({ amounts, count }) => sumAmounts([(amounts[0] ?? sharedUnit) * count]));
     const byTotal = sizes.map(({ amounts }) => amounts.at(-1));
@@ -49,15 +71,30 @@ function stakesOf(sizes, { stake, unitStake }) {
     );
 }
 
-/** The one size whose best return is the printed one. */
-function offeredSize(legs, counts, { stake, potentialReturn }) {
-    const pricesOf = (areBankers) =>
-        legs.filter(({ banker }) => Boolean(banker) === areBankers).map(({ price }) => exact(price.value ?? 0));
-    const sums = combinationSums(pricesOf(false));
-    const bestReturn = (k) => (stake / counts.get(k)) * toNumber(product([sums[k], ...pricesOf(true)]));
-    const systemK =
-        potentialReturn && [...counts.keys()].find((k) => Math.abs(bestReturn(k) / potentialReturn - 1) < 0.005);
-    return systemK ? { systemK } : {};
+/** Whether `sizes`, which are `{ k, stake }`, pay the printed return when every leg wins. */
+function paysPrintedReturn(sizes, { counts, getBestOdds }, { potentialReturn }) {
+    const bestReturn = sum(sizes.map(({ k, stake }) => (stake / counts.get(k)) * getBestOdds(k)));
+    // Each combination may be rounded on its own.
+    return bestReturn > 0 && Math.abs(bestReturn - potentialReturn) <= CENT * sum(sizes.map(({ k }) => counts.get(k)));
+}
+
+/** Returns the size that pays the printed return for the printed stake, if there is one. */
+const findSizeByReturn = (shape, printed) =>
+    [...shape.counts.keys()].findLast((k) => paysPrintedReturn([{ k, stake: printed.stake }], shape, printed));
+
+/** Returns the total stake of a system whose combinations have equal stakes, also when its label is unknown. */
+function findTotalStake(sizes, shape, printed) {
+    const combinationCount = sum(sizes.map(({ count }) => count));
+    // A bare "Stake" may be that of one combination.
+    const isTotal = (amount) =>
+        printed.stake === null
+            ? paysPrintedReturn(
+                  sizes.map(({ k, count }) => ({ k, stake: (amount * count) / combinationCount })),
+                  shape,
+                  printed,
+              )
+            : amount === sumAmounts([printed.stake * combinationCount]);
+    return (printed.stake === null ? printed.unlabelled : printed.inferredStakes).find(isTotal) ?? printed.stake;
 }
 
 const NO_SIZE = { systemK: null, systemSizes: null };
@@ -68,45 +105,61 @@ function asSingles(legs, { stakes }) {
     return isEven ? { ...NO_SIZE, systemK: 1, stake: sumAmounts(stakes) } : null;
 }
 
-/** `{ systemK, systemSizes, stake }` for a system, with null for what is in doubt. Null for any other slip. */
-export function readSystem(lines, legs, printed) {
-    const terms = cellsOf(lines, "terms");
-    const slots = legs.map(({ teams, banker }) => ({ matchId: teams && JSON.stringify(teams), banker }));
-    const counts = new Map(possibleSizes(slots).map(({ k, combinations }) => [k, combinations]));
-    const bankers = legs.filter(({ banker }) => banker).length;
-    const listed = printedSizes(lines);
-    const isWholeSlip = listed.length === 1 && listed[0].k >= legs.length && !listed[0].n;
-    if (legs.length < 2 || isWholeSlip) return null;
-    const hasSystemTerms = terms.some(
-        ({ isSystem, isSize, isMultiple, combinations }) =>
-            isSystem || (!isSize && combinations > 1 && !(isMultiple && combinations === legs.length)),
-    );
+/** Whether a slip that lists no size says in another way that it is a system. */
+function hasSystemMark(terms, legs, printed) {
+    const isOfSystem = ({ isSystem, isSize, isMultiple, isFold, combinations }) =>
+        isSystem || (!isSize && combinations > 1 && !((isMultiple || isFold) && combinations === legs.length));
     // Beside total odds or a multiple's heading, a stray "F" does not make a system.
-    if (
-        !listed.length &&
-        !hasSystemTerms &&
-        (!bankers || printed.totalOdds || terms.some(({ isMultiple }) => isMultiple))
-    )
-        return printed.totalOdds ? null : asSingles(legs, printed);
-    if (legs.some(({ isBankerUnclear }) => isBankerUnclear)) return { ...NO_SIZE, stake: printed.stake };
+    const isMultiple = printed.totalOdds || terms.some((cell) => cell.isMultiple);
+    return terms.some(isOfSystem) || (legs.some(({ banker }) => banker) && !isMultiple);
+}
 
-    const total = terms.find(({ isSize, combinations }) => !isSize && combinations)?.combinations;
+/** Returns each played size without its bankers, or undefined for one that is in doubt. */
+function resolveSizes(listed, terms, shape, printed) {
+    const { counts, bankerCount } = shape;
+    const total = terms.find(
+        ({ k, ratio, isFold, combinations }) => !k && !ratio && !isFold && combinations,
+    )?.combinations;
     const options = listed.length
         ? listed.map((size) =>
-              sizeWithoutBankers({ ...size, combinations: size.combinations ?? total }, counts, bankers),
+              sizeWithoutBankers(
+                  { ...size, combinations: size.combinations ?? (listed.length === 1 ? total : null) },
+                  counts,
+                  bankerCount,
+              ),
           )
         : [[...counts.keys()].filter((k) => counts.get(k) === total)];
+    if (options.length === 1 && options[0].length > 1)
+        return [options[0].find((k) => k === findSizeByReturn(shape, printed))];
     // One size that can be read only one way shows how the slip counts all of them.
     const offsets = listed.flatMap(({ k }, index) => (options[index].length === 1 ? [k - options[index][0]] : []));
-    const ks = options.map((some, index) =>
+    return options.map((some, index) =>
         some.length === 1 ? some[0] : some.find((k) => listed[index]?.k - k === offsets[0]),
     );
-    if (!ks.every(Boolean)) return { ...NO_SIZE, stake: printed.stake, offers: offeredSize(legs, counts, printed) };
-    const stakes = stakesOf(
-        ks.map((k, index) => ({ amounts: [], ...listed[index], count: counts.get(k) })),
-        printed,
-    );
-    const stake = printed.stake ?? (stakes && sumAmounts(stakes));
+}
+
+/** `{ systemK, systemSizes, stake }` for a system, with null for what is in doubt. Null for any other slip. */
+export function readSystem(lines, legs, printed) {
+    if (legs.length < 2) return null;
+    const terms = cellsOf(lines, "terms");
+    const shape = describeLegs(legs);
+    const listed = listPlayedSizes(lines, shape);
+    if (listed.length === 1 && listed[0].k >= legs.length && !listed[0].n) return null;
+    const impliedSize = findSizeByReturn(shape, printed);
+    const unsized = { ...NO_SIZE, stake: printed.stake, offers: impliedSize ? { systemK: impliedSize } : {} };
+    if (!listed.length && !hasSystemMark(terms, legs, printed)) {
+        if (printed.totalOdds) return null;
+        // A heading that we do not know leaves only the return to show a system.
+        return asSingles(legs, printed) ?? (impliedSize < shape.counts.size && legs.length > 2 ? unsized : null);
+    }
+    const lacksBanker = terms.some(({ bankerCount = shape.bankerCount }) => bankerCount !== shape.bankerCount);
+    const ks = resolveSizes(listed, terms, shape, printed);
+    if (lacksBanker || legs.some(({ isBankerUnclear }) => isBankerUnclear) || !ks.every(Boolean)) return unsized;
+
+    const sizes = ks.map((k, index) => ({ amounts: [], ...listed[index], k, count: shape.counts.get(k) }));
+    const totalStake = findTotalStake(sizes, shape, printed);
+    const stakes = stakesOf(sizes, { ...printed, stake: totalStake });
+    const stake = totalStake ?? (stakes && sumAmounts(stakes));
     if (ks.length === 1) return { ...NO_SIZE, systemK: ks[0], stake };
     if (!stakes) return { ...NO_SIZE, stake };
     const systemSizes = ks.map((k, index) => ({ k, stake: stakes[index] })).sort((a, b) => a.k - b.k);

@@ -20,18 +20,19 @@ const MONTH = `(?<name>${MONTHS.join("|")})(?!\\p{L})\\.?`;
 const WEEKDAY = `(?<!\\p{L}|sheff\\w*\\.? )(?:(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?|(?:lune|marte|mercole|giove|vener)d[iì]'?|sabato|domenica|lun|mar|mer|gio|ven|sab|dom)(?!\\p{L})`;
 const CLOCK = "(?:[01]?\\d|2[0-3])";
 const AFTER_MINUTES =
-    "(?<seconds>:[0-5]\\d)?(?:\\s?[ap]\\.?m\\.?)?(?:\\s?(?:[ecp][sd]?t|ces?t|gmt|bst|utc|ae[sd]t)(?!\\p{L}))?";
-const THEN_TIME = `(?:[\\s,.;_-]*(?:(?:ore|alle|at|h)\\s?)?${CLOCK}(?::(?<minutes>[0-5]\\d)|(?<=[12]\\d)\\.(?:00|15|30|45))${AFTER_MINUTES})?(?![.,]?\\d)`;
+    "(?<seconds>(?::|(?<=\\.\\d\\d)\\.)[0-5]\\d)?(?:\\s?[ap]\\.?m\\.?)?(?:\\s?(?:[ecp][sd]?t|ces?t|gmt|bst|utc|ae[sd]t|(?<=\\d)z)(?!\\p{L}))?";
+const THEN_TIME = `(?:[\\s,.;_-]*(?:(?:(?:alle )?ore|alle|at|[ht])\\s?)?${CLOCK}(?:(?::|(?<=(?:ore|alle|h)\\s?\\d+)\\.|\\.(?=\\d\\d(?:\\.\\d\\d|\\s?[ap]m)))(?<minutes>[0-5]\\d)|(?<=[12]\\d)\\.(?:00|15|30|45)|(?=\\s?[ap]m\\b))${AFTER_MINUTES})?(?![.,]?\\d)`;
 const PLACED = loosely(
-    "(?:giocat|emess|piazzat|vendut)[oa](?: il| del)?|(?:bet )?placed(?: on| at)?|data(?: giocata| emissione| e ora)?|date",
+    `(?:giocat|emess|piazzat|vendut|accettat|stampat|registrat)[oa](?: il| del)?|data(?: giocata| e ora)?|date
+    |(?:data )?emissione|(?:bet )?(?:placed|issued|printed|struck)(?: on| at)?|time of bet`,
 );
 const BEFORE = `(?<placed>(?<!\\p{L})${PLACED}[\\s:]*)?(?:${WEEKDAY}[\\s.,]*)?`;
-const YEAR = "(?:[\\s,/-]*(?<year>20\\d\\d|(?<=\\p{L}[/-])\\d\\d|[23]\\d(?=,? \\d\\d?:|$))(?!:\\d\\d(?!:)))?";
+const YEAR = "(?:[\\s,/'-]*(?<year>20\\d\\d|(?<=\\p{L}[/-]?|')\\d\\d|[23]\\d(?=,? \\d\\d?:|$))(?!:\\d\\d(?!:)))?";
 
 const DATES = [
     "(?<!\\d)(?<year>20\\d\\d)[-/](?<month>\\d\\d)[-/](?<day>\\d\\d)",
     "(?<![\\d/])(?<day>\\d\\d?)(?<mark>[/.-])(?<month>\\d\\d?)\\k<mark>(?<year>20\\d\\d|\\d\\d)",
-    `(?<![\\d.,/-])(?<day>\\d\\d?)(?:st|nd|rd|th)?[\\s/-]?${MONTH}${YEAR}`,
+    `(?<![\\d.,/-])(?<day>\\d\\d?)(?:(?:st|nd|rd|th)(?: of)?|°)?[\\s/-]?${MONTH}${YEAR}`,
     `(?<!\\p{L})${MONTH}\\s?(?<day>\\d\\d?)(?![/:]|\\s?[+-]\\d?)(?:st|nd|rd|th)?${YEAR}`,
     "(?<![\\d/])(?<day>\\d\\d?)(?<mark>/|(?<=\\d\\d)[.-])(?<month>\\d\\d?)\\.?(?=[\\s,-]*(?:ore\\s?)?\\d\\d?:\\d\\d)",
     `(?<!\\p{L})(?<relative>${Object.keys(DAYS_AWAY).join("|")})(?!\\p{L})`,
@@ -41,7 +42,7 @@ const DAY_AND_MONTH = new RegExp(`${BEFORE}(?<![\\d/])(?<day>\\d\\d)(?<mark>/)(?
 
 // "12:12" is a double chance and its pick.
 const TIME = new RegExp(
-    `(?:${WEEKDAY}[\\s.,]*|(?:time|ora|ore|kick.?off|k[o0])[\\s:]*)?(?<![\\dx.,])${CLOCK}:(?!12(?!:))[0-5]\\d${AFTER_MINUTES}(?![.,]?\\d)|\\bore\\s?${CLOCK}[.,]\\d\\d|^${WEEKDAY}\\.?$`,
+    `(?:${WEEKDAY}[\\s.,]*|(?:time|ora|ore|kick.?off|k[o0])[\\s:]*)?(?<![\\dx.,])${CLOCK}:(?!12(?!:))[0-5]\\d${AFTER_MINUTES}(?![.,]?\\d)|(?:${WEEKDAY}[\\s.,]*)?(?<![\\d.,/])${CLOCK}(?:\\.[0-5]\\d)?\\s?[ap]m\\b|\\bore\\s?${CLOCK}[.,]\\d\\d|^${WEEKDAY}\\.?$`,
     "giu",
 );
 

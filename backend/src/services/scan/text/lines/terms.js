@@ -22,20 +22,29 @@ const COVERS = [
 ];
 
 const SIZES = [
-    ["singola|single", "singole|singles"],
-    ["doppia|double", "doppie|doubles"],
-    ["tripla|treble", "triple|trebles"],
-    ...Object.entries({ quadrupl: "four", quintupl: "five", sestupl: "six", settupl: "seven", ottupl: "eight" }).map(
-        ([stem, count]) => [`${stem}a|${count}-? fold`, `${stem}e|${count}-? folds`],
-    ),
+    ["singola|single|sn?gl", "singole|singles|sn?gls"],
+    ["doppia|ambo|double|dbl", "doppie|ambi|doubles|dbls"],
+    ["tripla|terno|terzina|treble|tr?bl", "triple|terni|terzine|trebles|tr?bls"],
+    ["quadrupla|quartina|four-? fold", "quadruple|quartine|four-? folds"],
+    ...Object.entries({ quintupl: "five", sestupl: "six", settupl: "seven", ottupl: "eight" }).map(([stem, count]) => [
+        `${stem}a|${count}-? fold`,
+        `${stem}e|${count}-? folds`,
+    ]),
 ];
 
+const SIZE_WORD = loosely(SIZES.flat().join("|"));
+/** The start of a second size on one line: "Doppie 1,00 Triple 2,00", "Doubles & Treble", "2/4 + 3/4". */
 const NEXT_SIZE = new RegExp(
-    ` (?=${loosely(SIZES.map(([, many]) => many).join("|"))})(?<=[a-z].*\\d\\W*)|(?<=\\d/\\d\\d?) ?[+,e-] (?=\\d+/\\d)`,
+    `(?<=${SIZE_WORD}.*)(?:(?<=\\d\\W*) (?=${SIZE_WORD})| ?(?:[&+,]| and| e) (?=(?:\\d+ )?${SIZE_WORD}))` +
+        "|(?<=\\d/\\d\\d?) ?[+,e-] (?=\\d+/\\d)",
     "i",
 );
-const COMBINATIONS = "comb(?:inazion[ei]|inations?)?|colonn[ae]|bets?|lines?|scommesse|bollette";
-const LEGS = "selections|legs|picks|events|eventi|avvenimenti|selezioni";
+/** "2,3/4" and "2-3 su 4" are two sizes of four legs. */
+const SIZE_LIST = /(?<=sistema\W+|system\W+)(\d(?: ?[,+-] ?\d)+) ?(?:\/|su|from) ?(\d+)/i;
+const COMBINATIONS =
+    "comb(?:inazion[ei]|inations?)?|col(?:onn[ae])?|bets?|lines?|wagers|scommesse|giocate|bollette|biglietti";
+const LEGS = `selections|sels|legs|picks|events|matches|eventi|avvenimenti|selezioni|pronostici|partite
+    |(?<=n[a-z°]*\\W*)(?:avv|esiti)|esiti giocati`;
 const WHOLE = "(?<![\\d.,])(\\d{1,5})(?![.,]?\\d)";
 const SUM = "\\d+(?:[.,]\\d\\d?)?";
 const either = (first, second) => Number(first ?? second);
@@ -43,27 +52,42 @@ const either = (first, second) => Number(first ?? second);
 /** In order: each takes its words out of the line, so the next does not see them. */
 const PHRASES = [
     ...COVERS.map((each) => [each.name.toLowerCase(), () => ({ cover: each })]),
-    ["(?:fisse|bankers): \\d", () => ({})],
-    [`${WHOLE}-? folds`, (k) => ({ k: Number(k) })],
     [
-        `${WHOLE}-? (?:fold|leg|pick|${LEGS})|(?:n(?:um(?:ero)?)?°? )?(?:${LEGS}):? ${WHOLE}`,
-        (...n) => ({ legCount: either(...n) }),
+        "(?:fisse|bankers):? (\\d)|(?:(?<=\\d [+(,] )|con |with |(?=\\d \\w+ \\+))(\\d) (?:f|fiss[ae]|bankers?)",
+        (...counts) => ({ bankerCount: either(...counts) }),
+    ],
+    [`${WHOLE} error[ei]|errori(?: ammessi)?:? ${WHOLE}`, (...counts) => ({ errorCount: either(...counts) })],
+    [
+        `${WHOLE}(?:-? (?:folds|u?ple)|'s)|(?:multiple|(?<!\\d )combinazioni) da ${WHOLE}(?! €)`,
+        (...sizes) => ({ k: either(...sizes) }),
+    ],
+    [
+        `${WHOLE}-? (?:fold|u?pla)|multipla d[ai] ${WHOLE}(?! €| eur)`,
+        (...counts) => ({ legCount: either(...counts), isFold: true }),
+    ],
+    [
+        `${WHOLE}-? (?:leg|pick|team(?= [ap])|${LEGS})|(?:${LEGS}) [:(]? ${WHOLE}`,
+        (...counts) => ({ legCount: either(...counts) }),
     ],
     ...SIZES.flatMap(([one, many], index) => [
         [many, () => ({ k: index + 1 })],
-        [one, () => ({ legCount: index + 1 })],
+        [one, () => ({ legCount: index + 1, isFold: true })],
     ]),
-    ["sist(?:em[ai])?|systems?", () => ({ isSystem: true })],
-    ["multipl[ae]s?|accumulator|acca|parlay|multi", () => ({ isMultiple: true })],
+    ["sist(?:em[ai])?|systems?|perm|round robin", () => ({ isSystem: true })],
+    ["multipl[ae]s?|accumulator|acca?|parlay|multi?", () => ({ isMultiple: true })],
     [`${WHOLE} (?:/|su|di|from|out of|of) ${WHOLE}`, (k, n) => ({ ratio: [Number(k), Number(n)] })],
     [`${WHOLE} (?:${COMBINATIONS})|(?:${COMBINATIONS}):? ${WHOLE}`, (...n) => ({ combinations: either(...n) })],
     [`${WHOLE} (?=x)x?|x ${WHOLE}(?! €)`, (...n) => ({ combinations: either(...n) })],
-    [`\\+\\d{3,}|(?<=\\d [+(] )\\d (?:fiss[ae]|bankers?)`, () => ({})],
     [
-        "n|no|number|svuota tutto|tipo|type|bet|win|a quota fissa|scommessa|giocata|integrale|ridotto|sviluppo|of|from|any|perm|quota|odds|da|a|at|per|each|cad(?:auna)?|ciascuna|x|e|f|eur|gbp|tot(?:ale?)?",
+        `\\+\\d{3,}|n|no|num(?:ber|ero)?|svuota tutto|tipo|type|your|bet|win|a quota fissa|scommessa|giocata|integrale
+        |ridotto|sviluppo|a correzione(?: d(?:'|i) errore)?|of|from|by|any|quota|odds|d[ai]|a|at|per(?: line)?|each
+        |cad(?:auna)?|ciascuna|x|e|f|euro?|gbp|tot(?:ale?)?|${COMBINATIONS}`,
         () => ({}),
     ],
 ].map(([words, describe]) => ({ pattern: anywhere(words), describe }));
+
+/** A number of combinations and their stake, whatever they are called: "3 schede x 1,00". */
+const STAKED_COUNT = /\d \p{L}+\.? (?:x|da|@) \D{0,4}\d+[.,]\d0/iu;
 
 /** What a text says of the slip, or null when it also says anything else. */
 function termsIn(text) {
@@ -75,7 +99,8 @@ function termsIn(text) {
         rest = rest.replace(pattern, " ");
     }
     const isPlainlySize =
-        (terms.ratio || terms.k) && (terms.isSystem || (/comb|col/i.test(text) && terms.combinations));
+        (terms.ratio || terms.k || terms.cover) &&
+        (terms.isSystem || (terms.combinations && /comb|col|bets|lines/i.test(text)) || STAKED_COUNT.test(text));
     if (/\p{L}/u.test(rest) && !isPlainlySize) return null;
     const figures = rest.match(new RegExp(`[€£$]\\s?${SUM}|${SUM}(?:\\s?€(?!\\s?\\d))?`, "g")) ?? [];
     const counts = figures.filter((figure) => /^\d+$/.test(figure));
@@ -112,17 +137,26 @@ function markLine(line, above) {
     const isAside = ({ text }) => isControl(text) && !termsIn(text);
     const cells = line.cells.filter((cell) => (!cell.role && !isAside(cell)) || cell.role === "money");
     const text = textOf(cells);
-    const parts = text.split(NEXT_SIZE);
+    const listSizes = (_, sizes, legCount) =>
+        sizes
+            .match(/\d/g)
+            .map((k) => `${k}/${legCount}`)
+            .join(" + ");
+    const parts = text
+        .replace(SIZE_LIST, listSizes)
+        .replace(/(?<=^sistema \d)-(?=\d+(?: \(|$))/i, "/")
+        .split(NEXT_SIZE);
     const [terms, ...more] = parts.map(termsIn);
     if (!terms || more.includes(null)) return line;
-    const { k, cover: named, ratio, legCount, isSystem, isMultiple, combinations } = terms;
+    const { k, cover: named, ratio, legCount, isSystem, isMultiple, combinations, bankerCount } = terms;
     const isSize = Boolean(
         k || named || isSystem || (ratio && (listsSize(terms, above) || /su|from|comb|bets|col/i.test(text))),
     );
     const isCount =
         combinations &&
-        (/comb|col/i.test(text) || (/bet|ine/i.test(text) && (terms.amounts.length > 0 || /^[nl]/i.test(text))));
-    if (!isSize && !isCount && !legCount && !isMultiple) return line;
+        (/comb|col/i.test(text) ||
+            (/bet|ine|scommesse|bollette/i.test(text) && (terms.amounts.length > 0 || /^[nl]/i.test(text))));
+    if (!isSize && !isCount && !legCount && !isMultiple && bankerCount === undefined) return line;
     const [first] = cells;
     const others = line.cells.filter((cell) => !cells.includes(cell));
     // "SINGOLA MULTIPLA SISTEMI" are tabs, all shown whichever is chosen.
@@ -138,13 +172,19 @@ function markLine(line, above) {
         };
     }
     const cell = { ...first, ...terms, text, doubts: cells.flatMap(({ doubts }) => doubts), role: "terms", isSize };
-    const sizes = more.map((size, index) => ({ ...first, ...size, text: parts[index + 1], role: "terms", isSize }));
+    const sizes = more.map((size, index) => ({
+        ...first,
+        ...size,
+        text: parts[index + 1],
+        role: "terms",
+        isSize: true,
+    }));
     return { ...line, cells: [cell, ...sizes, ...(isSize || isCount ? [] : readHeadingTotals(text, cell)), ...others] };
 }
 
 const COUNT_COLUMN = anywhere("comb(?:inazioni|inations)?|col(?:onne)?|lines|bets");
 const SYSTEM_HEADER = wholly(
-    `(?:(?:sistem[ai]|system|tipo(?:logia)?|type|n(?:um|o|°)?|${COMBINATIONS}|col|puntata|importo|unit|stake|tot(?:ale?)?|vincita|max|min)\\W*){2,8}`,
+    `(?:(?:sistem[ai]|system|tipo(?:logia)?|type|n(?:um|o|°)?|${COMBINATIONS}|puntata|importo|imp|base|unit|stake|cost|tot(?:ale?)?|vincita|returns|max|min)\\W*){2,8}`,
 );
 
 /** Marks the header of a system's table, "Sistema Combinazioni Puntata", whose words are neither totals nor a bet. */
@@ -153,7 +193,7 @@ export function markSystemHeader(lines) {
         const text = textOf(line.cells);
         if (line.cells.length < 2 || text.search(COUNT_COLUMN) < 0 || !SYSTEM_HEADER.test(text)) return line;
         const isSystem = /^s[iy]st/i.test(text);
-        return isSystem || /^t[iy]p/i.test(text)
+        return isSystem || /^t[iy]p|^bet\b.*unit/i.test(text)
             ? { ...line, cells: [{ ...line.cells[0], text, role: "terms", amounts: [], isSystem }] }
             : line;
     });

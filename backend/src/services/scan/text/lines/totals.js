@@ -1,73 +1,84 @@
 import { parseAmount } from "@novanta/rules/money/amounts.js";
 import { parseOdds } from "@novanta/rules/money/odds.js";
-import { carveAll, cellsOf, holds, loosely, mapFreeCells, overlap, textOf } from "./cells.js";
+import { carveAll, cellsOf, holds, mapFreeCells, overlap, pieceOf, textOf } from "./cells.js";
 import { PRICE_LABEL } from "./prices.js";
-
-/** For each field: labels that are clear anywhere, and labels that count only at the start of a cell. */
-const LABELS = {
-    balance: ["saldo|balance"],
-    ignored: [
-        `cash(?:ed)? (?:out|in)|about to pay|(?:live|current) odds|quota attuale|vin(?:cita)? min(?:ima)?|min(?:imum)? (?:returns?|win|payout|stake)|profit boost
-        |(?:puntata|importo) min(?:im[ao])?|incassa`,
-        "tax|tass[ae]|to win|profit|resto|change|contanti|cash",
-    ],
-    unitStake: [
-        "unit stake|stake per (?:bet|line|combination)|(?:importo|puntata|posta) (?:(?:per |a )?(?:comb(?:inazione)?|colonna)|unitari[ao])",
-    ],
-    potentialReturn: [
-        `(?:potenzial[ei] |possibil[ei] |totale |importo )?vinc(?:it[ae]|(?=[. ]*(?:pot|tot|max)))(?: (?:pot(?:enziale)?|tot(?:ale)?|massima|max|possibile|lorda|netta|stimata|prevista|teorica|complessiva))*|vin max|(?:pagamento|ritorno|incasso) (?:potenziale|massimo|previsto|stimato)
-        |(?:(?:total|est(?:imated)?|pot(?:ential)?|max(?:imum)?|poss(?:ible)?) )+(?:returns?|payout|winnings|win)|to (?:return|pay|collect)|you could win`,
-        "returns?|returned|payout|winnings|ritorno",
-    ],
-    totalOdds: [
-        "q(?:uota)? (?:tot(?:ale)?|complessiva|finale)|totale quot[ae]|molt(?:iplicatore)? tot(?:ale)?|moltiplicatore|prodotto quote|(?:total|combined|overall|acca|accumulated) (?:odds?|price)",
-    ],
-    bonus: ["(?:max |importo |acca |multi |win )?bonus(?: multipla| max)?|(?:acca|multi|win) boost"],
-    stake: [
-        `(?:tot(?:ale)? )?(?:puntata|imp(?:orto)?)(?: (?:tot(?:ale)?|scommess[oa]|giocat[oa]|pagato|versato|puntata))*|somma giocata|hai (?:giocato|puntato)|you (?:staked|bet|paid)|(?:total )?outlay
-        |tot(?:ale)? (?:giocat[oa]|scommess[oa]|pagato)|(?:total |your |free bet )?(?:staked?|wager)(?: amount)?|bet amount|amount (?:paid|staked|wagered)|total[e]?(?= (?:eur|gbp|[€£]))|tot(?:ale)? (?:da pagare|biglietto)|place bet|costo (?:biglietto|totale)|total (?:bet|cost|paid)`,
-        "bet|payment|amount|risk|cost|costo|posta|giocat[ao]",
-    ],
-};
+import { readTotalLabel } from "./total-labels.js";
 
 const CURRENCY = "(?:[€£$₦]|euro?|gbp|usd|ngn)";
 const RARER_CURRENCY = "(?:r|ksh|kes|ghs|tzs|ugx|aud|cad|chf)";
 // A currency sign is often read as a letter.
-const SIGN_BEFORE = `(?:\\(?${CURRENCY}\\)?|(?:[efsn#]|${RARER_CURRENCY})(?=\\s?\\d))`;
+const SIGN_BEFORE = `(?:\\(?${CURRENCY}\\)?|(?:e\\.|[efsn#]|${RARER_CURRENCY})(?=\\s?\\d))`;
 const FIGURE = "[+]?\\d(?:[\\d.,/]|(?<=[\\d.,])o|(?<=[.,]) (?=\\d\\d\\b)| (?=[.,]?\\d{2,3}\\b))*";
 const VALUE = `(?:${SIGN_BEFORE}[\\s:]*)?(?<figure>${FIGURE})(?:\\s?(?:${CURRENCY}|[ec](?!\\p{L})))?`;
 const PERCENT = "\\(?\\+?(?<percent>\\d+(?:[.,]\\d+)?)\\s?%\\)?";
-const LONE_VALUE = new RegExp(`^@?\\s?(?:${PERCENT}|${VALUE})$`, "iu");
+// "3 x £2.00" and "£2.00 each" are the stake of one combination.
+const PER_UNIT =
+    "(?<perUnit>\\s?(?:each|cad(?:auna|\\.)?|(?:per|a|/) ?(?:line|bet|colonna|comb(?:inazione|\\.)?))(?!\\p{L}))?";
+const QUALIFIED_VALUE = `(?:(?<unitCount>\\d+) ?x ?(?!2(?![.,\\d])))?${VALUE}${PER_UNIT}`;
+const LONE_VALUE = new RegExp(`^[@:=]?\\s?(?:${PERCENT}|${QUALIFIED_VALUE}(?: \\(\\D+)?)$`, "iu");
 const MONEY = new RegExp(
     `${CURRENCY}\\s?\\d[\\d.,]*|\\d[\\d.,]*\\s?${CURRENCY}(?!\\p{L})|^\\d{1,3}(?:[.,]\\d{3})+[.,]\\d\\d$`,
     "giu",
 );
 
-const PATTERNS = Object.entries(LABELS).map(([field, [clear, opening]]) => {
-    const label = `(?<!\\p{L})${loosely(clear)}${opening ? `|^${loosely(opening)}(?!\\+?\\d{3}$)` : ""}`;
-    const tail = `[\\s.:=@]*(?:${PERCENT}[\\s:]*)?(?:${VALUE}|${SIGN_BEFORE}?:?$)`;
-    return { field, pattern: new RegExp(`(?:${label})${tail}`, "giu") };
-});
+const LABEL_WORD = "(?:[01]?\\p{L})+(?:0(?=[\\s:]|$))?(?!\\p{L})";
+const WORD_START = new RegExp(LABEL_WORD, "gu");
+const LABELLED_VALUE = new RegExp(
+    `^(?<label>${LABEL_WORD}(?:[\\s.'(/+-]+${LABEL_WORD}){0,5}?)[\\s.:=@)]*(?:${PERCENT}[\\s:]*)?` +
+        `(?:${QUALIFIED_VALUE}|${SIGN_BEFORE}?%?:?$)`,
+    "iu",
+);
+/** In "Bet 559726" the number is the ticket's. */
+const REFERENCE_NUMBER = /^#?\d{5,}$|\d{4}\//;
+/** These also label a market or a price. */
+const GENERIC_LABEL = /^(?:t[o0]t(?:ale?)?|scomm?(?:essa)?|somma|sum|prezzo|val(?:ore|ue)|due|gioc)$/i;
+const PENCE = /(?<![\d.,])(\d?[05])p\b(?!\.m)/gi;
 
-/** "Bet: 55.00" is a stake, but "Bet: 1X2", "Giocata: 2" and "To Win 2nd Half" are not. */
-const PICK_AFTER_LABEL = /^(?:bet|giocata|to win)\W*(?:(?:1|2|12)$|\d+(?:\s?[-/+(]|\s?(?!eur|gbp|usd|[ec]$)\p{L}))/iu;
+/** "Bet: 55.00" is a stake, but "bet365", "Bet: 1X2", "Giocata: 2" and "To Win 2nd Half" are not. */
+const PICK_AFTER_LABEL = /^\+?\d{3}$|^\W*(?:(?:1|2|12)$|\d+(?:\s?[-/+(]|\s?(?!eur|gbp|usd|[ec]$)\p{L}))/iu;
 
-function parseValue(field, { figure, percent }) {
+function parseValue(field, { figure, percent, unitCount, perUnit }) {
     // "70 36" and "080" have lost a decimal separator, or are not amounts.
     const digits = /\d \d\d$|^0\d+$/.test(figure) ? null : figure?.replace(/o/gi, "0").replace(/ |[.,]$/g, "");
     const asAmount = digits && parseAmount(digits.replace("+", ""));
     const value = field === "totalOdds" && digits ? (parseOdds(digits) ?? asAmount) : asAmount;
-    return { value: value ?? null, ...(percent && { percent: parseAmount(percent) }) };
+    return {
+        field: field === "stake" && (unitCount || perUnit) ? "unitStake" : field,
+        value: value ?? null,
+        ...(percent && { percent: parseAmount(percent) }),
+    };
 }
 
-const isValue = (cell) => Boolean(cell) && !cell.role && LONE_VALUE.test(cell.text);
+/** Splits `cell` around each label of a total, taking the longest run of known words as the label. */
+function carveTotals(cell) {
+    if (!cell) return [];
+    for (const { index } of cell.text.matchAll(WORD_START)) {
+        const match = LABELLED_VALUE.exec(cell.text.slice(index));
+        if (!match || REFERENCE_NUMBER.test(match.groups.figure) || GENERIC_LABEL.test(match.groups.label)) continue;
+        const { field, isDistinctive, unknownWords, isGrandTotal } = readTotalLabel(match.groups.label);
+        const [before, after] = [cell.text.slice(0, index), cell.text.slice(index + match.groups.label.length)];
+        const mayBeOfBet = !isDistinctive && (/\p{L}/u.test(before) || PICK_AFTER_LABEL.test(after));
+        if (!field || unknownWords.length > 0 || mayBeOfBet) continue;
+        const end = index + match[0].length;
+        const total = { ...pieceOf(cell, index, end), role: "total", isGrandTotal, ...parseValue(field, match.groups) };
+        return [...carveTotals(pieceOf(cell, 0, index)), total, ...carveTotals(pieceOf(cell, end))];
+    }
+    return [cell];
+}
+
+const isValue = (cell) =>
+    Boolean(cell) && !cell.role && LONE_VALUE.test(cell.text) && !REFERENCE_NUMBER.test(cell.text);
 
 /** Whether `cell` is a stain or a remnant of a leader: a few non-digits, or doubtful text with no amount in it. */
 const isStrayText = (cell) => /^\D{1,3}$/.test(cell.text) || (cell.doubts.length > 0 && !/\d[.,]\d\d/.test(cell.text));
 
 /** Returns the cells of `label`'s value: the next on its line, or else the nearest straight below or above it. */
 function findValueCells(label, lines, row) {
-    const followingCells = lines[row].cells.slice(lines[row].cells.indexOf(label) + 1);
+    const { cells } = lines[row];
+    const previous = cells[cells.indexOf(label) - 1];
+    // "£10.00 Stake" has its value first.
+    if (cells.at(-1).value === null && isValue(previous) && cells[0].text.search(MONEY) === 0) return [previous];
+    const followingCells = cells.slice(cells.indexOf(label) + 1);
     const rest = followingCells.filter((cell) => !isStrayText(cell) || cell === followingCells.findLast(isValue));
     if (isValue(rest[0])) return rest.slice(0, rest[0].text.includes("%") && isValue(rest[1]) ? 2 : 1);
     const isUnread = rest[0] && (rest[0].role === "blur" || (!rest[0].role && /\d[.,]\d\d/.test(rest[0].text)));
@@ -87,7 +98,7 @@ function findValueCells(label, lines, row) {
                     (!/\d/.test(cell.text) && cell.box.x > label.box.x),
             ),
         )
-        .flatMap(({ cells }) => cells.filter((cell) => isValue(cell) && overlap(cell, label)))
+        .flatMap((line) => line.cells.filter((cell) => isValue(cell) && overlap(cell, label)))
         .filter((cell) => distance(cell) < 3 * Math.max(cell.box.height, label.box.height))
         .sort((a, b) => distance(a) - distance(b))
         .slice(0, 1);
@@ -104,45 +115,41 @@ function markBareOdds(lines) {
     );
 }
 
-const BARE_TOTAL = /^t[o0]tale?\W+\d+[.,][05]0\W*$/i;
-const STAKE_LIKE = new RegExp(
-    `^(?=.*${loosely("total|import|puntat|giocat|somma|stake|amount|paid")})\\D+\\d+[.,][05]0\\D{0,5}$`,
-    "i",
-);
+const AMOUNT_LINE = new RegExp(`^(?<label>\\p{L}\\D*?)[\\s.:=]*${VALUE}\\W*$`, "iu");
+const MAX_UNKNOWN_WORD_COUNT = 3;
 
 /**
- * Where no stake is labelled, it is a round amount under a label that suggests one, next to the other totals. "Total" alone
- * also names a market, so it counts only where no price follows it.
+ * Marks an amount whose label has unknown words, such as "Importo venduto", or is generic.
+ * It needs other evidence: a currency, an adjacent total, or a round amount after the last price.
  */
-function markInferredStake(lines, { roleOf }) {
-    const row = lines.findLastIndex((line) => line.cells.some(isValue) && !holds(line, "total"));
-    if (row < 0 || cellsOf(lines, "total").some(({ field }) => field === "stake")) return lines;
-    const { cells } = lines[row];
-    const isBesideTotals = [lines[row - 1], lines[row + 1]].some((line) => line && holds(line, "total"));
-    const isStakeLike =
-        isBesideTotals &&
-        cells.length === 2 &&
-        STAKE_LIKE.test(textOf(cells)) &&
-        roleOf(cells[0].text).role !== "wording";
-    if (!isStakeLike && !BARE_TOTAL.test(textOf(cells))) return lines;
-    return mapFreeCells(lines, (cell) =>
-        cell === cells[0] ? { ...cell, role: "total", field: "stake", value: null } : cell,
-    );
+function markInferredTotals(lines, { isTeam, roleOf }) {
+    const lastValueRow = lines.findLastIndex((line) => line.cells.some(isValue) && !holds(line, "total"));
+    const hasStake = cellsOf(lines, "total").some(({ field }) => field === "stake");
+    return lines.map((line, row) => {
+        const text = textOf(line.cells);
+        const { groups } = (line.cells.every(({ role }) => !role) && AMOUNT_LINE.exec(text)) || {};
+        if (!groups) return line;
+        const isGeneric = GENERIC_LABEL.test(groups.label);
+        const { field, unknownWords } = readTotalLabel(isGeneric ? "stake" : groups.label);
+        const isOfLeg = (word) => isTeam(word) || roleOf(word).role === "wording";
+        if (!field || unknownWords.length > MAX_UNKNOWN_WORD_COUNT || unknownWords.some(isOfLeg)) return line;
+        const hasCurrency = text.search(MONEY) >= 0;
+        const isBesideTotals = [lines[row - 1], lines[row + 1]].some((other) => other && holds(other, "total"));
+        const isFinalStake = field === "stake" && row >= lastValueRow && /[.,][05]0$/.test(groups.figure);
+        const isInFooter =
+            isBesideTotals && !isGeneric && !(hasStake && field === "stake") && /[.,]\d\d$/.test(groups.figure);
+        if (!hasCurrency && !isFinalStake && !isInFooter) return line;
+        const doubts = line.cells.flatMap((cell) => cell.doubts);
+        const total = { text, box: line.box, doubts, role: "total", isInferred: true, ...parseValue(field, groups) };
+        return { ...line, cells: [total] };
+    });
 }
 
 /** Marks labelled sums as "total" cells with a `field` and a `value`, and other sums of money as "money". */
 export function markTotals(lines, knowledge) {
-    const carved = PATTERNS.reduce(
-        (marked, { field, pattern }) =>
-            carveAll(
-                marked,
-                pattern,
-                ({ groups, input }) =>
-                    !PICK_AFTER_LABEL.test(input) && { role: "total", field, ...parseValue(field, groups) },
-            ),
-        mapFreeCells(lines, (cell) => ({ ...cell })),
-    );
-    const labelled = markInferredStake(markBareOdds(carved), knowledge);
+    const convertPence = (text) => text.replace(PENCE, (_, pence) => `£${(pence / 100).toFixed(2)}`);
+    const carved = mapFreeCells(lines, (cell) => carveTotals({ ...cell, text: convertPence(cell.text) }));
+    const labelled = markInferredTotals(markBareOdds(carved), knowledge);
     labelled.forEach(({ cells }, row) => {
         for (const label of cells.filter(({ role, value }) => role === "total" && value === null)) {
             for (const cell of findValueCells(label, labelled, row)) {

@@ -111,6 +111,7 @@ function matchPhrase(words, index) {
 export function findAbbreviations(text) {
     const abbreviations = [];
     for (const words of [...text.matchAll(/[^\n:]+/g)].map(listWords)) {
+        if (words.every(({ readings }) => readings.length === 1)) continue;
         for (let index = 0; index < words.length;) {
             const { wordCount, keyword, isCertain } = matchPhrase(words, index);
             const [{ start }, { end }] = [words[index], words[index + wordCount - 1]];

@@ -1,6 +1,7 @@
 import { distance } from "fastest-levenshtein";
 import { fold, foldedWords } from "../../../names/fold.js";
 import { countConfusions, getConfusableLetters } from "../../../names/glyphs.js";
+import { range } from "../../image/numbers.js";
 import { findAbbreviations } from "./abbreviations.js";
 import { LEXICON, LEXICON_WORDS } from "./lexicon.js";
 
@@ -16,10 +17,12 @@ for (const word of WORDS) (WORDS_BY_LENGTH[word.length] ??= []).push(word);
 const listKeywords = (length) => WORDS_BY_LENGTH[length] ?? [];
 
 /** Returns the keywords at edit distance 1 from `word`. */
-const findNeighbours = (word) =>
-    [-1, 0, 1].flatMap((offset) =>
-        listKeywords(word.length + offset).filter((keyword) => distance(keyword, word) === 1),
-    );
+function findNeighbours(word) {
+    // One edit leaves the first or the last letter in place, which is much cheaper to test.
+    const isNeighbour = (keyword) =>
+        (keyword[0] === word[0] || keyword.endsWith(word.at(-1))) && distance(keyword, word) === 1;
+    return [-1, 0, 1].flatMap((offset) => listKeywords(word.length + offset).filter(isNeighbour));
+}
 
 /** Shorter words, such as "NO", "GG" and "OV", carry a whole pick in one letter and are never corrected. */
 const CORRECTABLE_WORD = /\p{L}{4,}/gu;
@@ -138,9 +141,10 @@ export function correctSpelling(text) {
 /** Whether an unknown word is more likely a misreading than a word that we lack. */
 export function looksMisread(printed) {
     const word = fold(printed).replaceAll(" ", "");
-    const isNear = (known) =>
-        distance(known, word) <= word.length / 3 || (word.includes(known) && 2 * known.length >= word.length);
-    return word.length <= 3 || !/[aeiouy]/.test(word) || /\d/.test(word) || [...WORDS].some(isNear);
+    if (word.length <= 3 || !/[aeiouy]/.test(word) || /\d/.test(word)) return true;
+    const isNear = (keyword) => word.includes(keyword) || distance(keyword, word) <= word.length / 3;
+    const lengths = range(Math.ceil(word.length / 2), Math.floor((4 * word.length) / 3));
+    return lengths.some((length) => listKeywords(length).some(isNear));
 }
 
 /** Whether some word of a text is one letter away from a word that we know. */
