@@ -22,6 +22,10 @@ function getMaxMargin(leg, alternative, legs) {
         : DEFAULT_COST_MARGIN;
 }
 
+/** The widest margin within which an alternative can flag one of `legs`. */
+export const getSearchMargin = (legs) =>
+    [legs[0], legs.at(-1)].some((leg) => leg && isOtherBet(leg)) ? STRAY_LINE_COST_MARGIN : DEFAULT_COST_MARGIN;
+
 /** Flags the fields that differ. An alternative's `margin` is the extra cost of the cheapest segmentation that has its `leg`. */
 export function flagDisagreements(legs, alternatives) {
     return legs.map((leg) => {

@@ -12,8 +12,8 @@ const STRAY_EDGES = [/^\S{1,3} /, / \S{1,3}$/];
 const FUSED_PICK = /^(.*\d[.,]5 .+) (over|under)$/i;
 const TEAM_OR_PLAYER = /^(?:shots|shots_on_target|fouls|saves)$/;
 
-/** Plain text may be a heading, and a score may be that of the match. */
-const isOptional = ({ role, mayBeScore }) => role === "plain" || mayBeScore;
+/** Plain text may be a heading, a score that of the match, and "P" a status. */
+const isOptional = ({ role, mayBeScore, text }) => role === "plain" || mayBeScore || /^[PDG]$/.test(text);
 const withRole = (cells, role) => cells.filter((cell) => cell.role === role);
 export const isSound = ({ market, named, doubts }) => named && market !== "other" && Object.keys(doubts).length === 0;
 

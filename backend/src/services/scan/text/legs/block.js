@@ -1,12 +1,11 @@
 // Reads a run of lines as one leg, and says what speaks against that reading. Costs are on the scale of costs.js.
-import { clubKey } from "../../../names/clubs.js";
 import { rightOf } from "../../image/boxes.js";
 import { cellsOf, holds, isPriced, overlap } from "../lines/cells.js";
 import { inDoubt } from "../wording/read-bet.js";
 import { chooseBet } from "./bet.js";
 import { readBuilder, readUnheadedBuilder } from "./builders.js";
 import { isList } from "./condition-lines.js";
-import { boxAround, gapBetween } from "./spacing.js";
+import { listUnmarkedTeams } from "./unmarked-teams.js";
 
 export const MISSING = 2;
 export const SECOND_PRICE = 4;
@@ -17,46 +16,6 @@ export const worthOf = ({ strength }) => (strength >= 1 ? 2 * strength + 1 : 1);
 
 export const isWholeRow = (line) => [["match"], ["wording", "mark"], ["price"]].every((roles) => holds(line, ...roles));
 
-/** Whether words of a bet stand between two cells, on their line or in their column. */
-function hasBetBetween(pair, lines) {
-    const cells = lines.flatMap((line) => line.cells);
-    const span = { box: boxAround(pair) };
-    return cells
-        .slice(...pair.map((cell) => cells.indexOf(cell)))
-        .some((cell) => cell.role === "wording" && /\p{L}/u.test(cell.text) && overlap(cell, span));
-}
-
-/** Pairs of names that are stacked or side by side with no separator. A weak match may be one hyphenated name. */
-function findStackedTeams(lines, { isTeam, roleOf }) {
-    const isName = ({ role, strength, text }) =>
-        role === "plain" || (role === "match" && strength < 1) || (role === "wording" && roleOf(text).mayBeName);
-    const names = lines.flatMap(({ cells }, row) => cells.filter(isName).map((cell) => ({ cell, row })));
-    return names.slice(1).flatMap((second, index) => {
-        const cells = [names[index].cell, second.cell];
-        const [home, away] = cells.map(({ text }) => text.replace(/^(?:\d{3,}|vs?\.?)\s|\s(?:vs?\.?|\d)$/gi, ""));
-        const areApart = second.row - names[index].row > 2 || gapBetween(...cells) > 2.5;
-        if (areApart || hasBetBetween(cells, lines) || clubKey(home) === clubKey(away)) return [];
-        const isTableRow =
-            second.row === names[index].row && holds(lines[second.row], "mark") && isPriced(lines[second.row]);
-        const costByKnownTeamCount = [isTableRow || cellsOf(lines, "wording").length ? 1.6 : 3, 0.8, 0.1];
-        const cost = costByKnownTeamCount[[home, away].filter(isTeam).length];
-        return { teams: { home, away }, cells, cost: cost + 0.05 * gapBetween(...cells) };
-    });
-}
-
-/** "Leeds/Fulham" is usually a half-time/full-time pick, so it is a match only in a leg that has no other. */
-function findSlashedTeams(lines, { isTeam, roleOf }) {
-    return cellsOf(lines, "plain").flatMap((cell) => {
-        const names = cell.text.split("/").map((name) => name.trim());
-        if (names.length !== 2 || !names.every((name) => isTeam(name) || roleOf(name).role === "plain")) return [];
-        return {
-            teams: { home: names[0], away: names[1] },
-            cells: [cell],
-            cost: 1 - 0.3 * names.filter(isTeam).length,
-        };
-    });
-}
-
 function listTeamChoices(lines, knowledge) {
     const matches = cellsOf(lines, "match");
     const isRepeat = (cell, match) => cell.teams.home === match.teams.home && cell.teams.away === match.teams.away;
@@ -65,10 +24,7 @@ function listTeamChoices(lines, knowledge) {
         return { teams: match.teams, cells, cost: 0.15 * (3 - match.strength) + 0.5 * (cells.length - 1) };
     });
     if (matches.some(({ strength }) => strength >= 2)) return printed;
-    const stacked = [...findStackedTeams(lines, knowledge), ...findSlashedTeams(lines, knowledge)].sort(
-        (a, b) => a.cost - b.cost,
-    );
-    return [...printed, ...stacked.slice(0, 3), { teams: null, cells: [], cost: MISSING }];
+    return [...printed, ...listUnmarkedTeams(lines, knowledge), { teams: null, cells: [], cost: MISSING }];
 }
 
 function choosePrice(lines) {

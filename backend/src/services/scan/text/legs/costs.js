@@ -2,6 +2,7 @@
 // it lacks, and leaving such a thing out of all legs costs more.
 import { cellsOf, holds } from "../lines/cells.js";
 import { worthOf } from "./block.js";
+import { isList } from "./condition-lines.js";
 import { gapBetween } from "./spacing.js";
 
 export const LEG_ROLES = ["match", "price", "wording", "mark", "plain", "builder", "blur"];
@@ -44,6 +45,22 @@ export function orderCost(order, { teams, bets, lines, hasBetAbove, hasBetBelow 
     if (order === "above") return OUT_OF_ORDER * hasBetAbove + 0.1 * isPickFirst;
     const isMarketFirst = cellsOf(lines, "wording").some(({ text }) => roleOf(text).endsWithPick);
     return OUT_OF_ORDER * hasBetBelow + 0.3 * !isPickFirst + 0.7 * isMarketFirst;
+}
+
+/** A lower bound for `orderCost`, before the `lines` are read. */
+export function getMinOrderCost(order, lines) {
+    const matchRow = lines.findIndex((line) => holds(line, "match"));
+    const [match, ...otherMatches] = cellsOf(lines, "match");
+    if (!(match?.strength >= 2) || otherMatches.length > 0) return orderCost(order, { teams: null, lines }, {});
+    const [aboveCount, belowCount] = [lines.slice(0, matchRow), lines.slice(matchRow + 1)].map(
+        (side) => side.filter((line) => holds(line, "wording")).length,
+    );
+    if (cellsOf(lines, "wording").some(isList)) return 0;
+    if (order === "above") return aboveCount > 0 ? OUT_OF_ORDER : 0;
+    const mayBeBuilder =
+        cellsOf(lines, "builder").length > 0 || lines.filter((line) => holds(line, "wording")).length > 1;
+    if (order === "between") return mayBeBuilder ? 0 : 0.2;
+    return belowCount > 0 && (aboveCount > 0 || !mayBeBuilder) ? OUT_OF_ORDER : 0;
 }
 
 /** For the lines at `rows`, what the spacing says against a leg that runs from one place among them to another. */

@@ -3,14 +3,13 @@ import { maxBy, sum } from "../../image/numbers.js";
 import { cellsOf, holds, isAllBlur, isPriced } from "../lines/cells.js";
 import { HALF_AND_FULL } from "../lines/teams.js";
 import { remembered } from "../remembered.js";
-import { flagDisagreements, isOtherBet } from "./alternatives.js";
+import { flagDisagreements, getSearchMargin, isOtherBet } from "./alternatives.js";
 import { MISSING, SECOND_PRICE, isWholeRow, readBlock } from "./block.js";
-import { LEG_ROLES, ORDERS, costToSkip, orderCost, spacingCosts } from "./costs.js";
+import { LEG_ROLES, ORDERS, costToSkip, getMinOrderCost, orderCost, spacingCosts } from "./costs.js";
 
 const MOST_LINES = { leg: 8, unheadedBuilder: 14, builder: 32 };
 const MOST_PLAIN_CELLS = 6;
 const LEG_COST = 0.5;
-const NO_LEG = { bets: [], lines: [], cost: Infinity };
 
 /** False once the lines plainly hold two legs. */
 function couldBeLeg(lines) {
@@ -28,14 +27,15 @@ function couldBeLeg(lines) {
     return priced.length <= 2 && pricedBets <= 1 && lines.length <= mostLines;
 }
 
-/** Reading is slow, so it is spared where leaving the lines out is sure to cost less. */
-function isWorthReading(lines, knowledge) {
+/** A lower bound for the cost of `lines` as a leg, from their roles alone. Infinity if nothing anchors a leg there. */
+function getMinCost(lines, { isTeam, betOf }) {
     const lacks = (...roles) => cellsOf(lines, ...roles).length === 0;
-    const namesTeam = cellsOf(lines, "plain").some(({ text }) => knowledge.isTeam(text));
-    if (lacks("match", "blur", "price") && !namesTeam) return false;
+    const plainCells = cellsOf(lines, "plain");
+    if (lacks("match", "blur", "price") && !plainCells.some(({ text }) => isTeam(text))) return Infinity;
+    const isOutright = (cell) => cell.isOutright || betOf([cell.text]).isOutright;
+    const lacksTeams = lacks("match", "blur", "plain") && !cellsOf(lines, "wording").some(isOutright);
     const hasSecondPrice = lacks("builder") && lines.filter(isPriced).length > 1;
-    const leastCost = LEG_COST + MISSING * lacks("price", "blur") + SECOND_PRICE * hasSecondPrice;
-    return leastCost < sum(lines.map((line) => costToSkip(line, knowledge)));
+    return LEG_COST + MISSING * (lacks("price", "blur") + lacksTeams) + SECOND_PRICE * hasSecondPrice;
 }
 
 /** Three blurred lines in a row, at the edge of several bets that were read, are a leg of their own and not more conditions. */
@@ -53,61 +53,85 @@ function takesBlurredLeg(lines, from, to) {
 }
 
 /**
- * The cheapest path over `steps`, each `{ from, to, cost, leg? }` and sorted by `from`: `{ legs, cost, alternatives }`.
- * An alternative is a leg with the cost of the cheapest path through it.
+ * The cheapest path over `steps`, each `{ from, to, cost, block? }` and sorted by `from`: `{ blocks, cost, alternatives }`.
+ * An alternative is a block with the cost of the cheapest path through it.
  */
 function findCheapestPath(steps, lineCount) {
-    const prefixes = [{ legs: [], cost: 0 }];
-    for (const { from, to, cost, leg } of steps) {
+    const prefixes = [{ blocks: [], cost: 0 }];
+    for (const { from, to, cost, block } of steps) {
         const total = prefixes[from].cost + cost;
         if (total < (prefixes[to]?.cost ?? Infinity))
-            prefixes[to] = { legs: prefixes[from].legs.concat(leg ?? []), cost: total };
+            prefixes[to] = { blocks: prefixes[from].blocks.concat(block ?? []), cost: total };
     }
     const suffixCosts = Array(lineCount + 1).fill(Infinity);
     suffixCosts[lineCount] = 0;
     for (const { from, to, cost } of steps.toReversed())
         suffixCosts[from] = Math.min(suffixCosts[from], cost + suffixCosts[to]);
     const alternatives = steps
-        .filter(({ leg }) => leg)
-        .map(({ from, to, cost, leg }) => ({ leg, cost: prefixes[from].cost + cost + suffixCosts[to] }));
+        .filter(({ block }) => block)
+        .map(({ from, to, cost, block }) => ({ block, cost: prefixes[from].cost + cost + suffixCosts[to] }));
     return { ...prefixes[lineCount], alternatives };
+}
+
+/** The runs of `lines` that start at `from` and may cost less as a leg than left out: `{ from, to, minCost }`. */
+function listBlocks(lines, from, skipCosts, knowledge) {
+    const blocks = [];
+    for (let to = from + 1; to <= lines.length && couldBeLeg(lines.slice(from, to)); to++) {
+        const minCost = getMinCost(lines.slice(from, to), knowledge);
+        if (minCost < sum(skipCosts.slice(from, to)) && !takesBlurredLeg(lines, from, to))
+            blocks.push({ from, to, minCost });
+    }
+    return blocks;
 }
 
 /** The legs, top to bottom. Each has the indexes of its first and last line, `firstRow` and `lastRow`. */
 export function findLegs(lines, knowledge) {
     const rows = [...lines.keys()].filter((row) => holds(lines[row], ...LEG_ROLES));
     const candidates = rows.map((row) => lines[row]);
-    const spacingCost = spacingCosts(lines, rows);
-    const getLeg = remembered((_key, from, to) => {
-        const block = candidates.slice(from, to);
-        if (!couldBeLeg(block)) return null;
-        if (!isWorthReading(block, knowledge) || takesBlurredLeg(candidates, from, to)) return NO_LEG;
-        const leg = readBlock(block, knowledge);
+    const getSpacingCost = spacingCosts(lines, rows);
+    const skipCosts = candidates.map((line) => costToSkip(line, knowledge));
+    const blocksByStart = rows.map((_, from) => listBlocks(candidates, from, skipCosts, knowledge));
+    const readings = new Map();
+
+    function readLeg({ from, to }) {
+        const leg = {
+            ...readBlock(candidates.slice(from, to), knowledge),
+            firstRow: rows[from],
+            lastRow: rows[to - 1],
+        };
         // Any text reads as "other", so for that market the spacing is the only evidence against a stray line.
-        const spacingWeight = isOtherBet(leg) ? 2 : 1;
-        const cost = LEG_COST + leg.cost + spacingWeight * spacingCost(from, to);
-        return { ...leg, cost, firstRow: rows[from], lastRow: rows[to - 1] };
-    });
-
-    function listSteps(order, from) {
-        const steps = [{ from, to: from + 1, cost: costToSkip(candidates[from], knowledge) }];
-        for (let to = from + 1; to <= rows.length; to++) {
-            const leg = getLeg(`${from} ${to}`, from, to);
-            if (!leg) break;
-            if (leg !== NO_LEG) steps.push({ from, to, leg, cost: leg.cost + orderCost(order, leg, knowledge) });
-        }
-        return steps;
+        const cost = LEG_COST + leg.cost + (isOtherBet(leg) ? 2 : 1) * getSpacingCost(from, to);
+        return { leg, costs: ORDERS.map((order) => cost + orderCost(order, leg, knowledge)) };
     }
+    const getMinCosts = remembered(({ from, to, minCost }) =>
+        ORDERS.map((order) => minCost + getSpacingCost(from, to) + getMinOrderCost(order, candidates.slice(from, to))),
+    );
+    const listSteps = (orderIndex) =>
+        blocksByStart.flatMap((blocks, from) => [
+            { from, to: from + 1, cost: skipCosts[from] },
+            ...blocks.map((block) => ({
+                ...block,
+                block,
+                cost: (readings.get(block)?.costs ?? getMinCosts(block))[orderIndex],
+            })),
+        ]);
 
-    const paths = ORDERS.map((order) =>
-        findCheapestPath(
-            rows.flatMap((_, from) => listSteps(order, from)),
-            rows.length,
-        ),
-    );
-    const best = maxBy(paths, ({ cost }) => -cost);
-    const alternatives = paths.flatMap((path) =>
-        path.alternatives.map(({ leg, cost }) => ({ leg, margin: cost - best.cost })),
-    );
-    return flagDisagreements(best.legs, alternatives);
+    // Reading is slow, so a block counts at its lower bound until a path of nearly the least cost needs it.
+    for (;;) {
+        const paths = ORDERS.map((_, orderIndex) => findCheapestPath(listSteps(orderIndex), rows.length));
+        const best = maxBy(paths, ({ cost }) => -cost);
+        const legs = best.blocks.map((block) => readings.get(block)?.leg);
+        const maxCost = legs.every(Boolean) ? best.cost + getSearchMargin(legs) : 0;
+        const alternatives = paths.flatMap((path) => path.alternatives).filter(({ cost }) => cost < maxCost);
+        const unreadBlocks = [...best.blocks, ...alternatives.map(({ block }) => block)].filter(
+            (block) => !readings.has(block),
+        );
+        if (unreadBlocks.length === 0) {
+            return flagDisagreements(
+                legs,
+                alternatives.map(({ block, cost }) => ({ leg: readings.get(block).leg, margin: cost - best.cost })),
+            );
+        }
+        for (const block of new Set(unreadBlocks)) readings.set(block, readLeg(block));
+    }
 }

@@ -8,14 +8,18 @@ import { gapBetween } from "./spacing.js";
 
 const MAX_ROW_DISTANCE = 4;
 
-/** Whether the line at `row` continues the builder `leg`: below it, with no gap, total or price in between. */
+/** Whether the line at `row` continues the builder `leg`: below it, with no wide gap, total or price in between. */
 function continuesBuilder(row, leg, lines) {
     const span = lines.slice(leg.lastRow, row + 1);
+    const isAligned = ({ box }) =>
+        cellsOf(leg.lines, "wording").some((condition) => Math.abs(condition.box.x - box.x) < box.height / 2);
+    // A faded line leaves a gap.
+    const maxGap = cellsOf([lines[row]], "wording").some(isAligned) ? 4 : 1;
     return (
         leg.bets.length > 1 &&
         span.length > 1 &&
         cellsOf(span.slice(1, -1), "total", "terms", "price").length === 0 &&
-        span.slice(1).every((line, index) => line.box.y > span[index].box.y && gapBetween(span[index], line) < 1)
+        span.slice(1).every((line, index) => line.box.y > span[index].box.y && gapBetween(span[index], line) < maxGap)
     );
 }
 
@@ -26,7 +30,10 @@ function readStrayBet(line, { teams, isInBuilder }, knowledge) {
     if (!cells.length || /,\s?\p{L}/u.test(text)) return null;
     const { bet } = readCondition([{ ...line, cells, bulleted: true }], teams, knowledge);
     const isCondition = () =>
-        line.bulleted || holdsMisspelling(text) || (holds(line, "wording") && hasMarketAndPick(text));
+        line.bulleted ||
+        (bet?.named && !bet.doubts.market) ||
+        holdsMisspelling(text) ||
+        (holds(line, "wording") && hasMarketAndPick(text));
     if (isInBuilder && isCondition()) return bet;
     return bet && (isSound(bet) || (bet.named && /: ?\S/.test(text) && (bet.hasPick || bet.line))) ? bet : null;
 }

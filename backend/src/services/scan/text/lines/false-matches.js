@@ -28,7 +28,7 @@ function findShopName(lines) {
     const legCells = cellsOf(lines, "match", "price").filter((cell) => !mayBeSurname(cell));
     const matches = legCells.filter(({ role }) => role === "match");
     const [first, second] = legCells;
-    if (!second || first.role !== "match" || first.strength > 2) return null;
+    if (!second || first.role !== "match" || first.strength > 2 || first.separator === "versus") return null;
     const lastMatchRow = lines.findLastIndex((line) => holds(line, "match"));
     const footerRow = lines.findIndex((line, row) => row > lastMatchRow && holds(line, "total"));
     const pricedCount = lines.slice(0, footerRow < 0 ? undefined : footerRow).filter(isPriced).length;
@@ -107,8 +107,8 @@ export function confirmAlignedMatches(lines) {
     );
 }
 
-/** Marks a pair of teams that is a pick: of a PAIR_MARKET beside its own match, or of a tournament's forecast. */
-export function markPairPicks(lines, { betOf, sideOf }) {
+/** Marks a pair of names that is a pick: of a tournament's forecast, of a PAIR_MARKET, or a player with his team. */
+export function markPairPicks(lines, { betOf, isTeam, sideOf }) {
     return mapCells(lines, (cell, line) => {
         if (cell.role !== "match") return cell;
         const row = lines.indexOf(line);
@@ -126,6 +126,18 @@ export function markPairPicks(lines, { betOf, sideOf }) {
             PAIR_MARKET.test(betOf([text]).market),
         );
         const isPick = hasPairMarket && cell.separator !== "score" && cellsOf(lines, "match").some(isOwnMatch);
-        return isPick ? { ...cell, role: "wording", strength: 0 } : cell;
+        if (isPick) return { ...cell, role: "wording", strength: 0 };
+
+        const lacksPlayer = cellsOf(lines.slice(Math.max(0, row - 1), row + 2), "wording").some(
+            ({ text }) => betOf([text]).doubts.player,
+        );
+        const isOfPlayer = (match) =>
+            match !== cell && sideOf(cell.teams.away, match.teams) && !sideOf(cell.teams.home, match.teams);
+        const isPlayer =
+            lacksPlayer &&
+            holds(line, "price") &&
+            !isTeam(cell.teams.home) &&
+            cellsOf(nearbyLines, "match").some(isOfPlayer);
+        return isPlayer ? { ...cell, role: "plain", strength: 0 } : cell;
     });
 }

@@ -10,7 +10,7 @@ import { dropCrosses, dropIcons, dropRowNumbers, dropRules } from "./margins.js"
 import { dropWatermarks, markNoise, markPayoutBadges } from "./noise.js";
 import { markOutrights } from "./outrights.js";
 import { markPeriods } from "./periods.js";
-import { markLoneTotal, markPrices, markRepeatedTotals } from "./prices.js";
+import { markLoneTotal, markPrices, markLegTotals } from "./prices.js";
 import { joinCenteredScoreboards, joinStackedScoreboards } from "./scoreboards.js";
 import { isMatchReport, mayBeScore } from "./scores.js";
 import { markMatches } from "./teams.js";
@@ -106,7 +106,7 @@ export function markLines(page, index, knowledge) {
         markTitles,
         confirmAlignedMatches,
         markLoneTotal,
-        markRepeatedTotals,
+        markLegTotals,
         markOutrights,
         withPlainCaptions,
     ];

@@ -1,7 +1,7 @@
 import { parseOdds } from "@novanta/rules/money/odds.js";
 import { rightOf } from "../../image/boxes.js";
 import { sum } from "../../image/numbers.js";
-import { carve, carveAll, cellsOf, holds, isPriced, loosely, mapCells, mapFreeCells, wholly } from "./cells.js";
+import { carve, carveAll, cellsOf, holds, isPriced, loosely, mapCells, mapFreeCells, textOf, wholly } from "./cells.js";
 
 const LABEL_WORDS = "(?:a )?quota|q[.]?t[aà]?|molt|coeff?(?:iciente?)?|(?:at )?odds(?: of)?|price(?: taken)?";
 export const PRICE_LABEL = wholly(LABEL_WORDS);
@@ -133,16 +133,50 @@ export function markLoneTotal(lines) {
     return lines.map((line) => (holds(line, "builder", "match") ? line : { ...line, cells: line.cells.map(asTotal) }));
 }
 
-/** Where no leg has a price of its own, a label of total odds that recurs once for each match is the label of a price. */
-export function markRepeatedTotals(lines) {
-    const cells = cellsOf(lines, "match", "total").filter(
-        ({ role, field }) => role === "match" || field === "totalOdds",
+/** Total odds that follow a match with no price, where another match follows or precedes likewise, are that match's price. */
+export function markLegTotals(lines) {
+    const cells = cellsOf(lines, "match", "total", "price").filter(
+        ({ strength, field, isSure }) => strength >= 1 || field === "totalOdds" || isSure,
     );
-    const prices = cells.filter((cell, index) => cell.value && cells[index - 1]?.role === "match");
-    if (prices.length < 2 || lines.filter(isPriced).length >= prices.length) return lines;
+    const totals = cells.filter((cell, index) => cell.field && cell.value && cells[index - 1]?.role === "match");
+    const isBeforeMatch = (cell) => cells[cells.indexOf(cell) + 1]?.role === "match";
+    if (cells[0]?.role === "price" || !totals.some(isBeforeMatch)) return lines;
     return mapCells(lines, (cell) =>
-        prices.includes(cell) ? { ...cell, role: "price", field: null, style: "decimal", isSure: true } : cell,
+        totals.includes(cell)
+            ? {
+                  ...cell,
+                  role: "price",
+                  field: null,
+                  style: cell.text.includes("/") ? "fraction" : "decimal",
+                  isSure: true,
+              }
+            : cell,
     );
+}
+
+/** "2" and "Even" are picks, and "1.00" a line, except at the end of a line in the column of the other prices. */
+function markPriceColumn(lines) {
+    const prices = cellsOf(lines, "price");
+    return mapFreeCells(lines, (cell, line) => {
+        const isInColumn = ({ box }) => Math.abs(rightOf(box) - rightOf(cell.box)) < box.height / 2;
+        const isLast = line.cells.length > 1 && cell === line.cells.at(-1) && !holds(line, "price");
+        if (!isLast || !prices.some(isInColumn)) return cell;
+        if (/^[01][.,]00$/.test(cell.text)) return { ...cell, role: "noise" };
+        const pricedLines = lines.filter((other) => holds(other, "price"));
+        if (!pricedLines.some(({ cells }) => cells.length === line.cells.length)) return cell;
+        if (cell.text === "2" && prices.some(({ isShort }) => isShort) && line.cells.length > 2)
+            return { ...cell, ...describeBroken([cell.text]) };
+        const isEvens = /^even$/i.test(cell.text) && !lines.some(({ cells }) => /\bodd\b/i.test(textOf(cells)));
+        return isEvens ? { ...cell, ...parsePrice({ figure: cell.text }, { style: "fraction", isSure: true }) } : cell;
+    });
+}
+
+/** With several prices as short as "2.1" and none that ends in a zero, the slip omits trailing zeros. */
+function confirmShortPrices(lines) {
+    const prices = cellsOf(lines, "price").filter(({ style }) => style === "decimal");
+    const shortPrices = prices.filter(({ isShort, text }) => isShort && /\d[.,][1-9]$/.test(text));
+    if (shortPrices.length < 2 || prices.some(({ text }) => /[.,]\d?0$/.test(text))) return lines;
+    return mapCells(lines, (cell) => (shortPrices.includes(cell) ? { ...cell, isBroken: false } : cell));
 }
 
 /** "6-4" is a price after a label, or as the last cell of several lines on a slip with fewer prices in other notations. */
@@ -187,5 +221,6 @@ export function markPrices(lines, { isTyped }) {
         const isLast = cell === line.cells.findLast(({ role }) => role !== "blur") && !holds(line, "price");
         return isLast ? carve(cell, BROKEN, (match) => describeBroken(match, isTyped)) : cell;
     });
+    marked = confirmShortPrices(markPriceColumn(marked));
     return confirmAlignedPrices(marked.map(markOffer).map(mergeNotations).map(doubtLeadingLines));
 }

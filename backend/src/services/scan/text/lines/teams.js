@@ -170,10 +170,13 @@ function withClearEdges(text, { roleOf }) {
         );
 }
 
+/** The country and competition in a path that ends with a match: "Soccer - England - Isthmian - Oakby - Marlow". */
+const PATH = /^(?:calcio|football|soccer)(?: - [^-]+){1,2}(?= - [^-]+ - [^-]+$)/giu;
+
 function markCell(printed, knowledge) {
     const cell = { ...printed, text: withClearEdges(printed.text, knowledge) };
-    const pieces = carve(cell, HEADING, () => ({ role: "heading" })).flatMap((piece) =>
-        piece.role ? piece : carveMatch(piece, knowledge),
+    const pieces = carve(cell, cell.text.search(PATH) === 0 ? PATH : HEADING, () => ({ role: "heading" })).flatMap(
+        (piece) => (piece.role ? piece : carveMatch(piece, knowledge)),
     );
     const isBet = (piece) => !piece.role && knowledge.roleOf(piece.text).role === "wording";
     if (!pieces.some(({ role }) => role === "match") && pieces.some(isBet)) return printed;

@@ -86,7 +86,10 @@ function listMatches(entries, knowledge) {
 /** Each match with the name-like `part` that adjoins its `side` in one paragraph, and whether the upper line `isFull`. */
 function listAdjacentParts(entries, matches, side, knowledge) {
     const isSuffix = ({ text }) =>
-        side === "away" && NAME_SUFFIX.test(text) && knowledge.roleOf(text).role !== "wording";
+        side === "away" &&
+        (NAME_SUFFIX.test(text)
+            ? knowledge.roleOf(text).role !== "wording"
+            : knowledge.roleOf(`Club ${text}`).mayBeName);
     return matches.flatMap((match) => {
         const orderLines = (part) => (side === "home" ? [part, match] : [match, part]);
         const part = entries.find((entry) => isNextParagraphLine(...orderLines(entry)));
@@ -101,9 +104,12 @@ function listAdjacentParts(entries, matches, side, knowledge) {
 
 const hasCaption = ({ line }) => holds(line, "date", "time", "noise");
 
-/** Whether the slip's layout gives `part` another purpose: a pick beside its price, a caption, or the header. */
+/** Whether the slip's layout gives `part` another purpose: a market, a pick beside its price, a caption, or the header. */
 function isOtherField({ match, part }, matches, entries) {
-    if (holds(part.line, "builder")) return true;
+    const [nextCell] = part.line.cells.slice(part.line.cells.indexOf(part.cell) + 1);
+    const isMarket = part.cell.text.includes(" ") && isPriced(part.line) && nextCell && !nextCell.role;
+    if (holds(part.line, "builder") || (isMarket && matches.every(({ cell, line }) => line.cells.at(-1) === cell)))
+        return true;
     const isBeforePrice = part.line.cells[part.line.cells.indexOf(part.cell) + 1]?.role === "price";
     const isPricedPick = (entry) =>
         entry.line !== part.line && isPriced(entry.line) && !matches.some(({ line }) => line === entry.line);
@@ -160,14 +166,23 @@ function extendSide(lines, side, knowledge) {
     return joinPairs(lines, pairs.filter(isWrapped));
 }
 
-/** In a table, two teams may be stacked at the start of a row. */
-function joinStackedTeams(lines, { isTeam, roleOf }) {
-    return joinDownwards(lines, (cell, below, line) => {
-        const [next, afterNext] = line.cells.slice(line.cells.indexOf(cell) + 1);
-        const startsRow = afterNext && !next.role && (holds(line, "price") || roleOf(next.text).role === "wording");
-        if (!startsRow || !NAME.test(below.text) || clubKey(cell.text) === clubKey(below.text)) return null;
-        return isTeam(cell.text) && isTeam(below.text) && !isTeam(`${cell.text} ${below.text}`) && " - ";
-    });
+/** In a table, two teams may be stacked at the start of a row. One known pair shows that its whole column is. */
+function joinStackedTeams(lines, knowledge) {
+    const { isTeam, roleOf } = knowledge;
+    const joinWhere = (someLines, areTeams) =>
+        joinDownwards(someLines, (cell, below, line) => {
+            const [next, afterNext] = line.cells.slice(line.cells.indexOf(cell) + 1);
+            const startsRow = afterNext && !next.role && (holds(line, "price") || roleOf(next.text).role === "wording");
+            if (!startsRow || cell.lastBox || !NAME.test(below.text)) return null;
+            const isOneTeam = clubKey(cell.text) === clubKey(below.text) || isTeam(`${cell.text} ${below.text}`);
+            return areTeams([cell, below]) && !isOneTeam && " - ";
+        });
+    const joined = joinWhere(lines, (pair) => pair.every(({ text }) => isTeam(text)));
+    const originalCells = lines.flatMap(({ cells }) => cells);
+    const knownPairs = joined.flatMap(({ cells }) => cells).filter((cell) => !originalCells.includes(cell));
+    const isInTeamColumn = (cell) =>
+        isNamePart(cell, knowledge) && knownPairs.some(({ box }) => Math.abs(box.x - cell.box.x) < cell.box.height / 2);
+    return knownPairs.length > 0 ? joinWhere(joined, (pair) => pair.every(isInTeamColumn)) : joined;
 }
 
 /** Joins "Werder Bremen v RB" to the "Leipzig" below it, and "Leverkusen - Roma" to the "Bayer" above it. */

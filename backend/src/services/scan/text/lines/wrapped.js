@@ -110,7 +110,8 @@ function runsOn(line, row) {
     const columns = new Set(
         line.cells.filter(({ text }) => text.length > 2).map((cell) => row.cells[findColumnIndex(row, cell)]),
     );
-    return columns.size > 1 && [...columns].every((cell) => cell && !cell.role);
+    const isWrapped = (cell) => row.cells.some((upper) => isWrappedCell({ cell: upper, line: row }, { cell, line }));
+    return columns.size > 1 && [...columns].every((cell) => cell && !cell.role) && line.cells.some(isWrapped);
 }
 
 /** In a table, joins what runs on below a row to the cell of its column. */
