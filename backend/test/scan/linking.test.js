@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { indexTeams } from "../../src/services/names/directory.js";
-import { addMisreadTeams, chooseFixture, scoreTeams } from "../../src/services/scan/fixtures/find-fixture.js";
+import { addSimilarTeams, chooseFixture, scoreTeams } from "../../src/services/scan/fixtures/find-fixture.js";
 import { choosePlayer } from "../../src/services/scan/fixtures/squads.js";
 
 const TODAY = "2026-08-01";
@@ -11,7 +11,7 @@ function linkFixture([home, away], fixtures, when = {}) {
     const teams = fixtures
         .flatMap((fixture) => fixture.slice(0, 2))
         .map((name) => ({ id: name, name, ownAliases: [] }));
-    const scores = addMisreadTeams(scoreTeams({ findTeams: indexTeams(teams).find }, [home, away]), teams);
+    const scores = addSimilarTeams(scoreTeams({ findTeams: indexTeams(teams).find }, [home, away]), teams);
     return chooseFixture(meetings, {
         homes: scores.get(home),
         aways: scores.get(away),
@@ -28,6 +28,9 @@ describe("team names", () => {
         ["Wigan Athletic", "Wigan"],
         ["Racing Strasbourg", "RC Strasbourg Alsace"],
         ["Nottingham F", "Nottingham Forest FC"],
+        ["Athletic B", "Athletic Club"],
+        ["G.A. Eagles", "Go Ahead Eagles"],
+        ["Guimaraes", "Vitória SC"],
         ["CUMO", "Como 1907"],
         ["Rona", "AS Roma"],
         ["Ualencla", "Valencia CF"],

@@ -22,6 +22,8 @@ describe("the stake", () => {
         ["the stake of a single line", "1 line at £10.00 per line", 10],
         ["a return that mentions it", "Returns incl. stake    £66.82 | Stake    £10.00", 10],
         ["a ticket number after the same label", "Bet 559726 | Total due    £10.00", 10],
+        ["an input box that has no label", "1000 | Payout    6,682.20", 1000],
+        ["a leg counter in the title", "Betslip 3 | Amount    10.00", 10],
         ["unknown labels whose amounts fit the prices", "Obolo    10,00 | Bottino    66,82", 10],
     ])("is read with %s", (_kind, footer, expected) => {
         expect(readFooter(footer).stake).toBe(expected);
@@ -59,6 +61,8 @@ describe("a system", () => {
         "Sistema 1 errore | Importo    6,00",
         "Double (3 bets) | Total Stake    £6.00",
         "3 x £2.00 Dbls",
+        "Bet 1 of 1: Doubles | Stake    £6.00",
+        "Request: Doubles x3    Unit: £2.00",
         "Perm 2 of 3 | Stake    £2.00 each",
         "Sistema 2/3 | 3 combinazioni x 2,00 €",
         "Doubles | Stake    £2.00 | Total    £6.00",

@@ -30,15 +30,19 @@ function listSolutions(printed, amounts, odds) {
     const mayBeStake = (amount) => isRoundAmount(amount) && (amount !== 1 || printed.potentialReturn);
     const stakes = printed.stake ? [printed.stake] : amounts.filter(mayBeStake);
     const bonuses = printed.bonus || !printed.stake ? [printed.bonus] : [null, ...amounts];
-    const returns = printed.potentialReturn ? [printed.potentialReturn] : amounts;
+    const returns = printed.returns.length > 0 ? printed.returns : amounts;
+    // Some bookmakers multiply the stake by the rounded total odds.
+    const isRoundedProduct = ({ stake, bonus, potentialReturn }) =>
+        !printed.stake &&
+        Math.abs((potentialReturn - bonus) / stake - printed.totalOdds) < CENT &&
+        printed.totalOdds > 1;
+    const isProduct = ({ stake, bonus, potentialReturn }) =>
+        bonus < stake * odds && Math.abs(stake * odds + bonus - potentialReturn) <= CENT;
     return stakes
         .flatMap((stake) =>
             bonuses.flatMap((bonus) => returns.map((potentialReturn) => ({ stake, bonus, potentialReturn }))),
         )
-        .filter(
-            ({ stake, bonus, potentialReturn }) =>
-                bonus < stake * odds && Math.abs(stake * odds + bonus - potentialReturn) <= CENT,
-        );
+        .filter((solution) => isProduct(solution) || isRoundedProduct(solution));
 }
 
 /** A printed return may leave out the bonus or the stake. A single is excluded, as a misread price looks the same. */

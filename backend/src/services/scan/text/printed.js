@@ -1,6 +1,6 @@
 // What a slip says of itself as a whole.
 import { reconcileTotals } from "./arithmetic.js";
-import { anywhere, cellsOf, isPriced, textOf } from "./lines/cells.js";
+import { anywhere, cellsOf, holds, textOf } from "./lines/cells.js";
 import { PRICE_LABEL } from "./lines/prices.js";
 
 const CURRENCIES = { EUR: /€|\beur\b|\d\s?euro/i, GBP: /£|\bgbp/i, USD: /\$\s?\d|\busd/i, NGN: /₦|\bngn/i };
@@ -62,6 +62,12 @@ const holdsUnitStake = (cell) =>
     (!cell.isFold || /[€£$]/.test(cell.text)) &&
     isClear(cell);
 
+/** A stake in an input box has no decimals, so it was taken for a pick or a code. */
+const listFooterIntegers = (lines) =>
+    cellsOf(lines.slice(lines.findLastIndex((line) => holds(line, "match")) + 1), "mark", "noise", "plain").flatMap(
+        ({ text }) => /(?<=^|\p{L}:? )\d{1,5}$/u.exec(text)?.map(Number) ?? [],
+    );
+
 function readLabelledTerms(lines) {
     const sums = listSlipTotals(lines);
     const all = (field) =>
@@ -92,12 +98,14 @@ function readLabelledTerms(lines) {
         bonus: sum("bonus") || null,
         bonusPercent: sums.find(({ field, percent }) => field === "bonus" && percent)?.percent ?? null,
         potentialReturn: sum("potentialReturn") || null,
+        returns: all("potentialReturn")
+            .filter(isClear)
+            .map(({ value }) => value)
+            .filter(Boolean),
         unlabelled: [
             ...all("share").map(({ value }) => value),
             ...cellsOf(lines, "money", "price", "terms").flatMap(({ value, amounts }) => amounts ?? value),
-            ...cellsOf(lines.slice(lines.findLastIndex(isPriced) + 1), "mark").map(({ text }) =>
-                /^\d+$/.test(text) ? Number(text) : NaN,
-            ),
+            ...listFooterIntegers(lines),
         ],
         legCount: legCountOf(lines),
         currency: Object.keys(CURRENCIES).find((code) => says(CURRENCIES[code])) ?? null,

@@ -56,14 +56,18 @@ function sizeWithoutBankers({ k, n, combinations }, counts, bankers) {
 }
 
 /** The stake of each size, from unit stakes or from totals, whichever adds up to the slip's stake. */
-function stakesOf(sizes, { stake, unitStake }) {
+function stakesOf(sizes, { stake, unitStake, unlabelled }) {
     const everyCombination = sum(sizes.map(({ count }) => count));
     const sharedUnit = unitStake ?? (sizes.length === 1 || sizes[0].isCover ? stake / everyCombination : null);
     const byUnit = sizes.map(({ amounts, count }) => sumAmounts([(amounts[0] ?? sharedUnit) * count]));
     const byTotal = sizes.map(({ amounts }) => amounts.at(-1));
     const shared = sizes.map(({ count }) => sumAmounts([sharedUnit * count]));
     const isPerUnit = sizes.every(({ isUnit, amounts }) => isUnit || amounts.length !== 1);
-    const options = stake === null ? [isPerUnit ? byUnit : []] : [byUnit, byTotal, shared];
+    const isPrinted = (stakes) => sizes.length > 1 && unlabelled.includes(sumAmounts(stakes));
+    const options =
+        stake === null
+            ? [byUnit, byTotal].filter((stakes) => isPrinted(stakes) || (isPerUnit && stakes === byUnit))
+            : [byUnit, byTotal, shared];
     return (
         options.find(
             (stakes) => stakes.length && stakes.every(Boolean) && sumAmounts(stakes) === (stake ?? sumAmounts(stakes)),
@@ -107,8 +111,11 @@ function asSingles(legs, { stakes }) {
 
 /** Whether a slip that lists no size says in another way that it is a system. */
 function hasSystemMark(terms, legs, printed) {
-    const isOfSystem = ({ isSystem, isSize, isMultiple, isFold, combinations }) =>
-        isSystem || (!isSize && combinations > 1 && !((isMultiple || isFold) && combinations === legs.length));
+    const isOfSystem = ({ isSystem, isSize, isMultiple, isFold, combinations, text }) =>
+        isSystem ||
+        (!isSize &&
+            combinations > 1 &&
+            !((isMultiple || isFold) && (combinations === legs.length || /x ?\d+$/i.test(text))));
     // Beside total odds or a multiple's heading, a stray "F" does not make a system.
     const isMultiple = printed.totalOdds || terms.some((cell) => cell.isMultiple);
     return terms.some(isOfSystem) || (legs.some(({ banker }) => banker) && !isMultiple);

@@ -92,7 +92,9 @@ const STAKED_COUNT = /\d \p{L}+\.? (?:x|da|@) \D{0,4}\d+[.,]\d0/iu;
 /** What a text says of the slip, or null when it also says anything else. */
 function termsIn(text) {
     const terms = {};
-    let rest = text.replace(/@ ?[\d.]+\/\d+/, "").replace(/(?<=\d)(?=\p{L})(?!ine|eg)|(?<=\p{L}{3}|\bx)(?=\d)/giu, " ");
+    let rest = text
+        .replace(/@ ?[\d.]+\/\d+|^(?:bet|slip|scommessa|giocata) \d+ (?:of|di) \d+/gi, "")
+        .replace(/(?<=\d)(?=\p{L})(?!ine|eg)|(?<=\p{L}{3}|\bx)(?=\d)/giu, " ");
     for (const { pattern, describe } of PHRASES) {
         const [found] = rest.matchAll(pattern);
         if (found) Object.assign(terms, describe(...found.slice(1)));
@@ -100,7 +102,7 @@ function termsIn(text) {
     }
     const isPlainlySize =
         (terms.ratio || terms.k || terms.cover) &&
-        (terms.isSystem || (terms.combinations && /comb|col|bets|lines/i.test(text)) || STAKED_COUNT.test(text));
+        (terms.isSystem || (terms.combinations && /comb|col|bets|lines|[€£$]/i.test(text)) || STAKED_COUNT.test(text));
     if (/\p{L}/u.test(rest) && !isPlainlySize) return null;
     const figures = rest.match(new RegExp(`[€£$]\\s?${SUM}|${SUM}(?:\\s?€(?!\\s?\\d))?`, "g")) ?? [];
     const counts = figures.filter((figure) => /^\d+$/.test(figure));
@@ -155,7 +157,8 @@ function markLine(line, above) {
     const isCount =
         combinations &&
         (/comb|col/i.test(text) ||
-            (/bet|ine|scommesse|bollette/i.test(text) && (terms.amounts.length > 0 || /^[nl]/i.test(text))));
+            (/bet|ine|scommesse|bollette/i.test(text) &&
+                (terms.amounts.length > 0 || /^(?:[nl]|bets|scommesse|bollette|tot)/i.test(text))));
     if (!isSize && !isCount && !legCount && !isMultiple && bankerCount === undefined) return line;
     const [first] = cells;
     const others = line.cells.filter((cell) => !cells.includes(cell));
@@ -184,7 +187,7 @@ function markLine(line, above) {
 
 const COUNT_COLUMN = anywhere("comb(?:inazioni|inations)?|col(?:onne)?|lines|bets");
 const SYSTEM_HEADER = wholly(
-    `(?:(?:sistem[ai]|system|tipo(?:logia)?|type|n(?:um|o|°)?|${COMBINATIONS}|puntata|importo|imp|base|unit|stake|cost|tot(?:ale?)?|vincita|returns|max|min)\\W*){2,8}`,
+    `(?:(?:sistem[ai]|system|tipo(?:logia)?|type|n(?:um|o|°)?|${COMBINATIONS}|puntata|importo|imp|base|a|per|unit(?:ari[ao])?|stake|cost|tot(?:ale?)?|vincita|returns|max|min)\\W*){2,8}`,
 );
 
 /** Marks the header of a system's table, "Sistema Combinazioni Puntata", whose words are neither totals nor a bet. */

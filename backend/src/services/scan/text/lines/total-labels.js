@@ -9,7 +9,7 @@ const WORDS_BY_KIND = {
     // The stake, unless another word makes it a return or a bonus.
     amount: `importo imp somma costo valore prezzo posta spesa giocata giocato giocati scommessa pagato pagare versato
         amount sum cost value paid payment due bet risk risking`,
-    return: "vincita vincite vincere ritorno riscuotere returns return returned payout winnings payable pays collect",
+    return: "vincita vincite vincere ritorno riscuotere returns return returned payout winning winnings payable pays collect",
     // A return only beside a word such as "potential".
     win: "win pay pagamento incasso premio",
     potential: `potenziale potenziali possibile possibili massima massimo max eventuale stimata stimato prevista previsto
@@ -29,7 +29,7 @@ const WORDS_BY_KIND = {
     excluded: "minima minimo minimum min live current attuale incassa cashout",
     deduction: "tax tassa tasse fee profit guadagno resto change contanti cash tendered",
     ticket: "biglietto schedina ticket slip",
-    filler: "di del della da in la il tua tuo hai e euro eur gbp usd of the to out you your place free",
+    filler: "di del della da in la il tua tuo hai e euro eur gbp usd of the to up out you your place free",
 };
 
 const KINDS_BY_WORD = new Map(
@@ -60,6 +60,8 @@ const FIELD_RULES = [
 /** Phrases whose words mean something else on their own, each with a label of the same meaning. */
 const IDIOMS = [
     [/cash(?:ed)? ?(?:out|in)|about to pay|profit boost|^incassa$/, "current payout"],
+    [/bet ?(?:slip|ticket)(?! total)/, "slip"],
+    [/^pay ?in\b/, "stake"],
     [/^to win$/, "profit"],
     [/(total|amount) to pay/, "$1 due"],
     [/^to (?:pay|collect|return)|pay out/, "total payout"],

@@ -13,6 +13,7 @@ const CONVENTIONS = new Map(
         dispari: "disp dis",
         esito: "es",
         finale: "fin",
+        marcatore: "marcat",
         ospite: "osp",
         risultato: "ris res",
         segna: "segn scr",
@@ -29,7 +30,7 @@ const WORD = /\p{L}+(?:[01]\p{L}+)*|\d+(?:st|nd)?|\//giu;
 const findFullWords = createShortFormIndex([...LEXICON_WORDS].filter((word) => /^[a-z]+$/.test(word)));
 const TEAM_WORDS = KNOWN_TEAMS.flatMap(({ spellings }) => spellings.flatMap(({ allWords }) => allWords));
 const SUPPORTED_WORDS = new Set(
-    LEXICON.flatMap(({ kind, phrase }) => (kind === "foreign" ? [] : phrase.split(/[ /]/))),
+    LEXICON.flatMap(({ kind, phrase }) => (["foreign", "filler"].includes(kind) ? [] : phrase.split(/[ /]/))),
 );
 const PLAYER_PHRASES = new Set(LEXICON.filter(({ kind }) => PLAYER_KINDS.includes(kind)).map(({ phrase }) => phrase));
 

@@ -98,9 +98,13 @@ function hasAmbiguousHalf(clauses) {
     return halfClause?.length > 1 && otherHalfClauses.length === 0 && !holds(halfClause, "result", "doubleChance");
 }
 
+/** "1X2 U/O 2,5" names a combination without a joiner. */
+const namesTwoMarkets = ([first, second]) =>
+    ["result", "doubleChance"].includes(first?.kind) && ["overUnder", "bothScore"].includes(second?.kind);
+
 export function readCombo(bag) {
     const clauses = clausesOf(bag.tokens);
-    if (!bag.tokens.some(isJoiner) || hasMixedScopes(bag, clauses)) return null;
+    if (!(bag.tokens.some(isJoiner) || namesTwoMarkets(clauses[0] ?? [])) || hasMixedScopes(bag, clauses)) return null;
     const range = bag.has("range", "pair") ? [takeRange(bag, clauses)] : [];
     const both = takeBothScore(bag, clauses);
     const total = takeTotal(bag);

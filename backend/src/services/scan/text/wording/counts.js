@@ -91,7 +91,7 @@ function booking(bag, threshold) {
 
 function playerMarket(bag) {
     if (bag.takes("firstScorer")) {
-        bag.takeIf(({ kind, value, text }) => kind === "scorer" && !value && !/any/i.test(text));
+        bag.takeIf(({ kind, value, text }) => ["scorer", "scores"].includes(kind) && !value && !/any/i.test(text));
         takeYes(bag);
         return { base: "first_scorer", pick: "yes" };
     }

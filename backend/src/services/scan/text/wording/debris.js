@@ -24,6 +24,7 @@ function isStrayNumber({ opensPart, value }, next) {
 export function isDebris(token, index, tokens) {
     const next = inSamePart(tokens[index + 1]);
     if (!next) return false;
+    if (token.text === "&" && token.opensPart) return true;
     if (!isWhole(token)) return token.text.length === 1 && /^\p{L}{5}/u.test(token.text + next.lead + next.text);
     const isMisreadInitial = tokens[index - 1]?.kind === "words" && next.lead.startsWith(".");
     return isMisreadInitial || isStrayNumber(token, next);

@@ -69,7 +69,11 @@ export function readHandicap(bag) {
     if (startingScore !== null && forHome.length && (isTwoWay || lineAmong(forHome) !== startingScore)) return null;
     // "Draw (Arsenal -1)" names a team only to say whose start it is.
     const isDraw = signs.some(({ value }) => value === "X") && signs.every(({ kind }) => kind !== "number");
-    const pick = isDraw ? "X" : agreed(signs.map(signOf));
+    // So does "Handicap (Arsenal -1)", when the pick is printed apart from it.
+    const isInMarketName = ({ kind, part }) =>
+        kind === "side" && [heads, numbers].every((list) => list[0]?.part === part);
+    const pickSigns = signs.every(isInMarketName) ? signs : signs.filter((sign) => !isInMarketName(sign));
+    const pick = isDraw ? "X" : agreed(pickSigns.map(signOf));
     const named = heads.length > 0 || isTwoWay;
     // A minus is the first glyph that a crease or fading erases, so "(1.5)" is not known to be positive.
     const isLineUnsigned = startingScore === null && homeLine !== 0 && !usedStarts.some(({ isSigned }) => isSigned);

@@ -3,71 +3,74 @@
 
 const MARKET_NAMES = {
     result: `1x2|1/x/2|esito finale|ef|risultato finale|risultato|result|results|ftr|mr|(esito,) fisso
-        |esito (gara,incontro,partita)|outright match (result,betting)
+        |esito (gara,incontro,partita)|outright match (result,betting)|scommesse sulla partita
         |match (odds,prices,bet,betting,winner,outcome)|match odds 90 (min,mins,minutes,)|money line|ml
         |win (/,) draw (/,) win|w/d/w|(90 minute,90 min) (betting,market)|home/draw/away|win market
         |(who,which team) will win|chi (vince,vincera)|wdw|winner
         |(vincente,vincitore) (dell,della,del,) (incontro,partita,match)|final result|quote partita|squadra vincente
         |winning team|head to head|h2h`,
-    doubleChance: "doppia (chance,possibilita,)|doppio esito|double chance|dc|d ch",
+    doubleChance: "doppia (chance,possibilita,opportunita,)|chance doppia|doppio esito|double chance|dc|d/c|d ch",
     unbeaten: "(not to,to not,will not,won t) lose|to avoid defeat|unbeaten|non (perde,perdera)|imbattuta",
     "doubleChance:1X": "(dc,doppia chance) in",
     "doubleChance:X2": "(dc,doppia chance) out",
     "doubleChance:12": "(dc,doppia chance) in (/,) out",
-    drawNoBet: `(draw,tie,pareggio,x) no bet|dnb|(rimborso,rimborsata) (in caso di,se,con,) (parita,pareggio,x)
-        |pareggio (nessuna scommessa,rimborsato,escluso)|(senza,escluso,nulla in caso di) pareggio
-        |1 2 (rimborso x,dnb)|(money,stake) back (if,on) (a,) draw|draw refund`,
+    drawNoBet: `(draw,tie,pareggio,x) no bet|dnb|(rimborso,rimborsata) (in caso di,se,con,) (parita,pareggio,pari,x)
+        |(pareggio,x) (nessuna scommessa,no scommessa,rimborso,rimborsato,escluso)
+        |(senza,escluso,nulla in caso di) pareggio
+        |1 2 (rimborso x,dnb)|(money,stake) (back,refunded) (if,on) (a,) draw|draw (refund,void)`,
     bothScore: `(goal,gol) (/,) no (goal,gol)|(g,gg,gol,goal)/ng|gg ng|btts|bts
-        |both (teams,team,sides,) (to,) (score,find the net)|(both teams will,will both teams,each team to) score
-        |both teams scoring|goals galore|goal rush
-        |(entrambe,ambedue,tutte e due) (le squadre,squadre,) (segnano,segneranno,realizzano)
+        |both (teams,team,sides,) (to,) (score,net,find the net)|(both teams will,will both teams,each team to) score
+        |both teams scoring|goals galore|goal rush|both teams on the score sheet|gng|no (goal,gol)/(goal,gol)
+        |(entrambe,ambedue,tutte e due,tutte e 2,le due,entrambi i team) (le squadre,squadre,) (segnano,segneranno,realizzano)
         |(entrambe,ambedue,tutte e due) (le squadre,squadre,) (vanno,) (a segno,in gol,in goal,in rete)
         |(segnano,segneranno,a segno,gol di,goal di,gol,goal) (entrambe,tutte e due) (le squadre,squadre,)`,
     overUnder: `u/o|o/u|uo|ou|(under,un) (/,and,e,) (over,ov)|(over,ov) (/,or,and,e,) (under,un)|overs/unders
-        |piu (/,) meno|sopra/sotto|more/less`,
-    range: `multi (gol,goal,goals)|multig|mg|(m,mlt) (gol,goal)|(fascia,fasce,intervallo,range) (di,) (gol,goal)
-        |(goal,goals) (range,band,bands,bounds)`,
-    exactScore: `(risultato,punteggio) (esatto,corretto)|risultato finale esatto|punteggio finale
+        |under (&,o) over|over (&,o) under|piu (di,) (/,) meno (di,)|sopra/sotto|more/less`,
+    range: `multi (gol,goal,goals,reti)|multig|mg|(m,mlt) (gol,goal)|(fascia,fasce,intervallo,range) (di,) (gol,goal)
+        |(goal,goals) (range,band,bands,bounds,bracket)`,
+    exactScore: `(risultato,punteggio) (esatto,corretto)|risultato finale esatto|punteggio (finale,)|scoreline
         |(correct,exact,final) (score,scoreline)|(correct,exact) result|score betting|cs|c/s|c (/,) score|r (e,es)`,
-    halfFull: `(parziale,intervallo) (/,) finale|(1,primo) tempo (/,) (finale,fine partita)
+    halfFull: `(parziale,intervallo) (/,) finale|(1,primo) tempo (/,e,) (finale,fine partita)
         |(1,primo) tempo/(esito,risultato) finale|(pt,1t)/(finale,ft,f)|p/f|ht (/,) ft|h/t (/,) f/t|45/90
         |half time (/,&,and,) full time|half/full (time,)
-        |double result|(ht/ft,half/full,half time/full time) double`,
+        |double result|doppio risultato|(1st,first) half/match
+        |(ht/ft,half/full,half time/full time) double`,
     oddEven: "pari (/,o,) dispari|dispari (/,o) pari|p/d|o/e|odd (/,or,) even|even (/,or,) odd",
-    handicap: "handicap|hand|hcp|hcap|hnd|hdp|handicap betting",
+    handicap: "handicap|handicaps|hand|hc|hcp|hcap|hnd|hdp|handicap betting",
     "handicap:european": "1x2 h|handicap europeo|(european,euro) handicap|eh",
     asian: "asian|(h,handicap,) asiatico|asiatic(a,i)|ah|ahc|(point,) spread|testa a testa (con,) handicap|t/t handicap",
     twoWay: "(2,two) way|(a,) (2,due) (vie,opzioni,scelte)",
     threeWay: "(3,three) way|(a,) (3,tre) (vie,opzioni,scelte)",
     scorer: `marcatore|marcatori|marc|goleador|ags|atgs|(goal,g,g/,multi,) (scorer,scorers)|g/s
-        |(any time,anytime) (goal,) (scorer,scorers)|to score (at,) any time`,
+        |(any time,anytime,any) (goal,) (scorer,scorers)|to score (at,) any time`,
     anyTime: "(at,) any time|a/t|(in,) (qualsiasi,qualunque) momento|sempre",
     "scorer:2": "(una,) doppietta (o piu,)|brace",
     "scorer:3": "(una,) tripletta (o piu,)|hat trick",
-    firstScorer: `(primo,1,1o) (marcatore,marc)|(first,1st,opening) (goal,g,g/,) (scorer,scorers)|first player to score
+    firstScorer: `(primo,1,1o) (marcatore,marc)|(first,1st,opening) (goal,g,g/,) (scorer,scorers)|(first,1st) player to score
         |(to score,goal scorers) first|fgs|to score (the,) (first,1st) goal
-        |segna (per primo,il primo gol,il primo goal)|autore (del,) primo (gol,goal)|primo giocatore a segnare
-        |to open the scoring|(first,1st) g/s`,
-    firstGoal: "(primo,first,1st,opening) (goal,gol)",
+        |segna per primo|(segna il,autore,autore del,marcatore,marcatore del) (1,primo) (gol,goal)
+        |primo giocatore a segnare|to open the scoring|(first,1st) g/s`,
+    firstGoal: "(primo,first,1st,opening) (goal,gol)|(first,1st) to score|primo a segnare",
     scores: "segna|segnano|segnera|a segno|va in (gol,goal,rete)|(to,will) score|to (find the,) net|scores|score",
     scored: "(will,to) be scored",
     concedes: "to concede|conceded|concedes",
     receives: "to receive|received|riceve|ricevera|ricevuti",
     blank: "(not to,to not,to fail to,fail to) score|non (segna,segnera)",
     booked: `(sara,verra,viene,) ammonito|ammonito o espulso|sanzionato|(to be,to get,) (booked,carded,cautioned)
-        |(to be,) shown a card|to (get,receive) a (card,booking)|(riceve,ricevera,prende) (un,) cartellino`,
-    wins: "to win|to be winning|win|wins|vince|vincera|vincente|vincitore|vittoria|victory",
+        |(to be,) shown a card|(to get,gets,to receive,to pick up) a (card,booking)
+        |(riceve,ricevera,prende) (un,) cartellino`,
+    wins: "to win|to be winning|leader|win|wins|vince|vincera|vincente|vincitore|vittoria|victory",
 };
 
 const STATISTICS = {
     goal: "goal|gol",
-    "count:goals": `goals|reti|goal line|(somma,total,totale,totale di,numero,numero di) (goal,gol)
+    "count:goals": `(combined,) goals|reti|marcature|goal line|(somma,total,totale,totale di,numero,numero di) (goal,gol)
         |(goal,gol) (totali,nell incontro)`,
     "count:corners": `corner|corners|corner kicks|angoli|angolo|(calci,calcio,c) (d,di,) angolo
-        |tiri dalla bandierina`,
+        |tiri dalla bandierina|corners won`,
     "count:cards": `card|cards|booking|bookings|cartellini|cartellino|punti cartellini|ammonizioni|ammoniti|ammonizione`,
     "count:shots": "shot|shots|(shot,goal) attempts|shots attempted|tiri|tiro|conclusioni",
-    "count:shots_on_target": `(shot,shots) on (target,goal)|sot|sog|on target shots
+    "count:shots_on_target": `(shot,shots,attempts) on (target,goal)|sot|sog|on target shots
         |(tiri,tiro,conclusioni) (in porta,porta,specchio,nello specchio,nello specchio della porta)`,
     "count:saves": "save|saves|parate|parata",
     "count:fouls": "(foul,fouls) (committed,conceded,)|(falli,fallo) (commessi,commesso,fatti,)",
@@ -78,19 +81,20 @@ const STATISTICS = {
 const SCOPES = {
     "half:1h": `(1,1o,i,pr,primo) tempo|al primo tempo|(alla,) fine (del,) (1,primo) tempo|(tempo,half) 1
         |(esito,1x2,) parziale|1t|(primo,1o) t|pt|(1st,first) (half,period)|1h|h1|fh|ht|h/t|(all,) intervallo
-        |(to lead at,to be leading at,leading at,at,) half time|prima frazione|al 45`,
+        |(to lead at,to be leading at,leading at,at,) half time|prima frazione|al 45|i t
+        |in vantaggio all intervallo|meta partita|(primi,first) 45 (minuti,minutes,mins,)|interval|at the break`,
     "half:2h": `(2,2o,ii,secondo) tempo|(tempo,half) 2|2t|(secondo,2o) t|st|(2nd,second) (half,period)|2h|h2|sh
-        |seconda frazione|ripresa`,
+        |ii t|seconda frazione|ripresa`,
     fullTime: `finale|(a,) fine (partita,gara)|full time|ft|f/t|t r|(tempi,tempo) (regolamentari,regolamentare,reg)
         |(escl,esclusi) (t s,suppl,supplementari,tempi supplementari)|(excl,excluding) (extra time,overtime)
         |(regular,normal,reg) time|regulation (time,)|(full,whole,entire) (match,game)
         |(after,) 90 (min,mins,minute,minutes,minuti)`,
     "side:home": `(squadra,sq,squadra di,squadra in,padroni di,) casa|(squadra,sq,team) 1|home (team,side,)|w1|hosts
-        |(squadra,) (ospitante,interna)|individual total 1`,
+        |(squadra,) (ospitante,interna)|locali|squadra a|individual total 1`,
     "side:away": `(squadra,sq,) (ospite,ospiti,trasferta,in trasferta,fuori casa,esterna)|(squadra,sq,team) 2
-        |away (team,side,)|w2|visitors|individual total 2`,
+        |away (team,side,)|(squadra,team) b|w2|visitors|visiting team|individual total 2`,
     team: "team|squadra|sq",
-    player: "player|players|player s|giocatore (che,)|giocatori",
+    player: "player|players|player s|giocatore (che,)|calciatore|giocatori",
     keeper: "goal keeper|keeper|goalie|gk|portiere|portieri",
     substitute: `(o,e,+,incl,incluso,) (il suo,suo,) (sostituto,sost)|(sostituto,sost) (incl,incluso)|duo|super sub
         |sub on play on|or (his,) (substitute,sub,replacement)|(safe,impact,power) sub`,
@@ -102,7 +106,7 @@ const NUMERALS =
     "one|uno two|due three|tre four|quattro five|cinque six|sei seven|sette eight|otto nine|nove ten|dieci".split(" ");
 
 const PICKS = {
-    "sign:X": "x|draw|the draw|match drawn|to be drawn|to end in a draw|to draw|tie|pareggio|pareggia|parita",
+    "sign:X": "x|draw|the draw|match drawn|to be drawn|to end in a draw|to draw|tie|pareggio|pareggia|parita|ics",
     "sign:1X": "1x",
     "sign:X2": "x2",
     "sign:12": "(either,any) team to win|no draw",
@@ -113,18 +117,19 @@ const PICKS = {
     "answer:yes": "si|yes",
     "answer:no": "no",
     "both:gg": "gg|goal (/,) goal|gol (/,) gol|teams to score both (teams,)|both teams teams to score",
-    "both:ng": "ng|nog|no (goal,gol)|(both teams,at least one team) (not to,to not) score",
+    "both:ng": `ng|nog|no (goal,gol)|(both teams,at least one team) (not to,to not) score
+        |non segnano entrambe|almeno una squadra non segna`,
     "parity:odd": "dispari|odd",
     "parity:even": "pari|even",
-    leastOf: "almeno|at least",
-    mostOf: "(al,) massimo|at most|(no,not) more than|non piu di",
+    leastOf: "almeno|minimo|at least",
+    mostOf: "(al,) massimo|fino a|up to|at most|(no,not) more than|non piu di",
     "atLeast:1": "almeno (un,uno,una)|at least once|to (have,commit) a",
     "atLeast:2": "(at least,) twice",
     "atMost:0": "nessun (gol,goal)|no (goal,goals) in",
     ...Object.fromEntries(NUMERALS.map((phrases, index) => [`numeral:${index + 1}`, phrases])),
     orMore: "o piu|or more",
     orFewer: "o meno|or (fewer,less)",
-    between: "between|tra|fra",
+    between: "between|(compresi,) (tra,fra)",
     plus: "+",
     slash: "/",
     and: "&|and|with|e|ed",
@@ -140,10 +145,12 @@ const FILLER = `esito|pick|tip|market|markets|opzioni aggiuntive|selection|merca
     |scored|how many|shown|betting|times|volte|battuti|battute|dal|dalla|delle|dei|degli|durante|live|realizza
     |effettua|effettuati|effettuate|commette|fornisce|fa|nel|nella|in|the|of|for|by|con|a|an|(inizia,) da|di|del|della
     |il|la|le|al|gara|linea|combinata|quanti|nel corso|(verranno,saranno,) (segnati,segnate,realizzati)|estratti
-    |mostrati|fischiati|assegnati|serve|count|awarded|issued`;
+    |mostrati|fischiati|assegnati|calciati|tentati|commessi|a favore|soglia|mix|serve|compie|effettuera|commettera
+    |realizzera|fara|gialli (e,+) rossi|yellow (and,or,&) red|count|awarded|issued|then|to bag|to give away|has`;
 
 /** Offers that change a bet's price or pay it sooner, and leave its market as it is. */
-const OFFERS = `2 up|instant win|(vip,enhanced,boosted,super,top) (price,prices,odds)
+const OFFERS = `2 up (& win,)|instant win|early payout|pagamento anticipato
+    |(vip,enhanced,boosted,super,top) (price,prices,odds)
     |(quota,quote) (top,maggiorata,maggiorate)`;
 
 /** Words of bets that we do not settle, or that change the rule of one that we do. */
@@ -170,7 +177,7 @@ const FOREIGN = `plus|piu|ultra|extra|quasi|vantaggio|1up|altro|altri|other|any 
     |goal interval|to win the (tie,final)|vince la finale|(meta,) campo|possesso (palla,)|pen|to qualify|possession|sets|games|rebounds|yards|touchdown|runs|>|<`;
 
 /** Also foreign, unless they are what is left of one of our phrases after a misreading. */
-const FRAGMENTS = "primo|first|1st|tempo|half|both|entrambe";
+const FRAGMENTS = "primo|first|1st|tempo|half|both|entrambe (le squadre,)";
 
 const OUTRIGHT = `manif|manifestazione|antepost|outright|accoppiata|capocannoniere|top (goal,) scorer|retrocessione
     |relegated|vincente (gruppo,girone,torneo,campionato)|(group,tournament,league) winner
@@ -181,13 +188,13 @@ const OUTRIGHT = `manif|manifestazione|antepost|outright|accoppiata|capocannonie
 const STAND_ALONE = [
     ...NUMERALS.flatMap((phrases) => phrases.split("|")),
     ...`ou nr dal dei delle degli mister nog hnd hdp vince fallo st ags fgs not ef tra fra marc hand del di da la le il a
-    an min var con by ml live campo sotto sopra dalla resto al ed gara man mr cs fh sh gk sog ftr ahc pts count with serve`.split(
+    an min var con by ml live campo sotto sopra dalla resto al ed gara man mr cs fh sh gk sog ftr ahc pts count with serve hc ics mix has then fara`.split(
         /\s+/,
     ),
 ];
 
 /** A phrase with a lone letter at one end, such as "r e", would also be found inside other words. */
-const isStandalone = (phrase) => STAND_ALONE.includes(phrase) || /^[cdhr] /.test(phrase);
+const isStandalone = (phrase) => STAND_ALONE.includes(phrase) || /^[cdhir] | [abt]$/.test(phrase);
 
 function expand(phrase) {
     const choice = /\(([^)]*)\)/.exec(phrase);

@@ -3,7 +3,7 @@ import { PLAYER_KINDS, holds, inSamePart } from "./kinds.js";
 import { tokenise } from "./tokens.js";
 
 /** Lexicon words that are also personal names, and belong to an adjacent unknown word. */
-const NAME_HOMOGRAPH = /^(destro|massimo|migliore|campo|ten|otto|fin|min|ünder|marcin|a[iï]t)$/i;
+const NAME_HOMOGRAPH = /^(destro|massimo|migliore|campo|ten|otto|fin|min|ünder|marcin|ed|a[iï]t)$/i;
 /** Surnames whose "O'" may have lost its apostrophe. Before any other word, "O" may be the Italian "or". */
 const IRISH_SURNAME =
     /^(br[iy][ae]n|conn(or|ell)|do(nnell|wda)|har[ae]|keeffe|leary|neill?|nien|re?ill?e?y|shea|sullivan|toole)$/i;
@@ -17,6 +17,7 @@ const isAdjacent = (token) => !token.opensPart && /^\.?[ '’-]?$/.test(token.le
 /** Whether `token` is a particle or a club's prefix: "DI LORENZO", "O REILLY N.", "St Mirren", "DC United". */
 function isNamePrefix({ text, opensPart }, { previous, next }) {
     if (next?.kind !== "word") return false;
+    if (previous?.kind === "goal" && previous.opensPart && /^di$/i.test(text)) return false;
     if (text === "O") return opensPart || IRISH_SURNAME.test(next.text);
     if (/^(d[ai]|del|della|l[ae])$/.test(text)) return isCapitalised(previous) && isCapitalised(next);
     return (

@@ -47,6 +47,7 @@ const normaliseSymbols = (text) =>
         .replace(/<=|≤/g, " at most ")
         .replace(/<([^<>\n]+)>(?! ?\d)/g, "\n$1\n")
         .replace(DIVIDER, "\n")
+        .replace(/^will (?!.* to )(?=.*\?$)/gim, "")
         .replace(EVENT_NUMBER, "")
         // "OVER O 5" is a line of 0.5 that has lost its decimal separator, not a line of 5.
         .replace(/(?<=(?:ver|under|u\/o) [ol])\s(?=5\b)/gi, ".")

@@ -43,7 +43,8 @@ function doubleChance(bag) {
 
 function drawNoBet(bag) {
     if (!bag.takes("drawNoBet")) return null;
-    bag.take("result", "wins");
+    bag.take("result", "wins", "twoWay");
+    bag.takeIf(({ value, text }) => value === "1-2" || /^testa a testa$/i.test(text));
     return { base: "draw_no_bet", pick: agreed(takeSigns(bag)), named: true };
 }
 
@@ -104,7 +105,8 @@ function takeScore(bag) {
 }
 
 function exactScore(bag) {
-    const isScoreOfPeriod = bag.has("pair") && bag.has("half", "fullTime") && bag.takes("scores");
+    const isScoreOfPeriod =
+        bag.has("pair") && (bag.has("half", "fullTime") || bag.tokens.length === 2) && bag.takes("scores");
     const isWinBy = bag.tokens.some(
         ({ kind, lead }, index) => kind === "pair" && lead === " " && bag.tokens[index - 1]?.kind === "wins",
     );

@@ -16,7 +16,11 @@ const COMMON_WORDS = new Set(
     concessi sbagliato parato annullato doppio triplo combinati all`.split(/\s+/),
 );
 
+export const isCommonText = (text) => foldedWords(text).every((word) => COMMON_WORDS.has(word));
+
 function canBeName(text) {
+    // A lower-case word after a capitalised one is the rest of a sentence: "Rossi compie".
+    if (/\p{Lu}.* \p{Ll}{4,}$/u.test(text)) return false;
     return text.split(" ").length <= MAX_NAME_WORD_COUNT && !foldedWords(text).some((word) => COMMON_WORDS.has(word));
 }
 

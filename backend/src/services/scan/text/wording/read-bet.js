@@ -7,7 +7,7 @@ import { hasMisreadEnding, isDebris, isSpeck } from "./debris.js";
 import { readHandicap } from "./handicaps.js";
 import { PLAYER_KINDS, holds, isGoals, isWhole } from "./kinds.js";
 import { OUTCOME_READERS } from "./outcomes.js";
-import { takePlayer } from "./players.js";
+import { isCommonText, takePlayer } from "./players.js";
 import { meaningsOf } from "./senses.js";
 import {
     applyCorrections,
@@ -22,6 +22,7 @@ const PICK_KINDS = ["answer", "bound", "beyond", "sign", "side", "both", "parity
 const OUTCOME_KINDS = ["result", "doubleChance", "drawNoBet", "handicap", "oddEven", "range", "halfFull"];
 /** Markets whose picks, such as "1X", "X/1" and "2-1", few others have. */
 const DISTINCTIVE_KINDS = ["doubleChance", "halfFull", "exactScore"];
+const MARKET_KINDS = [...OUTCOME_KINDS, "bothScore", "exactScore"];
 const SEPARATORS = [" / ", ">"];
 const LONGEST_WORDS = 300;
 const MAX_UNCERTAIN_CORRECTION_COUNT = 3;
@@ -107,15 +108,15 @@ function isCompleteBet(tokens) {
     );
 }
 
-/** Whether `tokens` make one of our bets when an unknown word stands for a team, a market's name or nothing. */
-function mayHideSupportedBet(tokens) {
-    if (holds(tokens, "words") && holds(tokens, "bothScore", "drawNoBet", "range", ...DISTINCTIVE_KINDS)) return true;
-    const teams = holds(tokens, ...OUTCOME_KINDS) ? ["home", "away"].map((value) => ({ kind: "side", value })) : [];
-    const meanings = [...teams, ...["filler", ...DISTINCTIVE_KINDS].map((kind) => ({ kind }))];
+/** Whether an unknown word may hide one of our bets: it stands beside a market's name, or the pick fits such a name. */
+function mayHideSupportedBet(tokens, player) {
+    const isCompletedBy = (index, meaning) => isCompleteBet(tokens.with(index, { ...tokens[index], ...meaning }));
     return tokens.some(
-        (token, index) =>
-            token.kind === "words" &&
-            meanings.some((meaning) => isCompleteBet(tokens.with(index, { ...token, ...meaning }))),
+        ({ kind, text }, index) =>
+            kind === "words" &&
+            !isCommonText(text) &&
+            (holds(tokens, ...MARKET_KINDS, ...(text === player ? [] : PLAYER_KINDS)) ||
+                ["filler", ...DISTINCTIVE_KINDS].some((marketKind) => isCompletedBy(index, { kind: marketKind }))),
     );
 }
 
@@ -132,16 +133,16 @@ function createOtherBet(tokens, words) {
     // Without a known market name, a fragment such as "GC" is more likely an OCR error than a word.
     const hasFragment = !named && tokens.some(({ kind, text }) => kind === "words" && text.length <= 3);
     const isMisread = tokens.some(
-        ({ kind, text }) =>
+        ({ kind, text, part }) =>
             kind === "words" &&
             !text.endsWith(".") &&
-            !(named && text === player) &&
+            !(named && (text === player || !tokens.some((token) => token.part === part && token.kind === "foreign"))) &&
             holdsMisspelling(text, named || text === player ? 5 : 4),
     );
     const hasDebris = !named && tokens.some(isDebris);
     if (lacksMarket || hasFragment || isMisread || hasDebris || hasDanglingConjunction(tokens))
         return inDoubt(bet, "unreadable");
-    return !named && mayHideSupportedBet(tokens) ? inDoubt(bet, "ambiguous") : bet;
+    return !named && mayHideSupportedBet(tokens, player) ? inDoubt(bet, "ambiguous") : bet;
 }
 
 function interpretTokens(tokens, words, isCondition) {

@@ -18,7 +18,7 @@ const SENSES = {
         if (isTeamOfTotal(token, before, tokens)) return { kind: "side", value: token.value === 1 ? "home" : "away" };
         // A winning margin: "Arsenal to win by 1".
         if (/^(by|di)$/i.test(before?.text)) return { kind: "foreign" };
-        if (token.text === "90" && holds(tokens, "result")) return { kind: "fullTime" };
+        if (token.text === "90" && holds(tokens, "result", "wins")) return { kind: "fullTime" };
         return { direction: before?.kind === "plus" ? 1 : /(-|\(- )$/.test(token.lead) ? -1 : 0 };
     },
     plus(_token, { before, after }) {
@@ -36,9 +36,11 @@ const SENSES = {
         const isArticle = /^un$/i.test(text) && ["count", "goal"].includes(after?.kind) && !holds(tokens, "number");
         return isArticle && { kind: "atLeast", value: 1 };
     },
-    // "Goalscorers: Kane - First".
+    // "Goalscorers: Kane - First", but "Leeds scores first" is another market.
     fragment: ({ text }, { after, tokens }) =>
-        /^(first|primo)$/i.test(text) && !after && holds(tokens, "scorer") && { kind: "firstScorer" },
+        /^(first|1st|primo)$/i.test(text) &&
+        !after &&
+        holds(tokens, "scorer", "scores") && { kind: holds(tokens, "words") ? "firstScorer" : "foreign" },
     // Beside nothing but a full name, "1st Goal" is the first scorer.
     firstGoal(_token, { before, after, tokens }) {
         const hasPlayer = tokens.some(({ kind, text }) => kind === "words" && /[ .]/.test(text));
@@ -57,6 +59,11 @@ const SENSES = {
         before?.kind === "goal" &&
         /^(in|nel|nella|scored)$/i.test(text) &&
         !holds(tokens, "bothScore") && { kind: "scored" },
+    // "Gol di Rossi" and "Rossi in gol".
+    goal(_token, { before, after, tokens }) {
+        const isScoredBy = /^(di|by)\b/i.test(after?.text) || /^in$/i.test(before?.text);
+        return isScoredBy && holds(tokens, "words") && !holds(tokens, "number", "atLeast") && { kind: "scores" };
+    },
     anyTime: (_token, { tokens }) => ({ kind: holds(tokens, "side", ...PLAYER_KINDS) ? "filler" : "scorer" }),
 };
 
