@@ -29,7 +29,7 @@ function roleOfText(text, tokens) {
     if (isAboutPlayer || (telling.length && lengthOf(telling) >= 0.4 * lengthOf(unknown))) return "wording";
     if (!unknown.length) {
         const figures = text.replace(/^[\p{L}\s:.]+/u, "");
-        return figures !== text && (/^(?:1|2|12)$/.test(figures) || FIGURES_OF_BET.test(figures)) ? "wording" : "noise";
+        return figures !== text && (/^(?:\d|12)$/.test(figures) || FIGURES_OF_BET.test(figures)) ? "wording" : "noise";
     }
     return lengthOf(unknown) < 3 || text.split(" ").length > 9 ? "noise" : "plain";
 }

@@ -13,7 +13,9 @@ const FUSED_PICK = /^(.*\d[.,]5 .+) (over|under)$/i;
 const TEAM_OR_PLAYER = /^(?:shots|shots_on_target|fouls|saves)$/;
 
 /** Plain text may be a heading, a score that of the match, and "P" a status. */
-const isOptional = ({ role, mayBeScore, text }) => role === "plain" || mayBeScore || /^[PDG]$/.test(text);
+const isOptional = ({ role, mayBeScore, isCaption, text }) =>
+    role === "plain" || mayBeScore || isCaption || /^[PDG]$/.test(text);
+const mayBeName = ({ role, isCaption }) => role === "plain" && !isCaption;
 const withRole = (cells, role) => cells.filter((cell) => cell.role === role);
 export const isSound = ({ market, named, doubts }) => named && market !== "other" && Object.keys(doubts).length === 0;
 
@@ -29,8 +31,15 @@ function costOfChoice(bet, used, cells, isTeam) {
     // A team's name in a leg is never decoration, unless the bet is about a player of that team.
     const unusedTeams = bet.player && !bet.isOutright ? [] : unused.filter(({ text }) => isTeam(text));
     const skipped = cells.indexOf(used.at(-1)) - cells.indexOf(used[0]) + 1 - used.length;
+    const captionCost = 0.02 * used.filter(({ isCaption }) => isCaption).length;
+    const unusedCount = unused.filter(({ isCaption }) => !isCaption).length;
     return (
-        costOfBet(bet) + 0.45 * unused.length + 0.25 * unexplained.length + 1.5 * unusedTeams.length + 0.01 * skipped
+        costOfBet(bet) +
+        captionCost +
+        0.45 * unusedCount +
+        0.25 * unexplained.length +
+        1.5 * unusedTeams.length +
+        0.01 * skipped
     );
 }
 
@@ -55,9 +64,10 @@ const mayBePlayerMarket = ({ market, line }) =>
 function isAmbiguous({ bet, used }, cells, readUsedCells, teams) {
     if (used.some(({ mayBeClock }) => mayBeClock)) return true;
     if (bet.market === "other" && used.length > MOST_CELLS_OF_OTHER) return true;
+    const unused = cells.filter((cell) => !used.includes(cell));
     // The same words make a player's market, so text that was left out may be his name.
-    if (bet.named) return mayBePlayerMarket(bet) && withRole(cells, "plain").some((cell) => !used.includes(cell));
-    if (cells.filter(isOptional).some((cell) => !used.includes(cell))) return true;
+    if (bet.named) return mayBePlayerMarket(bet) && unused.some(mayBeName);
+    if (unused.some((cell) => isOptional(cell) && !cell.isNeverMarket)) return true;
     if (bet.market !== "other") return false;
     const variants = used.flatMap((cell, index) => [
         used.toSpliced(index, 1),
@@ -122,9 +132,13 @@ function findBestChoice(cells, teams, knowledge, isCondition) {
         /^\P{N}{3,}$/u.test(word) && bet.market !== "other" && !knowledge.roleOf(word).isAllKnown;
     if (!doubtfulWords.every(isNamePart)) return { bet: inDoubt(bet, "unreadable"), cost };
     // Such a name stands only if it proves to be a player of the match.
-    const leavesName = withRole(cells, "plain").some(({ text }) => !isTeam(text)) && !withRole(used, "plain").length;
+    const leavesName = cells.some((cell) => mayBeName(cell) && !isTeam(cell.text)) && !withRole(used, "plain").length;
     const hasRival =
-        (bet.player && leavesName) || choices.some((other) => isSound(other.bet) && other.bet.player !== bet.player);
+        (bet.player && leavesName) ||
+        choices.some(
+            (other) =>
+                isSound(other.bet) && other.bet.player !== bet.player && !other.used.some(({ isCaption }) => isCaption),
+        );
     return {
         bet: {
             ...bet,

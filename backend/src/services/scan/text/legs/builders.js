@@ -1,6 +1,6 @@
 // Reads a run of lines as a bet builder, with or without a heading. Costs are on the scale of costs.js.
 import { middleOf } from "../../image/boxes.js";
-import { cellsOf, holds, isAllBlur } from "../lines/cells.js";
+import { cellsOf, holds, isAllBlur, textOf } from "../lines/cells.js";
 import { BLANK_BET } from "../wording/read-bet.js";
 import { isSound } from "./bet.js";
 import { isList } from "./condition-lines.js";
@@ -8,6 +8,8 @@ import { MISSING_CONDITION_COST, hasMarketAndPick, readConditions } from "./cond
 import { boxAround, gapBetween } from "./spacing.js";
 
 const NO_HEADING_COST = 0.5;
+
+const isComplete = (bet) => isSound(bet) || (bet.named && (bet.hasPick || bet.player) && !bet.doubts.pick);
 
 /** The cells above a builder's heading that belong to something else, such as the leg before. */
 function countForeignCells(lines) {
@@ -21,7 +23,7 @@ function countForeignCells(lines) {
 export function readBuilder(lines, betLines, teams, knowledge) {
     // With no teams, a blurred first line is the match and not a condition.
     const skipCount = Number(!teams && isAllBlur(lines[0]));
-    const { bets: conditions, cost } = readConditions(betLines.slice(skipCount), teams, knowledge);
+    const { bets: conditions, cost } = readConditions(betLines.slice(skipCount), teams, knowledge, 2);
     const withSubstitute = cellsOf(lines, "noise").some(({ isSubstituteBadge }) => isSubstituteBadge);
     const bets = conditions.map((bet) => (bet.player && withSubstitute ? { ...bet, withSubstitute } : bet));
     if (bets.length < 2) return { bets: [bets[0] ?? BLANK_BET, BLANK_BET], cost: cost + MISSING_CONDITION_COST };
@@ -44,19 +46,22 @@ function isSharedPrice(lines, teams, priceCell, { roleOf, sideOf }) {
 }
 
 /**
- * Reads whole bets with one price beside one of them as a builder, or returns null. A comma-separated list is one for
- * certain. Stacked bets may be legs that lost their match and price, so that reading `needsTotal` to confirm it.
+ * Reads whole bets with one price beside one of them as a builder, or returns null. Two bets joined by "&" are one
+ * combined market, unless a heading precedes them. Stacked bets may be legs that lost their match and price, so that
+ * reading `needsTotal` to confirm it.
  */
 function readBetsAroundPrice(betLines, teams, knowledge) {
-    const isListed = cellsOf(betLines.slice(0, 1), "wording").some(isList);
+    const hasHeading = betLines.length > 1 && betLines[0].cells.every(({ role }) => role === "plain");
+    const conditionLines = betLines.slice(Number(hasHeading));
+    const text = textOf(conditionLines.flatMap(({ cells }) => cells));
+    const isListed = isList({ text }) || text.split(/ (?:[&+]|and) /i).length > (hasHeading ? 1 : 2);
     const isStacked =
-        betLines.length > 1 &&
-        betLines.every((line, row) => holds(line, "wording") && (row === 0 || gapBetween(betLines[row - 1], line) < 1));
+        conditionLines.length > 1 && betLines.slice(1).every((line, row) => gapBetween(betLines[row], line) < 1);
     if (!isListed && !isStacked) return null;
     const { bets, cost } = readConditions(betLines, teams, knowledge);
-    if (bets.some(({ doubts }) => doubts.pick) || bets.filter(isSound).length < 2) return null;
-    if (bets.length > betLines.length) return isListed ? { bets, cost: cost / 2 } : null;
-    return { bets, cost: cost / 2 + NO_HEADING_COST, needsTotal: true };
+    if (bets.some(({ doubts }) => doubts.pick) || bets.filter(isComplete).length < 2) return null;
+    if (bets.length > conditionLines.length) return isListed ? { bets, cost: cost / 2 } : null;
+    return isStacked ? { bets, cost: cost / 2 + NO_HEADING_COST, needsTotal: true } : null;
 }
 
 /** `{ bets, cost }` when the lines read better as several conditions than as the `single` bet, and otherwise null. */
@@ -90,7 +95,6 @@ export function readUnheadedBuilder(lines, betLines, { teams, priceCell, single 
         conditionLines.length < betLines.length && readConditions(betLines, teams, knowledge).cost < conditions.cost;
     if (isPriceOfOneBet || namedBets.filter(({ doubts }) => !doubts.pick).length < 2) return null;
     // Any text reads as one "other" market, however many bets it contains.
-    const completeBets = namedBets.filter((bet) => isSound(bet) || ((bet.hasPick || bet.player) && !bet.doubts.pick));
-    const hidesBets = !isSound(single.bets[0]) && completeBets.length > 1;
+    const hidesBets = !isSound(single.bets[0]) && bets.filter(isComplete).length > 1;
     return hidesBets || cost < single.cost ? { bets, cost } : null;
 }

@@ -1,9 +1,11 @@
 // Prepares the lines of a builder for the search for its conditions.
 import { fold } from "../../../names/fold.js";
 import { cellsOf, holds, pieceOf, textOf } from "../lines/cells.js";
+import { isWrappedLine } from "../lines/paragraphs.js";
 
 const COMMA = /(?<!\d)[,;]|[,;](?!\d)/g;
-const LIST_SEPARATORS = [COMMA, /(?:^| )\+(?: |$)/g, /(?:^| )(?:&|and|e)(?: |$)|, /gi, /(?:^| )\/+(?: |$)/g];
+const SLASH = /(?:^| )\/+(?: |$)/g;
+const LIST_SEPARATORS = [COMMA, /(?:^| )\+(?: |$)/g, /(?:^| )(?:&|and|e)(?: |$)|, /gi, SLASH];
 
 export const isList = (cell) => cell.text.search(COMMA) >= 0;
 
@@ -70,12 +72,16 @@ function splitCell(cell, separator) {
 function splitList(lines, separator) {
     const items = [];
     let delimiter = "";
-    for (const part of lines.flatMap(({ cells }) => cells).flatMap((cell) => splitCell(cell, separator))) {
-        delimiter += part.delimiter || " ";
-        if (!part.cell) continue;
-        items.push({ ...part.cell, delimiter });
-        delimiter = "";
-    }
+    lines.forEach((line, row) => {
+        const firstIndex = items.length;
+        for (const part of line.cells.flatMap((cell) => splitCell(cell, separator))) {
+            delimiter += part.delimiter || " ";
+            if (!part.cell) continue;
+            const startsParagraph = items.length === firstIndex && row > 0 && !isWrappedLine(lines[row - 1], line);
+            items.push({ ...part.cell, delimiter, startsParagraph });
+            delimiter = "";
+        }
+    });
     return items;
 }
 
@@ -84,8 +90,11 @@ export function listItemSequences(lines) {
     if (cellsOf(lines, "blur").length > 0 || lines.filter(({ bulleted }) => bulleted).length > 1) return [];
     const cells = cellsOf(lines, "wording");
     // Upright bars have already split a list into cells.
-    const hasBars = lines.some((line) => cellsOf([line], "wording").some(({ followsBar }) => followsBar));
-    return LIST_SEPARATORS.filter(
-        (separator) => cells.some(({ text }) => text.search(separator) >= 0) || (separator === COMMA && hasBars),
-    ).map((separator) => splitList(lines, separator));
+    const isUsed = (separator) =>
+        cells.some(({ text, followsBar }) => text.search(separator) >= 0 || (separator === COMMA && followsBar));
+    // One slash on every line divides a market from its pick.
+    const dividesPicks = lines.length > 1 && lines.every((line) => textOf(line.cells).match(SLASH)?.length === 1);
+    return LIST_SEPARATORS.filter((separator) => isUsed(separator) && !(separator === SLASH && dividesPicks)).map(
+        (separator) => splitList(lines, separator),
+    );
 }

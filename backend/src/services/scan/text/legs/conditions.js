@@ -31,6 +31,10 @@ export const identityOf = ({ market, pick, line, player, doubts }) =>
 /** Whether a line is in two parts, as a market and its pick are. */
 const isPair = ({ cells }) => cells.length > 1 || PICK_SEPARATOR.test(cells[0].text);
 
+/** Whether `group` is one "market: pick" whose market wraps before the line at `index`. */
+const wrapsBeforePick = (group, index) =>
+    !isPair(group[index - 1]) && isPair(group.at(-1)) && isWrappedLine(group[index - 1], group[index]);
+
 const isWhole = ({ bet }) => Boolean(bet?.hasPick) && isSound(bet);
 
 /** `{ bet, cost }` for the lines of `group` as one condition. `bet` is null for text that is no condition. */
@@ -65,7 +69,9 @@ function hidesConditions(group, readGroup) {
         const signs = [partBet.named, partBet.hasPick || partBet.player, part.some(isPair)];
         return isSound(partBet) || signs.filter(Boolean).length > 1;
     }
-    return range(1, group.length - 1).some((index) => [group.slice(0, index), group.slice(index)].every(isComplete));
+    return range(1, group.length - 1).some(
+        (index) => !wrapsBeforePick(group, index) && [group.slice(0, index), group.slice(index)].every(isComplete),
+    );
 }
 
 /** The cheapest `{ bets, cost }` over all partitions of `lines` into runs, where `readRun` gives `{ bet, cost }`. */
@@ -132,7 +138,10 @@ function readStackedConditions(lines, teams, knowledge) {
             if (!bet || bet === BLANK_BET) return { bet, cost };
             const isShort = group.length < lineCount || (arePairs && group.length === 1 && !isPair(group[0]));
             const lacksPick = isShort && !bet.hasPick && !bet.player;
-            const mayHideBet = group.length > lineCount && group.some((line) => isWhole(readGroup([line])));
+            const mayHideBet =
+                group.length > lineCount &&
+                !wrapsBeforePick(group, 1) &&
+                group.some((line) => isWhole(readGroup([line])));
             return {
                 bet: bet.market === "other" && (lacksPick || mayHideBet) ? inDoubt(bet, "ambiguous") : bet,
                 cost:
@@ -144,27 +153,29 @@ function readStackedConditions(lines, teams, knowledge) {
 
 /** Reads the `items` of running text. A separator may also be part of a condition, as in "Vardy, Jamie" and "1 + Over". */
 function readListedConditions(items, teams, knowledge) {
-    const lines = items.map((item) => ({ cells: [item] }));
+    const lines = items.map((item) => ({ cells: [item], box: item.box }));
     const readGroup = memoizeByRun(lines, (group) => {
         const cells = group.flatMap((line) => line.cells);
         const text = cells.map((cell, index) => (index > 0 ? cell.delimiter : "") + cell.text).join("");
-        const cell = { ...cells[0], role: "wording", text, doubts: cells.flatMap(({ doubts }) => doubts) };
+        const role = cells.length > 1 || cells[0].delimiter.trim() ? "wording" : cells[0].role;
+        const cell = { ...cells[0], role, text, doubts: cells.flatMap(({ doubts }) => doubts) };
         return readCondition([{ cells: [cell] }], teams, knowledge);
     });
     const { bets, cost } = findCheapestPartition(lines, (group) => {
         const { bet, cost: betCost } = readGroup(group);
-        const joinCost = isSound(bet) ? 0 : 0.55 * (group.length - 1);
+        const breakCount = group.slice(1).filter(({ cells }) => cells[0].startsParagraph).length;
+        const joinCost = breakCount + (bet && isSound(bet) ? 0 : 0.55 * (group.length - 1));
         return { bet, cost: betCost + joinCost + MERGED_CONDITION_COST * hidesConditions(group, readGroup) };
     });
     return { bets, cost: cost + LIST_COST };
 }
 
 /** `{ bets, cost }`. Each line has a `place`: above the match (negative), on its line, or below it. */
-export function readConditions(printedLines, teams, knowledge) {
+export function readConditions(printedLines, teams, knowledge, minCount = 1) {
     const lines = prepareConditionLines(printedLines);
     const readings = [
         ...readStackedConditions(lines, teams, knowledge),
         ...listItemSequences(lines).map((items) => readListedConditions(items, teams, knowledge)),
     ];
-    return maxBy(readings, ({ bets, cost }) => -cost - MISSING_CONDITION_COST * (bets.length < 2));
+    return maxBy(readings, ({ bets, cost }) => -cost - MISSING_CONDITION_COST * (bets.length < minCount));
 }

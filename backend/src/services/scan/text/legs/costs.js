@@ -1,6 +1,7 @@
 // What speaks against a way of cutting a slip. The scale: a leg costs about 2 for each of match, bet and price that
 // it lacks, and leaving such a thing out of all legs costs more.
 import { cellsOf, holds } from "../lines/cells.js";
+import { isWrappedLine } from "../lines/paragraphs.js";
 import { worthOf } from "./block.js";
 import { isList } from "./condition-lines.js";
 import { gapBetween } from "./spacing.js";
@@ -10,7 +11,14 @@ export const LEG_ROLES = ["match", "price", "wording", "mark", "plain", "builder
 const SKIPPED = { builder: 1.5, blur: 0.6, plain: 0.4, mark: 0.4 };
 const OUT_OF_ORDER = 4;
 const BLUR_IN_PLACE_OF_MATCH = -0.8;
-const SPACING = { perGap: 0.1, perWideGap: 0.6, widerThanAround: 0.8, acrossTotals: 1.5, endsInTotals: 3 };
+const SPACING = {
+    perGap: 0.1,
+    perWideGap: 0.6,
+    widerThanAround: 0.8,
+    acrossTotals: 1.5,
+    endsInTotals: 3,
+    startsInWrap: 0.8,
+};
 
 export function costToSkip(line, { roleOf }) {
     const costs = line.cells.map((cell) => {
@@ -69,6 +77,11 @@ export function spacingCosts(lines, rows) {
         const span = lines.slice(rows[place], row + 1);
         return Math.max(...span.slice(1).map((line, index) => gapBetween(span[index], line)));
     });
+    const continuesBet = (row) =>
+        row > 0 &&
+        lines[row].cells.every(({ role }) => role === "wording") &&
+        holds(lines[row - 1], "wording") &&
+        isWrappedLine(lines[row - 1], lines[row]);
     return (from, to) => {
         const inside = gaps.slice(from, to - 1);
         const around = Math.min(gaps[from - 1] ?? Infinity, gaps[to - 1] ?? Infinity);
@@ -76,6 +89,7 @@ export function spacingCosts(lines, rows) {
         return (
             inside.reduce((cost, gap) => cost + SPACING.perGap * gap + SPACING.perWideGap * Math.max(0, gap - 2), 0) +
             SPACING.widerThanAround * (Math.max(0, ...inside) > 1.3 * around + 0.3) +
+            SPACING.startsInWrap * continuesBet(rows[from]) +
             SPACING.acrossTotals * between.some((line) => holds(line, "total", "terms")) +
             SPACING.endsInTotals * (inside.length > 0 && cellsOf([lines[rows[to - 1]]], "value").length > 1)
         );

@@ -28,7 +28,7 @@ function isInMatchColumn({ teams, lines }, peers) {
 }
 
 /** Compares each leg of one bet with the slip's other such legs, and flags the field in which it alone differs. */
-export function flagOutliers(legs, _lines, { isTeam }) {
+export function flagOutliers(legs, lines, { isTeam }) {
     const singles = legs.filter(({ bets }) => bets.length === 1);
     return legs.map((leg) => {
         const peers = singles.filter((other) => other !== leg && other.teams);
@@ -39,6 +39,9 @@ export function flagOutliers(legs, _lines, { isTeam }) {
             IMPLIED_MARKETS.includes(bet.market) &&
             bet.cellCount === 1 &&
             peers.length >= MIN_PEER_COUNT &&
+            !cellsOf(lines.slice(leg.firstRow, leg.lastRow + 1), "noise").some(({ text }) =>
+                /^total[es]?$/i.test(text),
+            ) &&
             peers.every(({ bets }) => bets[0].named && bets[0].cellCount > 1);
         const isReversed = (getSide) =>
             peers.every((peer) => getSide(peer) * getSide(leg) <= 0) &&

@@ -4,7 +4,7 @@ import { quantile } from "../../image/numbers.js";
 import { textOf } from "./cells.js";
 
 const WORD = /\p{L}{3}/u;
-const DECIMAL = /\d[.,]\d/g;
+const DECIMAL = /\d[.,]\d(?!\d\d)/g;
 const MAX_DECIMALS_PER_LINE = 4;
 const MIN_DECIMAL_COUNT = 8;
 

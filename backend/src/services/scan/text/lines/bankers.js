@@ -7,7 +7,7 @@ const WORD_MARK =
 const LETTER_MARK = /^[FB](?=\s(?<rest>.+)|$)|[[<{*]+[FB](?:[\]>}*]+|$)|^\(?[FB][)*]/gu;
 /** These have other meanings too, so they count only on a system. "(F)" after both teams means women. */
 const SYSTEM_MARK =
-    /(?<!\(F\).*)\((?:[FB]|bank|base|fixed)\)?$|(?<=^|- )(?:bank|base|fixed)$|^\((?:bank|base|fixed)\)/giu;
+    /(?<!\(F\).*)\((?:[FB]|bank|base|fixed)\)?$|(?<=^|- )(?:bank|banco|base|fixed)$|(?<=(?<! F)(?: - | vs? ).+ )F$|^\((?:bank|base|fixed)\)/giu;
 const LEGEND = /^\W*[FB*]\W* ?[=:] ?(?:fiss|banker)/i;
 const ANSWER = /^(?:s[iì]|yes|no)$/i;
 
@@ -17,6 +17,16 @@ function joinAnswer(line) {
     const isField =
         answer && others.length === 0 && ANSWER.test(answer.text) && /^(?:fissa|banker):?$/i.test(label.text);
     return isField ? { ...line, cells: [joinAdjacentCells(label, answer)] } : line;
+}
+
+/** In a table with a column for bankers, any entry under its header but "No" is a mark. */
+function markBankerColumn(lines) {
+    const isHeader = ({ isColumnHeader, text }) => isColumnHeader && /^(?:fiss[ae]|bankers?|fix|bnk|[FB])$/i.test(text);
+    const header = cellsOf(lines, "noise").find(isHeader);
+    return mapFreeCells(lines, (cell) => {
+        if (!header || cell.box.y < header.box.y || cell.text.length > 3 || !overlap(header, cell)) return cell;
+        return { ...cell, role: /^no?$/i.test(cell.text) ? "noise" : "banker" };
+    });
 }
 
 export function markBankers(lines, { isTeam, roleOf }) {
@@ -30,7 +40,7 @@ export function markBankers(lines, { isTeam, roleOf }) {
     }
     const marked = [WORD_MARK, LETTER_MARK, ...(isSystem ? [SYSTEM_MARK] : [])].reduce(
         (result, pattern) => carveAll(result, pattern, describeMark),
-        lines.map(joinAnswer),
+        markBankerColumn(lines).map(joinAnswer),
     );
 
     // A lone letter is easily misread, so another one in the column of the marks is a mark too, or a lookalike of one.

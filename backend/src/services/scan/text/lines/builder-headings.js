@@ -2,7 +2,7 @@
 import { mapFreeCells, wholly } from "./cells.js";
 
 const KEY_WORDS = `builder|build|maker|creator|crea(?:te)?|componi|costruisci|personali[sz](?:ed|zata)|custom|same|stess[ao]
-    |su misura|request|configuratore`;
+    |su misura|on demand|what|request|configuratore`;
 const COMMON_WORDS = `my|your|own|a|an|the|la|tua|mia|bets?|odds|price|combo|combi|combinata|multi|multipla|multiple|acca|parlay
     |game|match|event[o]?|partita|gara|incontro|avvenimento|scommessa|giocata|quota`;
 const HEADING = wholly(`(?:(?:${COMMON_WORDS})-? ){0,3}(?:${KEY_WORDS})(?:-? (?:${COMMON_WORDS})){0,4}`);

@@ -28,14 +28,18 @@ function findShopName(lines) {
     const legCells = cellsOf(lines, "match", "price").filter((cell) => !mayBeSurname(cell));
     const matches = legCells.filter(({ role }) => role === "match");
     const [first, second] = legCells;
-    if (!second || first.role !== "match" || first.strength > 2 || first.separator === "versus") return null;
+    if (!second || first.role !== "match" || first.strength > 2) return null;
     const lastMatchRow = lines.findLastIndex((line) => holds(line, "match"));
     const footerRow = lines.findIndex((line, row) => row > lastMatchRow && holds(line, "total"));
     const pricedCount = lines.slice(0, footerRow < 0 ? undefined : footerRow).filter(isPriced).length;
     const isSurplus = second.role === "match" || matches.length > pricedCount;
     const endsHeader = ({ role, isStamp, isPlacing }) => role === "terms" || isStamp || isPlacing;
     const isInHeader = listLinesBetween(lines, [first, second]).some(({ cells }) => cells.some(endsHeader));
-    const isUnlikeOthers = !first.isKnown && !matches.slice(1).some((match) => hasSimilarSeparator(match, first));
+    const isUnlikeOthers =
+        first.separator !== "versus" &&
+        (!first.isKnown || second.role === "match") &&
+        !matches.slice(1).some((match) => hasSimilarSeparator(match, first));
+    if (first.separator === "versus" && second.role !== "match") return null;
     return isSurplus && (isInHeader || (isUnlikeOthers && pricedCount > 0)) ? first : null;
 }
 

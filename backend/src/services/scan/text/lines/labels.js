@@ -5,7 +5,7 @@ import { range } from "../../image/numbers.js";
 import { isSound } from "../legs/bet.js";
 import { gapBetween } from "../legs/spacing.js";
 import { holdsMisspelling } from "../wording/spelling.js";
-import { carveAll, loosely, mapFreeCells, pieceOf } from "./cells.js";
+import { carveAll, cellsOf, loosely, mapFreeCells, pieceOf } from "./cells.js";
 import { PRICE_LABEL } from "./prices.js";
 import { isNameText } from "./teams.js";
 import { joinCells } from "./wrapped.js";
@@ -29,8 +29,9 @@ const LEADING_CODE = /^(?:\(?\d[\dOo]{2,4}\)?|0\d|#\d+)(?= [\p{L}\d])/gu;
 const CODE_BEFORE_MATCH =
     /^(?:\p{L}{1,4}[.°#]? ?\d{3,}|\p{L}{1,3}[.°#] ?\d+|\p{Lu}{3}\d|\d{3,}|\d\d?\/(?<count>\d\d?))(?=(?::| -)? \p{L}.*(?:-| (?:vs?\.?|[/:x]) )\s?\p{L})/giu;
 const CODE_AFTER_MATCH = /(?<=(?:-| vs?\.? | [/:x] ).*\p{L} )\(\d{3,}\)?$/giu;
-const OPENING_WORD = /^(?<word>\p{L}{2,})(?<punctuation>\.? ?:|\.?(?= )) ?(?<rest>.*)/u;
-const UNKNOWN_LABEL = /^\p{L}[\p{L}.]+(?: [\p{L}.]+){0,2}(?= ?: ?\S)/u;
+const OPENING_LABEL = /^\p{L}{2,}(?=\.? ?:)/u;
+const AFFIXES = [/^\(?(?:\p{L}{2,}|\d+)[.)]?(?= )/gu, /(?<= )(?:\(?\p{L}{2,}|\(\d+)[.)]?$/gu];
+const UNKNOWN_LABEL = /^\p{L}[\p{L}.]+(?:(?: [\p{L}.]+){0,2}(?= ?: ?\S)| \d\d?(?=(?::| -) \S))/u;
 const TEAM_FIELD =
     /^(?:(?<home>home(?: team)?|(?:squadra (?:di )?|sq\. ?)?casa|(?:team|squadra) [1a])|(?<away>away(?: team)?|(?:squadra |sq\. ?)?(?:ospit[ei]|trasferta)|(?:team|squadra) [2b]))(?: ?: ?(?<value>.+)|:?$)/i;
 const LAST_WORD = /(?<=^| )(?:\p{L}{1,2}|\p{L}[\p{L}.]*\.\p{L}+\.?|\p{L}{2,6}[.:]+):?$/u;
@@ -39,22 +40,46 @@ const MIN_LABEL_RATIO = 0.75;
 const describeNoise = () => ({ role: "noise" });
 const describeLabel = () => ({ role: "noise", isFieldLabel: true });
 
-function learnOpeningLabels(lines, { betOf, isTeam, roleOf }) {
-    const openings = lines.flatMap(
-        ({ cells }) => OPENING_WORD.exec(cells.find(({ role }) => !role)?.text ?? "")?.groups ?? [],
+function learnOpeningLabels(lines, { isTeam, roleOf }) {
+    const words = lines.flatMap(
+        ({ cells }) => OPENING_LABEL.exec(cells.find(({ role }) => !role)?.text ?? "")?.[0].toLowerCase() ?? [],
     );
-    return openings.flatMap(({ word }) => {
-        const uses = openings.filter((opening) => opening.word.toLowerCase() === word.toLowerCase());
-        if (uses.length < 2 || roleOf(word).role !== "plain" || isTeam(word)) return [];
-        if (uses.filter(({ punctuation }) => punctuation.endsWith(":")).length > 1)
-            return `${loosely(word.toLowerCase())}\\.? ?(?::|$)`;
-        // With no colon the word could name a statistic or a player, but neither opens three different whole markets.
-        const bets = uses.map(({ rest }) => betOf([rest]));
-        const markets = new Set(
-            bets.filter(({ market, player }) => market && market !== "other" && !player).map(({ market }) => market),
-        );
-        return markets.size > 2 ? `${loosely(word.toLowerCase())}\\.?(?= )` : [];
-    });
+    return words
+        .filter((word, index) => words.indexOf(word) < index && roleOf(word).role === "plain" && !isTeam(word))
+        .map((word) => `${loosely(word)}\\.? ?(?::|$)`);
+}
+
+/** An unknown word or a code at one end of several cells could name a statistic or a player, but not of different markets. */
+export function markRecurringAffixes(lines, { betOf, isTeam, roleOf }) {
+    const getShape = (text) => text.toLowerCase().replace(/\d+/g, "#");
+    function markAffix(someLines, pattern) {
+        const uses = someLines
+            .flatMap(({ cells }) => cells.filter(({ role }) => !role))
+            .flatMap(({ text }) =>
+                [...text.matchAll(pattern)].map(([affix]) => ({ text, affix, rest: text.replace(pattern, "").trim() })),
+            );
+        return carveAll(someLines, pattern, ([affix]) => {
+            const similarUses = uses.filter((use) => getShape(use.affix) === getShape(affix));
+            const isMeaningless = (use) =>
+                /\d/.test(use.affix) ? !/^\W*(?:[12]|12)\W*$/.test(use.affix) : !roleOf(use.affix).isAllKnown;
+            if (similarUses.length < 2 || isTeam(affix) || !similarUses.some(isMeaningless)) return null;
+            if (
+                similarUses.some(
+                    ({ text }) => isSound(betOf([text])) || (betOf([text]).named && betOf([text]).market === "other"),
+                )
+            )
+                return null;
+            const bets = similarUses
+                .map(({ rest }) => betOf([rest]))
+                .filter((bet) => bet.named && bet.market !== "other");
+            const markets = new Set(
+                bets.filter(({ player, doubts }) => !player && !doubts.player).map(({ market }) => market),
+            );
+            const isInMatch = cellsOf(someLines, "match").some(({ text }) => text.includes(affix));
+            return markets.size > 1 && !isInMatch && describeLabel();
+        });
+    }
+    return AFFIXES.reduce(markAffix, lines);
 }
 
 /** In a form of two columns, an unknown word that lines up with the known labels is a label too. */

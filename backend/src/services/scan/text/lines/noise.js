@@ -28,7 +28,8 @@ const CODES = new RegExp(
 
 const ADDRESS = /^\d+\w? .*\b(?:street|road|lane|avenue|square|rd)\b|^(?:via|viale|piazza|corso) .*\d/i;
 
-const WARNING = /[o0]ver 18s?(?![.,]?\d)|gamble ?aware|responsib|responsabil|vietato|dipendenza|fun stops/i;
+const WARNING =
+    /^(?:18\+|\+18|21\+)$|[o0]ver 18s?(?![.,]?\d)|gamble ?aware|responsib|responsabil|vietato|dipendenza|fun stops/i;
 
 /** A sentence that addresses the reader, such as a promotion or an instruction. */
 const PROSE =

@@ -2,6 +2,7 @@ import { parseOdds } from "@novanta/rules/money/odds.js";
 import { rightOf } from "../../image/boxes.js";
 import { sum } from "../../image/numbers.js";
 import { carve, carveAll, cellsOf, holds, isPriced, loosely, mapCells, mapFreeCells, textOf, wholly } from "./cells.js";
+import { HALF_AND_FULL } from "./teams.js";
 
 const LABEL_WORDS = "(?:a )?quota|q[.]?t[aà]?|molt|coeff?(?:iciente?)?|(?:at )?odds(?: of)?|price(?: taken)?";
 export const PRICE_LABEL = wholly(LABEL_WORDS);
@@ -48,11 +49,15 @@ function describeDecimal({ groups, index, input, 0: printed }) {
 
 /** "1/2" may be a pick and "11/10" a date. Among decimal or labelled prices they are; otherwise the leg decides. */
 const describeFraction =
-    (isUnlikePrices) =>
-    ({ groups }) => {
+    (isUnlikePrices, lines) =>
+    ({ groups }, cell) => {
         const isSure = !/^([12]\/[12]|[123]\d\/1[012])$/.test(groups.figure);
+        const isRepeated = () =>
+            lines
+                .find(({ cells }) => cells.includes(cell))
+                .cells.some(({ value }) => value === parseOdds(groups.figure));
         return (
-            (isSure || groups.label || !isUnlikePrices) &&
+            (isSure || groups.label || !isUnlikePrices || isRepeated()) &&
             parsePrice(groups, { style: "fraction", isSure: isSure && !isUnlikePrices })
         );
     };
@@ -64,11 +69,15 @@ function describeBroken([text], isTyped) {
 }
 
 /** "4/6 (1.67)" is one price in two notations. */
-function mergeNotations(line) {
+function mergeNotations(line, row, lines) {
     const [first, second] = cellsOf([line], "price").slice(-2);
     if (!second || first.style === second.style || Math.abs(first.value - second.value) > 0.01) return line;
-    // "1/2" and "2/1" are also half-time/full-time picks, so those count only when the two are printed as one cell.
-    if (!first.isSure && second.box.x - rightOf(first.box) > 3 * (first.box.width / first.text.length)) return line;
+    // "1/2" and "2/1" are also half-time/full-time picks, so beside that market the two must be printed as one cell.
+    const hasPickMarket = lines
+        .slice(Math.max(0, row - 2), row + 3)
+        .some(({ cells }) => HALF_AND_FULL.test(textOf(cells)));
+    if (!first.isSure && hasPickMarket && second.box.x - rightOf(first.box) > 3 * (first.box.width / first.text.length))
+        return line;
     const price = { ...(second.style === "fraction" ? second : first), isSure: true };
     return {
         ...line,
@@ -109,49 +118,6 @@ function markOffer(line) {
     const isOffer =
         prices.length === 3 && line.cells.filter(({ role }) => !role).length <= 1 && book > 1 && book < 1.15;
     return isOffer ? { ...line, cells: line.cells.map((cell) => ({ ...cell, role: "noise" })) } : line;
-}
-
-/** One "Quota" among unlabelled prices is the price of the whole slip. */
-export function markLoneTotal(lines) {
-    const named = lines.flatMap(({ cells }, row) => {
-        const isUnderLabel = lines[row - 1]?.cells.every(({ isPriceLabel }) => isPriceLabel);
-        const isNamed = (cell, index) => /\p{L}{4}/u.test(cell.label ?? "") || cells[index - 1]?.isPriceLabel;
-        return cells.filter((cell, index) => cell.role === "price" && (isUnderLabel || isNamed(cell, index)));
-    });
-    const others = cellsOf(lines, "price").filter((cell) => cell.isSure && cell !== named[0]);
-    // The last figure may be a stake, which can exceed the total.
-    const ofLegs = others.length > 1 ? others.slice(0, -1) : others;
-    if (named.length !== 1 || !ofLegs.length || ofLegs.some(({ value }) => value > named[0].value)) return lines;
-    const parts = cellsOf(lines, "price", "builder");
-    const followsBuilder = parts[parts.indexOf(named[0]) - 1]?.role === "builder";
-    const product = others.reduce((total, { value }) => total * value, 1);
-    const hasMatchAfter = (cells) => cells.slice(cells.indexOf(named[0])).some(({ strength }) => strength >= 2);
-    const legCells = cellsOf(lines, "price", "match");
-    const isBetweenLegs = [legCells, legCells.toReversed()].every(hasMatchAfter);
-    if ((followsBuilder || isBetweenLegs) && Math.abs(named[0].value / product - 1) > 0.02) return lines;
-    const asTotal = (cell) => (cell === named[0] ? { ...cell, role: "total", field: "totalOdds" } : cell);
-    return lines.map((line) => (holds(line, "builder", "match") ? line : { ...line, cells: line.cells.map(asTotal) }));
-}
-
-/** Total odds that follow a match with no price, where another match follows or precedes likewise, are that match's price. */
-export function markLegTotals(lines) {
-    const cells = cellsOf(lines, "match", "total", "price").filter(
-        ({ strength, field, isSure }) => strength >= 1 || field === "totalOdds" || isSure,
-    );
-    const totals = cells.filter((cell, index) => cell.field && cell.value && cells[index - 1]?.role === "match");
-    const isBeforeMatch = (cell) => cells[cells.indexOf(cell) + 1]?.role === "match";
-    if (cells[0]?.role === "price" || !totals.some(isBeforeMatch)) return lines;
-    return mapCells(lines, (cell) =>
-        totals.includes(cell)
-            ? {
-                  ...cell,
-                  role: "price",
-                  field: null,
-                  style: cell.text.includes("/") ? "fraction" : "decimal",
-                  isSure: true,
-              }
-            : cell,
-    );
 }
 
 /** "2" and "Even" are picks, and "1.00" a line, except at the end of a line in the column of the other prices. */
@@ -207,7 +173,7 @@ export function markPrices(lines, { isTyped }) {
         countPricedLines(marked, "decimal") > Math.max(countPricedLines(withFractions, "fraction"), fractionCount / 2);
     const labelled = cellsOf(withFractions, "price").filter(({ label }) => label).length;
     const amongLabelled = labelled > 1 && labelled >= countPricedLines(withFractions, "fraction");
-    marked = carveAll(marked, FRACTION, describeFraction(amongDecimals || amongLabelled));
+    marked = carveAll(marked, FRACTION, describeFraction(amongDecimals || amongLabelled, marked));
     marked = carveAll(marked, AMERICAN, ({ groups }) =>
         parsePrice(groups, { style: "american", isSure: !amongDecimals }),
     );

@@ -120,7 +120,8 @@ function readPairAt(text, separator, knowledge) {
         teams: { home, away },
         isKnown: known > 0,
         separator: getSeparatorKind(separator[0]),
-        strength: known + (firm ? 1 : dash ? 0.5 : 0),
+        // Only a match has "v" between two names.
+        strength: firm && /v/i.test(firm) ? 2 + known / 2 : known + (firm ? 1 : dash ? 0.5 : 0),
     };
 }
 

@@ -53,6 +53,26 @@ function joinAtSeparator(lines, knowledge) {
     return joinPairs(lines, pairs);
 }
 
+/** Joins two names above and below a line that holds only the separator. */
+function joinAroundSeparatorLine(lines, knowledge) {
+    const entries = listFreeCells(lines);
+    const pairs = entries.flatMap(({ cell, row }) => {
+        if (!/^vs?\.?$/i.test(cell.text)) return [];
+        const [upper, lower] = [row - 1, row + 1].map((nameRow) =>
+            entries.find(
+                (entry) =>
+                    entry.row === nameRow &&
+                    overlap(entry.cell, cell) &&
+                    NAME.test(entry.cell.text) &&
+                    !FIRM_SEPARATOR.test(entry.cell.text),
+            ),
+        );
+        const isMatch = upper && lower && [upper, lower].every((entry) => isNameText(entry.cell.text, knowledge));
+        return isMatch ? { upper, lower, delimiter: " v " } : [];
+    });
+    return joinPairs(lines, pairs);
+}
+
 /** Whether `part` is the only name near a player market that has no player in its own cell. */
 function isPlayerName(part, entries, knowledge) {
     const { betOf, roleOf } = knowledge;
@@ -187,7 +207,7 @@ function joinStackedTeams(lines, knowledge) {
 
 /** Joins "Werder Bremen v RB" to the "Leipzig" below it, and "Leverkusen - Roma" to the "Bayer" above it. */
 export function joinWrappedNames(lines, knowledge) {
-    const withSeparators = joinAtSeparator(lines, knowledge);
+    const withSeparators = joinAtSeparator(joinAroundSeparatorLine(lines, knowledge), knowledge);
     const withAwayNames = extendSide(withSeparators, "away", knowledge);
     return joinStackedTeams(extendSide(withAwayNames, "home", knowledge), knowledge);
 }

@@ -49,8 +49,8 @@ function findCellBelow(cell, line, lines) {
     const below = nextLineCell ?? findOverlappingCell(afterNext);
     const maxGap = nextLineCell ? 1.3 : 0.95;
     if (below && gapBetween(cell, below) < maxGap) return below;
-    // After a label, text wraps back to the label's margin.
-    const first = line.cells.indexOf(cell) === 1 && line.cells[0].role === "noise" && next?.cells[0];
+    // After a label or a market, text wraps back to the margin of its run.
+    const first = cell === line.cells.findLast(({ role }) => !role) && next?.cells[0];
     return first && isNextParagraphLine({ cell, line }, { cell: first, line: next }) ? first : undefined;
 }
 

@@ -1,0 +1,44 @@
+// A label such as "Quota" or "Combined odds" may belong to one leg or to the whole slip. Its position decides.
+import { cellsOf, holds, mapCells } from "./cells.js";
+
+/** One "Quota" among unlabelled prices is the price of the whole slip. */
+export function markLoneTotal(lines) {
+    const named = lines.flatMap(({ cells }, row) => {
+        const isUnderLabel = lines[row - 1]?.cells.every(({ isPriceLabel }) => isPriceLabel);
+        const isNamed = (cell, index) => /\p{L}{4}/u.test(cell.label ?? "") || cells[index - 1]?.isPriceLabel;
+        return cells.filter((cell, index) => cell.role === "price" && (isUnderLabel || isNamed(cell, index)));
+    });
+    const others = cellsOf(lines, "price").filter((cell) => cell.isSure && cell !== named[0]);
+    // The last figure may be a stake, which can exceed the total.
+    const ofLegs = others.length > 1 ? others.slice(0, -1) : others;
+    if (named.length !== 1 || !ofLegs.length || ofLegs.some(({ value }) => value > named[0].value)) return lines;
+    const parts = cellsOf(lines, "price", "builder");
+    const followsBuilder = parts[parts.indexOf(named[0]) - 1]?.role === "builder";
+    const product = others.reduce((total, { value }) => total * value, 1);
+    const hasMatchAfter = (cells) => cells.slice(cells.indexOf(named[0])).some(({ strength }) => strength >= 2);
+    const legCells = cellsOf(lines, "price", "match");
+    const isBetweenLegs = [legCells, legCells.toReversed()].every(hasMatchAfter);
+    if ((followsBuilder || isBetweenLegs) && Math.abs(named[0].value / product - 1) > 0.02) return lines;
+    const asTotal = (cell) => (cell === named[0] ? { ...cell, role: "total", field: "totalOdds" } : cell);
+    return lines.map((line) =>
+        holds(line, "builder", "match", "mark") ? line : { ...line, cells: line.cells.map(asTotal) },
+    );
+}
+
+/** Total odds are the price of the match above them, if that match has no price and another match follows. */
+export function markLegTotals(lines) {
+    const cells = cellsOf(lines, "match", "total", "price").filter(
+        (cell) => cell.strength >= 1 || cell.isSure || (cell.field === "totalOdds" && cell.value),
+    );
+    const totals = cells.filter(({ field }, index) => field === "totalOdds" && cells[index - 1]?.role === "match");
+    const isBeforeMatch = (cell) => cells[cells.indexOf(cell) + 1]?.role === "match";
+    if (cells[0]?.role === "price" || !totals.some(isBeforeMatch)) return lines;
+    const toPrice = (cell) => ({
+        ...cell,
+        role: "price",
+        field: null,
+        style: cell.text.includes("/") ? "fraction" : "decimal",
+        isSure: true,
+    });
+    return mapCells(lines, (cell) => (totals.includes(cell) ? toPrice(cell) : cell));
+}

@@ -1,0 +1,90 @@
+// Gives a role to the text that no other step has claimed.
+import { cellsOf, holds, isPriced, mapCells, mapFreeCells } from "./cells.js";
+import { isMatchReport, mayBeScore } from "./scores.js";
+
+/** On a settled slip "Result: Draw" is the outcome. In a builder it is a condition. */
+const OUTCOME_LABEL = /^(?:result|risultato|outcome) ?:/i;
+
+/** An "X" after the price is the button that removes a row. Before the teams, a mark may be its number or an icon. */
+function isFurniture(mark, line, lines) {
+    if (holds(line, "builder") && line.cells.every((cell) => cell.role || cell === mark)) return true;
+    if (mark === line.cells[0] && line.cells[1]?.role === "builder") return true;
+    const [[match], [price]] = [cellsOf([line], "match"), cellsOf([line], "price")];
+    const opensLeg = () => cellsOf(lines, "match").some(({ box }) => box.x > price.box.x - box.height);
+    if (!(mark.box.x < match?.box.x)) return price?.isSure && mark.box.x > price.box.x && !opensLeg();
+    const rows = lines.filter((other) => holds(other, "match"));
+    return (
+        !price || rows.every(({ cells }, index) => cells[0].text === String(index + 1) || /^x$/i.test(cells[0].text))
+    );
+}
+
+const CODE = /\S*\d{3}(?![.,]5\b)\S*|\b\p{Lu}{3}\d\b/gu;
+
+/** The role of text that no step has claimed. With a code such as "A:9385" or "FRA1" in it, it is rarely a bet. */
+function getTextRole(text, { isTeam, roleOf, betOf }) {
+    if (isTeam(text) && !/[\d+-]/.test(text)) return "plain";
+    const { role } = roleOf(text);
+    const remainder = text.replace(CODE, "");
+    if (remainder === text || role === "noise" || betOf([text]).named) return role;
+    if (!/[\p{L}\d]/u.test(remainder)) return /\p{L}{4}/u.test(text) ? role : "noise";
+    return betOf([remainder]).named || betOf([remainder]).market !== "other" ? role : "plain";
+}
+
+const followsBetAndPrice = (cell, { cells }) => cells.slice(1, cells.indexOf(cell)).some(({ isSure }) => isSure);
+
+export function assignRoles(lines, knowledge) {
+    const hasBuilder = cellsOf(lines, "builder").length > 0;
+    return mapFreeCells(lines, (cell, line) => {
+        const role = getTextRole(cell.text, knowledge);
+        const isNoise =
+            isMatchReport(cell, line, lines) ||
+            ((role === "mark" || /^(?:O|x ?\d)$/i.test(cell.text)) && isFurniture(cell, line, lines));
+        const mayBeOutcome = !hasBuilder && OUTCOME_LABEL.test(cell.text) && !holds(line, "price");
+        return {
+            ...cell,
+            role: isNoise ? "noise" : role,
+            isCaption: cell.text.length <= 3 && followsBetAndPrice(cell, line),
+            mayBeScore: mayBeScore(cell, line, knowledge) || mayBeOutcome,
+        };
+    });
+}
+
+/** Where no bet is printed beside a date, any text there is a league, a venue or a code. */
+function listDatedCaptions(lines, { roleOf, betOf, isTeam }) {
+    const datedLines = lines.filter((line) => holds(line, "date", "time") && !holds(line, "price"));
+    const isOfBet = ({ market, hasPick, player, isOutright }) => market !== "other" || hasPick || player || isOutright;
+    if (cellsOf(datedLines, "wording").some(({ text }) => roleOf(text).isAllKnown || isOfBet(betOf([text])))) return [];
+    return cellsOf(datedLines, "wording", "plain").filter(({ text }) => !isTeam(text));
+}
+
+/** Unknown text that most legs repeat is no player's name. */
+function listRepeatedCaptions(lines, { isTeam }) {
+    const cells = cellsOf(lines, "plain");
+    const matchCount = new Set(cellsOf(lines, "match").map(({ text }) => text)).size;
+    const countPricesAbove = (cell) =>
+        lines
+            .slice(
+                0,
+                lines.findIndex((line) => line.cells.includes(cell)),
+            )
+            .filter(isPriced).length;
+    return cells.filter(({ text }) => {
+        const legIndexes = new Set(cells.filter((cell) => cell.text === text).map(countPricesAbove));
+        return matchCount > 1 && legIndexes.size > Math.max(1, matchCount / 2) && !isTeam(text);
+    });
+}
+
+/** Sets `isCaption` on text that a leg may leave out at no cost. */
+export function markCaptions(lines, knowledge) {
+    const [dated, repeated] = [listDatedCaptions, listRepeatedCaptions].map((listCaptions) =>
+        listCaptions(lines, knowledge),
+    );
+    // A single has no other leg to show that its market is not printed beside the date.
+    const isNeverMarket = (cell) =>
+        dated.includes(cell) && (lines.filter(isPriced).length > 1 || !cell.text.includes(" "));
+    return mapCells(lines, (cell) =>
+        dated.includes(cell) || repeated.includes(cell)
+            ? { ...cell, role: "plain", isCaption: true, isNeverMarket: isNeverMarket(cell) }
+            : cell,
+    );
+}
