@@ -26,13 +26,17 @@ describe("an abbreviation", () => {
         expect(readPrintedBet("U/O SEG. 2,5 | OVER").doubts).toHaveProperty("market");
     });
 
-    test.each(["ROSSI P.", "ROSSI S.", "Vincent Webb", "Mat. Rossi", "Al Dawsari"])("is not found in %s", (player) => {
-        expect(readPrintedBet(`${player} MARCATORE: SI`)).toMatchObject({ market: "scorer", player });
-    });
+    test.each(["ROSSI P.", "ROSSI S.", "Vincent Webb", "Mat. Rossi", "Al Dawsari", "Ole Berg"])(
+        "is not found in %s",
+        (player) => {
+            expect(readPrintedBet(`${player} MARCATORE: SI`)).toMatchObject({ market: "scorer", player });
+        },
+    );
 
     test.each([
         ["Inter.", "1"],
         ["PSG", "2"],
+        ["SSC Inter", "1"],
     ])("is not found in the team %s", (team, pick) => {
         expect(readPrintedBet(`1X2 | ${team}`)).toMatchObject({ market: "result", pick });
     });
@@ -45,4 +49,8 @@ test.each([
     ["both teams to score", "Goal Festival (BTTS) | Yes"],
 ])("an unknown word is flagged when the bet may be %s", (_market, printed) => {
     expect(readPrintedBet(printed).doubts).toHaveProperty("market");
+});
+
+test("a No from another column does not reverse the pick of an over/under market", () => {
+    expect(readPrintedBet("No | Over/Under 0.5: Over").doubts).toHaveProperty("pick");
 });

@@ -85,6 +85,7 @@ describe("a system", () => {
 
     test.each([
         ["its combinations do not fit", "Sistema | Doppie    2 comb. x 3,00 €"],
+        ["its stakes do not add up", "Sistema 2/3 | Importo per colonna    1,00 | Importo totale    4,00"],
         ["it counts a banker that no leg is marked as", "Sistema 2/3 | Fisse: 1"],
     ])("has no size when %s", (_reason, footer) => {
         expect(readFooter(footer)).toMatchObject({ type: "system", systemK: null });

@@ -2,7 +2,7 @@ import { sumAmounts } from "@novanta/rules/money/amounts.js";
 import { exact, product, toNumber } from "@novanta/rules/money/exact.js";
 import { combinationSums, possibleSizes } from "@novanta/rules/slips/systems.js";
 import { sum } from "../image/numbers.js";
-import { CENT } from "./arithmetic.js";
+import { CENT, toHundredths } from "./arithmetic.js";
 import { cellsOf } from "./lines/cells.js";
 
 /** Returns `{ counts, bankerCount, getBestOdds }`. `counts` maps each possible size to its number of combinations. */
@@ -58,7 +58,8 @@ function sizeWithoutBankers({ k, n, combinations }, counts, bankers) {
 /** The stake of each size, from unit stakes or from totals, whichever adds up to the slip's stake. */
 function stakesOf(sizes, { stake, unitStake, unlabelled }) {
     const everyCombination = sum(sizes.map(({ count }) => count));
-    const sharedUnit = unitStake ?? (sizes.length === 1 || sizes[0].isCover ? stake / everyCombination : null);
+    const sharedUnit =
+        unitStake ?? (sizes.length === 1 || sizes[0].isCover ? toHundredths(stake / everyCombination) : null);
     const byUnit = sizes.map(({ amounts, count }) => sumAmounts([(amounts[0] ?? sharedUnit) * count]));
     const byTotal = sizes.map(({ amounts }) => amounts.at(-1));
     const shared = sizes.map(({ count }) => sumAmounts([sharedUnit * count]));
@@ -167,8 +168,10 @@ export function readSystem(lines, legs, printed) {
     const totalStake = findTotalStake(sizes, shape, printed);
     const stakes = stakesOf(sizes, { ...printed, stake: totalStake });
     const stake = totalStake ?? (stakes && sumAmounts(stakes));
+    // Stakes that do not add up to the total show that a size or an amount is unread.
+    const hasPartialStake = sizes[0].amounts.length > 0 || printed.unitStake || printed.stakes.length > 1;
+    if (!stakes && (ks.length > 1 || (stake && hasPartialStake))) return { ...unsized, stake };
     if (ks.length === 1) return { ...NO_SIZE, systemK: ks[0], stake };
-    if (!stakes) return { ...NO_SIZE, stake };
     const systemSizes = ks.map((k, index) => ({ k, stake: stakes[index] })).sort((a, b) => a.k - b.k);
     return { systemK: systemSizes[0].k, systemSizes, stake };
 }

@@ -24,9 +24,9 @@ const AFTER_MINUTES =
 const THEN_TIME = `(?:[\\s,.;_-]*(?:(?:(?:alle )?ore|alle|at|[ht])\\s?)?${CLOCK}(?:(?::|(?<=(?:ore|alle|h)\\s?\\d+)\\.|\\.(?=\\d\\d(?:\\.\\d\\d|\\s?[ap]m)))(?<minutes>[0-5]\\d)|(?<=[12]\\d)\\.(?:00|15|30|45)|(?=\\s?[ap]m\\b))${AFTER_MINUTES})?(?![.,]?\\d)`;
 const PLACED = loosely(
     `(?:giocat|emess|piazzat|vendut|accettat|stampat|registrat)[oa](?: il| del)?|data(?: giocata| e ora)?|date
-    |(?:data )?emissione|(?:bet )?(?:placed|issued|printed|struck)(?: on| at)?|time of bet`,
+    |(?:data )?emissione|(?:bet )?(?:placed|issued|printed|struck)(?: on| at)?|time of bet|created`,
 );
-const BEFORE = `(?<placed>(?<!\\p{L})${PLACED}[\\s:]*)?(?:${WEEKDAY}[\\s.,]*)?`;
+const BEFORE = `(?<placed>(?<!\\p{L})${PLACED}[\\s:]*)?(?:\\b(?:on|il|del) )?(?:${WEEKDAY}[\\s.,]*)?`;
 const YEAR = "(?:[\\s,/'-]*(?<year>20\\d\\d|(?<=\\p{L}[/-]?|')\\d\\d|[23]\\d(?=,? \\d\\d?:|$))(?!:\\d\\d(?!:)))?";
 
 const DATES = [
@@ -40,9 +40,10 @@ const DATES = [
 
 const DAY_AND_MONTH = new RegExp(`${BEFORE}(?<![\\d/])(?<day>\\d\\d)(?<mark>/)(?<month>\\d\\d)${THEN_TIME}`, "giu");
 
+const WEEKDAY_AT = `(?:\\bon )?${WEEKDAY}[\\s.,]*(?:(?:alle(?: ore)?|ore|at) )?`;
 // "12:12" is a double chance and its pick.
 const TIME = new RegExp(
-    `(?:${WEEKDAY}[\\s.,]*|(?:time|ora|ore|kick.?off|k[o0])[\\s:]*)?(?<![\\dx.,])${CLOCK}:(?!12(?!:))[0-5]\\d${AFTER_MINUTES}(?![.,]?\\d)|(?:${WEEKDAY}[\\s.,]*)?(?<![\\d.,/])${CLOCK}(?:\\.[0-5]\\d)?\\s?[ap]m\\b|\\bore\\s?${CLOCK}[.,]\\d\\d|^${WEEKDAY}\\.?$`,
+    `(?:${WEEKDAY_AT}|(?:time|ora|ore|kick.?off|k[o0])[\\s:]*)?(?<![\\dx.,])${CLOCK}:(?!12(?!:))[0-5]\\d${AFTER_MINUTES}(?![.,]?\\d)|(?:${WEEKDAY_AT})?(?<![\\d.,/])${CLOCK}(?:\\.[0-5]\\d)?\\s?[ap]m\\b|\\bore\\s?${CLOCK}[.,]\\d\\d|^${WEEKDAY}\\.?$`,
     "giu",
 );
 

@@ -79,7 +79,7 @@ const PHRASES = [
     [`${WHOLE} (?:${COMBINATIONS})|(?:${COMBINATIONS}):? ${WHOLE}`, (...n) => ({ combinations: either(...n) })],
     [`${WHOLE} (?=x)x?|x ${WHOLE}(?! €)`, (...n) => ({ combinations: either(...n) })],
     [
-        `\\+\\d{3,}|n|no|num(?:ber|ero)?|svuota tutto|tipo|type|your|bet|win|a quota fissa|scommessa|giocata|integrale
+        `\\+\\d{3,}|n|no|num(?:ber|ero)?|svuota tutto|tipo(?:logia)?|modalit[aà]|type|your|bet|win|a quota fissa|scommessa|giocata|integrale
         |ridotto|sviluppo|a correzione(?: d(?:'|i) errore)?|of|from|by|any|quota|odds|d[ai]|a|at|per(?: line)?|each
         |cad(?:auna)?|ciascuna|x|e|f|euro?|gbp|tot(?:ale?)?|${COMBINATIONS}`,
         () => ({}),

@@ -62,6 +62,7 @@ const IDIOMS = [
     [/cash(?:ed)? ?(?:out|in)|about to pay|profit boost|^incassa$/, "current payout"],
     [/bet ?(?:slip|ticket)(?! total)/, "slip"],
     [/^pay ?in\b/, "stake"],
+    [/in caso di(?: vincita| successo)?|if (?:successful|all win)/, "payout"],
     [/^to win$/, "profit"],
     [/(total|amount) to pay/, "$1 due"],
     [/^to (?:pay|collect|return)|pay out/, "total payout"],

@@ -15,7 +15,7 @@ const PERCENT = "\\(?\\+?(?<percent>\\d+(?:[.,]\\d+)?)\\s?%\\)?";
 const PER_UNIT =
     "(?<perUnit>\\s?(?:each|cad(?:auna|\\.)?|(?:per|a|/) ?(?:line|bet|colonna|comb(?:inazione|\\.)?))(?!\\p{L}))?";
 const QUALIFIED_VALUE = `(?:(?<unitCount>\\d+) ?x ?(?!2(?![.,\\d])))?${VALUE}${PER_UNIT}`;
-const LONE_VALUE = new RegExp(`^[@:=]?\\s?(?:${PERCENT}|${QUALIFIED_VALUE}(?: \\(\\D+)?)$`, "iu");
+const LONE_VALUE = new RegExp(`^[@:=x]?\\s?(?:${PERCENT}|${QUALIFIED_VALUE}(?: \\(\\D+)?)$`, "iu");
 const MONEY = new RegExp(
     `${CURRENCY}\\s?\\d[\\d.,]*|\\d[\\d.,]*\\s?${CURRENCY}(?!\\p{L})|^\\d{1,3}(?:[.,]\\d{3})+[.,]\\d\\d$`,
     "giu",
@@ -60,7 +60,13 @@ function carveTotals(cell) {
         const mayBeOfBet = !isDistinctive && (/\p{L}/u.test(before) || PICK_AFTER_LABEL.test(after));
         if (!field || unknownWords.length > 0 || mayBeOfBet) continue;
         const end = index + match[0].length;
-        const total = { ...pieceOf(cell, index, end), role: "total", isGrandTotal, ...parseValue(field, match.groups) };
+        const total = {
+            ...pieceOf(cell, index, end),
+            role: "total",
+            isGrandTotal,
+            isDistinctive,
+            ...parseValue(field, match.groups),
+        };
         return [...carveTotals(pieceOf(cell, 0, index)), total, ...carveTotals(pieceOf(cell, end))];
     }
     return [cell];
@@ -106,7 +112,11 @@ function findValueCells(label, lines, row) {
 
 /** Beside "Stake" or "Returns", a bare "Odds" is the price of the whole slip. */
 function markBareOdds(lines) {
-    const hasLabel = (line) => cellsOf([line], "total").some(({ field }) => !["ignored", "balance"].includes(field));
+    const hasLabel = (line) =>
+        cellsOf([line], "total").some(
+            ({ field, isDistinctive }) =>
+                field === "potentialReturn" || (isDistinctive && !["ignored", "balance"].includes(field)),
+        );
     const isFooter = (line) => hasLabel(line) && line.cells.filter(({ role }) => !role).length === 1;
     return mapFreeCells(lines, (cell, line) =>
         PRICE_LABEL.test(cell.text) && isFooter(line)
@@ -135,7 +145,8 @@ function markInferredTotals(lines, { isTeam, roleOf }) {
         if (!field || unknownWords.length > MAX_UNKNOWN_WORD_COUNT || unknownWords.some(isOfLeg)) return line;
         const hasCurrency = text.search(MONEY) >= 0;
         const isBesideTotals = [lines[row - 1], lines[row + 1]].some((other) => other && holds(other, "total"));
-        const isFinalStake = field === "stake" && row >= lastValueRow && /[.,][05]0$/.test(groups.figure);
+        const isFinalStake =
+            field === "stake" && (isGeneric || !hasStake) && row >= lastValueRow && /[.,][05]0$/.test(groups.figure);
         const isInFooter =
             isBesideTotals && !isGeneric && !(hasStake && field === "stake") && /[.,]\d\d$/.test(groups.figure);
         if (!hasCurrency && !isFinalStake && !isInFooter) return line;

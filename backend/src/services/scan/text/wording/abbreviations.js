@@ -79,13 +79,14 @@ function getUniquePhrase(entries) {
     return new Set(entries.map(getMeaning)).size === 1 ? entries[0].phrase : null;
 }
 
-/** Expands a word on its own. Without its period a truncation may be a name, as "Vincent" is. */
-function expandWord({ text, isDotted, isUnknown }, entries, next) {
+/** Expands a word on its own. It is uncertain where it may belong to a name, as in "Vincent" and "SSC Napoli". */
+function expandWord({ text, isDotted, isUnknown }, entries, { previous, next }) {
+    const isBesideName = mayBeName(next) || (!isDotted && mayBeName(previous));
     if (CONVENTIONS.has(text)) return { keyword: CONVENTIONS.get(text), isCertain: isDotted || !mayBeName(next) };
     if (!isUnknown || entries.length === 0 || TEAM_WORDS.some((teamWord) => teamWord.startsWith(text)))
         return { keyword: null };
     const isContraction = /^.[^aeiouy][^aeiou]*$/.test(text);
-    return { keyword: getUniquePhrase(entries), isCertain: isContraction || (isDotted && !mayBeName(next)) };
+    return { keyword: getUniquePhrase(entries), isCertain: (isContraction || isDotted) && !isBesideName };
 }
 
 /** Returns `{ wordCount, keyword, isCertain }` for the longest phrase at `index`. `keyword` is null unless it is abbreviated. */
@@ -105,7 +106,10 @@ function matchPhrase(words, index) {
     const isExact = (entry) => getSpan(entry).every(({ text }, offset) => text === entry.words[offset]);
     if (longestEntries.some(isExact)) return { wordCount, keyword: null };
     if (wordCount > 1) return { wordCount, keyword: getUniquePhrase(longestEntries), isCertain: true };
-    return { wordCount, ...expandWord(words[index], longestEntries, words[index + 1]) };
+    return {
+        wordCount,
+        ...expandWord(words[index], longestEntries, { previous: words[index - 1], next: words[index + 1] }),
+    };
 }
 
 /** Returns `{ printed, index, keyword, isCertain }` for each abbreviation in `text` that has only one meaning. */

@@ -8,6 +8,17 @@ import { takePlayer } from "./players.js";
 
 const OPPOSITE = { over: "under", under: "over" };
 
+/** Whether the answer is the bet's pick. Beside "Over/Under 2.5: Over" it comes from another column. */
+function isYesNoQuestion({ tokens, has }) {
+    const otherParts = new Set(
+        tokens.filter(({ kind }) => kind !== "answer" && kind !== "words").map(({ part }) => part),
+    );
+    return (
+        !has("overUnder") &&
+        (otherParts.size === 1 || tokens.some(({ kind, lead }) => kind === "answer" && lead.includes(":")))
+    );
+}
+
 /** "Over 1.5", "2+" and "at least 2: No" as a pick and a line. Null when there is no word of the kind. */
 function takeThreshold(bag) {
     const limits = takeLimits(bag);
@@ -23,7 +34,7 @@ function takeThreshold(bag) {
     const line = isStrict ? printed + (bound === "over" ? 0.5 : -0.5) : printed;
     const isNegated = !Number.isInteger(line) && takeAgreed(bag, "answer") === "no";
     // Without one clear line the bet may hold stray text, and the "No" may belong to that.
-    if (isNegated && line === null) return { pick: null, line };
+    if (isNegated && (line === null || !isYesNoQuestion(bag))) return { pick: null, line };
     return { pick: isNegated ? OPPOSITE[bound] : bound, line };
 }
 

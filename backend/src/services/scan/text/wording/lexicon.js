@@ -145,7 +145,7 @@ const FILLER = `esito|pick|tip|market|markets|opzioni aggiuntive|selection|merca
     |scored|how many|shown|betting|times|volte|battuti|battute|dal|dalla|delle|dei|degli|durante|live|realizza
     |effettua|effettuati|effettuate|commette|fornisce|fa|nel|nella|in|the|of|for|by|con|a|an|(inizia,) da|di|del|della
     |il|la|le|al|gara|linea|combinata|quanti|nel corso|(verranno,saranno,) (segnati,segnate,realizzati)|estratti
-    |mostrati|fischiati|assegnati|calciati|tentati|commessi|a favore|soglia|mix|serve|compie|effettuera|commettera
+    |mostrati|fischiati|assegnati|calciati|tentati|commessi|a favore|soglia|esito (scelto,giocato)|mix|serve|compie|effettuera|commettera
     |realizzera|fara|gialli (e,+) rossi|yellow (and,or,&) red|count|awarded|issued|then|to bag|to give away|has`;
 
 /** Offers that change a bet's price or pay it sooner, and leave its market as it is. */
@@ -188,9 +188,8 @@ const OUTRIGHT = `manif|manifestazione|antepost|outright|accoppiata|capocannonie
 const STAND_ALONE = [
     ...NUMERALS.flatMap((phrases) => phrases.split("|")),
     ...`ou nr dal dei delle degli mister nog hnd hdp vince fallo st ags fgs not ef tra fra marc hand del di da la le il a
-    an min var con by ml live campo sotto sopra dalla resto al ed gara man mr cs fh sh gk sog ftr ahc pts count with serve hc ics mix has then fara`.split(
-        /\s+/,
-    ),
+    an min var con by ml live campo sotto sopra dalla resto al ed gara man mr cs fh sh gk sog ftr ahc pts count with serve
+    o/e c/s g/s a/t h/t f/t d/c interna esterna altri locali pen hc overs unders ics mix has then fara`.split(/\s+/),
 ];
 
 /** A phrase with a lone letter at one end, such as "r e", would also be found inside other words. */
@@ -211,8 +210,8 @@ const groups = {
     foreign: FOREIGN,
     fragment: FRAGMENTS,
     outright: OUTRIGHT,
-    // Listed so that "van de Ven" is not split into "v", "and" and "even".
-    word: "van de",
+    // Listed so that "van de Ven" is not split into "v", "and" and "even", nor Cacciatore corrected to "calciatore".
+    word: "van de|cacciatore",
 };
 
 const NUMERIC_KINDS = ["atLeast", "atMost", "numeral"];
