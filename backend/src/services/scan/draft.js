@@ -9,7 +9,10 @@ const FIELDS = ["matchId", "home", "away", "market", "playerId", "player", "pick
 
 function listCauses(row, { matchCause, player, playerCause }) {
     const unread = !row.home && matchCause && (row.causes.market === "not_shown" ? "not_shown" : matchCause);
-    const teamsCause = unread || (row.home && row.isPairingUnclear && "ambiguous");
+    const teamsCause =
+        unread ||
+        (row.home && row.isPairingUnclear && "ambiguous") ||
+        (matchCause && row.areTeamsDamaged && "unreadable");
     const isSought = row.player && !player && row.market !== "other";
     const causes = {
         ...row.causes,

@@ -37,6 +37,7 @@ function createRow(leg, bet, pricing) {
         region: leg.region ?? null,
         isOutright: Boolean(bet.isOutright),
         isWinnerFirst: cellsOf(leg.lines, "match").some((match) => match.isWinnerFirst),
+        areTeamsDamaged: Boolean(leg.areTeamsDamaged),
         isPairingUnclear: Boolean(leg.isPairingUnclear),
         isPlayerUnclear: Boolean(bet.isPlayerUnclear || (player && bet.doubts.market)),
     };

@@ -1,7 +1,7 @@
 // Chooses which of a leg's cells make its bet. Costs are on the scale of costs.js.
 import { isPlausibleLine } from "@novanta/rules/markets/lines.js";
 import { maxBy } from "../../image/numbers.js";
-import { textOf } from "../lines/cells.js";
+import { mergeDoubts, textOf } from "../lines/cells.js";
 import { BLANK_BET, inDoubt } from "../wording/read-bet.js";
 
 const MOST_PLAIN_CELLS = 4;
@@ -130,7 +130,9 @@ function findBestChoice(cells, teams, knowledge, isCondition) {
     const doubtfulWords = listDoubtfulWords(used, knowledge);
     const isNamePart = (word) =>
         /^\P{N}{3,}$/u.test(word) && bet.market !== "other" && !knowledge.roleOf(word).isAllKnown;
-    if (!doubtfulWords.every(isNamePart)) return { bet: inDoubt(bet, "unreadable"), cost };
+    const damagedCells = used.filter(({ isDamaged }) => isDamaged);
+    if (!doubtfulWords.every(isNamePart) || damagedCells.some(({ text }) => text !== bet.player))
+        return { bet: inDoubt(bet, "unreadable"), cost };
     // Such a name stands only if it proves to be a player of the match.
     const leavesName = cells.some((cell) => mayBeName(cell) && !isTeam(cell.text)) && !withRole(used, "plain").length;
     const hasRival =
@@ -144,7 +146,10 @@ function findBestChoice(cells, teams, knowledge, isCondition) {
             ...bet,
             cellCount: used.length,
             isPlayerUnclear:
-                hasRival || /\d/.test(bet.player) || doubtfulWords.some((word) => bet.player?.includes(word)),
+                hasRival ||
+                damagedCells.length > 0 ||
+                /\d/.test(bet.player) ||
+                doubtfulWords.some((word) => bet.player?.includes(word)),
         },
         cost,
     };
@@ -159,7 +164,7 @@ function listUnwrappedForms(cells) {
         const head = cells[index];
         const [, market, pick] = FUSED_PICK.exec(head.text) ?? [];
         if (!market || tail.role !== "plain" || Math.abs(head.box.x - tail.box.x) > tail.box.height) return [];
-        const joined = { ...head, text: `${market} ${tail.text} ${pick}`, doubts: [...head.doubts, ...tail.doubts] };
+        const joined = { ...head, text: `${market} ${tail.text} ${pick}`, ...mergeDoubts([head, tail]) };
         return [cells.toSpliced(index, 2, joined)];
     });
 }
@@ -170,7 +175,7 @@ export function chooseBet(cells, teams, knowledge, { isCondition = false, mayWra
         ...cells[0],
         role: "wording",
         text: textOf(cells),
-        doubts: cells.flatMap(({ doubts }) => doubts),
+        ...mergeDoubts(cells),
     };
     const forms = [cells, ...(mayWrap && cells.length > 1 ? [[sentence]] : listUnwrappedForms(cells))];
     return maxBy(

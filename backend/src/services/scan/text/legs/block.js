@@ -55,9 +55,9 @@ function choosePrice(lines) {
     const cell = rivals.at(-1);
     if (!cell)
         return { price: { value: null, doubt: "unreadable" }, cost: cellsOf(lines, "blur").length ? BLURRED : MISSING };
-    const isUnclear = cell.isBroken || cell.doubts.some((word) => /\d/.test(word));
+    const isUnclear = cell.isBroken || cell.isDamaged || cell.doubts.some((word) => /\d/.test(word));
     const doubt = rivals.some(({ value }) => value !== cell.value) ? "ambiguous" : isUnclear ? "unreadable" : null;
-    const isLegible = !cell.doubts.length && (cell.isShort || !cell.isBroken);
+    const isLegible = !cell.doubts.length && !cell.isDamaged && (cell.isShort || !cell.isBroken);
     const pricedLines = lines.filter(isPriced).length;
     const cost =
         Math.max(0, pricedLines - 1) * (ofBuilder.length && pricedLines > 2 ? 1 : SECOND_PRICE) +
@@ -156,6 +156,7 @@ export function readBlock(lines, knowledge) {
             isPairingUnclear: spurned.some(({ strength }) => strength >= 2),
             price,
             needsTotal,
+            areTeamsDamaged: cells.some(({ isDamaged }) => isDamaged),
             lines,
             hasBetAbove: above.length > 0 && !(bets.length > 1 && above.some((line) => line.cells.some(isList))),
             hasBetBelow: worded.some(({ place }) => place > 0),

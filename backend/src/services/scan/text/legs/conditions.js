@@ -1,6 +1,6 @@
 // Splits a builder's lines into its conditions, which have no prices to tell them apart.
 import { maxBy, range, sum } from "../../image/numbers.js";
-import { cellsOf, textOf } from "../lines/cells.js";
+import { cellsOf, mergeDoubts, textOf } from "../lines/cells.js";
 import { isWrappedLine } from "../lines/paragraphs.js";
 import { remembered } from "../remembered.js";
 import { BLANK_BET, inDoubt } from "../wording/read-bet.js";
@@ -158,7 +158,7 @@ function readListedConditions(items, teams, knowledge) {
         const cells = group.flatMap((line) => line.cells);
         const text = cells.map((cell, index) => (index > 0 ? cell.delimiter : "") + cell.text).join("");
         const role = cells.length > 1 || cells[0].delimiter.trim() ? "wording" : cells[0].role;
-        const cell = { ...cells[0], role, text, doubts: cells.flatMap(({ doubts }) => doubts) };
+        const cell = { ...cells[0], role, text, ...mergeDoubts(cells) };
         return readCondition([{ cells: [cell] }], teams, knowledge);
     });
     const { bets, cost } = findCheapestPartition(lines, (group) => {

@@ -22,6 +22,7 @@ const SPACING = {
 
 export function costToSkip(line, { roleOf }) {
     const costs = line.cells.map((cell) => {
+        if (cell.isCaption) return 0;
         if (cell.role === "match") return worthOf(cell);
         if (cell.role === "wording") return roleOf(cell.text).isAllKnown ? 2 : 1.6;
         if (cell.role !== "price") return SKIPPED[cell.role] ?? 0;

@@ -31,7 +31,13 @@ export function withDates(legs, lines) {
     const beside = neighbours(legs, lines, isDateLine).map((line) => line && dateIn(line));
     // One date at the head or foot of a slip is the slip's own, unless it stands by a single at a round time.
     const isAtOneEnd = beside.filter(Boolean).length === 1 && !beside.slice(1, -1).some(Boolean);
-    const isOfSlip = isAtOneEnd && !(legs.length === 1 && beside[0].isRound);
+    const adjoinsSingle = ({ firstRow, lastRow }) =>
+        [firstRow - 1, lastRow].some(
+            (row) =>
+                cellsOf(lines.slice(Math.max(0, row), row + 2), "date").includes(beside[0]) &&
+                gapBetween(lines[row], lines[row + 1]) < 0.9,
+        );
+    const isOfSlip = isAtOneEnd && !(legs.length === 1 && beside[0].isRound && adjoinsSingle(legs[0]));
     return legs.map((leg, index) => {
         const inside = cellsOf(spanOf(leg, lines), "date").find(({ isStamp }) => !isStamp);
         return { ...leg, date: inside ?? (isOfSlip ? null : beside[index]) };

@@ -26,11 +26,17 @@ export const textOf = (cells) => cells.map(({ text }) => text).join(" ");
 
 export const overlap = (a, b) => intersect(a.box, b.box).width > 0;
 
+/** The fields that a cell joined from `cells` inherits. `isDamaged` means that some of its characters are unreadable. */
+export const mergeDoubts = (cells) => ({
+    doubts: cells.flatMap(({ doubts }) => doubts),
+    isDamaged: cells.some(({ isDamaged }) => isDamaged),
+});
+
 export const joinAdjacentCells = (left, right) => ({
     ...left,
     text: `${left.text} ${right.text}`,
     box: { ...left.box, width: rightOf(right.box) - left.box.x },
-    doubts: [...left.doubts, ...right.doubts],
+    ...mergeDoubts([left, right]),
     openEnd: right.openEnd,
 });
 

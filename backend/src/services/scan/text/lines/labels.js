@@ -58,7 +58,7 @@ export function markRecurringAffixes(lines, { betOf, isTeam, roleOf }) {
             .flatMap(({ text }) =>
                 [...text.matchAll(pattern)].map(([affix]) => ({ text, affix, rest: text.replace(pattern, "").trim() })),
             );
-        return carveAll(someLines, pattern, ([affix]) => {
+        return carveAll(someLines, pattern, ([affix], cell) => {
             const similarUses = uses.filter((use) => getShape(use.affix) === getShape(affix));
             const isMeaningless = (use) =>
                 /\d/.test(use.affix) ? !/^\W*(?:[12]|12)\W*$/.test(use.affix) : !roleOf(use.affix).isAllKnown;
@@ -76,7 +76,8 @@ export function markRecurringAffixes(lines, { betOf, isTeam, roleOf }) {
                 bets.filter(({ player, doubts }) => !player && !doubts.player).map(({ market }) => market),
             );
             const isInMatch = cellsOf(someLines, "match").some(({ text }) => text.includes(affix));
-            return markets.size > 1 && !isInMatch && describeLabel();
+            const hasMarket = () => betOf([cell.text.replace(pattern, "").trim()]).named;
+            return markets.size > 1 && !isInMatch && (!/\d/.test(affix) || hasMarket()) && describeLabel();
         });
     }
     return AFFIXES.reduce(markAffix, lines);

@@ -7,7 +7,8 @@ const ROW_NUMBER =
     /^(?:[#[(]|(?:leg|se[lcz](?:e?[cz]?t?ione?)?|evento?|match|partita|parte?|riga|line|item|game|gara|n[or]?)[.°]? ?)?(\d\d?|[A-J](?![.\p{L}]))(?:[.)\]](?!\d+(?![-/X\d]))\s?|(?<=\p{L} \d+) (?:of|di) \d+$|$|\s(?:- )?|(?<=\d)(?=\p{L}{3})|(?<=\p{L} \d+): )/iu;
 /** A single is numbered too, but "1." also begins "1. FC Köln" and "1. Tempo". */
 const LONE_ROW_NUMBER = /^0?1(?:\)|\.(?! (?:f[cs]v?\b|t\b|tempo|half|marc|goa?l))) \p{L}/iu;
-const PRICED_PICK = /^\d\.? \W*\d+[.,/]\d+$/;
+/** A pick with its price, or a system's size. */
+const FALSE_ROW_NUMBER = /^\d\.? \W*\d+[.,/]\d+$|^\d+ ?(?:su|di|of|out of|from|-?folds?)\b/i;
 const LEADING_STROKE = /^[1ILl](?: |$)/;
 const TRAILING_STROKE = / [1ILl]$/;
 const ICON = /^[^FB ] [\p{L}\d]/u;
@@ -44,7 +45,7 @@ function countFrom(first, below) {
 
 /** Drops "1.", "2." or "A)", "B)", where they count up. A bare "1" and "2" may be picks. */
 export function dropRowNumbers(lines) {
-    const openers = lines.filter(({ cells }) => !PRICED_PICK.test(textOf(cells))).map(({ cells }) => cells[0]);
+    const openers = lines.filter(({ cells }) => !FALSE_ROW_NUMBER.test(textOf(cells))).map(({ cells }) => cells[0]);
     const counts = openers.map((cell, row) =>
         [1, 2].includes(numberOf(cell)) ? countFrom(cell, openers.slice(row + 1)) : [],
     );

@@ -12,7 +12,7 @@ const FURNITURE =
     |(?:la (?:mia|tua) )?schedina|ricevuta|(?:il (?:mio|tuo) )?biglietto|le mie (?:scommesse|giocate)|carrello|singol[ae]|singles?|multipl[ae]|sistemi`);
 
 const BADGES =
-    anywhere(`not start(?:ed)?|match tracker|early payout|super odds|2 goals ahead|enhanced (?:prices?|odds)|pagamento anticipato|2 up|(?:odds |price |super )boost|boost(?:ed)?
+    anywhere(`not start(?:ed)?|match tracker|early payout|super odds|2 goals ahead|enhanced (?:prices?|odds)|pagamento anticipato|2 up(?! [&])|(?:odds |price |super )boost|boost(?:ed)?
     |quota maggiorata|cash out(?: available| disponibile| unavailable)?|acca (?:insurance|freeze)|player must start
     |best (?:odds|price)(?: guaranteed)?|win only|(?:each-? way|e/w)[: ]*no|90 min(?:ute)?s only|was \\d+[/.]\\d+|(?:round|turno|week) \\d+
     |(?:starts in|(?:inizia )?tra) \\d.*|(?:min )?\\d+ (?:legs?|selections|selezioni|eventi|picks)`);

@@ -3,6 +3,8 @@ import { median, sum } from "../../image/numbers.js";
 import { joinAdjacentCells, pieceOf } from "./cells.js";
 
 const LONGEST_BET = 400;
+/** The recogniser's character for a blurred or covered run of characters. */
+const UNREADABLE_RUN = "\ufffd";
 const BULLET =
     /^(?:[•·○●◦▪✓✔√*>]+\s*|[-=]>\s*|\d(?:\.[1-4]|[a-f][.)]) (?=\p{Lu})|[-o]\s+(?=[\p{Lu}\d])(?!\d+[.,]\d)|o$)/u;
 /** A ring is also read as "O" or "0", and "+" may continue a combo. One line may truly begin so; several do not. */
@@ -20,7 +22,7 @@ const OPEN_END = /-$|(?<=\s)(?:vs?\.?|@)$/i;
 
 const normalizeText = (text) =>
     text
-        .replace(/[™®]/g, "")
+        .replace(/[™®\ufffd]/g, "")
         .replaceAll("🆚", " vs ")
         .replace(/[´’`]/g, "'")
         .replace(/º/g, "°")
@@ -52,6 +54,7 @@ function tidyCell({ text, box, doubtful, doubts, highlighted = false }) {
         box,
         doubts: inDoubt.filter(Boolean),
         highlighted,
+        isDamaged: text.includes(UNREADABLE_RUN),
         openEnd: OPEN_END.exec(plain)?.[0],
         barBox: plain.startsWith("|") && { ...box, width: box.height / 2 },
     };
@@ -113,6 +116,14 @@ export function tidyPage({ lines, smudges }, page) {
     const isRepeated = (pattern) => openings.filter((text) => pattern.test(text)).length > 1;
     const bulletPatterns = [BULLET, ...[SYMBOL, RING].filter(isRepeated).slice(0, 1)];
     const written = lines.map((line) => tidyLine(line, bulletPatterns)).filter(({ cells }) => cells.length > 0);
+    const unreadBoxes = lines
+        .flatMap(({ cells }) => cells)
+        .filter(({ text }) => text.includes(UNREADABLE_RUN) && !/[\p{L}\d]/u.test(text))
+        .map(({ box }) => box);
     const pageEdge = Math.max(...written.flatMap(({ cells }) => cells.map(({ box }) => rightOf(box))));
-    return (written.length ? addBlurs(written, smudges) : []).map((line) => ({ ...line, page, pageEdge }));
+    return (written.length ? addBlurs(written, [...smudges, ...unreadBoxes]) : []).map((line) => ({
+        ...line,
+        page,
+        pageEdge,
+    }));
 }

@@ -2,7 +2,7 @@
 import { rightOf } from "../../image/boxes.js";
 import { isSound } from "../legs/bet.js";
 import { gapBetween } from "../legs/spacing.js";
-import { cellsOf, holds, isPriced, joinAdjacentCells, mapFreeCells, overlap, textOf } from "./cells.js";
+import { cellsOf, holds, isPriced, joinAdjacentCells, mapFreeCells, mergeDoubts, overlap, textOf } from "./cells.js";
 import { isControl } from "./noise.js";
 import { isNextParagraphLine, isWrappedCell } from "./paragraphs.js";
 
@@ -14,7 +14,7 @@ export const joinCells = (upper, lower, delimiter = " ") => ({
     firstText: upper.firstText ?? upper.text,
     firstBox: upper.firstBox ?? upper.box,
     lastBox: lower.lastBox ?? lower.box,
-    doubts: [...upper.doubts, ...lower.doubts],
+    ...mergeDoubts([upper, lower]),
 });
 
 /** Joins the words of a name or label that the detector split at an ordinary space. A bet's words stay apart. */
