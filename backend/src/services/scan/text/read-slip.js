@@ -7,6 +7,7 @@ import { flagUnconfirmedLeg } from "./legs/blurs.js";
 import { findLegsWithoutCaptions } from "./legs/captions.js";
 import { addUnreadRows } from "./legs/holes.js";
 import { confirmStatements, flagOutliers } from "./legs/outliers.js";
+import { trimToCommonShape } from "./legs/shape.js";
 import { addStrayBets } from "./legs/strays.js";
 import { assignSharedMarkets, assignSharedMatches, placingDate, withDates } from "./legs/surroundings.js";
 import { isolateBody } from "./lines/body.js";
@@ -45,6 +46,7 @@ function readLegs(slipLines, knowledge, { hasSlipTotals, isTyped }) {
     const isBet = (leg) => isCredible(leg, knowledge) || (isTyped && isPastedRow(leg, knowledge));
     if (!hasSlipTotals && !legs.some(isBet)) return [];
     const steps = [
+        trimToCommonShape,
         assignSharedMarkets,
         flagOutliers,
         confirmStatements,

@@ -18,6 +18,7 @@ const isOptional = ({ role, mayBeScore, isCaption, text }) =>
 const mayBeName = ({ role, isCaption }) => role === "plain" && !isCaption;
 const withRole = (cells, role) => cells.filter((cell) => cell.role === role);
 export const isSound = ({ market, named, doubts }) => named && market !== "other" && Object.keys(doubts).length === 0;
+export const isUnresolved = ({ market, named, doubts }) => Boolean(doubts.market) || (market === "other" && !named);
 
 function costOfBet({ market, doubts, named, hasPick }) {
     if (!market) return 2;

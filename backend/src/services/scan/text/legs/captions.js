@@ -1,15 +1,13 @@
 // A slip is a repetition. Text that stands at the same position in its legs, and is part of no bet that we can read,
 // may be a caption: a venue, a status or a code under a label that we do not know.
 import { cellsOf, mapCells } from "../lines/cells.js";
-import { isSound } from "./bet.js";
+import { isSound, isUnresolved } from "./bet.js";
 import { identityOf } from "./conditions.js";
 import { findLegs } from "./segment.js";
 
 const MIN_LEG_RATIO = 0.75;
 const MAX_ROW_DISTANCE = 4;
 const MAX_ATTEMPT_COUNT = 4;
-
-const isUnresolved = ({ market, named, doubts }) => Boolean(doubts.market) || (market === "other" && !named);
 
 /** Groups the text cells around `legs` by their position relative to the match line, and by their text without digits. */
 function listRecurringGroups(legs, lines) {

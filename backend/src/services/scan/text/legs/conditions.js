@@ -47,7 +47,7 @@ export function readCondition(group, teams, knowledge) {
     const { bet, cost } = chooseBet(cells, teams, knowledge, { isCondition: true, mayWrap });
     const isAside = cells.every(({ role, doubts }) => role !== "wording" && !doubts.length) && bet.doubts.market;
     const mayBeCondition = isBlurred || group[0].bulleted || MARKET_WITH_LINE.test(textOf(cells));
-    if (isAside && !mayBeCondition) return { bet: null, cost: 0.5 * cells.length };
+    if (isAside && !mayBeCondition) return { bet: null, cost: 0.85 * cells.length };
     const isBare = !bet.named && bet.market !== "other";
     // Two whole bets may also read as one that repeats itself.
     const ownCost = isSound(bet) && bet.hasPick ? -0.01 : 0.05;

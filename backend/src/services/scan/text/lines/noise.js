@@ -1,11 +1,11 @@
 import { anywhere, carveAll, loosely, mapFreeCells, overlap, textOf, wholly } from "./cells.js";
 
 const SETTLED = wholly(
-    "won|lost|settled|cashed out|non vincente|(?:vint|pers|pagat|conclus|terminat)[ao]|vincente|perdente|ended|finished|final",
+    "won|lost|loss|lose|settled|cashed out|non vincente|(?:vint|pers|pagat|conclus|terminat)[ao]|vincente|perdente|ended|finished|final",
 );
 
 const FURNITURE =
-    wholly(`open|pending|accepted|to run|vendut[ao]|(?:modifica|piazza) scommessa|cancella tutto|running|live|in-? play|void|new|apert[ao]|in corso|in attesa|accettat[ao]|prematch|sport|sports
+    wholly(`open|pending|(?:not |un)settled|unavailable|suspended|paid out|accepted|to run|vendut[ao]|(?:modifica|piazza) scommessa|cancella tutto|running|live|in-? play|void|new|apert[ao]|in corso|in attesa|accettat[ao]|prematch|sport|sports
     |(?:my |open |settled |all |edit |place )bets?|(?:clear )?bet (?:slip|placed)|(?:load |share )?booking code|codice prenotazione|(?:bet )?receipt|share|remove(?: all)?|clear(?: all)?|delete|close|done|rebet
     |(?:see|show|hide|view) (?:more|less|legs|details|selections|picks|options|stats)|reuse selections?|(?:ticket|bet) details|watch live|box score|play-by-play|no return
     |gioca(?: ora)?|scommetti(?: ora)?|prenota|svuota(?: tutto)?|condividi|(?:rimuovi|elimina)(?: tutt[oe])?|(?:mostra|nascondi) (?:opzioni|dettagli|selezioni|eventi)|chiudi|rigioca|dettaglio?|statistiche
@@ -78,7 +78,9 @@ const STATUS_LABEL =
 
 /** "Result: Pending" names no market. */
 const isStatusField = (text) =>
-    STATUS_LABEL.test(text) && isControl(text.replace(STATUS_LABEL, "")) && !/final$|live$/i.test(text);
+    STATUS_LABEL.test(text) &&
+    (/^stat/i.test(text) || isControl(text.replace(STATUS_LABEL, ""))) &&
+    !/final$|live$/i.test(text);
 
 const noise = () => ({ role: "noise" });
 
@@ -114,8 +116,14 @@ function isSummary(cell, line, lines) {
 }
 
 /** Sets aside buttons, badges, reference codes and the heads of columns. */
-export function markNoise(lines) {
-    const hasLabel = (label) => lines.some(({ cells }) => label.test(cells[0].text));
+/** A keypad, quick stakes or a progress bar. */
+const isNumberRow = ({ cells }) => cells.length > 2 && cells.every(({ text }) => /^\+?\d+$/.test(text));
+
+const DATE_LABEL = /^(?:\p{L}+ ){0,2}(?:at|on|alle|ore|il|del):?$/iu;
+
+export function markNoise(lines, { roleOf }) {
+    const hasLabel = (label) =>
+        lines.some((line) => !isTableHead(line) && line.cells.some(({ text }) => label.test(text)));
     const hasPicks = hasLabel(/^(?:your )?(?:pick|selection\b(?! ?\d))/i);
     const outcome = hasLabel(/^market/i) ? OUTCOME_OR_RESULT : OUTCOME;
     const isOutcome = ({ cells, bulleted }) =>
@@ -123,6 +131,10 @@ export function markNoise(lines) {
         isStatusField(textOf(cells)) ||
         SCORE_REPORT.test(textOf(cells)) ||
         (hasPicks && !bulleted && outcome.test(cells[0].text));
+    const isDateLabel = (cell, { cells }) =>
+        ["date", "time"].includes(cells[cells.indexOf(cell) + 1]?.role) &&
+        DATE_LABEL.test(cell.text) &&
+        roleOf(cell.text).role !== "wording";
     const idle = idleCells(lines);
     const plain = mapFreeCells(lines, (cell, line) => {
         if (SETTLED.test(cell.text)) return { ...cell, role: "settled" };
@@ -131,6 +143,11 @@ export function markNoise(lines) {
             [FURNITURE, ADDRESS, WARNING, PROSE].some((pattern) => pattern.test(cell.text)) ||
             isSummary(cell, line, lines) ||
             isOutcome(line) ||
+            isNumberRow(line) ||
+            isDateLabel(cell, line) ||
+            (hasPicks &&
+                line.cells.slice(1, line.cells.indexOf(cell) + 1).some(({ text }) => OUTCOME.test(text)) &&
+                !/\d[.,]\d\d/.test(cell.text)) ||
             idle.includes(cell);
         return isNoise ? { ...cell, ...noise() } : cell;
     });

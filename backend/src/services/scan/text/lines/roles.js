@@ -1,6 +1,6 @@
 // Gives a role to the text that no other step has claimed.
 import { cellsOf, holds, isPriced, mapCells, mapFreeCells } from "./cells.js";
-import { isMatchReport, mayBeScore } from "./scores.js";
+import { isMatchReport, mayBeResultLine, mayBeScore } from "./scores.js";
 
 /** On a settled slip "Result: Draw" is the outcome. In a builder it is a condition. */
 const OUTCOME_LABEL = /^(?:result|risultato|outcome) ?:/i;
@@ -43,7 +43,8 @@ export function assignRoles(lines, knowledge) {
         return {
             ...cell,
             role: isNoise ? "noise" : role,
-            isCaption: cell.text.length <= 3 && followsBetAndPrice(cell, line),
+            isCaption:
+                (cell.text.length <= 3 && followsBetAndPrice(cell, line)) || (!hasBuilder && mayBeResultLine(line)),
             mayBeScore: mayBeScore(cell, line, knowledge) || mayBeOutcome,
         };
     });
@@ -54,7 +55,10 @@ function listDatedCaptions(lines, { roleOf, betOf, isTeam }) {
     const datedLines = lines.filter((line) => holds(line, "date", "time") && !holds(line, "price"));
     const isOfBet = ({ market, hasPick, player, isOutright }) => market !== "other" || hasPick || player || isOutright;
     if (cellsOf(datedLines, "wording").some(({ text }) => roleOf(text).isAllKnown || isOfBet(betOf([text])))) return [];
-    return cellsOf(datedLines, "wording", "plain").filter(({ text }) => !isTeam(text));
+    // Stacked teams may have their date beside them.
+    const roles =
+        cellsOf(lines, "match").length < lines.filter(isPriced).length / 2 ? ["wording"] : ["wording", "plain"];
+    return cellsOf(datedLines, ...roles).filter(({ text }) => !isTeam(text));
 }
 
 /** Unknown text that most legs repeat is no player's name. */
@@ -70,7 +74,7 @@ function listRepeatedCaptions(lines, { isTeam }) {
             .filter(isPriced).length;
     return cells.filter(({ text }) => {
         const legIndexes = new Set(cells.filter((cell) => cell.text === text).map(countPricesAbove));
-        return matchCount > 1 && legIndexes.size > Math.max(1, matchCount / 2) && !isTeam(text);
+        return matchCount > 1 && legIndexes.size > Math.max(1, lines.filter(isPriced).length / 2) && !isTeam(text);
     });
 }
 

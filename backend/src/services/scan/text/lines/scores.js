@@ -1,7 +1,26 @@
 // Scores and statistics of a match, which look like bets.
-import { holds, isPriced } from "./cells.js";
+import { anywhere, holds, isPriced, textOf } from "./cells.js";
 
 const STATISTIC = /^(?:cards?|corners? ?(?:ht)?|angoli|cartellini|[hfoeps]t|[12]°? ?[th]):? ?\d\d? ?[-:] ?\d\d?\W*$/i;
+
+const PERIOD = anywhere(
+    "[hf]t|h[12]|[12]°? [ht]|(?:1st|2nd|first|second) half|(?:[12]°?|primo|secondo) tempo|(?:half|full)-? time|intervallo|finale?",
+);
+const SCORE = /(?<![\d.])\d\d? ?[-:] ?\d(?![\d.])/g;
+const LIVE_WORD = anywhere("live|in-? play|in corso|started|ended|finished|terminat[ao]");
+const LIVE_SIGN = new RegExp(`${LIVE_WORD.source}|\\d'|\\d ?\\(\\d ?[-:] ?\\d`, "iu");
+
+const getFreeText = ({ cells }) => textOf(cells.filter(({ role }) => !role));
+const hasScore = (line) => getFreeText(line).search(SCORE) >= 0;
+
+const reportsMatch = (line) =>
+    !holds(line, "price") &&
+    !/[\p{L}\d]/u.test(
+        [SCORE, PERIOD, LIVE_WORD].reduce((text, pattern) => text.replace(pattern, ""), getFreeText(line)),
+    );
+
+/** "FT 2:1" on a line of its own is the result, unless the bet needs it. */
+export const mayBeResultLine = (line) => hasScore(line) && /^[hf]t/i.test(getFreeText(line)) && reportsMatch(line);
 
 /** After the teams, the time or the price, "2-1" may be how the match stands. After a market it is part of the bet. */
 export function mayBeScore(cell, { cells }, { roleOf }) {
@@ -15,11 +34,12 @@ const isFinalScore = (cell, { cells }) =>
     /^\(?\d ?[-:] ?\d[\d\s():-]*$/.test(cell.text) &&
     cells.slice(1, cells.indexOf(cell)).some(({ isSure }, index) => isSure && !cells[index].role);
 
-/** On an unpriced line with the minute of play, "2-1" is the score and "H2" the period. */
-const isLiveStatus = ({ text }, line) =>
-    /^(?:\d ?[-:] ?\d|H[12]|[12][HT])$/.test(text) &&
-    !holds(line, "price") &&
-    line.cells.some((cell) => /\d'/.test(cell.text));
+/** Whether `line` holds only the state of play, and has a word or a clock that no bet has: "Live 2T 67' 1-0". */
+function isStatusLine(line) {
+    if (!reportsMatch(line)) return false;
+    const text = textOf(line.cells);
+    return LIVE_SIGN.test(text) || (holds(line, "time") && text.search(PERIOD) >= 0 && hasScore(line));
+}
 
 /** "HT: 1:0" or "Corners: 5:3", on a line of its own between a match and its priced bet. */
 function isStatistic({ text }, line, lines) {
@@ -29,4 +49,4 @@ function isStatistic({ text }, line, lines) {
 }
 
 export const isMatchReport = (cell, line, lines) =>
-    [isLiveStatus, isFinalScore, isStatistic].some((check) => check(cell, line, lines));
+    isStatusLine(line) || isFinalScore(cell, line) || isStatistic(cell, line, lines);

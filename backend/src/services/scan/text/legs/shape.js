@@ -1,0 +1,41 @@
+import { isWrappedLine } from "../lines/paragraphs.js";
+import { isSound, isUnresolved } from "./bet.js";
+import { readBlock } from "./block.js";
+
+const isCoreLine = (line, { teams, price }) =>
+    line.cells.some(
+        ({ box, text }) => box === price.box || (teams && Object.values(teams).some((name) => text.includes(name))),
+    );
+
+/** The indexes in `leg.lines` of the first and the last line that holds its teams or its price. */
+const findCoreRange = (leg) => [
+    leg.lines.findIndex((line) => isCoreLine(line, leg)),
+    leg.lines.findLastIndex((line) => isCoreLine(line, leg)),
+];
+
+/** Cuts an unreadable leg down to the shape of the readable ones, if that leaves a whole bet. The surplus is a button or a notice. */
+export function trimToCommonShape(legs, lines, knowledge) {
+    const peers = legs.filter(({ teams, bets }) => teams && bets.length === 1 && isSound(bets[0]));
+    const leadCount = Math.max(...peers.map((peer) => findCoreRange(peer)[0]));
+    const tailCount = Math.max(...peers.map((peer) => peer.lines.length - findCoreRange(peer)[1]));
+    return legs.map((leg) => {
+        if (peers.length === 0 || !leg.teams || leg.bets.length > 1 || !isUnresolved(leg.bets[0])) return leg;
+        const [first, last] = findCoreRange(leg);
+        const [from, to] = [Math.max(0, first - leadCount), Math.min(leg.lines.length, last + tailCount)];
+        const keptLines = leg.lines.slice(from, to);
+        const surplusCells = leg.lines.filter((line) => !keptLines.includes(line)).flatMap(({ cells }) => cells);
+        const cutsWrap = [from, to].some(
+            (index) =>
+                leg.lines[index - 1] && leg.lines[index] && isWrappedLine(leg.lines[index - 1], leg.lines[index]),
+        );
+        if (
+            surplusCells.length === 0 ||
+            cutsWrap ||
+            surplusCells.some(({ role, doubts }) => role === "blur" || doubts.length > 0)
+        )
+            return leg;
+        const trimmed = readBlock(keptLines, knowledge);
+        const rows = { firstRow: lines.indexOf(keptLines[0]), lastRow: lines.indexOf(keptLines.at(-1)) };
+        return isSound(trimmed.bets[0]) ? { ...trimmed, ...rows, isPairingUnclear: leg.isPairingUnclear } : leg;
+    });
+}
