@@ -137,3 +137,13 @@ test("an unpaired match at the top flags the teams down to the leg that has none
     const { rows } = readPhotos([LEGS[0][0], ...LEGS[1], LEGS[2][1], ...LEGS[3]].join("\n"));
     expect(rows.map(({ isPairingUnclear }) => isPairingUnclear)).toEqual([true, true, true, false]);
 });
+
+test("a builder's condition that lost its pick keeps a flagged row", () => {
+    const rows = rowsOf(
+        "Leeds v Fulham    Bet Builder    5.50",
+        "Match Result                     Draw",
+        "Total Goals",
+        "1st Half Goals               Over 0.5",
+    );
+    expect(rows).toEqual(["Leeds/Fulham result X", expect.stringContaining("?"), "Leeds/Fulham goals_1h over 0.5"]);
+});

@@ -7,7 +7,7 @@ import { flagUnconfirmedLeg } from "./legs/blurs.js";
 import { findLegsWithoutCaptions } from "./legs/captions.js";
 import { addUnreadRows } from "./legs/holes.js";
 import { confirmStatements, flagOutliers } from "./legs/outliers.js";
-import { trimToCommonShape } from "./legs/shape.js";
+import { completeAwayNames, trimToCommonShape } from "./legs/shape.js";
 import { addStrayBets } from "./legs/strays.js";
 import { assignSharedMarkets, assignSharedMatches, placingDate, withDates } from "./legs/surroundings.js";
 import { isolateBody } from "./lines/body.js";
@@ -47,6 +47,7 @@ function readLegs(slipLines, knowledge, { hasSlipTotals, isTyped }) {
     if (!hasSlipTotals && !legs.some(isBet)) return [];
     const steps = [
         trimToCommonShape,
+        completeAwayNames,
         assignSharedMarkets,
         flagOutliers,
         confirmStatements,

@@ -1,4 +1,6 @@
-import { isWrappedLine } from "../lines/paragraphs.js";
+// A slip prints its legs in one shape, which shows what a surplus line in one of them is.
+import { cellsOf, holds } from "../lines/cells.js";
+import { isNextParagraphLine, isWrappedLine } from "../lines/paragraphs.js";
 import { isSound, isUnresolved } from "./bet.js";
 import { readBlock } from "./block.js";
 
@@ -37,5 +39,29 @@ export function trimToCommonShape(legs, lines, knowledge) {
         const trimmed = readBlock(keptLines, knowledge);
         const rows = { firstRow: lines.indexOf(keptLines[0]), lastRow: lines.indexOf(keptLines.at(-1)) };
         return isSound(trimmed.bets[0]) ? { ...trimmed, ...rows, isPairingUnclear: leg.isPairingUnclear } : leg;
+    });
+}
+
+/** The heading or the unused text that continues the paragraph of `leg`'s match. */
+function findTextBelowMatch(leg, lines) {
+    const line = leg.lines.find((legLine) => holds(legLine, "match"));
+    const nextLine = line && lines[lines.indexOf(line) + 1];
+    if (!nextLine) return undefined;
+    return cellsOf([nextLine], "plain", "heading").find(
+        (cell) =>
+            !leg.bets.some(({ words }) => words?.includes(cell.text)) &&
+            isNextParagraphLine({ cell: cellsOf([line], "match")[0], line }, { cell, line: nextLine }),
+    );
+}
+
+/** A word below an unknown away team is the rest of its name, if the bet has no use for it and most legs have no such text. */
+export function completeAwayNames(legs, lines, { isTeam }) {
+    const cells = legs.map((leg) => findTextBelowMatch(leg, lines));
+    if (cells.filter(Boolean).length > legs.length / 2) return legs;
+    return legs.map((leg, index) => {
+        const cell = cells[index];
+        const isNamePart = cell?.role === "plain" && !cell.isCaption && /^\p{Lu}[\p{L}'-]+$/u.test(cell.text);
+        if (!isNamePart || !leg.teams || isTeam(leg.teams.away) || !leg.bets.every(isSound)) return leg;
+        return { ...leg, teams: { ...leg.teams, away: `${leg.teams.away} ${cell.text}` } };
     });
 }
