@@ -54,3 +54,11 @@ test.each([
 test("a No from another column does not reverse the pick of an over/under market", () => {
     expect(readPrintedBet("No | Over/Under 0.5: Over").doubts).toHaveProperty("pick");
 });
+
+test.each([
+    ["a stray symbol", "Match &Result | Inter"],
+    ["words that are fused around a keyword", "Leedstowiunthematch"],
+    ["a symbol inside a word", "MUL*TI 1-3 | SI"],
+])("a bet with %s is flagged", (_kind, printed) => {
+    expect(readPrintedBet(printed).doubts).toHaveProperty("market");
+});

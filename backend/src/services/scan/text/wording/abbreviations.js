@@ -13,6 +13,7 @@ const CONVENTIONS = new Map(
         dispari: "disp dis",
         esito: "es",
         finale: "fin",
+        giocatore: "gioc giocat",
         marcatore: "marcat",
         ospite: "osp",
         risultato: "ris res",

@@ -51,7 +51,7 @@ const MARKET_NAMES = {
         |segna per primo|(segna il,autore,autore del,marcatore,marcatore del) (1,primo) (gol,goal)
         |primo giocatore a segnare|to open the scoring|(first,1st) g/s`,
     firstGoal: "(primo,first,1st,opening) (goal,gol)|(first,1st) to score|primo a segnare",
-    scores: "segna|segnano|segnera|a segno|va in (gol,goal,rete)|(to,will) score|to (find the,) net|scores|score",
+    scores: "segna|segnano|segnera|a segnare|a segno|va in (gol,goal,rete)|(to,will) score|to (find the,) net|scores|score",
     scored: "(will,to) be scored",
     concedes: "to concede|conceded|concedes",
     receives: "to receive|received|riceve|ricevera|ricevuti",
@@ -155,26 +155,28 @@ const OFFERS = `2 up (& win,)|instant win|early payout|pagamento anticipato
 
 /** Words of bets that we do not settle, or that change the rule of one that we do. */
 const FOREIGN = `plus|piu|ultra|extra|quasi|vantaggio|1up|altro|altri|other|any other|nessuno|nessuna|nessun|none
-    |neither|no (goal,) scorer|ultimo|ultima|last|next|(2nd,second) goal scorer|secondo marcatore|prossimo|prima|primi
+    |neither|no (goal,) scorer|ultimo|ultima|assisted|outscore|with his head|last|next|(2nd,second) goal scorer|secondo marcatore|prossimo|prima|primi
     |entra|calcia|(segna goal,segna gol) 1|(to score,score,segna,goal,gol) (or,and,o,e) (fa,) assist|race|rest of
     |resto|remaining|(primo,first,1st) (corner,card,team)|tempi|halves|either|each
     |both teams to (receive,be,have,get)|for both teams|entrambi|ogni|minuto|minuti|min|mins|minute|minutes|fascia
     |recupero|rigore|rigori|penalty|penalties|espulso|espulsione|espulsioni|(sent,sending) off
     |(red,yellow) (card,cards)|(cartellino,cartellini) (rosso,rossi)|gialli|giallo|booking (points,pts)|points|pts|punti
     |fuorigioco|offside|offsides|rimesse|throw (in,ins)|(goal,free) (kick,kicks)|punizione|punizioni|tackle|tackles
-    |contrasti|passes|passaggi|dribbling|subiti|subisce|(to be,) fouled|fouls (won,drawn,suffered)|palo|pali|traversa
+    |contrasti|passes|passaggi|dribbling|subiti|subisce|(senza,) subire|(to be,) fouled|fouls (won,drawn,suffered)|palo|pali|traversa
     |traverse|legni|woodwork|di testa|testa a testa|header|headed|destro|sinistro|(left,right) foot|fuori area|outside
     |inside|blocked|off target|fuori|autogol|autogoal|autorete|own (goal,goals)|(goals,fouls) (against,allowed)
     |expected goals|annullati|respinti|crosses|substituted|supplementari|sostituzione|sostituzioni|sostituti
     |substitution|panchina|allenatore|manager|coach|mister|(terzo,ter) posto|tecnico|staff|multi corners|aggregate
-    |shoot out|never down|(player,man) of the match|any player|per tempo|goal involvements|chances created
+    |shoot out|never down|(player,man) of the match|any player|a substitute|per tempo|goal involvements|chances created
     |any time correct score|team (first,1st) goal scorer|(first,1st) player (booked,carded)|primo ammonito|arbitro|var
     |margine|margin|scarto|to nil|(vince,vincente) a (0,zero)|clean sheet|porta inviolata|ribaltone|rimonta
     |to (lift,lead,trail,lose,keep,finish,miss,hit,advance,progress,reach,go through)|from behind|qualify
     |qualificazione|qualificata|passaggio turno|passa il turno|trophy|metodo|modalita|method|exact|exactly|esatti
     |esatto|esattamente|most|highest|maggior|migliore (in campo,)|loro|combinazione|gruppi|cluster|multiplo|scorecast
-    |wincast|(home,away) no bet|consecutivi|in a row|non|not|only|teams to score|early goals|(2nd,3rd) goal
-    |goal interval|to win the (tie,final)|vince la finale|(meta,) campo|possesso (palla,)|pen|to qualify|possession|sets|games|rebounds|yards|touchdown|runs|>|<`;
+    |wincast|(home,away,) no bet|overtime|consecutivi|in a row|non|not|only|teams to score|early goals|(2nd,3rd) goal
+    |goal interval|(to,will) win the (tie,final)|vince la finale|(meta,) campo|possesso (palla,)|pen|to qualify|possession|interceptions|clearances|dribbles|duels|intercetti|duelli|rinvii|cross|legno|infortunio|injury|stoppage
+    |penalita|highest scoring|lowest|half with|time of|minuto del|to come from|comeback|reverse|vincera con|multi scores
+    |sets|games|rebounds|yards|touchdown|runs|>|<`;
 
 /** Also foreign, unless they are what is left of one of our phrases after a misreading. */
 const FRAGMENTS = "primo|first|1st|tempo|half|both|entrambe (le squadre,)";

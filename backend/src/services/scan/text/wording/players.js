@@ -7,7 +7,7 @@ const MAX_NAME_WORD_COUNT = 5;
 
 /** Ordinary words that are absent from the lexicon and would otherwise be read as a name: "Any Defender to Score". */
 const COMMON_WORDS = new Set(
-    `to be on at has have any anyone all every another same with without from his their when which there teams sides
+    `to be on at target porta specchio has have any anyone all every another same with without from his their when which there teams sides
     substitute substitutes sub bench starter captain defender midfielder forward striker winger
     fastest quickest earliest late early opening winning second third direct head foot volley assisted
     involvement contributions special specials super premium gold xl combined missed saved faced against allowed double treble

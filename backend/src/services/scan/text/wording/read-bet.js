@@ -1,28 +1,12 @@
-import { marketCode, parseMarket } from "@novanta/rules/markets/codes.js";
+import { parseMarket } from "@novanta/rules/markets/codes.js";
 import { isPlausibleLine, isValidLine, needsLine } from "@novanta/rules/markets/lines.js";
-import { bagOf } from "./bag.js";
-import { readCombo } from "./combos.js";
-import { readAnyGoal, readPlayerBet, total } from "./counts.js";
-import { hasMisreadEnding, isDebris, isSpeck } from "./debris.js";
-import { readHandicap } from "./handicaps.js";
-import { PLAYER_KINDS, holds, isGoals, isWhole } from "./kinds.js";
-import { OUTCOME_READERS } from "./outcomes.js";
-import { isCommonText, takePlayer } from "./players.js";
+import { isSpeck } from "./debris.js";
+import { PICK_KINDS, holds } from "./kinds.js";
+import { describeOtherBet } from "./other-bets.js";
+import { listReadings } from "./readings.js";
 import { meaningsOf } from "./senses.js";
-import {
-    applyCorrections,
-    correctSpelling,
-    findCorrections,
-    findSuspectedErrors,
-    holdsMisspelling,
-} from "./spelling.js";
+import { applyCorrections, correctSpelling, findCorrections, findSuspectedErrors } from "./spelling.js";
 
-const READERS = [...OUTCOME_READERS, readHandicap, total, readAnyGoal, readCombo, readPlayerBet];
-const PICK_KINDS = ["answer", "bound", "beyond", "sign", "side", "both", "parity", "pair", "atLeast", "atMost"];
-const OUTCOME_KINDS = ["result", "doubleChance", "drawNoBet", "handicap", "oddEven", "range", "halfFull"];
-/** Markets whose picks, such as "1X", "X/1" and "2-1", few others have. */
-const DISTINCTIVE_KINDS = ["doubleChance", "halfFull", "exactScore"];
-const MARKET_KINDS = [...OUTCOME_KINDS, "bothScore", "exactScore"];
 const SEPARATORS = [" / ", ">"];
 const LONGEST_WORDS = 300;
 const MAX_UNCERTAIN_CORRECTION_COUNT = 3;
@@ -45,23 +29,6 @@ export function inDoubt(bet, cause) {
 
 const isSupported = ({ market, doubts }) => market !== "other" && Object.keys(doubts).length === 0;
 
-/** "Milani to score" is a bet on a player, unless the word is a misread "Milan". */
-const mayBePlayerBet = ({ team, base }, tokens) =>
-    Boolean(team) &&
-    tokens.some(({ isFuzzyName }) => isFuzzyName) &&
-    (Boolean(parseMarket(`player_${base}`)) || holds(tokens, "scores"));
-
-function applyReader(reader, tokens) {
-    const bag = bagOf(tokens);
-    const reading = reader(bag);
-    if (!reading) return null;
-    const [half] = bag.tokens.filter(({ kind }) => kind === "half").map(({ value }) => value);
-    bag.takeIf(({ kind, value }) => (half ? value === half : kind === "fullTime"));
-    const market = marketCode({ half, ...reading });
-    const doubts = mayBePlayerBet(reading, tokens) || hasMisreadEnding(tokens) ? ["market"] : reading.doubts;
-    return parseMarket(market) && { ...reading, market, doubts, leftOver: bag.leftOver() };
-}
-
 /** Converts `reading` to a bet. `doubts` gives a cause for each field that is absent or must not be trusted. */
 function createBet(reading, isCondition) {
     const { market, player = null, withSubstitute = false, named } = reading;
@@ -79,76 +46,14 @@ function createBet(reading, isCondition) {
     return doubts.market ? inDoubt(bet, doubts.market) : bet;
 }
 
-/** "Corners 1X2" and "Card Handicap" are whole names of markets, though we settle those only on goals. */
-function isOutcomeOfStatistic(tokens) {
-    const statistic = tokens.find(({ kind, value }) => kind === "count" && value !== "goals");
-    return tokens.some(({ kind, part }) => part === statistic?.part && OUTCOME_KINDS.includes(kind));
-}
-
-/** "SOMMA GOAL: 2" and "MULTIGOAL: 0" are complete bets on an exact total. */
-const isExactTotal = (tokens) =>
-    isWhole(tokens.at(-1)) &&
-    tokens.some(({ kind, text }) => kind === "range" || (kind === "count" && /^somma/i.test(text)));
-
-/** "1X2 + KANE H. SEGNA" combines a result with a player market, which `combo` cannot express. */
-const isResultWithScorer = (tokens) =>
-    holds(tokens, "and") && holds(tokens, "result", "exactScore") && holds(tokens, "scorer", "firstScorer", "scores");
-
-/** A leading or trailing "+" or "&" is a bullet, or the remainder of a truncated combination. */
-const hasDanglingConjunction = (tokens) =>
-    (tokens[0].kind === "and" && tokens[1]?.kind !== "number") || tokens.at(-1).kind === "and";
-
-/** Whether `reading` names its market in full. In "U/O 3.5 NUTMEGS", goals are only the default statistic. */
-const hasMarketName = ({ named, base }, tokens) => named && (base !== "goals" || tokens.some(isGoals));
-
-function isCompleteBet(tokens) {
-    return READERS.map((reader) => applyReader(reader, tokens)).some(
-        (reading) =>
-            reading?.leftOver.length === 0 && hasMarketName(reading, tokens) && isSupported(createBet(reading)),
-    );
-}
-
-/** Whether an unknown word may hide one of our bets: it stands beside a market's name, or the pick fits such a name. */
-function mayHideSupportedBet(tokens, player) {
-    const isCompletedBy = (index, meaning) => isCompleteBet(tokens.with(index, { ...tokens[index], ...meaning }));
-    return tokens.some(
-        ({ kind, text }, index) =>
-            kind === "words" &&
-            !isCommonText(text) &&
-            (holds(tokens, ...MARKET_KINDS, ...(text === player ? [] : PLAYER_KINDS)) ||
-                ["filler", ...DISTINCTIVE_KINDS].some((marketKind) => isCompletedBy(index, { kind: marketKind }))),
-    );
-}
-
 function createOtherBet(tokens, words) {
-    const action = tokens.find(({ kind }) => PLAYER_KINDS.includes(kind));
-    const player = action
-        ? (takePlayer(bagOf(tokens.filter(({ part }) => part === action.part))) ?? takePlayer(bagOf(tokens)))
-        : null;
-    const named =
-        holds(tokens, "foreign", "outright", "extraTime") ||
-        [isOutcomeOfStatistic, isExactTotal, isResultWithScorer].some((predicate) => predicate(tokens));
+    const { player, named, cause } = describeOtherBet(tokens);
     const bet = { ...BLANK_BET, market: "other", pick: words, player, named, doubts: {} };
-    const lacksMarket = tokens.every(({ kind }) => [...PICK_KINDS, "and", "or", "slash", "filler"].includes(kind));
-    // Without a known market name, a fragment such as "GC" is more likely an OCR error than a word.
-    const hasFragment = !named && tokens.some(({ kind, text }) => kind === "words" && text.length <= 3);
-    const isMisread = tokens.some(
-        ({ kind, text, part }) =>
-            kind === "words" &&
-            !text.endsWith(".") &&
-            !(named && (text === player || !tokens.some((token) => token.part === part && token.kind === "foreign"))) &&
-            holdsMisspelling(text, named || text === player ? 5 : 4),
-    );
-    const hasDebris = !named && tokens.some(isDebris);
-    if (lacksMarket || hasFragment || isMisread || hasDebris || hasDanglingConjunction(tokens))
-        return inDoubt(bet, "unreadable");
-    return !named && mayHideSupportedBet(tokens, player) ? inDoubt(bet, "ambiguous") : bet;
+    return cause ? inDoubt(bet, cause) : bet;
 }
 
 function interpretTokens(tokens, words, isCondition) {
-    const [closest] = READERS.map((reader) => applyReader(reader, tokens))
-        .filter(Boolean)
-        .sort((a, b) => a.leftOver.length - b.leftOver.length);
+    const [closest] = listReadings(tokens);
     if (!closest) return tokens.every(isSpeck) ? BLANK_BET : createOtherBet(tokens, words);
     const { leftOver: unusedTokens } = closest;
     const bet = createBet(closest, isCondition);
@@ -160,9 +65,9 @@ function interpretTokens(tokens, words, isCondition) {
     const other = createOtherBet(tokens, words);
     if (Object.keys(bet.doubts).length > 0) return other;
     if (unusedTokens.every(({ kind }) => kind === "extraTime")) return { ...other, named: true, inNormalTime: bet };
-    // Unknown words next to a complete bet may change its rule, or may be unrelated text such as a shop's name.
+    // A name next to a complete bet may change its rule, or may be unrelated text such as a shop's name.
     const hasOnlyUnknownText = unusedTokens.every((token) => token.kind === "words" || isSpeck(token));
-    if (!other.named && hasOnlyUnknownText && hasMarketName(closest, tokens)) return inDoubt(other, "ambiguous");
+    if (!other.named && hasOnlyUnknownText) return inDoubt(other, "ambiguous");
     const isNegated = bet.named && unusedTokens.every(({ value }) => value === "no");
     return { ...other, named: other.named || isNegated };
 }

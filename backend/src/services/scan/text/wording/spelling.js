@@ -148,5 +148,5 @@ export function looksMisread(printed) {
 }
 
 /** Whether some word of a text is one letter away from a word that we know. */
-export const holdsMisspelling = (text, shortest = 5) =>
-    foldedWords(text).some((word) => word.length >= shortest && !WORDS.has(word) && findNeighbours(word).length > 0);
+export const holdsMisspelling = (text) =>
+    foldedWords(text).some((word) => word.length > 4 && !WORDS.has(word) && findNeighbours(word).length > 0);

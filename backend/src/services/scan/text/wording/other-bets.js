@@ -1,0 +1,78 @@
+// Tells a market that we do not settle from one of ours that was misread or is worded in an unknown way.
+import { parseMarket } from "@novanta/rules/markets/codes.js";
+import { bagOf } from "./bag.js";
+import { isDebris } from "./debris.js";
+import { PICK_KINDS, PLAYER_KINDS, holds, isWhole } from "./kinds.js";
+import { isCommonText, takePlayer } from "./players.js";
+import { listReadings } from "./readings.js";
+import { holdsMisspelling } from "./spelling.js";
+
+const OUTCOME_KINDS = ["result", "doubleChance", "drawNoBet", "handicap", "oddEven", "range", "halfFull"];
+
+/** "Corners 1X2" and "Card Handicap" are whole names of markets, though we settle those only on goals. */
+function isOutcomeOfStatistic(tokens) {
+    const statistic = tokens.find(({ kind, value }) => kind === "count" && value !== "goals");
+    return tokens.some(({ kind, part }) => part === statistic?.part && OUTCOME_KINDS.includes(kind));
+}
+
+/** "SOMMA GOAL: 2" and "MULTIGOAL: 0" are complete bets on an exact total. */
+const isExactTotal = (tokens) =>
+    isWhole(tokens.at(-1)) &&
+    tokens.some(({ kind, text }) => kind === "range" || (kind === "count" && /^somma/i.test(text)));
+
+/** "1X2 + KANE H. SEGNA" combines a result with a player market, which `combo` cannot express. */
+const isResultWithScorer = (tokens) =>
+    holds(tokens, "and") && holds(tokens, "result", "exactScore") && holds(tokens, "scorer", "firstScorer", "scores");
+
+/** A leading or trailing "+" or "&" is a bullet, or the remainder of a truncated combination. */
+const hasDanglingConjunction = (tokens) =>
+    (tokens[0].kind === "and" && tokens[1]?.kind !== "number") || tokens.at(-1).kind === "and";
+
+const isCompleteBet = (tokens) =>
+    listReadings(tokens).some(
+        (reading) =>
+            reading.leftOver.length === 0 && reading.named && parseMarket(reading.market).isPick(reading.pick ?? ""),
+    );
+
+/** Whether the bet is one of ours without a single character, which OCR may have added. */
+const hasStrayCharacter = (tokens) =>
+    tokens.some(
+        (token, index) =>
+            /^\D$/.test(token.text) &&
+            token.kind !== "or" &&
+            isCompleteBet(tokens.with(index, { ...token, kind: "filler" })),
+    );
+
+/** Whether a word beside the name of an unsupported market is a damaged keyword, which may have made it one of ours. */
+function hasMisreadKeyword(tokens, player) {
+    const isFused = (left, right) => right?.lead === "" && /\p{L}{2}/u.test(left.text.at(-1) + right.text[0]);
+    return tokens.some(
+        (token, index) =>
+            token.kind === "words" &&
+            token.text !== player &&
+            !token.text.endsWith(".") &&
+            tokens.some(({ part, kind }) => part === token.part && kind === "foreign") &&
+            (holdsMisspelling(token.text) || (index > 0 && isFused(tokens[index - 1], token))),
+    );
+}
+
+/** Returns `{ player, named, cause }` for `tokens` that no reader accounts for. A `cause` means that the bet is in doubt. */
+export function describeOtherBet(tokens) {
+    const action = tokens.find(({ kind }) => [...PLAYER_KINDS, "blank"].includes(kind));
+    const player = action
+        ? (takePlayer(bagOf(tokens.filter(({ part }) => part === action.part))) ?? takePlayer(bagOf(tokens)))
+        : null;
+    const named =
+        holds(tokens, "foreign", "outright", "extraTime") ||
+        [isOutcomeOfStatistic, isExactTotal, isResultWithScorer].some((predicate) => predicate(tokens));
+    const lacksMarket = tokens.every(({ kind }) => [...PICK_KINDS, "and", "or", "slash", "filler"].includes(kind));
+    // Unless a known word rules out our markets, an unknown one may be a name for any of them.
+    const isUnknown = ({ kind, text }) =>
+        kind === "words" && !isCommonText(text) && (text !== player || holds(tokens, ...OUTCOME_KINDS));
+    const isFragment = ({ kind, text }) => kind === "words" && text.length <= 3;
+    const isDamaged = named
+        ? hasMisreadKeyword(tokens, player)
+        : tokens.some(isFragment) || tokens.some(isDebris) || hasStrayCharacter(tokens);
+    if (lacksMarket || isDamaged || hasDanglingConjunction(tokens)) return { player, named, cause: "unreadable" };
+    return { player, named, cause: !named && tokens.some(isUnknown) ? "ambiguous" : null };
+}
