@@ -46,6 +46,8 @@ describe("the bonus", () => {
         ["a return that includes it", "Bonus    3,34 | Vincita con bonus    70,16", 3.34],
         ["a return that excludes it", "Vincita senza bonus    66,82 | Bonus    3,34", 3.34],
         ["an unknown label", "Regalo    3,34 | Vincita    70,16", 3.34],
+        ["a round amount that the return leaves out", "Bonus    15,00 | Vincita    66,82", null],
+        ["a multiplier", "Bonus    x1,05 | Vincita    70,16", null],
         ["a bonus balance", "Saldo bonus    25,00 | Vincita    66,82", null],
     ])("is read beside %s", (_kind, footer, bonusAmount) => {
         expect(readFooter(`Puntata    10,00 | ${footer}`)).toMatchObject({ bonusAmount, warnings: [] });
@@ -54,6 +56,10 @@ describe("the bonus", () => {
 
 test("a return without the stake confirms the prices", () => {
     expect(readFooter("Puntata    10,00 | Vincita netta    56,82").warnings).toEqual([]);
+});
+
+test("a basket that lists other sizes is a multiple when its return says so", () => {
+    expect(readFooter("Singles | Doubles (x3) | Stake    £10.00 | To Return    £66.82").type).toBe("multiple");
 });
 
 describe("a system", () => {
@@ -73,6 +79,7 @@ describe("a system", () => {
 
     test.each([
         "3 Doppie da 1,00 € | 1 Tripla da 1,00 €",
+        "Doppie | 3 combinazioni x 1,00 € | Triple | 1 combinazione x 1,00 € | Importo totale    4,00",
         "Doubles & Treble | Unit Stake    £1.00",
         "Sistema 2,3/3 | Importo per colonna    1,00",
         "COMB. 2 SU 3    N. 3    IMP. 1,00 | COMB. 3 SU 3    N. 1    IMP. 1,00 | PUNTATA    4,00",

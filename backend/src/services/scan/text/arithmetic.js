@@ -61,12 +61,22 @@ const isStakeContradicted = ({ stake, isStakeInferred, potentialReturn }, legs) 
     isStakeInferred &&
     ((legs.length > 1 && Math.abs(stake - productOf(legs)) < CENT) || stake >= (potentialReturn ?? Infinity));
 
+/** Whether the return shows that the amount labelled "Bonus" is a round account balance or a multiplier. */
+function isBonusContradicted({ stake, bonus, potentialReturn }, odds) {
+    const paysReturn = (factor) => Math.abs(stake * odds * factor - potentialReturn) <= CENT;
+    return Boolean(bonus && stake) && ((Number.isInteger(bonus) && paysReturn(1)) || paysReturn(bonus));
+}
+
 /** Returns `labelled` with the totals that the prices of `foundLegs` identify. Only a printed amount is ever used. */
 export function reconcileTotals(labelled, foundLegs) {
     const legs = foundLegs.filter(isLikelyLeg);
-    const printed = isStakeContradicted(labelled, legs) ? { ...labelled, stake: null } : labelled;
     const isPriced = legs.length > 0 && legs.every(isRead);
-    const odds = isPriced ? productOf(legs) : printed.totalOdds;
+    const odds = isPriced ? productOf(legs) : labelled.totalOdds;
+    const printed = {
+        ...labelled,
+        ...(isStakeContradicted(labelled, legs) && { stake: null }),
+        ...(isBonusContradicted(labelled, odds) && { bonus: null }),
+    };
     const amounts = excludePrices(printed.unlabelled, legs).filter((amount) => amount !== printed.stake);
     if (!odds || amounts.length > MAX_UNLABELLED_COUNT) return printed;
     const [solution] = listSolutions(printed, amounts, odds);

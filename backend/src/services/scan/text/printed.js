@@ -6,7 +6,7 @@ import { PRICE_LABEL } from "./lines/prices.js";
 const CURRENCIES = { EUR: /€|\beur\b|\d\s?euro/i, GBP: /£|\bgbp/i, USD: /\$\s?\d|\busd/i, NGN: /₦|\bngn/i };
 const FREE_BET = anywhere(
     `(?:free bet(?: stake| used| applied)|bet credits? used|^free bet|free bet\\)|(?:giocata|scommessa) gratuita)
-    (?!\\D*(?:0[.,]00|no$))`,
+    (?!\\D*(?:0[.,]00|no$|available|balance|disponibile))`,
 );
 const ITALIAN = anywhere("quota|puntata|importo|vincita|esito|calcio|giocato|multipla|singola|tempo");
 
@@ -71,7 +71,9 @@ const listFooterIntegers = (lines) =>
 function readLabelledTerms(lines) {
     const sums = listSlipTotals(lines);
     const all = (field) =>
-        sums.filter((cell) => cell.field === field && cell.value !== null).sort((a, b) => rank(b) - rank(a));
+        sums
+            .filter((cell) => cell.field === field && cell.value !== null)
+            .sort((a, b) => rank(b) - rank(a) || Boolean(b.isDistinctive) - Boolean(a.isDistinctive));
     const sum = (field) => all(field).find(isClear)?.value ?? null;
     // A currency sign is often lost, so in "Double 10,00" a round figure may be the stake.
     const mayBeStake = ({ isAside, text }) => isAside && /^[^@]*[.,][05]0$/.test(text) && !all("stake").length;
@@ -103,7 +105,7 @@ function readLabelledTerms(lines) {
             .map(({ value }) => value)
             .filter(Boolean),
         unlabelled: [
-            ...all("share").map(({ value }) => value),
+            ...all("unassigned").map(({ value }) => value),
             ...cellsOf(lines, "money", "price", "terms").flatMap(({ value, amounts }) => amounts ?? value),
             ...listFooterIntegers(lines),
         ],

@@ -18,13 +18,11 @@ function describeLegs(legs) {
     };
 }
 
-/** Returns `{ k, n, combinations, amounts, isUnit }` for each size that a "terms" cell of `lines` names. */
-function readSizes(terms, lines, { counts, getBestOdds }) {
-    const line = lines.find(({ cells }) => cells.includes(terms));
-    const stakes = cellsOf([line], "total").filter(({ field, isAside }) => /stake/i.test(field) && !isAside);
+/** Returns `{ k, n, combinations, amounts, isUnit }` for each size that a "terms" cell names. */
+function readSizes(terms, { counts, getBestOdds }) {
     // A treble shows its price where the doubles show their stake.
     const isPrice = (amount) => terms.isFold && Math.abs(amount - getBestOdds(counts.size)) <= CENT;
-    const amounts = [...terms.amounts, ...stakes.map(({ value }) => value)].filter((value) => value && !isPrice(value));
+    const amounts = terms.amounts.filter((value) => value && !isPrice(value));
     const isUnit = /x|@|\b(?:da|at?|of|per|each|cad)\b|^\W?\d+[.,]/i.test(terms.text.replace(/trixie/i, ""));
     if (terms.cover) return terms.cover.sizes.map((k) => ({ k, amounts: amounts.slice(0, 1), isUnit, isCover: true }));
     const size = { combinations: terms.combinations ?? terms.count, amounts, isUnit };
@@ -34,8 +32,29 @@ function readSizes(terms, lines, { counts, getBestOdds }) {
     return terms.isFold ? [{ ...size, k: terms.legCount, isSingular: !terms.isSize }] : [];
 }
 
+/** Returns the "terms" cells, each with the stakes on its line, or on the next line if every size has them there. */
+function listTermsWithStakes(lines) {
+    const listStakes = (line) =>
+        cellsOf([line], "total")
+            .filter(({ field, isAside }) => /stake/i.test(field) && !isAside)
+            .map(({ value }) => value);
+    const namesSize = (line) => cellsOf([line], "terms").some(({ k, ratio, isFold }) => k || ratio || isFold);
+    const listDetails = (line) =>
+        !line || namesSize(line)
+            ? []
+            : [...listStakes(line), ...cellsOf([line], "terms").flatMap(({ amounts }) => amounts)];
+    const sizeRows = lines.flatMap((line, row) => (namesSize(line) ? row : []));
+    const hasStakesBelow = sizeRows.length > 1 && sizeRows.every((row) => listDetails(lines[row + 1]).length > 0);
+    return lines.flatMap((line, row) =>
+        cellsOf([line], "terms").map((terms) => ({
+            ...terms,
+            amounts: [...terms.amounts, ...listStakes(line), ...(hasStakesBelow ? listDetails(lines[row + 1]) : [])],
+        })),
+    );
+}
+
 function listPlayedSizes(lines, shape) {
-    const named = cellsOf(lines, "terms").flatMap((terms) => readSizes(terms, lines, shape));
+    const named = listTermsWithStakes(lines).flatMap((terms) => readSizes(terms, shape));
     // "Double" heads a multiple. It is a size with several combinations ("Double x3"), or with a stake among other sizes.
     const isSize = ({ isSingular, k, combinations }) =>
         !isSingular ||
@@ -154,6 +173,8 @@ export function readSystem(lines, legs, printed) {
     const listed = listPlayedSizes(lines, shape);
     if (listed.length === 1 && listed[0].k >= legs.length && !listed[0].n) return null;
     const impliedSize = findSizeByReturn(shape, printed);
+    // A basket lists sizes that are not played, but its return is that of the multiple.
+    if (impliedSize === legs.length && !listed[0]?.n) return null;
     const unsized = { ...NO_SIZE, stake: printed.stake, offers: impliedSize ? { systemK: impliedSize } : {} };
     if (!listed.length && !hasSystemMark(terms, legs, printed)) {
         if (printed.totalOdds) return null;

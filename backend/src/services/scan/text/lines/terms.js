@@ -158,7 +158,7 @@ function markLine(line, above) {
         combinations &&
         (/comb|col/i.test(text) ||
             (/bet|ine|scommesse|bollette/i.test(text) &&
-                (terms.amounts.length > 0 || /^(?:[nl]|bets|scommesse|bollette|tot)/i.test(text))));
+                (terms.amounts.length > 0 || /^(?:[nl]|bollette|tot)/i.test(text))));
     if (!isSize && !isCount && !legCount && !isMultiple && bankerCount === undefined) return line;
     const [first] = cells;
     const others = line.cells.filter((cell) => !cells.includes(cell));
@@ -185,7 +185,7 @@ function markLine(line, above) {
     return { ...line, cells: [cell, ...sizes, ...(isSize || isCount ? [] : readHeadingTotals(text, cell)), ...others] };
 }
 
-const COUNT_COLUMN = anywhere("comb(?:inazioni|inations)?|col(?:onne)?|lines|bets");
+const COUNT_COLUMN = anywhere("comb(?:inazioni|inations)?|col(?:onne)?|lines|bets|n|num|nr");
 const SYSTEM_HEADER = wholly(
     `(?:(?:sistem[ai]|system|tipo(?:logia)?|type|n(?:um|o|°)?|${COMBINATIONS}|puntata|importo|imp|base|a|per|unit(?:ari[ao])?|stake|cost|tot(?:ale?)?|vincita|returns|max|min)\\W*){2,8}`,
 );

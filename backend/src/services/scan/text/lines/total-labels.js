@@ -5,15 +5,15 @@ import { LEXICON_WORDS } from "../wording/lexicon.js";
 import { createShortFormIndex } from "../wording/short-forms.js";
 
 const WORDS_BY_KIND = {
-    stake: "puntata puntato puntate scommesso scommessi stake stakes staked wager wagered outlay",
+    stake: "puntata puntato puntate scommesso scommessi scommetti stake stakes staked wager wagered outlay",
     // The stake, unless another word makes it a return or a bonus.
     amount: `importo imp somma costo valore prezzo posta spesa giocata giocato giocati scommessa pagato pagare versato
         amount sum cost value paid payment due bet risk risking`,
-    return: "vincita vincite vincere ritorno riscuotere returns return returned payout winning winnings payable pays collect",
+    return: "vincita vincite vincere vinto pagabile ritorno riscuotere returns return returned payout winning winnings payable pays collect",
     // A return only beside a word such as "potential".
     win: "win pay pagamento incasso premio",
     potential: `potenziale potenziali possibile possibili massima massimo max eventuale stimata stimato prevista previsto
-        teorica lorda netta puoi potential possible maximum estimated could`,
+        teorica lorda netta puoi potential possible maximum estimated net could`,
     odds: "quota quote q qt odds odd price",
     multiplier: "moltiplicatore coefficiente",
     total: `tot totale totali complessiva complessivo finale prodotto multipla total combined overall accumulated acca multi`,
@@ -25,11 +25,11 @@ const WORDS_BY_KIND = {
     including: "con inc incl incluso inclusa compreso including includes with",
     excluding: "senza escl excl escluso excluding without",
     share: "cui",
-    balance: "saldo balance",
-    excluded: "minima minimo minimum min live current attuale incassa cashout",
+    balance: "saldo disponibile balance available",
+    excluded: "minima minimo minimum min live current attuale utilizzato usato used rimborso refund incassa cashout",
     deduction: "tax tassa tasse fee profit guadagno resto change contanti cash tendered",
     ticket: "biglietto schedina ticket slip",
-    filler: "di del della da in la il tua tuo hai e euro eur gbp usd of the to up out you your place free",
+    filler: "di del della da in la il tua tuo hai e euro eur gbp usd ngn ksh kes ghs of the to up out you your place free",
 };
 
 const KINDS_BY_WORD = new Map(
@@ -45,11 +45,15 @@ const DISTINCTIVE_WORD = /^(?:imp|vin|hai|you|place)|punt|stake|wager|outlay|bon
 /** The first pattern that fits the kinds of a label's words gives its field. */
 const FIELD_RULES = [
     [/balance/, "balance"],
-    // "Di cui bonus" may be part of the stake or of the return.
-    [/share/, "share"],
+    // "Di cui bonus" may be part of the stake or of the return, so only arithmetic can place it.
+    [/share/, "unassigned"],
     [/deduction|excluded (?!$)|(?<!^) excluded|(?:return|win).* excluding stake/, "ignored"],
     [/(?:return|win|total).* (?:including|excluding)|(?:return|win) bonus including/, "potentialReturn"],
     [/stake.* return|return.* stake|(?:stake|return).* odds|odds.* (?:stake|return)|stake bonus/, null],
+    [
+        /(?:odds|multiplier).* bonus|bonus (?:odds|multiplier)|potential (?:stake|amount)$|(?:stake|amount) potential$/,
+        "ignored",
+    ],
     [/bonus|(?:total|return|win) boost|boost (?:return|amount)/, "bonus"],
     [/return|(?:potential|total|amount) win|win potential/, "potentialReturn"],
     [/multiplier|total odds|odds total/, "totalOdds"],

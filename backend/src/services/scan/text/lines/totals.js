@@ -4,7 +4,7 @@ import { carveAll, cellsOf, holds, mapFreeCells, overlap, pieceOf, textOf } from
 import { PRICE_LABEL } from "./prices.js";
 import { readTotalLabel } from "./total-labels.js";
 
-const CURRENCY = "(?:[€£$₦]|euro?|gbp|usd|ngn)";
+const CURRENCY = "(?:(?:\\bgh)?\\p{Sc}|euro?|gbp|usd|ngn)";
 const RARER_CURRENCY = "(?:r|ksh|kes|ghs|tzs|ugx|aud|cad|chf)";
 // A currency sign is often read as a letter.
 const SIGN_BEFORE = `(?:\\(?${CURRENCY}\\)?|(?:e\\.|[efsn#]|${RARER_CURRENCY})(?=\\s?\\d))`;
@@ -15,7 +15,7 @@ const PERCENT = "\\(?\\+?(?<percent>\\d+(?:[.,]\\d+)?)\\s?%\\)?";
 const PER_UNIT =
     "(?<perUnit>\\s?(?:each|cad(?:auna|\\.)?|(?:per|a|/) ?(?:line|bet|colonna|comb(?:inazione|\\.)?))(?!\\p{L}))?";
 const QUALIFIED_VALUE = `(?:(?<unitCount>\\d+) ?x ?(?!2(?![.,\\d])))?${VALUE}${PER_UNIT}`;
-const LONE_VALUE = new RegExp(`^[@:=x]?\\s?(?:${PERCENT}|${QUALIFIED_VALUE}(?: \\(\\D+)?)$`, "iu");
+const LONE_VALUE = new RegExp(`^[@:=x+]?\\s?(?:${PERCENT}|${QUALIFIED_VALUE}(?: \\(\\D+)?)$`, "iu");
 const MONEY = new RegExp(
     `${CURRENCY}\\s?\\d[\\d.,]*|\\d[\\d.,]*\\s?${CURRENCY}(?!\\p{L})|^\\d{1,3}(?:[.,]\\d{3})+[.,]\\d\\d$`,
     "giu",
@@ -57,8 +57,9 @@ function carveTotals(cell) {
         if (!match || REFERENCE_NUMBER.test(match.groups.figure) || GENERIC_LABEL.test(match.groups.label)) continue;
         const { field, isDistinctive, unknownWords, isGrandTotal } = readTotalLabel(match.groups.label);
         const [before, after] = [cell.text.slice(0, index), cell.text.slice(index + match.groups.label.length)];
+        const isPromotion = field === "bonus" && /(?:\p{L}+ ){3}$/u.test(before);
         const mayBeOfBet = !isDistinctive && (/\p{L}/u.test(before) || PICK_AFTER_LABEL.test(after));
-        if (!field || unknownWords.length > 0 || mayBeOfBet) continue;
+        if (!field || unknownWords.length > 0 || mayBeOfBet || isPromotion) continue;
         const end = index + match[0].length;
         const total = {
             ...pieceOf(cell, index, end),
@@ -83,7 +84,7 @@ function findValueCells(label, lines, row) {
     const { cells } = lines[row];
     const previous = cells[cells.indexOf(label) - 1];
     // "£10.00 Stake" has its value first.
-    if (cells.at(-1).value === null && isValue(previous) && cells[0].text.search(MONEY) === 0) return [previous];
+    if (cells.at(-1).value === null && isValue(previous) && previous.text.search(MONEY) >= 0) return [previous];
     const followingCells = cells.slice(cells.indexOf(label) + 1);
     const rest = followingCells.filter((cell) => !isStrayText(cell) || cell === followingCells.findLast(isValue));
     if (isValue(rest[0])) return rest.slice(0, rest[0].text.includes("%") && isValue(rest[1]) ? 2 : 1);
@@ -151,7 +152,14 @@ function markInferredTotals(lines, { isTeam, roleOf }) {
             isBesideTotals && !isGeneric && !(hasStake && field === "stake") && /[.,]\d\d$/.test(groups.figure);
         if (!hasCurrency && !isFinalStake && !isInFooter) return line;
         const doubts = line.cells.flatMap((cell) => cell.doubts);
-        const total = { text, box: line.box, doubts, role: "total", isInferred: true, ...parseValue(field, groups) };
+        const total = {
+            text,
+            box: line.box,
+            doubts,
+            role: "total",
+            isInferred: true,
+            ...parseValue(field === "bonus" ? "unassigned" : field, groups),
+        };
         return { ...line, cells: [total] };
     });
 }
