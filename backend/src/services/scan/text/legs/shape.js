@@ -33,7 +33,7 @@ export function trimToCommonShape(legs, lines, knowledge) {
         if (
             surplusCells.length === 0 ||
             cutsWrap ||
-            surplusCells.some(({ role, doubts }) => role === "blur" || doubts.length > 0)
+            surplusCells.some(({ role, doubts, mayBeClock }) => role === "blur" || mayBeClock || doubts.length > 0)
         )
             return leg;
         const trimmed = readBlock(keptLines, knowledge);
@@ -43,10 +43,10 @@ export function trimToCommonShape(legs, lines, knowledge) {
 }
 
 /** The heading or the unused text that continues the paragraph of `leg`'s match. */
-function findTextBelowMatch(leg, lines) {
+function findTextBelowMatch(leg, legs, lines) {
     const line = leg.lines.find((legLine) => holds(legLine, "match"));
     const nextLine = line && lines[lines.indexOf(line) + 1];
-    if (!nextLine) return undefined;
+    if (!nextLine || legs.some((other) => other !== leg && other.lines.includes(nextLine))) return undefined;
     return cellsOf([nextLine], "plain", "heading").find(
         (cell) =>
             !leg.bets.some(({ words }) => words?.includes(cell.text)) &&
@@ -56,7 +56,7 @@ function findTextBelowMatch(leg, lines) {
 
 /** A word below an unknown away team is the rest of its name, if the bet has no use for it and most legs have no such text. */
 export function completeAwayNames(legs, lines, { isTeam }) {
-    const cells = legs.map((leg) => findTextBelowMatch(leg, lines));
+    const cells = legs.map((leg) => findTextBelowMatch(leg, legs, lines));
     if (cells.filter(Boolean).length > legs.length / 2) return legs;
     return legs.map((leg, index) => {
         const cell = cells[index];

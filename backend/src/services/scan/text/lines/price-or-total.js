@@ -25,20 +25,32 @@ export function markLoneTotal(lines) {
     );
 }
 
-/** Total odds are the price of the match above them, if that match has no price and another match follows. */
+const getLabel = ({ text }) => text.replace(/\P{L}/gu, "");
+
+/** Total odds are a leg's price where a match lacks one, and their label recurs for each match or stands between two. */
 export function markLegTotals(lines) {
     const cells = cellsOf(lines, "match", "total", "price").filter(
         (cell) => cell.strength >= 1 || cell.isSure || (cell.field === "totalOdds" && cell.value),
     );
-    const totals = cells.filter(({ field }, index) => field === "totalOdds" && cells[index - 1]?.role === "match");
-    const isBeforeMatch = (cell) => cells[cells.indexOf(cell) + 1]?.role === "match";
-    if (cells[0]?.role === "price" || !totals.some(isBeforeMatch)) return lines;
-    const toPrice = (cell) => ({
-        ...cell,
-        role: "price",
-        field: null,
-        style: cell.text.includes("/") ? "fraction" : "decimal",
-        isSure: true,
-    });
-    return mapCells(lines, (cell) => (totals.includes(cell) ? toPrice(cell) : cell));
+    const [matches, totals, prices] = ["match", "total", "price"].map((role) =>
+        cells.filter((cell) => cell.role === role),
+    );
+    if (matches.length < 2 || prices.length >= matches.length) return lines;
+    const isBetweenMatches = (cell) => [-1, 1].every((step) => cells[cells.indexOf(cell) + step]?.role === "match");
+    function isLegPrice(cell) {
+        const similarTotals = totals.filter((total) => getLabel(total) === getLabel(cell));
+        const followsMatch = cells[cells.indexOf(cell) - 1]?.role === "match";
+        return similarTotals.some(isBetweenMatches) && (followsMatch || similarTotals.length === matches.length);
+    }
+    return mapCells(lines, (cell) =>
+        totals.includes(cell) && isLegPrice(cell)
+            ? {
+                  ...cell,
+                  role: "price",
+                  field: null,
+                  style: cell.text.includes("/") ? "fraction" : "decimal",
+                  isSure: true,
+              }
+            : cell,
+    );
 }
