@@ -105,7 +105,7 @@ function readLabelledTerms(lines) {
             .map(({ value }) => value)
             .filter(Boolean),
         unlabelled: [
-            ...all("unassigned").map(({ value }) => value),
+            ...[...all("unassigned"), ...all("ignored")].map(({ value }) => value),
             ...cellsOf(lines, "money", "price", "terms").flatMap(({ value, amounts }) => amounts ?? value),
             ...listFooterIntegers(lines),
         ],

@@ -46,7 +46,7 @@ const COMBINATIONS =
 const LEGS = `selections|sels|legs|picks|events|matches|eventi|avvenimenti|selezioni|pronostici|partite
     |(?<=n[a-z°]*\\W*)(?:avv|esiti)|esiti giocati`;
 const WHOLE = "(?<![\\d.,])(\\d{1,5})(?![.,]?\\d)";
-const SUM = "\\d+(?:[.,]\\d\\d?)?";
+const SUM = "\\d+(?:[.,]\\d{3}(?=[.,]))*(?:[.,]\\d\\d?)?";
 const either = (first, second) => Number(first ?? second);
 
 /** In order: each takes its words out of the line, so the next does not see them. */
@@ -58,7 +58,7 @@ const PHRASES = [
     ],
     [`${WHOLE} error[ei]|errori(?: ammessi)?:? ${WHOLE}`, (...counts) => ({ errorCount: either(...counts) })],
     [
-        `${WHOLE}(?:-? (?:folds|u?ple)|'s)|(?:multiple|(?<!\\d )combinazioni) da ${WHOLE}(?! €)`,
+        `${WHOLE}(?:-? (?:folds|u?ple)|'s)|(?:multiple|gruppi|(?<!\\d )(?:combinazioni|colonne)) da ${WHOLE}(?! €)`,
         (...sizes) => ({ k: either(...sizes) }),
     ],
     [
@@ -79,7 +79,8 @@ const PHRASES = [
     [`${WHOLE} (?:${COMBINATIONS})|(?:${COMBINATIONS}):? ${WHOLE}`, (...n) => ({ combinations: either(...n) })],
     [`${WHOLE} (?=x)x?|x ${WHOLE}(?! €)`, (...n) => ({ combinations: either(...n) })],
     [
-        `\\+\\d{3,}|n|no|num(?:ber|ero)?|svuota tutto|tipo(?:logia)?|modalit[aà]|type|your|bet|win|a quota fissa|scommessa|giocata|integrale
+        `\\+\\d{3,}|n|no|num(?:ber|ero)?|svuota tutto|tipo(?:logia)?|modalit[aà]|type|your|biglietto|schedina|ticket|slip
+        |bet|win|a quota fissa|scommessa|giocata|integrale
         |ridotto|sviluppo|a correzione(?: d(?:'|i) errore)?|of|from|by|any|quota|odds|d[ai]|a|at|per(?: line)?|each
         |cad(?:auna)?|ciascuna|x|e|f|euro?|gbp|tot(?:ale?)?|${COMBINATIONS}`,
         () => ({}),
@@ -224,12 +225,15 @@ const markSubstituteBadge = (line) =>
 /** A heading may share its line with one button or badge that is not in our vocabulary. */
 function markHeading(line, linesAbove, { isTeam, roleOf }) {
     const marked = markLine(line, linesAbove);
-    const [heading, badge] = line.cells;
-    if (marked !== line || line.cells.length !== 2 || badge.role || !/^(?!.* vs? )[\p{L} ]+$/iu.test(badge.text))
-        return marked;
-    if (roleOf(badge.text).role !== "plain" || isTeam(badge.text)) return line;
-    const withoutBadge = markLine({ ...line, cells: [heading, { ...badge, role: "plain" }] }, linesAbove);
-    return holds(withoutBadge, "terms") ? withoutBadge : line;
+    if (marked !== line || line.cells.length !== 2) return marked;
+    const isBadge = ({ role, text }) =>
+        !role && /^(?!.* vs? )[\p{L} ]+$/iu.test(text) && roleOf(text).role === "plain" && !isTeam(text);
+    const variants = line.cells.flatMap((cell, index) =>
+        isBadge(cell)
+            ? markLine({ ...line, cells: line.cells.with(index, { ...cell, role: "plain" }) }, linesAbove)
+            : [],
+    );
+    return variants.find((variant) => holds(variant, "terms")) ?? line;
 }
 
 export function markTerms(lines, knowledge) {

@@ -67,6 +67,8 @@ const IDIOMS = [
     [/bet ?(?:slip|ticket)(?! total)/, "slip"],
     [/^pay ?in\b/, "stake"],
     [/in caso di(?: vincita| successo)?|if (?:successful|all win)/, "payout"],
+    [/^(?:grand|sub) ?total|^totale? (?:inc|compres)\w* (?:tax|tass\w+|vat)/, "total stake"],
+    [/cash (?=stake)/, ""],
     [/^to win$/, "profit"],
     [/(total|amount) to pay/, "$1 due"],
     [/^to (?:pay|collect|return)|pay out/, "total payout"],
@@ -102,7 +104,7 @@ const getKinds = (word, _index, { length: wordCount }) =>
  * A label that is not distinctive, such as "Bet" or "Returns", can also be part of a sentence.
  */
 export function readTotalLabel(label) {
-    const folded = foldedWords(label.replace("+", " con ")).join(" ");
+    const folded = foldedWords(label.replace("+", " con ").replace(/\/(?= ?bet)/i, " per ")).join(" ");
     const words = IDIOMS.reduce((text, idiom) => text.replace(...idiom), folded).split(" ");
     const kindsOfWords = words.map(getKinds);
     const kinds = kindsOfWords.flat().filter((kind) => kind !== "filler" && kind !== "unknown");

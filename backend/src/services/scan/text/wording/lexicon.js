@@ -41,7 +41,7 @@ const MARKET_NAMES = {
     asian: "asian|(h,handicap,) asiatico|asiatic(a,i)|ah|ahc|(point,) spread|testa a testa (con,) handicap|t/t handicap",
     twoWay: "(2,two) way|(a,) (2,due) (vie,opzioni,scelte)",
     threeWay: "(3,three) way|(a,) (3,tre) (vie,opzioni,scelte)",
-    scorer: `marcatore|marcatori|marc|goleador|ags|atgs|(goal,g,g/,multi,) (scorer,scorers)|g/s
+    scorer: `marcatore|marcatori|marc|goleador|ags|atgs|(goal,g,g/,multi,) (scorer,scorers)|g/s|any time gs
         |(any time,anytime,any) (goal,) (scorer,scorers)|to score (at,) any time`,
     anyTime: "(at,) any time|a/t|(in,) (qualsiasi,qualunque) momento|sempre",
     "scorer:2": "(una,) doppietta (o piu,)|brace",
@@ -49,7 +49,7 @@ const MARKET_NAMES = {
     firstScorer: `(primo,1,1o) (marcatore,marc)|(first,1st,opening) (goal,g,g/,) (scorer,scorers)|(first,1st) player to score
         |(to score,goal scorers) first|fgs|to score (the,) (first,1st) goal
         |segna per primo|(segna il,autore,autore del,marcatore,marcatore del) (1,primo) (gol,goal)
-        |primo giocatore a segnare|to open the scoring|(first,1st) g/s`,
+        |primo giocatore a segnare|to open the scoring|(first,1st) (g/s,gs)`,
     firstGoal: "(primo,first,1st,opening) (goal,gol)|(first,1st) to score|primo a segnare",
     scores: "segna|segnano|segnera|a segnare|a segno|va in (gol,goal,rete)|(to,will) score|to (find the,) net|scores|score",
     scored: "(will,to) be scored",

@@ -64,6 +64,8 @@ const SENSES = {
         const isScoredBy = /^(di|by)\b/i.test(after?.text) || /^in$/i.test(before?.text);
         return isScoredBy && holds(tokens, "words") && !holds(tokens, "number", "atLeast") && { kind: "scores" };
     },
+    foreign: ({ text }, { tokens }) =>
+        /^(esatto|exact)$/i.test(text) && tokens.length === 2 && holds(tokens, "pair") && { kind: "exactScore" },
     anyTime: (_token, { tokens }) => ({ kind: holds(tokens, "side", ...PLAYER_KINDS) ? "filler" : "scorer" }),
 };
 
