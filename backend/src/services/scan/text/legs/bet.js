@@ -14,7 +14,7 @@ const TEAM_OR_PLAYER = /^(?:shots|shots_on_target|fouls|saves)$/;
 
 /** Plain text may be a heading, a score that of the match, and "P" a status. */
 const isOptional = ({ role, mayBeScore, isCaption, text }) =>
-    role === "plain" || mayBeScore || isCaption || /^[PDG]$/.test(text);
+    role === "plain" || mayBeScore || isCaption || /^[PDGYNS]$/.test(text);
 const mayBeName = ({ role, isCaption }) => role === "plain" && !isCaption;
 const withRole = (cells, role) => cells.filter((cell) => cell.role === role);
 export const isSound = ({ market, named, doubts }) => named && market !== "other" && Object.keys(doubts).length === 0;

@@ -116,7 +116,7 @@ function asSingle(lines, teams, price, knowledge) {
     // Two legs with the same market and pick read well as one.
     const texts = cells.map(({ text }) => text);
     const isRepeated = texts.length - new Set(texts).size > 1 && cellsOf(lines, "wording").length > 1;
-    const runsOn = bet.market === "other" ? 0.3 * Math.max(0, lines.length - 2) : 0;
+    const runsOn = bet.market === "other" || bet.doubts.market ? 0.3 * Math.max(0, lines.length - 2) : 0;
     return {
         bets: [blurs + rows ? inDoubt(bet, "unreadable") : bet],
         cost: cost + runsOn + 2 * (rows + isRepeated) + blurs * (bet.named ? 0.9 : 0.2),

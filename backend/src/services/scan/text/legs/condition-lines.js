@@ -93,7 +93,11 @@ export function listItemSequences(lines) {
     const isUsed = (separator) =>
         cells.some(({ text, followsBar }) => text.search(separator) >= 0 || (separator === COMMA && followsBar));
     // One slash on every line divides a market from its pick.
-    const dividesPicks = lines.length > 1 && lines.every((line) => textOf(line.cells).match(SLASH)?.length === 1);
+    const texts = lines.map((line) => textOf(line.cells));
+    const dividesPicks =
+        texts.length > 1 &&
+        texts.every((text) => text.match(SLASH)?.length === 1) &&
+        !texts.every((text) => /: | - /.test(text));
     return LIST_SEPARATORS.filter((separator) => isUsed(separator) && !(separator === SLASH && dividesPicks)).map(
         (separator) => splitList(lines, separator),
     );

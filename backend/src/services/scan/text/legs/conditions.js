@@ -18,8 +18,8 @@ export const MISSING_CONDITION_COST = 2;
 
 const MARKET_WITH_SEPARATOR = /\p{L}{3}(?: ?: ?| - )\S/u;
 const MARKET_WITH_LINE = /\p{L}{4}.* (?:over|under) \d+[.,]5/iu;
-const PICK_SEPARATOR = /\S(?: ?: | [-/»>] )\S|\S \(.*\p{L}.*\)$/u;
-const TWO_PICKS = /: .+ [+&/] .+: /;
+const PICK_SEPARATOR = /\S(?: ?: | [-/»>] )\S|\S \((?:.*\p{L}.*|\d\d?|\d-\d)\)$/u;
+const TWO_PICKS = /(: | - ).+ [+&/] .+\1/;
 
 /** Whether `text` has both a market and a pick, however badly either was read. */
 export const hasMarketAndPick = (text) => MARKET_WITH_SEPARATOR.test(text) || MARKET_WITH_LINE.test(text);
@@ -164,7 +164,9 @@ function readListedConditions(items, teams, knowledge) {
     const { bets, cost } = findCheapestPartition(lines, (group) => {
         const { bet, cost: betCost } = readGroup(group);
         const breakCount = group.slice(1).filter(({ cells }) => cells[0].startsParagraph).length;
-        const joinCost = breakCount + (bet && isSound(bet) ? 0 : 0.55 * (group.length - 1));
+        const isFalseCombo =
+            bet?.market === "combo" && group.slice(1).some(({ cells }) => /[/,]/.test(cells[0].delimiter));
+        const joinCost = breakCount + (bet && isSound(bet) && !isFalseCombo ? 0 : 0.55 * (group.length - 1));
         return { bet, cost: betCost + joinCost + MERGED_CONDITION_COST * hidesConditions(group, readGroup) };
     });
     return { bets, cost: cost + LIST_COST };

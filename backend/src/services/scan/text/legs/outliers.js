@@ -67,12 +67,7 @@ const isStatement = ({ cellCount, words }) => cellCount === 1 && !/[:(]| - |\b(?
 export function confirmStatements(legs) {
     const bets = legs.flatMap((leg) => leg.bets);
     const hasBlur = legs.some(({ lines }) => cellsOf(lines, "blur").length > 0);
-    if (
-        hasBlur ||
-        bets.filter(isStatement).length < 0.75 * bets.length ||
-        !bets.some((bet) => isSound(bet) && STATEMENT.test(bet.words))
-    )
-        return legs;
+    if (hasBlur || bets.filter(isStatement).length < 0.75 * bets.length || !bets.some(isSound)) return legs;
     function confirmPick(bet) {
         const isImplied = bet.pick && bet.doubts.pick === "unreadable" && Object.keys(bet.doubts).length === 1;
         return isImplied && isStatement(bet) && STATEMENT.test(bet.words) ? { ...bet, doubts: {} } : bet;

@@ -100,7 +100,7 @@ export function findLegs(lines, knowledge) {
             lastRow: rows[to - 1],
         };
         // Any text reads as "other", so for that market the spacing is the only evidence against a stray line.
-        const cost = LEG_COST + leg.cost + (isOtherBet(leg) ? 2 : 1) * getSpacingCost(from, to);
+        const cost = LEG_COST + leg.cost + (isOtherBet(leg) && !leg.bets[0].named ? 2 : 1) * getSpacingCost(from, to);
         return { leg, costs: ORDERS.map((order) => cost + orderCost(order, leg, knowledge)) };
     }
     const getMinCosts = remembered(({ from, to, minCost }) =>

@@ -3,7 +3,7 @@ import { namesCompetition } from "./teams.js";
 
 /** "Quota fissa" means fixed odds. */
 const WORD_MARK =
-    /(?<!\p{L}|quota )[<*]*(?:fiss[ao]|banker|bnk|bkr|fix)(?!\p{L})[)\]>*]*(?:\W+(?<answer>s[iì]|yes|no)$)?/giu;
+    /(?<!\p{L}|quota )[<*]*(?:fiss[ao]|banker|bnkr?|bkr|fix)(?!\p{L})[)\]>*]*(?:\W+(?<answer>s[iì]|yes|no)$)?/giu;
 const LETTER_MARK = /^[FB](?=\s(?<rest>.+)|$)|[[<{*]+[FB](?:[\]>}*]+|$)|^\(?[FB][)*]/gu;
 /** These have other meanings too, so they count only on a system. "(F)" after both teams means women. */
 const SYSTEM_MARK =
@@ -31,7 +31,9 @@ function markBankerColumn(lines) {
 }
 
 export function markBankers(lines, { isTeam, roleOf }) {
-    const isSystem = cellsOf(lines, "terms").some(({ isSize }) => isSize);
+    const isSystem = lines.some(({ cells }) =>
+        cells.some(({ isSize, role, text }) => isSize || (!role && /s[iy]stem/i.test(text))),
+    );
     const opensRow = (rest) => namesCompetition(rest) || roleOf(rest.split(" ")[0]).isAllKnown;
     // Before a name that is no team's, "F" is an initial.
     const isInitial = (rest) => !(/-|\svs?\.?\s/i.test(rest) || isTeam(rest) || (isSystem && opensRow(rest)));

@@ -20,7 +20,7 @@ function mayOpenLeg(line, knowledge) {
     if (hasTeam(line, knowledge) && !endsHeader(line)) return true;
     if (!holds(line, "wording")) return false;
     const { named, hasPick, doubts, words } = readLineBet(line, knowledge);
-    return (named && /[\d /-]/.test(words)) || (hasPick && !doubts.market);
+    return !doubts.market && (hasPick || (named && /[\d /-]/.test(words)));
 }
 
 /** Whether `line` is certainly part of a leg. */

@@ -145,3 +145,22 @@ export function markPairPicks(lines, { betOf, isTeam, sideOf }) {
         return isPlayer ? { ...cell, role: "plain", strength: 0 } : cell;
     });
 }
+
+/** A word at one end of most matches is no part of a name, if several of those names are known teams without it. */
+export function trimRecurringNameWords(lines, { isTeam }) {
+    const matches = cellsOf(lines, "match");
+    function trimName(name, side) {
+        const pattern = side === "home" ? /^\S+ / : / \S+$/;
+        const names = matches.map(({ teams }) => teams[side]);
+        const similarNames = names.filter((other) => pattern.exec(other)?.[0] === pattern.exec(name)?.[0]);
+        const revealedCount = similarNames.filter(
+            (other) => !isTeam(other) && isTeam(other.replace(pattern, "")),
+        ).length;
+        return revealedCount > 1 && similarNames.length > names.length / 2 ? name.replace(pattern, "") : name;
+    }
+    return mapCells(lines, (cell) =>
+        cell.role === "match"
+            ? { ...cell, teams: { home: trimName(cell.teams.home, "home"), away: trimName(cell.teams.away, "away") } }
+            : cell,
+    );
+}

@@ -16,7 +16,7 @@ const COLON_LABELS = `(?:your |my )?(?:pick|selection|choice|prediction)|(?:(?:l
 const BARE_LABELS = `pick|market|mkt|selection|sel|fixture|event|backing|(?:you )?(?:backed|picked)|hai scelto|kick.?off|starts|evento|ev|avv|partita|incontro|gara|inizio
     |tipo|mercato|merc|pronostico|pron|selezione|scelta`;
 const FIELD_LABEL = new RegExp(
-    `(?:^|(?<!nessuna)\\s)${loosely(COLON_LABELS)}\\s?:|^${loosely(BARE_LABELS)}(?:\\.? ?:|\\.?(?=\\s|$))`,
+    `(?:^|(?<!nessuna|\\b(?:[dn]el(?:la)?|the|in|of|fine|per))\\s)${loosely(COLON_LABELS)}\\s?:|^${loosely(BARE_LABELS)}(?:\\.? ?:|\\.?(?=\\s|$))`,
     "giu",
 );
 const COMPETITION_FIELD = new RegExp(

@@ -8,7 +8,7 @@ const ROW_NUMBER =
 /** A single is numbered too, but "1." also begins "1. FC Köln" and "1. Tempo". */
 const LONE_ROW_NUMBER = /^0?1(?:\)|\.(?! (?:f[cs]v?\b|t\b|tempo|half|marc|goa?l))) \p{L}/iu;
 /** A pick with its price, or a system's size. */
-const FALSE_ROW_NUMBER = /^\d\.? \W*\d+[.,/]\d+$|^\d+ ?(?:su|di|of|out of|from|-?folds?)\b/i;
+const FALSE_ROW_NUMBER = /^\(?\d[.)]? [x\W]*\d+[.,/]\d+$|^\d+ ?(?:su|di|of|out of|from|-?folds?)\b/i;
 const LEADING_STROKE = /^[1ILl](?: |$)/;
 const TRAILING_STROKE = / [1ILl]$/;
 const ICON = /^[^FB ] [\p{L}\d]/u;

@@ -3,7 +3,7 @@ import { markBankers } from "./bankers.js";
 import { markBuilderHeadings } from "./builder-headings.js";
 import { unfoldColumns } from "./columns.js";
 import { markBareDates, markDates } from "./dates.js";
-import { confirmAlignedMatches, markPairPicks, markTitles } from "./false-matches.js";
+import { confirmAlignedMatches, markPairPicks, markTitles, trimRecurringNameWords } from "./false-matches.js";
 import {
     dropPriceLabels,
     joinLabelledTeams,
@@ -16,7 +16,7 @@ import { dropWatermarks, markNoise, markPayoutBadges } from "./noise.js";
 import { markOutrights } from "./outrights.js";
 import { markPeriods } from "./periods.js";
 import { markLegTotals, markLoneTotal } from "./price-or-total.js";
-import { markPrices } from "./prices.js";
+import { markDottedTimes, markPrices } from "./prices.js";
 import { assignRoles, markCaptions } from "./roles.js";
 import { joinCenteredScoreboards, joinStackedScoreboards } from "./scoreboards.js";
 import { markMatches } from "./teams.js";
@@ -33,6 +33,7 @@ export function markLines(page, index, knowledge) {
         dropRowNumbers,
         markDates,
         dropWatermarks,
+        markBuilderHeadings,
         markSystemHeader,
         markTotals,
         markTerms,
@@ -43,8 +44,8 @@ export function markLines(page, index, knowledge) {
         markPayoutBadges,
         (lines) => markPrices(lines, page),
         dropPriceLabels,
-        markBuilderHeadings,
         markBareDates,
+        markDottedTimes,
         markBankers,
         joinCenteredScoreboards,
         joinWrappedNames,
@@ -59,6 +60,7 @@ export function markLines(page, index, knowledge) {
         assignRoles,
         markPairPicks,
         markTitles,
+        trimRecurringNameWords,
         confirmAlignedMatches,
         markLoneTotal,
         markLegTotals,

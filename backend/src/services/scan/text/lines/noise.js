@@ -52,7 +52,12 @@ const COLUMN =
 
 function isTableHead({ cells }) {
     const heads = cells.filter(({ text }) => text.length < 60 && COLUMN.test(text) && !/^(no|odd)$/i.test(text));
-    return heads.length >= 2 && heads.length >= cells.length / 2 && !cells.some(({ text }) => /\d|^x$/i.test(text));
+    const sideCount = cells.filter(({ text }) => /^(?:home|away|casa|ospite)(?: team)?$/i.test(text)).length;
+    return (
+        heads.length >= 2 &&
+        heads.length + sideCount >= cells.length / 2 &&
+        !cells.some(({ text }) => /\d|^x$/i.test(text))
+    );
 }
 
 const PICK_COLUMN = wholly("esito|segno|pronostico|pick|tip|selections?");

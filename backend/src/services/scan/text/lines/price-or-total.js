@@ -21,7 +21,7 @@ export function markLoneTotal(lines) {
     if ((followsBuilder || isBetweenLegs) && Math.abs(named[0].value / product - 1) > 0.02) return lines;
     const asTotal = (cell) => (cell === named[0] ? { ...cell, role: "total", field: "totalOdds" } : cell);
     return lines.map((line) =>
-        holds(line, "builder", "match", "mark") ? line : { ...line, cells: line.cells.map(asTotal) },
+        holds(line, "builder", "match", "mark", "wording") ? line : { ...line, cells: line.cells.map(asTotal) },
     );
 }
 

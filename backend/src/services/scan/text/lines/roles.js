@@ -1,4 +1,5 @@
 // Gives a role to the text that no other step has claimed.
+import { rightOf } from "../../image/boxes.js";
 import { cellsOf, holds, isPriced, mapCells, mapFreeCells } from "./cells.js";
 import { isMatchReport, mayBeResultLine, mayBeScore } from "./scores.js";
 
@@ -32,6 +33,11 @@ function getTextRole(text, { isTeam, roleOf, betOf }) {
 
 const followsBetAndPrice = (cell, { cells }) => cells.slice(1, cells.indexOf(cell)).some(({ isSure }) => isSure);
 
+function mayBeTimesSign(cell, { cells }) {
+    const next = cells[cells.indexOf(cell) + 1];
+    return /^x$/i.test(cell.text) && next?.role === "price" && next.box.x - rightOf(cell.box) < cell.box.height / 4;
+}
+
 export function assignRoles(lines, knowledge) {
     const hasBuilder = cellsOf(lines, "builder").length > 0;
     return mapFreeCells(lines, (cell, line) => {
@@ -44,7 +50,9 @@ export function assignRoles(lines, knowledge) {
             ...cell,
             role: isNoise ? "noise" : role,
             isCaption:
-                (cell.text.length <= 3 && followsBetAndPrice(cell, line)) || (!hasBuilder && mayBeResultLine(line)),
+                (cell.text.length <= 3 && followsBetAndPrice(cell, line)) ||
+                mayBeTimesSign(cell, line) ||
+                (!hasBuilder && mayBeResultLine(line)),
             mayBeScore: mayBeScore(cell, line, knowledge) || mayBeOutcome,
         };
     });

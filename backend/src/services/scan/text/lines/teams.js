@@ -57,7 +57,9 @@ const isParticle = (word) => /^(?:st|l[ae]|d[aie]|del|the|and|of|[&ea]|\p{L}\.)\
 
 /** How many of `words`, which run away from the separator, make the team's name. */
 function countNameWords(words, inOrder, { isTeam, roleOf, betOf }) {
-    const isFigure = (word) => !isYear(word) && !/\p{L}.*\p{L}|^\(?u-?\d\d\)?$/iu.test(word) && /\d|^x$/i.test(word);
+    const isFigure = (word) =>
+        /^\p{Lu}{3}\d$/u.test(word) ||
+        (!isYear(word) && !/\p{L}.*\p{L}|^\(?u-?\d\d\)?$/iu.test(word) && /\d|^x$/i.test(word));
     const isOfBet = (word) => isFigure(word) || (!isYear(word) && !isParticle(word) && roleOf(word).isAllKnown);
     const countWordsUntil = (test) => (words.some(test) ? words.findIndex(test) : words.length);
     const getRemainder = (count) => inOrder(words.slice(count));
@@ -71,7 +73,8 @@ function countNameWords(words, inOrder, { isTeam, roleOf, betOf }) {
             !/^\(?u(nder)?\W?[12]\d\)?( |$)/i.test(words.slice(index).join(" ")),
     );
     for (let count = Math.min(countWordsUntil(isFigure), MOST_WORDS); count > 0; count--) {
-        const isWhole = count >= plain || roleOf(getRemainder(count)).role === "wording";
+        const isWhole =
+            count >= plain || roleOf(getRemainder(count)).role === "wording" || roleOf(getRemainder(count)).isAllKnown;
         if (isWhole && !isParticle(words[count - 1]) && isTeam(inOrder(words.slice(0, count)))) return count;
     }
     const nameWords = words.slice(0, countWordsUntil(isFigure));
@@ -164,6 +167,7 @@ function withClearEdges(text, { roleOf }) {
         .replace(AGE_GROUP, "U$1")
         .replace(TEAM_NOTE, "")
         .replace(COUNTRY_CODE, "")
+        .replace(/^(?:in|for|on|per|su) (?=\p{L}.* (?:-|vs?\.?) )/iu, "")
         .replace(BRACKETED_OPPONENT, " to beat $1")
         .replace(/(?<=\p{L}{3} )O(?=[4-9](?![.,]?\d))/gu, "0")
         .replace(/(\p{L}+)-(?=(\p{L}+))/gu, (whole, left, right) =>

@@ -41,7 +41,7 @@ function joinAtSeparator(lines, knowledge) {
     const entries = listFreeCells(lines);
     const pairs = entries.flatMap((upper) => {
         const lower = entries.find((entry) => isNextParagraphLine(upper, entry));
-        if (!lower || !NAME.test(lower.cell.text)) return [];
+        if (!lower || !NAME.test(lower.cell.text) || [upper.line, lower.line].every(isPriced)) return [];
         const texts = [upper.cell.text, lower.cell.text];
         if (texts.some((text) => FIRM_SEPARATOR.test(text))) return [];
         if (/ (?:vs?\.?|\/)$/i.test(texts[0]) || (SECOND_SIDE.test(texts[1]) && isNameText(texts[0], knowledge)))
