@@ -176,13 +176,19 @@ const FOREIGN = `plus|piu|ultra|extra|quasi|vantaggio|1up|altro|altri|other|any 
     |wincast|(home,away,) no bet|overtime|consecutivi|in a row|non|not|only|teams to score|early goals|(2nd,3rd) goal
     |goal interval|(to,will) win the (tie,final)|vince la finale|(meta,) campo|possesso (palla,)|pen|to qualify|possession|interceptions|clearances|dribbles|duels|intercetti|duelli|rinvii|cross|legno|infortunio|injury|stoppage
     |penalita|highest scoring|lowest|half with|time of|minuto del|to come from|comeback|reverse|vincera con|multi scores
+    |(calcio d,calcio di) inizio|calcio piazzato|rete inviolata|miglior (marcatore,giocatore)|si qualifica|chi passa
+    |alza la coppa|differenza (reti,gol)|distacco|di misura|sorpasso|corsa a|t/t|on field review|rosso (diretto,nel)
+    |rovesciata|solo (casa,ospite)|mvp|shut out|(early,late) goal|goal (before,after,difference)|hit the (post,bar)
+    |corners (range,bands)|to kick off|fail to win|goalless|score group|unquoted|excluded number
+    |(doppietta,tripletta) nel match|hat trick in (the,) match
     |sets|games|rebounds|yards|touchdown|runs|>|<`;
 
 /** Also foreign, unless they are what is left of one of our phrases after a misreading. */
 const FRAGMENTS = "primo|first|1st|tempo|half|both|entrambe (le squadre,)";
 
 const OUTRIGHT = `manif|manifestazione|antepost|outright|accoppiata|capocannoniere|top (goal,) scorer|retrocessione
-    |relegated|vincente (gruppo,girone,torneo,campionato)|(group,tournament,league) winner
+    |relegated|to be promoted|retrocede|golden boot|top 4 finish
+    |vincente (scudetto,coppa,gruppo,girone,torneo,campionato)|(group,tournament,league) winner
     |to win (the,) (group,tournament,league)|(prima e ultima,passaggio turno) (nel,del,) (girone,gruppo)
     |ultima classificata|to finish (top,bottom)|to reach the (semi,quarter,) (final,finals)|(straight,dual) forecast`;
 
@@ -191,7 +197,9 @@ const STAND_ALONE = [
     ...NUMERALS.flatMap((phrases) => phrases.split("|")),
     ...`ou nr dal dei delle degli mister nog hnd hdp vince fallo st ags fgs not ef tra fra marc hand del di da la le il a
     an min var con by ml live campo sotto sopra dalla resto al ed gara man mr cs fh sh gk sog ftr ahc pts count with serve
-    o/e c/s g/s a/t h/t f/t d/c interna esterna altri locali pen hc overs unders ics mix has then fara`.split(/\s+/),
+    o/e c/s t/t cross g/s a/t h/t f/t d/c interna esterna altri locali pen hc overs unders ics mix has then fara`.split(
+        /\s+/,
+    ),
 ];
 
 /** A phrase with a lone letter at one end, such as "r e", would also be found inside other words. */

@@ -45,14 +45,14 @@ const hasStrayCharacter = (tokens) =>
 
 /** Whether a word beside the name of an unsupported market is a damaged keyword, which may have made it one of ours. */
 function hasMisreadKeyword(tokens, player) {
-    const isFused = (left, right) => right?.lead === "" && /\p{L}{2}/u.test(left.text.at(-1) + right.text[0]);
     return tokens.some(
         (token, index) =>
             token.kind === "words" &&
             token.text !== player &&
+            !isCommonText(token.text) &&
             !token.text.endsWith(".") &&
             tokens.some(({ part, kind }) => part === token.part && kind === "foreign") &&
-            (holdsMisspelling(token.text) || (index > 0 && isFused(tokens[index - 1], token))),
+            (holdsMisspelling(token.text) || (token.lead === "" && tokens[index - 1]?.kind === "foreign")),
     );
 }
 
