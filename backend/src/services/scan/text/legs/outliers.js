@@ -61,7 +61,7 @@ export function flagOutliers(legs, lines, { isTeam }) {
     });
 }
 
-const isStatement = ({ cellCount, words }) => cellCount === 1 && !/[:(]| - |\b(?:yes|no)\b/i.test(words);
+const isStatement = ({ cellCount, words }) => cellCount === 1 && !/[:(]| - |^(?:yes|no)\b|\b(?:yes|no)$/i.test(words);
 
 /** Where the legs are statements with no separate pick ("Leeds to win"), "Both teams to score" has not lost its "Yes". */
 export function confirmStatements(legs) {

@@ -4,6 +4,7 @@ import { inDoubt } from "../wording/read-bet.js";
 import { isWholeRow, readBlock } from "./block.js";
 import { gapBetween } from "./spacing.js";
 
+const spanOf = (leg, lines) => lines.slice(leg.firstRow, leg.lastRow + 1);
 const isKickOff = (cell) => !cell.isPlacing && !cell.isStamp;
 
 /** For each leg, the nearest line outside it that passes the test, on the side where this slip prints such lines. */
@@ -15,14 +16,16 @@ function neighbours(legs, lines, test) {
         lines.slice(leg.lastRow + 1, Math.min(leg.lastRow + 3, legs[index + 1]?.firstRow ?? Infinity)).find(test),
     );
     const closeness = (side, gapOf) =>
-        side.reduce((sum, line, index) => sum + (line ? 10 - Math.min(9, gapOf(line, legs[index])) : 0), 0);
+        side.reduce(
+            (sum, line, index) =>
+                sum + (line && !spanOf(legs[index], lines).some(test) ? 10 - Math.min(9, gapOf(line, legs[index])) : 0),
+            0,
+        );
     const isAbove =
         closeness(above, (line, leg) => gapBetween(line, leg.lines[0])) >=
         closeness(below, (line, leg) => gapBetween(leg.lines.at(-1), line));
     return isAbove ? above : below;
 }
-
-const spanOf = (leg, lines) => lines.slice(leg.firstRow, leg.lastRow + 1);
 
 /** Gives each leg the cell of its kick-off `date`, or null. */
 export function withDates(legs, lines) {

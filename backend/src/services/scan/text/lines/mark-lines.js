@@ -4,13 +4,8 @@ import { markBuilderHeadings } from "./builder-headings.js";
 import { unfoldColumns } from "./columns.js";
 import { markBareDates, markDates } from "./dates.js";
 import { confirmAlignedMatches, markPairPicks, markTitles, trimRecurringNameWords } from "./false-matches.js";
-import {
-    dropPriceLabels,
-    joinLabelledTeams,
-    markFieldLabels,
-    markRecurringAffixes,
-    splitUnknownLabels,
-} from "./labels.js";
+import { joinLabelledTeams } from "./labelled-teams.js";
+import { markFieldLabels } from "./labels.js";
 import { dropCrosses, dropIcons, dropRowNumbers, dropRules } from "./margins.js";
 import { dropWatermarks, markNoise, markPayoutBadges } from "./noise.js";
 import { markOutrights } from "./outrights.js";
@@ -23,6 +18,7 @@ import { markMatches } from "./teams.js";
 import { markSystemHeader, markTerms } from "./terms.js";
 import { tidyPage } from "./tidy.js";
 import { markTotals } from "./totals.js";
+import { dropPriceLabels, markRecurringAffixes, splitUnknownLabels } from "./unknown-labels.js";
 import { joinWrappedNames } from "./wrapped-names.js";
 import { joinSplitCells, joinWrappedPhrases, joinWrappedRows } from "./wrapped.js";
 

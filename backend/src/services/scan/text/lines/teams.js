@@ -4,8 +4,7 @@ import { foldedWords } from "../../../names/fold.js";
 import { KNOWN_LEAGUE_NAMES } from "../../../names/leagues.js";
 import { isSound } from "../legs/bet.js";
 import { anywhere, carve, carveAll, loosely, pieceOf } from "./cells.js";
-
-const MOST_WORDS = 6;
+import { countNameWords } from "./name-extent.js";
 
 /** The one market whose pick, "Arsenal - Everton", looks like a match. */
 export const HALF_AND_FULL = /half.?time|ht.?ft|parz|double result|\/ ?finale/i;
@@ -51,36 +50,6 @@ const mendZeros = (name) =>
     );
 
 const sharesWord = (name, word) => foldedWords(name).some((own) => own.includes(word) || word.includes(own));
-
-const isYear = (word) => /^(?:[02-9]\d|1[89]\d\d|1\.)$/.test(word);
-const isParticle = (word) => /^(?:st|l[ae]|d[aie]|del|the|and|of|[&ea]|\p{L}\.)\.?$/iu.test(word);
-
-/** How many of `words`, which run away from the separator, make the team's name. */
-function countNameWords(words, inOrder, { isTeam, roleOf, betOf }) {
-    const isFigure = (word) =>
-        /^\p{Lu}{3}\d$/u.test(word) ||
-        (!isYear(word) && !/\p{L}.*\p{L}|^\(?u-?\d\d\)?$/iu.test(word) && /\d|^x$/i.test(word));
-    const isOfBet = (word) => isFigure(word) || (!isYear(word) && !isParticle(word) && roleOf(word).isAllKnown);
-    const countWordsUntil = (test) => (words.some(test) ? words.findIndex(test) : words.length);
-    const getRemainder = (count) => inOrder(words.slice(count));
-    // A short word of the lexicon, as in "Sogndal IL", is part of the name unless a bet starts with it.
-    const startsBet = (word, index) =>
-        !/^\p{Lu}\p{L}{1,3}$/u.test(word) || betOf([getRemainder(index)]).named || betOf([getRemainder(index)]).hasPick;
-    const plain = countWordsUntil(
-        (word, index) =>
-            isOfBet(word) &&
-            startsBet(word, index) &&
-            !/^\(?u(nder)?\W?[12]\d\)?( |$)/i.test(words.slice(index).join(" ")),
-    );
-    for (let count = Math.min(countWordsUntil(isFigure), MOST_WORDS); count > 0; count--) {
-        const isWhole =
-            count >= plain || roleOf(getRemainder(count)).role === "wording" || roleOf(getRemainder(count)).isAllKnown;
-        if (isWhole && !isParticle(words[count - 1]) && isTeam(inOrder(words.slice(0, count)))) return count;
-    }
-    const nameWords = words.slice(0, countWordsUntil(isFigure));
-    if (nameWords.length < MOST_WORDS && roleOf(inOrder(nameWords)).mayBeName) return nameWords.length;
-    return plain <= MOST_WORDS ? plain : 0;
-}
 
 /** After a name, "(Women)" is part of it and "(Eccellenza)" is not. */
 const withoutAside = (name) =>

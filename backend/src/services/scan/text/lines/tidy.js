@@ -38,7 +38,7 @@ const normalizeText = (text) =>
         .replace(/(?<!\d)(\d\d) ?\/ ?(\d\d) ?\/ ?(?=\d\d)/g, "$1/$2/")
         .replace(/(?<=^| )[Il](?= (?![tT°]|-|vs? ))/g, "|")
         .replace(/(?<=\p{L}{2}\.? )u(?=s?\.? \p{Lu}\p{L})/gu, "v")
-        .replace(/^x(?=\d+[.,]\d\d$)/i, "@")
+        .replace(/^x(?=(?:\d+[.,]\d\d|(?!2\/[12]$)\d+\/\d+)$)/i, "@")
         .replace(ARROW_TO_PICK, ": ")
         .replace(/(?<=\p{L}{2})=(?=[\p{L}\d])/gu, ": ")
         .replace(/\b\d[\do]:[\do]{2}(?=\b|[ap]m)/gi, (time) => time.replace(/o/gi, "0"))

@@ -48,7 +48,7 @@ function findCellBelow(cell, line, lines) {
     const nextLineCell = findOverlappingCell(next);
     const below = nextLineCell ?? findOverlappingCell(afterNext);
     const maxGap = nextLineCell ? 1.3 : 0.95;
-    if (below && gapBetween(cell, below) < maxGap) return below;
+    if (below && below.role !== "price" && gapBetween(cell, below) < maxGap) return below;
     // After a label or a market, text wraps back to the margin of its run.
     const first = cell === line.cells.findLast(({ role }) => !role) && next?.cells[0];
     return first && isNextParagraphLine({ cell, line }, { cell: first, line: next }) ? first : undefined;

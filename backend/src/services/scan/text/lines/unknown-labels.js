@@ -1,0 +1,88 @@
+// Labels outside our vocabulary: words that mean nothing in a bet, and that precede a colon or recur at one position.
+import { rightOf } from "../../image/boxes.js";
+import { isSound, isUnresolved } from "../legs/bet.js";
+import { holdsMisspelling } from "../wording/spelling.js";
+import { carveAll, cellsOf, mapFreeCells, pieceOf } from "./cells.js";
+import { describeLabel } from "./labels.js";
+import { PRICE_LABEL } from "./prices.js";
+
+const AFFIXES = [/^\(?(?:\p{L}{2,}|\d+)[.)]?(?= )/gu, /(?<= )(?:\(?\p{L}{2,}|\(\d+)[.)]?$/gu];
+const UNKNOWN_LABEL = /^\p{L}[\p{L}.]+(?:(?: [\p{L}.]+){0,2}(?= ?: ?\S)| \d\d?(?=(?::| -) \S))/u;
+const LAST_WORD = /(?<=^| )(?:\p{L}{1,2}|\p{L}[\p{L}.]*\.\p{L}+\.?|\p{L}{2,6}[.:]+):?$/u;
+const MIN_LABEL_RATIO = 0.75;
+
+/** Splits "Category: Match Result" at the colon. The unknown words become a cell that a leg may use or leave out. */
+export function splitUnknownLabels(lines, { betOf, isTeam, roleOf }) {
+    return mapFreeCells(lines, (cell) => {
+        const [label] = UNKNOWN_LABEL.exec(cell.text) ?? [];
+        if (!label || cell.doubts.length > 0 || roleOf(label).role !== "plain" || isTeam(label)) return cell;
+        if (holdsMisspelling(label) || isSound(betOf([cell.text]))) return cell;
+        return [pieceOf(cell, 0, label.length), pieceOf(cell, label.length)];
+    });
+}
+
+const getShape = (affix) => affix?.toLowerCase().replace(/\d+/, "#");
+
+function markAffix(lines, pattern, { betOf, isTeam, roleOf }) {
+    const texts = lines.flatMap(({ cells }) => cells.filter(({ role }) => !role)).map(({ text }) => text);
+    const getAffix = (text) => text.match(pattern)?.[0];
+    const readRemainder = (text) => betOf([text.replace(pattern, "").trim()]);
+    const isMeaningless = (affix) =>
+        /\d/.test(affix) ? !/^\W*(?:[12]|12)\W*$/.test(affix) : !roleOf(affix).isAllKnown;
+    const isReadable = (bet) => isSound(bet) || (bet.market === "other" && !isUnresolved(bet));
+    const isMatchMarket = ({ named, market, player, doubts }) =>
+        named && market !== "other" && !player && !doubts.player;
+    return carveAll(lines, pattern, ([affix], cell) => {
+        const similarTexts = texts.filter((text) => getShape(getAffix(text)) === getShape(affix));
+        if (similarTexts.length < 2 || !similarTexts.map(getAffix).some(isMeaningless)) return null;
+        if (isTeam(affix) || cellsOf(lines, "match").some(({ text }) => text.includes(affix))) return null;
+        if (similarTexts.some((text) => isReadable(betOf([text])))) return null;
+        const markets = new Set(
+            similarTexts
+                .map(readRemainder)
+                .filter(isMatchMarket)
+                .map(({ market }) => market),
+        );
+        return markets.size > 1 && (!/\d/.test(affix) || readRemainder(cell.text).named) && describeLabel();
+    });
+}
+
+/** An unknown word or a code at one end of several cells could name a statistic or a player, but not of different markets. */
+export const markRecurringAffixes = (lines, knowledge) =>
+    AFFIXES.reduce((marked, pattern) => markAffix(marked, pattern, knowledge), lines);
+
+export function dropPriceLabels(lines, { betOf, isTeam, roleOf }) {
+    const cells = lines.flatMap((line) => line.cells.filter((_, index) => line.cells[index + 1]?.isSure));
+    const words = cells.map(({ role, text }) => !role && LAST_WORD.exec(text)?.[0].toUpperCase());
+    // After a pick, "x" is a multiplication sign and not a draw.
+    const followsPick = (cell) => {
+        const lineCells = lines.find((line) => line.cells.includes(cell)).cells;
+        const previous = lineCells[lineCells.indexOf(cell) - 1];
+        const bet = betOf([cell.text.slice(0, -2) || (previous && !previous.role ? previous.text : "")]);
+        return isSound(bet) || (bet.hasPick && !bet.named);
+    };
+    const isMeaningless = (word) =>
+        /^x$/i.test(word)
+            ? cells.some(followsPick)
+            : ["plain", "noise"].includes(roleOf(word).role) && !betOf([word]).hasPick && !isTeam(word);
+    const isLabel = (word) =>
+        word &&
+        words.filter((other) => other === word).length >= Math.max(2, MIN_LABEL_RATIO * cells.length) &&
+        isMeaningless(word);
+    return mapFreeCells(lines, (cell, line) => {
+        const isBeforeWrappedPrice =
+            cell === line.cells.at(-1) && lines[lines.indexOf(line) + 1]?.cells[0]?.role === "price";
+        const lastWord = cell.text.split(" ").at(-1);
+        if (isBeforeWrappedPrice && (PRICE_LABEL.test(lastWord) || /^at$/i.test(lastWord)))
+            return pieceOf(cell, 0, cell.text.length - lastWord.length);
+        const price = line.cells[line.cells.indexOf(cell) + 1];
+        // "@" is often read as a zero.
+        if (cell.text === "0" && price?.isSure && price.box.x - rightOf(cell.box) < cell.box.height) return [];
+        const word = words[cells.indexOf(cell)];
+        if (!isLabel(word)) return cell;
+        const remainder = pieceOf(cell, 0, cell.text.length - word.length);
+        // "SOST." after "O SUO" completes a phrase.
+        const endsPhrase = remainder && roleOf(remainder.text).looseWords > roleOf(cell.text).looseWords;
+        return endsPhrase ? cell : remainder;
+    });
+}
