@@ -15,7 +15,7 @@ const ENDS_WITH_PICK =
     /:\s?(?!\d\+ )(?:s[iìl1]|no|yes|[o0]ver|under|(?:no ?)?goa?l|gg|ng|[12x]{1,2}|\d-\d|[12x]\/[12x])(?:\s?\+.*|\s\d+[.,]5)?$/i;
 const PICK_WITH_LINE = /\b(?:over|under) \d+[.,]5/i;
 const FIGURES_OF_BET =
-    /^(?:[12] ?)?\(?(?:[+-]\d|\d{1,2}[.,][05]|(?<=\()0\))[\d.,]*\)?$|^[12] ?(?:\/|or) ?[12]$|^\(?\d ?: ?\d\)?$|^12\W+12\)?$/;
+    /^(?:[12] ?)?\(?(?:[+-]\d|\d{1,2}[.,][05]|(?<=\()0\))[\d.,]*\)?$|^[12] ?(?:\/|or?) ?[12]$|^\(?\d ?: ?\d\)?$|^12\W+12\)?$/;
 
 const lengthOf = (tokens) => tokens.reduce((sum, { text }) => sum + text.length, 0);
 

@@ -6,7 +6,7 @@ import { gapBetween } from "../legs/spacing.js";
 import { cellsOf, holds, isPriced, mapCells } from "./cells.js";
 
 const TEXT_ROLES = ["match", "wording", "mark", "plain"];
-const SYSTEM_TABLE = /^(?:s[iy]stem|combina[tz]ion[is]|colonne)/i;
+const SYSTEM_TABLE = /^(?:s[iy]st?(?:em|\.)|combina[tz]ion[is]|colonne)/i;
 
 const readLineBet = (line, { betOf }) => betOf(cellsOf([line], "wording", "mark").map(({ text }) => text));
 

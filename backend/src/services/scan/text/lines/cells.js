@@ -42,7 +42,9 @@ export const joinAdjacentCells = (left, right) => ({
 
 /** Part of a cell, with its share of the box and of the doubt. Null when only punctuation is left. */
 export function pieceOf(cell, from, to = cell.text.length) {
-    const text = cell.text.slice(from, to).replace(/^(?:[\s,:;)\]]|-(?!\d))+|[\s,;([@*-]+$/g, "");
+    const text = cell.text
+        .slice(from, to)
+        .replace(/^(?:[\s,:;)\]=~»]|-(?!\d)|\/+ )+|(?:[\s,;([@*=~»-]|(?<= )[/>]+(?= ))+$/g, "");
     if (!/[\p{L}\d]/u.test(text)) return null;
     const perChar = cell.box.width / cell.text.length;
     const doubts = cell.doubts.filter((word) => text.includes(word) || word.includes(text));

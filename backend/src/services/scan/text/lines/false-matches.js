@@ -10,7 +10,7 @@ const COUNTRY_KEYS = new Set(COUNTRIES.map((row) => clubKey(row.split(/[|;]/)[0]
 /** The markets whose pick can name both teams. */
 const PAIR_MARKET = /^(?:ht_ft|double_chance)/;
 const TITLE_WORDS = anywhere(
-    "^sports? - (?:football|calcio|soccer)|scommesse|quota fissa|fixed odds|ricevuta|receipt|agenzia|bookmakers?|betting",
+    "^sports? - (?:football|calcio|soccer)|scommesse|quota fissa|fixed odds|ricevuta|receipt|agenzia|bookmakers?|betting|punto (?:gioco|vendita)|ricevitoria|srl|ltd",
 );
 
 /** OCR often loses the spaces around a dash. */
@@ -23,7 +23,7 @@ function listLinesBetween(lines, pair) {
 }
 
 /** The slip's type or time stamp ends its header, so a surplus match above them, or with its own separator, is the shop's name and town. */
-function findShopName(lines) {
+function findShopName(lines, { isTeam, sideOf }) {
     const mayBeSurname = ({ strength, text }) => strength < 1 && /^(?:\S+ )?\p{L}+-\p{L}+(?: \p{L}\.)?$/u.test(text);
     const legCells = cellsOf(lines, "match", "price").filter((cell) => !mayBeSurname(cell));
     const matches = legCells.filter(({ role }) => role === "match");
@@ -32,15 +32,21 @@ function findShopName(lines) {
     const lastMatchRow = lines.findLastIndex((line) => holds(line, "match"));
     const footerRow = lines.findIndex((line, row) => row > lastMatchRow && holds(line, "total"));
     const pricedCount = lines.slice(0, footerRow < 0 ? undefined : footerRow).filter(isPriced).length;
-    const isSurplus = second.role === "match" || matches.length > pricedCount;
-    const endsHeader = ({ role, isStamp, isPlacing }) => role === "terms" || isStamp || isPlacing;
+    const unpairedTeams = cellsOf(lines.slice(0, lines.findIndex(isPriced) + 1), "plain").filter(
+        ({ text, box }) => box.y > first.box.y && isTeam(text) && !sideOf(text, first.teams),
+    );
+    const isSurplus = second.role === "match" || matches.length > pricedCount || unpairedTeams.length > 1;
+    const endsHeader = (cell) => cell.role === "terms" || cell.isStamp || cell.isPlacing || cell.isColumnHeader;
     const isInHeader = listLinesBetween(lines, [first, second]).some(({ cells }) => cells.some(endsHeader));
     const isUnlikeOthers =
         first.separator !== "versus" &&
         (!first.isKnown || second.role === "match") &&
         !matches.slice(1).some((match) => hasSimilarSeparator(match, first));
+    const isEventHeader = ({ isColumnHeader, text }) =>
+        isColumnHeader && /^(?:event|match|partita|incontro|avven|casa|home)/i.test(text);
+    const isAboveTable = listLinesBetween(lines, [first, second]).some(({ cells }) => cells.some(isEventHeader));
     if (first.separator === "versus" && second.role !== "match") return null;
-    return isSurplus && (isInHeader || (isUnlikeOthers && pricedCount > 0)) ? first : null;
+    return isAboveTable || (isSurplus && (isInHeader || (isUnlikeOthers && pricedCount > 0))) ? first : null;
 }
 
 const isCountry = (name) => COUNTRY_KEYS.has(clubKey(name));
@@ -67,9 +73,9 @@ function markHeadings(lines, { sideOf }, isTitle) {
 
 /** Marks as a heading the shop's name, and a competition's where no part of a bet separates it from a match. */
 export function markTitles(lines, knowledge) {
-    const shopName = findShopName(lines);
+    const shopName = findShopName(lines, knowledge);
     const marked = markHeadings(lines, knowledge, (cell, neighbors) => {
-        if (cell === shopName || (!cell.isKnown && cell.text.search(TITLE_WORDS) >= 0)) return true;
+        if (cell === shopName || (cell.strength <= 2 && cell.text.search(TITLE_WORDS) >= 0)) return true;
         const { home, away } = cell.teams;
         const hasHeading = holds(
             lines.find(({ cells }) => cells.includes(cell)),

@@ -2,6 +2,7 @@
 import { range } from "../../image/numbers.js";
 import { carveAll, loosely, mapFreeCells } from "./cells.js";
 import { PRICE_LABEL } from "./prices.js";
+import { HALF_AND_FULL } from "./teams.js";
 
 const COLON_LABELS = `(?:your |my )?(?:pick|selection|choice|prediction)|(?:(?:la |il )?tu[ao] )?(?:scelta|pronostico)|^(?:la tua )?giocata
     |^(?:your )?bet(?: type| on)?|tipo|type|market|tip|event|match|mercato|pronostico|selezione|^outcome|^game
@@ -9,18 +10,18 @@ const COLON_LABELS = `(?:your |my )?(?:pick|selection|choice|prediction)|(?:(?:l
 const BARE_LABELS = `pick|market|mkt|selection|sel|fixture|event|backing|(?:you )?(?:backed|picked)|hai scelto|kick.?off|starts|evento|ev|avv|partita|incontro|gara|inizio
     |tipo|mercato|merc|pronostico|pron|selezione|scelta`;
 const FIELD_LABEL = new RegExp(
-    `(?:^|(?<!nessuna|\\b(?:[dn]el(?:la)?|the|in|of|fine|per))\\s)${loosely(COLON_LABELS)}\\s?:|^${loosely(BARE_LABELS)}(?:\\.? ?:|\\.?(?=\\s|$))`,
+    `(?:^|(?<!nessuna|\\b(?:[dn]el(?:la)?|the|in|of|fine|per))\\s)${loosely(COLON_LABELS)}\\s?:|^${loosely(BARE_LABELS)}(?:\\.? ?:| \\d\\d?:(?= \\S\\S)|\\.?(?=\\s|$))`,
     "giu",
 );
 const COMPETITION_FIELD = new RegExp(
     `^${loosely("manif(?:estazione)?|comp(?:etition|etizione)?|torneo|league")}\\.? ?:[^:]*$`,
     "giu",
 );
-/** An event code or a padded row number before a leg's text. */
-const LEADING_CODE = /^(?:\(?\d[\dOo]{2,4}\)?|0\d|#\d+)(?= [\p{L}\d])/gu;
-/** Before a match, also letters with digits, as in "ITA1" and "N° 123", or a counter such as "2/4". */
+/** An event code, a padded row number or a counter such as "2/4" before a leg's text. */
+const LEADING_CODE = /^(?:\(?\d[\dOo]{2,4}\)?|0\d|#\d+|\d\d?\/(?<count>\d\d?))(?= [\p{L}\d])/gu;
+/** Before a match, also letters with digits, as in "ITA1" and "N° 123". */
 const CODE_BEFORE_MATCH =
-    /^(?:\p{L}{1,4}[.°#]? ?\d{3,}|\p{L}{1,3}[.°#] ?\d+|\p{Lu}{3}\d|\d{3,}|\d\d?\/(?<count>\d\d?))(?=(?::| -)? \p{L}.*(?:-| (?:vs?\.?|[/:x]) )\s?\p{L})/giu;
+    /^(?:\p{L}{1,4}[.°#]? ?\d{3,}|\p{L}{1,3}[.°#] ?\d+|\p{Lu}{3}\d|\d{3,})(?=(?::| -)? \p{L}.*(?:-| (?:vs?\.?|[/:x]) )\s?\p{L})/giu;
 const CODE_AFTER_MATCH = /(?<=(?:-| vs?\.? | [/:x] ).*\p{L} )\(\d{3,}\)?$/giu;
 const OPENING_LABEL = /^\p{L}{2,}(?=\.? ?:)/u;
 
@@ -56,11 +57,17 @@ function markLabelColumn(lines, { isTeam, roleOf }) {
 
 function markCodes(lines, { isTeam }) {
     const firstCells = lines.map(({ cells }) => cells[0]);
-    const counterTexts = firstCells.flatMap(({ text }) => /^\d\d?\/\d\d? /.exec(text) ?? []);
-    const isCounter = ({ count }) =>
+    const counterTexts = firstCells
+        .filter(({ text }) => !HALF_AND_FULL.test(text))
+        .flatMap(({ text }) => /^\d\d?\/\d\d? /.exec(text) ?? []);
+    const isCounter = ({ count }, { text }) =>
+        (count > 1 || /-| vs?\.? /i.test(text)) &&
         range(1, Number(count)).every((index) => counterTexts.includes(`${index}/${count} `));
     const describeCode = ({ groups }, cell) =>
-        firstCells.includes(cell) && !isTeam(cell.text) && (!groups?.count || isCounter(groups)) && describeNoise();
+        firstCells.includes(cell) &&
+        !isTeam(cell.text) &&
+        (!groups?.count || isCounter(groups, cell)) &&
+        describeNoise();
     const marked = [CODE_BEFORE_MATCH, LEADING_CODE].reduce(
         (result, pattern) => carveAll(result, pattern, describeCode),
         lines,

@@ -30,11 +30,15 @@ const formOf = ({ text }) =>
         .toLowerCase()
         .replace(/\d+|\b[a-j]\b|\s/g, "");
 
+const isNumeric = ({ text }) => /\d/.test(ROW_NUMBER.exec(text)[1]);
+
 /** The cells that count up from this one in its column and its form, if they are too many to be chance. */
 function countFrom(first, below) {
     const numbered = [first];
     const isBare = !formOf(first) && !first.text.startsWith("0");
-    for (const cell of below.filter((other) => formOf(other) === formOf(first))) {
+    for (const cell of below.filter(
+        (other) => formOf(other) === formOf(first) && isNumeric(other) === isNumeric(first),
+    )) {
         const step = numberOf(cell) - numberOf(numbered.at(-1));
         // A blurred row takes its number with it.
         const isNext = step === 1 || (step === 2 && (!isBare || numbered.length > 2));

@@ -127,6 +127,9 @@ const AGE_GROUP = /(?<=\p{L} )under ?(1[5-9]|2[0-3])(?= -| vs? |$)(?<=-.*|(?= -|
 const TEAM_NOTE = /(?<=\p{L}) ?\((?:[han]|neutr[oa]l?|\d\d?(?:°|st|nd|rd|th))\)(?<=(?:-| vs?\.? ).*|(?= ?-| v))/giu;
 const COUNTRY_CODE =
     /^(?:ITA|ENG|ING|ESP|SPA|GER|FRA|POR|NED|OLA|BEL|SCO|TUR|SUI|AUT|BRA|ARG|INT|EUR):? (?=\p{L}{2}.*(?:-| vs?\.? ))/u;
+/** The start of a date whose time wrapped. "Wednesday" also ends a club's name. */
+const TRAILING_DAY =
+    /(?<= (?:-|vs?\.?) .+) (?:(?:mon|tues|thurs|fri|satur|sun)day|(?:lune|marte|mercole|giove|vener)d[iì]|sabato|domenica|del|ore|alle)$/iu;
 const BRACKETED_OPPONENT = / \((?:vs?\.?|at) (\p{L}[^)]+)\)?$/iu;
 
 /** Keeps the words of a bet out of a team's name, and "Under 21" in it. */
@@ -136,6 +139,7 @@ function withClearEdges(text, { roleOf }) {
         .replace(AGE_GROUP, "U$1")
         .replace(TEAM_NOTE, "")
         .replace(COUNTRY_CODE, "")
+        .replace(TRAILING_DAY, "")
         .replace(/^(?:in|for|on|per|su) (?=\p{L}.* (?:-|vs?\.?) )/iu, "")
         .replace(BRACKETED_OPPONENT, " to beat $1")
         .replace(/(?<=\p{L}{3} )O(?=[4-9](?![.,]?\d))/gu, "0")

@@ -78,7 +78,9 @@ function isPlayerName(part, entries, knowledge) {
     const { betOf, roleOf } = knowledge;
     const listNeighbors = ({ row }) => entries.filter((entry) => entry !== part && Math.abs(entry.row - row) <= 1);
     const lacksPlayer = ({ cell: { text } }) =>
-        roleOf(text).role === "wording" && betOf([part.cell.text, text]).player === part.cell.text;
+        roleOf(text).role === "wording" &&
+        betOf([part.cell.text, text]).player === part.cell.text &&
+        !betOf([part.cell.text, text]).doubts.market;
     const market = listNeighbors(part).find(lacksPlayer);
     const isName = ({ cell }) =>
         isNamePart(cell, knowledge) ||
@@ -180,8 +182,12 @@ function extendSide(lines, side, knowledge) {
         if ((isTeam(teams[side]) || areBothPhrases) && !hasOtherWraps) return false;
         if (isTeam(teams[side]) && hasCaption(pair.part) && !matches.some(hasCaption)) return false;
         const endsWithBet = side === "away" && (TRAILING_PICK.test(teams.away) || betOf([teams.away]).named);
+        const isInTable =
+            pair.match.line.cells.some((cell) => !cell.role && cell !== pair.match.cell) && !isPriced(pair.part.line);
+        const possibleMatches = isInTable ? [pair.match] : matches;
         const isPick =
-            !NAME_SUFFIX.test(partText) && matches.some(({ cell }) => betOf([partText], getSides(cell)).hasPick);
+            !NAME_SUFFIX.test(partText) &&
+            possibleMatches.some(({ cell }) => betOf([partText], getSides(cell)).hasPick);
         return !endsWithBet && !isPick && !isPlayerName(pair.part, entries, knowledge);
     }
     return joinPairs(lines, pairs.filter(isWrapped));

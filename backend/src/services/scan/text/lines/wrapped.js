@@ -54,14 +54,15 @@ function findCellBelow(cell, line, lines) {
     return first && isNextParagraphLine({ cell, line }, { cell: first, line: next }) ? first : undefined;
 }
 
-/** Joins each cell to the one below it, where `getDelimiter(cell, below, line)` gives something to join them with. */
+/** Joins each cell to the one below it, where `getDelimiter(cell, below, line, lowerLine)` gives something to join them with. */
 export function joinDownwards(lines, getDelimiter) {
     const moved = new Set();
     return mapFreeCells(lines, (cell, line) => {
         if (moved.has(cell)) return [];
         const below = findCellBelow(cell, line, lines);
-        const isNextRow = isPriced(line) && lines.some((other) => other.cells.includes(below) && isPriced(other));
-        const delimiter = below && !below.role && !isNextRow && getDelimiter(cell, below, line);
+        const lowerLine = lines.find(({ cells }) => cells.includes(below));
+        const isJoinable = below && !below.role && ![line, lowerLine].every(isPriced);
+        const delimiter = isJoinable && getDelimiter(cell, below, line, lowerLine);
         if (!delimiter) return cell;
         moved.add(below);
         return joinCells(cell, below, delimiter);
@@ -81,7 +82,7 @@ export function joinWrappedPhrases(lines, { roleOf, betOf, isTeam }) {
         const halves = [/(?<=\S[ /])\p{L}+\.?$/u.exec(cell.text)?.[0], /^\p{L}+/u.exec(below.text)?.[0]];
         return halves.every(Boolean) && names.some((name) => name.includes(halves.join(" ")));
     }
-    function splitsPlayer(cell, below, line) {
+    function splitsPlayer(cell, below, line, lowerLine) {
         const firstName = betOf([cell.text]).player ?? cell.text;
         const isLoneWord = /^\p{L}{3,}$/u.test(firstName) && cell.text.endsWith(firstName);
         const isSurname = /^(?:\p{L}{2,3} )?[\p{L}'-]+$/u.test(below.text);
@@ -91,10 +92,16 @@ export function joinWrappedPhrases(lines, { roleOf, betOf, isTeam }) {
             ![firstName, below.text].every((text) => !isTeam(text) && roleOf(text).role !== "wording")
         )
             return false;
-        return isWrappedCell({ cell, line }, { cell: below, line: lines.find(({ cells }) => cells.includes(below)) });
+        return isWrappedCell({ cell, line }, { cell: below, line: lowerLine });
     }
-    const checks = [isPhraseIncomplete, isOneName, splitsTeam, splitsPlayer];
-    const getDelimiter = (cell, below, line) => checks.some((check) => check(cell, below, line)) && " ";
+    function wrapsBelowPick(cell, below, line, lowerLine) {
+        const isMarket =
+            isPriced(line) && cell !== line.cells.findLast(({ role }) => !role) && roleOf(cell.text).role === "wording";
+        const isTail = lowerLine.cells.length === 1 && ["mark", "wording"].includes(roleOf(below.text).role);
+        return isMarket && isTail && isWrappedCell({ cell, line }, { cell: below, line: lowerLine });
+    }
+    const checks = [wrapsBelowPick, isPhraseIncomplete, isOneName, splitsTeam, splitsPlayer];
+    const getDelimiter = (...pair) => checks.some((check) => check(...pair)) && " ";
     // The second pass adds a third line.
     return joinDownwards(joinDownwards(lines, getDelimiter), getDelimiter);
 }
