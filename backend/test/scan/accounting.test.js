@@ -147,3 +147,20 @@ test("a builder's condition that lost its pick keeps a flagged row", () => {
     );
     expect(rows).toEqual(["Leeds/Fulham result X", expect.stringContaining("?"), "Leeds/Fulham goals_1h over 0.5"]);
 });
+
+test("the last condition of a blurred builder is not the next leg's bet", () => {
+    const rows = rowsOf(
+        ...["GOAL/NO GOAL", "GOAL                  1.60", "Roma vs Lazio"],
+        ...["~~~~~~~~~~~           ~~~~", "~~~~~~~~~~~~~~", "  PARZIALE/FINALE: 1/1"],
+        ...["ESITO FINALE 1X2", "1                     1.85", "Torino vs Udinese"],
+    );
+    expect(rows.at(-1)).toBe("Torino/Udinese result 1 @1.85");
+});
+
+test("a leg with a garbled match keeps its row beside another column", () => {
+    const rows = rowsOf(
+        "Frilurgo Stoccalua  GOAL  1,99    Inter - Milan  1   2,33",
+        "Roma - Lazio        1X    2,29    Lecce - Pisa   X2  1,96",
+    );
+    expect(rows.slice(0, 2)).toEqual([expect.stringMatching(/^\? .*@1.99$/), "Inter/Milan result 1 @2.33"]);
+});

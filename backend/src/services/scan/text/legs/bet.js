@@ -170,6 +170,12 @@ function listUnwrappedForms(cells) {
     });
 }
 
+/** `cells` split at " / ", if one of them has several: "Match Result / Full Time / Draw". */
+function listSplitForms(cells) {
+    const splitCell = (cell) => cell.text.split(" / ").map((text) => ({ ...cell, text }));
+    return cells.some((cell) => splitCell(cell).length > 2) ? [cells.flatMap(splitCell)] : [];
+}
+
 /** Returns the cheapest `{ bet, cost }` for `cells`. With `mayWrap` they may be one sentence, broken even inside a name. */
 export function chooseBet(cells, teams, knowledge, { isCondition = false, mayWrap }) {
     const sentence = {
@@ -178,7 +184,11 @@ export function chooseBet(cells, teams, knowledge, { isCondition = false, mayWra
         text: textOf(cells),
         ...mergeDoubts(cells),
     };
-    const forms = [cells, ...(mayWrap && cells.length > 1 ? [[sentence]] : listUnwrappedForms(cells))];
+    const forms = [
+        cells,
+        ...listSplitForms(cells),
+        ...(mayWrap && cells.length > 1 ? [[sentence]] : listUnwrappedForms(cells)),
+    ];
     return maxBy(
         forms.map((form) => findBestChoice(form, teams, knowledge, isCondition)),
         ({ cost }) => -cost,

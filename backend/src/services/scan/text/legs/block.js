@@ -2,7 +2,7 @@
 import { rightOf } from "../../image/boxes.js";
 import { cellsOf, holds, isPriced, overlap } from "../lines/cells.js";
 import { inDoubt } from "../wording/read-bet.js";
-import { chooseBet } from "./bet.js";
+import { chooseBet, isSound } from "./bet.js";
 import { readBuilder, readUnheadedBuilder } from "./builders.js";
 import { isList } from "./condition-lines.js";
 import { listUnmarkedTeams } from "./unmarked-teams.js";
@@ -97,13 +97,21 @@ function spareBlurs(lines, teams, price, { doubts }) {
 }
 
 /** Signs of a second row: another "market: pick", or another line whose blur lies where the price does. */
-function countExtraRows(lines, { box }, { roleOf }) {
+function countExtraRows(lines, { box }, { betOf, roleOf }) {
     const wordings = cellsOf(lines, "wording");
     const firstPickIndex = wordings.findIndex(({ text }) => roleOf(text).endsWithPick);
-    const laterBets =
-        firstPickIndex < 0
-            ? []
-            : wordings.slice(firstPickIndex + 1).filter(({ text, mayBeScore }) => text.includes(":") && !mayBeScore);
+    function isOtherMarket(text) {
+        const [firstBet, bet] = [wordings[firstPickIndex].text, text].map((betText) => betOf([betText]));
+        return (
+            isSound(firstBet) &&
+            bet.named &&
+            ![firstBet.market, "other"].includes(bet.market) &&
+            !roleOf(text).isOnePhrase
+        );
+    }
+    const laterBets = (firstPickIndex < 0 ? [] : wordings.slice(firstPickIndex + 1)).filter(
+        ({ text, mayBeScore }) => !mayBeScore && (text.includes(":") || isOtherMarket(text)),
+    );
     const hidesPrice = (blur) => box && blur.box.x > box.x - 2 * box.width && rightOf(blur.box) > box.x;
     return laterBets.length + cellsOf(lines, "blur").filter(hidesPrice).length;
 }

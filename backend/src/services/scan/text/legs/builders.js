@@ -2,7 +2,7 @@
 import { middleOf } from "../../image/boxes.js";
 import { cellsOf, holds, isAllBlur, textOf } from "../lines/cells.js";
 import { BLANK_BET } from "../wording/read-bet.js";
-import { isSound } from "./bet.js";
+import { isSound, isUnresolved } from "./bet.js";
 import { isList } from "./condition-lines.js";
 import { MISSING_CONDITION_COST, hasMarketAndPick, readConditions } from "./conditions.js";
 import { boxAround, gapBetween } from "./spacing.js";
@@ -61,7 +61,10 @@ function readBetsAroundPrice(betLines, teams, knowledge) {
     const { bets, cost } = readConditions(betLines, teams, knowledge);
     if (bets.some(({ doubts }) => doubts.pick) || bets.filter(isComplete).length < 2) return null;
     if (bets.length > conditionLines.length) return isListed ? { bets, cost: cost / 2 } : null;
-    return isStacked ? { bets, cost: cost / 2 + NO_HEADING_COST, needsTotal: true } : null;
+    const [firstBox, lastBox] = [conditionLines[0], conditionLines.at(-1)].map(({ cells }) => cells[0].box);
+    // An indented first line is the end of the builder before.
+    const isFirstIndented = firstBox.x - lastBox.x > firstBox.height / 2;
+    return isStacked && !isFirstIndented ? { bets, cost: cost / 2 + NO_HEADING_COST, needsTotal: true } : null;
 }
 
 /** `{ bets, cost }` when the lines read better as several conditions than as the `single` bet, and otherwise null. */
@@ -88,6 +91,10 @@ export function readUnheadedBuilder(lines, betLines, { teams, priceCell, single 
         cellsOf([line], "wording").some(({ text }) => /\p{L}: \S/u.test(text)),
     ).length;
     if (colonLineCount > 1 && bets.length >= colonLineCount && single.bets[0].doubts.market)
+        return { bets, cost: Math.min(single.cost, cost) };
+
+    const pickedBets = bets.filter(({ words, hasPick }) => words && (hasPick || hasMarketAndPick(words)));
+    if (isUnresolved(single.bets[0]) && pickedBets.length > 1 && conditionLines.length > 2 && bets.some(isSound))
         return { bets, cost: Math.min(single.cost, cost) };
 
     // The words may instead be a pick beside its own price, such as a player's name.

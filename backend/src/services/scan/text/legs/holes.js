@@ -49,6 +49,11 @@ function measureLegs(legs) {
         isLegPrice,
         isLegMatch,
         isBlurredRow,
+        // A date or a time may end in the price column too.
+        edgeLineCount: Math.max(
+            1,
+            median(legs.map(({ lines }) => lines.filter(({ cells }) => cells.some(endsLikePrice)).length)),
+        ),
     };
 }
 
@@ -93,7 +98,11 @@ function findUnclaimedRows(lines, shape, isBetweenLegs) {
     const rows = createBlankRows(
         region,
         shape,
-        Math.max(matches.length, traces.filter(shape.isBlurredRow).length + (isBetweenLegs ? prices.length : 0)),
+        Math.max(
+            matches.length,
+            Math.round(traces.filter(shape.isBlurredRow).length / shape.edgeLineCount) +
+                (isBetweenLegs ? prices.length : 0),
+        ),
     );
     return rows.length === matches.length ? rows.map((row, index) => ({ ...row, teams: matches[index].teams })) : rows;
 }
@@ -162,7 +171,8 @@ function findAbsorbedRows(leg, legs, shape) {
         clearHeights.length > 0
             ? Math.floor((leg.region.box.height + shape.gap) / (Math.max(...clearHeights) + shape.gap) + 0.4)
             : 1;
-    const countByPrice = leg.lines.filter((line) => isPriced(line) || shape.isBlurredRow(line)).length;
+    const edgeLines = leg.lines.filter((line) => isPriced(line) || shape.isBlurredRow(line));
+    const countByPrice = Math.round(edgeLines.length / shape.edgeLineCount);
     return Array.from({ length: Math.max(countByHeight, countByPrice) - 1 }, () => blankLeg(regionOf(blurredLines)));
 }
 

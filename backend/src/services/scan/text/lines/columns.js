@@ -20,7 +20,7 @@ export function unfoldColumns(lines) {
     const usual = lines.map(gutterOf).find(Boolean);
     const bands = [{ gutter: null, lines: [] }];
     for (const line of lines) {
-        const gutter = gutterOf(line) ?? (holds(line, "blur") ? usual : null);
+        const gutter = gutterOf(line) ?? (holds(line, "blur") || cellsOf([line], "price").length > 1 ? usual : null);
         if (gutter || holds(line, "match", "total", "terms")) bands.push({ gutter, lines: [] });
         bands.at(-1).lines.push(line);
     }

@@ -6,7 +6,7 @@ import { mapFreeCells, overlap, pieceOf, textOf } from "./cells.js";
 const ROW_NUMBER =
     /^(?:[#[(]|(?:leg|se[lcz](?:e?[cz]?t?ione?)?|evento?|match|partita|parte?|riga|line|item|game|gara|n[or]?)[.°]? ?)?(\d\d?|[A-J](?![.\p{L}]))(?:[.)\]](?!\d+(?![-/X\d]))\s?|(?<=\p{L} \d+) (?:of|di) \d+$|$|\s(?:- )?|(?<=\d)(?=\p{L}{3})|(?<=\p{L} \d+): )/iu;
 /** A single is numbered too, but "1." also begins "1. FC Köln" and "1. Tempo". */
-const LONE_ROW_NUMBER = /^0?1(?:\)|\.(?! (?:f[cs]v?\b|t\b|tempo|half|marc|goa?l))) \p{L}/iu;
+const LONE_ROW_NUMBER = /^(?:0?1|a(?=\)))(?:\)|\.(?! (?:f[cs]v?\b|t\b|tempo|half|marc|goa?l))) \p{L}/iu;
 /** A pick with its price, or a system's size. */
 const FALSE_ROW_NUMBER = /^\(?\d[.)]? [x\W]*\d+[.,/]\d+$|^\d+ ?(?:su|di|of|out of|from|-?folds?)\b/i;
 const LEADING_STROKE = /^[1ILl](?: |$)/;

@@ -31,7 +31,8 @@ function getTextRole(text, { isTeam, roleOf, betOf }) {
     return betOf([remainder]).named || betOf([remainder]).market !== "other" ? role : "plain";
 }
 
-const followsBetAndPrice = (cell, { cells }) => cells.slice(1, cells.indexOf(cell)).some(({ isSure }) => isSure);
+const followsBetAndPrice = (cell, { cells }) =>
+    cells.slice(1, cells.indexOf(cell)).some(({ isSure, style }) => isSure || style === "fraction");
 
 function mayBeTimesSign(cell, { cells }) {
     const next = cells[cells.indexOf(cell) + 1];

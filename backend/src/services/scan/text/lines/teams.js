@@ -3,7 +3,7 @@ import { clubKey, clubProfile } from "../../../names/clubs.js";
 import { foldedWords } from "../../../names/fold.js";
 import { KNOWN_LEAGUE_NAMES } from "../../../names/leagues.js";
 import { isSound } from "../legs/bet.js";
-import { anywhere, carve, carveAll, loosely, pieceOf } from "./cells.js";
+import { anywhere, carve, carveAll, loosely, mapFreeCells, pieceOf } from "./cells.js";
 import { countNameWords } from "./name-extent.js";
 
 /** The one market whose pick, "Arsenal - Everton", looks like a match. */
@@ -137,6 +137,7 @@ function withClearEdges(text, { roleOf }) {
     const isOfBet = (word) => word.length >= 4 && roleOf(word).isAllKnown;
     return text
         .replace(AGE_GROUP, "U$1")
+        .replace(/^\(([^()]+ (?:-|vs?\.?) [^()]+)\)$/i, "$1")
         .replace(TEAM_NOTE, "")
         .replace(COUNTRY_CODE, "")
         .replace(TRAILING_DAY, "")
@@ -162,6 +163,27 @@ function markCell(printed, knowledge) {
     return pieces.map((piece) => (hasHeading && !piece.role && !isBet(piece) ? { ...piece, role: "heading" } : piece));
 }
 
+const USUAL_JOINER = /^(?:[@:/&+x]|vs?\.?|or?|and|ed?|at|batte|beat|\d.*)$/i;
+
+/** Whatever stands between two known teams on several lines, or any such symbol, is the slip's separator. */
+function normalizeSeparator(lines, { isTeam }) {
+    const joiners = lines.flatMap(({ cells }) =>
+        cells.flatMap(({ role, text }) => {
+            const words = role ? [] : text.split(" ");
+            const joinsTeams = (index) =>
+                [words.slice(0, index), words.slice(index + 1)].every((side) => isTeam(side.join(" "))) &&
+                (/[^\p{L}.]/u.test(words[index]) ||
+                    ![words.slice(0, index + 1), words.slice(index)].some((side) => isTeam(side.join(" "))));
+            const hasUsualJoiner = text.includes("-") || words.some((word) => USUAL_JOINER.test(word));
+            return hasUsualJoiner ? [] : words.filter((_, index) => index > 0 && joinsTeams(index));
+        }),
+    );
+    const separator = joiners.find((word, index) => joiners.indexOf(word) < index || !/^\p{L}+\.?$/u.test(word));
+    return separator
+        ? mapFreeCells(lines, (cell) => ({ ...cell, text: cell.text.replace(` ${separator} `, " - ") }))
+        : lines;
+}
+
 /** The sport may open a club's name ("Calcio Padova"), but not those of several. */
 function markSportColumn(lines) {
     const cells = lines.flatMap((line) => line.cells).filter(({ text }) => text.search(SPORT_PREFIX) === 0);
@@ -170,7 +192,7 @@ function markSportColumn(lines) {
 
 /** Marks "match" cells, each with its `teams`, its kind of `separator` and a `strength` from 0 to 3, and the headings of competitions. */
 export function markMatches(lines, knowledge) {
-    return markSportColumn(lines).map((line) => {
+    return normalizeSeparator(markSportColumn(lines), knowledge).map((line) => {
         const cells = [];
         line.cells.forEach((cell, index) => {
             // Between a sure match and its price there is only the bet, however much it looks like another match.

@@ -10,6 +10,7 @@ const BULLET =
 /** A ring is also read as "O" or "0", and "+" may continue a combo. One line may truly begin so; several do not. */
 const RING = /^[O0](?:\s+(?!SUO |SOST)(?=\p{L}|1X2)|$)/u;
 const SYMBOL = /^[+#~»›=](?:\s+|(?=\p{L})|$)/u;
+const ROMAN_NUMERAL = /^\(?(?:i{1,3}|iv|vi{1,3})[.)]\s*/i;
 const SEPARATOR = /^(?:vs?\.?|[-@:])$/i;
 const DANGLING_START = /^(?:vs?\.?|:)(?:\s|$)|^-(?!\d)|^@(?!\s*\d)/i;
 
@@ -22,12 +23,15 @@ const OPEN_END = /-$|(?<=\s)(?:vs?\.?|@)$/i;
 
 const normalizeText = (text) =>
     text
-        .replace(/[™®\ufffd]/g, "")
+        .replace(/[™®"“”\ufffd]/g, "")
         .replaceAll("🆚", " vs ")
         .replace(/[´’`]/g, "'")
         .replace(/º/g, "°")
         .normalize("NFKC")
         .replace(/[×✕]/g, "X")
+        .replace(/[«{](?![FB]\})([^«»{}]+)[»}]|<(\d\d?|X)>/g, "($1$2)")
+        .replace(/ -(vs?)- /i, " $1 ")
+        .replace(/(?<=\d[.,]\d\d)x$|(?<=^\d+\/\d+)J?F$/i, "")
         .replace(/\[(?![FB]\])/g, "(")
         .replace(/(?<!\[[FB])\]/g, ")")
         .replace(/[\p{Pd}−]/gu, "-")
@@ -114,7 +118,7 @@ function addBlurs(lines, smudges) {
 export function tidyPage({ lines, smudges }, page) {
     const openings = lines.map(({ cells }) => cells[0]?.text.replace(/^o/, "O") ?? "");
     const isRepeated = (pattern) => openings.filter((text) => pattern.test(text)).length > 1;
-    const bulletPatterns = [BULLET, ...[SYMBOL, RING].filter(isRepeated).slice(0, 1)];
+    const bulletPatterns = [BULLET, ...[SYMBOL, RING, ROMAN_NUMERAL].filter(isRepeated).slice(0, 1)];
     const written = lines.map((line) => tidyLine(line, bulletPatterns)).filter(({ cells }) => cells.length > 0);
     const unreadBoxes = lines
         .flatMap(({ cells }) => cells)

@@ -25,6 +25,7 @@ export function joinSplitCells(lines, { isTeam, roleOf }) {
         !isControl(text) &&
         (isTeam(text) || ["plain", "noise"].includes(roleOf(text).role) || /^odd ?:/i.test(text));
     const isWordGap = (left, right) =>
+        !right.followsBar &&
         /\p{L}$/u.test(left.text) &&
         /^\p{L}{2}/u.test(right.text) &&
         right.box.x - rightOf(left.box) < right.box.width / right.text.length;
@@ -96,12 +97,16 @@ export function joinWrappedPhrases(lines, { roleOf, betOf, isTeam }) {
     }
     function wrapsBelowPick(cell, below, line, lowerLine) {
         const isMarket =
-            isPriced(line) && cell !== line.cells.findLast(({ role }) => !role) && roleOf(cell.text).role === "wording";
+            isPriced(line) &&
+            line.cells.at(-1).role === "price" &&
+            cell !== line.cells.at(-2) &&
+            roleOf(cell.text).role === "wording";
         const isTail = lowerLine.cells.length === 1 && ["mark", "wording"].includes(roleOf(below.text).role);
         return isMarket && isTail && isWrappedCell({ cell, line }, { cell: below, line: lowerLine });
     }
     const checks = [wrapsBelowPick, isPhraseIncomplete, isOneName, splitsTeam, splitsPlayer];
-    const getDelimiter = (...pair) => checks.some((check) => check(...pair)) && " ";
+    const getDelimiter = (cell, below, line, lowerLine) =>
+        !lowerLine.bulleted && checks.some((check) => check(cell, below, line, lowerLine)) && " ";
     // The second pass adds a third line.
     return joinDownwards(joinDownwards(lines, getDelimiter), getDelimiter);
 }
@@ -133,7 +138,7 @@ export function joinWrappedRows(lines, { isTeam, betOf }) {
     }
     // A team below the match starts another row, whose separator and price were lost.
     const startsRow = ({ cells: [first] }) =>
-        first && isTeam(first.text) && row.cells[findColumnIndex(row, first)]?.strength > 2;
+        first && isTeam(first.text) && (!holds(row, "match") || row.cells[findColumnIndex(row, first)]?.strength > 2);
     function isWholeBet({ cells }) {
         const bet = betOf(
             cells.filter(({ role }) => !role).map(({ text }) => text),
