@@ -9,6 +9,11 @@ const readPrintedBet = (printed) => readBet(printed.split(" | "), { sideOf });
 
 describe("a misread keyword", () => {
     test.each([
+        ["DRAW INO BE T | 1", { market: "draw_no_bet", pick: "1" }],
+        ["U/O 21.5 TIRI TO ALI | OVER", { market: "shots", pick: "over", line: 21.5 }],
+        ["Both Tams To Score - Yes", { market: "btts", pick: "yes" }],
+        ["Under/Oer 1,5 Squadra 1 | Over", { market: "goals_home", pick: "over" }],
+        ["OL/NO GOL | NO GOL", { market: "btts", pick: "no" }],
         ["Ouer/Under 3,5 | Ouer", { market: "goals", pick: "over", line: 3.5 }],
         ["U/O 1,5 2T | UNOER", { market: "goals_2h", pick: "under", line: 1.5 }],
         ["DC + U/O 1.5 | 1X + DVER", { market: "combo", pick: "1X+over", line: 1.5 }],
@@ -34,8 +39,6 @@ describe("a misread keyword", () => {
     test.each([
         ["the glyphs are not confusable", "U/O 2.5 | OXER"],
         ["a letter is lost and the rest reads as a player", "2+ Mach Goals"],
-        ["a letter is lost and the rest reads as another market", "Both Tams To Score - Yes"],
-        ["a letter is lost and the rest reads as a combo", "Under/Oer 1,5 Squadra 1 | Over"],
         ["the misread letter is itself a token", "Totalo Girona | Over 1.5"],
         ["the word is a short pick", "GG/NG | HG"],
         ["the word is also valid as a player", "Cosa Over 0.5 Cartellini"],

@@ -18,6 +18,7 @@ describe("the stake", () => {
         ["a label that lost its spaces", "IMP0RTOGIOCATO    10,00", 10],
         ["a label with an unknown word", "Importo venduto    10,00 €", 10],
         ["a label after its amount", "£10.00 Stake", 10],
+        ["a currency between label and colon", "IMPORTO € :    10,00", 10],
         ["pence", "Stake    50p", 0.5],
         ["the stake of a single line", "1 line at £10.00 per line", 10],
         ["a return that mentions it", "Returns incl. stake    £66.82 | Stake    £10.00", 10],

@@ -287,6 +287,7 @@ describe("any other market keeps its printed words", () => {
         Yes | Both Teams to Score in Both Halves
         Teams to Score | Man City Only
         ESITO 1 PRIMO TEMPO O 1 FINALE: SI
+        Chi segna il primo gol? | Man Utd
         X 1T + 1X FINALE: SI
         MULTIGOAL MULTIESITI: 0
         SIMEONE D. AMMONITO: SI

@@ -42,7 +42,7 @@ const NEXT_SIZE = new RegExp(
 /** "2,3/4" and "2-3 su 4" are two sizes of four legs. */
 const SIZE_LIST = /(?<=sistema\W+|system\W+)(\d(?: ?[,+-] ?\d)+) ?(?:\/|su|from) ?(\d+)/i;
 const COMBINATIONS =
-    "comb(?:inazion[ei]|inations?)?|col(?:onn[ae])?|bets?|lines?|wagers|scommesse|giocate|bollette|biglietti";
+    "comb(?:inazion[ei]|inations?|s)?|cmb|col(?:onn[ae])?|bets?|lines?|wagers|scommesse|giocate|bollette|biglietti";
 const LEGS = `selections|sels|legs|picks|events|matches|eventi|avvenimenti|selezioni|pronostici|partite
     |(?<=n[a-z°]*\\W*)(?:avv|esiti)|esiti giocati`;
 const WHOLE = "(?<![\\d.,])(\\d{1,5})(?![.,]?\\d)";
@@ -73,7 +73,7 @@ const PHRASES = [
         [many, () => ({ k: index + 1 })],
         [one, () => ({ legCount: index + 1, isFold: true })],
     ]),
-    ["sist(?:em[ai])?|systems?|perm|round robin", () => ({ isSystem: true })],
+    ["sis(?:t|tem[ai])?|sys|systems?|perm|round robin", () => ({ isSystem: true })],
     ["multipl[ae]s?|accumulator|acca?|parlay|multi?", () => ({ isMultiple: true })],
     [`${WHOLE} (?:/|su|di|from|out of|of) ${WHOLE}`, (k, n) => ({ ratio: [Number(k), Number(n)] })],
     [`${WHOLE} (?:${COMBINATIONS})|(?:${COMBINATIONS}):? ${WHOLE}`, (...n) => ({ combinations: either(...n) })],
@@ -227,7 +227,7 @@ function markHeading(line, linesAbove, { isTeam, roleOf }) {
     const marked = markLine(line, linesAbove);
     if (marked !== line || line.cells.length !== 2) return marked;
     const isBadge = ({ role, text }) =>
-        !role && /^(?!.* vs? )[\p{L} ]+$/iu.test(text) && roleOf(text).role === "plain" && !isTeam(text);
+        !role && /^(?!.* vs? )[\p{L}\d #]+$/iu.test(text) && roleOf(text).role === "plain" && !isTeam(text);
     const variants = line.cells.flatMap((cell, index) =>
         isBadge(cell)
             ? markLine({ ...line, cells: line.cells.with(index, { ...cell, role: "plain" }) }, linesAbove)

@@ -25,7 +25,7 @@ const LABEL_WORD = "(?:[01]?\\p{L})+(?:0(?=[\\s:]|$))?(?!\\p{L})";
 const WORD_START = new RegExp(LABEL_WORD, "gu");
 const LABELLED_VALUE = new RegExp(
     `^(?<label>${LABEL_WORD}(?:[\\s.'(/+-]+${LABEL_WORD}){0,5}?)[\\s.:=@)]*(?:${PERCENT}[\\s:]*)?` +
-        `(?:${QUALIFIED_VALUE}|${SIGN_BEFORE}?%?:?$)`,
+        `(?:${QUALIFIED_VALUE}|${SIGN_BEFORE}?[%\\s.:=]*$)`,
     "iu",
 );
 /** In "Bet 559726" the number is the ticket's. */

@@ -14,6 +14,7 @@ const CONVENTIONS = new Map(
         esito: "es",
         finale: "fin",
         giocatore: "gioc giocat",
+        last: "lst",
         marcatore: "marcat",
         ospite: "osp",
         risultato: "ris res",
@@ -86,7 +87,7 @@ function expandWord({ text, isDotted, isUnknown }, entries, { previous, next }) 
     if (CONVENTIONS.has(text)) return { keyword: CONVENTIONS.get(text), isCertain: isDotted || !mayBeName(next) };
     if (!isUnknown || entries.length === 0 || TEAM_WORDS.some((teamWord) => teamWord.startsWith(text)))
         return { keyword: null };
-    const isContraction = /^.[^aeiouy][^aeiou]*$/.test(text);
+    const isContraction = /^.[^aeiouy][^aeiou]*$/.test(text) && entries[0].kind !== "foreign";
     return { keyword: getUniquePhrase(entries), isCertain: (isContraction || isDotted) && !isBesideName };
 }
 

@@ -4,7 +4,7 @@
 const MARKET_NAMES = {
     result: `1x2|1/x/2|esito finale|ef|risultato finale|risultato|result|results|ftr|mr|(esito,) fisso
         |esito (gara,incontro,partita)|outright match (result,betting)|scommesse sulla partita
-        |match (odds,prices,bet,betting,winner,outcome)|match odds 90 (min,mins,minutes,)|money line|ml
+        |match (result,odds,prices,bet,betting,winner,outcome)|match odds 90 (min,mins,minutes,)|money line|ml
         |win (/,) draw (/,) win|w/d/w|(90 minute,90 min) (betting,market)|home/draw/away|win market
         |(who,which team) will win|chi (vince,vincera)|wdw|winner
         |(vincente,vincitore) (dell,della,del,) (incontro,partita,match)|final result|quote partita|squadra vincente
@@ -50,7 +50,8 @@ const MARKET_NAMES = {
         |(to score,goal scorers) first|fgs|to score (the,) (first,1st) goal
         |segna per primo|(segna il,autore,autore del,marcatore,marcatore del) (1,primo) (gol,goal)
         |primo giocatore a segnare|to open the scoring|(first,1st) (g/s,gs)`,
-    firstGoal: "(primo,first,1st,opening) (goal,gol)|(first,1st) to score|primo a segnare",
+    firstGoal: `(primo,first,1st,opening) (goal,gol)|(first,1st) to score|primo a segnare
+        |chi (segna,segnera) (per primo,il primo gol,il primo goal)|who (scores,will score) first`,
     scores: "segna|segnano|segnera|a segnare|a segno|va in (gol,goal,rete)|(to,will) score|to (find the,) net|scores|score",
     scored: "(will,to) be scored",
     concedes: "to concede|conceded|concedes",
@@ -68,7 +69,8 @@ const STATISTICS = {
         |(goal,gol) (totali,nell incontro)`,
     "count:corners": `corner|corners|corner kicks|angoli|angolo|(calci,calcio,c) (d,di,) angolo
         |tiri dalla bandierina|corners won`,
-    "count:cards": `card|cards|booking|bookings|cartellini|cartellino|punti cartellini|ammonizioni|ammoniti|ammonizione`,
+    "count:cards": `card|cards|booking|bookings|cartellini|cartellino|punti cartellini|ammonizioni (ed espulsioni,e espulsioni,+ espulsioni,)
+        |ammoniti|ammonizione`,
     "count:shots": "shot|shots|(shot,goal) attempts|shots attempted|tiri|tiro|conclusioni",
     "count:shots_on_target": `(shot,shots,attempts) on (target,goal)|sot|sog|on target shots
         |(tiri,tiro,conclusioni) (in porta,porta,specchio,nello specchio,nello specchio della porta)`,
@@ -161,7 +163,7 @@ const FOREIGN = `plus|piu|ultra|extra|quasi|vantaggio|1up|altro|altri|other|any 
     |both teams to (receive,be,have,get)|for both teams|entrambi|ogni|minuto|minuti|min|mins|minute|minutes|fascia
     |recupero|rigore|rigori|penalty|penalties|espulso|espulsione|espulsioni|(sent,sending) off
     |(red,yellow) (card,cards)|(cartellino,cartellini) (rosso,rossi)|gialli|giallo|booking (points,pts)|points|pts|punti
-    |fuorigioco|offside|offsides|rimesse|throw (in,ins)|(goal,free) (kick,kicks)|punizione|punizioni|tackle|tackles
+    |fuorigioco|offside|offsides|rimesse|throw (in,ins)|(goal,free) (kick,kicks)|(su,) punizione (diretta,)|punizioni|tackle|tackles
     |contrasti|passes|passaggi|dribbling|subiti|subisce|(senza,) subire|(to be,) fouled|fouls (won,drawn,suffered)|palo|pali|traversa
     |traverse|legni|woodwork|di testa|testa a testa|header|headed|destro|sinistro|(left,right) foot|fuori area|outside
     |inside|blocked|off target|fuori|autogol|autogoal|autorete|own (goal,goals)|(goals,fouls) (against,allowed)
@@ -175,11 +177,12 @@ const FOREIGN = `plus|piu|ultra|extra|quasi|vantaggio|1up|altro|altri|other|any 
     |esatto|esattamente|most|highest|maggior|migliore (in campo,)|loro|combinazione|gruppi|cluster|multiplo|scorecast
     |wincast|(home,away,) no bet|overtime|consecutivi|in a row|non|not|only|teams to score|early goals|(2nd,3rd) goal
     |goal interval|(to,will) win the (tie,final)|vince la finale|(meta,) campo|possesso (palla,)|pen|to qualify|possession|interceptions|clearances|dribbles|duels|intercetti|duelli|rinvii|cross|legno|infortunio|injury|stoppage
-    |penalita|highest scoring|lowest|half with|time of|minuto del|to come from|comeback|reverse|vincera con|multi scores
+    |penalita|highest scoring|best half|team to score first|almeno un tempo
+    |miglior tempo|lowest|half with|time of|minuto del|to come from|comeback|reverse|vincera con
     |(calcio d,calcio di) inizio|calcio piazzato|rete inviolata|miglior (marcatore,giocatore)|si qualifica|chi passa
     |alza la coppa|differenza (reti,gol)|distacco|di misura|sorpasso|corsa a|t/t|on field review|rosso (diretto,nel)
     |rovesciata|solo (casa,ospite)|mvp|shut out|(early,late) goal|goal (before,after,difference)|hit the (post,bar)
-    |corners (range,bands)|to kick off|fail to win|goalless|score group|unquoted|excluded number
+    |corners (range,bands)|to kick off|fail to win|score group|unquoted|excluded number
     |(doppietta,tripletta) nel match|hat trick in (the,) match
     |sets|games|rebounds|yards|touchdown|runs|>|<`;
 

@@ -11,7 +11,7 @@ const COMMON_WORDS = new Set(
     substitute substitutes sub bench starter captain defender midfielder forward striker winger
     fastest quickest earliest late early opening winning second third direct head foot volley assisted
     involvement contributions special specials super premium gold xl combined missed saved faced against allowed double treble
-    qualsiasi qualunque tutti tutte stesso senza suo sua squadre subentrato titolare capitano difensore
+    chi quale who qualsiasi qualunque tutti tutte stesso senza suo sua squadre subentrato titolare capitano difensore
     centrocampista attaccante miglior secondo terzo decisivo giornata speciale speciali solo unico rovesciata volo tacco piede
     concessi sbagliato parato annullato doppio triplo combinati all`.split(/\s+/),
 );

@@ -1,5 +1,6 @@
 import { parseMarket } from "@novanta/rules/markets/codes.js";
 import { isPlausibleLine, isValidLine, needsLine } from "@novanta/rules/markets/lines.js";
+import { findDamagedPhrases } from "./damaged-phrases.js";
 import { isSpeck } from "./debris.js";
 import { PICK_KINDS, holds } from "./kinds.js";
 import { describeOtherBet } from "./other-bets.js";
@@ -10,6 +11,7 @@ import { applyCorrections, correctSpelling, findCorrections, findSuspectedErrors
 const SEPARATORS = [" / ", ">"];
 const LONGEST_WORDS = 300;
 const MAX_UNCERTAIN_CORRECTION_COUNT = 3;
+const MAX_DAMAGED_PHRASE_COUNT = 8;
 const MAX_SUSPECTED_ERROR_COUNT = 6;
 
 export const BLANK_BET = {
@@ -113,6 +115,16 @@ function readCorrectedBets(text, options) {
         .filter((bet) => bet.named && isSupported(bet) && text.includes(bet.player ?? ""));
 }
 
+/** Returns the complete bets that `text` gives when one damaged phrase is restored. */
+function readRestoredBets(text, options) {
+    const corrections = excludeTeamNames(findDamagedPhrases(text), options);
+    if (corrections.length > MAX_DAMAGED_PHRASE_COUNT) return [];
+    const bets = corrections
+        .map((correction) => readSeparatedText(applyCorrections(text, [correction]), options))
+        .filter((bet) => isCertain(bet) && text.includes(bet.player ?? ""));
+    return bets.some(isSupported) ? bets : [];
+}
+
 /** Whether one edit of an unknown word turns `bet` into another complete bet, as in "2+ Mtch Goals". */
 function mayHideKeyword(bet, printedText, options) {
     const text = correctSpelling(printedText);
@@ -136,7 +148,12 @@ export function readBet(parts, { sideOf, isCondition = false } = {}) {
     const text = parts.join("\n");
     const options = { words: parts.join(" ").slice(0, LONGEST_WORDS), sideOf, isCondition };
     const printedBet = readSeparatedText(text, options);
-    const validBets = [printedBet].filter(isValidAsPrinted).concat(readCorrectedBets(text, options));
+    const isIntact = isValidAsPrinted(printedBet) && printedBet.market !== "other";
+    const restoredBets = isIntact ? [] : readRestoredBets(text, options);
+    // What is left of a damaged phrase may name another market, as "no bet" does.
+    const isRemnant = printedBet.market === "other" && restoredBets.length > 0;
+    const printedBets = isValidAsPrinted(printedBet) && !isRemnant ? [printedBet] : [];
+    const validBets = [...printedBets, ...readCorrectedBets(text, options), ...restoredBets];
     const [bet = printedBet, ...alternativeBets] = validBets;
     if (!alternativeBets.every((alternativeBet) => isSameSelection(bet, alternativeBet)))
         return inDoubt(printedBet, "ambiguous");

@@ -41,10 +41,9 @@ const SENSES = {
         /^(first|1st|primo)$/i.test(text) &&
         !after &&
         holds(tokens, "scorer", "scores") && { kind: holds(tokens, "words") ? "firstScorer" : "foreign" },
-    // Beside nothing but a full name, "1st Goal" is the first scorer.
+    // Beside nothing but a name, "1st Goal" is the first scorer.
     firstGoal(_token, { before, after, tokens }) {
-        const hasPlayer = tokens.some(({ kind, text }) => kind === "words" && /[ .]/.test(text));
-        return { kind: hasPlayer && !before && !after && tokens.length === 2 ? "firstScorer" : "foreign" };
+        return { kind: holds(tokens, "words") && !before && !after && tokens.length === 2 ? "firstScorer" : "foreign" };
     },
     // A foul conceded is one's own, and a goal or a corner is the other team's.
     concedes: (_token, { tokens }) => ({ kind: tokens.some(({ value }) => value === "fouls") ? "filler" : "foreign" }),

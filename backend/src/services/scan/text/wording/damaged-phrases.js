@@ -1,0 +1,46 @@
+// Finds phrases in which a fold has lost, added or changed a letter, and perhaps moved a space: "DRAW INO BE T".
+import { distance } from "fastest-levenshtein";
+import { fold } from "../../../names/fold.js";
+import { range } from "../../image/numbers.js";
+import { LEXICON, LEXICON_WORDS } from "./lexicon.js";
+
+/** One edit can turn a shorter phrase into another. */
+const MIN_PHRASE_LENGTH = 7;
+const MAX_WORD_COUNT = 5;
+
+const compact = (text) => fold(text).replaceAll(" ", "");
+const getDigits = (text) => text.replace(/\D/g, "");
+
+/** In "II tempo" and "squadra B", one letter carries the meaning. */
+const hasLetterOrdinal = ({ phrase }) => /^i+ | [ab]$/.test(phrase);
+
+const PHRASES_BY_LENGTH = [];
+for (const { kind, phrase } of LEXICON.filter((entry) => !hasLetterOrdinal(entry))) {
+    for (const keyword of kind === "count" ? [phrase, `total ${phrase}`, `${phrase} totali`] : [phrase]) {
+        const letters = compact(keyword);
+        if (letters.length >= MIN_PHRASE_LENGTH) (PHRASES_BY_LENGTH[letters.length] ??= []).push({ keyword, letters });
+    }
+}
+
+function findNearPhrases(printedLetters) {
+    // An extra letter at either end may be a pick or an initial.
+    const isNear = ({ letters }) =>
+        (letters[0] === printedLetters[0] || letters.endsWith(printedLetters.at(-1))) &&
+        distance(letters, printedLetters) === 1 &&
+        !printedLetters.includes(letters) &&
+        getDigits(letters) === getDigits(printedLetters);
+    return [-1, 0, 1].flatMap((offset) => PHRASES_BY_LENGTH[printedLetters.length + offset]?.filter(isNear) ?? []);
+}
+
+/** Returns `{ printed, index, keyword }` for each run of words in `text` that is one edit from a phrase, spaces aside. */
+export function findDamagedPhrases(text) {
+    const words = [...text.matchAll(/\p{L}+|\d+/gu)];
+    const areUnknown = words.map(([word]) => /^\D/.test(word) && (word.length === 1 || !LEXICON_WORDS.has(fold(word))));
+    return words.flatMap(({ index }, first) =>
+        range(first, Math.min(first + MAX_WORD_COUNT, words.length) - 1).flatMap((last) => {
+            const printed = text.slice(index, words[last].index + words[last][0].length);
+            if (/[\n:]/.test(printed) || !areUnknown.slice(first, last + 1).includes(true)) return [];
+            return findNearPhrases(compact(printed)).map(({ keyword }) => ({ printed, index, keyword }));
+        }),
+    );
+}
