@@ -4,7 +4,7 @@ import { cellsOf, mergeDoubts, textOf } from "../lines/cells.js";
 import { isWrappedLine } from "../lines/paragraphs.js";
 import { remembered } from "../remembered.js";
 import { BLANK_BET, inDoubt } from "../wording/read-bet.js";
-import { chooseBet, isSound } from "./bet.js";
+import { chooseBet, isSound, isUnresolved } from "./bet.js";
 import { listItemSequences, prepareConditionLines } from "./condition-lines.js";
 import { gapBetween } from "./spacing.js";
 
@@ -62,7 +62,9 @@ function hidesConditions(group, readGroup) {
     const { bet } = readGroup(group);
     if (!bet || isSound(bet)) return false;
     const isUnrecognised = bet.doubts.market || (bet.market === "other" && !bet.named);
-    if (isUnrecognised && group.filter(({ cells }) => hasMarketAndPick(textOf(cells))).length > 1) return true;
+    const isCondition = (line) =>
+        hasMarketAndPick(textOf(line.cells)) || (readGroup([line]).bet?.named && / \(\S+$/.test(textOf(line.cells)));
+    if (isUnrecognised && group.filter(isCondition).length > 1) return true;
     function isComplete(part) {
         const partBet = readGroup(part).bet;
         if (!partBet || (partBet.doubts.pick && !partBet.doubts.market)) return false;
@@ -110,7 +112,9 @@ function createLayoutCost(lines, readGroup, { roleOf }) {
         (isBoundary(above, below) ? 3 : 0) + (gapBetween(above, below) > 1.4 * minGap + 0.3);
 
     function getLineCountCost(group, lineCount) {
-        const mergeCost = MERGED_CONDITION_COST * group.some(isWholePair);
+        const hasSeveralMarkets =
+            isUnresolved(readGroup(group).bet) && group.filter((line) => readGroup([line]).bet?.named).length > 1;
+        const mergeCost = MERGED_CONDITION_COST * (hasSeveralMarkets || group.some(isWholePair));
         if (group.length < lineCount) return mergeCost || LINE_COUNT_COST.lacking;
         const wrapCount = group.slice(1).filter((line, index) => isWrappedLine(group[index], line)).length;
         const extraCount = Math.max(0, group.length - lineCount - wrapCount);

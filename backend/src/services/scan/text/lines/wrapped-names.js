@@ -118,7 +118,9 @@ function listAdjacentParts(entries, matches, side, knowledge) {
         if (!part || matches.includes(part) || !(isNamePart(part.cell, knowledge) || isSuffix(part.cell))) return [];
         if (isPriced(match.line) && isPriced(part.line)) return [];
         const [upper, lower] = orderLines(part);
-        const column = matches.filter(({ cell }) => overlap(cell, match.cell));
+        const column = matches.filter(
+            ({ cell }) => overlap(cell, match.cell) && cell.box.x < match.cell.box.x + 3 * cell.box.height,
+        );
         const columnEdge = Math.max(...column.map(({ cell }) => rightOf(cell.box)));
         return { upper, lower, match, part, isFull: isLineFull(upper, lower, columnEdge) };
     });
