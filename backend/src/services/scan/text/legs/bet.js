@@ -123,7 +123,7 @@ function findBestChoice(cells, teams, knowledge, isCondition) {
         (other) => other.cost - cost < CLEAR_MARGIN && isSound(other.bet) && other.bet.pick !== bet.pick,
     );
     const isForeignTeam = ({ role, text }) =>
-        role === "plain" && knowledge.isTeam(text) && !knowledge.sideOf(text, teams);
+        role === "plain" && !/[+-]\d/.test(text) && knowledge.isTeam(text) && !knowledge.sideOf(text, teams);
     const spansTwoLegs = teams && bet.market === "other" && !bet.isOutright && used.some(isForeignTeam);
     if (isTied || spansTwoLegs || isAmbiguous(choices[0], cells, readUsedCells, teams))
         return { bet: inDoubt(bet, "ambiguous"), cost };

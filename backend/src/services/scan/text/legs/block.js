@@ -71,7 +71,9 @@ function betLines(lines, taken, knowledge) {
     const asText = (cell) => {
         if (cell.role === "match") return { ...cell, role: knowledge.roleOf(cell.text).role };
         const isFigureOfBet =
-            cell.role === "price" && !cell.isSure && /^\d+[.,](?:[05]0?|[27]5)$|^[12]\/[12]$/.test(cell.text);
+            cell.role === "price" &&
+            !cell.isSure &&
+            /^\d+[.,](?:[05]0?|[27]5)$|^[12]\/[12]$|^\d\d[05]$/.test(cell.text);
         if (cell.role === "price" && /^\d\d?$/.test(cell.text)) return { ...cell, role: "mark" };
         return isFigureOfBet ? { ...cell, role: "wording" } : cell;
     };

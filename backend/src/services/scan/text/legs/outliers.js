@@ -1,7 +1,7 @@
 // A slip prints all of its legs alike, so a leg that differs from the rest has lost a line or taken its neighbor's.
 import { cellsOf, holds } from "../lines/cells.js";
 import { inDoubt } from "../wording/read-bet.js";
-import { isSound } from "./bet.js";
+import { isSound, isUnresolved } from "./bet.js";
 
 const MIN_PEER_COUNT = 2;
 /** A bare "1" or "Over 2.5" implies these, though other markets have the same picks. */
@@ -34,6 +34,7 @@ export function flagOutliers(legs, lines, { isTeam }) {
         const peers = singles.filter((other) => other !== leg && other.teams);
         if (!singles.includes(leg) || peers.length === 0) return leg;
         const [bet] = leg.bets;
+        const readableBets = peers.map(({ bets }) => bets[0]).filter((peerBet) => !isUnresolved(peerBet));
         const lacksMarket =
             !bet.named &&
             IMPLIED_MARKETS.includes(bet.market) &&
@@ -42,7 +43,8 @@ export function flagOutliers(legs, lines, { isTeam }) {
             !cellsOf(lines.slice(leg.firstRow, leg.lastRow + 1), "noise").some(({ text }) =>
                 /^total[es]?$/i.test(text),
             ) &&
-            peers.every(({ bets }) => bets[0].named && bets[0].cellCount > 1);
+            readableBets.length > 0 &&
+            readableBets.every(({ named, cellCount }) => named && cellCount > 1);
         const isReversed = (getSide) =>
             peers.every((peer) => getSide(peer) * getSide(leg) <= 0) &&
             peers.filter((peer) => getSide(peer) * getSide(leg) < 0).length > peers.length / 2;

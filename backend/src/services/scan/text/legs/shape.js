@@ -3,6 +3,7 @@ import { cellsOf, holds } from "../lines/cells.js";
 import { isNextParagraphLine, isWrappedLine } from "../lines/paragraphs.js";
 import { isSound, isUnresolved } from "./bet.js";
 import { readBlock } from "./block.js";
+import { gapBetween } from "./spacing.js";
 
 const isCoreLine = (line, { teams, price }) =>
     line.cells.some(
@@ -18,11 +19,18 @@ const findCoreRange = (leg) => [
 /** Cuts an unreadable leg down to the shape of the readable ones, if that leaves a whole bet. The surplus is a button or a notice. */
 export function trimToCommonShape(legs, lines, knowledge) {
     const peers = legs.filter(({ teams, bets }) => teams && bets.length === 1 && isSound(bets[0]));
-    const leadCount = Math.max(...peers.map((peer) => findCoreRange(peer)[0]));
-    const tailCount = Math.max(...peers.map((peer) => peer.lines.length - findCoreRange(peer)[1]));
+    const leadCount = Math.max(0, ...peers.map((peer) => findCoreRange(peer)[0]));
+    const tailCount =
+        peers.length > 0 ? Math.max(...peers.map((peer) => peer.lines.length - findCoreRange(peer)[1])) : Infinity;
     return legs.map((leg) => {
-        if (peers.length === 0 || !leg.teams || leg.bets.length > 1 || !isUnresolved(leg.bets[0])) return leg;
+        if (!leg.teams || leg.bets.length > 1 || !isUnresolved(leg.bets[0])) return leg;
         const [first, last] = findCoreRange(leg);
+        // With no leg to compare, only a header beyond a wide gap is cut.
+        if (
+            peers.length === 0 &&
+            !(leg === legs[0] && first > 1 && gapBetween(leg.lines[first - 1], leg.lines[first]) > 1)
+        )
+            return leg;
         const [from, to] = [Math.max(0, first - leadCount), Math.min(leg.lines.length, last + tailCount)];
         const keptLines = leg.lines.slice(from, to);
         const surplusCells = leg.lines.filter((line) => !keptLines.includes(line)).flatMap(({ cells }) => cells);

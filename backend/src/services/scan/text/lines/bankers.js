@@ -22,7 +22,7 @@ function joinAnswer(line) {
 /** In a table with a column for bankers, any entry under its header but "No" is a mark. */
 function markBankerColumn(lines) {
     const isHeader = ({ isColumnHeader, text }) =>
-        isColumnHeader && /^(?:fiss[ae]|bankers?|fix|bnk|bkr|base|[FB])[.?]?$/i.test(text);
+        isColumnHeader && /^(?:fiss[ae]|bank(?:ers?)?|fix|bnkr?|bkr|base|[FB])[.?]?$/i.test(text);
     const header = cellsOf(lines, "noise").find(isHeader);
     return mapFreeCells(lines, (cell) => {
         if (!header || cell.box.y < header.box.y || cell.text.length > 3 || !overlap(header, cell)) return cell;

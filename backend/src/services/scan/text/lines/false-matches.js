@@ -103,7 +103,10 @@ export function confirmAlignedMatches(lines) {
     const legCells = cellsOf(lines, "match", "price");
     const isBetweenPrices = (cell) =>
         [-1, 1].every((step) => legCells[legCells.indexOf(cell) + step]?.role !== "match");
-    const matches = legCells.filter((cell) => cell.role === "match" && isBetweenPrices(cell));
+    const betCells = cellsOf(lines, "match", "price", "wording", "mark", "blur", "total");
+    const adjoinsBet = (cell) =>
+        [-1, 1].some((step) => (betCells[betCells.indexOf(cell) + step]?.role ?? "total") !== "total");
+    const matches = legCells.filter((cell) => cell.role === "match" && isBetweenPrices(cell) && adjoinsBet(cell));
     const isConfirmed = (cell) =>
         matches.includes(cell) &&
         matches.some(

@@ -18,7 +18,7 @@ import { markMatches } from "./teams.js";
 import { markSystemHeader, markTerms } from "./terms.js";
 import { tidyPage } from "./tidy.js";
 import { markTotals } from "./totals.js";
-import { dropPriceLabels, markRecurringAffixes, splitUnknownLabels } from "./unknown-labels.js";
+import { dropPriceLabels, markCouponNumbers, markRecurringAffixes, splitUnknownLabels } from "./unknown-labels.js";
 import { joinWrappedNames } from "./wrapped-names.js";
 import { joinSplitCells, joinWrappedPhrases, joinWrappedRows } from "./wrapped.js";
 
@@ -52,6 +52,7 @@ export function markLines(page, index, knowledge) {
         joinWrappedPhrases,
         splitUnknownLabels,
         markRecurringAffixes,
+        markCouponNumbers,
         unfoldColumns,
         assignRoles,
         markPairPicks,

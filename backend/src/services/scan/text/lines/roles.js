@@ -42,6 +42,7 @@ function mayBeTimesSign(cell, { cells }) {
 export function assignRoles(lines, knowledge) {
     const hasBuilder = cellsOf(lines, "builder").length > 0;
     return mapFreeCells(lines, (cell, line) => {
+        if (cell.text === "F" && holds(line, "match")) return { ...cell, role: "banker" };
         const role = getTextRole(cell.text, knowledge);
         const isNoise =
             isMatchReport(cell, line, lines) ||

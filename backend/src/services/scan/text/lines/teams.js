@@ -73,14 +73,17 @@ function readPairAt(text, separator, knowledge) {
     const known = names.filter(knowledge.isTeam).length;
     // "Target" in "Shots on Target - Kane" is part of a phrase, and no name.
     const unknown = knowledge.roleOf(text).unknown.map((word) => mendZeros(word).toLowerCase());
+    const isMarket = (name) => !/v/i.test(firm ?? "") && !isNameText(name, knowledge) && knowledge.betOf([name]).named;
     const isName = (name) =>
         knowledge.isTeam(name) ||
-        (/\p{L}.*\p{L}.*\p{L}/u.test(name) && unknown.some((word) => word.length > 1 && sharesWord(name, word)));
+        (/\p{L}.*\p{L}.*\p{L}/u.test(name) &&
+            !isMarket(name) &&
+            unknown.some((word) => word.length > 1 && sharesWord(name, word)));
     const [from, to] = [separator.index - first.length, afterAt + second.length];
     const endsClearly = () => !/\p{L}{3}/u.test(text.slice(to)) || isSound(knowledge.betOf([text.slice(to)]));
     const needed = firm || (dash && endsClearly()) ? 0 : dash || faint ? 1 : 2;
     if (known < needed || !names.every(isName) || clubKey(names[0]) === clubKey(names[1])) return null;
-    if (names[0].search(SPORT) === 0 || [before[0], after[0]].some((word) => /^(?:and|e|&)$/i.test(word) && !firm))
+    if (names[0].search(SPORT) === 0 || [before[0], after[0]].some((word) => /^(?:and|e|&|or?)$/i.test(word) && !firm))
         return null;
     if (!firm && !(dash && known === 2) && knowledge.isTeam(text.slice(from, to))) return null;
     const [home, away] = /@|\bat/.test(separator[0]) ? names.toReversed() : names;
@@ -124,7 +127,8 @@ function carveMatch(cell, knowledge) {
 const AGE_GROUP = /(?<=\p{L} )under ?(1[5-9]|2[0-3])(?= -| vs? |$)(?<=-.*|(?= -| v))/giu;
 
 /** Home, away, neutral ground or a league position. */
-const TEAM_NOTE = /(?<=\p{L}) ?\((?:[han]|neutr[oa]l?|\d\d?(?:°|st|nd|rd|th))\)(?<=(?:-| vs?\.? ).*|(?= ?-| v))/giu;
+const TEAM_NOTE =
+    /(?<=\p{L}) ?\((?:[han]|mon|tue|wed|thu|fri|sat|sun|lun|gio|sab|neutr[oa]l?|\d\d?(?:°|st|nd|rd|th))\)(?<=(?:-| vs?\.? ).*|(?= ?-| v))/giu;
 const COUNTRY_CODE =
     /^(?:ITA|ENG|ING|ESP|SPA|GER|FRA|POR|NED|OLA|BEL|SCO|TUR|SUI|AUT|BRA|ARG|INT|EUR):? (?=\p{L}{2}.*(?:-| vs?\.? ))/u;
 /** The start of a date whose time wrapped. "Wednesday" also ends a club's name. */

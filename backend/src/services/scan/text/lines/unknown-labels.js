@@ -7,6 +7,9 @@ import { describeLabel } from "./labels.js";
 import { PRICE_LABEL } from "./prices.js";
 
 const AFFIXES = [/^\(?(?:\p{L}{2,}|\d+)[.)]?(?= )/gu, /(?<= )(?:\(?\p{L}{2,}|\(\d+)[.)]?$/gu];
+/** A number that is too large for a pick, and is no quantity such as "25 or more" or "90 minutes". */
+const COUPON_NUMBER =
+    /^(?:1[3-9]|[2-9]\d)(?= [\p{L}\d])(?! (?:[oe] |or |and |to |de |min|tempo|half|tiri|shots|falli|fouls|corner|angoli|p[ou]i?nt|booking))/giu;
 const UNKNOWN_LABEL = /^\p{L}[\p{L}.]+(?:(?: [\p{L}.]+){0,2}(?= ?: ?\S)| \d\d?(?=(?::| -) \S))/u;
 const LAST_WORD = /(?<=^| )(?:\p{L}{1,2}|\p{L}[\p{L}.]*\.\p{L}+\.?|\p{L}{2,6}[.:]+):?$/u;
 const MIN_LABEL_RATIO = 0.75;
@@ -50,6 +53,8 @@ function markAffix(lines, pattern, { betOf, isTeam, roleOf }) {
 /** An unknown word or a code at one end of several cells could name a statistic or a player, but not of different markets. */
 export const markRecurringAffixes = (lines, knowledge) =>
     AFFIXES.reduce((marked, pattern) => markAffix(marked, pattern, knowledge), lines);
+
+export const markCouponNumbers = (lines) => carveAll(lines, COUPON_NUMBER, () => ({ role: "noise" }));
 
 export function dropPriceLabels(lines, { betOf, isTeam, roleOf }) {
     const cells = lines.flatMap((line) => line.cells.filter((_, index) => line.cells[index + 1]?.isSure));

@@ -70,6 +70,8 @@ export function joinDownwards(lines, getDelimiter) {
     });
 }
 
+const listFreeTexts = ({ cells }) => cells.filter(({ role }) => !role).map(({ text }) => text);
+
 /** Joins "TIRI" to the "IN PORTA" below it, as together they leave fewer words unexplained. */
 export function joinWrappedPhrases(lines, { roleOf, betOf, isTeam }) {
     const loose = (...cells) => roleOf(textOf(cells)).looseWords;
@@ -104,9 +106,16 @@ export function joinWrappedPhrases(lines, { roleOf, betOf, isTeam }) {
         const isTail = lowerLine.cells.length === 1 && ["mark", "wording"].includes(roleOf(below.text).role);
         return isMarket && isTail && isWrappedCell({ cell, line }, { cell: below, line: lowerLine });
     }
+    function startsRow(cell, below, line, lowerLine) {
+        const arePairs = [line, lowerLine].every((someLine) => listFreeTexts(someLine).length > 1);
+        if (lowerLine.bulleted || !arePairs) return lowerLine.bulleted;
+        const hasOwnPick =
+            isSound(betOf(listFreeTexts(line))) && roleOf(listFreeTexts(lowerLine).at(-1)).role !== "plain";
+        return hasOwnPick || !isWrappedCell({ cell, line }, { cell: below, line: lowerLine });
+    }
     const checks = [wrapsBelowPick, isPhraseIncomplete, isOneName, splitsTeam, splitsPlayer];
     const getDelimiter = (cell, below, line, lowerLine) =>
-        !lowerLine.bulleted && checks.some((check) => check(cell, below, line, lowerLine)) && " ";
+        !startsRow(cell, below, line, lowerLine) && checks.some((check) => check(cell, below, line, lowerLine)) && " ";
     // The second pass adds a third line.
     return joinDownwards(joinDownwards(lines, getDelimiter), getDelimiter);
 }
@@ -139,13 +148,7 @@ export function joinWrappedRows(lines, { isTeam, betOf }) {
     // A team below the match starts another row, whose separator and price were lost.
     const startsRow = ({ cells: [first] }) =>
         first && isTeam(first.text) && (!holds(row, "match") || row.cells[findColumnIndex(row, first)]?.strength > 2);
-    function isWholeBet({ cells }) {
-        const bet = betOf(
-            cells.filter(({ role }) => !role).map(({ text }) => text),
-            cellsOf([row], "match")[0]?.teams,
-        );
-        return isSound(bet);
-    }
+    const isWholeBet = (line) => isSound(betOf(listFreeTexts(line), cellsOf([row], "match")[0]?.teams));
     return lines.map((line, index) => {
         if (
             runsOn(line, row) &&
