@@ -45,6 +45,7 @@ describe("an abbreviation", () => {
 test.each([
     ["a double chance", "Copertura | X2"],
     ["a scorer", "Marcatore comunque | Mario Rossi"],
+    ["a market whose name looks like a scorer's", "Regular Scores"],
     ["a player's total", "Rossi azzecca 2+ tiri"],
     ["both teams to score", "Goal Festival (BTTS) | Yes"],
 ])("an unknown word is flagged when the bet may be %s", (_market, printed) => {

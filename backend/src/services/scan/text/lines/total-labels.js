@@ -55,7 +55,7 @@ const FIELD_RULES = [
         "ignored",
     ],
     [/bonus|(?:total|return|win) boost|boost (?:return|amount)/, "bonus"],
-    [/return|(?:potential|total|amount) win|win potential/, "potentialReturn"],
+    [/return|(?:potential|total|amount) win|win (?:potential|amount|total)/, "potentialReturn"],
     [/multiplier|total odds|odds total/, "totalOdds"],
     [/(?:stake|amount) (?:unit|combination|per (?:amount|unit|combination|ticket))|unit (?:stake|amount)/, "unitStake"],
     [/^(?!.*(?:odds|win|potential|boost)).*(?:stake|amount|total ticket|ticket total)/, "stake"],

@@ -2,7 +2,7 @@
 import { KNOWN_TEAMS } from "../../../names/clubs.js";
 import { fold } from "../../../names/fold.js";
 import { PLAYER_KINDS } from "./kinds.js";
-import { LEXICON, LEXICON_WORDS } from "./lexicon.js";
+import { LEXICON, LEXICON_WORDS, SUPPORTED_WORDS } from "./lexicon.js";
 import { createShortFormIndex } from "./short-forms.js";
 
 /** Abbreviations that fit several words or a team, but that bookmakers use for only one word. */
@@ -31,9 +31,6 @@ const WORD = /\p{L}+(?:[01]\p{L}+)*|\d+(?:st|nd)?|\//giu;
 
 const findFullWords = createShortFormIndex([...LEXICON_WORDS].filter((word) => /^[a-z]+$/.test(word)));
 const TEAM_WORDS = KNOWN_TEAMS.flatMap(({ spellings }) => spellings.flatMap(({ allWords }) => allWords));
-const SUPPORTED_WORDS = new Set(
-    LEXICON.flatMap(({ kind, phrase }) => (["foreign", "filler"].includes(kind) ? [] : phrase.split(/[ /]/))),
-);
 const PLAYER_PHRASES = new Set(LEXICON.filter(({ kind }) => PLAYER_KINDS.includes(kind)).map(({ phrase }) => phrase));
 
 const ENTRIES_BY_FIRST_WORD = new Map();

@@ -29,11 +29,11 @@ const MARKET_NAMES = {
     range: `multi (gol,goal,goals,reti)|multig|mg|(m,mlt) (gol,goal)|(fascia,fasce,intervallo,range) (di,) (gol,goal)
         |(goal,goals) (range,band,bands,bounds,bracket)`,
     exactScore: `(risultato,punteggio) (esatto,corretto)|risultato finale esatto|punteggio (finale,)|scoreline
-        |(correct,exact,final) (score,scoreline)|(correct,exact) result|score betting|cs|c/s|c (/,) score|r (e,es)`,
+        |(correct,exact,final) (score,scores,scoreline)|(correct,exact) result|score betting|cs|c/s|c (/,) score|r (e,es)`,
     halfFull: `(parziale,intervallo) (/,) finale|(1,primo) tempo (/,e,) (finale,fine partita)
         |(1,primo) tempo/(esito,risultato) finale|(pt,1t)/(finale,ft,f)|p/f|ht (/,) ft|h/t (/,) f/t|45/90
         |half time (/,&,and,) full time|half/full (time,)
-        |double result|doppio risultato|(1st,first) half/match
+        |tempo/finale|double result|doppio risultato|(1st,first) half/match
         |(ht/ft,half/full,half time/full time) double`,
     oddEven: "pari (/,o,) dispari|dispari (/,o) pari|p/d|o/e|odd (/,or,) even|even (/,or,) odd",
     handicap: "handicap|handicaps|hand|hc|hcp|hcap|hnd|hdp|handicap betting",
@@ -48,7 +48,7 @@ const MARKET_NAMES = {
     "scorer:3": "(una,) tripletta (o piu,)|hat trick",
     firstScorer: `(primo,1,1o) (marcatore,marc)|(first,1st,opening) (goal,g,g/,) (scorer,scorers)|(first,1st) player to score
         |(to score,goal scorers) first|fgs|to score (the,) (first,1st) goal
-        |segna per primo|(segna il,autore,autore del,marcatore,marcatore del) (1,primo) (gol,goal)
+        |segna per primo|(segna il,autore,autore del,marcatore del) (1,primo) (gol,goal)
         |primo giocatore a segnare|to open the scoring|(first,1st) (g/s,gs)`,
     firstGoal: `(primo,first,1st,opening) (goal,gol)|(first,1st) to score|primo a segnare
         |chi (segna,segnera) (per primo,il primo gol,il primo goal)|who (scores,will score) first`,
@@ -65,7 +65,7 @@ const MARKET_NAMES = {
 
 const STATISTICS = {
     goal: "goal|gol",
-    "count:goals": `(combined,) goals|reti|marcature|goal line|(somma,total,totale,totale di,numero,numero di) (goal,gol)
+    "count:goals": `(combined,) goals|how many goals will|reti|marcature|goal line|(somma,total,totale,totale di,numero,numero di) (goal,gol)
         |(goal,gol) (totali,nell incontro)`,
     "count:corners": `corner|corners|corner kicks|angoli|angolo|(calci,calcio,c) (d,di,) angolo
         |tiri dalla bandierina|corners won`,
@@ -83,7 +83,7 @@ const STATISTICS = {
 const SCOPES = {
     "half:1h": `(1,1o,i,pr,primo) tempo|al primo tempo|(alla,) fine (del,) (1,primo) tempo|(tempo,half) 1
         |(esito,1x2,) parziale|1t|(primo,1o) t|pt|(1st,first) (half,period)|1h|h1|fh|ht|h/t|(all,) intervallo
-        |(to lead at,to be leading at,leading at,at,) half time|prima frazione|al 45|i t
+        |(to lead at,lead at,to be leading at,leading at,at,) half time|prima frazione|al 45|i t
         |in vantaggio all intervallo|meta partita|(primi,first) 45 (minuti,minutes,mins,)|interval|at the break`,
     "half:2h": `(2,2o,ii,secondo) tempo|(tempo,half) 2|2t|(secondo,2o) t|st|(2nd,second) (half,period)|2h|h2|sh
         |ii t|seconda frazione|ripresa`,
@@ -147,7 +147,7 @@ const FILLER = `esito|pick|tip|market|markets|opzioni aggiuntive|selection|merca
     |scored|how many|shown|betting|times|volte|battuti|battute|dal|dalla|delle|dei|degli|durante|live|realizza
     |effettua|effettuati|effettuate|commette|fornisce|fa|nel|nella|in|the|of|for|by|con|a|an|(inizia,) da|di|del|della
     |il|la|le|al|gara|linea|combinata|quanti|nel corso|(verranno,saranno,) (segnati,segnate,realizzati)|estratti
-    |mostrati|fischiati|assegnati|calciati|tentati|commessi|a favore|soglia|esito (scelto,giocato)|mix|serve|compie|effettuera|commettera
+    |mostrati|fischiati|assegnati|calciati|tentati|commessi|a favore|soglia|coupon|(long,short,) list|esito (scelto,giocato)|mix|serve|compie|effettuera|commettera
     |realizzera|fara|gialli (e,+) rossi|yellow (and,or,&) red|count|awarded|issued|then|to bag|to give away|has`;
 
 /** Offers that change a bet's price or pay it sooner, and leave its market as it is. */
@@ -177,7 +177,8 @@ const FOREIGN = `plus|piu|ultra|extra|quasi|vantaggio|1up|altro|altri|other|any 
     |esatto|esattamente|most|highest|maggior|migliore (in campo,)|loro|combinazione|gruppi|cluster|multiplo|scorecast
     |wincast|(home,away,) no bet|overtime|consecutivi|in a row|non|not|only|teams to score|early goals|(2nd,3rd) goal
     |goal interval|(to,will) win the (tie,final)|vince la finale|(meta,) campo|possesso (palla,)|pen|to qualify|possession|interceptions|clearances|dribbles|duels|intercetti|duelli|rinvii|cross|legno|infortunio|injury|stoppage
-    |penalita|highest scoring|best half|team to score first|almeno un tempo
+    |penalita|highest scoring|best half|half time or full time
+    |team to score first|almeno un tempo
     |miglior tempo|lowest|half with|time of|minuto del|to come from|comeback|reverse|vincera con
     |(calcio d,calcio di) inizio|calcio piazzato|rete inviolata|miglior (marcatore,giocatore)|si qualifica|chi passa
     |alza la coppa|differenza (reti,gol)|distacco|di misura|sorpasso|corsa a|t/t|on field review|rosso (diretto,nel)
@@ -200,13 +201,13 @@ const STAND_ALONE = [
     ...NUMERALS.flatMap((phrases) => phrases.split("|")),
     ...`ou nr dal dei delle degli mister nog hnd hdp vince fallo st ags fgs not ef tra fra marc hand del di da la le il a
     an min var con by ml live campo sotto sopra dalla resto al ed gara man mr cs fh sh gk sog ftr ahc pts count with serve
-    o/e c/s t/t cross g/s a/t h/t f/t d/c interna esterna altri locali pen hc overs unders ics mix has then fara`.split(
+    o/e c/s t/t cross list g/s a/t h/t f/t d/c interna esterna altri locali pen hc overs unders ics mix has then fara`.split(
         /\s+/,
     ),
 ];
 
 /** A phrase with a lone letter at one end, such as "r e", would also be found inside other words. */
-const isStandalone = (phrase) => STAND_ALONE.includes(phrase) || /^[cdhir] | [abt]$/.test(phrase);
+const isStandalone = (phrase) => STAND_ALONE.includes(phrase) || /^[cdhir] | [abt]$|^no bet$/.test(phrase);
 
 function expand(phrase) {
     const choice = /\(([^)]*)\)/.exec(phrase);
@@ -239,3 +240,10 @@ export const LEXICON = Object.entries(groups).flatMap(([key, text]) => {
 });
 
 export const LEXICON_WORDS = new Set(LEXICON.flatMap(({ phrase }) => phrase.split(/[ /]/)));
+
+/** The words of the markets that we settle. */
+export const SUPPORTED_WORDS = new Set(
+    LEXICON.flatMap(({ kind, phrase }) =>
+        ["foreign", "outright", "filler", "word"].includes(kind) ? [] : phrase.split(/[ /]/),
+    ),
+);

@@ -2,6 +2,7 @@
 import { foldedWords } from "../../../names/fold.js";
 import { playerProfile, playerScore } from "../../../names/players.js";
 import { LIKELY } from "../../../names/words.js";
+import { SUPPORTED_WORDS } from "./lexicon.js";
 
 const MAX_NAME_WORD_COUNT = 5;
 
@@ -21,6 +22,7 @@ export const isCommonText = (text) => foldedWords(text).every((word) => COMMON_W
 function canBeName(text) {
     // A lower-case word after a capitalised one is the rest of a sentence: "Rossi compie".
     if (/\p{Lu}.* \p{Ll}{4,}$/u.test(text)) return false;
+    if (foldedWords(text).every((word) => SUPPORTED_WORDS.has(word) && word.length > 4)) return false;
     return text.split(" ").length <= MAX_NAME_WORD_COUNT && !foldedWords(text).some((word) => COMMON_WORDS.has(word));
 }
 
