@@ -164,3 +164,13 @@ test("a leg with a garbled match keeps its row beside another column", () => {
     );
     expect(rows.slice(0, 2)).toEqual([expect.stringMatching(/^\? .*@1.99$/), "Inter/Milan result 1 @2.33"]);
 });
+
+test("a market that lost its pick does not wrap into the next condition", () => {
+    const rows = rowsOf(
+        "Torino - Udinese  My Combo  2.72",
+        "Esito Finale 1X2 T.R.",
+        "Handicap asiatico     1 (-1.5)",
+        "U/O 2,5               Under",
+    );
+    expect(rows[0]).toBe("Torino/Udinese result ?");
+});

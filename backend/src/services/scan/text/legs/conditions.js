@@ -57,10 +57,19 @@ export function readCondition(group, teams, knowledge) {
     };
 }
 
-/** Whether `group`, which does not read as a known market, is two conditions. Any text reads as "other". */
+/** Whether the first line of `group` is another market, which lost its pick and adds nothing to the bet below it. */
+function startsWithOtherMarket(group, readGroup) {
+    if (group.length < 2) return false;
+    const [head, tail, whole] = [group.slice(0, 1), group.slice(1), group].map((part) => readGroup(part).bet);
+    const isOtherMarket = head?.named && head.doubts.pick && !head.doubts.market && !whole.market.includes(head.market);
+    return Boolean(isOtherMarket && tail?.named) && identityOf(tail) === identityOf(whole);
+}
+
+/** Whether `group` is two conditions. Any text reads as "other". */
 function hidesConditions(group, readGroup) {
     const { bet } = readGroup(group);
-    if (!bet || isSound(bet)) return false;
+    if (!bet) return false;
+    if (isSound(bet)) return startsWithOtherMarket(group, readGroup);
     const isUnrecognised = bet.doubts.market || (bet.market === "other" && !bet.named);
     const isCondition = (line) =>
         hasMarketAndPick(textOf(line.cells)) || (readGroup([line]).bet?.named && / \(\S+$/.test(textOf(line.cells)));
