@@ -16,9 +16,10 @@ describe("the stake", () => {
         ["an abbreviated label", "IMP. SCOMM.    10,00", 10],
         ["a label without vowels", "Ttl Stk    10.00", 10],
         ["a label that lost its spaces", "IMP0RTOGIOCATO    10,00", 10],
-        ["a label with an unknown word", "Importo venduto    10,00 €", 10],
+        ["an unknown word and a return", "Importo venduto    10,00 € | Vincita    66,82", 10],
         ["a label after its amount", "£10.00 Stake", 10],
         ["a currency between label and colon", "IMPORTO € :    10,00", 10],
+        ["a paid return", "Puntata    10,00 | Totale pagato    66,82", 10],
         ["pence", "Stake    50p", 0.5],
         ["the stake of a single line", "1 line at £10.00 per line", 10],
         ["a return that mentions it", "Returns incl. stake    £66.82 | Stake    £10.00", 10],
@@ -32,6 +33,8 @@ describe("the stake", () => {
 
     test.each([
         ["no printed amount confirms an unknown label", "Obolo    10,00 | Bottino    71,15"],
+        ["its label has an unknown word", "Importo ricarica    50,00 €"],
+        ["only a payout is printed", "Paid out    £60.00"],
         ["a bare total equals the return", "Vincita    66,80 | Totale    66,80 €"],
     ])("is missing when %s", (_reason, footer) => {
         expect(readFooter(footer).stake).toBeNull();

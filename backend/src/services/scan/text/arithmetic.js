@@ -75,6 +75,8 @@ export function reconcileTotals(labelled, foundLegs) {
     const printed = {
         ...labelled,
         ...(isStakeContradicted(labelled, legs) && { stake: null }),
+        // On a settled slip, "Totale pagato" is the return.
+        ...(Math.abs(labelled.lowestStake * odds - labelled.stake) <= CENT && { stake: labelled.lowestStake }),
         ...(isBonusContradicted(labelled, odds) && { bonus: null }),
     };
     const amounts = excludePrices(printed.unlabelled, legs).filter((amount) => amount !== printed.stake);

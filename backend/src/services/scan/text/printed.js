@@ -10,7 +10,8 @@ const FREE_BET = anywhere(
 );
 const ITALIAN = anywhere("quota|puntata|importo|vincita|esito|calcio|giocato|multipla|singola|tempo");
 
-const isClear = ({ value, doubts }) => value !== null && !doubts.some((word) => /\d/.test(word));
+const isClear = ({ value, doubts, field, isUncertain }) =>
+    value !== null && !(isUncertain && field === "stake") && !doubts.some((word) => /\d/.test(word));
 const rank = ({ isAside, isInferred, isGrandTotal }) => (isAside || isInferred ? 0 : isGrandTotal ? 2 : 1);
 
 function legCountOf(lines) {
@@ -91,6 +92,7 @@ function readLabelledTerms(lines) {
         inferredStakes: all("stake")
             .filter(({ isInferred }) => isInferred)
             .map(({ value }) => value),
+        lowestStake: Math.min(...labelledStakes.filter(isClear).map(({ value }) => value)),
         unclearStake: all("stake")[0]?.value ?? null,
         stakes: labelledStakes.filter((cell) => rank(cell) === rank(labelledStakes.at(-1))).map(({ value }) => value),
         unitStake,
@@ -105,7 +107,9 @@ function readLabelledTerms(lines) {
             .map(({ value }) => value)
             .filter(Boolean),
         unlabelled: [
-            ...[...all("unassigned"), ...all("ignored")].map(({ value }) => value),
+            ...[...all("unassigned"), ...all("ignored"), ...all("stake").filter(({ isUncertain }) => isUncertain)].map(
+                ({ value }) => value,
+            ),
             ...cellsOf(lines, "money", "price", "terms").flatMap(({ value, amounts }) => amounts ?? value),
             ...listFooterIntegers(lines),
         ],

@@ -79,7 +79,10 @@ function hasSystemMark(terms, legs, printed) {
         isSystem ||
         (!isSize &&
             combinations > 1 &&
-            !((isMultiple || isFold) && (combinations === legs.length || /x ?\d+$/i.test(text))));
+            !(
+                (isMultiple || isFold || /scommesse\W*\d+$/i.test(text)) &&
+                (combinations === legs.length || /x ?\d+$/i.test(text))
+            ));
     // Beside total odds or a multiple's heading, a stray "F" does not make a system.
     const isMultiple = printed.totalOdds || terms.some((cell) => cell.isMultiple);
     return terms.some(isOfSystem) || (legs.some(({ banker }) => banker) && !isMultiple);

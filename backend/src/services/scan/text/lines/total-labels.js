@@ -9,19 +9,19 @@ const WORDS_BY_KIND = {
     // The stake, unless another word makes it a return or a bonus.
     amount: `importo imp somma costo valore prezzo posta spesa giocata giocato giocati scommessa pagato pagare versato
         amount sum cost value paid payment due bet risk risking`,
-    return: "vincita vincite vincere vinto pagabile ritorno riscuotere returns return returned payout winning winnings payable pays collect",
+    return: "vin ret vincita vincite vincere vinto pagabile ritorno riscuotere returns return returned payout winning winnings payable pays collect",
     // A return only beside a word such as "potential".
     win: "win pay pagamento incasso premio",
-    potential: `potenziale potenziali possibile possibili massima massimo max eventuale stimata stimato prevista previsto
+    potential: `pot est potenziale potenziali possibile possibili massima massimo max eventuale stimata stimato prevista previsto
         teorica lorda netta puoi potential possible maximum estimated net could`,
     odds: "quota quote q qt odds odd price",
     multiplier: "moltiplicatore coefficiente",
     total: `tot totale totali complessiva complessivo finale prodotto multipla total combined overall accumulated acca multi`,
-    bonus: "bonus maggiorazione",
+    bonus: "bon bonus maggiorazione",
     boost: "boost extra",
     unit: "unit unitaria unitario each line",
     per: "per a x",
-    combination: "combinazione combination comb colonna bolletta base singola",
+    combination: "combinazione combination comb col colonna bolletta base singola",
     including: "con inc incl incluso inclusa compreso including includes with",
     excluding: "senza escl excl escluso excluding without",
     share: "cui",
@@ -29,7 +29,7 @@ const WORDS_BY_KIND = {
     excluded: "minima minimo minimum min live current attuale utilizzato usato used rimborso refund incassa cashout",
     deduction: "tax tassa tasse fee profit guadagno resto change contanti cash tendered",
     ticket: "biglietto schedina ticket slip",
-    filler: "di del della da in la il tua tuo hai e euro eur gbp usd ngn ksh kes ghs of the to up out you your place free",
+    filler: "di del della da in la il tua tuo ho hai piazza venduto vendita e euro eur gbp usd ngn ksh kes ghs of the to up out you your place free",
 };
 
 const KINDS_BY_WORD = new Map(
@@ -39,6 +39,8 @@ const KINDS_BY_MERGED_WORD = new Map([...KINDS_BY_WORD].map(([word, kind]) => [m
 const findFullWords = createShortFormIndex(KINDS_BY_WORD.keys());
 
 const MIN_ABBREVIATION_LENGTH = 3;
+/** Splitting takes exponential time in the worst case. */
+const MAX_FUSED_LENGTH = 30;
 
 const DISTINCTIVE_WORD = /^(?:imp|vin|hai|you|place)|punt|stake|wager|outlay|bonus|saldo|balance|moltiplicatore/;
 
@@ -64,19 +66,21 @@ const FIELD_RULES = [
 /** Phrases whose words mean something else on their own, each with a label of the same meaning. */
 const IDIOMS = [
     [/cash(?:ed)? ?(?:out|in)|about to pay|profit boost|^incassa$/, "current payout"],
-    [/bet ?(?:slip|ticket)(?! total)/, "slip"],
+    [/bet ?(?:slip|ticket)(?! total)|^tot win$/, "slip"],
     [/^pay ?in\b/, "stake"],
     [/in caso di(?: vincita| successo)?|if (?:successful|all win)/, "payout"],
     [/^(?:grand|sub) ?total|^totale? (?:inc|compres)\w* (?:tax|tass\w+|vat)/, "total stake"],
     [/cash (?=stake)/, ""],
+    [/bonus bets?$/, "balance"],
     [/^to win$/, "profit"],
     [/(total|amount) to pay/, "$1 due"],
-    [/^to (?:pay|collect|return)|pay out/, "total payout"],
+    [/^to (?:pay|collect|return)|pa(?:y|id) ?out/, "total payout"],
 ];
 
 /** Returns the kinds of the whole words that are run together in `text`, or null. */
 function splitFusedWords(text) {
     if (!text) return [];
+    if (text.length > MAX_FUSED_LENGTH) return null;
     for (let length = text.length; length > 1; length--) {
         const kind = KINDS_BY_MERGED_WORD.get(text.slice(0, length));
         const followingKinds = kind && splitFusedWords(text.slice(length));
@@ -85,19 +89,16 @@ function splitFusedWords(text) {
     return null;
 }
 
-function getAbbreviationKind(word, isAlone) {
-    // Alone, a short truncation may be a team's code: "VER", "SAL".
-    const minLength = isAlone && /.[aeiou]/.test(word) ? MIN_ABBREVIATION_LENGTH + 1 : MIN_ABBREVIATION_LENGTH;
+function getAbbreviationKind(word) {
+    // A three-letter truncation may be a team's code: "VER", "SAL".
+    const minLength = /.[aeiou]./.test(word) ? MIN_ABBREVIATION_LENGTH + 1 : MIN_ABBREVIATION_LENGTH;
     if (word.length < minLength || LEXICON_WORDS.has(word)) return null;
     const kinds = [...new Set(findFullWords(word).map((fullWord) => KINDS_BY_WORD.get(fullWord)))].sort();
     return kinds.length === 1 || kinds.join() === "amount,stake" ? kinds[0] : null;
 }
 
-const getKinds = (word, _index, { length: wordCount }) =>
-    KINDS_BY_WORD.get(word) ??
-    getAbbreviationKind(word, wordCount === 1) ??
-    splitFusedWords(mergeLookalikes(word)) ??
-    "unknown";
+const getKinds = (word) =>
+    KINDS_BY_WORD.get(word) ?? getAbbreviationKind(word) ?? splitFusedWords(mergeLookalikes(word)) ?? "unknown";
 
 /**
  * Returns `{ field, isDistinctive, unknownWords, isGrandTotal }`, where `field` is null unless `label` names a total.

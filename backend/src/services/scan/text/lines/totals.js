@@ -158,6 +158,7 @@ function markInferredTotals(lines, { isTeam, roleOf }) {
             doubts,
             role: "total",
             isInferred: true,
+            isUncertain: unknownWords.length > 0,
             ...parseValue(field === "bonus" ? "unassigned" : field, groups),
         };
         return { ...line, cells: [total] };

@@ -181,7 +181,7 @@ const FOREIGN = `plus|piu|ultra|extra|quasi|vantaggio|1up|altro|altri|other|any 
     |team to score first|almeno un tempo
     |miglior tempo|lowest|half with|time of|minuto del|to come from|comeback|reverse|vincera con
     |(calcio d,calcio di) inizio|calcio piazzato|rete inviolata|miglior (marcatore,giocatore)|si qualifica|chi passa
-    |alza la coppa|differenza (reti,gol)|distacco|di misura|sorpasso|corsa a|t/t|on field review|rosso (diretto,nel)
+    |(alza la,vincente) coppa|differenza (reti,gol)|distacco|di misura|sorpasso|corsa a|t/t|on field review|rosso (diretto,nel)
     |rovesciata|solo (casa,ospite)|mvp|shut out|(early,late) goal|goal (before,after,difference)|hit the (post,bar)
     |corners (range,bands)|to kick off|fail to win|score group|unquoted|excluded number
     |(doppietta,tripletta) nel match|hat trick in (the,) match
@@ -192,7 +192,7 @@ const FRAGMENTS = "primo|first|1st|tempo|half|both|entrambe (le squadre,)";
 
 const OUTRIGHT = `manif|manifestazione|antepost|outright|accoppiata|capocannoniere|top (goal,) scorer|retrocessione
     |relegated|to be promoted|retrocede|golden boot|top 4 finish
-    |vincente (scudetto,coppa,gruppo,girone,torneo,campionato)|(group,tournament,league) winner
+    |vincente (scudetto,gruppo,girone,torneo,campionato)|(group,tournament,league) winner
     |to win (the,) (group,tournament,league)|(prima e ultima,passaggio turno) (nel,del,) (girone,gruppo)
     |ultima classificata|to finish (top,bottom)|to reach the (semi,quarter,) (final,finals)|(straight,dual) forecast`;
 
