@@ -174,3 +174,9 @@ test("a market that lost its pick does not wrap into the next condition", () => 
     );
     expect(rows[0]).toBe("Torino/Udinese result ?");
 });
+
+test.each(["Opening period", "Lay"])("%s in every leg is not dropped as a caption", (qualifier) => {
+    const rows = rowsOf("Inter - Milan", qualifier, "1X2   1   1.85", "Roma - Lazio", qualifier, "GG/NG   GG   2.10");
+    expect(rows.join()).not.toMatch(/result|btts/);
+    expect(rows).toHaveLength(2);
+});

@@ -13,6 +13,8 @@ const NAME_KINDS = ["wins", "foreign", "fragment", "filler", "team", "numeral"];
 const PREFIX_KINDS = ["side", "parity"];
 const ENDS_WITH_PICK =
     /:\s?(?!\d\+ )(?:s[iìl1]|no|yes|[o0]ver|under|(?:no ?)?goa?l|gg|ng|[12x]{1,2}|\d-\d|[12x]\/[12x])(?:\s?\+.*|\s\d+[.,]5)?$/i;
+/** Words that change any market, so that they may recur in every leg and still be no label. */
+export const QUALIFIER = /^(?:lay|banca)$|\b(?:periodo?|halbzeit|frazione|mi-temps|tiempo)\b/i;
 const PICK_WITH_LINE = /\b(?:over|under) \d+[.,]5/i;
 const FIGURES_OF_BET =
     /^(?:[12] ?)?\(?(?:[+-]\d|\d{1,2}[.,][05]|(?<=\()0\))[\d.,]*\)?$|^[12] ?(?:\/|or?) ?[12]$|^\(?\d ?: ?\d\)?$|^12\W+12\)?$/;
@@ -22,7 +24,8 @@ const lengthOf = (tokens) => tokens.reduce((sum, { text }) => sum + text.length,
 /** "wording" belongs to a bet, a "mark" or "plain" text may, and "noise" does not. */
 function roleOfText(text, tokens) {
     if (/^(?:\+?\d{1,2}°?|\(\+2|\+2\)|\((?:[12X]|12)\)?|[xXPDGYNS]|[12X]H|H[12X])\.?$/.test(text)) return "mark";
-    if (ENDS_WITH_PICK.test(text) || PICK_WITH_LINE.test(text) || FIGURES_OF_BET.test(text)) return "wording";
+    if (QUALIFIER.test(text) || ENDS_WITH_PICK.test(text) || PICK_WITH_LINE.test(text) || FIGURES_OF_BET.test(text))
+        return "wording";
     const unknown = tokens.filter(({ kind }) => kind === "words");
     const telling = tokens.filter(({ kind }) => !MUTE_KINDS.includes(kind));
     const isAboutPlayer = unknown.length === 1 && telling.some(({ kind }) => PLAYER_KINDS.includes(kind));

@@ -1,7 +1,7 @@
 // Flags the fields on which a segmentation of nearly equal cost disagrees with the cheapest one.
 import { inDoubt } from "../wording/read-bet.js";
 import { isSound } from "./bet.js";
-import { identityOf } from "./conditions.js";
+import { getBetIdentity } from "./conditions.js";
 
 const DEFAULT_COST_MARGIN = 0.25;
 /** About the cost of skipping one line of wording. */
@@ -34,7 +34,7 @@ export function flagDisagreements(legs, alternatives) {
             .filter((alternative) => alternative.margin < getMaxMargin(leg, alternative.leg, legs))
             .map((alternative) => alternative.leg);
         const hasDifferentBet = ({ bets }) =>
-            bets.length === 1 && isSound(bets[0]) && identityOf(bets[0]) !== identityOf(leg.bets[0]);
+            bets.length === 1 && isSound(bets[0]) && getBetIdentity(bets[0]) !== getBetIdentity(leg.bets[0]);
         return {
             ...leg,
             bets:

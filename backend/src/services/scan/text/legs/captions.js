@@ -1,8 +1,9 @@
 // A slip is a repetition. Text that stands at the same position in its legs, and is part of no bet that we can read,
 // may be a caption: a venue, a status or a code under a label that we do not know.
+import { QUALIFIER } from "../knowledge.js";
 import { cellsOf, mapCells } from "../lines/cells.js";
 import { isSound, isUnresolved } from "./bet.js";
-import { identityOf } from "./conditions.js";
+import { getBetIdentity } from "./conditions.js";
 import { findLegs } from "./segment.js";
 
 const MIN_LEG_RATIO = 0.75;
@@ -38,25 +39,26 @@ function listCaptionCandidates(legs, lines, { betOf, isTeam, roleOf }) {
         isTeam(cell.text) || findLeg(cell)?.bets.some((bet) => !isUnresolved(bet) && bet.words.includes(cell.text));
     const isBetText = ({ text }) => (betOf([text]).named && !betOf([text]).doubts.market) || roleOf(text).isAllKnown;
     return listRecurringGroups(legs, lines).filter((cells) => {
-        if (!cells.some(isInUnresolvedLeg) || cells.some(isUsed)) return false;
+        if (!cells.some(isInUnresolvedLeg) || cells.some((cell) => isUsed(cell) || QUALIFIER.test(cell.text)))
+            return false;
         return !cells.some(isBetText) || (areIdentical(cells) && betOf([cells[0].text]).doubts.market);
     });
 }
 
 /**
- * Whether `retriedLegs`, read without `cells`, keep every readable bet of `legs` and add more. No word modifies two
- * different markets, but varying text may be the unknown markets of bare picks.
+ * Whether `retriedLegs` keep every readable bet of `legs` and add more, of different markets. A bare pick counts only
+ * if the removed text `isLabel`, as any other text may be its unknown market.
  */
-function isImprovement(retriedLegs, legs, cells) {
-    const isReadable = (bet) => isSound(areIdentical(cells) ? { ...bet, named: true } : bet);
+function isImprovement(retriedLegs, legs, isLabel) {
+    const isReadable = (bet) => isSound(isLabel ? { ...bet, named: true } : bet);
     const [retriedBets, bets] = [retriedLegs, legs].map((someLegs) =>
         someLegs.flatMap((leg) => (leg.teams ? leg.bets.filter(isReadable) : [])),
     );
-    const identities = retriedBets.map(identityOf);
+    const identities = retriedBets.map(getBetIdentity);
     return (
         retriedBets.length > bets.length &&
         new Set(retriedBets.map(({ market }) => market)).size > 1 &&
-        bets.every((bet) => identities.includes(identityOf(bet)))
+        bets.every((bet) => identities.includes(getBetIdentity(bet)))
     );
 }
 
@@ -66,8 +68,9 @@ export function findLegsWithoutCaptions(lines, knowledge, legs = findLegs(lines,
     const groups = listCaptionCandidates(legs, lines, knowledge).slice(0, MAX_ATTEMPT_COUNT);
     for (const cells of groups.length > 1 ? [...groups, groups.flat()] : groups) {
         const retriedLines = mapCells(lines, (cell) => (cells.includes(cell) ? { ...cell, role: "noise" } : cell));
+        const isLabel = areIdentical(cells) && !lines.some((line) => cells.includes(line.cells.at(-1)));
         const retriedLegs = findLegs(retriedLines, knowledge);
-        if (isImprovement(retriedLegs, legs, cells))
+        if (isImprovement(retriedLegs, legs, isLabel))
             return findLegsWithoutCaptions(retriedLines, knowledge, retriedLegs);
     }
     return { legs, lines };

@@ -11,16 +11,16 @@ export const isList = (cell) => cell.text.search(COMMA) >= 0;
 
 /** Some slips sum the conditions up in a line, and then list them. */
 function dropSummary(lines) {
-    const keyOf = ({ cells }) => fold(textOf(cells)).replaceAll(" ", "");
-    const repeats = (line) =>
+    const getKey = ({ cells }) => fold(textOf(cells)).replaceAll(" ", "");
+    const isSummary = (line) =>
         line.cells.some(isList) &&
-        lines.filter((other) => other !== line && keyOf(other) && keyOf(line).includes(keyOf(other))).length > 1;
+        lines.filter((other) => other !== line && getKey(other) && getKey(line).includes(getKey(other))).length > 1;
     const listed = lines.filter(({ place }) => place > 0);
     const isSummed = cellsOf(
         lines.filter(({ place }) => place < 0),
         "wording",
     ).some(isList);
-    return isSummed && cellsOf(listed, "wording").length > 1 ? listed : lines.filter((line) => !repeats(line));
+    return isSummed && cellsOf(listed, "wording").length > 1 ? listed : lines.filter((line) => !isSummary(line));
 }
 
 /** A live slip counts each condition's progress on a bar below it. A pick has a label, or is aligned with other text. */

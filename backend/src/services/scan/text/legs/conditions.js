@@ -25,7 +25,7 @@ const TWO_PICKS = /(: | - ).+ [+&/] .+\1/;
 export const hasMarketAndPick = (text) => MARKET_WITH_SEPARATOR.test(text) || MARKET_WITH_LINE.test(text);
 
 /** Equal for two printings of one bet. A bet in doubt equals no other. */
-export const identityOf = ({ market, pick, line, player, doubts }) =>
+export const getBetIdentity = ({ market, pick, line, player, doubts }) =>
     doubts.market ? Symbol() : [market, pick, line, player].join();
 
 /** Whether a line is in two parts, as a market and its pick are. */
@@ -62,7 +62,7 @@ function startsWithOtherMarket(group, readGroup) {
     if (group.length < 2) return false;
     const [head, tail, whole] = [group.slice(0, 1), group.slice(1), group].map((part) => readGroup(part).bet);
     const isOtherMarket = head?.named && head.doubts.pick && !head.doubts.market && !whole.market.includes(head.market);
-    return Boolean(isOtherMarket && tail?.named) && identityOf(tail) === identityOf(whole);
+    return Boolean(isOtherMarket && tail?.named) && getBetIdentity(tail) === getBetIdentity(whole);
 }
 
 /** Whether `group` is two conditions. Any text reads as "other". */
@@ -97,7 +97,7 @@ function findCheapestPartition(lines, readRun) {
         }
     }
     const { bets, cost } = prefixes.at(-1);
-    return { bets: [...new Map(bets.map((bet) => [identityOf(bet), bet])).values()], cost };
+    return { bets: [...new Map(bets.map((bet) => [getBetIdentity(bet), bet])).values()], cost };
 }
 
 function memoizeByRun(lines, readRun) {

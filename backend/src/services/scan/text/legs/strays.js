@@ -1,8 +1,8 @@
-import { cellsOf, holds, textOf } from "../lines/cells.js";
-import { inDoubt } from "../wording/read-bet.js";
+import { cellsOf, holds, isPriced, textOf } from "../lines/cells.js";
+import { BLANK_BET, inDoubt } from "../wording/read-bet.js";
 import { holdsMisspelling } from "../wording/spelling.js";
 import { isSound } from "./bet.js";
-import { hasMarketAndPick, identityOf, readCondition } from "./conditions.js";
+import { hasMarketAndPick, getBetIdentity, readCondition } from "./conditions.js";
 import { blankLeg } from "./holes.js";
 import { gapBetween } from "./spacing.js";
 
@@ -35,20 +35,22 @@ function readStrayBet(line, { teams, isInBuilder }, knowledge) {
         holdsMisspelling(text) ||
         (holds(line, "wording") && hasMarketAndPick(text));
     if (isInBuilder && isCondition()) return bet;
+    // Unknown teams without a separator, then a pick and a price.
+    if (isPriced(line) && /\p{L}{3} \p{L}+.* (?:[12X]|1X|X2|12)$/iu.test(text)) return { ...BLANK_BET, words: text };
     return bet && (isSound(bet) || (bet.named && /: ?\S/.test(text) && (bet.hasPick || bet.line))) ? bet : null;
 }
 
 /** Keeps each bet that has lost both its match and its price: in the builder that it follows, or as a leg of its own. */
 export function addStrayBets(legs, lines, knowledge) {
     if (!legs.length) return legs;
-    const known = new Set(legs.flatMap(({ bets }) => bets.map(identityOf)));
+    const known = new Set(legs.flatMap(({ bets }) => bets.map(getBetIdentity)));
     const strays = lines.flatMap((line, row) => {
         const nearestLeg = legs.findLast(({ firstRow }) => firstRow <= row) ?? legs[0];
         const isNear = row >= nearestLeg.firstRow - MAX_ROW_DISTANCE && row <= nearestLeg.lastRow + MAX_ROW_DISTANCE;
         if (!isNear || nearestLeg.lines.includes(line)) return [];
         const isInBuilder = continuesBuilder(row, nearestLeg, lines);
         const bet = readStrayBet(line, { teams: nearestLeg.teams, isInBuilder }, knowledge);
-        const isTitle = bet && row < legs[0].firstRow && known.has(identityOf(bet));
+        const isTitle = bet && row < legs[0].firstRow && known.has(getBetIdentity(bet));
         return bet && !isTitle ? { bet, line, row, builder: isInBuilder && nearestLeg } : [];
     });
     const listConditions = (leg) =>

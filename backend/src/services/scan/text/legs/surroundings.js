@@ -4,7 +4,7 @@ import { inDoubt } from "../wording/read-bet.js";
 import { isWholeRow, readBlock } from "./block.js";
 import { gapBetween } from "./spacing.js";
 
-const spanOf = (leg, lines) => lines.slice(leg.firstRow, leg.lastRow + 1);
+const getLegSpan = (leg, lines) => lines.slice(leg.firstRow, leg.lastRow + 1);
 const isKickOff = (cell) => !cell.isPlacing && !cell.isStamp;
 
 /** For each leg, the nearest line outside it that passes the test, on the side where this slip prints such lines. */
@@ -18,7 +18,8 @@ function neighbours(legs, lines, test) {
     const closeness = (side, gapOf) =>
         side.reduce(
             (sum, line, index) =>
-                sum + (line && !spanOf(legs[index], lines).some(test) ? 10 - Math.min(9, gapOf(line, legs[index])) : 0),
+                sum +
+                (line && !getLegSpan(legs[index], lines).some(test) ? 10 - Math.min(9, gapOf(line, legs[index])) : 0),
             0,
         );
     const isAbove =
@@ -42,7 +43,7 @@ export function withDates(legs, lines) {
         );
     const isOfSlip = isAtOneEnd && !(legs.length === 1 && beside[0].isRound && adjoinsSingle(legs[0]));
     return legs.map((leg, index) => {
-        const inside = cellsOf(spanOf(leg, lines), "date").find(({ isStamp }) => !isStamp);
+        const inside = cellsOf(getLegSpan(leg, lines), "date").find(({ isStamp }) => !isStamp);
         return { ...leg, date: inside ?? (isOfSlip ? null : beside[index]) };
     });
 }

@@ -69,7 +69,10 @@ const markAsPlain = (line) =>
  * plain text, which a leg takes only if it needs them.
  */
 export function isolateBody(lines, knowledge) {
-    const firstLegRow = lines.findIndex((line) => mayOpenLeg(line, knowledge));
+    const matchCount = cellsOf(lines, "match").length;
+    const hasSparePrice = matchCount > 0 && lines.filter(isPriced).length > matchCount;
+    const omitPrices = (line) => ({ ...line, cells: line.cells.filter(({ role }) => role !== "price") });
+    const firstLegRow = lines.findIndex((line) => mayOpenLeg(hasSparePrice ? omitPrices(line) : line, knowledge));
     if (firstLegRow < 0) return lines;
     const lastLegRow = Math.max(
         firstLegRow,

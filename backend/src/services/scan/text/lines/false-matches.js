@@ -32,11 +32,12 @@ function findShopName(lines, { isTeam, sideOf }) {
     const lastMatchRow = lines.findLastIndex((line) => holds(line, "match"));
     const footerRow = lines.findIndex((line, row) => row > lastMatchRow && holds(line, "total"));
     const pricedCount = lines.slice(0, footerRow < 0 ? undefined : footerRow).filter(isPriced).length;
-    const unpairedTeams = cellsOf(lines.slice(0, lines.findIndex(isPriced) + 1), "plain").filter(
-        ({ text, box }) => box.y > first.box.y && isTeam(text) && !sideOf(text, first.teams),
+    const unpairedTeams = cellsOf(lines.slice(0, lines.findIndex(isPriced) + 2), "plain").filter(
+        ({ text, box }) => box.y > first.box.y && (isTeam(text) || !first.isKnown) && !sideOf(text, first.teams),
     );
-    const isSurplus = second.role === "match" || matches.length > pricedCount || unpairedTeams.length > 1;
-    const endsHeader = (cell) => cell.role === "terms" || cell.isStamp || cell.isPlacing || cell.isColumnHeader;
+    const isSurplus = second.role === "match" || matches.length > pricedCount;
+    const endsHeader = (cell) =>
+        ["terms", "total"].includes(cell.role) || cell.isStamp || cell.isPlacing || cell.isColumnHeader;
     const isInHeader = listLinesBetween(lines, [first, second]).some(({ cells }) => cells.some(endsHeader));
     const isUnlikeOthers =
         first.separator !== "versus" &&
@@ -46,7 +47,11 @@ function findShopName(lines, { isTeam, sideOf }) {
         isColumnHeader && /^(?:event|match|partita|incontro|avven|casa|home)/i.test(text);
     const isAboveTable = listLinesBetween(lines, [first, second]).some(({ cells }) => cells.some(isEventHeader));
     if (first.separator === "versus" && second.role !== "match") return null;
-    return isAboveTable || (isSurplus && (isInHeader || (isUnlikeOthers && pricedCount > 0))) ? first : null;
+    return isAboveTable ||
+        (isInHeader && unpairedTeams.length > 1) ||
+        (isSurplus && (isInHeader || (isUnlikeOthers && pricedCount > 0)))
+        ? first
+        : null;
 }
 
 const isCountry = (name) => COUNTRY_KEYS.has(clubKey(name));
@@ -68,7 +73,9 @@ function markHeadings(lines, { sideOf }, isTitle) {
             )
         );
     });
-    return mapCells(lines, (cell) => (titles.includes(cell) ? { ...cell, role: "heading", strength: 0 } : cell));
+    const isInTitle = (cell, line) =>
+        titles.includes(cell) || (cell.role === "wording" && /\d\d$/.test(cell.text) && titles.includes(line.cells[0]));
+    return mapCells(lines, (cell, line) => (isInTitle(cell, line) ? { ...cell, role: "heading", strength: 0 } : cell));
 }
 
 /** Marks as a heading the shop's name, and a competition's where no part of a bet separates it from a match. */
@@ -173,3 +180,12 @@ export function trimRecurringNameWords(lines, { isTeam }) {
             : cell,
     );
 }
+
+/** A country beside a competition, on a line with no price, is part of that heading and not a team. */
+export const markHeadingCountries = (lines) =>
+    mapCells(lines, (cell, line) => {
+        if (cell.role !== "plain" || !holds(line, "heading") || holds(line, "price", "wording")) return cell;
+        const isRegion = isCountry(cell.text) || /^internazionale$/i.test(cell.text);
+        const hasMatches = cellsOf(lines, "match").length >= lines.filter(isPriced).length / 2;
+        return isRegion && hasMatches && cellsOf([line], "plain").length === 1 ? { ...cell, role: "heading" } : cell;
+    });

@@ -3,7 +3,13 @@ import { markBankers } from "./bankers.js";
 import { markBuilderHeadings } from "./builder-headings.js";
 import { unfoldColumns } from "./columns.js";
 import { markBareDates, markDates } from "./dates.js";
-import { confirmAlignedMatches, markPairPicks, markTitles, trimRecurringNameWords } from "./false-matches.js";
+import {
+    confirmAlignedMatches,
+    markHeadingCountries,
+    markPairPicks,
+    markTitles,
+    trimRecurringNameWords,
+} from "./false-matches.js";
 import { joinLabelledTeams } from "./labelled-teams.js";
 import { markFieldLabels } from "./labels.js";
 import { dropCrosses, dropIcons, dropRowNumbers, dropRules } from "./margins.js";
@@ -11,7 +17,7 @@ import { dropWatermarks, markNoise, markPayoutBadges } from "./noise.js";
 import { markOutrights } from "./outrights.js";
 import { markPeriods } from "./periods.js";
 import { markLegTotals, markLoneTotal } from "./price-or-total.js";
-import { markDottedTimes, markPrices } from "./prices.js";
+import { markDottedTimes, markPrices, restoreSurnames } from "./prices.js";
 import { assignRoles, markCaptions } from "./roles.js";
 import { joinCenteredScoreboards, joinStackedScoreboards } from "./scoreboards.js";
 import { markMatches } from "./teams.js";
@@ -39,6 +45,7 @@ export function markLines(page, index, knowledge) {
         joinStackedScoreboards,
         markPayoutBadges,
         (lines) => markPrices(lines, page),
+        restoreSurnames,
         dropPriceLabels,
         markBareDates,
         markDottedTimes,
@@ -62,6 +69,7 @@ export function markLines(page, index, knowledge) {
         markLoneTotal,
         markLegTotals,
         markOutrights,
+        markHeadingCountries,
         markCaptions,
     ];
     return steps.reduce((lines, step) => step(lines, knowledge), tidyPage(page, index));

@@ -5,7 +5,7 @@ const SETTLED = wholly(
 );
 
 const FURNITURE =
-    wholly(`open|pending|(?:not |un)settled|unavailable|suspended|paid out|accepted|to run|vendut[ao]|(?:modifica|piazza) scommessa|cancella tutto|running|live|in-? play|void|new|apert[ao]|in corso|in attesa|accettat[ao]|prematch|sport|sports
+    wholly(`(?:evento?|leg|selezione|selection) 1 (?:di|of) 1|open|pending|(?:not |un)settled|unavailable|suspended|paid out|accepted|to run|vendut[ao]|(?:modifica|piazza) scommessa|cancella tutto|running|live|in-? play|void|new|apert[ao]|in corso|in attesa|accettat[ao]|prematch|sport|sports
     |(?:my |open |settled |all |edit |place )bets?|(?:clear )?bet (?:slip|placed)|(?:load |share )?booking code|codice prenotazione|(?:bet )?receipt|share|remove(?: all)?|clear(?: all)?|delete|close|done|rebet
     |(?:see|show|hide|view) (?:more|less|legs|details|selections|picks|options|stats)|reuse selections?|(?:ticket|bet) details|watch live|box score|play-by-play|no return
     |gioca(?: ora)?|scommetti(?: ora)?|prenota|svuota(?: tutto)?|condividi|(?:rimuovi|elimina)(?: tutt[oe])?|(?:mostra|nascondi) (?:opzioni|dettagli|selezioni|eventi)|chiudi|rigioca|dettaglio?|statistiche
@@ -36,7 +36,7 @@ const PROSE =
     /^(?=(?:\S+ ){3})(?!.*(?::| - | vs? |(?: at|@) ?\d+[/.]\d))(?:.*\b(?:you|our|please|ottenere|ottieni)\b|(?:(?:all )?bets are|add|accept|check|keep|aggiungi|accett[ao]|consulta|conserva(?:re)?|verifica(?:re)?|controlla(?:re)?) )/i;
 
 const SCORE =
-    /^(?:(?:ft|ht|final|live) ?score|score|live|result|risultato|ris)\W*\d+ ?[-:] ?\d+(?: ?\([^)]*\)?)?|^(?=.*ft)(?:[hf]t:? ?\d[-:]\d\W*)+$|^[2-9]\d:[0-5]\d$|(?:\b[12][th] )?\b\d{1,3}(?:\+\d+)?'(?:\+\d+)?(?=\s|$)/gi;
+    /^(?:(?:ft|ht|final|live) ?scor[eoc]|score|live|result|risultato|ris)\W*\d+ ?[-:] ?\d+(?: ?\([^)]*\)?)?|^(?=.*ft)(?:[hf]t:? ?\d[-:]\d\W*)+$|^[2-9]\d:[0-5]\d$|(?:\b[12][th] )?\b\d{1,3}(?:\+\d+)?'(?:\+\d+)?(?=\s|$)/gi;
 
 /** Beside "Pick", a settled slip's "Outcome" is what happened. So is its "Result", if markets have a label too. */
 const OUTCOME = /^[o0]utcome/i;
@@ -77,7 +77,7 @@ function idleCells(lines) {
 export const isControl = (text) => SETTLED.test(text) || FURNITURE.test(text) || !text.replace(BADGES, "");
 
 /** What follows the score on its line, up to a price, is the outcome that won: "Result: (1:0) 3:1 - Over 2.5". */
-const SCORE_REPORT = /^(?:result|risultato|(?:ft |final )?score): ?\(?\d+ ?[-:] ?\d+\)? (?!.*\d[.,/]\d\d)/i;
+const SCORE_REPORT = /^(?:result|risultato|(?:ft |final )?score): ?\(?\d+ ?[-:] ?\d+[) ](?!.*\d[.,/]\d\d)/i;
 const STATUS_LABEL =
     /^(?:result|risultato|ris|esito|stat[ou]s?|outcome|score|punteggio)(?: scommessa| evento)?[.:]* (?=\S)/i;
 
@@ -121,6 +121,8 @@ function isSummary(cell, line, lines) {
 }
 
 /** Sets aside buttons, badges, reference codes and the heads of columns. */
+const isTabBar = ({ cells }) => cells.length > 2 && cells.every(({ text }) => isControl(text));
+
 /** A keypad, quick stakes or a progress bar. */
 const isNumberRow = ({ cells }) => cells.length > 2 && cells.every(({ text }) => /^\+?\d+$/.test(text));
 
@@ -142,7 +144,7 @@ export function markNoise(lines, { roleOf }) {
         roleOf(cell.text).role !== "wording";
     const idle = idleCells(lines);
     const plain = mapFreeCells(lines, (cell, line) => {
-        if (SETTLED.test(cell.text)) return { ...cell, role: "settled" };
+        if (SETTLED.test(cell.text)) return { ...cell, role: isTabBar(line) ? "noise" : "settled" };
         if (isTableHead(line)) return { ...cell, role: "noise", isColumnHeader: true };
         const isNoise =
             [FURNITURE, ADDRESS, WARNING, PROSE].some((pattern) => pattern.test(cell.text)) ||

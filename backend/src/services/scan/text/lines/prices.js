@@ -199,3 +199,17 @@ export const markDottedTimes = (lines) =>
         const isTime = followsDate && !previous.text.includes(":") && /^(?:1\d|2[0-3])[.,][0-5]\d$/.test(cell.text);
         return isTime ? { ...cell, role: "time", isSure: false } : cell;
     });
+
+/** In "Isaac Price 4.50", "Price" is a surname, unless other prices have that label too. */
+export function restoreSurnames(lines, { isTeam, roleOf }) {
+    const [price, ...otherPrices] = cellsOf(lines, "price").filter(({ label }) => /^price $/i.test(label));
+    if (!price || otherPrices.length > 0) return lines;
+    const { cells } = lines.find((line) => line.cells.includes(price));
+    const name = cells[cells.indexOf(price) - 1];
+    const isLoneWord = name && !name.role && price.box.x - rightOf(name.box) < 1 && /^\p{L}+\.?$/u.test(name.text);
+    if (!isLoneWord || isTeam(name.text) || roleOf(name.text).isAllKnown) return lines;
+    return mapCells(lines, (cell) => {
+        if (cell === name) return { ...name, text: `${name.text} ${price.label.trim()}` };
+        return cell === price ? { ...price, label: undefined } : cell;
+    });
+}

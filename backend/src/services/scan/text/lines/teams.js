@@ -134,6 +134,7 @@ const COUNTRY_CODE =
 /** The start of a date whose time wrapped. "Wednesday" also ends a club's name. */
 const TRAILING_DAY =
     /(?<= (?:-|vs?\.?) .+) (?:(?:mon|tues|thurs|fri|satur|sun)day|(?:lune|marte|mercole|giove|vener)d[iì]|sabato|domenica|del|ore|alle)$/iu;
+const BRACKETED_CODE = /^\(\p{Lu}{3}[\p{Lu}\d]?\) (?=\p{L}.*(?:-| [vV][sS]?\.? ))/u;
 const BRACKETED_OPPONENT = / \((?:vs?\.?|at) (\p{L}[^)]+)\)?$/iu;
 
 /** Keeps the words of a bet out of a team's name, and "Under 21" in it. */
@@ -144,6 +145,7 @@ function withClearEdges(text, { roleOf }) {
         .replace(/^\(([^()]+ (?:-|vs?\.?) [^()]+)\)$/i, "$1")
         .replace(TEAM_NOTE, "")
         .replace(COUNTRY_CODE, "")
+        .replace(BRACKETED_CODE, "")
         .replace(TRAILING_DAY, "")
         .replace(/^(?:in|for|on|per|su) (?=\p{L}.* (?:-|vs?\.?) )/iu, "")
         .replace(BRACKETED_OPPONENT, " to beat $1")

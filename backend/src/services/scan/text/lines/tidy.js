@@ -44,7 +44,7 @@ const normalizeText = (text) =>
         .replace(/(?<=\p{L}{2}\.? )u(?=s?\.? \p{Lu}\p{L})/gu, "v")
         .replace(/^x(?=(?:\d+[.,]\d\d|(?!2\/[12]$)\d+\/\d+)$)/i, "@")
         .replace(ARROW_TO_PICK, ": ")
-        .replace(/(?<=\p{L}{2})=(?=[\p{L}\d])/gu, ": ")
+        .replace(/(?<=\p{L}[\p{L}\d.)])=(?=\d)|(?<=[^\s<>])=(?=\p{L})/gu, ": ")
         .replace(/\b\d[\do]:[\do]{2}(?=\b|[ap]m)/gi, (time) => time.replace(/o/gi, "0"))
         .replace(/(?<=(?<![\d.,])[012]\d) ?: ?(?=[0-5]\d(?![.,]?\d))/g, ":")
         .replace(/(?<=\d:[0-5]\d,)(?=\d\d?(?:\/| ?\p{L}{3}))|(?<=\p{Ll}{3})(?=\p{Lu}{4})/gu, " ")

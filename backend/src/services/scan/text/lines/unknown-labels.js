@@ -1,5 +1,6 @@
 // Labels outside our vocabulary: words that mean nothing in a bet, and that precede a colon or recur at one position.
 import { rightOf } from "../../image/boxes.js";
+import { QUALIFIER } from "../knowledge.js";
 import { isSound, isUnresolved } from "../legs/bet.js";
 import { holdsMisspelling } from "../wording/spelling.js";
 import { carveAll, cellsOf, mapFreeCells, pieceOf } from "./cells.js";
@@ -31,7 +32,7 @@ function markAffix(lines, pattern, { betOf, isTeam, roleOf }) {
     const getAffix = (text) => text.match(pattern)?.[0];
     const readRemainder = (text) => betOf([text.replace(pattern, "").trim()]);
     const isMeaningless = (affix) =>
-        /\d/.test(affix) ? !/^\W*(?:[12]|12)\W*$/.test(affix) : !roleOf(affix).isAllKnown;
+        /\d/.test(affix) ? !/^\W*(?:[12]|12)\W*$/.test(affix) : !roleOf(affix).isAllKnown && !QUALIFIER.test(affix);
     const isReadable = (bet) => isSound(bet) || (bet.market === "other" && !isUnresolved(bet));
     const isMatchMarket = ({ named, market, player, doubts }) =>
         named && market !== "other" && !player && !doubts.player;

@@ -111,7 +111,7 @@ function listAdjacentParts(entries, matches, side, knowledge) {
         side === "away" &&
         (NAME_SUFFIX.test(text)
             ? knowledge.roleOf(text).role !== "wording"
-            : knowledge.roleOf(`Club ${text}`).mayBeName);
+            : knowledge.roleOf(`Club ${text}`).mayBeName && knowledge.betOf([text]).market !== "other");
     return matches.flatMap((match) => {
         const orderLines = (part) => (side === "home" ? [part, match] : [match, part]);
         const part = entries.find((entry) => isNextParagraphLine(...orderLines(entry)));
