@@ -3,13 +3,7 @@ import { markBankers } from "./bankers.js";
 import { markBuilderHeadings } from "./builder-headings.js";
 import { unfoldColumns } from "./columns.js";
 import { markBareDates, markDates } from "./dates.js";
-import {
-    confirmAlignedMatches,
-    markHeadingCountries,
-    markPairPicks,
-    markTitles,
-    trimRecurringNameWords,
-} from "./false-matches.js";
+import { confirmAlignedMatches, markPairPicks, trimRecurringNameWords } from "./false-matches.js";
 import { joinLabelledTeams } from "./labelled-teams.js";
 import { markFieldLabels } from "./labels.js";
 import { dropCrosses, dropIcons, dropRowNumbers, dropRules } from "./margins.js";
@@ -23,6 +17,7 @@ import { joinCenteredScoreboards, joinStackedScoreboards } from "./scoreboards.j
 import { markMatches } from "./teams.js";
 import { markSystemHeader, markTerms } from "./terms.js";
 import { tidyPage } from "./tidy.js";
+import { markHeadingCountries, markTitles } from "./titles.js";
 import { markTotals } from "./totals.js";
 import { dropPriceLabels, markCouponNumbers, markRecurringAffixes, splitUnknownLabels } from "./unknown-labels.js";
 import { joinWrappedNames } from "./wrapped-names.js";

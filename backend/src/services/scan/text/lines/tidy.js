@@ -47,7 +47,7 @@ const normalizeText = (text) =>
         .replace(/(?<=\p{L}[\p{L}\d.)])=(?=\d)|(?<=[^\s<>])=(?=\p{L})/gu, ": ")
         .replace(/\b\d[\do]:[\do]{2}(?=\b|[ap]m)/gi, (time) => time.replace(/o/gi, "0"))
         .replace(/(?<=(?<![\d.,])[012]\d) ?: ?(?=[0-5]\d(?![.,]?\d))/g, ":")
-        .replace(/(?<=\d:[0-5]\d,)(?=\d\d?(?:\/| ?\p{L}{3}))|(?<=\p{Ll}{3})(?=\p{Lu}{4})/gu, " ")
+        .replace(/(?<=\d:[0-5]\d,)(?=\d\d?(?:\/| ?\p{L}{3}))|(?<=\d,)(?=\d\d:\d\d)|(?<=\p{Ll}{3})(?=\p{Lu}{4})/gu, " ")
         .trim();
 
 function tidyCell({ text, box, doubtful, doubts, highlighted = false }) {
