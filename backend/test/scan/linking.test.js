@@ -45,6 +45,11 @@ describe("team names", () => {
         });
     });
 
+    test("only offers a match when an extra word may name another club", () => {
+        const fixture = linkFixture(["Independiente Rivadavia", "Lanus"], [["Independiente", "Lanus"]]);
+        expect(fixture).toMatchObject({ matchId: null, candidateIds: [0] });
+    });
+
     test("only offers a match when both names are misread", () => {
         expect(linkFixture(["Rona", "Cono"], [["Roma", "Como"]])).toMatchObject({ matchId: null, candidateIds: [0] });
     });

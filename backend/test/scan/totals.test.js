@@ -85,6 +85,7 @@ describe("a system", () => {
         "3 Doppie da 1,00 € | 1 Tripla da 1,00 €",
         "Doppie | 3 combinazioni x 1,00 € | Triple | 1 combinazione x 1,00 € | Importo totale    4,00",
         "Sistema | Importo    4,00 | Vincita massima    17,36",
+        "Doppie    3    1,00 €    10,68 € | Triple    1    1,00 €    6,68 € | Costo del sistema    4,00 €",
         "Doubles & Treble | Unit Stake    £1.00",
         "Sistema 2,3/3 | Importo per colonna    1,00",
         "COMB. 2 SU 3    N. 3    IMP. 1,00 | COMB. 3 SU 3    N. 1    IMP. 1,00 | PUNTATA    4,00",

@@ -6,7 +6,7 @@ export const CENT = 0.01;
 /** With more amounts than this, some would fit by chance. */
 const MAX_UNLABELLED_COUNT = 12;
 
-export const productOf = (legs) => legs.reduce((product, { price }) => product * price.value, 1);
+export const multiplyPrices = (legs) => legs.reduce((product, { price }) => product * price.value, 1);
 export const isRead = ({ price }) => price.value !== null && !price.doubt;
 export const toHundredths = (value) => Math.round(value * 100) / 100;
 export const isRoundAmount = (amount) => Math.round(amount * 100) % 5 === 0;
@@ -47,7 +47,7 @@ function listSolutions(printed, amounts, odds) {
 
 /** A printed return may leave out the bonus or the stake. A single is excluded, as a misread price looks the same. */
 function getGrossReturn({ stake, bonus, potentialReturn, freeBet }, legs) {
-    const grossReturn = stake * productOf(legs) + bonus;
+    const grossReturn = stake * multiplyPrices(legs) + bonus;
     const omittedAmount = [bonus, stake].find(
         (amount) => amount && Math.abs(potentialReturn + amount - grossReturn) <= CENT,
     );
@@ -59,7 +59,7 @@ function getGrossReturn({ stake, bonus, potentialReturn, freeBet }, legs) {
 /** Whether a stake under an inferred label, such as "Totale", is really the total odds or the return. */
 const isStakeContradicted = ({ stake, isStakeInferred, potentialReturn }, legs) =>
     isStakeInferred &&
-    ((legs.length > 1 && Math.abs(stake - productOf(legs)) < CENT) || stake >= (potentialReturn ?? Infinity));
+    ((legs.length > 1 && Math.abs(stake - multiplyPrices(legs)) < CENT) || stake >= (potentialReturn ?? Infinity));
 
 /** Whether the return shows that the amount labelled "Bonus" is a round account balance or a multiplier. */
 function isBonusContradicted({ stake, bonus, potentialReturn }, odds) {
@@ -71,7 +71,7 @@ function isBonusContradicted({ stake, bonus, potentialReturn }, odds) {
 export function reconcileTotals(labelled, foundLegs) {
     const legs = foundLegs.filter(isLikelyLeg);
     const isPriced = legs.length > 0 && legs.every(isRead);
-    const odds = isPriced ? productOf(legs) : labelled.totalOdds;
+    const odds = isPriced ? multiplyPrices(legs) : labelled.totalOdds;
     const printed = {
         ...labelled,
         ...(isStakeContradicted(labelled, legs) && { stake: null }),

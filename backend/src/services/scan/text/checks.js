@@ -2,7 +2,7 @@
 import { sumAmounts } from "@novanta/rules/money/amounts.js";
 import { isOdds } from "@novanta/rules/money/odds.js";
 import { distance } from "fastest-levenshtein";
-import { CENT, isLikelyLeg, isRead, isRoundAmount, productOf, toHundredths } from "./arithmetic.js";
+import { CENT, isLikelyLeg, isRead, isRoundAmount, multiplyPrices, toHundredths } from "./arithmetic.js";
 import { blankLeg } from "./legs/holes.js";
 
 /** Multiples earn a bonus of up to about this much for each leg from the third. */
@@ -27,7 +27,7 @@ function targetsOf({ totalOdds, stake, potentialReturn, bonus, bonusPercent, fre
 function fits(legs, { value, slack }) {
     const rounding = legs.reduce((sum, { price }) => sum + SLACK_PER_LEG[price.style ?? "decimal"], 0);
     // Totals are cut or rounded, so the true product lies a little below the printed one, or further above.
-    const surplus = productOf(legs) - value + FLOAT_DUST;
+    const surplus = multiplyPrices(legs) - value + FLOAT_DUST;
     return surplus >= -slack / 2 - value * rounding && surplus < slack + value * rounding;
 }
 
@@ -37,7 +37,7 @@ const repriced = (leg, value, doubt) => ({ ...leg, price: { ...leg.price, value,
 function impliedPrice(leg, legs, targets) {
     const others = legs.filter((other) => other !== leg);
     for (const target of targets.toSorted((a, b) => a.slack - b.slack)) {
-        const value = toHundredths((target.value + target.slack / 3) / productOf(others));
+        const value = toHundredths((target.value + target.slack / 3) / multiplyPrices(others));
         if (isOdds(value) && fits([...others, repriced(leg, value)], target)) return value;
     }
     return null;
@@ -76,7 +76,7 @@ function explainMismatch(legs, targets, printed) {
     const implied = legs.map((leg) => impliedPrice(leg, legs, areAgreed ? targets : [target]));
     const isSuspect = ({ price }, index) =>
         implied[index] && price.style === "decimal" && differInOneDigit(price.value, implied[index]);
-    const excess = target.value / productOf(legs);
+    const excess = target.value / multiplyPrices(legs);
     if (legs.some(isSuspect) && !isCompoundBonus(excess, legs)) {
         return {
             legs: legs.map((leg, index) =>
@@ -87,7 +87,7 @@ function explainMismatch(legs, targets, printed) {
     const isBoost = printed.isBoosted && legs.length > 1 && printed.legCount === legs.length;
     if (excess > 1 && (isBoost || excess <= BONUS_PER_LEG ** (legs.length - 2))) {
         if (printed.bonus || printed.bonusPercent) return { legs };
-        const bonusAmount = sumAmounts([printed.stake * (target.value - Math.floor(productOf(legs) * 100) / 100)]);
+        const bonusAmount = sumAmounts([printed.stake * (target.value - Math.floor(multiplyPrices(legs) * 100) / 100)]);
         return { legs, offers: bonusAmount ? { bonusAmount } : { bonusPercent: toHundredths((excess - 1) * 100) } };
     }
     const mayBeBoosted = legs.length === 1 && !printed.totalOdds;
@@ -148,7 +148,7 @@ export function checkStake(
     { stake, unclearStake, potentialReturn, bonus, bonusPercent, totalOdds, freeBet, unlabelled },
 ) {
     const canCheck = potentialReturn && legs.length > 0 && legs.every(isRead) && !freeBet && (bonus || !bonusPercent);
-    const odds = productOf(legs);
+    const odds = multiplyPrices(legs);
     const implied = canCheck ? toHundredths((potentialReturn - bonus) / odds) : null;
     const isRound =
         implied > 0 && isRoundAmount(implied) && Math.abs(implied * odds + bonus - potentialReturn) <= 2 * CENT;

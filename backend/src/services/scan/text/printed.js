@@ -12,7 +12,7 @@ const ITALIAN = anywhere("quota|puntata|importo|vincita|esito|calcio|giocato|mul
 
 const isClear = ({ value, doubts, field, isUncertain }) =>
     value !== null && !(isUncertain && field === "stake") && !doubts.some((word) => /\d/.test(word));
-const rank = ({ isAside, isInferred, isGrandTotal }) => (isAside || isInferred ? 0 : isGrandTotal ? 2 : 1);
+const getPriority = ({ isAside, isInferred, isGrandTotal }) => (isAside || isInferred ? 0 : isGrandTotal ? 2 : 1);
 
 function legCountOf(lines) {
     const counts = cellsOf(lines, "terms").map(
@@ -74,7 +74,7 @@ function readLabelledTerms(lines) {
     const all = (field) =>
         sums
             .filter((cell) => cell.field === field && cell.value !== null)
-            .sort((a, b) => rank(b) - rank(a) || Boolean(b.isDistinctive) - Boolean(a.isDistinctive));
+            .sort((a, b) => getPriority(b) - getPriority(a) || Boolean(b.isDistinctive) - Boolean(a.isDistinctive));
     const sum = (field) => all(field).find(isClear)?.value ?? null;
     // A currency sign is often lost, so in "Double 10,00" a round figure may be the stake.
     const mayBeStake = ({ isAside, text }) => isAside && /^[^@]*[.,][05]0$/.test(text) && !all("stake").length;
@@ -94,7 +94,9 @@ function readLabelledTerms(lines) {
             .map(({ value }) => value),
         lowestStake: Math.min(...labelledStakes.filter(isClear).map(({ value }) => value)),
         unclearStake: all("stake")[0]?.value ?? null,
-        stakes: labelledStakes.filter((cell) => rank(cell) === rank(labelledStakes.at(-1))).map(({ value }) => value),
+        stakes: labelledStakes
+            .filter((cell) => getPriority(cell) === getPriority(labelledStakes.at(-1)))
+            .map(({ value }) => value),
         unitStake,
         totalOdds: all("totalOdds").every(mayBeStake) ? null : sum("totalOdds"),
         isTotalLabelled: all("totalOdds").every(({ isAside, text }) => !isAside && !PRICE_LABEL.test(text)),
@@ -110,7 +112,9 @@ function readLabelledTerms(lines) {
             ...[...all("unassigned"), ...all("ignored"), ...all("stake").filter(({ isUncertain }) => isUncertain)].map(
                 ({ value }) => value,
             ),
-            ...cellsOf(lines, "money", "price", "terms").flatMap(({ value, amounts }) => amounts ?? value),
+            ...cellsOf(lines, "money", "price", "terms").flatMap(({ value, amounts, isSize }) =>
+                isSize ? [] : (amounts ?? value),
+            ),
             ...listFooterIntegers(lines),
         ],
         legCount: legCountOf(lines),

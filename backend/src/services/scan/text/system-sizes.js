@@ -51,7 +51,7 @@ export function listPlayedSizes(lines, shape) {
 }
 
 /** Some bookmakers count the bankers in a size and some do not. The printed n or number of combinations tells. */
-function sizeWithoutBankers({ k, n, combinations }, counts, bankers) {
+function listCandidateSizes({ k, n, combinations }, counts, bankers) {
     // A system of fewer legs than we read has a banker whose mark we missed.
     if (n < counts.size) return [];
     const options = [...new Set([k, k - bankers])].filter((size) => counts.has(size));
@@ -66,7 +66,7 @@ export function resolveSizes(listed, terms, { counts, bankerCount }) {
     )?.combinations;
     const options = listed.length
         ? listed.map((size) =>
-              sizeWithoutBankers(
+              listCandidateSizes(
                   { ...size, combinations: size.combinations ?? (listed.length === 1 ? total : null) },
                   counts,
                   bankerCount,

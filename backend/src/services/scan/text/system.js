@@ -21,7 +21,7 @@ function describeLegs(legs) {
 }
 
 /** The stake of each size, from unit stakes or from totals, whichever adds up to the slip's stake. */
-function stakesOf(sizes, { stake, unitStake, unlabelled }) {
+function resolveStakes(sizes, { stake, unitStake, unlabelled }) {
     const everyCombination = sum(sizes.map(({ count }) => count));
     const sharedUnit =
         unitStake ?? (sizes.length === 1 || sizes[0].hasSharedStake ? toHundredths(stake / everyCombination) : null);
@@ -29,7 +29,8 @@ function stakesOf(sizes, { stake, unitStake, unlabelled }) {
     const byTotal = sizes.map(({ amounts }) => amounts.at(-1));
     const shared = sizes.map(({ count }) => sumAmounts([sharedUnit * count]));
     const isPerUnit = sizes.every(({ isUnit, amounts }) => isUnit || amounts.length !== 1);
-    const isPrinted = (stakes) => sizes.length > 1 && unlabelled.includes(sumAmounts(stakes));
+    const isPrinted = (stakes) =>
+        (sizes.length > 1 || (stakes === byUnit && everyCombination > 1)) && unlabelled.includes(sumAmounts(stakes));
     const options =
         stake === null
             ? [byUnit, byTotal].filter((stakes) => isPrinted(stakes) || (isPerUnit && stakes === byUnit))
@@ -97,7 +98,7 @@ export function readSystem(lines, legs, printed) {
     if (listed.length === 1 && listed[0].k >= legs.length && !listed[0].n) return null;
     const implied = printed.potentialReturn ? findSizesByReturn(shape, printed) : null;
     // A basket lists sizes that are not played, but its return is that of the multiple.
-    if (implied?.ks[0] === legs.length && !listed[0]?.n) return null;
+    if (implied?.ks[0] === legs.length && !listed[0]?.n && !listed[1]?.amounts.length) return null;
     const unsized = {
         ...NO_SIZE,
         stake: printed.stake,
@@ -124,7 +125,7 @@ export function readSystem(lines, legs, printed) {
         count: shape.counts.get(k),
     }));
     const totalStake = isConfirmed ? implied.stake : getTotalStake(sizes, printed);
-    const stakes = stakesOf(sizes, { ...printed, stake: totalStake });
+    const stakes = resolveStakes(sizes, { ...printed, stake: totalStake });
     const stake = totalStake ?? (stakes && sumAmounts(stakes));
     // Stakes that do not add up to the total show that a size or an amount is unread.
     const hasPartialStake = sizes[0].amounts.length > 0 || printed.unitStake || printed.stakes.length > 1;

@@ -13,7 +13,7 @@ const VALUE = `(?:${SIGN_BEFORE}[\\s:]*)?(?<figure>${FIGURE})(?:\\s?(?:${CURRENC
 const PERCENT = "\\(?\\+?(?<percent>\\d+(?:[.,]\\d+)?)\\s?%\\)?";
 // "3 x £2.00" and "£2.00 each" are the stake of one combination.
 const PER_UNIT =
-    "(?<perUnit>\\s?(?:each|cad(?:auna|\\.)?|(?:per|a|/) ?(?:line|bet|colonna|comb(?:inazione|\\.)?))(?!\\p{L}))?";
+    "(?<perUnit>\\s?(?:ea(?:ch)?|cad(?:auna|\\.)?|(?:per|a|/) ?(?:line|bet|colonna|comb(?:inazione|\\.)?))(?!\\p{L}))?";
 const QUALIFIED_VALUE = `(?:(?<unitCount>\\d+) ?x ?(?!2(?![.,\\d])))?${VALUE}${PER_UNIT}`;
 const LONE_VALUE = new RegExp(`^[@:=x+]?\\s?(?:${PERCENT}|${QUALIFIED_VALUE}(?: \\(\\D+)?)$`, "iu");
 const MONEY = new RegExp(
@@ -50,7 +50,7 @@ function parseValue(field, { figure, percent, unitCount, perUnit }) {
 }
 
 /** Splits `cell` around each label of a total, taking the longest run of known words as the label. */
-function carveTotals(cell) {
+function splitAtTotals(cell) {
     if (!cell) return [];
     for (const { index } of cell.text.matchAll(WORD_START)) {
         const match = LABELLED_VALUE.exec(cell.text.slice(index));
@@ -68,7 +68,7 @@ function carveTotals(cell) {
             isDistinctive,
             ...parseValue(field, match.groups),
         };
-        return [...carveTotals(pieceOf(cell, 0, index)), total, ...carveTotals(pieceOf(cell, end))];
+        return [...splitAtTotals(pieceOf(cell, 0, index)), total, ...splitAtTotals(pieceOf(cell, end))];
     }
     return [cell];
 }
@@ -168,8 +168,8 @@ function markInferredTotals(lines, { isTeam, roleOf }) {
 /** Marks labelled sums as "total" cells with a `field` and a `value`, and other sums of money as "money". */
 export function markTotals(lines, knowledge) {
     const convertPence = (text) => text.replace(PENCE, (_, pence) => `£${(pence / 100).toFixed(2)}`);
-    const carved = mapFreeCells(lines, (cell) => carveTotals({ ...cell, text: convertPence(cell.text) }));
-    const labelled = markInferredTotals(markBareOdds(carved), knowledge);
+    const splitLines = mapFreeCells(lines, (cell) => splitAtTotals({ ...cell, text: convertPence(cell.text) }));
+    const labelled = markInferredTotals(markBareOdds(splitLines), knowledge);
     labelled.forEach(({ cells }, row) => {
         for (const label of cells.filter(({ role, value }) => role === "total" && value === null)) {
             for (const cell of findValueCells(label, labelled, row)) {

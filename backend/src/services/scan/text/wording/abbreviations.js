@@ -16,6 +16,7 @@ const CONVENTIONS = new Map(
         giocatore: "gioc giocat",
         last: "lst",
         marcatore: "marcat",
+        over: "ovr",
         ospite: "osp",
         risultato: "ris res",
         segna: "segn scr",

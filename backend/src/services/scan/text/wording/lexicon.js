@@ -9,7 +9,8 @@ const MARKET_NAMES = {
         |(who,which team) will win|chi (vince,vincera)|wdw|winner
         |(vincente,vincitore) (dell,della,del,) (incontro,partita,match)|final result|quote partita|squadra vincente
         |winning team|head to head|h2h`,
-    doubleChance: "doppia (chance,possibilita,opportunita,)|chance doppia|doppio esito|double chance|dc|d/c|d ch",
+    doubleChance:
+        "doppia (chance,possibilita,opportunita,)|chance doppia|doppio esito|double chance|dc|d/c|d/chance|d ch",
     unbeaten: "(not to,to not,will not,won t) lose|to avoid defeat|unbeaten|non (perde,perdera)|imbattuta",
     "doubleChance:1X": "(dc,doppia chance) in",
     "doubleChance:X2": "(dc,doppia chance) out",
@@ -30,7 +31,7 @@ const MARKET_NAMES = {
         |(goal,goals) (range,band,bands,bounds,bracket)`,
     exactScore: `(risultato,punteggio) (esatto,corretto)|risultato finale esatto|punteggio (finale,)|scoreline
         |(correct,exact,final) (score,scores,scoreline)|(correct,exact) result|score betting|cs|c/s|c (/,) score|r (e,es)`,
-    halfFull: `(parziale,intervallo) (/,) finale|(1,primo) tempo (/,e,) (finale,fine partita)
+    halfFull: `(parziale,intervallo) (/,) finale|(1,primo) tempo (/,e,) (finale,fine partita,tempo pieno)
         |(1,primo) tempo/(esito,risultato) finale|(pt,1t)/(finale,ft,f)|p/f|ht (/,) ft|h/t (/,) f/t|45/90
         |half time (/,&,and,) full time|half/full (time,)
         |tempo/finale|double result|doppio risultato|(1st,first) half/match
@@ -65,7 +66,7 @@ const MARKET_NAMES = {
 
 const STATISTICS = {
     goal: "goal|gol",
-    "count:goals": `(combined,) goals|how many goals will|reti|marcature|goal line|(somma,total,totale,totale di,numero,numero di) (goal,gol)
+    "count:goals": `(combined,) goals|how many goals will|sum of goals|reti|marcature|goal line|(somma,total,totale,totale di,numero,numero di) (goal,gol)
         |(goal,gol) (totali,nell incontro)`,
     "count:corners": `corner|corners|corner kicks|angoli|angolo|(calci,calcio,c) (d,di,) angolo
         |tiri dalla bandierina|corners won`,
@@ -87,7 +88,7 @@ const SCOPES = {
         |in vantaggio all intervallo|meta partita|(primi,first) 45 (minuti,minutes,mins,)|interval|at the break`,
     "half:2h": `(2,2o,ii,secondo) tempo|(tempo,half) 2|2t|(secondo,2o) t|st|(2nd,second) (half,period)|2h|h2|sh
         |ii t|seconda frazione|ripresa`,
-    fullTime: `finale|(a,) fine (partita,gara)|full time|ft|f/t|t r|(tempi,tempo) (regolamentari,regolamentare,reg)
+    fullTime: `finale|(a,) fine (partita,gara)|full time|ft|f/t|t r|(tempi,tempo) (regolamentari,regolamentare,reg,pieno)
         |(escl,esclusi) (t s,suppl,supplementari,tempi supplementari)|(excl,excluding) (extra time,overtime)
         |(regular,normal,reg) time|regulation (time,)|(full,whole,entire) (match,game)
         |(after,) 90 (min,mins,minute,minutes,minuti)`,
@@ -177,7 +178,8 @@ const FOREIGN = `plus|piu|ultra|extra|quasi|vantaggio|1up|altro|altri|other|any 
     |esatto|esattamente|most|highest|maggior|migliore (in campo,)|loro|combinazione|gruppi|cluster|multiplo|scorecast
     |wincast|(home,away,) no bet|overtime|consecutivi|in a row|non|not|only|teams to score|early goals|(2nd,3rd) goal
     |goal interval|(to,will) win the (tie,final)|vince la finale|(meta,) campo|possesso (palla,)|pen|to qualify|possession|interceptions|clearances|dribbles|duels|intercetti|duelli|rinvii|cross|legno|infortunio|injury|stoppage
-    |penalita|highest scoring|best half|half time or full time
+    |penalita|highest scoring|best half|first to (2,3,4,5,7,9)|or (be,get) (carded,booked)|(entrambe le,) squadre ammonite
+    |half time or full time
     |team to score first|almeno un tempo
     |miglior tempo|lowest|half with|time of|minuto del|to come from|comeback|reverse|vincera con
     |(calcio d,calcio di) inizio|calcio piazzato|rete inviolata|miglior (marcatore,giocatore)|si qualifica|chi passa

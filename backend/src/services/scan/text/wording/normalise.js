@@ -57,6 +57,7 @@ const normaliseSymbols = (text) =>
 export const normaliseNumbers = (text) =>
     correctDigits(normaliseSymbols(text))
         .replace(/(?<=\d) (?=[.,]5(?!\d))/g, "")
+        .replace(/(?<=[+-]\d[.,]) (?=[27]5(?!\d))/g, "")
         .replace(/(?<=\d[.,]5)(?=[12]°)/g, " ")
         .replace(/(?:(\d+) ?)?½/g, (_, integer = 0) => `${integer}.5`)
         .replace(/(\d\.[05]),(?=\d+\.[05])/g, "$1, ")

@@ -18,7 +18,7 @@ function isOutcomeOfStatistic(tokens) {
 /** "SOMMA GOAL: 2" and "MULTIGOAL: 0" are complete bets on an exact total. */
 const isExactTotal = (tokens) =>
     isWhole(tokens.at(-1)) &&
-    tokens.some(({ kind, text }) => kind === "range" || (kind === "count" && /^somma/i.test(text)));
+    tokens.some(({ kind, text }) => kind === "range" || (kind === "count" && /^(somma|sum)/i.test(text)));
 
 /** "1X2 + KANE H. SEGNA" combines a result with a player market, which `combo` cannot express. */
 const isResultWithScorer = (tokens) =>

@@ -8,7 +8,8 @@ import { listReadings } from "./readings.js";
 import { meaningsOf } from "./senses.js";
 import { applyCorrections, correctSpelling, findCorrections, findSuspectedErrors } from "./spelling.js";
 
-const SEPARATORS = [" / ", ">"];
+/** A slash may have lost one of its spaces, or both after a question mark or a bracket. */
+const SEPARATORS = [/ \/ ?|\/ |(?<=[?)])\//, ">"];
 const LONGEST_WORDS = 300;
 const MAX_UNCERTAIN_CORRECTION_COUNT = 3;
 const MAX_DAMAGED_PHRASE_COUNT = 8;

@@ -43,6 +43,7 @@ const SENSES = {
         holds(tokens, "scorer", "scores") && { kind: holds(tokens, "words") ? "firstScorer" : "foreign" },
     // Beside nothing but a name, "1st Goal" is the first scorer.
     firstGoal(_token, { before, after, tokens }) {
+        if (before?.kind === "scorer" && before.opensPart && !after) return { kind: "firstScorer" };
         return { kind: holds(tokens, "words") && !before && !after && tokens.length === 2 ? "firstScorer" : "foreign" };
     },
     // A foul conceded is one's own, and a goal or a corner is the other team's.
@@ -58,9 +59,12 @@ const SENSES = {
         before?.kind === "goal" &&
         /^(in|nel|nella|scored)$/i.test(text) &&
         !holds(tokens, "bothScore") && { kind: "scored" },
-    // "Gol di Rossi" and "Rossi in gol".
+    // "Gol di Rossi", "Gol Rossi M." and "Rossi in gol".
     goal(_token, { before, after, tokens }) {
-        const isScoredBy = /^(di|by)\b/i.test(after?.text) || /^in$/i.test(before?.text);
+        const isScoredBy =
+            /^(di|by)\b/i.test(after?.text) ||
+            /^in$/i.test(before?.text) ||
+            (after?.kind === "words" && / \p{Lu}\.$/u.test(after.text));
         return isScoredBy && holds(tokens, "words") && !holds(tokens, "number", "atLeast") && { kind: "scores" };
     },
     foreign: ({ text }, { tokens }) =>

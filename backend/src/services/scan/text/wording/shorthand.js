@@ -8,6 +8,7 @@ const SHORTHAND = [
     { pattern: /^(meno|less)$/i, marketKind: "overUnder", kind: "bound", value: "under" },
     { pattern: /^fuori$/i, marketKind: "result", kind: "sign", value: "2" },
     { pattern: /^nessun goa?l$/i, marketKind: "bothScore", kind: "both", value: "ng" },
+    { pattern: /^multi$/i, marketKind: "pair", kind: "range" },
     { pattern: /^G$/, marketKind: "bothScore", kind: "both", value: "gg" },
     { pattern: /^P$/, marketKind: "oddEven", kind: "parity", value: "even" },
     { pattern: /^D$/, marketKind: "oddEven", kind: "parity", value: "odd" },
