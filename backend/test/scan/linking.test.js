@@ -31,6 +31,7 @@ describe("team names", () => {
         ["Athletic B", "Athletic Club"],
         ["G.A. Eagles", "Go Ahead Eagles"],
         ["Guimaraes", "Vitória SC"],
+        ["Vitoria Guima", "Vitória SC"],
         ["CUMO", "Como 1907"],
         ["Rona", "AS Roma"],
         ["Ualencla", "Valencia CF"],

@@ -20,6 +20,7 @@ describe("the stake", () => {
         ["a label after its amount", "£10.00 Stake", 10],
         ["a currency between label and colon", "IMPORTO € :    10,00", 10],
         ["a paid return", "Puntata    10,00 | Totale pagato    66,82", 10],
+        ["a logo that looks like a label", "bet +355 | Payment:    10€", 10],
         ["pence", "Stake    50p", 0.5],
         ["the stake of a single line", "1 line at £10.00 per line", 10],
         ["a return that mentions it", "Returns incl. stake    £66.82 | Stake    £10.00", 10],

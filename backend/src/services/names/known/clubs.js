@@ -212,7 +212,7 @@ export const CLUBS = [
     "Zenit|Zenit San Pietroburgo|Zenit St Petersburg",
     "Olympiacos|Olympiakos|Olympiakos Piraeus|Olympiacos Piraeus|Olympiakos Pireo",
     "AEK Athens|AEK Atene; AEK",
-    "PAOK|PAOK Salonicco|PAOK Thessaloniki",
+    "PAOK|PAOK Salonicco|PAOK Salonika|PAOK Thessaloniki",
     "Galatasaray; Gala",
     "Fenerbahçe; Fener",
     "København|Copenhagen|Copenaghen",

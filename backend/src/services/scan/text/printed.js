@@ -83,6 +83,7 @@ function readLabelledTerms(lines) {
     const labelledStakes = all("stake").filter(({ isInferred }) => !isInferred);
     const terms = cellsOf(lines, "terms");
     const unitStake = sum("unitStake") ?? terms.find(holdsUnitStake)?.amounts[0] ?? null;
+    const hasSeveralStakedSizes = terms.filter(({ isSize, amounts }) => isSize && amounts.length > 0).length > 1;
     const isOneCombination =
         terms.some(({ combinations }) => combinations === 1) &&
         !terms.some(({ isSize, combinations }) => isSize || combinations > 1);
@@ -112,9 +113,8 @@ function readLabelledTerms(lines) {
             ...[...all("unassigned"), ...all("ignored"), ...all("stake").filter(({ isUncertain }) => isUncertain)].map(
                 ({ value }) => value,
             ),
-            ...cellsOf(lines, "money", "price", "terms").flatMap(({ value, amounts, isSize }) =>
-                isSize ? [] : (amounts ?? value),
-            ),
+            ...cellsOf(lines, "money", "price").map(({ value }) => value),
+            ...terms.flatMap(({ amounts, isSize }) => (isSize && hasSeveralStakedSizes ? [] : amounts)),
             ...listFooterIntegers(lines),
         ],
         legCount: legCountOf(lines),

@@ -28,7 +28,6 @@ const WORDS_BY_KIND = {
     balance: "saldo disponibile balance available",
     excluded: "minima minimo minimum min live current attuale utilizzato usato used rimborso refund incassa cashout",
     deduction: "tax tassa tasse fee profit guadagno resto change contanti cash tendered",
-    system: "sistema system",
     ticket: "biglietto schedina ticket slip",
     filler: "di del della da in la il tua tuo ho hai piazza venduto vendita e euro eur gbp usd ngn ksh kes ghs of the to up out you your place free",
 };
@@ -73,6 +72,7 @@ const IDIOMS = [
     [/^(?:grand|sub) ?total|^totale? (?:inc|compres)\w* (?:tax|tass\w+|vat)/, "total stake"],
     [/cash (?=stake)/, ""],
     [/bonus bets?$/, "balance"],
+    [/^(costo|importo|totale) (?:del )?sistema$/, "importo totale"],
     [/^to win$/, "profit"],
     [/(total|amount) to pay/, "$1 due"],
     [/^to (?:pay|collect|return)|pa(?:y|id) ?out/, "total payout"],
@@ -113,7 +113,7 @@ export function readTotalLabel(label) {
     const pattern = kinds.join(" ");
     // In "3 comb. Importo" and "Multipla Puntata", the first word belongs to the slip's terms.
     const opensWithTerm =
-        /^(?:combination|system|per|including)/.test(pattern) || /^(?:multi|acca)\w* (?:punt|stak)/.test(folded);
+        /^(?:combination|per|including)/.test(pattern) || /^(?:multi|acca)\w* (?:punt|stak)/.test(folded);
     return {
         field: opensWithTerm ? null : (FIELD_RULES.find(([rule]) => rule.test(pattern))?.[1] ?? null),
         isDistinctive:

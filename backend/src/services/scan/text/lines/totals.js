@@ -35,7 +35,7 @@ const GENERIC_LABEL = /^(?:t[o0]t(?:ale?)?|scomm?(?:essa)?|somma|sum|prezzo|val(
 const PENCE = /(?<![\d.,])(\d?[05])p\b(?!\.m)/gi;
 
 /** "Bet: 55.00" is a stake, but "bet365", "Bet: 1X2", "Giocata: 2" and "To Win 2nd Half" are not. */
-const PICK_AFTER_LABEL = /^\+?\d{3}$|^\W*(?:(?:1|2|12)$|\d+(?:\s?[-/+(]|\s?(?!eur|gbp|usd|[ec]$)\p{L}))/iu;
+const PICK_AFTER_LABEL = /^(?: ?\+)?\d{3}$|^\W*(?:(?:1|2|12)$|\d+(?:\s?[-/+(]|\s?(?!eur|gbp|usd|[ec]$)\p{L}))/iu;
 
 function parseValue(field, { figure, percent, unitCount, perUnit }) {
     // "70 36" and "080" have lost a decimal separator, or are not amounts.

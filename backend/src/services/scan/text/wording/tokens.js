@@ -60,6 +60,8 @@ function findPhrases(steps, from) {
         const gap = to > from && step.gap;
         // A phrase may wrap onto the next line, but a number there is a separate pick.
         if (gap === "line" && [step, steps[to - 1]].some(({ isLetter, isSymbol }) => !isLetter && !isSymbol)) return;
+        // An "S" after a whole phrase is an initial: "SCORER S SMITH" is not "SCORERS".
+        if (gap && node.entry && step.char === "s" && isWholeWord(steps, to, to + 1) && !steps[to - 1].isSymbol) return;
         const isStrayGap = gap === "line" || (gap && !node.endsWord && !step.isSymbol && !steps[to - 1].isSymbol);
         const nextCost = cost + (isStrayGap ? COST.straySpace : 0);
         if (node.next.has(step.char)) walkTrie(node.next.get(step.char), to + 1, nextCost, requiredExactCount - 1);
