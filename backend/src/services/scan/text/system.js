@@ -96,7 +96,10 @@ export function readSystem(lines, legs, printed) {
     const shape = describeLegs(legs);
     const listed = listPlayedSizes(lines, shape);
     if (listed.length === 1 && listed[0].k >= legs.length && !listed[0].n) return null;
-    const implied = printed.potentialReturn ? findSizesByReturn(shape, printed) : null;
+    // Under a label such as "Vincita min/max", the best return is the largest amount.
+    const largestAmount = listed.length > 0 && printed.stake ? Math.max(0, ...printed.unlabelled) : null;
+    const potentialReturn = printed.potentialReturn ?? largestAmount;
+    const implied = potentialReturn ? findSizesByReturn(shape, { ...printed, potentialReturn }) : null;
     // A basket lists sizes that are not played, but its return is that of the multiple.
     if (implied?.ks[0] === legs.length && !listed[0]?.n && !listed[1]?.amounts.length) return null;
     const unsized = {

@@ -136,6 +136,9 @@ function listsSize({ ratio: [k, n], amounts, count }, above) {
     return k <= n && (isTableRow ? headings.some(Boolean) : headings.at(-1) && !headings.at(-1).ratio);
 }
 
+/** "Doppia" is also short for the market "doppia chance". */
+const DOUBLE_CHANCE = /^doppia\W+(?:12|1x|x2)(?: \d+[.,]\d\d)?$/i;
+
 function markLine(line, above) {
     const isAside = ({ text }) => isControl(text) && !termsIn(text);
     const cells = line.cells.filter((cell) => (!cell.role && !isAside(cell)) || cell.role === "money");
@@ -150,7 +153,7 @@ function markLine(line, above) {
         .replace(/(?<=^sistema \d)-(?=\d+(?: \(|$))/i, "/")
         .split(NEXT_SIZE);
     const [terms, ...more] = parts.map(termsIn);
-    if (!terms || more.includes(null)) return line;
+    if (!terms || more.includes(null) || DOUBLE_CHANCE.test(text)) return line;
     const { k, cover: named, ratio, legCount, isSystem, isMultiple, combinations, bankerCount } = terms;
     const isSize = Boolean(
         k || named || isSystem || (ratio && (listsSize(terms, above) || /su|from|comb|bets|col/i.test(text))),
@@ -197,7 +200,7 @@ export function markSystemHeader(lines) {
         const text = textOf(line.cells);
         if (line.cells.length < 2 || text.search(COUNT_COLUMN) < 0 || !SYSTEM_HEADER.test(text)) return line;
         const isSystem = /^s[iy]st/i.test(text);
-        return isSystem || /^t[iy]p|^bet\b.*unit/i.test(text)
+        return isSystem || /^t[iy]p|^bet\b.*(?:unit|per|\/)/i.test(text)
             ? { ...line, cells: [{ ...line.cells[0], text, role: "terms", amounts: [], isSystem }] }
             : line;
     });

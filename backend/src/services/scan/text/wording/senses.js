@@ -44,7 +44,7 @@ const SENSES = {
     // Beside nothing but a name, "1st Goal" is the first scorer.
     firstGoal(_token, { before, after, tokens }) {
         if (before?.kind === "scorer" && before.opensPart && !after) return { kind: "firstScorer" };
-        return { kind: holds(tokens, "words") && !before && !after && tokens.length === 2 ? "firstScorer" : "foreign" };
+        return { kind: holds(tokens, "words") && tokens.length === 2 ? "firstScorer" : "foreign" };
     },
     // A foul conceded is one's own, and a goal or a corner is the other team's.
     concedes: (_token, { tokens }) => ({ kind: tokens.some(({ value }) => value === "fouls") ? "filler" : "foreign" }),
