@@ -12,12 +12,12 @@ const NAME_KINDS = ["wins", "foreign", "fragment", "filler", "team", "numeral"];
 /** These only open a name, as in "Casa Pia" and "Odd Grenland". So do two letters that are no pick: "DC United". */
 const PREFIX_KINDS = ["side", "parity"];
 const ENDS_WITH_PICK =
-    /:\s?(?!\d\+ )(?:s[iìl1]|no|yes|[o0]ver|under|(?:no ?)?goa?l|gg|ng|[12x]{1,2}|\d-\d|[12x]\/[12x])(?:\s?\+.*|\s\d+[.,]5)?$/i;
+    /(?!(?<= \d):\d$):\s?(?!\d\+ )(?:s[iìl1]|no|yes|[o0]ver|under|(?:no ?)?goa?l|gg|ng|[12x]{1,2}|\d-\d|[12x]\/[12x])(?:\s?\+.*|\s\d+[.,]5)?$/i;
 /** Words that change any market, so that they may recur in every leg and still be no label. */
 export const QUALIFIER = /^(?:lay|banca)$|\b(?:periodo?|halbzeit|frazione|mi-temps|tiempo)\b/i;
 const PICK_WITH_LINE = /\b(?:over|under) \d+[.,]5/i;
 const FIGURES_OF_BET =
-    /^(?:[12] ?)?\(?(?:[+-]\d|\d{1,2}[.,][05]|(?<=\()0\))[\d.,]*\)?$|^[12] ?(?:\/|or?) ?[12]$|^\(?\d ?: ?\d\)?$|^12\W+12\)?$/;
+    /^(?:[12] ?)?\(?(?:[+-]\d|\d{1,2}[.,][05]|(?<=\()0\))[\d.,]*\)?$|^[12] ?(?:\/|or?) ?[12]$|^\(?\d ?: ?\d\)?$|^12\W+12\)?$|^[HDA][/-][HDA]$/;
 
 const lengthOf = (tokens) => tokens.reduce((sum, { text }) => sum + text.length, 0);
 

@@ -33,7 +33,10 @@ function dropProgressCounters(lines) {
     const expectsSign = (line) => line && /1x2|esito|chance|risultato/i.test(textOf(line.cells));
     return lines.filter(
         (line, row) =>
-            isListed(line) || !line.cells.every(isCounter) || [lines[row - 1], lines[row + 1]].some(expectsSign),
+            isListed(line) ||
+            (row > 0 && / (?:by|di)$/i.test(textOf(lines[row - 1].cells))) ||
+            !line.cells.every(isCounter) ||
+            [lines[row - 1], lines[row + 1]].some(expectsSign),
     );
 }
 
@@ -53,9 +56,15 @@ function dropStrayBlurs(lines) {
     return starts.length > 0 ? lines.filter(({ cells }) => !cells.every(isStray)) : lines;
 }
 
-/** A recurrence of the first line's label, such as "Sel:", starts a condition as a bullet does. */
-const markLabelsAsBullets = (lines) =>
-    lines.map((line) => (line.label && line.label === lines[0].label ? { ...line, bulleted: true } : line));
+/** A condition starts, as at a bullet, where the first line's label recurs ("Sel:"), or after a labelled pick ("Tip:"). */
+function markLabelsAsBullets(lines) {
+    const followsPick = (line, above) => above?.label && !line.label && !isWrappedLine(above, line);
+    const isStart = (line, row) =>
+        lines[0].label
+            ? line.label === lines[0].label
+            : lines[1]?.label && (row === 0 || followsPick(line, lines[row - 1]));
+    return lines.map((line, row) => (isStart(line, row) ? { ...line, bulleted: true } : line));
+}
 
 export const prepareConditionLines = (lines) =>
     markLabelsAsBullets(dropPickBullets(dropProgressCounters(dropSummary(dropStrayBlurs(lines)))));

@@ -19,7 +19,7 @@ export const MISSING_CONDITION_COST = 2;
 const MARKET_WITH_SEPARATOR = /\p{L}{3}(?: ?: ?| - )\S/u;
 const MARKET_WITH_LINE = /\p{L}{4}.* (?:over|under) \d+[.,]5/iu;
 const PICK_SEPARATOR = /\S(?: ?: | [-/»>] )\S|\S \((?:.*\p{L}.*|\d\d?|\d-\d)\)$/u;
-const TWO_PICKS = /(: | - ).+ [+&/] .+\1/;
+const TWO_PICKS = /(: | - ).+(?: [+&/]|,) .+\1/;
 
 /** Whether `text` has both a market and a pick, however badly either was read. */
 export const hasMarketAndPick = (text) => MARKET_WITH_SEPARATOR.test(text) || MARKET_WITH_LINE.test(text);
@@ -192,5 +192,10 @@ export function readConditions(printedLines, teams, knowledge, minCount = 1) {
         ...readStackedConditions(lines, teams, knowledge),
         ...listItemSequences(lines).map((items) => readListedConditions(items, teams, knowledge)),
     ];
-    return maxBy(readings, ({ bets, cost }) => -cost - MISSING_CONDITION_COST * (bets.length < minCount));
+    // Any text reads as one "other" bet, so a reading gains for each market that it recognises.
+    const getGain = (bets) => 0.4 * bets.filter(isSound).length;
+    return maxBy(
+        readings,
+        ({ bets, cost }) => getGain(bets) - cost - MISSING_CONDITION_COST * (bets.length < minCount),
+    );
 }

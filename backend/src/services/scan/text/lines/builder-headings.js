@@ -2,11 +2,11 @@
 import { carveAll, loosely } from "./cells.js";
 
 const KEY_WORDS = `builder|build|maker|creator|crea(?:te)?|componi|fai|costruisci|personali[sz](?:ed|zata)|custom|same|stess[ao]
-    |su misura|on demand|what|request|configuratore`;
+    |su misura|on demand|your odds|pick your punt|what|request(?!:)|quota combo|combo (?:odds|price)|configuratore`;
 const COMMON_WORDS = `my|your|own|a|an|the|la|tua|mia|bets?|odds|price|combo|combi|combinata|multi|multipla|multiple|acca|parlay
     |game|match|event[o]?|partita|gara|incontro|avvenimento|scommessa|giocata|quota`;
 const NAME = loosely(`(?:(?:${COMMON_WORDS})[\\s-]*){0,3}(?:${KEY_WORDS})(?:[\\s-]*(?:${COMMON_WORDS})){0,4}`);
 /** The name may be followed by a count of conditions and by a price. */
-const HEADING = new RegExp(`^\\W*${NAME}(?=(?:\\W+x?\\d(?: \\p{L}+)?)?(?:\\W+\\d[\\d.,/]+)?\\W*$)`, "giu");
+const HEADING = new RegExp(`^\\W*${NAME}(?=: |(?:\\W+x?\\d(?: \\p{L}+)?)?(?:\\W+\\d[\\d.,/]+)?\\W*$)`, "giu");
 
 export const markBuilderHeadings = (lines) => carveAll(lines, HEADING, () => ({ role: "builder" }));

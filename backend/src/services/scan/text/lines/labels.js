@@ -65,7 +65,7 @@ function markCodes(lines, { isTeam }) {
         range(1, Number(count)).every((index) => counterTexts.includes(`${index}/${count} `));
     const describeCode = ({ groups }, cell) =>
         firstCells.includes(cell) &&
-        !isTeam(cell.text) &&
+        !(/^1[89]\d\d /.test(cell.text) && isTeam(cell.text)) &&
         (!groups?.count || isCounter(groups, cell)) &&
         describeNoise();
     const marked = [CODE_BEFORE_MATCH, LEADING_CODE].reduce(

@@ -37,6 +37,7 @@ export function markLines(page, index, knowledge) {
         markNoise,
         joinLabelledTeams,
         markFieldLabels,
+        markBuilderHeadings,
         joinStackedScoreboards,
         markPayoutBadges,
         (lines) => markPrices(lines, page),

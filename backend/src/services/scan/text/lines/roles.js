@@ -19,11 +19,13 @@ function isFurniture(mark, line, lines) {
     );
 }
 
+const TEAM_TOTAL = /^total[es]? | total[es]?$/i;
 const CODE = /\S*\d{3}(?![.,]5\b)\S*|\b\p{Lu}{3}\d\b/gu;
 
 /** The role of text that no step has claimed. With a code such as "A:9385" or "FRA1" in it, it is rarely a bet. */
 function getTextRole(text, { isTeam, roleOf, betOf }) {
     if (isTeam(text) && !/[\d+-]/.test(text)) return "plain";
+    if (TEAM_TOTAL.test(text) && isTeam(text.replace(TEAM_TOTAL, ""))) return "wording";
     const { role } = roleOf(text);
     const remainder = text.replace(CODE, "");
     if (remainder === text || role === "noise" || betOf([text]).named) return role;

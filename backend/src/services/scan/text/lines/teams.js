@@ -3,13 +3,16 @@ import { clubKey, clubProfile } from "../../../names/clubs.js";
 import { foldedWords } from "../../../names/fold.js";
 import { KNOWN_LEAGUE_NAMES } from "../../../names/leagues.js";
 import { isSound } from "../legs/bet.js";
-import { anywhere, carve, carveAll, loosely, mapFreeCells, pieceOf } from "./cells.js";
+import { anywhere, carve, carveAll, cellsOf, loosely, mapFreeCells, pieceOf } from "./cells.js";
 import { countNameWords } from "./name-extent.js";
 
 /** The one market whose pick, "Arsenal - Everton", looks like a match. */
 export const HALF_AND_FULL = /half.?time|ht.?ft|parz|double result|\/ ?finale/i;
 
-const SPORT = new RegExp(`^(?:\\d{3,}[\\s-]*)*${loosely("calcio|football|soccer")}(?=\\s*(?:$|[-/:>,]))`, "giu");
+const SPORT = new RegExp(
+    `^(?:\\d{3,}[\\s-]*)*${loosely("calcio|football|soccer")}(?=\\s*(?:$|[-/:>,])| \\p{L}{3}\\d$)`,
+    "giu",
+);
 const SPORT_PREFIX = /^(?:calcio|football|soccer)(?= \p{L}.*(?:-| vs?\.? ))/giu;
 const COMPETITION =
     anywhere(`(?:prima|seconda?|terza|first) (?:division[e]?|categoria|lega|league)|${KNOWN_LEAGUE_NAMES.toSorted((a, b) => b.length - a.length).join("|")}|serie d|league|lega|ligue|cup|coupes?|coppa|copa
@@ -196,17 +199,31 @@ function markSportColumn(lines) {
     return cells.length > 1 ? carveAll(lines, SPORT_PREFIX, () => ({ role: "noise" })) : lines;
 }
 
-/** Marks "match" cells, each with its `teams`, its kind of `separator` and a `strength` from 0 to 3, and the headings of competitions. */
-export function markMatches(lines, knowledge) {
-    return normalizeSeparator(markSportColumn(lines), knowledge).map((line) => {
-        const cells = [];
-        line.cells.forEach((cell, index) => {
-            // Between a sure match and its price there is only the bet, however much it looks like another match.
-            const last = cells.findLast(({ role }) => role === "match" || role === "price" || role === "blur");
-            const isBet = last?.strength > 2 && line.cells[index + 1]?.role === "price";
-            const pieces = [cell.role ? cell : markCell(cell, knowledge)].flat();
-            cells.push(...(isBet && !pieces.some(({ strength }) => strength > 2) ? [cell] : pieces));
-        });
-        return { ...line, cells };
+function markLine(line, knowledge, isFalseMatch) {
+    const cells = [];
+    line.cells.forEach((cell, index) => {
+        // Between a sure match and its price there is only the bet, however much it looks like another match.
+        const last = cells.findLast(({ role }) => role === "match" || role === "price" || role === "blur");
+        const isBet = last?.strength > 2 && line.cells[index + 1]?.role === "price";
+        const pieces = [cell.role ? cell : markCell(cell, knowledge)].flat();
+        const isText = (isBet && !pieces.some(({ strength }) => strength > 2)) || pieces.some(isFalseMatch);
+        cells.push(...(isText ? [cell] : pieces));
     });
+    return { ...line, cells };
+}
+
+/** Marks "match" cells, each with its `teams`, its kind of `separator` and a `strength` from 0 to 3, and the headings of competitions. */
+export function markMatches(printedLines, knowledge) {
+    const lines = normalizeSeparator(markSportColumn(printedLines), knowledge);
+    const markedLines = lines.map((line) => markLine(line, knowledge, () => false));
+    const sureTeams = cellsOf(markedLines, "match")
+        .filter((match) => match.strength > 2 || isVersus(match))
+        .flatMap(({ teams }) => Object.values(teams));
+    // "Winning Margin - Leeds" is a market and its pick, where Leeds has a surer match.
+    const isPick = (cell) =>
+        cell.strength <= 2 &&
+        !isVersus(cell) &&
+        sureTeams.some((team) => cell.teams.away.includes(team)) &&
+        !knowledge.isTeam(cell.teams.home);
+    return markedLines.map((line, row) => (line.cells.some(isPick) ? markLine(lines[row], knowledge, isPick) : line));
 }
