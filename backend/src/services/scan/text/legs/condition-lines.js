@@ -59,10 +59,10 @@ function dropStrayBlurs(lines) {
 /** A condition starts, as at a bullet, where the first line's label recurs ("Sel:"), or after a labelled pick ("Tip:"). */
 function markLabelsAsBullets(lines) {
     const followsPick = (line, above) => above?.label && !line.label && !isWrappedLine(above, line);
+    const firstRow = lines.findIndex((line) => line.label || holds(line, "wording"));
+    const [firstLabel, secondLabel] = [lines[firstRow]?.label, lines[firstRow + 1]?.label];
     const isStart = (line, row) =>
-        lines[0].label
-            ? line.label === lines[0].label
-            : lines[1]?.label && (row === 0 || followsPick(line, lines[row - 1]));
+        firstLabel ? line.label === firstLabel : secondLabel && (row === firstRow || followsPick(line, lines[row - 1]));
     return lines.map((line, row) => (isStart(line, row) ? { ...line, bulleted: true } : line));
 }
 

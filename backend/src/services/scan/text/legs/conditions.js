@@ -123,7 +123,9 @@ function createLayoutCost(lines, readGroup, { roleOf }) {
     function getLineCountCost(group, lineCount) {
         const hasSeveralMarkets =
             isUnresolved(readGroup(group).bet) && group.filter((line) => readGroup([line]).bet?.named).length > 1;
-        const mergeCost = MERGED_CONDITION_COST * (hasSeveralMarkets || group.some(isWholePair));
+        const mergeCost =
+            MERGED_CONDITION_COST *
+            (hasSeveralMarkets || group.some(isWholePair) || group.filter(isWholeBet).length > 1);
         if (group.length < lineCount) return mergeCost || LINE_COUNT_COST.lacking;
         const wrapCount = group.slice(1).filter((line, index) => isWrappedLine(group[index], line)).length;
         const extraCount = Math.max(0, group.length - lineCount - wrapCount);

@@ -2,7 +2,7 @@
 import { carveAll, loosely } from "./cells.js";
 
 const KEY_WORDS = `builder|build|maker|creator|crea(?:te)?|componi|fai|costruisci|personali[sz](?:ed|zata)|custom|same|stess[ao]
-    |su misura|on demand|your odds|pick your punt|what|request(?!:)|quota combo|combo (?:odds|price)|configuratore`;
+    |su misura|on demand|your odds|pick your punt|what|request(?!:)|quota combo|[a-z]{1,5}combo|combo (?:odds|price)|configuratore`;
 const COMMON_WORDS = `my|your|own|a|an|the|la|tua|mia|bets?|odds|price|combo|combi|combinata|multi|multipla|multiple|acca|parlay
     |game|match|event[o]?|partita|gara|incontro|avvenimento|scommessa|giocata|quota`;
 const NAME = loosely(`(?:(?:${COMMON_WORDS})[\\s-]*){0,3}(?:${KEY_WORDS})(?:[\\s-]*(?:${COMMON_WORDS})){0,4}`);

@@ -21,7 +21,7 @@ const COMPETITION_FIELD = new RegExp(
 const LEADING_CODE = /^(?:\(?\d[\dOo]{2,4}\)?|0\d|#\d+|\d\d?\/(?<count>\d\d?))(?= [\p{L}\d])/gu;
 /** Before a match, also letters with digits, as in "ITA1" and "N° 123". */
 const CODE_BEFORE_MATCH =
-    /^(?:\p{L}{1,4}[.°#]? ?\d{3,}|\p{L}{1,3}[.°#] ?\d+|\p{Lu}{3}\d|\d{3,})(?=(?::| -)? \p{L}.*(?:-| (?:vs?\.?|[/:x]) )\s?\p{L})/giu;
+    /^(?:\p{L}{1,4}[.°#]? ?\d{3,}|\p{L}{1,3}[.°#] ?\d+|\p{Lu}{3}\d|\d{3,}|(?:1[3-9]|[2-9]\d)(?! de | or? | min))(?=(?::| -)? \p{L}.*(?:-| (?:vs?\.?|[/:x]) )\s?\p{L})/giu;
 const CODE_AFTER_MATCH = /(?<=(?:-| vs?\.? | [/:x] ).*\p{L} )\(\d{3,}\)?$/giu;
 const OPENING_LABEL = /^\p{L}{2,}(?=\.? ?:)/u;
 

@@ -23,7 +23,7 @@ function listLinesBetween(lines, pair) {
 /** The slip's type or time stamp ends its header, so a surplus match above them, or with its own separator, is the shop's name and town. */
 function findShopName(lines, { isTeam, sideOf }) {
     const mayBeSurname = ({ strength, text }) => strength < 1 && /^(?:\S+ )?\p{L}+-\p{L}+(?: \p{L}\.)?$/u.test(text);
-    const legCells = cellsOf(lines, "match", "price").filter((cell) => !mayBeSurname(cell));
+    const legCells = cellsOf(lines, "match", "price").filter((cell) => !mayBeSurname(cell) && !cell.isBroken);
     const matches = legCells.filter(({ role }) => role === "match");
     const [first, second] = legCells;
     if (!second || first.role !== "match" || first.strength > 2) return null;
@@ -47,6 +47,13 @@ function findShopName(lines, { isTeam, sideOf }) {
     if (first.separator === "versus" && second.role !== "match") return null;
     const isTitle = isInHeader ? isSurplus || unpairedTeams.length > 1 : isSurplus && isUnlikeOthers && pricedCount > 0;
     return isAboveTable || isTitle ? first : null;
+}
+
+/** Whether `match` is a weak one that follows the totals of other matches, with no price or bet after it. */
+function isBelowTotals(match, lines) {
+    const cells = cellsOf(lines, "match", "price", "wording", "mark", "blur", "total");
+    const isLast = cells.at(-1) === match && cells.at(-2)?.role === "total";
+    return isLast && match.strength <= 2 && match.separator !== "versus" && cellsOf(lines, "match").length > 1;
 }
 
 const isCountry = (name) => COUNTRY_KEYS.has(clubKey(name));
@@ -77,7 +84,12 @@ function markHeadings(lines, { sideOf }, isTitle) {
 export function markTitles(lines, knowledge) {
     const shopName = findShopName(lines, knowledge);
     const marked = markHeadings(lines, knowledge, (cell, neighbors) => {
-        if (cell === shopName || (cell.strength <= 2 && cell.text.search(TITLE_WORDS) >= 0)) return true;
+        if (
+            cell === shopName ||
+            isBelowTotals(cell, lines) ||
+            (cell.strength <= 2 && cell.text.search(TITLE_WORDS) >= 0)
+        )
+            return true;
         const { home, away } = cell.teams;
         const hasHeading = holds(
             lines.find(({ cells }) => cells.includes(cell)),
