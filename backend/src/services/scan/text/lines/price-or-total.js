@@ -27,7 +27,7 @@ export function markLoneTotal(lines) {
 
 const getLabel = ({ text }) => text.replace(/\P{L}/gu, "");
 
-/** Total odds are a leg's price where a match lacks one, and their label recurs for each match or stands between two. */
+/** Total odds are a leg's price where a match lacks one, and they stand between matches or before greater total odds. */
 export function markLegTotals(lines) {
     const cells = cellsOf(lines, "match", "total", "price").filter(
         (cell) => cell.strength >= 1 || cell.isSure || (cell.field === "totalOdds" && cell.value),
@@ -40,6 +40,8 @@ export function markLegTotals(lines) {
     function isLegPrice(cell) {
         const similarTotals = totals.filter((total) => getLabel(total) === getLabel(cell));
         const followsMatch = cells[cells.indexOf(cell) - 1]?.role === "match";
+        const isBeforeSlipTotal = totals.slice(totals.indexOf(cell)).some(({ value }) => value > cell.value);
+        if (followsMatch && isBeforeSlipTotal && cells[0].role === "match") return true;
         return similarTotals.some(isBetweenMatches) && (followsMatch || similarTotals.length === matches.length);
     }
     return mapCells(lines, (cell) =>
