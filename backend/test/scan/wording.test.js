@@ -26,6 +26,7 @@ describe("a market that we settle", () => {
         Risultato finale | Pareggio => result X
         Man Utd | Full Time Result => result 2
         Home | 1X2 => result 1
+        1X2 con handicap +1 | 2 H => handicap 2 1
         S.LONG 1ST GOAL => first_scorer yes S.LONG
         1ST SCORER | S LONG => first_scorer yes S LONG
         Goal Range/ 2-5 => multigoal 2-5

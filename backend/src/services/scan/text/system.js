@@ -43,11 +43,11 @@ function resolveStakes(sizes, { stake, unitStake, unlabelled }) {
 }
 
 /** Returns `{ ks, stake }` for the consecutive sizes that pay the printed return with one stake for each combination. */
-function findSizesByReturn({ counts, getBestOdds }, { stake, potentialReturn, unlabelled }) {
+function findSizesByReturn({ counts, getBestOdds }, { stake, stakes, potentialReturn, unlabelled }) {
     const sizeRanges = [...counts.keys()].flatMap((first) =>
         range(first, counts.size).map((last) => range(first, last)),
     );
-    const stakes = stake ? [stake] : [...new Set(unlabelled)].filter(Boolean);
+    const candidateStakes = [...new Set(stake ? [stake, ...stakes] : unlabelled)].filter(Boolean);
     const solutions = sizeRanges.flatMap((ks) => {
         const combinationCount = sum(ks.map((k) => counts.get(k)));
         const bestOdds = sum(ks.map(getBestOdds)) / combinationCount;
@@ -57,7 +57,7 @@ function findSizesByReturn({ counts, getBestOdds }, { stake, potentialReturn, un
             if (toCents(amount) % combinationCount === 0) return difference <= CENT * combinationCount;
             return ks.length === 1 && difference <= CENT;
         };
-        return stakes.filter(paysReturn).map((amount) => ({ ks, stake: amount }));
+        return candidateStakes.filter(paysReturn).map((amount) => ({ ks, stake: amount }));
     });
     return solutions.length === 1 ? solutions[0] : null;
 }
@@ -96,15 +96,17 @@ export function readSystem(lines, legs, printed) {
     const shape = describeLegs(legs);
     const listed = listPlayedSizes(lines, shape);
     if (listed.length === 1 && listed[0].k >= legs.length && !listed[0].n) return null;
-    // Under a label such as "Vincita min/max", the best return is the largest amount.
+    // Under a label that we cannot place, such as "Vincita min/max", the best return is the largest amount.
     const largestAmount = listed.length > 0 && printed.stake ? Math.max(0, ...printed.unlabelled) : null;
-    const potentialReturn = printed.potentialReturn ?? largestAmount;
-    const implied = potentialReturn ? findSizesByReturn(shape, { ...printed, potentialReturn }) : null;
+    const implied = [printed.potentialReturn, largestAmount]
+        .map((potentialReturn) => potentialReturn && findSizesByReturn(shape, { ...printed, potentialReturn }))
+        .find(Boolean);
     // A basket lists sizes that are not played, but its return is that of the multiple.
     if (implied?.ks[0] === legs.length && !listed[0]?.n && !listed[1]?.amounts.length) return null;
     const unsized = {
         ...NO_SIZE,
-        stake: printed.stake,
+        // Of several different stakes, any may be that of one size.
+        stake: printed.stakes.some((amount) => amount > printed.stake) ? null : printed.stake,
         offers: implied?.ks.length === 1 ? { systemK: implied.ks[0] } : {},
     };
     if (!listed.length && !hasSystemMark(terms, legs, printed)) {
@@ -117,7 +119,7 @@ export function readSystem(lines, legs, printed) {
     }
     const lacksBanker = terms.some(({ bankerCount = shape.bankerCount }) => bankerCount !== shape.bankerCount);
     const printedKs = resolveSizes(listed, terms, shape);
-    const ks = printedKs.every(Boolean) ? printedKs : implied?.ks;
+    const ks = printedKs.every(Boolean) && (listed.length > 0 || !implied) ? printedKs : implied?.ks;
     if (lacksBanker || legs.some(({ isBankerUnclear }) => isBankerUnclear) || !ks) return unsized;
 
     const isConfirmed = String(ks) === String(implied?.ks);

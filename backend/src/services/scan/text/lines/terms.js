@@ -58,7 +58,8 @@ const PHRASES = [
     ],
     [`${WHOLE} error[ei]|errori(?: ammessi)?:? ${WHOLE}`, (...counts) => ({ errorCount: either(...counts) })],
     [
-        `${WHOLE}(?:-? (?:folds|u?ple)|'s)|(?:multiple|gruppi|(?<!\\d )(?:combinazioni|colonne)) da ${WHOLE}(?! €)`,
+        `${WHOLE}(?:-? (?:folds|u?ple)|'s)
+        |(?:(?:multiple|gruppi|(?<!\\d )(?:combinazioni|colonne)) da|gruppo(?=.*comb)) ${WHOLE}(?! €)`,
         (...sizes) => ({ k: either(...sizes) }),
     ],
     [
@@ -103,7 +104,10 @@ function termsIn(text) {
     }
     const isPlainlySize =
         (terms.ratio || terms.k || terms.cover) &&
-        (terms.isSystem || (terms.combinations && /comb|col|bets|lines|[€£$]/i.test(text)) || STAKED_COUNT.test(text));
+        (terms.isSystem ||
+            (terms.cover && /^\p{L}+:/u.test(text)) ||
+            (terms.combinations && /comb|col|bets|lines|[€£$]/i.test(text)) ||
+            STAKED_COUNT.test(text));
     if (/\p{L}/u.test(rest) && !isPlainlySize) return null;
     const figures = rest.match(new RegExp(`[€£$]\\s?${SUM}|${SUM}(?:\\s?€(?!\\s?\\d))?`, "g")) ?? [];
     const counts = figures.filter((figure) => /^\d+$/.test(figure));

@@ -32,6 +32,8 @@ const LABELLED_VALUE = new RegExp(
 const REFERENCE_NUMBER = /^#?\d{5,}$|\d{4}\//;
 /** These also label a market or a price. */
 const GENERIC_LABEL = /^(?:t[o0]t(?:ale?)?|scomm?(?:essa)?|somma|sum|prezzo|val(?:ore|ue)|due|gioc)$/i;
+/** In "Wager: 4 Folds" the number is no amount. */
+const COUNTED_NOUN = /^[ -]?(?:fold|leg|bets|lines|selections|eventi|comb)/i;
 const PENCE = /(?<![\d.,])(\d?[05])p\b(?!\.m)/gi;
 
 /** "Bet: 55.00" is a stake, but "bet365", "Bet: 1X2", "Giocata: 2" and "To Win 2nd Half" are not. */
@@ -61,6 +63,7 @@ function splitAtTotals(cell) {
         const mayBeOfBet = !isDistinctive && (/\p{L}/u.test(before) || PICK_AFTER_LABEL.test(after));
         if (!field || unknownWords.length > 0 || mayBeOfBet || isPromotion) continue;
         const end = index + match[0].length;
+        if (COUNTED_NOUN.test(cell.text.slice(end)) && /^\d+$/.test(match.groups.figure)) continue;
         const total = {
             ...pieceOf(cell, index, end),
             role: "total",
@@ -90,6 +93,17 @@ function findValueCells(label, lines, row) {
     if (isValue(rest[0])) return rest.slice(0, rest[0].text.includes("%") && isValue(rest[1]) ? 2 : 1);
     const isUnread = rest[0] && (rest[0].role === "blur" || (!rest[0].role && /\d[.,]\d\d/.test(rest[0].text)));
     if (label.field === "ignored" || isUnread) return [];
+    // A narrow receipt wraps the amount to the right of the next line.
+    const [wrapped, ...otherCells] = lines[row + 1]?.cells ?? [];
+    if (
+        cells.length === 1 &&
+        otherCells.length === 0 &&
+        isValue(wrapped) &&
+        wrapped.box.x > label.box.x &&
+        !overlap(wrapped, label) &&
+        wrapped.text.search(MONEY) >= 0
+    )
+        return [wrapped];
     const distance = ({ box }) => Math.abs(box.y + box.height / 2 - label.box.y - label.box.height * 0.6);
     // A cell in another column can form a line of its own between a label and its value.
     const findAlignedLine = (step) =>

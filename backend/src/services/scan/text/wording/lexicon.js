@@ -18,7 +18,7 @@ const MARKET_NAMES = {
     drawNoBet: `(draw,tie,pareggio,x) no bet|dnb|(rimborso,rimborsata) (in caso di,se,con,) (parita,pareggio,pari,x)
         |(pareggio,x) (nessuna scommessa,no scommessa,rimborso,rimborsato,escluso)
         |(senza,escluso,nulla in caso di) pareggio
-        |1 2 (rimborso x,dnb)|(money,stake) (back,refunded) (if,on) (a,) draw|draw (refund,void)`,
+        |1 2 (rimborso x,con rimborso,dnb)|(money,stake) (back,refunded) (if,on) (a,) draw|draw (refund,void)`,
     bothScore: `(goal,gol) (/,) no (goal,gol)|(g,gg,gol,goal)/ng|gg ng|btts|bts
         |both (teams,team,sides,) (to,) (score,net,find the net)|(both teams will,will both teams,each team to) score
         |both teams scoring|goals galore|goal rush|both teams on the score sheet|gng|no (goal,gol)/(goal,gol)

@@ -48,6 +48,7 @@ const normaliseSymbols = (text) =>
         .replace(/<([^<>\n]+)>(?! ?\d)/g, "\n$1\n")
         .replace(DIVIDER, "\n")
         .replace(/^will (?!.* to )(?=.*\?$)/gim, "")
+        .replace(/(?<=handicap.*[\n:] ?[1X2]) (?=H$)/gi, "")
         .replace(EVENT_NUMBER, "")
         // "OVER O 5" is a line of 0.5 that has lost its decimal separator, not a line of 5.
         .replace(/(?<=(?:ver|under|u\/o) [ol])\s(?=5\b)/gi, ".")
