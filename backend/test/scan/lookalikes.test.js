@@ -8,11 +8,15 @@ test.each([
     ["lraq", "Iraq"],
     ["1x2:", "1X2:"],
     ["g.5", "9.5"],
+    ["£2.0O", "£2.00"],
+    ["l6:00", "16:00"],
+    ["CornerS", "Corners"],
+    ["FlNALE", "FINALE"],
     ["10/o1/27", "10/01/27"],
 ])("%s is %s", (read, printed) => {
     expect(settleLookalikes(read)).toBe(printed);
 });
 
-test.each(["Il", "Over0.5", "MULTIGOL0-2", "U20", "OVER10", "gg/go"])("%s stays as it is", (word) => {
+test.each(["Il", "Over0.5", "MULTIGOL0-2", "U20", "McTominay", "OVER10", "gg/go"])("%s stays as it is", (word) => {
     expect(settleLookalikes(word)).toBe(word);
 });

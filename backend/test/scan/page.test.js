@@ -13,6 +13,8 @@ const selections = [
     { home: "Lecce", away: "Parma", marketText: "1X2", pickText: "2", market: "result", pick: "2", odds: 4.5 },
 ];
 
+const LEG_LINES = ["TORINO - UDINESE", "1X2 1 1,29", "LECCE - PARMA", "1X2 2 4,50"];
+
 const print = async (options) => (await printSlip({ selections }, options)).image;
 
 async function read(image) {
@@ -26,7 +28,7 @@ test.each([
     ["busyTable", "sideways", "creases"],
 ])("each price stays on its own row under %s, %s and %s", async (...damage) => {
     const { texts, smudges } = await read(await print({ damage }));
-    expect(texts).toEqual(expect.arrayContaining(["TORINO - UDINESE", "1X2 1 1,29", "LECCE - PARMA", "1X2 2 4,50"]));
+    expect(texts).toEqual(expect.arrayContaining(LEG_LINES));
     expect(smudges).toEqual([]);
 });
 
@@ -51,8 +53,8 @@ test("a row melted into a cloud leaves a smudge where it stood", async () => {
 
 test("print that shows through from the back is not read", async () => {
     const { texts } = await read(await print({ damage: ["showThrough"] }));
-    expect(texts.map((text) => text.replaceAll(" ", ""))).toEqual(
-        expect.arrayContaining(["CC-1594PV-66937TM-2", "Quotatotale5,78", "Vincitapotenziale57,86"]),
+    expect(texts).toEqual(
+        expect.arrayContaining(["CC-1594 PV-66937 TM-2", "Quota totale 5,78", "Vincita potenziale 57,86 €"]),
     );
 });
 
@@ -72,6 +74,36 @@ test("a row as faint as the print that shows through is read", async () => {
     const photo = sharp(await print({ damage: ["showThrough"] }));
     const { texts } = await read(await photo.composite([secondRowOverlay]).jpeg({ quality: 90 }).toBuffer());
     expect(texts.join("\n")).toMatch(/LECCE.*PARMA/);
+});
+
+async function printWithOverlay(shapes, blend) {
+    const input = Buffer.from(`<svg width="1500" height="2000">${shapes}</svg>`);
+    return sharp(await print())
+        .composite([{ input, blend }])
+        .jpeg({ quality: 90 })
+        .toBuffer();
+}
+
+test("a leg that has faded to a tenth of its contrast is read", async () => {
+    const veil = '<rect y="940" width="1500" height="170" fill="#f1eee6" opacity="0.9"/>';
+    const { texts } = await read(await printWithOverlay(veil, "over"));
+    expect(texts).toEqual(expect.arrayContaining(LEG_LINES));
+});
+
+test("the ring of a cup leaves the legs legible and no smudge", async () => {
+    const ring = '<circle cx="650" cy="950" r="320" fill="none" stroke="#b08860" stroke-width="16"/>';
+    const page = await read(await printWithOverlay(ring, "multiply"));
+    expect(page).toMatchObject({ texts: expect.arrayContaining(LEG_LINES), smudges: [] });
+});
+
+test("a slip that is printed in blue is read", async () => {
+    const { texts } = await read(await printWithOverlay('<rect width="1500" height="2000" fill="#0010b0"/>', "screen"));
+    expect(texts).toEqual(expect.arrayContaining(LEG_LINES));
+});
+
+test("a pound sign is read", async () => {
+    const { texts } = await read(await print({ language: "en" }));
+    expect(texts).toContain("Total Stake £10.00");
 });
 
 test("a small slip is found on a large screen", async () => {

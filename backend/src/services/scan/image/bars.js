@@ -42,7 +42,7 @@ export function correctColumnBars(sheet, cells, lineHeight) {
     const barHeight = MIN_BAR_TO_DIGIT_RATIO * digitHeight;
     const isOneGlyph = ({ text }) => text.length === 1;
     // A stroke of a digit's height can be the pick 1, or among other words the numeral of "I Tempo".
-    const isAmbiguous = ({ text }, cell) => text === "1" || (text !== "|" && cell.words.length > 1);
+    const isAmbiguous = ({ text }, cell) => text === "1" || cell.words.length > 1;
     const certainBars = cells.flatMap((cell) =>
         cell.words.filter(
             (word) => isOneGlyph(word) && startsWithStroke(word, isAmbiguous(word, cell) ? barHeight : 0),
@@ -52,6 +52,7 @@ export function correctColumnBars(sheet, cells, lineHeight) {
         certainBars.some((bar) => Math.abs(bar.position.x - position.x) < lineHeight / 3);
 
     function splitOffBar(word) {
+        if (word.text === "|" && !isInBarColumn(word)) return [{ ...word, text: "I" }];
         // Some fonts draw a bar no taller than a digit. At the start of a word, such a stroke is the letter I.
         if (!isInBarColumn(word) || !startsWithStroke(word, isOneGlyph(word) ? 0 : barHeight)) return [word];
         return [

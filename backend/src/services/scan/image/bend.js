@@ -1,6 +1,6 @@
 import { solve } from "ml-matrix";
 import { boxOfBand, enclose } from "./boxes.js";
-import { clamp, quantile, sum } from "./numbers.js";
+import { clamp, quantile } from "./numbers.js";
 
 // The slope of the text is a polynomial over the page. Each term is [power of x, power of y].
 const TERMS = [0, 1, 2, 3]
@@ -10,6 +10,14 @@ const STIFFNESS = 0.02;
 const OUTLIER_SLOPE = 0.03;
 const BENT_SLOPE = 0.05;
 const ROUNDS = 5;
+
+function evaluateTerms(x, y) {
+    const powersOfX = [1, x, x * x, x * x * x];
+    const powersOfY = [1, y, y * y, y * y * y];
+    return TERMS.map((powers) => powersOfX[powers[0]] * powersOfY[powers[1]]);
+}
+
+const computeDotProduct = (first, second) => first.reduce((total, value, index) => total + value * second[index], 0);
 
 function slopesAlong({ spine }) {
     return spine.slice(1).map((point, at) => ({
@@ -49,7 +57,7 @@ function fitCoefficients(samples) {
     for (let iteration = 0; iteration < ROUNDS; iteration++) {
         coefficients = solveLeastSquares(samples, weights, stiffness);
         weights = samples.map(({ terms, slope, trust }) => {
-            const residual = slope - terms.reduce((total, term, index) => total + term * coefficients[index], 0);
+            const residual = slope - computeDotProduct(terms, coefficients);
             return trust / (1 + (residual / OUTLIER_SLOPE) ** 2);
         });
     }
@@ -67,12 +75,10 @@ export function fitBend(bands) {
     const slopes = bands.flatMap(slopesAlong).filter(({ slope }) => Math.abs(slope) < 0.5);
 
     function fitWith(drop) {
-        const termsAt = ({ x, y }) => TERMS.map(([a, b]) => across(x) ** a * down(y - drop(x, y)) ** b);
+        const termsAt = ({ x, y }) => evaluateTerms(across(x), down(y - drop(x, y)));
         const factors = fitCoefficients(slopes.map((sample) => ({ ...sample, terms: termsAt(sample) })));
-        return (x, y) => {
-            const integrals = TERMS.map(([a, b], at) => (factors[at] * across(x) ** (a + 1) * down(y) ** b) / (a + 1));
-            return (sum(integrals) * box.width) / 2;
-        };
+        const integralFactors = TERMS.map(([powerX], index) => (factors[index] * box.width) / 2 / (powerX + 1));
+        return (x, y) => across(x) * computeDotProduct(evaluateTerms(across(x), down(y)), integralFactors);
     }
 
     // A sample belongs to the height at which its line crosses the middle, and only a first fit can tell that.

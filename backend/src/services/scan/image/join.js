@@ -2,7 +2,7 @@ import { boxOfBand, enclose } from "./boxes.js";
 
 const SAME_LEVEL = 0.25;
 const SAME_SIZE = 1.5;
-const MAX_TOUCHING_GAP = 0.15;
+const MAX_TOUCHING_GAP = 0.25;
 
 function adjoins(left, right, reach, sizeRatio) {
     const [thin, thick] = [left.thickness, right.thickness].sort((a, b) => a - b);

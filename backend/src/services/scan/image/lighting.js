@@ -1,4 +1,5 @@
 import sharp from "sharp";
+import { dropOutColours } from "./colour-dropout.js";
 import { applyClosing } from "./morphology.js";
 import { quantile } from "./numbers.js";
 import { getBrightness, resized } from "./raster.js";
@@ -9,14 +10,30 @@ const LINE = 8;
 const PAPER_REACH = [1, 3, 6];
 const MAX_GAIN = 2.5;
 const SHADOW = 0.75;
+// Black print keeps this much of its contrast when colours are dropped out.
+const MIN_BLACK_CONTRAST_RATIO = 0.8;
+const MIN_BLACK_PRINT_SHARE = 0.75;
 // Colours can be told from a much narrower strip than text can.
 const SQUEEZE = 0.2;
 
-/** Whether the bands are dark print on paper that is unevenly lit. */
-export function isShadowed(photo, bands) {
-    const strips = bands.map((band) => measureStrip(cutStrip(photo, band, SQUEEZE)));
-    const levels = strips.filter(({ lightInk }) => !lightInk).map(({ ground: [, green] }) => green);
-    return levels.length > strips.length / 2 && Math.min(...levels) < SHADOW * Math.max(...levels);
+/**
+ * Judges the paper behind `bands`. It is `shadowed` when it is unevenly lit and most print is dark. `paperColour` is
+ * its colour in the light, or null unless nearly all print is black.
+ */
+export function measureLighting(photo, bands) {
+    const darkStrips = bands
+        .map((band) => cutStrip(photo, band, SQUEEZE))
+        .map((strip) => ({ strip, ...measureStrip(strip) }))
+        .filter(({ lightInk }) => !lightInk);
+    const isBlack = ({ strip, ground, contrast }) =>
+        measureStrip(dropOutColours(strip, ground)).contrast > MIN_BLACK_CONTRAST_RATIO * contrast;
+    const levelsByChannel = [0, 1, 2].map((channel) => darkStrips.map(({ ground }) => ground[channel]));
+    const [, greenLevels] = levelsByChannel;
+    const hasBlackPrint = darkStrips.filter(isBlack).length >= MIN_BLACK_PRINT_SHARE * bands.length;
+    return {
+        shadowed: darkStrips.length > bands.length / 2 && Math.min(...greenLevels) < SHADOW * Math.max(...greenLevels),
+        paperColour: hasBlackPrint ? levelsByChannel.map((levels) => quantile(levels, 0.8)) : null,
+    };
 }
 
 /** A sheet of dark print with its shadows lifted, by the brightness of the bare paper around each pixel. */

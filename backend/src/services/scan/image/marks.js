@@ -1,10 +1,9 @@
-import { bandOfBox, boxesOf, grow } from "./boxes.js";
+import { bandOfBox, grow } from "./boxes.js";
 import { findUnreadInk } from "./ink.js";
 import { cutStrip, edgeWidth, measureStrip } from "./strip.js";
 import { getSoftnessFactor, isBlurred, vividness } from "./verdict.js";
 
 const MAX_MARKS = 200;
-const NOISE_THRESHOLD_FACTOR = 2;
 // As a fraction of a button's height.
 const BUTTON_PADDING = 0.14;
 const PALE = 0.6;
@@ -29,19 +28,6 @@ export function findMarks(sheet, inkMap, excludedBoxes, medianInk) {
             pale: measures.contrast < PALE * contrast,
         };
     });
-}
-
-/**
- * Returns the glyphs that noise merges into shapeless blobs for `findMarks`, as `{ box, band }`. They are found at a
- * higher threshold, and only level with one of `cells`.
- */
-export function findGlyphsInNoise(inkMap, cells, marks, { lineHeight, contrast }) {
-    const isGlyphSized = ({ width, height }) => height < 0.85 * lineHeight && width < 1.5 * lineHeight;
-    const examinedBoxes = boxesOf([...cells, ...marks.filter(({ box, blurred }) => blurred || isGlyphSized(box))]);
-    return findUnreadInk(inkMap, examinedBoxes, NOISE_THRESHOLD_FACTOR * contrast)
-        .filter(isGlyphSized)
-        .map((box) => ({ box, band: bandOfBox(grow(box, lineHeight / 5)) }))
-        .filter(({ band }) => cellsNear(cells, band, lineHeight / 4).length > 0);
 }
 
 /** Returns the interior of each button-sized mark as `{ box, band }`. The network reads no label inside an outline. */

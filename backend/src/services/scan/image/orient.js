@@ -1,4 +1,5 @@
-import { isShadowed } from "./lighting.js";
+import { isAlphanumeric } from "./glyphs.js";
+import { measureLighting } from "./lighting.js";
 import { clamp, maxBy, median, sum } from "./numbers.js";
 import { cutStrip } from "./strip.js";
 
@@ -18,9 +19,8 @@ const turnBetween = (from, to) => Math.atan(Math.tan(to - from));
 export const runsAlong = (band, angle) =>
     band.spine.length === 0 || Math.abs(turnBetween(angle, band.angle)) < SAME_DIRECTION;
 
-/** Adds up to 1 for each likely alphanumeric glyph, and subtracts up to 1 for each unlikely one. */
-export const scoreLegibility = (glyphs) =>
-    sum(glyphs.map(({ character, likelihood }) => (/\w/.test(character) ? 2 * likelihood ** 4 - 1 : 0)));
+/** Adds 1 for each certain alphanumeric glyph, and much less for an uncertain one. */
+export const scoreLegibility = (glyphs) => sum(glyphs.filter(isAlphanumeric).map(({ likelihood }) => likelihood ** 4));
 
 /** Returns a strip of the middle of `band`, in the one of its two reading directions that is nearer to `angle`. */
 export function cutSampleStrip(photo, band, angle) {
@@ -45,12 +45,12 @@ function stretchFor(readings) {
     const pitches = readings
         .filter(({ length }) => length > 4)
         .map((glyphs) => (glyphs.at(-1).x - glyphs[0].x) / (glyphs.length - 1));
-    return pitches.length > 0 ? clamp(BEST_PITCH / Math.min(...pitches), 0.8, 1.15) : 1;
+    return pitches.length > 0 ? clamp(BEST_PITCH / Math.min(...pitches), 0.85, 1.3) : 1;
 }
 
 /**
- * Judges a photo's text by its longest bands: the `angle` at which it reads, its `lineHeight`, whether it is
- * `shadowed`, and the `stretch` that suits its letters. Null when no band is long.
+ * Judges a photo's text by its longest bands: the `angle` at which it reads, its `lineHeight`, the `stretch` that
+ * suits its letters, and the result of `measureLighting`. Null when no band is long.
  */
 export async function orient(networks, photo, bands) {
     const longest = bands
@@ -68,7 +68,7 @@ export async function orient(networks, photo, bands) {
     return {
         angle,
         stretch: stretchFor(readings),
-        shadowed: isShadowed(photo, lines),
+        ...measureLighting(photo, lines),
         lineHeight: median(lines.map(({ thickness }) => thickness)),
     };
 }

@@ -2,6 +2,7 @@ import { correctColumnBars } from "./bars.js";
 import { fitBend } from "./bend.js";
 import { bandsOf, boxOfBand, inPixels } from "./boxes.js";
 import { readCell } from "./cell.js";
+import { dropOutColours } from "./colour-dropout.js";
 import { detectBands } from "./detect.js";
 import { joinTouchingBands } from "./join.js";
 import { readRemainingInk } from "./leftovers.js";
@@ -9,12 +10,11 @@ import { liftShadows } from "./lighting.js";
 import { groupLines } from "./lines.js";
 import { sum } from "./numbers.js";
 import { runsAlong } from "./orient.js";
-import { findPaper } from "./paper.js";
+import { clipToPaper, findPaper } from "./paper.js";
 import { detectFrontText, findUndetectedBands } from "./show-through.js";
 import { straightenPhoto } from "./straighten.js";
 import { describeCell, isLegible, markHighlights, usualInk } from "./verdict.js";
 import { isBackgroundPrint, isWatermark } from "./watermark.js";
-import { joinSplitWords } from "./words.js";
 
 const DETECTED_LINE_HEIGHT = 22;
 const MAX_DETECTED_PIXELS = 4_000_000;
@@ -22,26 +22,31 @@ const MAX_DETECTED_PIXELS = 4_000_000;
 const MAX_TEXT_LENGTH = 3000;
 
 /**
- * Returns `{ bands, undetectedBands, isOnPaper }` for `sheet`, or null without text.
- * The paper's edges are found on `shadowedSheet`.
+ * Returns `{ bands, undetectedBands, isOnPaper, blackInkSheet }` for `sheet`, or null without text. On paper, text is
+ * detected without the coloured ink. The paper's edges are found on `shadowedSheet`.
  */
 async function detectText(networks, sheet, shadowedSheet, lineHeight) {
-    const { width, height } = sheet;
+    const { width, height, paperColour } = sheet;
+    const blackInkSheet = paperColour ? dropOutColours(sheet, paperColour) : sheet;
     const scale = Math.min(DETECTED_LINE_HEIGHT / lineHeight, Math.sqrt(MAX_DETECTED_PIXELS / (width * height)));
-    const horizontalBands = (await detectBands(networks, sheet, scale)).filter((band) => runsAlong(band, 0));
-    if (horizontalBands.length === 0) return null;
+    const bands = (await detectBands(networks, blackInkSheet, scale)).filter((band) => runsAlong(band, 0));
+    if (bands.length === 0) return null;
 
-    const bands = joinTouchingBands(horizontalBands);
     const isOnPaper = await findPaper(shadowedSheet, { angle: 0, lineHeight }, { x: 0, y: 0, width, height }, bands);
     const undetectedBands = await findUndetectedBands(sheet, bands, lineHeight);
-    return { bands: bands.filter(isOnPaper), undetectedBands: undetectedBands.filter(isOnPaper), isOnPaper };
+    return {
+        bands: joinTouchingBands(bands.filter(isOnPaper).map((band) => clipToPaper(band, isOnPaper))),
+        undetectedBands: undetectedBands.filter(isOnPaper),
+        isOnPaper,
+        blackInkSheet,
+    };
 }
 
-function toPage({ width, height }, { cells, smudges }, usual) {
+function toPage({ width, height }, { cells, smudges }) {
     const drop = fitBend(bandsOf(cells));
     const levelBox = (band) => inPixels(boxOfBand({ ...band, y: band.y - drop(band.x, band.y) }));
     const smudged = smudges.map(levelBox);
-    const described = cells.map((cell) => describeCell(cell, levelBox(cell.band), smudged, usual));
+    const described = cells.map((cell) => describeCell(cell, levelBox(cell.band), smudged));
     return { width, height, lines: groupLines(described).map(markHighlights), smudges: smudged };
 }
 
@@ -55,7 +60,7 @@ async function readSheet(networks, straightened) {
         : await detectFrontText(networks, litSheet, detectSheetText);
     if (!detection) return null;
 
-    const { bands, isOnPaper } = detection;
+    const { bands, isOnPaper, blackInkSheet = sheet } = detection;
     if (sum(bands.map(({ length, thickness }) => length / thickness)) > MAX_TEXT_LENGTH) return null;
 
     const readings = await Promise.all(bands.map((band) => readCell(networks, sheet, band, stretch)));
@@ -63,12 +68,17 @@ async function readSheet(networks, straightened) {
 
     const medianInk = usualInk(readings.filter(isLegible));
     const foreground = readings.filter((cell) => !isBackgroundPrint(cell, medianInk));
-    const { cells, smudges } = await readRemainingInk(networks, sheet, foreground, medianInk, isOnPaper);
-    const slipCells = correctColumnBars(sheet, joinSplitWords(cells), medianInk.lineHeight).filter(
+    const { cells, smudges } = await readRemainingInk(
+        networks,
+        { sheet, blackInkSheet, isOnPaper },
+        foreground,
+        medianInk,
+    );
+    const slipCells = correctColumnBars(sheet, cells, medianInk.lineHeight).filter(
         (cell) => isLegible(cell) && !isWatermark(cell, lineHeight),
     );
     if (slipCells.length === 0) return null;
-    return { sheet, page: toPage(sheet, { cells: slipCells, smudges }, medianInk) };
+    return { sheet, page: toPage(sheet, { cells: slipCells, smudges }) };
 }
 
 /**

@@ -12,6 +12,10 @@ const MIN_EDGE_LENGTH = 8 * LINE;
 const MAX_LEAN = 0.2;
 const CLUTTER = 6;
 const MAX_ALIGNED_SHARE = 0.65;
+// In line heights.
+const EDGE_ERROR = 2;
+const NEAREST_BAND_COUNT = 20;
+const MIN_PAPER_WIDTH = 14 * LINE;
 const MIN_SPANNED_TEXT_RATIO = 0.8;
 const MIN_HALF_WIDTH = 3 * LINE;
 
@@ -58,14 +62,23 @@ const isAlongside = ({ top, bottom }, { y }) => y > top && y < bottom;
 const beyond = (edge, bands) => bands.filter((band) => isAlongside(edge, band) && edge.depthOf(band) <= 0);
 
 /** A fold, a shadow or a tinted column is an edge too, but text crosses it or carries on level beyond it. */
-function isSideOfPaper(edge, bands) {
+function isSideOfPaper(edge, bands, centre) {
     const { depthOf } = edge;
     const alongside = bands.filter((band) => isAlongside(edge, band));
-    const inside = alongside.filter((band) => depthOf(band) > 0 && band.length > 3 * LINE);
-    const outside = beyond(edge, bands);
+    // Print beyond the opposite side is level with the print beyond this one.
+    const paperWidth = Math.max(MIN_PAPER_WIDTH, 2 * depthOf(centre));
+    const inside = alongside.filter(
+        (band) => depthOf(band) > 0 && depthOf(band) < paperWidth && band.length > 3 * LINE,
+    );
+    // Beyond a fold, the nearest text is the slip's, however much print lies on the table.
+    const outside = beyond(edge, bands)
+        .sort((first, second) => depthOf(second) - depthOf(first))
+        .slice(0, NEAREST_BAND_COUNT);
     const crossing = alongside.filter((band) => Math.abs(depthOf(band)) < band.length / 2 - 1.5 * LINE);
     const aligned = outside.filter((band) => inside.some(({ level }) => Math.abs(level - band.level) < LINE / 6));
-    return crossing.length === 0 && aligned.length <= MAX_ALIGNED_SHARE * outside.length;
+    // The detector can join one line of the slip to dense print beside it.
+    const maxCrossingCount = outside.length - aligned.length > MAX_ALIGNED_SHARE * NEAREST_BAND_COUNT ? 1 : 0;
+    return crossing.length <= maxCrossingCount && aligned.length <= MAX_ALIGNED_SHARE * outside.length;
 }
 
 /**
@@ -90,7 +103,7 @@ function findSide(stepMask, bands, centre, inward) {
         edges.slice(index + 1, index + 1 + EDGE_REACH).every((next) => !next || next.score <= 1.1 * edge.score);
     return edges.find(
         (edge, index) =>
-            edge && isLocalMaximum(edge, index) && isSideOfPaper(edge, bands) && spansText(edge, bands, centre),
+            edge && isLocalMaximum(edge, index) && isSideOfPaper(edge, bands, centre) && spansText(edge, bands, centre),
     );
 }
 
@@ -121,4 +134,18 @@ export async function findPaper(photo, { angle, lineHeight }, frame, bands) {
         if (cluttered && alongside.length === 0 && band.length < 4 * band.thickness) return false;
         return (cluttered ? sides : alongside).every(({ depthOf }) => depthOf(place) > 0);
     };
+}
+
+/** Returns `band` without the part of it that the detector joined from print beside the paper. */
+export function clipToPaper(band, isOnPaper) {
+    const { x, length, thickness, angle } = band;
+    const [start, end] = [-1, 1].map((direction) => {
+        const isInside = (distance) => distance <= 0 || isOnPaper({ ...band, x: x + direction * distance });
+        let distance = length / 2;
+        if (isInside(distance - EDGE_ERROR * thickness)) return direction * distance;
+        while (!isInside(distance)) distance -= thickness / 4;
+        return direction * Math.max(distance, thickness / 2);
+    });
+    const shift = (start + end) / 2;
+    return { ...band, x: x + shift, y: band.y + shift * Math.tan(angle), length: end - start };
 }

@@ -16,7 +16,7 @@ const MAX_BAND_COUNT = 150;
 const SAMPLE_COUNT = 6;
 // In units of `scoreLegibility`, which gives a certain character 1.
 const MIN_BACK_MARGIN = 4;
-const MIN_FRONT_MARGIN = 3;
+const MIN_FRONT_MARGIN = 1.5;
 const MIN_FORWARD_SCORE = 2;
 // Strokes are fully erased up to the erased opacity, and unchanged from this multiple of it.
 const PRESERVED_OPACITY_RATIO = 1.5;

@@ -1,11 +1,14 @@
+import { ILLEGIBLE } from "../model/classes.js";
 import { bandsOf, boxOfBand, boxesOf, intersect, liesOn } from "./boxes.js";
 import { measureInk } from "./ink.js";
 import { joinNeighbours } from "./join.js";
 import { cellsNear, findMarks } from "./marks.js";
 import { cutStrip, ridgeHeight } from "./strip.js";
 import { getSoftnessFactor, isBlurred, isCertain } from "./verdict.js";
+import { isAlphanumeric } from "./glyphs.js";
 
 const MIN_RIDGE = 7;
+const MIN_INLINE_SMUDGE_LIKELIHOOD = 0.9;
 const WORD_GAP = 1;
 // Heavy blur melts a row's lines into one cloud, which shows as text would if it were this much larger.
 const CLOUD_SIZE = 2.2;
@@ -44,6 +47,7 @@ export function isShadow(box, cells, { lineHeight }) {
 /** Whether a detected cell is so blurred that its text is noise. A short one stays a doubtful cell. */
 export function isSmudgedCell(cell, medianInk) {
     const { band, words, contrast } = cell;
+    if (words.length > 0 && words.every(({ text }) => text === ILLEGIBLE)) return true;
     const softness = cell.softness * getSoftnessFactor(contrast, medianInk);
     return (
         words.every(({ doubtful }) => doubtful) &&
@@ -52,8 +56,22 @@ export function isSmudgedCell(cell, medianInk) {
     );
 }
 
+/** Whether the recogniser finds print in `band`, legible or not. It finds none in a crease, a stain or a shadow. */
+async function holdsPrint(networks, sheet, band, { cells, lineHeight }) {
+    // A line of its own can be a whole row, so it needs less evidence.
+    const minLikelihood = cellsNear(cells, band, lineHeight / 3).length > 0 ? MIN_INLINE_SMUDGE_LIKELIHOOD : 0;
+    const paddedBand = {
+        ...band,
+        length: band.length + lineHeight / 2,
+        thickness: Math.max(band.thickness, lineHeight),
+    };
+    const glyphs = await networks.recognise(cutStrip(sheet, paddedBand));
+    const isIllegible = ({ character, likelihood }) => character === ILLEGIBLE && likelihood > minLikelihood;
+    return glyphs.some(isIllegible) || glyphs.filter(isAlphanumeric).length > 1;
+}
+
 /** Returns the bands of unreadable text: `smudgedCells`, some of `marks`, and large blurs outside both and `cells`. */
-export async function findSmudges(sheet, { marks, cells, smudgedCells }, medianInk) {
+export async function findSmudges(networks, sheet, { marks, cells, smudgedCells }, medianInk) {
     const { lineHeight } = medianInk;
     const cellBoxes = boxesOf(cells);
     const coarseInkMap = await measureInk(sheet, { ...medianInk, lineHeight: CLOUD_SIZE * lineHeight });
@@ -66,9 +84,13 @@ export async function findSmudges(sheet, { marks, cells, smudgedCells }, medianI
             !isButtonPadding(mark, cells, medianInk) &&
             isUnreadableText(sheet, mark, medianInk),
     );
-    const markBands = joinNeighbours(bandsOf(unreadableMarks), WORD_GAP).filter((band) =>
+    const candidates = joinNeighbours(bandsOf(unreadableMarks), WORD_GAP).filter((band) =>
         standsLikeText(band, cells, medianInk),
     );
+    const verdicts = await Promise.all(
+        candidates.map((band) => holdsPrint(networks, sheet, band, { cells, lineHeight })),
+    );
+    const markBands = candidates.filter((_, index) => verdicts[index]);
     const cellBands = bandsOf(smudgedCells).filter((band) => !liesOn(boxOfBand(band), markBands.map(boxOfBand)));
     return [...markBands, ...cellBands];
 }

@@ -75,14 +75,15 @@ export async function straightenPhoto(networks, original) {
         const isInTextArea = (band) => isOnPaper(band) && liesOn(boxOfBand(band), [textBox]);
         const textBands = joinTouchingBands(bands).map((band) => loosenShortBand(band, lineHeight));
         const detection = { bands: textBands, isOnPaper: isInTextArea };
-        return { sheet: { ...photo, isScreenshot: true }, lineHeight, shadowed, stretch, detection };
+        return { sheet: { ...photo, isScreenshot: true, isRendered }, lineHeight, shadowed, stretch, detection };
     }
 
     const frame = inPixels(intersect(textBox, grow(photoBox, 0, isBent ? lineHeight : 0)));
     const scale = Math.min(1, MAX_LINE_HEIGHT / lineHeight, Math.sqrt(MAX_SHEET_PIXELS / (frame.width * frame.height)));
+    const paperColour = isRendered ? null : orientation.paperColour;
     const corrections = { shift, drop: isBent ? drop : undefined };
     return {
-        sheet: cutUpright(photo, angle, frame, scale, corrections),
+        sheet: { ...cutUpright(photo, angle, frame, scale, corrections), isRendered, paperColour },
         lineHeight: lineHeight * scale,
         shadowed,
         stretch,

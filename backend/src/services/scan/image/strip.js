@@ -1,12 +1,10 @@
 import { STEP } from "./glyphs.js";
-import { clamp, getByteQuantile, median, quantile, range } from "./numbers.js";
+import { clamp, getByteQuantile, median, quantile } from "./numbers.js";
 import { getBackgroundColour } from "./raster.js";
 import { cutBand } from "./warp.js";
 
-const STRIP_HEIGHT = 48;
+export const STRIP_HEIGHT = 48;
 const MAX_STRIP_WIDTH = 2400;
-const INKED = 0.4;
-const FAINT = 0.18;
 // The rows of a strip that hold its own text rather than its neighbours'.
 const [FIRST_ROW, LAST_ROW] = [5, 41];
 
@@ -92,36 +90,9 @@ export function normalizeContrast({ data, width, height }) {
     return { data: new Uint8Array(output.buffer), width, height };
 }
 
-/** The share of the strip's height that the ink takes to reach full strength, between two columns. Blur raises it. */
-export function edgeWidth({ darkest, steepest, height }, from = 0, to = darkest.length) {
-    const strongOf = (columns) => quantile(columns.subarray(Math.max(0, from), to), 0.85);
-    return strongOf(darkest) / Math.max(1, strongOf(steepest)) / height;
-}
-
-/** The `edgeWidth` of the softest patch of ink between two columns, which finds one blurred digit among sharp ones. */
-export function softestPatch({ ink, darkest, steepest, width, height, contrast }, from, to) {
-    const columns = range(Math.max(1, from), Math.min(width - 2, to));
-    const edges = columns.map((x) => {
-        const strength = darkest[x] - Math.max(ink[FIRST_ROW * width + x], ink[LAST_ROW * width + x]);
-        return strength > FAINT * contrast ? strength / Math.max(1, steepest[x]) / height : 0;
-    });
-    return Math.max(0, ...edges.slice(STEP).map((_, at) => Math.min(...edges.slice(at, at + STEP))));
-}
-
-/** Returns the maximum ink within half a glyph of column `x`. */
-function getContrastAt({ darkest, height }, x) {
-    return Math.max(...darkest.subarray(Math.max(0, x - height / 4), x + height / 4));
-}
-
-/** Returns the length of the longest run of blank columns between the columns `from` and `to`. */
-export function measureWidestGap(measures, from, to) {
-    const threshold = INKED * Math.min(getContrastAt(measures, from), getContrastAt(measures, to));
-    let maxLength = 0;
-    for (let x = from, length = 0; x < to; x++) {
-        length = measures.darkest[x] < threshold ? length + 1 : 0;
-        maxLength = Math.max(maxLength, length);
-    }
-    return maxLength;
+/** The share of the strip's height that the ink takes to reach full strength. Blur raises it. */
+export function edgeWidth({ darkest, steepest, height }) {
+    return quantile(darkest, 0.85) / Math.max(1, quantile(steepest, 0.85)) / height;
 }
 
 /** Whether an unbroken stroke runs through the middle of the text between the columns `from` and `to`. */
@@ -144,14 +115,4 @@ export function ridgeHeight({ data, width, height }, lightInk) {
     ].map((rows) => rows.map(shadeAt));
     const middles = [3, 4, 5].map((eighths) => shadeAt((height * eighths) / 8));
     return Math.min(...rims.map((shades) => Math.max(...shades))) - Math.min(...middles);
-}
-
-/** Whether a full stroke near column `x` leans forward, and none there stands upright. */
-export function isSlash({ ink, width, height, contrast }, x) {
-    const rows = range(height / 4, (height * 3) / 4 - 1);
-    const strength = (middle, slant) =>
-        Math.min(...rows.map((y) => ink[y * width + Math.round(middle + slant * (height / 2 - y))]));
-    const strongest = (slants) =>
-        Math.max(...range(x - STEP, x + STEP).flatMap((middle) => slants.map((slant) => strength(middle, slant))));
-    return strongest([0.2, 0.3, 0.4, 0.5]) > Math.max(0.75 * contrast, 1.2 * strongest([-0.04, 0, 0.04]));
 }

@@ -53,6 +53,12 @@ const isStruckPrice = ({ text, struck }) => struck && PRICE.test(text);
 /** A tick in black ink before a price is read as a doubtful V. */
 const isTick = ({ text, doubtful }, nextWord) => doubtful && /^[Vv/]$/.test(text) && PRICE.test(nextWord?.text);
 
+/** A side of a pen's circle around a pick or a price is read as a parenthesis that has no pair. */
+function removeCircleArc(words) {
+    const text = words.length === 1 && /^\(([\dX][\dX.,/]*|SI|NO|GG|NG)$/.exec(words[0].text)?.[1];
+    return text ? [{ ...words[0], text }] : words;
+}
+
 /** Removes each struck price that another price replaces, and the arrow between the two. */
 function removeReplacedPrices(words) {
     const isArrow = (word) => /^\W+$/.test(word?.text);
@@ -63,12 +69,12 @@ function removeReplacedPrices(words) {
 }
 
 /** Returns a cell in the page's format. `doubts` are the words that may be misread or truncated. */
-export function describeCell(cell, box, smudges, medianInk) {
-    const words = removeReplacedPrices(cell.words.filter((word, index) => !isTick(word, cell.words[index + 1])));
-    const truncatedWords = cutWords(words, box, smudges);
-    const doubts = words.filter(
-        (word) => word.doubtful || truncatedWords.includes(word) || isBlurred(word, medianInk, box.height),
+export function describeCell(cell, box, smudges) {
+    const words = removeCircleArc(
+        removeReplacedPrices(cell.words.filter((word, index) => !isTick(word, cell.words[index + 1]))),
     );
+    const truncatedWords = cutWords(words, box, smudges);
+    const doubts = words.filter((word) => word.doubtful || truncatedWords.includes(word));
     return {
         text: textOf(words),
         box,

@@ -1,83 +1,68 @@
-import { settleLookalikes } from "./lookalikes.js";
-import { median } from "./numbers.js";
-import { isSlash, measureWidestGap } from "./strip.js";
+// Turns the winning readings of a stretch of text into its words.
+import { shapeOf } from "./glyphs.js";
+import { maxBy, sum } from "./numbers.js";
 
-// How much wider than the usual gap between letters a space is, as a share of the strip's height.
-const SPACE_WIDTHS = { hinted: 0.05, plain: 0.13, besideNarrow: 0.32 };
-const WIDE_SPACE = 0.52;
-// The network learned from Chinese, which has no spaces, so a faint hint of one counts.
-const SPACE_HINT = 0.02;
-const SURE_SPACE = 0.5;
-// In a typewriter face these leave a gap beside them that is no space.
-const NARROW = /[.,:;'|!()1Iil°-]/;
-// From a digit to its first decimal is two letters' widths; with a space between, three.
-const DECIMAL_SPAN = 2.6;
-const LONE_DECIMAL = /^\D*\d+[.,]\d\d$/;
-// In line heights. A space in a proportional font is about half as wide.
-const MIN_MONOSPACE_GAP = 0.48;
-// As fractions of a page's median space. A narrower gap is a real space that a crease or a pen stroke crosses.
-const MIN_FALSE_SPACE = 0.2;
-const MAX_FALSE_SPACE = 0.56;
+// The general model has no currency signs, and reads a column bar as 1.
+const SLIP_MODEL_CHARACTER = /[£€|]/;
 
-const textOf = (glyphs) => glyphs.map(({ character }) => character).join("");
+// The likelihood that a space needs, by the end of the text that it would split. The models invent spaces inside numbers
+// and beside narrow letters, and miss them beside separators.
+const SPACE_THRESHOLDS = [
+    [/\d[.,]\d$/, 0.9],
+    [/\d:?\d$/, 0.7],
+    [/[+-]\d$/, 0.5],
+    [/[Vv/+|&@].?$/, 0.1],
+    [/([Iil]\p{L}|\p{L}[Iil])$/u, 0.7],
+    [/.$/, 0.35],
+];
 
-/** Weighs the network's hints against the gaps in the ink, since each alone both loses and invents spaces. */
-function spacesBefore(glyphs, measures) {
-    const gaps = glyphs.slice(1).map(({ x }, at) => measureWidestGap(measures, glyphs[at].x, x) / measures.height);
-    const usualGap = median(gaps);
-    const pitch = median(glyphs.slice(1).map(({ x }, at) => x - glyphs[at].x));
-    return glyphs.map(({ character, space, x }, at) => {
-        if (at === 0) return true;
-        if (/[.,]/.test(character) && gaps[at - 1] < WIDE_SPACE) return false;
-        const isDecimal = at > 1 && /\d[.,]\d/.test(textOf(glyphs.slice(at - 2, at + 1)));
-        if (isDecimal && (LONE_DECIMAL.test(textOf(glyphs)) || x - glyphs[at - 2].x < DECIMAL_SPAN * pitch))
-            return false;
-        const unhinted = NARROW.test(character + glyphs[at - 1].character) ? "besideNarrow" : "plain";
-        const needed = usualGap + SPACE_WIDTHS[space > SPACE_HINT ? "hinted" : unhinted];
-        return space > SURE_SPACE || gaps[at - 1] > Math.min(WIDE_SPACE, needed);
-    });
-}
+const getSpaceThreshold = (text) => SPACE_THRESHOLDS.find(([pattern]) => pattern.test(text))[1];
 
-/** The network reads 4/6 as 416, and is sure of it. The stroke's slant tells them apart. */
-function withSlashes(glyphs, measures) {
-    if (!/^\W?\d\d?[1Il]\d\d?\W?$/.test(textOf(glyphs))) return glyphs;
-    const isInner = (at) => at > 0 && at < glyphs.length - 1;
-    return glyphs.map((glyph, at) =>
-        isInner(at) && glyph.shape === "1" && isSlash(measures, glyph.x) ? { ...glyph, character: "/" } : glyph,
-    );
-}
+export const joinCharacters = (glyphs) => glyphs.map(({ character }) => character).join("");
 
-/** Groups the glyphs of a strip into words, `{ text, glyphs, gapBefore }`, with the gap in columns. */
-export function splitWords(glyphs, measures) {
+export function splitAtSpaces(glyphs) {
     const words = [];
-    spacesBefore(glyphs, measures).forEach((startsWord, index) => {
-        const gapBefore =
-            startsWord && index > 0 ? measureWidestGap(measures, glyphs[index - 1].x, glyphs[index].x) : 0;
-        if (startsWord) words.push({ glyphs: [], gapBefore });
-        words.at(-1).glyphs.push(glyphs[index]);
-    });
-    return words.map((word) => ({ ...word, text: settleLookalikes(textOf(withSlashes(word.glyphs, measures))) }));
+    for (const glyph of glyphs) {
+        const word = words.at(-1);
+        if (!word || glyph.space > getSpaceThreshold(joinCharacters([...word, glyph]))) words.push([glyph]);
+        else word.push(glyph);
+    }
+    return words;
 }
 
-/** On a monospaced page, removes each space inside a word or a time that is much narrower than the page's spaces. */
-export function joinSplitWords(cells) {
-    const medianGap = median(cells.flatMap(({ words }) => words.slice(1).map(({ gapBefore }) => gapBefore)));
-    const isFalseSpace = (left, right) =>
-        medianGap > MIN_MONOSPACE_GAP &&
-        right.gapBefore > MIN_FALSE_SPACE * medianGap &&
-        right.gapBefore < MAX_FALSE_SPACE * medianGap &&
-        /\p{L} \p{Ll}|\p{Lu} \p{Lu}|\d: \d\d/u.test(`${left.text} ${right.text}`);
+/** Returns the candidates of the length that has the most votes. */
+function selectEqualLength(candidates) {
+    const preferred = candidates.filter(({ glyphs }) => SLIP_MODEL_CHARACTER.test(joinCharacters(glyphs)));
+    const listEqualLength = ({ glyphs }) => candidates.filter((other) => other.glyphs.length === glyphs.length);
+    const groups = (preferred.length > 0 ? preferred : candidates).map(listEqualLength);
+    return maxBy(groups, (members) => sum(members.map(({ vote }) => vote)));
+}
 
-    return cells.map((cell) => {
-        const words = [];
-        for (const word of cell.words) {
-            if (words.length > 0 && isFalseSpace(words.at(-1), word)) {
-                const left = words.pop();
-                words.push({ ...left, text: left.text + word.text, doubtful: left.doubtful || word.doubtful });
-            } else {
-                words.push(word);
-            }
-        }
-        return { ...cell, words };
+function voteOnGlyph(candidates, index) {
+    const options = candidates.map(({ glyphs, weight }) => ({ ...glyphs[index], weight }));
+    const listSame = ({ character }) => options.filter((option) => option.character === character);
+    const countVotes = (glyph) => sum(listSame(glyph).map(({ weight, exactLikelihood }) => weight * exactLikelihood));
+    return options.find(({ character }) => SLIP_MODEL_CHARACTER.test(character)) ?? maxBy(options, countVotes);
+}
+
+/** Returns the highest likelihood that `candidates` give a space between `precedingGlyphs` and `glyph`. */
+function getSpaceLikelihood(candidates, precedingGlyphs, glyph) {
+    const countShapes = (glyphs) => glyphs.filter(({ character }) => shapeOf(character)).length;
+    const likelihoods = candidates.map(({ glyphs }) => {
+        const isSameGlyph = ({ shape }, index) =>
+            shape === glyph.shape && countShapes(glyphs.slice(0, index)) === countShapes(precedingGlyphs);
+        return glyphs.find(isSameGlyph)?.space ?? 0;
     });
+    return Math.max(...likelihoods);
+}
+
+/** Returns the glyphs of `candidates`, which have one shape but can differ in case, punctuation and spaces. */
+export function mergeCandidates(candidates) {
+    if (candidates.length === 1) return candidates[0].glyphs;
+    const aligned = selectEqualLength(candidates);
+    const glyphs = aligned[0].glyphs.map((_, index) => voteOnGlyph(aligned, index));
+    return glyphs.map((glyph, index) => ({
+        ...glyph,
+        space: getSpaceLikelihood(candidates, glyphs.slice(0, index), glyph),
+    }));
 }

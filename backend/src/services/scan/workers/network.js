@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 import { simplifyModel } from "./onnx/simplify.js";
 
 /** Both networks take planes of blue, green and red, scaled to -1..1. */
-function toPlanes({ data, width, height }) {
+export function toPlanes({ data, width, height }) {
     const size = width * height;
     const planes = new Float32Array(size * 3);
     for (let pixel = 0; pixel < size; pixel++) {
@@ -13,8 +13,8 @@ function toPlanes({ data, width, height }) {
     return planes;
 }
 
-/** Returns a function from a raster to the output tensor of the ONNX model `modelBytes`. */
-export async function createNetwork(modelBytes, sessionOptions) {
+/** Returns a function that runs the ONNX model `modelBytes`. Its inputs and outputs are `{ dims, data }` by name. */
+export async function createSession(modelBytes, sessionOptions) {
     // ONNX Runtime reads this variable on import, so the import is dynamic and workers are started with SHARE_ENV.
     process.env.ORT_DISABLE_TELEMETRY = "1";
     const { InferenceSession, Tensor } = await import("onnxruntime-node");
@@ -24,10 +24,19 @@ export async function createNetwork(modelBytes, sessionOptions) {
         extra: { session: { set_denormal_as_zero: "1", intra_op: { allow_spinning: "0" } } },
         ...sessionOptions,
     });
-    return async (raster) => {
-        const input = new Tensor("float32", toPlanes(raster), [1, 3, raster.height, raster.width]);
-        const outputs = await session.run({ [session.inputNames[0]]: input });
-        return outputs[session.outputNames[0]];
+    return async function runSession(inputs) {
+        const feeds = session.inputNames.map((name) => [name, new Tensor(inputs[name].data, inputs[name].dims)]);
+        const outputs = Object.entries(await session.run(Object.fromEntries(feeds)));
+        return Object.fromEntries(outputs.map(([name, { dims, data }]) => [name, { dims, data }]));
+    };
+}
+
+/** Returns a function from a raster to the only output of the ONNX model `modelBytes`, whose input is named "x". */
+export async function createNetwork(modelBytes, sessionOptions) {
+    const runSession = await createSession(modelBytes, sessionOptions);
+    return async function runNetwork(raster) {
+        const outputs = await runSession({ x: { dims: [1, 3, raster.height, raster.width], data: toPlanes(raster) } });
+        return Object.values(outputs)[0];
     };
 }
 

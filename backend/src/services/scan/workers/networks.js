@@ -4,8 +4,8 @@ import { Piscina } from "piscina";
 import { loadNetwork } from "./network.js";
 
 /**
- * `detect(raster)` gives each pixel's likelihood of being text, and `recognise(strip)` a strip's glyphs.
- * A strip is too small to share between threads, so each thread reads strips of its own.
+ * `detect(raster)` gives each pixel's likelihood of being text, and `recognise(strip, modelName)` a strip's glyphs,
+ * from the "slip" or the "general" model. A strip is too small to share between threads, so each thread reads strips of its own.
  */
 export async function startNetworks(threads) {
     const strips = new Piscina({
@@ -18,5 +18,5 @@ export async function startNetworks(threads) {
         resourceLimits: { maxYoungGenerationSizeMb: 4 },
     });
     const detect = await loadNetwork(files.detectionPath, { intraOpNumThreads: threads });
-    return { detect, recognise: (strip) => strips.run(strip) };
+    return { detect, recognise: (strip, modelName = "slip") => strips.run({ strip, modelName }) };
 }

@@ -5,7 +5,7 @@ import protobuf from "protobufjs";
 const FLOAT_TYPE = 1;
 
 const schema = await protobuf.load(fileURLToPath(new URL("./onnx.proto", import.meta.url)));
-const ModelProto = schema.lookupType("ModelProto");
+export const ModelProto = schema.lookupType("ModelProto");
 
 export const getAttribute = (node, name) => node.attribute.find((attribute) => attribute.name === name);
 

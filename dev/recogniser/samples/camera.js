@@ -1,0 +1,61 @@
+import { blurPlane, createNoiseField, createPlane } from "./plane.js";
+import { seededRandom } from "../../random.js";
+
+const NOISE_RATIOS = [0, 0.03, 0.1, 0.2, 0.35, 0.55, 0.85];
+const noiseRandom = seededRandom("sensor noise");
+const NOISE = new Float32Array(100_000).map(() => noiseRandom.between(-1, 1) + noiseRandom.between(-1, 1));
+
+/** Returns each pixel's illumination: uneven light, and at times the edge of a shadow or a crease. */
+function createIllumination(plane, random) {
+    const { width, height } = plane;
+    const unevenness = random.pick([0, 0.05, 0.12, 0.25]);
+    const light = createNoiseField(plane, random.between(12, 90), random);
+    const [edgeX, edgeY] = [random.between(0, width), random.between(0, height)];
+    const angle = random.chance(0.4) ? Math.PI / 2 + random.between(-0.15, 0.15) : random.between(0, 2 * Math.PI);
+    const edgeWidth = random.pick([1, 2, 4, 10, 25]);
+    const [stepX, stepY] = [Math.cos(angle) / edgeWidth, Math.sin(angle) / edgeWidth];
+    const shadowDepth = random.chance(0.15) ? random.between(0.1, 0.5) : 0;
+    const creaseDepth = random.chance(0.15) ? random.between(0.1, 0.6) : 0;
+    for (let y = 0, index = 0; y < height; y++) {
+        for (let x = 0; x < width; x++, index++) {
+            const distance = (x - edgeX) * stepX + (y - edgeY) * stepY;
+            const shadow = (shadowDepth * (1 + distance / (1 + Math.abs(distance)))) / 2;
+            const crease = (creaseDepth * distance) / (1 + distance * distance * distance * distance);
+            light[index] = (1 - unevenness * light[index]) * (1 - shadow) * (1 - crease);
+        }
+    }
+    return light;
+}
+
+function computeStandardDeviation({ data }) {
+    let [total, squareTotal] = [0, 0];
+    for (let index = 0; index < data.length; index++) {
+        total += data[index];
+        squareTotal += data[index] ** 2;
+    }
+    return Math.sqrt(Math.abs(squareTotal / data.length - (total / data.length) ** 2));
+}
+
+/** Returns the three colour `planes` as a camera records them: lit, blurred, at times sharpened, and with noise. */
+export function photographPlanes(planes, maxSigma, random) {
+    const light = createIllumination(planes[0], random);
+    const sigma = 0.2 + maxSigma * random.between(0, 1) ** 2;
+    const [sigmaX, sigmaY] = [sigma * random.between(0.55, 0.95), sigma * random.between(0.75, 1.2)];
+    const blurredPlanes = planes.map((plane) => blurPlane(plane, sigmaX, sigmaY));
+    const sharpening = random.chance(0.12) ? random.between(0.4, 1.5) : 0;
+    // Relative to the blurred text, so that noise leaves thin and faded print legible.
+    const noiseLevel = (computeStandardDeviation(blurredPlanes[1]) + 0.005) * random.pick(NOISE_RATIOS);
+    const chooseNoise = () => NOISE.subarray(random.int(0, NOISE.length - light.length));
+    const lumaNoise = blurPlane({ ...planes[0], data: chooseNoise() }, random.between(0.2, 0.7)).data;
+
+    return blurredPlanes.map((plane) => {
+        const surround = sharpening ? blurPlane(plane, 1.5) : plane;
+        const chromaNoise = chooseNoise();
+        const output = createPlane(plane.width, plane.height);
+        for (let index = 0; index < light.length; index++) {
+            const level = plane.data[index] + sharpening * (plane.data[index] - surround.data[index]);
+            output.data[index] = level * light[index] + noiseLevel * (lumaNoise[index] + 0.25 * chromaNoise[index]);
+        }
+        return output;
+    });
+}
