@@ -47,7 +47,7 @@ const isContested = (words) => words.some(({ dissent }) => dissent > MAX_SETTLED
 
 /**
  * Reads `source`, `{ sheet, band, stretch, eraseOverlay }`, in as many views as its words need, and returns the
- * readings for `voteOnWords`. Apps use fonts and icons that the slip model never saw, so both models read a screenshot.
+ * readings for `voteOnWords`.
  */
 export async function readViews(networks, source) {
     const readings = [];
@@ -55,14 +55,17 @@ export async function readViews(networks, source) {
         readings.push(...(await Promise.all(views.map((view) => readView(networks, source, view)))));
     }
 
-    if (source.sheet.isRendered) {
-        await addViews(VIEWS.slip, VIEWS.general);
+    await addViews(VIEWS.slip);
+    const isCertain = isCertainReading(readings[0]);
+    if (!isCertain && source.sheet.isRendered) {
+        // On a screenshot the cause is an unfamiliar font or icon, which another view of the same model would misread too.
+        await addViews(VIEWS.general);
         if (isContested(voteOnWords(readings))) await addViews(VIEWS.slipWide, VIEWS.generalWide);
-    } else {
-        await addViews(VIEWS.slip);
-        if (!isCertainReading(readings[0])) await addViews(VIEWS.slipWide);
-        if (needsGeneralModel(voteOnWords(readings))) await addViews(VIEWS.general);
-        if (isContested(voteOnWords(readings))) await addViews(VIEWS.slipTight, VIEWS.generalWide);
+        return readings;
     }
+
+    if (!isCertain) await addViews(VIEWS.slipWide);
+    if (needsGeneralModel(voteOnWords(readings))) await addViews(VIEWS.general);
+    if (isContested(voteOnWords(readings))) await addViews(VIEWS.slipTight, VIEWS.generalWide);
     return readings;
 }
