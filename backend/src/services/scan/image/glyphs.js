@@ -17,6 +17,7 @@ const LOOKALIKES = {
     "‘": "'",
     "´": "'",
     "。": ".",
+    ";": ":",
 };
 
 /** Text without the differences that print hardly shows and that a slip's grammar settles, such as O and 0. */
@@ -37,7 +38,7 @@ export function createAlphabet(classNames) {
     return classNames
         .map((name, index) => ({ index, character: LOOKALIKES[name] ?? name.normalize("NFKC") }))
         .filter(({ character }) => character.trim() && CLASSES.includes(character))
-        .map((entry) => ({ ...entry, shape: shapeOf(entry.character) || entry.character.replace(/[,:;]/, ".") }));
+        .map((entry) => ({ ...entry, shape: shapeOf(entry.character) || entry.character.replace(/[,:]/, ".") }));
 }
 
 /** Returns the likeliest character of `frame`. Its likelihood includes that of the characters of the same shape. */

@@ -35,5 +35,6 @@ export function settleLookalikes(word) {
     if (PUNCTUATED_NUMBER.test(word)) return spellAsDigits(word);
     return word
         .replace(/(?<=\.)Il$/, "II")
+        .replace(/(?<=\p{Lu}{2})\|(?=\p{Lu}?(:|$))/u, "I")
         .replace(RUN, (run) => SPELLINGS.find(([pattern]) => pattern.test(run))?.[1](run) ?? run);
 }
