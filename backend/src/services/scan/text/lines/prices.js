@@ -19,7 +19,8 @@ const FRACTION = pricePattern(
 /** "6-4" is also a score or a range. */
 const DASHED_FRACTION = pricePattern("(?<![\\d.,/-])[1-9]\\d{0,2}(?:-| to )[1-9]\\d?(?=\\)?$)");
 const AMERICAN = pricePattern("(?<![\\w.,])[+-][1-9]\\d{2,4}");
-const LABELLED = new RegExp(`${LABEL}(?<figure>\\d{1,4}(?:[.,]\\d)?)${ALONE}`, "giu");
+/** In "Isaac Price 2 or more", the figure is a quantity. */
+const LABELLED = new RegExp(`(?!price [\\d.]+(?:\\+| \\p{L}))${LABEL}(?<figure>\\d{1,4}(?:[.,]\\d)?)${ALONE}`, "giu");
 /** "185" has lost its point, and "3,9" may have lost a digit. */
 const BROKEN = /(?<=^|\s)(?:[1-9]\d{2}|\d{1,2}[.,][1-46-9]?)$|^(?![012]$|12(?::12)?$)\d{1,2}(?:[.,][05]|[ :]\d\d)?$/g;
 

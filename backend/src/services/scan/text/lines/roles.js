@@ -19,6 +19,7 @@ function isFurniture(mark, line, lines) {
     );
 }
 
+const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun|lun|sab)$/i;
 const TEAM_TOTAL = /^total[es]? | total[es]?$/i;
 const CODE = /\S*\d{3}(?![.,]5\b)\S*|\b\p{Lu}{3}\d\b/gu;
 
@@ -26,6 +27,7 @@ const CODE = /\S*\d{3}(?![.,]5\b)\S*|\b\p{Lu}{3}\d\b/gu;
 function getTextRole(text, { isTeam, roleOf, betOf }) {
     if (isTeam(text) && !/[\d+-]/.test(text)) return "plain";
     if (TEAM_TOTAL.test(text) && isTeam(text.replace(TEAM_TOTAL, ""))) return "wording";
+    if (WEEKDAY.test(text)) return "time";
     const { role } = roleOf(text);
     const remainder = text.replace(CODE, "");
     if (remainder === text || role === "noise" || betOf([text]).named) return role;
