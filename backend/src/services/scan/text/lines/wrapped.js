@@ -103,7 +103,7 @@ export function joinWrappedPhrases(lines, { roleOf, betOf, isTeam }) {
             line.cells.at(-1).role === "price" &&
             cell !== line.cells.at(-2) &&
             roleOf(cell.text).role === "wording";
-        const isTail = lowerLine.cells.length === 1 && ["mark", "wording"].includes(roleOf(below.text).role);
+        const isTail = listFreeTexts(lowerLine).length === 1 && ["mark", "wording"].includes(roleOf(below.text).role);
         return isMarket && isTail && isWrappedCell({ cell, line }, { cell: below, line: lowerLine });
     }
     function startsRow(cell, below, line, lowerLine) {
