@@ -14,6 +14,7 @@ describe("an abbreviation", () => {
         ["a word without vowels", "Ttl Crds | Undr 4.5", { market: "cards", pick: "under", line: 4.5 }],
         ["every word of a phrase", "Dbl Chnc | X2", { market: "double_chance", pick: "X2" }],
         ["a word that only its phrase identifies", "RIMB. PAR. | 2", { market: "draw_no_bet", pick: "2" }],
+        ["a phrase without its last period", "RIS.ES | 1-1", { market: "correct_score", pick: "1-1" }],
         ["a single letter in a phrase", "U/O T. IN PORTA 7,5 | UNDER", { market: "shots_on_target" }],
         ["a market that we do not settle", "Lst Scorer | Tom Webb", { market: "other" }],
     ])("is expanded for %s", (_kind, printed, expected) => {

@@ -51,7 +51,8 @@ function listWords({ 0: part, index: offset }) {
         const isKnown = (text.length > 1 && LEXICON_WORDS.has(text)) || LEXICON_WORDS.has(text + texts[index + 1]);
         const isUnknown = /^\p{L}/u.test(text) && !isKnown;
         const isDotted = part[start + printed.length] === ".";
-        const readings = isUnknown || isDotted || !/[aeiou]/.test(text) ? [text, ...findFullWords(text)] : [text];
+        const mayBeShortened = isUnknown || isDotted || CONVENTIONS.has(text) || !/[aeiou]/.test(text);
+        const readings = mayBeShortened ? [text, ...findFullWords(text)] : [text];
         return { text, start: offset + start, end: offset + start + printed.length, isUnknown, isDotted, readings };
     });
 }
