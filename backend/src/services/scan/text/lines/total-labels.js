@@ -68,7 +68,7 @@ const IDIOMS = [
     [/cash(?:ed)? ?(?:out|in)|about to pay|profit boost|^incassa$/, "current payout"],
     [/bet ?(?:slip|ticket)(?! total)|^tot win$/, "slip"],
     [/^pay ?in\b/, "stake"],
-    [/in caso di(?: vincita| successo)?|if (?:successful|all win)/, "payout"],
+    [/in caso di (?:vincita|successo)|(?<=pagare )in caso di|if (?:successful|all win)/, "payout"],
     [/^(?:grand|sub) ?total|^totale? (?:inc|compres)\w* (?:tax|tass\w+|vat)/, "total stake"],
     [/cash (?=stake)/, ""],
     [/bonus bets?$/, "balance"],
