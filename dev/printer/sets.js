@@ -1,10 +1,12 @@
 import { inventFixtures, inventSlip } from "./invent.js";
 import { HELD_OUT_RECEIPTS } from "./layouts/held-out/index.js";
 import { RECEIPTS } from "./layouts/receipts.js";
+import { RETAIL_RECEIPTS } from "./layouts/retail/index.js";
 import { SCREENS } from "./layouts/screens.js";
 import { LAYOUTS, printSlip } from "./print.js";
 import { seededRandom } from "../random.js";
 
+const PRACTICE_RECEIPTS = { ...RECEIPTS, ...RETAIL_RECEIPTS };
 const TYPES = ["single", "multiple", "multiple", "multiple", "multiple", "system", "builder", "mixed"];
 const EVERYDAY_DAMAGE = [
     "tilt",
@@ -24,7 +26,8 @@ const EVERYDAY_DAMAGE = [
 /** The reader is built on the practice set. The held-out set shares no font or layout with it, and adds new damage. */
 export const SETS = {
     practice: {
-        layouts: [RECEIPTS, RECEIPTS, RECEIPTS, SCREENS].flatMap(Object.keys),
+        seed: "practice",
+        layouts: [PRACTICE_RECEIPTS, PRACTICE_RECEIPTS, PRACTICE_RECEIPTS, SCREENS].flatMap(Object.keys),
         paperFonts: [
             "roboto-mono",
             "courier-prime",
@@ -47,14 +50,43 @@ export const SETS = {
             "poppins",
             "titillium-web",
             "archivo-narrow",
+            "fira-mono",
+            "noto-sans-mono",
+            "red-hat-mono",
+            "source-code-pro",
+            "pt-sans-narrow",
+            "inter",
         ],
         screenFonts: ["roboto", "open-sans", "lato", "montserrat", "barlow", "roboto-condensed"],
-        addedDamage: ["stain", "wornPrintHead", "glare", "crumpling", "shake", "compression"],
+        addedDamage: [
+            "stain",
+            "wornPrintHead",
+            "glare",
+            "crumpling",
+            "shake",
+            "compression",
+            "thermalDots",
+            "showThrough",
+            "rollEndStripe",
+            "dimLight",
+        ],
     },
     "held-out": {
+        seed: "held-out-2",
         layouts: Object.keys(HELD_OUT_RECEIPTS),
-        paperFonts: ["fira-mono", "noto-sans-mono", "red-hat-mono", "source-code-pro", "pt-sans-narrow", "inter"],
-        addedDamage: ["thermalDots", "showThrough", "rollEndStripe", "dimLight"],
+        paperFonts: [
+            "dm-mono",
+            "geist-mono",
+            "lekton",
+            "sometype-mono",
+            "spline-sans-mono",
+            "unifontex",
+            "hind",
+            "public-sans",
+            "asap-condensed",
+            "encode-sans-condensed",
+        ],
+        addedDamage: ["feedSlip", "receiptStack", "coloredLight", "overexposure", "smudgedLens", "digitalZoom"],
     },
 };
 
@@ -63,8 +95,8 @@ export const SET_FIXTURES = inventFixtures("2027-01-10");
 
 /** Prints a set's slip number `index`, always the same one. */
 export function printFromSet(name, index) {
-    const { layouts, paperFonts, screenFonts, addedDamage } = SETS[name];
-    const random = seededRandom(`${name} ${index}`);
+    const { seed, layouts, paperFonts, screenFonts, addedDamage } = SETS[name];
+    const random = seededRandom(`${seed} ${index}`);
     const layout = layouts[index % layouts.length];
     const { languages, oddsFormats, screen, types = TYPES, markets } = LAYOUTS[layout];
     const writing = { language: random.pick(languages), oddsFormat: random.pick(oddsFormats) };

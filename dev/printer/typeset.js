@@ -7,6 +7,8 @@ const WIDTH = 1000;
 const MARGIN = 45;
 const MEASURE = WIDTH - 2 * MARGIN;
 const LEADER_PITCH = 18;
+const FRAME_PADDING = 14;
+const QR_MODULE_COUNT = 25;
 const SAMPLE = "ESITO FINALE 1X2 Over 2.5";
 
 /**
@@ -43,18 +45,33 @@ function layOutLines(lines, { font: family, columns, leading }) {
     let top = MARGIN;
 
     function placeSpan(span, pitch) {
-        const { text, at, align, until = 1, size = 1, bold } = span;
+        const { at, align, until = 1, size = 1, widthScale = 1, bold, repeated } = span;
         const font = formatFont(family, Math.round(em * size), bold);
         context.font = font;
-        return (align === "left" ? wrap(context, text, (until - at) * MEASURE) : [text]).map((row, index) => {
-            const { width } = context.measureText(row);
+        const text = repeated
+            ? span.text.repeat(Math.floor(MEASURE / context.measureText(span.text).width))
+            : span.text;
+        const maxWidth = align === "left" ? ((until - at) * MEASURE) / widthScale : Infinity;
+        const rows = text.split("\n").flatMap((paragraph) => wrap(context, paragraph, maxWidth));
+        return rows.map((row, index) => {
+            const width = context.measureText(row).width * widthScale;
             const x = MARGIN + at * MEASURE - width * { left: 0, center: 0.5, right: 1 }[align];
             const y = top + (index + 0.5) * pitch - (em * size) / 2;
             return { ...span, text: row, font, index, box: { x, y, width, height: em * size } };
         });
     }
 
-    const items = lines.flatMap((line) => {
+    function placeFrame(frame) {
+        const y = top;
+        top += FRAME_PADDING / 2;
+        const items = frame.lines.flatMap(placeLine);
+        top += FRAME_PADDING / 2;
+        const box = { x: MARGIN - FRAME_PADDING, y, width: MEASURE + 2 * FRAME_PADDING, height: top - y };
+        return [...items, { ...frame, box }];
+    }
+
+    function placeLine(line) {
+        if (line.ornament === "frame") return placeFrame(line);
         if (line.ornament) {
             const box = { x: MARGIN, y: top, width: MEASURE, height: line.height * em };
             top += box.height;
@@ -64,12 +81,40 @@ function layOutLines(lines, { font: family, columns, leading }) {
         const spans = line.flatMap((span) => placeSpan(span, pitch));
         top += pitch * (1 + Math.max(...spans.map(({ index }) => index)));
         return spans;
-    });
+    }
+
+    const items = lines.flatMap(placeLine);
     return { items, height: Math.ceil(top + MARGIN) };
 }
 
-function drawOrnament(pen, { ornament, box }, { palette, dashed }, random) {
+/** Outlines `box`, with a vertical line at each of `dividers`, which are fractions of the text width. */
+function drawFrame(context, { x, y, width, height }, dividers) {
+    const dividerXs = dividers.map((fraction) => MARGIN + fraction * MEASURE);
+    for (const lineX of [x, ...dividerXs, x + width]) context.fillRect(lineX, y, 2, height + 2);
+    for (const lineY of [y, y + height]) context.fillRect(x, lineY, width, 2);
+}
+
+/** Draws random modules and three finder patterns, centred in `box`. The code holds no data. */
+function drawQrCode(context, box, random) {
+    const moduleSize = Math.floor(box.height / (QR_MODULE_COUNT + 2));
+    const x = Math.round(box.x + (box.width - QR_MODULE_COUNT * moduleSize) / 2);
+    const y = Math.round(box.y + (box.height - QR_MODULE_COUNT * moduleSize) / 2);
+    const [near, far] = [3, QR_MODULE_COUNT - 4];
+    for (let row = 0; row < QR_MODULE_COUNT; row++) {
+        for (let column = 0; column < QR_MODULE_COUNT; column++) {
+            const getDistance = (centerRow, centerColumn) =>
+                Math.max(Math.abs(row - centerRow), Math.abs(column - centerColumn));
+            const finderDistance = Math.min(getDistance(near, near), getDistance(near, far), getDistance(far, near));
+            const isDark = finderDistance > 4 ? random.chance(0.5) : [0, 1, 3].includes(finderDistance);
+            if (isDark) context.fillRect(x + column * moduleSize, y + row * moduleSize, moduleSize, moduleSize);
+        }
+    }
+}
+
+function drawOrnament(pen, { ornament, box, dividers }, { palette, dashed }, random) {
     pen.fillStyle = palette.quiet;
+    if (ornament === "frame") drawFrame(pen, box, dividers);
+    if (ornament === "qrCode") drawQrCode(pen, box, random);
     if (ornament === "rule") {
         for (let x = 0; x < box.width; x += 18) pen.fillRect(box.x + x, box.y + box.height / 2, dashed ? 11 : 18, 2);
     }
@@ -86,7 +131,7 @@ function drawLeader(context, box, leaderEnd) {
     }
 }
 
-function drawSpan(context, { text, font, box, tone = "ink", pill, inverse, leaderEnd }, { palette }) {
+function drawSpan(context, { text, font, box, tone = "ink", pill, inverse, leaderEnd, widthScale = 1 }, { palette }) {
     if (pill) {
         context.fillStyle = palette.accent;
         context.beginPath();
@@ -99,7 +144,9 @@ function drawSpan(context, { text, font, box, tone = "ink", pill, inverse, leade
     }
     context.font = font;
     context.fillStyle = pill || inverse ? palette.ground : palette[tone];
-    context.fillText(text, box.x, box.y + box.height * 0.84);
+    context.setTransform(widthScale, 0, 0, 1, 0, 0);
+    context.fillText(text, box.x / widthScale, box.y + box.height * 0.84);
+    context.resetTransform();
     if (leaderEnd) drawLeader(context, box, leaderEnd);
 }
 

@@ -1,18 +1,43 @@
 import { expect, test } from "vitest";
 import { startTestApi } from "../../backend/test/support/api.js";
 import { snapshot } from "../../backend/test/support/snapshots.js";
+import { PRINT_DAMAGE } from "../printer/damage/paper.js";
+import { inventSlip } from "../printer/invent.js";
 import { left } from "../printer/layouts/parts.js";
 import { addPrinterPage } from "../printer/page.js";
-import { printSlip } from "../printer/print.js";
-import { SETS, printFromSet } from "../printer/sets.js";
+import { LAYOUTS, printSlip } from "../printer/print.js";
+import { SETS, SET_FIXTURES, printFromSet } from "../printer/sets.js";
 import { writeTicket } from "../printer/ticket.js";
 import { typeset } from "../printer/typeset.js";
+import { seededRandom } from "../random.js";
 
 const SELECTION = { home: "Inter", away: "Milan", market: "result", pick: "1", odds: 1.85 };
+const SLIP_TYPES = ["single", "multiple", "system", "builder", "mixed"];
+const STYLE = {
+    font: "roboto-mono",
+    columns: 44,
+    leading: 1.2,
+    palette: { ground: "#ffffff", ink: "#000000", quiet: "#000000" },
+};
+
+const normalizeText = (text) => text.toUpperCase().replaceAll(" ", "").replace("EVENS", "EVS");
+
+/** Typesets an invented slip of `type` in `layout`, and returns its `legs` and the `spans` drawn. */
+function typesetInventedSlip(layout, type) {
+    const { set: buildLines, languages, oddsFormats, getWording } = LAYOUTS[layout];
+    const random = seededRandom(`${layout} ${type}`);
+    const format = { language: languages[0], oddsFormat: oddsFormats[0] };
+    const slip = inventSlip(SET_FIXTURES, { ...format, types: [type] }, random);
+    const selections = slip.selections.map((selection) => ({
+        ...selection,
+        ...getWording(selection, format.language, random),
+    }));
+    const ticket = writeTicket({ ...slip, selections }, format);
+    return { legs: ticket.legs, spans: typeset(buildLines(ticket, random), STYLE, random).spans };
+}
 
 function countInkPixels(font, spanStyle) {
-    const style = { font, columns: 44, leading: 1.2, palette: { ground: "#ffffff", ink: "#000000" } };
-    const { canvas } = typeset([[left("Inter - Milan 1.85", 0, spanStyle)]], style);
+    const { canvas } = typeset([[left("Inter - Milan 1.85", 0, spanStyle)]], { ...STYLE, font });
     return canvas.data().filter((value, index) => index % 4 === 0 && value < 128).length;
 }
 
@@ -39,6 +64,32 @@ test("the held-out set shares no font or layout with the practice set", () => {
 test.each(SETS["held-out"].layouts)("the held-out set prints the layout %s", async (layout) => {
     const { label } = await printFromSet("held-out", SETS["held-out"].layouts.indexOf(layout));
     expect(label).toMatchObject({ kind: "paper", layout });
+});
+
+test.each(SETS["held-out"].layouts.flatMap((layout) => SLIP_TYPES.map((type) => [layout, type])))(
+    "the held-out layout %s prints every labelled field of a %s slip",
+    (layout, type) => {
+        const { legs, spans } = typesetInventedSlip(layout, type);
+        const expectedFields = legs.flatMap((leg) => [
+            ...[leg.home, leg.away, leg.price].map((text) => ({ row: leg.row, text })),
+            ...leg.bets.flatMap(({ row, marketText, pickText }) =>
+                [marketText, pickText].map((text) => ({ row, text })),
+            ),
+        ]);
+        for (const { row, text } of expectedFields) {
+            const rowTexts = spans.filter((span) => span.row === row).map((span) => span.text);
+            expect(normalizeText(rowTexts.join(""))).toContain(normalizeText(text));
+        }
+    },
+);
+
+test("feedSlip moves a span's box with its text", () => {
+    const sheet = typeset(Array(30).fill([left("INTER")]), STYLE);
+    PRINT_DAMAGE.feedSlip(sheet, seededRandom(1));
+    const lastInkY = sheet.canvas.data().findLastIndex((value) => value < 128) / (4 * sheet.canvas.width);
+    const { y, height } = sheet.spans.at(-1).box;
+    expect(lastInkY).toBeGreaterThan(y + height / 2);
+    expect(lastInkY).toBeLessThan(y + height);
 });
 
 test.each(SETS["held-out"].addedDamage)("the held-out damage %s changes the photo", async (damageName) => {

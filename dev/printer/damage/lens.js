@@ -2,10 +2,53 @@ import { fromRaster, toRaster } from "@novanta/backend/services/scan/image/raste
 
 const GRAIN_SAMPLES = 10_007;
 const SHAKE = { width: 5, height: 3, kernel: [1, 1, 0, 0, 0, 0, 1, 2, 1, 0, 0, 0, 0, 1, 1] };
+// RGB gains under blue, green, magenta and red LED light, after a partial white balance.
+const LIGHT_GAINS = [
+    [0.6, 0.74, 0.98],
+    [0.68, 0.88, 0.7],
+    [0.86, 0.66, 0.9],
+    [0.98, 0.68, 0.62],
+];
+
+const tintScene = (scene, random) => fromRaster(scene).linear(random.pick(LIGHT_GAINS), [0, 0, 0]);
+
+/** Clips the paper to white, which also thins the strokes. */
+const overexposeScene = (scene, random) => fromRaster(scene).linear(random.between(1.09, 1.15), random.between(4, 10));
+
+/** Mixes in a heavily blurred and brightened copy: the haze of a fingerprint on the lens. */
+async function addHaze(scene, random) {
+    const haze = await toRaster(fromRaster(scene).blur(random.between(7, 14)).linear(1, 25));
+    const opacity = random.between(0.35, 0.5);
+    const data = scene.data.map((value, index) => value + opacity * (haze.data[index] - value));
+    return fromRaster({ ...scene, data });
+}
+
+/** Upscales from a lower resolution, with the halos of a phone's sharpening. */
+async function zoomDigitally(scene, random) {
+    const sensorCrop = await toRaster(fromRaster(scene).resize(Math.round(scene.width / random.between(1.6, 2.1))));
+    return fromRaster(sensorCrop).resize(scene.width, scene.height).sharpen({ sigma: 2.5, m1: 1, m2: 3 });
+}
+
+/** Each takes the scene's raster and returns a sharp pipeline. */
+const CAMERA_DAMAGE = {
+    coloredLight: tintScene,
+    overexposure: overexposeScene,
+    smudgedLens: addHaze,
+    digitalZoom: zoomDigitally,
+};
+
+async function applyCameraDamage(scene, damage, random) {
+    let raster = scene;
+    for (const name of damage) {
+        if (CAMERA_DAMAGE[name]) raster = await toRaster(await CAMERA_DAMAGE[name](raster, random));
+    }
+    return raster;
+}
 
 /** The scene as a JPEG, with the camera's softness and grain. */
 export async function expose(scene, damage, random) {
-    const image = fromRaster(scene).blur(damage.includes("softFocus") ? random.between(1.2, 1.9) : 0.7);
+    const damagedScene = await applyCameraDamage(scene, damage, random);
+    const image = fromRaster(damagedScene).blur(damage.includes("softFocus") ? random.between(1.2, 1.9) : 0.7);
     const photo = await toRaster(damage.includes("shake") ? image.convolve(SHAKE) : image);
 
     const strength = damage.includes("noise") ? 16 : 4;

@@ -129,8 +129,28 @@ function drawRollEndStripe(sheet, random) {
     sheet.pen.globalCompositeOperation = "source-over";
 }
 
+/** Compresses a few bands vertically, as a slipping feed roller does, and moves the span boxes to match. */
+function compressFeedBands({ canvas, pen: context, spans }, random) {
+    const { width, height } = canvas;
+    for (let y = random.int(100, 400); y < height - 200; y += random.int(200, 450)) {
+        const bandHeight = random.int(30, 70);
+        const lostHeight = Math.round(bandHeight * random.between(0.2, 0.35));
+        const copy = createCanvas(width, height - y);
+        copy.getContext("2d").drawImage(canvas, 0, -y);
+        const restHeight = copy.height - bandHeight;
+        context.drawImage(copy, 0, 0, width, bandHeight, 0, y, width, bandHeight - lostHeight);
+        context.drawImage(copy, 0, bandHeight, width, restHeight, 0, y + bandHeight - lostHeight, width, restHeight);
+
+        const mapY = (sourceY) => sourceY - lostHeight * Math.min(1, Math.max(0, (sourceY - y) / bandHeight));
+        for (const span of spans) {
+            const { box } = span;
+            span.box = { ...box, y: mapY(box.y), height: mapY(box.y + box.height) - mapY(box.y) };
+        }
+    }
+}
+
 /** Damage done by the printer. It precedes `blurRow`, whose grey levels a 1-bit raster would erase. */
-export const PRINT_DAMAGE = { thermalDots: rasterizeToDots };
+export const PRINT_DAMAGE = { thermalDots: rasterizeToDots, feedSlip: compressFeedBands };
 
 /** What can happen to the paper before it is photographed. */
 export const PAPER_DAMAGE = {

@@ -5,6 +5,7 @@ import sharp from "sharp";
 
 const BORDER = 330;
 const PHOTO = { short: 1500, long: 2000 };
+const TILL_ITEMS = ["ESPRESSO", "CAPPUCCINO", "TOAST", "COLA 33CL", "CROISSANT", "PANINO", "SNACK", "PIZZA"];
 
 function drawOddsSheet(pen, { width, height }, random) {
     pen.fillStyle = "#b9b6ae";
@@ -15,6 +16,28 @@ function drawOddsSheet(pen, { width, height }, random) {
         pen.fillStyle = "#333333";
         for (let x = 20; x < width - 110; x += 125) pen.fillText(random.between(1, 9).toFixed(2), x, y);
     }
+}
+
+/** Draws a café's till receipt that sticks out from under the slip, and the slip's shadow on it. */
+function drawUnderlyingReceipt(context, { width, height }, random) {
+    const receiptHeight = height * random.between(0.55, 0.85);
+    context.save();
+    context.translate(BORDER + width / 2 + random.pick([-1, 1]) * random.between(130, 210), BORDER + height / 2);
+    context.rotate(random.pick([-1, 1]) * random.between(0.04, 0.08));
+    context.translate(-width / 2, -receiptHeight / 2);
+    context.fillStyle = "#e6e5e2";
+    context.fillRect(0, 0, width, receiptHeight);
+    context.fillStyle = "#45434a";
+    for (let y = 110; y < receiptHeight - 60; y += 58) {
+        context.fillText(random.pick(TILL_ITEMS), 40, y);
+        context.fillText((random.int(10, 65) / 10).toFixed(2), width - 130, y);
+    }
+    context.restore();
+
+    context.filter = "blur(6px)";
+    context.fillStyle = "#00000090";
+    context.fillRect(BORDER - 3, BORDER - 3, width + 6, height + 6);
+    context.filter = "none";
 }
 
 function drawLight(context, { width, height }, damage, random) {
@@ -43,6 +66,7 @@ function layOnTable(sheet, damage, random) {
     pen.fillStyle = random.pick(["#6b4a2f", "#2c2f36", "#9c8f7a", "#35563f", "#d2d0ca"]);
     pen.fillRect(0, 0, canvas.width, canvas.height);
     if (damage.includes("busyTable")) drawOddsSheet(pen, canvas, random);
+    if (damage.includes("receiptStack")) drawUnderlyingReceipt(pen, sheet.canvas, random);
     pen.drawImage(sheet.canvas, BORDER, BORDER);
     drawLight(pen, canvas, damage, random);
     return toRaster(fromCanvas(canvas));

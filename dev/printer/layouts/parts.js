@@ -4,9 +4,19 @@ export const left = (text, at = 0, style = {}) => ({ text, at, align: "left", ..
 export const right = (text, at = 1, style = {}) => ({ text, at, align: "right", ...style });
 export const centre = (text, style = {}) => ({ text, at: 0.5, align: "center", ...style });
 
+export const SMALL = { size: 0.85 };
+export const BOLD = { bold: true };
+export const LOGO = { size: 1.9, bold: true };
+export const DOUBLE_HEIGHT = { size: 1.7, widthScale: 0.6, bold: true };
+
 export const RULE = { ornament: "rule", height: 0.8 };
 export const GAP = { ornament: "gap", height: 0.5 };
 export const BARCODE = { ornament: "barcode", height: 3 };
+export const QR_CODE = { ornament: "qrCode", height: 7 };
+
+/** A box around `lines`, with a vertical line at each of `dividers`, which are fractions of the width. */
+export const buildFrame = (lines, dividers = []) => ({ ornament: "frame", lines, dividers });
+export const buildCharacterRule = (character) => [centre(character, { repeated: true })];
 
 export const priceOf = (leg, style) => right(leg.price, 1, { row: leg.row, part: "odds", ...style });
 export const matchOf = (leg, style) => left(leg.match, 0, { row: leg.row, bold: true, ...style });
@@ -44,5 +54,20 @@ export function shopReceipt(ticket, random, body, totals = totalLines(ticket.tot
 }
 
 export const isBuilder = (leg) => leg.bets.length > 1;
+
+export const formatTeams = ({ home, away }, separator) => `${home} ${separator} ${away}`;
+
+/** Joins market and pick. `marketText` is empty where `pickText` names the market. */
+export const formatBet = ({ marketText, pickText }, separator) =>
+    [marketText, pickText].filter(Boolean).join(separator);
+
+/** The `[label, value]` total of the ticket's bonus, in a list that is empty without a bonus. */
+export const listBonusTotals = ({ amounts }, label, formatAmount) =>
+    amounts?.bonus ? [[label, formatAmount(amounts.bonus)]] : [];
+
+export const buildTotalLine = (label, value, style) => [left(label, 0, style), right(value, 1, style)];
+
+/** A time of day before the earliest kickoff, as HH:MM:SS. */
+export const generateIssueTime = (random) => `${random.int(10, 12)}:${random.int(10, 59)}:${random.int(10, 59)}`;
 
 export const generateDigits = (random, length) => Array.from({ length }, () => random.int(0, 9)).join("");

@@ -4,6 +4,7 @@ import {
     BARCODE,
     GAP,
     RULE,
+    SMALL,
     betText,
     centre,
     generateDigits,
@@ -15,7 +16,6 @@ import {
     totalLines,
 } from "../parts.js";
 
-const SMALL = { size: 0.85 };
 const SMALLER = { size: 0.75 };
 const MAX_TEAM_NAME_LENGTH = 13;
 const formatDecimal = ODDS_FORMATS.comma.write;

@@ -1,8 +1,8 @@
-// Market wording of the held-out layouts. A variant is [marketText, pickText].
+// Market wording of the retail layouts. A variant is [marketText, pickText].
 import { capitalised } from "@novanta/rules/text.js";
 import { STATISTICS, formatSignedLine, formatDecimalComma, wordSelection } from "../../wording.js";
 
-const HELD_OUT_WORDING_PROBABILITY = 0.6;
+const RETAIL_WORDING_PROBABILITY = 0.6;
 
 function listItalianVariants({ market, pick, line, player }) {
     const upperPick = pick.toUpperCase();
@@ -67,10 +67,10 @@ function listEnglishVariants({ market, pick, line, player, home, away }) {
     return variantsByMarket[market] ?? [];
 }
 
-/** Returns `{ marketText, pickText }` in a held-out variant, or in the wording that all layouts share. */
-export function getHeldOutWording(selection, language, random) {
+/** Returns `{ marketText, pickText }` in a retail variant, or in the wording that all layouts share. */
+export function getRetailWording(selection, language, random) {
     const variants = language === "it" ? listItalianVariants(selection) : listEnglishVariants(selection);
-    if (variants.length === 0 || !random.chance(HELD_OUT_WORDING_PROBABILITY)) {
+    if (variants.length === 0 || !random.chance(RETAIL_WORDING_PROBABILITY)) {
         return wordSelection(selection, language, random);
     }
     const [marketText, pickText] = random.pick(variants);

@@ -1,8 +1,10 @@
 // Receipts of UK betting shops.
+import { DAY_AND_MONTH, TIME_OF_DAY, formatKickoff, getBetTerms } from "../british-terms.js";
 import {
     BARCODE,
     GAP,
     RULE,
+    SMALL,
     betText,
     centre,
     generateDigits,
@@ -13,23 +15,6 @@ import {
     right,
     totalLines,
 } from "../parts.js";
-
-const SMALL = { size: 0.85 };
-const DAY_AND_MONTH = { weekday: "short", day: "numeric", month: "short" };
-const TIME_OF_DAY = { hour: "numeric", minute: "2-digit" };
-
-function formatKickoff({ kickoff }, options, locale = "en-GB") {
-    return new Date(kickoff).toLocaleString(locale, { timeZone: "Europe/London", ...options }).replace(/\s/g, " ");
-}
-
-const getFoldName = (legCount) => ["Single", "Double", "Treble"][legCount - 1] ?? `${legCount}-Fold`;
-
-/** The bet type, its number of lines, the stake per line and the maximum return. */
-function getBetTerms({ legs, stake, system, amounts }) {
-    if (!system) return { name: getFoldName(legs.length), lineCount: 1, unitStake: stake, maxReturn: amounts.payout };
-    const { k, n, combinationCount, unitStake, maxReturn } = system;
-    return { name: `${getFoldName(k)}s (${k} from ${n})`, lineCount: combinationCount, unitStake, maxReturn };
-}
 
 const formatMatch = (leg, separator) => `${leg.home} ${separator} ${leg.away}${leg.banker ? " (Banker)" : ""}`;
 
