@@ -187,9 +187,21 @@ function readListedConditions(items, teams, knowledge) {
     return { bets, cost: cost + LIST_COST };
 }
 
+/** A "market - pick" that wraps before its dash looks like two bulleted conditions: one with no pick, one with no market. */
+function dropWrappedDashBullets(lines, teams, knowledge) {
+    const readGroup = (group) => readCondition(group, teams, knowledge);
+    function isWrappedPick(above, line) {
+        if (!above || !line.bulleted || !line.hasLeadingDash) return false;
+        const [market, pick] = [above, line].map((part) => readGroup([part]).bet);
+        const areHalves = market && !isSound(market) && pick && !pick.named;
+        return areHalves && isWhole(readGroup([above, line]));
+    }
+    return lines.map((line, row) => (isWrappedPick(lines[row - 1], line) ? { ...line, bulleted: false } : line));
+}
+
 /** `{ bets, cost }`. Each line has a `place`: above the match (negative), on its line, or below it. */
 export function readConditions(printedLines, teams, knowledge, minCount = 1) {
-    const lines = prepareConditionLines(printedLines);
+    const lines = dropWrappedDashBullets(prepareConditionLines(printedLines), teams, knowledge);
     const readings = [
         ...readStackedConditions(lines, teams, knowledge),
         ...listItemSequences(lines).map((items) => readListedConditions(items, teams, knowledge)),

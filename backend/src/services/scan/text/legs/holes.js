@@ -46,6 +46,7 @@ function measureLegs(legs) {
         isRegular: gaps.length > 1 && !legs.some(({ lines }) => lines[0].isColumn),
         column,
         isInColumn,
+        endsLikePrice,
         isLegPrice,
         isLegMatch,
         isBlurredRow,
@@ -71,9 +72,13 @@ function createBlankRows({ page, box }, { height, gap }, minCount = 1) {
  * as tall as a leg yields a blank row, which keeps the teams that were read.
  */
 function findUnclaimedRows(lines, shape, isBetweenLegs) {
+    // "2/1" may be a pick, but beside a blurred bet and in the price column it still shows a row.
+    const hasBlurredBet = ["blur", "wording"].every((role) => cellsOf(lines, role).length > 0);
+    const isRowPrice = (cell) =>
+        shape.isLegPrice(cell) || (hasBlurredBet && !cell.isBroken && shape.endsLikePrice(cell));
     const isLegPart = (cell) =>
         cell.role === "price"
-            ? shape.isLegPrice(cell)
+            ? isRowPrice(cell)
             : shape.isLegMatch(cell) || (isBetweenLegs && ["match", "wording"].includes(cell.role));
     const traces = lines.filter(
         (line) =>
@@ -82,7 +87,7 @@ function findUnclaimedRows(lines, shape, isBetweenLegs) {
     );
     if (!traces.length) return [];
     const region = regionOf(traces);
-    const prices = cellsOf(traces, "price").filter(shape.isLegPrice);
+    const prices = cellsOf(traces, "price").filter(isRowPrice);
     const matches = cellsOf(traces, "match").filter(shape.isLegMatch);
     // Outside the legs, a number with only unknown words is a total under a label that we do not know.
     const hasBetText = lines.some(

@@ -98,6 +98,22 @@ function doubtLeadingLines(line) {
     };
 }
 
+/** The lowest ratio of a printed return to stake x price, after a bookmaker's fee. */
+const MIN_NET_RETURN_RATIO = 0.9;
+
+/** Marks as noise a single's stake input after its price, "@ 1.60  25.00", if the printed return is their product. */
+function markStakeInput(line, _row, lines) {
+    const [price, amount, ...others] = cellsOf([line], "price");
+    if (!amount || others.length > 0 || amount.label || !price.isSure) return line;
+    const listTotals = (field) => cellsOf(lines, "total").filter((total) => total.field === field);
+    const isOrderKnown = price.label || listTotals("stake").some(({ value }) => value === amount.value);
+    const matchesReturn = listTotals("potentialReturn")
+        .map(({ value }) => value / amount.value)
+        .some((odds) => odds >= MIN_NET_RETURN_RATIO * price.value && odds < price.value + 0.01);
+    if (!isOrderKnown || !matchesReturn) return line;
+    return { ...line, cells: line.cells.map((cell) => (cell === amount ? { ...cell, role: "noise" } : cell)) };
+}
+
 /** A number that could also be a line or a pick is a price when it ends its line in the column of the other prices. */
 function confirmAlignedPrices(lines) {
     const surePrices = cellsOf(lines, "price").filter(({ isSure }) => isSure);
@@ -189,7 +205,7 @@ export function markPrices(lines, { isTyped }) {
         return isLast ? carve(cell, BROKEN, (match) => describeBroken(match, isTyped)) : cell;
     });
     marked = confirmShortPrices(markPriceColumn(marked));
-    return confirmAlignedPrices(marked.map(markOffer).map(mergeNotations).map(doubtLeadingLines));
+    return confirmAlignedPrices(marked.map(markOffer).map(mergeNotations).map(doubtLeadingLines).map(markStakeInput));
 }
 
 /** "18.30" directly after a date is a time. */

@@ -132,8 +132,13 @@ const AGE_GROUP = /(?<=\p{L} )under ?(1[5-9]|2[0-3])(?= -| vs? |$)(?<=-.*|(?= -|
 /** Home, away, neutral ground or a league position. */
 const TEAM_NOTE =
     /(?<=\p{L}) ?\((?:[han]|mon|tue|wed|thu|fri|sat|sun|lun|gio|sab|neutr[oa]l?|\d\d?(?:°|st|nd|rd|th))\)(?<=(?:-| vs?\.? ).*|(?= ?-| v))/giu;
-const COUNTRY_CODE =
-    /^(?:ITA|ENG|ING|ESP|SPA|GER|FRA|POR|NED|OLA|BEL|SCO|TUR|SUI|AUT|BRA|ARG|INT|EUR):? (?=\p{L}{2}.*(?:-| vs?\.? ))/u;
+const COUNTRY_CODES = "ITA|ENG|ING|ESP|SPA|GER|FRA|POR|NED|OLA|BEL|SCO|TUR|SUI|AUT|BRA|ARG|INT|EUR";
+const COUNTRY_CODE = new RegExp(`^(?:${COUNTRY_CODES}):? (?=\\p{L}{2}.*(?:-| vs?\\.? ))`, "u");
+/** "ITA1" with its digit read as a letter, and the home team after it. "PORI" and "TURI" are also towns. */
+const MISREAD_LEAGUE_CODE = new RegExp(
+    `(?<=^(?:\\d+ )?)(?:${COUNTRY_CODES})[Iil] (?=(\\p{L}.*?)(?: ?-| [vV][sS]?\\.? ))`,
+    "u",
+);
 /** The start of a date whose time wrapped. "Wednesday" also ends a club's name. */
 const TRAILING_DAY =
     /(?<= (?:-|vs?\.?) .+) (?:(?:mon|tues|thurs|fri|satur|sun)day|(?:lune|marte|mercole|giove|vener)d[iì]|sabato|domenica|del|ore|alle)$/iu;
@@ -141,13 +146,14 @@ const BRACKETED_CODE = /^\(\p{Lu}{3}[\p{Lu}\d]?\) (?=\p{L}.*(?:-| [vV][sS]?\.? )
 const BRACKETED_OPPONENT = / \((?:vs?\.?|at) (\p{L}[^)]+)\)?$/iu;
 
 /** Keeps the words of a bet out of a team's name, and "Under 21" in it. */
-function withClearEdges(text, { roleOf }) {
+function withClearEdges(text, { isTeam, roleOf }) {
     const isOfBet = (word) => word.length >= 4 && roleOf(word).isAllKnown;
     return text
         .replace(AGE_GROUP, "U$1")
         .replace(/^\(([^()]+ (?:-|vs?\.?) [^()]+)\)$/i, "$1")
         .replace(TEAM_NOTE, "")
         .replace(COUNTRY_CODE, "")
+        .replace(MISREAD_LEAGUE_CODE, (code, homeTeam) => (isTeam(homeTeam) ? "" : code))
         .replace(BRACKETED_CODE, "")
         .replace(TRAILING_DAY, "")
         .replace(/^(?:in|for|on|per|su) (?=\p{L}.* (?:-|vs?\.?) )/iu, "")

@@ -1,6 +1,6 @@
 import { grow, intersect, middleOf, rightOf } from "../../image/boxes.js";
 import { median, sum } from "../../image/numbers.js";
-import { joinAdjacentCells, pieceOf } from "./cells.js";
+import { joinAdjacentCells, pieceOf, textOf } from "./cells.js";
 
 const LONGEST_BET = 400;
 /** The recogniser's character for a blurred or covered run of characters. */
@@ -80,6 +80,14 @@ const splitAtBars = (cell) =>
         pieceOf({ ...cell, followsBar: index > 0 }, index, index + text.length),
     );
 
+const MIN_RULE_LENGTH = 16;
+
+/** Whether `cells` are a horizontal rule of asterisks, which OCR also reads as "X", "k", "A" and "%". */
+function isAsteriskRule({ cells }) {
+    const characters = textOf(cells).replaceAll(" ", "");
+    return characters.length >= MIN_RULE_LENGTH && /^[*×XxkA%]+$/.test(characters);
+}
+
 function tidyLine({ box, cells }, bulletPatterns) {
     const [first, ...others] = cells.filter(({ struck }) => !struck).map(tidyCell);
     const bullet = bulletPatterns.find((pattern) => first && pattern.test(first.text));
@@ -119,7 +127,10 @@ export function tidyPage({ lines, smudges }, page) {
     const openings = lines.map(({ cells }) => cells[0]?.text.replace(/^o/, "O") ?? "");
     const isRepeated = (pattern) => openings.filter((text) => pattern.test(text)).length > 1;
     const bulletPatterns = [BULLET, ...[SYMBOL, RING, ROMAN_NUMERAL].filter(isRepeated).slice(0, 1)];
-    const written = lines.map((line) => tidyLine(line, bulletPatterns)).filter(({ cells }) => cells.length > 0);
+    const written = lines
+        .filter((line) => !isAsteriskRule(line))
+        .map((line) => tidyLine(line, bulletPatterns))
+        .filter(({ cells }) => cells.length > 0);
     const unreadBoxes = lines
         .flatMap(({ cells }) => cells)
         .filter(({ text }) => text.includes(UNREADABLE_RUN) && !/[\p{L}\d]/u.test(text))
