@@ -11,6 +11,7 @@ test.each([
     ["£2.0O", "£2.00"],
     ["l6:00", "16:00"],
     ["TOTAL|:", "TOTALI:"],
+    ["l0", "10"],
     ["CornerS", "Corners"],
     ["FlNALE", "FINALE"],
     ["10/o1/27", "10/01/27"],

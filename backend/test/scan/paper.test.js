@@ -21,6 +21,26 @@ async function isPriceOnPaper({ top, bottom, colour = [150, 150, 150] }) {
     return isOnPaper(price);
 }
 
+/** Returns how many of 8 prices at x = 470, `priceStep` pixels apart, are on the paper beyond a thin line at x = 400. */
+async function countPricesBeyondLine(priceStep) {
+    const { width, height } = FRAME;
+    const data = new Uint8Array(width * height * 3).fill(235);
+    for (let y = 40; y < 760; y++) data.fill(150, (y * width + 400) * 3, (y * width + 403) * 3);
+    const prices = range(0, 7).map((row) => createBand(470, 160 + priceStep * row, 60));
+    const bands = [...range(0, 20).map((row) => createBand(200, 100 + 30 * row, 260)), ...prices];
+
+    const isOnPaper = await findPaper({ data, width, height }, { angle: 0, lineHeight: LINE_HEIGHT }, FRAME, bands);
+    return prices.filter(isOnPaper).length;
+}
+
+test("the prices of a receipt under the slip are off the paper", async () => {
+    expect(await countPricesBeyondLine(67)).toBe(0);
+});
+
+test("prices that are level with their rows beyond a table's rule are on the paper", async () => {
+    expect(await countPricesBeyondLine(60)).toBe(8);
+});
+
 test("text beyond an edge that spans the slip is off the paper", async () => {
     expect(await isPriceOnPaper({ top: 40, bottom: 760 })).toBe(false);
 });

@@ -26,7 +26,7 @@ const SPELLINGS = [
     [/^([1Il]x2?|x2)$/i, (run) => spellAsDigits(run).toUpperCase()],
     [/^\p{Lu}\p{Ll}+1\p{Ll}+$/u, (run) => run.replace("1", "l")], // Bundes1iga
     [/^l[bclmnprstv]\p{Ll}{2}/u, (run) => `I${run.slice(1)}`], // lnter
-    [/^\d[\dO]+$/, spellAsDigits], // 34O0
+    [/^(\d[\dO]+|l\d+)$/, spellAsDigits], // 34O0
     [/^0*(\p{L}0*){2,}$/u, (run) => unifyCase(asLetterO(run))], // C0MO
 ];
 
