@@ -78,3 +78,12 @@ test("a blurred first leg priced 2/1 keeps its row", () => {
     );
     expect(rows.map((row) => row.split(" ")[0])).toEqual(["?", "Torino/Lazio", "Everton/Fulham", "Leeds/Burnley"]);
 });
+
+test("a builder's bare 2 that no condition uses keeps a flagged row in printed order", () => {
+    const conditions = ["2", "MULTIGOL 1-3 OSPITE: SI", "U/O 8.5 CORNER:", "OVER"];
+    expect(rowsOf("Torino - Lazio", "Bet Builder                   4.20", ...conditions)).toEqual([
+        "Torino/Lazio ? ?",
+        "Torino/Lazio multigoal_away 1-3",
+        "Torino/Lazio corners over 8.5",
+    ]);
+});

@@ -85,15 +85,27 @@ function hidesConditions(group, readGroup) {
     );
 }
 
-/** The cheapest `{ bets, cost }` over all partitions of `lines` into runs, where `readRun` gives `{ bet, cost }`. */
+/** The bet of `group`, with a flagged bet before or after it for a bare "1", "X" or "2" that it does not use. */
+function listBetsWithUnusedSigns(group, readGroup) {
+    const { bet } = readGroup(group);
+    function readUnusedSign(line, otherLines) {
+        const text = textOf(line.cells);
+        if (otherLines.length === 0 || !/^[1X2]$/.test(text) || text === bet.pick) return [];
+        const isUnused = getBetIdentity(readGroup(otherLines).bet ?? BLANK_BET) === getBetIdentity(bet);
+        return isUnused ? [inDoubt(readGroup([line]).bet ?? BLANK_BET, "ambiguous")] : [];
+    }
+    return [...readUnusedSign(group[0], group.slice(1)), bet, ...readUnusedSign(group.at(-1), group.slice(0, -1))];
+}
+
+/** The cheapest `{ bets, cost }` over all partitions of `lines` into runs. `readRun` gives a `cost` and a `bet` or `bets`. */
 function findCheapestPartition(lines, readRun) {
     const prefixes = [{ bets: [], cost: 0 }];
     for (let to = 1; to <= lines.length; to++) {
         for (let from = Math.max(0, to - MAX_GROUP_SIZE); from < to; from++) {
-            const { bet, cost } = readRun(lines.slice(from, to));
+            const { bet, bets, cost } = readRun(lines.slice(from, to));
             const total = prefixes[from].cost + cost;
             if (total < (prefixes[to]?.cost ?? Infinity))
-                prefixes[to] = { bets: prefixes[from].bets.concat(bet ?? []), cost: total };
+                prefixes[to] = { bets: prefixes[from].bets.concat(bets ?? bet ?? []), cost: total };
         }
     }
     const { bets, cost } = prefixes.at(-1);
@@ -157,8 +169,9 @@ function readStackedConditions(lines, teams, knowledge) {
                 group.length > lineCount &&
                 !wrapsBeforePick(group, 1) &&
                 group.some((line) => isWhole(readGroup([line])));
+            const checkedBet = bet.market === "other" && (lacksPick || mayHideBet) ? inDoubt(bet, "ambiguous") : bet;
             return {
-                bet: bet.market === "other" && (lacksPick || mayHideBet) ? inDoubt(bet, "ambiguous") : bet,
+                bets: isSound(bet) ? listBetsWithUnusedSigns(group, readGroup) : [checkedBet],
                 cost:
                     cost + getLayoutCost(group, lineCount) + MERGED_CONDITION_COST * hidesConditions(group, readGroup),
             };
