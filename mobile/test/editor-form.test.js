@@ -85,6 +85,7 @@ describe("what could not be read", () => {
         [{ pick: null }, ["bet", "bet", "bet"]],
         [{ market: null, pick: "over", offers: { market: "goals", line: 2.5 } }, ["bet", "ownMarket"]],
         [{ market: null, pick: "over", line: 9.5, offers: { market: "corners" } }, ["bet", "ownMarket"]],
+        [{ market: null, pick: null, offers: { market: "other", pick: "Nutmegs: Yes" } }, ["ownMarket"]],
         [{ match: null, candidates: { matches: [sampleMatch()] } }, ["match", "ownEvent"]],
         [
             { market: "scorer", pick: "yes", player: "KANE", candidates: { players: [{ id: "p", name: "Kane" }] } },

@@ -14,10 +14,12 @@ function bets(row, { offers, words }, language) {
         line: row.line || numberText(offers.line, language),
     };
     const isNews = offered.market && Object.keys(offered).some((field) => offered[field] !== row[field]);
+    // An offered `other` would duplicate the "ownMarket" suggestion.
+    const isOwnMarket = offered.market === "other" && !row.market && Boolean(words);
     const picks = (!row.pick && parseMarket(row.market)?.picks) || [];
     const otherPicks = picks.length <= FEW_PICKS ? picks.filter((pick) => pick !== offered.pick) : [];
     return [
-        isNews && suggest("bet", offered),
+        isNews && !isOwnMarket && suggest("bet", offered),
         ...otherPicks.map((pick) => suggest("bet", { pick })),
         !row.market && words && suggest("ownMarket", onOwnMarket(words)),
     ];
