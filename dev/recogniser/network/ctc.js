@@ -1,3 +1,5 @@
+import { sum } from "@novanta/backend/services/scan/image/numbers.js";
+
 const BLANK = { classIndex: 0, firstFrame: 0, lastFrame: Infinity };
 const MIN_PROBABILITY = 1e-12;
 
@@ -7,7 +9,7 @@ function accumulatePaths(states, emissions) {
     const rows = [Float64Array.from(states, (_, index) => (index < 2 ? 1 : 0))];
     for (const emission of emissions.slice(0, -1)) {
         const emitted = rows.at(-1).map((probability, index) => probability * emission[index]);
-        const total = emitted.reduce((first, second) => first + second);
+        const total = sum(emitted);
         const getIncoming = (stay, index) =>
             stay + (index > 0 ? emitted[index - 1] : 0) + (canSkipTo[index] ? emitted[index - 2] : 0);
         rows.push(emitted.map((stay, index) => getIncoming(stay, index) / total));
@@ -36,7 +38,7 @@ export function computeCtcGradient(probabilities, classCount, targets) {
     const gradient = probabilities.slice();
     for (const [frame, emission] of emissions.entries()) {
         const weights = emission.map((value, index) => value * forward[frame][index] * backward[frame][index]);
-        const total = weights.reduce((first, second) => first + second);
+        const total = sum(weights);
         if (!(total > 0)) return gradient.fill(0);
         states.forEach(
             ({ classIndex }, index) => (gradient[frame * classCount + classIndex] -= weights[index] / total),

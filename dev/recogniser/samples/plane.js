@@ -1,4 +1,5 @@
 // A plane is `{ data, width, height }`, with one float for each pixel.
+import { clamp, sum } from "@novanta/backend/services/scan/image/numbers.js";
 
 export const createPlane = (width, height) => ({ data: new Float32Array(width * height), width, height });
 
@@ -24,7 +25,7 @@ function createGaussianKernel(sigma) {
     const weights = new Float32Array(2 * radius + 1).map((_, index) =>
         Math.exp(-(((index - radius) / sigma) ** 2) / 2),
     );
-    const total = weights.reduce((first, second) => first + second);
+    const total = sum(weights);
     return weights.map((weight) => weight / total);
 }
 
@@ -37,8 +38,8 @@ export function blurPlane(plane, sigmaX, sigmaY = sigmaX) {
 
 /** Returns the bilinear interpolation of `plane` at a point, which is clamped to the plane. */
 export function samplePlane({ data, width, height }, pointX, pointY) {
-    const x = Math.max(0, Math.min(width - 1.001, pointX));
-    const y = Math.max(0, Math.min(height - 1.001, pointY));
+    const x = clamp(pointX, 0, width - 1.001);
+    const y = clamp(pointY, 0, height - 1.001);
     const [left, top] = [Math.floor(x), Math.floor(y)];
     const index = top * width + left;
     const upper = data[index] + (data[index + 1] - data[index]) * (x - left);

@@ -1,6 +1,5 @@
-import { ILLEGIBLE } from "../model/classes.js";
 import { listGaps } from "./gaps.js";
-import { GLYPH_MARGIN, isAlphanumeric } from "./glyphs.js";
+import { GLYPH_MARGIN, hasIllegibleGlyph, isAlphanumeric } from "./glyphs.js";
 import { getByteQuantile, range } from "./numbers.js";
 import { cutStrip } from "./strip.js";
 
@@ -59,8 +58,6 @@ const isLeaderPoint = (glyphs, index) =>
     glyphs[index].character === "." &&
     ![index - 1, index + 1].every((other) => glyphs[other] && isAlphanumeric(glyphs[other]));
 
-const isIllegible = ({ character, likelihood }) => character === ILLEGIBLE && likelihood > MIN_ILLEGIBLE_LIKELIHOOD;
-
 /** Reads `band`, which is `inkRun` with its context, and returns the bands of the text within `gap`. */
 async function probeInkRun(networks, sheet, { gap, inkRun, band }) {
     const strip = cutStrip(sheet, band);
@@ -71,7 +68,7 @@ async function probeInkRun(networks, sheet, { gap, inkRun, band }) {
 
     const inkBand = createBand(gap, inkRun, 0);
     const isLong = inkBand.length > MIN_ILLEGIBLE_LINE_LENGTH * gap.thickness;
-    if (gap.isWholeLine && isLong && glyphs.some(isIllegible)) return [inkBand];
+    if (gap.isWholeLine && isLong && hasIllegibleGlyph(glyphs, MIN_ILLEGIBLE_LIKELIHOOD)) return [inkBand];
     // A narrow gap can hide a decimal point.
     if (gap.right - gap.left < gap.thickness) return glyphs.length > 0 ? [createBand(gap, glyphs, GLYPH_MARGIN)] : [];
     const textGlyphs = glyphs.filter((_, index) => !isLeaderPoint(glyphs, index));

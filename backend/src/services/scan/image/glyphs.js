@@ -1,4 +1,4 @@
-import { CLASSES } from "../model/classes.js";
+import { CLASSES, ILLEGIBLE } from "../model/classes.js";
 import { maxBy, sum } from "./numbers.js";
 
 /** Both recognisers output one frame for each this many columns of a strip. */
@@ -32,6 +32,9 @@ export function shapeOf(text) {
 }
 
 export const isAlphanumeric = ({ character }) => /[\p{L}\d]/u.test(character);
+
+export const hasIllegibleGlyph = (glyphs, minLikelihood) =>
+    glyphs.some(({ character, likelihood }) => character === ILLEGIBLE && likelihood > minLikelihood);
 
 /** Returns the entries of a recogniser's `classNames` that a slip can hold, each `{ index, character, shape }`. */
 export function createAlphabet(classNames) {

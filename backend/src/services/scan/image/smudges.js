@@ -5,7 +5,7 @@ import { joinNeighbours } from "./join.js";
 import { cellsNear, findMarks } from "./marks.js";
 import { cutStrip, ridgeHeight } from "./strip.js";
 import { getSoftnessFactor, isBlurred, isCertain } from "./verdict.js";
-import { isAlphanumeric } from "./glyphs.js";
+import { hasIllegibleGlyph, isAlphanumeric } from "./glyphs.js";
 
 const MIN_RIDGE = 7;
 const MIN_INLINE_SMUDGE_LIKELIHOOD = 0.9;
@@ -66,8 +66,7 @@ async function holdsPrint(networks, sheet, band, { cells, lineHeight }) {
         thickness: Math.max(band.thickness, lineHeight),
     };
     const glyphs = await networks.recognise(cutStrip(sheet, paddedBand));
-    const isIllegible = ({ character, likelihood }) => character === ILLEGIBLE && likelihood > minLikelihood;
-    return glyphs.some(isIllegible) || glyphs.filter(isAlphanumeric).length > 1;
+    return hasIllegibleGlyph(glyphs, minLikelihood) || glyphs.filter(isAlphanumeric).length > 1;
 }
 
 /** Returns the bands of unreadable text: `smudgedCells`, some of `marks`, and large blurs outside both and `cells`. */

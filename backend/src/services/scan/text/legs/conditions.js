@@ -70,10 +70,9 @@ function hidesConditions(group, readGroup) {
     const { bet } = readGroup(group);
     if (!bet) return false;
     if (isSound(bet)) return startsWithOtherMarket(group, readGroup);
-    const isUnrecognised = bet.doubts.market || (bet.market === "other" && !bet.named);
     const isCondition = (line) =>
         hasMarketAndPick(textOf(line.cells)) || (readGroup([line]).bet?.named && / \(\S+$/.test(textOf(line.cells)));
-    if (isUnrecognised && group.filter(isCondition).length > 1) return true;
+    if (isUnresolved(bet) && group.filter(isCondition).length > 1) return true;
     function isComplete(part) {
         const partBet = readGroup(part).bet;
         if (!partBet || (partBet.doubts.pick && !partBet.doubts.market)) return false;

@@ -1,10 +1,9 @@
 import { grow, intersect, middleOf, rightOf } from "../../image/boxes.js";
 import { median, sum } from "../../image/numbers.js";
+import { ILLEGIBLE } from "../../model/classes.js";
 import { joinAdjacentCells, pieceOf, textOf } from "./cells.js";
 
 const LONGEST_BET = 400;
-/** The recogniser's character for a blurred or covered run of characters. */
-const UNREADABLE_RUN = "\ufffd";
 const BULLET =
     /^(?:[•·○●◦▪✓✔√*>]+\s*|[-=]>\s*|\d(?:\.[1-4]|[a-f][.)]) (?=\p{Lu})|[-o]\s+(?=[\p{Lu}\d])(?!\d+[.,]\d)|o$)/u;
 /** A ring is also read as "O" or "0", and "+" may continue a combo. One line may truly begin so; several do not. */
@@ -58,7 +57,7 @@ function tidyCell({ text, box, doubtful, doubts, highlighted = false }) {
         box,
         doubts: inDoubt.filter(Boolean),
         highlighted,
-        isDamaged: text.includes(UNREADABLE_RUN),
+        isDamaged: text.includes(ILLEGIBLE),
         openEnd: OPEN_END.exec(plain)?.[0],
         barBox: plain.startsWith("|") && { ...box, width: box.height / 2 },
     };
@@ -133,7 +132,7 @@ export function tidyPage({ lines, smudges }, page) {
         .filter(({ cells }) => cells.length > 0);
     const unreadBoxes = lines
         .flatMap(({ cells }) => cells)
-        .filter(({ text }) => text.includes(UNREADABLE_RUN) && !/[\p{L}\d]/u.test(text))
+        .filter(({ text }) => text.includes(ILLEGIBLE) && !/[\p{L}\d]/u.test(text))
         .map(({ box }) => box);
     const pageEdge = Math.max(...written.flatMap(({ cells }) => cells.map(({ box }) => rightOf(box))));
     return (written.length ? addBlurs(written, [...smudges, ...unreadBoxes]) : []).map((line) => ({

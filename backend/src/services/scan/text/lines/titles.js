@@ -36,14 +36,15 @@ function findShopName(lines, { isTeam, sideOf }) {
     const isSurplus = second.role === "match" || matches.length > pricedCount;
     const endsHeader = (cell) =>
         ["terms", "total"].includes(cell.role) || cell.isStamp || cell.isPlacing || cell.isColumnHeader;
-    const isInHeader = listLinesBetween(lines, [first, second]).some(({ cells }) => cells.some(endsHeader));
+    const cellsBetween = listLinesBetween(lines, [first, second]).flatMap(({ cells }) => cells);
+    const isInHeader = cellsBetween.some(endsHeader);
     const isUnlikeOthers =
         first.separator !== "versus" &&
         (!first.isKnown || second.role === "match") &&
         !matches.slice(1).some((match) => hasSimilarSeparator(match, first));
     const isEventHeader = ({ isColumnHeader, text }) =>
         isColumnHeader && /^(?:event|match|partita|incontro|avven|casa|home)/i.test(text);
-    const isAboveTable = listLinesBetween(lines, [first, second]).some(({ cells }) => cells.some(isEventHeader));
+    const isAboveTable = cellsBetween.some(isEventHeader);
     if (first.separator === "versus" && second.role !== "match") return null;
     const isTitle = isInHeader ? isSurplus || unpairedTeams.length > 1 : isSurplus && isUnlikeOthers && pricedCount > 0;
     return isAboveTable || isTitle ? first : null;
