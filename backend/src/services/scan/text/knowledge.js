@@ -1,5 +1,6 @@
 import { clubProfile } from "../../names/clubs.js";
 import { foldedWords } from "../../names/fold.js";
+import { memoize } from "./memoize.js";
 import { remembered } from "./remembered.js";
 import { PLAYER_KINDS } from "./wording/kinds.js";
 import { readBet } from "./wording/read-bet.js";
@@ -46,6 +47,20 @@ function isNameWithKeyword(tokens) {
     return isPrefix && keyword === tokens[0];
 }
 
+const classifyText = memoize((text) => {
+    const tokens = meaningsOf(text);
+    const unknown = tokens.filter(({ kind }) => kind === "words").flatMap((token) => foldedWords(token.text));
+    return {
+        role: roleOfText(text, tokens),
+        unknown,
+        mayBeName: isNameWithKeyword(tokens),
+        isOnePhrase: tokens.length === 1,
+        isAllKnown: unknown.length === 0,
+        looseWords: unknown.length + tokens.filter(({ kind }) => kind === "fragment").length,
+        endsWithPick: ENDS_WITH_PICK.test(text),
+    };
+});
+
 /**
  * What the reading of one slip knows of words and teams. `isListed(name)` adds the teams that we hold matches of.
  * Typed text has lost no pick, so there, as in a builder, "Both teams to score" means yes.
@@ -59,19 +74,7 @@ export function createKnowledge(isListed = () => false, isTyped = false) {
         isTeam: remembered(
             (name) => /\p{L}.*\p{L}/u.test(name) && (Boolean(clubProfile(name).known) || isListed(name)),
         ),
-        roleOf: remembered((text) => {
-            const tokens = meaningsOf(text);
-            const unknown = tokens.filter(({ kind }) => kind === "words").flatMap((token) => foldedWords(token.text));
-            return {
-                role: roleOfText(text, tokens),
-                unknown,
-                mayBeName: isNameWithKeyword(tokens),
-                isOnePhrase: tokens.length === 1,
-                isAllKnown: unknown.length === 0,
-                looseWords: unknown.length + tokens.filter(({ kind }) => kind === "fragment").length,
-                endsWithPick: ENDS_WITH_PICK.test(text),
-            };
-        }),
+        roleOf: classifyText,
         sideOf: (text, teams) => sidesOf(JSON.stringify(teams), teams)?.(text),
         betOf: (parts, teams, isCondition = false) =>
             bets(JSON.stringify([parts, teams, isCondition]), parts, teams, isCondition),

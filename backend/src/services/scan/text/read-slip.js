@@ -41,10 +41,15 @@ const isPastedRow = ({ teams, bets, price, lines }, { isTeam }) =>
             lines.some((line) => holds(line, "price") && line.cells.some(({ strength }) => strength >= 1))) ||
         (bets[0].hasPick && Object.values(teams).every(isTeam)));
 
-function readLegs(slipLines, knowledge, { hasSlipTotals, isTyped }) {
+function hasSlipTotals(lines) {
+    const { potentialReturn, stake, legCount } = readPrinted(lines);
+    return potentialReturn !== null || (stake !== null && legCount !== null);
+}
+
+function readLegs(slipLines, knowledge, isTyped) {
     const { legs, lines } = findLegsWithoutCaptions(isolateBody(slipLines, knowledge), knowledge);
     const isBet = (leg) => isCredible(leg, knowledge) || (isTyped && isPastedRow(leg, knowledge));
-    if (!hasSlipTotals && !legs.some(isBet)) return [];
+    if (!legs.some(isBet) && !hasSlipTotals(slipLines)) return [];
     const steps = [
         trimToCommonShape,
         completeAwayNames,
@@ -132,11 +137,7 @@ export function readSlip(pages, isListed) {
         knowledge,
     );
     if (cellsOf(lines, "match").length > MOST_MATCHES) return null;
-    const { potentialReturn, stake, legCount } = readPrinted(lines);
-    const found = readLegs(lines, knowledge, {
-        hasSlipTotals: potentialReturn !== null || (stake !== null && legCount !== null),
-        isTyped: pages[0]?.isTyped,
-    });
+    const found = readLegs(lines, knowledge, pages[0]?.isTyped);
     const printed = readPrinted(lines, found);
     const { legs, ...terms } = readTerms(lines, found, printed);
     return {

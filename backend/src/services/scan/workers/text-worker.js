@@ -5,7 +5,7 @@ const SAME_NAME = 0.9;
 
 let listed = null;
 
-export default function readPages({ pages, teams, version }) {
-    if (listed?.version !== version) listed = { version, ...indexTeams(teams) };
+export default function readPages({ pages, teamsJson, version }) {
+    if (listed?.version !== version) listed = { version, ...indexTeams(JSON.parse(teamsJson)) };
     return readSlip(pages, (name) => listed.find(name)[0]?.score >= SAME_NAME);
 }

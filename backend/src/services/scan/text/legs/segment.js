@@ -110,7 +110,8 @@ export function findLegs(lines, knowledge) {
         blocksByStart.flatMap((blocks, from) => [
             { from, to: from + 1, cost: skipCosts[from] },
             ...blocks.map((block) => ({
-                ...block,
+                from,
+                to: block.to,
                 block,
                 cost: (readings.get(block)?.costs ?? getMinCosts(block))[orderIndex],
             })),

@@ -3,7 +3,7 @@
 import { maxBy, median, range } from "../../image/numbers.js";
 import { isSound } from "../legs/bet.js";
 import { gapBetween } from "../legs/spacing.js";
-import { cellsOf, holds, isPriced, mapCells } from "./cells.js";
+import { cellsOf, endsHeader, holds, isPriced, mapCells } from "./cells.js";
 
 const TEXT_ROLES = ["match", "wording", "mark", "plain"];
 const SYSTEM_TABLE = /^(?:s[iy]st?(?:em|\.)|combina[tz]ion[is]|colonne)/i;
@@ -35,9 +35,6 @@ function isLegLine(line, knowledge) {
         (isPriced(line) && (bet.named || bet.hasPick))
     );
 }
-
-const endsHeader = ({ cells }) =>
-    cells.some((cell) => ["terms", "total"].includes(cell.role) || cell.isColumnHeader || cell.isStamp);
 
 const startsFooter = (line) =>
     holds(line, "terms", "money") ||

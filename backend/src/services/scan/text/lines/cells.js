@@ -13,14 +13,26 @@ export const wholly = (words) => new RegExp(`^[^\\p{L}\\d]*${loosely(words)}[^\\
 /** Finds the words inside a text. */
 export const anywhere = (words) => new RegExp(`(?<!\\p{L})${loosely(words)}(?!\\p{L})`, "giu");
 
-export const cellsOf = (lines, ...roles) =>
-    lines.flatMap(({ cells }) => cells.filter(({ role }) => roles.includes(role)));
+export function cellsOf(lines, ...roles) {
+    const found = [];
+    for (const { cells } of lines) for (const cell of cells) if (roles.includes(cell.role)) found.push(cell);
+    return found;
+}
 
 export const holds = (line, ...roles) => line.cells.some(({ role }) => roles.includes(role));
 
 export const isAllBlur = ({ cells }) => cells.length > 0 && cells.every(({ role }) => role === "blur");
 
 export const isPriced = (line) => line.cells.some(({ role, isSure }) => role === "price" && isSure);
+
+/** The line at `row`, and those within `distance` rows of it. */
+export const listNearbyLines = (lines, row, distance) => lines.slice(Math.max(0, row - distance), row + distance + 1);
+
+/** The slip's type, a total, a time stamp or a column header comes after the shop's name and address. */
+export const endsHeader = ({ cells }) =>
+    cells.some(
+        (cell) => ["terms", "total"].includes(cell.role) || cell.isColumnHeader || cell.isStamp || cell.isPlacing,
+    );
 
 export const textOf = (cells) => cells.map(({ text }) => text).join(" ");
 
@@ -61,14 +73,21 @@ export const mapCells = (lines, transformCell) =>
 
 /** Replaces each cell that has no role yet with what `change(cell, line)` gives: a cell, several, or none. */
 export function mapFreeCells(lines, change) {
-    return lines.map((line) => ({
-        ...line,
-        cells: line.cells.flatMap((cell) => (cell.role ? cell : change(cell, line))).filter(Boolean),
-    }));
+    return lines.map((line) => {
+        const cells = [];
+        for (const cell of line.cells) {
+            const replacement = cell.role ? cell : change(cell, line);
+            if (Array.isArray(replacement)) cells.push(...replacement.filter(Boolean));
+            else if (replacement) cells.push(replacement);
+        }
+        return { ...line, cells };
+    });
 }
 
 /** Cuts out each match of a global pattern for which `describe(match, cell)` gives fields, `role` among them. */
 export function carve(cell, pattern, describe) {
+    // `matchAll` compiles a copy of `pattern`, which is slow for a long one.
+    if (cell.text.search(pattern) < 0) return [cell];
     const pieces = [];
     let from = 0;
     for (const match of cell.text.matchAll(pattern)) {

@@ -1,5 +1,5 @@
 // Corrects the matches that were marked one cell at a time, from the rest of the slip.
-import { cellsOf, holds, isPriced, mapCells } from "./cells.js";
+import { cellsOf, holds, isPriced, listNearbyLines, mapCells } from "./cells.js";
 
 /** The markets whose pick can name both teams. */
 const PAIR_MARKET = /^(?:ht_ft|double_chance)/;
@@ -24,8 +24,6 @@ export function confirmAlignedMatches(lines) {
         cell.strength < 1.5 && isConfirmed(cell) ? { ...cell, strength: cell.strength + 1 } : cell,
     );
 }
-
-const listNearbyLines = (lines, row, distance) => lines.slice(Math.max(0, row - distance), row + distance + 1);
 
 function isForecastPick(row, lines, { betOf }) {
     const isForecast = ({ text }) => betOf([text]).isOutright && !betOf([text]).hasPick;

@@ -1,7 +1,19 @@
 import { parseOdds } from "@novanta/rules/money/odds.js";
 import { rightOf } from "../../image/boxes.js";
 import { sum } from "../../image/numbers.js";
-import { carve, carveAll, cellsOf, holds, isPriced, loosely, mapCells, mapFreeCells, textOf, wholly } from "./cells.js";
+import {
+    carve,
+    carveAll,
+    cellsOf,
+    holds,
+    isPriced,
+    listNearbyLines,
+    loosely,
+    mapCells,
+    mapFreeCells,
+    textOf,
+    wholly,
+} from "./cells.js";
 import { HALF_AND_FULL } from "./teams.js";
 
 const LABEL_WORDS = "(?:a )?quota|q[.]?t[aà]?|molt|coeff?(?:iciente?)?|(?:at )?odds(?: of)?|price(?: taken)?";
@@ -74,9 +86,7 @@ function mergeNotations(line, row, lines) {
     const [first, second] = cellsOf([line], "price").slice(-2);
     if (!second || first.style === second.style || Math.abs(first.value - second.value) > 0.01) return line;
     // "1/2" and "2/1" are also half-time/full-time picks, so beside that market the two must be printed as one cell.
-    const hasPickMarket = lines
-        .slice(Math.max(0, row - 2), row + 3)
-        .some(({ cells }) => HALF_AND_FULL.test(textOf(cells)));
+    const hasPickMarket = listNearbyLines(lines, row, 2).some(({ cells }) => HALF_AND_FULL.test(textOf(cells)));
     if (!first.isSure && hasPickMarket && second.box.x - rightOf(first.box) > 3 * (first.box.width / first.text.length))
         return line;
     const price = { ...(second.style === "fraction" ? second : first), isSure: true };

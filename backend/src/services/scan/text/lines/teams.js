@@ -47,6 +47,9 @@ const getSeparatorKind = (text) =>
 
 const NAME_EDGE = / ?- | -| \/ |[:,;<>»=*~]|\((?![^)]*\))/;
 
+/** An event code or a row number before the home team. */
+const NAME_CODE = /^[([]?\d[\dO]{1,4}\d[)\]]?\s?|^(?=\D{0,2}\d)[\dOSB]{4,5} |^\d\d?-|^1\. (?!F\p{Lu}{1,2}\b)/u;
+
 const mendZeros = (name) =>
     name.replace(/(?<=\p{L})0(?!\d)|(?<!\d)0(?=\p{L})/gu, (_zero, at) =>
         /\p{Ll}/u.test(name[at - 1] ?? "") ? "o" : "O",
@@ -67,12 +70,15 @@ function readPairAt(text, separator, knowledge) {
     const after = withoutAside(text.slice(afterAt).split(NAME_EDGE)[0]).trimEnd().split(" ");
     const backwards = (words) => words.toReversed().join(" ");
     const forwards = (words) => words.join(" ");
+    // Every space is tried as a separator, so those without two known teams are rejected early.
+    const startsWithTeam = (words, inOrder) =>
+        words.some((_, index) => knowledge.isTeam(mendZeros(inOrder(words.slice(0, index + 1)))));
+    const hasTwoTeams = () =>
+        startsWithTeam(after, forwards) && startsWithTeam(before, (words) => backwards(words).replace(NAME_CODE, ""));
+    if (!separator.groups && !hasTwoTeams()) return null;
     const first = backwards(before.slice(0, countNameWords(before, backwards, knowledge)));
     const second = forwards(after.slice(0, countNameWords(after, forwards, knowledge)));
-    const names = [
-        first.replace(/^[([]?\d[\dO]{1,4}\d[)\]]?\s?|^(?=\D{0,2}\d)[\dOSB]{4,5} |^\d\d?-|^1\. (?!F\p{Lu}{1,2}\b)/u, ""),
-        second,
-    ].map(mendZeros);
+    const names = [first.replace(NAME_CODE, ""), second].map(mendZeros);
     const known = names.filter(knowledge.isTeam).length;
     // "Target" in "Shots on Target - Kane" is part of a phrase, and no name.
     const unknown = knowledge.roleOf(text).unknown.map((word) => mendZeros(word).toLowerCase());

@@ -98,8 +98,9 @@ function termsIn(text) {
         .replace(/@ ?[\d.]+\/\d+|^(?:bet|slip|scommessa|giocata) \d+ (?:of|di) \d+/gi, "")
         .replace(/(?<=\d)(?=\p{L})(?!ine|eg)|(?<=\p{L}{3}|\bx)(?=\d)/giu, " ");
     for (const { pattern, describe } of PHRASES) {
+        if (rest.search(pattern) < 0) continue;
         const [found] = rest.matchAll(pattern);
-        if (found) Object.assign(terms, describe(...found.slice(1)));
+        Object.assign(terms, describe(...found.slice(1)));
         rest = rest.replace(pattern, " ");
     }
     const isPlainlySize =

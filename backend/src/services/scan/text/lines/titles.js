@@ -4,7 +4,7 @@ import { COUNTRIES } from "../../../names/known/countries.js";
 import { bottomOf, middleOf } from "../../image/boxes.js";
 import { isWholeRow } from "../legs/block.js";
 import { gapBetween } from "../legs/spacing.js";
-import { anywhere, cellsOf, holds, isPriced, mapCells } from "./cells.js";
+import { anywhere, cellsOf, endsHeader, holds, isPriced, mapCells } from "./cells.js";
 
 const COUNTRY_KEYS = new Set(COUNTRIES.map((row) => clubKey(row.split(/[|;]/)[0])));
 const TITLE_WORDS = anywhere(
@@ -34,17 +34,15 @@ function findShopName(lines, { isTeam, sideOf }) {
         ({ text, box }) => box.y > first.box.y && (isTeam(text) || !first.isKnown) && !sideOf(text, first.teams),
     );
     const isSurplus = second.role === "match" || matches.length > pricedCount;
-    const endsHeader = (cell) =>
-        ["terms", "total"].includes(cell.role) || cell.isStamp || cell.isPlacing || cell.isColumnHeader;
-    const cellsBetween = listLinesBetween(lines, [first, second]).flatMap(({ cells }) => cells);
-    const isInHeader = cellsBetween.some(endsHeader);
+    const linesBetween = listLinesBetween(lines, [first, second]);
+    const isInHeader = linesBetween.some(endsHeader);
     const isUnlikeOthers =
         first.separator !== "versus" &&
         (!first.isKnown || second.role === "match") &&
         !matches.slice(1).some((match) => hasSimilarSeparator(match, first));
     const isEventHeader = ({ isColumnHeader, text }) =>
         isColumnHeader && /^(?:event|match|partita|incontro|avven|casa|home)/i.test(text);
-    const isAboveTable = cellsBetween.some(isEventHeader);
+    const isAboveTable = linesBetween.some(({ cells }) => cells.some(isEventHeader));
     if (first.separator === "versus" && second.role !== "match") return null;
     const isTitle = isInHeader ? isSurplus || unpairedTeams.length > 1 : isSurplus && isUnlikeOthers && pricedCount > 0;
     return isAboveTable || isTitle ? first : null;

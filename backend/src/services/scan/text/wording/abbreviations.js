@@ -1,6 +1,7 @@
 // Finds abbreviated phrases of the lexicon: "RIS. ESATT.", "Dbl Chnc", "U/O CORN.".
 import { KNOWN_TEAMS } from "../../../names/clubs.js";
 import { fold } from "../../../names/fold.js";
+import { memoize } from "../memoize.js";
 import { PLAYER_KINDS } from "./kinds.js";
 import { LEXICON, LEXICON_WORDS, SUPPORTED_WORDS } from "./lexicon.js";
 import { createShortFormIndex } from "./short-forms.js";
@@ -42,7 +43,7 @@ for (const entry of LEXICON) {
 }
 
 /** Returns the words of one part of a bet. `readings` lists the lexicon words that each can stand for. */
-function listWords({ 0: part, index: offset }) {
+function listWords(part) {
     const matches = [...part.matchAll(WORD)];
     const texts = matches.map(([printed]) => fold(printed) || printed);
     return matches.map(({ 0: printed, index: start }, index) => {
@@ -53,7 +54,7 @@ function listWords({ 0: part, index: offset }) {
         const isDotted = part[start + printed.length] === ".";
         const mayBeShortened = isUnknown || isDotted || CONVENTIONS.has(text) || !/[aeiou]/.test(text);
         const readings = mayBeShortened ? [text, ...findFullWords(text)] : [text];
-        return { text, start: offset + start, end: offset + start + printed.length, isUnknown, isDotted, readings };
+        return { text, start, end: start + printed.length, isUnknown, isDotted, readings };
     });
 }
 
@@ -113,17 +114,21 @@ function matchPhrase(words, index) {
     };
 }
 
-/** Returns `{ printed, index, keyword, isCertain }` for each abbreviation in `text` that has only one meaning. */
-export function findAbbreviations(text) {
+const findPartAbbreviations = memoize((part) => {
+    const words = listWords(part);
+    if (words.every(({ readings }) => readings.length === 1)) return [];
     const abbreviations = [];
-    for (const words of [...text.matchAll(/[^\n:]+/g)].map(listWords)) {
-        if (words.every(({ readings }) => readings.length === 1)) continue;
-        for (let index = 0; index < words.length;) {
-            const { wordCount, keyword, isCertain } = matchPhrase(words, index);
-            const [{ start }, { end }] = [words[index], words[index + wordCount - 1]];
-            if (keyword) abbreviations.push({ printed: text.slice(start, end), index: start, keyword, isCertain });
-            index += wordCount;
-        }
+    for (let index = 0; index < words.length;) {
+        const { wordCount, keyword, isCertain } = matchPhrase(words, index);
+        const [{ start }, { end }] = [words[index], words[index + wordCount - 1]];
+        if (keyword) abbreviations.push({ printed: part.slice(start, end), index: start, keyword, isCertain });
+        index += wordCount;
     }
     return abbreviations;
-}
+});
+
+/** Returns `{ printed, index, keyword, isCertain }` for each abbreviation in `text` that has only one meaning. */
+export const findAbbreviations = (text) =>
+    [...text.matchAll(/[^\n:]+/g)].flatMap(({ 0: part, index: offset }) =>
+        findPartAbbreviations(part).map((abbreviation) => ({ ...abbreviation, index: offset + abbreviation.index })),
+    );

@@ -2,6 +2,7 @@
 import { distance } from "fastest-levenshtein";
 import { fold } from "../../../names/fold.js";
 import { range } from "../../image/numbers.js";
+import { memoize } from "../memoize.js";
 import { LEXICON, LEXICON_WORDS } from "./lexicon.js";
 
 /** One edit can turn a shorter phrase into another. */
@@ -22,7 +23,8 @@ for (const { kind, phrase } of LEXICON.filter((entry) => !hasLetterOrdinal(entry
     }
 }
 
-function findNearPhrases(printedLetters) {
+const findNearPhrases = memoize((printed) => {
+    const printedLetters = compact(printed);
     // An extra letter at either end may be a pick or an initial.
     const isNear = ({ letters }) =>
         (letters[0] === printedLetters[0] || letters.endsWith(printedLetters.at(-1))) &&
@@ -30,7 +32,7 @@ function findNearPhrases(printedLetters) {
         !printedLetters.includes(letters) &&
         getDigits(letters) === getDigits(printedLetters);
     return [-1, 0, 1].flatMap((offset) => PHRASES_BY_LENGTH[printedLetters.length + offset]?.filter(isNear) ?? []);
-}
+});
 
 /** Returns `{ printed, index, keyword }` for each run of words in `text` that is one edit from a phrase, spaces aside. */
 export function findDamagedPhrases(text) {
@@ -40,7 +42,7 @@ export function findDamagedPhrases(text) {
         range(first, Math.min(first + MAX_WORD_COUNT, words.length) - 1).flatMap((last) => {
             const printed = text.slice(index, words[last].index + words[last][0].length);
             if (/[\n:]/.test(printed) || !areUnknown.slice(first, last + 1).includes(true)) return [];
-            return findNearPhrases(compact(printed)).map(({ keyword }) => ({ printed, index, keyword }));
+            return findNearPhrases(printed).map(({ keyword }) => ({ printed, index, keyword }));
         }),
     );
 }

@@ -1,4 +1,5 @@
 // Settles the tokens whose meaning depends on their neighbours.
+import { memoize } from "../memoize.js";
 import { PLAYER_KINDS, holds, inSamePart, isWhole } from "./kinds.js";
 import { joinLimits, joinRange } from "./limits.js";
 import { joinNames, joinSlashedTeams } from "./names.js";
@@ -77,11 +78,15 @@ function settle(token, index, tokens) {
     return { ...token, ...SENSES[token.kind]?.(token, { before, after, tokens }) };
 }
 
-/** The tokens of a text with their senses settled. Each has the number of its `part`. */
-export function meaningsOf(text, sideOf) {
+function resolveTokens(text, sideOf) {
     const named = joinNames(joinSlashedTeams(tokenise(text, sideOf)).map(expandShorthand));
     let part = 0;
     return joinRange(joinLimits(named))
         .map(settle)
         .map((token) => ({ ...token, part: (part += token.opensPart) }));
 }
+
+const resolveTokensWithoutTeams = memoize(resolveTokens);
+
+/** The tokens of a text with their senses settled. Each has the number of its `part`. */
+export const meaningsOf = (text, sideOf) => (sideOf ? resolveTokens(text, sideOf) : resolveTokensWithoutTeams(text));

@@ -2,6 +2,7 @@ import { distance } from "fastest-levenshtein";
 import { fold, foldedWords } from "../../../names/fold.js";
 import { countConfusions, getConfusableLetters } from "../../../names/glyphs.js";
 import { range } from "../../image/numbers.js";
+import { memoize } from "../memoize.js";
 import { findAbbreviations } from "./abbreviations.js";
 import { LEXICON, LEXICON_WORDS } from "./lexicon.js";
 
@@ -17,12 +18,12 @@ for (const word of WORDS) (WORDS_BY_LENGTH[word.length] ??= []).push(word);
 const listKeywords = (length) => WORDS_BY_LENGTH[length] ?? [];
 
 /** Returns the keywords at edit distance 1 from `word`. */
-function findNeighbours(word) {
+const findNeighbours = memoize((word) => {
     // One edit leaves the first or the last letter in place, which is much cheaper to test.
     const isNeighbour = (keyword) =>
         (keyword[0] === word[0] || keyword.endsWith(word.at(-1))) && distance(keyword, word) === 1;
     return [-1, 0, 1].flatMap((offset) => listKeywords(word.length + offset).filter(isNeighbour));
-}
+});
 
 /** Shorter words, such as "NO", "GG" and "OV", carry a whole pick in one letter and are never corrected. */
 const CORRECTABLE_WORD = /\p{L}{4,}/gu;
@@ -52,7 +53,7 @@ const SUPPORTED_PHRASES = new Set(
 );
 
 /** Returns the lexicon words of which `printed` can be a misreading, from the first kind of error that explains it. */
-function findKeywords(printed) {
+const findKeywords = memoize((printed) => {
     const word = fold(printed);
     if (WORDS.has(word)) return [];
     const variants = [
@@ -69,7 +70,7 @@ function findKeywords(printed) {
     return neighbours.length > 0
         ? neighbours
         : listKeywords(word.length).filter((keyword) => countConfusions(word, keyword) === 2);
-}
+});
 
 const getSyllablePattern = (word) => word.replace(/[^aeiouy]+/g, "C").replace(/[aeiouy]+/g, "V");
 
@@ -101,13 +102,13 @@ function findMisreadings(text) {
 }
 
 /** Returns the abbreviations and the misreadings of `text`, in order. A word that could be either is an abbreviation. */
-export function findCorrections(text) {
+export const findCorrections = memoize((text) => {
     const abbreviations = findAbbreviations(text);
     const isAbbreviated = (word) =>
         abbreviations.some(({ printed, index }) => word.index >= index && word.index < index + printed.length);
     const misreadings = findMisreadings(text).filter((misreading) => !isAbbreviated(misreading));
     return [...abbreviations, ...misreadings].sort((a, b) => a.index - b.index);
-}
+});
 
 /**
  * Returns `{ printed, index, keyword }` for each keyword that is one arbitrary edit from an unknown word of `text`.
@@ -139,13 +140,13 @@ export function correctSpelling(text) {
 }
 
 /** Whether an unknown word is more likely a misreading than a word that we lack. */
-export function looksMisread(printed) {
+export const looksMisread = memoize((printed) => {
     const word = fold(printed).replaceAll(" ", "");
     if (word.length <= 3 || !/[aeiouy]/.test(word) || /\d/.test(word)) return true;
     const isNear = (keyword) => word.includes(keyword) || distance(keyword, word) <= word.length / 3;
     const lengths = range(Math.ceil(word.length / 2), Math.floor((4 * word.length) / 3));
     return lengths.some((length) => listKeywords(length).some(isNear));
-}
+});
 
 /** Whether some word of a text is one letter away from a word that we know. */
 export const holdsMisspelling = (text) =>

@@ -29,6 +29,9 @@ const NUMBERS = [
     ]),
 ];
 
+/** "o" and "l" are digits only in a score or a decimal. */
+const NUMBER_START = /^(?:\d|o-|[ol][\dol]?\.)/;
+
 const createNode = () => ({ next: new Map(), endsWord: false, entry: null });
 
 const trie = createNode();
@@ -152,7 +155,7 @@ function cheapestPath(steps, text, sideOf) {
     }
     for (let from = 0; from < steps.length; from++) {
         offer(from, findPhrases(steps, from));
-        if (/[\dol]/.test(chars[from])) offer(from, numbersAt(steps, chars, from));
+        if (NUMBER_START.test(chars.slice(from, from + 3))) offer(from, numbersAt(steps, chars, from));
         offer(from, teamsAt(steps, from, text, sideOf));
         if (chars[from] === "-") offer(from, [option("filler", from + 1, 0)]);
         else if (steps[from].gap || best[from].last.kind !== "word") offer(from, unknownAt(steps, from, text));
@@ -174,7 +177,9 @@ export function tokenise(printed, sideOf) {
         // A team's name that has lost its spaces ("Laziovincente") is first split off as an unknown word.
         const side = kind === "word" && !isWholeWord(steps, from, to) && sideOf?.(tokenText, { strict: true });
         return {
-            ...(side ? { kind: "side", value: side, isName: true } : { kind, value, isName }),
+            kind: side ? "side" : kind,
+            value: side || value,
+            isName: Boolean(side) || isName,
             isFuzzyName: isName && !sideOf(tokenText, { strict: true }),
             text: tokenText,
             lead: text.slice(from && steps[from - 1].at + 1, steps[from].at),
