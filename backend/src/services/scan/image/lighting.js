@@ -1,7 +1,7 @@
 import sharp from "sharp";
 import { dropOutColours } from "./colour-dropout.js";
 import { applyClosing } from "./morphology.js";
-import { quantile } from "./numbers.js";
+import { quantile, sum } from "./numbers.js";
 import { getBrightness, resized } from "./raster.js";
 import { cutStrip, measureStrip } from "./strip.js";
 
@@ -12,9 +12,17 @@ const MAX_GAIN = 2.5;
 const SHADOW = 0.75;
 // Black print keeps this much of its contrast when colours are dropped out.
 const MIN_BLACK_CONTRAST_RATIO = 0.8;
+const STROKE_CORE_RATIO = 0.7;
 const MIN_BLACK_PRINT_SHARE = 0.75;
 // Colours can be told from a much narrower strip than text can.
 const SQUEEZE = 0.2;
+
+/** Whether the darkest pixels of a strip survive colour dropout. Coloured print does not, nor black with colour fringes. */
+function isBlack({ strip, ground, contrast, ink }) {
+    const remainingInk = measureStrip(dropOutColours(strip, ground)).ink;
+    const isStrokeCore = (_, index) => ink[index] > STROKE_CORE_RATIO * contrast;
+    return sum(remainingInk.filter(isStrokeCore)) > MIN_BLACK_CONTRAST_RATIO * sum(ink.filter(isStrokeCore));
+}
 
 /**
  * Judges the paper behind `bands`. It is `shadowed` when it is unevenly lit and most print is dark. `paperColour` is
@@ -25,8 +33,6 @@ export function measureLighting(photo, bands) {
         .map((band) => cutStrip(photo, band, SQUEEZE))
         .map((strip) => ({ strip, ...measureStrip(strip) }))
         .filter(({ lightInk }) => !lightInk);
-    const isBlack = ({ strip, ground, contrast }) =>
-        measureStrip(dropOutColours(strip, ground)).contrast > MIN_BLACK_CONTRAST_RATIO * contrast;
     const levelsByChannel = [0, 1, 2].map((channel) => darkStrips.map(({ ground }) => ground[channel]));
     const [, greenLevels] = levelsByChannel;
     const hasBlackPrint = darkStrips.filter(isBlack).length >= MIN_BLACK_PRINT_SHARE * bands.length;
