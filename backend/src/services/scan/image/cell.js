@@ -37,11 +37,13 @@ function describeWord(word, band, measures, isCutOff) {
 /** Returns `band` without its ends that hold none of `glyphs`, as when the detector took in an icon or a stamp. */
 function trimBand(band, glyphs) {
     if (glyphs.length === 0) return band;
-    const trimEnd = (offset) => {
-        const distance = (offset + GLYPH_MARGIN) * band.thickness;
-        return band.length / 2 - distance > GLYPH_MARGIN * band.thickness ? distance : band.length / 2;
+    const trimEnd = ({ offset, character }, direction) => {
+        const distance = (direction * offset + GLYPH_MARGIN) * band.thickness;
+        // One ILLEGIBLE glyph stands for a run of any length.
+        const isEmpty = character !== ILLEGIBLE && band.length / 2 - distance > GLYPH_MARGIN * band.thickness;
+        return direction * (isEmpty ? distance : band.length / 2);
     };
-    const [start, end] = [-trimEnd(-glyphs[0].offset), trimEnd(glyphs.at(-1).offset)];
+    const [start, end] = [trimEnd(glyphs[0], -1), trimEnd(glyphs.at(-1), 1)];
     const shift = (start + end) / 2;
     const [x, y] = [band.x + shift * Math.cos(band.angle), band.y + shift * Math.sin(band.angle)];
     return { ...band, x, y, length: end - start };
