@@ -1,86 +1,129 @@
-// Finds the long, nearly vertical edges of an upright photo. A mask is `{ pixels, width, height }`.
-import sharp from "sharp";
-import { getMaxChannel } from "./raster.js";
-import { cutUpright, turn, warp } from "./warp.js";
+// Traces the long, nearly vertical edges of a plane: `{ pixels, width, height }`, with one byte for each pixel.
+import { applyClosing, dilatePixels, erodePixels } from "./morphology.js";
+import { clamp, maxBy, range } from "./numbers.js";
 
-/** Sizes are in pixels of a mask, in which a line of text is this high. */
-export const LINE = 4;
-const EDGE_REACH = 3;
-const EDGE_CONTRAST = 0.07;
-const MIN_EDGE_LENGTH = 8 * LINE;
-const MAX_LEAN = 0.2;
-const SAMPLES_PER_PIXEL = 5;
-// In samples.
-const THIN_LINE_RADIUS = 6;
-const THIN_LINE_CONTRAST = 0.055;
+/** Sizes are in pixels of a plane, in which a line of text is this high. */
+export const LINE = 8;
+const TEXT_REACH = [1, 1, 3];
+// An edge changes the brightness by this many 8-bit levels plus this fraction.
+const MIN_LEVEL_CHANGE = 4;
+const MIN_RELATIVE_CHANGE = 0.03;
+// An edge is a chain of straight segments. Each is this high, and moves sideways by one of SHIFTS.
+const SEGMENT_HEIGHT = 12;
+const SHIFTS = range(-3, 3);
+const BEND_COST = 1.5;
+const MIN_SCORE = 6 * LINE;
+const MIN_EDGE_DISTANCE = 0.7 * LINE;
+const MAX_SHARED_RATIO = 0.3;
+const MIN_VISIBLE_RATIO = 0.85;
+
+export function transposePlane({ pixels, width, height }) {
+    const transposed = new Uint8Array(pixels.length);
+    for (let y = 0; y < height; y++) {
+        for (let x = 0; x < width; x++) transposed[x * height + y] = pixels[y * width + x];
+    }
+    return { pixels: transposed, width: height, height: width };
+}
+
+/** Returns 1 for each pixel at a step in brightness or on a thin line, once the text is removed, and -1 for any other. */
+function scorePixels({ pixels, width }) {
+    // Thickening keeps a slanted line unbroken through the vertical closing.
+    const background = applyClosing(erodePixels(pixels, [1], [1]), [width], TEXT_REACH);
+    const [maxLevels, minLevels] = [dilatePixels, erodePixels].map((filter) => filter(background, [1], [1, 1]));
+    const scores = new Int8Array(pixels.length);
+    for (let index = 0; index < scores.length; index++) {
+        const change = maxLevels[index] - minLevels[index];
+        scores[index] = change > MIN_LEVEL_CHANGE + MIN_RELATIVE_CHANGE * maxLevels[index] ? 1 : -1;
+    }
+    return scores;
+}
+
+/** Returns the score of the segment with `shift` from each pixel of `startRow`. `direction` is -1 for up, 1 for down. */
+function scoreSegments({ scores, width }, startRow, direction, shift) {
+    const totals = new Float32Array(width);
+    for (let step = 0; step < SEGMENT_HEIGHT; step++) {
+        const offset = (startRow + direction * step) * width + Math.round((shift * step) / SEGMENT_HEIGHT);
+        for (let x = SHIFTS.length; x < width - SHIFTS.length; x++) totals[x] += scores[offset + x];
+    }
+    return totals;
+}
 
 /**
- * Returns a mask of the horizontal changes in brightness after a median filter removes the text.
- * The coloured stripe at the end of a paper roll makes no step. `frame` and `scale` are as in `cutUpright`.
+ * Finds the best chains from `startRow` by dynamic programming. Returns one `{ shift, totals, successors }` for each
+ * of SHIFTS: by start column, the score of the best chain that begins with that shift, and the entry that continues it.
  */
-export async function findBrightnessSteps(photo, { angle, frame, scale }) {
-    const thumbnail = cutUpright(photo, angle, frame, scale);
-    const { width, height } = thumbnail;
-    const brightness = await sharp(getMaxChannel(thumbnail), { raw: { width, height, channels: 1 } })
-        .median(Math.min(2 * LINE - 1, width, height))
-        .toColourspace("b-w")
-        .raw()
-        .toBuffer();
-    const pixels = new Uint8Array(width * height);
-    for (let index = 0; index < pixels.length; index++) {
-        const x = index % width;
-        const left = brightness[index - Math.min(x, EDGE_REACH)];
-        const right = brightness[index + Math.min(width - 1 - x, EDGE_REACH)];
-        if (Math.abs(right - left) > 4 + EDGE_CONTRAST * Math.max(right, left)) pixels[index] = 1;
-    }
-    return { pixels, width, height };
-}
-
-/** Returns a mask of the thin dark lines outside `bands`, such as the shadow of one sheet of paper on another. */
-export function findThinLines(photo, { angle, frame, scale }, bands) {
-    const [width, height] = [frame.width, frame.height].map((length) => Math.ceil(length * scale));
-    const locateSample = (column, row) =>
-        turn({ x: frame.x + column / SAMPLES_PER_PIXEL / scale, y: frame.y + (row + 0.5) / scale }, -angle);
-    const levels = getMaxChannel(warp(photo, width * SAMPLES_PER_PIXEL, height, locateSample));
-    const pixels = new Uint8Array(width * height);
-    for (let index = THIN_LINE_RADIUS; index < levels.length - THIN_LINE_RADIUS; index++) {
-        const sideLevel = Math.min(levels[index - THIN_LINE_RADIUS], levels[index + THIN_LINE_RADIUS]);
-        if (sideLevel - levels[index] > 2 + THIN_LINE_CONTRAST * sideLevel)
-            pixels[Math.floor(index / SAMPLES_PER_PIXEL)] = 1;
-    }
-    for (const { x, y, length } of bands) {
-        // The end of a band can overlap the edge that cuts its text off.
-        const radius = Math.max(1, (length - 1.5 * LINE) / 2);
-        for (let row = Math.max(0, Math.round(y - LINE / 2)); row < y + LINE / 2; row++) {
-            pixels.fill(0, row * width + Math.max(0, x - radius), row * width + x + radius);
-        }
-    }
-    return { pixels, width, height };
-}
-
-/** The longest straight, nearly upright run of a mask's pixels on a line through a point, or null. */
-function fitEdge({ pixels, width, height }, point, inward) {
-    let best = { score: MIN_EDGE_LENGTH };
-    for (let lean = -MAX_LEAN; lean <= MAX_LEAN; lean += 0.02) {
-        for (let y = 0, top = 0, score = 0; y < height; y++) {
-            const x = Math.round(point.x + lean * (y - point.y));
-            score += x >= 0 && x < width && pixels[y * width + x] ? 1 : -1;
-            if (score <= 0) {
-                score = 0;
-                top = y;
+function findChains(scoreMap, startRow, direction) {
+    const endRow = startRow + direction * SEGMENT_HEIGHT;
+    if (endRow < 0 || endRow >= scoreMap.height) return [];
+    const continuations = findChains(scoreMap, endRow, direction);
+    return SHIFTS.map((shift) => {
+        const totals = scoreSegments(scoreMap, startRow, direction, shift);
+        const successors = new Array(totals.length);
+        for (let x = SHIFTS.length; x < totals.length - SHIFTS.length; x++) {
+            let bestGain = 0;
+            for (const continuation of continuations) {
+                const bend = continuation.shift - shift;
+                const gain = continuation.totals[x + shift] - BEND_COST * bend * bend;
+                if (gain > bestGain) [bestGain, successors[x]] = [gain, continuation];
             }
-            if (score > best.score && top < point.y && y > point.y) best = { score, top, bottom: y, lean };
+            totals[x] += bestGain;
         }
-    }
-    if (best.lean === undefined) return null;
-    return { ...best, depthOf: ({ x, y }) => inward * (x - point.x - best.lean * (y - point.y)) };
+        return { shift, totals, successors };
+    });
 }
 
-/** Returns the edges of `mask` outward from `centre`. `inward` is 1 for those on the left and -1 on the right. */
-export function listEdges(mask, centre, inward) {
+/** Returns the `score` of the best of `chains` from column `startX`, and the `columns` at which its segments end. */
+function followChain(chains, startX) {
+    const first = maxBy(chains, ({ totals }) => totals[startX]);
+    const columns = [];
+    for (let chain = first, x = startX; chain;) {
+        [chain, x] = [chain.successors[x], x + chain.shift];
+        columns.push(x);
+    }
+    return { score: first?.totals[startX] ?? 0, columns };
+}
+
+function createEdge({ scores, width }, { top, columns }) {
+    const lastIndex = columns.length - 1;
+    const meanShift = (columns[lastIndex] - columns[0]) / lastIndex;
+
+    function getX(y) {
+        const position = (y - top) / SEGMENT_HEIGHT;
+        const index = clamp(Math.floor(position), 0, lastIndex);
+        const shift = position > 0 && index < lastIndex ? columns[index + 1] - columns[index] : meanShift;
+        return columns[index] + shift * (position - index);
+    }
+
+    function isVisible(startY, endY) {
+        const rows = range(Math.round(Math.min(startY, endY)), Math.round(Math.max(startY, endY)));
+        return rows.filter((y) => scores[y * width + Math.round(getX(y))] > 0).length > MIN_VISIBLE_RATIO * rows.length;
+    }
+
+    return { top, bottom: top + lastIndex * SEGMENT_HEIGHT, getX, isVisible };
+}
+
+/** Whether a chain runs along `edge` for much of its length, as one that starts on blank paper does. */
+function mergesWith({ top, columns }, edge) {
+    const isShared = (x, index) => Math.abs(x - edge.getX(top + index * SEGMENT_HEIGHT)) < MIN_EDGE_DISTANCE;
+    return columns.filter(isShared).length > MAX_SHARED_RATIO * columns.length;
+}
+
+/**
+ * Returns the edges of `plane` that cross `row`, from left to right. An edge can bend and have gaps. It has a `top`, a
+ * `bottom`, `getX(y)`, which continues straight beyond both, and `isVisible(startY, endY)`.
+ */
+export function traceEdges(plane, row) {
+    const scoreMap = { ...plane, scores: scorePixels(plane) };
+    const [upwardChains, downwardChains] = [-1, 1].map((direction) => findChains(scoreMap, row, direction));
+    const chains = range(0, plane.width - 1).map((x) => {
+        const [upward, downward] = [followChain(upwardChains, x), followChain(downwardChains, x)];
+        const columns = [...upward.columns.toReversed(), x, ...downward.columns];
+        return { score: upward.score + downward.score, top: row - upward.columns.length * SEGMENT_HEIGHT, columns };
+    });
     const edges = [];
-    for (let x = centre.x; x > 0 && x < mask.width; x -= inward) edges.push(fitEdge(mask, { x, y: centre.y }, inward));
-    const isLocalMaximum = (edge, index) =>
-        edges.slice(index + 1, index + 1 + EDGE_REACH).every((next) => !next || next.score <= 1.1 * edge.score);
-    return edges.filter((edge, index) => edge && isLocalMaximum(edge, index));
+    for (const chain of chains.sort((first, second) => second.score - first.score)) {
+        if (chain.score < MIN_SCORE) break;
+        if (!edges.some((edge) => mergesWith(chain, edge))) edges.push(createEdge(scoreMap, chain));
+    }
+    return edges.sort((first, second) => first.getX(row) - second.getX(row));
 }

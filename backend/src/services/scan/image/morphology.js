@@ -20,7 +20,7 @@ function dilateByOffset(source, target, start, end, offset) {
     }
 }
 
-function dilatePixels(pixels, strides, steps) {
+export function dilatePixels(pixels, strides, steps) {
     const offsets = strides.flatMap((stride) => steps.map((step) => step * stride));
     // Zero padding on both sides keeps every word read within bounds.
     const start = Math.max(...offsets) + WORD_BYTES;
@@ -41,7 +41,7 @@ export function invertPixels(pixels) {
     return inverted;
 }
 
-const erodePixels = (pixels, strides, steps) => invertPixels(dilatePixels(invertPixels(pixels), strides, steps));
+export const erodePixels = (pixels, strides, steps) => invertPixels(dilatePixels(invertPixels(pixels), strides, steps));
 
 /**
  * Morphological closing: returns a copy of `pixels` without the minima that are narrower than twice the sum of `steps`.

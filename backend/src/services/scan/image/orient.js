@@ -14,7 +14,7 @@ const BEST_PITCH = 20;
 const SAMPLE_LENGTH = 6;
 
 /** The angle from one direction to another, where opposite directions are the same. */
-const turnBetween = (from, to) => Math.atan(Math.tan(to - from));
+export const turnBetween = (from, to) => Math.atan(Math.tan(to - from));
 
 export const runsAlong = (band, angle) =>
     band.spine.length === 0 || Math.abs(turnBetween(angle, band.angle)) < SAME_DIRECTION;
@@ -48,6 +48,15 @@ function stretchFor(readings) {
     return pitches.length > 0 ? clamp(BEST_PITCH / Math.min(...pitches), 0.85, 1.3) : 1;
 }
 
+/** Returns the `direction` in which most of the length of `bands` runs, and the `lines` that run that way. */
+export function findDirection(bands) {
+    const groups = bands.map(({ angle }) => bands.filter((band) => runsAlong(band, angle)));
+    const lines = maxBy(groups, (group) => sum(group.map(({ length }) => length)));
+    const measured = lines[0].angle + median(lines.map((band) => turnBetween(lines[0].angle, band.angle)));
+    const square = Math.round(measured / QUARTER_TURN) * QUARTER_TURN;
+    return { direction: Math.abs(measured - square) < NEGLIGIBLE_ANGLE ? square : measured, lines };
+}
+
 /**
  * Judges a photo's text by its longest bands: the `angle` at which it reads, its `lineHeight`, the `stretch` that
  * suits its letters, and the result of `measureLighting`. Null when no band is long.
@@ -59,11 +68,7 @@ export async function orient(networks, photo, bands) {
         .slice(0, LEADING_BANDS);
     if (longest.length === 0) return null;
 
-    const groups = longest.map(({ angle }) => longest.filter((band) => runsAlong(band, angle)));
-    const lines = maxBy(groups, (group) => sum(group.map(({ length }) => length)));
-    const measured = lines[0].angle + median(lines.map((band) => turnBetween(lines[0].angle, band.angle)));
-    const square = Math.round(measured / QUARTER_TURN) * QUARTER_TURN;
-    const direction = Math.abs(measured - square) < NEGLIGIBLE_ANGLE ? square : measured;
+    const { direction, lines } = findDirection(longest);
     const { angle, readings } = await readUpright(networks, photo, lines, direction);
     return {
         angle,

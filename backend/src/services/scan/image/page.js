@@ -32,7 +32,7 @@ async function detectText(networks, sheet, shadowedSheet, lineHeight) {
     const bands = (await detectBands(networks, blackInkSheet, scale)).filter((band) => runsAlong(band, 0));
     if (bands.length === 0) return null;
 
-    const isOnPaper = await findPaper(shadowedSheet, { angle: 0, lineHeight }, { x: 0, y: 0, width, height }, bands);
+    const isOnPaper = await findPaper(shadowedSheet, bands);
     const undetectedBands = await findUndetectedBands(sheet, bands, lineHeight);
     return {
         bands: joinTouchingBands(bands.filter(isOnPaper).map((band) => clipToPaper(band, isOnPaper))),

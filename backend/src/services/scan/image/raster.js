@@ -33,15 +33,6 @@ export function getBrightness({ data, width, height }) {
     return brightness;
 }
 
-/** Returns the highest channel of each pixel. Dyed paper is as light as white paper in it, and black print is dark. */
-export function getMaxChannel({ data, width, height }) {
-    const levels = new Uint8Array(width * height);
-    for (let pixel = 0, index = 0; pixel < levels.length; pixel++, index += 3) {
-        levels[pixel] = Math.max(data[index], data[index + 1], data[index + 2]);
-    }
-    return levels;
-}
-
 /** Returns the byte offsets of SAMPLE_COUNT pixels that are spread evenly over a raster. */
 function getSampleOffsets({ width, height }) {
     return SAMPLE_POSITIONS.map((position) => Math.floor(position * width * height) * 3);

@@ -3,12 +3,12 @@ import { boxOfBand, enclose, grow, inPixels, intersect, liesOn } from "./boxes.j
 import { detectBands } from "./detect.js";
 import { joinTouchingBands } from "./join.js";
 import { fitLean } from "./lean.js";
-import { clamp, median, quantile } from "./numbers.js";
+import { clamp, median, quantile, sum } from "./numbers.js";
 import { orient, runsAlong } from "./orient.js";
 import { findPaper } from "./paper.js";
 import { isScreenshot } from "./raster.js";
 import { detectFrontText } from "./show-through.js";
-import { cutUpright, turn } from "./warp.js";
+import { cutUpright, getTurnedBox, turn } from "./warp.js";
 
 const SURVEY_PIXELS = 400_000;
 // One detector tile, which shows the text of a phone's screen at about the size that a second detection would.
@@ -16,7 +16,8 @@ const SCREENSHOT_SURVEY_PIXELS = 600_000;
 const MIN_REUSABLE_LINE_HEIGHT = 16;
 const SURVEY_MIN_WIDTH = 320;
 const SURVEY_MIN_LINE = 10;
-const FEWEST_LINES = 4;
+// In line heights.
+const MIN_TEXT_LENGTH = 50;
 const MARGIN_LINES = 5;
 // The network reads lines 48 pixels high, so larger ones gain nothing.
 const MAX_LINE_HEIGHT = 48;
@@ -28,8 +29,11 @@ async function surveyText(networks, photo, pixelCount) {
     const detectAtScale = async (scale) => ({ scale, bands: await detectBands(networks, photo, scale) });
     const scale = clamp(Math.sqrt(pixelCount / (width * height)), Math.min(1, SURVEY_MIN_WIDTH / width), 2);
     const survey = await detectAtScale(scale);
-    const heights = survey.bands.filter(({ spine }) => spine.length > 0).map(({ thickness }) => thickness * scale);
-    const isSufficient = heights.length >= FEWEST_LINES && median(heights) > SURVEY_MIN_LINE;
+    const lines = survey.bands.filter(({ spine }) => spine.length > 0);
+    // Most lines are missed or merged when they are too small, and the rest then seem large enough.
+    const isSufficient =
+        sum(lines.map(({ length, thickness }) => length / thickness)) >= MIN_TEXT_LENGTH &&
+        median(lines.map(({ thickness }) => thickness * scale)) > SURVEY_MIN_LINE;
     return isSufficient || scale >= 1 ? survey : detectAtScale(2.1 * scale);
 }
 
@@ -50,19 +54,16 @@ export async function straightenPhoto(networks, original) {
     const { raster: photo, detection: survey } = isRendered
         ? { raster: original, detection: await surveyText(networks, original, SCREENSHOT_SURVEY_PIXELS) }
         : await detectFrontText(networks, original, (raster) => surveyText(networks, raster, SURVEY_PIXELS));
-    const orientation = await orient(networks, photo, survey.bands);
+    const isOnPaper = await findPaper({ ...photo, isRendered }, survey.bands);
+    const paperBands = survey.bands.filter(isOnPaper);
+    const orientation = await orient(networks, photo, paperBands);
     if (!orientation) return null;
 
     const { angle, lineHeight, shadowed, stretch } = orientation;
-    const corners = [0, photo.width].flatMap((x) => [0, photo.height].map((y) => turn({ x, y }, angle)));
-    const photoBox = enclose(corners.map((corner) => ({ ...corner, width: 0, height: 0 })));
-    const uprightBands = survey.bands
+    const photoBox = getTurnedBox(photo, angle);
+    const bands = paperBands
         .filter((band) => runsAlong(band, angle))
         .map((band) => ({ ...band, ...turn(band, angle), spine: band.spine.map((point) => turn(point, angle)) }));
-    const isOnPaper = await findPaper(photo, orientation, photoBox, uprightBands);
-    const bands = uprightBands.filter(isOnPaper);
-    if (bands.length === 0) return null;
-
     const drop = fitBend(bands);
     const displacements = bands.flatMap(({ spine }) => spine).map(({ x, y }) => Math.abs(drop(x, y)));
     // Correcting a negligible bend would only blur the text.

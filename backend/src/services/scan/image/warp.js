@@ -1,3 +1,5 @@
+import { enclose } from "./boxes.js";
+
 const MESH = 16;
 
 /** Bilinear interpolation of one channel, from the top left sample at `index`. Weights are in 256ths. */
@@ -57,6 +59,12 @@ export function warp(source, width, height, locate) {
 /** Where a point of a photo lies once the photo is turned so that text at `angle` is level. */
 export function turn({ x, y }, angle) {
     return { x: x * Math.cos(angle) + y * Math.sin(angle), y: y * Math.cos(angle) - x * Math.sin(angle) };
+}
+
+/** Returns the box that encloses a raster once it is turned by `angle`. */
+export function getTurnedBox({ width, height }, angle) {
+    const corners = [0, width].flatMap((x) => [0, height].map((y) => turn({ x, y }, angle)));
+    return enclose(corners.map((corner) => ({ ...corner, width: 0, height: 0 })));
 }
 
 /** Cuts out a band, `{ x, y, length, thickness, angle }` about its centre, as a level strip of the given size. */
