@@ -87,6 +87,14 @@ describe("a date without a year", () => {
         expect(linkByDate("2026-08-30", { date: [{ day: 30, month: 8 }], isSettled: true }).cause).toBe("other_date");
     });
 
+    test("takes its year from a placement date that has the month first", () => {
+        const listReadings = (year) => [
+            { day: 1, month: 10, year },
+            { day: 10, month: 1, year },
+        ];
+        expect(linkByDate("2026-01-10", { date: listReadings(null), placed: listReadings(2026) }).matchId).toBe(0);
+    });
+
     test("never puts the placement date in the future", () => {
         expect(linkByDate("2026-08-30", { placed: [{ day: 28, month: 8 }] }).cause).toBe("other_date");
     });
