@@ -1,18 +1,24 @@
 // Holds the legs against the printed totals. A total may flag a value or offer one; it never fills one in.
 import { sumAmounts } from "@novanta/rules/money/amounts.js";
 import { isOdds } from "@novanta/rules/money/odds.js";
-import { distance } from "fastest-levenshtein";
 import { CENT, isLikelyLeg, isRead, isRoundAmount, multiplyPrices, toHundredths } from "./arithmetic.js";
 import { blankLeg } from "./legs/holes.js";
+import {
+    MAX_UNPRINTED_BOOST,
+    MIN_NET_RATIO,
+    differInOneDigit,
+    flagPrices,
+    hasOtherExplanation,
+    mayBeMisread,
+    repriced,
+} from "./mismatches.js";
 
-/** Multiples earn a bonus of up to about this much for each leg from the third. */
+/** Multiples earn a bonus of up to about this much for each leg from the third, and some doubles once. */
 const BONUS_PER_LEG = 1.05;
 const MAX_LEG_COUNT = 30;
 const FLOAT_DUST = 1e-9;
 /** American prices are themselves rounded, and a fractional one is often multiplied as two decimals. */
 const SLACK_PER_LEG = { decimal: 0, fraction: 0.004, american: 0.004 };
-
-const differInOneDigit = (a, b) => distance(a.toFixed(2), b.toFixed(2)) === 1;
 
 /** The slip's total odds as it prints them, and as its return implies them: `{ value, slack }`. */
 function targetsOf({ totalOdds, stake, potentialReturn, bonus, bonusPercent, freeBet }) {
@@ -30,8 +36,6 @@ function fits(legs, { value, slack }) {
     const surplus = multiplyPrices(legs) - value + FLOAT_DUST;
     return surplus >= -slack / 2 - value * rounding && surplus < slack + value * rounding;
 }
-
-const repriced = (leg, value, doubt) => ({ ...leg, price: { ...leg.price, value, doubt } });
 
 /** The price that one leg would need for the legs to fit a total, or null. */
 function impliedPrice(leg, legs, targets) {
@@ -85,7 +89,7 @@ function explainMismatch(legs, targets, printed) {
         };
     }
     const isBoost = printed.isBoosted && legs.length > 1 && printed.legCount === legs.length;
-    if (excess > 1 && (isBoost || excess <= BONUS_PER_LEG ** (legs.length - 2))) {
+    if (excess > 1 && (isBoost || (legs.length > 1 && excess <= BONUS_PER_LEG ** Math.max(1, legs.length - 2)))) {
         if (printed.bonus || printed.bonusPercent) return { legs };
         const bonusAmount = sumAmounts([printed.stake * (target.value - Math.floor(multiplyPrices(legs) * 100) / 100)]);
         return { legs, offers: bonusAmount ? { bonusAmount } : { bonusPercent: toHundredths((excess - 1) * 100) } };
@@ -99,9 +103,8 @@ function explainMismatch(legs, targets, printed) {
         const lastLeg = repriced(legs.at(-1), implied.at(-1) ?? printed.stake, "total_differs");
         return { legs: legs.with(-1, lastLeg), warnings: ["total_differs"] };
     }
-    // A return alone is weak evidence against the prices: the stake may be misread, or tax taken off.
-    if (!printed.totalOdds) return { legs, warnings: ["total_differs"] };
-    return { legs: legs.map((leg) => repriced(leg, leg.price.value, "total_differs")), warnings: ["total_differs"] };
+    const isExplained = !printed.totalOdds && hasOtherExplanation(multiplyPrices(legs), printed);
+    return { legs: isExplained ? legs : flagPrices(legs), warnings: ["total_differs"] };
 }
 
 /** Drops a row with no match whose price is the total odds or the return of the other legs, under a label that we do not know. */
@@ -121,6 +124,16 @@ function dropTotalRows(legs, { stake, unlabelled, reconciledAmounts = [] }) {
     return legs.filter((leg) => isLikelyLeg(leg) || !leg.price.value || !isTotal(leg.price));
 }
 
+/** Returns `legs` without each leg that has no readable bet, and without all of them. */
+function listLegSubsets(legs) {
+    const unreadLegs = legs.filter(
+        ({ bets, price }) => price.value && bets.every(({ named }) => !named) && bets[0].doubts.market,
+    );
+    return [...unreadLegs.map((leg) => [leg]), unreadLegs]
+        .map((omittedLegs) => legs.filter((leg) => !omittedLegs.includes(leg)))
+        .filter(({ length }) => length > 1);
+}
+
 /** For a slip that is not a system: `{ legs, offers, warnings, isWhole }`. `isWhole` means that the prices make the total. */
 export function checkPrices(allLegs, printed) {
     const found = dropTotalRows(allLegs, printed);
@@ -133,10 +146,18 @@ export function checkPrices(allLegs, printed) {
         !targets.length && solid.length > 1 && printed.unlabelled.some((value) => fits(solid, { value, slack: CENT }));
     const isWhole = isPriced(solid) && (matchesTotal(solid) || hasUnlabelledTotal());
     if (isWhole) return { legs: isOneBuilder(solid) ? addCountedLegs(solid, printed) : solid, isWhole };
+    // So was a priced row with no readable bet. On a settled slip it may be a void leg, which the total leaves out.
+    const wholeLegs = listLegSubsets(solid).find((legs) => !printed.isSettled && isPriced(legs) && matchesTotal(legs));
+    if (wholeLegs) return { legs: wholeLegs, isWhole: true };
 
     const legs = addCountedLegs(found, printed);
     const unread = legs.filter((leg) => !isRead(leg));
-    if (!targets.length || !legs.length || unread.length > 1) return { legs };
+    if (!targets.length || !legs.length) return { legs };
+    // An unread price can only raise the product.
+    const minOdds = multiplyPrices(legs.filter(isRead));
+    if (unread.length > 0 && !printed.isSettled && targets.every(({ value }) => value < MIN_NET_RATIO * minOdds))
+        return { legs: flagPrices(legs), warnings: ["total_differs"] };
+    if (unread.length > 1) return { legs };
     if (!unread.length) return matchesTotal(legs) ? { legs } : explainMismatch(legs, targets, printed);
     const offer = impliedPrice(unread[0], legs, targets) ?? unread[0].price.value;
     return { legs: legs.map((leg) => (leg === unread[0] ? repriced(leg, offer, leg.price.doubt) : leg)) };
@@ -157,6 +178,7 @@ export function checkStake(
         return [unclearStake, ...unlabelled].includes(implied)
             ? { stake: implied, offer: null }
             : { stake, offer: implied };
-    const isMisread = stake === toHundredths(implied * 100) || (totalOdds && differInOneDigit(stake, implied));
+    const isMisread =
+        mayBeMisread(stake, implied) && (totalOdds || Math.abs(implied / stake - 1) > MAX_UNPRINTED_BOOST - 1);
     return isMisread ? { stake: null, offer: implied } : { stake, offer: null };
 }

@@ -9,9 +9,12 @@ const FREE_BET = anywhere(
     (?!\\D*(?:0[.,]00|no$|available|balance|disponibile))`,
 );
 const ITALIAN = anywhere("quota|puntata|importo|vincita|esito|calcio|giocato|multipla|singola|tempo");
+/** A return that is a multiple of this is the bookmaker's limit, and says nothing of the prices. */
+const PAYOUT_LIMIT_STEP = 10_000;
 
 const isClear = ({ value, doubts, field, isUncertain }) =>
     value !== null && !(isUncertain && field === "stake") && !doubts.some((word) => /\d/.test(word));
+const isPayoutLimit = ({ field, value }) => field === "potentialReturn" && value > 0 && value % PAYOUT_LIMIT_STEP === 0;
 const getPriority = ({ isAside, isInferred, isGrandTotal }) => (isAside || isInferred ? 0 : isGrandTotal ? 2 : 1);
 
 function legCountOf(lines) {
@@ -73,7 +76,7 @@ function readLabelledTerms(lines) {
     const sums = listSlipTotals(lines);
     const all = (field) =>
         sums
-            .filter((cell) => cell.field === field && cell.value !== null)
+            .filter((cell) => cell.field === field && cell.value !== null && !isPayoutLimit(cell))
             .sort((a, b) => getPriority(b) - getPriority(a) || Boolean(b.isDistinctive) - Boolean(a.isDistinctive));
     const sum = (field) => all(field).find(isClear)?.value ?? null;
     // A currency sign is often lost, so in "Double 10,00" a round figure may be the stake.

@@ -6,6 +6,7 @@ import { assignBankers } from "./legs/bankers.js";
 import { flagUnconfirmedLeg } from "./legs/blurs.js";
 import { findLegsWithoutCaptions } from "./legs/captions.js";
 import { addUnreadRows } from "./legs/holes.js";
+import { addCountedConditions, addFadedConditions } from "./legs/lost-conditions.js";
 import { confirmStatements, flagOutliers } from "./legs/outliers.js";
 import { completeAwayNames, trimToCommonShape } from "./legs/shape.js";
 import { addStrayBets } from "./legs/strays.js";
@@ -16,6 +17,7 @@ import { markLines } from "./lines/mark-lines.js";
 import { readPrinted } from "./printed.js";
 import { rowsOf } from "./rows.js";
 import { stitch } from "./stitch.js";
+import { checkSystemPrices } from "./system-checks.js";
 import { readSystem } from "./system.js";
 
 // A league's caption can look like a match too, so each selection is allowed two.
@@ -57,6 +59,8 @@ function readLegs(slipLines, knowledge, isTyped) {
         flagOutliers,
         confirmStatements,
         addStrayBets,
+        ...(isTyped ? [] : [addFadedConditions]),
+        addCountedConditions,
         assignBankers,
         withDates,
         assignSharedMatches,
@@ -111,8 +115,10 @@ const readSeveralBets = (legs, { stake }) => ({
 function checkLegs(lines, legs, printed) {
     const countedLegs = addCountedLegs(legs, printed);
     const system = readSystem(lines, countedLegs, printed);
-    if (system)
-        return { legs: countedLegs, createTerms: () => ({ type: "system", offers: {}, warnings: [], ...system }) };
+    if (system) {
+        const { warnings = [], ...check } = checkSystemPrices(countedLegs, system, printed);
+        return { ...check, createTerms: () => ({ type: "system", offers: {}, warnings, ...system }) };
+    }
     if (printed.hasSeveralBets && legs.length > 1) return { legs, createTerms: readSeveralBets };
     return { ...checkPrices(assignLonePrice(legs, printed), printed), createTerms: readAccumulator };
 }

@@ -8,7 +8,7 @@ import { remembered } from "./remembered.js";
 import { listPlayedSizes, resolveSizes } from "./system-sizes.js";
 
 /** Returns `{ counts, bankerCount, getBestOdds }`. `counts` maps each possible size to its number of combinations. */
-function describeLegs(legs) {
+export function describeLegs(legs) {
     const slots = legs.map(({ teams, banker }) => ({ matchId: teams && JSON.stringify(teams), banker }));
     const listPrices = (areBankers) =>
         legs.filter(({ banker }) => Boolean(banker) === areBankers).map(({ price }) => exact(price.value ?? 0));

@@ -1,11 +1,12 @@
 // Reads a run of lines as a bet builder, with or without a heading. Costs are on the scale of costs.js.
 import { middleOf } from "../../image/boxes.js";
-import { cellsOf, holds, isAllBlur, textOf } from "../lines/cells.js";
+import { cellsOf, holds, isAllBlur } from "../lines/cells.js";
 import { BLANK_BET } from "../wording/read-bet.js";
 import { isSound, isUnresolved } from "./bet.js";
 import { isList } from "./condition-lines.js";
-import { MISSING_CONDITION_COST, hasMarketAndPick, readConditions } from "./conditions.js";
+import { hasMarketAndPick } from "./conditions.js";
 import { boxAround, gapBetween } from "./spacing.js";
+import { MISSING_CONDITION_COST, readConditions } from "./split-conditions.js";
 
 const NO_HEADING_COST = 0.5;
 
@@ -23,12 +24,19 @@ function countForeignCells(lines) {
 export function readBuilder(lines, betLines, teams, knowledge) {
     // With no teams, a blurred first line is the match and not a condition.
     const skipCount = Number(!teams && isAllBlur(lines[0]));
-    const { bets: conditions, cost } = readConditions(betLines.slice(skipCount), teams, knowledge, 2);
+    const minCount = cellsOf(lines, "builder").every(({ isWeak }) => isWeak) ? 1 : 2;
+    const {
+        bets: conditions,
+        cost,
+        excusedCost,
+    } = readConditions(betLines.slice(skipCount), teams, knowledge, minCount);
     const withSubstitute = cellsOf(lines, "noise").some(({ isSubstituteBadge }) => isSubstituteBadge);
     const bets = conditions.map((bet) => (bet.player && withSubstitute ? { ...bet, withSubstitute } : bet));
-    if (bets.length < 2) return { bets: [bets[0] ?? BLANK_BET, BLANK_BET], cost: cost + MISSING_CONDITION_COST };
+    const isCombinedMarket = minCount === 1 && ["combo", "other"].includes(bets[0]?.market);
+    if (bets.length < 2 && !isCombinedMarket)
+        return { bets: [bets[0] ?? BLANK_BET, BLANK_BET], cost: cost + MISSING_CONDITION_COST };
     // Under a heading, a condition that reads badly is still better kept than left out.
-    return { bets, cost: cost / 2 + 2 * countForeignCells(lines.slice(skipCount)) };
+    return { bets, cost: (cost - excusedCost) / 2 + 2 * countForeignCells(lines.slice(skipCount)) };
 }
 
 /** Whether the price stands apart from every bet: on one side of them all, or centered beside several "market: pick" lines. */
@@ -47,14 +55,18 @@ function isSharedPrice(lines, teams, priceCell, { roleOf, sideOf }) {
 
 /**
  * Reads whole bets with one price beside one of them as a builder, or returns null. Two bets joined by "&" are one
- * combined market, unless a heading precedes them. Stacked bets may be legs that lost their match and price, so that
+ * combined market, unless a heading precedes them or each has its own "market: pick". Stacked bets may be legs that lost their match and price, so that
  * reading `needsTotal` to confirm it.
  */
 function readBetsAroundPrice(betLines, teams, knowledge) {
     const hasHeading = betLines.length > 1 && betLines[0].cells.every(({ role }) => role === "plain");
     const conditionLines = betLines.slice(Number(hasHeading));
-    const text = textOf(conditionLines.flatMap(({ cells }) => cells));
-    const isListed = isList({ text }) || text.split(/ (?:[&+]|and) /i).length > (hasHeading ? 1 : 2);
+    const text = conditionLines
+        .flatMap(({ cells }) => cells.map((cell) => (cell.followsBar ? ": " : " ") + cell.text))
+        .join("");
+    const items = text.split(/ (?:[&+]|and) /i);
+    const isListed =
+        isList({ text }) || items.length > (hasHeading || items.every((item) => /\S: \S/.test(item)) ? 1 : 2);
     const isStacked =
         conditionLines.length > 1 && betLines.slice(1).every((line, row) => gapBetween(betLines[row], line) < 1);
     if (!isListed && !isStacked) return null;

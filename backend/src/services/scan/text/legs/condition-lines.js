@@ -1,13 +1,25 @@
 // Prepares the lines of a builder for the search for its conditions.
 import { fold } from "../../../names/fold.js";
 import { cellsOf, holds, pieceOf, textOf } from "../lines/cells.js";
-import { isWrappedLine } from "../lines/paragraphs.js";
+import { getCenterX, isWrappedLine } from "../lines/paragraphs.js";
+import { gapBetween } from "./spacing.js";
+
+const MIN_CONDITION_LENGTH = 6;
 
 const COMMA = /(?<!\d)[,;]|[,;](?!\d)/g;
 const SLASH = /(?:^| )\/+(?: |$)/g;
 const LIST_SEPARATORS = [COMMA, /(?:^| )\+(?: |$)/g, /(?:^| )(?:&|and|e)(?: |$)|, /gi, SLASH];
+const PICK_SEPARATOR = /\S(?: ?: | [-/»>] )\S|\S \((?:.*\p{L}.*|\d\d?|\d-\d)\)$/u;
 
 export const isList = (cell) => cell.text.search(COMMA) >= 0;
+
+/** Whether a line is in two parts, as a market and its pick are. */
+export const isPair = ({ cells }) => cells.length > 1 || PICK_SEPARATOR.test(cells[0].text);
+
+const getLeftX = ({ x }) => x;
+
+const areAligned = (first, second, edges = [getLeftX]) =>
+    edges.some((getX) => Math.abs(getX(first) - getX(second)) < second.height / 2);
 
 /** Some slips sum the conditions up in a line, and then list them. */
 function dropSummary(lines) {
@@ -26,8 +38,7 @@ function dropSummary(lines) {
 /** A live slip counts each condition's progress on a bar below it. A pick has a label, or is aligned with other text. */
 function dropProgressCounters(lines) {
     const textCells = cellsOf(lines, "wording", "plain");
-    const isCounter = ({ role, box }) =>
-        role === "mark" && !textCells.some((cell) => Math.abs(cell.box.x - box.x) < box.height / 2);
+    const isCounter = ({ role, box }) => role === "mark" && !textCells.some((cell) => areAligned(cell.box, box));
     const isListed = ({ bulleted, label, cells: [{ box }] }) =>
         label || (bulleted && textCells.some((cell) => box.x < cell.box.x + 2 * box.height));
     const expectsSign = (line) => line && /1x2|esito|chance|risultato/i.test(textOf(line.cells));
@@ -52,7 +63,10 @@ function dropPickBullets(lines) {
 /** A blur on a line of its own that starts to the right of every condition is a damaged rule. */
 function dropStrayBlurs(lines) {
     const starts = lines.filter((line) => holds(line, "wording")).map(({ cells }) => cells[0].box);
-    const isStray = ({ role, box }) => role === "blur" && starts.every((start) => box.x > start.x + 4 * start.height);
+    const isStray = ({ role, box }) =>
+        role === "blur" &&
+        starts.every((start) => box.x > start.x + 4 * start.height) &&
+        !cellsOf(lines, "wording").some((cell) => areAligned(cell.box, box));
     return starts.length > 0 ? lines.filter(({ cells }) => !cells.every(isStray)) : lines;
 }
 
@@ -66,8 +80,46 @@ function markLabelsAsBullets(lines) {
     return lines.map((line, row) => (isStart(line, row) ? { ...line, bulleted: true } : line));
 }
 
-export const prepareConditionLines = (lines) =>
-    markLabelsAsBullets(dropPickBullets(dropProgressCounters(dropSummary(dropStrayBlurs(lines)))));
+/**
+ * Sets `isRequired` on each line that must be part of a condition although its words may be unknown. It is aligned with
+ * a known condition and adjacent to another line, and either lies between known conditions or has their form.
+ */
+function markRequiredLines(lines, teams, { betOf, sideOf }) {
+    const knownLines = lines.filter((line) => holds(line, "wording"));
+    const hasConditionForm = (line) =>
+        (isPair(line) && knownLines.some((other) => other !== line && isPair(other))) ||
+        line.cells.some(({ text, doubts }) => doubts.length > 0 || betOf([text], teams).hasPick);
+    function isRequired(line, row) {
+        const isCaption = ({ isCaption, text }) => isCaption || sideOf(text, teams);
+        if (line.place === 0 || textOf(line.cells).length < MIN_CONDITION_LENGTH || line.cells.every(isCaption))
+            return false;
+        const isAligned = knownLines.some(
+            (other) =>
+                other !== line &&
+                (areAligned(other.box, line.box, [getLeftX, getCenterX]) ||
+                    areAligned(other.cells[0].box, line.cells[0].box)),
+        );
+        const isAdjacent = [row - 1, row].some((index) => {
+            const [above, below] = [lines[index], lines[index + 1]];
+            return above && below && gapBetween(above, below) < 1;
+        });
+        const isInterior = row > lines.indexOf(knownLines[0]) && row < lines.indexOf(knownLines.at(-1));
+        return isAligned && isAdjacent && (isInterior || hasConditionForm(line));
+    }
+    return lines.map((line, row) => ({ ...line, isRequired: line.bulleted || isRequired(line, row) }));
+}
+
+export function prepareConditionLines(lines, teams, knowledge) {
+    const steps = [
+        dropStrayBlurs,
+        dropSummary,
+        dropProgressCounters,
+        dropPickBullets,
+        markLabelsAsBullets,
+        markRequiredLines,
+    ];
+    return steps.reduce((result, step) => step(result, teams, knowledge), lines);
+}
 
 /** Splits `cell` at each `separator`. An item keeps the separator before it in `delimiter`, so that it can be rejoined. */
 function splitCell(cell, separator) {
@@ -84,7 +136,8 @@ function splitList(lines, separator) {
     lines.forEach((line, row) => {
         const firstIndex = items.length;
         for (const part of line.cells.flatMap((cell) => splitCell(cell, separator))) {
-            delimiter += part.delimiter || " ";
+            // In a list with another separator, a bar divides a market from its pick.
+            delimiter += part.delimiter || (part.cell?.followsBar && separator !== COMMA ? ": " : " ");
             if (!part.cell) continue;
             const startsParagraph = items.length === firstIndex && row > 0 && !isWrappedLine(lines[row - 1], line);
             items.push({ ...part.cell, delimiter, startsParagraph });

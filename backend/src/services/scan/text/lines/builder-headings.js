@@ -9,4 +9,15 @@ const NAME = loosely(`(?:(?:${COMMON_WORDS})[\\s-]*){0,3}(?:${KEY_WORDS})(?:[\\s
 /** The name may be followed by a count of conditions and by a price. */
 const HEADING = new RegExp(`^\\W*${NAME}(?=: |(?:\\W+x?\\d(?: \\p{L}+)?)?(?:\\W+\\d[\\d.,/]+)?\\W*$)`, "giu");
 
-export const markBuilderHeadings = (lines) => carveAll(lines, HEADING, () => ({ role: "builder" }));
+const SEVERAL = "combo|combi|combinata|multi|multipla|acca";
+const MATCH = "match|game|partita|evento?|gara|incontro|libera";
+/** These may also name one combined market, or the type of the slip. */
+const WEAK_HEADING = new RegExp(
+    `^${loosely(`(?:${SEVERAL}|my) (?:${MATCH})|(?:${MATCH}|player|x) (?:${SEVERAL})`)}(?: x\\d)?(?=(?:\\W+\\d \\p{L}{4,})?\\W*$)`,
+    "giu",
+);
+
+export function markBuilderHeadings(lines) {
+    const marked = carveAll(lines, HEADING, () => ({ role: "builder" }));
+    return carveAll(marked, WEAK_HEADING, () => ({ role: "builder", isWeak: true }));
+}

@@ -106,7 +106,7 @@ function termsIn(text) {
     const isPlainlySize =
         (terms.ratio || terms.k || terms.cover) &&
         (terms.isSystem ||
-            (terms.cover && /^\p{L}+:/u.test(text)) ||
+            (!terms.ratio && /^\p{L}+:/u.test(text) && (terms.cover || !/:.*\p{L}/u.test(rest))) ||
             (terms.combinations && /comb|col|bets|lines|[€£$]/i.test(text)) ||
             STAKED_COUNT.test(text));
     if (/\p{L}/u.test(rest) && !isPlainlySize) return null;

@@ -71,8 +71,8 @@ export function total(bag) {
         base,
         team,
         ...threshold,
-        named: Boolean(counted) || bag.has("overUnder"),
-        doubts: lacksTeam ? ["market"] : [],
+        named: Boolean(counted) || bag.has("overUnder") || bag.tokens.some(({ text }) => /^total[es]?$/i.test(text)),
+        doubts: lacksTeam || (bag.tokens.length === 1 && bag.has("atLeast", "atMost")) ? ["market"] : [],
     };
 }
 

@@ -1,12 +1,13 @@
 // Tells a market that we do not settle from one of ours that was misread or is worded in an unknown way.
 import { parseMarket } from "@novanta/rules/markets/codes.js";
-import { bagOf } from "./bag.js";
+import { bagOf, distinct } from "./bag.js";
 import { isDebris } from "./debris.js";
 import { PICK_KINDS, PLAYER_KINDS, holds, isWhole } from "./kinds.js";
 import { isCommonText, takePlayer } from "./players.js";
 import { listReadings } from "./readings.js";
 import { holdsMisspelling } from "./spelling.js";
 
+const MAX_TOKEN_COUNT = 18;
 const OUTCOME_KINDS = ["result", "doubleChance", "drawNoBet", "handicap", "oddEven", "range", "halfFull"];
 
 /** "Corners 1X2" and "Card Handicap" are whole names of markets, though we settle those only on goals. */
@@ -17,7 +18,7 @@ function isOutcomeOfStatistic(tokens) {
 
 /** "SOMMA GOAL: 2" and "MULTIGOAL: 0" are complete bets on an exact total. */
 const isExactTotal = (tokens) =>
-    isWhole(tokens.at(-1)) &&
+    (isWhole(tokens.at(-1)) || (isWhole(tokens[0]) && tokens[1]?.opensPart)) &&
     tokens.some(({ kind, text }) => kind === "range" || (kind === "count" && /^(somma|sum)/i.test(text)));
 
 /** "1X2 + KANE H. SEGNA" combines a result with a player market, which `combo` cannot express. */
@@ -56,6 +57,20 @@ function hasMisreadKeyword(tokens, player) {
     );
 }
 
+const countKinds = (tokens, ...kinds) => tokens.filter(({ kind }) => kinds.includes(kind)).length;
+
+/** Whether `tokens` have more picks or unknown words than one bet has, as merged bets and unrelated prose do. */
+function exceedsOneBet(tokens) {
+    const clauseCount = 1 + countKinds(tokens, "and", "or", "slash");
+    const countValues = (kind) =>
+        distinct(tokens.filter((token) => token.kind === kind).map(({ value }) => value)).length;
+    return (
+        tokens.length - countKinds(tokens, "filler") > MAX_TOKEN_COUNT ||
+        countKinds(tokens, "words") > clauseCount + 2 ||
+        ["answer", "bound"].some((kind) => countValues(kind) > clauseCount)
+    );
+}
+
 /** Returns `{ player, named, cause }` for `tokens` that no reader accounts for. A `cause` means that the bet is in doubt. */
 export function describeOtherBet(tokens) {
     const action = tokens.find(({ kind }) => [...PLAYER_KINDS, "blank"].includes(kind));
@@ -74,5 +89,6 @@ export function describeOtherBet(tokens) {
         ? hasMisreadKeyword(tokens, player)
         : tokens.some(isFragment) || tokens.some(isDebris) || hasStrayCharacter(tokens);
     if (lacksMarket || isDamaged || hasDanglingConjunction(tokens)) return { player, named, cause: "unreadable" };
-    return { player, named, cause: !named && tokens.some(isUnknown) ? "ambiguous" : null };
+    const isAmbiguous = (!named && tokens.some(isUnknown)) || exceedsOneBet(tokens);
+    return { player, named, cause: isAmbiguous ? "ambiguous" : null };
 }

@@ -44,7 +44,9 @@ function createBet(reading, isCondition) {
     if (!pick || (!reading.pick && !isCondition)) doubts.pick = "unreadable";
     if (hasLine && !isPlausibleLine(market, line)) doubts.line = line === null ? "unreadable" : "implausible";
     if (rules.player && !player) doubts.player = "unreadable";
-    const bet = { market, pick, line, player, withSubstitute, named, doubts };
+    // "1" and "Goal" are picks only under a market that takes them.
+    const hasPick = Boolean(named && pick && reading.pick && !rules.player);
+    const bet = { market, pick, line, player, withSubstitute, named, hasPick, doubts };
     // The pick and the line are coded per market, so they are in doubt whenever the market is.
     return doubts.market ? inDoubt(bet, doubts.market) : bet;
 }
@@ -77,15 +79,16 @@ function interpretTokens(tokens, words, isCondition) {
 
 function readText(text, { words, sideOf, isCondition }) {
     const tokens = meaningsOf(text, sideOf);
+    const bet = interpretTokens(tokens, words, isCondition);
     return {
-        ...interpretTokens(tokens, words, isCondition),
+        ...bet,
         words: words || null,
-        hasPick: holds(tokens, ...PICK_KINDS),
+        hasPick: bet.hasPick || holds(tokens, ...PICK_KINDS),
         isOutright: holds(tokens, "outright"),
     };
 }
 
-const isCertain = ({ named, doubts }) => named && Object.keys(doubts).length === 0;
+export const isCertain = ({ named, doubts }) => named && Object.keys(doubts).length === 0;
 
 /** Reads `text`, where one of SEPARATORS may only divide the market from the pick: "Total Corners / Over 9.5", "1X2 > 2". */
 function readSeparatedText(text, options) {

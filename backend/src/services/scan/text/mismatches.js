@@ -1,0 +1,31 @@
+// Explains or flags prices that do not make a printed total.
+import { distance } from "fastest-levenshtein";
+import { CENT, isRead, toHundredths } from "./arithmetic.js";
+
+/** The least part of a return that is left after tax. */
+export const MIN_NET_RATIO = 0.8;
+export const MAX_UNPRINTED_BOOST = 1.25;
+
+export const differInOneDigit = (a, b) => distance(a.toFixed(2), b.toFixed(2)) === 1;
+export const mayBeMisread = (printedAmount, amount) =>
+    printedAmount === toHundredths(amount * 100) || differInOneDigit(printedAmount, amount);
+
+export const repriced = (leg, value, doubt) => ({ ...leg, price: { ...leg.price, value, doubt } });
+
+export const flagPrices = (legs) =>
+    legs.map((leg) => (isRead(leg) ? repriced(leg, leg.price.value, "total_differs") : leg));
+
+/** Whether tax, a boost, a void leg or a misread amount may be why the return is not `stake` x `odds`. */
+export function hasOtherExplanation(odds, { stake, potentialReturn, bonus, isBoosted, isSettled }) {
+    const expectedReturn = stake * odds + bonus;
+    const ratio = potentialReturn / expectedReturn;
+    const impliedStake = toHundredths((potentialReturn - bonus) / odds);
+    const isDeduction = ratio < 1 && (ratio >= MIN_NET_RATIO || isSettled);
+    return (
+        isDeduction ||
+        (ratio > 1 && (isBoosted || ratio <= MAX_UNPRINTED_BOOST)) ||
+        Math.abs(potentialReturn + stake - expectedReturn) <= CENT ||
+        Number.isInteger(2 * impliedStake) ||
+        [Math.floor, Math.round].some((round) => mayBeMisread(potentialReturn, round(expectedReturn * 100) / 100))
+    );
+}

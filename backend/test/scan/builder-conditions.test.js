@@ -1,0 +1,76 @@
+import { describe, expect, test } from "vitest";
+import { readPhotos, rowsOf } from "./typed-pages.js";
+
+const HEADING = ["Torino - Udinese", "Bet Builder                                       4,60"];
+const FLAGGED = expect.stringMatching(/^\? \?/);
+
+const readConditions = (...lines) => rowsOf(...HEADING, ...lines).map((row) => row.replace("Torino/Udinese ", ""));
+
+describe("a condition keeps a flagged row", () => {
+    test("when its market is unknown", () => {
+        const rows = readConditions("Doppia chance: 1X", "Sfida bomber: Zapata", "Goal/No Goal: Goal");
+        expect(rows).toEqual(["double_chance 1X", FLAGGED, "btts yes"]);
+    });
+
+    test("when it is the last and garbled", () => {
+        const rows = readConditions("Doppia chance: 1X", "Goal/No Goal: Goal", "Undao/Orir. Ovon?");
+        expect(rows).toEqual(["double_chance 1X", "btts yes", FLAGGED]);
+    });
+
+    test("when only a gap of one line is left of it", () => {
+        const rows = readConditions("Doppia chance: 1X", "", "Goal/No Goal: Goal");
+        expect(rows).toEqual(["double_chance 1X", FLAGGED, "btts yes"]);
+    });
+
+    test("when only its number is left of it", () => {
+        const rows = readConditions("1) Doppia chance: 1X", "2) Goal/No Goal: Goal", "3) ..-", "4) Multigol: 1-3");
+        expect(rows).toEqual(["double_chance 1X", "btts yes", FLAGGED, "multigoal 1-3"]);
+    });
+
+    test("when the heading counts it, also in a multiple", () => {
+        const builder = ["Torino - Udinese", "Bet Builder (3 selezioni)    4,60", "1X2: 1", "Goal/No Goal: Goal"];
+        const { rows } = readPhotos([...builder, "Roma - Lazio", "1X2: X    3,10"].join("\n"));
+        expect(rows[2]).toMatchObject({ groupOdds: 4.6, causes: { market: "not_shown" } });
+    });
+
+    test("when the first of its two lines is blurred", () => {
+        const rows = readConditions("Doppia chance", "1X", "~~~~~~~~~~~~", "Under 4.5 Corner", "Multigol", "1-3");
+        expect(rows).toEqual(["double_chance 1X", FLAGGED, "multigoal 1-3"]);
+    });
+
+    test("when it lacks the separate pick that the others have", () => {
+        const rows = readConditions("Double Chance        1X", "Total Goals          Over 2.5", "Both Teams to Score");
+        expect(rows).toEqual(["double_chance 1X", "goals over 2.5", FLAGGED]);
+    });
+
+    test("when it lacks the separate market that the others have", () => {
+        const rows = readConditions("                     2", "Doppia chance        X2", "Multigol             1-3");
+        expect(rows).toEqual([FLAGGED, "double_chance X2", "multigoal 1-3"]);
+    });
+});
+
+test("a pick stays with the market above it when the other conditions have that order", () => {
+    const rows = readConditions("Goal/NoGoal", "Goal", "Somma Goal Finale", "2", "Esito Finale", "1");
+    expect(rows).toEqual(["btts yes", "other", "result 1"]);
+});
+
+test("a comma divides two complete conditions that would also read as one", () => {
+    expect(readConditions("Zapata Goalscorer, Over 2.5 Goals")).toEqual(["scorer yes 1 Zapata", "goals over 2.5"]);
+});
+
+test.each([" | ", ": "])("two conditions with %j before each pick are a builder without a heading", (separator) => {
+    const slip = readPhotos(`Torino - Udinese\n1X2${separator}1 + U/O Ospite 0.5${separator}Over    4,60`);
+    expect(slip).toMatchObject({ type: "builder", rows: [{ market: "result" }, { market: "goals_away" }] });
+});
+
+describe("a heading that may also name a market", () => {
+    const readType = (...lines) => readPhotos(["Torino - Udinese", "Combo partita    4,60", ...lines].join("\n")).type;
+
+    test("heads a builder above two bets", () => {
+        expect(readType("DC: 12", "Ultimo Marcatore Zapata: Si")).toBe("builder");
+    });
+
+    test("heads a single above one combined market", () => {
+        expect(readType("1X2 + U/O 2.5: 1 + Over")).toBe("single");
+    });
+});

@@ -1,0 +1,58 @@
+import { describe, expect, test } from "vitest";
+import { readPhotos } from "./typed-pages.js";
+
+const LEGS = ["Torino - Udinese", "1X2: 1    1,85", "Roma - Lazio", "1X2: X    3,10", "Lecce - Pisa", "1X2: 2    2,45"];
+
+const readFooter = (...lines) => readPhotos([...LEGS, ...lines].join("\n"));
+const listPrices = ({ rows }) => rows.map(({ odds }) => odds);
+
+// A stake of 10 returns 140,50.
+describe("a multiple with no total odds", () => {
+    test("has its prices flagged and offered when nothing explains its return", () => {
+        const { rows } = readFooter("Puntata 10,00", "Vincita 61,37");
+        expect(rows).toMatchObject([1.85, 3.1, 2.45].map((odds) => ({ odds: null, offers: { odds } })));
+    });
+
+    test.each([
+        ["tax", "133,48"],
+        ["a lost digit", "40,50"],
+    ])("keeps its prices when %s explains its return", (_cause, amount) => {
+        expect(listPrices(readFooter("Puntata 10,00", `Vincita ${amount}`))).toEqual([1.85, 3.1, 2.45]);
+    });
+
+    test("has its stake flagged when one digit of it explains its return", () => {
+        expect(readFooter("Puntata 70,00", "Vincita 140,50")).toMatchObject({ stake: null, offers: { stake: 10 } });
+    });
+});
+
+test("prices that exceed the total odds are flagged although another price is unread", () => {
+    const slip = readFooter("Genoa - Como", "1X2: 1    ~~~~", "Quota totale 6,20");
+    expect(listPrices(slip)).toEqual([null, null, null, null]);
+});
+
+test("a priced row with no bet is dropped when the other prices make the total", () => {
+    expect(listPrices(readFooter("Cronaca - Provincia", "pagina    19,45", "Quota totale 14,05"))).toEqual([
+        1.85, 3.1, 2.45,
+    ]);
+});
+
+test("a double whose return has an unprinted bonus gains no row", () => {
+    expect(readPhotos([...LEGS.slice(0, 4), "Stake 1.00", "Pot. Win 5.96"].join("\n")).rows).toHaveLength(2);
+});
+
+// Three doubles of 10 return 178,62.
+describe("a system", () => {
+    const readSystem = (amount) => readFooter("Sistema 2/3", "Importo totale 30,00", `Vincita max ${amount}`);
+
+    test("keeps the prices that pay its maximum return", () => {
+        expect(listPrices(readSystem("178,62"))).toEqual([1.85, 3.1, 2.45]);
+    });
+
+    test("offers the price of which one digit explains its maximum return", () => {
+        expect(readSystem("150,87").rows[0]).toMatchObject({ odds: null, offers: { odds: 1.35 } });
+    });
+
+    test("has its prices flagged when nothing explains its maximum return", () => {
+        expect(listPrices(readSystem("71,13"))).toEqual([null, null, null]);
+    });
+});
