@@ -3,14 +3,17 @@ import { MOST_SELECTIONS } from "@novanta/rules/slips/input.js";
 import { addCountedLegs, checkPrices, checkStake, isOneBuilder } from "./checks.js";
 import { createKnowledge } from "./knowledge.js";
 import { assignBankers } from "./legs/bankers.js";
-import { flagUnconfirmedLeg } from "./legs/blurs.js";
 import { findLegsWithoutCaptions } from "./legs/captions.js";
+import { dropFringeLegs, flagLegsAboveHeader } from "./legs/fringe-legs.js";
 import { addUnreadRows } from "./legs/holes.js";
+import { flagFadedMarkets, splitMergedLegs } from "./legs/inner-gaps.js";
 import { addCountedConditions, addFadedConditions } from "./legs/lost-conditions.js";
+import { positionMissingLeg } from "./legs/missing-leg.js";
 import { confirmStatements, flagOutliers } from "./legs/outliers.js";
 import { completeAwayNames, trimToCommonShape } from "./legs/shape.js";
 import { addStrayBets } from "./legs/strays.js";
 import { assignSharedMarkets, assignSharedMatches, placingDate, withDates } from "./legs/surroundings.js";
+import { flagUnconfirmedLegs } from "./legs/unconfirmed.js";
 import { isolateBody } from "./lines/body.js";
 import { cellsOf, holds } from "./lines/cells.js";
 import { markLines } from "./lines/mark-lines.js";
@@ -53,6 +56,9 @@ function readLegs(slipLines, knowledge, isTyped) {
     const isBet = (leg) => isCredible(leg, knowledge) || (isTyped && isPastedRow(leg, knowledge));
     if (!legs.some(isBet) && !hasSlipTotals(slipLines)) return [];
     const steps = [
+        dropFringeLegs,
+        flagLegsAboveHeader,
+        splitMergedLegs,
         trimToCommonShape,
         completeAwayNames,
         assignSharedMarkets,
@@ -64,7 +70,7 @@ function readLegs(slipLines, knowledge, isTyped) {
         assignBankers,
         withDates,
         assignSharedMatches,
-        ...(isTyped ? [] : [addUnreadRows]),
+        ...(isTyped ? [] : [flagFadedMarkets, addUnreadRows]),
     ];
     return steps.reduce((result, step) => step(result, lines, knowledge), legs);
 }
@@ -123,9 +129,9 @@ function checkLegs(lines, legs, printed) {
     return { ...checkPrices(assignLonePrice(legs, printed), printed), createTerms: readAccumulator };
 }
 
-function readTerms(lines, foundLegs, printed) {
+function readTerms(lines, foundLegs, printed, isTyped) {
     const { createTerms, ...check } = checkLegs(lines, foundLegs, printed);
-    const legs = check.isWhole ? check.legs : check.legs.map(flagUnconfirmedLeg);
+    const legs = check.isWhole ? check.legs : flagUnconfirmedLegs(positionMissingLeg(check.legs, lines), isTyped);
     return { legs, ...createTerms(legs, printed, check) };
 }
 
@@ -137,15 +143,16 @@ const DEFAULTS = { systemK: null, systemSizes: null, totalOdds: null, bonusAmoun
  * matches than a slip can hold.
  */
 export function readSlip(pages, isListed) {
-    const knowledge = createKnowledge(isListed, pages[0]?.isTyped);
+    const isTyped = pages[0]?.isTyped;
+    const knowledge = createKnowledge(isListed, isTyped);
     const lines = stitch(
         pages.map((page, index) => markLines(page, index, knowledge)),
         knowledge,
     );
     if (cellsOf(lines, "match").length > MOST_MATCHES) return null;
-    const found = readLegs(lines, knowledge, pages[0]?.isTyped);
+    const found = readLegs(lines, knowledge, isTyped);
     const printed = readPrinted(lines, found);
-    const { legs, ...terms } = readTerms(lines, found, printed);
+    const { legs, ...terms } = readTerms(lines, found, printed, isTyped);
     return {
         ...DEFAULTS,
         ...terms,

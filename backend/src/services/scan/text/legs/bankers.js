@@ -1,7 +1,7 @@
 // Assigns each banker mark to its leg.
 import { median } from "../../image/numbers.js";
 import { cellsOf, holds } from "../lines/cells.js";
-import { gapBetween } from "./spacing.js";
+import { getWidestGap } from "./spacing.js";
 
 /** In line heights: the minimum difference between two gaps that shows which leg is nearer. */
 const MIN_GAP_DIFFERENCE = 0.2;
@@ -9,11 +9,8 @@ const MIN_GAP_DIFFERENCE = 0.2;
 /** "above" or "below": where the mark at `row` is printed relative to its own leg. Null if the spacing is ambiguous. */
 function getMarkPosition(row, previous, next, lines) {
     if (!previous || !next) return previous ? "below" : "above";
-    const getWidestGap = (from, to) => {
-        const span = lines.slice(from, to + 1);
-        return Math.max(...span.slice(1).map((line, index) => gapBetween(span[index], line)));
-    };
-    const difference = getWidestGap(previous.lastRow, row) - getWidestGap(row, next.firstRow);
+    const difference =
+        getWidestGap(lines.slice(previous.lastRow, row + 1)) - getWidestGap(lines.slice(row, next.firstRow + 1));
     if (Math.abs(difference) >= MIN_GAP_DIFFERENCE) return difference > 0 ? "above" : "below";
     const [{ box }] = lines[row].cells;
     const isIndented = box.x > median([previous, next].map((leg) => leg.lines[0].cells[0].box.x)) + box.height / 2;

@@ -1,5 +1,6 @@
 // Chooses which of a leg's cells make its bet. Costs are on the scale of costs.js.
 import { isPlausibleLine } from "@novanta/rules/markets/lines.js";
+import { bottomOf, middleOf } from "../../image/boxes.js";
 import { maxBy } from "../../image/numbers.js";
 import { mergeDoubts, textOf } from "../lines/cells.js";
 import { BLANK_BET, inDoubt } from "../wording/read-bet.js";
@@ -12,9 +13,9 @@ const STRAY_EDGES = [/^\S{1,3} /, / \S{1,3}$/];
 const FUSED_PICK = /^(.*\d[.,]5 .+) (over|under)$/i;
 const TEAM_OR_PLAYER = /^(?:shots|shots_on_target|fouls|saves)$/;
 
+const isStatusLetter = ({ text }) => /^[PDGYNS]\.?$/.test(text);
 /** Plain text may be a heading, a score that of the match, and "P" a status. */
-const isOptional = ({ role, mayBeScore, isCaption, text }) =>
-    role === "plain" || mayBeScore || isCaption || /^[PDGYNS]$/.test(text);
+const isOptional = (cell) => cell.role === "plain" || cell.mayBeScore || cell.isCaption || isStatusLetter(cell);
 const mayBeName = ({ role, isCaption }) => role === "plain" && !isCaption;
 const withRole = (cells, role) => cells.filter((cell) => cell.role === role);
 export const isSound = ({ market, named, doubts }) => named && market !== "other" && Object.keys(doubts).length === 0;
@@ -44,12 +45,16 @@ function costOfChoice(bet, used, cells, isTeam) {
     );
 }
 
-/** Wording is always used. Marks ("1", "X") are used all or none, and optional text all, one or none. */
+/** Wording is always used. Marks ("1", "X") are used all, by line or not at all, and optional text all, one or none. */
 function choicesOf(cells) {
     const [plain, marks] = [cells.filter(isOptional), withRole(cells, "mark")];
     const singly = plain.length > 1 ? plain.slice(0, MOST_PLAIN_CELLS).map((cell) => [cell]) : [];
     const plains = plain.length ? [plain, ...singly, []] : [[]];
-    return (marks.length ? [marks, []] : [[]]).flatMap((someMarks) =>
+    const isOnFirstLine = (mark) => middleOf(mark.box) < bottomOf(marks[0].box);
+    const markLines = marks.every(isOnFirstLine)
+        ? []
+        : [marks.filter(isOnFirstLine), marks.filter((mark) => !isOnFirstLine(mark))];
+    return (marks.length ? [marks, ...markLines, []] : [[]]).flatMap((someMarks) =>
         plains.map((some) =>
             cells.filter((cell) =>
                 isOptional(cell) ? some.includes(cell) : cell.role === "wording" || someMarks.includes(cell),
@@ -63,7 +68,13 @@ const mayBePlayerMarket = ({ market, line }) =>
 
 /** Whether the cells could as well be two bets, another bet with a stray word, or this one with a word lost. */
 function isAmbiguous({ bet, used }, cells, readUsedCells, teams) {
-    if (used.some(({ mayBeClock }) => mayBeClock)) return true;
+    // A half that is the only name of a market is no match clock.
+    const withoutClock = used.filter(({ mayBeClock }) => !mayBeClock);
+    if (withoutClock.length < used.length && (readUsedCells(withoutClock).named || !/^result/.test(bet.market)))
+        return true;
+    const printedBet = readUsedCells(used.filter(({ isInMargin }) => !isInMargin));
+    if (isSound(printedBet) && printedBet.hasPick && (printedBet.market !== bet.market || printedBet.pick !== bet.pick))
+        return true;
     if (bet.market === "other" && used.length > MOST_CELLS_OF_OTHER) return true;
     const unused = cells.filter((cell) => !used.includes(cell));
     // The same words make a player's market, so text that was left out may be his name.
@@ -119,8 +130,14 @@ function findBestChoice(cells, teams, knowledge, isCondition) {
         }))
         .sort((a, b) => a.cost - b.cost);
     const [{ bet, used, cost }] = choices;
+    // Optional text, such as a lone "N", must not overrule a pick that is complete without it.
+    const omitsOptionalText = (other) =>
+        other.bet.market === bet.market && used.every((cell) => other.used.includes(cell) || isStatusLetter(cell));
     const isTied = choices.some(
-        (other) => other.cost - cost < CLEAR_MARGIN && isSound(other.bet) && other.bet.pick !== bet.pick,
+        (other) =>
+            isSound(other.bet) &&
+            other.bet.pick !== bet.pick &&
+            (other.cost - cost < CLEAR_MARGIN || omitsOptionalText(other)),
     );
     const isForeignTeam = ({ role, text }) =>
         role === "plain" && !/[+-]\d/.test(text) && knowledge.isTeam(text) && !knowledge.sideOf(text, teams);

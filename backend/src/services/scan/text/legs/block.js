@@ -10,6 +10,8 @@ import { listUnmarkedTeams } from "./unmarked-teams.js";
 export const MISSING = 2;
 export const SECOND_PRICE = 4;
 const BLURRED = 1.2;
+/** For a known team in a builder on another match. */
+const FOREIGN_TEAM = 1.5;
 
 /** What it costs not to take a pair of names as a match. */
 export const worthOf = ({ strength }) => (strength >= 1 ? 2 * strength + 1 : 1);
@@ -68,12 +70,14 @@ function choosePrice(lines) {
 /** The lines with only the cells that could word the bet, which include names and figures that had no other use. */
 function betLines(lines, taken, knowledge) {
     const matchRow = lines.findIndex(({ cells }) => cells.includes(taken[0]));
-    const asText = (cell) => {
+    const asText = (cell, line) => {
         if (cell.role === "match") return { ...cell, role: knowledge.roleOf(cell.text).role };
+        // "295" is a line without its point only beside wording. Elsewhere it is an event code.
         const isFigureOfBet =
             cell.role === "price" &&
             !cell.isSure &&
-            /^\d+[.,](?:[05]0?|[27]5)$|^[12]\/[12]$|^\d\d[05]$/.test(cell.text);
+            (/^\d+[.,](?:[05]0?|[27]5)$|^[12]\/[12]$/.test(cell.text) ||
+                (/^\d\d[05]$/.test(cell.text) && holds(line, "wording")));
         if (cell.role === "price" && /^\d\d?$/.test(cell.text)) return { ...cell, role: "mark" };
         return isFigureOfBet ? { ...cell, role: "wording" } : cell;
     };
@@ -85,7 +89,7 @@ function betLines(lines, taken, knowledge) {
             place: matchRow < 0 ? 0 : row - matchRow,
             cells: line.cells
                 .filter((cell) => !taken.includes(cell))
-                .map(asText)
+                .map((cell) => asText(cell, line))
                 .filter(isOfBet),
         }))
         .filter(({ cells }) => cells.length > 0);
@@ -155,6 +159,9 @@ export function readBlock(lines, knowledge) {
             (cell) => !cells.includes(cell) && !isPick(cell) && !isPlayer(cell),
         );
         const spurnedCost = spurned.reduce((sum, cell) => sum + worthOf(cell), 0);
+        const foreignTeams = cellsOf(bets.length > 1 ? rest : [], "plain").filter(
+            ({ text }) => knowledge.isTeam(text) && !knowledge.sideOf(text, teams),
+        );
         const worded = rest.filter(
             (line) => holds(line, "wording") || line.cells.some(({ text }) => text && bets[0].words?.includes(text)),
         );
@@ -170,8 +177,15 @@ export function readBlock(lines, knowledge) {
             lines,
             hasBetAbove: above.length > 0 && !(bets.length > 1 && above.some((line) => line.cells.some(isList))),
             hasBetBelow: worded.some(({ place }) => place > 0),
-            cost: (needsNoMatch ? 0 : teamsCost) + priceCost + cost + spurnedCost,
+            cost: (needsNoMatch ? 0 : teamsCost) + priceCost + cost + spurnedCost + FOREIGN_TEAM * foreignTeams.length,
         };
     });
     return legs.reduce((best, leg) => (leg.cost < best.cost ? leg : best));
 }
+
+/** Reads `legLines` as a leg, with the indexes in `lines` of its first and last line. */
+export const readLegAt = (legLines, lines, knowledge) => ({
+    ...readBlock(legLines, knowledge),
+    firstRow: lines.indexOf(legLines[0]),
+    lastRow: lines.indexOf(legLines.at(-1)),
+});

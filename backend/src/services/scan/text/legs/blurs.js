@@ -8,7 +8,7 @@ export const isUnread = ({ role, doubts, text }) =>
 
 const isUnreadLine = (line) => line?.cells.length > 0 && line.cells.every(isUnread);
 
-function hasInnerBlur({ lines }) {
+export function hasInnerBlur({ lines }) {
     const readRows = [...lines.keys()].filter((row) => holds(lines[row], "match", "price", "wording", "plain"));
     return lines.slice(readRows[0], readRows.at(-1)).some(isAllBlur);
 }
@@ -16,12 +16,15 @@ function hasInnerBlur({ lines }) {
 /** A pick with no market implies one, and a lone name is the player, unless the real one may be a blurred line nearby. */
 export function flagBetsBesideBlur(leg, legs, lines) {
     const isSelfContained =
-        leg.lines.some(isWholeRow) && !legs.some(({ hasBetAbove, hasBetBelow }) => hasBetAbove || hasBetBelow);
-    const neighbors = isSelfContained ? [] : [lines[leg.firstRow - 1], lines[leg.lastRow + 1]];
+        leg.lines.some(isWholeRow) &&
+        legs.length > 1 &&
+        !legs.some(({ hasBetAbove, hasBetBelow }) => hasBetAbove || hasBetBelow);
+    const nextLine = lines.slice(leg.lastRow + 1).find(({ cells }) => cells.length > 0);
+    const neighbors = isSelfContained ? [] : [lines[leg.firstRow - 1], nextLine];
     if (![...leg.lines, ...neighbors].some(isUnreadLine)) return leg;
     const isLoneName = (player) => leg.lines.some(({ cells }) => cells.length === 1 && cells[0].text === player);
     const flagBet = (bet) =>
-        bet.named && (bet.market !== "other" || bet.hasPick)
+        bet.named && (bet.market !== "other" || (bet.hasPick && bet.cellCount <= 2))
             ? { ...bet, isPlayerUnclear: bet.isPlayerUnclear || isLoneName(bet.player) }
             : inDoubt(bet, "unreadable");
     // Two unknown names may be a title above the blurred match.
@@ -31,21 +34,4 @@ export function flagBetsBesideBlur(leg, legs, lines) {
         bets: leg.bets.map(flagBet),
         isPairingUnclear: leg.isPairingUnclear || (mayBeTitle && leg.bets.length === 1),
     };
-}
-
-/** Whether the match or most bets of `leg` are unreadable, and a doubtfully read number in it could be its real price. */
-function mayHidePrice({ teams, bets, lines }) {
-    const isUnreadable = !teams || bets.filter(({ doubts }) => doubts.market).length > bets.length / 2;
-    const doubtfulWords = lines.flatMap(({ cells }) => cells.flatMap(({ doubts }) => doubts));
-    return isUnreadable && doubtfulWords.some((word) => /\d.*\d/.test(word));
-}
-
-/**
- * Flags the fields of `leg` that only the printed total could confirm. A blurred line inside it may be the boundary of
- * another leg, so that the match, bets and price on its two sides do not belong together.
- */
-export function flagUnconfirmedLeg(leg) {
-    const price = { ...leg.price, doubt: leg.price.doubt ?? "ambiguous" };
-    if (hasInnerBlur(leg) || leg.needsTotal) return { ...leg, price, isPairingUnclear: Boolean(leg.teams) };
-    return mayHidePrice(leg) ? { ...leg, price } : leg;
 }

@@ -4,27 +4,29 @@ import { cellsOf, holds } from "../lines/cells.js";
 import { isWrappedLine } from "../lines/paragraphs.js";
 import { worthOf } from "./block.js";
 import { isList } from "./condition-lines.js";
-import { gapBetween } from "./spacing.js";
+import { getWidestGap } from "./spacing.js";
 
 export const LEG_ROLES = ["match", "price", "wording", "mark", "plain", "builder", "blur"];
 
-const SKIPPED = { builder: 1.5, blur: 0.6, plain: 0.4, mark: 0.4 };
+const SKIPPED = { builder: 1.5, team: 0.8, blur: 0.6, plain: 0.4, mark: 0.4 };
 const OUT_OF_ORDER = 4;
 const BLUR_IN_PLACE_OF_MATCH = -0.8;
 const SPACING = {
     perGap: 0.1,
     perWideGap: 0.6,
     widerThanAround: 0.8,
+    perExcessGap: 0.5,
     acrossTotals: 1.5,
     endsInTotals: 3,
     startsInWrap: 0.8,
 };
 
-export function costToSkip(line, { roleOf }) {
+export function costToSkip(line, { roleOf, isTeam }) {
     const costs = line.cells.map((cell) => {
         if (cell.isCaption) return 0;
         if (cell.role === "match") return worthOf(cell);
         if (cell.role === "wording") return roleOf(cell.text).isAllKnown ? 2 : 1.6;
+        if (cell.role === "plain" && isTeam(cell.text)) return SKIPPED.team;
         if (cell.role !== "price") return SKIPPED[cell.role] ?? 0;
         if (cell.label?.startsWith("@")) return 4.4;
         return cell.isSure ? 2.2 : 0.5;
@@ -72,12 +74,13 @@ export function getMinOrderCost(order, lines) {
     return belowCount > 0 && (aboveCount > 0 || !mayBeBuilder) ? OUT_OF_ORDER : 0;
 }
 
+const isFooterLine = (line) =>
+    cellsOf([line], "value").length > 1 ||
+    (cellsOf([line], "total").some(({ value }) => value) && !holds(line, "price", "match"));
+
 /** For the lines at `rows`, what the spacing says against a leg that runs from one place among them to another. */
 export function spacingCosts(lines, rows) {
-    const gaps = rows.slice(1).map((row, place) => {
-        const span = lines.slice(rows[place], row + 1);
-        return Math.max(...span.slice(1).map((line, index) => gapBetween(span[index], line)));
-    });
+    const gaps = rows.slice(1).map((row, index) => getWidestGap(lines.slice(rows[index], row + 1)));
     const continuesBet = (row) =>
         row > 0 &&
         lines[row].cells.every(({ role }) => role === "wording") &&
@@ -90,9 +93,10 @@ export function spacingCosts(lines, rows) {
         return (
             inside.reduce((cost, gap) => cost + SPACING.perGap * gap + SPACING.perWideGap * Math.max(0, gap - 2), 0) +
             SPACING.widerThanAround * (Math.max(0, ...inside) > 1.3 * around + 0.3) +
+            SPACING.perExcessGap * Math.min(1, Math.max(0, Math.max(0, ...inside) - around)) +
             SPACING.startsInWrap * continuesBet(rows[from]) +
-            SPACING.acrossTotals * between.some((line) => holds(line, "total", "terms")) +
-            SPACING.endsInTotals * (inside.length > 0 && cellsOf([lines[rows[to - 1]]], "value").length > 1)
+            SPACING.acrossTotals * between.filter((line) => holds(line, "total", "terms")).length +
+            SPACING.endsInTotals * (inside.length > 0 && isFooterLine(lines[rows[to - 1]]))
         );
     };
 }

@@ -14,14 +14,18 @@ export const blankLeg = (region, cause = "unreadable") => ({
     region,
 });
 
-function measureLegs(legs) {
-    const gaps = legs.slice(1).flatMap(({ region }, index) => {
-        const above = legs[index].region;
-        return above.page === region.page ? [Math.max(0, region.box.y - bottomOf(above.box))] : [];
+const isEventCode = ({ role, text }) => role === "noise" && /^\D{0,5}\d{3,}\W?$/.test(text);
+
+function measureLegs(legs, slipLines) {
+    const gaps = legs.flatMap(({ region, lastRow }, index) => {
+        const next = slipLines.find(
+            (line, row) => row === legs[index + 1]?.firstRow || (row > lastRow && isAllBlur(line)),
+        );
+        return next?.page === region.page ? [Math.max(0, next.box.y - bottomOf(region.box))] : [];
     });
     const lineHeight = median(legs.flatMap(({ lines }) => lines.map(({ box }) => box.height)));
     const height = median(legs.map(({ region }) => region.box.height));
-    const gap = gaps.length > 1 ? median(gaps) : Math.min(gaps[0] ?? Infinity, 2.5 * lineHeight);
+    const gap = gaps.length > 2 ? median(gaps) : Math.min(...gaps, gaps.length > 1 ? Infinity : 2.5 * lineHeight);
     const priceEdges = legs.filter(({ price }) => price.box).map(({ price }) => rightOf(price.box));
     const column = { box: boxAround(legs.map(({ region }) => region)) };
     const isInColumn = (cell) => cell.box.x < rightOf(column.box) && rightOf(cell.box) > column.box.x;
@@ -39,11 +43,22 @@ function measureLegs(legs) {
         isAllBlur(line) &&
         line.cells.length > 1 &&
         line.cells.some((blur) => endsLikePrice(blur) && blur.box.width < 4 * lineHeight);
+    const legCodes = legs.map(({ lines }) => lines.map(({ cells }) => cells[0]).find(isEventCode)).filter(Boolean);
+    const loneCodeLines = slipLines.filter(
+        ({ cells: [cell, ...others] }) =>
+            cell &&
+            others.every(isUnread) &&
+            isEventCode(cell) &&
+            legCodes.filter(({ box }) => Math.abs(box.x - cell.box.x) < lineHeight).length >
+                Math.max(1, legs.length / 2),
+    );
     return {
+        // Where each leg starts with an event code, a code alone is all that is left of a leg.
+        orphanCodeLines: loneCodeLines.length <= legs.length / 2 ? loneCodeLines : [],
         lineHeight,
         height,
         gap,
-        isRegular: gaps.length > 1 && !legs.some(({ lines }) => lines[0].isColumn),
+        isRegular: legs.length > 2 && gaps.length > 1 && !legs.some(({ lines }) => lines[0].isColumn),
         column,
         isInColumn,
         endsLikePrice,
@@ -83,7 +98,8 @@ function findUnclaimedRows(lines, shape, isBetweenLegs) {
     const traces = lines.filter(
         (line) =>
             !holds(line, "total") &&
-            line.cells.some((cell) => shape.isInColumn(cell) && (isUnread(cell) || isLegPart(cell))),
+            (shape.orphanCodeLines.includes(line) ||
+                line.cells.some((cell) => shape.isInColumn(cell) && (isUnread(cell) || isLegPart(cell)))),
     );
     if (!traces.length) return [];
     const region = regionOf(traces);
@@ -97,7 +113,7 @@ function findUnclaimedRows(lines, shape, isBetweenLegs) {
     const isRow =
         (prices.length > 0 && (isBetweenLegs || hasBetText)) ||
         matches.length > 0 ||
-        traces.some(shape.isBlurredRow) ||
+        traces.some((line) => shape.isBlurredRow(line) || shape.orphanCodeLines.includes(line)) ||
         region.box.height >= 0.6 * shape.height;
     if (!isRow) return [];
     const rows = createBlankRows(
@@ -116,8 +132,10 @@ function findUnclaimedRows(lines, shape, isBetweenLegs) {
 function findFadedRows(above, below, lines, shape) {
     const height = below.box.y - bottomOf(above.box) - 2 * shape.gap;
     if (cellsOf(lines, "total", "terms").length > 0) return [];
+    const hasBlur = cellsOf(lines, "blur").length > 0;
     const isEmpty = lines.reduce((sum, { box }) => sum + box.height, 0) <= 2 * shape.gap;
-    if (!shape.isRegular || !isEmpty || above.page !== below.page || height < 0.8 * shape.height) return [];
+    const hasRoom = hasBlur ? height >= 0.6 * shape.height : isEmpty && height >= 0.8 * shape.height;
+    if (!shape.isRegular || !hasRoom || above.page !== below.page) return [];
     return createBlankRows(
         { page: above.page, box: { ...shape.column.box, y: bottomOf(above.box) + shape.gap, height } },
         shape,
@@ -188,7 +206,7 @@ export function addUnreadRows(found, lines) {
         const traces = lines.filter((line) => holds(line, "blur", "wording", "match"));
         return traces.length > 0 ? [blankLeg(regionOf(traces))] : [];
     }
-    const shape = measureLegs(legs);
+    const shape = measureLegs(legs, lines);
     const fringes = [
         listFringeLines(lines.slice(0, legs[0].firstRow).reverse(), legs[0], shape).reverse(),
         listFringeLines(lines.slice(legs.at(-1).lastRow + 1), legs.at(-1), shape),

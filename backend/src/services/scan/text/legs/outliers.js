@@ -56,6 +56,7 @@ export function flagOutliers(legs, lines, { isTeam }) {
             !isInMatchColumn(leg, peers);
         return {
             ...leg,
+            teams: hasStrayNames && isUnresolved(bet) ? null : leg.teams,
             bets: lacksMarket ? [inDoubt(bet, "unreadable")] : leg.bets,
             price: isReversed(getPriceSide) ? { ...leg.price, doubt: "ambiguous", isLegible: false } : leg.price,
             isPairingUnclear: leg.isPairingUnclear || isReversed(getBetSide) || Boolean(hasStrayNames),
@@ -67,7 +68,8 @@ const isStatement = ({ cellCount, words }) => cellCount === 1 && !/[:(]| - |^(?:
 
 /** Where the legs are statements with no separate pick ("Leeds to win"), "Both teams to score" has not lost its "Yes". */
 export function confirmStatements(legs) {
-    const bets = legs.flatMap((leg) => leg.bets);
+    // A builder words its conditions in its own way.
+    const bets = legs.flatMap((leg) => (leg.bets.length === 1 ? leg.bets : []));
     const hasBlur = legs.some(({ lines }) => cellsOf(lines, "blur").length > 0);
     if (hasBlur || bets.filter(isStatement).length < 0.75 * bets.length || !bets.some(isSound)) return legs;
     function confirmPick(bet) {

@@ -1,10 +1,11 @@
 // Cuts a slip's lines into legs. Every way of cutting has a cost and the cheapest wins, so no layout needs to be known.
+import { rightOf } from "../../image/boxes.js";
 import { maxBy, sum } from "../../image/numbers.js";
 import { cellsOf, holds, isAllBlur, isPriced } from "../lines/cells.js";
 import { HALF_AND_FULL } from "../lines/teams.js";
 import { remembered } from "../remembered.js";
 import { flagDisagreements, getSearchMargin, isOtherBet } from "./alternatives.js";
-import { MISSING, SECOND_PRICE, isWholeRow, readBlock } from "./block.js";
+import { MISSING, SECOND_PRICE, isWholeRow, readLegAt } from "./block.js";
 import { LEG_ROLES, ORDERS, costToSkip, getMinOrderCost, orderCost, spacingCosts } from "./costs.js";
 
 const MOST_LINES = { leg: 8, unheadedBuilder: 14, builder: 32 };
@@ -38,11 +39,19 @@ function getMinCost(lines, { isTeam, betOf }) {
     return LEG_COST + MISSING * (lacks("price", "blur") + lacksTeams) + SECOND_PRICE * hasSecondPrice;
 }
 
-/** Three blurred lines in a row, at the edge of several bets that were read, are a leg of their own and not more conditions. */
+/** Three blurred lines, or two with a price, at the edge of several bets that were read, are a leg of their own and not more conditions. */
 function takesBlurredLeg(lines, from, to) {
     const block = lines.slice(from, to);
     const runOf = (some) => [...some, null].findIndex((line) => !line || !isAllBlur(line));
-    const isLong = (inside, outside) => runOf(inside) > 0 && runOf(inside) + runOf(outside) >= 3;
+    const [price] = cellsOf(block.filter(isPriced), "price");
+    const isInPriceColumn = ({ box }) =>
+        price && box.x > price.box.x - 2 * price.box.width && rightOf(box) > price.box.x;
+    const hidesPrice = (run) =>
+        cellsOf(run, "blur").some(isInPriceColumn) && !cellsOf(block, "wording", "mark").some(isInPriceColumn);
+    function isLong(inside, outside) {
+        const run = [inside, outside].flatMap((side) => side.slice(0, runOf(side)));
+        return runOf(inside) > 0 && (run.length >= 3 || (run.length === 2 && hidesPrice(run)));
+    }
     const isWhole =
         cellsOf(block, "builder").length > 0 || (cellsOf(block, "match").length > 0 && block.some(isPriced));
     return (
@@ -94,11 +103,7 @@ export function findLegs(lines, knowledge) {
     const readings = new Map();
 
     function readLeg({ from, to }) {
-        const leg = {
-            ...readBlock(candidates.slice(from, to), knowledge),
-            firstRow: rows[from],
-            lastRow: rows[to - 1],
-        };
+        const leg = readLegAt(candidates.slice(from, to), lines, knowledge);
         // Any text reads as "other", so for that market the spacing is the only evidence against a stray line.
         const cost = LEG_COST + leg.cost + (isOtherBet(leg) && !leg.bets[0].named ? 2 : 1) * getSpacingCost(from, to);
         return { leg, costs: ORDERS.map((order) => cost + orderCost(order, leg, knowledge)) };

@@ -2,7 +2,7 @@
 import { cellsOf, holds } from "../lines/cells.js";
 import { isNextParagraphLine, isWrappedLine } from "../lines/paragraphs.js";
 import { isSound, isUnresolved } from "./bet.js";
-import { readBlock } from "./block.js";
+import { readLegAt } from "./block.js";
 import { gapBetween } from "./spacing.js";
 
 const isCoreLine = (line, { teams, price }) =>
@@ -44,9 +44,8 @@ export function trimToCommonShape(legs, lines, knowledge) {
             surplusCells.some(({ role, doubts, mayBeClock }) => role === "blur" || mayBeClock || doubts.length > 0)
         )
             return leg;
-        const trimmed = readBlock(keptLines, knowledge);
-        const rows = { firstRow: lines.indexOf(keptLines[0]), lastRow: lines.indexOf(keptLines.at(-1)) };
-        return isSound(trimmed.bets[0]) ? { ...trimmed, ...rows, isPairingUnclear: leg.isPairingUnclear } : leg;
+        const trimmed = readLegAt(keptLines, lines, knowledge);
+        return isSound(trimmed.bets[0]) ? { ...trimmed, isPairingUnclear: leg.isPairingUnclear } : leg;
     });
 }
 

@@ -6,6 +6,9 @@ export function gapBetween(above, below) {
     return Math.max(0, below.box.y - bottomOf(above.box)) / Math.max(1, Math.min(above.box.height, below.box.height));
 }
 
+/** The widest gap between consecutive `lines`, in line heights. */
+export const getWidestGap = (lines) => Math.max(...lines.slice(1).map((line, index) => gapBetween(lines[index], line)));
+
 export const boxAround = (items) => enclose(items.map(({ box }) => box));
 
 /** Where some lines are, on the image that holds the first. */

@@ -1,19 +1,26 @@
 // What is printed beside a leg and not in it: its date, and sometimes its match or its market.
-import { cellsOf, holds } from "../lines/cells.js";
+import { cellsOf, holds, isPriced } from "../lines/cells.js";
 import { inDoubt } from "../wording/read-bet.js";
-import { isWholeRow, readBlock } from "./block.js";
-import { gapBetween } from "./spacing.js";
+import { readBlock } from "./block.js";
+import { gapBetween, getWidestGap } from "./spacing.js";
 
 const getLegSpan = (leg, lines) => lines.slice(leg.firstRow, leg.lastRow + 1);
 const isKickOff = (cell) => !cell.isPlacing && !cell.isStamp;
 
 /** For each leg, the nearest line outside it that passes the test, on the side where this slip prints such lines. */
 function neighbours(legs, lines, test) {
+    // A line is empty once its text is joined to the line above.
+    const listLinesBetween = (upper, lower) =>
+        lines.slice((upper?.lastRow ?? -1) + 1, lower?.firstRow).filter(({ cells }) => cells.length > 0);
     const above = legs.map((leg, index) =>
-        lines.slice(Math.max(leg.firstRow - 2, (legs[index - 1]?.lastRow ?? -1) + 1), leg.firstRow).findLast(test),
+        listLinesBetween(legs[index - 1], leg)
+            .slice(-2)
+            .findLast(test),
     );
     const below = legs.map((leg, index) =>
-        lines.slice(leg.lastRow + 1, Math.min(leg.lastRow + 3, legs[index + 1]?.firstRow ?? Infinity)).find(test),
+        listLinesBetween(leg, legs[index + 1])
+            .slice(0, 2)
+            .find(test),
     );
     const closeness = (side, gapOf) =>
         side.reduce(
@@ -23,14 +30,19 @@ function neighbours(legs, lines, test) {
             0,
         );
     const isAbove =
-        closeness(above, (line, leg) => gapBetween(line, leg.lines[0])) >=
-        closeness(below, (line, leg) => gapBetween(leg.lines.at(-1), line));
+        closeness(above, (line, leg) => getWidestGap(lines.slice(lines.indexOf(line), leg.firstRow + 1))) >=
+        closeness(below, (line, leg) => getWidestGap(lines.slice(leg.lastRow, lines.indexOf(line) + 1)));
     return isAbove ? above : below;
 }
 
 /** Gives each leg the cell of its kick-off `date`, or null. */
 export function withDates(legs, lines) {
-    const dateIn = (line) => cellsOf([line], "date").find(isKickOff);
+    // A slip is placed once, so a label such as "Date" between its legs is a kick-off's.
+    const hasLabelledKickOffs = cellsOf(lines.slice(legs[0]?.lastRow, legs.at(-1)?.firstRow), "date").some(
+        ({ isPlacing }) => isPlacing,
+    );
+    const dateIn = (line) =>
+        cellsOf([line], "date").find((cell) => isKickOff(cell) || (hasLabelledKickOffs && !cell.isStamp));
     const isDateLine = (line) => dateIn(line) && !holds(line, "terms", "total");
     const beside = neighbours(legs, lines, isDateLine).map((line) => line && dateIn(line));
     // One date at the head or foot of a slip is the slip's own, unless it stands by a single at a round time.
@@ -54,7 +66,8 @@ export function placingDate(legs, lines) {
     return (others.find((cell) => !isKickOff(cell)) ?? others[0])?.readings ?? null;
 }
 
-const isUnderMatch = ({ hasBetBelow, lines }) => hasBetBelow && !lines.some(isWholeRow);
+const isUnderMatch = ({ hasBetAbove, hasBetBelow, lines }) =>
+    hasBetBelow && !hasBetAbove && !lines.some((line) => holds(line, "match") && isPriced(line));
 
 /** A system may print a match once, above several picks on it. */
 export function assignSharedMatches(legs, lines) {
@@ -68,10 +81,10 @@ export function assignSharedMatches(legs, lines) {
     for (const leg of legs) {
         const above = shared.at(-1);
         const follows = above?.lastRow === leg.firstRow - 1 && gapBetween(above.lines.at(-1), leg.lines[0]) < maxGap;
-        const isBareBet = !leg.teams && !cellsOf(leg.lines, "blur", "plain").length;
+        const isBareBet = !leg.teams && !cellsOf(getLegSpan(leg, lines), "blur", "plain", "date", "time").length;
         shared.push(
             follows && isBareBet && isUnderMatch(above)
-                ? { ...leg, teams: above.teams, date: above.date, hasBetBelow: true }
+                ? { ...leg, teams: above.teams, date: above.date, hasBetBelow: true, hasSharedMatch: true }
                 : leg,
         );
     }
@@ -79,7 +92,7 @@ export function assignSharedMatches(legs, lines) {
 }
 
 /** A coupon prints a market once, above all the matches that it applies to. */
-export function assignSharedMarkets(legs, _lines, knowledge) {
+export function assignSharedMarkets(legs, lines, knowledge) {
     const hasMarketHeading = ({ hasBetAbove, lines: [line] }) =>
         hasBetAbove && holds(line, "wording", "plain") && !holds(line, "price", "match");
     return legs.map((leg, index) => {
@@ -94,6 +107,7 @@ export function assignSharedMarkets(legs, _lines, knowledge) {
             ({ lines }, offset) => gapBetween(legs[headIndex + offset].lines.at(-1), lines[0]) > 1.4,
         );
         const isRegular = legs.filter(hasMarketHeading).length < legs.length / 2;
-        return { ...leg, bets: hasGap && !isRegular ? [inDoubt(leg.bets[0], "ambiguous")] : bets };
+        const hasBlur = cellsOf(lines.slice(legs[headIndex].lastRow, leg.lastRow), "blur").length > 0;
+        return { ...leg, bets: hasBlur || (hasGap && !isRegular) ? [inDoubt(leg.bets[0], "ambiguous")] : bets };
     });
 }

@@ -1,35 +1,57 @@
 // Finds the teams of a leg that has no cell marked as a match. Costs are on the scale of costs.js.
 import { clubKey } from "../../../names/clubs.js";
+import { range } from "../../image/numbers.js";
 import { cellsOf, holds, isPriced, overlap } from "../lines/cells.js";
 import { boxAround, gapBetween } from "./spacing.js";
 
 const MAX_CHOICE_COUNT = 3;
 
+const areLeftAligned = (a, b) => Math.abs(a.box.x - b.box.x) < b.box.height / 2;
+
 /** Whether words of a bet stand between two cells, on their line or in their column. */
 function hasBetBetween(pair, lines) {
     const cells = lines.flatMap((line) => line.cells);
-    const span = { box: boxAround(pair) };
+    const isBetween = (cell) =>
+        areLeftAligned(...pair) ? pair.every((name) => overlap(cell, name)) : overlap(cell, { box: boxAround(pair) });
     return cells
         .slice(...pair.map((cell) => cells.indexOf(cell)))
-        .some((cell) => cell.role === "wording" && /\p{L}/u.test(cell.text) && overlap(cell, span));
+        .some((cell) => cell.role === "wording" && /\p{L}/u.test(cell.text) && isBetween(cell));
 }
 
-/** Pairs of names that are stacked or side by side with no separator. A weak match may be one hyphenated name. */
-function findStackedTeams(lines, { isTeam, roleOf }) {
+/** Each name with the next one in reading order, and with the next one in its column, beside which a bet may wrap. */
+function listNamePairs(lines, { roleOf }) {
     const isName = ({ role, strength, text }) =>
         role === "plain" || (role === "match" && strength < 1) || (role === "wording" && roleOf(text).mayBeName);
     const names = lines.flatMap(({ cells }, row) => cells.filter(isName).map((cell) => ({ cell, row })));
-    return names.slice(1).flatMap((second, index) => {
-        const cells = [names[index].cell, second.cell];
+    const isNear = (first, second) => second.row - first.row <= 2 && gapBetween(first.cell, second.cell) <= 2.5;
+    const isNextInColumn = (first, second) =>
+        areLeftAligned(first.cell, second.cell) &&
+        range(first.row + 1, second.row).every(
+            (row) =>
+                gapBetween(lines[row - 1], lines[row]) < 2.5 &&
+                (row === second.row || !lines[row].cells.some((cell) => overlap(cell, first.cell))),
+        );
+    return names.flatMap((first, index) =>
+        names
+            .slice(index + 1)
+            .filter((second, offset) => (offset === 0 && isNear(first, second)) || isNextInColumn(first, second))
+            .map((second) => [first, second]),
+    );
+}
+
+/** Pairs of names that are stacked or side by side with no separator. A weak match may be one hyphenated name. */
+function findStackedTeams(lines, knowledge) {
+    return listNamePairs(lines, knowledge).flatMap(([first, second]) => {
+        const cells = [first.cell, second.cell];
         const [home, away] = cells.map(({ text }) => text.replace(/^(?:\d{3,}|vs?\.?)\s|\s(?:vs?\.?|\d)$/gi, ""));
-        const areApart = second.row - names[index].row > 2 || gapBetween(...cells) > 2.5;
-        if (areApart || hasBetBetween(cells, lines) || clubKey(home) === clubKey(away)) return [];
-        const isTableRow =
-            second.row === names[index].row && holds(lines[second.row], "mark") && isPriced(lines[second.row]);
+        if (hasBetBetween(cells, lines) || clubKey(home) === clubKey(away)) return [];
+        const isTableRow = second.row === first.row && holds(lines[second.row], "mark") && isPriced(lines[second.row]);
         const isDiagonal = !overlap(...cells) && gapBetween(...cells) > 0;
         const costByKnownTeamCount = [isTableRow || cellsOf(lines, "wording").length ? 1.6 : 3, 0.8, 0.1];
-        const cost = costByKnownTeamCount[[home, away].filter(isTeam).length];
-        return { teams: { home, away }, cells, cost: cost + 0.05 * gapBetween(...cells) + 1.5 * isDiagonal };
+        const cost = costByKnownTeamCount[[home, away].filter(knowledge.isTeam).length];
+        // The pick may repeat a team beside the stacked pair.
+        const layoutCost = second.row === first.row ? 0.2 : 0.05 * gapBetween(...cells) + 1.5 * isDiagonal;
+        return { teams: { home, away }, cells, cost: cost + layoutCost };
     });
 }
 

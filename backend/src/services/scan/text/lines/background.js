@@ -1,12 +1,13 @@
 // Drops what lies beside the slip, such as an odds sheet under the paper that the image stage could not crop.
 import { enclose, rightOf } from "../../image/boxes.js";
 import { quantile } from "../../image/numbers.js";
-import { textOf } from "./cells.js";
+import { mapCells, textOf } from "./cells.js";
 
 const WORD = /\p{L}{3}/u;
 const DECIMAL = /\d[.,]\d(?!\d\d)/g;
 const MAX_DECIMALS_PER_LINE = 4;
 const MIN_DECIMAL_COUNT = 8;
+const MARGIN_QUANTILE = 0.2;
 
 const hasWord = ({ text }) => WORD.test(text);
 const countDecimals = (cells) => textOf(cells).match(DECIMAL)?.length ?? 0;
@@ -43,4 +44,17 @@ export function dropBackground(lines) {
         .filter((line) => wordedLines.includes(line) || countDecimals(line.cells) <= MAX_DECIMALS_PER_LINE)
         .map((line) => ({ ...line, cells: line.cells.filter((cell) => !isBackground(cell)) }))
         .filter((line) => line.cells.length > 0);
+}
+
+/** Sets `isInMargin` on cells wholly outside the width that the slip's lines share, such as notes in pen. */
+export function markMarginCells(lines) {
+    const boxes = lines.map(({ cells }) => enclose(cells.map(({ box }) => box)));
+    const left = quantile(
+        boxes.map(({ x }) => x),
+        MARGIN_QUANTILE,
+    );
+    const right = quantile(boxes.map(rightOf), 1 - MARGIN_QUANTILE);
+    return mapCells(lines, (cell) =>
+        rightOf(cell.box) < left || cell.box.x > right ? { ...cell, isInMargin: true } : cell,
+    );
 }

@@ -66,7 +66,7 @@ const markAsPlain = (line) =>
  * plain text, which a leg takes only if it needs them.
  */
 export function isolateBody(lines, knowledge) {
-    const matchCount = cellsOf(lines, "match").length;
+    const matchCount = cellsOf(lines, "match").filter(({ strength }) => strength >= 1).length;
     const hasSparePrice = matchCount > 0 && lines.filter(isPriced).length > matchCount;
     const omitPrices = (line) => ({ ...line, cells: line.cells.filter(({ role }) => role !== "price") });
     const firstLegRow = lines.findIndex((line) => mayOpenLeg(hasSparePrice ? omitPrices(line) : line, knowledge));

@@ -59,7 +59,12 @@ export function pieceOf(cell, from, to = cell.text.length) {
         .replace(/^(?:[\s,:;)\]=~»]|-(?!\d)|\/+ )+|(?:[\s,;([@*=~»-]|(?<= )[/>]+(?= ))+$/g, "");
     if (!/[\p{L}\d]/u.test(text)) return null;
     const perChar = cell.box.width / cell.text.length;
-    const doubts = cell.doubts.filter((word) => text.includes(word) || word.includes(text));
+    // A doubtful "0" elsewhere in the cell does not put "1,30" in doubt.
+    const isElsewhere = (word) =>
+        [cell.text.slice(0, from).split(" ").slice(0, -1), cell.text.slice(to).split(" ").slice(1)]
+            .flat()
+            .includes(word) && !` ${cell.text.slice(from, to)} `.includes(` ${word} `);
+    const doubts = cell.doubts.filter((word) => (text.includes(word) || word.includes(text)) && !isElsewhere(word));
     return {
         ...cell,
         text,

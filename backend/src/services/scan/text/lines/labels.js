@@ -2,12 +2,12 @@
 import { range } from "../../image/numbers.js";
 import { carveAll, loosely, mapFreeCells } from "./cells.js";
 import { PRICE_LABEL } from "./prices.js";
-import { HALF_AND_FULL } from "./teams.js";
+import { COUNTRY_CODES, HALF_AND_FULL } from "./teams.js";
 
 const COLON_LABELS = `(?:your |my )?(?:pick|selection|choice|prediction)|(?:(?:la |il )?tu[ao] )?(?:scelta|pronostico)|^(?:la tua )?giocata
     |^(?:your )?bet(?: type| on)?|tipo|type|market|tip|event|match|mercato|pronostico|selezione|^outcome|^game
     |(?:tipo )?scomm(?:essa|[.])?|evento|partita|avvenimento|^gioco|^classe|^(?:player|giocatore|linea|side|period[o]?|option|opzione)`;
-const BARE_LABELS = `pick|market|mkt|selection|sel|fixture|event|backing|(?:you )?(?:backed|picked)|hai scelto|kick.?off|starts|evento|ev|avv|partita|incontro|gara|inizio
+const BARE_LABELS = `pick|market|mkt|selection|sel|fixture|event|backing|(?:you )?(?:backed|picked)|hai scelto|kick.?off|starts?|evento|ev|avv|partita|incontro|gara|inizio
     |tipo|mercato|merc|pronostico|pron|selezione|scelta`;
 const FIELD_LABEL = new RegExp(
     `(?:^|(?<!nessuna|\\b(?:[dn]el(?:la)?|the|in|of|fine|per))\\s)${loosely(COLON_LABELS)}\\s?:|^${loosely(BARE_LABELS)}(?:\\.? ?:| \\d\\d?:(?= \\S\\S)|\\.?(?=\\s|$))`,
@@ -23,6 +23,9 @@ const LEADING_CODE = /^(?:\(?\d[\dOo]{2,4}\)?|0\d|#\d+|\d\d?\/(?<count>\d\d?))(?
 const CODE_BEFORE_MATCH =
     /^(?:\p{L}{1,4}[.°#]? ?\d{3,}|\p{L}{1,3}[.°#] ?\d+|\p{Lu}{3}\d|\d{3,}|(?:1[3-9]|[2-9]\d)(?! de | or? | min))(?=(?::| -)? \p{L}.*(?:-| (?:vs?\.?|[/:x]) )\s?\p{L})/giu;
 const CODE_AFTER_MATCH = /(?<=(?:-| vs?\.? | [/:x] ).*\p{L} )\(\d{3,}\)?$/giu;
+const LEAGUE_CODE = `(?:${COUNTRY_CODES})\\d`;
+/** A column of league codes may fuse with the text on either side of it. */
+const FUSED_LEAGUE_CODE = new RegExp(`^${LEAGUE_CODE}(?= )|(?<= )${LEAGUE_CODE}$`, "g");
 const OPENING_LABEL = /^\p{L}{2,}(?=\.? ?:)/u;
 
 const describeNoise = () => ({ role: "noise" });
@@ -72,7 +75,10 @@ function markCodes(lines, { isTeam }) {
         (result, pattern) => carveAll(result, pattern, describeCode),
         lines,
     );
-    return carveAll(marked, CODE_AFTER_MATCH, describeNoise);
+    return [CODE_AFTER_MATCH, FUSED_LEAGUE_CODE].reduce(
+        (result, pattern) => carveAll(result, pattern, describeNoise),
+        marked,
+    );
 }
 
 export function markFieldLabels(lines, knowledge) {

@@ -1,6 +1,7 @@
 // What stands at the edge of each row and only looks like a pick: its number, and the cross that removes it.
 import { rightOf } from "../../image/boxes.js";
 import { maxBy } from "../../image/numbers.js";
+import { isSound } from "../legs/bet.js";
 import { mapFreeCells, overlap, pieceOf, textOf } from "./cells.js";
 
 const ROW_NUMBER =
@@ -41,15 +42,21 @@ function countFrom(first, below) {
     )) {
         const step = numberOf(cell) - numberOf(numbered.at(-1));
         // A blurred row takes its number with it.
-        const isNext = step === 1 || (step === 2 && (!isBare || numbered.length > 2));
-        if (isNext && Math.abs(cell.box.x - numbered.at(-1).box.x) < 0.8 * cell.box.height) numbered.push(cell);
+        const isNext = step === 1 || (step === 2 && !isBare) || (step > 1 && step < 5 && numbered.length > 2);
+        if (isNext && Math.abs(cell.box.x - numbered.at(-1).box.x) < 0.8 * Math.max(first.box.height, cell.box.height))
+            numbered.push(cell);
     }
     return numbered.length >= (isBare ? 3 : 2) || LONE_ROW_NUMBER.test(first.text) ? numbered : [];
 }
 
 /** Drops "1.", "2." or "A)", "B)", where they count up. A bare "1" and "2" may be picks. */
-export function dropRowNumbers(lines) {
-    const openers = lines.filter(({ cells }) => !FALSE_ROW_NUMBER.test(textOf(cells))).map(({ cells }) => cells[0]);
+export function dropRowNumbers(lines, { betOf }) {
+    const isPickBeforeMarket = ({ text }) =>
+        /^[12] - /.test(text) && isSound(betOf([text])) && !betOf([text.slice(4)]).hasPick;
+    const openers = lines
+        .filter(({ cells }) => !FALSE_ROW_NUMBER.test(textOf(cells)))
+        .map(({ cells }) => cells[0])
+        .filter((cell) => !isPickBeforeMarket(cell));
     const counts = openers.map((cell, row) =>
         [1, 2].includes(numberOf(cell)) ? countFrom(cell, openers.slice(row + 1)) : [],
     );

@@ -1,9 +1,11 @@
-import { dropBackground } from "./background.js";
+import { dropBackground, markMarginCells } from "./background.js";
 import { markBankers } from "./bankers.js";
 import { markBuilderHeadings } from "./builder-headings.js";
 import { unfoldColumns } from "./columns.js";
 import { markBareDates, markDates } from "./dates.js";
+import { markDottedTimes } from "./dotted-times.js";
 import { confirmAlignedMatches, markPairPicks, trimRecurringNameWords } from "./false-matches.js";
+import { restoreFalseTotals } from "./false-totals.js";
 import { joinLabelledTeams } from "./labelled-teams.js";
 import { markFieldLabels } from "./labels.js";
 import { dropCrosses, dropIcons, dropRowNumbers, dropRules } from "./margins.js";
@@ -11,8 +13,8 @@ import { dropWatermarks, markNoise, markPayoutBadges } from "./noise.js";
 import { markOutrights } from "./outrights.js";
 import { markPeriods } from "./periods.js";
 import { markLegTotals, markLoneTotal } from "./price-or-total.js";
-import { markDottedTimes, markPrices, restoreSurnames } from "./prices.js";
-import { assignRoles, markCaptions } from "./roles.js";
+import { markPrices, restoreSurnames } from "./prices.js";
+import { assignRoles, markCaptions, markMisreadCodes } from "./roles.js";
 import { joinCenteredScoreboards, joinStackedScoreboards } from "./scoreboards.js";
 import { markMatches } from "./teams.js";
 import { markSystemHeader, markTerms } from "./terms.js";
@@ -26,13 +28,14 @@ import { joinSplitCells, joinWrappedPhrases, joinWrappedRows } from "./wrapped.j
 /** A page's lines, with a role on every cell. */
 export function markLines(page, index, knowledge) {
     const steps = [
-        ...(page.isTyped ? [] : [dropBackground, dropRules, dropIcons, joinSplitCells]),
+        ...(page.isTyped ? [] : [dropBackground, markMarginCells, dropRules, dropIcons, joinSplitCells]),
         dropRowNumbers,
         markDates,
         dropWatermarks,
         markBuilderHeadings,
         markSystemHeader,
         markTotals,
+        restoreFalseTotals,
         markTerms,
         markNoise,
         joinLabelledTeams,
@@ -49,6 +52,7 @@ export function markLines(page, index, knowledge) {
         joinCenteredScoreboards,
         joinWrappedNames,
         markMatches,
+        markDottedTimes,
         ...(page.isTyped ? [] : [dropCrosses]),
         joinWrappedRows,
         markPeriods,
@@ -66,6 +70,7 @@ export function markLines(page, index, knowledge) {
         markLegTotals,
         markOutrights,
         markHeadingCountries,
+        markMisreadCodes,
         markCaptions,
     ];
     return steps.reduce((lines, step) => step(lines, knowledge), tidyPage(page, index));

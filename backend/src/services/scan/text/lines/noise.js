@@ -22,7 +22,7 @@ const CODE_LABEL = loosely(
     |(?:slip|ticket|receipt|serial|shop|branch|till|term(?:inale?)?|op(?:eratore?)?|cassa|biglietto|ric(?:evuta)?|concessione|agenzia)(?: n[or°]?)?`,
 );
 const CODES = new RegExp(
-    `(?<!\\p{L})${CODE_LABEL}(?:[\\s.:#-]+[a-z/]*|)\\d[\\da-z/-]*|(?<![\\w.,+/-])\\d{4,}(?:[/-]\\d+)+|(?<![\\p{L}.])[pa]\\. ?\\d{3,}|^#?\\d{4,}(?:[\\s/-]+\\d{3,})*$`,
+    `(?<!\\p{L})${CODE_LABEL}(?:[\\s.:#-]+[a-z/]*|)\\d[\\da-z/-]*|(?<![\\w.,+/-])\\d{4,}(?:[/-]\\d+)+|(?<![\\p{L}.])(?:[pa]\\.|n[or]?[.°]) ?\\d{3,}(?:[/-]\\d+)*|^#?\\d{4,}(?:[\\s/-]+\\d{3,})*$`,
     "giu",
 );
 
@@ -51,7 +51,9 @@ const COLUMN =
     |selection|market|mercato|scommessa|tipo|esito|segno|pronostico|odds?|price|quot[ae])/? )+`);
 
 function isTableHead({ cells }) {
-    const heads = cells.filter(({ text }) => text.length < 60 && COLUMN.test(text) && !/^(no|odd)$/i.test(text));
+    const heads = cells.filter(
+        ({ text }) => text.length < 60 && COLUMN.test(text) && !/^(no|odd|match odds)$/i.test(text),
+    );
     const sideCount = cells.filter(({ text }) => /^(?:home|away|casa|ospite)(?: team)?$/i.test(text)).length;
     return (
         heads.length >= 2 &&

@@ -33,8 +33,10 @@ export function isNextParagraphLine(upper, lower) {
     if (pitch < 0.6 || pitch > MAX_LINE_PITCH) return false;
     if (height > MAX_HEIGHT_RATIO * Math.min(upperBox.height, lowerBox.height)) return false;
     const isAlignedWith = (x) => lowerBox.x > x - height && lowerBox.x < x + MAX_INDENT * height;
+    const runStart = getRunStart(upper);
+    const cellStarts = upper.line.cells.map(({ box }) => box.x).filter((x) => x > runStart && x < upperBox.x);
     const isCentered = Math.abs(getCenterX(upperBox) - getCenterX(lowerBox)) < height / 2;
-    return isCentered || [upperBox.x, getRunStart(upper)].some(isAlignedWith);
+    return isCentered || [upperBox.x, runStart, ...cellStarts].some(isAlignedWith);
 }
 
 /**

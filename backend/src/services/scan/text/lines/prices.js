@@ -218,15 +218,6 @@ export function markPrices(lines, { isTyped }) {
     return confirmAlignedPrices(marked.map(markOffer).map(mergeNotations).map(doubtLeadingLines).map(markStakeInput));
 }
 
-/** "18.30" directly after a date is a time. */
-export const markDottedTimes = (lines) =>
-    mapCells(lines, (cell, { cells }) => {
-        const previous = cells[cells.indexOf(cell) - 1];
-        const followsDate = previous?.role === "date" && cell.box.x - rightOf(previous.box) < 1.5 * cell.box.height;
-        const isTime = followsDate && !previous.text.includes(":") && /^(?:1\d|2[0-3])[.,][0-5]\d$/.test(cell.text);
-        return isTime ? { ...cell, role: "time", isSure: false } : cell;
-    });
-
 /** In "Isaac Price 4.50", "Price" is a surname, unless other prices have that label too. */
 export function restoreSurnames(lines, { isTeam, roleOf }) {
     const [price, ...otherPrices] = cellsOf(lines, "price").filter(({ label }) => /^price $/i.test(label));

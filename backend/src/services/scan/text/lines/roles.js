@@ -1,6 +1,6 @@
 // Gives a role to the text that no other step has claimed.
 import { rightOf } from "../../image/boxes.js";
-import { cellsOf, holds, isPriced, mapCells, mapFreeCells } from "./cells.js";
+import { cellsOf, holds, isPriced, mapCells, mapFreeCells, overlap } from "./cells.js";
 import { isMatchReport, mayBeResultLine, mayBeScore } from "./scores.js";
 
 /** On a settled slip "Result: Draw" is the outcome. In a builder it is a condition. */
@@ -43,6 +43,8 @@ function mayBeTimesSign(cell, { cells }) {
     return /^x$/i.test(cell.text) && next?.role === "price" && next.box.x - rightOf(cell.box) < cell.box.height / 4;
 }
 
+const mayBeRowNumber = (cell, { cells }) => cell === cells[0] && cell.text === "1" && cells[1]?.role === "match";
+
 export function assignRoles(lines, knowledge) {
     const hasBuilder = cellsOf(lines, "builder").length > 0;
     return mapFreeCells(lines, (cell, line) => {
@@ -58,6 +60,7 @@ export function assignRoles(lines, knowledge) {
             isCaption:
                 (cell.text.length <= 3 && followsBetAndPrice(cell, line)) ||
                 mayBeTimesSign(cell, line) ||
+                mayBeRowNumber(cell, line) ||
                 (!hasBuilder && mayBeResultLine(line)),
             mayBeScore: mayBeScore(cell, line, knowledge) || mayBeOutcome,
         };
@@ -89,6 +92,26 @@ function listRepeatedCaptions(lines, { isTeam }) {
     return cells.filter(({ text }) => {
         const legIndexes = new Set(cells.filter((cell) => cell.text === text).map(countPricesAbove));
         return matchCount > 1 && legIndexes.size > Math.max(1, lines.filter(isPriced).length / 2) && !isTeam(text);
+    });
+}
+
+/** Text before a match, in a column that holds only codes on most other matches' lines, is a misread code. */
+export function markMisreadCodes(lines) {
+    const leadingCells = lines.flatMap(({ cells }) =>
+        cells.slice(
+            0,
+            Math.max(
+                0,
+                cells.findIndex(({ role }) => role === "match"),
+            ),
+        ),
+    );
+    return mapCells(lines, (cell) => {
+        if (cell.role !== "plain" || cell.text.length > 5 || !leadingCells.includes(cell)) return cell;
+        const column = leadingCells.filter((other) => other !== cell && overlap(cell, other));
+        return column.filter(({ role }) => role === "noise").length >= Math.max(1, column.length / 2)
+            ? { ...cell, role: "noise" }
+            : cell;
     });
 }
 

@@ -30,6 +30,7 @@ const SEPARATORS = [
     /(?<firm>\s\d{1,2}\s?[-:]\s?\d{1,2}\s|\s(?:[vV][sS]?\.?|@|:|contro|CONTRO|[vV]ersus|VERSUS|against|[tT]o [bB]eat|TO BEAT|batte|BATTE)\s|\s-\s?|-\s)/gu,
     /(?<dash>(?<!\s)-(?!\s)|(?<!\/.*)\s\/\s(?!.*\/)|\s(?:[~_\\]|x(?= \p{Lu})|\/\/|::|<>)\s)/gu,
     /(?<faint>(?<=[\p{L}\d])\s?(?:vs?\.?|VS\.?|@)\s?(?=\p{Lu})|\s(?:[yY]|at)\s)/gu,
+    /(?<=\p{Lu})V\s|\sV(?=\p{Lu})/gu,
     /\s[^\d\s/&+oO]\s|(?<![-@:/]|\s[vV][sS]?\.?)[\s:.](?![-@:/]|[vV][sS]?\.?\s)/gu,
 ];
 
@@ -138,7 +139,7 @@ const AGE_GROUP = /(?<=\p{L} )under ?(1[5-9]|2[0-3])(?= -| vs? |$)(?<=-.*|(?= -|
 /** Home, away, neutral ground or a league position. */
 const TEAM_NOTE =
     /(?<=\p{L}) ?\((?:[han]|mon|tue|wed|thu|fri|sat|sun|lun|gio|sab|neutr[oa]l?|\d\d?(?:°|st|nd|rd|th))\)(?<=(?:-| vs?\.? ).*|(?= ?-| v))/giu;
-const COUNTRY_CODES = "ITA|ENG|ING|ESP|SPA|GER|FRA|POR|NED|OLA|BEL|SCO|TUR|SUI|AUT|BRA|ARG|INT|EUR";
+export const COUNTRY_CODES = "USA|IRL|ITA|ENG|ING|ESP|SPA|GER|FRA|POR|NED|OLA|BEL|SCO|TUR|SUI|AUT|BRA|ARG|INT|EUR";
 const COUNTRY_CODE = new RegExp(`^(?:${COUNTRY_CODES}):? (?=\\p{L}{2}.*(?:-| vs?\\.? ))`, "u");
 /** "ITA1" with its digit read as a letter, and the home team after it. "PORI" and "TURI" are also towns. */
 const MISREAD_LEAGUE_CODE = new RegExp(

@@ -38,13 +38,16 @@ const normalizeText = (text) =>
         .replace(LEADER, " ")
         .replace(/\s+/g, " ")
         .replace(/(?<=(?:^|[@:]) ?\d{1,4}) (?=[.,]\d\d(?![\d.,/]))/g, "")
+        .replace(/(?<=(?<![\d.,/] ?)\d\d?[.,]) (?=\d\d\)?$)/g, "")
+        .replace(/(?<=(?:^|[@:(]) ?\d{1,3}) ?\/ ?(?=\d\d?\)?$)/g, "/")
         .replace(/(?<!\d)(\d\d) ?\/ ?(\d\d) ?\/ ?(?=\d\d)/g, "$1/$2/")
+        .replace(/(?<= (?:-|vs?) )[Il|] (?=\p{Ll}{2})/gu, "I")
         .replace(/(?<=^| )[Il](?= (?![tT°]|-|vs? ))/g, "|")
         .replace(/(?<=\p{L}{2}\.? )u(?=s?\.? \p{Lu}\p{L})/gu, "v")
         .replace(/^x(?=(?:\d+[.,]\d\d|(?!2\/[12]$)\d+\/\d+)$)/i, "@")
         .replace(ARROW_TO_PICK, ": ")
         .replace(/(?<=\p{L}[\p{L}\d.)])=(?=\d)|(?<=[^\s<>])=(?=\p{L})/gu, ": ")
-        .replace(/\b\d[\do]:[\do]{2}(?=\b|[ap]m)/gi, (time) => time.replace(/o/gi, "0"))
+        .replace(/\b\d[\do]?:[\do]{2}(?=\b|[ap]m)/gi, (time) => time.replace(/o/gi, "0"))
         .replace(/(?<=(?<![\d.,])[012]\d) ?: ?(?=[0-5]\d(?![.,]?\d))/g, ":")
         .replace(/(?<=\d:[0-5]\d,)(?=\d\d?(?:\/| ?\p{L}{3}))|(?<=\d,)(?=\d\d:\d\d)|(?<=\p{Ll}{3})(?=\p{Lu}{4})/gu, " ")
         .trim();
@@ -68,7 +71,10 @@ function tidyCell({ text, box, doubtful, doubts, highlighted = false }) {
 function joinAroundSeparators(cells) {
     const joined = [];
     for (const [index, cell] of cells.entries()) {
-        const isSplit = index > 0 && (SEPARATOR.test(cells[index - 1].text) || DANGLING_START.test(cell.text));
+        const isInitial =
+            index > 0 && /^V\. /.test(cell.text) && cell.box.x - rightOf(cells[index - 1].box) > 2 * cell.box.height;
+        const isSplit =
+            index > 0 && !isInitial && (SEPARATOR.test(cells[index - 1].text) || DANGLING_START.test(cell.text));
         joined.push(isSplit ? joinAdjacentCells(joined.pop(), cell) : cell);
     }
     return joined;
@@ -79,7 +85,7 @@ const splitAtBars = (cell) =>
         pieceOf({ ...cell, followsBar: index > 0 }, index, index + text.length),
     );
 
-const MIN_RULE_LENGTH = 16;
+const MIN_RULE_LENGTH = 6;
 
 /** Whether `cells` are a horizontal rule of asterisks, which OCR also reads as "X", "k", "A" and "%". */
 function isAsteriskRule({ cells }) {
@@ -103,7 +109,7 @@ function tidyLine({ box, cells }, bulletPatterns) {
  * own where it leaves room for one. Icons and rules are left out.
  */
 function addBlurs(lines, smudges) {
-    const height = median(lines.map(({ box }) => box.height));
+    const height = median(lines.flatMap(({ cells }) => cells.map(({ box }) => box.height)));
     const allLines = lines.map((line) => ({ ...line, cells: [...line.cells] }));
     for (const box of smudges) {
         if (box.height < 0.45 * height || box.width < 1.5 * Math.max(height, box.height)) continue;

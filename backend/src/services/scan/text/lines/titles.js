@@ -1,7 +1,7 @@
 // Titles that look like a match or a team: a shop and its town, "Olanda - Eerste Divisie", or a league's country.
 import { clubKey } from "../../../names/clubs.js";
 import { COUNTRIES } from "../../../names/known/countries.js";
-import { bottomOf, middleOf } from "../../image/boxes.js";
+import { bottomOf, middleOf, rightOf } from "../../image/boxes.js";
 import { isWholeRow } from "../legs/block.js";
 import { gapBetween } from "../legs/spacing.js";
 import { anywhere, cellsOf, endsHeader, holds, isPriced, mapCells } from "./cells.js";
@@ -96,7 +96,10 @@ export function markTitles(lines, knowledge) {
         );
         if (/(?:football|soccer)$/i.test(home) && (isCountry(away) || (hasHeading && !cell.isKnown))) return true;
         if (cell.separator === "versus" || [home, away].every(knowledge.isTeam)) return false;
-        return [home, away].some(isCountry) && neighbors.some(Boolean);
+        const { cells } = lines.find((line) => line.cells.includes(cell));
+        const next = cells[cells.indexOf(cell) + 1];
+        const endsInHeading = next?.role === "heading" && next.box.x - rightOf(cell.box) < 1 && !next.followsBar;
+        return ([home, away].some(isCountry) && neighbors.some(Boolean)) || (isCountry(home) && endsInHeading);
     });
     const [first, ...others] = cellsOf(marked, "match");
     return markHeadings(marked, knowledge, (cell, [, next]) => {

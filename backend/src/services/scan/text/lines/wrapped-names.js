@@ -182,6 +182,7 @@ function extendSide(lines, side, knowledge) {
         if (isTeam(partText) && !FIRM_SEPARATOR.test(pair.match.cell.text)) return false;
         const areBothPhrases = [teams[side], partText].every((text) => /\p{L}{3} \p{L}{4}/u.test(text));
         if ((isTeam(teams[side]) || areBothPhrases) && !hasOtherWraps) return false;
+        if (isTeam(teams[side]) && isPriced(pair.part.line) && partText.includes(" ")) return false;
         if (isTeam(teams[side]) && hasCaption(pair.part) && !matches.some(hasCaption)) return false;
         const endsWithBet = side === "away" && (TRAILING_PICK.test(teams.away) || betOf([teams.away]).named);
         const isInTable =

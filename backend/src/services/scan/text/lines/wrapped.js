@@ -127,6 +127,8 @@ const findColumnIndex = (row, { box }) => row.cells.findLastIndex((cell) => cell
 /** Under a row that holds match, bet and price, any bare text runs on from it. Under another, two columns must. */
 function runsOn(line, row) {
     if (!row || line.bulleted || !line.cells.every(isFree) || !holds(row, "price")) return false;
+    // Two cells under one belong to a table with other columns, such as a builder's conditions.
+    if (new Set(line.cells.map((cell) => findColumnIndex(row, cell))).size < line.cells.length) return false;
     if (holds(row, "match")) return row.cells.some(({ role }) => !role);
     const columns = new Set(
         line.cells.filter(({ text }) => text.length > 2).map((cell) => row.cells[findColumnIndex(row, cell)]),

@@ -1,0 +1,36 @@
+// Times and dates that look like prices or scores: "18.30", "07.02", "07-02".
+import { rightOf } from "../../image/boxes.js";
+import { cellsOf, holds, mapCells } from "./cells.js";
+
+const TIME = /^(?:1\d|2[0-3])[.,][0-5]\d$/;
+const KICK_OFF_TIME = /^(?:1\d|2[0-3])\.(?:00|15|30|45)$/;
+const TIME_LABEL = /(?:^| )(?:k\.?[o0]\.?|kick.?off|time|ora|h)[.:]?$/i;
+/** No price or score has a leading zero. */
+const PADDED_DATE = /^(?:0[1-9][.-](?:0[1-9]|1[012])|[123]\d-0[1-9])$/;
+
+function followsDateOrLabel(cell, { cells }) {
+    const previous = cells[cells.indexOf(cell) - 1];
+    if (!previous || cell.box.x - rightOf(previous.box) >= 1.5 * cell.box.height) return false;
+    return previous.role === "date" ? !previous.text.includes(":") : TIME_LABEL.test(previous.text);
+}
+
+/** The prices that look like kick-off times on a line with no bet, if every match has a price without them. */
+function listSurplusTimes(lines, { roleOf }) {
+    const isCaptionLine = (line) =>
+        line.cells.every(({ role, text }) => role || roleOf(text).role !== "wording") && !holds(line, "builder");
+    const times = cellsOf(lines.filter(isCaptionLine), "price").filter(({ text }) => KICK_OFF_TIME.test(text));
+    const prices = cellsOf(lines, "price").filter((cell) => !cell.isBroken && !times.includes(cell));
+    const matches = cellsOf(lines, "match").filter(({ strength }) => strength >= 1);
+    return matches.length > 0 && times.length >= matches.length / 2 && prices.length >= matches.length ? times : [];
+}
+
+export function markDottedTimes(lines, knowledge) {
+    const surplusTimes = listSurplusTimes(lines, knowledge);
+    return mapCells(lines, (cell, line) => {
+        const isTime =
+            surplusTimes.includes(cell) ||
+            (TIME.test(cell.text) && followsDateOrLabel(cell, line)) ||
+            (PADDED_DATE.test(cell.text) && cell.role !== "value");
+        return isTime ? { ...cell, role: "time", isSure: false } : cell;
+    });
+}

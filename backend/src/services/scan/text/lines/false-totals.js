@@ -1,0 +1,38 @@
+// Words such as "Bet" and "Giocata" label the stake in a footer, but also occur in legs.
+import { mapCells, textOf } from "./cells.js";
+import { describeLabel } from "./labels.js";
+import { isWrappedCell } from "./paragraphs.js";
+
+/** A total's label with no amount is part of a bet where it continues a phrase from the line above: "DRAW NO", "BET". */
+function restoreWrappedWords(lines, { roleOf }) {
+    return mapCells(lines, (cell, line) => {
+        if (cell.role !== "total" || cell.value !== null) return cell;
+        const above = lines[lines.indexOf(line) - 1];
+        const isContinued = (upper) =>
+            !upper.role &&
+            isWrappedCell({ cell: upper, line: above }, { cell, line }) &&
+            roleOf(textOf([upper, cell])).isAllKnown;
+        return above?.cells.some(isContinued) ? { ...cell, role: undefined, field: undefined } : cell;
+    });
+}
+
+/** A stake's label before the words of a bet, or before a pick on several lines, labels that bet. */
+function restoreBetLabels(lines, { betOf }) {
+    const fields = lines
+        .map(({ cells }) => cells)
+        .filter(([label, next]) => next && label.field === "stake" && !label.isDistinctive && !/\d/.test(label.text));
+    const listValues = ([{ text }]) => fields.filter(([label]) => label.text === text).map(([, value]) => value);
+    const isBet = ({ role, text }) => !role && (betOf([text]).named || betOf([text]).hasPick);
+    const areSigns = (values) => values.length > 1 && values.every(({ text }) => /^(?:1|2|12)$/.test(text));
+    const betFields = fields.filter((field) => listValues(field).some(isBet) || areSigns(listValues(field)));
+    const isAmount = ({ role, text }) => role && !/^(?:1|2|12|[12]\/[12])$/.test(text);
+    return lines.map((line) => {
+        const [label, value, ...otherCells] = line.cells;
+        if (!betFields.includes(line.cells) || isAmount(value)) return line;
+        const cells = [{ ...label, ...describeLabel(), field: null }, { ...value, role: undefined }, ...otherCells];
+        return { ...line, cells };
+    });
+}
+
+export const restoreFalseTotals = (lines, knowledge) =>
+    restoreBetLabels(restoreWrappedWords(lines, knowledge), knowledge);

@@ -1,0 +1,100 @@
+import { describe, expect, test } from "vitest";
+import { readSlip } from "../../src/services/scan/text/read-slip.js";
+import { photoOf, readPhotos, rowsOf, summaryOf } from "./typed-pages.js";
+
+const createLeg = (match, bet, price) => [match, `${bet.padEnd(36)}${price.padStart(6)}`];
+
+const LEEDS = createLeg("Leeds v Fulham", "Match Result: Draw", "9/4");
+const EVERTON = createLeg("Everton v Burnley", "Total Goals: Over 2.5", "4/5");
+const ARSENAL = createLeg("Arsenal v Chelsea", "Both Teams To Score: No", "6/4");
+const NAPOLI_FLAGGED = "Napoli/Torino result X @?";
+
+describe("with no printed total", () => {
+    test("a price in another notation than the others is flagged", () => {
+        const rows = rowsOf(...LEEDS, ...createLeg("Napoli v Torino", "Match Result: Draw", "8.10"), ...EVERTON);
+        expect(rows[1]).toBe(NAPOLI_FLAGGED);
+    });
+
+    test("a price far to the right of the price column is flagged", () => {
+        const napoli = ["Napoli v Torino", `${"Match Result: Draw".padEnd(56)}7/2`];
+        expect(rowsOf(...LEEDS, ...napoli, ...EVERTON, ...ARSENAL)[1]).toBe(NAPOLI_FLAGGED);
+    });
+
+    test("a price is flagged when its leg holds another", () => {
+        expect(
+            rowsOf(
+                "Napoli v Torino     8.10",
+                "Match Result: Draw     6/5",
+                "Inter v Milan     4.80",
+                "Match Result: Draw",
+            )[0],
+        ).toBe(NAPOLI_FLAGGED);
+    });
+
+    test("a whole number is flagged, as its end may be lost", () => {
+        expect(rowsOf("Napoli v Torino", "Match Result: Draw     Odds: 5")).toEqual([NAPOLI_FLAGGED]);
+    });
+
+    test("a price on a line of its own is flagged when its bet is unreadable", () => {
+        expect(rowsOf(...LEEDS, "Napoli v Torino", "Mtcb Rslf", "7/2")[1]).toBe("Napoli/Torino ? ? @?");
+    });
+
+    test("a bet that lost its match and its price is flagged", () => {
+        const rows = rowsOf(...LEEDS, "", ...EVERTON, "", "~~~~~~~~~~~~~~", "~~~~~~~~", "Both Teams To Score");
+        expect(new Set(rows.slice(2))).toEqual(new Set(["? ? ? @?"]));
+    });
+
+    test("a leg above the header is flagged", () => {
+        const lines = [...ARSENAL, "", "DOUBLE     10/01/27 10:41", "", ...LEEDS, ...EVERTON];
+        const { rows } = readPhotos(lines.join("\n"));
+        expect(rows.map(({ isPairingUnclear }) => isPairingUnclear)).toEqual([true, false, false]);
+    });
+});
+
+test("a whole number stands when the return confirms it", () => {
+    const rows = rowsOf("Napoli v Torino", "Match Result: Draw     Odds: 5", "Stake £2.00", "To Return £10.00");
+    expect(rows).toEqual(["Napoli/Torino result X @5"]);
+});
+
+describe("a leg that faded away", () => {
+    const numberLeg = (code, [match, bet]) => [`${code}  ${match}`, `      ${bet}`];
+
+    test("keeps its position when only its event code is left", () => {
+        const rows = rowsOf(...numberLeg(4101, LEEDS), "4102", "", ...numberLeg(4103, EVERTON));
+        expect(rows).toEqual(["Leeds/Fulham result X @3.25", "? ? ? @?", "Everton/Burnley goals over 2.5 @1.8"]);
+    });
+
+    test("does not lend its bet to the match above, where each price is beside its match", () => {
+        const rows = rowsOf(
+            "SYSTEM 2/3",
+            ...["Leeds v Fulham               3.25", "Match Result: Draw"],
+            ...["Everton v Burnley            1.80", "Total Goals: Over 2.5"],
+            ...["                             2.50", "Both Teams To Score: No"],
+        );
+        expect(rows[2]).toMatch(/^\? btts/);
+    });
+});
+
+test("a bare pick is flagged when its leg has room for a faded market", () => {
+    const rows = rowsOf("SINGLE", "Leeds v Fulham", "", "Under 4.5     4/6", "Stake £6.00", "To Return £10.00");
+    expect(rows).toEqual(["Leeds/Fulham ? ? ? @1.67"]);
+});
+
+test("a note in the margin that would change a bet flags it", () => {
+    const lines = [...LEEDS, ...EVERTON, ...ARSENAL, "Stake £6.00"].map((line) => `      ${line}`);
+    const rows = rowsOf(...lines.with(3, `No    ${EVERTON[1]}`));
+    expect(rows[1]).toBe("Everton/Burnley ? ? ? @1.8");
+});
+
+test("a doubtful word does not put in doubt a price that contains its characters", () => {
+    const page = photoOf("Napoli v Torino\nMatch Result: Draw     0 3,10");
+    Object.assign(page.lines[1].cells[1], { doubtful: true, doubts: ["0"] });
+    expect(summaryOf(readSlip([page]))).toEqual(["Napoli/Torino result X @3.1"]);
+});
+
+test.each([
+    ["@ 3, 19", 3.19],
+    ["@ 9 /4", 3.25],
+])("the price %j is joined across its space", (text, expectedOdds) => {
+    expect(readPhotos(`Napoli v Torino\nMatch Result: Draw ${text}`).rows[0].odds).toBe(expectedOdds);
+});
