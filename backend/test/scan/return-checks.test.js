@@ -36,6 +36,12 @@ test("a priced row with no bet is dropped when the other prices make the total",
     ]);
 });
 
+test("a fractional price that has lost a digit is flagged, with the price that pays the return", () => {
+    const legs = ["Leeds v Fulham", "Match Result: Leeds    1/10", "Everton v Arsenal", "Match Result: Draw    8/13"];
+    const { rows } = readPhotos([...legs, "Stake 10.00", "Returns 33.92"].join("\n"));
+    expect(rows[0]).toMatchObject({ odds: null, offers: { odds: 2.1 } });
+});
+
 test("a double whose return has an unprinted bonus gains no row", () => {
     expect(readPhotos([...LEGS.slice(0, 4), "Stake 1.00", "Pot. Win 5.96"].join("\n")).rows).toHaveLength(2);
 });

@@ -27,6 +27,10 @@ describe("a misread keyword", () => {
         ["TOTHL FOULS COMMITTED | UNDER 21.5", { market: "fouls", pick: "under", line: 21.5 }],
         ["U/O 9,5 CORNFR: OVER", { market: "corners", pick: "over", line: 9.5 }],
         ["U/O 9,5 Comer: OVER", { market: "corners", pick: "over", line: 9.5 }],
+        ["U/O 2.5 | OVE", { market: "goals", pick: "over" }],
+        ["Crner U/O 10,5 | Under", { market: "corners", pick: "under" }],
+        ["Corner s | Under 10.5", { market: "corners", pick: "under" }],
+        ["First H alf Corners | Over 4.5", { market: "corners_1h", pick: "over" }],
         ["RISULTRTD ESATTO: 2-1", { market: "correct_score", pick: "2-1" }],
         ["KANE H. PRINO MARCATORE", { market: "first_scorer", player: "KANE H." }],
         ["Timo Werner Ouer 1.5 Shots on Tanget", { market: "player_shots_on_target", player: "Timo Werner" }],
@@ -37,7 +41,7 @@ describe("a misread keyword", () => {
     });
 
     test.each([
-        ["the glyphs are not confusable", "U/O 2.5 | OXER"],
+        ["two of its letters differ", "U/O 2.5 | OXEX"],
         ["a letter is lost and the rest reads as a player", "2+ Mach Goals"],
         ["the misread letter is itself a token", "Totalo Girona | Over 1.5"],
         ["the word is a short pick", "GG/NG | HG"],
@@ -64,4 +68,32 @@ test("finds the side of a short team name that has a confused glyph", () => {
 test("does not take a team of the match for a misread keyword", () => {
     const bet = readPrintedBet("Como Over 1.5 Goals");
     expect([bet.market, bet.doubts]).toEqual(["goals_away", {}]);
+});
+
+test("a stray space in a team's name leaves no word of a bet", () => {
+    const bet = readBet(["Match Result", "Le eds"], { sideOf: createSideMatcher({ home: "Leeds", away: "Fulham" }) });
+    expect(bet).toMatchObject({ market: "result", pick: "1" });
+});
+
+test("the start of a player's name does not extend a keyword", () => {
+    expect(readPrintedBet("ASSIST EDIN DZEKO | SI")).toMatchObject({ market: "player_assists", player: "EDIN DZEKO" });
+});
+
+test.each([
+    ["a lost decimal separator", "Total Cards | Over 5 5"],
+    ["a lost last digit", "Total Goals | Under 3."],
+    ["a lost first digit", "Home Goals | Over .5"],
+    ["a lost period", "1X2 1° | 1"],
+    ["a lost ordinal", "ST GOALSCORER | KANE"],
+    ["a lost score separator", "Handicap europeo (0 1) | 1"],
+    ["a lost sign of a double chance", "DC + U/O 1,5 | 2+OV"],
+    ["a lost range separator", "Multigol Casa | 12"],
+    ["a lost goal of a score", "Risultato esatto | 1"],
+    ["a lost joiner", "WIN BTTS | Girona"],
+    ["a lost plus", "Home Team Corners | 4"],
+    ["a stray digit beside the line", "First Half Goals: Under 1.5 2"],
+    ["a stray digit beside a combination", "GG + OVER 2.5 SI 1"],
+    ["unrelated prose", "Serie goal derby per Milan coach said match una league after over minuti tifosi"],
+])("a bet with %s is flagged", (_damage, printed) => {
+    expect(readPrintedBet(printed).doubts).not.toEqual({});
 });

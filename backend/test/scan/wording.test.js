@@ -405,7 +405,7 @@ describe("a field is in doubt", () => {
         ["Handicap 1 (-1)", { market: "ambiguous" }],
         ["1X2 HANDICAP (1): 2", { line: "ambiguous" }],
         ["Over 1.5 | Team Total Goals", { market: "ambiguous" }],
-        ["U/O 3,5 CORNXR: OVER", { market: "unreadable" }],
+        ["U/O 3,5 CXRNXR: OVER", { market: "unreadable" }],
         ["U/O 2.5 >", { pick: "unreadable" }],
         ["NO 145 | OVER 7.5 | TOTAL SHOTS ON TARGET", { pick: "unreadable", line: "unreadable" }],
         ["UNDER/OVER 2.5 | + UNDER", { market: "unreadable" }],

@@ -7,6 +7,7 @@ import {
     MAX_UNPRINTED_BOOST,
     MIN_NET_RATIO,
     differInOneDigit,
+    findMisreadFraction,
     flagPrices,
     hasOtherExplanation,
     mayBeMisread,
@@ -78,13 +79,17 @@ function explainMismatch(legs, targets, printed) {
     const [target] = targets;
     const areAgreed = targets.every(({ value, slack }) => Math.abs(value - target.value) <= slack + target.slack);
     const implied = legs.map((leg) => impliedPrice(leg, legs, areAgreed ? targets : [target]));
-    const isSuspect = ({ price }, index) =>
-        implied[index] && price.style === "decimal" && differInOneDigit(price.value, implied[index]);
+    const correctedPrices = legs.map((leg, index) => {
+        if (leg.price.style === "fraction") return findMisreadFraction(leg, legs, targets.at(-1));
+        const isSuspect =
+            implied[index] && leg.price.style === "decimal" && differInOneDigit(leg.price.value, implied[index]);
+        return isSuspect ? implied[index] : null;
+    });
     const excess = target.value / multiplyPrices(legs);
-    if (legs.some(isSuspect) && !isCompoundBonus(excess, legs)) {
+    if (correctedPrices.some(Boolean) && !isCompoundBonus(excess, legs)) {
         return {
             legs: legs.map((leg, index) =>
-                isSuspect(leg, index) ? repriced(leg, implied[index], "total_differs") : leg,
+                correctedPrices[index] ? repriced(leg, correctedPrices[index], "total_differs") : leg,
             ),
         };
     }

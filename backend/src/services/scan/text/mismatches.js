@@ -1,6 +1,8 @@
 // Explains or flags prices that do not make a printed total.
+import { parseOdds } from "@novanta/rules/money/odds.js";
 import { distance } from "fastest-levenshtein";
-import { CENT, isRead, toHundredths } from "./arithmetic.js";
+import { CENT, isRead, multiplyPrices, toHundredths } from "./arithmetic.js";
+import { cellsOf } from "./lines/cells.js";
 
 /** The least part of a return that is left after tax. */
 export const MIN_NET_RATIO = 0.8;
@@ -14,6 +16,22 @@ export const repriced = (leg, value, doubt) => ({ ...leg, price: { ...leg.price,
 
 export const flagPrices = (legs) =>
     legs.map((leg) => (isRead(leg) ? repriced(leg, leg.price.value, "total_differs") : leg));
+
+/** The fractional price, one changed or lost digit away from that of `leg`, with which `legs` make `target` exactly. */
+export function findMisreadFraction(leg, legs, target) {
+    const priceCell = cellsOf(leg.lines, "price").find(({ box }) => box === leg.price.box);
+    const [text = ""] = /\d+\/\d+/.exec(priceCell?.text) ?? [];
+    const otherOdds = multiplyPrices(legs) / leg.price.value;
+    const variants = [...text, ""].flatMap((_, index) =>
+        [..."0123456789"].flatMap((digit) =>
+            [0, 1].map((length) => text.slice(0, index) + digit + text.slice(index + length)),
+        ),
+    );
+    return variants
+        .filter((variant) => /^[1-9]\d*\/[1-9]\d?$/.test(variant))
+        .map((variant) => parseOdds(variant))
+        .find((value) => value && Math.abs(value * otherOdds - target.value) <= target.slack);
+}
 
 /** Whether tax, a boost, a void leg or a misread amount may be why the return is not `stake` x `odds`. */
 export function hasOtherExplanation(odds, { stake, potentialReturn, bonus, isBoosted, isSettled }) {

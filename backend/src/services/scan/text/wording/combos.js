@@ -46,7 +46,11 @@ function takeRange(bag, clauses) {
 }
 
 function takeBothScore(bag, clauses) {
-    const goals = clauses.filter((clause) => !isAboutTotal(clause) && holds(clause, "goal")).map(() => "gg");
+    // In "DC + Goal: X2 + No Goal", the first "Goal" names the market.
+    const isPick = ([{ part }]) => bag.tokens.every((token) => token.kind !== "both" || token.part === part);
+    const goals = clauses
+        .filter((clause) => !isAboutTotal(clause) && holds(clause, "goal") && isPick(clause))
+        .map(() => "gg");
     const claims = [...bag.values("both"), ...goals];
     const heads = bag.take("bothScore");
     if (claims.length) return [agreed(claims)];
@@ -71,6 +75,8 @@ function takeOutcome(bag) {
     const isSpeltOut =
         signs.length === 2 && signs.join("").length === 2 && (bag.has("and") || (bag.has("or") && bag.has("slash")));
     if (isSpeltOut && (bag.takes("or") || (bag.has("doubleChance") && bag.has("slash")))) return [eitherOf(signs)];
+    const coveredSigns = bag.tokens.find(({ kind }) => kind === "doubleChance")?.value;
+    if (coveredSigns && signs.length === 0 && bag.has("answer")) return [coveredSigns];
     return isNamed || signs.length ? [agreed(signs)] : [];
 }
 
@@ -102,6 +108,26 @@ function hasAmbiguousHalf(clauses) {
 const namesTwoMarkets = ([first, second]) =>
     ["result", "doubleChance"].includes(first?.kind) && ["overUnder", "bothScore"].includes(second?.kind);
 
+/** Whether the joiners in `tokens` do not fit the number of `parts`, so that a part or a joiner may be stray text. */
+function hasStrayPart(tokens, parts) {
+    const joiners = tokens.filter(isJoiner);
+    if (joiners.length === 0) return parts.includes(null);
+    const isDangling = (joiner) => joiner === tokens.at(-1) || (joiner.opensPart && joiner.text === "e");
+    const maxJoinerCount = Math.max(
+        ...joiners.map(({ part }) => joiners.filter((other) => other.part === part).length),
+    );
+    return joiners.every(isDangling) || parts.length > maxJoinerCount + 1;
+}
+
+/** Under "DC + U/O" the outcome has two signs, and under "1X2 + U/O" it has one. */
+function contradictsMarket(outcome, { tokens, has }) {
+    // "DC IN" also offers its opposite, a single sign.
+    if (!/^[1X2]+$/.test(outcome) || tokens.some(({ kind, value }) => kind === "doubleChance" && value)) return false;
+    return has("doubleChance")
+        ? outcome.length === 1
+        : outcome.length === 2 && tokens.some(({ text }) => /^1x2$/i.test(text));
+}
+
 export function readCombo(bag) {
     const clauses = clausesOf(bag.tokens);
     if (!(bag.tokens.some(isJoiner) || namesTwoMarkets(clauses[0] ?? [])) || hasMixedScopes(bag, clauses)) return null;
@@ -118,8 +144,8 @@ export function readCombo(bag) {
         line: total?.line,
         named: true,
         doubts: [
-            (mayBeTeamTotal(bag) || hasAmbiguousHalf(clauses)) && "market",
-            both[0] === "ng" && hasAmbiguousNegation(bag) && "pick",
+            (mayBeTeamTotal(bag) || hasAmbiguousHalf(clauses) || hasStrayPart(bag.tokens, parts)) && "market",
+            ((both[0] === "ng" && hasAmbiguousNegation(bag)) || contradictsMarket(parts[0], bag)) && "pick",
         ].filter(Boolean),
     };
 }

@@ -3,14 +3,14 @@ import { parseMarket } from "@novanta/rules/markets/codes.js";
 import { isPlausibleLine } from "@novanta/rules/markets/lines.js";
 import { isKnownCoach } from "../../../names/coaches.js";
 import { agreed, lineAmong, takeAgreed, takeLimits } from "./bag.js";
-import { holds, inSamePart, isWhole } from "./kinds.js";
+import { inSamePart, isWhole } from "./kinds.js";
 import { takePlayer } from "./players.js";
 
 const OPPOSITE = { over: "under", under: "over" };
 
-/** In "1 U/O 1.5", the numbers are not the two halves of an Asian line. */
-const isAcrossMarketName = (figures, { tokens }) =>
-    holds(tokens.slice(tokens.indexOf(figures[0]), tokens.indexOf(figures.at(-1))), "overUnder");
+/** "2.5, 3.0" is the two halves of an Asian line. In "Over 1.5 2" one number is stray text. */
+const isSplitLine = ([first, second], { tokens }) =>
+    tokens[tokens.indexOf(first) + 1] === second && second?.lead.includes(",");
 
 /** Whether the answer is the bet's pick. Beside "Over/Under 2.5: Over" it comes from another column. */
 function isYesNoQuestion({ tokens, has }) {
@@ -30,8 +30,7 @@ function takeThreshold(bag) {
     const figures = bag.take("number");
     // "Over 0" asks for one.
     const values = [...limits.map(({ line }) => line), ...figures.map(({ value }) => value || 0.5)];
-    const isSplitLine = agreed(figures.map(({ part }) => part)) && !limits.length && !isAcrossMarketName(figures, bag);
-    const printed = isSplitLine ? lineAmong(values) : agreed(values);
+    const printed = isSplitLine(figures, bag) && !limits.length ? lineAmong(values) : agreed(values);
     const bound = agreed([...bag.values("bound", "beyond"), ...limits.map(({ pick }) => pick)]);
     // "Fewer than 6" and a three-way "Under 6" have no push, so they are Under 5.5.
     const isSpeltOut = bag.has("beyond") && !bag.has("asian", "twoWay") && figures.every(isWhole);

@@ -31,10 +31,30 @@ export function isDebris(token, index, tokens) {
 }
 
 /** Whether the last of `tokens` is a known word that is more likely misread: "Over 1O" for 10, "CARTELLINO: ST" for "SI". */
-export function hasMisreadEnding(tokens) {
+function hasMisreadEnding(tokens) {
     const [previous, last] = [tokens.at(-2), tokens.at(-1)];
     if (last.text === "O") return last.lead === "" && isWhole(previous);
     return (
         last.text === "ST" && last.opensPart && holds(tokens, "words") && !holds(tokens, "answer", "bound", "atLeast")
     );
 }
+
+/** Whether the token at `index` shows that a character beside it is lost: "Over 2.", "Over 5 5", "1X2 1°", "ST GOALSCORER". */
+function isRemnant(token, index, tokens) {
+    const [previous, next] = [tokens[index - 1], inSamePart(tokens[index + 1])];
+    if (/^st$/i.test(token.text)) return token.opensPart && /scorer|^g\/?s$/i.test(next?.text ?? "");
+    if (/^o$/i.test(token.text) && token.kind === "bound")
+        return (
+            token.trail !== "" &&
+            !holds(tokens, "overUnder") &&
+            tokens.every((other) => other.kind !== "number" || isWhole(other))
+        );
+    if (!isWhole(token)) return index === 0 && token.lead.includes("°");
+    const isLine = ["bound", "beyond", "overUnder", "count"].includes(previous?.kind) || token.direction !== 0;
+    const lacksFraction = /^[.,]\s*$/.test(token.trail) && !next;
+    const lacksInteger = token.text === "5" && /(?:^|[\s|])[.,]$/.test(token.lead) && token.lead.length > 1;
+    return token.trail.startsWith("°") || lacksInteger || (isLine && (lacksFraction || next?.text === "5"));
+}
+
+/** Whether `tokens` may read as a bet only because OCR lost or changed a character. */
+export const hasMisreadToken = (tokens) => hasMisreadEnding(tokens) || tokens.some(isRemnant);

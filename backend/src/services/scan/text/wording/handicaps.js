@@ -77,7 +77,14 @@ export function readHandicap(bag) {
     const named = heads.length > 0 || isTwoWay;
     // A minus is the first glyph that a crease or fading erases, so "(1.5)" is not known to be positive.
     const isLineUnsigned = startingScore === null && homeLine !== 0 && !usedStarts.some(({ isSigned }) => isSigned);
-    const mayLackMinus = isLineUnsigned || !numbers.every(isStart);
+    // In "(0 1)" the zero is half of a starting score that has lost its separator.
+    const isBesideDigit = (token) =>
+        [-1, 1].some((offset) => {
+            const neighbor = bag.tokens[bag.tokens.indexOf(token) + offset];
+            return isWhole(neighbor) && /^ ?:?$/.test(offset < 0 ? token.lead : token.trail);
+        });
+    const mayBeScore = homeLine === 0 && (isThreeWay || (!isTwoWay && numbers.some(isBesideDigit)));
+    const mayBeMisread = isLineUnsigned || mayBeScore || !numbers.every(isStart);
 
     if (!isTwoWay && (isThreeWay || isDraw || (homeLine !== 0 && Number.isInteger(homeLine ?? 0)))) {
         // "Handicap 1 (-1)" is refunded on a tie by some bookmakers, and lost by others.
@@ -86,7 +93,7 @@ export function readHandicap(bag) {
         // A number outside the market's name belongs to the pick, so its side is unknown when the pick is.
         const lacksSide = !pick && !numbers.some(({ part }) => heads.some((head) => head.part === part));
         const isUnclear =
-            mayLackMinus || (startingScore === null && (lacksSide || isStartUnclear(bag, starts, homeLine)));
+            mayBeMisread || (startingScore === null && (lacksSide || isStartUnclear(bag, starts, homeLine)));
         const doubts = [(!named || mayRefund) && "market", isUnclear && "line"].filter(Boolean);
         return { base: "handicap", pick, line: homeLine, named, doubts };
     }
@@ -97,5 +104,5 @@ export function readHandicap(bag) {
     const repeatsMarketLine = !bag.has("side") && starts.some(({ owner, amount }) => !owner && amount === line);
     const isSignAmbiguous =
         pick === "2" && (!owned.length || repeatsMarketLine) && startingScore === null && line !== 0;
-    return { base: "asian_handicap", pick, line, named, doubts: isSignAmbiguous || mayLackMinus ? ["line"] : [] };
+    return { base: "asian_handicap", pick, line, named, doubts: isSignAmbiguous || mayBeMisread ? ["line"] : [] };
 }

@@ -25,12 +25,12 @@ const MARKET_NAMES = {
         |(entrambe,ambedue,tutte e due,tutte e 2,le due,entrambi i team) (le squadre,squadre,) (segnano,segneranno,realizzano)
         |(entrambe,ambedue,tutte e due) (le squadre,squadre,) (vanno,) (a segno,in gol,in goal,in rete)
         |(segnano,segneranno,a segno,gol di,goal di,gol,goal) (entrambe,tutte e due) (le squadre,squadre,)`,
-    overUnder: `u/o|o/u|uo|ou|(under,un) (/,and,e,) (over,ov)|(over,ov) (/,or,and,e,) (under,un)|overs/unders
+    overUnder: `u/o|o/u|uo|ou|(under,un) (/,and,e,) (over,ov)|(over,ov) (/,or,and,e,) (under,un)|overs/unders|unders/overs
         |under (&,o) over|over (&,o) under|piu (di,) (/,) meno (di,)|sopra/sotto|more/less`,
     range: `multi (gol,goal,goals,reti)|multig|mg|(m,mlt) (gol,goal)|(fascia,fasce,intervallo,range) (di,) (gol,goal)
         |(goal,goals) (range,band,bands,bounds,bracket)`,
     exactScore: `(risultato,punteggio) (esatto,corretto)|risultato finale esatto|punteggio (finale,)|scoreline
-        |(correct,exact,final) (score,scores,scoreline)|(correct,exact) result|score betting|cs|c/s|c (/,) score|r (e,es)`,
+        |(correct,exact,final) (score,scores,scoreline)|(correct,exact) result|score betting|match to finish|cs|c/s|c (/,) score|r (e,es)`,
     halfFull: `(parziale,intervallo) (/,) finale|(1,primo) tempo (/,e,) (finale,fine partita,tempo pieno)
         |(1,primo) tempo/(esito,risultato) finale|(pt,1t)/(finale,ft,f)|p/f|ht (/,) ft|h/t (/,) f/t|45/90
         |half time (/,&,and,) full time|half/full (time,)
@@ -97,7 +97,7 @@ const SCOPES = {
     "side:away": `(squadra,sq,) (ospite,ospiti,trasferta,in trasferta,fuori casa,esterna)|(squadra,sq,team) 2
         |away (team,side,)|(squadra,team) b|w2|visitors|visiting team|individual total 2`,
     team: "team|squadra|sq",
-    player: "player|players|player s|giocatore (che,)|calciatore|giocatori",
+    player: "player|players|giocatore (che,)|calciatore|giocatori",
     keeper: "goal keeper|keeper|goalie|gk|portiere|portieri",
     substitute: `(o,e,+,incl,incluso,) (il suo,suo,) (sostituto,sost)|(sostituto,sost) (incl,incluso)|duo|super sub
         |sub on play on|or (his,) (substitute,sub,replacement)|(safe,impact,power) sub`,
@@ -112,7 +112,7 @@ const PICKS = {
     "sign:X": "x|draw|the draw|match drawn|to be drawn|to end in a draw|to draw|tie|pareggio|pareggia|parita|ics",
     "sign:1X": "1x",
     "sign:X2": "x2",
-    "sign:12": "(either,any) team to win|no draw",
+    "sign:12": "(either,any) team to win|either team|no draw",
     "bound:over": "over|overs|ov|sopra",
     "bound:under": "under|unders|un|u|sotto",
     "beyond:over": "piu di|(superiore,superiori) a|maggiore di|(more,greater,higher) than|oltre|above|>",
@@ -171,11 +171,11 @@ const FOREIGN = `plus|piu|ultra|extra|quasi|vantaggio|1up|altro|altri|other|any 
     |expected goals|annullati|respinti|crosses|substituted|supplementari|sostituzione|sostituzioni|sostituti
     |substitution|panchina|allenatore|manager|coach|mister|(terzo,ter) posto|tecnico|staff|multi corners|aggregate
     |shoot out|never down|(player,man) of the match|any player|a substitute|per tempo|goal involvements|chances created
-    |any time correct score|team (first,1st) goal scorer|(first,1st) player (booked,carded)|primo ammonito|arbitro|var
+    |any time correct score|team (first,1st,) goal scorer|(first,1st) player (booked,carded)|primo ammonito|arbitro|var
     |margine|margin|scarto|to nil|(vince,vincente) a (0,zero)|clean sheet|porta inviolata|ribaltone|rimonta
     |to (lift,lead,trail,lose,keep,finish,miss,hit,advance,progress,reach,go through)|from behind|qualify
     |qualificazione|qualificata|passaggio turno|passa il turno|trophy|metodo|modalita|method|exact|exactly|esatti
-    |esatto|esattamente|most|highest|maggior|migliore (in campo,)|loro|combinazione|gruppi|cluster|multiplo|scorecast
+    |esatto|esatta|esattamente|most|highest|maggior|migliore (in campo,)|loro|combinazione|gruppi|cluster|multiplo|scorecast
     |wincast|(home,away,) no bet|overtime|consecutivi|in a row|non|not|only|teams to score|early goals|(2nd,3rd) goal
     |goal interval|(to,will) win the (tie,final)|vince la finale|(meta,) campo|possesso (palla,)|pen|to qualify|possession|interceptions|clearances|dribbles|duels|intercetti|duelli|rinvii|cross|legno|infortunio|injury|stoppage
     |penalita|highest scoring|best half|first to (2,3,4,5,7,9)|or (be,get) (carded,booked)|(entrambe le,) squadre ammonite

@@ -40,7 +40,11 @@ export function joinRange(tokens) {
         if (/^(to|a)$/i.test(separator.text)) return true;
         if (separator.kind === "slash") return holds(tokens, "range") && !holds(tokens, "plus", "and", "pair");
         if (separator.kind === "and") return previous?.kind === "between";
-        return ["or", "overOrOr"].includes(separator.kind) && high.value === low.value + 1 && isGoals(next);
+        return (
+            ["or", "overOrOr"].includes(separator.kind) &&
+            high.value === low.value + 1 &&
+            (next ? isGoals(next) : low.opensPart && tokens.some(({ value }) => value === "goals"))
+        );
     });
     if (startIndex < 0) return tokens;
     const [low, , high] = tokens.slice(startIndex);

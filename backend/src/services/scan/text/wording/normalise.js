@@ -15,13 +15,14 @@ const MISREAD_DIGITS = [
 
 /** Digits in positions where none is valid: "Result 8 Total Goals", "MUNOZ 1. U/O 0.5" and the row number in "01 Leeds". */
 const FALSE_DIGITS = [
-    [/(?<=(?:chance|result) )8(?= (?:total|both|btts|over\/|under\/))/gi, "&"],
+    [/(?<=(?:chance|result) )[80](?= (?:total|both|btts|over\/|under\/))/gi, "&"],
     [/(?<=(?:chance|result) & .*\p{L} )8(?= (?:(?:over|under) \d+[.,]5|yes$|no$))/gimsu, "&"],
     [/(?<=\p{L} )8(?= (?:(?:over|under) \d+[.,]5|yes|no)\b.*(?:chance|result) & )/gisu, "&"],
     [
         /(?<=(?<!\p{L})(?!SQUADRA|TEAM|TEMPO|ESITO|SEGNO)\p{Lu}{3,} )1(?=\. (?:U\/[O0] |SEGNA|CARTELLINO|AMMONITO))/gmu,
         "I",
     ],
+    [/(?<=(?:marcatore|scorer)\W+\p{L}{3,} )0(?=\.$)/giu, "O"],
     [/\b8(?=TTS)/g, "B"],
     [/^01 (?=\p{L}{2})/gu, ""],
 ];
@@ -49,6 +50,9 @@ const normaliseSymbols = (text) =>
         .replace(DIVIDER, "\n")
         .replace(/^will (?!.* to )(?=.*\?$)/gim, "")
         .replace(/(?<=handicap.*[\n:] ?[1X2]) (?=H$)/gi, "")
+        .replace(/(?<=[+-]\d|\d°) \(?(?=X\)?$)|(?<=^(?:[12X]|pi[uù]|meno)) \((?=\p{L}{3})/giu, "\n")
+        .replace(/(?<=[Pp]layer|PLAYER)['’][sS]|(?<=\p{Ll}) \([HA]\)(?=\n)/gu, "")
+        .replace(/(?<=squadra )1°(?= goa?l)/gi, "primo")
         .replace(EVENT_NUMBER, "")
         // "OVER O 5" is a line of 0.5 that has lost its decimal separator, not a line of 5.
         .replace(/(?<=(?:ver|under|u\/o) [ol])\s(?=5\b)/gi, ".")
@@ -60,7 +64,7 @@ export const normaliseNumbers = (text) =>
         .replace(/(?<=\d) (?=[.,]5(?!\d))/g, "")
         .replace(/(?<=[+-]\d[.,]) (?=[27]5(?!\d))/g, "")
         .replace(/(?<=\d[.,]5)(?=[12]°)/g, " ")
-        .replace(/(?:(\d+) ?)?½/g, (_, integer = 0) => `${integer}.5`)
+        .replace(/(?:(\d+) ?)?(?:½|(?<=(?:over|under) \d+ )1\/2)/gi, (_, integer = 0) => `${integer}.5`)
         .replace(/(\d\.[05]),(?=\d+\.[05])/g, "$1, ")
         .replace(/(?<=\p{L}{3})(?=\d\+)/gu, " ")
         .replace(SPLIT_LINE, mergeSplitLine);

@@ -1,5 +1,6 @@
 // Tells a market that we do not settle from one of ours that was misread or is worded in an unknown way.
 import { parseMarket } from "@novanta/rules/markets/codes.js";
+import { isKnownCoach } from "../../../names/coaches.js";
 import { bagOf, distinct } from "./bag.js";
 import { isDebris } from "./debris.js";
 import { PICK_KINDS, PLAYER_KINDS, holds, isWhole } from "./kinds.js";
@@ -7,6 +8,7 @@ import { isCommonText, takePlayer } from "./players.js";
 import { listReadings } from "./readings.js";
 import { holdsMisspelling } from "./spelling.js";
 
+const MAX_EXACT_TOTAL = 9;
 const MAX_TOKEN_COUNT = 18;
 const OUTCOME_KINDS = ["result", "doubleChance", "drawNoBet", "handicap", "oddEven", "range", "halfFull"];
 
@@ -17,9 +19,44 @@ function isOutcomeOfStatistic(tokens) {
 }
 
 /** "SOMMA GOAL: 2" and "MULTIGOAL: 0" are complete bets on an exact total. */
-const isExactTotal = (tokens) =>
-    (isWhole(tokens.at(-1)) || (isWhole(tokens[0]) && tokens[1]?.opensPart)) &&
-    tokens.some(({ kind, text }) => kind === "range" || (kind === "count" && /^(somma|sum)/i.test(text)));
+function isExactTotal(tokens) {
+    const [total, ...otherNumbers] = tokens.filter(({ kind }) => kind === "number");
+    if (!isWhole(total) || total.value > MAX_EXACT_TOTAL || otherNumbers.length > 0) return false;
+    return tokens.some(
+        ({ kind, text }) => (kind === "range" && total.value === 0) || (kind === "count" && /^(somma|sum)/i.test(text)),
+    );
+}
+
+/** Each lists the kinds of token that together make a market that we do not settle, although every word is one of ours. */
+const UNSUPPORTED_FORMS = [
+    ["and"], // "U/O 0.5 1T + U/O 0.5 2T"
+    ["or"], // "2 primo tempo o 2 finale"
+    ["blank"], // "Kane not to score"
+    ["slash", "pair"], // "0-0 / 1-1"
+    ["slash", "both"], // "GG 1T/2T"
+    ["exactScore", "halfFull"],
+    ...["range", "wins", "bothScore", "fragment"].map((kind) => [kind, "atLeast"]), // "Both teams 2+ cards"
+    ...["substitute", "keeper", "player"].map((kind) => [kind, "scores"]), // "Goalkeeper to score"
+    ["team", "fragment", "count"], // "Squadra primo cartellino"
+];
+
+/** Whether `tokens` have the form of a real market. Any other mix of our own words is one of our markets, misread. */
+function hasUnsupportedForm(tokens, player) {
+    const kinds = tokens.map(({ kind }) => kind).filter((kind) => kind !== "filler");
+    const hasStatistic = tokens.some(({ kind, value }) => kind === "count" && value !== "goals");
+    const lastValue = tokens.at(-1).value;
+    return (
+        UNSUPPORTED_FORMS.some((form) => form.every((kind) => kinds.includes(kind))) ||
+        tokens.some(({ kind, text }) => kind === "words" && isCommonText(text)) ||
+        Boolean(player && isKnownCoach(player)) ||
+        (hasStatistic && holds(tokens, "pair", "goal", "fragment") && !holds(tokens, "bound", "beyond")) ||
+        // "Score Draw", "Pareggio con gol" and "Numero gol casa: 2".
+        /scores sign|sign goal$/.test(kinds.join(" ")) ||
+        (/^(?:goal|count)(?: side| half)* number$/.test(kinds.join(" ")) &&
+            !hasStatistic &&
+            lastValue <= MAX_EXACT_TOTAL)
+    );
+}
 
 /** "1X2 + KANE H. SEGNA" combines a result with a player market, which `combo` cannot express. */
 const isResultWithScorer = (tokens) =>
@@ -71,13 +108,17 @@ function exceedsOneBet(tokens) {
     );
 }
 
-/** Returns `{ player, named, cause }` for `tokens` that no reader accounts for. A `cause` means that the bet is in doubt. */
-export function describeOtherBet(tokens) {
+/**
+ * Returns `{ player, named, cause }` for `tokens` that no reader accounts for. A `cause` means that the bet is in doubt.
+ * `isNegation` says that they are one of our bets with the answer "No".
+ */
+export function describeOtherBet(tokens, isNegation) {
     const action = tokens.find(({ kind }) => [...PLAYER_KINDS, "blank"].includes(kind));
     const player = action
         ? (takePlayer(bagOf(tokens.filter(({ part }) => part === action.part))) ?? takePlayer(bagOf(tokens)))
         : null;
     const named =
+        isNegation ||
         holds(tokens, "foreign", "outright", "extraTime") ||
         [isOutcomeOfStatistic, isExactTotal, isResultWithScorer].some((predicate) => predicate(tokens));
     const lacksMarket = tokens.every(({ kind }) => [...PICK_KINDS, "and", "or", "slash", "filler"].includes(kind));
@@ -89,6 +130,7 @@ export function describeOtherBet(tokens) {
         ? hasMisreadKeyword(tokens, player)
         : tokens.some(isFragment) || tokens.some(isDebris) || hasStrayCharacter(tokens);
     if (lacksMarket || isDamaged || hasDanglingConjunction(tokens)) return { player, named, cause: "unreadable" };
-    const isAmbiguous = (!named && tokens.some(isUnknown)) || exceedsOneBet(tokens);
+    const isAmbiguous =
+        (!named && (tokens.some(isUnknown) || !hasUnsupportedForm(tokens, player))) || exceedsOneBet(tokens);
     return { player, named, cause: isAmbiguous ? "ambiguous" : null };
 }

@@ -20,8 +20,8 @@ const COMMON_WORDS = new Set(
 export const isCommonText = (text) => foldedWords(text).every((word) => COMMON_WORDS.has(word));
 
 function canBeName(text) {
-    // A lower-case word after a capitalised one is the rest of a sentence: "Rossi compie".
-    if (/\p{Lu}.* \p{Ll}{4,}$/u.test(text)) return false;
+    // A lower-case word after a capitalised one is the rest of a sentence: "Rossi compie". "J" is often read as "j".
+    if (/\p{Lu}.* (?!j)\p{Ll}{4,}$/u.test(text)) return false;
     if (foldedWords(text).every((word) => SUPPORTED_WORDS.has(word) && word.length > 4)) return false;
     return text.split(" ").length <= MAX_NAME_WORD_COUNT && !foldedWords(text).some((word) => COMMON_WORDS.has(word));
 }

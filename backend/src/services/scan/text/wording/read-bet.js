@@ -10,6 +10,8 @@ import { applyCorrections, correctSpelling, findCorrections, findSuspectedErrors
 
 /** A slash may have lost one of its spaces, or both after a question mark or a bracket. */
 const SEPARATORS = [/ \/ ?|\/ |(?<=[?)])\//, ">"];
+/** Other short keywords are one edit from names and ordinary words: "home", "casa", "even". */
+const RESTORABLE_KEYWORD = /^(?:.{5,}|over|draw|goal)$/;
 const LONGEST_WORDS = 300;
 const MAX_UNCERTAIN_CORRECTION_COUNT = 3;
 const MAX_DAMAGED_PHRASE_COUNT = 8;
@@ -51,8 +53,8 @@ function createBet(reading, isCondition) {
     return doubts.market ? inDoubt(bet, doubts.market) : bet;
 }
 
-function createOtherBet(tokens, words) {
-    const { player, named, cause } = describeOtherBet(tokens);
+function createOtherBet(tokens, words, isNegation = false) {
+    const { player, named, cause } = describeOtherBet(tokens, isNegation);
     const bet = { ...BLANK_BET, market: "other", pick: words, player, named, doubts: {} };
     return cause ? inDoubt(bet, cause) : bet;
 }
@@ -67,14 +69,15 @@ function interpretTokens(tokens, words, isCondition) {
         closest.named && !bet.pick && unusedTokens.every(({ kind }) => ["words", "or", "slash"].includes(kind));
     const isStrayMark = (token) => isSpeck(token) || (token.opensPart && token.text === "+");
     if (mayBePick || (unusedTokens.length <= 2 && unusedTokens.every(isStrayMark))) return inDoubt(bet, "unreadable");
-    const other = createOtherBet(tokens, words);
+    const isNegation =
+        isCertain(bet) &&
+        unusedTokens.every((token) => token.value === "no" && [tokens[0], tokens.at(-1)].includes(token));
+    const other = createOtherBet(tokens, words, isNegation);
     if (Object.keys(bet.doubts).length > 0) return other;
     if (unusedTokens.every(({ kind }) => kind === "extraTime")) return { ...other, named: true, inNormalTime: bet };
     // A name next to a complete bet may change its rule, or may be unrelated text such as a shop's name.
     const hasOnlyUnknownText = unusedTokens.every((token) => token.kind === "words" || isSpeck(token));
-    if (!other.named && hasOnlyUnknownText) return inDoubt(other, "ambiguous");
-    const isNegated = bet.named && unusedTokens.every(({ value }) => value === "no");
-    return { ...other, named: other.named || isNegated };
+    return !other.named && hasOnlyUnknownText ? inDoubt(other, "ambiguous") : other;
 }
 
 function readText(text, { words, sideOf, isCondition }) {
@@ -129,15 +132,25 @@ function readRestoredBets(text, options) {
     return bets.some(isSupported) ? bets : [];
 }
 
-/** Whether one edit of an unknown word turns `bet` into another complete bet, as in "2+ Mtch Goals". */
-function mayHideKeyword(bet, printedText, options) {
+/** Returns `{ bet, keyword }` for each complete bet that one edit of an unknown word gives, as in "2+ Mtch Goals". */
+function readEditedBets(printedText, options) {
     const text = correctSpelling(printedText);
     return excludeTeamNames(findSuspectedErrors(text), options)
         .slice(0, MAX_SUSPECTED_ERROR_COUNT)
-        .some((correction) => {
-            const correctedBet = readSeparatedText(applyCorrections(text, [correction]), options);
-            return isSupported(correctedBet) && !isSameSelection(bet, correctedBet);
-        });
+        .map((correction) => ({ ...correction, bet: readSeparatedText(applyCorrections(text, [correction]), options) }))
+        .filter(({ bet }) => isSupported(bet));
+}
+
+/** Returns the only complete bet that one edit makes of `printedBet`, which has a named market or a pick, or else `printedBet`. */
+function restoreKeyword(printedBet, text, options) {
+    if (!printedBet.named && !printedBet.hasPick) return printedBet;
+    const edits = readEditedBets(text, options);
+    const isReliable = ({ bet, keyword }) =>
+        RESTORABLE_KEYWORD.test(keyword) &&
+        bet.named &&
+        isSameSelection(bet, edits[0].bet) &&
+        text.includes(bet.player ?? "");
+    return edits.length > 0 && edits.every(isReliable) ? edits[0].bet : printedBet;
 }
 
 /** Whether `bet` needs no correction. "Cosa Over 0.5 Gol" is a player's bet, although "casa" would fit too. */
@@ -161,6 +174,8 @@ export function readBet(parts, { sideOf, isCondition = false } = {}) {
     const [bet = printedBet, ...alternativeBets] = validBets;
     if (!alternativeBets.every((alternativeBet) => isSameSelection(bet, alternativeBet)))
         return inDoubt(printedBet, "ambiguous");
-    if (bet !== printedBet || bet.doubts.market) return bet;
-    return mayHideKeyword(bet, text, options) ? inDoubt(bet, "unreadable") : bet;
+    if (bet !== printedBet) return bet;
+    if (bet.doubts.market) return isValidAsPrinted(bet) ? bet : restoreKeyword(bet, text, options);
+    const mayHideKeyword = readEditedBets(text, options).some((edit) => !isSameSelection(bet, edit.bet));
+    return mayHideKeyword ? inDoubt(bet, "unreadable") : bet;
 }

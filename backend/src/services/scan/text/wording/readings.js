@@ -3,7 +3,7 @@ import { marketCode, parseMarket } from "@novanta/rules/markets/codes.js";
 import { bagOf } from "./bag.js";
 import { readCombo } from "./combos.js";
 import { readAnyGoal, readPlayerBet, total } from "./counts.js";
-import { hasMisreadEnding } from "./debris.js";
+import { hasMisreadToken } from "./debris.js";
 import { readHandicap } from "./handicaps.js";
 import { holds } from "./kinds.js";
 import { OUTCOME_READERS } from "./outcomes.js";
@@ -23,7 +23,7 @@ function applyReader(reader, tokens) {
     const [half] = bag.tokens.filter(({ kind }) => kind === "half").map(({ value }) => value);
     bag.takeIf(({ kind, value }) => (half ? value === half : kind === "fullTime"));
     const market = marketCode({ half, ...reading });
-    const doubts = mayBePlayerBet(reading, tokens) || hasMisreadEnding(tokens) ? ["market"] : reading.doubts;
+    const doubts = mayBePlayerBet(reading, tokens) || hasMisreadToken(tokens) ? ["market"] : reading.doubts;
     return parseMarket(market) && { ...reading, market, doubts, leftOver: bag.leftOver() };
 }
 

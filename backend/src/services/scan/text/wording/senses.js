@@ -47,6 +47,9 @@ const SENSES = {
         if (before?.kind === "scorer" && before.opensPart && !after) return { kind: "firstScorer" };
         return { kind: holds(tokens, "words") && tokens.length === 2 ? "firstScorer" : "foreign" };
     },
+    // "Leeds to score first" is about a team.
+    firstScorer: ({ text }, { tokens }) =>
+        /^(to score|segna)/i.test(text) && holds(tokens, "side") && !holds(tokens, "words") && { kind: "foreign" },
     // A foul conceded is one's own, and a goal or a corner is the other team's.
     concedes: (_token, { tokens }) => ({ kind: tokens.some(({ value }) => value === "fouls") ? "filler" : "foreign" }),
     // A card received is the player's own, but a foul received is an opponent's.
@@ -69,7 +72,9 @@ const SENSES = {
         return isScoredBy && holds(tokens, "words") && !holds(tokens, "number", "atLeast") && { kind: "scores" };
     },
     foreign: ({ text }, { tokens }) =>
-        /^(esatto|exact)$/i.test(text) && tokens.length === 2 && holds(tokens, "pair") && { kind: "exactScore" },
+        /^(esatto|exact)$/i.test(text) &&
+        holds(tokens, "pair") &&
+        !holds(tokens, "count", "goal") && { kind: "exactScore" },
     anyTime: (_token, { tokens }) => ({ kind: holds(tokens, "side", ...PLAYER_KINDS) ? "filler" : "scorer" }),
 };
 

@@ -28,12 +28,16 @@ const SHORTHAND = [
     })),
 ];
 
-function standsAlone(token, index, tokens) {
+function standsAlone(token, index, tokens, marketKind) {
     const isBoundary = (neighbour) => !neighbour || ["plus", "slash"].includes(neighbour.kind);
     const next = inSamePart(tokens[index + 1]);
-    const opensPick = token.opensPart || token.lead.endsWith("(") || isBoundary(tokens[index - 1]);
+    const opensPick =
+        token.opensPart ||
+        token.lead.endsWith("(") ||
+        isBoundary(tokens[index - 1]) ||
+        tokens[index - 1].kind === marketKind;
     // "Più 2,5" carries its line.
-    return opensPick && (isBoundary(next) || (token.text.length > 2 && next.kind === "number"));
+    return opensPick && (isBoundary(next) || (token.text.length > 2 && ["number", "pair"].includes(next.kind)));
 }
 
 /** Where an outcome is picked already, "1H" is the first half. */
@@ -44,6 +48,7 @@ const picksOutcome = (tokens) =>
 
 export function expandShorthand(token, index, tokens) {
     const rule = SHORTHAND.find(({ pattern, marketKind }) => pattern.test(token.text) && holds(tokens, marketKind));
-    if (!rule || !standsAlone(token, index, tokens) || (rule.kind === "sign" && picksOutcome(tokens))) return token;
+    if (!rule || !standsAlone(token, index, tokens, rule.marketKind) || (rule.kind === "sign" && picksOutcome(tokens)))
+        return token;
     return { ...token, kind: rule.kind, value: rule.value };
 }

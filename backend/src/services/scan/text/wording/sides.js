@@ -1,3 +1,4 @@
+import { SIDES } from "@novanta/rules/match/timeline.js";
 import { clubProfile, clubScore } from "../../../names/clubs.js";
 import { fold, foldedWords } from "../../../names/fold.js";
 import { mayBeMisreadTeam } from "../../../names/misread-names.js";
@@ -33,7 +34,12 @@ export function createSideMatcher({ home, away }) {
     const teamWords = new Set(foldedWords(`${home} ${away}`));
     // clubScore tolerates a stray digit or letter, but in a bet those are picks and conjunctions.
     const isBetWord = (word) => (PHRASES.has(word) || /^\d+$|[1-9]$/.test(word)) && !teamWords.has(word);
+    const compactNames = [home, away].map((name) => foldedWords(name).join(""));
     const matchText = remembered((text) => {
+        // A stray space can leave a word of a bet in a name: "Le eds".
+        const exactSide = SIDES[compactNames.indexOf(foldedWords(text).join(""))];
+        if (exactSide && !isBetWord(fold(text)) && compactNames[0] !== compactNames[1])
+            return { side: exactSide, isStrictMatch: true };
         if (NON_TEAM_TEXT.test(fold(text)) || foldedWords(text.replace(CLUB_NUMBER, "")).some(isBetWord)) return null;
         const [homeScore, awayScore] = scoreSides(text, clubs);
         const score = Math.max(homeScore, awayScore);

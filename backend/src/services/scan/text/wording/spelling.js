@@ -112,7 +112,7 @@ export const findCorrections = memoize((text) => {
 
 /**
  * Returns `{ printed, index, keyword }` for each keyword that is one arbitrary edit from an unknown word of `text`.
- * That is evidence enough to flag a bet, but not to correct it.
+ * That is evidence enough to flag a valid bet, and to correct only one that is not valid as printed.
  */
 export function findSuspectedErrors(text) {
     return [...text.matchAll(/\p{L}{3,}/gu)].flatMap(({ 0: printed, index }) => {
@@ -132,8 +132,17 @@ export const applyCorrections = (text, corrections) =>
         text,
     );
 
-/** Applies the corrections of `text` that hold whatever the rest of the bet says. */
-export function correctSpelling(text) {
+/** Removes a space inside a keyword: "H alf", "Corner s". A capital letter on its own may be an initial or a pick. */
+const joinSplitKeywords = (text) =>
+    text.replace(/(\p{L}+) (?=(\p{L}+)(?![\p{L}.']))/gu, (printed, head, tail) => {
+        const word = fold(head + tail);
+        if (word.length <= 3 || !LEXICON_WORDS.has(word) || /^\p{Lu}$/u.test(tail)) return printed;
+        return tail !== "s" && [head, tail].every((part) => LEXICON_WORDS.has(fold(part))) ? printed : head;
+    });
+
+/** Applies the corrections of `printedText` that hold whatever the rest of the bet says. */
+export function correctSpelling(printedText) {
+    const text = joinSplitKeywords(printedText);
     const corrections = findCorrections(text).filter(({ isCertain }) => isCertain);
     // A corrected word can be the context that confirms its neighbour: "Bolh Ieams to Score".
     return corrections.length > 0 ? correctSpelling(applyCorrections(text, corrections)) : text;

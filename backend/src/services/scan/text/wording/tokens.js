@@ -56,15 +56,21 @@ function findPhrases(steps, from) {
     const matches = [];
     function walkTrie(node, to, cost, requiredExactCount) {
         const isStandalone = () => isWholeWord(steps, from, to) && (cost === COST.token || to - from > 3);
-        if (node.entry && requiredExactCount <= 0 && (!node.entry.standsAlone || isStandalone()))
+        // "ASSIST EDIN" is not "assisted" and "in".
+        const spansWordParts = () =>
+            !startsWord(steps, to) &&
+            steps.slice(to + 1 - node.entry.phrase.split(" ").at(-1).length, to).some(({ gap }) => gap === "space") &&
+            !node.entry.phrase.includes("/");
+        if (node.entry && requiredExactCount <= 0 && (!node.entry.standsAlone || isStandalone()) && !spansWordParts())
             matches.push(option(node.entry.kind, to, cost, node.entry.value));
         const step = steps[to];
         if (!step) return;
         const gap = to > from && step.gap;
         // A phrase may wrap onto the next line, but a number there is a separate pick.
         if (gap === "line" && [step, steps[to - 1]].some(({ isLetter, isSymbol }) => !isLetter && !isSymbol)) return;
-        // An "S" after a whole phrase is an initial: "SCORER S SMITH" is not "SCORERS".
-        if (gap && node.entry && step.char === "s" && isWholeWord(steps, to, to + 1) && !steps[to - 1].isSymbol) return;
+        // An "S" or a 5 after a whole phrase is no plural ending: "SCORER S SMITH", "OVER 5".
+        if (gap && node.entry && "s5".includes(step.char) && isWholeWord(steps, to, to + 1) && !steps[to - 1].isSymbol)
+            return;
         const isStrayGap = gap === "line" || (gap && !node.endsWord && !step.isSymbol && !steps[to - 1].isSymbol);
         const nextCost = cost + (isStrayGap ? COST.straySpace : 0);
         if (node.next.has(step.char)) walkTrie(node.next.get(step.char), to + 1, nextCost, requiredExactCount - 1);
@@ -166,8 +172,8 @@ function cheapestPath(steps, text, sideOf) {
 }
 
 /**
- * Returns tokens `{ kind, value, text, lead, opensPart, isName, isFuzzyName }`. `lead` is the text between a token and
- * the previous one, and a part starts at a line break or a colon. `sideOf` comes from `createSideMatcher`.
+ * Returns tokens `{ kind, value, text, lead, trail, opensPart, isName, isFuzzyName }`. `lead` and `trail` are the text
+ * between a token and its neighbors, and a part starts at a line break or a colon. `sideOf` comes from `createSideMatcher`.
  */
 export function tokenise(printed, sideOf) {
     const text = correctSpelling(normaliseNumbers(printed));
@@ -183,6 +189,7 @@ export function tokenise(printed, sideOf) {
             isFuzzyName: isName && !sideOf(tokenText, { strict: true }),
             text: tokenText,
             lead: text.slice(from && steps[from - 1].at + 1, steps[from].at),
+            trail: text.slice(steps[to - 1].at + 1, steps[to]?.at),
             opensPart: steps[from].gap === "line",
         };
     });

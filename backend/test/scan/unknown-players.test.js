@@ -50,3 +50,12 @@ test("links a booking of a squad player", async () => {
 test("keeps a booking by name while the squads are unknown", async () => {
     expect(await readBooking("Genoa - Parma", "ZAMPA T.")).toMatchObject({ playerName: "ZAMPA T.", missing: [] });
 });
+
+test.each([
+    ["one word, while the squads are known", "Inter - Lazio", "Pemalty"],
+    ["three letters", "Genoa - Parma", "AST"],
+    ["lower-case words", "Genoa - Parma", "cheer boss"],
+])("flags an unknown scorer whose name is %s", async (_form, teams, name) => {
+    const { selections } = await draftFromText(api.ctx, user, `${teams}\nMarcatore: ${name}  3,50`);
+    expect(selections[0].missing).toContain("playerId");
+});
