@@ -54,6 +54,28 @@ test("a pick stays with the market above it when the other conditions have that 
     expect(rows).toEqual(["btts yes", "other", "result 1"]);
 });
 
+test("a player's name that wraps in the pick column stays whole", () => {
+    const rows = readConditions(
+        "Doppia chance      1X",
+        "Marcatore          Ricky van",
+        "                   Wolfswinkel",
+    );
+    expect(rows).toEqual(["double_chance 1X", "scorer yes 1 Ricky van Wolfswinkel"]);
+});
+
+test("To win is a market when no amount follows it", () => {
+    expect(readConditions("To win            Udinese", "Total Goals       Over 2.5")).toEqual([
+        "result 2",
+        "goals over 2.5",
+    ]);
+});
+
+test("combined odds below the last builder of a multiple are its price when the return confirms it", () => {
+    const builder = ["Torino - Udinese", "Bet Builder", "1X2: 1", "Goal/No Goal: Goal", "Combined odds    4.00"];
+    const slip = readPhotos(["Roma - Lazio", "1X2: X    3.10", ...builder, "Stake 10.00", "Returns 124.00"].join("\n"));
+    expect(slip).toMatchObject({ totalOdds: 12.4, rows: [{ odds: 3.1 }, { groupOdds: 4 }, { groupOdds: 4 }] });
+});
+
 test("a comma divides two complete conditions that would also read as one", () => {
     expect(readConditions("Zapata Goalscorer, Over 2.5 Goals")).toEqual(["scorer yes 1 Zapata", "goals over 2.5"]);
 });

@@ -36,6 +36,10 @@ test("a priced row with no bet is dropped when the other prices make the total",
     ]);
 });
 
+test("an amount with no match is dropped when the other prices make the total", () => {
+    expect(listPrices(readFooter("Quota totale 14,05", "Punti extra    17,50"))).toEqual([1.85, 3.1, 2.45]);
+});
+
 test("a fractional price that has lost a digit is flagged, with the price that pays the return", () => {
     const legs = ["Leeds v Fulham", "Match Result: Leeds    1/10", "Everton v Arsenal", "Match Result: Draw    8/13"];
     const { rows } = readPhotos([...legs, "Stake 10.00", "Returns 33.92"].join("\n"));

@@ -31,6 +31,8 @@ describe("a misread keyword", () => {
         ["Crner U/O 10,5 | Under", { market: "corners", pick: "under" }],
         ["Corner s | Under 10.5", { market: "corners", pick: "under" }],
         ["First H alf Corners | Over 4.5", { market: "corners_1h", pick: "over" }],
+        ["Double Chance e Total Goals | Draw or Como Under 3.5", { market: "combo", pick: "X2+under" }],
+        ["DOUBLE CHANCE 0 TOTAL GOALS: DRAW OR COMO 0 UNDER 1.5", { market: "combo", pick: "X2+under" }],
         ["RISULTRTD ESATTO: 2-1", { market: "correct_score", pick: "2-1" }],
         ["KANE H. PRINO MARCATORE", { market: "first_scorer", player: "KANE H." }],
         ["Timo Werner Ouer 1.5 Shots on Tanget", { market: "player_shots_on_target", player: "Timo Werner" }],

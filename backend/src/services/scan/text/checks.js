@@ -129,20 +129,28 @@ function dropTotalRows(legs, { stake, unlabelled, reconciledAmounts = [] }) {
     return legs.filter((leg) => isLikelyLeg(leg) || !leg.price.value || !isTotal(leg.price));
 }
 
-/** Returns `legs` without each leg that has no readable bet, and without all of them. */
+/** "Combined odds" below the last builder is that builder's price, when the return shows that it is not the slip's. */
+function assignLastBuilderPrice(legs, totalOdds, targets) {
+    const lastLeg = legs.at(-1);
+    if (legs.length < 2 || !totalOdds || lastLeg.bets.length < 2 || lastLeg.price.value !== null) return legs;
+    const pricedLegs = legs.with(-1, repriced(lastLeg, totalOdds, null));
+    return pricedLegs.every(isRead) && fits(pricedLegs, targets.at(-1)) ? pricedLegs : legs;
+}
+
+/** Returns `legs` without each leg that may be unrelated text, and without all of them. */
 function listLegSubsets(legs) {
-    const unreadLegs = legs.filter(
-        ({ bets, price }) => price.value && bets.every(({ named }) => !named) && bets[0].doubts.market,
-    );
-    return [...unreadLegs.map((leg) => [leg]), unreadLegs]
-        .map((omittedLegs) => legs.filter((leg) => !omittedLegs.includes(leg)))
-        .filter(({ length }) => length > 1);
+    const lacksBet = ({ bets }) => bets.every(({ named, doubts }) => !named && doubts.market);
+    const suspectLegs = legs.filter((leg) => leg.price.value && (lacksBet(leg) || !isLikelyLeg(leg)));
+    // One price alone makes the total of a single, beside which another match may be a second bet.
+    return [...suspectLegs.map((leg) => [leg]), suspectLegs]
+        .filter((omittedLegs) => legs.length - omittedLegs.length > 1 || !omittedLegs.some(isLikelyLeg))
+        .map((omittedLegs) => legs.filter((leg) => !omittedLegs.includes(leg)));
 }
 
 /** For a slip that is not a system: `{ legs, offers, warnings, isWhole }`. `isWhole` means that the prices make the total. */
 export function checkPrices(allLegs, printed) {
-    const found = dropTotalRows(allLegs, printed);
     const targets = targetsOf(printed);
+    const found = assignLastBuilderPrice(dropTotalRows(allLegs, printed), printed.totalOdds, targets);
     const solid = found.filter((leg) => !isScrap(leg)).map(confirmed);
     const isPriced = (legs) => legs.length > 0 && legs.every(({ price }) => price.value !== null);
     const matchesTotal = (legs) => targets.some((target) => fits(legs, target));
@@ -151,7 +159,7 @@ export function checkPrices(allLegs, printed) {
         !targets.length && solid.length > 1 && printed.unlabelled.some((value) => fits(solid, { value, slack: CENT }));
     const isWhole = isPriced(solid) && (matchesTotal(solid) || hasUnlabelledTotal());
     if (isWhole) return { legs: isOneBuilder(solid) ? addCountedLegs(solid, printed) : solid, isWhole };
-    // So was a priced row with no readable bet. On a settled slip it may be a void leg, which the total leaves out.
+    // So was a priced row with no match or no readable bet. On a settled slip it may be a void leg, which the total leaves out.
     const wholeLegs = listLegSubsets(solid).find((legs) => !printed.isSettled && isPriced(legs) && matchesTotal(legs));
     if (wholeLegs) return { legs: wholeLegs, isWhole: true };
 

@@ -95,12 +95,14 @@ function readAccumulator(legs, printed, { offers, warnings = [] }) {
     const type = typeOf(legs);
     const prices = legs.map(({ price }) => (price.doubt ? null : price.value));
     const multiplied = prices.length > 1 && !prices.includes(null) ? toMoney(product(prices.map(exact))) : null;
+    // "Combined odds" may have been the last builder's price.
+    const printedOdds = type === "multiple" && printed.totalOdds === prices.at(-1) ? null : printed.totalOdds;
     const offeredOdds = type === "builder" && !prices[0] && legs[0].price.value;
     return {
         legs: legs.map((leg) => ({ ...leg, banker: false })),
         type,
         stake,
-        totalOdds: type === "builder" ? prices[0] : (printed.totalOdds ?? (type === "single" ? prices[0] : multiplied)),
+        totalOdds: type === "builder" ? prices[0] : (printedOdds ?? (type === "single" ? prices[0] : multiplied)),
         bonusAmount: type === "multiple" ? printed.bonus : null,
         bonusPercent: type === "multiple" && !printed.bonus ? printed.bonusPercent : null,
         offers: { ...offers, ...(offer && { stake: offer }), ...(offeredOdds && { totalOdds: offeredOdds }) },

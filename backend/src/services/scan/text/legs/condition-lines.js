@@ -1,6 +1,7 @@
 // Prepares the lines of a builder for the search for its conditions.
 import { fold } from "../../../names/fold.js";
-import { cellsOf, holds, pieceOf, textOf } from "../lines/cells.js";
+import { rightOf } from "../../image/boxes.js";
+import { cellsOf, holds, mergeDoubts, pieceOf, textOf } from "../lines/cells.js";
 import { getCenterX, isWrappedLine } from "../lines/paragraphs.js";
 import { gapBetween } from "./spacing.js";
 
@@ -20,6 +21,25 @@ const getLeftX = ({ x }) => x;
 
 const areAligned = (first, second, edges = [getLeftX]) =>
     edges.some((getX) => Math.abs(getX(first) - getX(second)) < second.height / 2);
+
+/** Returns the market and the pick of `group`, each joined with the text that wraps below it, if it is a row of a table. */
+export function listColumnForms([firstLine, ...otherLines]) {
+    const [left, right, ...otherCells] = firstLine.cells;
+    const tailCells = otherLines.flatMap(({ cells }) => cells);
+    const isTableRow = right && otherCells.length === 0 && right.box.x - rightOf(left.box) > right.box.height / 2;
+    const columns = firstLine.cells.map((cell) => [
+        cell,
+        ...tailCells.filter(({ box }) => areAligned(cell.box, box, [getLeftX, rightOf])),
+    ]);
+    if (!isTableRow || tailCells.length === 0 || columns.flat().length !== tailCells.length + 2) return [];
+    const joinColumn = (cells) => ({
+        ...cells[0],
+        role: cells.some(({ role }) => role === "wording") ? "wording" : cells[0].role,
+        text: textOf(cells),
+        ...mergeDoubts(cells),
+    });
+    return [columns.map(joinColumn)];
+}
 
 /** Some slips sum the conditions up in a line, and then list them. */
 function dropSummary(lines) {

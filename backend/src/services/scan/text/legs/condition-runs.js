@@ -63,7 +63,10 @@ export function flagIncompleteRuns(runs, readGroup) {
         const peers = runs.filter((other) => other !== run && other.bets.length === 1 && isCertain(other.bets[0]));
         const isOutlier = (predicate) => peers.length > 0 && peers.every(predicate);
         const hasPick = bet.hasPick || bet.player || bet.market === "other";
-        const isPartial = bet.cellCount === 1 && !(bet.named && hasPick);
+        // A market that is only "Total" is dropped as noise, but the line's box still covers it.
+        const [{ box, label, cells }] = group;
+        const hasMarket = bet.named || (!label && cells[0].box.x - box.x > 3 * box.height && bet.market === "goals");
+        const isPartial = bet.cellCount === 1 && !(hasMarket && hasPick);
         const mayShareLine = group.length > 1 ? isUnresolved(bet) : isOutlier(isStacked);
         const isIncomplete =
             (isPartial && isOutlier(isSplit)) ||

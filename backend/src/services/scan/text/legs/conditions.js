@@ -1,15 +1,16 @@
 // Reads a group of a builder's lines as one condition, and says whether it is exactly one.
-import { range } from "../../image/numbers.js";
+import { maxBy, range } from "../../image/numbers.js";
 import { cellsOf, textOf } from "../lines/cells.js";
 import { isWrappedLine } from "../lines/paragraphs.js";
 import { BLANK_BET, inDoubt, isCertain } from "../wording/read-bet.js";
 import { chooseBet, isSound, isUnresolved } from "./bet.js";
-import { isPair } from "./condition-lines.js";
+import { isPair, listColumnForms } from "./condition-lines.js";
 
 export const MERGED_CONDITION_COST = 2;
 
 const MARKET_WITH_SEPARATOR = /\p{L}{3}(?: ?: ?| - )\S/u;
 const MARKET_WITH_LINE = /\p{L}{4}.* (?:over|under) \d+[.,]5/iu;
+const WRAPPED_PICK = /: \p{L}+ \p{L}+\.?$|\(\p{L}+(?: \p{L}+)+\)$/u;
 const TWO_PICKS = /(: | - ).+(?: [+&/]|,) .+\1/;
 
 /** Whether `text` has both a market and a pick, however badly either was read. */
@@ -31,8 +32,13 @@ export function readCondition(group, teams, knowledge) {
     const isBlurred = cellsOf(group, "blur").length > 0;
     if (cells.every(({ role, doubts }) => role !== "wording" && doubts.length && isBlurred))
         return { bet: BLANK_BET, cost: 0.3 * group.length ** 2 };
-    const mayWrap = group[0].bulleted || (group.length === 2 && /: \p{L}+ \p{L}+\.?$/u.test(textOf(cells)));
-    const { bet, cost } = chooseBet(cells, teams, knowledge, { isCondition: true, mayWrap });
+    const mayWrap = group[0].bulleted || (group.length === 2 && WRAPPED_PICK.test(textOf(cells)));
+    const { bet, cost } = maxBy(
+        [...(isBlurred ? [] : listColumnForms(group)), cells].map((form) =>
+            chooseBet(form, teams, knowledge, { isCondition: true, mayWrap }),
+        ),
+        (choice) => -choice.cost,
+    );
     const isAside = cells.every(({ role, doubts }) => role !== "wording" && !doubts.length) && bet.doubts.market;
     const mayBeCondition =
         isBlurred ||

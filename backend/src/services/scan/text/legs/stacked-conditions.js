@@ -72,6 +72,7 @@ function createLayoutCost(lines, readGroup, { roleOf }) {
     return (group, lineCount) =>
         sum(group.slice(1).map((line, index) => getJoinCost(group[index], line))) +
         getLineCountCost(group, lineCount) +
+        MERGED_CONDITION_COST * group.at(-1).cells.at(-1).text.endsWith(":") +
         0.6 * (hasBullets && !group[0].bulleted) +
         0.6 * (lines.some(endsWithPick) && !endsWithPick(group.at(-1)));
 }

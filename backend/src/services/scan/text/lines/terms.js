@@ -125,7 +125,10 @@ const LINE_STAKE = /(?<![\d.,€£$])\d+ ?x ?\S?\d+[.,]\d\d$/i;
 /** Returns the "total" cells of a heading such as "£10.00 Double 3.60", which holds the slip's stake and price. */
 function readHeadingTotals(text, cell) {
     const [, stake] = /^[€£$ef]?\s?(\d+[.,]\d\d|(?<=[€£$])\d+)\s?€?\s?(?:\d+\W?)?\p{L}{3}/iu.exec(text) ?? [];
-    const priceText = text.replace(LINE_STAKE, "").replace(/\p{L}{2,}/gu, "#");
+    const priceText = text
+        .replace(LINE_STAKE, "")
+        .replace(/\b(?:gbp|euro?|usd)\b/gi, "€")
+        .replace(/\p{L}{2,}/gu, "#");
     const [price] = /(?<![€£$ef]\s?|[\d.,])(?:\d+[.,]\d\d|(\d+)\/(?!\1$)\d+|\+\d{3,})$/.exec(priceText) ?? [];
     const createTotal = (field, value) => ({ ...cell, role: "total", field, value, isAside: true });
     return [
@@ -138,7 +141,7 @@ function readHeadingTotals(text, cell) {
 function listsSize({ ratio: [k, n], amounts, count }, above) {
     const headings = above.map(({ cells }) => cells[0]?.isSystem && cells[0]);
     const isTableRow = amounts.length + Boolean(count) > 1;
-    return k <= n && (isTableRow ? headings.some(Boolean) : headings.at(-1) && !headings.at(-1).ratio);
+    return k > 0 && k <= n && (isTableRow ? headings.some(Boolean) : headings.at(-1) && !headings.at(-1).ratio);
 }
 
 /** "Doppia" is also short for the market "doppia chance". */

@@ -25,7 +25,7 @@ const WORDS_BY_KIND = {
     including: "con inc incl incluso inclusa compreso including includes with",
     excluding: "senza escl excl escluso excluding without",
     share: "cui",
-    balance: "saldo disponibile balance available",
+    balance: "saldo disponibile residuo balance available remaining",
     excluded: "minima minimo minimum min live current attuale utilizzato usato used rimborso refund incassa cashout",
     deduction: "tax tassa tasse fee profit guadagno resto change contanti cash tendered",
     ticket: "biglietto schedina ticket slip",

@@ -179,14 +179,27 @@ function markInferredTotals(lines, { isTeam, roleOf }) {
     });
 }
 
+/** "To win" with no amount beside or below it is a market, and "Bet" above "Builder" is a wrapped heading. */
+function isPartOfLeg(cell, line, lines) {
+    if (!/^(?:to win|bet)$/i.test(cell.text)) return false;
+    const cellBelow = lines[lines.indexOf(line) + 1]?.cells.find((other) => overlap(cell, other));
+    if (/^bet$/i.test(cell.text)) return /^builder/i.test(cellBelow?.text);
+    return !isValue(cellBelow) && !isValue(line.cells[line.cells.indexOf(cell) + 1]);
+}
+
 /** Marks labelled sums as "total" cells with a `field` and a `value`, and other sums of money as "money". */
 export function markTotals(lines, knowledge) {
     const convertPence = (text) => text.replace(PENCE, (_, pence) => `£${(pence / 100).toFixed(2)}`);
-    const splitLines = mapFreeCells(lines, (cell) => splitAtTotals({ ...cell, text: convertPence(cell.text) }));
+    const splitLines = mapFreeCells(lines, (cell, line) =>
+        isPartOfLeg(cell, line, lines) ? cell : splitAtTotals({ ...cell, text: convertPence(cell.text) }),
+    );
     const labelled = markInferredTotals(markBareOdds(splitLines), knowledge);
     labelled.forEach(({ cells }, row) => {
         for (const label of cells.filter(({ role, value }) => role === "total" && value === null)) {
-            for (const cell of findValueCells(label, labelled, row)) {
+            const valueCells = findValueCells(label, labelled, row);
+            // A fraction beside the label of an amount is a leg's price.
+            if (label.field !== "totalOdds" && valueCells.some(({ text }) => /\d\/\d/.test(text))) continue;
+            for (const cell of valueCells) {
                 Object.assign(label, parseValue(label.field, LONE_VALUE.exec(cell.text).groups), {
                     doubts: cell.doubts,
                 });

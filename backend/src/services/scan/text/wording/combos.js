@@ -4,10 +4,13 @@ import { holds, isGoals, isWhole } from "./kinds.js";
 const isJoiner = ({ kind }) => kind === "and" || kind === "or" || kind === "slash";
 const isAboutTotal = (clause) => holds(clause, "bound", "beyond", "atLeast", "atMost", "overUnder", "range", "pair");
 
+const hasJoinerOnlyInMarket = (pick, tokens) =>
+    holds(tokens, "and") && !tokens.some(({ kind, part }) => kind === "and" && part === pick.part);
+
 /** Under a market that names a result, "Arsenal - Over" and "Arsenal (No)" are two picks with no joiner. */
 const followsOutcome = (token, tokens) =>
     ["bound", "answer"].includes(token.kind) &&
-    /^ ?[-(,] ?$/.test(token.lead) &&
+    (/^ ?[-(,] ?$/.test(token.lead) || hasJoinerOnlyInMarket(token, tokens)) &&
     tokens[tokens.indexOf(token) - 1]?.isName &&
     holds(tokens, "result", "doubleChance");
 

@@ -16,7 +16,7 @@ const MISREAD_DIGITS = [
 /** Digits in positions where none is valid: "Result 8 Total Goals", "MUNOZ 1. U/O 0.5" and the row number in "01 Leeds". */
 const FALSE_DIGITS = [
     [/(?<=(?:chance|result) )[80](?= (?:total|both|btts|over\/|under\/))/gi, "&"],
-    [/(?<=(?:chance|result) & .*\p{L} )8(?= (?:(?:over|under) \d+[.,]5|yes$|no$))/gimsu, "&"],
+    [/(?<=(?:chance|result) & .*\p{L} )[80](?= (?:(?:over|under) \d+[.,]5|yes$|no$))/gimsu, "&"],
     [/(?<=\p{L} )8(?= (?:(?:over|under) \d+[.,]5|yes|no)\b.*(?:chance|result) & )/gisu, "&"],
     [
         /(?<=(?<!\p{L})(?!SQUADRA|TEAM|TEMPO|ESITO|SEGNO)\p{Lu}{3,} )1(?=\. (?:U\/[O0] |SEGNA|CARTELLINO|AMMONITO))/gmu,
@@ -50,7 +50,7 @@ const normaliseSymbols = (text) =>
         .replace(DIVIDER, "\n")
         .replace(/^will (?!.* to )(?=.*\?$)/gim, "")
         .replace(/(?<=handicap.*[\n:] ?[1X2]) (?=H$)/gi, "")
-        .replace(/(?<=[+-]\d|\d°) \(?(?=X\)?$)|(?<=^(?:[12X]|pi[uù]|meno)) \((?=\p{L}{3})/giu, "\n")
+        .replace(/(?<=[+-]\d|\d°) \(?(?=X\)?$)|(?<=^(?:[12X]|pi[uù]|meno)) \((?=\p{L}{3}|1x2)/giu, "\n")
         .replace(/(?<=[Pp]layer|PLAYER)['’][sS]|(?<=\p{Ll}) \([HA]\)(?=\n)/gu, "")
         .replace(/(?<=squadra )1°(?= goa?l)/gi, "primo")
         .replace(EVENT_NUMBER, "")
