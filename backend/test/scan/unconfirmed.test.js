@@ -98,3 +98,20 @@ test.each([
 ])("the price %j is joined across its space", (text, expectedOdds) => {
     expect(readPhotos(`Napoli v Torino\nMatch Result: Draw ${text}`).rows[0].odds).toBe(expectedOdds);
 });
+
+test("a stain read as a short word that would change a bet flags it", () => {
+    const rows = rowsOf("Napoli - Torino", "Esito finale", "st", "X     3,10");
+    expect(rows).toEqual(["Napoli/Torino ? ? @3.1"]);
+});
+
+test("doubtful text below a single is no row when the return is below stake times price", () => {
+    const rows = rowsOf(
+        "Single bet",
+        ...LEEDS,
+        "Ploaso selact anothor?",
+        "combina tion?",
+        "Stake £4.00",
+        "To Return £12.35",
+    );
+    expect(rows).toEqual(["Leeds/Fulham result X @3.25"]);
+});

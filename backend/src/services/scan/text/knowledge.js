@@ -25,7 +25,12 @@ const lengthOf = (tokens) => tokens.reduce((sum, { text }) => sum + text.length,
 /** "wording" belongs to a bet, a "mark" or "plain" text may, and "noise" does not. */
 function roleOfText(text, tokens) {
     if (/^(?:\+?\d{1,2}°?|\(\+2|\+2\)|\((?:[12X]|12)\)?|[xXPDGYNS]|[12X]H|H[12X])\.?$/.test(text)) return "mark";
-    if (QUALIFIER.test(text) || ENDS_WITH_PICK.test(text) || PICK_WITH_LINE.test(text) || FIGURES_OF_BET.test(text))
+    if (
+        QUALIFIER.test(text) ||
+        ENDS_WITH_PICK.test(text) ||
+        PICK_WITH_LINE.test(text) ||
+        [text, text.replace(/^\((.*)\)$/, "$1")].some((form) => FIGURES_OF_BET.test(form))
+    )
         return "wording";
     const unknown = tokens.filter(({ kind }) => kind === "words");
     const telling = tokens.filter(({ kind }) => !MUTE_KINDS.includes(kind));

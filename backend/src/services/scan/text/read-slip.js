@@ -8,9 +8,9 @@ import { dropFringeLegs, flagLegsAboveHeader } from "./legs/fringe-legs.js";
 import { addUnreadRows } from "./legs/holes.js";
 import { flagFadedMarkets, splitMergedLegs } from "./legs/inner-gaps.js";
 import { addCountedConditions, addFadedConditions } from "./legs/lost-conditions.js";
-import { positionMissingLeg } from "./legs/missing-leg.js";
+import { dropUncountedRows, positionMissingLeg } from "./legs/missing-leg.js";
 import { confirmStatements, flagOutliers } from "./legs/outliers.js";
-import { completeAwayNames, trimToCommonShape } from "./legs/shape.js";
+import { completeAwayNames, trimEdgeLegs, trimToCommonShape } from "./legs/shape.js";
 import { addStrayBets } from "./legs/strays.js";
 import { assignSharedMarkets, assignSharedMatches, placingDate, withDates } from "./legs/surroundings.js";
 import { flagUnconfirmedLegs } from "./legs/unconfirmed.js";
@@ -59,6 +59,7 @@ function readLegs(slipLines, knowledge, isTyped) {
         dropFringeLegs,
         flagLegsAboveHeader,
         splitMergedLegs,
+        trimEdgeLegs,
         trimToCommonShape,
         completeAwayNames,
         assignSharedMarkets,
@@ -128,7 +129,10 @@ function checkLegs(lines, legs, printed) {
         return { ...check, createTerms: () => ({ type: "system", offers: {}, warnings, ...system }) };
     }
     if (printed.hasSeveralBets && legs.length > 1) return { legs, createTerms: readSeveralBets };
-    return { ...checkPrices(assignLonePrice(legs, printed), printed), createTerms: readAccumulator };
+    return {
+        ...checkPrices(assignLonePrice(dropUncountedRows(legs, printed), printed), printed),
+        createTerms: readAccumulator,
+    };
 }
 
 function readTerms(lines, foundLegs, printed, isTyped) {

@@ -16,6 +16,8 @@ const TEAM_OR_PLAYER = /^(?:shots|shots_on_target|fouls|saves)$/;
 const isStatusLetter = ({ text }) => /^[PDGYNS]\.?$/.test(text);
 /** Plain text may be a heading, a score that of the match, and "P" a status. */
 const isOptional = (cell) => cell.role === "plain" || cell.mayBeScore || cell.isCaption || isStatusLetter(cell);
+/** A note in the margin, or a stain read as a letter or two. */
+const mayBeStray = ({ isInMargin, text }) => isInMargin || /^\p{Ll}{1,2}$/u.test(text);
 const mayBeName = ({ role, isCaption }) => role === "plain" && !isCaption;
 const withRole = (cells, role) => cells.filter((cell) => cell.role === role);
 export const isSound = ({ market, named, doubts }) => named && market !== "other" && Object.keys(doubts).length === 0;
@@ -72,11 +74,17 @@ function isAmbiguous({ bet, used }, cells, readUsedCells, teams) {
     const withoutClock = used.filter(({ mayBeClock }) => !mayBeClock);
     if (withoutClock.length < used.length && (readUsedCells(withoutClock).named || !/^result/.test(bet.market)))
         return true;
-    const printedBet = readUsedCells(used.filter(({ isInMargin }) => !isInMargin));
-    if (isSound(printedBet) && printedBet.hasPick && (printedBet.market !== bet.market || printedBet.pick !== bet.pick))
+    const printedBet = readUsedCells(used.filter((cell) => !mayBeStray(cell)));
+    if (
+        isSound(printedBet) &&
+        (printedBet.hasPick || printedBet.player) &&
+        (printedBet.market !== bet.market || printedBet.pick !== bet.pick)
+    )
         return true;
     if (bet.market === "other" && used.length > MOST_CELLS_OF_OTHER) return true;
     const unused = cells.filter((cell) => !used.includes(cell));
+    if (/^[1X2]$/.test(bet.pick) && unused.some((cell) => cell.isSignBeforePrice && cell.text !== bet.pick))
+        return true;
     // The same words make a player's market, so text that was left out may be his name.
     if (bet.named) return mayBePlayerMarket(bet) && unused.some(mayBeName);
     if (unused.some((cell) => isOptional(cell) && !cell.isNeverMarket)) return true;

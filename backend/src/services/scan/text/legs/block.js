@@ -1,6 +1,6 @@
 // Reads a run of lines as one leg, and says what speaks against that reading. Costs are on the scale of costs.js.
 import { rightOf } from "../../image/boxes.js";
-import { cellsOf, holds, isPriced, overlap } from "../lines/cells.js";
+import { cellsOf, holds, isPriced, mapCells, overlap } from "../lines/cells.js";
 import { inDoubt } from "../wording/read-bet.js";
 import { chooseBet, isSound } from "./bet.js";
 import { readBuilder, readUnheadedBuilder } from "./builders.js";
@@ -67,10 +67,19 @@ function choosePrice(lines) {
     return { cell, price: { value: cell.value, style: cell.style, box: cell.box, doubt, isLegible }, cost };
 }
 
+/** A sign that is the only text before a price is most likely the pick. */
+const isSignBeforePrice = (cell, { cells }) =>
+    cell === cells[0] &&
+    /^[1X2]$/.test(cell.text) &&
+    cell.role === "mark" &&
+    !cell.isCaption &&
+    cells[1]?.role === "price";
+
 /** The lines with only the cells that could word the bet, which include names and figures that had no other use. */
 function betLines(lines, taken, knowledge) {
     const matchRow = lines.findIndex(({ cells }) => cells.includes(taken[0]));
     const asText = (cell, line) => {
+        if (isSignBeforePrice(cell, line)) return { ...cell, isSignBeforePrice: true };
         if (cell.role === "match") return { ...cell, role: knowledge.roleOf(cell.text).role };
         // "295" is a line without its point only beside wording. Elsewhere it is an event code.
         const isFigureOfBet =
@@ -86,6 +95,7 @@ function betLines(lines, taken, knowledge) {
         .map((line, row) => ({
             ...line,
             label: line.cells[0]?.isFieldLabel ? line.cells[0].text.toLowerCase() : null,
+            isMatchLine: row === matchRow,
             place: matchRow < 0 ? 0 : row - matchRow,
             cells: line.cells
                 .filter((cell) => !taken.includes(cell))
@@ -119,14 +129,31 @@ function countExtraRows(lines, { box }, { betOf, roleOf }) {
         ({ text, mayBeScore }) => !mayBeScore && (text.includes(":") || isOtherMarket(text)),
     );
     const hidesPrice = (blur) => box && blur.box.x > box.x - 2 * box.width && rightOf(blur.box) > box.x;
-    return laterBets.length + cellsOf(lines, "blur").filter(hidesPrice).length;
+    return (
+        laterBets.length +
+        cellsOf(
+            lines.filter(({ isMatchLine }) => !isMatchLine),
+            "blur",
+        ).filter(hidesPrice).length
+    );
+}
+
+/** A blur to the right of the price hides no word of a bet that lies to its left. */
+function omitBlursBeyondPrice(lines, { box }) {
+    const isBeyondPrice = (cell) => box && cell.box.x > rightOf(box);
+    if (cellsOf(lines, "wording", "mark").some(isBeyondPrice)) return lines;
+    return lines.map((line) => ({
+        ...line,
+        cells: line.cells.filter((cell) => cell.role !== "blur" || !isBeyondPrice(cell)),
+    }));
 }
 
 function asSingle(lines, teams, price, knowledge) {
     const cells = cellsOf(lines, "wording", "mark", "plain");
     const mayWrap = cells.every((cell) => cell.role === "wording" && overlap(cell, cells[0]));
     const { bet, cost } = chooseBet(cells, teams, knowledge, { mayWrap });
-    const [blurs, rows] = [spareBlurs(lines, teams, price, bet), countExtraRows(lines, price, knowledge)];
+    const nearLines = isSound(bet) ? omitBlursBeyondPrice(lines, price) : lines;
+    const [blurs, rows] = [spareBlurs(nearLines, teams, price, bet), countExtraRows(nearLines, price, knowledge)];
     // Two legs with the same market and pick read well as one.
     const texts = cells.map(({ text }) => text);
     const isRepeated = texts.length - new Set(texts).size > 1 && cellsOf(lines, "wording").length > 1;
@@ -148,7 +175,8 @@ export function readBlock(lines, knowledge) {
     const { cell: priceCell, price, cost: priceCost } = choosePrice(lines);
     const legs = listTeamChoices(lines, knowledge).map(({ teams, cells, cost: teamsCost }) => {
         const rest = betLines(lines, teams ? [...cells, priceCell] : [null, priceCell], knowledge);
-        const { bets, cost, needsTotal } = readBets(lines, rest, { teams, price, priceCell }, knowledge);
+        const markedLines = mapCells(lines, (cell) => (cells.includes(cell) ? { ...cell, role: "match" } : cell));
+        const { bets, cost, needsTotal } = readBets(markedLines, rest, { teams, price, priceCell }, knowledge);
         const isPick = ({ text }) =>
             bets.some(
                 ({ market, words, isOutright, hasPick }) =>

@@ -3,12 +3,13 @@ import { cellsOf, holds, isPriced, listNearbyLines } from "../lines/cells.js";
 import { isSound } from "./bet.js";
 
 const hasEvidence = ({ teams, bets, lines }, { isTeam }) =>
-    lines.some(isPriced) ||
+    (lines.some(isPriced) &&
+        (cellsOf(lines, "match").length > 0 || bets.some(({ named, hasPick }) => named && hasPick))) ||
     bets.some(isSound) ||
     cellsOf(lines, "blur").length > 0 ||
     Boolean(teams && Object.values(teams).every(isTeam));
 
-/** Drops the legs that have no sure price, bet or match, and that a total or the slip's type separates from those that do. */
+/** Drops the legs that have no sure bet or match, and that a total or the slip's type separates from the others. */
 export function dropFringeLegs(legs, lines, knowledge) {
     const sureLegs = legs.filter((leg) => hasEvidence(leg, knowledge));
     if (sureLegs.length === 0) return legs;

@@ -1,6 +1,7 @@
-// Finds where the leg lay that the totals or the leg counter show to be missing.
+// What the totals and the leg counter say of a leg that may be missing: where it lay, or that there is none.
 import { bottomOf } from "../../image/boxes.js";
 import { maxBy } from "../../image/numbers.js";
+import { isRead, multiplyPrices } from "../arithmetic.js";
 import { endsHeader, holds } from "../lines/cells.js";
 import { isUnread } from "./blurs.js";
 import { boxAround } from "./spacing.js";
@@ -30,4 +31,15 @@ export function positionMissingLeg(legs, lines) {
     const box = { ...boxAround(shownLegs.map(({ region }) => region)), y: span.y, height: span.height };
     const index = shownLegs.filter(({ firstRow }) => firstRow < span.row).length;
     return shownLegs.toSpliced(index, 0, { ...missingLeg, region: { page: span.page, box } });
+}
+
+/** Drops the blank rows of a slip whose counter and return both leave no room for them, although a fee lowers the return. */
+export function dropUncountedRows(legs, { legCount, stake, potentialReturn }) {
+    const shownLegs = legs.filter(({ teams, lines }) => teams || lines.length > 0);
+    const isComplete =
+        legCount === shownLegs.length &&
+        shownLegs.every(isRead) &&
+        potentialReturn &&
+        potentialReturn < stake * multiplyPrices(shownLegs);
+    return isComplete ? shownLegs : legs;
 }

@@ -40,7 +40,7 @@ export function flagOutliers(legs, lines, { isTeam }) {
             IMPLIED_MARKETS.includes(bet.market) &&
             bet.cellCount === 1 &&
             peers.length >= MIN_PEER_COUNT &&
-            !cellsOf(lines.slice(leg.firstRow, leg.lastRow + 1), "noise").some(({ text }) =>
+            !cellsOf(lines.slice(Math.max(0, leg.firstRow - 1), leg.lastRow + 2), "noise").some(({ text }) =>
                 /^total[es]?$/i.test(text),
             ) &&
             readableBets.length > 0 &&

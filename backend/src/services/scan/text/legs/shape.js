@@ -1,9 +1,12 @@
 // A slip prints its legs in one shape, which shows what a surplus line in one of them is.
-import { cellsOf, holds } from "../lines/cells.js";
+import { cellsOf, endsHeader, holds } from "../lines/cells.js";
 import { isNextParagraphLine, isWrappedLine } from "../lines/paragraphs.js";
 import { isSound, isUnresolved } from "./bet.js";
 import { readLegAt } from "./block.js";
-import { gapBetween } from "./spacing.js";
+import { getWidestGap } from "./spacing.js";
+
+/** In line heights: how much wider than any gap inside a leg the gap to the header or the footer must be. */
+const MIN_EDGE_GAP_EXCESS = 0.7;
 
 const isCoreLine = (line, { teams, price }) =>
     line.cells.some(
@@ -16,36 +19,48 @@ const findCoreRange = (leg) => [
     leg.lines.findLastIndex((line) => isCoreLine(line, leg)),
 ];
 
+/** `leg` with only `keptLines`, if the others are legible and a whole bet is left. */
+function trimLeg(leg, keptLines, lines, knowledge) {
+    const surplusCells = leg.lines.filter((line) => !keptLines.includes(line)).flatMap(({ cells }) => cells);
+    const isUnclear = ({ role, doubts, mayBeClock }) => role === "blur" || mayBeClock || doubts.length > 0;
+    if (surplusCells.length === 0 || surplusCells.some(isUnclear)) return leg;
+    const trimmed = readLegAt(keptLines, lines, knowledge);
+    const [bet] = trimmed.bets;
+    const isWhole = isSound(bet) || (bet.market === "other" && bet.hasPick && !isUnresolved(bet));
+    return isWhole ? { ...trimmed, isPairingUnclear: leg.isPairingUnclear } : leg;
+}
+
 /** Cuts an unreadable leg down to the shape of the readable ones, if that leaves a whole bet. The surplus is a button or a notice. */
 export function trimToCommonShape(legs, lines, knowledge) {
     const peers = legs.filter(({ teams, bets }) => teams && bets.length === 1 && isSound(bets[0]));
-    const leadCount = Math.max(0, ...peers.map((peer) => findCoreRange(peer)[0]));
-    const tailCount =
-        peers.length > 0 ? Math.max(...peers.map((peer) => peer.lines.length - findCoreRange(peer)[1])) : Infinity;
+    if (peers.length === 0) return legs;
+    const leadCount = Math.max(...peers.map((peer) => findCoreRange(peer)[0]));
+    const tailCount = Math.max(...peers.map((peer) => peer.lines.length - findCoreRange(peer)[1]));
     return legs.map((leg) => {
         if (!leg.teams || leg.bets.length > 1 || !isUnresolved(leg.bets[0])) return leg;
         const [first, last] = findCoreRange(leg);
-        // With no leg to compare, only a header beyond a wide gap is cut.
-        if (
-            peers.length === 0 &&
-            !(leg === legs[0] && first > 1 && gapBetween(leg.lines[first - 1], leg.lines[first]) > 1)
-        )
-            return leg;
         const [from, to] = [Math.max(0, first - leadCount), Math.min(leg.lines.length, last + tailCount)];
-        const keptLines = leg.lines.slice(from, to);
-        const surplusCells = leg.lines.filter((line) => !keptLines.includes(line)).flatMap(({ cells }) => cells);
         const cutsWrap = [from, to].some(
             (index) =>
                 leg.lines[index - 1] && leg.lines[index] && isWrappedLine(leg.lines[index - 1], leg.lines[index]),
         );
-        if (
-            surplusCells.length === 0 ||
-            cutsWrap ||
-            surplusCells.some(({ role, doubts, mayBeClock }) => role === "blur" || mayBeClock || doubts.length > 0)
-        )
-            return leg;
-        const trimmed = readLegAt(keptLines, lines, knowledge);
-        return isSound(trimmed.bets[0]) ? { ...trimmed, isPairingUnclear: leg.isPairingUnclear } : leg;
+        return cutsWrap ? leg : trimLeg(leg, leg.lines.slice(from, to), lines, knowledge);
+    });
+}
+
+/** Cuts from an unreadable first or last leg the lines beyond a wide gap or a total, if that leaves a whole bet. */
+export function trimEdgeLegs(legs, lines, knowledge) {
+    const getGap = (span) => (span.slice(1, -1).some(endsHeader) ? Infinity : getWidestGap(span));
+    return legs.map((leg) => {
+        if (!leg.teams || leg.bets.length > 1 || !isUnresolved(leg.bets[0])) return leg;
+        const rows = leg.lines.map((line) => lines.indexOf(line));
+        const gapsAbove = rows.map((row, index) => (index ? getGap(lines.slice(rows[index - 1], row + 1)) : 0));
+        const [first, last] = findCoreRange(leg);
+        const maxGap = Math.max(0.3, ...gapsAbove.slice(first + 1, last + 1)) + MIN_EDGE_GAP_EXCESS;
+        const from = gapsAbove.findLastIndex((gap, index) => leg === legs[0] && index <= first && gap > maxGap);
+        const to = gapsAbove.findIndex((gap, index) => leg === legs.at(-1) && index > last && gap > maxGap);
+        const keptLines = leg.lines.slice(Math.max(0, from), to < 0 ? undefined : to);
+        return trimLeg(leg, keptLines, lines, knowledge);
     });
 }
 

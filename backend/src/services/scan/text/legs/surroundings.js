@@ -47,15 +47,14 @@ export function withDates(legs, lines) {
     const beside = neighbours(legs, lines, isDateLine).map((line) => line && dateIn(line));
     // One date at the head or foot of a slip is the slip's own, unless it stands by a single at a round time.
     const isAtOneEnd = beside.filter(Boolean).length === 1 && !beside.slice(1, -1).some(Boolean);
-    const adjoinsSingle = ({ firstRow, lastRow }) =>
-        [firstRow - 1, lastRow].some(
-            (row) =>
-                cellsOf(lines.slice(Math.max(0, row), row + 2), "date").includes(beside[0]) &&
-                gapBetween(lines[row], lines[row + 1]) < 0.9,
-        );
+    function adjoinsSingle({ firstRow, lastRow }) {
+        const row = lines.findIndex(({ cells }) => cells.includes(beside[0]));
+        return getWidestGap(row < firstRow ? lines.slice(row, firstRow + 1) : lines.slice(lastRow, row + 1)) < 0.9;
+    }
     const isOfSlip = isAtOneEnd && !(legs.length === 1 && beside[0].isRound && adjoinsSingle(legs[0]));
     return legs.map((leg, index) => {
-        const inside = cellsOf(getLegSpan(leg, lines), "date").find(({ isStamp }) => !isStamp);
+        const dates = cellsOf(getLegSpan(leg, lines), "date").filter(({ isStamp }) => !isStamp);
+        const inside = dates.find(({ isRound }) => isRound) ?? dates[0];
         return { ...leg, date: inside ?? (isOfSlip ? null : beside[index]) };
     });
 }

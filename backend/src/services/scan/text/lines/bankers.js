@@ -2,12 +2,12 @@ import { carveAll, cellsOf, joinAdjacentCells, mapFreeCells, overlap } from "./c
 import { namesCompetition } from "./teams.js";
 
 /** "Quota fissa" means fixed odds. */
-const WORD_MARK =
+export const BANKER_WORD =
     /(?<!\p{L}|quota )[<*]*(?:fiss[ao]|banker|bnkr?|bkr|fix)(?!\p{L})[)\]>*]*(?:\W+(?<answer>s[iì]|yes|no)$)?/giu;
 const LETTER_MARK = /^[FB](?=\s(?<rest>.+)|$)|[[<{*]+[FB](?:[\]>}*]+|$)|^\(?[FB][)*]/gu;
 /** These have other meanings too, so they count only on a system. "(F)" after both teams means women. */
 const SYSTEM_MARK =
-    /(?<!\(F\).*)\((?:[FB]|bank|base|fixed)\)?$|(?<=^|- )(?:bank|banco|base|fixed)$|(?<=(?<! F)(?: - | vs? ).+ )F$|^\((?:bank|base|fixed)\)/giu;
+    /(?<!\(F\).*)\((?:[FB]|bank|base|fixed)\)?$|(?<=^|- )(?:bank|banco|base|fixed|fis)$|(?<=(?<! F)(?: - | vs? ).+ )F$|^\((?:bank|base|fixed)\)/giu;
 const LEGEND = /^\W*[FB*]\W* ?[=:] ?(?:fiss|banker)/i;
 const ANSWER = /^(?:s[iì]|yes|no)$/i;
 
@@ -41,7 +41,7 @@ export function markBankers(lines, { isTeam, roleOf }) {
         if (LEGEND.test(input) || (rest && isInitial(rest))) return null;
         return { role: /^no$/i.test(answer) ? "noise" : "banker" };
     }
-    const marked = [WORD_MARK, LETTER_MARK, ...(isSystem ? [SYSTEM_MARK] : [])].reduce(
+    const marked = [BANKER_WORD, LETTER_MARK, ...(isSystem ? [SYSTEM_MARK] : [])].reduce(
         (result, pattern) => carveAll(result, pattern, describeMark),
         markBankerColumn(lines).map(joinAnswer),
     );

@@ -46,11 +46,19 @@ export const mergeDoubts = (cells) => ({
 
 export const joinAdjacentCells = (left, right) => ({
     ...left,
-    text: `${left.text} ${right.text}`,
+    text: [left.text, left.openEnd && !left.text.endsWith(left.openEnd) && left.openEnd, right.text]
+        .filter(Boolean)
+        .join(" "),
     box: { ...left.box, width: rightOf(right.box) - left.box.x },
     ...mergeDoubts([left, right]),
     openEnd: right.openEnd,
 });
+
+/** Whether `word` is a word of `text` only outside `from` to `to`, as "0" is beside the price in "0 1,30". */
+function isOutsideRange(word, text, from, to) {
+    const occurrences = [...text.matchAll(/\S+/g)].filter(([found]) => found === word);
+    return occurrences.length > 0 && occurrences.every(({ index }) => index >= to || index + word.length <= from);
+}
 
 /** Part of a cell, with its share of the box and of the doubt. Null when only punctuation is left. */
 export function pieceOf(cell, from, to = cell.text.length) {
@@ -59,12 +67,9 @@ export function pieceOf(cell, from, to = cell.text.length) {
         .replace(/^(?:[\s,:;)\]=~»]|-(?!\d)|\/+ )+|(?:[\s,;([@*=~»-]|(?<= )[/>]+(?= ))+$/g, "");
     if (!/[\p{L}\d]/u.test(text)) return null;
     const perChar = cell.box.width / cell.text.length;
-    // A doubtful "0" elsewhere in the cell does not put "1,30" in doubt.
-    const isElsewhere = (word) =>
-        [cell.text.slice(0, from).split(" ").slice(0, -1), cell.text.slice(to).split(" ").slice(1)]
-            .flat()
-            .includes(word) && !` ${cell.text.slice(from, to)} `.includes(` ${word} `);
-    const doubts = cell.doubts.filter((word) => (text.includes(word) || word.includes(text)) && !isElsewhere(word));
+    const doubts = cell.doubts.filter(
+        (word) => (text.includes(word) || word.includes(text)) && !isOutsideRange(word, cell.text, from, to),
+    );
     return {
         ...cell,
         text,

@@ -10,8 +10,8 @@ const PADDED_DATE = /^(?:0[1-9][.-](?:0[1-9]|1[012])|[123]\d-0[1-9])$/;
 
 function followsDateOrLabel(cell, { cells }) {
     const previous = cells[cells.indexOf(cell) - 1];
-    if (!previous || cell.box.x - rightOf(previous.box) >= 1.5 * cell.box.height) return false;
-    return previous.role === "date" ? !previous.text.includes(":") : TIME_LABEL.test(previous.text);
+    if (!previous || (!previous.isPlacing && cell.box.x - rightOf(previous.box) >= 1.5 * cell.box.height)) return false;
+    return previous.role === "date" ? !/\d:\d/.test(previous.text) : TIME_LABEL.test(previous.text);
 }
 
 /** The prices that look like kick-off times on a line with no bet, if every match has a price without them. */

@@ -3,8 +3,8 @@ import { mapCells, textOf } from "./cells.js";
 import { describeLabel } from "./labels.js";
 import { isWrappedCell } from "./paragraphs.js";
 
-/** A total's label with no amount is part of a bet where it continues a phrase from the line above: "DRAW NO", "BET". */
-function restoreWrappedWords(lines, { roleOf }) {
+/** A total's label with no amount is part of a bet if it names a market ("To win") or continues a phrase ("DRAW NO", "BET"). */
+function restoreBetWords(lines, { betOf, roleOf }) {
     return mapCells(lines, (cell, line) => {
         if (cell.role !== "total" || cell.value !== null) return cell;
         const above = lines[lines.indexOf(line) - 1];
@@ -12,7 +12,8 @@ function restoreWrappedWords(lines, { roleOf }) {
             !upper.role &&
             isWrappedCell({ cell: upper, line: above }, { cell, line }) &&
             roleOf(textOf([upper, cell])).isAllKnown;
-        return above?.cells.some(isContinued) ? { ...cell, role: undefined, field: undefined } : cell;
+        const isMarket = betOf([cell.text]).named && !cell.isDistinctive;
+        return isMarket || above?.cells.some(isContinued) ? { ...cell, role: undefined, field: undefined } : cell;
     });
 }
 
@@ -34,5 +35,4 @@ function restoreBetLabels(lines, { betOf }) {
     });
 }
 
-export const restoreFalseTotals = (lines, knowledge) =>
-    restoreBetLabels(restoreWrappedWords(lines, knowledge), knowledge);
+export const restoreFalseTotals = (lines, knowledge) => restoreBetLabels(restoreBetWords(lines, knowledge), knowledge);

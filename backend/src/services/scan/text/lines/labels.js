@@ -1,5 +1,6 @@
 // Marks as noise the labels of a leg's fields, and its codes.
 import { range } from "../../image/numbers.js";
+import { BANKER_WORD } from "./bankers.js";
 import { carveAll, loosely, mapFreeCells } from "./cells.js";
 import { PRICE_LABEL } from "./prices.js";
 import { COUNTRY_CODES, HALF_AND_FULL } from "./teams.js";
@@ -7,7 +8,7 @@ import { COUNTRY_CODES, HALF_AND_FULL } from "./teams.js";
 const COLON_LABELS = `(?:your |my )?(?:pick|selection|choice|prediction)|(?:(?:la |il )?tu[ao] )?(?:scelta|pronostico)|^(?:la tua )?giocata
     |^(?:your )?bet(?: type| on)?|tipo|type|market|tip|event|match|mercato|pronostico|selezione|^outcome|^game
     |(?:tipo )?scomm(?:essa|[.])?|evento|partita|avvenimento|^gioco|^classe|^(?:player|giocatore|linea|side|period[o]?|option|opzione)`;
-const BARE_LABELS = `pick|market|mkt|selection|sel|fixture|event|backing|(?:you )?(?:backed|picked)|hai scelto|kick.?off|starts?|evento|ev|avv|partita|incontro|gara|inizio
+const BARE_LABELS = `pick|outcome|market|mkt|selection|sel|fixture|event|backing|(?:you )?(?:backed|picked)|hai scelto|kick.?off|starts?|evento|ev|avv|partita|incontro|gara|inizio
     |tipo|mercato|merc|pronostico|pron|selezione|scelta`;
 const FIELD_LABEL = new RegExp(
     `(?:^|(?<!nessuna|\\b(?:[dn]el(?:la)?|the|in|of|fine|per))\\s)${loosely(COLON_LABELS)}\\s?:|^${loosely(BARE_LABELS)}(?:\\.? ?:| \\d\\d?:(?= \\S\\S)|\\.?(?=\\s|$))`,
@@ -25,7 +26,7 @@ const CODE_BEFORE_MATCH =
 const CODE_AFTER_MATCH = /(?<=(?:-| vs?\.? | [/:x] ).*\p{L} )\(\d{3,}\)?$/giu;
 const LEAGUE_CODE = `(?:${COUNTRY_CODES})\\d`;
 /** A column of league codes may fuse with the text on either side of it. */
-const FUSED_LEAGUE_CODE = new RegExp(`^${LEAGUE_CODE}(?= )|(?<= )${LEAGUE_CODE}$`, "g");
+const FUSED_LEAGUE_CODE = new RegExp(`^${LEAGUE_CODE}(?= |$)|(?<= )${LEAGUE_CODE}$`, "g");
 const OPENING_LABEL = /^\p{L}{2,}(?=\.? ?:)/u;
 
 const describeNoise = () => ({ role: "noise" });
@@ -37,7 +38,8 @@ function learnOpeningLabels(lines, { isTeam, roleOf }) {
     );
     return words
         .filter((word, index) => words.indexOf(word) < index && roleOf(word).role === "plain" && !isTeam(word))
-        .map((word) => `${loosely(word)}\\.? ?(?::|$)`);
+        .filter((word) => word.search(BANKER_WORD) < 0)
+        .map((word) => `${loosely(word)}\\.?(?: ?:|$|(?= ))`);
 }
 
 /** In a form of two columns, an unknown word that lines up with the known labels is a label too. */

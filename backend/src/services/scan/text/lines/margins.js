@@ -1,7 +1,6 @@
 // What stands at the edge of each row and only looks like a pick: its number, and the cross that removes it.
 import { rightOf } from "../../image/boxes.js";
 import { maxBy } from "../../image/numbers.js";
-import { isSound } from "../legs/bet.js";
 import { mapFreeCells, overlap, pieceOf, textOf } from "./cells.js";
 
 const ROW_NUMBER =
@@ -40,6 +39,7 @@ function countFrom(first, below) {
     for (const cell of below.filter(
         (other) => formOf(other) === formOf(first) && isNumeric(other) === isNumeric(first),
     )) {
+        if (first.text.startsWith("0") && !/^\d\d/.test(cell.text)) continue;
         const step = numberOf(cell) - numberOf(numbered.at(-1));
         // A blurred row takes its number with it.
         const isNext = step === 1 || (step === 2 && !isBare) || (step > 1 && step < 5 && numbered.length > 2);
@@ -52,7 +52,7 @@ function countFrom(first, below) {
 /** Drops "1.", "2." or "A)", "B)", where they count up. A bare "1" and "2" may be picks. */
 export function dropRowNumbers(lines, { betOf }) {
     const isPickBeforeMarket = ({ text }) =>
-        /^[12] - /.test(text) && isSound(betOf([text])) && !betOf([text.slice(4)]).hasPick;
+        /^[12] [-(]/.test(text) && betOf([text.slice(3)]).named && !betOf([text.slice(3)]).hasPick;
     const openers = lines
         .filter(({ cells }) => !FALSE_ROW_NUMBER.test(textOf(cells)))
         .map(({ cells }) => cells[0])

@@ -16,6 +16,7 @@ import { markLegTotals, markLoneTotal } from "./price-or-total.js";
 import { markPrices, restoreSurnames } from "./prices.js";
 import { assignRoles, markCaptions, markMisreadCodes } from "./roles.js";
 import { joinCenteredScoreboards, joinStackedScoreboards } from "./scoreboards.js";
+import { joinSplitCells } from "./split-cells.js";
 import { markMatches } from "./teams.js";
 import { markSystemHeader, markTerms } from "./terms.js";
 import { tidyPage } from "./tidy.js";
@@ -23,7 +24,7 @@ import { markHeadingCountries, markTitles } from "./titles.js";
 import { markTotals } from "./totals.js";
 import { dropPriceLabels, markCouponNumbers, markRecurringAffixes, splitUnknownLabels } from "./unknown-labels.js";
 import { joinWrappedNames } from "./wrapped-names.js";
-import { joinSplitCells, joinWrappedPhrases, joinWrappedRows } from "./wrapped.js";
+import { joinWrappedPhrases, joinWrappedRows } from "./wrapped.js";
 
 /** A page's lines, with a role on every cell. */
 export function markLines(page, index, knowledge) {

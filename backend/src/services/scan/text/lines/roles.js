@@ -2,6 +2,7 @@
 import { rightOf } from "../../image/boxes.js";
 import { cellsOf, holds, isPriced, mapCells, mapFreeCells, overlap } from "./cells.js";
 import { isMatchReport, mayBeResultLine, mayBeScore } from "./scores.js";
+import { isCountry } from "./titles.js";
 
 /** On a settled slip "Result: Draw" is the outcome. In a builder it is a condition. */
 const OUTCOME_LABEL = /^(?:result|risultato|outcome) ?:/i;
@@ -43,6 +44,9 @@ function mayBeTimesSign(cell, { cells }) {
     return /^x$/i.test(cell.text) && next?.role === "price" && next.box.x - rightOf(cell.box) < cell.box.height / 4;
 }
 
+const labelsNextCell = (cell, { cells }) =>
+    cell.text.endsWith(":") && ["match", "date", "time"].includes(cells[cells.indexOf(cell) + 1]?.role);
+
 const mayBeRowNumber = (cell, { cells }) => cell === cells[0] && cell.text === "1" && cells[1]?.role === "match";
 
 export function assignRoles(lines, knowledge) {
@@ -52,6 +56,7 @@ export function assignRoles(lines, knowledge) {
         const role = getTextRole(cell.text, knowledge);
         const isNoise =
             isMatchReport(cell, line, lines) ||
+            (role === "plain" && labelsNextCell(cell, line) && !knowledge.isTeam(cell.text)) ||
             ((role === "mark" || /^(?:O|x ?\d)$/i.test(cell.text)) && isFurniture(cell, line, lines));
         const mayBeOutcome = !hasBuilder && OUTCOME_LABEL.test(cell.text) && !holds(line, "price");
         return {
@@ -68,14 +73,18 @@ export function assignRoles(lines, knowledge) {
 }
 
 /** Where no bet is printed beside a date, any text there is a league, a venue or a code. */
-function listDatedCaptions(lines, { roleOf, betOf, isTeam }) {
+function listDatedCaptions(lines, { roleOf, betOf, isTeam, sideOf }) {
     const datedLines = lines.filter((line) => holds(line, "date", "time") && !holds(line, "price"));
     const isOfBet = ({ market, hasPick, player, isOutright }) => market !== "other" || hasPick || player || isOutright;
     if (cellsOf(datedLines, "wording").some(({ text }) => roleOf(text).isAllKnown || isOfBet(betOf([text])))) return [];
     // Stacked teams may have their date beside them.
     const roles =
         cellsOf(lines, "match").length < lines.filter(isPriced).length / 2 ? ["wording"] : ["wording", "plain"];
-    return cellsOf(datedLines, ...roles).filter(({ text }) => !isTeam(text));
+    const hasEveryMatch = cellsOf(lines, "match").length >= lines.filter(isPriced).length;
+    const isPlaying = (text) => cellsOf(lines, "match").some(({ teams }) => sideOf(text, teams));
+    return cellsOf(datedLines, ...roles).filter(
+        ({ text }) => !isTeam(text) || (isCountry(text) && !isPlaying(text) && hasEveryMatch),
+    );
 }
 
 /** Unknown text that most legs repeat is no player's name. */

@@ -2,6 +2,7 @@ import { grow, intersect, middleOf, rightOf } from "../../image/boxes.js";
 import { median, sum } from "../../image/numbers.js";
 import { ILLEGIBLE } from "../../model/classes.js";
 import { joinAdjacentCells, pieceOf, textOf } from "./cells.js";
+import { joinSplitWords } from "./split-words.js";
 
 const LONGEST_BET = 400;
 const BULLET =
@@ -18,6 +19,7 @@ const ARROW_TO_PICK = / (?:=|[-=]>) (?=[\p{L}\d])| > (?=\p{L}|\d[-/x]|\d ?\+)|(?
 /** A photo keeps only a dot or two at each end of a dotted leader. An initial's own dot stays. */
 const LEADER =
     /(?: ?\.){2,}|^[.,](?= ?\S)| \.(?= |$)|(?<=[\p{L})])\.(?=\d+[.,/]\d)|\.$(?<=(?:\d[.,/-]\d+|\)|\p{L}.* [12X])\.)/gu;
+const BAR_AS_CAPITAL = /(?<= (?:-|vs?) )\|(?= ?\p{Ll}{2})/gu;
 const OPEN_END = /-$|(?<=\s)(?:vs?\.?|@)$/i;
 
 const normalizeText = (text) =>
@@ -40,8 +42,7 @@ const normalizeText = (text) =>
         .replace(/(?<=(?:^|[@:]) ?\d{1,4}) (?=[.,]\d\d(?![\d.,/]))/g, "")
         .replace(/(?<=(?<![\d.,/] ?)\d\d?[.,]) (?=\d\d\)?$)/g, "")
         .replace(/(?<=(?:^|[@:(]) ?\d{1,3}) ?\/ ?(?=\d\d?\)?$)/g, "/")
-        .replace(/(?<!\d)(\d\d) ?\/ ?(\d\d) ?\/ ?(?=\d\d)/g, "$1/$2/")
-        .replace(/(?<= (?:-|vs?) )[Il|] (?=\p{Ll}{2})/gu, "I")
+        .replace(/(?<!\d)(\d\d) ?([/.]) ?(\d\d) ?\2 ?(?=\d\d(?![:.]\d))/g, "$1$2$3$2")
         .replace(/(?<=^| )[Il](?= (?![tT°]|-|vs? ))/g, "|")
         .replace(/(?<=\p{L}{2}\.? )u(?=s?\.? \p{Lu}\p{L})/gu, "v")
         .replace(/^x(?=(?:\d+[.,]\d\d|(?!2\/[12]$)\d+\/\d+)$)/i, "@")
@@ -53,7 +54,7 @@ const normalizeText = (text) =>
         .trim();
 
 function tidyCell({ text, box, doubtful, doubts, highlighted = false }) {
-    const plain = normalizeText(text);
+    const plain = normalizeText(joinSplitWords(text.replace(BAR_AS_CAPITAL, "I")));
     const inDoubt = doubtful ? (doubts?.length ? doubts.map(normalizeText) : plain.split(" ")) : [];
     const cell = {
         text: plain,

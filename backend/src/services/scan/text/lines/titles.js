@@ -55,7 +55,7 @@ function isBelowTotals(match, lines) {
     return isLast && match.strength <= 2 && match.separator !== "versus" && cellsOf(lines, "match").length > 1;
 }
 
-const isCountry = (name) => COUNTRY_KEYS.has(clubKey(name));
+export const isCountry = (name) => COUNTRY_KEYS.has(clubKey(name));
 
 /** Marks as headings the matches for which `isTitle(cell, [previous, next])` holds, given the matches that adjoin `cell`. */
 function markHeadings(lines, { sideOf }, isTitle) {
@@ -120,5 +120,9 @@ export const markHeadingCountries = (lines) =>
         if (cell.role !== "plain" || !holds(line, "heading") || holds(line, "price", "wording")) return cell;
         const isRegion = isCountry(cell.text) || /^internazionale$/i.test(cell.text);
         const hasMatches = cellsOf(lines, "match").length >= lines.filter(isPriced).length / 2;
-        return isRegion && hasMatches && cellsOf([line], "plain").length === 1 ? { ...cell, role: "heading" } : cell;
+        const isInPath =
+            line.cells[line.cells.indexOf(cell) - 1]?.role === "heading" && line.cells.at(-1).role === "heading";
+        return isRegion && (hasMatches || isInPath) && cellsOf([line], "plain").length === 1
+            ? { ...cell, role: "heading" }
+            : cell;
     });

@@ -40,7 +40,7 @@ function markAffix(lines, pattern, { betOf, isTeam, roleOf }) {
         const similarTexts = texts.filter((text) => getShape(getAffix(text)) === getShape(affix));
         if (similarTexts.length < 2 || !similarTexts.map(getAffix).some(isMeaningless)) return null;
         if (isTeam(affix) || cellsOf(lines, "match").some(({ text }) => text.includes(affix))) return null;
-        if (similarTexts.some((text) => isReadable(betOf([text])))) return null;
+        if (similarTexts.some((text) => isTeam(text) || isReadable(betOf([text])))) return null;
         const markets = new Set(
             similarTexts
                 .map(readRemainder)

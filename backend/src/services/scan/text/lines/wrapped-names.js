@@ -199,13 +199,28 @@ function extendSide(lines, side, knowledge) {
 /** In a table, two teams may be stacked at the start of a row. One known pair shows that its whole column is. */
 function joinStackedTeams(lines, knowledge) {
     const { isTeam, roleOf } = knowledge;
+    const awayCells = new Set();
+    // Below a team with no opponent yet, `cell` is that opponent, and the name below it starts the next leg.
+    function isAwayTeam(cell, linesAbove) {
+        const above = linesAbove.flatMap(({ cells }) => cells).findLast((other) => overlap(cell, other));
+        const isName = above && !above.role && !awayCells.has(above) && !FIRM_SEPARATOR.test(above.text);
+        return (
+            isName &&
+            Math.abs(above.box.x - cell.box.x) < cell.box.height / 2 &&
+            isTeam(above.text) &&
+            clubKey(above.text) !== clubKey(cell.text)
+        );
+    }
     const joinWhere = (someLines, areTeams) =>
         joinDownwards(someLines, (cell, below, line) => {
             const [next, afterNext] = line.cells.slice(line.cells.indexOf(cell) + 1);
             const startsRow = afterNext && !next.role && (holds(line, "price") || roleOf(next.text).role === "wording");
             if (!startsRow || cell.lastBox || !NAME.test(below.text)) return null;
             const isOneTeam = clubKey(cell.text) === clubKey(below.text) || isTeam(`${cell.text} ${below.text}`);
-            return areTeams([cell, below]) && !isOneTeam && " - ";
+            if (isOneTeam || !areTeams([cell, below]) || isAwayTeam(cell, someLines.slice(0, someLines.indexOf(line))))
+                return null;
+            awayCells.add(below);
+            return " - ";
         });
     const joined = joinWhere(lines, (pair) => pair.every(({ text }) => isTeam(text)));
     const originalCells = lines.flatMap(({ cells }) => cells);

@@ -1,9 +1,7 @@
 // Puts together text that wraps inside its own column.
-import { rightOf } from "../../image/boxes.js";
 import { isSound } from "../legs/bet.js";
 import { gapBetween } from "../legs/spacing.js";
-import { cellsOf, holds, isPriced, joinAdjacentCells, mapFreeCells, mergeDoubts, overlap, textOf } from "./cells.js";
-import { isControl } from "./noise.js";
+import { cellsOf, holds, isPriced, mapFreeCells, mergeDoubts, overlap, textOf } from "./cells.js";
 import { isNextParagraphLine, isWrappedCell } from "./paragraphs.js";
 
 /** One cell from two lines of text. It keeps the boxes of its first and last line for later joins. */
@@ -16,31 +14,6 @@ export const joinCells = (upper, lower, delimiter = " ") => ({
     lastBox: lower.lastBox ?? lower.box,
     ...mergeDoubts([upper, lower]),
 });
-
-/** Joins the words of a name or label that the detector split at an ordinary space. A bet's words stay apart. */
-export function joinSplitCells(lines, { isTeam, roleOf }) {
-    const isJoinable = ({ role, text, highlighted }) =>
-        !role &&
-        !highlighted &&
-        !isControl(text) &&
-        (isTeam(text) || ["plain", "noise"].includes(roleOf(text).role) || /^odd ?:/i.test(text));
-    const isWordGap = (left, right) =>
-        !right.followsBar &&
-        /\p{L}$/u.test(left.text) &&
-        /^\p{L}{2}/u.test(right.text) &&
-        right.box.x - rightOf(left.box) < right.box.width / right.text.length;
-    return lines.map((line) => {
-        const cells = [];
-        for (const cell of line.cells) {
-            const isSplit =
-                cells.at(-1)?.text.length > 1 &&
-                isWordGap(cells.at(-1), cell) &&
-                [cells.at(-1), cell].every(isJoinable);
-            cells.push(isSplit ? joinAdjacentCells(cells.pop(), cell) : cell);
-        }
-        return { ...line, cells };
-    });
-}
 
 /** Another column's text may be set half a line down, and so come between two lines of this one. */
 function findCellBelow(cell, line, lines) {
@@ -113,9 +86,20 @@ export function joinWrappedPhrases(lines, { roleOf, betOf, isTeam }) {
             isSound(betOf(listFreeTexts(line))) && roleOf(listFreeTexts(lowerLine).at(-1)).role !== "plain";
         return hasOwnPick || !isWrappedCell({ cell, line }, { cell: below, line: lowerLine });
     }
-    const checks = [wrapsBelowPick, isPhraseIncomplete, isOneName, splitsTeam, splitsPlayer];
+    // A filler word such as "Totali" would be noise on a line of its own.
+    const wrapsBeforeFiller = (cell, below, line, lowerLine) =>
+        roleOf(cell.text).role === "wording" &&
+        /^\p{L}{4,}$/u.test(below.text) &&
+        roleOf(below.text).role === "noise" &&
+        lowerLine.cells.length === 1 &&
+        isWrappedCell({ cell, line }, { cell: below, line: lowerLine });
+    const spoilsBet = (cell, below) => isSound(betOf([cell.text])) && betOf([textOf([cell, below])]).market === "other";
+    const checks = [wrapsBelowPick, isPhraseIncomplete, isOneName, splitsTeam, splitsPlayer, wrapsBeforeFiller];
     const getDelimiter = (cell, below, line, lowerLine) =>
-        !startsRow(cell, below, line, lowerLine) && checks.some((check) => check(cell, below, line, lowerLine)) && " ";
+        !startsRow(cell, below, line, lowerLine) &&
+        checks.some((check) => check(cell, below, line, lowerLine)) &&
+        !(holds(lowerLine, "total") && spoilsBet(cell, below)) &&
+        " ";
     // The second pass adds a third line.
     return joinDownwards(joinDownwards(lines, getDelimiter), getDelimiter);
 }

@@ -1,0 +1,38 @@
+import { expect, test } from "vitest";
+import { joinSplitWords } from "../../src/services/scan/text/lines/split-words.js";
+import { readSlip } from "../../src/services/scan/text/read-slip.js";
+import { photoOf, summaryOf } from "./typed-pages.js";
+
+/** Reads `text` as a photo in which the detector ended a cell at each "^", which stands for one space. */
+function readSplitRows(text) {
+    const page = photoOf(text);
+    for (const line of page.lines) {
+        line.cells = line.cells.flatMap((cell) => {
+            const characterWidth = cell.box.width / cell.text.length;
+            return [...cell.text.matchAll(/[^^]+/g)].map(({ 0: part, index }) => ({
+                text: part,
+                box: { ...cell.box, x: cell.box.x + index * characterWidth, width: part.length * characterWidth },
+            }));
+        });
+    }
+    return summaryOf(readSlip([page]));
+}
+
+test.each([
+    ["a market", "Leeds v Fulham\nBoth^Teams to Score    No    1.90", "Leeds/Fulham btts no @1.9"],
+    ["a handicap", "Leeds - Fulham\n1X2^H(+1)    2    1.90", "Leeds/Fulham handicap 2 1 @1.9"],
+    ["a team", "Bayer^Leverkusen vs Dortmund\n2    FINALE 1X2    1.90", "Bayer Leverkusen/Dortmund result 2 @1.9"],
+])("%s that is split into two cells at a space is rejoined", (_kind, text, expectedRow) => {
+    expect(readSplitRows(text)).toEqual([expectedRow]);
+});
+
+test.each([
+    ["Corner s", "Corners"],
+    ["HAND ICAP ASIATICO", "HANDICAP ASIATICO"],
+    ["Fiorentina - I nter", "Fiorentina - Inter"],
+    ["TWENTE - AJ AX", "TWENTE - AJAX"],
+])("the stray space in %j is removed", (text, expectedText) => expect(joinSplitWords(text)).toBe(expectedText));
+
+test.each(["SCORER S SMITH", "NO GOAL", "GOAL S. ROSSI", "Real Madrid"])("%j keeps its spaces", (text) => {
+    expect(joinSplitWords(text)).toBe(text);
+});
