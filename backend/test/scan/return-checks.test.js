@@ -16,6 +16,7 @@ describe("a multiple with no total odds", () => {
     test.each([
         ["tax", "133,48"],
         ["a lost digit", "40,50"],
+        ["a payout limit", "25.000,00"],
     ])("keeps its prices when %s explains its return", (_cause, amount) => {
         expect(listPrices(readFooter("Puntata 10,00", `Vincita ${amount}`))).toEqual([1.85, 3.1, 2.45]);
     });
@@ -46,6 +47,14 @@ test("a fractional price that has lost a digit is flagged, with the price that p
     expect(rows[0]).toMatchObject({ odds: null, offers: { odds: 2.1 } });
 });
 
+test("total odds that are rounded to a fraction flag no price", () => {
+    expect(listPrices(readFooter("Stake 10.00", "Total odds 13/1"))).toEqual([1.85, 3.1, 2.45]);
+});
+
+test("a cash-out flags no price", () => {
+    expect(listPrices(readFooter("Stake 10.00", "Cashed Out", "Returned 31.40"))).toEqual([1.85, 3.1, 2.45]);
+});
+
 test("a double whose return has an unprinted bonus gains no row", () => {
     expect(readPhotos([...LEGS.slice(0, 4), "Stake 1.00", "Pot. Win 5.96"].join("\n")).rows).toHaveLength(2);
 });
@@ -56,6 +65,28 @@ describe("a system", () => {
 
     test("keeps the prices that pay its maximum return", () => {
         expect(listPrices(readSystem("178,62"))).toEqual([1.85, 3.1, 2.45]);
+    });
+
+    test("keeps its prices when the return is that of its best combination", () => {
+        expect(listPrices(readSystem("75,95"))).toEqual([1.85, 3.1, 2.45]);
+    });
+
+    test("offers the fractional price of which one digit explains its maximum return", () => {
+        const legs = [
+            "Leeds v Fulham",
+            "Draw    9/5",
+            "Everton v Arsenal",
+            "Draw    6/4",
+            "Wolves v Chelsea",
+            "Draw    8/13",
+        ];
+        const { rows } = readPhotos([...legs, "3 Doubles", "Total stake 30.00", "Returns 174.13"].join("\n"));
+        expect(rows[0]).toMatchObject({ odds: null, offers: { odds: 3.25 } });
+    });
+
+    test("offers the stake of which one digit explains its maximum return", () => {
+        const slip = readFooter("Sistema 2/3", "Importo totale 90,00", "Vincita max 178,62");
+        expect(slip).toMatchObject({ stake: null, offers: { stake: 30 } });
     });
 
     test("offers the price of which one digit explains its maximum return", () => {

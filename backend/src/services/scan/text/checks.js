@@ -1,6 +1,7 @@
 // Holds the legs against the printed totals. A total may flag a value or offer one; it never fills one in.
 import { sumAmounts } from "@novanta/rules/money/amounts.js";
 import { isOdds } from "@novanta/rules/money/odds.js";
+import { range } from "../image/numbers.js";
 import { CENT, isLikelyLeg, isRead, isRoundAmount, multiplyPrices, toHundredths } from "./arithmetic.js";
 import { blankLeg } from "./legs/holes.js";
 import {
@@ -10,12 +11,13 @@ import {
     findMisreadFraction,
     flagPrices,
     hasOtherExplanation,
-    mayBeMisread,
+    isMisreadStake,
     repriced,
 } from "./mismatches.js";
 
 /** Multiples earn a bonus of up to about this much for each leg from the third, and some doubles once. */
 const BONUS_PER_LEG = 1.05;
+const MAX_ROUNDING_ERROR = 0.06;
 const MAX_LEG_COUNT = 30;
 const FLOAT_DUST = 1e-9;
 /** American prices are themselves rounded, and a fractional one is often multiplied as two decimals. */
@@ -68,11 +70,9 @@ export function addCountedLegs(legs, { legCount }) {
 }
 
 /** Italian bookmakers multiply the total by 3 to 5% for each leg from the fifth, and may not say so. */
-function isCompoundBonus(excess, legs) {
-    const steps = [1.03, 1.035, 1.04, 1.05].map((rate) => Math.log(excess) / Math.log(rate));
-    return steps.some(
-        (count) => count > 0.9 && count < legs.length - 3.9 && Math.abs(count - Math.round(count)) < 0.03,
-    );
+function isCompoundBonus({ value, slack }, legs) {
+    const isTotal = (factor) => Math.abs(multiplyPrices(legs) * factor - value) <= slack + CENT * factor;
+    return [1.03, 1.035, 1.04, 1.05].some((rate) => range(1, legs.length - 4).some((count) => isTotal(rate ** count)));
 }
 
 function explainMismatch(legs, targets, printed) {
@@ -80,13 +80,18 @@ function explainMismatch(legs, targets, printed) {
     const areAgreed = targets.every(({ value, slack }) => Math.abs(value - target.value) <= slack + target.slack);
     const implied = legs.map((leg) => impliedPrice(leg, legs, areAgreed ? targets : [target]));
     const correctedPrices = legs.map((leg, index) => {
-        if (leg.price.style === "fraction") return findMisreadFraction(leg, legs, targets.at(-1));
+        const fitsTotal = (value) =>
+            Math.abs((multiplyPrices(legs) * value) / leg.price.value - targets.at(-1).value) <= targets.at(-1).slack;
+        if (leg.price.style === "fraction") return findMisreadFraction(leg, fitsTotal);
         const isSuspect =
             implied[index] && leg.price.style === "decimal" && differInOneDigit(leg.price.value, implied[index]);
         return isSuspect ? implied[index] : null;
     });
     const excess = target.value / multiplyPrices(legs);
-    if (correctedPrices.some(Boolean) && !isCompoundBonus(excess, legs)) {
+    // Total odds may be rounded to a customary fraction, such as 17/2.
+    const isRounded = targets.length === 1 && printed.totalOdds > 0 && Number.isInteger(2 * printed.totalOdds);
+    if (isRounded && legs.length > 1 && Math.abs(excess - 1) < MAX_ROUNDING_ERROR) return { legs };
+    if (correctedPrices.some(Boolean) && !isCompoundBonus(target, legs)) {
         return {
             legs: legs.map((leg, index) =>
                 correctedPrices[index] ? repriced(leg, correctedPrices[index], "total_differs") : leg,
@@ -191,7 +196,6 @@ export function checkStake(
         return [unclearStake, ...unlabelled].includes(implied)
             ? { stake: implied, offer: null }
             : { stake, offer: implied };
-    const isMisread =
-        mayBeMisread(stake, implied) && (totalOdds || Math.abs(implied / stake - 1) > MAX_UNPRINTED_BOOST - 1);
+    const isMisread = isMisreadStake(stake, implied, totalOdds ? BONUS_PER_LEG + CENT : MAX_UNPRINTED_BOOST);
     return isMisread ? { stake: null, offer: implied } : { stake, offer: null };
 }

@@ -1,7 +1,7 @@
 // Explains or flags prices that do not make a printed total.
 import { parseOdds } from "@novanta/rules/money/odds.js";
 import { distance } from "fastest-levenshtein";
-import { CENT, isRead, multiplyPrices, toHundredths } from "./arithmetic.js";
+import { CENT, isRead, toHundredths } from "./arithmetic.js";
 import { cellsOf } from "./lines/cells.js";
 
 /** The least part of a return that is left after tax. */
@@ -9,7 +9,7 @@ export const MIN_NET_RATIO = 0.8;
 export const MAX_UNPRINTED_BOOST = 1.25;
 
 export const differInOneDigit = (a, b) => distance(a.toFixed(2), b.toFixed(2)) === 1;
-export const mayBeMisread = (printedAmount, amount) =>
+const mayBeMisread = (printedAmount, amount) =>
     printedAmount === toHundredths(amount * 100) || differInOneDigit(printedAmount, amount);
 
 export const repriced = (leg, value, doubt) => ({ ...leg, price: { ...leg.price, value, doubt } });
@@ -17,11 +17,10 @@ export const repriced = (leg, value, doubt) => ({ ...leg, price: { ...leg.price,
 export const flagPrices = (legs) =>
     legs.map((leg) => (isRead(leg) ? repriced(leg, leg.price.value, "total_differs") : leg));
 
-/** The fractional price, one changed or lost digit away from that of `leg`, with which `legs` make `target` exactly. */
-export function findMisreadFraction(leg, legs, target) {
-    const priceCell = cellsOf(leg.lines, "price").find(({ box }) => box === leg.price.box);
+/** The fractional price, one changed or lost digit away from that of `leg`, that `fitsTotal` accepts. */
+export function findMisreadFraction({ lines, price }, fitsTotal) {
+    const priceCell = cellsOf(lines, "price").find(({ box }) => box === price.box);
     const [text = ""] = /\d+\/\d+/.exec(priceCell?.text) ?? [];
-    const otherOdds = multiplyPrices(legs) / leg.price.value;
     const variants = [...text, ""].flatMap((_, index) =>
         [..."0123456789"].flatMap((digit) =>
             [0, 1].map((length) => text.slice(0, index) + digit + text.slice(index + length)),
@@ -30,15 +29,20 @@ export function findMisreadFraction(leg, legs, target) {
     return variants
         .filter((variant) => /^[1-9]\d*\/[1-9]\d?$/.test(variant))
         .map((variant) => parseOdds(variant))
-        .find((value) => value && Math.abs(value * otherOdds - target.value) <= target.slack);
+        .find((value) => value && fitsTotal(value));
 }
 
-/** Whether tax, a boost, a void leg or a misread amount may be why the return is not `stake` x `odds`. */
-export function hasOtherExplanation(odds, { stake, potentialReturn, bonus, isBoosted, isSettled }) {
+/** Whether `stake` is a misreading of `impliedStake`. A round one within `maxBonus` of it may leave out an unprinted bonus. */
+export const isMisreadStake = (stake, impliedStake, maxBonus) =>
+    mayBeMisread(stake, impliedStake) &&
+    (!Number.isInteger(stake) || Math.abs(impliedStake / stake - 1) > maxBonus - 1);
+
+/** Whether tax, a boost, a void leg, a cash-out or a misread amount may be why the return is not `stake` x `odds`. */
+export function hasOtherExplanation(odds, { stake, potentialReturn, bonus, isBoosted, isSettled, isCashedOut }) {
     const expectedReturn = stake * odds + bonus;
     const ratio = potentialReturn / expectedReturn;
     const impliedStake = toHundredths((potentialReturn - bonus) / odds);
-    const isDeduction = ratio < 1 && (ratio >= MIN_NET_RATIO || isSettled);
+    const isDeduction = ratio < 1 && (ratio >= MIN_NET_RATIO || isSettled || isCashedOut);
     return (
         isDeduction ||
         (ratio > 1 && (isBoosted || ratio <= MAX_UNPRINTED_BOOST)) ||

@@ -10,7 +10,7 @@ const FREE_BET = anywhere(
 );
 const ITALIAN = anywhere("quota|puntata|importo|vincita|esito|calcio|giocato|multipla|singola|tempo");
 /** A return that is a multiple of this is the bookmaker's limit, and says nothing of the prices. */
-const PAYOUT_LIMIT_STEP = 10_000;
+const PAYOUT_LIMIT_STEP = 5_000;
 
 const isClear = ({ value, doubts, field, isUncertain }) =>
     value !== null && !(isUncertain && field === "stake") && !doubts.some((word) => /\d/.test(word));
@@ -124,6 +124,7 @@ function readLabelledTerms(lines) {
         currency: Object.keys(CURRENCIES).find((code) => says(CURRENCIES[code])) ?? null,
         freeBet: says(FREE_BET),
         isBoosted: says(/boost|maggiorat/i),
+        isCashedOut: says(/cashed out|incassat[ao]/i),
         isItalian: says(ITALIAN),
         isSettled: cellsOf(lines, "settled").some(({ text }) => !/settled/i.test(text)),
     };

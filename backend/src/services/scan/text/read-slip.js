@@ -125,8 +125,8 @@ function checkLegs(lines, legs, printed) {
     const countedLegs = addCountedLegs(legs, printed);
     const system = readSystem(lines, countedLegs, printed);
     if (system) {
-        const { warnings = [], ...check } = checkSystemPrices(countedLegs, system, printed);
-        return { ...check, createTerms: () => ({ type: "system", offers: {}, warnings, ...system }) };
+        const { terms, ...check } = checkSystemPrices(countedLegs, system, printed);
+        return { ...check, createTerms: () => ({ type: "system", offers: {}, warnings: [], ...system, ...terms }) };
     }
     if (printed.hasSeveralBets && legs.length > 1) return { legs, createTerms: readSeveralBets };
     return {

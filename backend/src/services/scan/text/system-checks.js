@@ -1,11 +1,17 @@
 // Checks the prices of a system against its printed maximum return.
 import { sum } from "../image/numbers.js";
-import { CENT, isRead, toHundredths } from "./arithmetic.js";
-import { differInOneDigit, flagPrices, hasOtherExplanation, mayBeMisread, repriced } from "./mismatches.js";
+import { CENT, isRead, multiplyPrices, toHundredths } from "./arithmetic.js";
+import {
+    MAX_UNPRINTED_BOOST,
+    differInOneDigit,
+    findMisreadFraction,
+    flagPrices,
+    hasOtherExplanation,
+    isMisreadStake,
+    repriced,
+} from "./mismatches.js";
 import { describeLegs } from "./system.js";
 
-/** Combinations of this many legs may earn a bonus that the slip does not print. */
-const MIN_BONUS_LEG_COUNT = 5;
 /** The relative error of a return that was computed from fractional prices rounded to two decimals. */
 const FRACTION_TOLERANCE = 0.01;
 
@@ -15,43 +21,66 @@ function listBestReturns(legs, sizes) {
     return sizes.map(({ k, stake }) => (stake * getBestOdds(k)) / counts.get(k));
 }
 
+/** The returns of the best and the worst single combination of each of `sizes`, which some slips print instead. */
+function listCombinationReturns(legs, sizes, counts) {
+    const sortedLegs = legs.filter(({ banker }) => !banker).sort((a, b) => a.price.value - b.price.value);
+    const bankerOdds = multiplyPrices(legs.filter(({ banker }) => banker));
+    return sizes.flatMap(({ k, stake }) =>
+        [sortedLegs.slice(0, k), sortedLegs.slice(-k)].map(
+            (combination) => (stake * bankerOdds * multiplyPrices(combination)) / counts.get(k),
+        ),
+    );
+}
+
 /** Flags each leg of which one misread digit explains `potentialReturn`, and offers the price that fits. */
 function flagMisreadPrices(legs, sizes, potentialReturn, tolerance) {
     return legs.map((leg, index) => {
-        const getReturn = (value) => sum(listBestReturns(legs.with(index, repriced(leg, value)), sizes));
         // The return is linear in each price.
-        const value = toHundredths(1 + (potentialReturn - getReturn(1)) / (getReturn(2) - getReturn(1)));
-        const isMisread =
-            leg.price.style === "decimal" &&
-            value > 1 &&
-            differInOneDigit(leg.price.value, value) &&
-            Math.abs(getReturn(value) - potentialReturn) <= tolerance;
-        return isMisread ? repriced(leg, value, "total_differs") : leg;
+        const [baseReturn, unitReturn] = [0, 1].map((value) =>
+            sum(listBestReturns(legs.with(index, repriced(leg, value)), sizes)),
+        );
+        const slope = unitReturn - baseReturn;
+        const fitsTotal = (value) => Math.abs(baseReturn + slope * value - potentialReturn) <= tolerance;
+        const decimalPrice = toHundredths((potentialReturn - baseReturn) / slope);
+        const correctedPrice =
+            leg.price.style === "fraction"
+                ? findMisreadFraction(leg, fitsTotal)
+                : [decimalPrice].find(
+                      (value) => value > 1 && differInOneDigit(leg.price.value, value) && fitsTotal(value),
+                  );
+        return correctedPrice ? repriced(leg, correctedPrice, "total_differs") : leg;
     });
 }
 
-/** Returns `{ legs, warnings, isWhole }` for the terms from `readSystem`. `isWhole` means that the prices pay the return. */
+/**
+ * Returns `{ legs, isWhole, terms }` for the result of `readSystem`. `isWhole` means that the prices pay the return,
+ * and `terms` overrides fields of the slip.
+ */
 export function checkSystemPrices(legs, { systemK, systemSizes, stake }, printed) {
     const { potentialReturn, bonus, bonusPercent, returns, unlabelled } = printed;
     // Two picks on one match cannot both win.
     const matchCount = new Set(legs.map(({ teams }) => (teams ? JSON.stringify(teams) : Symbol()))).size;
     if (!systemK || !stake || !potentialReturn || !legs.every(isRead) || matchCount < legs.length) return { legs };
     const sizes = systemSizes ?? [{ k: systemK, stake }];
-    const { counts, bankerCount } = describeLegs(legs);
+    const { counts } = describeLegs(legs);
     const sizeReturns = listBestReturns(legs, sizes);
     const bestReturn = sum(sizeReturns);
-    const isDecimal = legs.every(({ price }) => price.style === "decimal");
-    const tolerance =
-        CENT * sum(sizes.map(({ k }) => counts.get(k))) + (isDecimal ? 0 : FRACTION_TOLERANCE * bestReturn);
-    const isPrinted = (value) => [...returns, ...unlabelled].some((amount) => Math.abs(amount - value) <= tolerance);
+    // Each combination may be rounded on its own.
+    const tolerance = CENT * sum(sizes.map(({ k }) => counts.get(k)));
+    const areEqual = (first, second) => Math.abs(first - second) <= tolerance;
+    const isPrinted = (value) => [...returns, ...unlabelled].some((amount) => areEqual(amount, value));
     if ([bestReturn, bestReturn + bonus].some(isPrinted)) return { legs, isWhole: true };
-    if (sizeReturns.some(isPrinted) || bonus || bonusPercent) return { legs };
+    const partialReturns = [bestReturn - stake, ...sizeReturns, ...listCombinationReturns(legs, sizes, counts)];
+    if (partialReturns.some((value) => areEqual(value, potentialReturn)) || bonus || bonusPercent) return { legs };
 
-    const mayHaveBonus = sizes.at(-1).k + bankerCount >= MIN_BONUS_LEG_COUNT && potentialReturn > bestReturn;
-    if (!mayHaveBonus && !mayBeMisread(potentialReturn, bestReturn)) {
-        const checkedLegs = flagMisreadPrices(legs, sizes, potentialReturn, tolerance);
-        if (!checkedLegs.every(isRead)) return { legs: checkedLegs };
-    }
-    if (hasOtherExplanation(bestReturn / stake, { ...printed, stake })) return { legs };
-    return { legs: flagPrices(legs), warnings: ["total_differs"] };
+    const impliedStake = Math.round((10 * stake * potentialReturn) / bestReturn) / 10;
+    const paysReturn = areEqual((bestReturn * impliedStake) / stake, potentialReturn);
+    if (!systemSizes && paysReturn && isMisreadStake(stake, impliedStake, MAX_UNPRINTED_BOOST))
+        return { legs, terms: { stake: null, offers: { stake: impliedStake } } };
+    const isFractional = legs.some(({ price }) => price.style !== "decimal");
+    if (isFractional && Math.abs(potentialReturn / bestReturn - 1) < FRACTION_TOLERANCE) return { legs, isWhole: true };
+    const checkedLegs = flagMisreadPrices(legs, sizes, potentialReturn, tolerance);
+    if (!checkedLegs.every(isRead) || hasOtherExplanation(bestReturn / stake, { ...printed, stake }))
+        return { legs: checkedLegs };
+    return { legs: flagPrices(legs), terms: { warnings: ["total_differs"] } };
 }

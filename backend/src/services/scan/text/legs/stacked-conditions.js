@@ -110,7 +110,8 @@ export function readStackedConditions(lines, teams, knowledge) {
         const bets = isDoubtful ? [inDoubt(bet, "ambiguous")] : listBetsWithUnusedSigns(group, readGroup);
         const spoilsCondition =
             isLong &&
-            bets.every(isUnresolved) &&
+            (bets.every(isUnresolved) ||
+                (lineCount > 1 && !isWrappedLine(...group.slice(-2)) && !isWrappedLine(...group))) &&
             [group.slice(0, lineCount), group.slice(-lineCount)].some((part) => isSelfContained(part, readGroup));
         const mergeCount = spoilsCondition + hidesConditions(group, readGroup);
         return { bets, cost: cost + skipsLine + getLayoutCost(group, lineCount) + MERGED_CONDITION_COST * mergeCount };

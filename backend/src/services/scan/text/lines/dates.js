@@ -21,21 +21,28 @@ const WEEKDAY = `(?<!\\p{L}|sheff\\w*\\.? )(?:(?:mon|tues?|wed(?:nes)?|thu(?:rs?
 const CLOCK = "(?:[01]?\\d|2[0-3])";
 const AFTER_MINUTES =
     "(?<seconds>(?::|(?<=\\.\\d\\d)\\.)[0-5]\\d)?(?:\\s?[ap]\\.?m\\.?)?(?:\\s?(?:[ecp][sd]?t|ces?t|gmt|bst|utc|ae[sd]t|(?<=\\d)z)(?!\\p{L}))?";
-const THEN_TIME = `(?:[\\s,.;_-]*(?:(?:(?:alle )?ore|alle|at|[ht])\\s?)?${CLOCK}(?:(?::|(?<=(?:ore|alle|h)\\s?\\d+)\\.|\\.(?=\\d\\d(?:\\.\\d\\d|\\s?[ap]m)))(?<minutes>[0-5]\\d)|(?<=[12]\\d)\\.(?:00|15|30|45)|(?=\\s?[ap]m\\b))${AFTER_MINUTES})?(?![.,]?\\d)`;
+const THEN_TIME = `(?:[\\s,.;_-]*(?:(?:(?:alle )?ore|alle|at|h\\.?|t)\\s?)?${CLOCK}(?:(?::|(?<=(?:ore|alle|h\\.?)\\s?\\d+)\\.|\\.(?=\\d\\d(?:\\.\\d\\d|\\s?[ap]m)))(?<minutes>[0-5]\\d)|(?<=[12]\\d)\\.(?:00|15|30|45)|(?=\\s?[ap]m\\b))${AFTER_MINUTES})?(?![.,]?\\d)`;
 const PLACED = loosely(
     `(?:giocat|emess|piazzat|vendut|accettat|stampat|registrat)[oa](?: il| del)?|data(?: giocata| e ora)?|date
     |(?:data )?emissione|(?:bet )?(?:placed|issued|printed|struck)(?: on| at)?|time of bet|created`,
 );
-const BEFORE = `(?<placed>(?<!\\p{L})${PLACED}[\\s:]*)?(?:\\b(?:on|il|del) )?(?:${WEEKDAY}[\\s.,]*)?`;
+/** The labels of a date that is neither a kick-off nor the placement: an expiry, or that of a licence. */
+const UNRELATED = loosely(
+    `(?:valid[oa]|pagabile|riscuotibile)? (?:fino al|entro il)|scadenza|scade|valid (?:until|till|to)|expir(?:es|y)(?: date)?
+    |(?:collect|claim|redeem) by|licenza|decreto|d m`,
+);
+const BEFORE = `(?<unrelated>(?<!\\p{L})${UNRELATED}[\\s.:]*)?(?<placed>(?<!\\p{L})${PLACED}[\\s:]*)?(?:\\b(?:on|il|del) )?(?:${WEEKDAY}[\\s.,]*)?`;
 const YEAR = "(?:[\\s,/'-]*(?<year>20\\d\\d|(?<=\\p{L}[/-]?|')\\d\\d|[23]\\d(?=,? \\d\\d?:|$))(?!:\\d\\d(?!:)))?";
 
 const DATES = [
-    "(?<!\\d)(?<year>20\\d\\d)[-/](?<month>\\d\\d)[-/](?<day>\\d\\d)",
+    "(?<!\\d)(?<year>20\\d\\d)[-/.](?<month>\\d\\d)[-/.](?<day>\\d\\d)",
     "(?<![\\d/])(?<day>\\d\\d?)(?<mark>[/.-])(?<month>\\d\\d?)\\k<mark>(?<year>20\\d\\d|\\d\\d)",
     // In "l6 gen" the letter is a misread digit, so the day is not 6.
     `(?<![\\d.,/-]|\\b[li])(?<day>\\d\\d?)(?:(?:st|nd|rd|th)(?: of)?|°)?[\\s/-]?${MONTH}${YEAR}`,
     `(?<!\\p{L})${MONTH}\\s?(?<day>\\d\\d|\\d(?!\\d:))(?![/:]|\\s?[+-]\\d?)(?:st|nd|rd|th)?${YEAR}`,
-    "(?<![\\d/])(?<day>\\d\\d?)(?<mark>/|(?<=\\d\\d)[.-])(?<month>\\d\\d?)\\.?(?=[\\s,-]*(?:ore\\s?)?\\d\\d?:\\d\\d)",
+    "(?<![\\d/])(?<day>\\d\\d?)(?<mark>/|(?<=\\d\\d)[.-])(?<month>\\d\\d?)\\.?(?=[\\s,-]*(?:(?:ore|alle|h\\.?)\\s?\\d|\\d\\d?:\\d\\d))",
+    // No fractional price has a leading zero.
+    "(?<![\\d/])(?<day>\\d\\d)(?<mark>/)(?<month>0\\d)(?= [12]\\d\\.\\d[05])",
     `(?<!\\p{L})(?<relative>${Object.keys(DAYS_AWAY).join("|")})(?!\\p{L})`,
 ].map((date) => new RegExp(BEFORE + date + THEN_TIME, "giu"));
 
@@ -44,7 +51,7 @@ const DAY_AND_MONTH = new RegExp(`${BEFORE}(?<![\\d/])(?<day>\\d\\d)(?<mark>/)(?
 const WEEKDAY_AT = `(?:\\bon )?${WEEKDAY}[\\s.,]*(?:(?:alle(?: ore)?|ore|at) )?`;
 // "12:12" is a double chance and its pick.
 const TIME = new RegExp(
-    `(?:${WEEKDAY_AT}|(?:time|ora|ore|kick.?off|k[o0])[\\s:]*)?(?<![\\dx.,])${CLOCK}:(?!12(?!:))[0-5]\\d${AFTER_MINUTES}(?![.,]?\\d)|(?:${WEEKDAY_AT})?(?<![\\d.,/])${CLOCK}(?:\\.[0-5]\\d)?\\s?[ap]m\\b|\\bore\\s?${CLOCK}[.,]\\d\\d|^${WEEKDAY}\\.?$`,
+    `(?:${WEEKDAY_AT}|(?:time|ora|ore|kick.?off|k[o0])[\\s:]*)?(?<![\\dx.,])${CLOCK}:(?!12(?!:))[0-5]\\d${AFTER_MINUTES}(?![.,]?\\d)|(?:${WEEKDAY_AT})?(?<![\\d.,/])${CLOCK}(?:\\.[0-5]\\d)?\\s?[ap]m\\b|(?:\\b(?:ore|h\\.?|k\\.?[o0]\\.?|kick.?off)\\s?|${WEEKDAY} (?=[12]\\d\\.))${CLOCK}[.,][0-5]\\d(?!\\d)|^${WEEKDAY}\\.?$`,
     "giu",
 );
 
@@ -60,12 +67,13 @@ function readingsOf({ name, mark, ...fields }) {
     const year = fields.year ? 2000 + (fields.year % 100) : null;
     const readings = [
         { day, month, year },
-        ...(mark === "/" && day !== month ? [{ day: month, month: day, year }] : []),
+        ...(["/", "-"].includes(mark) && day !== month ? [{ day: month, month: day, year }] : []),
     ];
     return readings.filter((date) => date.day >= 1 && date.day <= 31 && date.month >= 1 && date.month <= 12);
 }
 
 function describeDate({ groups }) {
+    if (groups.unrelated) return { role: "noise" };
     const readings = groups.relative ? [{ daysAway: DAYS_AWAY[groups.relative.toLowerCase()] }] : readingsOf(groups);
     return (
         readings.length > 0 && {

@@ -119,7 +119,8 @@ const PICKS = {
     "beyond:under": "meno di|(inferiore,inferiori) a|minore di|(less,fewer,lower) than|below|<",
     "answer:yes": "si|yes",
     "answer:no": "no",
-    "both:gg": "gg|goal (/,) goal|gol (/,) gol|teams to score both (teams,)|both teams teams to score",
+    "both:gg":
+        "gg|goal (/,) goal|gol (/,) gol|teams to score both (teams,)|both teams teams to score|squadre a segno entrambe",
     "both:ng": `ng|nog|no (goal,gol)|(both teams,at least one team) (not to,to not) score
         |non segnano entrambe|almeno una squadra non segna`,
     "parity:odd": "dispari|odd",
@@ -141,7 +142,7 @@ const PICKS = {
 };
 
 const FILLER = `esito|pick|tip|market|markets|opzioni aggiuntive|selection|mercato|pronostico|selezione|scommessa
-    |segno|multi esiti|(doppia,tripla,) combo|combo chance|(escl,esclusa) panchina|chance mix|settled using opta data
+    |segno|multi esiti|(doppia,tripla,) combo|combo chance|(escl,esclusa) panchina|chance mix|multi chance|settled using opta data
     |si/no|s/n|yes/no|total|totals|totale|totali|tot|somma|numero|num|nr|complessivi|number|no of
     |(for,) both teams combined|match|game|partita|incontro|(l,nell,dell) incontro|alternative|alternate|alt|line
     |max 2 per giocatore|to (have,make,record,commit,take,provide,register,attempt,get)|inclusive|starts|taken|made
@@ -172,7 +173,7 @@ const FOREIGN = `plus|piu|ultra|extra|quasi|vantaggio|1up|altro|altri|other|any 
     |substitution|panchina|allenatore|manager|coach|mister|(terzo,ter) posto|tecnico|staff|multi corners|aggregate
     |shoot out|never down|(player,man) of the match|any player|a substitute|per tempo|goal involvements|chances created
     |any time correct score|team (first,1st,) goal scorer|(first,1st) player (booked,carded)|primo ammonito|arbitro|var
-    |margine|margin|scarto|to nil|(vince,vincente) a (0,zero)|clean sheet|porta inviolata|ribaltone|rimonta
+    |margine|(winning,) margin|scarto|to nil|(vince,vincente) a (0,zero)|clean sheet|porta inviolata|ribaltone|rimonta
     |to (lift,lead,trail,lose,keep,finish,miss,hit,advance,progress,reach,go through)|from behind|qualify
     |qualificazione|qualificata|passaggio turno|passa il turno|trophy|metodo|modalita|method|exact|exactly|esatti
     |esatto|esatta|esattamente|most|highest|maggior|migliore (in campo,)|loro|combinazione|gruppi|cluster|multiplo|scorecast

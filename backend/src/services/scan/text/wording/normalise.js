@@ -49,7 +49,7 @@ const normaliseSymbols = (text) =>
         .replace(/<([^<>\n]+)>(?! ?\d)/g, "\n$1\n")
         .replace(DIVIDER, "\n")
         .replace(/^will (?!.* to )(?=.*\?$)/gim, "")
-        .replace(/(?<=handicap.*[\n:] ?[1X2]) (?=H$)/gi, "")
+        .replace(/(?<=handicap.*(?:[\n:] ?|[+-]\d\)? )[1X2]) (?=H$)/gi, "")
         .replace(/(?<=[+-]\d|\d°) \(?(?=X\)?$)|(?<=^(?:[12X]|pi[uù]|meno)) \((?=\p{L}{3}|1x2)/giu, "\n")
         .replace(/(?<=[Pp]layer|PLAYER)['’][sS]|(?<=\p{Ll}) \([HA]\)(?=\n)/gu, "")
         .replace(/(?<=squadra )1°(?= goa?l)/gi, "primo")

@@ -1,0 +1,21 @@
+import { expect, test } from "vitest";
+import { readPhotos } from "./typed-pages.js";
+
+const BET = "1X2: 1          1,85";
+
+test.each(["10/01 h20:45", "10/01 h.20.45", "10/01 20.45", "2027.01.10 20:45", "01-10-2027 19:45"])(
+    "the kick-off %s is on 10 January",
+    (kickOff) => {
+        const [row] = readPhotos(`${kickOff} Torino - Udinese\n${BET}`).rows;
+        expect(row).toMatchObject({ home: "Torino", odds: 1.85 });
+        expect(row.date).toContainEqual(expect.objectContaining({ day: 10, month: 1 }));
+    },
+);
+
+test.each(["KO 19.45", "SUN 19.45"])("%s is not a price", (kickOff) => {
+    expect(readPhotos(`${kickOff}  Leeds v Fulham   Draw   17/20`).rows).toMatchObject([{ odds: 1.85 }]);
+});
+
+test.each(["Valido fino al 10/04/2027", "Valid until 09/07/27"])("%s is not the placement date", (footer) => {
+    expect(readPhotos(`Torino - Udinese\n${BET}\nPuntata 5,00\n\n${footer}`).placed).toBeNull();
+});
