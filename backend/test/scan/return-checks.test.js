@@ -97,3 +97,18 @@ describe("a system", () => {
         expect(listPrices(readSystem("71,13"))).toEqual([null, null, null]);
     });
 });
+
+test("the 1 of 1X2 is not the amount of a label before it", () => {
+    const { rows } = readPhotos("Torino - Udinese\nScommessa base 1X2\nX    3,10\nPuntata 5,00\nVincita 15,50");
+    expect(rows[0].market).not.toBe("double_chance");
+});
+
+test("an amount to the right of the line below its label is that label's value", () => {
+    expect(readFooter("IMPORTO SCOMMESSO", "                    10,00").stake).toBe(10);
+});
+
+test("Rimborso X is a market and not the label of a refund", () => {
+    expect(readPhotos("Torino - Udinese\nRIMBORSO X    2    2,22").rows).toMatchObject([
+        { market: "draw_no_bet", pick: "2" },
+    ]);
+});

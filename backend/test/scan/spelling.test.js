@@ -77,6 +77,27 @@ test("a stray space in a team's name leaves no word of a bet", () => {
     expect(bet).toMatchObject({ market: "result", pick: "1" });
 });
 
+test.each([
+    ["Both Teams to Score Y/N | No", { market: "btts", pick: "no" }],
+    ["Double Chance 1X/12/X2 | 1X", { market: "double_chance", pick: "1X" }],
+    ["Match Result (90 Mins + Injury Time) | Como", { market: "result", pick: "2" }],
+    ["Total No. Goals | Over 1.5", { market: "goals", pick: "over" }],
+    ["Match Stats - Total Shots | Over 24.5", { market: "shots", pick: "over" }],
+    ["Total Corners (Both Teams) | Over 9.5", { market: "corners", pick: "over" }],
+    ["Match Result (Normal Time Only) | Girona", { market: "result", pick: "1" }],
+    ["Calcio - 1X2 + GG/NG | 2 + Gol", { market: "combo", pick: "2+gg" }],
+])("the decoration in %s changes no rule", (printed, expected) => {
+    expect(readPrintedBet(printed)).toEqual(expect.objectContaining({ ...expected, doubts: {} }));
+});
+
+test("a dash after a handicap's line divides it from the pick", () => {
+    expect(readPrintedBet("1X2 H-2 - 1")).toMatchObject({ market: "handicap", pick: "1", line: -2 });
+});
+
+test("an address does not name the second half", () => {
+    expect(readPrintedBet("Main St | Both Teams to Score | No").doubts).toHaveProperty("market");
+});
+
 test("the start of a player's name does not extend a keyword", () => {
     expect(readPrintedBet("ASSIST EDIN DZEKO | SI")).toMatchObject({ market: "player_assists", player: "EDIN DZEKO" });
 });
@@ -86,6 +107,7 @@ test.each([
     ["a lost last digit", "Total Goals | Under 3."],
     ["a lost first digit", "Home Goals | Over .5"],
     ["a lost period", "1X2 1° | 1"],
+    ["a lost digit of the period", "1X2 (0 MIN.) - X"],
     ["a lost ordinal", "ST GOALSCORER | KANE"],
     ["a lost score separator", "Handicap europeo (0 1) | 1"],
     ["a lost sign of a double chance", "DC + U/O 1,5 | 2+OV"],
@@ -95,7 +117,14 @@ test.each([
     ["a lost plus", "Home Team Corners | 4"],
     ["a stray digit beside the line", "First Half Goals: Under 1.5 2"],
     ["a stray digit beside a combination", "GG + OVER 2.5 SI 1"],
+    ["a second bet after it", "TOTAL THROW-INS - OVER 38.5 | PLAYER SHOTS - KANE OVER 1.5"],
     ["unrelated prose", "Serie goal derby per Milan coach said match una league after over minuti tifosi"],
 ])("a bet with %s is flagged", (_damage, printed) => {
     expect(readPrintedBet(printed).doubts).not.toEqual({});
 });
+
+test.each(["Entrambe le squadre Over 0,5 cartellini totali", "Goal In 1st Half Only | Yes", "Gol al 90° | Sì"])(
+    "the qualifier in %s is not taken for decoration",
+    (printed) =>
+        expect(readPrintedBet(printed)).toSatisfy(({ market, doubts }) => market === "other" || Boolean(doubts.market)),
+);

@@ -61,7 +61,8 @@ function dropProgressCounters(lines) {
     const isCounter = ({ role, box }) => role === "mark" && !textCells.some((cell) => areAligned(cell.box, box));
     const isListed = ({ bulleted, label, cells: [{ box }] }) =>
         label || (bulleted && textCells.some((cell) => box.x < cell.box.x + 2 * box.height));
-    const expectsSign = (line) => line && /1x2|esito|chance|risultato/i.test(textOf(line.cells));
+    const expectsSign = (line) =>
+        line && /1x2|esito|chance|risultato|somma|handicap|no bet|rimborso/i.test(textOf(line.cells));
     return lines.filter(
         (line, row) =>
             isListed(line) ||

@@ -49,7 +49,7 @@ const FIELD_RULES = [
     [/balance/, "balance"],
     // "Di cui bonus" may be part of the stake or of the return, so only arithmetic can place it.
     [/share/, "unassigned"],
-    [/deduction|excluded (?!$)|(?<!^) excluded|(?:return|win).* excluding stake/, "ignored"],
+    [/deduction|excluded (?!$|per$|including$)|(?<!^) excluded|(?:return|win).* excluding stake/, "ignored"],
     [/(?:return|win|total).* (?:including|excluding)|(?:return|win) bonus including/, "potentialReturn"],
     [/stake.* return|return.* stake|(?:stake|return).* odds|odds.* (?:stake|return)|stake bonus/, null],
     [

@@ -8,7 +8,7 @@ const CURRENCY = "(?:(?:\\bgh)?\\p{Sc}|euro?|gbp|usd|ngn)";
 const RARER_CURRENCY = "(?:r|ksh|kes|ghs|tzs|ugx|aud|cad|chf)";
 // A currency sign is often read as a letter.
 const SIGN_BEFORE = `(?:\\(?${CURRENCY}\\)?|(?:e\\.|[efsn#]|${RARER_CURRENCY})(?=\\s?\\d))`;
-const FIGURE = "[+]?\\d(?:[\\d.,/]|(?<=[\\d.,])o|(?<=[.,]) (?=\\d\\d\\b)| (?=[.,]?\\d{2,3}\\b))*";
+const FIGURE = "(?!1x2(?![.,\\d]))[+]?\\d(?:[\\d.,/]|(?<=[\\d.,])o|(?<=[.,]) (?=\\d\\d\\b)| (?=[.,]?\\d{2,3}\\b))*";
 const VALUE = `(?:${SIGN_BEFORE}[\\s:]*)?(?<figure>${FIGURE})(?:\\s?(?:${CURRENCY}|[ec](?!\\p{L})))?`;
 const PERCENT = "\\(?\\+?(?<percent>\\d+(?:[.,]\\d+)?)\\s?%\\)?";
 // "3 x £2.00" and "£2.00 each" are the stake of one combination.
@@ -17,7 +17,7 @@ const PER_UNIT =
 const QUALIFIED_VALUE = `(?:(?<unitCount>\\d+) ?x ?(?!2(?![.,\\d])))?${VALUE}${PER_UNIT}`;
 const LONE_VALUE = new RegExp(`^[@:=x+]?\\s?(?:${PERCENT}|${QUALIFIED_VALUE}(?: \\(\\D+)?)$`, "iu");
 const MONEY = new RegExp(
-    `${CURRENCY}\\s?\\d[\\d.,]*|\\d[\\d.,]*\\s?${CURRENCY}(?!\\p{L})|^\\d{1,3}(?:[.,]\\d{3})+[.,]\\d\\d$`,
+    `${CURRENCY}\\s?\\d[\\d.,]*|\\d[\\d.,]*\\s?${CURRENCY}(?!\\p{L})|^${RARER_CURRENCY} ?\\d+[.,]\\d\\d$|^\\d{1,3}(?:[.,]\\d{3})+[.,]\\d\\d$`,
     "giu",
 );
 
@@ -95,13 +95,16 @@ function findValueCells(label, lines, row) {
     if (label.field === "ignored" || isUnread) return [];
     // A narrow receipt wraps the amount to the right of the next line.
     const [wrapped, ...otherCells] = lines[row + 1]?.cells ?? [];
+    // With a spare amount above the label, each amount may be on the line before its own.
+    const mayLackCurrency =
+        label.isDistinctive && /[.,]\d\d$/.test(wrapped?.text) && !isValue(lines[row - 1]?.cells[0]);
     if (
         cells.length === 1 &&
         otherCells.length === 0 &&
         isValue(wrapped) &&
         wrapped.box.x > label.box.x &&
         !overlap(wrapped, label) &&
-        wrapped.text.search(MONEY) >= 0
+        (wrapped.text.search(MONEY) >= 0 || mayLackCurrency)
     )
         return [wrapped];
     const distance = ({ box }) => Math.abs(box.y + box.height / 2 - label.box.y - label.box.height * 0.6);

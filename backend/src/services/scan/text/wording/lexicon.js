@@ -5,34 +5,35 @@ const MARKET_NAMES = {
     result: `1x2|1/x/2|esito finale|ef|risultato finale|risultato|result|results|ftr|mr|(esito,) fisso
         |esito (gara,incontro,partita)|outright match (result,betting)|scommesse sulla partita
         |match (result,odds,prices,bet,betting,winner,outcome)|match odds 90 (min,mins,minutes,)|money line|ml
-        |win (/,) draw (/,) win|w/d/w|(90 minute,90 min) (betting,market)|home/draw/away|win market
+        |win (/,) draw (/,) win|w/d/w|(90 minute,90 min) (betting,market)|home (/,) draw (/,) away|h/d/a|hda|w/d/l|win market
         |(who,which team) will win|chi (vince,vincera)|wdw|winner
         |(vincente,vincitore) (dell,della,del,) (incontro,partita,match)|final result|quote partita|squadra vincente
         |winning team|head to head|h2h`,
     doubleChance:
         "doppia (chance,possibilita,opportunita,)|chance doppia|doppio esito|double chance|dc|d/c|d/chance|d ch",
     unbeaten: "(not to,to not,will not,won t) lose|to avoid defeat|unbeaten|non (perde,perdera)|imbattuta",
-    "doubleChance:1X": "(dc,doppia chance) in",
-    "doubleChance:X2": "(dc,doppia chance) out",
+    "doubleChance:1X": "(dc,doppia chance) (in,interna)",
+    "doubleChance:X2": "(dc,doppia chance) (out,esterna)",
     "doubleChance:12": "(dc,doppia chance) in (/,) out",
-    drawNoBet: `(draw,tie,pareggio,x) no bet|dnb|(rimborso,rimborsata) (in caso di,se,con,) (parita,pareggio,pari,x)
+    drawNoBet: `(draw,tie,pareggio,x) no bet|dnb|(rimborso,rimborso puntata,rimborsata) (in caso di,se,se finisce,con,) (parita,pareggio,pari,x)
         |(pareggio,x) (nessuna scommessa,no scommessa,rimborso,rimborsato,escluso)
         |(senza,escluso,nulla in caso di) pareggio
-        |1 2 (rimborso x,con rimborso,dnb)|(money,stake) (back,refunded) (if,on) (a,) draw|draw (refund,void)`,
+        |1 2 (rimborso x,con rimborso,dnb)|(money,stake) (back,refunded,returned) (if,on) (a,) draw|draw (refund,void,money back)`,
     bothScore: `(goal,gol) (/,) no (goal,gol)|(g,gg,gol,goal)/ng|gg ng|btts|bts
         |both (teams,team,sides,) (to,) (score,net,find the net)|(both teams will,will both teams,each team to) score
-        |both teams scoring|goals galore|goal rush|both teams on the score sheet|gng|no (goal,gol)/(goal,gol)
+        |both teams scoring|each team scores|goals galore|goal rush|both teams (get,) on the score sheet|gng|no (goal,gol)/(goal,gol)
         |(entrambe,ambedue,tutte e due,tutte e 2,le due,entrambi i team) (le squadre,squadre,) (segnano,segneranno,realizzano)
         |(entrambe,ambedue,tutte e due) (le squadre,squadre,) (vanno,) (a segno,in gol,in goal,in rete)
         |(segnano,segneranno,a segno,gol di,goal di,gol,goal) (entrambe,tutte e due) (le squadre,squadre,)`,
     overUnder: `u/o|o/u|uo|ou|(under,un) (/,and,e,) (over,ov)|(over,ov) (/,or,and,e,) (under,un)|overs/unders|unders/overs
-        |under (&,o) over|over (&,o) under|piu (di,) (/,) meno (di,)|sopra/sotto|more/less`,
+        |under (&,o) over|over (&,o) under|piu (di,) (/,) meno (di,)|sopra/sotto|more/(less,fewer)
+        |above/below|higher/lower|hi/lo`,
     range: `multi (gol,goal,goals,reti)|multig|mg|(m,mlt) (gol,goal)|(fascia,fasce,intervallo,range) (di,) (gol,goal)
         |(goal,goals) (range,band,bands,bounds,bracket)`,
     exactScore: `(risultato,punteggio) (esatto,corretto)|risultato finale esatto|punteggio (finale,)|scoreline
-        |(correct,exact,final) (score,scores,scoreline)|(correct,exact) result|score betting|match to finish|cs|c/s|c (/,) score|r (e,es)`,
+        |(correct,exact,final,final correct) (score,scores,scoreline)|(correct,exact) result|score betting|match to finish|cs|c/s|c (/,) score|r (e,es)`,
     halfFull: `(parziale,intervallo) (/,) finale|(1,primo) tempo (/,e,) (finale,fine partita,tempo pieno)
-        |(1,primo) tempo/(esito,risultato) finale|(pt,1t)/(finale,ft,f)|p/f|ht (/,) ft|h/t (/,) f/t|45/90
+        |(1,primo) tempo (/,e,ed) (esito,risultato) finale|(pt,1t)/(finale,ft,f)|p/f|ht (/,) ft|h/t (/,) f/t|45/90
         |half time (/,&,and,) full time|half/full (time,)
         |tempo/finale|double result|doppio risultato|(1st,first) half/match
         |(ht/ft,half/full,half time/full time) double`,
@@ -40,38 +41,38 @@ const MARKET_NAMES = {
     handicap: "handicap|handicaps|hand|hc|hcp|hcap|hnd|hdp|handicap betting",
     "handicap:european": "1x2 h|handicap europeo|(european,euro) handicap|eh",
     asian: "asian|(h,handicap,) asiatico|asiatic(a,i)|ah|ahc|(point,) spread|testa a testa (con,) handicap|t/t handicap",
-    twoWay: "(2,two) way|(a,) (2,due) (vie,opzioni,scelte)",
-    threeWay: "(3,three) way|(a,) (3,tre) (vie,opzioni,scelte)",
+    twoWay: "(2,two) (way,outcomes)|(a,) (2,due) (vie,opzioni,scelte)",
+    threeWay: "(3,three) (way,outcomes)|(a,) (3,tre) (vie,opzioni,scelte)",
     scorer: `marcatore|marcatori|marc|goleador|ags|atgs|(goal,g,g/,multi,) (scorer,scorers)|g/s|any time gs
         |(any time,anytime,any) (goal,) (scorer,scorers)|to score (at,) any time`,
-    anyTime: "(at,) any time|a/t|(in,) (qualsiasi,qualunque) momento|sempre",
+    anyTime: "(at,) any (time,point)|a/t|(in,) (qualsiasi,qualunque) momento|sempre",
     "scorer:2": "(una,) doppietta (o piu,)|brace",
     "scorer:3": "(una,) tripletta (o piu,)|hat trick",
     firstScorer: `(primo,1,1o) (marcatore,marc)|(first,1st,opening) (goal,g,g/,) (scorer,scorers)|(first,1st) player to score
-        |(to score,goal scorers) first|fgs|to score (the,) (first,1st) goal
+        |(to score,goal scorers) first|scorer of the (first,1st) goal|fgs|to score (the,) (first,1st) goal
         |segna per primo|(segna il,autore,autore del,marcatore del) (1,primo) (gol,goal)
         |primo giocatore a segnare|to open the scoring|(first,1st) (g/s,gs)`,
     firstGoal: `(primo,first,1st,opening) (goal,gol)|(first,1st) to score|primo a segnare
         |chi (segna,segnera) (per primo,il primo gol,il primo goal)|who (scores,will score) first`,
-    scores: "segna|segnano|segnera|a segnare|a segno|va in (gol,goal,rete)|(to,will) score|to (find the,) net|scores|score",
+    scores: "segna|segnano|segnera|a segnare|(va,) a segno|to get on the score sheet|va in (gol,goal,rete)|(to,will) score|to (find the,) net|scores|score",
     scored: "(will,to) be scored",
     concedes: "to concede|conceded|concedes",
     receives: "to receive|received|riceve|ricevera|ricevuti",
     blank: "(not to,to not,to fail to,fail to) score|non (segna,segnera)",
     booked: `(sara,verra,viene,) ammonito|ammonito o espulso|sanzionato|(to be,to get,) (booked,carded,cautioned)
-        |(to be,) shown a card|(to get,gets,to receive,to pick up) a (card,booking)
+        |(to be,) (shown,given) a card|(to get,gets,to receive,to pick up) a (card,booking)
         |(riceve,ricevera,prende) (un,) cartellino`,
     wins: "to win|to be winning|leader|win|wins|vince|vincera|vincente|vincitore|vittoria|victory",
 };
 
 const STATISTICS = {
     goal: "goal|gol",
-    "count:goals": `(combined,) goals|how many goals will|sum of goals|reti|marcature|goal line|(somma,total,totale,totale di,numero,numero di) (goal,gol)
+    "count:goals": `(combined,) goals|total goals both teams|how many goals will|sum of goals|reti|rete|marcature|goal line|(somma,total,totale,totale di,numero,numero di) (goal,gol)
         |(goal,gol) (totali,nell incontro)`,
     "count:corners": `corner|corners|corner kicks|angoli|angolo|(calci,calcio,c) (d,di,) angolo
         |tiri dalla bandierina|corners won`,
     "count:cards": `card|cards|booking|bookings|cartellini|cartellino|punti cartellini|ammonizioni (ed espulsioni,e espulsioni,+ espulsioni,)
-        |ammoniti|ammonizione`,
+        |ammoniti|ammonizione|sanzioni`,
     "count:shots": "shot|shots|(shot,goal) attempts|shots attempted|tiri|tiro|conclusioni",
     "count:shots_on_target": `(shot,shots,attempts) on (target,goal)|sot|sog|on target shots
         |(tiri,tiro,conclusioni) (in porta,porta,specchio,nello specchio,nello specchio della porta)`,
@@ -91,7 +92,8 @@ const SCOPES = {
     fullTime: `finale|(a,) fine (partita,gara)|full time|ft|f/t|t r|(tempi,tempo) (regolamentari,regolamentare,reg,pieno)
         |(escl,esclusi) (t s,suppl,supplementari,tempi supplementari)|(excl,excluding) (extra time,overtime)
         |(regular,normal,reg) time|regulation (time,)|(full,whole,entire) (match,game)
-        |(after,) 90 (min,mins,minute,minutes,minuti)`,
+        |(after,) 90 (min,mins,minute,minutes,minuti) (only,)
+        |(+,plus,inc,incl,including) (injury,stoppage) time|(+,incl,incluso,compreso) recupero`,
     "side:home": `(squadra,sq,squadra di,squadra in,padroni di,) casa|(squadra,sq,team) 1|home (team,side,)|w1|hosts
         |(squadra,) (ospitante,interna)|locali|squadra a|individual total 1`,
     "side:away": `(squadra,sq,) (ospite,ospiti,trasferta,in trasferta,fuori casa,esterna)|(squadra,sq,team) 2
@@ -143,8 +145,9 @@ const PICKS = {
 
 const FILLER = `esito|pick|tip|market|markets|opzioni aggiuntive|selection|mercato|pronostico|selezione|scommessa
     |segno|multi esiti|(doppia,tripla,) combo|combo chance|(escl,esclusa) panchina|chance mix|multi chance|settled using opta data
-    |si/no|s/n|yes/no|total|totals|totale|totali|tot|somma|numero|num|nr|complessivi|number|no of
-    |(for,) both teams combined|match|game|partita|incontro|(l,nell,dell) incontro|alternative|alternate|alt|line
+    |si (/,o) no|s/n|yes (/,or) no|no/yes|y/n|info (agg,aggiuntiva)|dall arbitro|9 way|(player,) must start
+    |own goals (do not,don t) count|autogol esclusi|total|totals|totale|totali|tot|somma|numero|num|nr|complessivi|number|no of
+    |(for,) both teams combined|match|game|partita|incontro|(l,nell,dell) incontro|alternative|altre linee|alternate|alt|line
     |max 2 per giocatore|to (have,make,record,commit,take,provide,register,attempt,get)|inclusive|starts|taken|made
     |scored|how many|shown|betting|times|volte|battuti|battute|dal|dalla|delle|dei|degli|durante|live|realizza
     |effettua|effettuati|effettuate|commette|fornisce|fa|nel|nella|in|the|of|for|by|con|a|an|(inizia,) da|di|del|della
@@ -155,14 +158,14 @@ const FILLER = `esito|pick|tip|market|markets|opzioni aggiuntive|selection|merca
 /** Offers that change a bet's price or pay it sooner, and leave its market as it is. */
 const OFFERS = `2 up (& win,)|instant win|early payout|pagamento anticipato
     |(vip,enhanced,boosted,super,top) (price,prices,odds)
-    |(quota,quote) (top,maggiorata,maggiorate)`;
+    |(quota,quote) (top,maggiorata,maggiorate)|price boost|senza margine`;
 
 /** Words of bets that we do not settle, or that change the rule of one that we do. */
 const FOREIGN = `plus|piu|ultra|extra|quasi|vantaggio|1up|altro|altri|other|any other|nessuno|nessuna|nessun|none
     |neither|no (goal,) scorer|ultimo|ultima|assisted|outscore|with his head|last|next|(2nd,second) goal scorer|secondo marcatore|prossimo|prima|primi
     |entra|calcia|(segna goal,segna gol) 1|(to score,score,segna,goal,gol) (or,and,o,e) (fa,) assist|race|rest of
     |resto|remaining|(primo,first,1st) (corner,card,team)|tempi|halves|either|each
-    |both teams to (receive,be,have,get)|for both teams|entrambi|ogni|minuto|minuti|min|mins|minute|minutes|fascia
+    |both teams to (receive,be,have,get)|for both teams|entrambi (i,)|ogni|minuto|minuti|min|mins|minute|minutes|fascia
     |recupero|rigore|rigori|penalty|penalties|espulso|espulsione|espulsioni|(sent,sending) off
     |(red,yellow) (card,cards)|(cartellino,cartellini) (rosso,rossi)|gialli|giallo|booking (points,pts)|points|pts|punti
     |fuorigioco|offside|offsides|rimesse|throw (in,ins)|(goal,free) (kick,kicks)|(su,) punizione (diretta,)|punizioni|tackle|tackles

@@ -37,6 +37,9 @@ const correctDigits = (text) =>
 const DIVIDER = /[-=>]>+|\/{2,}|[→»›]|[<>](?! ?(?:\d|[ols][.,]5))/gi;
 /** A cell such as "NO.142", in which "no" is not an answer. */
 const EVENT_NUMBER = /^no\. ?\d+$/gim;
+/** The picks that a market offers, printed in its name: "Double Chance 1X/12/X2", "Draw No Bet 1/2". */
+const OPTION_LISTS =
+    /1X ?[/-] ?(?:12 ?[/-] ?X2|X2 ?[/-] ?12)|(?<=no bet \(?)(?:1\/2|home\/away)|(?:1\/2|home\/away)(?= \(?draw no bet)/gi;
 
 const normaliseSymbols = (text) =>
     text
@@ -50,9 +53,14 @@ const normaliseSymbols = (text) =>
         .replace(DIVIDER, "\n")
         .replace(/^will (?!.* to )(?=.*\?$)/gim, "")
         .replace(/(?<=handicap.*(?:[\n:] ?|[+-]\d\)? )[1X2]) (?=H$)/gi, "")
-        .replace(/(?<=[+-]\d|\d°) \(?(?=X\)?$)|(?<=^(?:[12X]|pi[uù]|meno)) \((?=\p{L}{3}|1x2)/giu, "\n")
+        .replace(
+            /(?<=[+-]\d|\d°) \(?(?=X\)?$)|(?<=\p{L} ?[+-]\d) - (?=[12]$)|(?<=^(?:[12X]|pi[uù]|meno)) \((?=\p{L}{3}|1x2)/giu,
+            "\n",
+        )
         .replace(/(?<=[Pp]layer|PLAYER)['’][sS]|(?<=\p{Ll}) \([HA]\)(?=\n)/gu, "")
         .replace(/(?<=squadra )1°(?= goa?l)/gi, "primo")
+        .replace(OPTION_LISTS, "")
+        .replace(/\bno\. ?(?=goals|corners|cards|shots|fouls|saves)/gi, "number of ")
         .replace(EVENT_NUMBER, "")
         // "OVER O 5" is a line of 0.5 that has lost its decimal separator, not a line of 5.
         .replace(/(?<=(?:ver|under|u\/o) [ol])\s(?=5\b)/gi, ".")

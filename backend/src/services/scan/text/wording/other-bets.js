@@ -9,6 +9,7 @@ import { listReadings } from "./readings.js";
 import { holdsMisspelling } from "./spelling.js";
 
 const MAX_EXACT_TOTAL = 9;
+const MAX_PERIOD_MINUTES = 75;
 const MAX_TOKEN_COUNT = 18;
 const OUTCOME_KINDS = ["result", "doubleChance", "drawNoBet", "handicap", "oddEven", "range", "halfFull"];
 
@@ -81,6 +82,19 @@ const hasStrayCharacter = (tokens) =>
             isCompleteBet(tokens.with(index, { ...token, kind: "filler" })),
     );
 
+/** Whether the bet is one of ours but for a period that no bookmaker offers, as "1X2 (0 MIN.)" is for "90 MIN.". */
+function hasMisreadPeriod(tokens) {
+    const index = tokens.findIndex(({ text }) => /^min(?:s|ut[ei]s?)?$/i.test(text));
+    if (index < 1 || !/\d|\($/.test(tokens[index - 1].text + tokens[index].lead)) return false;
+    const { kind, value } = tokens[index - 1];
+    if (kind === "number" && value % 5 === 0 && value > 0 && value <= MAX_PERIOD_MINUTES) return false;
+    return isCompleteBet(
+        tokens.map((token, position) =>
+            position === index || (position === index - 1 && kind === "number") ? { ...token, kind: "filler" } : token,
+        ),
+    );
+}
+
 /** Whether a word beside the name of an unsupported market is a damaged keyword, which may have made it one of ours. */
 function hasMisreadKeyword(tokens, player) {
     return tokens.some(
@@ -96,15 +110,15 @@ function hasMisreadKeyword(tokens, player) {
 
 const countKinds = (tokens, ...kinds) => tokens.filter(({ kind }) => kinds.includes(kind)).length;
 
-/** Whether `tokens` have more picks or unknown words than one bet has, as merged bets and unrelated prose do. */
+/** Whether `tokens` have more picks, lines or unknown words than one bet has, as merged bets and unrelated prose do. */
 function exceedsOneBet(tokens) {
     const clauseCount = 1 + countKinds(tokens, "and", "or", "slash");
-    const countValues = (kind) =>
-        distinct(tokens.filter((token) => token.kind === kind).map(({ value }) => value)).length;
+    const countValues = (predicate) => distinct(tokens.filter(predicate).map(({ value }) => value)).length;
     return (
         tokens.length - countKinds(tokens, "filler") > MAX_TOKEN_COUNT ||
         countKinds(tokens, "words") > clauseCount + 2 ||
-        ["answer", "bound"].some((kind) => countValues(kind) > clauseCount)
+        countValues(({ value }) => value % 1 === 0.5) > clauseCount ||
+        ["answer", "bound"].some((pickKind) => countValues(({ kind }) => kind === pickKind) > clauseCount)
     );
 }
 
@@ -127,7 +141,7 @@ export function describeOtherBet(tokens, isNegation) {
         kind === "words" && !isCommonText(text) && (text !== player || holds(tokens, ...OUTCOME_KINDS));
     const isFragment = ({ kind, text }) => kind === "words" && text.length <= 3;
     const isDamaged = named
-        ? hasMisreadKeyword(tokens, player)
+        ? hasMisreadKeyword(tokens, player) || hasMisreadPeriod(tokens)
         : tokens.some(isFragment) || tokens.some(isDebris) || hasStrayCharacter(tokens);
     if (lacksMarket || isDamaged || hasDanglingConjunction(tokens)) return { player, named, cause: "unreadable" };
     const isAmbiguous =

@@ -34,7 +34,7 @@ function doubleChance(bag) {
     const isJoined = singles.length === 2 && (bag.takes("or") || named);
     if (!named && !doubles.length && !isJoined) return null;
     if (isJoined) bag.take("slash", "and");
-    bag.takeIf(({ kind, value }) => kind === "result" || kind === "wins" || value === "yes");
+    bag.takeIf(({ kind, value }) => ["result", "wins", "twoWay"].includes(kind) || value === "yes");
     const pick = agreed([...doubles, ...(singles.length ? [eitherOf(singles)] : [])]);
     // Under "1X2", a pick of two signs is more likely one sign and a speck.
     const isOdd = bag.has("result") && !named && !isJoined;

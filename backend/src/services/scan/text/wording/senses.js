@@ -3,6 +3,7 @@ import { memoize } from "../memoize.js";
 import { PLAYER_KINDS, holds, inSamePart, isWhole } from "./kinds.js";
 import { joinLimits, joinRange } from "./limits.js";
 import { joinNames, joinSlashedTeams } from "./names.js";
+import { markNeutralWord } from "./neutral-words.js";
 import { expandShorthand } from "./shorthand.js";
 import { tokenise } from "./tokens.js";
 
@@ -19,7 +20,7 @@ const SENSES = {
         if (isTeamOfTotal(token, before, tokens)) return { kind: "side", value: token.value === 1 ? "home" : "away" };
         // A winning margin: "Arsenal to win by 1".
         if (/^(by|di)$/i.test(before?.text)) return { kind: "foreign" };
-        if (token.text === "90" && holds(tokens, "result", "wins")) return { kind: "fullTime" };
+        if (token.text === "90" && holds(tokens, "result", "wins", "exactScore")) return { kind: "fullTime" };
         return { direction: before?.kind === "plus" ? 1 : /(-|\(- )$/.test(token.lead) ? -1 : 0 };
     },
     plus(_token, { before, after }) {
@@ -86,7 +87,7 @@ function settle(token, index, tokens) {
 function resolveTokens(text, sideOf) {
     const named = joinNames(joinSlashedTeams(tokenise(text, sideOf)).map(expandShorthand));
     let part = 0;
-    return joinRange(joinLimits(named))
+    return joinRange(joinLimits(named.map(markNeutralWord)))
         .map(settle)
         .map((token) => ({ ...token, part: (part += token.opensPart) }));
 }

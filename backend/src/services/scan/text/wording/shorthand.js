@@ -4,8 +4,8 @@ import { holds, inSamePart } from "./kinds.js";
 /** A token whose text matches `pattern` becomes `kind` and `value` when the bet has a token of `marketKind`. */
 const SHORTHAND = [
     // "0" is a misread "O".
-    { pattern: /^(0|pi[uù]|more)$/i, marketKind: "overUnder", kind: "bound", value: "over" },
-    { pattern: /^(meno|less)$/i, marketKind: "overUnder", kind: "bound", value: "under" },
+    { pattern: /^(0|pi[uù]|more|higher)$/i, marketKind: "overUnder", kind: "bound", value: "over" },
+    { pattern: /^(meno|less|fewer|lower)$/i, marketKind: "overUnder", kind: "bound", value: "under" },
     { pattern: /^fuori$/i, marketKind: "result", kind: "sign", value: "2" },
     { pattern: /^nessun goa?l$/i, marketKind: "bothScore", kind: "both", value: "ng" },
     { pattern: /^multi$/i, marketKind: "pair", kind: "range" },
