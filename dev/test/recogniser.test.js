@@ -31,6 +31,11 @@ describe("computeCtcGradient", () => {
         expect(computeRounded([{ classIndex: 1, firstFrame: 1, lastFrame: 1 }])).toEqual([-0.5, 0.5, 0.5, -0.5]);
     });
 
+    test("emits a character in all of its required frames", () => {
+        const target = { classIndex: 1, firstFrame: 0, lastFrame: 1, requiredFrames: [0, 1] };
+        expect(computeRounded([target])).toEqual([0.5, -0.5, 0.5, -0.5]);
+    });
+
     test("is zero when a double letter has no frame for its blank", () => {
         const target = { classIndex: 1, firstFrame: 0, lastFrame: 1 };
         expect(computeRounded([target, target])).toEqual([0, 0, 0, 0]);

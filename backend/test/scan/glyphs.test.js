@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { createAlphabet, decodeGlyphs } from "../../src/services/scan/image/glyphs.js";
+import { createAlphabet, decodeGlyphs, isPrintedRule } from "../../src/services/scan/image/glyphs.js";
 import { CLASSES } from "../../src/services/scan/model/classes.js";
 
 const BLANK = { "": 1 };
@@ -25,4 +25,14 @@ test("a glyph's likelihood includes its lookalikes", () => {
 
 test("a rejected character lowers the likelihood of the nearest glyph", () => {
     expect(decodeFrames([{ 1: 1 }, { "": 0.75, X: 0.25 }])).toMatchObject([{ character: "1", likelihood: 0.75 }]);
+});
+
+test.each([
+    { text: "********", expected: true },
+    { text: "X-X-X-X-", expected: true },
+    { text: ".......X", expected: false },
+    { text: "***F***", expected: false },
+])("isPrintedRule is $expected for $text", ({ text, expected }) => {
+    const glyphs = decodeFrames([...text].flatMap((character) => [{ [character]: 1 }, BLANK]));
+    expect(isPrintedRule(glyphs)).toBe(expected);
 });

@@ -26,6 +26,12 @@ const getWinningText = (texts) =>
         .map(({ text }) => text)
         .join(" ");
 
+test("a reading does not vote on the words outside its span", () => {
+    const partialReading = { ...createReading("general", "___12"), span: [1, Infinity] };
+    const words = voteOnWords([createReading("slip", "GG 12"), partialReading]);
+    expect(words.map(({ dissent }) => dissent)).toEqual([0, 0]);
+});
+
 test("each word has its own majority", () => {
     expect(getWinningText({ slip: ["GG 1Z", "G6 12"], general: ["GG 12"] })).toBe("GG 12");
 });

@@ -20,17 +20,19 @@ function accumulatePaths(states, emissions) {
 /**
  * Returns the gradient of the CTC loss with respect to the logits of one strip, whose `probabilities` hold
  * `classCount` values for each frame. Each of `targets`, `{ classIndex, firstFrame, lastFrame }`, may be emitted only
- * in those frames, which keeps the output aligned with the print. The gradient is zero when no alignment fits.
+ * in those frames, which keeps the output aligned with the print. A target must be emitted in all of its optional
+ * `requiredFrames`. The gradient is zero when no alignment fits.
  */
 export function computeCtcGradient(probabilities, classCount, targets) {
     const states = [BLANK, ...targets.flatMap((target) => [target, BLANK])];
-    const emissions = Array.from({ length: probabilities.length / classCount }, (_, frame) =>
-        states.map(({ classIndex, firstFrame, lastFrame }) =>
-            frame >= firstFrame && frame <= lastFrame
-                ? probabilities[frame * classCount + classIndex] + MIN_PROBABILITY
-                : 0,
-        ),
-    );
+    const emissions = Array.from({ length: probabilities.length / classCount }, (_, frame) => {
+        const requiredState = targets.find(({ requiredFrames }) => requiredFrames?.includes(frame));
+        const isAllowed = (state) =>
+            requiredState ? state === requiredState : frame >= state.firstFrame && frame <= state.lastFrame;
+        return states.map((state) =>
+            isAllowed(state) ? probabilities[frame * classCount + state.classIndex] + MIN_PROBABILITY : 0,
+        );
+    });
     const reverseRows = (rows) => rows.map((row) => row.toReversed()).reverse();
     const forward = accumulatePaths(states, emissions);
     const backward = reverseRows(accumulatePaths(states.toReversed(), reverseRows(emissions)));

@@ -1,5 +1,6 @@
+import { range } from "@novanta/backend/services/scan/image/numbers.js";
 import { fromRaster, toRaster } from "@novanta/backend/services/scan/image/raster.js";
-import { CLASSES } from "@novanta/backend/services/scan/model/classes.js";
+import { CLASSES, ILLEGIBLE } from "@novanta/backend/services/scan/model/classes.js";
 import { toPlanes } from "@novanta/backend/services/scan/workers/network.js";
 import sharp from "sharp";
 import { COLUMNS_PER_FRAME, INPUT_HEIGHT } from "../network/layers.js";
@@ -11,10 +12,14 @@ const STRIP_WIDTHS = [32, 64, 96, 96, 160, 160, 192, 192, 192, 288, 288, 288];
 const ALIGNMENT_TOLERANCE = 1;
 
 function createTarget({ character, left, right }) {
+    const firstFrame = Math.round(left / COLUMNS_PER_FRAME);
+    const lastFrame = Math.round(right / COLUMNS_PER_FRAME) - 1;
     return {
         classIndex: CLASSES.indexOf(character),
-        firstFrame: Math.round(left / COLUMNS_PER_FRAME) - ALIGNMENT_TOLERANCE,
-        lastFrame: Math.round(right / COLUMNS_PER_FRAME) - 1 + ALIGNMENT_TOLERANCE,
+        firstFrame: firstFrame - ALIGNMENT_TOLERANCE,
+        lastFrame: lastFrame + ALIGNMENT_TOLERANCE,
+        // An illegible run is marked along its whole length, so that the reader knows its extent.
+        requiredFrames: character === ILLEGIBLE ? range(firstFrame + 1, lastFrame - 1) : [],
     };
 }
 

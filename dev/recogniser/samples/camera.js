@@ -1,3 +1,4 @@
+import { clamp } from "@novanta/backend/services/scan/image/numbers.js";
 import { blurPlane, createNoiseField, createPlane } from "./plane.js";
 import { seededRandom } from "../../random.js";
 
@@ -27,6 +28,23 @@ function createIllumination(plane, random) {
     return light;
 }
 
+/** Darkens irregular patches of `light`, as the shadows of leaves or fingers do. */
+function addPatchyShadows(light, plane, random) {
+    const field = createNoiseField(plane, random.between(10, 45), random);
+    const [depth, sharpness] = [random.between(0.1, 0.5), random.between(1.5, 8)];
+    const threshold = random.between(0.3, 0.7);
+    return light.map((level, index) => level * (1 - depth * clamp(sharpness * (field[index] - threshold), 0, 1)));
+}
+
+/** Shifts the red and blue planes in opposite directions, as a lens does far from its centre. */
+function addColourFringes(planes, random) {
+    const shift = random.pick([-1, 1]);
+    return planes.map(({ data, ...size }, channel) => ({
+        ...size,
+        data: data.map((level, index) => data[index + shift * (channel - 1)] ?? level),
+    }));
+}
+
 function computeStandardDeviation({ data }) {
     let [total, squareTotal] = [0, 0];
     for (let index = 0; index < data.length; index++) {
@@ -36,9 +54,11 @@ function computeStandardDeviation({ data }) {
     return Math.sqrt(Math.abs(squareTotal / data.length - (total / data.length) ** 2));
 }
 
-/** Returns the three colour `planes` as a camera records them: lit, blurred, at times sharpened, and with noise. */
-export function photographPlanes(planes, maxSigma, random) {
-    const light = createIllumination(planes[0], random);
+/** Returns the three colour `scenePlanes` as a camera records them: lit, blurred, at times sharpened, and with noise. */
+export function photographPlanes(scenePlanes, { maxSigma, hasPatchyShadows }, random) {
+    const planes = random.chance(0.04) ? addColourFringes(scenePlanes, random) : scenePlanes;
+    const illumination = createIllumination(planes[0], random);
+    const light = hasPatchyShadows ? addPatchyShadows(illumination, planes[0], random) : illumination;
     const sigma = 0.2 + maxSigma * random.between(0, 1) ** 2;
     const [sigmaX, sigmaY] = [sigma * random.between(0.55, 0.95), sigma * random.between(0.75, 1.2)];
     const blurredPlanes = planes.map((plane) => blurPlane(plane, sigmaX, sigmaY));

@@ -75,6 +75,43 @@ export function drawFrame({ context, glyphs, style: { baseline, capHeight } }, r
     );
 }
 
+/** A felt-tip pen's box or underline, which can touch the text. */
+export function drawFeltTipBox({ context, glyphs, style: { baseline, capHeight } }, random) {
+    if (glyphs.length === 0) return;
+    const [left, right] = [glyphs[0].left - random.between(1, 20), glyphs.at(-1).right + random.between(1, 20)];
+    const chooseTop = () => baseline - capHeight - random.between(-2, 9);
+    const chooseBottom = () => baseline + random.between(-2, 9);
+    strokePath(context, random.between(2, 5), () => {
+        context.moveTo(left, chooseTop());
+        context.lineTo(right, chooseTop());
+        context.lineTo(right + random.between(-3, 3), chooseBottom());
+        context.lineTo(left + random.between(-3, 3), chooseBottom());
+        context.closePath();
+    });
+}
+
+/** The fine wavy lines of security paper. */
+export function drawWavyPattern({ context, width, height }, random) {
+    const [spacing, amplitude, wavelength] = [random.between(4, 16), random.between(0, 20), random.between(8, 40)];
+    const phase = random.between(0, 2 * Math.PI);
+    strokePath(context, random.between(0.6, 1.6), () => {
+        for (let y = -amplitude; y < height + amplitude; y += spacing) {
+            context.moveTo(-8, y);
+            for (let x = -4; x < width + 4; x += 4) context.lineTo(x, y + amplitude * Math.sin(x / wavelength + phase));
+        }
+    });
+}
+
+/** A shaded facet of crumpled paper. */
+export function drawFacet({ context, width, height }, random) {
+    const x = random.between(0, width);
+    context.beginPath();
+    for (let corner = 0; corner < 3; corner++) {
+        context.lineTo(x + random.between(-110, 110), random.between(-1.5 * height, 2.5 * height));
+    }
+    context.fill();
+}
+
 export function drawScribble({ context, width, height }, random) {
     const x = random.between(0, width);
     const choosePoint = () => [x + random.between(-30, 30), random.between(-height / 2, 1.5 * height)];

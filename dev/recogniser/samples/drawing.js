@@ -18,11 +18,13 @@ const LAYERS = {
         [0.12, clutter.drawStroke],
         [0.18, clutter.drawCircle],
         [0.08, clutter.drawTick],
+        [0.04, clutter.drawFeltTipBox],
     ],
     colouredPen: [
         [0.04, clutter.drawStroke],
         [0.08, clutter.drawCircle],
         [0.03, clutter.drawTick],
+        [0.04, clutter.drawFeltTipBox],
         [0.06, clutter.drawScribble],
         [0.06, clutter.drawForeignText],
     ],
@@ -30,10 +32,14 @@ const LAYERS = {
         [0.2, clutter.drawForeignText],
         [0.08, clutter.drawScribble],
         [0.06, clutter.drawSpecks],
+        [0.05, clutter.drawWavyPattern],
+        [0.08, clutter.drawFacet],
     ],
     patch: [
         [0.4, clutter.drawPatch],
         [0.35, clutter.drawStainRim],
+        [0.06, clutter.drawWavyPattern],
+        [0.12, clutter.drawFacet],
     ],
 };
 
@@ -55,7 +61,7 @@ function extractChannels(canvas) {
 function layOutStrip(style, width, random) {
     const chooseMargin = () => random.between(0, random.chance(0.85) ? 11 : width / 3);
     const [left, right] = [chooseMargin(), width - chooseMargin() / 2];
-    if (random.chance(width < 100 ? 0.05 : 0.02)) return { glyphs: [] };
+    if (random.chance(0.09)) return { glyphs: [] };
     if (random.chance(0.92)) return { glyphs: layOutGlyphs(style, left, right, random) };
 
     const size = style.capHeight * random.between(1.4, 2.2);

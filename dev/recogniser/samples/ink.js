@@ -37,6 +37,19 @@ export function fadeInk(ink, random) {
     return mapPixels(ink, (coverage, x, y, index) => coverage * clamp(2.4 * field[index] - 0.4, minOpacity, 1));
 }
 
+/** Erases small spots of the ink, as worn or dusty thermal paper does. */
+export function chipInk(ink, random) {
+    const field = createNoiseField(ink, random.between(1.5, 4), random);
+    const threshold = random.between(0.15, 0.36);
+    return mapPixels(ink, (coverage, x, y, index) => (field[index] > threshold ? coverage : 0));
+}
+
+/** Adds a weaker copy of the ink, as a double strike or a reflection does. */
+export function doubleInk(ink, random) {
+    const [dx, dy, opacity] = [random.between(-4, 4), random.between(-6, 6), random.between(0.25, 0.6)];
+    return mapPixels(ink, (coverage, x, y) => Math.max(coverage, opacity * samplePlane(ink, x + dx, y + dy)));
+}
+
 /** Erases a few columns, as dead dots of a print head do, and weakens some rows, as an uneven paper feed does. */
 export function streakInk(ink, random) {
     const columnOpacities = new Float32Array(ink.width).fill(1);
@@ -79,7 +92,7 @@ export function undersampleInk(ink, capHeight, random) {
 
 /** Smears the ink along a short line, as camera shake does. */
 export function shakeInk(ink, random) {
-    const [dx, dy] = [random.between(-3, 3), random.between(-3.5, 3.5)];
+    const [dx, dy] = [random.between(-3.5, 3.5), random.between(-5, 5)];
     return mapPixels(
         ink,
         (coverage, x, y) => (coverage + samplePlane(ink, x + dx, y + dy) + samplePlane(ink, x - dx, y - dy)) / 3,

@@ -35,6 +35,13 @@ export function boxOfBand({ x, y, length, thickness }) {
     return { x: x - length / 2, y: y - thickness / 2, width: length, height: thickness };
 }
 
+/** Returns the part of `band` between two distances along it, in pixels from its centre. */
+export function sliceBand(band, start, end) {
+    const shift = (start + end) / 2;
+    const [x, y] = [band.x + shift * Math.cos(band.angle), band.y + shift * Math.sin(band.angle)];
+    return { ...band, x, y, length: end - start };
+}
+
 export function bandOfBox(box) {
     return {
         x: box.x + box.width / 2,

@@ -1,7 +1,8 @@
 import { ILLEGIBLE } from "../model/classes.js";
-import { GLYPH_MARGIN, isAlphanumeric } from "./glyphs.js";
+import { sliceBand } from "./boxes.js";
+import { GLYPH_MARGIN, isAlphanumeric, isPrintedRule } from "./glyphs.js";
 import { isOccluded } from "./occlusion.js";
-import { edgeWidth, isStruck, measureStrip } from "./strip.js";
+import { isStruck, measureStrip } from "./strip.js";
 import { readViews } from "./views.js";
 import { voteOnWords } from "./voting.js";
 import { eraseWatermark, isFaintText, measureGlyphContrasts, overlapsWatermark } from "./watermark.js";
@@ -28,6 +29,7 @@ function describeWord(word, band, measures, isCutOff) {
     const distance = glyphs[0].offset * band.thickness;
     return {
         text,
+        glyphs,
         position: { x: band.x + distance * Math.cos(band.angle), y: band.y + distance * Math.sin(band.angle) },
         struck: glyphs.length > 2 && isStruck(measures, getColumn(glyphs[0]), getColumn(glyphs.at(-1))),
         doubtful: isCutOff || isInDoubt(word),
@@ -43,15 +45,12 @@ function trimBand(band, glyphs) {
         const isEmpty = character !== ILLEGIBLE && band.length / 2 - distance > GLYPH_MARGIN * band.thickness;
         return direction * (isEmpty ? distance : band.length / 2);
     };
-    const [start, end] = [trimEnd(glyphs[0], -1), trimEnd(glyphs.at(-1), 1)];
-    const shift = (start + end) / 2;
-    const [x, y] = [band.x + shift * Math.cos(band.angle), band.y + shift * Math.sin(band.angle)];
-    return { ...band, x, y, length: end - start };
+    return sliceBand(band, trimEnd(glyphs[0], -1), trimEnd(glyphs.at(-1), 1));
 }
 
 /**
  * Reads one band of `sheet`, and on a screenshot reads it again without a watermark that overlaps it. Returns the
- * measurements of its ink and its `words`, each `{ text, position, struck, doubtful }`.
+ * measurements of its ink and its `words`, each `{ text, glyphs, position, struck, doubtful }`.
  */
 export async function readCell(networks, sheet, band, stretch = 1) {
     const source = { sheet, band, stretch, eraseOverlay: (strip) => strip };
@@ -62,7 +61,7 @@ export async function readCell(networks, sheet, band, stretch = 1) {
         readings = await readViews(networks, { ...source, eraseOverlay: eraseWatermark });
     }
 
-    const words = voteOnWords(readings).filter(({ text }) => text);
+    const words = isPrintedRule(glyphs) ? [] : voteOnWords(readings).filter(({ text }) => text);
     const measures = { ...measureStrip(strip), columnsPerLineHeight };
     const occluded = Boolean(sheet.isScreenshot) && words.length > 0 && isOccluded(sheet, band);
     const isCutOff = (word) => occluded || (word === words.at(-1) && runsOffSheet(sheet, band, measures));
@@ -73,7 +72,6 @@ export async function readCell(networks, sheet, band, stretch = 1) {
         ),
         words: words.map((word) => describeWord(word, band, measures, isCutOff(word))),
         confidence: Math.min(1, ...words.map(({ likelihood }) => likelihood)),
-        softness: edgeWidth(measures) * band.thickness,
         ground: measures.ground,
         contrast: measures.contrast,
         lightInk: measures.lightInk,

@@ -58,16 +58,18 @@ function findChains(scoreMap, startRow, direction) {
     const continuations = findChains(scoreMap, endRow, direction);
     return SHIFTS.map((shift) => {
         const totals = scoreSegments(scoreMap, startRow, direction, shift);
-        const successors = new Array(totals.length);
-        for (let x = SHIFTS.length; x < totals.length - SHIFTS.length; x++) {
-            let bestGain = 0;
-            for (const continuation of continuations) {
-                const bend = continuation.shift - shift;
-                const gain = continuation.totals[x + shift] - BEND_COST * bend * bend;
-                if (gain > bestGain) [bestGain, successors[x]] = [gain, continuation];
+        const gains = new Float32Array(totals.length);
+        const successors = new Array(totals.length).fill(null);
+        for (const continuation of continuations) {
+            const bendCost = BEND_COST * (continuation.shift - shift) ** 2;
+            for (let x = SHIFTS.length; x < totals.length - SHIFTS.length; x++) {
+                const gain = continuation.totals[x + shift] - bendCost;
+                if (gain <= gains[x]) continue;
+                gains[x] = gain;
+                successors[x] = continuation;
             }
-            totals[x] += bestGain;
         }
+        for (let x = 0; x < totals.length; x++) totals[x] += gains[x];
         return { shift, totals, successors };
     });
 }

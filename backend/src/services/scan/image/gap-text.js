@@ -1,19 +1,18 @@
 import { listGaps } from "./gaps.js";
-import { GLYPH_MARGIN, hasIllegibleGlyph, isAlphanumeric } from "./glyphs.js";
+import { GLYPH_MARGIN, isAlphanumeric, isPrintedRule } from "./glyphs.js";
 import { getByteQuantile, range } from "./numbers.js";
-import { cutStrip } from "./strip.js";
+import { listIllegibleRuns } from "./smudges.js";
+import { locateGlyphs } from "./strip.js";
 
 // In line heights.
 const MAX_GLYPH_DISTANCE = 1.6;
 const CONTEXT_LENGTH = 1.2;
 const EDGE_TOLERANCE = 0.15;
-const MIN_ILLEGIBLE_LINE_LENGTH = 3;
 // Bounds the time that a page full of noise can take.
 const MAX_PROBED_LENGTH = 700;
 // In 8-bit levels above the paper's noise.
 const MIN_INK_DEPTH = 6;
 const MIN_GLYPH_LIKELIHOOD = 0.5;
-const MIN_ILLEGIBLE_LIKELIHOOD = 0.7;
 
 /** Splits `points`, which are sorted by `x`, wherever two neighbours are more than `maxDistance` apart. */
 function splitIntoRuns(points, maxDistance) {
@@ -58,17 +57,8 @@ const isLeaderPoint = (glyphs, index) =>
     glyphs[index].character === "." &&
     ![index - 1, index + 1].every((other) => glyphs[other] && isAlphanumeric(glyphs[other]));
 
-/** Reads `band`, which is `inkRun` with its context, and returns the bands of the text within `gap`. */
-async function probeInkRun(networks, sheet, { gap, inkRun, band }) {
-    const strip = cutStrip(sheet, band);
-    const tolerance = EDGE_TOLERANCE * gap.thickness;
-    const glyphs = (await networks.recognise(strip))
-        .map((glyph) => ({ ...glyph, x: band.x + (glyph.x / strip.width - 0.5) * band.length }))
-        .filter(({ x }) => x > gap.left - tolerance && x < gap.right + tolerance);
-
-    const inkBand = createBand(gap, inkRun, 0);
-    const isLong = inkBand.length > MIN_ILLEGIBLE_LINE_LENGTH * gap.thickness;
-    if (gap.isWholeLine && isLong && hasIllegibleGlyph(glyphs, MIN_ILLEGIBLE_LIKELIHOOD)) return [inkBand];
+/** Returns the bands of the legible text among the `glyphs` of `gap`. */
+function listTextBands(gap, glyphs) {
     // A narrow gap can hide a decimal point.
     if (gap.right - gap.left < gap.thickness) return glyphs.length > 0 ? [createBand(gap, glyphs, GLYPH_MARGIN)] : [];
     const textGlyphs = glyphs.filter((_, index) => !isLeaderPoint(glyphs, index));
@@ -77,16 +67,25 @@ async function probeInkRun(networks, sheet, { gap, inkRun, band }) {
         .map((run) => createBand(gap, run, GLYPH_MARGIN));
 }
 
+/** Reads `band`, which is a run of ink with its context, and returns the `textBands` and `illegibleRuns` within `gap`. */
+async function probeInkRun(networks, sheet, { gap, band }, isInScope) {
+    const tolerance = EDGE_TOLERANCE * gap.thickness;
+    const bandGlyphs = await locateGlyphs(networks, sheet, band);
+    const glyphs = (isPrintedRule(bandGlyphs) ? [] : bandGlyphs).filter(
+        ({ x, endX }) => endX > gap.left - tolerance && x < gap.right + tolerance && isInScope({ ...band, x }),
+    );
+    return { textBands: listTextBands(gap, glyphs), illegibleRuns: listIllegibleRuns(band, glyphs) };
+}
+
 /**
- * Returns the bands of the text that the detector missed around `bands`, such as a lone pick, the letters at a fold or
- * a faded line. The recogniser tells it from the other ink of `inkMap`.
+ * Returns the `textBands` that the detector missed around `bands`, such as a lone pick, the letters at a fold or a faded
+ * line, and the `illegibleRuns` of blurred print. The recogniser tells both from the other ink of `inkMap`.
  */
 export async function findTextInGaps(networks, sheet, { bands, lineHeight, inkMap, isInScope }) {
     const minDepth = MIN_INK_DEPTH + 2 * getByteQuantile(inkMap.depth, 0.5);
     const listProbes = (gap) =>
         findInkRuns(gap, inkMap, minDepth).map((inkRun) => ({
             gap,
-            inkRun,
             band: createBand(gap, inkRun, CONTEXT_LENGTH),
         }));
     // A whole line can be a leg, so it is probed first.
@@ -101,7 +100,11 @@ export async function findTextInGaps(networks, sheet, { bands, lineHeight, inkMa
     for (const probe of probes) {
         probedLength += probe.band.length;
         if (probedLength > MAX_PROBED_LENGTH * lineHeight) break;
-        results.push(probeInkRun(networks, sheet, probe));
+        results.push(probeInkRun(networks, sheet, probe, isInScope));
     }
-    return (await Promise.all(results)).flat().filter(isInScope);
+    const findings = await Promise.all(results);
+    return {
+        textBands: findings.flatMap(({ textBands }) => textBands).filter(isInScope),
+        illegibleRuns: findings.flatMap(({ illegibleRuns }) => illegibleRuns),
+    };
 }

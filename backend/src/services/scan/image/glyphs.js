@@ -1,4 +1,4 @@
-import { CLASSES, ILLEGIBLE } from "../model/classes.js";
+import { CLASSES } from "../model/classes.js";
 import { maxBy, sum } from "./numbers.js";
 
 /** Both recognisers output one frame for each this many columns of a strip. */
@@ -6,6 +6,8 @@ export const STEP = 8;
 /** The distance from a glyph's centre to the end of its band, in line heights. */
 export const GLYPH_MARGIN = 0.45;
 const MIN_LIKELIHOOD = 0.05;
+const RULE_CHARACTER = /[-*=#+%_.xX]/;
+const MIN_RULE_LENGTH = 6;
 const LOOKALIKES = {
     "×": "X",
     "∈": "€",
@@ -33,8 +35,18 @@ export function shapeOf(text) {
 
 export const isAlphanumeric = ({ character }) => /[\p{L}\d]/u.test(character);
 
-export const hasIllegibleGlyph = (glyphs, minLikelihood) =>
-    glyphs.some(({ character, likelihood }) => character === ILLEGIBLE && likelihood > minLikelihood);
+/** Whether `glyphs` are a line of asterisks, dashes or the like, which can be misread as a row of X. */
+export function isPrintedRule(glyphs) {
+    const likelyGlyphs = glyphs.filter(
+        ({ character, likelihood }) => likelihood > 0.8 || RULE_CHARACTER.test(character),
+    );
+    const crossCount = likelyGlyphs.filter(({ shape }) => shape === "x").length;
+    return (
+        likelyGlyphs.length >= MIN_RULE_LENGTH &&
+        likelyGlyphs.every(({ character }) => RULE_CHARACTER.test(character)) &&
+        (crossCount === 0 || crossCount > 2)
+    );
+}
 
 /** Returns the entries of a recogniser's `classNames` that a slip can hold, each `{ index, character, shape }`. */
 export function createAlphabet(classNames) {
@@ -72,7 +84,8 @@ function discountOmissions(glyphs, rejectedGuesses) {
 
 /**
  * Greedy CTC decoding of a recogniser's output into glyphs, `{ character, shape, likelihood, x, space }`.
- * `space` is the likelihood of a space before the glyph. Class 0 is the blank, and the last class is the space.
+ * `space` is the likelihood of a space before the glyph. Its `frameLikelihoods` start at `x`, and those of an ILLEGIBLE
+ * glyph cover the whole blurred run. Class 0 is the blank, and the last class is the space.
  */
 export function decodeGlyphs({ data, dims: [, frameCount, classCount] }, alphabet) {
     const glyphs = [];
@@ -89,11 +102,12 @@ export function decodeGlyphs({ data, dims: [, frameCount, classCount] }, alphabe
             current = null;
             if (guess && shapeOf(guess.character)) rejectedGuesses.push({ ...guess, x });
         } else if (!isSameGlyph(current, guess)) {
-            current = { ...guess, x, space };
+            current = { ...guess, x, space, frameLikelihoods: [guess.likelihood] };
             glyphs.push(current);
             space = 0;
-        } else if (guess.likelihood > current.likelihood) {
-            Object.assign(current, guess);
+        } else {
+            current.frameLikelihoods.push(guess.likelihood);
+            if (guess.likelihood > current.likelihood) Object.assign(current, guess);
         }
     }
     discountOmissions(glyphs, rejectedGuesses);

@@ -1,17 +1,18 @@
 import { bandsOf, boxOfBand, boxesOf, liesOn } from "./boxes.js";
 import { readCell } from "./cell.js";
 import { findTextInGaps } from "./gap-text.js";
+import { isAlphanumeric } from "./glyphs.js";
 import { measureInk } from "./ink.js";
 import { joinNeighbours } from "./join.js";
 import { cellsNear, findMarks, getButtonInteriors } from "./marks.js";
 import { maxBy } from "./numbers.js";
-import { findSmudges, isSmudgedCell } from "./smudges.js";
+import { isSmudgedCell, joinSmudges, probeUnreadInk, selectSmudges } from "./smudges.js";
+import { locateGlyphs } from "./strip.js";
 import { isCertain, isLegible } from "./verdict.js";
 
-const MAX_READ = 24;
+const MAX_MARK_COUNT = 60;
 // In line heights.
 const WITHIN_WORD = 0.5;
-const MIN_SMUDGED_LINE_LENGTH = 3;
 
 /** A screen can hold both dark and light text, and each kind is sought near cells of that kind. */
 function inksOf(cells) {
@@ -24,15 +25,19 @@ function inksOf(cells) {
     }));
 }
 
-/** Reads the marks that can be sharp text, the pale ones last, and returns the cells that are certain. */
+async function holdsText(networks, sheet, band) {
+    const glyphs = await locateGlyphs(networks, sheet, { ...band, length: band.length + band.thickness / 2 });
+    return glyphs.some(isAlphanumeric);
+}
+
+/** Reads the marks that can be text, and returns the cells that are certain. */
 async function readMarks(networks, sheet, marks, cells, { lineHeight }) {
     const candidates = marks
-        .filter(({ box, blurred }) => !blurred && box.height < 1.3 * lineHeight && !liesOn(box, boxesOf(cells)))
+        .filter(({ box }) => box.height < 1.3 * lineHeight && !liesOn(box, boxesOf(cells)))
         .filter(({ band }) => band.length > 2 * lineHeight || cellsNear(cells, band, 1.5 * lineHeight).length > 0)
-        .sort((first, second) => Boolean(first.pale) - Boolean(second.pale))
-        .slice(0, MAX_READ);
-    const readings = await Promise.all(candidates.map(({ band }) => readCell(networks, sheet, band)));
-    return readings.filter(isCertain);
+        .slice(0, MAX_MARK_COUNT);
+    const readMark = async ({ band }) => (await holdsText(networks, sheet, band)) && readCell(networks, sheet, band);
+    return (await Promise.all(candidates.map(readMark))).filter((cell) => cell && isCertain(cell));
 }
 
 const joinCells = (cells) => joinNeighbours(bandsOf(cells), WITHIN_WORD, Infinity);
@@ -64,34 +69,34 @@ function isMissedText(cell, detectedCells) {
  * the bands of unreadable text as `smudges`. `blackInkSheet` is `sheet` without its coloured ink.
  */
 export async function readRemainingInk(networks, { sheet, blackInkSheet, isOnPaper }, readings, medianInk) {
-    const smudgedCells = readings.filter((cell) => isSmudgedCell(cell, medianInk));
+    const smudgedCells = readings.filter(isSmudgedCell);
     const detectedCells = readings.filter((cell) => isLegible(cell) && !smudgedCells.includes(cell));
     const bands = bandsOf([...detectedCells, ...smudgedCells]);
     const { lineHeight } = medianInk;
     const missedCells = [];
-    const smudges = [];
+    const illegibleRuns = [];
     for (const { lightInk, belongs } of inksOf(detectedCells)) {
         const ink = { ...medianInk, lightInk };
         const isInScope = (band) => isOnPaper(band) && belongs(band);
         const inkMap = await measureInk(sheet, ink);
-        const gapBands = await findTextInGaps(networks, sheet, { bands, lineHeight, inkMap, isInScope });
-        const gapCells = await Promise.all(gapBands.map((band) => readCell(networks, sheet, band)));
-        const isSmudgedLine = (cell) =>
-            cell.band.length > MIN_SMUDGED_LINE_LENGTH * lineHeight && isSmudgedCell(cell, ink);
-        smudgedCells.push(...gapCells.filter(isSmudgedLine));
+        const gapText = await findTextInGaps(networks, sheet, { bands, lineHeight, inkMap, isInScope });
+        const gapCells = await Promise.all(gapText.textBands.map((band) => readCell(networks, sheet, band)));
+        illegibleRuns.push(...gapText.illegibleRuns);
         missedCells.push(...removeDuplicates(gapCells.filter((cell) => isMissedText(cell, detectedCells))));
 
         const blackInkMap = blackInkSheet === sheet ? inkMap : await measureInk(blackInkSheet, ink);
         const readBoxes = boxesOf([...detectedCells, ...missedCells]);
-        const marks = findMarks(blackInkSheet, blackInkMap, readBoxes, ink).filter(({ band }) => isInScope(band));
+        const marks = findMarks(blackInkMap, readBoxes, ink).filter(({ band }) => isInScope(band));
         missedCells.push(...(await readMarks(networks, sheet, marks, detectedCells, ink)));
         const unreadMarks = marks.filter(({ box }) => !liesOn(box, boxesOf(missedCells)));
         const buttonLabels = sheet.isScreenshot ? getButtonInteriors(unreadMarks, lineHeight) : [];
         missedCells.push(...(await readMarks(networks, sheet, buttonLabels, detectedCells, ink)));
 
         const cells = [...detectedCells, ...missedCells];
-        const inkSmudges = await findSmudges(networks, blackInkSheet, { marks, cells, smudgedCells }, ink);
-        smudges.push(...inkSmudges.filter(isInScope));
+        const knownSmudges = [...bandsOf(smudgedCells), ...selectSmudges(illegibleRuns, cells)];
+        const unreadInk = { marks, cells, knownSmudges, isInScope };
+        illegibleRuns.push(...(await probeUnreadInk(networks, blackInkSheet, unreadInk, ink)));
     }
-    return { cells: (await rejoin(networks, sheet, detectedCells, missedCells)).filter(isLegible), smudges };
+    const cells = (await rejoin(networks, sheet, detectedCells, missedCells)).filter(isLegible);
+    return { cells, smudges: joinSmudges([...bandsOf(smudgedCells), ...selectSmudges(illegibleRuns, cells)]) };
 }

@@ -3,7 +3,7 @@ import { dropOutColours } from "./colour-dropout.js";
 import { applyClosing } from "./morphology.js";
 import { quantile, sum } from "./numbers.js";
 import { getBrightness, resized } from "./raster.js";
-import { cutStrip, measureStrip } from "./strip.js";
+import { MEASURING_STRETCH, cutStrip, measureStrip } from "./strip.js";
 
 // In pixels of a copy of the sheet in which a line of text is this high.
 const LINE = 8;
@@ -14,8 +14,6 @@ const SHADOW = 0.75;
 const MIN_BLACK_CONTRAST_RATIO = 0.8;
 const STROKE_CORE_RATIO = 0.7;
 const MIN_BLACK_PRINT_SHARE = 0.75;
-// Colours can be told from a much narrower strip than text can.
-const SQUEEZE = 0.2;
 
 /** Whether the darkest pixels of a strip survive colour dropout. Coloured print does not, nor black with colour fringes. */
 function isBlack({ strip, ground, contrast, ink }) {
@@ -30,7 +28,7 @@ function isBlack({ strip, ground, contrast, ink }) {
  */
 export function measureLighting(photo, bands) {
     const darkStrips = bands
-        .map((band) => cutStrip(photo, band, SQUEEZE))
+        .map((band) => cutStrip(photo, band, MEASURING_STRETCH))
         .map((strip) => ({ strip, ...measureStrip(strip) }))
         .filter(({ lightInk }) => !lightInk);
     const levelsByChannel = [0, 1, 2].map((channel) => darkStrips.map(({ ground }) => ground[channel]));

@@ -34,6 +34,7 @@ const SPELLINGS = [
 export function settleLookalikes(word) {
     if (PUNCTUATED_NUMBER.test(word)) return spellAsDigits(word);
     return word
+        .replace(/(?<=\([+-]?)O(?=[.,]\d)/, "0")
         .replace(/(?<=\.)Il$/, "II")
         .replace(/(?<=\p{Lu}{2})\|(?=\p{Lu}?(:|$))/u, "I")
         .replace(RUN, (run) => SPELLINGS.find(([pattern]) => pattern.test(run))?.[1](run) ?? run);

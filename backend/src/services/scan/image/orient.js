@@ -23,15 +23,18 @@ export const runsAlong = (band, angle) =>
 export const scoreLegibility = (glyphs) => sum(glyphs.filter(isAlphanumeric).map(({ likelihood }) => likelihood ** 4));
 
 /** Returns a strip of the middle of `band`, in the one of its two reading directions that is nearer to `angle`. */
-export function cutSampleStrip(photo, band, angle) {
+export function cutSampleStrip(photo, band, angle, stretch = 1) {
     const length = Math.min(band.length, band.thickness * SAMPLE_LENGTH);
-    return cutStrip(photo, { ...band, length, angle: angle + turnBetween(angle, band.angle) });
+    return cutStrip(photo, { ...band, length, angle: angle + turnBetween(angle, band.angle) }, stretch);
 }
+
+/** A rule of asterisks can read as one letter repeated, in either direction. */
+const listDistinctGlyphs = (glyphs) => [...new Map(glyphs.map((glyph) => [glyph.shape, glyph])).values()];
 
 /** Reads `bands` in both directions until one is clearly more legible, and returns its `angle` and `readings`. */
 async function readUpright(networks, photo, bands, direction) {
     const candidates = [direction, direction + Math.PI].map((angle) => ({ angle, readings: [] }));
-    const getScore = ({ readings }) => scoreLegibility(readings.flat());
+    const getScore = ({ readings }) => scoreLegibility(readings.flatMap(listDistinctGlyphs));
     for (const band of bands.slice(0, UPRIGHT_SAMPLES)) {
         const readBand = (angle) => networks.recognise(cutSampleStrip(photo, band, angle));
         await Promise.all(candidates.map(async ({ angle, readings }) => readings.push(await readBand(angle))));

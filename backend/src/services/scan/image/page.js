@@ -8,6 +8,7 @@ import { joinTouchingBands } from "./join.js";
 import { readRemainingInk } from "./leftovers.js";
 import { liftShadows } from "./lighting.js";
 import { groupLines } from "./lines.js";
+import { removeFalseSpaces } from "./monospace.js";
 import { sum } from "./numbers.js";
 import { runsAlong } from "./orient.js";
 import { clipToPaper, findPaper } from "./paper.js";
@@ -22,17 +23,20 @@ const MAX_DETECTED_PIXELS = 4_000_000;
 const MAX_TEXT_LENGTH = 3000;
 
 /**
- * Returns `{ bands, undetectedBands, isOnPaper, blackInkSheet }` for `sheet`, or null without text. On paper, text is
- * detected without the coloured ink. The paper's edges are found on `shadowedSheet`.
+ * Returns `{ bands, undetectedBands, isOnPaper, blackInkSheet }` for `sheet`, a lit copy of the `straightened` one, or
+ * null without text. On paper, text is detected without the coloured ink.
  */
-async function detectText(networks, sheet, shadowedSheet, lineHeight) {
+async function detectText(networks, sheet, straightened) {
+    const { lineHeight } = straightened;
     const { width, height, paperColour } = sheet;
     const blackInkSheet = paperColour ? dropOutColours(sheet, paperColour) : sheet;
     const scale = Math.min(DETECTED_LINE_HEIGHT / lineHeight, Math.sqrt(MAX_DETECTED_PIXELS / (width * height)));
     const bands = (await detectBands(networks, blackInkSheet, scale)).filter((band) => runsAlong(band, 0));
     if (bands.length === 0) return null;
 
-    const isOnPaper = await findPaper(shadowedSheet, bands);
+    // The straightened sheet has more text to judge the paper's edges by, and the survey a wider view.
+    const isWithinEdges = await findPaper(straightened.sheet, bands);
+    const isOnPaper = (band) => isWithinEdges(band) && !straightened.isOuterPrint(band);
     const undetectedBands = await findUndetectedBands(sheet, bands, lineHeight);
     return {
         bands: joinTouchingBands(bands.filter(isOnPaper).map((band) => clipToPaper(band, isOnPaper))),
@@ -53,7 +57,7 @@ function toPage({ width, height }, { cells, smudges }) {
 async function readSheet(networks, straightened) {
     const { lineHeight, shadowed, stretch } = straightened;
     const litSheet = shadowed ? await liftShadows(straightened.sheet, lineHeight) : straightened.sheet;
-    const detectSheetText = (raster) => detectText(networks, raster, straightened.sheet, lineHeight);
+    const detectSheetText = (raster) => detectText(networks, raster, straightened);
     // Show-through that was too faint for the survey can appear at this resolution.
     const { raster: sheet, detection } = straightened.detection
         ? { raster: litSheet, detection: straightened.detection }
@@ -74,7 +78,7 @@ async function readSheet(networks, straightened) {
         foreground,
         medianInk,
     );
-    const slipCells = correctColumnBars(sheet, cells, medianInk.lineHeight).filter(
+    const slipCells = correctColumnBars(sheet, removeFalseSpaces(cells), medianInk.lineHeight).filter(
         (cell) => isLegible(cell) && !isWatermark(cell, lineHeight),
     );
     if (slipCells.length === 0) return null;

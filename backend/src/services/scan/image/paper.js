@@ -1,4 +1,5 @@
 import { findBoundaries, isAlongside } from "./boundaries.js";
+import { sliceBand } from "./boxes.js";
 import { LINE } from "./edges.js";
 import { median, range, sum } from "./numbers.js";
 import { findDirection, runsAlong, turnBetween } from "./orient.js";
@@ -15,7 +16,7 @@ const MIN_SHADOW_RATIO = 0.3;
 // In line heights.
 const MAX_WEIGHTED_LENGTH = 8;
 const MIN_LINE_LENGTH = 4;
-const EDGE_ERROR = 2;
+const EDGE_ERROR = 1;
 
 /** Returns the long bands nearest to the centre of `photo`, where the user aims the camera. */
 function listCentralBands({ width, height }, bands) {
@@ -95,13 +96,14 @@ export async function findPaper(photo, photoBands) {
         const adjacentSides = sides.filter((side) => isAlongside(side, point));
         // A side can fade into the table before the paper ends, so a long line beyond its ends is kept.
         if (isCluttered && adjacentSides.length === 0 && band.length < MIN_LINE_LENGTH * band.thickness) return false;
-        return [...ends, ...(isCluttered ? sides : adjacentSides)].every(({ getDepth }) => getDepth(point) > 0);
+        const limits = [...(isCluttered ? sides : adjacentSides), ...(adjacentSides.length < 2 ? ends : [])];
+        return limits.every(({ getDepth }) => getDepth(point) > 0);
     };
 }
 
 /** Returns `band` without the part of it that the detector joined from print beside the paper. */
 export function clipToPaper(band, isOnPaper) {
-    const { x, length, thickness, angle } = band;
+    const { x, length, thickness } = band;
     const [start, end] = [-1, 1].map((direction) => {
         const isInside = (distance) => distance <= 0 || isOnPaper({ ...band, x: x + direction * distance });
         let distance = length / 2;
@@ -109,6 +111,5 @@ export function clipToPaper(band, isOnPaper) {
         while (!isInside(distance)) distance -= thickness / 4;
         return direction * Math.max(distance, thickness / 2);
     });
-    const shift = (start + end) / 2;
-    return { ...band, x: x + shift, y: band.y + shift * Math.tan(angle), length: end - start };
+    return sliceBand(band, start, end);
 }

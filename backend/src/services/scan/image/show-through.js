@@ -4,7 +4,7 @@ import { applyClosing } from "./morphology.js";
 import { clamp, median, quantile, sum } from "./numbers.js";
 import { cutSampleStrip, orient, runsAlong, scoreLegibility } from "./orient.js";
 import { fromRaster, getBrightness, toRaster } from "./raster.js";
-import { measureStrip } from "./strip.js";
+import { MEASURING_STRETCH, measureStrip } from "./strip.js";
 
 // An opacity is the contrast of ink as a fraction of its background's brightness.
 const MIN_FAINT_OPACITY = 0.03;
@@ -29,7 +29,7 @@ const MIN_SAMPLE_HEIGHT = 0.8;
 const MAX_STROKE_RADIUS = 0.14;
 
 function measureOpacity(photo, band) {
-    const { contrast, ground, lightInk } = measureStrip(cutSampleStrip(photo, band, band.angle));
+    const { contrast, ground, lightInk } = measureStrip(cutSampleStrip(photo, band, band.angle, MEASURING_STRETCH));
     return { band, lightInk, opacity: contrast / ground[1] };
 }
 

@@ -3,22 +3,33 @@ import { bandsOf, boxOfBand, boxesOf, intersect, liesOn } from "./boxes.js";
 import { measureInk } from "./ink.js";
 import { joinNeighbours } from "./join.js";
 import { cellsNear, findMarks } from "./marks.js";
-import { cutStrip, ridgeHeight } from "./strip.js";
-import { getSoftnessFactor, isBlurred, isCertain } from "./verdict.js";
-import { hasIllegibleGlyph, isAlphanumeric } from "./glyphs.js";
+import { sum } from "./numbers.js";
+import { locateGlyphs } from "./strip.js";
+import { isCertain } from "./verdict.js";
 
-const MIN_RIDGE = 7;
-const MIN_INLINE_SMUDGE_LIKELIHOOD = 0.9;
-const WORD_GAP = 1;
 // Heavy blur melts a row's lines into one cloud, which shows as text would if it were this much larger.
 const CLOUD_SIZE = 2.2;
+const MAX_CANDIDATE_COUNT = 40;
 // In line heights.
-const MIN_SMUDGED_CELL_LENGTH = 1.6;
+const WORD_GAP = 1;
+const RUN_PADDING = 0.5;
+const MAX_TOUCHING_GAP = 0.3;
+const SMUDGE_LIMITS = { minLikelihood: 0.8, minLength: 1.3 };
+const CELL_END_LIMITS = { minLikelihood: 0.75, minLength: 0.8 };
+// Mottled light gives many unlikely runs, and a few short likely ones.
+const MAX_UNLIKELY_RUN_COUNT = 10;
+const MOTTLED_PAGE_LIMITS = { minLikelihood: 0.9, minLength: 2.2 };
 
-/** Smeared or pixelated text keeps some sharp edges, but it loses contrast as blurred text does. */
-function isUnreadableText(sheet, { box, band, blurred, pale }, { lineHeight, contrast, lightInk }) {
-    const isWide = blurred ? box.width > lineHeight / 3 : pale && box.width > 2 * lineHeight;
-    return isWide && ridgeHeight(cutStrip(sheet, band), lightInk) > Math.max(MIN_RIDGE, contrast / 15);
+/** Returns a band with a `likelihood` for each illegible run among the `glyphs` of `band`, which come from `locateGlyphs`. */
+export function listIllegibleRuns(band, glyphs) {
+    return glyphs
+        .filter(({ character }) => character === ILLEGIBLE)
+        .map(({ x: startX, endX, frameLikelihoods }) => {
+            const x = (startX + endX) / 2;
+            const length = endX - startX + RUN_PADDING * band.thickness;
+            const likelihood = sum(frameLikelihoods) / frameLikelihoods.length;
+            return { ...band, x, y: band.y + (x - band.x) * Math.tan(band.angle), length, likelihood };
+        });
 }
 
 /** A crease or a stain lies anywhere, but text stands level with its neighbours or has room for a line of its own. */
@@ -30,7 +41,7 @@ function standsLikeText(band, cells, { lineHeight, lightInk }) {
 }
 
 /** The part of a dark button above or below its light label looks like a smudge of dark ink, and vice versa. */
-function isButtonPadding({ band }, cells, { lightInk }) {
+function isButtonPadding(band, cells, { lightInk }) {
     return boxesOf(cells.filter((cell) => cell.lightInk !== lightInk && isCertain(cell)))
         .map((box) => intersect(box, boxOfBand(band)))
         .some(({ width, height }) => height > 0 && width > 0.7 * band.length);
@@ -44,52 +55,44 @@ export function isShadow(box, cells, { lineHeight }) {
     return overlaps.some(({ y, width }) => width > lineHeight || Math.abs(y - overlaps[0].y) > lineHeight / 2);
 }
 
-/** Whether a detected cell is so blurred that its text is noise. A short one stays a doubtful cell. */
-export function isSmudgedCell(cell, medianInk) {
-    const { band, words, contrast } = cell;
-    if (words.length > 0 && words.every(({ text }) => text === ILLEGIBLE)) return true;
-    const softness = cell.softness * getSoftnessFactor(contrast, medianInk);
-    return (
-        words.every(({ doubtful }) => doubtful) &&
-        band.length > MIN_SMUDGED_CELL_LENGTH * medianInk.lineHeight &&
-        isBlurred({ softness }, medianInk)
-    );
+/** Whether a cell is so blurred that none of its words is certain. */
+export const isSmudgedCell = ({ words }) =>
+    words.some(({ text }) => text.includes(ILLEGIBLE)) && words.every(({ doubtful }) => doubtful);
+
+const meetsLimits = ({ likelihood, length, thickness }, { minLikelihood, minLength }) =>
+    likelihood > minLikelihood && length > minLength * thickness;
+
+/** Returns the `illegibleRuns` that are blurred print. One at the end of a cell can be as short as a digit. */
+export function selectSmudges(illegibleRuns, cells) {
+    const unlikelyRuns = illegibleRuns.filter(({ likelihood }) => likelihood < SMUDGE_LIMITS.minLikelihood);
+    if (unlikelyRuns.length > MAX_UNLIKELY_RUN_COUNT) {
+        return illegibleRuns.filter((run) => meetsLimits(run, MOTTLED_PAGE_LIMITS));
+    }
+    const touchesCell = (run) => cells.some(({ band }) => joinNeighbours([band, run], MAX_TOUCHING_GAP).length === 1);
+    return illegibleRuns.filter((run) => meetsLimits(run, touchesCell(run) ? CELL_END_LIMITS : SMUDGE_LIMITS));
 }
 
-/** Whether the recogniser finds print in `band`, legible or not. It finds none in a crease, a stain or a shadow. */
-async function holdsPrint(networks, sheet, band, { cells, lineHeight }) {
-    // A line of its own can be a whole row, so it needs less evidence.
-    const minLikelihood = cellsNear(cells, band, lineHeight / 3).length > 0 ? MIN_INLINE_SMUDGE_LIKELIHOOD : 0;
-    const paddedBand = {
-        ...band,
-        length: band.length + lineHeight / 2,
-        thickness: Math.max(band.thickness, lineHeight),
-    };
-    const glyphs = await networks.recognise(cutStrip(sheet, paddedBand));
-    return hasIllegibleGlyph(glyphs, minLikelihood) || glyphs.filter(isAlphanumeric).length > 1;
-}
+/** Joins the words of each blurred line into one band. */
+export const joinSmudges = (bands) => joinNeighbours(bands, WORD_GAP);
 
-/** Returns the bands of unreadable text: `smudgedCells`, some of `marks`, and large blurs outside both and `cells`. */
-export async function findSmudges(networks, sheet, { marks, cells, smudgedCells }, medianInk) {
+/** Returns the illegible runs in `marks` and in the large blurs of `sheet`, outside `cells` and `knownSmudges`. */
+export async function probeUnreadInk(networks, sheet, { marks, cells, knownSmudges, isInScope }, medianInk) {
     const { lineHeight } = medianInk;
-    const cellBoxes = boxesOf(cells);
+    const coveredBoxes = [...boxesOf(cells), ...knownSmudges.map(boxOfBand)];
     const coarseInkMap = await measureInk(sheet, { ...medianInk, lineHeight: CLOUD_SIZE * lineHeight });
-    const largeBlurs = findMarks(sheet, coarseInkMap, [...cellBoxes, ...boxesOf(marks)], medianInk).filter(
-        ({ box, blurred, pale }) => blurred && pale && box.width > 3 * lineHeight && !isShadow(box, cells, medianInk),
+    const largeBlurs = findMarks(coarseInkMap, [...coveredBoxes, ...boxesOf(marks)], medianInk).filter(
+        ({ box }) => box.width > 3 * lineHeight && !isShadow(box, cells, medianInk),
     );
-    const unreadableMarks = [...marks, ...largeBlurs].filter(
-        (mark) =>
-            !liesOn(mark.box, cellBoxes) &&
-            !isButtonPadding(mark, cells, medianInk) &&
-            isUnreadableText(sheet, mark, medianInk),
-    );
-    const candidates = joinNeighbours(bandsOf(unreadableMarks), WORD_GAP).filter((band) =>
-        standsLikeText(band, cells, medianInk),
-    );
-    const verdicts = await Promise.all(
-        candidates.map((band) => holdsPrint(networks, sheet, band, { cells, lineHeight })),
-    );
-    const markBands = candidates.filter((_, index) => verdicts[index]);
-    const cellBands = bandsOf(smudgedCells).filter((band) => !liesOn(boxOfBand(band), markBands.map(boxOfBand)));
-    return [...markBands, ...cellBands];
+    const unreadMarks = [...marks, ...largeBlurs].filter(({ box }) => !liesOn(box, coveredBoxes));
+    const candidates = joinSmudges(bandsOf(unreadMarks))
+        .filter((band) => isInScope(band) && standsLikeText(band, cells, medianInk))
+        .filter((band) => !isButtonPadding(band, cells, medianInk))
+        .slice(0, MAX_CANDIDATE_COUNT)
+        .map((band) => ({
+            ...band,
+            length: band.length + lineHeight,
+            thickness: Math.max(band.thickness, lineHeight),
+        }));
+    const runs = candidates.map(async (band) => listIllegibleRuns(band, await locateGlyphs(networks, sheet, band)));
+    return (await Promise.all(runs)).flat();
 }

@@ -46,7 +46,8 @@ function loosenShortBand(band, lineHeight) {
 
 /**
  * Returns the `sheet` of a photo: the slip's text, upright and with horizontal lines. Also returns its `lineHeight`,
- * and `shadowed` and `stretch` as in `orient`. A screenshot that needs no correction is its own sheet, and then
+ * `shadowed` and `stretch` as in `orient`, and `isOuterPrint(band)`, for the print that the survey saw around the
+ * paper. A screenshot that needs no correction is its own sheet, and then
  * `detection` holds the survey's `{ bands, isOnPaper }`. Returns null when the photo has no text.
  */
 export async function straightenPhoto(networks, original) {
@@ -83,8 +84,11 @@ export async function straightenPhoto(networks, original) {
     const scale = Math.min(1, MAX_LINE_HEIGHT / lineHeight, Math.sqrt(MAX_SHEET_PIXELS / (frame.width * frame.height)));
     const paperColour = isRendered ? null : orientation.paperColour;
     const corrections = { shift, drop: isBent ? drop : undefined };
+    const { locateInPhoto, ...raster } = cutUpright(photo, angle, frame, scale, corrections);
     return {
-        sheet: { ...cutUpright(photo, angle, frame, scale, corrections), isRendered, paperColour },
+        sheet: { ...raster, isRendered, paperColour },
+        isOuterPrint: (band) =>
+            paperBands.length < survey.bands.length && !isOnPaper({ ...band, ...locateInPhoto(band.x, band.y) }),
         lineHeight: lineHeight * scale,
         shadowed,
         stretch,

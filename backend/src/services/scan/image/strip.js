@@ -4,6 +4,8 @@ import { getBackgroundColour } from "./raster.js";
 import { cutBand } from "./warp.js";
 
 export const STRIP_HEIGHT = 48;
+/** Colours and contrast can be measured on a much narrower strip than text can be read from. */
+export const MEASURING_STRETCH = 0.2;
 const MAX_STRIP_WIDTH = 2400;
 // The rows of a strip that hold its own text rather than its neighbours'.
 const [FIRST_ROW, LAST_ROW] = [5, 41];
@@ -14,40 +16,32 @@ export function cutStrip(raster, band, stretch = 1) {
     return cutBand(raster, band, clamp(width, STEP * 3, MAX_STRIP_WIDTH), STRIP_HEIGHT);
 }
 
-// JPEG keeps brightness sharp and smears colour, so only brightness can show blur.
-const lumaAt = (data, at) => 0.3 * data[at] + 0.59 * data[at + 1] + 0.11 * data[at + 2];
-
-/** The difference in ink `across` a pixel, summed with its two neighbours `along` the edge to suppress noise. */
-function sumGradient(ink, index, across, along) {
-    const ahead = ink[index + across - along] + ink[index + across] + ink[index + across + along];
-    const behind = ink[index - across - along] + ink[index - across] + ink[index - across + along];
-    return Math.abs(ahead - behind);
+/** Reads `band` with the slip model, and returns its glyphs with their `x` and `endX` in pixels of `raster`. */
+export async function locateGlyphs(networks, raster, band) {
+    const strip = cutStrip(raster, band);
+    const toRasterX = (column) => band.x + (column / strip.width - 0.5) * band.length;
+    const glyphs = await networks.recognise(strip);
+    return glyphs.map((glyph) => ({
+        ...glyph,
+        x: toRasterX(glyph.x),
+        endX: toRasterX(glyph.x + (glyph.frameLikelihoods.length - 1) * STEP),
+    }));
 }
 
-function measureColumns(ink, width) {
-    const darkest = new Float32Array(width);
-    const steepest = new Float32Array(width);
-    for (let x = 1; x < width - 1; x++) {
-        let maxInk = 0;
-        let maxGradient = 0;
-        for (let index = FIRST_ROW * width + x; index <= LAST_ROW * width + x; index += width) {
-            maxInk = Math.max(maxInk, ink[index]);
-            maxGradient = Math.max(
-                maxGradient,
-                sumGradient(ink, index, 1, 2 * width),
-                sumGradient(ink, index, width, 2),
-            );
-        }
-        darkest[x] = maxInk;
-        // Three differences, each over two pixels.
-        steepest[x] = maxGradient / 6;
+// JPEG keeps brightness sharp and smears colour.
+const lumaAt = (data, at) => 0.3 * data[at] + 0.59 * data[at + 1] + 0.11 * data[at + 2];
+
+function getColumnMaxima(ink, width) {
+    const maxima = new Uint8Array(width);
+    for (let row = FIRST_ROW; row <= LAST_ROW; row++) {
+        for (let x = 0; x < width; x++) maxima[x] = Math.max(maxima[x], ink[row * width + x]);
     }
-    return { darkest, steepest };
+    return maxima;
 }
 
 /**
  * Measures a strip: its background colour (`ground`), each pixel's luma difference from it (`ink`), and each column's
- * maximum ink (`darkest`) and maximum gradient (`steepest`). `lightInk` is true for text lighter than its background.
+ * maximum ink (`darkest`). `lightInk` is true for text lighter than its background.
  */
 export function measureStrip(strip) {
     const { data, width, height } = strip;
@@ -61,8 +55,8 @@ export function measureStrip(strip) {
         lightness += difference;
     }
 
-    const { darkest, steepest } = measureColumns(ink, width);
-    return { width, height, ground, ink, darkest, steepest, contrast: quantile(darkest, 0.9), lightInk: lightness > 0 };
+    const darkest = getColumnMaxima(ink, width);
+    return { width, height, ground, ink, darkest, contrast: getByteQuantile(darkest, 0.9), lightInk: lightness > 0 };
 }
 
 /** Returns each pixel's largest difference from the background in any channel. */
@@ -90,11 +84,6 @@ export function normalizeContrast({ data, width, height }) {
     return { data: new Uint8Array(output.buffer), width, height };
 }
 
-/** The share of the strip's height that the ink takes to reach full strength. Blur raises it. */
-export function edgeWidth({ darkest, steepest, height }) {
-    return quantile(darkest, 0.85) / Math.max(1, quantile(steepest, 0.85)) / height;
-}
-
 /** Whether an unbroken stroke runs through the middle of the text between the columns `from` and `to`. */
 export function isStruck({ ink, darkest, width, height }, from, to) {
     // Relative to the word itself, because a struck price is usually dimmer than the one that replaces it.
@@ -103,16 +92,4 @@ export function isStruck({ ink, darkest, width, height }, from, to) {
         ink.subarray(y * width + from, y * width + to).filter((value) => value > threshold).length / (to - from);
     const ratios = Array.from({ length: height / 2 }, (_, index) => getInkedRatio(height / 4 + index));
     return ratios.slice(height / 8, -height / 8).includes(1) && median(ratios) < 0.6;
-}
-
-/** How much the middle of a strip differs from both its top and its bottom, as a line of text does and an edge does not. */
-export function ridgeHeight({ data, width, height }, lightInk) {
-    const shadeAt = (y) =>
-        (lightInk ? -1 : 1) * median(Array.from({ length: width }, (_, x) => data[(y * width + x) * 3 + 1]));
-    const rims = [
-        [0, 3, 6],
-        [height - 7, height - 4, height - 1],
-    ].map((rows) => rows.map(shadeAt));
-    const middles = [3, 4, 5].map((eighths) => shadeAt((height * eighths) / 8));
-    return Math.min(...rims.map((shades) => Math.max(...shades))) - Math.min(...middles);
 }

@@ -1,22 +1,17 @@
 import { grow, intersect } from "./boxes.js";
-import { clamp, median } from "./numbers.js";
+import { median } from "./numbers.js";
 
-const BLURRED_SOFTNESS = 1.7;
-// Edges narrower than this share of a line's height are sharp, however much sharper the rest of the page is.
-const SHARP_EDGE = 0.11;
-const MAX_SOFTNESS_FACTOR = 1.5;
 const PRICE = /^[@+-]?\d[\d.,/]+$/;
 const CERTAIN = 0.75;
 const HIGHLIGHT_DISTANCE = 45;
 
 const textOf = (words) => words.map(({ text }) => text).join(" ");
 
-/** What the page's text usually looks like. Blur and faintness are judged against it. */
+/** What the page's text usually looks like. */
 export function usualInk(cells) {
     const usual = (measure) => median(cells.map(measure));
     return {
         lineHeight: usual(({ band }) => band.thickness),
-        softness: usual(({ softness }) => softness),
         contrast: usual(({ contrast }) => contrast),
     };
 }
@@ -28,14 +23,6 @@ export const isLegible = ({ words }) =>
 /** Whether ink that the detector passed over is surely text. A lone letter counts if a slip has a use for it. */
 export function isCertain({ words, confidence }) {
     return /[\dXxF]|\p{L}{2}/u.test(textOf(words)) && confidence > CERTAIN && words.every(({ doubtful }) => !doubtful);
-}
-
-/** Corrects the softness of ink with low `contrast`: blur lowers it, and then noise is measured as sharp edges. */
-export const getSoftnessFactor = (contrast, medianInk) =>
-    clamp(Math.sqrt(medianInk.contrast / contrast), 1, MAX_SOFTNESS_FACTOR);
-
-export function isBlurred({ softness }, usual, height = usual.lineHeight) {
-    return softness > Math.max(BLURRED_SOFTNESS * usual.softness, SHARP_EDGE * height);
 }
 
 /** A smudge that touches an end of a cell may hide the rest of the word there. */

@@ -1,11 +1,16 @@
 import { ILLEGIBLE } from "../model/classes.js";
+import { sliceBand } from "./boxes.js";
 import { dropOutColours } from "./colour-dropout.js";
+import { isPrintedRule } from "./glyphs.js";
+import { clamp } from "./numbers.js";
 import { cutStrip, normalizeContrast } from "./strip.js";
-import { SURE_LIKELIHOOD, voteOnWords } from "./voting.js";
+import { SURE_LIKELIHOOD, WHOLE_BAND, voteOnWords } from "./voting.js";
 
 const CERTAIN_LIKELIHOOD = 0.98;
 const MAX_SETTLED_DISSENT = 0.3;
 const MAX_PRICE_LENGTH = 7;
+// In pixels.
+const MIN_CRISP_LINE_HEIGHT = 20;
 
 const removeColouredInk = (strip, { paperColour }) => (paperColour ? dropOutColours(strip, paperColour) : strip);
 
@@ -19,53 +24,64 @@ const VIEWS = {
     generalWide: { modelName: "general", weight: 1.3, padding: [0.5, 0.1], stretch: 1.35, filter: normalizeContrast },
 };
 
-async function readView(networks, { sheet, band, stretch, eraseOverlay }, view) {
+/** Reads the part of the band between the offsets of `span`. */
+async function readView(networks, { sheet, band, stretch, eraseOverlay }, view, span) {
     const { modelName, weight, padding, filter = (strip) => strip } = view;
-    const length = band.length + padding[0] * band.thickness;
-    const paddedBand = { ...band, length, thickness: band.thickness * (1 + padding[1]) };
+    const halfLength = (band.length + padding[0] * band.thickness) / 2;
+    const [start, end] = span.map((offset) => clamp(offset * band.thickness, -halfLength, halfLength));
+    const paddedBand = { ...sliceBand(band, start, end), thickness: band.thickness * (1 + padding[1]) };
     const viewStretch = view.stretch * (modelName === "slip" ? stretch : 1);
     const strip = filter(eraseOverlay(cutStrip(sheet, paddedBand, viewStretch)), sheet);
-    const columnsPerLineHeight = (strip.width * band.thickness) / length;
-    const addOffset = (glyph) => ({ ...glyph, offset: (glyph.x - strip.width / 2) / columnsPerLineHeight });
+    const columnsPerLineHeight = (strip.width * band.thickness) / paddedBand.length;
+    const addOffset = (glyph) => ({ ...glyph, offset: start / band.thickness + glyph.x / columnsPerLineHeight });
     const glyphs = await networks.recognise(strip, modelName);
-    return { modelName, weight, strip, columnsPerLineHeight, glyphs: glyphs.map(addOffset) };
+    return { modelName, weight, span, strip, columnsPerLineHeight, glyphs: glyphs.map(addOffset) };
 }
 
 /** A price or a pick is always read by both models, which costs little for so short a strip. */
-function needsGeneralModel(words) {
+function isPriceOrPick(words) {
     const text = words.map((word) => word.text).join("");
-    const isPriceOrPick = text.length === 1 || (text.length <= MAX_PRICE_LENGTH && /\d/.test(text));
-    const isUncertain = ({ likelihood, dissent }) => dissent > 0 || likelihood < SURE_LIKELIHOOD;
-    return isPriceOrPick || text.includes(ILLEGIBLE) || words.some(isUncertain);
+    return text.length === 1 || (text.length <= MAX_PRICE_LENGTH && /\d/.test(text));
 }
 
 const isCertainGlyph = ({ likelihood, space }) => Math.min(likelihood, Math.max(space, 1 - space)) > CERTAIN_LIKELIHOOD;
 
-const isCertainReading = ({ glyphs }) => glyphs.length > 0 && glyphs.every(isCertainGlyph);
+const isCertain = ({ glyphs }) => glyphs.length > 0 && glyphs.every(isCertainGlyph);
 
-const isContested = (words) => words.some(({ dissent }) => dissent > MAX_SETTLED_DISSENT);
+const isUnsure = ({ text, likelihood, dissent }) =>
+    dissent > 0 || likelihood < SURE_LIKELIHOOD || text.includes(ILLEGIBLE);
+
+const isContested = ({ dissent }) => dissent > MAX_SETTLED_DISSENT;
 
 /**
  * Reads `source`, `{ sheet, band, stretch, eraseOverlay }`, in as many views as its words need, and returns the
  * readings for `voteOnWords`.
  */
 export async function readViews(networks, source) {
-    const readings = [];
-    async function addViews(...views) {
-        readings.push(...(await Promise.all(views.map((view) => readView(networks, source, view)))));
+    const readings = [await readView(networks, source, VIEWS.slip, WHOLE_BAND)];
+    if (isPrintedRule(readings[0].glyphs)) return readings;
+
+    // The general model is eight times slower, so in crisp text it reads only the words in doubt.
+    // In small or photographed text, one doubt makes errors in the other words likely too.
+    const isCrisp = source.sheet.isRendered && source.band.thickness >= MIN_CRISP_LINE_HEIGHT;
+
+    async function addViews(needsViews, ...views) {
+        const words = voteOnWords(readings).filter(needsViews);
+        if (words.length === 0) return;
+        const getSpan = ({ modelName }) =>
+            isCrisp && modelName === "general" ? [words[0].span[0], words.at(-1).span[1]] : WHOLE_BAND;
+        readings.push(...(await Promise.all(views.map((view) => readView(networks, source, view, getSpan(view))))));
     }
 
-    await addViews(VIEWS.slip);
-    const isCertain = isCertainReading(readings[0]);
-    if (!isCertain && source.sheet.isRendered) {
-        // On a screenshot the cause is an unfamiliar font or icon, which another view of the same model would misread too.
-        await addViews(VIEWS.general);
-        if (isContested(voteOnWords(readings))) await addViews(VIEWS.slipWide, VIEWS.generalWide);
+    if (source.sheet.isRendered) {
+        // On a screenshot a doubt comes from an unfamiliar font or icon, which the same model would misread again.
+        await addViews((word, _, words) => !isCertain(word) || isUnsure(word) || isPriceOrPick(words), VIEWS.general);
+        await addViews(isContested, VIEWS.slipWide, VIEWS.generalWide);
         return readings;
     }
 
-    if (!isCertain) await addViews(VIEWS.slipWide);
-    if (needsGeneralModel(voteOnWords(readings))) await addViews(VIEWS.general);
-    if (isContested(voteOnWords(readings))) await addViews(VIEWS.slipTight, VIEWS.generalWide);
+    await addViews((word) => !isCertain(word), VIEWS.slipWide);
+    await addViews((word, _, words) => isUnsure(word) || isPriceOrPick(words), VIEWS.general);
+    await addViews(isContested, VIEWS.slipTight, VIEWS.generalWide);
     return readings;
 }

@@ -7,6 +7,7 @@ import { joinCharacters, mergeCandidates, splitAtSpaces } from "./words.js";
 
 // In line heights. Readings place a glyph up to one frame apart.
 const MIN_GAP_WIDTH = 0.2;
+const MAX_BOUNDARY_SHIFT = 0.4;
 // A reading whose mean likelihood is this far below the best one's does not decide where words end.
 const MAX_LIKELIHOOD_DEFICIT = 0.1;
 // The votes of a reading that found no word, or only an illegible one.
@@ -15,7 +16,9 @@ const FIXED_VOTES = new Map([
     [ILLEGIBLE, 0.6],
 ]);
 const KNOWN_TEXT_FACTOR = 4;
+const MIN_LEGIBLE_LIKELIHOOD = 0.5;
 export const SURE_LIKELIHOOD = 0.9;
+export const WHOLE_BAND = [-Infinity, Infinity];
 
 const getMeanLikelihood = ({ glyphs }) => sum(glyphs.map(({ likelihood }) => likelihood)) / (glyphs.length || 1);
 
@@ -36,6 +39,9 @@ function findWordBoundaries(readings) {
     }
     return boundaries;
 }
+
+const coversSpan = ({ span = WHOLE_BAND }, [startOffset, endOffset]) =>
+    span[0] - MAX_BOUNDARY_SHIFT <= startOffset && span[1] + MAX_BOUNDARY_SHIFT >= endOffset;
 
 function createCandidate(reading, startOffset, endOffset) {
     const glyphs = reading.glyphs.filter(({ offset }) => offset >= startOffset && offset < endOffset);
@@ -77,17 +83,31 @@ function countVotes(allCandidates) {
     return groups.sort((first, second) => second.votes - first.votes);
 }
 
+/** The general model guesses at blurred print with confidence, so it cannot outvote the slip model there. */
+function isBarelyLegible(candidates) {
+    const slipCandidates = candidates.filter(({ modelName }) => modelName === "slip");
+    const isIllegible = ({ shape }) => shape.includes(ILLEGIBLE);
+    return (
+        slipCandidates.some(isIllegible) &&
+        slipCandidates.every((candidate) => isIllegible(candidate) || candidate.likelihood < MIN_LEGIBLE_LIKELIHOOD)
+    );
+}
+
 /**
- * Lets `readings` of one band vote on each word. A reading is `{ glyphs, modelName, weight }`, and a glyph's `offset`
- * is its position in line heights. Returns the words as `{ text, glyphs, likelihood, dissent }`, where `dissent` is the
- * runner-up's votes as a fraction of the winner's. A word that most readings lack has empty `text`.
+ * Lets `readings` of one band vote on each word. A reading is `{ glyphs, modelName, weight, span }`. A glyph's `offset`
+ * is its position in line heights, and a span is a pair of offsets. Returns the words as
+ * `{ text, glyphs, likelihood, dissent, span }`, where `dissent` is the runner-up's votes as a fraction of the winner's.
+ * A word that most readings lack has empty `text`.
  */
 export function voteOnWords(readings) {
     const boundaries = [-Infinity, ...findWordBoundaries(readings), Infinity];
     return boundaries.slice(1).flatMap((endOffset, index) => {
-        const candidates = readings.map((reading) => createCandidate(reading, boundaries[index], endOffset));
+        const span = [boundaries[index], endOffset];
+        const candidates = readings
+            .filter((reading) => coversSpan(reading, span))
+            .map((reading) => createCandidate(reading, ...span));
         const [winner, runnerUp] = countVotes(candidates);
-        const dissent = (runnerUp?.votes ?? 0) / winner.votes;
+        const dissent = isBarelyLegible(candidates) ? 1 : (runnerUp?.votes ?? 0) / winner.votes;
         const likelihood = Math.max(...winner.members.map((member) => member.likelihood));
         const words = splitAtSpaces(mergeCandidates(winner.members));
         return (words.length > 0 ? words : [[]]).map((glyphs) => ({
@@ -95,6 +115,7 @@ export function voteOnWords(readings) {
             glyphs,
             likelihood,
             dissent,
+            span,
         }));
     });
 }

@@ -78,12 +78,17 @@ export function cutBand(source, band, width, height) {
     });
 }
 
-/** Cuts `frame` out of the photo as it looks once turned by `angle`, undoing each point's `shift` and `drop`. */
+/**
+ * Cuts `frame` out of the photo as it looks once turned by `angle`, undoing each point's `shift` and `drop`.
+ * The result's `locateInPhoto(column, row)` maps its pixels back.
+ */
 export function cutUpright(photo, angle, frame, scale, { shift = () => 0, drop = () => 0 } = {}) {
-    return warp(photo, Math.ceil(frame.width * scale), Math.ceil(frame.height * scale), (column, row) => {
+    function locateInPhoto(column, row) {
         const [left, y] = [frame.x + (column + 0.5) / scale, frame.y + (row + 0.5) / scale];
         const x = left + shift(left, y);
         const point = turn({ x, y: y + drop(x, y) }, -angle);
         return { x: point.x - 0.5, y: point.y - 0.5 };
-    });
+    }
+    const [width, height] = [Math.ceil(frame.width * scale), Math.ceil(frame.height * scale)];
+    return { ...warp(photo, width, height, locateInPhoto), locateInPhoto };
 }

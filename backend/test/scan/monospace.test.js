@@ -1,0 +1,28 @@
+import { expect, test } from "vitest";
+import { removeFalseSpaces } from "../../src/services/scan/image/monospace.js";
+
+/** Returns a cell that was read as `text`, in which "_" is a space that was read but not printed. */
+function createCell(text, narrowWidth) {
+    const words = [[]];
+    let offset = 0;
+    for (const character of text) {
+        const width = character === "_" ? 0 : /[il., ]/.test(character) ? narrowWidth : 1;
+        if (/[_ ]/.test(character)) words.push([]);
+        else words.at(-1).push({ character, offset: offset + width / 2 });
+        offset += width;
+    }
+    return { words: words.map((glyphs) => ({ glyphs, text: glyphs.map(({ character }) => character).join("") })) };
+}
+
+function correctText(text, narrowWidth) {
+    const cells = [text, "Siviglia - Villarreal", "Lille - Liverpool"].map((line) => createCell(line, narrowWidth));
+    return removeFalseSpaces(cells)[0].words.map((word) => word.text);
+}
+
+test("a space with no room in a monospaced font is removed", () => {
+    expect(correctText("Mi_lan 1 3,_25", 1)).toEqual(["Milan", "1", "3,25"]);
+});
+
+test("the narrow spaces of a proportional font are kept", () => {
+    expect(correctText("Gol in casa 1, 25", 0.4)).toEqual(["Gol", "in", "casa", "1,", "25"]);
+});
