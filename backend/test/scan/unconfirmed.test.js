@@ -115,3 +115,26 @@ test("doubtful text below a single is no row when the return is below stake time
     );
     expect(rows).toEqual(["Leeds/Fulham result X @3.25"]);
 });
+
+test("prices that slid down one row are all flagged", () => {
+    const rows = rowsOf(
+        ...["Leeds v Fulham", "Match Result", "Draw"],
+        ...["Everton v Burnley          9/4", "Match Result", "Draw"],
+        ...["Napoli v Torino            5/2", "Match Result", "Draw                       2/1"],
+    );
+    expect(new Set(rows.map((row) => row.split("@")[1]))).toEqual(new Set(["?"]));
+});
+
+test("a trace of ink with room for a leg above the footer keeps a row", () => {
+    const stackLeg = ([match, bet]) => [match, "Full Time", bet, ""];
+    const rows = rowsOf(
+        ...stackLeg(LEEDS),
+        ...stackLeg(EVERTON),
+        "~~~~~~~~~~~~",
+        "Sun 10 Jan 15:00",
+        "Cod. 1365",
+        "",
+        "Stake £3.00",
+    );
+    expect(rows).toEqual(["Leeds/Fulham result X @3.25", "Everton/Burnley goals over 2.5 @1.8", "? ? ? @?"]);
+});

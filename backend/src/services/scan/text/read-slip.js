@@ -10,7 +10,7 @@ import { flagFadedMarkets, splitMergedLegs } from "./legs/inner-gaps.js";
 import { addCountedConditions, addFadedConditions } from "./legs/lost-conditions.js";
 import { dropUncountedRows, positionMissingLeg } from "./legs/missing-leg.js";
 import { confirmStatements, flagOutliers } from "./legs/outliers.js";
-import { completeAwayNames, trimEdgeLegs, trimToCommonShape } from "./legs/shape.js";
+import { completeAwayNames, releaseIdleLines, trimEdgeLegs, trimToCommonShape } from "./legs/shape.js";
 import { addStrayBets } from "./legs/strays.js";
 import { assignSharedMarkets, assignSharedMatches, placingDate, withDates } from "./legs/surroundings.js";
 import { flagUnconfirmedLegs } from "./legs/unconfirmed.js";
@@ -56,6 +56,7 @@ function readLegs(slipLines, knowledge, isTyped) {
     const isBet = (leg) => isCredible(leg, knowledge) || (isTyped && isPastedRow(leg, knowledge));
     if (!legs.some(isBet) && !hasSlipTotals(slipLines)) return [];
     const steps = [
+        releaseIdleLines,
         dropFringeLegs,
         flagLegsAboveHeader,
         splitMergedLegs,

@@ -6,7 +6,7 @@ import { isWholeRow } from "./block.js";
 export const isUnread = ({ role, doubts, text }) =>
     role === "blur" || (text.length > 3 && doubts.join(" ").length > text.length / 2);
 
-const isUnreadLine = (line) => line?.cells.length > 0 && line.cells.every(isUnread);
+export const isUnreadLine = (line) => line?.cells.length > 0 && line.cells.every(isUnread);
 
 export function hasInnerBlur({ lines }) {
     const readRows = [...lines.keys()].filter((row) => holds(lines[row], "match", "price", "wording", "plain"));

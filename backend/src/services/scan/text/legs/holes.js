@@ -1,9 +1,9 @@
 // Keeps a place for each row that could not be read.
-import { bottomOf, rightOf } from "../../image/boxes.js";
-import { median } from "../../image/numbers.js";
-import { cellsOf, holds, isAllBlur, isPriced } from "../lines/cells.js";
+import { bottomOf } from "../../image/boxes.js";
+import { cellsOf, endsHeader, holds, isAllBlur, isPriced } from "../lines/cells.js";
 import { BLANK_BET } from "../wording/read-bet.js";
 import { flagBetsBesideBlur, isUnread } from "./blurs.js";
+import { measureLegs } from "./measure-legs.js";
 import { boxAround, regionOf } from "./spacing.js";
 
 export const blankLeg = (region, cause = "unreadable") => ({
@@ -13,65 +13,6 @@ export const blankLeg = (region, cause = "unreadable") => ({
     lines: [],
     region,
 });
-
-const isEventCode = ({ role, text }) => role === "noise" && /^\D{0,5}\d{3,}\W?$/.test(text);
-
-function measureLegs(legs, slipLines) {
-    const gaps = legs.flatMap(({ region, lastRow }, index) => {
-        const next = slipLines.find(
-            (line, row) => row === legs[index + 1]?.firstRow || (row > lastRow && isAllBlur(line)),
-        );
-        return next?.page === region.page ? [Math.max(0, next.box.y - bottomOf(region.box))] : [];
-    });
-    const lineHeight = median(legs.flatMap(({ lines }) => lines.map(({ box }) => box.height)));
-    const height = median(legs.map(({ region }) => region.box.height));
-    const gap = gaps.length > 2 ? median(gaps) : Math.min(...gaps, gaps.length > 1 ? Infinity : 2.5 * lineHeight);
-    const priceEdges = legs.filter(({ price }) => price.box).map(({ price }) => rightOf(price.box));
-    const column = { box: boxAround(legs.map(({ region }) => region)) };
-    const isInColumn = (cell) => cell.box.x < rightOf(column.box) && rightOf(cell.box) > column.box.x;
-    const endsLikePrice = ({ box }) => priceEdges.some((edge) => Math.abs(edge - rightOf(box)) < lineHeight);
-    const isLegPrice = (cell) => cell.isSure && endsLikePrice(cell);
-    const legMatches = legs.flatMap(({ lines }) => cellsOf(lines, "match"));
-    // A shop's name and address can look like a match, but they stand above a first leg that starts with its match.
-    const isHeader = ({ box, strength }) => strength < 2 && box.y < legs[0].region.box.y && !legs[0].hasBetAbove;
-    const isLegMatch = (cell) =>
-        cell.strength >= 1 &&
-        !isHeader(cell) &&
-        legMatches.every(({ text }) => text !== cell.text) &&
-        legMatches.some(({ box }) => Math.abs(box.x - cell.box.x) < lineHeight);
-    const isBlurredRow = (line) =>
-        isAllBlur(line) &&
-        line.cells.length > 1 &&
-        line.cells.some((blur) => endsLikePrice(blur) && blur.box.width < 4 * lineHeight);
-    const legCodes = legs.map(({ lines }) => lines.map(({ cells }) => cells[0]).find(isEventCode)).filter(Boolean);
-    const loneCodeLines = slipLines.filter(
-        ({ cells: [cell, ...others] }) =>
-            cell &&
-            others.every(isUnread) &&
-            isEventCode(cell) &&
-            legCodes.filter(({ box }) => Math.abs(box.x - cell.box.x) < lineHeight).length >
-                Math.max(1, legs.length / 2),
-    );
-    return {
-        // Where each leg starts with an event code, a code alone is all that is left of a leg.
-        orphanCodeLines: loneCodeLines.length <= legs.length / 2 ? loneCodeLines : [],
-        lineHeight,
-        height,
-        gap,
-        isRegular: legs.length > 2 && gaps.length > 1 && !legs.some(({ lines }) => lines[0].isColumn),
-        column,
-        isInColumn,
-        endsLikePrice,
-        isLegPrice,
-        isLegMatch,
-        isBlurredRow,
-        // A date or a time may end in the price column too.
-        edgeLineCount: Math.max(
-            1,
-            median(legs.map(({ lines }) => lines.filter(({ cells }) => cells.some(endsLikePrice)).length)),
-        ),
-    };
-}
 
 /** Blank legs for the rows that a region has room for. */
 function createBlankRows({ page, box }, { height, gap }, minCount = 1) {
@@ -128,18 +69,31 @@ function findUnclaimedRows(lines, shape, isBetweenLegs) {
     return rows.length === matches.length ? rows.map((row, index) => ({ ...row, teams: matches[index].teams })) : rows;
 }
 
-/** A row that has faded away leaves only a gap in the rhythm of the others. */
+const hasUnreadInk = (lines, shape) =>
+    lines.some(({ cells }) => cells.some((cell) => isUnread(cell) && shape.isInColumn(cell)));
+
+/** A row that has faded away leaves a gap in the rhythm of the others, and perhaps a trace of unread ink. */
 function findFadedRows(above, below, lines, shape) {
+    if (above.page !== below.page || cellsOf(lines, "total", "terms").length > 0) return [];
     const height = below.box.y - bottomOf(above.box) - 2 * shape.gap;
-    if (cellsOf(lines, "total", "terms").length > 0) return [];
-    const hasBlur = cellsOf(lines, "blur").length > 0;
     const isEmpty = lines.reduce((sum, { box }) => sum + box.height, 0) <= 2 * shape.gap;
-    const hasRoom = hasBlur ? height >= 0.6 * shape.height : isEmpty && height >= 0.8 * shape.height;
-    if (!shape.isRegular || !hasRoom || above.page !== below.page) return [];
-    return createBlankRows(
-        { page: above.page, box: { ...shape.column.box, y: bottomOf(above.box) + shape.gap, height } },
-        shape,
-    );
+    const isRow = hasUnreadInk(lines, shape)
+        ? height >= 0.6 * shape.height
+        : shape.isRegular && isEmpty && height >= 0.8 * shape.height;
+    const box = { ...shape.column.box, y: bottomOf(above.box) + shape.gap, height };
+    return isRow ? createBlankRows({ page: above.page, box }, shape) : [];
+}
+
+/** Unread ink between an edge `leg` and the header or footer is a row, if one fits there. `outerLines` start at the leg. */
+function findFadedEdgeRow(outerLines, { region }, shape) {
+    const endIndex = outerLines.findIndex(endsHeader);
+    const lines = outerLines.slice(0, Math.max(0, endIndex));
+    if (!hasUnreadInk(lines, shape) || outerLines[endIndex].page !== region.page) return [];
+    const { box } = outerLines[endIndex];
+    const room = Math.max(box.y - bottomOf(region.box), region.box.y - bottomOf(box)) - shape.gap;
+    const pitch = shape.height + shape.gap;
+    const hasOtherText = cellsOf(lines, "plain", "wording").some((cell) => !isUnread(cell) && !cell.isCaption);
+    return room > 0.7 * pitch && room < 2 * pitch && !hasOtherText ? [blankLeg(regionOf(lines))] : [];
 }
 
 /** Returns the leading `outerLines` that could be one more leg: those near `region`, up to the totals or column headers. */
@@ -199,6 +153,21 @@ function findAbsorbedRows(leg, legs, shape) {
     return Array.from({ length: Math.max(countByHeight, countByPrice) - 1 }, () => blankLeg(regionOf(blurredLines)));
 }
 
+/** Keeps one row for unreadable fragments that together are no taller than a leg. */
+function mergeFragments(legs, { height, gap }) {
+    const isFragment = ({ bets, price }) => bets.length === 1 && bets[0].doubts.market && price.doubt;
+    const merged = [];
+    for (const leg of legs) {
+        const above = merged.at(-1);
+        const areFragments = above && [above, leg].every(isFragment) && above.region.page === leg.region.page;
+        const box = areFragments && !(above.teams && leg.teams) && boxAround([above.region, leg.region]);
+        if (box && box.height < height + gap)
+            merged.splice(-1, 1, { ...(leg.teams ? leg : above), region: { ...leg.region, box } });
+        else merged.push(leg);
+    }
+    return merged;
+}
+
 /** The legs, each with its `region`, and a blank leg wherever the image shows a row that gave nothing. */
 export function addUnreadRows(found, lines) {
     const legs = found.map((leg) => ({ ...flagBetsBesideBlur(leg, found, lines), region: regionOf(leg.lines) }));
@@ -207,10 +176,11 @@ export function addUnreadRows(found, lines) {
         return traces.length > 0 ? [blankLeg(regionOf(traces))] : [];
     }
     const shape = measureLegs(legs, lines);
-    const fringes = [
-        listFringeLines(lines.slice(0, legs[0].firstRow).reverse(), legs[0], shape).reverse(),
-        listFringeLines(lines.slice(legs.at(-1).lastRow + 1), legs.at(-1), shape),
+    const edges = [
+        [lines.slice(0, legs[0].firstRow).reverse(), legs[0]],
+        [lines.slice(legs.at(-1).lastRow + 1), legs.at(-1)],
     ];
+    const fringes = [listFringeLines(...edges[0], shape).reverse(), listFringeLines(...edges[1], shape)];
     const shifted = flagShiftedPrices(legs, fringes, shape);
     if (shifted.some((leg, index) => leg !== legs[index])) return shifted;
     const inner = legs.flatMap((leg, index) => {
@@ -221,9 +191,9 @@ export function addUnreadRows(found, lines) {
         const rows = findUnclaimedRows(between, shape, true);
         return [...ownRows, ...(rows.length ? rows : findFadedRows(leg.region, next.region, between, shape))];
     });
-    return flagShiftedMatches([
-        ...findUnclaimedRows(fringes[0], shape),
-        ...inner,
-        ...findUnclaimedRows(fringes[1], shape),
-    ]);
+    const [rowsAbove, rowsBelow] = edges.map(([outerLines, leg], index) => {
+        const rows = findUnclaimedRows(fringes[index], shape);
+        return rows.length > 0 ? rows : findFadedEdgeRow(outerLines, leg, shape);
+    });
+    return flagShiftedMatches(mergeFragments([...rowsAbove, ...inner, ...rowsBelow], shape));
 }

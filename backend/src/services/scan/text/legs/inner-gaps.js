@@ -4,15 +4,16 @@ import { holds } from "../lines/cells.js";
 import { inDoubt } from "../wording/read-bet.js";
 import { isSound } from "./bet.js";
 import { readLegAt } from "./block.js";
+import { isUnreadLine } from "./blurs.js";
 import { gapBetween, getWidestGap } from "./spacing.js";
 
 /** In line heights. */
 const MIN_GAP_DIFFERENCE = 0.4;
 
-/** The widest gap between the lines of `leg` that hold its match, bet or price. */
+/** The widest gap between the lines of `leg` that hold its match, bet, price or a blur. */
 function getInnerGap(leg, lines) {
     const rows = leg.lines
-        .filter((line) => holds(line, "match", "wording", "price"))
+        .filter((line) => holds(line, "match", "wording", "price", "blur"))
         .map((line) => lines.indexOf(line));
     return Math.max(0, getWidestGap(lines.slice(rows[0], rows.at(-1) + 1)));
 }
@@ -45,6 +46,8 @@ export function splitMergedLegs(legs, lines, knowledge) {
         const halves = [leg.lines.slice(0, boundary), leg.lines.slice(boundary)].map((half) =>
             readLegAt(half, lines, knowledge),
         );
-        return halves.every(({ teams, price }) => teams || price.isLegible) ? halves : leg;
+        return halves.every((half) => half.teams || half.price.isLegible || half.lines.every(isUnreadLine))
+            ? halves
+            : leg;
     });
 }

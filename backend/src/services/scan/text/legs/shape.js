@@ -3,6 +3,7 @@ import { cellsOf, endsHeader, holds } from "../lines/cells.js";
 import { isNextParagraphLine, isWrappedLine } from "../lines/paragraphs.js";
 import { isSound, isUnresolved } from "./bet.js";
 import { readLegAt } from "./block.js";
+import { LEG_ROLES } from "./costs.js";
 import { getWidestGap } from "./spacing.js";
 
 /** In line heights: how much wider than any gap inside a leg the gap to the header or the footer must be. */
@@ -47,6 +48,23 @@ export function trimToCommonShape(legs, lines, knowledge) {
         return cutsWrap ? leg : trimLeg(leg, leg.lines.slice(from, to), lines, knowledge);
     });
 }
+
+/** Releases the edge lines that hold only a caption or a code, as their date may be the neighboring leg's. */
+export const releaseIdleLines = (legs, lines) =>
+    legs.map((leg) => {
+        const isIdle = ({ role, text, box, isCaption, isBroken }) =>
+            !LEG_ROLES.includes(role) ||
+            ((isCaption || isBroken) && box !== leg.price.box && !leg.bets.some(({ words }) => words?.includes(text)));
+        const isUsed = (line) => isCoreLine(line, leg) || !line.cells.every(isIdle);
+        const usedLines = leg.lines.slice(leg.lines.findIndex(isUsed), leg.lines.findLastIndex(isUsed) + 1);
+        if (usedLines.length === 0) return leg;
+        return {
+            ...leg,
+            lines: usedLines,
+            firstRow: lines.indexOf(usedLines[0]),
+            lastRow: lines.indexOf(usedLines.at(-1)),
+        };
+    });
 
 /** Cuts from an unreadable first or last leg the lines beyond a wide gap or a total, if that leaves a whole bet. */
 export function trimEdgeLegs(legs, lines, knowledge) {

@@ -7,13 +7,15 @@ import { hasInnerBlur } from "./blurs.js";
 /** In line heights. */
 const MAX_COLUMN_OFFSET = 3;
 
+const findPriceLine = ({ lines, price }) => lines.find(({ cells }) => cells.some(({ box }) => box === price.box));
+
 const isUnreadable = ({ teams, bets }) =>
     (!teams && !bets[0].isOutright) || bets.filter(({ doubts }) => doubts.market).length > bets.length / 2;
 
 /** Whether nothing ties the price to `leg`. Text on the price's line does, unless most of the slip is unreadable. */
 function isPriceDetached(leg, legs) {
     if (!isUnreadable(leg)) return false;
-    const priceLine = leg.lines.find(({ cells }) => cells.some(({ box }) => box === leg.price.box));
+    const priceLine = findPriceLine(leg);
     const doubtfulWords = leg.lines.flatMap(({ cells }) => cells.flatMap(({ doubts }) => doubts));
     return (
         Boolean(priceLine && !holds(priceLine, "match", "wording", "mark", "blur")) ||
@@ -43,16 +45,21 @@ function isUnlikePeers(price, peers) {
     );
 }
 
-/** A leg with no price and a price with no match may be the two ends of a column that slid by one row. */
+/**
+ * A leg with no price and a price to spare may be the two ends of a column that slid by one row. Each price between
+ * them is then on the line of its leg that is nearest to the unpriced one.
+ */
 function listShiftedLegs(legs) {
-    const unpricedIndex = legs.findIndex(
-        ({ teams, price, lines }) => teams && price.value === null && cellsOf(lines, "blur").length === 0,
+    const isUnpriced = ({ teams, price, lines }) =>
+        teams && price.value === null && cellsOf(lines, "blur").length === 0;
+    const hasSparePrice = (leg) => leg.price.value !== null && (!leg.teams || leg.hasSharedMatch || hasRivalPrice(leg));
+    function listRun(neighbors, edgeIndex) {
+        const run = neighbors.slice(0, neighbors.findIndex(hasSparePrice) + 1);
+        return run.slice(0, -1).every((leg) => findPriceLine(leg) === leg.lines.at(edgeIndex)) ? run : [];
+    }
+    return legs.flatMap((leg, index) =>
+        isUnpriced(leg) ? [...listRun(legs.slice(index + 1), 0), ...listRun(legs.slice(0, index).reverse(), -1)] : [],
     );
-    const spareIndex = legs.findIndex(
-        (leg) => leg.price.value !== null && (!leg.teams || leg.hasSharedMatch || hasRivalPrice(leg)),
-    );
-    if (unpricedIndex < 0 || spareIndex < 0) return [];
-    return legs.slice(Math.min(unpricedIndex, spareIndex), Math.max(unpricedIndex, spareIndex) + 1);
 }
 
 function isPriceSuspect(leg, legs) {

@@ -55,11 +55,18 @@ function findStackedTeams(lines, knowledge) {
     });
 }
 
+/** Splits at a separator, or else at the line break of two stacked names that were joined as one. */
+function splitNames({ text, firstText }) {
+    const separator = [/ (?:-|vs?\.?) /i, / ?\/ ?/].find((pattern) => pattern.test(text));
+    if (separator) return text.split(separator);
+    return firstText ? [firstText, text.slice(firstText.length + 1)] : [text];
+}
+
 /** Text that is a match only in a leg that has no other: "Leeds/Fulham" is usually a pick, and "AB 70" is an unusual name. */
 function findTeamsInText(lines, { isTeam, roleOf }) {
     const isName = (name) => isTeam(name) || (/\p{L}{2}/u.test(name) && roleOf(name).role !== "wording");
     return cellsOf(lines, "plain").flatMap((cell) => {
-        const names = cell.text.split(/ (?:-|vs?\.?) /i.test(cell.text) ? / (?:-|vs?\.?) /i : / ?\/ ?/);
+        const names = splitNames(cell);
         if (names.length !== 2 || !names.every(isName) || cell.doubts.length > 0) return [];
         const cost = 1.2 - 0.4 * names.filter(isTeam).length;
         return { teams: { home: names[0], away: names[1] }, cells: [cell], cost };

@@ -12,7 +12,10 @@ function restoreBetWords(lines, { betOf, roleOf }) {
             !upper.role &&
             isWrappedCell({ cell: upper, line: above }, { cell, line }) &&
             roleOf(textOf([upper, cell])).isAllKnown;
-        const isMarket = betOf([cell.text]).named && !cell.isDistinctive;
+        const next = line.cells[line.cells.indexOf(cell) + 1];
+        const precedesPick =
+            cell.field === "ignored" && next && !next.role && /\p{L}/u.test(next.text) && betOf([next.text]).hasPick;
+        const isMarket = precedesPick || (betOf([cell.text]).named && !cell.isDistinctive);
         return isMarket || above?.cells.some(isContinued) ? { ...cell, role: undefined, field: undefined } : cell;
     });
 }

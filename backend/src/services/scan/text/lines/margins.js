@@ -1,7 +1,7 @@
 // What stands at the edge of each row and only looks like a pick: its number, and the cross that removes it.
 import { rightOf } from "../../image/boxes.js";
 import { maxBy } from "../../image/numbers.js";
-import { mapFreeCells, overlap, pieceOf, textOf } from "./cells.js";
+import { cellsOf, mapFreeCells, overlap, pieceOf, textOf } from "./cells.js";
 
 const ROW_NUMBER =
     /^(?:[#[(]|(?:leg|se[lcz](?:e?[cz]?t?ione?)?|evento?|match|partita|parte?|riga|line|item|game|gara|n[or]?|(?:esito|scelta|pick|condi[tz]ione?|pronostico)(?= \d+: \p{L}))[.°]? ?)?(\d\d?|[A-J](?![.\p{L}]))(?:[.)\]](?!\d+(?![-/X\d]))\s?|(?<=\p{L} \d+) (?:of|di) \d+$|$|\s(?:- )?|(?<=\d)(?=\p{L}{3})|(?<=\p{L} \d+): )/iu;
@@ -13,6 +13,7 @@ const LEADING_STROKE = /^[1ILl](?: |$)/;
 const TRAILING_STROKE = / [1ILl]$/;
 const ICON = /^[^FB ] [\p{L}\d]/u;
 const CROSS_BEFORE_PICK = /^x (?:over|under|s[iì]|yes|no|(?:no ?)?goa?l)\b/i;
+const SIGN_MARKET = /result|handicap|draw_no_bet|double_chance|ht_ft|combo|other/;
 const CROSS = /^x(?:\s|$)/i;
 
 const endsWithPrice = ({ cells }) => /\d[.,/]\d/.test(cells.at(-1).text);
@@ -65,6 +66,18 @@ export function dropRowNumbers(lines, { betOf }) {
     const numbered = [...listItems, ...(maxBy(counts, ({ length }) => length) ?? [])];
     const bulletedLines = lines.map((line) => (listItems.includes(line.cells[0]) ? { ...line, bulleted: true } : line));
     return withoutOpening(bulletedLines, numbered, ROW_NUMBER).filter(({ cells }) => cells.length);
+}
+
+/** A single is numbered too. Its bare "1" shows as a row number only by spoiling a market that takes no such pick. */
+export function dropLoneRowNumber(lines, { betOf }) {
+    function isRowNumber({ text }) {
+        if (!/^1 \p{L}/u.test(text)) return false;
+        const [bet, remainder] = [text, text.slice(2)].map((betText) => betOf([betText]));
+        const isSpoiled = Object.keys(bet.doubts).length > Object.keys(remainder.doubts).length;
+        return isSpoiled && remainder.named && !SIGN_MARKET.test(remainder.market) && !remainder.player;
+    }
+    if (cellsOf(lines, "match").filter(({ strength }) => strength >= 2).length > 1) return lines;
+    return withoutOpening(lines, lines.flatMap(({ cells }) => cells.slice(0, 1)).filter(isRowNumber), /^1 /);
 }
 
 /** The cells that stand in the column of this one's first character. */

@@ -8,7 +8,7 @@ import { confirmAlignedMatches, markPairPicks, trimRecurringNameWords } from "./
 import { restoreFalseTotals } from "./false-totals.js";
 import { joinLabelledTeams } from "./labelled-teams.js";
 import { markFieldLabels } from "./labels.js";
-import { dropCrosses, dropIcons, dropRowNumbers, dropRules } from "./margins.js";
+import { dropCrosses, dropIcons, dropLoneRowNumber, dropRowNumbers, dropRules } from "./margins.js";
 import { dropWatermarks, markNoise, markPayoutBadges } from "./noise.js";
 import { markOutrights } from "./outrights.js";
 import { markPeriods } from "./periods.js";
@@ -55,6 +55,7 @@ export function markLines(page, index, knowledge) {
         markMatches,
         markDottedTimes,
         ...(page.isTyped ? [] : [dropCrosses]),
+        dropLoneRowNumber,
         joinWrappedRows,
         markPeriods,
         joinWrappedPhrases,

@@ -20,7 +20,7 @@ function isFurniture(mark, line, lines) {
     );
 }
 
-const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun|lun|sab)$/i;
+const WEEKDAY = /^\(?(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun|lun|sab)(?:day)?\)?$/i;
 const TEAM_TOTAL = /^total[es]? | total[es]?$/i;
 const CODE = /\S*\d{3}(?![.,]5\b)\S*|\b\p{Lu}{3}\d\b/gu;
 

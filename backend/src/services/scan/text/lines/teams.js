@@ -149,6 +149,7 @@ const MISREAD_LEAGUE_CODE = new RegExp(
 /** The start of a date whose time wrapped. "Wednesday" also ends a club's name. */
 const TRAILING_DAY =
     /(?<= (?:-|vs?\.?) .+) (?:(?:mon|tues|thurs|fri|satur|sun)day|(?:lune|marte|mercole|giove|vener)d[iì]|sabato|domenica|del|ore|alle)$/iu;
+const LEADING_DAY = /^(?:mon|tue|thu|fri|sat|sun|lun|gio|ven|sab|dom) - /i;
 const BRACKETED_CODE = /^\(\p{Lu}{3}[\p{Lu}\d]?\) (?=\p{L}.*(?:-| [vV][sS]?\.? ))/u;
 const BRACKETED_OPPONENT = / \((?:vs?\.?|at) (\p{L}[^)]+)\)?$/iu;
 
@@ -163,6 +164,7 @@ function withClearEdges(text, { isTeam, roleOf }) {
         .replace(MISREAD_LEAGUE_CODE, (code, homeTeam) => (isTeam(homeTeam) ? "" : code))
         .replace(BRACKETED_CODE, "")
         .replace(TRAILING_DAY, "")
+        .replace(LEADING_DAY, "")
         .replace(/^(?:in|for|on|per|su) (?=\p{L}.* (?:-|vs?\.?) )/iu, "")
         .replace(BRACKETED_OPPONENT, " to beat $1")
         .replace(/(?<=\p{L}{3} )O(?=[4-9](?![.,]?\d))/gu, "0")
@@ -232,11 +234,12 @@ export function markMatches(printedLines, knowledge) {
     const sureTeams = cellsOf(markedLines, "match")
         .filter((match) => match.strength > 2 || isVersus(match))
         .flatMap(({ teams }) => Object.values(teams));
+    const usesVersus = cellsOf(markedLines, "match").some(isVersus);
     // "Winning Margin - Leeds" is a market and its pick, where Leeds has a surer match.
     const isPick = (cell) =>
         cell.strength <= 2 &&
         !isVersus(cell) &&
-        sureTeams.some((team) => cell.teams.away.includes(team)) &&
-        !knowledge.isTeam(cell.teams.home);
+        ((sureTeams.some((team) => cell.teams.away.includes(team)) && !knowledge.isTeam(cell.teams.home)) ||
+            (usesVersus && sureTeams.includes(cell.teams.home) && !knowledge.isTeam(cell.teams.away)));
     return markedLines.map((line, row) => (line.cells.some(isPick) ? markLine(lines[row], knowledge, isPick) : line));
 }

@@ -81,7 +81,7 @@ export function dropPriceLabels(lines, { betOf, isTeam, roleOf }) {
         const isBeforeWrappedPrice =
             cell === line.cells.at(-1) && lines[lines.indexOf(line) + 1]?.cells[0]?.role === "price";
         const lastWord = cell.text.split(" ").at(-1);
-        if (isBeforeWrappedPrice && (PRICE_LABEL.test(lastWord) || /^at$/i.test(lastWord)))
+        if (isBeforeWrappedPrice && (PRICE_LABEL.test(lastWord) || /^(?:at|\/)$/i.test(lastWord)))
             return pieceOf(cell, 0, cell.text.length - lastWord.length);
         const price = line.cells[line.cells.indexOf(cell) + 1];
         // "@" is often read as a zero, or as a round letter.

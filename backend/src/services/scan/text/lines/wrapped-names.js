@@ -10,6 +10,7 @@ const NAME = /^(?:[\p{L}&]|\d\d+ )[\p{L}\d .'&-]+$/u;
 const NAME_SUFFIX = /^(?:\p{Lu}{2}|0\d|9\d|U\d\d|\((?:W|F)\))$/u;
 const FIRM_SEPARATOR = /(?<=\S)(?: - ?|- | (?:vs?\.?|[@:/]) )/i;
 const INITIAL = / \p{L}\.$/u;
+const LEADING_INITIAL = /^\p{Lu}\. /u;
 const SECOND_SIDE = /^vs?\.?\s\p{L}[\p{L}\d .'&-]+$/iu;
 const TRAILING_PICK = / [12X]{1,2}$/;
 const EVENT_CODE = /^\d{3,} /;
@@ -44,7 +45,12 @@ function joinAtSeparator(lines, knowledge) {
         if (!lower || !NAME.test(lower.cell.text) || [upper.line, lower.line].every(isPriced)) return [];
         const texts = [upper.cell.text, lower.cell.text];
         if (texts.some((text) => FIRM_SEPARATOR.test(text))) return [];
-        if (/ (?:vs?\.?|\/)$/i.test(texts[0]) || (SECOND_SIDE.test(texts[1]) && isNameText(texts[0], knowledge)))
+        if (
+            / (?:vs?\.?|\/)$/i.test(texts[0]) ||
+            (SECOND_SIDE.test(texts[1]) &&
+                isNameText(texts[0], knowledge) &&
+                !texts.every((text) => LEADING_INITIAL.test(text)))
+        )
             return { upper, lower };
         const separator = upper.cell.openEnd ?? (lower.line.hasLeadingDash && "-");
         const areNames = separator && texts.every((text) => isNameText(text, knowledge));
@@ -176,13 +182,21 @@ function extendSide(lines, side, knowledge) {
     function isWrapped(pair) {
         const teams = getSides(pair.match.cell);
         const partText = pair.part.cell.text.replace(EVENT_CODE, "");
+        const previousMatch = side === "home" && matches[matches.indexOf(pair.match) - 1];
+        if (previousMatch && isTeam(partText) && Object.values(getSides(previousMatch.cell)).includes(partText))
+            return false;
         if (isTeam(side === "home" ? `${partText} ${teams.home}` : `${teams.away} ${partText}`)) return true;
         if (isFieldOfEveryLeg || !pair.isFull || isOtherField(pair, matches, entries)) return false;
         if (isUnknownCompetition(pair, matches, entries, knowledge)) return false;
         if (isTeam(partText) && !FIRM_SEPARATOR.test(pair.match.cell.text)) return false;
         const areBothPhrases = [teams[side], partText].every((text) => /\p{L}{3} \p{L}{4}/u.test(text));
         if ((isTeam(teams[side]) || areBothPhrases) && !hasOtherWraps) return false;
-        if (isTeam(teams[side]) && isPriced(pair.part.line) && partText.includes(" ")) return false;
+        if (
+            isTeam(teams[side]) &&
+            isPriced(pair.part.line) &&
+            (partText.includes(" ") || pair.match.line.cells.at(-1) === pair.match.cell)
+        )
+            return false;
         if (isTeam(teams[side]) && hasCaption(pair.part) && !matches.some(hasCaption)) return false;
         const endsWithBet = side === "away" && (TRAILING_PICK.test(teams.away) || betOf([teams.away]).named);
         const isInTable =

@@ -49,7 +49,7 @@ const listFreeTexts = ({ cells }) => cells.filter(({ role }) => !role).map(({ te
 export function joinWrappedPhrases(lines, { roleOf, betOf, isTeam }) {
     const loose = (...cells) => roleOf(textOf(cells)).looseWords;
     const isPhraseIncomplete = (cell, below) =>
-        / (?:[&/+oe]|or|and)$/i.test(cell.text) ||
+        / (?:[&/+e]|(?<![:>-] )o|or|and)$/i.test(cell.text) ||
         (!isTeam(below.text) && loose(cell, below) < loose(cell) + loose(below));
     const isPartOfName = ({ text }) => roleOf(text).isAllKnown && !betOf([text]).hasPick;
     const isOneName = (cell, below) => roleOf(textOf([cell, below])).isOnePhrase && [cell, below].every(isPartOfName);
@@ -93,8 +93,17 @@ export function joinWrappedPhrases(lines, { roleOf, betOf, isTeam }) {
         roleOf(below.text).role === "noise" &&
         lowerLine.cells.length === 1 &&
         isWrappedCell({ cell, line }, { cell: below, line: lowerLine });
+    const closesBracket = (cell, below) => /\([^)]*$/.test(cell.text) && /^[^(]*\)$/.test(below.text);
     const spoilsBet = (cell, below) => isSound(betOf([cell.text])) && betOf([textOf([cell, below])]).market === "other";
-    const checks = [wrapsBelowPick, isPhraseIncomplete, isOneName, splitsTeam, splitsPlayer, wrapsBeforeFiller];
+    const checks = [
+        wrapsBelowPick,
+        isPhraseIncomplete,
+        isOneName,
+        splitsTeam,
+        splitsPlayer,
+        wrapsBeforeFiller,
+        closesBracket,
+    ];
     const getDelimiter = (cell, below, line, lowerLine) =>
         !startsRow(cell, below, line, lowerLine) &&
         checks.some((check) => check(cell, below, line, lowerLine)) &&
