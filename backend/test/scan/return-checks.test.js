@@ -112,3 +112,7 @@ test("Rimborso X is a market and not the label of a refund", () => {
         { market: "draw_no_bet", pick: "2" },
     ]);
 });
+
+test("a number of days after Payout is not the return", () => {
+    expect(listPrices(readFooter("Stake 5.00", "Payout within 30 days"))).toEqual([1.85, 3.1, 2.45]);
+});

@@ -10,15 +10,20 @@ import { getBetIdentity, isWhole } from "./conditions.js";
 
 const MAX_GROUP_SIZE = 4;
 
-/** The cheapest partition of `lines` into runs `{ group, bets, cost }`. `readRun` gives the `bets` and `cost` of a group. */
-export function findCheapestPartition(lines, readRun) {
+/**
+ * The cheapest partition of `lines` into runs `{ group, bets, cost }`. `readRun` gives the `bets` and `cost` of a group.
+ * It is slow, so it is skipped where `getMinCost`, a lower bound, already rules the group out.
+ */
+export function findCheapestPartition(lines, readRun, getMinCost = () => -Infinity) {
     const prefixes = [{ runs: [], cost: 0 }];
     for (let to = 1; to <= lines.length; to++) {
-        for (let from = Math.max(0, to - MAX_GROUP_SIZE); from < to; from++) {
+        prefixes[to] = { cost: Infinity };
+        for (let from = to - 1; from >= Math.max(0, to - MAX_GROUP_SIZE); from--) {
             const group = lines.slice(from, to);
+            if (prefixes[from].cost + getMinCost(group) > prefixes[to].cost) continue;
             const run = { group, ...readRun(group) };
             const cost = prefixes[from].cost + run.cost;
-            if (cost < (prefixes[to]?.cost ?? Infinity)) prefixes[to] = { runs: [...prefixes[from].runs, run], cost };
+            if (cost <= prefixes[to].cost) prefixes[to] = { runs: [...prefixes[from].runs, run], cost };
         }
     }
     return prefixes.at(-1).runs;

@@ -7,6 +7,8 @@ import { chooseBet, isSound, isUnresolved } from "./bet.js";
 import { isPair, listColumnForms } from "./condition-lines.js";
 
 export const MERGED_CONDITION_COST = 2;
+/** Negative, as two whole bets may also read as one that repeats itself. */
+export const WHOLE_BET_COST = -0.01;
 
 const MARKET_WITH_SEPARATOR = /\p{L}{3}(?: ?: ?| - )\S/u;
 const MARKET_WITH_LINE = /\p{L}{4}.* (?:over|under) \d+[.,]5/iu;
@@ -47,8 +49,7 @@ export function readCondition(group, teams, knowledge) {
         MARKET_WITH_LINE.test(textOf(cells));
     if (isAside && !mayBeCondition) return { bet: null, cost: 0.85 * cells.length };
     const isBare = !bet.named && bet.market !== "other";
-    // Two whole bets may also read as one that repeats itself.
-    const ownCost = isSound(bet) && bet.hasPick ? -0.01 : 0.05;
+    const ownCost = isSound(bet) && bet.hasPick ? WHOLE_BET_COST : 0.05;
     return {
         bet: isBlurred ? inDoubt(bet, "unreadable") : bet,
         cost: cost + 0.5 * isBare + isBlurred + ownCost + MERGED_CONDITION_COST * TWO_PICKS.test(textOf(cells)),

@@ -9,6 +9,7 @@ import { isPair } from "./condition-lines.js";
 import { findCheapestPartition, flagIncompleteRuns, memoizeByRun, mergeRuns } from "./condition-runs.js";
 import {
     MERGED_CONDITION_COST,
+    WHOLE_BET_COST,
     getBetIdentity,
     hidesConditions,
     isSelfContained,
@@ -37,7 +38,10 @@ function listBetsWithUnusedSigns(group, readGroup) {
     return [...readUnusedSign(group[0], group.slice(1)), bet, ...readUnusedSign(group.at(-1), group.slice(0, -1))];
 }
 
-/** Returns the cost of a group's layout: a bullet, a finished "market: pick" or a wide gap inside it, and its line count. */
+/**
+ * Returns the cost of a group's layout: a bullet, a finished "market: pick" or a wide gap inside it, and its line count.
+ * Without the group's `bet`, the cost is a lower bound.
+ */
 function createLayoutCost(lines, readGroup, { roleOf }) {
     const isWholeBet = (line) => isWhole(readGroup([line]));
     const isWholePair = (line) => isPair(line) && isWholeBet(line);
@@ -54,9 +58,9 @@ function createLayoutCost(lines, readGroup, { roleOf }) {
     const getJoinCost = (above, below) =>
         (isBoundary(above, below) ? 3 : 0) + (gapBetween(above, below) > 1.4 * minGap + 0.3);
 
-    function getLineCountCost(group, lineCount) {
+    function getLineCountCost(group, lineCount, bet) {
         const hasSeveralMarkets =
-            isUnresolved(readGroup(group).bet) && group.filter((line) => readGroup([line]).bet?.named).length > 1;
+            Boolean(bet) && isUnresolved(bet) && group.filter((line) => readGroup([line]).bet?.named).length > 1;
         const mergeCost =
             MERGED_CONDITION_COST *
             (hasSeveralMarkets || group.some(isWholePair) || group.filter(isWholeBet).length > 1);
@@ -69,9 +73,9 @@ function createLayoutCost(lines, readGroup, { roleOf }) {
         );
     }
 
-    return (group, lineCount) =>
+    return (group, lineCount, bet) =>
         sum(group.slice(1).map((line, index) => getJoinCost(group[index], line))) +
-        getLineCountCost(group, lineCount) +
+        getLineCountCost(group, lineCount, bet) +
         MERGED_CONDITION_COST * group.at(-1).cells.at(-1).text.endsWith(":") +
         0.6 * (hasBullets && !group[0].bulleted) +
         0.6 * (lines.some(endsWithPick) && !endsWithPick(group.at(-1)));
@@ -114,7 +118,10 @@ export function readStackedConditions(lines, teams, knowledge) {
                 (lineCount > 1 && !isWrappedLine(...group.slice(-2)) && !isWrappedLine(...group))) &&
             [group.slice(0, lineCount), group.slice(-lineCount)].some((part) => isSelfContained(part, readGroup));
         const mergeCount = spoilsCondition + hidesConditions(group, readGroup);
-        return { bets, cost: cost + skipsLine + getLayoutCost(group, lineCount) + MERGED_CONDITION_COST * mergeCount };
+        return {
+            bets,
+            cost: cost + skipsLine + getLayoutCost(group, lineCount, bet) + MERGED_CONDITION_COST * mergeCount,
+        };
     }
     const hasWholeLine = lines.some((line) => isWhole(readGroup([line])));
     const isReversed = (group, pickRow) =>
@@ -123,10 +130,14 @@ export function readStackedConditions(lines, teams, knowledge) {
         group.every((line, row) => Boolean(readGroup([line]).bet?.named) === (row === pickRow));
     const getRunReader = remembered((lineCount) => memoizeByRun(lines, (group) => readRun(group, lineCount)));
     return SHAPES.flatMap(({ lineCount, pickRow }) => {
-        const runs = findCheapestPartition(lines, (group) => {
+        function readOrderedRun(group) {
             const { bets, cost } = getRunReader(lineCount)(group);
             return { bets, cost: cost + REVERSED_ORDER_COST * (lineCount > 1 && isReversed(group, pickRow)) };
-        });
+        }
+        // Lines without wording may be no condition, and then have no layout cost.
+        const getMinCost = (group) =>
+            WHOLE_BET_COST + (cellsOf(group, "wording").length > 0 ? getLayoutCost(group, lineCount) : 0);
+        const runs = findCheapestPartition(lines, readOrderedRun, getMinCost);
         const isProven = runs.some(
             ({ group, bets }) => group.length >= lineCount && !group.every(isPair) && bets.some(isCertain),
         );

@@ -32,8 +32,9 @@ const LABELLED_VALUE = new RegExp(
 const REFERENCE_NUMBER = /^#?\d{5,}$|\d{4}\//;
 /** These also label a market or a price. */
 const GENERIC_LABEL = /^(?:t[o0]t(?:ale?)?|scomm?(?:essa)?|somma|sum|prezzo|val(?:ore|ue)|due|gioc)$/i;
-/** In "Wager: 4 Folds" the number is no amount. */
-const COUNTED_NOUN = /^[ -]?(?:fold|leg|bets|lines|selections|eventi|comb)/i;
+/** In "Wager: 4 Folds" and "Payout within 30 days" the number is no amount. */
+const COUNTED_NOUN =
+    /^[ -]?(?:fold|leg|bets|lines|selections|eventi|comb|days|months|years|hours|giorni|gg|mesi|anni)/i;
 const PENCE = /(?<![\d.,])(\d?[05])p\b(?!\.m)/gi;
 
 /** "Bet: 55.00" is a stake, but "bet365", "Bet: 1X2", "Giocata: 2" and "To Win 2nd Half" are not. */
