@@ -51,6 +51,21 @@ test("total odds that are rounded to a fraction flag no price", () => {
     expect(listPrices(readFooter("Stake 10.00", "Total odds 13/1"))).toEqual([1.85, 3.1, 2.45]);
 });
 
+test("an unprinted bonus of a round percentage flags no price", () => {
+    const legs = [
+        "Leeds v Fulham",
+        "Draw    6/4",
+        "Everton v Arsenal",
+        "Draw    2/1",
+        "Wolves v Chelsea",
+        "Draw    3/1",
+        "Burnley v Brighton",
+        "Draw    1/1",
+    ];
+    const slip = readPhotos([...legs, "Stake 10.00", "Returns 660.00"].join("\n"));
+    expect(listPrices(slip)).toEqual([2.5, 3, 4, 2]);
+});
+
 test("a cash-out flags no price", () => {
     expect(listPrices(readFooter("Stake 10.00", "Cashed Out", "Returned 31.40"))).toEqual([1.85, 3.1, 2.45]);
 });

@@ -1,7 +1,6 @@
 // Holds the legs against the printed totals. A total may flag a value or offer one; it never fills one in.
 import { sumAmounts } from "@novanta/rules/money/amounts.js";
 import { isOdds } from "@novanta/rules/money/odds.js";
-import { range } from "../image/numbers.js";
 import { CENT, isLikelyLeg, isRead, isRoundAmount, multiplyPrices, toHundredths } from "./arithmetic.js";
 import { blankLeg } from "./legs/holes.js";
 import {
@@ -11,6 +10,7 @@ import {
     findMisreadFraction,
     flagPrices,
     hasOtherExplanation,
+    hasUnprintedBonus,
     isMisreadStake,
     repriced,
 } from "./mismatches.js";
@@ -69,12 +69,6 @@ export function addCountedLegs(legs, { legCount }) {
         : [...legs, ...blanks];
 }
 
-/** Italian bookmakers multiply the total by 3 to 5% for each leg from the fifth, and may not say so. */
-function isCompoundBonus({ value, slack }, legs) {
-    const isTotal = (factor) => Math.abs(multiplyPrices(legs) * factor - value) <= slack + CENT * factor;
-    return [1.03, 1.035, 1.04, 1.05].some((rate) => range(1, legs.length - 4).some((count) => isTotal(rate ** count)));
-}
-
 function explainMismatch(legs, targets, printed) {
     const [target] = targets;
     const areAgreed = targets.every(({ value, slack }) => Math.abs(value - target.value) <= slack + target.slack);
@@ -91,7 +85,7 @@ function explainMismatch(legs, targets, printed) {
     // Total odds may be rounded to a customary fraction, such as 17/2.
     const isRounded = targets.length === 1 && printed.totalOdds > 0 && Number.isInteger(2 * printed.totalOdds);
     if (isRounded && legs.length > 1 && Math.abs(excess - 1) < MAX_ROUNDING_ERROR) return { legs };
-    if (correctedPrices.some(Boolean) && !isCompoundBonus(target, legs)) {
+    if (correctedPrices.some(Boolean) && !hasUnprintedBonus(legs, target)) {
         return {
             legs: legs.map((leg, index) =>
                 correctedPrices[index] ? repriced(leg, correctedPrices[index], "total_differs") : leg,

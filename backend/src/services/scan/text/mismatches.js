@@ -1,12 +1,16 @@
 // Explains or flags prices that do not make a printed total.
 import { parseOdds } from "@novanta/rules/money/odds.js";
 import { distance } from "fastest-levenshtein";
-import { CENT, isRead, toHundredths } from "./arithmetic.js";
+import { range } from "../image/numbers.js";
+import { CENT, isRead, multiplyPrices, toHundredths } from "./arithmetic.js";
 import { cellsOf } from "./lines/cells.js";
 
 /** The least part of a return that is left after tax. */
 export const MIN_NET_RATIO = 0.8;
 export const MAX_UNPRINTED_BOOST = 1.25;
+const BONUS_STEP = 0.025;
+const MAX_BONUS_STEPS_PER_LEG = 4;
+const COMPOUND_RATES = [1.03, 1.035, 1.04, 1.05];
 
 export const differInOneDigit = (a, b) => distance(a.toFixed(2), b.toFixed(2)) === 1;
 const mayBeMisread = (printedAmount, amount) =>
@@ -30,6 +34,20 @@ export function findMisreadFraction({ lines, price }, fitsTotal) {
         .filter((variant) => /^[1-9]\d*\/[1-9]\d?$/.test(variant))
         .map((variant) => parseOdds(variant))
         .find((value) => value && fitsTotal(value));
+}
+
+/**
+ * Whether `target` is the odds of `legs` with a customary bonus: a round percentage of the return or of the winnings, or
+ * 3 to 5% for each leg from the fifth, as in Italy.
+ */
+export function hasUnprintedBonus(legs, { value, slack }) {
+    const odds = multiplyPrices(legs);
+    const isTarget = (boostedOdds, tolerance = slack) => Math.abs(boostedOdds - value) <= tolerance;
+    const isRoundBonus = range(1, MAX_BONUS_STEPS_PER_LEG * (legs.length - 2)).some((stepCount) =>
+        [odds, odds - 1].some((base) => isTarget(odds + base * stepCount * BONUS_STEP)),
+    );
+    const compoundFactors = COMPOUND_RATES.flatMap((rate) => range(1, legs.length - 4).map((count) => rate ** count));
+    return isRoundBonus || compoundFactors.some((factor) => isTarget(odds * factor, slack + CENT * factor));
 }
 
 /** Whether `stake` is a misreading of `impliedStake`. A round one within `maxBonus` of it may leave out an unprinted bonus. */
