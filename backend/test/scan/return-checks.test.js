@@ -131,3 +131,7 @@ test("Rimborso X is a market and not the label of a refund", () => {
 test("a number of days after Payout is not the return", () => {
     expect(listPrices(readFooter("Stake 5.00", "Payout within 30 days"))).toEqual([1.85, 3.1, 2.45]);
 });
+
+test("All Doubles is a system's size", () => {
+    expect(readFooter("All Doubles (3)", "Total stake 3.00").systemK).toBe(2);
+});

@@ -33,6 +33,7 @@ describe("a misread keyword", () => {
         ["First H alf Corners | Over 4.5", { market: "corners_1h", pick: "over" }],
         ["Double Chance e Total Goals | Draw or Como Under 3.5", { market: "combo", pick: "X2+under" }],
         ["DOUBLE CHANCE 0 TOTAL GOALS: DRAW OR COMO 0 UNDER 1.5", { market: "combo", pick: "X2+under" }],
+        ["MARSH 0. SEGNA | SI", { market: "scorer", player: "MARSH O." }],
         ["RISULTRTD ESATTO: 2-1", { market: "correct_score", pick: "2-1" }],
         ["KANE H. PRINO MARCATORE", { market: "first_scorer", player: "KANE H." }],
         ["Timo Werner Ouer 1.5 Shots on Tanget", { market: "player_shots_on_target", player: "Timo Werner" }],
@@ -92,6 +93,10 @@ test.each([
 
 test("a dash after a handicap's line divides it from the pick", () => {
     expect(readPrintedBet("1X2 H-2 - 1")).toMatchObject({ market: "handicap", pick: "1", line: -2 });
+});
+
+test.each(["2 - Handicap Result (-1)", "2 (HANDICAP 1X2 -1)"])("the line in %s is the home team's", (printed) => {
+    expect(readPrintedBet(printed)).toEqual(expect.objectContaining({ pick: "2", line: -1, doubts: {} }));
 });
 
 test("an address does not name the second half", () => {

@@ -1,5 +1,5 @@
 import { agreed, lineAmong, signOf, takeAgreed } from "./bag.js";
-import { isGoals, isWhole } from "./kinds.js";
+import { holds, isGoals, isWhole } from "./kinds.js";
 
 const followsHead = (token, tokens) => isWhole(token) && tokens[tokens.indexOf(token) - 1]?.kind === "handicap";
 
@@ -28,7 +28,12 @@ function takeStartingScore(bag) {
 
 /** The sign that a figure follows, and so belongs to: "Everton +1". */
 function ownerOf(start, signs, tokens) {
-    const owner = signs.findLast((sign) => sign.part === start.part && tokens.indexOf(sign) < tokens.indexOf(start));
+    const isOwner = (sign) => {
+        const span = tokens.slice(tokens.indexOf(sign), tokens.indexOf(start));
+        // In "2 - Handicap (-1)", the figure belongs to the market's name.
+        return sign.part === start.part && span.length > 0 && (sign.kind === "side" || !holds(span, "handicap"));
+    };
+    const owner = signs.findLast(isOwner);
     const previous = tokens.slice(0, tokens.indexOf(start)).findLast(({ kind }) => kind !== "and");
     const token = owner ?? (previous?.kind === "side" ? previous : null);
     return token && signOf(token);

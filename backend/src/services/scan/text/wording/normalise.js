@@ -22,7 +22,10 @@ const FALSE_DIGITS = [
         /(?<=(?<!\p{L})(?!SQUADRA|TEAM|TEMPO|ESITO|SEGNO)\p{Lu}{3,} )1(?=\. (?:U\/[O0] |SEGNA|CARTELLINO|AMMONITO))/gmu,
         "I",
     ],
-    [/(?<=(?:marcatore|scorer)\W+\p{L}{3,} )0(?=\.$)/giu, "O"],
+    [
+        /(?<=(?:marcatore|scorer)\W+\p{L}{3,} )0(?=\.$)|(?<=\p{L}{3} )0(?=\. (?:u\/o|segna|cartellino|ammonito|marc))/giu,
+        "O",
+    ],
     [/\b8(?=TTS)/g, "B"],
     [/^01 (?=\p{L}{2})/gu, ""],
 ];
@@ -54,7 +57,7 @@ const normaliseSymbols = (text) =>
         .replace(/^will (?!.* to )(?=.*\?$)/gim, "")
         .replace(/(?<=handicap.*(?:[\n:] ?|[+-]\d\)? )[1X2]) (?=H$)/gi, "")
         .replace(
-            /(?<=[+-]\d|\d°) \(?(?=X\)?$)|(?<=\p{L} ?[+-]\d) - (?=[12]$)|(?<=^(?:[12X]|pi[uù]|meno)) \((?=\p{L}{3}|1x2)/giu,
+            /(?<=[+-]\d|\d°) \(?(?=X\)?$)|(?<=\p{L} ?[+-]\d) - (?=[12]$)|(?<=^(?:pi[uù]|meno)) \((?=\p{L}{3})/giu,
             "\n",
         )
         .replace(/(?<=[Pp]layer|PLAYER)['’][sS]|(?<=\p{Ll}) \([HA]\)(?=\n)/gu, "")
