@@ -36,3 +36,12 @@ test.each([
 test.each(["SCORER S SMITH", "NO GOAL", "GOAL S. ROSSI", "Real Madrid"])("%j keeps its spaces", (text) => {
     expect(joinSplitWords(text)).toBe(text);
 });
+
+test("a pick that repeats a team is not joined to the match before it", () => {
+    const rows = readSplitRows("Leeds v Fulham^Fulham    2.10\nDraw No Bet");
+    expect(rows).toEqual(["Leeds/Fulham draw_no_bet 2 @2.1"]);
+});
+
+test("a digit split from a kick-off time is no pick", () => {
+    expect(readSplitRows("Sat 1 6:00   Hull - Preston   X   Ft   3.50")).toEqual(["Hull/Preston result X @3.5"]);
+});

@@ -138,3 +138,28 @@ test("a trace of ink with room for a leg above the footer keeps a row", () => {
     );
     expect(rows).toEqual(["Leeds/Fulham result X @3.25", "Everton/Burnley goals over 2.5 @1.8", "? ? ? @?"]);
 });
+
+test("a number in the margin starts no leg", () => {
+    const lines = [
+        "Napoli v Torino",
+        "Match Result",
+        "Draw    Odds 3.10",
+        "Leeds v Fulham",
+        "Match Result",
+        "Draw    Odds 3.00",
+        "Stake £1.00",
+        "To Return £9.30",
+    ];
+    const rows = rowsOf(...lines.map((line, row) => (row === 0 ? "5.38" : "").padEnd(8) + line));
+    expect(rows).toEqual(["Napoli/Torino result X @3.1", "Leeds/Fulham result X @3"]);
+});
+
+test("a damaged line of a table keeps its own row", () => {
+    const rows = rowsOf(
+        "15:00  Lazio - Como        1X2           X       2.35",
+        "15:00  ~~~~~  Stoccarda    uo 2.5        UNDER?",
+        "18:30  Everton - Burnley   DRAW NO BET   1       1.37",
+        "18:30  Verona - Lecce      1X2           2       1.40",
+    );
+    expect(rows.map((row) => row.split(" ")[0])).toEqual(["Lazio/Como", "?", "Everton/Burnley", "Verona/Lecce"]);
+});

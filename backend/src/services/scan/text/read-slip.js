@@ -10,7 +10,7 @@ import { flagFadedMarkets, splitMergedLegs } from "./legs/inner-gaps.js";
 import { addCountedConditions, addFadedConditions } from "./legs/lost-conditions.js";
 import { dropUncountedRows, positionMissingLeg } from "./legs/missing-leg.js";
 import { confirmStatements, flagOutliers } from "./legs/outliers.js";
-import { completeAwayNames, releaseIdleLines, trimEdgeLegs, trimToCommonShape } from "./legs/shape.js";
+import { completeAwayNames, releaseIdleLines, splitTableRows, trimEdgeLegs, trimToCommonShape } from "./legs/shape.js";
 import { addStrayBets } from "./legs/strays.js";
 import { assignSharedMarkets, assignSharedMatches, placingDate, withDates } from "./legs/surroundings.js";
 import { flagUnconfirmedLegs } from "./legs/unconfirmed.js";
@@ -60,6 +60,7 @@ function readLegs(slipLines, knowledge, isTyped) {
         dropFringeLegs,
         flagLegsAboveHeader,
         splitMergedLegs,
+        splitTableRows,
         trimEdgeLegs,
         trimToCommonShape,
         completeAwayNames,

@@ -3,6 +3,7 @@ import { bottomOf } from "../../image/boxes.js";
 import { maxBy } from "../../image/numbers.js";
 import { isRead, multiplyPrices } from "../arithmetic.js";
 import { endsHeader, holds } from "../lines/cells.js";
+import { MIN_NET_RATIO } from "../mismatches.js";
 import { isUnread } from "./blurs.js";
 import { boxAround } from "./spacing.js";
 
@@ -36,10 +37,7 @@ export function positionMissingLeg(legs, lines) {
 /** Drops the blank rows of a slip whose counter and return both leave no room for them, although a fee lowers the return. */
 export function dropUncountedRows(legs, { legCount, stake, potentialReturn }) {
     const shownLegs = legs.filter(({ teams, lines }) => teams || lines.length > 0);
-    const isComplete =
-        legCount === shownLegs.length &&
-        shownLegs.every(isRead) &&
-        potentialReturn &&
-        potentialReturn < stake * multiplyPrices(shownLegs);
-    return isComplete ? shownLegs : legs;
+    if (legCount !== shownLegs.length || !shownLegs.every((leg) => leg.teams && isRead(leg))) return legs;
+    const netRatio = potentialReturn / (stake * multiplyPrices(shownLegs));
+    return netRatio >= MIN_NET_RATIO && netRatio < 1 ? shownLegs : legs;
 }

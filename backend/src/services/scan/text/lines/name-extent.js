@@ -21,6 +21,9 @@ export function countNameWords(words, inOrder, { isTeam, roleOf, betOf }) {
             startsBet(word, index) &&
             !/^\(?u(nder)?\W?[12]\d\)?( |$)/i.test(words.slice(index).join(" ")),
     );
+    // A pick that follows its match closely repeats the name: "Girona Girona (+0.5)".
+    const repeatIndex = words.indexOf(words[0], 1);
+    if (repeatIndex > 0 && isTeam(inOrder(words.slice(0, repeatIndex)))) return repeatIndex;
     for (let count = Math.min(countWordsUntil(isFigure), MAX_WORD_COUNT); count > 0; count--) {
         const isWhole =
             count >= plain || roleOf(getRemainder(count)).role === "wording" || roleOf(getRemainder(count)).isAllKnown;

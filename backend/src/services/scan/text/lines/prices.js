@@ -186,6 +186,15 @@ function markDashedFractions(lines) {
     });
 }
 
+/** Where most prices end their lines, a number that starts one is no sure price. */
+function doubtLeadingPrices(lines) {
+    const listPricesAt = (index) =>
+        lines.flatMap(({ cells }) => (cells.length > 1 && cells.at(index).isSure ? cells.at(index) : []));
+    const [leadingPrices, trailingPrices] = [listPricesAt(0), listPricesAt(-1)];
+    if (trailingPrices.length < 2 * leadingPrices.length) return lines;
+    return mapCells(lines, (cell) => (leadingPrices.includes(cell) && !cell.label ? { ...cell, isSure: false } : cell));
+}
+
 /** Marks "price" cells. One that is not `isSure` counts only for a leg with no other. Typed text loses no digits. */
 export function markPrices(lines, { isTyped }) {
     let marked = carveAll(lines, DECIMAL, describeDecimal);
@@ -214,7 +223,7 @@ export function markPrices(lines, { isTyped }) {
         const isLast = cell === line.cells.findLast(({ role }) => role !== "blur") && !holds(line, "price");
         return isLast ? carve(cell, BROKEN, (match) => describeBroken(match, isTyped)) : cell;
     });
-    marked = confirmShortPrices(markPriceColumn(marked));
+    marked = doubtLeadingPrices(confirmShortPrices(markPriceColumn(marked)));
     return confirmAlignedPrices(marked.map(markOffer).map(mergeNotations).map(doubtLeadingLines).map(markStakeInput));
 }
 

@@ -47,6 +47,13 @@ function mayBeTimesSign(cell, { cells }) {
 const labelsNextCell = (cell, { cells }) =>
     cell.text.endsWith(":") && ["match", "date", "time"].includes(cells[cells.indexOf(cell) + 1]?.role);
 
+/** "1 6:00" is 16:00 with a stray space. */
+function isDigitOfTime(cell, { cells }) {
+    const next = cells[cells.indexOf(cell) + 1];
+    const isAdjacent = next?.role === "time" && next.box.x - rightOf(cell.box) < cell.box.height / 2;
+    return isAdjacent && /^(?:1\d|2[0-3]):\d\d$/.test(cell.text + next.text);
+}
+
 const mayBeRowNumber = (cell, { cells }) => cell === cells[0] && cell.text === "1" && cells[1]?.role === "match";
 
 export function assignRoles(lines, knowledge) {
@@ -56,6 +63,7 @@ export function assignRoles(lines, knowledge) {
         const role = getTextRole(cell.text, knowledge);
         const isNoise =
             isMatchReport(cell, line, lines) ||
+            isDigitOfTime(cell, line) ||
             (role === "plain" && labelsNextCell(cell, line) && !knowledge.isTeam(cell.text)) ||
             ((role === "mark" || /^(?:O|x ?\d)$/i.test(cell.text)) && isFurniture(cell, line, lines));
         const mayBeOutcome = !hasBuilder && OUTCOME_LABEL.test(cell.text) && !holds(line, "price");

@@ -39,6 +39,7 @@ const normalizeText = (text) =>
         .replace(/[-_=*.]{3,}|[\p{Extended_Pictographic}\p{Regional_Indicator}\p{C}]|\ufe0f/gu, " ")
         .replace(LEADER, " ")
         .replace(/\s+/g, " ")
+        .replace(/# (?=\d{3})/g, "#")
         .replace(/(?<=(?:^|[@:]) ?\d{1,4}) (?=[.,]\d\d(?![\d.,/]))/g, "")
         .replace(/(?<=(?<![\d.,/] ?)\d\d?[.,]) (?=\d\d\)?$)/g, "")
         .replace(/(?<=(?:^|[@:(]) ?\d{1,3}) ?\/ ?(?=\d\d?\)?$)/g, "/")

@@ -61,7 +61,7 @@ export function dropPriceLabels(lines, { betOf, isTeam, roleOf }) {
     const cells = lines.flatMap((line) => line.cells.filter((_, index) => line.cells[index + 1]?.isSure));
     const words = cells.map(({ role, text }) => !role && LAST_WORD.exec(text)?.[0].toUpperCase());
     const prices = cellsOf(lines, "price").filter(({ isSure }) => isSure);
-    const hasAtSigns = prices.filter(({ label }) => label?.startsWith("@")).length >= prices.length / 2;
+    const hasRoundLabels = prices.filter(({ label }) => /^[@Q]\W*$/.test(label)).length >= prices.length / 2;
     // After a pick, "x" is a multiplication sign and not a draw.
     const followsPick = (cell) => {
         const lineCells = lines.find((line) => line.cells.includes(cell)).cells;
@@ -84,9 +84,9 @@ export function dropPriceLabels(lines, { betOf, isTeam, roleOf }) {
         if (isBeforeWrappedPrice && (PRICE_LABEL.test(lastWord) || /^(?:at|\/)$/i.test(lastWord)))
             return pieceOf(cell, 0, cell.text.length - lastWord.length);
         const price = line.cells[line.cells.indexOf(cell) + 1];
-        // "@" is often read as a zero, or as a round letter.
-        const isAtSign = cell.text === "0" || (hasAtSigns && /^[0OQ]$/.test(lastWord));
-        if (isAtSign && price?.isSure && !price.label && price.box.x - rightOf(cell.box) < cell.box.height)
+        // The labels "@" and "Q" are often read as a zero or an "O".
+        const isRoundLabel = /(?:^|\) )0$/.test(cell.text) || (hasRoundLabels && /^[0OQ]$/.test(lastWord));
+        if (isRoundLabel && price?.isSure && !price.label && price.box.x - rightOf(cell.box) < cell.box.height)
             return pieceOf(cell, 0, cell.text.length - 1);
         const word = words[cells.indexOf(cell)];
         if (!isLabel(word)) return cell;
