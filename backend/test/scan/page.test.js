@@ -3,6 +3,7 @@ import { printSlip } from "@novanta/dev/printer/print.js";
 import sharp from "sharp";
 import { afterAll, expect, test } from "vitest";
 import { inspectImage } from "../../src/services/scan/image/inspect.js";
+import { fromRaster, toRaster } from "../../src/services/scan/image/raster.js";
 import { createScanPool } from "../../src/services/scan/workers/pool.js";
 
 const pool = createScanPool({ config: { SCAN_WORKERS: 1, SCAN_THREADS: 2, SCAN_QUEUE: 1 }, log: console });
@@ -94,6 +95,26 @@ test("the ring of a cup leaves the legs legible and no smudge", async () => {
     const ring = '<circle cx="650" cy="950" r="320" fill="none" stroke="#b08860" stroke-width="16"/>';
     const page = await read(await printWithOverlay(ring, "multiply"));
     expect(page).toMatchObject({ texts: expect.arrayContaining(LEG_LINES), smudges: [] });
+});
+
+test("the shadows of leaves leave the legs legible and no smudge", async () => {
+    const drawLeaf = (_, index) => `<ellipse cx="${(index * 397) % 1500}" cy="${index * 8}" rx="45" ry="25"/>`;
+    const leaves = Array.from({ length: 250 }, drawLeaf).join("");
+    const shadows = `<filter id="blur"><feGaussianBlur stdDeviation="9"/></filter><g fill="#99a" filter="url(#blur)">${leaves}</g>`;
+    const page = await read(await printWithOverlay(shadows, "multiply"));
+    expect(page).toMatchObject({ texts: expect.arrayContaining(LEG_LINES), smudges: [] });
+});
+
+test("print with colour fringes is read", async () => {
+    const raster = await toRaster(sharp(await print({ font: "inconsolata" })));
+    // Red comes from two pixels to the left, and blue from two to the right.
+    const data = raster.data.map((level, index) => raster.data[index + 6 * ((index % 3) - 1)] ?? level);
+    const { texts } = await read(
+        await fromRaster({ ...raster, data })
+            .jpeg({ quality: 90 })
+            .toBuffer(),
+    );
+    expect(texts).toEqual(expect.arrayContaining(LEG_LINES));
 });
 
 test("a slip that is printed in blue is read", async () => {

@@ -1,3 +1,4 @@
+import { ILLEGIBLE } from "../model/classes.js";
 import { listGaps } from "./gaps.js";
 import { GLYPH_MARGIN, isAlphanumeric, isPrintedRule } from "./glyphs.js";
 import { getByteQuantile, range } from "./numbers.js";
@@ -36,16 +37,17 @@ function createBand({ thickness, getY }, points, margin) {
 function findInkRuns(gap, { depth, width, scale }, minDepth) {
     const radius = Math.round((gap.thickness * scale) / 5);
 
-    function hasInk(column) {
+    function samplePoint(column) {
         const middleRow = Math.round(gap.getY(column / scale) * scale);
+        let maxDepth = 0;
         for (let row = middleRow - radius; row <= middleRow + radius; row++) {
-            if (depth[row * width + column] > minDepth) return true;
+            maxDepth = Math.max(maxDepth, depth[row * width + column] ?? 0);
         }
-        return false;
+        return { x: column / scale, depth: maxDepth };
     }
 
     const columns = range(Math.max(0, Math.ceil(gap.left * scale)), Math.min(width - 1, Math.floor(gap.right * scale)));
-    const points = columns.filter(hasInk).map((column) => ({ x: column / scale }));
+    const points = columns.map(samplePoint).filter((point) => point.depth > minDepth);
     return splitIntoRuns(points, 2 * CONTEXT_LENGTH * gap.thickness).filter((run) => run.length > 1);
 }
 
@@ -61,7 +63,9 @@ const isLeaderPoint = (glyphs, index) =>
 function listTextBands(gap, glyphs) {
     // A narrow gap can hide a decimal point.
     if (gap.right - gap.left < gap.thickness) return glyphs.length > 0 ? [createBand(gap, glyphs, GLYPH_MARGIN)] : [];
-    const textGlyphs = glyphs.filter((_, index) => !isLeaderPoint(glyphs, index));
+    const textGlyphs = glyphs.filter(
+        ({ character }, index) => character !== ILLEGIBLE && !isLeaderPoint(glyphs, index),
+    );
     return splitIntoRuns(textGlyphs, MAX_GLYPH_DISTANCE * gap.thickness)
         .filter(isText)
         .map((run) => createBand(gap, run, GLYPH_MARGIN));
@@ -86,14 +90,15 @@ export async function findTextInGaps(networks, sheet, { bands, lineHeight, inkMa
     const listProbes = (gap) =>
         findInkRuns(gap, inkMap, minDepth).map((inkRun) => ({
             gap,
+            maxDepth: Math.max(...inkRun.map(({ depth }) => depth)),
             band: createBand(gap, inkRun, CONTEXT_LENGTH),
         }));
-    // A whole line can be a leg, so it is probed first.
-    const getRank = ({ gap, band }) => (gap.isWholeLine ? 0 : band.length);
+    // A whole line can be a leg, and print is darker than a shadow.
+    const getPriority = ({ gap, maxDepth }) => (gap.isWholeLine ? 255 : maxDepth);
     const probes = listGaps(bands, lineHeight, inkMap)
         .flatMap(listProbes)
         .filter(({ band }) => isInScope(band))
-        .sort((first, second) => getRank(first) - getRank(second));
+        .sort((first, second) => getPriority(second) - getPriority(first));
 
     const results = [];
     let probedLength = 0;
