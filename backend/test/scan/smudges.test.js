@@ -27,6 +27,10 @@ describe("selectSmudges", () => {
         expect(selectSmudges([blurredDigit], [])).toEqual([]);
     });
 
+    test("drops a halo, which has far less ink than the text near it", () => {
+        expect(selectSmudges([{ ...blurredPrice, inkRatio: 0.25 }], [])).toEqual([]);
+    });
+
     test("keeps a spot at the end of a cell", () => {
         expect(selectSmudges([blurredDigit], [{ band: createBand(470, 40) }])).toEqual([blurredDigit]);
     });

@@ -1,6 +1,7 @@
 import { findBlobs, getBlobBounds } from "./blobs.js";
-import { bottomOf, inPixels, intersect, rightOf } from "./boxes.js";
+import { bottomOf, boxOfBand, grow, inPixels, intersect, rightOf } from "./boxes.js";
 import { applyClosing, applyOpening, invertPixels } from "./morphology.js";
+import { range, sum } from "./numbers.js";
 import { getBrightness, resized } from "./raster.js";
 
 // Sizes are in pixels of a copy of the sheet in which a line of text is this high.
@@ -23,6 +24,15 @@ export async function measureInk(sheet, { lineHeight, lightInk }) {
     const depth = applyClosing(brightness, [1, view.width], GROUND_REACH);
     for (let index = 0; index < depth.length; index++) depth[index] -= brightness[index];
     return { depth, width: view.width, height: view.height, scale };
+}
+
+/** Returns the mean depth of `inkMap` in the middle half of `band`. */
+export function getMeanDepth({ depth, width, scale }, band) {
+    const box = inPixels(grow(boxOfBand(band), 0, -band.thickness / 4), scale);
+    const rowTotals = range(box.y, bottomOf(box) - 1).map((y) =>
+        sum(depth.subarray(y * width + box.x, y * width + rightOf(box))),
+    );
+    return sum(rowTotals) / (box.width * box.height);
 }
 
 function erase(mask, view, box) {

@@ -6,7 +6,7 @@ import { measureInk } from "./ink.js";
 import { joinNeighbours } from "./join.js";
 import { cellsNear, findMarks, getButtonInteriors } from "./marks.js";
 import { maxBy } from "./numbers.js";
-import { isSmudgedCell, joinSmudges, probeUnreadInk, selectSmudges } from "./smudges.js";
+import { addInkRatio, isSmudgedCell, joinSmudges, probeUnreadInk, selectSmudges } from "./smudges.js";
 import { locateGlyphs } from "./strip.js";
 import { isCertain, isLegible } from "./verdict.js";
 
@@ -81,7 +81,6 @@ export async function readRemainingInk(networks, { sheet, blackInkSheet, isOnPap
         const inkMap = await measureInk(sheet, ink);
         const gapText = await findTextInGaps(networks, sheet, { bands, lineHeight, inkMap, isInScope });
         const gapCells = await Promise.all(gapText.textBands.map((band) => readCell(networks, sheet, band)));
-        illegibleRuns.push(...gapText.illegibleRuns);
         missedCells.push(...removeDuplicates(gapCells.filter((cell) => isMissedText(cell, detectedCells))));
 
         const blackInkMap = blackInkSheet === sheet ? inkMap : await measureInk(blackInkSheet, ink);
@@ -93,9 +92,11 @@ export async function readRemainingInk(networks, { sheet, blackInkSheet, isOnPap
         missedCells.push(...(await readMarks(networks, sheet, buttonLabels, detectedCells, ink)));
 
         const cells = [...detectedCells, ...missedCells];
+        const addRuns = (runs) => illegibleRuns.push(...runs.map((run) => addInkRatio(run, cells, blackInkMap)));
+        addRuns(gapText.illegibleRuns);
         const knownSmudges = [...bandsOf(smudgedCells), ...selectSmudges(illegibleRuns, cells)];
         const unreadInk = { marks, cells, knownSmudges, isInScope };
-        illegibleRuns.push(...(await probeUnreadInk(networks, blackInkSheet, unreadInk, ink)));
+        addRuns(await probeUnreadInk(networks, blackInkSheet, unreadInk, ink));
     }
     const cells = (await rejoin(networks, sheet, detectedCells, missedCells)).filter(isLegible);
     return { cells, smudges: joinSmudges([...bandsOf(smudgedCells), ...selectSmudges(illegibleRuns, cells)]) };

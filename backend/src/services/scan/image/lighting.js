@@ -57,5 +57,5 @@ export async function liftShadows(sheet, lineHeight) {
         const gain = gains[levels[pixel]];
         for (let at = pixel * 3; gain > 1 && at < pixel * 3 + 3; at++) data[at] *= gain;
     }
-    return { ...sheet, data };
+    return { ...sheet, data: new Uint8Array(data.buffer) };
 }

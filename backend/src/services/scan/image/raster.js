@@ -14,7 +14,8 @@ sharp.cache(false);
 /** A raster is `{ data, width, height }`, with three bytes (red, green, blue) a pixel. */
 export async function toRaster(image) {
     const { data, info } = await image.toColourspace("srgb").raw().toBuffer({ resolveWithObject: true });
-    return { data, width: info.width, height: info.height };
+    // Pixel loops run at half speed once they have seen more than one kind of array, such as a Buffer.
+    return { data: new Uint8Array(data.buffer, data.byteOffset, data.length), width: info.width, height: info.height };
 }
 
 export const fromRaster = ({ data, width, height }) => sharp(data, { raw: { width, height, channels: 3 } });

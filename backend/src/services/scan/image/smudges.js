@@ -1,9 +1,9 @@
 import { ILLEGIBLE } from "../model/classes.js";
 import { bandsOf, boxOfBand, boxesOf, intersect, liesOn } from "./boxes.js";
-import { measureInk } from "./ink.js";
+import { getMeanDepth, measureInk } from "./ink.js";
 import { joinNeighbours } from "./join.js";
 import { cellsNear, findMarks } from "./marks.js";
-import { sum } from "./numbers.js";
+import { median, sum } from "./numbers.js";
 import { locateGlyphs } from "./strip.js";
 import { isCertain } from "./verdict.js";
 
@@ -16,6 +16,10 @@ const RUN_PADDING = 0.5;
 const MAX_TOUCHING_GAP = 0.3;
 const SMUDGE_LIMITS = { minLikelihood: 0.8, minLength: 1.3 };
 const CELL_END_LIMITS = { minLikelihood: 0.75, minLength: 0.8 };
+const BLURRED_LINE_LIMITS = { minLikelihood: 0.95, minLength: 4 };
+// Blur spreads the ink of text but keeps most of it. A halo or a tint has far less.
+const MIN_INK_RATIO = 0.45;
+const NEARBY_CELL_COUNT = 5;
 // Mottled light gives many unlikely runs, and a few short likely ones.
 const MAX_UNLIKELY_RUN_COUNT = 10;
 const MOTTLED_PAGE_LIMITS = { minLikelihood: 0.9, minLength: 2.2 };
@@ -62,14 +66,28 @@ export const isSmudgedCell = ({ words }) =>
 const meetsLimits = ({ likelihood, length, thickness }, { minLikelihood, minLength }) =>
     likelihood > minLikelihood && length > minLength * thickness;
 
+/** Returns `run` with its `inkRatio`: its darkness in `inkMap` relative to that of the nearest `cells`. */
+export function addInkRatio(run, cells, inkMap) {
+    const getDistance = ({ x, y }) => Math.hypot(x - run.x, y - run.y);
+    const nearbyDepths = bandsOf(cells)
+        .sort((first, second) => getDistance(first) - getDistance(second))
+        .slice(0, NEARBY_CELL_COUNT)
+        .map((band) => getMeanDepth(inkMap, band));
+    return { ...run, inkRatio: getMeanDepth(inkMap, run) / median(nearbyDepths) };
+}
+
 /** Returns the `illegibleRuns` that are blurred print. One at the end of a cell can be as short as a digit. */
 export function selectSmudges(illegibleRuns, cells) {
     const unlikelyRuns = illegibleRuns.filter(({ likelihood }) => likelihood < SMUDGE_LIMITS.minLikelihood);
-    if (unlikelyRuns.length > MAX_UNLIKELY_RUN_COUNT) {
-        return illegibleRuns.filter((run) => meetsLimits(run, MOTTLED_PAGE_LIMITS));
+
+    function getLimits(run) {
+        if (run.inkRatio < MIN_INK_RATIO) return BLURRED_LINE_LIMITS;
+        if (unlikelyRuns.length > MAX_UNLIKELY_RUN_COUNT) return MOTTLED_PAGE_LIMITS;
+        const touchesCell = cells.some(({ band }) => joinNeighbours([band, run], MAX_TOUCHING_GAP).length === 1);
+        return touchesCell ? CELL_END_LIMITS : SMUDGE_LIMITS;
     }
-    const touchesCell = (run) => cells.some(({ band }) => joinNeighbours([band, run], MAX_TOUCHING_GAP).length === 1);
-    return illegibleRuns.filter((run) => meetsLimits(run, touchesCell(run) ? CELL_END_LIMITS : SMUDGE_LIMITS));
+
+    return illegibleRuns.filter((run) => meetsLimits(run, getLimits(run)));
 }
 
 /** Joins the words of each blurred line into one band. */

@@ -63,7 +63,8 @@ export async function readViews(networks, source) {
 
     // The general model is eight times slower, so in crisp text it reads only the words in doubt.
     // In small or photographed text, one doubt makes errors in the other words likely too.
-    const isCrisp = source.sheet.isRendered && source.band.thickness >= MIN_CRISP_LINE_HEIGHT;
+    const isSmall = source.band.thickness < MIN_CRISP_LINE_HEIGHT;
+    const isCrisp = source.sheet.isRendered && !isSmall;
 
     async function addViews(needsViews, ...views) {
         const words = voteOnWords(readings).filter(needsViews);
@@ -80,7 +81,8 @@ export async function readViews(networks, source) {
         return readings;
     }
 
-    await addViews((word) => !isCertain(word), VIEWS.slipWide);
+    // In small print, two narrow letters can be read as one with certainty.
+    await addViews((word) => !isCertain(word) || (isSmall && /[il]/.test(word.text)), VIEWS.slipWide);
     await addViews((word, _, words) => isUnsure(word) || isPriceOrPick(words), VIEWS.general);
     await addViews(isContested, VIEWS.slipTight, VIEWS.generalWide);
     return readings;

@@ -5,7 +5,7 @@ import { shapeOf } from "./glyphs.js";
 
 const phrases = LEXICON.filter(({ isClipped }) => !isClipped).map(({ phrase }) => phrase);
 const KNOWN_SHAPES = new Set(
-    [phrases, CLUBS, COUNTRIES]
+    [phrases, phrases.map((phrase) => phrase.replaceAll(" ", "")), CLUBS, COUNTRIES]
         .join(" ")
         .match(/\p{L}{4,}/gu)
         .map(shapeOf),
