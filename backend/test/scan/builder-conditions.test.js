@@ -12,6 +12,11 @@ describe("a condition keeps a flagged row", () => {
         expect(rows).toEqual(["double_chance 1X", FLAGGED, "btts yes"]);
     });
 
+    test("when its unknown market opens a list", () => {
+        const rows = readConditions("Sfida bomber Zapata / Entrambe segnano No / Doppia chance 12");
+        expect(rows).toEqual([FLAGGED, "btts no", "double_chance 12"]);
+    });
+
     test("when it is the last and garbled", () => {
         const rows = readConditions("Doppia chance: 1X", "Goal/No Goal: Goal", "Undao/Orir. Ovon?");
         expect(rows).toEqual(["double_chance 1X", "btts yes", FLAGGED]);

@@ -13,25 +13,38 @@ export const MISSING_CONDITION_COST = 2;
 /** Reads the `items` of running text. A separator may also be part of a condition, as in "Vardy, Jamie" and "1 + Over". */
 function readListedConditions(items, teams, knowledge) {
     const lines = items.map((item) => ({ cells: [item], box: item.box }));
+    // Unknown words are a heading, unless a separator adjoins them or they are the market of the pick after them.
+    function isListItem(item) {
+        const nextItem = items[items.indexOf(item) + 1];
+        if ([item, nextItem].some((cell) => cell?.delimiter.trim())) return true;
+        const nextBet = nextItem && !nextItem.startsParagraph && knowledge.betOf([nextItem.text], teams);
+        return Boolean(nextBet) && nextBet.hasPick && !nextBet.named;
+    }
     const readGroup = memoizeByRun(lines, (group) => {
         const cells = group.flatMap((line) => line.cells);
         const text = cells.map((cell, index) => (index > 0 ? cell.delimiter : "") + cell.text).join("");
-        const role = cells.length > 1 || cells[0].delimiter.trim() ? "wording" : cells[0].role;
+        const role = cells.length > 1 || isListItem(cells[0]) ? "wording" : cells[0].role;
         const cell = { ...cells[0], role, text, ...mergeDoubts(cells) };
         return readCondition([{ cells: [cell] }], teams, knowledge);
     });
+    const isComplete = (group) => isSelfContained(group, readGroup);
     const runs = findCheapestPartition(lines, (group) => {
         const { bet, cost: betCost } = readGroup(group);
         const breakCount = group.slice(1).filter(({ cells }) => cells[0].startsParagraph).length;
+        const splitAt = (index) => [group.slice(0, index), group.slice(index)];
         const isBoundary = (index) =>
             /[/,]/.test(group[index].cells[0].delimiter) &&
-            (bet?.market === "combo" ||
-                [group.slice(0, index), group.slice(index)].every((part) => isSelfContained(part, readGroup)));
+            (bet?.market === "combo" || splitAt(index).every(isComplete));
         const spansBoundary = range(1, group.length - 1).some(isBoundary);
         const joinCost = breakCount + (bet && isSound(bet) && !spansBoundary ? 0 : 0.55 * (group.length - 1));
+        const spoilsCondition =
+            Boolean(bet?.doubts.market) &&
+            range(1, group.length - 1).some(
+                (index) => group[index].cells[0].delimiter.trim() && splitAt(index).some(isComplete),
+            );
         return {
             bets: bet ? [bet] : [],
-            cost: betCost + joinCost + MERGED_CONDITION_COST * hidesConditions(group, readGroup),
+            cost: betCost + joinCost + MERGED_CONDITION_COST * (spoilsCondition || hidesConditions(group, readGroup)),
         };
     });
     const { bets, cost } = mergeRuns(runs);
