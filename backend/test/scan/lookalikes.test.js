@@ -12,6 +12,7 @@ test.each([
     ["l6:00", "16:00"],
     ["TOTAL|:", "TOTALI:"],
     ["l0", "10"],
+    ["W%", "**"],
     ["1(+O.5)", "1(+0.5)"],
     ["CornerS", "Corners"],
     ["FlNALE", "FINALE"],

@@ -26,12 +26,14 @@ function addOutline(rectangle) {
 }
 
 /** Paints `rectangles` in order, and returns how many of `bands` are on the paper that holds SLIP_LINES. */
-async function countOnPaper(rectangles, bands) {
+async function countOnPaper(rectangles, bands, isRendered = false) {
     const data = new Uint8Array(WIDTH * HEIGHT * 3);
     for (const { left, right, top, bottom, level } of rectangles) {
         for (let y = top; y < bottom; y++) data.fill(level, (y * WIDTH + left) * 3, (y * WIDTH + right) * 3);
     }
-    const isOnPaper = await findPaper({ data, width: WIDTH, height: HEIGHT }, [...new Set([...SLIP_LINES, ...bands])]);
+    const isOnPaper = await findPaper({ data, width: WIDTH, height: HEIGHT, isRendered }, [
+        ...new Set([...SLIP_LINES, ...bands]),
+    ]);
     return bands.filter(isOnPaper).length;
 }
 
@@ -47,6 +49,11 @@ describe("print around the slip is off the paper", () => {
     test("above a slip that lies on an odds sheet", async () => {
         const oddsSheet = [...createPrices(660, 67), createBand(400, 140, 240), createBand(400, 110, 240)];
         expect(await countOnPaper([TABLE, SLIP], oddsSheet)).toBe(0);
+    });
+
+    test("on both sides of a slip in a screenshot", async () => {
+        const oddsSheet = [...createPrices(140, 67), ...createPrices(660, 67)];
+        expect(await countOnPaper([TABLE, SLIP], oddsSheet, true)).toBe(0);
     });
 
     test("on a tilted slip that sticks out below", async () => {
@@ -78,6 +85,10 @@ describe("the slip's own print is on the paper", () => {
             { ...SLIP, left: 490, level: GREY },
         ];
         expect(await countOnPaper([TABLE, SLIP, ...shadow], createPrices(555, 60))).toBe(8);
+    });
+
+    test("beside a card in a screenshot", async () => {
+        expect(await countOnPaper([TABLE, SLIP], createPrices(660, 67), true)).toBe(8);
     });
 
     test("on a stain", async () => {

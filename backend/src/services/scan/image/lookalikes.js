@@ -1,4 +1,5 @@
 const PUNCTUATED_NUMBER = /^(?=.*\d)[£€$@(+-]?[\dOoglI]+([.,:/][\dOoglI]+)+[€)]?$/;
+const MISREAD_ASTERISKS = /^[*W%]+%[*W%]*$/;
 // A range such as 0-2 is matched first, so that its 0 never counts as the end of the word before it.
 const RUN = /0-\d|(?:(?!0-\d)[\p{L}\d])+(?:[.,]\d+)?/gu;
 // Letters whose two cases differ only in size.
@@ -33,6 +34,7 @@ const SPELLINGS = [
 /** O and 0, I, l and 1, and g and 9 look alike in many faces, so their neighbours in a word decide. */
 export function settleLookalikes(word) {
     if (PUNCTUATED_NUMBER.test(word)) return spellAsDigits(word);
+    if (MISREAD_ASTERISKS.test(word)) return "*".repeat(word.length);
     return word
         .replace(/(?<=\([+-]?)O(?=[.,]\d)/, "0")
         .replace(/(?<=\.)Il$/, "II")

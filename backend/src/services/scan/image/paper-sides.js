@@ -94,7 +94,7 @@ export function findSides(scene) {
 
     function selectSide(candidates, oppositeCandidates) {
         // An odds sheet's rows are level on both sides of the slip.
-        const oppositeSide = oppositeCandidates.findLast((side) => hasClutter(side, bands));
+        const oppositeSide = oppositeCandidates.find((side) => hasClutter(side, bands));
         const nearScene = { ...scene, bands: bands.filter((band) => !(oppositeSide?.getDepth(band) <= 0)) };
         return candidates.find((side, index) => isSideOfPaper(side, candidates.slice(index + 1), nearScene));
     }

@@ -73,9 +73,6 @@ export async function findPaper(photo, photoBands) {
     if (centralBands.length === 0) return () => true;
 
     const { direction, lines } = findDirection(centralBands);
-    // The edges in an upright screenshot are those of its cards and buttons.
-    if (photo.isRendered && direction === 0) return () => true;
-
     const scale = Math.min(1, LINE / median(lines.map(({ thickness }) => thickness)));
     const thumbnail = await createThumbnail(photo, direction, scale);
     const minLevel = MIN_SHADOW_RATIO * median(lines.map((band) => getBackgroundLevel(thumbnail, band)));
@@ -89,6 +86,10 @@ export async function findPaper(photo, photoBands) {
 
     const scene = { bands, centre, ...findBoundaries(thumbnail, centre) };
     const sides = findSides(scene);
+    // The edges in an upright screenshot are those of its cards, unless it shows a slip on other print.
+    const isSurrounded = sides.filter((side) => hasClutter(side, bands)).length === 2;
+    if (photo.isRendered && direction === 0 && !isSurrounded) return () => true;
+
     const ends = findEnds(scene, sides);
     const isCluttered = sides.some((side) => hasClutter(side, bands));
     return (band) => {
