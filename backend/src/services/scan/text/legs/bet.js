@@ -153,7 +153,8 @@ function findBestChoice(cells, teams, knowledge, isCondition) {
     if (isTied || spansTwoLegs || isAmbiguous(choices[0], cells, readUsedCells, teams))
         return { bet: inDoubt(bet, "ambiguous"), cost };
 
-    const doubtfulWords = listDoubtfulWords(used, knowledge);
+    const isAmpersand = (word) => bet.market === "combo" && bet.pick?.includes("+") && /^[&8eE]$/.test(word);
+    const doubtfulWords = listDoubtfulWords(used, knowledge).filter((word) => !isAmpersand(word));
     const isNamePart = (word) =>
         /^\P{N}{3,}$/u.test(word) && bet.market !== "other" && !knowledge.roleOf(word).isAllKnown;
     const damagedCells = used.filter(({ isDamaged }) => isDamaged);

@@ -24,7 +24,7 @@ export function flagBetsBesideBlur(leg, legs, lines) {
     if (![...leg.lines, ...neighbors].some(isUnreadLine)) return leg;
     const isLoneName = (player) => leg.lines.some(({ cells }) => cells.length === 1 && cells[0].text === player);
     const flagBet = (bet) =>
-        bet.named && (bet.market !== "other" || (bet.hasPick && bet.cellCount <= 2))
+        (bet.named || /\p{L}: /u.test(bet.words)) && (bet.market !== "other" || (bet.hasPick && bet.cellCount <= 2))
             ? { ...bet, isPlayerUnclear: bet.isPlayerUnclear || isLoneName(bet.player) }
             : inDoubt(bet, "unreadable");
     // Two unknown names may be a title above the blurred match.

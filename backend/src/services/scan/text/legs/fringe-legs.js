@@ -3,15 +3,19 @@ import { cellsOf, holds, isPriced, listNearbyLines } from "../lines/cells.js";
 import { isSound } from "./bet.js";
 
 const hasEvidence = ({ teams, bets, lines }, { isTeam }) =>
-    (lines.some(isPriced) &&
-        (cellsOf(lines, "match").length > 0 || bets.some(({ named, hasPick }) => named && hasPick))) ||
-    bets.some(isSound) ||
+    bets.some((bet) => isSound(bet) || (teams && bet.hasPick)) ||
     cellsOf(lines, "blur").length > 0 ||
     Boolean(teams && Object.values(teams).every(isTeam));
 
+const isPricedBet = ({ bets, lines }) =>
+    lines.some(isPriced) && (cellsOf(lines, "match").length > 0 || bets.some(({ named, hasPick }) => named && hasPick));
+
 /** Drops the legs that have no sure bet or match, and that a total or the slip's type separates from the others. */
 export function dropFringeLegs(legs, lines, knowledge) {
-    const sureLegs = legs.filter((leg) => hasEvidence(leg, knowledge));
+    const lastTotalRow = lines.findLastIndex((line) => holds(line, "total"));
+    const sureLegs = legs.filter(
+        (leg) => hasEvidence(leg, knowledge) || (leg.firstRow < lastTotalRow && isPricedBet(leg)),
+    );
     if (sureLegs.length === 0) return legs;
     const areSeparated = (upper, lower) =>
         lines.slice(upper.lastRow + 1, lower.firstRow).some((line) => holds(line, "total", "terms"));

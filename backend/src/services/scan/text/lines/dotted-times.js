@@ -20,8 +20,14 @@ function listSurplusTimes(lines, { roleOf }) {
         line.cells.every(({ role, text }) => role || roleOf(text).role !== "wording") && !holds(line, "builder");
     const times = cellsOf(lines.filter(isCaptionLine), "price").filter(({ text }) => KICK_OFF_TIME.test(text));
     const prices = cellsOf(lines, "price").filter((cell) => !cell.isBroken && !times.includes(cell));
-    const matches = cellsOf(lines, "match").filter(({ strength }) => strength >= 1);
-    return matches.length > 0 && times.length >= matches.length / 2 && prices.length >= matches.length ? times : [];
+    // Stacked teams are not marked as matches, but their lines may start with the date and the time.
+    const legCount =
+        cellsOf(lines, "match").filter(({ strength }) => strength >= 1).length ||
+        lines.filter(
+            ({ cells }, row) =>
+                times.includes(cells[0]) && cells[1] && !cells[1].role && lines[row - 1]?.cells[0]?.role === "date",
+        ).length;
+    return legCount > 0 && times.length >= legCount / 2 && prices.length >= legCount ? times : [];
 }
 
 export function markDottedTimes(lines, knowledge) {

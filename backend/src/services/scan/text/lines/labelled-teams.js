@@ -4,15 +4,21 @@ import { isNameText } from "./teams.js";
 import { joinCells } from "./wrapped.js";
 
 const TEAM_FIELD =
-    /^(?:(?<home>home(?: team)?|(?:squadra (?:di )?|sq\. ?)?casa|(?:team|squadra) [1a])|(?<away>away(?: team)?|(?:squadra |sq\. ?)?(?:ospit[ei]|trasferta)|(?:team|squadra) [2b]))(?: ?: ?(?<value>.+)|:?$)/i;
+    /^(?:(?<home>home(?: team)?|(?:squadra (?:di )?|sq\. ?)?casa|(?:team|squadra) [1a])|(?<away>away(?: team)?|(?:squadra |sq\. ?)?(?:ospit[ei]|trasferta)|(?:team|squadra) [2b]))(?:(?: ?: ?|(?<space> ))(?<value>.+)|:?$)/i;
 
 /** Turns "Home: Leeds" and "Away: Fulham", on one line or two, into one "home - away" cell. */
 export function joinLabelledTeams(lines, knowledge) {
     const fields = lines.flatMap(({ cells }) =>
         cells.flatMap((cell, index) => {
-            const { home, away, value } = (!cell.role && TEAM_FIELD.exec(cell.text)?.groups) || {};
+            const { home, away, space, value } = (!cell.role && TEAM_FIELD.exec(cell.text)?.groups) || {};
             const name = value ? pieceOf(cell, cell.text.length - value.length) : cells[index + 1];
-            const isField = (home || away) && name && !name.role && isNameText(name.text, knowledge);
+            const isField =
+                (home || away) &&
+                name &&
+                !name.role &&
+                (space
+                    ? knowledge.isTeam(name.text) && !knowledge.isTeam(cell.text)
+                    : isNameText(name.text, knowledge));
             return isField ? { isHome: Boolean(home), name, cells: [cell, name] } : [];
         }),
     );

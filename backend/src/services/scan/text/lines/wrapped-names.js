@@ -236,7 +236,12 @@ function joinStackedTeams(lines, knowledge) {
             awayCells.add(below);
             return " - ";
         });
-    const joined = joinWhere(lines, (pair) => pair.every(({ text }) => isTeam(text)));
+    // Two teams of a match that is printed elsewhere are the picks of a builder's conditions.
+    const arePicks = (pair) =>
+        listFreeCells(lines).some(
+            ({ cell }) => pair.every(({ text }) => cell.text.includes(text)) && / (?:-|vs?\.?) /i.test(cell.text),
+        );
+    const joined = joinWhere(lines, (pair) => pair.every(({ text }) => isTeam(text)) && !arePicks(pair));
     const originalCells = lines.flatMap(({ cells }) => cells);
     const knownPairs = joined.flatMap(({ cells }) => cells).filter((cell) => !originalCells.includes(cell));
     const isInTeamColumn = (cell) =>
