@@ -27,6 +27,14 @@ describe("a condition keeps a flagged row", () => {
         expect(rows).toEqual(["double_chance 1X", FLAGGED, "btts yes"]);
     });
 
+    test("when it is the first and only a gap of one line is left of it", () => {
+        expect(readConditions("", "Doppia chance: 1X", "Goal/No Goal: Goal")).toEqual([
+            FLAGGED,
+            "double_chance 1X",
+            "btts yes",
+        ]);
+    });
+
     test("when only its number is left of it", () => {
         const rows = readConditions("1) Doppia chance: 1X", "2) Goal/No Goal: Goal", "3) ..-", "4) Multigol: 1-3");
         expect(rows).toEqual(["double_chance 1X", "btts yes", FLAGGED, "multigoal 1-3"]);

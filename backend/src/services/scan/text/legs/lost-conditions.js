@@ -8,6 +8,7 @@ import { blankLeg } from "./holes.js";
 /** The pitch across one missing line, as a multiple of the builder's line pitch. */
 const MISSING_LINE_PITCH = { min: 1.7, max: 2.35 };
 const MAX_REGULAR_PITCH = 1.35;
+const MAX_PITCH_ERROR = 0.1;
 
 const CONDITION_COUNT = /(?<![\d.,/])(\d)[ -]?(?:legs?|picks|selections|selezioni|esiti|eventi)\b|\bx(\d)(?![\d.,/])/i;
 
@@ -17,7 +18,7 @@ const isConditionLine = (line) =>
 
 const createBlurLine = (line, box) => ({ ...line, box, cells: [{ role: "blur", text: "", box, doubts: [] }] });
 
-/** Returns a blurred line for the only gap of one line between the conditions in `legLines`, if there is one. */
+/** Returns a blurred line for the only gap of one line before a condition in `legLines`, if there is one. */
 function findMissingLines(legLines) {
     const pitches = legLines.slice(1).map((line, index) => middleOf(line.box) - middleOf(legLines[index].box));
     const index = pitches.indexOf(Math.max(...pitches));
@@ -27,7 +28,12 @@ function findMissingLines(legLines) {
     const [above, below] = legLines.slice(index);
     const isRegular = otherPitches.every((pitch) => pitch > 0 && pitch < MAX_REGULAR_PITCH * linePitch);
     const fitsLine = ratio > MISSING_LINE_PITCH.min && ratio < MISSING_LINE_PITCH.max;
-    if (!fitsLine || !isRegular || ![above, below].every(isConditionLine)) return [];
+    // A heading may be set apart from its conditions, but rarely by exactly one line.
+    const isFirstCondition =
+        Math.abs(ratio - 2) < MAX_PITCH_ERROR &&
+        otherPitches.length > 1 &&
+        !legLines.slice(0, index + 1).some((line) => holds(line, "wording"));
+    if (!fitsLine || !isRegular || !isConditionLine(below) || !(isFirstCondition || isConditionLine(above))) return [];
     return [createBlurLine({ ...above, bulleted: false }, { ...above.box, y: above.box.y + pitches[index] / 2 })];
 }
 
