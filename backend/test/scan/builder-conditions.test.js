@@ -109,3 +109,9 @@ describe("a heading that may also name a market", () => {
         expect(readType("1X2 + U/O 2.5: 1 + Over")).toBe("single");
     });
 });
+
+test("a row number beside the shared price does not prevent a builder without a heading", () => {
+    const conditions = ["First Goalscorer - Joel Piroe", "Number Of Goals - 2-5", "Both Teams To Score - Yes"];
+    const slip = readPhotos(["1  Leeds - Fulham        @6.10", "657  AMI", ...conditions].join("\n"));
+    expect(slip).toMatchObject({ type: "builder", rows: { length: 3 } });
+});

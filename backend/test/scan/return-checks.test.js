@@ -135,3 +135,9 @@ test("a number of days after Payout is not the return", () => {
 test("All Doubles is a system's size", () => {
     expect(readFooter("All Doubles (3)", "Total stake 3.00").systemK).toBe(2);
 });
+
+test("a bare Bet does not take the price above it for its amount", () => {
+    expect(listPrices(readPhotos("Leeds v Fulham\nMatch Betting\n3.30    Draw\nBet\nTotal Stake    £20.00"))).toEqual([
+        3.3,
+    ]);
+});

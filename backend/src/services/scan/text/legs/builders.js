@@ -47,7 +47,7 @@ function isSharedPrice(lines, teams, priceCell, { roleOf, sideOf }) {
     if (wordings.filter(({ text }) => roleOf(text).endsWithPick).length > 1 && isCentered()) return true;
 
     const priceRow = lines.findIndex(({ cells }) => cells.includes(priceCell));
-    const isHeading = ({ role, text }) => role === "plain" && !sideOf(text, teams);
+    const isHeading = ({ role, text, isCaption }) => isCaption || (role === "plain" && !sideOf(text, teams));
     const hasBet = (part) => cellsOf(part, "wording").some((cell) => !isList(cell));
     const isBetweenBets = [lines.slice(0, priceRow), lines.slice(priceRow)].every(hasBet);
     return cellsOf([lines[priceRow]], "wording", "mark", "plain").every(isHeading) && !isBetweenBets;

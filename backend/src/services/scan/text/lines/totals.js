@@ -113,7 +113,8 @@ function findValueCells(label, lines, row) {
     const findAlignedLine = (step) =>
         [lines[row + step], lines[row + 2 * step]].find((line) => line?.cells.some((cell) => overlap(cell, label)));
     const isHeaderRow = cellsOf([lines[row]], "total").length > 2;
-    return [findAlignedLine(1), findAlignedLine(-1)]
+    // Above a bare "Bet" may be the last leg's price.
+    return [findAlignedLine(1), /^bet$/i.test(label.text) ? undefined : findAlignedLine(-1)]
         .filter((line, index) =>
             line?.cells.every(
                 (cell) =>
