@@ -163,3 +163,23 @@ test("a damaged line of a table keeps its own row", () => {
     );
     expect(rows.map((row) => row.split(" ")[0])).toEqual(["Lazio/Como", "?", "Everton/Burnley", "Verona/Lecce"]);
 });
+
+test("a recurring line that may name a market's variant is no caption", () => {
+    const rows = rowsOf(
+        "Torino - Roma",
+        "Turbo Plus",
+        "1X2: 1    1,85",
+        "Milan - Napoli",
+        "Turbo Plus",
+        "U/O 2,5: OVER   2,00",
+    );
+    expect(rows).toEqual([
+        expect.stringMatching(/^Torino\/Roma (\?|other)/),
+        expect.stringMatching(/^Milan\/Napoli (\?|other)/),
+    ]);
+});
+
+test("a blurred logo above the shop's name is no row", () => {
+    const rows = rowsOf("~~~~~~~~~~", "STAN JAMESON", "Market Street", "Cashier Jo", "", ...LEEDS, "", ...EVERTON);
+    expect(rows).toEqual(["Leeds/Fulham result X @3.25", "Everton/Burnley goals over 2.5 @1.8"]);
+});

@@ -9,6 +9,8 @@ import { findLegs } from "./segment.js";
 const MIN_LEG_RATIO = 0.75;
 const MAX_ROW_DISTANCE = 4;
 const MAX_ATTEMPT_COUNT = 4;
+/** Bookmakers name their own variants of a market with these. */
+const RULE_VARIANT = /\b(?:plus|ultra|duo|special[ei]?|tempi supplementari|extra time)\b/i;
 
 /** Groups the text cells around `legs` by their position relative to the match line, and by their text without digits. */
 function listRecurringGroups(legs, lines) {
@@ -39,7 +41,10 @@ function listCaptionCandidates(legs, lines, { betOf, isTeam, roleOf }) {
         isTeam(cell.text) || findLeg(cell)?.bets.some((bet) => !isUnresolved(bet) && bet.words.includes(cell.text));
     const isBetText = ({ text }) => (betOf([text]).named && !betOf([text]).doubts.market) || roleOf(text).isAllKnown;
     return listRecurringGroups(legs, lines).filter((cells) => {
-        if (!cells.some(isInUnresolvedLeg) || cells.some((cell) => isUsed(cell) || QUALIFIER.test(cell.text)))
+        if (
+            !cells.some(isInUnresolvedLeg) ||
+            cells.some((cell) => isUsed(cell) || [QUALIFIER, RULE_VARIANT].some((pattern) => pattern.test(cell.text)))
+        )
             return false;
         return !cells.some(isBetText) || (areIdentical(cells) && betOf([cells[0].text]).doubts.market);
     });

@@ -86,7 +86,7 @@ function findFadedRows(above, below, lines, shape) {
 
 /** Unread ink between an edge `leg` and the header or footer is a row, if one fits there. `outerLines` start at the leg. */
 function findFadedEdgeRow(outerLines, { region }, shape) {
-    const endIndex = outerLines.findIndex(endsHeader);
+    const endIndex = outerLines.findIndex((line) => endsHeader(line) || holds(line, "money"));
     const lines = outerLines.slice(0, Math.max(0, endIndex));
     if (!hasUnreadInk(lines, shape) || outerLines[endIndex].page !== region.page) return [];
     const { box } = outerLines[endIndex];

@@ -39,10 +39,14 @@ function getMinCost(lines, { isTeam, betOf }) {
     return LEG_COST + MISSING * (lacks("price", "blur") + lacksTeams) + SECOND_PRICE * hasSecondPrice;
 }
 
+/** A time or a code may stay legible on a line whose other text is blurred. */
+const isBlurredLine = (line) =>
+    holds(line, "blur") && cellsOf([line], ...LEG_ROLES).every(({ role }) => role === "blur");
+
 /** Three blurred lines, or two with a price, at the edge of several bets that were read, are a leg of their own and not more conditions. */
 function takesBlurredLeg(lines, from, to) {
     const block = lines.slice(from, to);
-    const runOf = (some) => [...some, null].findIndex((line) => !line || !isAllBlur(line));
+    const runOf = (some) => [...some, null].findIndex((line) => !line || !isBlurredLine(line));
     const [price] = cellsOf(block.filter(isPriced), "price");
     const isInPriceColumn = ({ box }) =>
         price && box.x > price.box.x - 2 * price.box.width && rightOf(box) > price.box.x;

@@ -20,7 +20,7 @@ import { joinSplitCells } from "./split-cells.js";
 import { markMatches } from "./teams.js";
 import { markSystemHeader, markTerms } from "./terms.js";
 import { tidyPage } from "./tidy.js";
-import { markHeadingCountries, markTitles } from "./titles.js";
+import { dropLogo, markHeadingCountries, markTitles } from "./titles.js";
 import { markTotals } from "./totals.js";
 import { dropPriceLabels, markCouponNumbers, markRecurringAffixes, splitUnknownLabels } from "./unknown-labels.js";
 import { joinWrappedNames } from "./wrapped-names.js";
@@ -74,6 +74,7 @@ export function markLines(page, index, knowledge) {
         markHeadingCountries,
         markMisreadCodes,
         markCaptions,
+        dropLogo,
     ];
     return steps.reduce((lines, step) => step(lines, knowledge), tidyPage(page, index));
 }

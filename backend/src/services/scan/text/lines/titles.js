@@ -4,7 +4,7 @@ import { COUNTRIES } from "../../../names/known/countries.js";
 import { bottomOf, middleOf, rightOf } from "../../image/boxes.js";
 import { isWholeRow } from "../legs/block.js";
 import { gapBetween } from "../legs/spacing.js";
-import { anywhere, cellsOf, endsHeader, holds, isPriced, mapCells } from "./cells.js";
+import { anywhere, cellsOf, endsHeader, holds, isAllBlur, isPriced, mapCells } from "./cells.js";
 
 const COUNTRY_KEYS = new Set(COUNTRIES.map((row) => clubKey(row.split(/[|;]/)[0])));
 const TITLE_WORDS = anywhere(
@@ -126,3 +126,15 @@ export const markHeadingCountries = (lines) =>
             ? { ...cell, role: "heading" }
             : cell;
     });
+
+/** A blur on the first line, above two legible lines that are no part of a leg, is a logo. */
+export function dropLogo(lines, { isTeam }) {
+    const isHeaderText = ({ role, text, doubts }) =>
+        ["plain", "noise"].includes(role) && doubts.length === 0 && !isTeam(text);
+    const hasLogo =
+        lines.length > 3 &&
+        isAllBlur(lines[0]) &&
+        lines.slice(1, 3).every(({ cells }) => cells.every(isHeaderText)) &&
+        cellsOf(lines, "match").length > 0;
+    return hasLogo ? lines.slice(1) : lines;
+}

@@ -80,6 +80,7 @@ export function joinWrappedPhrases(lines, { roleOf, betOf, isTeam }) {
         return isMarket && isTail && isWrappedCell({ cell, line }, { cell: below, line: lowerLine });
     }
     function startsRow(cell, below, line, lowerLine) {
+        if ([line, lowerLine].every((someLine) => someLine.cells.some(({ strength }) => strength >= 2))) return true;
         const arePairs = [line, lowerLine].every((someLine) => listFreeTexts(someLine).length > 1);
         if (lowerLine.bulleted || !arePairs) return lowerLine.bulleted;
         const hasOwnPick =
