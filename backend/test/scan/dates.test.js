@@ -3,12 +3,14 @@ import { readPhotos } from "./typed-pages.js";
 
 const BET = "1X2: 1          1,85";
 
-test.each(["10/01 h20:45", "10/01 h.20.45", "10/01 20.45", "2027.01.10 20:45", "01-10-2027 19:45"])(
+test.each(["10/01 h20:45", "10/01 h.20.45", "10/01 20.45", "10.01.19:45", "2027.01.10 20:45", "01-10-2027 19:45"])(
     "the kick-off %s is on 10 January",
     (kickOff) => {
         const [row] = readPhotos(`${kickOff} Torino - Udinese\n${BET}`).rows;
         expect(row).toMatchObject({ home: "Torino", odds: 1.85 });
-        expect(row.date).toContainEqual(expect.objectContaining({ day: 10, month: 1 }));
+        expect(row.date).toContainEqual(
+            expect.objectContaining({ day: 10, month: 1, year: expect.toBeOneOf([null, 2027]) }),
+        );
     },
 );
 

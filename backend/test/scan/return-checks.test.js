@@ -132,12 +132,19 @@ test("a number of days after Payout is not the return", () => {
     expect(listPrices(readFooter("Stake 5.00", "Payout within 30 days"))).toEqual([1.85, 3.1, 2.45]);
 });
 
-test("All Doubles is a system's size", () => {
-    expect(readFooter("All Doubles (3)", "Total stake 3.00").systemK).toBe(2);
-});
+test.each(["All Doubles (3)", "Doubles from 3 selections", "Doppie su 3 eventi"])(
+    "%s is a system's size",
+    (heading) => {
+        expect(readFooter(heading, "Total stake 3.00").systemK).toBe(2);
+    },
+);
 
 test("a bare Bet does not take the price above it for its amount", () => {
     expect(listPrices(readPhotos("Leeds v Fulham\nMatch Betting\n3.30    Draw\nBet\nTotal Stake    £20.00"))).toEqual([
         3.3,
     ]);
+});
+
+test("a count after the label of the unit stake is not its amount", () => {
+    expect(readFooter("Doubles", "Unit stake (x3)    1.00", "Total stake    3.00").systemK).toBe(2);
 });

@@ -82,6 +82,7 @@ test.each([
     ["Both Teams to Score Y/N | No", { market: "btts", pick: "no" }],
     ["Double Chance 1X/12/X2 | 1X", { market: "double_chance", pick: "1X" }],
     ["Match Result (90 Mins + Injury Time) | Como", { market: "result", pick: "2" }],
+    ["Who wins the match? | Como", { market: "result", pick: "2" }],
     ["Total No. Goals | Over 1.5", { market: "goals", pick: "over" }],
     ["Match Stats - Total Shots | Over 24.5", { market: "shots", pick: "over" }],
     ["Total Corners (Both Teams) | Over 9.5", { market: "corners", pick: "over" }],

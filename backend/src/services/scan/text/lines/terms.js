@@ -82,7 +82,7 @@ const PHRASES = [
     [
         `\\+\\d{3,}|n|no|num(?:ber|ero)?|svuota tutto|tipo(?:logia)?|modalit[aà]|type|your|biglietto|schedina|ticket|slip
         |bet|win|a quota fissa|scommessa|giocata|integrale
-        |ridotto|sviluppo|a correzione(?: d(?:'|i) errore)?|of|from|by|any|all|tutte le|quota|odds|d[ai]|a|at|per(?: line)?|ea(?:ch)?
+        |ridotto|sviluppo|a correzione(?: d(?:'|i) errore)?|of|from|su|by|any|all|tutte le|quota|odds|d[ai]|a|at|per(?: line)?|ea(?:ch)?
         |cad(?:auna)?|ciascuna|l'un[ao]|x|e|f|euro?|gbp|tot(?:ale?)?|${COMBINATIONS}`,
         () => ({}),
     ],

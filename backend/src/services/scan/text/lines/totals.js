@@ -35,6 +35,8 @@ const GENERIC_LABEL = /^(?:t[o0]t(?:ale?)?|scomm?(?:essa)?|somma|sum|prezzo|val(
 /** In "Wager: 4 Folds" and "Payout within 30 days" the number is no amount. */
 const COUNTED_NOUN =
     /^[ -]?(?:fold|leg|bets|lines|selections|eventi|comb|days|months|years|hours|giorni|gg|mesi|anni)/i;
+/** In "Unit stake (x3)" the number counts combinations. */
+const UNIT_COUNT = /(?<=stake|puntata|importo) ?\(x ?\d+\)/i;
 const PENCE = /(?<![\d.,])(\d?[05])p\b(?!\.m)/gi;
 
 /** "Bet: 55.00" is a stake, but "bet365", "Bet: 1X2", "Giocata: 2" and "To Win 2nd Half" are not. */
@@ -196,7 +198,9 @@ function isPartOfLeg(cell, line, lines) {
 export function markTotals(lines, knowledge) {
     const convertPence = (text) => text.replace(PENCE, (_, pence) => `£${(pence / 100).toFixed(2)}`);
     const splitLines = mapFreeCells(lines, (cell, line) =>
-        isPartOfLeg(cell, line, lines) ? cell : splitAtTotals({ ...cell, text: convertPence(cell.text) }),
+        isPartOfLeg(cell, line, lines)
+            ? cell
+            : splitAtTotals({ ...cell, text: convertPence(cell.text).replace(UNIT_COUNT, "") }),
     );
     const labelled = markInferredTotals(markBareOdds(splitLines), knowledge);
     labelled.forEach(({ cells }, row) => {

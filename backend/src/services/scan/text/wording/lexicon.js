@@ -6,7 +6,7 @@ const MARKET_NAMES = {
         |esito (gara,incontro,partita)|outright match (result,betting)|scommesse sulla partita
         |match (result,odds,prices,bet,betting,winner,outcome)|match odds 90 (min,mins,minutes,)|money line|ml
         |win (/,) draw (/,) win|w/d/w|(90 minute,90 min) (betting,market)|home (/,) draw (/,) away|h/d/a|hda|w/d/l|win market
-        |(who,which team) will win|chi (vince,vincera)|wdw|winner
+        |(who,which team) (will win,wins)|chi (vince,vincera)|wdw|winner
         |(vincente,vincitore) (dell,della,del,) (incontro,partita,match)|final result|quote partita|squadra vincente
         |winning team|head to head|h2h`,
     doubleChance:
