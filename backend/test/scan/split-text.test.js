@@ -45,3 +45,8 @@ test("a pick that repeats a team is not joined to the match before it", () => {
 test("a digit split from a kick-off time is no pick", () => {
     expect(readSplitRows("Sat 1 6:00   Hull - Preston   X   Ft   3.50")).toEqual(["Hull/Preston result X @3.5"]);
 });
+
+test("an hour that touches a date is not its year", () => {
+    const { rows } = readSlip([photoOf("Leeds v Fulham    10.01.19:45\nMatch Result: Draw    3.10")]);
+    expect(rows[0].date).toEqual([{ day: 10, month: 1, year: null }]);
+});

@@ -62,7 +62,7 @@ function isTableHead({ cells }) {
     );
 }
 
-const PICK_COLUMN = wholly("esito|segno|pronostico|pick|tip|selections?");
+export const PICK_COLUMN = wholly("esito|segno|pronostico|pick|tip|selections?");
 const IDLE_COLUMN = wholly("result|risultato|score|punteggio|stat(?:o|us)|e/w(?: terms)?");
 
 /** The cells under the head of a column that says nothing of the bet. */

@@ -1,6 +1,7 @@
 // Gives a role to the text that no other step has claimed.
 import { rightOf } from "../../image/boxes.js";
 import { cellsOf, holds, isPriced, mapCells, mapFreeCells, overlap } from "./cells.js";
+import { PICK_COLUMN } from "./noise.js";
 import { isMatchReport, mayBeResultLine, mayBeScore } from "./scores.js";
 import { isCountry } from "./titles.js";
 
@@ -56,11 +57,29 @@ function isDigitOfTime(cell, { cells }) {
 
 const mayBeRowNumber = (cell, { cells }) => cell === cells[0] && cell.text === "1" && cells[1]?.role === "match";
 
+/** The cells after a price whose market has no pick before it. A column of only "X" needs a header to be picks. */
+function listPicksAfterPrices(lines, { betOf }) {
+    const picks = lines.flatMap(({ cells }) => {
+        const [market, price, pick] = cells.slice(-3);
+        if (!pick || pick.role || price.role !== "price" || market.role) return [];
+        const { named, doubts, player } = betOf([market.text]);
+        return named && doubts.pick && !doubts.market && !player && cells.slice(0, -3).every(({ role }) => role)
+            ? pick
+            : [];
+    });
+    const hasHeader = lines.some(({ cells }) => cells.at(-1)?.isColumnHeader && PICK_COLUMN.test(cells.at(-1).text));
+    const isColumn =
+        picks.length > lines.filter(isPriced).length / 2 && picks.some(({ text }) => !/^x$|\d ?[-:] ?\d/i.test(text));
+    return hasHeader || isColumn ? picks : [];
+}
+
 export function assignRoles(lines, knowledge) {
+    const picks = listPicksAfterPrices(lines, knowledge);
     const hasBuilder = cellsOf(lines, "builder").length > 0;
     return mapFreeCells(lines, (cell, line) => {
         if (cell.text === "F" && holds(line, "match")) return { ...cell, role: "banker" };
         const role = getTextRole(cell.text, knowledge);
+        if (picks.includes(cell)) return { ...cell, role };
         const isNoise =
             isMatchReport(cell, line, lines) ||
             isDigitOfTime(cell, line) ||
