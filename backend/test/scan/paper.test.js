@@ -87,6 +87,11 @@ describe("the slip's own print is on the paper", () => {
         expect(await countOnPaper([TABLE, SLIP, ...shadow], createPrices(555, 60))).toBe(8);
     });
 
+    test("on the stripe at the end of a roll, where a curl has moved the prices", async () => {
+        const stripe = { ...SLIP, left: 490, right: 540, level: GREY };
+        expect(await countOnPaper([TABLE, SLIP, stripe], createPrices(555, 60, 275))).toBe(8);
+    });
+
     test("beside a card in a screenshot", async () => {
         expect(await countOnPaper([TABLE, SLIP], createPrices(660, 67), true)).toBe(8);
     });

@@ -17,7 +17,7 @@ describe("selectSmudges", () => {
     const blurredDigit = createRun(20, 0.9);
     const blurredPrice = createRun(40, 0.9);
     const blurredLine = createRun(200, 0.98);
-    const shadows = Array(30).fill(createRun(20, 0.6));
+    const shadows = Array(30).fill({ ...createRun(20, 0.6), inkRatio: 0.3 });
 
     test("keeps a blurred price", () => {
         expect(selectSmudges([blurredPrice], [])).toEqual([blurredPrice]);
@@ -33,6 +33,11 @@ describe("selectSmudges", () => {
 
     test("keeps a spot at the end of a cell", () => {
         expect(selectSmudges([blurredDigit], [{ band: createBand(470, 40) }])).toEqual([blurredDigit]);
+    });
+
+    test("does not take the fragments of lightly blurred text for mottled light", () => {
+        const fragments = shadows.map((run) => ({ ...run, inkRatio: 0.9 }));
+        expect(selectSmudges([...fragments, blurredPrice], [])).toEqual([blurredPrice]);
     });
 
     test("keeps only long runs in mottled light", () => {

@@ -11,6 +11,7 @@ import { locateGlyphs } from "./strip.js";
 import { isCertain, isLegible } from "./verdict.js";
 
 const MAX_MARK_COUNT = 60;
+const GARBLED_TEXT_LIKELIHOOD = 0.85;
 // In line heights.
 const WITHIN_WORD = 0.5;
 
@@ -51,6 +52,9 @@ function rejoin(networks, sheet, detected, overlooked) {
 }
 
 const hasClearWord = ({ words }) => words.some(({ text, doubtful }) => /\p{L}{3}/u.test(text) && !doubtful);
+
+/** Lightly blurred print reads as doubtful letters, not as an illegible run. */
+const isGarbled = ({ words }) => words.some(({ text, doubtful }) => /\p{L}{4}/u.test(text) && doubtful);
 
 /** Gaps can overlap, so the same text can be found twice. The longer cell is kept. */
 function removeDuplicates(cells) {
@@ -93,7 +97,11 @@ export async function readRemainingInk(networks, { sheet, blackInkSheet, isOnPap
 
         const cells = [...detectedCells, ...missedCells];
         const addRuns = (runs) => illegibleRuns.push(...runs.map((run) => addInkRatio(run, cells, blackInkMap)));
-        addRuns(gapText.illegibleRuns);
+        const garbledCells = gapCells.filter((cell) => isGarbled(cell) && !isMissedText(cell, detectedCells));
+        addRuns([
+            ...gapText.illegibleRuns,
+            ...garbledCells.map(({ band }) => ({ ...band, likelihood: GARBLED_TEXT_LIKELIHOOD })),
+        ]);
         const knownSmudges = [...bandsOf(smudgedCells), ...selectSmudges(illegibleRuns, cells)];
         const unreadInk = { marks, cells, knownSmudges, isInScope };
         addRuns(await probeUnreadInk(networks, blackInkSheet, unreadInk, ink));

@@ -5,6 +5,7 @@ import { LINE } from "./edges.js";
 import { sum } from "./numbers.js";
 
 const MIN_CLUTTER_COUNT = 6;
+const MIN_DENSE_CLUTTER_COUNT = 16;
 const COLUMN_WIDTH = 3 * LINE;
 const MAX_LEVEL_DIFFERENCE = LINE / 6;
 // About a third of unrelated bands are level with a line by chance.
@@ -14,7 +15,7 @@ const MIN_SPANNED_RATIO = 0.8;
 const MIN_HALF_WIDTH = 3 * LINE;
 // The detector extends a band beyond its text.
 const BAND_OVERHANG = 1.5 * LINE;
-const MAX_CROSSING_RATIO = 0.12;
+const MAX_CROSSING_RATIO = 0.07;
 const MAX_MARGIN_WIDTH = 3 * LINE;
 const CROSSING_DEPTHS = [-1.5 * LINE, 1.5 * LINE];
 
@@ -55,6 +56,15 @@ function getAlignedRatio(column, innerBands) {
     return Math.max(...drops.map(countAligned)) / column.length;
 }
 
+const hasCorners = (side, horizontal) => horizontal.every((ends) => ends.some((end) => formsCorner(side, end)));
+
+/** A fold or a stripe runs from one end of the sheet of `outerSide` to the other, and a shadow runs on past them. */
+function runsAcrossSheet(side, outerSide, horizontal) {
+    const overhangs = [outerSide.top - side.top, side.bottom - outerSide.bottom];
+    const isLongerSheet = Math.max(...overhangs) > MAX_MARGIN_WIDTH && hasCorners(side, horizontal);
+    return Math.min(...overhangs) > -MAX_MARGIN_WIDTH && hasCorners(outerSide, horizontal) && !isLongerSheet;
+}
+
 /** Whether the paper continues from `side` to `outerSide`, which runs beside most of its text. */
 function continuesTo(side, outerSide, { bands, innerBands, centre, horizontal }) {
     const enclosedBands = listBeyond(side, bands).filter((band) => outerSide.getDepth(band) > 0);
@@ -65,6 +75,7 @@ function continuesTo(side, outerSide, { bands, innerBands, centre, horizontal })
 
     const column = listNearestColumn(side, enclosedBands);
     if (!column.some(({ canBeSlipText }) => canBeSlipText)) return false;
+    if (spannedCount === sideBands.length && runsAcrossSheet(side, outerSide, horizontal)) return true;
     // In a ruled table, a price can be centred between the lines of its row.
     const ruleCount = horizontal.flat().filter((rule) => isVisibleAt(rule, side, CROSSING_DEPTHS)).length;
     return ruleCount > column.length / 2 || getAlignedRatio(column, innerBands) > MIN_ENCLOSED_ALIGNED_RATIO;
@@ -77,9 +88,8 @@ function isSideOfPaper(side, outerSides, scene) {
     const innerBands = nearBands.filter((band) => isAlongside(side, band));
     const sumWeights = (group) => sum(group.map(({ length }) => length ** 2));
     const spansText = sumWeights(innerBands) >= MIN_SPANNED_RATIO * sumWeights(nearBands);
-    const hasCorners = horizontal.every((ends) => ends.some((end) => formsCorner(side, end)));
     return (
-        (spansText || hasCorners || hasClutter(side, bands)) &&
+        (spansText || hasCorners(side, horizontal) || listBeyond(side, bands).length >= MIN_DENSE_CLUTTER_COUNT) &&
         !outerSides.some((outerSide) => continuesTo(side, outerSide, { ...scene, innerBands })) &&
         getAlignedRatio(listNearestColumn(side, listBeyond(side, bands)), innerBands) < MIN_ALIGNED_RATIO
     );

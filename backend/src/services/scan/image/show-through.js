@@ -13,7 +13,8 @@ const MAX_FAINT_OPACITY = 0.24;
 const MAX_FAINT_RATIO = 0.5;
 const MIN_ASPECT_RATIO = 1.7;
 const MAX_BAND_COUNT = 150;
-const SAMPLE_COUNT = 6;
+const MIN_SAMPLE_COUNT = 6;
+const SAMPLE_RATIO = 0.3;
 // In units of `scoreLegibility`, which gives a certain character 1.
 const MIN_BACK_MARGIN = 4;
 const MIN_FRONT_MARGIN = 1.5;
@@ -74,12 +75,13 @@ async function detectShowThrough(networks, photo, bands) {
         return { band, opacity, mirrorMargin: await measureMirrorMargin(networks, strip, minForwardScore) };
     };
     const candidates = faint.filter(({ band }) => runsAlong(band, angle));
-    const results = await Promise.all(candidates.slice(0, SAMPLE_COUNT).map((sample) => compareSample(sample, 0)));
+    const sampleCount = Math.max(MIN_SAMPLE_COUNT, Math.round(SAMPLE_RATIO * candidates.length));
+    const results = await Promise.all(candidates.slice(0, sampleCount).map((sample) => compareSample(sample, 0)));
     const backPrint = results.filter(({ mirrorMargin }) => mirrorMargin > 0);
     if (sum(backPrint.map(({ mirrorMargin }) => mirrorMargin)) < MIN_BACK_MARGIN) return null;
 
     // The remaining candidates are read only to find faded print on the front.
-    const remaining = candidates.slice(SAMPLE_COUNT);
+    const remaining = candidates.slice(sampleCount);
     results.push(...(await Promise.all(remaining.map((sample) => compareSample(sample, MIN_FORWARD_SCORE)))));
     const backOpacity = NOISE_MARGIN * median(getOpacities(backPrint));
     // A price is too short to reach MIN_FRONT_MARGIN, so any margin suffices for ink darker than the back print.

@@ -20,8 +20,8 @@ const BLURRED_LINE_LIMITS = { minLikelihood: 0.95, minLength: 4 };
 // Blur spreads the ink of text but keeps most of it. A halo or a tint has far less.
 const MIN_INK_RATIO = 0.45;
 const NEARBY_CELL_COUNT = 5;
-// Mottled light gives many unlikely runs, and a few short likely ones.
-const MAX_UNLIKELY_RUN_COUNT = 10;
+// Mottled light gives many faint, unlikely runs, and a few short likely ones.
+const MAX_UNLIKELY_RUN_COUNT = 7;
 const MOTTLED_PAGE_LIMITS = { minLikelihood: 0.9, minLength: 2.2 };
 
 /** Returns a band with a `likelihood` for each illegible run among the `glyphs` of `band`, which come from `locateGlyphs`. */
@@ -78,7 +78,9 @@ export function addInkRatio(run, cells, inkMap) {
 
 /** Returns the `illegibleRuns` that are blurred print. One at the end of a cell can be as short as a digit. */
 export function selectSmudges(illegibleRuns, cells) {
-    const unlikelyRuns = illegibleRuns.filter(({ likelihood }) => likelihood < SMUDGE_LIMITS.minLikelihood);
+    const unlikelyRuns = illegibleRuns.filter(
+        ({ likelihood, inkRatio }) => likelihood < SMUDGE_LIMITS.minLikelihood && inkRatio < MIN_INK_RATIO,
+    );
 
     function getLimits(run) {
         if (run.inkRatio < MIN_INK_RATIO) return BLURRED_LINE_LIMITS;
