@@ -33,9 +33,12 @@ test.each([
     ["TWENTE - AJ AX", "TWENTE - AJAX"],
 ])("the stray space in %j is removed", (text, expectedText) => expect(joinSplitWords(text)).toBe(expectedText));
 
-test.each(["SCORER S SMITH", "NO GOAL", "GOAL S. ROSSI", "Real Madrid"])("%j keeps its spaces", (text) => {
-    expect(joinSplitWords(text)).toBe(text);
-});
+test.each(["SCORER S SMITH", "NO GOAL", "GOAL S. ROSSI", "Real Madrid", "entrambi i tempi"])(
+    "%j keeps its spaces",
+    (text) => {
+        expect(joinSplitWords(text)).toBe(text);
+    },
+);
 
 test("a pick that repeats a team is not joined to the match before it", () => {
     const rows = readSplitRows("Leeds v Fulham^Fulham    2.10\nDraw No Bet");

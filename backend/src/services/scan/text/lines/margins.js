@@ -4,7 +4,7 @@ import { maxBy } from "../../image/numbers.js";
 import { cellsOf, mapFreeCells, overlap, pieceOf, textOf } from "./cells.js";
 
 const ROW_NUMBER =
-    /^(?:[#[(]|(?:leg|se[lcz](?:e?[cz]?t?ione?)?|evento?|match|partita|parte?|riga|line|item|game|gara|n[or]?|(?:esito|scelta|pick|condi[tz]ione?|pronostico)(?= \d+: (?:\p{L}|1X2)))[.°]? ?)?(\d\d?|[A-J](?![.\p{L}]))(?:[.)\]](?!\d+(?![-/X\d]))\s?|(?<=\p{L} \d+) (?:of|di) \d+$|$|\s(?:- )?|(?<=\d)(?=\p{L}{3})|(?<=\p{L} \d+): )/iu;
+    /^(?:[#[(]|(?:leg|se[lcz](?:e?[cz]?t?ione?)?|evento?|match|partita|parte?|riga|line|item|game|gara|n[or]?|(?:esito|scelta|pick|condi[tz]ione?|pronostico)(?= \d+: (?:\p{L}|1X2)))[.°]? ?)?(\d\d?|[A-J](?![.\p{L}]))(?:[.)\]](?!\d+(?![-/X\d]))\s?|(?<=\p{L} \d+) (?:of|di) \d+(?=$| \()|$|\s(?:- )?|(?<=\d)(?=\p{L}{3})|(?<=\p{L} \d+): )/iu;
 /** A single is numbered too, but "1." also begins "1. FC Köln" and "1. Tempo". */
 const LONE_ROW_NUMBER = /^(?:0?1|a(?=\)))(?:\)|\.(?! (?:f[cs]v?\b|t\b|tempo|half|marc|goa?l))) \p{L}/iu;
 /** A pick with its price, or a system's size. */

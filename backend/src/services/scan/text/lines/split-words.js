@@ -12,5 +12,7 @@ export const joinSplitWords = (text) =>
         if (!isKnownText(left + right)) return space;
         const areTwoWords = isKnownWord(left) && (isKnownWord(right) || /^\p{Lu}$/u.test(right));
         const changesCase = /\p{Ll}$/u.test(left) && /^\p{Lu}/u.test(right);
-        return areTwoWords || changesCase ? space : "";
+        // A known word is not extended by doubling a letter, as in "entrambi i".
+        const repeatsLetter = left.at(-1) === right[0] && [left, right].some(isKnownText);
+        return areTwoWords || changesCase || repeatsLetter ? space : "";
     });

@@ -1,4 +1,5 @@
 // Puts together text that wraps inside its own column.
+import { clubProfile } from "../../../names/clubs.js";
 import { isSound } from "../legs/bet.js";
 import { gapBetween } from "../legs/spacing.js";
 import { cellsOf, holds, isPriced, mapFreeCells, mergeDoubts, overlap, textOf } from "./cells.js";
@@ -94,6 +95,9 @@ export function joinWrappedPhrases(lines, { roleOf, betOf, isTeam }) {
         roleOf(below.text).role === "noise" &&
         lowerLine.cells.length === 1 &&
         isWrappedCell({ cell, line }, { cell: below, line: lowerLine });
+    const completesTeam = (cell, below) =>
+        [cell, below].every(({ text }) => roleOf(text).role === "plain" && /^\p{L}{4,}$/u.test(text)) &&
+        Boolean(clubProfile(textOf([cell, below])).known);
     const closesBracket = (cell, below) => /\([^)]*$/.test(cell.text) && /^[^(]*\)$/.test(below.text);
     const spoilsBet = (cell, below) => isSound(betOf([cell.text])) && betOf([textOf([cell, below])]).market === "other";
     const checks = [
@@ -104,6 +108,7 @@ export function joinWrappedPhrases(lines, { roleOf, betOf, isTeam }) {
         splitsPlayer,
         wrapsBeforeFiller,
         closesBracket,
+        completesTeam,
     ];
     const getDelimiter = (cell, below, line, lowerLine) =>
         !startsRow(cell, below, line, lowerLine) &&
