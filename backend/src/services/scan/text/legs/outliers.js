@@ -21,10 +21,10 @@ function getPriceSide({ lines, price }) {
 }
 
 function isInMatchColumn({ teams, lines }, peers) {
-    const { box } = lines.flatMap(({ cells }) => cells).find(({ text }) => text.includes(teams.home));
-    return peers.some((peer) =>
-        cellsOf(peer.lines, "match").some((match) => Math.abs(match.box.x - box.x) < 4 * box.height),
-    );
+    // A name taken from joined lines can differ from the text of every cell.
+    const homeCells = lines.flatMap(({ cells }) => cells).filter(({ text }) => text.includes(teams.home));
+    const matchCells = peers.flatMap((peer) => cellsOf(peer.lines, "match"));
+    return homeCells.some(({ box }) => matchCells.some((match) => Math.abs(match.box.x - box.x) < 4 * box.height));
 }
 
 /** Compares each leg of one bet with the slip's other such legs, and flags the field in which it alone differs. */
