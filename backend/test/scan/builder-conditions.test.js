@@ -115,3 +115,16 @@ test("a row number beside the shared price does not prevent a builder without a 
     const slip = readPhotos(["1  Leeds - Fulham        @6.10", "657  AMI", ...conditions].join("\n"));
     expect(slip).toMatchObject({ type: "builder", rows: { length: 3 } });
 });
+
+test("a whole bet below several blurred lines keeps a flagged row above it", () => {
+    const rows = rowsOf(
+        "~~~~~~~~~~~~~~~~",
+        "~~~~~~~~~~~                    ~~~~",
+        "~~~~~~~~~~~~~~~~~~",
+        "Goal/No Goal: Goal",
+        "",
+        "Puntata 10,00",
+        "Vincita 46,00",
+    );
+    expect(rows).toEqual([FLAGGED, FLAGGED]);
+});

@@ -37,3 +37,9 @@ test.each([
     const box = { x: 0, y: 0, width: 90, height: 30 };
     expect(describeCell({ words: [{ text }] }, box, []).text).toBe(expected);
 });
+
+test("a word that a smudge touches is marked as partly illegible", () => {
+    const box = { x: 100, y: 0, width: 80, height: 30 };
+    const smudge = { ...box, x: 60, width: 45 };
+    expect(describeCell({ words: [{ text: "GOAL" }] }, box, [smudge]).doubts).toEqual(["GOAL\uFFFD"]);
+});

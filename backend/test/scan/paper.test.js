@@ -46,6 +46,10 @@ describe("print around the slip is off the paper", () => {
         expect(await countOnPaper([WHITE_TABLE, ...addOutline(SLIP)], createPrices(660, 67))).toBe(0);
     });
 
+    test("on a slip underneath whose lines are level with the slip's", async () => {
+        expect(await countOnPaper([WHITE_TABLE, ...addOutline(SLIP)], createPrices(660, 60))).toBe(0);
+    });
+
     test("above a slip that lies on an odds sheet", async () => {
         const oddsSheet = [...createPrices(660, 67), createBand(400, 140, 240), createBand(400, 110, 240)];
         expect(await countOnPaper([TABLE, SLIP], oddsSheet)).toBe(0);

@@ -58,6 +58,9 @@ function getAlignedRatio(column, innerBands) {
 
 const hasCorners = (side, horizontal) => horizontal.every((ends) => ends.some((end) => formsCorner(side, end)));
 
+const countCrossingRules = (side, horizontal) =>
+    horizontal.flat().filter((rule) => isVisibleAt(rule, side, CROSSING_DEPTHS)).length;
+
 /** A fold or a stripe runs from one end of the sheet of `outerSide` to the other, and a shadow runs on past them. */
 function runsAcrossSheet(side, outerSide, horizontal) {
     const overhangs = [outerSide.top - side.top, side.bottom - outerSide.bottom];
@@ -77,7 +80,7 @@ function continuesTo(side, outerSide, { bands, innerBands, centre, horizontal })
     if (!column.some(({ canBeSlipText }) => canBeSlipText)) return false;
     if (spannedCount === sideBands.length && runsAcrossSheet(side, outerSide, horizontal)) return true;
     // In a ruled table, a price can be centred between the lines of its row.
-    const ruleCount = horizontal.flat().filter((rule) => isVisibleAt(rule, side, CROSSING_DEPTHS)).length;
+    const ruleCount = countCrossingRules(side, horizontal);
     return ruleCount > column.length / 2 || getAlignedRatio(column, innerBands) > MIN_ENCLOSED_ALIGNED_RATIO;
 }
 
@@ -88,11 +91,13 @@ function isSideOfPaper(side, outerSides, scene) {
     const innerBands = nearBands.filter((band) => isAlongside(side, band));
     const sumWeights = (group) => sum(group.map(({ length }) => length ** 2));
     const spansText = sumWeights(innerBands) >= MIN_SPANNED_RATIO * sumWeights(nearBands);
-    return (
-        (spansText || hasCorners(side, horizontal) || listBeyond(side, bands).length >= MIN_DENSE_CLUTTER_COUNT) &&
-        !outerSides.some((outerSide) => continuesTo(side, outerSide, { ...scene, innerBands })) &&
-        getAlignedRatio(listNearestColumn(side, listBeyond(side, bands)), innerBands) < MIN_ALIGNED_RATIO
-    );
+    const outerBands = listBeyond(side, bands);
+    const isClosed = hasCorners(side, horizontal);
+    if (!spansText && !isClosed && outerBands.length < MIN_DENSE_CLUTTER_COUNT) return false;
+    if (outerSides.some((outerSide) => continuesTo(side, outerSide, { ...scene, innerBands }))) return false;
+    // The lines of a similar slip underneath can all be level with these.
+    if (spansText && isClosed && countCrossingRules(side, horizontal) === 0) return true;
+    return getAlignedRatio(listNearestColumn(side, outerBands), innerBands) < MIN_ALIGNED_RATIO;
 }
 
 /** Returns the visible sides of the paper in `scene`: `{ bands, centre }` and the result of `findBoundaries`. */

@@ -1,3 +1,4 @@
+import { ILLEGIBLE } from "../model/classes.js";
 import { grow, intersect } from "./boxes.js";
 import { median } from "./numbers.js";
 
@@ -25,14 +26,17 @@ export function isCertain({ words, confidence }) {
     return /[\dXxF]|\p{L}{2}/u.test(textOf(words)) && confidence > CERTAIN && words.every(({ doubtful }) => !doubtful);
 }
 
-/** A smudge that touches an end of a cell may hide the rest of the word there. */
-function cutWords(words, box, smudges) {
+/** A smudge that touches an end of a cell may hide the rest of the word there, such as the NO of NOGOAL. */
+function markTruncatedWords(words, box, smudges) {
     const middle = grow(box, 0, -box.height / 3);
-    return smudges
+    const truncatedWords = smudges
         .filter(
             (smudge) => intersect(middle, smudge).width > 0 && intersect(middle, smudge).height >= middle.height - 1,
         )
         .map((smudge) => (smudge.x < box.x ? words[0] : words.at(-1)));
+    return words.map((word) =>
+        truncatedWords.includes(word) ? { ...word, text: word.text + ILLEGIBLE, doubtful: true } : word,
+    );
 }
 
 const isStruckPrice = ({ text, struck }) => struck && PRICE.test(text);
@@ -57,11 +61,11 @@ function removeReplacedPrices(words) {
 
 /** Returns a cell in the page's format. `doubts` are the words that may be misread or truncated. */
 export function describeCell(cell, box, smudges) {
-    const words = removeCircleArc(
+    const printedWords = removeCircleArc(
         removeReplacedPrices(cell.words.filter((word, index) => !isTick(word, cell.words[index + 1]))),
     );
-    const truncatedWords = cutWords(words, box, smudges);
-    const doubts = words.filter((word) => word.doubtful || truncatedWords.includes(word));
+    const words = markTruncatedWords(printedWords, box, smudges);
+    const doubts = words.filter((word) => word.doubtful);
     return {
         text: textOf(words),
         box,

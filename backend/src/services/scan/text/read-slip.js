@@ -7,7 +7,7 @@ import { findLegsWithoutCaptions } from "./legs/captions.js";
 import { dropFringeLegs, flagLegsAboveHeader } from "./legs/fringe-legs.js";
 import { addUnreadRows } from "./legs/holes.js";
 import { flagFadedMarkets, splitMergedLegs } from "./legs/inner-gaps.js";
-import { addCountedConditions, addFadedConditions } from "./legs/lost-conditions.js";
+import { addBlurredConditions, addCountedConditions, addFadedConditions } from "./legs/lost-conditions.js";
 import { dropUncountedRows, positionMissingLeg } from "./legs/missing-leg.js";
 import { confirmStatements, flagOutliers } from "./legs/outliers.js";
 import { completeAwayNames, releaseIdleLines, splitTableRows, trimEdgeLegs, trimToCommonShape } from "./legs/shape.js";
@@ -73,7 +73,7 @@ function readLegs(slipLines, knowledge, isTyped) {
         assignBankers,
         withDates,
         assignSharedMatches,
-        ...(isTyped ? [] : [flagFadedMarkets, addUnreadRows]),
+        ...(isTyped ? [] : [flagFadedMarkets, addUnreadRows, addBlurredConditions]),
     ];
     return steps.reduce((result, step) => step(result, lines, knowledge), legs);
 }
