@@ -3,10 +3,11 @@ import { HELD_OUT_RECEIPTS } from "./layouts/held-out/index.js";
 import { RECEIPTS } from "./layouts/receipts.js";
 import { RETAIL_RECEIPTS } from "./layouts/retail/index.js";
 import { SCREENS } from "./layouts/screens.js";
+import { SHOP_RECEIPTS } from "./layouts/shops/index.js";
 import { LAYOUTS, printSlip } from "./print.js";
 import { seededRandom } from "../random.js";
 
-const PRACTICE_RECEIPTS = { ...RECEIPTS, ...RETAIL_RECEIPTS };
+const PRACTICE_RECEIPTS = { ...RECEIPTS, ...RETAIL_RECEIPTS, ...SHOP_RECEIPTS };
 const TYPES = ["single", "multiple", "multiple", "multiple", "multiple", "system", "builder", "mixed"];
 const EVERYDAY_DAMAGE = [
     "tilt",
@@ -56,6 +57,16 @@ export const SETS = {
             "source-code-pro",
             "pt-sans-narrow",
             "inter",
+            "dm-mono",
+            "geist-mono",
+            "lekton",
+            "sometype-mono",
+            "spline-sans-mono",
+            "unifontex",
+            "hind",
+            "public-sans",
+            "asap-condensed",
+            "encode-sans-condensed",
         ],
         screenFonts: ["roboto", "open-sans", "lato", "montserrat", "barlow", "roboto-condensed"],
         addedDamage: [
@@ -69,24 +80,30 @@ export const SETS = {
             "showThrough",
             "rollEndStripe",
             "dimLight",
+            "feedSlip",
+            "receiptStack",
+            "coloredLight",
+            "overexposure",
+            "smudgedLens",
+            "digitalZoom",
         ],
     },
     "held-out": {
-        seed: "held-out-2",
+        seed: "held-out-3",
         layouts: Object.keys(HELD_OUT_RECEIPTS),
         paperFonts: [
-            "dm-mono",
-            "geist-mono",
-            "lekton",
-            "sometype-mono",
-            "spline-sans-mono",
-            "unifontex",
-            "hind",
-            "public-sans",
-            "asap-condensed",
-            "encode-sans-condensed",
+            "atkinson-hyperlegible-mono",
+            "biz-udgothic",
+            "monaspace-neon",
+            "bai-jamjuree",
+            "commissioner",
+            "funnel-sans",
+            "libre-franklin",
+            "open-sauce-sans",
+            "recursive",
+            "wix-madefor-text",
         ],
-        addedDamage: ["feedSlip", "receiptStack", "coloredLight", "overexposure", "smudgedLens", "digitalZoom"],
+        addedDamage: ["skewedFeed", "rolledEnds", "penLoops", "windowLight", "terrazzo", "twistBlur"],
     },
 };
 

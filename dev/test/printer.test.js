@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { startTestApi } from "../../backend/test/support/api.js";
 import { snapshot } from "../../backend/test/support/snapshots.js";
-import { PRINT_DAMAGE } from "../printer/damage/paper.js";
+import { PRINT_DAMAGE } from "../printer/damage/mechanism.js";
 import { inventSlip } from "../printer/invent.js";
 import { left } from "../printer/layouts/parts.js";
 import { addPrinterPage } from "../printer/page.js";
@@ -83,9 +83,9 @@ test.each(SETS["held-out"].layouts.flatMap((layout) => SLIP_TYPES.map((type) => 
     },
 );
 
-test("feedSlip moves a span's box with its text", () => {
+test.each(["feedSlip", "skewedFeed"])("%s moves a span's box with its text", (damageName) => {
     const sheet = typeset(Array(30).fill([left("INTER")]), STYLE);
-    PRINT_DAMAGE.feedSlip(sheet, seededRandom(1));
+    PRINT_DAMAGE[damageName](sheet, seededRandom(1));
     const lastInkY = sheet.canvas.data().findLastIndex((value) => value < 128) / (4 * sheet.canvas.width);
     const { y, height } = sheet.spans.at(-1).box;
     expect(lastInkY).toBeGreaterThan(y + height / 2);

@@ -1,6 +1,8 @@
 import { fromRaster, toRaster } from "@novanta/backend/services/scan/image/raster.js";
+import { warp } from "@novanta/backend/services/scan/image/warp.js";
 
 const GRAIN_SAMPLES = 10_007;
+const TWIST_FRAME_COUNT = 5;
 const SHAKE = { width: 5, height: 3, kernel: [1, 1, 0, 0, 0, 0, 1, 2, 1, 0, 0, 0, 0, 1, 1] };
 // RGB gains under blue, green, magenta and red LED light, after a partial white balance.
 const LIGHT_GAINS = [
@@ -29,12 +31,28 @@ async function zoomDigitally(scene, random) {
     return fromRaster(sensorCrop).resize(scene.width, scene.height).sharpen({ sigma: 2.5, m1: 1, m2: 3 });
 }
 
+/** Averages frames turned about one point, as when tapping the shutter twists the phone. Blur grows with distance. */
+function addTwistBlur(scene, random) {
+    const { width, height } = scene;
+    const [pivotX, pivotY] = [width * random.between(0.3, 0.7), height * random.between(0.3, 0.7)];
+    const sweep = random.between(0.003, 0.005);
+    const sums = new Uint16Array(scene.data.length);
+    for (let frameIndex = 0; frameIndex < TWIST_FRAME_COUNT; frameIndex++) {
+        const angle = (sweep * frameIndex) / (TWIST_FRAME_COUNT - 1);
+        const locate = (x, y) => ({ x: x - angle * (y - pivotY), y: y + angle * (x - pivotX) });
+        const { data } = warp(scene, width, height, locate);
+        for (let index = 0; index < sums.length; index++) sums[index] += data[index];
+    }
+    return fromRaster({ ...scene, data: scene.data.map((_, index) => sums[index] / TWIST_FRAME_COUNT) });
+}
+
 /** Each takes the scene's raster and returns a sharp pipeline. */
 const CAMERA_DAMAGE = {
     coloredLight: tintScene,
     overexposure: overexposeScene,
     smudgedLens: addHaze,
     digitalZoom: zoomDigitally,
+    twistBlur: addTwistBlur,
 };
 
 async function applyCameraDamage(scene, damage, random) {

@@ -1,9 +1,7 @@
 import { enclose, grow } from "@novanta/backend/services/scan/image/boxes.js";
 import { createCanvas } from "@napi-rs/canvas";
 
-// 80 mm of paper at 8 dots per mm.
-const THERMAL_DOT_COUNT = 640;
-const THERMAL_INK_THRESHOLD = 175;
+const LOOP_ANGLE_STEP = 0.15;
 const BACK_PRINT_WORDS =
     "conservare la ricevuta entro 90 giorni 18+ rules apply 0800 123 456 keep away from heat".split(" ");
 
@@ -88,22 +86,6 @@ function wornPrintHead({ canvas, pen, ground }, random) {
     }
 }
 
-/** Redraws the sheet as the 1-bit raster of a thermal head, with uneven heat from dot to dot. */
-function rasterizeToDots({ canvas, pen: context, ground }, random) {
-    const raster = createCanvas(THERMAL_DOT_COUNT, Math.round((canvas.height * THERMAL_DOT_COUNT) / canvas.width));
-    const rasterContext = raster.getContext("2d");
-    rasterContext.drawImage(canvas, 0, 0, raster.width, raster.height);
-    const pixels = rasterContext.getImageData(0, 0, raster.width, raster.height);
-    for (let offset = 0; offset < pixels.data.length; offset += 4) {
-        const alpha = pixels.data[offset + 1] < THERMAL_INK_THRESHOLD ? random.int(150, 255) : 0;
-        pixels.data.set([38, 36, 42, alpha], offset);
-    }
-    rasterContext.putImageData(pixels, 0, 0);
-    context.fillStyle = ground;
-    context.fillRect(0, 0, canvas.width, canvas.height);
-    context.drawImage(raster, 0, 0, canvas.width, canvas.height);
-}
-
 /** Draws the terms printed on the back of the roll, mirrored and faint. */
 function drawShowThrough({ canvas, pen: context, spans }, random) {
     context.save();
@@ -129,28 +111,38 @@ function drawRollEndStripe(sheet, random) {
     sheet.pen.globalCompositeOperation = "source-over";
 }
 
-/** Compresses a few bands vertically, as a slipping feed roller does, and moves the span boxes to match. */
-function compressFeedBands({ canvas, pen: context, spans }, random) {
-    const { width, height } = canvas;
-    for (let y = random.int(100, 400); y < height - 200; y += random.int(200, 450)) {
-        const bandHeight = random.int(30, 70);
-        const lostHeight = Math.round(bandHeight * random.between(0.2, 0.35));
-        const copy = createCanvas(width, height - y);
-        copy.getContext("2d").drawImage(canvas, 0, -y);
-        const restHeight = copy.height - bandHeight;
-        context.drawImage(copy, 0, 0, width, bandHeight, 0, y, width, bandHeight - lostHeight);
-        context.drawImage(copy, 0, bandHeight, width, restHeight, 0, y + bandHeight - lostHeight, width, restHeight);
-
-        const mapY = (sourceY) => sourceY - lostHeight * Math.min(1, Math.max(0, (sourceY - y) / bandHeight));
-        for (const span of spans) {
-            const { box } = span;
-            span.box = { ...box, y: mapY(box.y), height: mapY(box.y + box.height) - mapY(box.y) };
+/** Circles some picks and prices two or three times, with a ballpoint whose pressure varies. */
+function drawPenLoops({ pen: context, spans }, random) {
+    const targets = random.shuffle(spans.filter(({ part }) => part));
+    context.save();
+    context.strokeStyle = random.pick(["#28349a", "#30303a"]);
+    for (const { box } of targets.slice(0, random.int(1, 3))) {
+        const [startAngle, sweep] = [random.between(0, 2 * Math.PI), 2 * Math.PI * random.between(1.8, 2.8)];
+        const slant = random.between(-6, 6);
+        const getPoint = (angle) => [
+            box.x + box.width / 2 + (0.56 * box.width + 10 + angle) * Math.cos(startAngle + angle),
+            box.y +
+                box.height / 2 +
+                (0.6 * box.height + 0.6 * angle) * Math.sin(startAngle + angle) +
+                slant * Math.cos(startAngle + 1.1 * angle),
+        ];
+        for (let angle = 0; angle < sweep; angle += LOOP_ANGLE_STEP) {
+            context.lineWidth = 2 + 0.7 * Math.sin(1.3 * angle);
+            context.beginPath();
+            context.moveTo(...getPoint(angle));
+            context.lineTo(...getPoint(angle + LOOP_ANGLE_STEP));
+            context.stroke();
         }
     }
+    context.restore();
 }
 
-/** Damage done by the printer. It precedes `blurRow`, whose grey levels a 1-bit raster would erase. */
-export const PRINT_DAMAGE = { thermalDots: rasterizeToDots, feedSlip: compressFeedBands };
+/** Shades the ends of a slip that keeps the curve of its roll. `frameScene` bends it to match. */
+function shadeRolledEnds(sheet, random) {
+    const colors = ["#00000068", "#00000020", "#00000000", "#00000000", "#ffffff30", "#00000030"];
+    const gradient = sheet.pen.createLinearGradient(0, 0, 0, sheet.canvas.height);
+    wash(sheet, gradient, random.chance(0.5) ? colors : colors.toReversed());
+}
 
 /** What can happen to the paper before it is photographed. */
 export const PAPER_DAMAGE = {
@@ -161,4 +153,6 @@ export const PAPER_DAMAGE = {
     wornPrintHead,
     showThrough: drawShowThrough,
     rollEndStripe: drawRollEndStripe,
+    penLoops: drawPenLoops,
+    rolledEnds: shadeRolledEnds,
 };

@@ -1,15 +1,18 @@
 // Receipts from self-service terminals in UK and Irish betting shops.
-import { DAY_AND_MONTH, TIME_OF_DAY, formatKickoff, getBetTerms, getFoldName } from "../british-terms.js";
+import { DAY_AND_MONTH, TIME_OF_DAY, formatEuros, formatKickoff, getBetTerms, getFoldName } from "../british-terms.js";
 import {
     BARCODE,
     BOLD,
+    DOUBLE_HEIGHT,
     GAP,
     LOGO,
     QR_CODE,
     RULE,
     SMALL,
     betText,
+    buildCharacterRule,
     buildFrame,
+    buildTotalLine,
     centre,
     formatBet,
     formatTeams,
@@ -24,158 +27,121 @@ import {
     totalLines,
 } from "../parts.js";
 
-const formatEuros = (amount) => `€${amount.toFixed(2)}`;
-
-/** An Irish terminal that prints the totals in a frame above the legs, and a long kickoff below each match. */
-export function buildSummaryFirstLines(ticket, random) {
-    const { legs, system, amounts } = ticket;
+/** Each leg has a frame, with its number in a cell on the left. The price is on its last line, beside the kickoff. */
+export function buildFramedNumberLines(ticket, random) {
+    const { legs, system, amounts, formatMoney } = ticket;
     const { name, lineCount, unitStake, maxReturn } = getBetTerms(ticket);
-    const indent = 0.04;
+    const cell = { at: 0.1, until: 1 };
 
-    function buildLegLines(leg) {
-        const kickoff = formatKickoff(leg, { dateStyle: "short", timeStyle: "short", hour12: true });
-        return [
-            [matchOf(leg, { text: `${formatTeams(leg, "-")}${leg.banker ? " [Banker]" : ""}` })],
-            [left(`${leg.league} ${kickoff}`, indent, SMALL)],
-            ...(isBuilder(leg) ? [[left("Same Game Multi", indent, BOLD), priceOf(leg, BOLD)]] : []),
-            ...leg.bets.map((bet) => [
-                betText(bet, formatBet(bet, " - "), { ...SMALL, at: indent, until: 0.85 }),
-                ...(isBuilder(leg) ? [] : [priceOf(leg, BOLD)]),
-            ]),
-            GAP,
+    function buildLegFrame(leg, index) {
+        const kickoff = formatKickoff(leg, { ...DAY_AND_MONTH, ...TIME_OF_DAY });
+        const lines = [
+            [left(String(index + 1), 0.005), matchOf(leg, { ...cell, text: formatTeams(leg, "vs") })],
+            ...(isBuilder(leg) ? [[left("BET BUILDER", cell.at, SMALL)]] : []),
+            ...leg.bets.map((bet) => [betText(bet, formatBet(bet, ": "), { ...cell, size: 0.9 })]),
+            [left(`${kickoff}${leg.banker ? " BANKER" : ""}`, cell.at, SMALL), priceOf(leg, BOLD)],
         ];
+        return buildFrame(lines, [0.075]);
     }
 
     const terms = system
-        ? [[`${getFoldName(system.k)}s (x${lineCount})`, `${formatEuros(unitStake)} each`]]
-        : [
-              ["Bet type", name],
-              ["Total Odds", amounts.totalOdds.toFixed(2)],
-              ...listBonusTotals(ticket, "Acca Boost", formatEuros),
-          ];
+        ? [[`${lineCount} bets, each`, formatMoney(unitStake)]]
+        : [["Total price", amounts.totalOdds.toFixed(2)], ...listBonusTotals(ticket, "Acca boost", formatMoney)];
     return [
-        [left("DANNYDOLAN.", 0, LOGO)],
-        [
-            left(`Betslip ${generateDigits(random, 12)}`),
-            right(`${legs[0].date} ${generateIssueTime(random)}`, 1, SMALL),
-        ],
+        [left("touchbet", 0, LOGO), right(`Terminal ${generateDigits(random, 4)}`, 1, SMALL)],
+        [left(`Your bet: ${name}`, 0, BOLD)],
         GAP,
-        buildFrame(
-            totalLines([
-                ...terms,
-                ["Total Stake", formatEuros(ticket.stake)],
-                ["Potential Return", formatEuros(maxReturn)],
-            ]),
-        ),
+        ...legs.map(buildLegFrame),
         GAP,
-        [left(`Your selections (${legs.length})`)],
-        RULE,
-        ...legs.flatMap(buildLegLines),
-        RULE,
-        [centre("Scan to track or cash out your bet", SMALL)],
+        ...totalLines([
+            ...terms,
+            ["Total stake", formatMoney(ticket.stake)],
+            ["Estimated payout", formatMoney(maxReturn)],
+        ]),
         QR_CODE,
+        [centre(`Bet code ${generateDigits(random, 10)}, placed at ${generateIssueTime(random)}`, SMALL)],
     ];
 }
 
-/** Each field of a leg has its own line, with its label in a left column. */
-export function buildFieldListLines(ticket, random) {
+/** The match and the market are on the left. The price and the selection are right-aligned beside them. */
+export function buildSplitColumnLines(ticket, random) {
     const { legs, system, formatMoney } = ticket;
     const { name, lineCount, unitStake, maxReturn } = getBetTerms(ticket);
-    const valueStyle = { at: 0.23, until: 1, size: 0.9, bold: false };
-    const buildField = (label, ...spans) => [left(`${label}:`, 0, SMALL), ...spans];
+    const maxInlineLength = 42;
+
+    function buildBetLines(bet) {
+        const market = betText(bet, bet.marketText, { ...SMALL, until: 1 });
+        const pick = right(bet.pickText, 1, { ...SMALL, ...BOLD, row: bet.row, part: "pick" });
+        return formatBet(bet, " ").length > maxInlineLength ? [[market], [pick]] : [[market, pick]];
+    }
+
+    function buildLegLines(leg) {
+        const tags = [
+            leg.league,
+            formatKickoff(leg, TIME_OF_DAY),
+            isBuilder(leg) && "Bet Builder",
+            leg.banker && "Banker",
+        ];
+        return [
+            [left(tags.filter(Boolean).join(" | "), 0, { size: 0.78 })],
+            [matchOf(leg, { text: formatTeams(leg, "-"), until: 0.85 }), priceOf(leg, BOLD)],
+            ...leg.bets.flatMap(buildBetLines),
+            RULE,
+        ];
+    }
+
+    const betName = system ? `${getFoldName(system.k)}s ${system.k}/${system.n}` : name;
+    return [
+        [centre("VICTORY SPORTS", { ...LOGO, inverse: true })],
+        [centre("BET CONFIRMED")],
+        [left(betName, 0, BOLD), right(`${legs[0].date} ${generateIssueTime(random)}`, 1, SMALL)],
+        RULE,
+        ...legs.flatMap(buildLegLines),
+        ...totalLines([
+            [`Stake (${lineCount} x ${formatMoney(unitStake)})`, formatMoney(ticket.stake)],
+            ...listBonusTotals(ticket, "Multiple Bonus", formatMoney),
+        ]),
+        buildTotalLine("Potential Winnings", formatMoney(maxReturn), DOUBLE_HEIGHT),
+        BARCODE,
+        [centre(`SN ${generateDigits(random, 14)}`, SMALL)],
+    ];
+}
+
+/** An Irish terminal. The market follows the match on its line, and the selection is in upper case below. */
+export function buildMarketSuffixLines(ticket, random) {
+    const { legs, system } = ticket;
+    const { name, lineCount, unitStake, maxReturn } = getBetTerms(ticket);
 
     function buildLegLines(leg) {
         const [bet] = leg.bets;
-        const price = priceOf(leg, BOLD);
+        const marketName = isBuilder(leg) ? "Bet Builder" : bet.marketText;
+        const match = matchOf(leg, { ...SMALL, text: `${formatTeams(leg, "v")}, ${marketName}`, bold: false });
         const betLines = isBuilder(leg)
             ? [
-                  buildField("Market", left("Bet Builder", 0, valueStyle), price),
-                  ...leg.bets.map((condition, index) =>
-                      buildField(`Leg ${index + 1}`, betText(condition, formatBet(condition, " - "), valueStyle)),
-                  ),
+                  [{ ...match, until: 0.85 }, priceOf(leg, BOLD)],
+                  ...leg.bets.map((condition) => [
+                      betText(condition, formatBet(condition, ": ").toUpperCase(), { ...SMALL, ...BOLD, until: 1 }),
+                  ]),
               ]
-            : [
-                  buildField("Market", betText(bet, bet.marketText, valueStyle)),
-                  buildField(
-                      "Selection",
-                      betText(bet, bet.pickText, { ...valueStyle, ...BOLD, until: 0.84, part: "pick" }),
-                      price,
-                  ),
-              ];
-        const kickoff = left(`${leg.date} ${formatKickoff(leg, TIME_OF_DAY)}`, 0, valueStyle);
-        return [
-            buildField("Event", matchOf(leg, { ...valueStyle, text: formatTeams(leg, "v") })),
-            buildField("Starts", kickoff, ...(leg.banker ? [right("BANKER", 1, BOLD)] : [])),
-            ...betLines,
-            RULE,
-        ];
+            : [[match], [betText(bet, bet.pickText.toUpperCase(), { ...BOLD, part: "pick" }), priceOf(leg, BOLD)]];
+        const kickoff = `Starts ${leg.date} ${formatKickoff(leg, TIME_OF_DAY)}`;
+        return [...betLines, [left(`${kickoff}${leg.banker ? " (Banker)" : ""}`, 0, { size: 0.78 })], GAP];
     }
 
     return [
-        [centre("CORMAC BetStation", { size: 1.6, bold: true })],
-        [centre(`Shop ${generateDigits(random, 4)} / Machine ${random.int(1, 6)} / ${generateIssueTime(random)}`)],
-        BARCODE,
-        GAP,
-        buildFrame([[centre(system ? `SYSTEM ${system.k}/${system.n}` : name.toUpperCase(), BOLD)]]),
-        GAP,
+        [centre("Shamrock Bet", LOGO)],
+        [centre(`Cork ${generateDigits(random, 3)} - SSBT ${random.int(1, 5)} - ${generateIssueTime(random)}`, SMALL)],
+        buildCharacterRule("="),
         ...legs.flatMap(buildLegLines),
+        buildCharacterRule("="),
+        [left(`Wager: ${system ? `${getFoldName(system.k)}s` : name}`, 0, BOLD), right(`No. of bets: ${lineCount}`)],
         ...totalLines([
-            ...(system
-                ? [
-                      ["Bets", String(lineCount)],
-                      ["Unit Stake", formatMoney(unitStake)],
-                  ]
-                : []),
-            ["Total Stake", formatMoney(ticket.stake)],
-            ...listBonusTotals(ticket, "Bonus", formatMoney),
-            ["Possible Winnings", formatMoney(maxReturn)],
+            ...(system ? [["Stake per bet", formatEuros(unitStake)]] : []),
+            ["Total cost", formatEuros(ticket.stake)],
+            ...listBonusTotals(ticket, "Acca bonus", formatEuros),
+            ["Total potential return", formatEuros(maxReturn)],
         ]),
-        [centre("Take this receipt to the counter to collect", SMALL)],
-    ];
-}
-
-/** An Irish terminal: a competition path above each match, then the selection with its market in brackets below. */
-export function buildCompetitionPathLines(ticket, random) {
-    const { legs, system } = ticket;
-    const { name, lineCount, unitStake, maxReturn } = getBetTerms(ticket);
-    const betName = system ? `${lineCount} ${getFoldName(system.k)}s` : name.replace("-", " ");
-
-    function buildLegLines(leg) {
-        const price = priceOf(leg, { text: `(${leg.price})` });
-        const matchText = `${leg.banker ? "Banker: " : ""}${formatTeams(leg, "vs.")}`;
-        return [
-            [
-                left(`Soccer > ${leg.league}`, 0, SMALL),
-                right(formatKickoff(leg, { ...DAY_AND_MONTH, ...TIME_OF_DAY }), 1, SMALL),
-            ],
-            [matchOf(leg, { text: matchText, bold: false })],
-            ...(isBuilder(leg) ? [[left(`Bet Builder - ${leg.bets.length} selections`), price]] : []),
-            ...leg.bets.flatMap((bet) => [
-                [
-                    betText(bet, bet.pickText, { ...BOLD, at: 0.04, until: 0.8, part: "pick" }),
-                    ...(isBuilder(leg) ? [] : [price]),
-                ],
-                [betText(bet, `[${bet.marketText}]`, { ...SMALL, at: 0.04, until: 1 })],
-            ]),
-            RULE,
-        ];
-    }
-
-    const totals = [
-        ["Stake", formatEuros(ticket.stake)],
-        ["Betting Tax", formatEuros(0)],
-        ...listBonusTotals(ticket, "Acca Reward", formatEuros),
-        ["Returns", formatEuros(maxReturn)],
-    ];
-    return [
-        [centre("TierneySports", LOGO)],
-        [centre(`Main St, Dundalk - Ticket ${generateDigits(random, 8)}`)],
-        RULE,
-        ...legs.flatMap(buildLegLines),
-        [left(`${betName} @ ${formatEuros(unitStake)}`, 0, BOLD)],
-        ...totals.map(([label, value]) => [right(label, 0.62), right(value, 1, BOLD)]),
-        GAP,
-        [centre(`Struck ${legs[0].date} at ${generateIssueTime(random)}. Bet sensibly`, SMALL)],
-        BARCODE,
+        QR_CODE,
+        [centre("Winnings must be claimed within 6 months", SMALL)],
     ];
 }

@@ -1,79 +1,60 @@
 // Each layout's wording, as [marketText, pickText] by market code. Other markets take the shared wording.
 import { capitalised } from "@novanta/rules/text.js";
-import { formatSignedLine } from "../../wording.js";
-
-/** The team or "Draw" for each sign in `pick`. */
-const listOutcomes = ({ pick, home, away }) =>
-    (pick.match(/[1X2]/g) ?? []).map((sign) => ({ 1: home, X: "Draw", 2: away })[sign]);
-
-const formatOutcome = (bet) => listOutcomes(bet)[0];
-const formatTotal = ({ pick, line }) => `${capitalised(pick)} ${line}`;
-
-/** A score with the winner and the winner's goals first: the pick 0-2 is "Everton 2-0". */
-function formatWinningScore({ pick, home, away }) {
-    const [homeGoals, awayGoals] = pick.split("-").map(Number);
-    if (homeGoals === awayGoals) return `Draw ${pick}`;
-    return homeGoals > awayGoals ? `${home} ${pick}` : `${away} ${awayGoals}-${homeGoals}`;
-}
-
-/** A three-way handicap with the picked team's own line. `line` is the home team's. */
-function formatHandicap({ pick, line, home, away }) {
-    if (pick === "X") return `Draw (${home} ${formatSignedLine(line)})`;
-    return pick === "1" ? `${home} (${formatSignedLine(line)})` : `${away} (${formatSignedLine(-line)})`;
-}
+import { formatHandicap, formatOutcome, formatTotal, formatWinningScore, listOutcomes } from "../pick-formats.js";
 
 export const ENGLISH_WORDINGS = {
-    cashTill: (bet) => ({
-        result: ["Match Betting", formatOutcome(bet)],
-        result_1h: ["First Half Result", formatOutcome(bet)],
-        goals: ["Over/Under Total Goals", formatTotal(bet)],
-        correct_score: ["Correct Score", formatWinningScore(bet)],
-        odd_even: ["Total Goals Odd or Even", capitalised(bet.pick)],
-        player_card: ["Player To Be Carded", bet.player],
+    kickoffHeadings: (bet) => ({
+        result: ["90 Min Result", formatOutcome(bet)],
+        result_1h: ["Result at Half Time", formatOutcome(bet)],
+        btts: ["Both Teams to Score (BTTS)", capitalised(bet.pick)],
+        goals: ["Goals in Match", formatTotal(bet)],
+        corners: ["Corners in Match", formatTotal(bet)],
+        correct_score: ["Exact Score", formatWinningScore(bet)],
+        first_scorer: ["First to Score", bet.player],
     }),
-    inlinePrices: (bet) => ({
-        result: ["90 Minutes", formatOutcome(bet)],
-        result_1h: ["1st Half Betting", formatOutcome(bet)],
-        goals: ["Total Match Goals", formatTotal(bet)],
-        corners: ["Total Match Corners", formatTotal(bet)],
-        cards: ["Total Match Cards", formatTotal(bet)],
-        ht_ft: ["Double Result", listOutcomes(bet).join("/")],
-        handicap: ["3-Way Handicap", formatHandicap(bet)],
+    dottedPrices: (bet) => ({
+        result: ["Home/Draw/Away", formatOutcome(bet)],
+        double_chance: ["Double Chance (90 Mins)", listOutcomes(bet).join(" or ")],
+        goals: [`Total Goals Under/Over ${bet.line}`, capitalised(bet.pick)],
+        goals_1h: [`1st Half Goals Under/Over ${bet.line}`, capitalised(bet.pick)],
+        ht_ft: ["Half Time/Full Time Result", listOutcomes(bet).join("/")],
+        handicap: ["Match Handicap (3 Way)", formatHandicap(bet)],
+        player_card: ["Player Shown a Card", bet.player],
     }),
-    longList: (bet) => ({
-        result: ["", bet.pick === "X" ? "Draw" : `${formatOutcome(bet)} to Win`],
-        goals: ["", `${formatTotal(bet)} Goals`],
-        corners: ["", `${formatTotal(bet)} Corners`],
-        cards: ["", `${formatTotal(bet)} Cards`],
-        scorer: ["", `${bet.player} to Score ${bet.line > 1 ? `${bet.line} or More` : "Anytime"}`],
-        first_scorer: ["", `${bet.player} to Score First`],
-        player_card: ["", `${bet.player} to Be Booked`],
+    tillItem: (bet) => ({
+        result: ["Match Outcome", formatOutcome(bet)],
+        draw_no_bet: ["Draw-No-Bet", formatOutcome(bet)],
+        btts: ["Both Teams Score?", capitalised(bet.pick)],
+        goals: ["Goals Under/Over", formatTotal(bet)],
+        cards: ["Cards Under/Over", formatTotal(bet)],
+        odd_even: ["Goals Odd or Even", capitalised(bet.pick)],
+        scorer: [bet.line > 1 ? `Player to Score ${bet.line}+` : "Player to Score", bet.player],
     }),
-    summaryFirst: (bet) => ({
-        result: ["Win-Draw-Win", formatOutcome(bet)],
-        double_chance: ["Double Chance", listOutcomes(bet).join(" And ")],
-        goals: [`Over/Under ${bet.line} Goals`, `${formatTotal(bet)} Goals`],
-        goals_home: ["Home Team Goals", formatTotal(bet)],
-        goals_away: ["Away Team Goals", formatTotal(bet)],
-        player_shots: [`Player To Have ${Math.ceil(bet.line)} Or More Shots`, bet.player],
-        player_fouls: [`Player To Commit ${Math.ceil(bet.line)} Or More Fouls`, bet.player],
+    framedNumbers: (bet) => ({
+        result: ["Full Time 1X2", formatOutcome(bet)],
+        result_1h: ["Half Time 1X2", formatOutcome(bet)],
+        goals: ["Match Goals Over/Under", formatTotal(bet)],
+        goals_home: [`${bet.home} Over/Under Goals`, formatTotal(bet)],
+        goals_away: [`${bet.away} Over/Under Goals`, formatTotal(bet)],
+        multigoal: ["Total Goals (Range)", bet.pick],
+        player_shots: [`${Math.ceil(bet.line)}+ Shots`, bet.player],
     }),
-    fieldList: (bet) => ({
-        result: ["Match Result (1X2)", formatOutcome(bet)],
-        double_chance: ["Double Chance", listOutcomes(bet).join("/")],
-        btts: ["Both Teams To Score?", capitalised(bet.pick)],
-        goals: [`Total Goals O/U ${bet.line}`, capitalised(bet.pick)],
-        goals_2h: [`Second Half Goals O/U ${bet.line}`, capitalised(bet.pick)],
-        handicap: ["Handicap Match Result", formatHandicap(bet)],
-        first_scorer: ["First Player To Score", bet.player],
+    splitColumns: (bet) => ({
+        result: ["Final Result", formatOutcome(bet)],
+        btts: ["Both Teams to Score", capitalised(bet.pick)],
+        goals: [`Over/Under ${bet.line}`, `${formatTotal(bet)} goals`],
+        goals_2h: ["Goals in 2nd Half", formatTotal(bet)],
+        corners_home: [`${bet.home} Corners`, formatTotal(bet)],
+        fouls: ["Total Fouls", formatTotal(bet)],
+        player_shots_on_target: [`${bet.player} Shots on Target`, `${Math.ceil(bet.line)} or more`],
     }),
-    competitionPaths: (bet) => ({
-        result: ["Match Winner", formatOutcome(bet)],
-        goals: ["Under/Over Goals", formatTotal(bet)],
-        goals_home: [`${bet.home} Total Goals`, formatTotal(bet)],
-        goals_away: [`${bet.away} Total Goals`, formatTotal(bet)],
-        corners_home: [`${bet.home} Total Corners`, formatTotal(bet)],
-        correct_score: ["Correct Score", formatWinningScore(bet)],
-        ht_ft: ["Half-Time/Full-Time", listOutcomes(bet).join(" / ")],
+    marketSuffix: (bet) => ({
+        result: ["Match Result (W-D-W)", formatOutcome(bet)],
+        double_chance: ["Double Chance", listOutcomes(bet).join("-")],
+        btts: ["Both Teams To Score", capitalised(bet.pick)],
+        goals: [`${bet.line} Goals Over/Under`, capitalised(bet.pick)],
+        corners: [`${bet.line} Corners Over/Under`, capitalised(bet.pick)],
+        correct_score: ["Correct Score (90 Mins)", formatWinningScore(bet)],
+        scorer: [bet.line > 1 ? `To Score ${bet.line} or More Goals` : "Any Time Goalscorer", bet.player],
     }),
 };

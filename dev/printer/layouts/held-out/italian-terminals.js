@@ -1,16 +1,21 @@
 // Receipts from Italian betting terminals.
-import { ROME } from "@novanta/rules/days.js";
+import {
+    COUNTRIES_BY_LEAGUE,
+    PROGRAMME_CODE,
+    formatDecimal,
+    generateEventCode,
+    getTypeName,
+} from "../italian-terms.js";
 import {
     BARCODE,
     BOLD,
-    DOUBLE_HEIGHT,
     GAP,
     LOGO,
     QR_CODE,
+    RULE,
     SMALL,
     betText,
     buildCharacterRule,
-    buildFrame,
     buildTotalLine,
     centre,
     formatBet,
@@ -25,178 +30,139 @@ import {
     right,
     totalLines,
 } from "../parts.js";
-import { PROGRAMME_CODE, formatDecimal, generateEventCode, getTypeName } from "./italian-parts.js";
 
-/** A ruled grid. One cell stacks the teams and the kickoff, and the next the market and the pick. */
-export function buildGridLines(ticket, random) {
-    const { legs, system, amounts } = ticket;
-    const formatEuros = (amount) => `EUR ${formatDecimal(amount)}`;
-    const buildGridRow = (lines) => buildFrame(lines, [0.1, 0.45, 0.87]);
-    const eventCell = { ...SMALL, at: 0.115, until: 0.445 };
-    const betCell = { ...SMALL, at: 0.465, until: 0.86 };
+/** A 58 mm roll with few characters a line, so that long matches and markets wrap. */
+export function buildNarrowRollLines(ticket, random) {
+    const { legs, system, amounts, formatMoney } = ticket;
+    const large = { size: 1.2 };
 
-    function buildLegRow(leg) {
-        const [bet] = leg.bets;
-        const betCellText = isBuilder(leg) ? "BET BUILDER" : formatBet(bet, "\n");
-        const conditions = isBuilder(leg) ? leg.bets : [];
-        return buildGridRow([
-            [
-                left(`${generateEventCode(random)}${leg.banker ? "\nF" : ""}`, 0, { size: 0.7 }),
-                matchOf(leg, { ...eventCell, text: `${leg.home}\n${leg.away}` }),
-                betText(bet, betCellText, betCell),
-                priceOf(leg, { ...SMALL, ...BOLD }),
-            ],
-            ...conditions.map((condition) => [betText(condition, `- ${formatBet(condition, ": ")}`, betCell)]),
-            [left(`${leg.date} ${leg.time}`, eventCell.at, { size: 0.75 })],
+    function buildLegLines(leg) {
+        const selectionLines = leg.bets.map((bet) => [
+            betText(bet, `${isBuilder(leg) ? "* " : ""}${formatBet(bet, ": ")}`, { ...large, until: 1 }),
         ]);
+        return [
+            [matchOf(leg, { ...large, text: `${formatTeams(leg, "-")}${leg.banker ? " (F)" : ""}` })],
+            ...(isBuilder(leg) ? [[left("Bet Builder", 0, large)]] : []),
+            ...selectionLines,
+            [left(`${leg.date} ${leg.time}`), priceOf(leg, { ...large, ...BOLD, text: `Quota ${leg.price}` })],
+            RULE,
+        ];
+    }
+
+    const terms = system
+        ? [[`Sistema ${system.k}/${system.n}`, `${system.combinationCount} x ${formatMoney(system.unitStake)}`]]
+        : [["Quota tot", formatDecimal(amounts.totalOdds)], ...listBonusTotals(ticket, "Bonus", formatMoney)];
+    const totals = [
+        ...terms,
+        ["Puntata tot", formatMoney(ticket.stake)],
+        ["Vincita pot", formatMoney(system?.maxReturn ?? amounts.payout)],
+    ];
+    return [
+        [centre("Minibet", LOGO)],
+        [centre(`${getTypeName(ticket)} #${generateDigits(random, 7)}`, large)],
+        [centre(`POS ${generateDigits(random, 6)} - ${generateIssueTime(random)}`)],
+        RULE,
+        ...legs.flatMap(buildLegLines),
+        ...totals.map(([label, value]) => buildTotalLine(label, value, large)),
+        BARCODE,
+    ];
+}
+
+/** A summary precedes the legs. Each leg has its market and its pick on lines of their own. */
+export function buildHeadedSectionLines(ticket, random) {
+    const { legs, system, amounts, formatMoney } = ticket;
+    const buildHeading = (text) => [centre(text, { ...BOLD, inverse: true })];
+
+    function buildLegLines(leg) {
+        const [bet] = leg.bets;
+        const betLines = isBuilder(leg)
+            ? [
+                  [left(`Bet Builder: ${leg.bets.length} selezioni`, 0, BOLD), priceOf(leg, BOLD)],
+                  ...leg.bets.map((condition) => [
+                      betText(condition, formatBet(condition, " - "), { ...SMALL, at: 0.04, until: 1 }),
+                  ]),
+              ]
+            : [
+                  [betText(bet, bet.marketText), priceOf(leg, BOLD)],
+                  [betText(bet, bet.pickText, { ...BOLD, at: 0.04, part: "pick" })],
+              ];
+        return [
+            [left(`${leg.date} ${leg.time} ${leg.league} (${COUNTRIES_BY_LEAGUE[leg.league]})`, 0, SMALL)],
+            [
+                matchOf(leg, { text: formatTeams(leg, "-"), until: 0.86 }),
+                ...(leg.banker ? [right("Fissa", 1, SMALL)] : []),
+            ],
+            ...betLines,
+            RULE,
+        ];
     }
 
     const terms = system
         ? [
-              [`Combinazioni ${system.k} su ${system.n}`, String(system.combinationCount)],
-              ["Puntata per combinazione", formatEuros(system.unitStake)],
+              ["Sistema", `${system.k} su ${system.n}`],
+              ["Combinazioni giocate", String(system.combinationCount)],
           ]
-        : [["Totale quota", formatDecimal(amounts.totalOdds)], ...listBonusTotals(ticket, "Bonus", formatEuros)];
+        : [
+              ["Tipo di scommessa", getTypeName(ticket)],
+              ["Quota totale", formatDecimal(amounts.totalOdds)],
+              ...listBonusTotals(ticket, "Bonus", formatMoney),
+          ];
     return [
-        [left("eurogioco", 0, LOGO), right(getTypeName(ticket).toUpperCase(), 1, BOLD)],
-        [
-            left(`Negozio ${generateDigits(random, 4)} - Pal. ${PROGRAMME_CODE}`, 0, SMALL),
-            right(`${legs[0].date} ${generateIssueTime(random)}`, 1, SMALL),
-        ],
-        GAP,
-        buildGridRow([
-            [
-                left("Avv.", 0, SMALL),
-                left("Evento", eventCell.at, SMALL),
-                left("Scommessa / Esito", betCell.at, SMALL),
-                right("Quota", 1, SMALL),
-            ],
-        ]),
-        ...legs.map(buildLegRow),
+        [left("totemsport", 0, LOGO), right(`Totem ${random.int(1, 6)}`, 1, SMALL)],
+        buildHeading("RIEPILOGO"),
         GAP,
         ...totalLines([
             ...terms,
-            ["Totale puntata", formatEuros(ticket.stake)],
-            ["Vincita massima", formatEuros(system?.maxReturn ?? amounts.payout)],
+            ["Importo della giocata", formatMoney(ticket.stake)],
+            ["Vincita potenziale", formatMoney(system?.maxReturn ?? amounts.payout)],
         ]),
-        BARCODE,
-        [centre("Ricevuta pagabile entro 90 giorni", SMALL)],
-    ];
-}
-
-/** Two lines a leg. Common bets are printed as a sign alone, with no market name. */
-export function buildSignLines(ticket, random) {
-    const { legs, system, amounts, formatMoney } = ticket;
-    const [indent, signIndent] = [0.14, 0.3];
-
-    function buildLegLines(leg) {
-        const signs = leg.bets.map((bet) =>
-            betText(bet, formatBet(bet, ": "), { ...BOLD, at: signIndent, until: 0.85 }),
-        );
-        const [firstSpan, ...otherSpans] = isBuilder(leg) ? [left("BetBuilder", signIndent), ...signs] : signs;
-        return [
-            [
-                left(generateEventCode(random)),
-                matchOf(leg, { text: formatTeams(leg, "-"), at: indent, bold: false }),
-                ...(leg.banker ? [right("Fissa")] : []),
-            ],
-            [left(`${leg.date.slice(0, 5)} ${leg.time}`, 0, SMALL), firstSpan, priceOf(leg)],
-            ...otherSpans.map((span) => [span]),
-            GAP,
-        ];
-    }
-
-    const buildSystemRow = (size, count, unitStake) => [left(size), right(count, 0.6), right(unitStake)];
-    const termLines = system
-        ? [
-              buildSystemRow("Tipo", "Comb.", "Imp. comb."),
-              buildSystemRow(
-                  `${system.k} su ${system.n}`,
-                  String(system.combinationCount),
-                  formatMoney(system.unitStake),
-              ),
-          ]
-        : totalLines([
-              ["Quota Tot.", formatDecimal(amounts.totalOdds)],
-              ...listBonusTotals(ticket, "Bonus", formatMoney),
-          ]);
-    return [
-        [centre("orbitawin", { ...LOGO, inverse: true })],
-        [left(`Coupon: OW${generateDigits(random, 4)}-${generateDigits(random, 7)}`)],
-        [left(`Data: ${legs[0].date} ${generateIssueTime(random)}`), right(`Tipo: ${getTypeName(ticket)}`)],
-        buildCharacterRule("-"),
-        [left("Cod.", 0, SMALL), left("Evento / Segno", indent, SMALL), right("Quota", 1, SMALL)],
-        buildCharacterRule("-"),
+        GAP,
+        buildHeading("DETTAGLIO EVENTI"),
+        GAP,
         ...legs.flatMap(buildLegLines),
-        buildCharacterRule("-"),
-        buildTotalLine("Numero eventi", String(legs.length)),
-        ...termLines,
-        ...totalLines([
-            ["Importo", formatMoney(ticket.stake)],
-            ["Vincita Pot. Max", formatMoney(system?.maxReturn ?? amounts.payout)],
-        ]),
-        BARCODE,
-        [centre("Gioca responsabilmente. Vietato ai minori", SMALL)],
-    ];
-}
-
-/** A self-service receipt: an inverse bar holds each competition and kickoff. It ends with the credit left. */
-export function buildSelfServiceLines(ticket, random) {
-    const { legs, system, amounts } = ticket;
-    const formatEuros = (amount) => `${formatDecimal(amount)} Euro`;
-
-    function buildLegLines(leg) {
-        const [bet] = leg.bets;
-        const price = priceOf(leg, { text: `Q. ${leg.price}` });
-        const day = new Date(leg.kickoff).toLocaleString("it-IT", {
-            timeZone: ROME,
-            weekday: "short",
-            day: "numeric",
-            month: "short",
-        });
-        const betLines = isBuilder(leg)
-            ? [
-                  [left("MyCombo", 0, BOLD), price],
-                  ...leg.bets.map((condition, index) => [
-                      betText(condition, `${index + 1}) ${formatBet(condition, ": ")}`, { until: 1 }),
-                  ]),
-              ]
-            : [[betText(bet, formatBet(bet, ": "), { until: 0.78 }), price]];
-        return [
-            [left(`${leg.league} - ${day} ${leg.time}`, 0.01, { ...SMALL, ...BOLD, inverse: true })],
-            [
-                matchOf(leg, { text: `${formatTeams(leg, "vs")}${leg.banker ? " (F)" : ""}`, until: 0.8 }),
-                right(`Avv ${generateEventCode(random)}`, 1, SMALL),
-            ],
-            ...betLines,
-            GAP,
-        ];
-    }
-
-    const stakeTotal = ["Totale giocato", formatEuros(ticket.stake)];
-    const totals = system
-        ? [
-              [`Sviluppo ${system.k}/${system.n}`, `${system.combinationCount} combinazioni`],
-              stakeTotal,
-              ["Vincita minima", formatEuros(system.minReturn)],
-              ["Vincita massima", formatEuros(system.maxReturn)],
-          ]
-        : [
-              stakeTotal,
-              ["Quota finale", formatDecimal(amounts.totalOdds)],
-              ...listBonusTotals(ticket, "Bonus", formatEuros),
-              ["Vincita", formatEuros(amounts.payout)],
-          ];
-    return [
-        [centre("FORTUNA SELF", LOGO)],
-        [centre(`Postazione ${random.int(1, 8)} - ${legs[0].date} ${generateIssueTime(random)}`)],
-        [centre(`GIOCATA ${getTypeName(ticket).toUpperCase()}`, DOUBLE_HEIGHT)],
-        ...legs.flatMap(buildLegLines),
-        buildCharacterRule("*"),
-        ...totalLines(totals),
-        buildCharacterRule("*"),
-        [centre(`Credito residuo ${formatEuros(random.int(0, 30) / 2)}`, SMALL)],
+        [centre(`Ticket ${generateDigits(random, 12)} delle ${generateIssueTime(random)}`, SMALL)],
         QR_CODE,
-        [centre("Per riscuotere presenta la ricevuta in cassa", SMALL)],
+    ];
+}
+
+/** Every leg repeats the column labels above its market, pick and price. */
+export function buildLabelRowLines(ticket, random) {
+    const { legs, system, amounts } = ticket;
+    const formatAmount = (amount) => `${formatDecimal(amount)} EUR`;
+    const labelStyle = { size: 0.75 };
+    const pickStart = 0.58;
+
+    const buildLegLines = (leg) => [
+        [
+            matchOf(leg, { text: `${generateEventCode(random)} - ${formatTeams(leg, "vs")}`, until: 0.86 }),
+            right(leg.time, 1, SMALL),
+        ],
+        [left("Scommessa", 0, labelStyle), left("Esito", pickStart, labelStyle), right("Quota", 1, labelStyle)],
+        ...(isBuilder(leg) ? [[left("Bet Builder"), priceOf(leg, BOLD)]] : []),
+        ...leg.bets.map((bet) => [
+            betText(bet, bet.marketText, { ...SMALL, until: 0.55 }),
+            betText(bet, bet.pickText, { ...SMALL, ...BOLD, at: pickStart, until: 0.86, part: "pick" }),
+            ...(isBuilder(leg) ? [] : [priceOf(leg, BOLD)]),
+        ]),
+        ...(leg.banker ? [[left("[Fissa]", 0, SMALL)]] : []),
+        buildCharacterRule("-"),
+    ];
+
+    const terms = system
+        ? [[`${system.k} su ${system.n}:`, `${system.combinationCount} comb. x ${formatAmount(system.unitStake)}`]]
+        : [["Quota totale:", formatDecimal(amounts.totalOdds)], ...listBonusTotals(ticket, "Bonus:", formatAmount)];
+    return [
+        [centre("PLAYCORNER", LOGO)],
+        [left(`Data giocata: ${legs[0].date} ${generateIssueTime(random)}`, 0, SMALL)],
+        [left(`Palinsesto: ${PROGRAMME_CODE}`, 0, SMALL), right(`Modalità: ${getTypeName(ticket)}`, 1, SMALL)],
+        buildCharacterRule("-"),
+        ...legs.flatMap(buildLegLines),
+        ...totalLines([
+            ...terms,
+            ["Totale importo:", formatAmount(ticket.stake)],
+            ["Totale vincita:", formatAmount(system?.maxReturn ?? amounts.payout)],
+        ]),
+        BARCODE,
+        [centre(`Codice di controllo ${generateDigits(random, 4)}-${generateDigits(random, 4)}`, SMALL)],
     ];
 }

@@ -1,76 +1,64 @@
 // Each layout's wording, as [marketText, pickText] by market code. Other markets take the shared wording.
 import { capitalised } from "@novanta/rules/text.js";
-import { formatDecimalComma, formatSignedLine } from "../../wording.js";
-
-const DOUBLE_CHANCE_NAMES = { "1X": "IN", X2: "OUT", 12: "IN/OUT" };
-
-const formatSurnameFirst = (player) => player?.split(" ").reverse().join(" ");
-
-/** A home handicap as the starting score: a `line` of -1 is 0:1. */
-const formatStartingScore = (line, separator) => [Math.max(line, 0), Math.max(-line, 0)].join(separator);
+import { formatDecimalComma } from "../../wording.js";
+import { formatStartingScore, formatSurnameFirst, formatTotal } from "../pick-formats.js";
 
 export const ITALIAN_WORDINGS = {
-    competitionCodes: ({ pick, line, player }) => ({
-        result: ["1X2 FINALE", pick],
-        result_1h: ["1X2 PRIMO TEMPO", pick],
-        double_chance: [`DOPPIA CHANCE ${DOUBLE_CHANCE_NAMES[pick]}`, pick],
-        btts: ["GOAL/NOGOAL", pick === "yes" ? "GOAL" : "NOGOAL"],
-        goals: [`UNDER/OVER ${formatDecimalComma(line)}`, pick.toUpperCase()],
-        goals_home: [`U/O CASA ${formatDecimalComma(line)}`, pick.toUpperCase()],
-        goals_away: [`U/O OSPITE ${formatDecimalComma(line)}`, pick.toUpperCase()],
-        first_scorer: ["PRIMO MARCATORE", formatSurnameFirst(player)],
+    eventHeadings: ({ pick, line, player }) => ({
+        result: ["ESITO FINALE 1-X-2", pick],
+        result_1h: ["ESITO PRIMO TEMPO 1X2", pick],
+        btts: ["GOAL / NOGOAL", pick === "yes" ? "GOAL" : "NOGOAL"],
+        goals: [`UNDER/OVER GOAL ${formatDecimalComma(line)}`, pick.toUpperCase()],
+        goals_home: [`SQUADRA CASA U/O ${formatDecimalComma(line)}`, pick.toUpperCase()],
+        goals_away: [`SQUADRA OSPITE U/O ${formatDecimalComma(line)}`, pick.toUpperCase()],
+        corners: [`TOTALE ANGOLI U/O ${formatDecimalComma(line)}`, pick.toUpperCase()],
+        first_scorer: ["1° MARCATORE INCONTRO", formatSurnameFirst(player)],
     }),
-    tallTotals: ({ pick, line, player }) => ({
-        result: ["ESITO FINALE 1X2", pick],
-        result_1h: ["ESITO 1 TEMPO 1X2", pick],
-        goals_1h: [`1 TEMPO: UNDER/OVER ${line}`, pick.toUpperCase()],
-        goals_2h: [`2 TEMPO: UNDER/OVER ${line}`, pick.toUpperCase()],
-        corners_home: [`SQUADRA 1: U/O ${line} CORNER`, pick.toUpperCase()],
-        multigoal: ["MULTIGOAL MULTIESITI", pick],
-        handicap: [`1X2 HANDICAP: INIZIA DA ${formatStartingScore(line, "-")}`, pick],
-        scorer: [`${formatSurnameFirst(player)?.toUpperCase()} SEGNA${line > 1 ? ` ALMENO ${line} GOAL` : ""}`, "SI"],
+    pickBesideMatch: ({ pick, line }) => ({
+        result: ["1X2 Tempi regolamentari", pick],
+        double_chance: ["Doppia Chance (DC)", pick],
+        btts: ["Gol/Nogol", pick === "yes" ? "Gol" : "Nogol"],
+        goals: [`Under/Over (${line})`, capitalised(pick)],
+        goals_1h: [`Primo tempo Under/Over (${line})`, capitalised(pick)],
+        multigoal: ["Multigol totale", pick],
+        ht_ft: ["Parziale - Finale", pick],
+        handicap: [`Handicap ${formatStartingScore(line, ":")}`, pick],
     }),
-    framedLegs: ({ pick, line, player }) => ({
-        result: ["1X2", pick],
-        double_chance: ["Doppia Chance", pick],
-        btts: ["Gol/NoGol", pick === "yes" ? "Gol" : "NoGol"],
-        goals: ["Under/Over", `${capitalised(pick)} (${line})`],
-        corners: [`U/O Angoli ${line}`, capitalised(pick)],
-        cards: [`U/O Cartellini ${line}`, capitalised(pick)],
-        multigoal_home: ["Multigol Casa", pick],
-        handicap: [`1X2 Handicap (${formatStartingScore(line, ":")})`, pick],
-        player_card: ["Giocatore Ammonito", formatSurnameFirst(player)],
+    letteredLegs: ({ pick, line }) => ({
+        result: ["RIS. FINALE", pick],
+        double_chance: ["DOPPIA CH.", pick],
+        btts: ["GOL/NO GOL", pick === "yes" ? "GG" : "NG"],
+        goals: ["U/O", formatTotal({ pick, line })],
+        goals_2h: ["U/O 2° TEMPO", formatTotal({ pick, line })],
+        cards: ["U/O CARTELLINI", formatTotal({ pick, line })],
+        odd_even: ["GOL PARI/DISPARI", pick === "odd" ? "DISPARI" : "PARI"],
     }),
-    grid: ({ pick, line }) => ({
-        result: ["ESITO FINALE", pick],
-        result_1h: ["1X2 1°T", pick],
-        btts: ["GG/NG", pick === "yes" ? "GOAL" : "NO GOAL"],
-        goals: [`U/O GOAL ${formatDecimalComma(line)}`, pick.toUpperCase()],
-        goals_1h: [`U/O GOAL ${formatDecimalComma(line)} 1°T`, pick.toUpperCase()],
-        goals_2h: [`U/O GOAL ${formatDecimalComma(line)} 2°T`, pick.toUpperCase()],
-        correct_score: ["RIS. ESATTO", pick],
-        ht_ft: ["1°TEMPO/FINALE", pick],
+    narrowRoll: ({ pick, line, player }) => ({
+        result: ["Esito 1X2 finale", pick],
+        draw_no_bet: ["Draw no bet (DNB)", pick],
+        btts: ["Goal/Nogoal", pick === "yes" ? "Goal" : "Nogoal"],
+        goals: ["", `${formatTotal({ pick, line })} gol`],
+        corners: ["", `${formatTotal({ pick, line })} calci d'angolo`],
+        correct_score: ["Ris. esatto finale", pick],
+        player_card: ["Cartellino giocatore", player],
     }),
-    signs: ({ pick, line }) => ({
-        result: ["", pick],
-        double_chance: ["", `DC ${pick}`],
-        draw_no_bet: ["", `${pick} DNB`],
-        btts: ["", pick === "yes" ? "GG" : "NG"],
-        goals: ["", `${capitalised(pick)} ${line}`],
-        goals_home: ["", `${capitalised(pick)} ${line} Casa`],
-        goals_away: ["", `${capitalised(pick)} ${line} Ospite`],
-        multigoal: ["", `Multigol ${pick}`],
-        odd_even: ["P/D", pick === "odd" ? "Dispari" : "Pari"],
+    headedSections: ({ pick, line, player, home, away }) => ({
+        result: ["Esito incontro", { 1: home, X: "Pareggio", 2: away }[pick]],
+        btts: ["Segnano entrambe le squadre", pick === "yes" ? "Sì" : "No"],
+        goals: ["Gol totali", `${capitalised(pick)} ${formatDecimalComma(line)}`],
+        goals_home: [`Gol ${home}`, `${capitalised(pick)} ${formatDecimalComma(line)}`],
+        goals_away: [`Gol ${away}`, `${capitalised(pick)} ${formatDecimalComma(line)}`],
+        scorer: [line > 1 ? `Segna almeno ${line} gol` : "Marcatore in qualsiasi momento", player],
+        player_shots_on_target: ["Tiri in porta giocatore", `${player} ${formatTotal({ pick, line })}`],
     }),
-    selfService: ({ pick, line, player }) => ({
-        result: ["Esito Finale", pick],
-        result_1h: ["Esito Primo Tempo", pick],
-        double_chance: ["Doppia Chance", pick],
-        draw_no_bet: ["Rimborso in caso di parità", pick],
-        btts: ["Entrambe segnano", pick === "yes" ? "Sì" : "No"],
-        goals: ["Totale gol", `${capitalised(pick)} ${formatDecimalComma(line)}`],
-        corners: ["Totale calci d'angolo", `${capitalised(pick)} ${formatDecimalComma(line)}`],
-        handicap: [`Esito con Handicap (${formatSignedLine(line)})`, pick],
-        first_scorer: ["Primo marcatore", player],
+    labelRows: ({ pick, line }) => ({
+        result: ["1X2 Finale 90'", pick],
+        result_1h: ["1X2 1°Tempo", pick],
+        double_chance: ["DC Finale", pick],
+        btts: ["GG/NG Finale", pick === "yes" ? "GG" : "NG"],
+        goals: [`U/O ${line} Finale`, capitalised(pick)],
+        corners_1h: [`U/O ${line} Angoli 1°Tempo`, capitalised(pick)],
+        multigoal_home: ["MultiGoal Casa", pick],
+        shots_on_target: [`U/O ${line} Tiri in porta totali`, capitalised(pick)],
     }),
 };

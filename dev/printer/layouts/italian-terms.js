@@ -1,4 +1,5 @@
-import { ODDS_FORMATS } from "../../odds.js";
+// Codes, amounts and bet types as Italian receipts print them.
+import { ODDS_FORMATS } from "../odds.js";
 
 export const PROGRAMME_CODE = 37021;
 export const COUNTRIES_BY_LEAGUE = {

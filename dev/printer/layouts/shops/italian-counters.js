@@ -32,7 +32,7 @@ import {
     generateEventCode,
     getCountryCode,
     getTypeName,
-} from "./italian-parts.js";
+} from "../italian-terms.js";
 
 /** Event and competition codes precede the match. Upper case, with rules made of characters. */
 export function buildCompetitionCodeLines(ticket, random) {
