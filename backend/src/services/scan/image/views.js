@@ -9,6 +9,7 @@ import { SURE_LIKELIHOOD, WHOLE_BAND, voteOnWords } from "./voting.js";
 const CERTAIN_LIKELIHOOD = 0.98;
 const MAX_SETTLED_DISSENT = 0.3;
 const MAX_PRICE_LENGTH = 7;
+const LINE_WITHOUT_POINT = /^\D*\d\d?5\D*$/;
 // In pixels.
 const MIN_CRISP_LINE_HEIGHT = 20;
 
@@ -81,8 +82,9 @@ export async function readViews(networks, source) {
         return readings;
     }
 
-    // In small print, two narrow letters can be read as one with certainty.
-    await addViews((word) => !isCertain(word) || (isSmall && /[il]/.test(word.text)), VIEWS.slipWide);
+    // A reading can be certain without the point of a line such as 0.5 or, in small print, one of two narrow letters.
+    const mayLackGlyph = ({ text }) => LINE_WITHOUT_POINT.test(text) || (isSmall && /[il]/.test(text));
+    await addViews((word) => !isCertain(word) || mayLackGlyph(word), VIEWS.slipWide);
     await addViews((word, _, words) => isUnsure(word) || isPriceOrPick(words), VIEWS.general);
     await addViews(isContested, VIEWS.slipTight, VIEWS.generalWide);
     return readings;

@@ -13,6 +13,8 @@ const hasMatchCell = ({ lines }) => cellsOf(lines, "match").length > 0;
 /** -1 if the bet is only above its match, 1 if it is only below, and otherwise 0. */
 const getBetSide = ({ hasBetAbove, hasBetBelow }) => hasBetBelow - hasBetAbove;
 
+const surroundsMatch = ({ hasBetAbove, hasBetBelow }) => hasBetAbove && hasBetBelow;
+
 /** -1 if the price is above the match line, 1 if it is below, and otherwise 0. */
 function getPriceSide({ lines, price }) {
     const matchRow = lines.findIndex((line) => holds(line, "match"));
@@ -48,6 +50,8 @@ export function flagOutliers(legs, lines, { isTeam }) {
         const isReversed = (getSide) =>
             peers.every((peer) => getSide(peer) * getSide(leg) <= 0) &&
             peers.filter((peer) => getSide(peer) * getSide(leg) < 0).length > peers.length / 2;
+        // Any text reads as "other", such as a header's line joined to a misread bet.
+        const hasForeignLine = bet.market === "other" && surroundsMatch(leg) && !peers.some(surroundsMatch);
         const hasStrayNames =
             leg.teams &&
             !hasMatchCell(leg) &&
@@ -57,7 +61,7 @@ export function flagOutliers(legs, lines, { isTeam }) {
         return {
             ...leg,
             teams: hasStrayNames && isUnresolved(bet) ? null : leg.teams,
-            bets: lacksMarket ? [inDoubt(bet, "unreadable")] : leg.bets,
+            bets: hasForeignLine || lacksMarket ? [inDoubt(bet, "unreadable")] : leg.bets,
             price: isReversed(getPriceSide) ? { ...leg.price, doubt: "ambiguous", isLegible: false } : leg.price,
             isPairingUnclear: leg.isPairingUnclear || isReversed(getBetSide) || Boolean(hasStrayNames),
         };

@@ -81,7 +81,7 @@ const PHRASES = [
     [`${WHOLE} (?=x)x?|x ${WHOLE}(?! €)`, (...n) => ({ combinations: either(...n) })],
     [
         `\\+\\d{3,}|n|no|num(?:ber|ero)?|svuota tutto|tipo(?:logia)?|modalit[aà]|type|your|biglietto|schedina|ticket|slip
-        |bet|win|a quota fissa|scommessa|giocata|integrale
+        |bet|win|football|soccer|calcio|a quota fissa|scommessa|giocata|integrale
         |ridotto|sviluppo|a correzione(?: d(?:'|i) errore)?|of|from|su|by|any|all|tutte le|quota|odds|d[ai]|a|at|per(?: line)?|ea(?:ch)?
         |cad(?:auna)?|ciascuna|l'un[ao]|x|e|f|euro?|gbp|tot(?:ale?)?|${COMBINATIONS}`,
         () => ({}),
@@ -233,12 +233,16 @@ const markSubstituteBadge = (line) =>
         SUBSTITUTE_BADGE.test(cell.text) ? { ...cell, role: "noise", isSubstituteBadge: true } : cell,
     )[0];
 
-/** A heading may share its line with one button or badge that is not in our vocabulary. */
+const LABELLED_CODE = /^[\p{L} .]+: ?\d{4,}$/u;
+
+/** A heading may share its line with a labelled code, or with one button or badge that is not in our vocabulary. */
 function markHeading(line, linesAbove, { isTeam, roleOf }) {
     const marked = markLine(line, linesAbove);
     if (marked !== line || line.cells.length !== 2) return marked;
     const isBadge = ({ role, text }) =>
-        !role && /^(?!.* vs? )[\p{L}\d #]+$/iu.test(text) && roleOf(text).role === "plain" && !isTeam(text);
+        !role &&
+        (LABELLED_CODE.test(text) ||
+            (/^(?!.* vs? )[\p{L}\d #]+$/iu.test(text) && roleOf(text).role === "plain" && !isTeam(text)));
     const variants = line.cells.flatMap((cell, index) =>
         isBadge(cell)
             ? markLine({ ...line, cells: line.cells.with(index, { ...cell, role: "plain" }) }, linesAbove)
