@@ -14,6 +14,7 @@ import { markOutrights } from "./outrights.js";
 import { markPeriods } from "./periods.js";
 import { markLegTotals, markLoneTotal } from "./price-or-total.js";
 import { markPrices, restoreSurnames } from "./prices.js";
+import { markProse } from "./prose.js";
 import { assignRoles, markCaptions, markMisreadCodes } from "./roles.js";
 import { joinCenteredScoreboards, joinStackedScoreboards } from "./scoreboards.js";
 import { joinSplitCells } from "./split-cells.js";
@@ -64,6 +65,7 @@ export function markLines(page, index, knowledge) {
         markCouponNumbers,
         unfoldColumns,
         assignRoles,
+        ...(page.isTyped ? [] : [markProse]),
         markPairPicks,
         markTitles,
         trimRecurringNameWords,
