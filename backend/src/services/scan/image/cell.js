@@ -2,6 +2,7 @@ import { ILLEGIBLE } from "../model/classes.js";
 import { sliceBand } from "./boxes.js";
 import { GLYPH_MARGIN, isAlphanumeric, isPrintedRule } from "./glyphs.js";
 import { isOccluded } from "./occlusion.js";
+import { measureNeutrality } from "./stamps.js";
 import { isStruck, measureStrip } from "./strip.js";
 import { readViews } from "./views.js";
 import { voteOnWords } from "./voting.js";
@@ -74,6 +75,7 @@ export async function readCell(networks, sheet, band, stretch = 1) {
         confidence: Math.min(1, ...words.map(({ likelihood }) => likelihood)),
         ground: measures.ground,
         contrast: measures.contrast,
+        neutrality: sheet.paperColour ? measureNeutrality(strip, measures) : 1,
         lightInk: measures.lightInk,
         faint: isFaintText(glyphContrasts),
     };

@@ -13,6 +13,7 @@ import { sum } from "./numbers.js";
 import { runsAlong } from "./orient.js";
 import { clipToPaper, findPaper } from "./paper.js";
 import { detectFrontText, findUndetectedBands } from "./show-through.js";
+import { doubtStampedWords } from "./stamps.js";
 import { straightenPhoto } from "./straighten.js";
 import { describeCell, isLegible, markHighlights, usualInk } from "./verdict.js";
 import { isBackgroundPrint, isWatermark } from "./watermark.js";
@@ -78,9 +79,9 @@ async function readSheet(networks, straightened) {
         foreground,
         medianInk,
     );
-    const slipCells = correctColumnBars(sheet, removeFalseSpaces(cells), medianInk.lineHeight).filter(
-        (cell) => isLegible(cell) && !isWatermark(cell, lineHeight),
-    );
+    const slipCells = correctColumnBars(sheet, removeFalseSpaces(cells), medianInk.lineHeight)
+        .filter((cell) => isLegible(cell) && !isWatermark(cell, lineHeight))
+        .map((cell) => doubtStampedWords(cell, medianInk));
     if (slipCells.length === 0) return null;
     return { sheet, page: toPage(sheet, { cells: slipCells, smudges }) };
 }

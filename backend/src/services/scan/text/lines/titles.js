@@ -114,10 +114,10 @@ export function markTitles(lines, knowledge) {
     });
 }
 
-/** A country beside a competition, on a line with no price, is part of that heading and not a team. */
+/** A country beside a competition or a date, on a line with no price, is a heading and not a team. */
 export const markHeadingCountries = (lines) =>
     mapCells(lines, (cell, line) => {
-        if (cell.role !== "plain" || !holds(line, "heading") || holds(line, "price", "wording")) return cell;
+        if (cell.role !== "plain" || !holds(line, "heading", "date") || holds(line, "price", "wording")) return cell;
         const isRegion = isCountry(cell.text) || /^internazionale$/i.test(cell.text);
         const hasMatches = cellsOf(lines, "match").length >= lines.filter(isPriced).length / 2;
         const isInPath =
