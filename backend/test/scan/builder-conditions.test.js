@@ -22,6 +22,11 @@ describe("a condition keeps a flagged row", () => {
         expect(rows).toEqual(["double_chance 1X", "btts yes", FLAGGED]);
     });
 
+    test("when it is the last and only a long blur of its end is left", () => {
+        const rows = readConditions("Doppia chance: 1X", "Goal/No Goal: Goal", " ".repeat(12) + "~".repeat(32));
+        expect(rows).toEqual(["double_chance 1X", "btts yes", FLAGGED]);
+    });
+
     test("when only a gap of one line is left of it", () => {
         const rows = readConditions("Doppia chance: 1X", "", "Goal/No Goal: Goal");
         expect(rows).toEqual(["double_chance 1X", FLAGGED, "btts yes"]);

@@ -31,6 +31,11 @@ describe("selectSmudges", () => {
         expect(selectSmudges([{ ...blurredPrice, inkRatio: 0.25 }], [])).toEqual([]);
     });
 
+    test("keeps a long blurred line whose ink a highlighter hides", () => {
+        const highlightedLine = { ...createRun(400, 0.93), inkRatio: 0.1 };
+        expect(selectSmudges([highlightedLine], [])).toEqual([highlightedLine]);
+    });
+
     test("keeps a spot at the end of a cell", () => {
         expect(selectSmudges([blurredDigit], [{ band: createBand(470, 40) }])).toEqual([blurredDigit]);
     });

@@ -16,6 +16,8 @@ const RUN_PADDING = 0.5;
 const MAX_TOUCHING_GAP = 0.3;
 const SMUDGE_LIMITS = { minLikelihood: 0.8, minLength: 1.3 };
 const CELL_END_LIMITS = { minLikelihood: 0.75, minLength: 0.8 };
+// Under a highlighter, colour dropout removes the ink of a blurred line too.
+const LONG_RUN_LIMITS = { minLikelihood: 0.9, minLength: 10 };
 const BLURRED_LINE_LIMITS = { minLikelihood: 0.95, minLength: 4 };
 // Blur spreads the ink of text but keeps most of it. A halo or a tint has far less.
 const MIN_INK_RATIO = 0.45;
@@ -89,7 +91,7 @@ export function selectSmudges(illegibleRuns, cells) {
         return touchesCell ? CELL_END_LIMITS : SMUDGE_LIMITS;
     }
 
-    return illegibleRuns.filter((run) => meetsLimits(run, getLimits(run)));
+    return illegibleRuns.filter((run) => meetsLimits(run, LONG_RUN_LIMITS) || meetsLimits(run, getLimits(run)));
 }
 
 /** Joins the words of each blurred line into one band. */

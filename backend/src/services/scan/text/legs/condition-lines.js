@@ -6,6 +6,7 @@ import { getCenterX, isWrappedLine } from "../lines/paragraphs.js";
 import { gapBetween } from "./spacing.js";
 
 const MIN_CONDITION_LENGTH = 6;
+const MAX_STRAY_BLUR_ASPECT_RATIO = 10;
 
 const COMMA = /(?<!\d)[,;]|[,;](?!\d)/g;
 const SLASH = /(?:^| )\/+(?: |$)/g;
@@ -81,11 +82,12 @@ function dropPickBullets(lines) {
         : lines;
 }
 
-/** A blur on a line of its own that starts to the right of every condition is a damaged rule. */
+/** A short blur on a line of its own that starts to the right of every condition is a damaged rule. */
 function dropStrayBlurs(lines) {
     const starts = lines.filter((line) => holds(line, "wording")).map(({ cells }) => cells[0].box);
     const isStray = ({ role, box }) =>
         role === "blur" &&
+        box.width < MAX_STRAY_BLUR_ASPECT_RATIO * box.height &&
         starts.every((start) => box.x > start.x + 4 * start.height) &&
         !cellsOf(lines, "wording").some((cell) => areAligned(cell.box, box));
     return starts.length > 0 ? lines.filter(({ cells }) => !cells.every(isStray)) : lines;
