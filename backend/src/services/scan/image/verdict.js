@@ -77,7 +77,7 @@ export function describeCell(cell, box, smudges) {
     };
 }
 
-export const vividness = ({ ground }) => Math.max(...ground) - Math.min(...ground);
+const vividness = ({ ground }) => Math.max(...ground) - Math.min(...ground);
 
 /** Marks the one cell of a line, such as a chosen tab, that stands on a more vivid ground than all the others. */
 export function markHighlights({ box, cells }) {
