@@ -84,7 +84,7 @@ describe("training", () => {
     test("a seed determines its batch", async () => {
         const first = await generateBatch(families, seededRandom(1));
         const second = await generateBatch(families, seededRandom(1));
-        expect(first.raster.data.equals(second.raster.data)).toBe(true);
+        expect(Buffer.compare(first.raster.data, second.raster.data)).toBe(0);
     });
 
     test("steps on one batch lower its error rate", async () => {
