@@ -111,7 +111,7 @@ function mergesWith({ top, columns }, edge) {
 }
 
 /**
- * Returns the edges of `plane` that cross `row`, from left to right. An edge can bend and have gaps. It has a `top`, a
+ * Returns the edges of `plane` that cross `row`. An edge can bend and have gaps. It has a `top`, a
  * `bottom`, `getX(y)`, which continues straight beyond both, and `isVisible(startY, endY)`.
  */
 export function traceEdges(plane, row) {
@@ -127,5 +127,5 @@ export function traceEdges(plane, row) {
         if (chain.score < MIN_SCORE) break;
         if (!edges.some((edge) => mergesWith(chain, edge))) edges.push(createEdge(scoreMap, chain));
     }
-    return edges.sort((first, second) => first.getX(row) - second.getX(row));
+    return edges;
 }

@@ -1,5 +1,5 @@
 // In a monospaced font, the recognisers take the wide margins of a narrow character for spaces, as in "3, 25".
-import { sum } from "./numbers.js";
+import { getMean } from "./numbers.js";
 
 const NARROW_CHARACTER = /[Iil.,:]/;
 const MIN_SAMPLE_COUNT = 12;
@@ -8,8 +8,6 @@ const MIN_MONOSPACE_RATIO = 0.89;
 // In characters.
 const MIN_SPACE_WIDTH = 0.4;
 const EDGE_GLYPH_COUNT = 2;
-
-const getMean = (values) => sum(values) / values.length;
 
 /** Returns `{ distance, isNarrow }` for each pair of adjacent glyphs within `words`. */
 function listGlyphPairs(words) {

@@ -2,6 +2,8 @@ export const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
 
 export const sum = (values) => values.reduce((total, value) => total + value, 0);
 
+export const getMean = (values) => sum(values) / values.length;
+
 export function quantile(values, share) {
     const sorted = new Float32Array(values).sort();
     return sorted[Math.round((sorted.length - 1) * share)];

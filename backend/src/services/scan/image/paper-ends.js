@@ -2,7 +2,6 @@
 import { formsCorner, isVisibleAt } from "./boundaries.js";
 import { LINE } from "./edges.js";
 import { sum } from "./numbers.js";
-import { hasClutter } from "./paper-sides.js";
 
 const OUTER_DEPTHS = [-LINE, -3 * LINE];
 const NEAREST_TEXT_DEPTH = 6 * LINE;
@@ -36,9 +35,7 @@ function continuesSlip(end, sides, bands) {
 }
 
 /** Returns the ends of the paper that have other print beyond them. A fold or a printed frame shows fewer signs. */
-export function findEnds({ bands, horizontal }, sides) {
-    const isCluttered = sides.some((side) => hasClutter(side, bands));
-
+export function findEnds({ bands, horizontal }, sides, isCluttered) {
     function isEndOfPaper(end) {
         const signs = [...sides.map((side) => stopsAt(side, end)), isCluttered, !continuesSlip(end, sides, bands)];
         return signs.filter(Boolean).length >= MIN_SIGN_COUNT;

@@ -86,12 +86,12 @@ export async function findPaper(photo, photoBands) {
 
     const scene = { bands, centre, ...findBoundaries(thumbnail, centre) };
     const sides = findSides(scene);
+    const clutteredSideCount = sides.filter((side) => hasClutter(side, bands)).length;
     // The edges in an upright screenshot are those of its cards, unless it shows a slip on other print.
-    const isSurrounded = sides.filter((side) => hasClutter(side, bands)).length === 2;
-    if (photo.isRendered && direction === 0 && !isSurrounded) return () => true;
+    if (photo.isRendered && direction === 0 && clutteredSideCount < 2) return () => true;
 
-    const ends = findEnds(scene, sides);
-    const isCluttered = sides.some((side) => hasClutter(side, bands));
+    const isCluttered = clutteredSideCount > 0;
+    const ends = findEnds(scene, sides, isCluttered);
     return (band) => {
         const point = thumbnail.locate(band);
         const adjacentSides = sides.filter((side) => isAlongside(side, point));

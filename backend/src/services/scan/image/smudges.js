@@ -3,7 +3,7 @@ import { bandsOf, boxOfBand, boxesOf, intersect, liesOn } from "./boxes.js";
 import { getMeanDepth, measureInk } from "./ink.js";
 import { joinNeighbours } from "./join.js";
 import { cellsNear, findMarks } from "./marks.js";
-import { median, sum } from "./numbers.js";
+import { getMean, median } from "./numbers.js";
 import { locateGlyphs } from "./strip.js";
 import { isCertain } from "./verdict.js";
 
@@ -33,7 +33,7 @@ export function listIllegibleRuns(band, glyphs) {
         .map(({ x: startX, endX, frameLikelihoods }) => {
             const x = (startX + endX) / 2;
             const length = endX - startX + RUN_PADDING * band.thickness;
-            const likelihood = sum(frameLikelihoods) / frameLikelihoods.length;
+            const likelihood = getMean(frameLikelihoods);
             return { ...band, x, y: band.y + (x - band.x) * Math.tan(band.angle), length, likelihood };
         });
 }

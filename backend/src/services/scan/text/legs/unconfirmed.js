@@ -69,8 +69,7 @@ function isPriceSuspect(leg, legs) {
     const peerPrices = peers.map(({ price }) => price);
     return (
         [isPriceDetached, hasRivalPrice, mayBeTruncated].some((test) => test(leg, legs)) ||
-        (Boolean(leg.price.box) && isUnlikePeers(leg.price, peerPrices)) ||
-        listShiftedLegs(legs).includes(leg)
+        (Boolean(leg.price.box) && isUnlikePeers(leg.price, peerPrices))
     );
 }
 
@@ -81,12 +80,13 @@ const flagPrice = (leg) => ({ ...leg, price: { ...leg.price, doubt: leg.price.do
  * belong together. Typed text loses no characters, so its prices are not suspected.
  */
 export function flagUnconfirmedLegs(legs, isTyped) {
+    const shiftedLegs = isTyped ? [] : listShiftedLegs(legs);
     return legs.map((leg) => {
         if (hasInnerBlur(leg) || leg.needsTotal) return { ...flagPrice(leg), isPairingUnclear: Boolean(leg.teams) };
         if (isTyped) return leg;
         // A bet that has lost both its match and its price may have lost some of its own words too.
         if (!leg.teams && !leg.price.box && leg.bets.length === 1 && !leg.bets[0].isOutright)
             return { ...flagPrice(leg), bets: [inDoubt(leg.bets[0], "ambiguous")] };
-        return isPriceSuspect(leg, legs) ? flagPrice(leg) : leg;
+        return shiftedLegs.includes(leg) || isPriceSuspect(leg, legs) ? flagPrice(leg) : leg;
     });
 }
