@@ -7,7 +7,6 @@ import { deserialize, serialize } from "node:v8";
 import { SHARE_ENV } from "node:worker_threads";
 import { range, sum } from "@novanta/backend/services/scan/image/numbers.js";
 import { Piscina } from "piscina";
-import { exportModel } from "./network/export.js";
 import { createInitialState } from "./network/trainer.js";
 import { seededRandom } from "../random.js";
 
@@ -62,7 +61,8 @@ while (step < stepCount) {
     if (step % STEPS_PER_CHECKPOINT > 0 && step < stepCount) continue;
 
     await writeFile(checkpointPath, serialize({ step, state }));
-    await writeFile(join(outputDirectory, "slip-recogniser.onnx"), exportModel(state));
+    const model = await workers.run(state, { name: "exportCalibratedModel" });
+    await writeFile(join(outputDirectory, "slip-recogniser.onnx"), model);
     console.log(`step ${step}: error rate ${(sum(errorRates) / errorRates.length).toFixed(4)}`);
     errorRates = [];
 }

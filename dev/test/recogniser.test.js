@@ -11,6 +11,7 @@ import { computeCtcGradient } from "../recogniser/network/ctc.js";
 import { exportModel } from "../recogniser/network/export.js";
 import { addForwardPass } from "../recogniser/network/forward.js";
 import { LAYERS } from "../recogniser/network/layers.js";
+import { addQuantizedFeatures, addQuantizedWeights } from "../recogniser/network/quantization.js";
 import { addParameterInputs, createInitialState, createTrainer } from "../recogniser/network/trainer.js";
 import { generateBatch } from "../recogniser/samples/batch.js";
 import { loadFontFamilies } from "../recogniser/samples/fonts.js";
@@ -77,10 +78,10 @@ describe("addBackwardPass", async () => {
     });
 });
 
-describe("training", () => {
-    const fontDirectory = dirname(createRequire(import.meta.url).resolve("@fontsource/roboto"));
-    const families = loadFontFamilies(fontDirectory, "@fontsource/roboto roboto-latin-400-normal.woff2");
+const fontDirectory = dirname(createRequire(import.meta.url).resolve("@fontsource/roboto"));
+const families = loadFontFamilies(fontDirectory, "@fontsource/roboto roboto-latin-400-normal.woff2");
 
+describe("training", () => {
     test("a seed determines its batch", async () => {
         const first = await generateBatch(families, seededRandom(1));
         const second = await generateBatch(families, seededRandom(1));
@@ -97,8 +98,30 @@ describe("training", () => {
     });
 });
 
+describe("quantization", () => {
+    async function evaluateTensor(addTensor) {
+        const builder = new ModelBuilder();
+        builder.addOutput("values", addTensor(builder));
+        const runSession = await createSession(builder.serialize(), { intraOpNumThreads: 1 });
+        return Array.from((await runSession({})).values.data);
+    }
+
+    test("rounds the weights of each channel to 63 levels of its own maximum", async () => {
+        const weights = { dims: [2, 2], data: Float32Array.of(63, 10.4, -126, 5.2) };
+        expect(await evaluateTensor((builder) => addQuantizedWeights(builder, weights))).toEqual([63, 10, -126, 6]);
+    });
+
+    test("rounds features to 256 levels within their range", async () => {
+        const addTensor = (builder) =>
+            addQuantizedFeatures(builder, builder.addFloats([-50, 0, 3.2, 900]), { min: -10, max: 500 });
+        expect(await evaluateTensor(addTensor)).toEqual([-10, 0, 4, 500]);
+    });
+});
+
 test("an exported model gives one frame for each 8 columns of a strip", async () => {
-    const runNetwork = await createNetwork(exportModel(createInitialState(seededRandom(1))), { intraOpNumThreads: 1 });
+    const batch = await generateBatch(families, seededRandom(1));
+    const model = await exportModel(createInitialState(seededRandom(1)), [batch]);
+    const runNetwork = await createNetwork(model, { intraOpNumThreads: 1 });
     const { dims } = await runNetwork({ data: new Uint8Array(80 * 48 * 3), width: 80, height: 48 });
     expect(dims).toEqual([1, 10, CLASSES.length]);
 });

@@ -2,7 +2,7 @@ import { ModelProto } from "@novanta/backend/services/scan/workers/onnx/graph.js
 
 const IR_VERSION = 8;
 const OPSET_VERSION = 17;
-const DATA_TYPES = { float: 1, int64: 7 };
+const DATA_TYPES = { float: 1, uint8: 2, int8: 3, int64: 7 };
 const ATTRIBUTE_TYPES = { float: 1, int: 2, string: 3, ints: 7 };
 
 function createAttribute([name, value]) {
@@ -30,6 +30,11 @@ export class ModelBuilder {
 
     addIntegers(values) {
         return this.#addConstant(DATA_TYPES.int64, BigInt64Array.from(values, BigInt), [values.length]);
+    }
+
+    /** Adds an Int8Array or a Uint8Array. */
+    addBytes(bytes, dims = [bytes.length]) {
+        return this.#addConstant(bytes instanceof Int8Array ? DATA_TYPES.int8 : DATA_TYPES.uint8, bytes, dims);
     }
 
     addInput(name) {

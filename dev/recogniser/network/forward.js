@@ -31,16 +31,17 @@ function addNormalization(builder, pixels) {
 /**
  * Adds the network to `builder`. `parameters` holds each layer's `{ weight, bias }` tensors. Returns `probabilities`,
  * of shape [strips, frames, classes], and each layer's `{ input, output }` before its residual sum as `activations`.
+ * Each tensor between two operators is replaced by `mapFeatures(tensor)`.
  */
-export function addForwardPass(builder, pixels, parameters) {
+export function addForwardPass(builder, pixels, parameters, mapFeatures = (tensor) => tensor) {
     const activations = [];
-    let features = addNormalization(builder, pixels);
+    let features = mapFeatures(addNormalization(builder, pixels));
     for (const [index, layer] of LAYERS.entries()) {
         const { weight, bias } = parameters[index];
         const convolved = builder.addNode("Conv", [features, weight, bias], getConvAttributes(layer));
-        const output = layer.isLinear ? convolved : builder.addNode("Relu", [convolved]);
+        const output = layer.isLinear ? convolved : mapFeatures(builder.addNode("Relu", [convolved]));
         activations.push({ input: features, output });
-        features = layer.isResidual ? builder.addNode("Add", [features, output]) : output;
+        features = layer.isResidual ? mapFeatures(builder.addNode("Add", [features, output])) : output;
     }
     const logits = builder.addNode("Transpose", [builder.addNode("Squeeze", [features, [2]])], { perm: [0, 2, 1] });
     return { probabilities: builder.addNode("Softmax", [logits]), activations };
