@@ -26,12 +26,12 @@ function addOutline(rectangle) {
 }
 
 /** Paints `rectangles` in order, and returns how many of `bands` are on the paper that holds SLIP_LINES. */
-async function countOnPaper(rectangles, bands, isRendered = false) {
+async function countOnPaper(rectangles, bands, isScreenshot = false) {
     const data = new Uint8Array(WIDTH * HEIGHT * 3);
     for (const { left, right, top, bottom, level } of rectangles) {
         for (let y = top; y < bottom; y++) data.fill(level, (y * WIDTH + left) * 3, (y * WIDTH + right) * 3);
     }
-    const isOnPaper = await findPaper({ data, width: WIDTH, height: HEIGHT, isRendered }, [
+    const isOnPaper = await findPaper({ data, width: WIDTH, height: HEIGHT, isScreenshot }, [
         ...new Set([...SLIP_LINES, ...bands]),
     ]);
     return bands.filter(isOnPaper).length;

@@ -4,7 +4,7 @@ import { expect, test } from "vitest";
 import { decodeImage } from "../../src/services/scan/image/decode.js";
 import { applyClosing, applyOpening } from "../../src/services/scan/image/morphology.js";
 import { getByteQuantile, quantile } from "../../src/services/scan/image/numbers.js";
-import { isScreenshot } from "../../src/services/scan/image/raster.js";
+import { hasUniformBackground } from "../../src/services/scan/image/raster.js";
 
 const pixelArrays = fc.uint8Array({ minLength: 1, maxLength: 50, size: "max" });
 
@@ -33,8 +33,8 @@ test("getByteQuantile equals quantile", () => {
 test.each([
     { name: "a screenshot", options: { layout: "shareCard" }, expected: true },
     { name: "a photo", options: { damage: ["noise"] }, expected: false },
-])("isScreenshot is $expected for $name", async ({ options, expected }) => {
+])("hasUniformBackground is $expected for $name", async ({ options, expected }) => {
     const selections = [{ home: "Lecce", away: "Parma", market: "result", pick: "2", odds: 4.5 }];
     const { image } = await printSlip({ selections }, options);
-    expect(isScreenshot(await decodeImage({ bytes: image }))).toBe(expected);
+    expect(hasUniformBackground(await decodeImage({ bytes: image }))).toBe(expected);
 });

@@ -34,10 +34,9 @@ function solveLeastSquares(samples, weights, stiffness) {
     const targets = TERMS.map(() => [0]);
     samples.forEach(({ terms, slope }, index) => {
         for (let row = 0; row < TERMS.length; row++) {
-            targets[row][0] += weights[index] * (terms[row] * slope);
-            for (let column = 0; column < TERMS.length; column++) {
-                normalMatrix[row][column] += weights[index] * (terms[row] * terms[column]);
-            }
+            const [matrixRow, weightedTerm] = [normalMatrix[row], weights[index] * terms[row]];
+            targets[row][0] += weightedTerm * slope;
+            for (let column = 0; column < terms.length; column++) matrixRow[column] += weightedTerm * terms[column];
         }
     });
     TERMS.forEach(([powerX, powerY], row) => {

@@ -57,14 +57,14 @@ export async function readCell(networks, sheet, band, stretch = 1) {
     const source = { sheet, band, stretch, eraseOverlay: (strip) => strip };
     let readings = await readViews(networks, source);
     const [{ strip, glyphs, columnsPerLineHeight }] = readings;
-    const glyphContrasts = sheet.isScreenshot ? measureGlyphContrasts(strip, glyphs.filter(isAlphanumeric)) : [];
+    const glyphContrasts = sheet.isUprightScreenshot ? measureGlyphContrasts(strip, glyphs.filter(isAlphanumeric)) : [];
     if (overlapsWatermark(glyphContrasts)) {
         readings = await readViews(networks, { ...source, eraseOverlay: eraseWatermark });
     }
 
     const words = isPrintedRule(glyphs) ? [] : voteOnWords(readings).filter(({ text }) => text);
     const measures = { ...measureStrip(strip), columnsPerLineHeight };
-    const occluded = Boolean(sheet.isScreenshot) && words.length > 0 && isOccluded(sheet, band);
+    const occluded = Boolean(sheet.isUprightScreenshot) && words.length > 0 && isOccluded(sheet, band);
     const isCutOff = (word) => occluded || (word === words.at(-1) && runsOffSheet(sheet, band, measures));
     return {
         band: trimBand(

@@ -8,9 +8,11 @@ const TEXT_REACH = [1, 1, 3];
 // An edge changes the brightness by this many 8-bit levels plus this fraction.
 const MIN_LEVEL_CHANGE = 4;
 const MIN_RELATIVE_CHANGE = 0.03;
+const MIN_CHANGE_BY_LEVEL = new Uint8Array(256).map((_, level) => MIN_LEVEL_CHANGE + MIN_RELATIVE_CHANGE * level);
 // An edge is a chain of straight segments. Each is this high, and moves sideways by one of SHIFTS.
 const SEGMENT_HEIGHT = 12;
 const SHIFTS = range(-3, 3);
+const MARGIN = SHIFTS.length;
 const BEND_COST = 1.5;
 const MIN_SCORE = 6 * LINE;
 const MIN_EDGE_DISTANCE = 0.7 * LINE;
@@ -32,57 +34,63 @@ function scorePixels({ pixels, width }) {
     const [maxLevels, minLevels] = [dilatePixels, erodePixels].map((filter) => filter(background, [1], [1, 1]));
     const scores = new Int8Array(pixels.length);
     for (let index = 0; index < scores.length; index++) {
-        const change = maxLevels[index] - minLevels[index];
-        scores[index] = change > MIN_LEVEL_CHANGE + MIN_RELATIVE_CHANGE * maxLevels[index] ? 1 : -1;
+        const isEdge = maxLevels[index] - minLevels[index] > MIN_CHANGE_BY_LEVEL[maxLevels[index]];
+        scores[index] = 2 * Number(isEdge) - 1;
     }
     return scores;
 }
 
 /** Returns the score of the segment with `shift` from each pixel of `startRow`. `direction` is -1 for up, 1 for down. */
 function scoreSegments({ scores, width }, startRow, direction, shift) {
-    const totals = new Float32Array(width);
+    const totals = new Int8Array(width);
+    const endX = width - MARGIN;
     for (let step = 0; step < SEGMENT_HEIGHT; step++) {
-        const offset = (startRow + direction * step) * width + Math.round((shift * step) / SEGMENT_HEIGHT);
-        for (let x = SHIFTS.length; x < width - SHIFTS.length; x++) totals[x] += scores[offset + x];
+        const offset = ((startRow + direction * step) * width + Math.round((shift * step) / SEGMENT_HEIGHT)) | 0;
+        for (let x = MARGIN; x < endX; x++) totals[x] += scores[offset + x];
     }
     return totals;
 }
 
+const getBendCost = (shift, continuation) => BEND_COST * (continuation.shift - shift) ** 2;
+
 /**
- * Finds the best chains from `startRow` by dynamic programming. Returns one `{ shift, totals, successors }` for each
- * of SHIFTS: by start column, the score of the best chain that begins with that shift, and the entry that continues it.
+ * Finds the best chains from `startRow` by dynamic programming. Returns one `{ shift, totals, continuations }` for each
+ * of SHIFTS: by start column, the score of the best chain that begins with that shift, and the next row's entries.
  */
 function findChains(scoreMap, startRow, direction) {
     const endRow = startRow + direction * SEGMENT_HEIGHT;
     if (endRow < 0 || endRow >= scoreMap.height) return [];
     const continuations = findChains(scoreMap, endRow, direction);
+    const endX = scoreMap.width - MARGIN;
     return SHIFTS.map((shift) => {
-        const totals = scoreSegments(scoreMap, startRow, direction, shift);
-        const gains = new Float32Array(totals.length);
-        const successors = new Array(totals.length).fill(null);
+        const totals = new Float32Array(scoreMap.width);
         for (const continuation of continuations) {
-            const bendCost = BEND_COST * (continuation.shift - shift) ** 2;
-            for (let x = SHIFTS.length; x < totals.length - SHIFTS.length; x++) {
-                const gain = continuation.totals[x + shift] - bendCost;
-                if (gain <= gains[x]) continue;
-                gains[x] = gain;
-                successors[x] = continuation;
+            const [nextTotals, bendCost] = [continuation.totals, getBendCost(shift, continuation)];
+            for (let x = MARGIN; x < endX; x++) {
+                const gain = nextTotals[x + shift] - bendCost;
+                if (gain > totals[x]) totals[x] = gain;
             }
         }
-        for (let x = 0; x < totals.length; x++) totals[x] += gains[x];
-        return { shift, totals, successors };
+        const segmentScores = scoreSegments(scoreMap, startRow, direction, shift);
+        for (let x = MARGIN; x < endX; x++) totals[x] += segmentScores[x];
+        return { shift, totals, continuations };
     });
 }
 
-/** Returns the `score` of the best of `chains` from column `startX`, and the `columns` at which its segments end. */
+const findBestChain = (chains, x) => maxBy(chains, ({ totals }) => totals[x]);
+
+/** Returns the columns at which the segments of the best of `chains` from column `startX` end. */
 function followChain(chains, startX) {
-    const first = maxBy(chains, ({ totals }) => totals[startX]);
     const columns = [];
-    for (let chain = first, x = startX; chain;) {
-        [chain, x] = [chain.successors[x], x + chain.shift];
+    for (let chain = findBestChain(chains, startX), x = startX; chain;) {
+        const { shift, continuations } = chain;
+        x += shift;
         columns.push(x);
+        const getGain = (continuation) => continuation.totals[x] - getBendCost(shift, continuation);
+        const next = maxBy(continuations, getGain);
+        chain = next && getGain(next) > 0 ? next : null;
     }
-    return { score: first?.totals[startX] ?? 0, columns };
+    return columns;
 }
 
 function createEdge({ scores, width }, { top, columns }) {
@@ -117,14 +125,16 @@ function mergesWith({ top, columns }, edge) {
 export function traceEdges(plane, row) {
     const scoreMap = { ...plane, scores: scorePixels(plane) };
     const [upwardChains, downwardChains] = [-1, 1].map((direction) => findChains(scoreMap, row, direction));
-    const chains = range(0, plane.width - 1).map((x) => {
-        const [upward, downward] = [followChain(upwardChains, x), followChain(downwardChains, x)];
-        const columns = [...upward.columns.toReversed(), x, ...downward.columns];
-        return { score: upward.score + downward.score, top: row - upward.columns.length * SEGMENT_HEIGHT, columns };
-    });
+    const getScore = (chains, x) => findBestChain(chains, x)?.totals[x] ?? 0;
+    const starts = range(0, plane.width - 1)
+        .map((x) => ({ x, score: getScore(upwardChains, x) + getScore(downwardChains, x) }))
+        .filter(({ score }) => score >= MIN_SCORE)
+        .sort((first, second) => second.score - first.score);
     const edges = [];
-    for (const chain of chains.sort((first, second) => second.score - first.score)) {
-        if (chain.score < MIN_SCORE) break;
+    for (const { x } of starts) {
+        const upwardColumns = followChain(upwardChains, x);
+        const columns = [...upwardColumns.toReversed(), x, ...followChain(downwardChains, x)];
+        const chain = { top: row - upwardColumns.length * SEGMENT_HEIGHT, columns };
         if (!edges.some((edge) => mergesWith(chain, edge))) edges.push(createEdge(scoreMap, chain));
     }
     return edges;

@@ -1,6 +1,6 @@
 import { findBlobs, getBlobBounds } from "./blobs.js";
 import { bottomOf, boxOfBand, grow, inPixels, intersect, rightOf } from "./boxes.js";
-import { applyClosing, applyOpening, invertPixels } from "./morphology.js";
+import { applyClosing, applyOpening } from "./morphology.js";
 import { range, sum } from "./numbers.js";
 import { getBrightness, resized } from "./raster.js";
 
@@ -13,6 +13,12 @@ const MIN_INK_DEPTH = 9;
 // As a fraction of the contrast of the page's text.
 const MIN_MARK_CONTRAST = 0.13;
 
+/** Subtracts `subtrahends` from `pixels` in place. */
+function subtractPixels(pixels, subtrahends) {
+    for (let index = 0; index < pixels.length; index++) pixels[index] -= subtrahends[index];
+    return pixels;
+}
+
 /**
  * Returns the `depth` by which each pixel of a downscaled `sheet` is darker than its local background, or lighter with
  * `lightInk`, with the copy's `width`, `height` and `scale`. Shadows and card edges are too wide to count.
@@ -20,9 +26,11 @@ const MIN_MARK_CONTRAST = 0.13;
 export async function measureInk(sheet, { lineHeight, lightInk }) {
     const scale = LINE / lineHeight;
     const view = await resized(sheet, scale);
-    const brightness = lightInk ? invertPixels(getBrightness(view)) : getBrightness(view);
-    const depth = applyClosing(brightness, [1, view.width], GROUND_REACH);
-    for (let index = 0; index < depth.length; index++) depth[index] -= brightness[index];
+    const brightness = getBrightness(view);
+    const strides = [1, view.width];
+    const depth = lightInk
+        ? subtractPixels(brightness, applyOpening(brightness, strides, GROUND_REACH))
+        : subtractPixels(applyClosing(brightness, strides, GROUND_REACH), brightness);
     return { depth, width: view.width, height: view.height, scale };
 }
 
@@ -33,6 +41,13 @@ export function getMeanDepth({ depth, width, scale }, band) {
         sum(depth.subarray(y * width + box.x, y * width + rightOf(box))),
     );
     return sum(rowTotals) / (box.width * box.height);
+}
+
+function createMask(depth, minDepth) {
+    const maskValues = new Uint8Array(256).fill(1, Math.floor(minDepth) + 1);
+    const mask = new Uint8Array(depth.length);
+    for (let index = 0; index < mask.length; index++) mask[index] = maskValues[depth[index]];
+    return mask;
 }
 
 function erase(mask, view, box) {
@@ -55,8 +70,7 @@ function looksLikeText({ box, area }) {
 export function findUnreadInk(inkMap, readBoxes, textContrast) {
     const minDepth = Math.max(MIN_INK_DEPTH, MIN_MARK_CONTRAST * textContrast);
     const { depth, width, scale } = inkMap;
-    const mask = new Uint8Array(depth.length);
-    for (let index = 0; index < mask.length; index++) mask[index] = depth[index] > minDepth ? 1 : 0;
+    const mask = createMask(depth, minDepth);
     readBoxes.forEach((box) => erase(mask, inkMap, inPixels(box, scale)));
 
     const wordMask = applyClosing(mask, [1], WORD_REACH);

@@ -36,9 +36,11 @@ async function detectText(networks, sheet, straightened) {
     if (bands.length === 0) return null;
 
     // The straightened sheet has more text to judge the paper's edges by, and the survey a wider view.
-    const isWithinEdges = await findPaper(straightened.sheet, bands);
+    const [isWithinEdges, undetectedBands] = await Promise.all([
+        findPaper(straightened.sheet, bands),
+        findUndetectedBands(sheet, bands, lineHeight),
+    ]);
     const isOnPaper = (band) => isWithinEdges(band) && !straightened.isOuterPrint(band);
-    const undetectedBands = await findUndetectedBands(sheet, bands, lineHeight);
     return {
         bands: joinTouchingBands(bands.filter(isOnPaper).map((band) => clipToPaper(band, isOnPaper))),
         undetectedBands: undetectedBands.filter(isOnPaper),

@@ -88,7 +88,7 @@ export async function findPaper(photo, photoBands) {
     const sides = findSides(scene);
     const clutteredSideCount = sides.filter((side) => hasClutter(side, bands)).length;
     // The edges in an upright screenshot are those of its cards, unless it shows a slip on other print.
-    if (photo.isRendered && direction === 0 && clutteredSideCount < 2) return () => true;
+    if (photo.isScreenshot && direction === 0 && clutteredSideCount < 2) return () => true;
 
     const isCluttered = clutteredSideCount > 0;
     const ends = findEnds(scene, sides, isCluttered);

@@ -11,11 +11,13 @@ const MIN_UNIFORM_RATIO = 0.42;
 // The cache would keep users' images in memory, and none is ever opened twice.
 sharp.cache(false);
 
+/** Pixel loops run at half speed once they have seen more than one kind of array, such as a Buffer. */
+export const toBytes = (buffer) => new Uint8Array(buffer.buffer, buffer.byteOffset, buffer.length);
+
 /** A raster is `{ data, width, height }`, with three bytes (red, green, blue) a pixel. */
 export async function toRaster(image) {
     const { data, info } = await image.toColourspace("srgb").raw().toBuffer({ resolveWithObject: true });
-    // Pixel loops run at half speed once they have seen more than one kind of array, such as a Buffer.
-    return { data: new Uint8Array(data.buffer, data.byteOffset, data.length), width: info.width, height: info.height };
+    return { data: toBytes(data), width: info.width, height: info.height };
 }
 
 export const fromRaster = ({ data, width, height }) => sharp(data, { raw: { width, height, channels: 3 } });
@@ -47,7 +49,7 @@ export function getBackgroundColour(raster) {
 }
 
 /** Whether much of the raster is exactly uniform in colour, which sensor noise and uneven light prevent in a photo. */
-export function isScreenshot(raster) {
+export function hasUniformBackground(raster) {
     const { data } = raster;
     const isUniform = (offset) =>
         [0, 1, 2].every((channel) => data[offset + channel] === data[offset + channel + UNIFORM_DISTANCE * 3]);

@@ -97,11 +97,14 @@ export function selectSmudges(illegibleRuns, cells) {
 /** Joins the words of each blurred line into one band. */
 export const joinSmudges = (bands) => joinNeighbours(bands, WORD_GAP);
 
-/** Returns the illegible runs in `marks` and in the large blurs of `sheet`, outside `cells` and `knownSmudges`. */
-export async function probeUnreadInk(networks, sheet, { marks, cells, knownSmudges, isInScope }, medianInk) {
+/** Returns the ink map of `sheet` in which a heavily blurred row shows. */
+export const measureCoarseInk = (sheet, ink) => measureInk(sheet, { ...ink, lineHeight: CLOUD_SIZE * ink.lineHeight });
+
+/** Returns the illegible runs in `marks` and in the large blurs of `coarseInkMap`, outside `cells` and `knownSmudges`. */
+export async function probeUnreadInk(networks, sheet, unreadInk, medianInk) {
+    const { marks, coarseInkMap, cells, knownSmudges, isInScope } = unreadInk;
     const { lineHeight } = medianInk;
     const coveredBoxes = [...boxesOf(cells), ...knownSmudges.map(boxOfBand)];
-    const coarseInkMap = await measureInk(sheet, { ...medianInk, lineHeight: CLOUD_SIZE * lineHeight });
     const largeBlurs = findMarks(coarseInkMap, [...coveredBoxes, ...boxesOf(marks)], medianInk).filter(
         ({ box }) => box.width > 3 * lineHeight && !isShadow(box, cells, medianInk),
     );

@@ -6,7 +6,7 @@ import { fitLean } from "./lean.js";
 import { clamp, median, quantile, sum } from "./numbers.js";
 import { orient, runsAlong } from "./orient.js";
 import { findPaper } from "./paper.js";
-import { isScreenshot } from "./raster.js";
+import { hasUniformBackground } from "./raster.js";
 import { detectFrontText } from "./show-through.js";
 import { cutUpright, getTurnedBox, turn } from "./warp.js";
 
@@ -51,11 +51,11 @@ function loosenShortBand(band, lineHeight) {
  * `detection` holds the survey's `{ bands, isOnPaper }`. Returns null when the photo has no text.
  */
 export async function straightenPhoto(networks, original) {
-    const isRendered = isScreenshot(original);
-    const { raster: photo, detection: survey } = isRendered
+    const isScreenshot = hasUniformBackground(original);
+    const { raster: photo, detection: survey } = isScreenshot
         ? { raster: original, detection: await surveyText(networks, original, SCREENSHOT_SURVEY_PIXELS) }
         : await detectFrontText(networks, original, (raster) => surveyText(networks, raster, SURVEY_PIXELS));
-    const isOnPaper = await findPaper({ ...photo, isRendered }, survey.bands);
+    const isOnPaper = await findPaper({ ...photo, isScreenshot }, survey.bands);
     const paperBands = survey.bands.filter(isOnPaper);
     const orientation = await orient(networks, photo, paperBands);
     if (!orientation) return null;
@@ -73,20 +73,26 @@ export async function straightenPhoto(networks, original) {
     const shift = fitLean(bands, lineHeight);
     const isSkewed = bands.some(({ x, y }) => Math.abs(shift(x, y)) > lineHeight / 3);
     const isAxisAligned = angle === 0 && !isBent && !isSkewed;
-    if (isRendered && isAxisAligned && lineHeight * survey.scale >= MIN_REUSABLE_LINE_HEIGHT) {
+    if (isScreenshot && isAxisAligned && lineHeight * survey.scale >= MIN_REUSABLE_LINE_HEIGHT) {
         const isInTextArea = (band) => isOnPaper(band) && liesOn(boxOfBand(band), [textBox]);
         const textBands = joinTouchingBands(bands).map((band) => loosenShortBand(band, lineHeight));
         const detection = { bands: textBands, isOnPaper: isInTextArea };
-        return { sheet: { ...photo, isScreenshot: true, isRendered }, lineHeight, shadowed, stretch, detection };
+        return {
+            sheet: { ...photo, isUprightScreenshot: true, isScreenshot },
+            lineHeight,
+            shadowed,
+            stretch,
+            detection,
+        };
     }
 
     const frame = inPixels(intersect(textBox, grow(photoBox, 0, isBent ? lineHeight : 0)));
     const scale = Math.min(1, MAX_LINE_HEIGHT / lineHeight, Math.sqrt(MAX_SHEET_PIXELS / (frame.width * frame.height)));
-    const paperColour = isRendered ? null : orientation.paperColour;
+    const paperColour = isScreenshot ? null : orientation.paperColour;
     const corrections = { shift, drop: isBent ? drop : undefined };
     const { locateInPhoto, ...raster } = cutUpright(photo, angle, frame, scale, corrections);
     return {
-        sheet: { ...raster, isRendered, paperColour },
+        sheet: { ...raster, isScreenshot, paperColour },
         isOuterPrint: (band) =>
             paperBands.length < survey.bands.length && !isOnPaper({ ...band, ...locateInPhoto(band.x, band.y) }),
         lineHeight: lineHeight * scale,

@@ -88,8 +88,13 @@ export function normalizeContrast({ data, width, height }) {
 export function isStruck({ ink, darkest, width, height }, from, to) {
     // Relative to the word itself, because a struck price is usually dimmer than the one that replaces it.
     const threshold = 0.6 * quantile(darkest.subarray(from, to), 0.9);
-    const getInkedRatio = (y) =>
-        ink.subarray(y * width + from, y * width + to).filter((value) => value > threshold).length / (to - from);
+
+    function getInkedRatio(y) {
+        let inkedCount = 0;
+        for (let x = from; x < to; x++) inkedCount += Number(ink[y * width + x] > threshold);
+        return inkedCount / (to - from);
+    }
+
     const ratios = Array.from({ length: height / 2 }, (_, index) => getInkedRatio(height / 4 + index));
     return ratios.slice(height / 8, -height / 8).includes(1) && median(ratios) < 0.6;
 }

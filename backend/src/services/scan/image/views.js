@@ -65,7 +65,7 @@ export async function readViews(networks, source) {
     // The general model is eight times slower, so in crisp text it reads only the words in doubt.
     // In small or photographed text, one doubt makes errors in the other words likely too.
     const isSmall = source.band.thickness < MIN_CRISP_LINE_HEIGHT;
-    const isCrisp = source.sheet.isRendered && !isSmall;
+    const isCrisp = source.sheet.isScreenshot && !isSmall;
 
     async function addViews(needsViews, ...views) {
         const words = voteOnWords(readings).filter(needsViews);
@@ -75,7 +75,7 @@ export async function readViews(networks, source) {
         readings.push(...(await Promise.all(views.map((view) => readView(networks, source, view, getSpan(view))))));
     }
 
-    if (source.sheet.isRendered) {
+    if (source.sheet.isScreenshot) {
         // On a screenshot a doubt comes from an unfamiliar font or icon, which the same model would misread again.
         await addViews((word, _, words) => !isCertain(word) || isUnsure(word) || isPriceOrPick(words), VIEWS.general);
         await addViews(isContested, VIEWS.slipWide, VIEWS.generalWide);

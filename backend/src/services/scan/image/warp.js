@@ -1,17 +1,17 @@
 import { enclose } from "./boxes.js";
 
 const MESH = 16;
+const EVEN_BYTES = 0x00ff00ff;
 
-/** Bilinear interpolation of one channel, from the top left sample at `index`. Weights are in 256ths. */
-function interpolateChannel(pixels, index, stride, weightX, weightY) {
-    const upper = (pixels[index] << 8) + Math.imul(pixels[index + 3] - pixels[index], weightX);
-    const below = index + stride;
-    const lower = (pixels[below] << 8) + Math.imul(pixels[below + 3] - pixels[below], weightX);
-    return ((upper << 8) + Math.imul(lower - upper, weightY) + 32768) >> 16;
-}
+/** Linear interpolation of the two bytes of EVEN_BYTES at once. `weight` and both 16-bit results are in 256ths. */
+const interpolateBytes = (first, second, weight) =>
+    (Math.imul(first & EVEN_BYTES, 256 - weight) + Math.imul(second & EVEN_BYTES, weight)) | 0;
 
-/** Fills the RGB `row` by sampling `source` along the polyline `xs`, `ys`, which has a vertex every MESH pixels. */
-function sampleRow({ data: pixels, width, height }, row, xs, ys) {
+/** Linear interpolation of two results of `interpolateBytes`, rounded to a byte. */
+const interpolateLevels = (upper, lower, weight) => ((upper << 8) + Math.imul(lower - upper, weight) + 32768) >> 16;
+
+/** Fills the RGB `row` by bilinear sampling along the polyline `xs`, `ys`, which has a vertex every MESH pixels. */
+function sampleRow({ pixels, width, height }, row, xs, ys) {
     const stride = (width * 3) | 0;
     const maxX = ((width - 1) * 256 - 1) | 0;
     const maxY = ((height - 1) * 256 - 1) | 0;
@@ -23,10 +23,19 @@ function sampleRow({ data: pixels, width, height }, row, xs, ys) {
         for (let step = 0; step < MESH && offset < row.length; step++, offset += 3) {
             const x = Math.max(0, Math.min(maxX, (startX + step * stepX) | 0));
             const y = Math.max(0, Math.min(maxY, (startY + step * stepY) | 0));
-            const index = Math.imul(y >> 8, stride) + (x >> 8) * 3;
-            row[offset] = interpolateChannel(pixels, index, stride, x & 255, y & 255);
-            row[offset + 1] = interpolateChannel(pixels, index + 1, stride, x & 255, y & 255);
-            row[offset + 2] = interpolateChannel(pixels, index + 2, stride, x & 255, y & 255);
+            const index = (Math.imul(y >> 8, stride) + Math.imul(x >> 8, 3)) | 0;
+            // The right pixel is read from one byte earlier, which keeps the raster's last one within bounds.
+            const topLeft = pixels.getInt32(index, true);
+            const topRight = pixels.getInt32(index + 2, true) >> 8;
+            const bottomLeft = pixels.getInt32(index + stride, true);
+            const bottomRight = pixels.getInt32(index + stride + 2, true) >> 8;
+            const topRedBlue = interpolateBytes(topLeft, topRight, x & 255);
+            const bottomRedBlue = interpolateBytes(bottomLeft, bottomRight, x & 255);
+            const topGreen = interpolateBytes(topLeft >> 8, topRight >> 8, x & 255) & 0xffff;
+            const bottomGreen = interpolateBytes(bottomLeft >> 8, bottomRight >> 8, x & 255) & 0xffff;
+            row[offset] = interpolateLevels(topRedBlue & 0xffff, bottomRedBlue & 0xffff, y & 255);
+            row[offset + 1] = interpolateLevels(topGreen, bottomGreen, y & 255);
+            row[offset + 2] = interpolateLevels(topRedBlue >>> 16, bottomRedBlue >>> 16, y & 255);
         }
     }
 }
@@ -37,6 +46,8 @@ function sampleRow({ data: pixels, width, height }, row, xs, ys) {
  */
 export function warp(source, width, height, locate) {
     const data = new Uint8Array(width * height * 3);
+    const pixels = new DataView(source.data.buffer, source.data.byteOffset, source.data.length);
+    const sourceView = { pixels, width: source.width, height: source.height };
     const vertexCount = Math.ceil(width / MESH) + 1;
     const locateVertices = (y) => Array.from({ length: vertexCount }, (_, column) => locate(column * MESH, y));
     const [xs, ys] = [new Float64Array(vertexCount), new Float64Array(vertexCount)];
@@ -49,7 +60,7 @@ export function warp(source, width, height, locate) {
                 xs[vertex] = upper[vertex].x + (lower[vertex].x - upper[vertex].x) * weight;
                 ys[vertex] = upper[vertex].y + (lower[vertex].y - upper[vertex].y) * weight;
             }
-            sampleRow(source, data.subarray(y * width * 3, (y + 1) * width * 3), xs, ys);
+            sampleRow(sourceView, data.subarray(y * width * 3, (y + 1) * width * 3), xs, ys);
         }
         upper = lower;
     }

@@ -1,14 +1,16 @@
 import { readFile } from "node:fs/promises";
 import { simplifyModel } from "./onnx/simplify.js";
 
+const SCALED_LEVELS = new Float32Array(256).map((_, level) => level / 127.5 - 1);
+
 /** Both networks take planes of blue, green and red, scaled to -1..1. */
 export function toPlanes({ data, width, height }) {
     const size = width * height;
     const planes = new Float32Array(size * 3);
     for (let pixel = 0; pixel < size; pixel++) {
-        planes[pixel] = data[pixel * 3 + 2] / 127.5 - 1;
-        planes[pixel + size] = data[pixel * 3 + 1] / 127.5 - 1;
-        planes[pixel + size * 2] = data[pixel * 3] / 127.5 - 1;
+        planes[pixel] = SCALED_LEVELS[data[pixel * 3 + 2]];
+        planes[pixel + size] = SCALED_LEVELS[data[pixel * 3 + 1]];
+        planes[pixel + size * 2] = SCALED_LEVELS[data[pixel * 3]];
     }
     return planes;
 }
