@@ -67,16 +67,27 @@ function isBonusContradicted({ stake, bonus, potentialReturn }, odds) {
     return Boolean(bonus && stake) && ((Number.isInteger(bonus) && paysReturn(1)) || paysReturn(bonus));
 }
 
+/**
+ * Of several amounts labelled as the stake, the one that makes the return at `odds`. The others may be on a card
+ * receipt stapled to the slip. On a settled slip, the return may itself be labelled like a stake: "Totale pagato".
+ */
+function findConfirmedStake({ stake, clearStakes, returns, bonus }, odds) {
+    const pays = (amount, total) => Math.abs(amount * odds - total) <= CENT * Math.max(1, amount);
+    const isConfirmed = (amount) => returns.some((total) => pays(amount, total - bonus));
+    if (!odds || isConfirmed(stake)) return undefined;
+    return clearStakes.find((amount) => amount !== stake && (isConfirmed(amount) || pays(amount, stake)));
+}
+
 /** Returns `labelled` with the totals that the prices of `foundLegs` identify. Only a printed amount is ever used. */
 export function reconcileTotals(labelled, foundLegs) {
     const legs = foundLegs.filter(isLikelyLeg);
     const isPriced = legs.length > 0 && legs.every(isRead);
     const odds = isPriced ? multiplyPrices(legs) : labelled.totalOdds;
+    const confirmedStake = findConfirmedStake(labelled, odds);
     const printed = {
         ...labelled,
         ...(isStakeContradicted(labelled, legs) && { stake: null }),
-        // On a settled slip, "Totale pagato" is the return.
-        ...(Math.abs(labelled.lowestStake * odds - labelled.stake) <= CENT && { stake: labelled.lowestStake }),
+        ...(confirmedStake && { stake: confirmedStake }),
         ...(isBonusContradicted(labelled, odds) && { bonus: null }),
     };
     const amounts = excludePrices(printed.unlabelled, legs).filter((amount) => amount !== printed.stake);

@@ -6,8 +6,7 @@ import { blankLeg } from "./legs/holes.js";
 import {
     MAX_UNPRINTED_BOOST,
     MIN_NET_RATIO,
-    differInOneDigit,
-    findMisreadFraction,
+    flagMisreadPrices,
     flagPrices,
     hasOtherExplanation,
     hasUnprintedBonus,
@@ -73,25 +72,17 @@ function explainMismatch(legs, targets, printed) {
     const [target] = targets;
     const areAgreed = targets.every(({ value, slack }) => Math.abs(value - target.value) <= slack + target.slack);
     const implied = legs.map((leg) => impliedPrice(leg, legs, areAgreed ? targets : [target]));
-    const correctedPrices = legs.map((leg, index) => {
-        const fitsTotal = (value) =>
-            Math.abs((multiplyPrices(legs) * value) / leg.price.value - targets.at(-1).value) <= targets.at(-1).slack;
-        if (leg.price.style === "fraction") return findMisreadFraction(leg, fitsTotal);
-        const isSuspect =
-            implied[index] && leg.price.style === "decimal" && differInOneDigit(leg.price.value, implied[index]);
-        return isSuspect ? implied[index] : null;
-    });
+    const checkedLegs = flagMisreadPrices(legs, (leg, index) => ({
+        impliedPrice: implied[index],
+        fitsTotal: (value) =>
+            (leg.price.style === "decimal" && value === implied[index]) ||
+            Math.abs((multiplyPrices(legs) * value) / leg.price.value - targets.at(-1).value) <= targets.at(-1).slack,
+    }));
     const excess = target.value / multiplyPrices(legs);
     // Total odds may be rounded to a customary fraction, such as 17/2.
     const isRounded = targets.length === 1 && printed.totalOdds > 0 && Number.isInteger(2 * printed.totalOdds);
     if (isRounded && legs.length > 1 && Math.abs(excess - 1) < MAX_ROUNDING_ERROR) return { legs };
-    if (correctedPrices.some(Boolean) && !hasUnprintedBonus(legs, target)) {
-        return {
-            legs: legs.map((leg, index) =>
-                correctedPrices[index] ? repriced(leg, correctedPrices[index], "total_differs") : leg,
-            ),
-        };
-    }
+    if (!checkedLegs.every(isRead) && !hasUnprintedBonus(legs, target)) return { legs: checkedLegs };
     const isBoost = printed.isBoosted && legs.length > 1 && printed.legCount === legs.length;
     if (excess > 1 && (isBoost || (legs.length > 1 && excess <= BONUS_PER_LEG ** Math.max(1, legs.length - 2)))) {
         if (printed.bonus || printed.bonusPercent) return { legs };
@@ -178,18 +169,25 @@ export function checkPrices(allLegs, printed) {
 /** `{ stake, offer }`: a stake that the return contradicts by a digit or a lost point is in doubt. */
 export function checkStake(
     legs,
-    { stake, unclearStake, potentialReturn, bonus, bonusPercent, totalOdds, freeBet, unlabelled },
+    { stake, stakes, unclearStake, clearStakes, potentialReturn, bonus, bonusPercent, totalOdds, freeBet, unlabelled },
 ) {
+    // The stake is printed twice, and has lost its decimal separator once.
+    if (stake && clearStakes.includes(stake / 100)) return { stake: null, offer: stake / 100 };
     const canCheck = potentialReturn && legs.length > 0 && legs.every(isRead) && !freeBet && (bonus || !bonusPercent);
     const odds = multiplyPrices(legs);
     const implied = canCheck ? toHundredths((potentialReturn - bonus) / odds) : null;
     const isRound =
         implied > 0 && isRoundAmount(implied) && Math.abs(implied * odds + bonus - potentialReturn) <= 2 * CENT;
+    // Nothing decides between two different amounts that are labelled alike.
+    if (!isRound && stakes.includes(stake) && new Set(stakes.filter(Boolean)).size > 1)
+        return { stake: null, offer: stake };
     if (!isRound) return { stake, offer: stake === null ? unclearStake : null };
     if (stake === null)
         return [unclearStake, ...unlabelled].includes(implied)
             ? { stake: implied, offer: null }
             : { stake, offer: implied };
-    const isMisread = isMisreadStake(stake, implied, totalOdds ? BONUS_PER_LEG + CENT : MAX_UNPRINTED_BOOST);
+    const isMisread =
+        (totalOdds && implied !== stake && unlabelled.includes(implied)) ||
+        isMisreadStake(stake, implied, totalOdds ? BONUS_PER_LEG + CENT : MAX_UNPRINTED_BOOST);
     return isMisread ? { stake: null, offer: implied } : { stake, offer: null };
 }

@@ -12,7 +12,7 @@ const BONUS_STEP = 0.025;
 const MAX_BONUS_STEPS_PER_LEG = 4;
 const COMPOUND_RATES = [1.03, 1.035, 1.04, 1.05];
 
-export const differInOneDigit = (a, b) => distance(a.toFixed(2), b.toFixed(2)) === 1;
+const differInOneDigit = (a, b) => distance(a.toFixed(2), b.toFixed(2)) === 1;
 const mayBeMisread = (printedAmount, amount) =>
     printedAmount === toHundredths(amount * 100) || differInOneDigit(printedAmount, amount);
 
@@ -21,8 +21,8 @@ export const repriced = (leg, value, doubt) => ({ ...leg, price: { ...leg.price,
 export const flagPrices = (legs) =>
     legs.map((leg) => (isRead(leg) ? repriced(leg, leg.price.value, "total_differs") : leg));
 
-/** The fractional price, one changed or lost digit away from that of `leg`, that `fitsTotal` accepts. */
-export function findMisreadFraction({ lines, price }, fitsTotal) {
+/** The fractional prices that are one changed or lost digit away from that of `leg`. */
+function listFractionVariants({ lines, price }) {
     const priceCell = cellsOf(lines, "price").find(({ box }) => box === price.box);
     const [text = ""] = /\d+\/\d+/.exec(priceCell?.text) ?? [];
     const variants = [...text, ""].flatMap((_, index) =>
@@ -33,8 +33,25 @@ export function findMisreadFraction({ lines, price }, fitsTotal) {
     return variants
         .filter((variant) => /^[1-9]\d*\/[1-9]\d?$/.test(variant))
         .map((variant) => parseOdds(variant))
-        .find((value) => value && fitsTotal(value));
+        .filter(Boolean);
 }
+
+/** The price, one digit away from that of `leg`, that `fitsTotal` accepts. `impliedPrice` is the decimal that fits best. */
+function findMisreadPrice(leg, { impliedPrice, fitsTotal }) {
+    const isOneDigitAway =
+        leg.price.style === "decimal" && impliedPrice > 1 && differInOneDigit(leg.price.value, impliedPrice);
+    return (isOneDigitAway ? [impliedPrice] : listFractionVariants(leg)).find(fitsTotal);
+}
+
+/**
+ * Flags each of `legs` of which one misread digit explains a total, and offers the price that fits.
+ * `solveForLeg(leg, index)` returns `{ impliedPrice, fitsTotal }` for that leg, given the other prices.
+ */
+export const flagMisreadPrices = (legs, solveForLeg) =>
+    legs.map((leg, index) => {
+        const correctedPrice = findMisreadPrice(leg, solveForLeg(leg, index));
+        return correctedPrice ? repriced(leg, correctedPrice, "total_differs") : leg;
+    });
 
 /**
  * Whether `target` is the odds of `legs` with a customary bonus: a round percentage of the return or of the winnings, or
@@ -52,7 +69,7 @@ export function hasUnprintedBonus(legs, { value, slack }) {
 
 /** Whether `stake` is a misreading of `impliedStake`. A round one within `maxBonus` of it may leave out an unprinted bonus. */
 export const isMisreadStake = (stake, impliedStake, maxBonus) =>
-    mayBeMisread(stake, impliedStake) &&
+    (mayBeMisread(stake, impliedStake) || impliedStake.toFixed(2).endsWith(`.${stake}`)) &&
     (!Number.isInteger(stake) || Math.abs(impliedStake / stake - 1) > maxBonus - 1);
 
 /** Whether tax, a boost, a void leg, a cash-out or a misread amount may be why the return is not `stake` x `odds`. */

@@ -91,12 +91,12 @@ function readLabelledTerms(lines) {
         terms.some(({ combinations }) => combinations === 1) &&
         !terms.some(({ isSize, combinations }) => isSize || combinations > 1);
     return {
-        stake: sum("stake") ?? (isOneCombination ? unitStake : null),
+        stake: sum("stake") || (isOneCombination ? unitStake : null),
         isStakeInferred: Boolean(all("stake").find(isClear)?.isInferred),
         inferredStakes: all("stake")
             .filter(({ isInferred }) => isInferred)
             .map(({ value }) => value),
-        lowestStake: Math.min(...labelledStakes.filter(isClear).map(({ value }) => value)),
+        clearStakes: labelledStakes.filter(isClear).map(({ value }) => value),
         unclearStake: all("stake")[0]?.value ?? null,
         stakes: labelledStakes
             .filter((cell) => getPriority(cell) === getPriority(labelledStakes.at(-1)))

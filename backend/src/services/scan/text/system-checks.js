@@ -3,8 +3,7 @@ import { sum } from "../image/numbers.js";
 import { CENT, isRead, multiplyPrices, toHundredths } from "./arithmetic.js";
 import {
     MAX_UNPRINTED_BOOST,
-    differInOneDigit,
-    findMisreadFraction,
+    flagMisreadPrices,
     flagPrices,
     hasOtherExplanation,
     isMisreadStake,
@@ -32,24 +31,16 @@ function listCombinationReturns(legs, sizes, counts) {
     );
 }
 
-/** Flags each leg of which one misread digit explains `potentialReturn`, and offers the price that fits. */
-function flagMisreadPrices(legs, sizes, potentialReturn, tolerance) {
-    return legs.map((leg, index) => {
-        // The return is linear in each price.
-        const [baseReturn, unitReturn] = [0, 1].map((value) =>
-            sum(listBestReturns(legs.with(index, repriced(leg, value)), sizes)),
-        );
-        const slope = unitReturn - baseReturn;
-        const fitsTotal = (value) => Math.abs(baseReturn + slope * value - potentialReturn) <= tolerance;
-        const decimalPrice = toHundredths((potentialReturn - baseReturn) / slope);
-        const correctedPrice =
-            leg.price.style === "fraction"
-                ? findMisreadFraction(leg, fitsTotal)
-                : [decimalPrice].find(
-                      (value) => value > 1 && differInOneDigit(leg.price.value, value) && fitsTotal(value),
-                  );
-        return correctedPrice ? repriced(leg, correctedPrice, "total_differs") : leg;
-    });
+/** Returns `{ impliedPrice, fitsTotal }` for the leg at `index`. The return is linear in each price. */
+function solveForPrice(legs, index, { sizes, potentialReturn, tolerance }) {
+    const [baseReturn, unitReturn] = [0, 1].map((value) =>
+        sum(listBestReturns(legs.with(index, repriced(legs[index], value)), sizes)),
+    );
+    const slope = unitReturn - baseReturn;
+    return {
+        impliedPrice: toHundredths((potentialReturn - baseReturn) / slope),
+        fitsTotal: (value) => Math.abs(baseReturn + slope * value - potentialReturn) <= tolerance,
+    };
 }
 
 /**
@@ -79,7 +70,9 @@ export function checkSystemPrices(legs, { systemK, systemSizes, stake }, printed
         return { legs, terms: { stake: null, offers: { stake: impliedStake } } };
     const isFractional = legs.some(({ price }) => price.style !== "decimal");
     if (isFractional && Math.abs(potentialReturn / bestReturn - 1) < FRACTION_TOLERANCE) return { legs, isWhole: true };
-    const checkedLegs = flagMisreadPrices(legs, sizes, potentialReturn, tolerance);
+    const checkedLegs = flagMisreadPrices(legs, (_leg, index) =>
+        solveForPrice(legs, index, { sizes, potentialReturn, tolerance }),
+    );
     if (!checkedLegs.every(isRead) || hasOtherExplanation(bestReturn / stake, { ...printed, stake }))
         return { legs: checkedLegs };
     return { legs: flagPrices(legs), terms: { warnings: ["total_differs"] } };

@@ -2,8 +2,9 @@ import { sumAmounts, toCents } from "@novanta/rules/money/amounts.js";
 import { exact, product, toNumber } from "@novanta/rules/money/exact.js";
 import { combinationSums, possibleSizes } from "@novanta/rules/slips/systems.js";
 import { range, sum } from "../image/numbers.js";
-import { CENT, toHundredths } from "./arithmetic.js";
+import { CENT, isRead, isRoundAmount, toHundredths } from "./arithmetic.js";
 import { cellsOf } from "./lines/cells.js";
+import { MAX_UNPRINTED_BOOST, isMisreadStake } from "./mismatches.js";
 import { remembered } from "./remembered.js";
 import { listPlayedSizes, resolveSizes } from "./system-sizes.js";
 
@@ -47,7 +48,7 @@ function findSizesByReturn({ counts, getBestOdds }, { stake, stakes, potentialRe
     const sizeRanges = [...counts.keys()].flatMap((first) =>
         range(first, counts.size).map((last) => range(first, last)),
     );
-    const candidateStakes = [...new Set(stake ? [stake, ...stakes] : unlabelled)].filter(Boolean);
+    const candidateStakes = [...new Set(stake ? [stake, ...stakes] : unlabelled.filter(isRoundAmount))].filter(Boolean);
     const solutions = sizeRanges.flatMap((ks) => {
         const combinationCount = sum(ks.map((k) => counts.get(k)));
         const bestOdds = sum(ks.map(getBestOdds)) / combinationCount;
@@ -63,8 +64,9 @@ function findSizesByReturn({ counts, getBestOdds }, { stake, stakes, potentialRe
 }
 
 /** A bare "Stake" is that of one combination when a "Total" multiplies it. */
-const getTotalStake = (sizes, { stake, inferredStakes }) =>
-    inferredStakes.find((amount) => amount === sumAmounts(sizes.map(({ count }) => stake * count))) ?? stake;
+const getTotalStake = (sizes, { stake, stakes, inferredStakes }) =>
+    [...stakes, ...inferredStakes].find((amount) => amount === sumAmounts(sizes.map(({ count }) => stake * count))) ??
+    stake;
 
 const NO_SIZE = { systemK: null, systemSizes: null };
 
@@ -89,10 +91,19 @@ function hasSystemMark(terms, legs, printed) {
     return terms.some(isOfSystem) || (legs.some(({ banker }) => banker) && !isMultiple);
 }
 
+/** Whether the only leg with a match is the whole bet, by its return or by a count of one, whatever a tab says. */
+function isSingleAmongStains(legs, terms, { stake, potentialReturn }) {
+    const [leg, ...otherLegs] = legs.filter(({ teams, price }) => teams || price.value);
+    if (!leg || otherLegs.length > 0) return false;
+    const counts = terms.flatMap(({ combinations }) => combinations ?? []);
+    const paysReturn = isRead(leg) && stake > 0 && Math.abs(stake * leg.price.value - potentialReturn) <= CENT;
+    return paysReturn || String(counts) === "1";
+}
+
 /** `{ systemK, systemSizes, stake }` for a system, with null for what is in doubt. Null for any other slip. */
 export function readSystem(lines, legs, printed) {
-    if (legs.length < 2) return null;
     const terms = cellsOf(lines, "terms");
+    if (legs.length < 2 || isSingleAmongStains(legs, terms, printed)) return null;
     const shape = describeLegs(legs);
     const listed = listPlayedSizes(lines, shape);
     if (listed.length === 1 && listed[0].k >= legs.length && !listed[0].n) return null;
@@ -134,7 +145,13 @@ export function readSystem(lines, legs, printed) {
     const stake = totalStake ?? (stakes && sumAmounts(stakes));
     // Stakes that do not add up to the total show that a size or an amount is unread.
     const hasPartialStake = sizes[0].amounts.length > 0 || printed.unitStake || printed.stakes.length > 1;
-    if (!stakes && (ks.length > 1 || (stake && hasPartialStake))) return { ...unsized, stake };
+    if (!stakes && (ks.length > 1 || (stake && hasPartialStake))) {
+        const impliedStake = sumAmounts(resolveStakes(sizes, { ...printed, stake: null }) ?? []);
+        const isMisread = stake && impliedStake && isMisreadStake(stake, impliedStake, MAX_UNPRINTED_BOOST);
+        return isMisread
+            ? { ...unsized, stake: null, offers: { ...unsized.offers, stake: impliedStake } }
+            : { ...unsized, stake };
+    }
     if (ks.length === 1) return { ...NO_SIZE, systemK: ks[0], stake };
     const systemSizes = ks.map((k, index) => ({ k, stake: stakes[index] })).sort((a, b) => a.k - b.k);
     return { systemK: systemSizes[0].k, systemSizes, stake };

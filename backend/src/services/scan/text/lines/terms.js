@@ -106,7 +106,7 @@ function termsIn(text) {
     const isPlainlySize =
         (terms.ratio || terms.k || terms.cover) &&
         (terms.isSystem ||
-            (!terms.ratio && /^\p{L}+:/u.test(text) && (terms.cover || !/:.*\p{L}/u.test(rest))) ||
+            (!terms.ratio && /^\p{L}+(?: \p{L}+)?:/u.test(text) && (terms.cover || !/:.*\p{L}/u.test(rest))) ||
             (terms.combinations && /comb|col|bets|lines|[€£$]/i.test(text)) ||
             STAKED_COUNT.test(text));
     if (/\p{L}/u.test(rest) && !isPlainlySize) return null;
@@ -215,7 +215,7 @@ export function markSystemHeader(lines) {
 }
 
 const BUILDER =
-    anywhere(`bet builder\\+?|build a bet|same game (?:parlay|multi)(?:tm|\\+)?|sg[pm]x?|my combo|(?:crea|componi) (?:la tua )?(?:scommessa|combo)
+    anywhere(`(?:bet|match) builder(?:\\+|, all .*)?|build a bet|same game (?:parlay|multi)(?:tm|\\+)?|sg[pm]x?|my combo|(?:crea|componi) (?:la tua )?(?:scommessa|combo)
     |request a bet|#your odds|(?:multipla|combo) stesso evento|combo (?:builder|personalizzata)`);
 
 const OF_BUILDERS = /^\W*(?:double|treble|acca|accumulator|multiple|\d-? ?fold)(?!\p{L}| chance| result)/iu;

@@ -8,7 +8,8 @@ const CURRENCY = "(?:(?:\\bgh)?\\p{Sc}|euro?|gbp|usd|ngn)";
 const RARER_CURRENCY = "(?:r|ksh|kes|ghs|tzs|ugx|aud|cad|chf)";
 // A currency sign is often read as a letter.
 const SIGN_BEFORE = `(?:\\(?${CURRENCY}\\)?|(?:e\\.|[efsn#]|${RARER_CURRENCY})(?=\\s?\\d))`;
-const FIGURE = "(?!1x2(?![.,\\d]))[+]?\\d(?:[\\d.,/]|(?<=[\\d.,])o|(?<=[.,]) (?=\\d\\d\\b)| (?=[.,]?\\d{2,3}\\b))*";
+const FIGURE =
+    "(?!1x2(?![.,\\d]))[+]?\\d(?:[\\d.,/]|(?<=[\\d.,])(?<![.,]\\d\\d)o|(?<=[.,]) (?=\\d\\d\\b)| (?=[.,]?\\d{2,3}\\b))*";
 const VALUE = `(?:${SIGN_BEFORE}[\\s:]*)?(?<figure>${FIGURE})(?:\\s?(?:${CURRENCY}|[ec](?!\\p{L})))?`;
 const PERCENT = "\\(?\\+?(?<percent>\\d+(?:[.,]\\d+)?)\\s?%\\)?";
 // "3 x £2.00" and "£2.00 each" are the stake of one combination.
@@ -54,10 +55,16 @@ function parseValue(field, { figure, percent, unitCount, perUnit }) {
     };
 }
 
+/** Whether `word` ends a phrase of a bet that starts in `textBefore`, as "Bet" does in "Draw No Bet finale". */
+function continuesBet(textBefore, word, { roleOf }) {
+    const { role, isOnePhrase } = roleOf(textBefore + word);
+    return /\p{L}/u.test(textBefore) && role === "wording" && (isOnePhrase || /no bet$/i.test(textBefore + word));
+}
+
 /** Splits `cell` around each label of a total, taking the longest run of known words as the label. */
-function splitAtTotals(cell) {
+function splitAtTotals(cell, knowledge) {
     if (!cell) return [];
-    for (const { index } of cell.text.matchAll(WORD_START)) {
+    for (const { index, 0: word } of cell.text.matchAll(WORD_START)) {
         const match = LABELLED_VALUE.exec(cell.text.slice(index));
         if (!match || REFERENCE_NUMBER.test(match.groups.figure) || GENERIC_LABEL.test(match.groups.label)) continue;
         const { field, isDistinctive, unknownWords, isGrandTotal } = readTotalLabel(match.groups.label);
@@ -65,6 +72,7 @@ function splitAtTotals(cell) {
         const isPromotion = field === "bonus" && /(?:\p{L}+ ){3}$/u.test(before);
         const mayBeOfBet = !isDistinctive && (/\p{L}/u.test(before) || PICK_AFTER_LABEL.test(after));
         if (!field || unknownWords.length > 0 || mayBeOfBet || isPromotion) continue;
+        if (continuesBet(before, word, knowledge)) continue;
         const end = index + match[0].length;
         if (COUNTED_NOUN.test(cell.text.slice(end)) && /^\d+$/.test(match.groups.figure)) continue;
         const total = {
@@ -74,7 +82,11 @@ function splitAtTotals(cell) {
             isDistinctive,
             ...parseValue(field, match.groups),
         };
-        return [...splitAtTotals(pieceOf(cell, 0, index)), total, ...splitAtTotals(pieceOf(cell, end))];
+        return [
+            ...splitAtTotals(pieceOf(cell, 0, index), knowledge),
+            total,
+            ...splitAtTotals(pieceOf(cell, end), knowledge),
+        ];
     }
     return [cell];
 }
@@ -200,7 +212,7 @@ export function markTotals(lines, knowledge) {
     const splitLines = mapFreeCells(lines, (cell, line) =>
         isPartOfLeg(cell, line, lines)
             ? cell
-            : splitAtTotals({ ...cell, text: convertPence(cell.text).replace(UNIT_COUNT, "") }),
+            : splitAtTotals({ ...cell, text: convertPence(cell.text).replace(UNIT_COUNT, "") }, knowledge),
     );
     const labelled = markInferredTotals(markBareOdds(splitLines), knowledge);
     labelled.forEach(({ cells }, row) => {

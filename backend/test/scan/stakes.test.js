@@ -1,0 +1,56 @@
+import { describe, expect, test } from "vitest";
+import { readPhotos } from "./typed-pages.js";
+
+const LEGS = [
+    ["Torino - Roma", "1X2: 1                      2,00"],
+    ["Lazio - Como", "U/O 2.5: Over               1,50"],
+    ["Milan - Napoli", "GG/NG: GG                   3,10"],
+].flatMap((leg) => [...leg, ""]);
+
+const readLines = (...lines) => readPhotos(lines.join("\n"));
+const readFooter = (...lines) => readLines(...LEGS, ...lines);
+
+describe("of two amounts labelled as the stake", () => {
+    const lines = ["IMPORTO EUR 14,50", "", ...LEGS, "Importo      7,50"];
+
+    test("the one that makes the return is taken", () => {
+        expect(readLines(...lines, "Vincita      69,75").stake).toBe(7.5);
+    });
+
+    test("neither is taken without a return", () => {
+        expect(readLines(...lines).stake).toBeNull();
+    });
+
+    test("one that is a hundred times the other has lost its separator", () => {
+        const slip = readFooter("Puntata      1.00", "Importo totale      100 €");
+        expect(slip).toMatchObject({ stake: null, offers: { stake: 1 } });
+    });
+
+    test("a system takes the one that its combinations multiply to", () => {
+        const slip = readFooter("BET          NO.     STAKE     COST", "DOUBLES      3       £1.00     £3.00");
+        expect(slip).toMatchObject({ systemK: 2, stake: 3 });
+    });
+});
+
+describe("a damaged stake is flagged, and the right one offered", () => {
+    test.each(["50 €", "0 €"])("when only %s is left of it", (stake) => {
+        const slip = readFooter(`Puntata      ${stake}`, "Vincita      69,75 €");
+        expect(slip).toMatchObject({ stake: null, offers: { stake: 7.5 } });
+    });
+
+    test("when a system's combinations contradict it", () => {
+        const slip = readFooter("Sistema 2 su 3", "Importo per comb.      1,00 €", "Importo totale      300 €");
+        expect(slip).toMatchObject({ stake: null, offers: { stake: 3 } });
+    });
+});
+
+test("a cover may follow a label of two words", () => {
+    const { systemSizes } = readFooter("Full cover: Trixie", "Unit stake 1.00", "Outlay 4.00");
+    expect(systemSizes.map(({ k }) => k)).toEqual([2, 3]);
+});
+
+test("a stain beside a single does not make it a system", () => {
+    const stain = ["~~~~~~~~~~~~~", "~~~~~~~~~~~~~               ~~~~"];
+    const slip = readLines("Singles", "", ...LEGS.slice(0, 3), ...stain, "", "Stake 5.00", "Possible Return 10.00");
+    expect(slip).toMatchObject({ type: "single", stake: 5 });
+});
