@@ -133,3 +133,23 @@ test("a whole bet below several blurred lines keeps a flagged row above it", () 
     );
     expect(rows).toEqual([FLAGGED, FLAGGED]);
 });
+
+test("a market that lost its pick is not merged with the condition below it", () => {
+    const rows = readConditions("Multigol             1-3", "Doppia chance", "1X2 Cartellini       2");
+    expect(rows).toEqual(["multigoal 1-3", "double_chance ?", "other"]);
+});
+
+test("a row of a table may label both its market and its pick", () => {
+    const rows = readConditions("Scomm. 1: 1X2 + GG/NG         Es.: 1 + GG", "Scomm. 2: U/O 9.5 CORNER      Es.: OVER");
+    expect(rows).toEqual(["combo 1+gg", "corners over 9.5"]);
+});
+
+test("a score beside the match is no condition", () => {
+    const rows = rowsOf("Torino - Udinese     2-2     My Combo     4,60", "GG/NG: NG", "U/O 2.5: UNDER");
+    expect(rows).toEqual(["Torino/Udinese btts no", "Torino/Udinese goals under 2.5"]);
+});
+
+test("unknown words that end in a colon beside the price are a builder's heading", () => {
+    const rows = rowsOf("Torino - Udinese", "Mega Mix, all to win:        4,60", "GG/NG: NG", "U/O 2.5: UNDER");
+    expect(rows).toEqual(["Torino/Udinese btts no", "Torino/Udinese goals under 2.5"]);
+});

@@ -3,11 +3,12 @@ import { MOST_SELECTIONS } from "@novanta/rules/slips/input.js";
 import { addCountedLegs, checkPrices, checkStake, isOneBuilder } from "./checks.js";
 import { createKnowledge } from "./knowledge.js";
 import { assignBankers } from "./legs/bankers.js";
+import { addBlurredConditions } from "./legs/blurred-builders.js";
 import { findLegsWithoutCaptions } from "./legs/captions.js";
 import { dropFringeLegs, flagLegsAboveHeader } from "./legs/fringe-legs.js";
 import { addUnreadRows } from "./legs/holes.js";
 import { flagFadedMarkets, splitMergedLegs } from "./legs/inner-gaps.js";
-import { addBlurredConditions, addCountedConditions, addFadedConditions } from "./legs/lost-conditions.js";
+import { addCountedConditions, addFadedConditions, addMergedConditions } from "./legs/lost-conditions.js";
 import { dropUncountedRows, positionMissingLeg } from "./legs/missing-leg.js";
 import { confirmStatements, flagOutliers } from "./legs/outliers.js";
 import { completeAwayNames, releaseIdleLines, splitTableRows, trimEdgeLegs, trimToCommonShape } from "./legs/shape.js";
@@ -22,6 +23,7 @@ import { rowsOf } from "./rows.js";
 import { stitch } from "./stitch.js";
 import { checkSystemPrices } from "./system-checks.js";
 import { readSystem } from "./system.js";
+import { flagLostText } from "./wording/read-bet.js";
 
 // A league's caption can look like a match too, so each selection is allowed two.
 const MOST_MATCHES = 2 * MOST_SELECTIONS;
@@ -51,6 +53,8 @@ function hasSlipTotals(lines) {
     return potentialReturn !== null || (stake !== null && legCount !== null);
 }
 
+const flagTruncatedBets = (legs) => legs.map((leg) => ({ ...leg, bets: leg.bets.map(flagLostText) }));
+
 function readLegs(slipLines, knowledge, isTyped) {
     const { legs, lines } = findLegsWithoutCaptions(isolateBody(slipLines, knowledge), knowledge);
     const isBet = (leg) => isCredible(leg, knowledge) || (isTyped && isPastedRow(leg, knowledge));
@@ -69,11 +73,12 @@ function readLegs(slipLines, knowledge, isTyped) {
         confirmStatements,
         addStrayBets,
         ...(isTyped ? [] : [addFadedConditions]),
+        addMergedConditions,
         addCountedConditions,
         assignBankers,
         withDates,
         assignSharedMatches,
-        ...(isTyped ? [] : [flagFadedMarkets, addUnreadRows, addBlurredConditions]),
+        ...(isTyped ? [] : [flagFadedMarkets, addUnreadRows, addBlurredConditions, flagTruncatedBets]),
     ];
     return steps.reduce((result, step) => step(result, lines, knowledge), legs);
 }

@@ -68,6 +68,17 @@ function choicesOf(cells) {
 const mayBePlayerMarket = ({ market, line }) =>
     TEAM_OR_PLAYER.test(market) && (line === null || isPlausibleLine(`player_${market}`, line));
 
+/** Whether an unused `cell` may be the real pick, where the sign of `bet` may be what is left of "1X2" or a speck. */
+function isRivalSign({ text, isCaption, isSignBeforePrice }, { pick }, used) {
+    if (!/^[1X2]$/.test(text) || text === pick || isCaption) return false;
+    const isInMarketText = (cell) => cell.text !== pick && cell.text.includes(pick) && !/: | - /.test(cell.text);
+    const hasOwnCell = used.some((cell) => cell.text === pick);
+    return (
+        /^[1X2]+$/.test(pick) &&
+        ((isSignBeforePrice && pick.length === 1) || (!hasOwnCell && used.some(isInMarketText)))
+    );
+}
+
 /** Whether the cells could as well be two bets, another bet with a stray word, or this one with a word lost. */
 function isAmbiguous({ bet, used }, cells, readUsedCells, teams) {
     // A half that is the only name of a market is no match clock.
@@ -83,8 +94,7 @@ function isAmbiguous({ bet, used }, cells, readUsedCells, teams) {
         return true;
     if (bet.market === "other" && used.length > MOST_CELLS_OF_OTHER) return true;
     const unused = cells.filter((cell) => !used.includes(cell));
-    if (/^[1X2]$/.test(bet.pick) && unused.some((cell) => cell.isSignBeforePrice && cell.text !== bet.pick))
-        return true;
+    if (unused.some((cell) => isRivalSign(cell, bet, used))) return true;
     // The same words make a player's market, so text that was left out may be his name.
     if (bet.named) return mayBePlayerMarket(bet) && unused.some(mayBeName);
     if (unused.some((cell) => isOptional(cell) && !cell.isNeverMarket)) return true;
@@ -107,7 +117,9 @@ function listDoubtfulWords(used, { roleOf }) {
         /\d/.test(word)
             ? !isRepeatedLine(word)
             : /\p{L}/u.test(word) && !(/\p{L}{4}/u.test(word) && roleOf(word).isAllKnown);
-    return used.flatMap(({ doubts }) => doubts).filter(isDoubtful);
+    // Before "Over", an "O" changes nothing whether it is a letter or a ring bullet.
+    const listDoubts = ({ text, doubts }) => (/^O over/i.test(text) ? doubts.filter((word) => word !== "O") : doubts);
+    return used.flatMap(listDoubts).filter(isDoubtful);
 }
 
 function readCells(cells, teams, knowledge, isCondition) {

@@ -1,6 +1,6 @@
 // Reads a run of lines as a bet builder, with or without a heading. Costs are on the scale of costs.js.
 import { middleOf } from "../../image/boxes.js";
-import { cellsOf, holds, isAllBlur } from "../lines/cells.js";
+import { cellsOf, holds, isAllBlur, textOf } from "../lines/cells.js";
 import { BLANK_BET } from "../wording/read-bet.js";
 import { isSound, isUnresolved } from "./bet.js";
 import { isList } from "./condition-lines.js";
@@ -39,6 +39,10 @@ export function readBuilder(lines, betLines, teams, knowledge) {
     return { bets, cost: (cost - excusedCost) / 2 + 2 * countForeignCells(lines.slice(skipCount)) };
 }
 
+/** Whether `line` ends in a colon and names none of our markets: "All to win:". */
+const introducesList = ({ cells }, { betOf }) =>
+    cells.at(-1).text.endsWith(":") && isUnresolved(betOf([textOf(cells)]));
+
 /** Whether the price stands apart from every bet: on one side of them all, or centered beside several "market: pick" lines. */
 function isSharedPrice(lines, teams, priceCell, { roleOf, sideOf }) {
     const wordings = cellsOf(lines, "wording");
@@ -47,7 +51,8 @@ function isSharedPrice(lines, teams, priceCell, { roleOf, sideOf }) {
     if (wordings.filter(({ text }) => roleOf(text).endsWithPick).length > 1 && isCentered()) return true;
 
     const priceRow = lines.findIndex(({ cells }) => cells.includes(priceCell));
-    const isHeading = ({ role, text, isCaption }) => isCaption || (role === "plain" && !sideOf(text, teams));
+    const isHeading = ({ role, text, isCaption }) =>
+        isCaption || text.endsWith(":") || (role === "plain" && !sideOf(text, teams));
     const hasBet = (part) => cellsOf(part, "wording").some((cell) => !isList(cell));
     const isBetweenBets = [lines.slice(0, priceRow), lines.slice(priceRow)].every(hasBet);
     return cellsOf([lines[priceRow]], "wording", "mark", "plain").every(isHeading) && !isBetweenBets;
@@ -71,7 +76,7 @@ function readBetsAroundPrice(betLines, teams, knowledge) {
         conditionLines.length > 1 && betLines.slice(1).every((line, row) => gapBetween(betLines[row], line) < 1);
     if (!isListed && !isStacked) return null;
     const { bets, cost } = readConditions(betLines, teams, knowledge);
-    if (bets.some(({ doubts }) => doubts.pick) || bets.filter(isComplete).length < 2) return null;
+    if ((!isListed && bets.some(({ doubts }) => doubts.pick)) || bets.filter(isComplete).length < 2) return null;
     if (bets.length > conditionLines.length) return isListed ? { bets, cost: cost / 2 } : null;
     const [firstBox, lastBox] = [conditionLines[0], conditionLines.at(-1)].map(({ cells }) => cells[0].box);
     // An indented first line is the end of the builder before.
@@ -86,7 +91,8 @@ export function readUnheadedBuilder(lines, betLines, { teams, priceCell, single 
         return teams && readBetsAroundPrice(betLines, teams, knowledge);
     const priceLine = lines.find(({ cells }) => cells.includes(priceCell));
     // Unknown words beside the shared price are the bookmaker's own name for a builder.
-    const isHeading = (line) => line.box === priceLine?.box && !holds(line, "wording", "blur");
+    const isHeading = (line) =>
+        line.box === priceLine?.box && (!holds(line, "wording", "blur") || introducesList(line, knowledge));
     const conditionLines = betLines.filter((line) => !isHeading(line));
     const conditions = readConditions(conditionLines, teams, knowledge);
     const { bets } = conditions;

@@ -93,6 +93,10 @@ function dropStrayBlurs(lines) {
     return starts.length > 0 ? lines.filter(({ cells }) => !cells.every(isStray)) : lines;
 }
 
+/** A score on the line of the match is its result so far. */
+const dropMatchScore = (lines) =>
+    lines.filter(({ isMatchLine, cells }) => !isMatchLine || !/^\d-\d$/.test(textOf(cells)));
+
 /** A condition starts, as at a bullet, where the first line's label recurs ("Sel:"), or after a labelled pick ("Tip:"). */
 function markLabelsAsBullets(lines) {
     const followsPick = (line, above) => above?.label && !line.label && !isWrappedLine(above, line);
@@ -136,6 +140,7 @@ export function prepareConditionLines(lines, teams, knowledge) {
     const steps = [
         dropStrayBlurs,
         dropSummary,
+        dropMatchScore,
         dropProgressCounters,
         dropPickBullets,
         markLabelsAsBullets,

@@ -73,7 +73,10 @@ export function flagIncompleteRuns(runs, readGroup) {
         const hasMarket = bet.named || (!label && cells[0].box.x - box.x > 3 * box.height && bet.market === "goals");
         const isPartial = bet.cellCount === 1 && !(hasMarket && hasPick);
         const mayShareLine = group.length > 1 ? isUnresolved(bet) : isOutlier(isStacked);
+        // Between two doubtful runs, every market may be paired with its neighbor's pick.
+        const mayBeShifted = [runs.slice(0, index), runs.slice(index + 1)].every((side) => side.some(isDoubtful));
         const isIncomplete =
+            (mayBeShifted && isStacked(run)) ||
             (isPartial && isOutlier(isSplit)) ||
             (mayShareLine && [previous, next].some(isDoubtful)) ||
             (isDoubtful(previous) && mayBeOneCondition(previous, run)) ||

@@ -49,10 +49,14 @@ export function readCondition(group, teams, knowledge) {
         MARKET_WITH_LINE.test(textOf(cells));
     if (isAside && !mayBeCondition) return { bet: null, cost: 0.85 * cells.length };
     const isBare = !bet.named && bet.market !== "other";
+    // In a table row, the market and the pick may each have a label.
+    const hasTwoPicks = (group.length === 1 ? cells : [{ text: textOf(cells) }]).some(({ text }) =>
+        TWO_PICKS.test(text),
+    );
     const ownCost = isSound(bet) && bet.hasPick ? WHOLE_BET_COST : 0.05;
     return {
         bet: isBlurred ? inDoubt(bet, "unreadable") : bet,
-        cost: cost + 0.5 * isBare + isBlurred + ownCost + MERGED_CONDITION_COST * TWO_PICKS.test(textOf(cells)),
+        cost: cost + 0.5 * isBare + isBlurred + ownCost + MERGED_CONDITION_COST * hasTwoPicks,
     };
 }
 
@@ -71,6 +75,13 @@ export function isSelfContained(group, readGroup) {
     return bet.market !== "other" || group.length > 1 || isPair(group[0]);
 }
 
+/** Whether the first line of `group` names one of our markets with no pick, and the second names another market. */
+function hasTwoMarkets(group, readGroup) {
+    const [first, second] = group.slice(0, 2).map((line) => readGroup([line]).bet);
+    if (!first?.named || first.market === "other" || first.hasPick || first.unconfirmedField) return false;
+    return Boolean(second?.named) && (group.length > 2 || isPair(group[1])) && !isWrappedLine(...group);
+}
+
 /** Whether `group` is two conditions. Any text reads as "other". */
 export function hidesConditions(group, readGroup) {
     const { bet } = readGroup(group);
@@ -79,6 +90,7 @@ export function hidesConditions(group, readGroup) {
     const isCondition = (line) =>
         hasMarketAndPick(textOf(line.cells)) || (readGroup([line]).bet?.named && / \(\S+$/.test(textOf(line.cells)));
     if (isUnresolved(bet) && group.filter(isCondition).length > 1) return true;
+    if (hasTwoMarkets(group, readGroup)) return true;
     function isComplete(part) {
         const partBet = readGroup(part).bet;
         if (!partBet || (partBet.doubts.pick && !partBet.doubts.market)) return false;

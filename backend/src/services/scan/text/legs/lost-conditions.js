@@ -1,18 +1,15 @@
 // Keeps a flagged row for each condition of a builder that gave no text, from what the slip still shows of it.
-import { bottomOf, middleOf } from "../../image/boxes.js";
+import { middleOf } from "../../image/boxes.js";
 import { median, range } from "../../image/numbers.js";
 import { holds, textOf } from "../lines/cells.js";
-import { BLANK_BET } from "../wording/read-bet.js";
+import { BLANK_BET, inDoubt } from "../wording/read-bet.js";
 import { readBlock } from "./block.js";
-import { isUnread } from "./blurs.js";
-import { isWhole, readCondition } from "./conditions.js";
 import { blankLeg } from "./holes.js";
 
 /** The pitch across one missing line, as a multiple of the builder's line pitch. */
 const MISSING_LINE_PITCH = { min: 1.7, max: 2.35 };
 const MAX_REGULAR_PITCH = 1.35;
 const MAX_PITCH_ERROR = 0.1;
-const MIN_BLURRED_LINE_COUNT = 2;
 
 const CONDITION_COUNT = /(?<![\d.,/])(\d)[ -]?(?:legs?|picks|selections|selezioni|esiti|eventi)\b|\bx(\d)(?![\d.,/])/i;
 
@@ -71,32 +68,6 @@ export function addFadedConditions(legs, lines, knowledge) {
     });
 }
 
-/** A whole bet below several blurred lines may be the last condition of a builder, so a row is kept above it. */
-export function addBlurredConditions(legs, lines, knowledge) {
-    const isBlurred = ({ cells }) => cells.some(isUnread);
-    return legs.map((leg) => {
-        if (isBuilder(leg) || !leg.region || !leg.bets[0].doubts.market) return leg;
-        const { page, box } = leg.region;
-        const isInRegion = (line) =>
-            line.page === page && middleOf(line.box) > box.y && middleOf(line.box) < bottomOf(box);
-        const isOwnCondition = (line) =>
-            isConditionLine(line) &&
-            !isBlurred(line) &&
-            legs.every((other) => other === leg || !other.lines.includes(line));
-        const isWholeBet = (group) =>
-            group.every(isOwnCondition) && isWhole(readCondition(group, leg.teams, knowledge));
-
-        function startsBetBelowBlur(row) {
-            const linesAbove = lines.slice(row - MIN_BLURRED_LINE_COUNT, row);
-            const groups = [lines.slice(row, row + 1), lines.slice(row, row + 2)];
-            return linesAbove.every(isBlurred) && linesAbove.some(isInRegion) && groups.some(isWholeBet);
-        }
-
-        const mayBeBuilder = range(MIN_BLURRED_LINE_COUNT, lines.length - 1).some(startsBetBelowBlur);
-        return mayBeBuilder ? { ...leg, bets: [BLANK_BET, ...leg.bets] } : leg;
-    });
-}
-
 /** Adds a blank condition for each that a builder's heading counts and the image does not show. */
 export function addCountedConditions(legs) {
     return legs.map((leg) => {
@@ -109,4 +80,10 @@ export function addCountedConditions(legs) {
             bets: [...leg.bets, ...range(1, missingCount).flatMap(() => blankLeg(null, "not_shown").bets)],
         };
     });
+}
+
+/** Flags each bet that was read from two conditions, and keeps a row for the second. */
+export function addMergedConditions(legs) {
+    const splitBet = (bet) => (bet.isMerged ? [inDoubt(bet, "ambiguous"), BLANK_BET] : bet);
+    return legs.map((leg) => ({ ...leg, bets: leg.bets.flatMap(splitBet) }));
 }

@@ -42,9 +42,10 @@ function readListedConditions(items, teams, knowledge) {
             range(1, group.length - 1).some(
                 (index) => group[index].cells[0].delimiter.trim() && splitAt(index).some(isComplete),
             );
+        const isMerged = hidesConditions(group, readGroup);
         return {
-            bets: bet ? [bet] : [],
-            cost: betCost + joinCost + MERGED_CONDITION_COST * (spoilsCondition || hidesConditions(group, readGroup)),
+            bets: bet ? [{ ...bet, isMerged }] : [],
+            cost: betCost + joinCost + MERGED_CONDITION_COST * (spoilsCondition || isMerged),
         };
     });
     const { bets, cost } = mergeRuns(runs);

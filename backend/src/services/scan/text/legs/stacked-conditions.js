@@ -117,9 +117,10 @@ export function readStackedConditions(lines, teams, knowledge) {
             (bets.every(isUnresolved) ||
                 (lineCount > 1 && !isWrappedLine(...group.slice(-2)) && !isWrappedLine(...group))) &&
             [group.slice(0, lineCount), group.slice(-lineCount)].some((part) => isSelfContained(part, readGroup));
-        const mergeCount = spoilsCondition + hidesConditions(group, readGroup);
+        const isMerged = hidesConditions(group, readGroup);
+        const mergeCount = spoilsCondition + isMerged;
         return {
-            bets,
+            bets: isMerged ? [{ ...bets[0], isMerged }, ...bets.slice(1)] : bets,
             cost: cost + skipsLine + getLayoutCost(group, lineCount, bet) + MERGED_CONDITION_COST * mergeCount,
         };
     }

@@ -8,9 +8,9 @@ import { describeLabel } from "./labels.js";
 import { PRICE_LABEL } from "./prices.js";
 
 const AFFIXES = [/^\(?(?:\p{L}{2,}|\d+)[.)]?(?= )/gu, /(?<= )(?:\(?\p{L}{2,}|\(\d+)[.)]?$/gu];
-/** A number that is too large for a pick, and is no quantity such as "25 or more" or "90 minutes". */
+/** A number that is too large for a pick, and is no quantity such as "25 or more" or "90 minutes". "20 OVER" may be "2 O OVER". */
 const COUPON_NUMBER =
-    /^(?:1[3-9]|[2-9]\d)(?= [\p{L}\d])(?! (?:[oe] |or |and |to |de |min|tempo|half|tiri|shots|falli|fouls|corner|angoli|p[ou]i?nt|booking))/giu;
+    /^(?!20 (?:over|under|(?:no ?)?goa?l$|gg$|ng$))(?:1[3-9]|[2-9]\d)(?= [\p{L}\d])(?! (?:[oe] |or |and |to |de |min|tempo|half|tiri|shots|falli|fouls|corner|angoli|p[ou]i?nt|booking))/giu;
 const UNKNOWN_LABEL = /^\p{L}[\p{L}.]+(?:(?: [\p{L}.]+){0,2}(?= ?: ?\S)| \d\d?(?=(?::| -) \S))/u;
 const LAST_WORD = /(?<=^| )(?:\p{L}{1,2}|\p{L}[\p{L}.]*\.\p{L}+\.?|\p{L}{2,6}[.:]+):?$/u;
 const MIN_LABEL_RATIO = 0.75;
@@ -86,7 +86,15 @@ export function dropPriceLabels(lines, { betOf, isTeam, roleOf }) {
         const price = line.cells[line.cells.indexOf(cell) + 1];
         // The labels "@" and "Q" are often read as a zero or an "O".
         const isRoundLabel = /(?:^|\) )0$/.test(cell.text) || (hasRoundLabels && /^[0OQ]$/.test(lastWord));
-        if (isRoundLabel && price?.isSure && !price.label && price.box.x - rightOf(cell.box) < cell.box.height)
+        const mayBeOver =
+            cell.text.length === 1 && /^(?:U\/O|O\/U) [\d.,]+$/.test(line.cells[line.cells.indexOf(cell) - 1]?.text);
+        if (
+            isRoundLabel &&
+            !(mayBeOver && !hasRoundLabels) &&
+            price?.isSure &&
+            !price.label &&
+            price.box.x - rightOf(cell.box) < cell.box.height
+        )
             return pieceOf(cell, 0, cell.text.length - 1);
         const word = words[cells.indexOf(cell)];
         if (!isLabel(word)) return cell;

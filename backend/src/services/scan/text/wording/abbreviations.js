@@ -19,7 +19,9 @@ const CONVENTIONS = new Map(
         marcatore: "marcat",
         over: "ovr",
         ospite: "osp",
+        pronostico: "pron",
         risultato: "ris res",
+        scommessa: "scomm",
         segna: "segn scr",
         trasferta: "trasf",
         under: "und",
@@ -53,7 +55,9 @@ function listWords(part) {
         const isUnknown = /^\p{L}/u.test(text) && !isKnown;
         const isDotted = part[start + printed.length] === ".";
         const mayBeShortened = isUnknown || isDotted || CONVENTIONS.has(text) || !/[aeiou]/.test(text);
-        const readings = mayBeShortened ? [text, ...findFullWords(text)] : [text];
+        // The "T" of "2T" belongs to its number.
+        const isSuffix = text.length === 1 && /\d/.test(part[start - 1]);
+        const readings = mayBeShortened && !isSuffix ? [text, ...findFullWords(text)] : [text];
         return { text, start, end: start + printed.length, isUnknown, isDotted, readings };
     });
 }

@@ -39,10 +39,11 @@ function hasMisreadEnding(tokens) {
     );
 }
 
-/** Whether the token at `index` shows that a character beside it is lost: "Over 2.", "Over 5 5", "1X2 1°", "ST GOALSCORER". */
+/** Whether the token at `index` shows that a character beside it is lost: "Over 2.", "Over 5 5", "1X2 1°", "U/ GOAL". */
 function isRemnant(token, index, tokens) {
     const [previous, next] = [tokens[index - 1], inSamePart(tokens[index + 1])];
     if (/^st$/i.test(token.text)) return token.opensPart && /scorer|^g\/?s$/i.test(next?.text ?? "");
+    if (/^[uo]$/i.test(token.text) && token.opensPart && token.trail === "" && next?.kind === "slash") return true;
     if (/^o$/i.test(token.text) && token.kind === "bound")
         return (
             token.trail !== "" &&

@@ -73,7 +73,7 @@ function isInName(tokens, index) {
 
 /** Letters with stops and no name beside them are those letters: "X.", "O. 2,5" or "P.T.". */
 function withoutStops(token) {
-    const [known, ...rest] = /^(\p{L}\.)+$/u.test(token.text) ? tokenise(token.text.replaceAll(".", "")) : [];
+    const [known, ...rest] = /^(\p{L}\. ?)+$/u.test(token.text) ? tokenise(token.text.replace(/[. ]/g, "")) : [];
     return known && known.kind !== "word" && !rest.length ? { ...token, kind: known.kind, value: known.value } : token;
 }
 

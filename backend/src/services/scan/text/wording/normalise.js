@@ -10,10 +10,10 @@ const MISREAD_DIGITS = [
     [/(?<!\p{L})[lI](?=[.,]5(?![\d+])|\+ |°|-\d(?![.,]\d)|\/[12X](?!\p{L})|2$|st\b)/gu, "1"],
     [/(?<=[\d( ]-|[12X]\/)[lI](?![\p{L}\d.'])|(?<=: ?)[lI](?=$| \+)/gu, "1"],
     [/(?<=\d[.,][27]?)S(?![\p{L}.])|(?<!\p{L})S(?=[.,]5(?![\d+]))/gu, "5"],
-    [/(?<=\b9|\d\.)O(?![\p{L}/.])|(?<![\p{L}/])O(?=:\d\b)/gu, "0"],
+    [/(?<=\b9|\d\.)O(?![\p{L}/.])|(?<=\b9)o(?= ?[Mm]in)|(?<![\p{L}/])O(?=:\d\b)/gu, "0"],
 ];
 
-/** Digits in positions where none is valid: "Result 8 Total Goals", "MUNOZ 1. U/O 0.5" and the row number in "01 Leeds". */
+/** Digits in positions where none is valid: "Result 8 Total Goals", "MUNOZ 1. U/O", "20 OVER 2.5: SI" and the row number in "01 Leeds". */
 const FALSE_DIGITS = [
     [/(?<=(?:chance|result) )[80](?= (?:total|both|btts|over\/|under\/))/gi, "&"],
     [/(?<=(?:chance|result) & .*\p{L} )[80](?= (?:(?:over|under) \d+[.,]5|yes$|no$))/gimsu, "&"],
@@ -27,7 +27,8 @@ const FALSE_DIGITS = [
         "O",
     ],
     [/\b8(?=TTS)/g, "B"],
-    [/^01 (?=\p{L}{2})/gu, ""],
+    [/^(?:01|[3-9][.)]) (?=\p{L}{2})/gu, ""],
+    [/(?<=^[1X2]) ?0(?= (?:over|under|(?:no ?)?goa?l|gg|ng)\b.*\b(?:s[iì]|no)$)/gimsu, " O"],
 ];
 
 const correctDigits = (text) =>
@@ -40,6 +41,8 @@ const correctDigits = (text) =>
 const DIVIDER = /[-=>]>+|\/{2,}|[→»›]|[<>](?! ?(?:\d|[ols][.,]5))/gi;
 /** A cell such as "NO.142", in which "no" is not an answer. */
 const EVENT_NUMBER = /^no\. ?\d+$/gim;
+/** In "Scomm. 2: Goal", the number counts conditions. */
+const NUMBERED_LABEL = /^(?:scomm|sel|cond|pron|merc|market|leg|part|bet)\p{L}*\.? ?\d ?: (?=\S)/gimu;
 /** The picks that a market offers, printed in its name: "Double Chance 1X/12/X2", "Draw No Bet 1/2". */
 const OPTION_LISTS =
     /1X ?[/-] ?(?:12 ?[/-] ?X2|X2 ?[/-] ?12)|(?<=no bet \(?)(?:1\/2|home\/away)|(?:1\/2|home\/away)(?= \(?draw no bet)/gi;
@@ -65,6 +68,7 @@ const normaliseSymbols = (text) =>
         .replace(OPTION_LISTS, "")
         .replace(/\bno\. ?(?=goals|corners|cards|shots|fouls|saves)/gi, "number of ")
         .replace(EVENT_NUMBER, "")
+        .replace(NUMBERED_LABEL, "")
         // "OVER O 5" is a line of 0.5 that has lost its decimal separator, not a line of 5.
         .replace(/(?<=(?:ver|under|u\/o) [ol])\s(?=5\b)/gi, ".")
         .replace(/(?<!\d)0(?=['’]\p{Lu})/gu, "O");

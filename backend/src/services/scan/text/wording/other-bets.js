@@ -12,6 +12,7 @@ const MAX_EXACT_TOTAL = 9;
 const MAX_PERIOD_MINUTES = 75;
 const MAX_TOKEN_COUNT = 18;
 const OUTCOME_KINDS = ["result", "doubleChance", "drawNoBet", "handicap", "oddEven", "range", "halfFull"];
+const MARKET_KINDS = [...OUTCOME_KINDS, ...PLAYER_KINDS, "bothScore", "exactScore", "overUnder", "wins"];
 
 /** "Corners 1X2" and "Card Handicap" are whole names of markets, though we settle those only on goals. */
 function isOutcomeOfStatistic(tokens) {
@@ -111,7 +112,7 @@ function hasMisreadKeyword(tokens, player) {
 const countKinds = (tokens, ...kinds) => tokens.filter(({ kind }) => kinds.includes(kind)).length;
 
 /** Whether `tokens` have more picks, lines or unknown words than one bet has, as merged bets and unrelated prose do. */
-function exceedsOneBet(tokens) {
+export function exceedsOneBet(tokens) {
     const clauseCount = 1 + countKinds(tokens, "and", "or", "slash");
     const countValues = (predicate) => distinct(tokens.filter(predicate).map(({ value }) => value)).length;
     return (
@@ -121,6 +122,18 @@ function exceedsOneBet(tokens) {
         ["answer", "bound"].some((pickKind) => countValues(({ kind }) => kind === pickKind) > clauseCount)
     );
 }
+
+/** Whether a comma parts one of our bets from the rest of `tokens`, as in a list of a builder's conditions. */
+const hasListedBet = (tokens) =>
+    tokens.some(
+        ({ lead }, index) =>
+            /[,;] /.test(lead) &&
+            holds(tokens.slice(0, index), ...MARKET_KINDS) &&
+            holds(tokens.slice(index), ...MARKET_KINDS) &&
+            [tokens.slice(0, index), tokens.slice(index).with(0, { ...tokens[index], opensPart: true })].some(
+                isCompleteBet,
+            ),
+    );
 
 /**
  * Returns `{ player, named, cause }` for `tokens` that no reader accounts for. A `cause` means that the bet is in doubt.
@@ -145,6 +158,8 @@ export function describeOtherBet(tokens, isNegation) {
         : tokens.some(isFragment) || tokens.some(isDebris) || hasStrayCharacter(tokens);
     if (lacksMarket || isDamaged || hasDanglingConjunction(tokens)) return { player, named, cause: "unreadable" };
     const isAmbiguous =
-        (!named && (tokens.some(isUnknown) || !hasUnsupportedForm(tokens, player))) || exceedsOneBet(tokens);
+        (!named && (tokens.some(isUnknown) || !hasUnsupportedForm(tokens, player))) ||
+        exceedsOneBet(tokens) ||
+        hasListedBet(tokens);
     return { player, named, cause: isAmbiguous ? "ambiguous" : null };
 }

@@ -3,6 +3,8 @@
 import { agreed, distinct, eitherOf, signOf, takeAgreed, takePair, takeSigns } from "./bag.js";
 import { isGoals, isWhole } from "./kinds.js";
 
+const MAX_PLAUSIBLE_GOALS = 9;
+
 function readResult(bag) {
     const named = bag.takes("result", "wins") || bag.has("fullTime", "half");
     // Under "1X2", "pari" is a draw and not an even score.
@@ -113,7 +115,8 @@ function exactScore(bag) {
     if (!bag.takes("exactScore") && !isScoreOfPeriod && !isWinBy) return null;
     const goals = takeScore(bag);
     if (goals && goals[0] === goals[1]) bag.takeIf(({ value }) => value === "X");
-    return { base: "correct_score", pick: goals?.join("-"), named: true };
+    const doubts = goals?.some((count) => count > MAX_PLAUSIBLE_GOALS) ? ["pick"] : [];
+    return { base: "correct_score", pick: goals?.join("-"), named: true, doubts };
 }
 
 function halfAndFull(bag) {

@@ -1,9 +1,10 @@
 import { parseMarket } from "@novanta/rules/markets/codes.js";
 import { isPlausibleLine, isValidLine, needsLine } from "@novanta/rules/markets/lines.js";
-import { findDamagedPhrases } from "./damaged-phrases.js";
+import { findDamagedPhrases, findTruncatedPhrases } from "./damaged-phrases.js";
 import { isSpeck } from "./debris.js";
 import { PICK_KINDS, holds } from "./kinds.js";
-import { describeOtherBet } from "./other-bets.js";
+import { findUnconfirmedField } from "./lost-text.js";
+import { describeOtherBet, exceedsOneBet } from "./other-bets.js";
 import { listReadings } from "./readings.js";
 import { meaningsOf } from "./senses.js";
 import { applyCorrections, correctSpelling, findCorrections, findSuspectedErrors } from "./spelling.js";
@@ -12,7 +13,9 @@ import { applyCorrections, correctSpelling, findCorrections, findSuspectedErrors
 const SEPARATORS = [/ \/ ?|\/ |(?<=[?)])\//, ">"];
 /** Other short keywords are one edit from names and ordinary words: "home", "casa", "even". */
 const RESTORABLE_KEYWORD = /^(?:.{5,}|over|draw|goal)$/;
-const LONGEST_WORDS = 300;
+/** A longer text is no bet, so only its start is read. */
+const MAX_TEXT_LENGTH = 300;
+const MAX_CORRECTABLE_TOKEN_COUNT = 12;
 const MAX_UNCERTAIN_CORRECTION_COUNT = 3;
 const MAX_DAMAGED_PHRASE_COUNT = 8;
 const MAX_SUSPECTED_ERROR_COUNT = 6;
@@ -30,6 +33,12 @@ export const BLANK_BET = {
 export function inDoubt(bet, cause) {
     const fields = ["market", "pick", ...(bet.line === null ? [] : ["line"])];
     return { ...bet, doubts: { ...Object.fromEntries(fields.map((field) => [field, cause])), ...bet.doubts } };
+}
+
+/** Flags the `unconfirmedField` of a `bet` that was read from an image. */
+export function flagLostText(bet) {
+    if (bet.unconfirmedField === "market") return inDoubt(bet, "unreadable");
+    return bet.unconfirmedField ? { ...bet, doubts: { line: "ambiguous", ...bet.doubts } } : bet;
 }
 
 const isSupported = ({ market, doubts }) => market !== "other" && Object.keys(doubts).length === 0;
@@ -80,6 +89,10 @@ function interpretTokens(tokens, words, isCondition) {
     return !other.named && hasOnlyUnknownText ? inDoubt(other, "ambiguous") : other;
 }
 
+/** Each correction reads the text again, which is wasted on more `tokens` than one bet has. */
+const mayBeOneBet = (tokens) =>
+    tokens.filter(({ kind }) => kind !== "filler").length <= MAX_CORRECTABLE_TOKEN_COUNT && !exceedsOneBet(tokens);
+
 function readText(text, { words, sideOf, isCondition }) {
     const tokens = meaningsOf(text, sideOf);
     const bet = interpretTokens(tokens, words, isCondition);
@@ -88,6 +101,8 @@ function readText(text, { words, sideOf, isCondition }) {
         words: words || null,
         hasPick: bet.hasPick || holds(tokens, ...PICK_KINDS),
         isOutright: holds(tokens, "outright"),
+        isCorrectable: mayBeOneBet(tokens),
+        unconfirmedField: findUnconfirmedField(bet, tokens),
     };
 }
 
@@ -153,6 +168,13 @@ function restoreKeyword(printedBet, text, options) {
     return edits.length > 0 && edits.every(isReliable) ? edits[0].bet : printedBet;
 }
 
+/** Whether an `other` bet would be one of ours if a line of its `text` had lost its start. */
+const mayBeTruncated = ({ market }, text, options) =>
+    market === "other" &&
+    findTruncatedPhrases(text).some((correction) =>
+        isSupported(readSeparatedText(applyCorrections(text, [correction]), options)),
+    );
+
 /** Whether `bet` needs no correction. "Cosa Over 0.5 Gol" is a player's bet, although "casa" would fit too. */
 const isValidAsPrinted = (bet) =>
     isCertain(bet) || (bet.market !== "other" && Boolean(bet.player) && bet.doubts.pick !== "unreadable");
@@ -162,9 +184,10 @@ const isValidAsPrinted = (bet) =>
  * bet is `other`, or has `doubts` when the remaining tokens look like OCR errors. `isCondition` marks a builder's leg.
  */
 export function readBet(parts, { sideOf, isCondition = false } = {}) {
-    const text = parts.join("\n");
-    const options = { words: parts.join(" ").slice(0, LONGEST_WORDS), sideOf, isCondition };
+    const text = parts.join("\n").slice(0, MAX_TEXT_LENGTH);
+    const options = { words: text.replaceAll("\n", " "), sideOf, isCondition };
     const printedBet = readSeparatedText(text, options);
+    if (!printedBet.isCorrectable) return printedBet;
     const isIntact = isValidAsPrinted(printedBet) && printedBet.market !== "other";
     const restoredBets = isIntact ? [] : readRestoredBets(text, options);
     // What is left of a damaged phrase may name another market, as "no bet" does.
@@ -177,5 +200,5 @@ export function readBet(parts, { sideOf, isCondition = false } = {}) {
     if (bet !== printedBet) return bet;
     if (bet.doubts.market) return isValidAsPrinted(bet) ? bet : restoreKeyword(bet, text, options);
     const mayHideKeyword = readEditedBets(text, options).some((edit) => !isSameSelection(bet, edit.bet));
-    return mayHideKeyword ? inDoubt(bet, "unreadable") : bet;
+    return mayHideKeyword || mayBeTruncated(bet, text, options) ? inDoubt(bet, "unreadable") : bet;
 }

@@ -55,9 +55,12 @@ const SENSES = {
     concedes: (_token, { tokens }) => ({ kind: tokens.some(({ value }) => value === "fouls") ? "filler" : "foreign" }),
     // A card received is the player's own, but a foul received is an opponent's.
     receives: (_token, { tokens }) => ({ kind: tokens.some(({ value }) => value === "cards") ? "filler" : "foreign" }),
-    // "N. Angoli" abbreviates "numero".
-    words: ({ text }, { after }) =>
-        /^n\.?$/i.test(text) && ["count", "goal"].includes(after?.kind) && { kind: "filler" },
+    // "N. Angoli" abbreviates "numero", but "N Gol" with nothing to count may be "No Gol".
+    words: ({ text }, { after, tokens }) =>
+        /^n\.?$/i.test(text) &&
+        (after?.kind === "count" || (after?.kind === "goal" && holds(tokens, "number", "pair", "parity"))) && {
+            kind: "filler",
+        },
     numeral: (_token, { before }) => before?.kind === "beyond" && { kind: "number", direction: 0 },
     // In "Goal in the 2nd half" and "Gol nel match", the goal is any goal and not the pick for both teams to score.
     filler: ({ text }, { before, tokens }) =>

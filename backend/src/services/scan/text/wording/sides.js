@@ -47,6 +47,8 @@ export function createSideMatcher({ home, away }) {
         // In "Saka B. - Arsenal", the initial belongs to the player.
         const words = foldedWords(text).filter((word) => word.length > 1);
         if (score < 1 && scoreSides(words.join(" "), clubs).includes(1)) return null;
+        // "villa" may be the end of Sevilla as well as the start of Villarreal.
+        if (score < 1 && compactNames[Number(homeScore > awayScore)].endsWith(words.join(""))) return null;
         const isStrictMatch = score >= MIN_STRICT_SCORE || words.length > 1 || teamWords.has(words[0]);
         return { side: homeScore > awayScore ? "home" : "away", isStrictMatch };
     });

@@ -88,6 +88,12 @@ const continuesPhrase = (text, { printed, index, keyword }) =>
     SUPPORTED_PHRASES.has(`${foldedWords(text.slice(0, index)).at(-1)} ${keyword}`) ||
     SUPPORTED_PHRASES.has(`${keyword} ${foldedWords(text.slice(index + printed.length))[0]}`);
 
+/** Whether the word at `index` may be a surname: "Lukas Roth to Score" is not "both to score". */
+function followsFirstName(text, index) {
+    const [, previousWord] = /(\p{Lu}\p{L}{2,}) $/u.exec(text.slice(0, index)) ?? [];
+    return Boolean(previousWord) && !LEXICON_WORDS.has(fold(previousWord)) && findKeywords(previousWord).length === 0;
+}
+
 /** Returns `{ printed, index, keyword, isCertain }` for each word of `text` that is an OCR error of exactly one keyword. */
 function findMisreadings(text) {
     return [...text.matchAll(CORRECTABLE_WORD)].flatMap(({ 0: printed, index }) => {
@@ -96,7 +102,8 @@ function findMisreadings(text) {
         const [keyword, ...otherKeywords] = phraseKeywords.length > 0 ? phraseKeywords : keywords;
         if (!keyword || otherKeywords.length > 0) return [];
         const isBoundOfLine = ["over", "under"].includes(keyword) && HALF_LINE.test(text);
-        const isCertain = isBoundOfLine || !mayBeIntended(fold(printed), keyword, phraseKeywords.length > 0);
+        const isInPhrase = phraseKeywords.length > 0 && !followsFirstName(text, index);
+        const isCertain = isBoundOfLine || !mayBeIntended(fold(printed), keyword, isInPhrase);
         return { printed, index, keyword, isCertain };
     });
 }

@@ -14,9 +14,9 @@ const COST = {
     brokenWord: 3,
     brokenNumber: 9,
 };
-const LOOKALIKES = { 0: "o", 1: "il", 5: "s", 6: "g", 8: "b", l: "1i/", i: "1l/", q: "o" };
+const LOOKALIKES = new Map(Object.entries({ 0: "o", 1: "il", 5: "s", 6: "g", 8: "b", l: "1i/", i: "1l/", q: "o" }));
 /** Rarer confusions, which would turn one short phrase into another. */
-const LOOKALIKES_IN_LONG_PHRASES = { t: "i", c: "g" };
+const LOOKALIKES_IN_LONG_PHRASES = new Map(Object.entries({ t: "i", c: "g" }));
 const MOST_TEAM_WORDS = 5;
 
 const NUMBERS = [
@@ -52,16 +52,19 @@ const option = (kind, to, cost, value, isName = false) => ({ kind, to, cost, val
 const startsWord = (steps, at) => !steps[at]?.isLetter || steps[at].gap || !steps[at - 1].isLetter;
 const isWholeWord = (steps, from, to) => startsWord(steps, from) && startsWord(steps, to);
 
+/** Whether `entry`, matched from step `from` to step `to` at `cost`, respects the word boundaries of the text. */
+function fitsWordBoundaries({ phrase, standsAlone }, steps, from, to, cost) {
+    if (standsAlone) return isWholeWord(steps, from, to) && (cost === COST.token || to - from > 3);
+    if (startsWord(steps, to) || phrase.includes("/")) return true;
+    // "ASSIST EDIN" is not "assisted" and "in".
+    const lastWordLength = phrase.length - phrase.lastIndexOf(" ") - 1;
+    return !steps.slice(to + 1 - lastWordLength, to).some(({ gap }) => gap === "space");
+}
+
 function findPhrases(steps, from) {
     const matches = [];
     function walkTrie(node, to, cost, requiredExactCount) {
-        const isStandalone = () => isWholeWord(steps, from, to) && (cost === COST.token || to - from > 3);
-        // "ASSIST EDIN" is not "assisted" and "in".
-        const spansWordParts = () =>
-            !startsWord(steps, to) &&
-            steps.slice(to + 1 - node.entry.phrase.split(" ").at(-1).length, to).some(({ gap }) => gap === "space") &&
-            !node.entry.phrase.includes("/");
-        if (node.entry && requiredExactCount <= 0 && (!node.entry.standsAlone || isStandalone()) && !spansWordParts())
+        if (node.entry && requiredExactCount <= 0 && fitsWordBoundaries(node.entry, steps, from, to, cost))
             matches.push(option(node.entry.kind, to, cost, node.entry.value));
         const step = steps[to];
         if (!step) return;
@@ -74,11 +77,11 @@ function findPhrases(steps, from) {
         const isStrayGap = gap === "line" || (gap && !node.endsWord && !step.isSymbol && !steps[to - 1].isSymbol);
         const nextCost = cost + (isStrayGap ? COST.straySpace : 0);
         if (node.next.has(step.char)) walkTrie(node.next.get(step.char), to + 1, nextCost, requiredExactCount - 1);
-        const rareNode = gap !== "line" && node.next.get(LOOKALIKES_IN_LONG_PHRASES[step.char]);
+        const rareNode = gap !== "line" && node.next.get(LOOKALIKES_IN_LONG_PHRASES.get(step.char));
         if (rareNode) walkTrie(rareNode, to + 1, nextCost + 2 * COST.lookalike, requiredExactCount + 2);
         // A single letter after a word is an initial: "KONATE I. MARCATORE" is not "1 MARCATORE".
         if (to === from && step.isLetter && step.gap === "space" && steps[to + 1]?.gap) return;
-        for (const char of LOOKALIKES[step.char] ?? "") {
+        for (const char of LOOKALIKES.get(step.char) ?? "") {
             if (node.next.has(char))
                 walkTrie(node.next.get(char), to + 1, nextCost + COST.lookalike, requiredExactCount);
         }

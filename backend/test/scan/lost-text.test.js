@@ -1,0 +1,79 @@
+import { describe, expect, test } from "vitest";
+import { pageOfText } from "../../src/services/scan/text/pasted.js";
+import { readSlip } from "../../src/services/scan/text/read-slip.js";
+import { readPhotos, rowsOf, summaryOf } from "./typed-pages.js";
+
+const createLeg = (bet) => `Sevilla - Villarreal\n${bet}      2.10`;
+const readRow = (bet) => readPhotos(createLeg(bet)).rows[0];
+const summarizeBet = (bet) => rowsOf(createLeg(bet))[0].replace(/^\S+ | @.*/g, "");
+
+describe("a whole line that may have lost its fraction", () => {
+    test.each([
+        ["Total Goals: Over 2", 2],
+        ["U/O 2.      OVER", 2],
+        ["Total Corners: Less than 9", 8.5],
+        ["5 TIRI IN PORTA      OVER", 5],
+        ["HANDICAP ASIATICO: 1 (-1", -1],
+    ])("is flagged and offered in %s", (bet, line) => {
+        expect(readRow(bet)).toMatchObject({ line: null, causes: { line: "ambiguous" }, offers: { line } });
+    });
+
+    test.each([
+        ["Over 8 Corners", "corners over 8"],
+        ["Asian Total Goals: Over 2", "goals over 2"],
+        ["Total Goals: Over 2.0", "goals over 2"],
+        ["U/O 2: OVER", "goals over 2"],
+        ["Total Corners: Over (9)", "corners over 9"],
+        ["Corners O/U 9: Over 9", "corners over 9"],
+        ["Goals 3-Way: Under 3", "goals under 2.5"],
+        ["Total Goals: More than 2", "goals over 2.5"],
+        ["Asian Handicap: Sevilla -1", "asian_handicap 1 -1"],
+    ])("stands in %s", (bet, expected) => {
+        expect(summarizeBet(bet)).toBe(expected);
+    });
+
+    test("stands in pasted text", () => {
+        const slip = readSlip([pageOfText(createLeg("Total Goals: Over 2"))]);
+        expect(summaryOf(slip)).toEqual(["Sevilla/Villarreal goals over 2 @2.1"]);
+    });
+});
+
+describe("a market is flagged", () => {
+    test.each([
+        ["its line is lost, perhaps with a player", "FALLI COMMESSI      OVER"],
+        ["no statistic is printed beside a line for corners", "U/O 7.5      OVER"],
+        ["its signs contradict each other", "1st Half 12: Away"],
+        ["a sign inside it has a rival in the pick's column", "X2 Finale      1"],
+        ["the end of a keyword reads as a player", "tal Goals      Over 1.5"],
+        ["its start is lost", "th Teams to Score: Yes"],
+        ["a number before it may be a sign and an O", "20 OVER 2.5"],
+        ["it lists one of our bets after a comma", "Last scorer Varga, Total Corners Over 9.5"],
+    ])("when %s", (_description, bet) => {
+        expect(readRow(bet).market).toBeNull();
+    });
+});
+
+describe("a pick is flagged", () => {
+    test.each([
+        ["it is the end of one team and the start of the other", "Match Result: villa"],
+        ["its N may be a No", "GOL/NOGOL: N GOL"],
+        ["its score has ten goals", "Correct Score: 10-2"],
+    ])("when %s", (_description, bet) => {
+        expect(readRow(bet).pick).toBeNull();
+    });
+});
+
+test.each([
+    ["20 OVER 2.5      SI", "combo 2_or_over 2.5"],
+    ["10 OVER 2.5      SI", "combo 1_or_over 2.5"],
+    ["B. T. T. S.      Yes", "btts yes"],
+    ["U/ GOAL 3.5      UNDER", "goals under 3.5"],
+    ["GOAL/NO GOAL 2T. GOAL", "btts_2h yes"],
+    ["Lukas Roth (To Score Anytime", "scorer yes 1 Lukas Roth"],
+    ["Scomm. VILLA M. U/O 0.5 PARATE      Es.: OVER", "player_saves over 0.5 VILLA M."],
+    ["6. Draw (90 mins)", "result X"],
+    ["9o Minutes: Sevilla", "result 1"],
+    ["Draw No Bet finale      1", "draw_no_bet 1"],
+])("%s is read as %s", (bet, expected) => {
+    expect(summarizeBet(bet)).toBe(expected);
+});
