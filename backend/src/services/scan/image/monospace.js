@@ -1,8 +1,9 @@
 // In a monospaced font, the recognisers take the wide margins of a narrow character for spaces, as in "3, 25".
-import { getMean } from "./numbers.js";
+import { settleLookalikes } from "./lookalikes.js";
+import { getMean, median } from "./numbers.js";
 
 const NARROW_CHARACTER = /[Iil.,:]/;
-const MIN_SAMPLE_COUNT = 12;
+const MIN_SAMPLE_COUNT = 6;
 // The pitch beside a narrow character, relative to the cell's. It is about 0.75 in a proportional font.
 const MIN_MONOSPACE_RATIO = 0.89;
 // In characters.
@@ -21,13 +22,19 @@ function listGlyphPairs(words) {
 
 const getPitch = (pairs) => getMean(pairs.map(({ distance }) => distance));
 
+/** Returns the pitch across each narrow glyph inside a word, which does not depend on where it lies in its space. */
+function listNarrowPitches({ glyphs }) {
+    return glyphs
+        .slice(1, -1)
+        .flatMap(({ character }, index) =>
+            NARROW_CHARACTER.test(character) ? [(glyphs[index + 2].offset - glyphs[index].offset) / 2] : [],
+        );
+}
+
 function isMonospaced(cells) {
     const narrowPitchRatios = cells.flatMap(({ words }) => {
-        const pairs = listGlyphPairs(words);
-        const widePitch = getPitch(pairs.filter(({ isNarrow }) => !isNarrow));
-        return widePitch > 0
-            ? pairs.filter(({ isNarrow }) => isNarrow).map(({ distance }) => distance / widePitch)
-            : [];
+        const widePitch = getPitch(listGlyphPairs(words).filter(({ isNarrow }) => !isNarrow));
+        return widePitch > 0 ? words.flatMap(listNarrowPitches).map((pitch) => pitch / widePitch) : [];
     });
     return narrowPitchRatios.length >= MIN_SAMPLE_COUNT && getMean(narrowPitchRatios) > MIN_MONOSPACE_RATIO;
 }
@@ -39,13 +46,28 @@ function measureGap(previousWord, word, pitch) {
     return (getCentre(after) - getCentre(before)) / pitch - (before.length + after.length) / 2;
 }
 
-function joinWords(words) {
+/** Returns the usual pitch of `cells` in pixels. */
+function getPagePitch(cells) {
+    return median(cells.map(({ words, band }) => getPitch(listGlyphPairs(words)) * band.thickness).filter(Boolean));
+}
+
+/** Some fonts set the decimal point at the left of its space, so the digits on both sides are measured instead. */
+function isSplitNumber(previousWord, word, pitch) {
+    if (!/\d[.,]$/.test(previousWord.text) || !/^\d/.test(word.text)) return false;
+    const digits = { glyphs: previousWord.glyphs.slice(0, -1) };
+    return measureGap(digits, word, pitch) < 1 + MIN_SPACE_WIDTH;
+}
+
+function joinWords({ words, band }, pagePitch) {
     const pitch = getPitch(listGlyphPairs(words));
+    const isFalseSpace = (previousWord, word) =>
+        measureGap(previousWord, word, pitch) < MIN_SPACE_WIDTH ||
+        isSplitNumber(previousWord, word, pagePitch / band.thickness);
     const joinedWords = [];
     for (const word of words) {
         const previousWord = joinedWords.at(-1);
-        if (previousWord && measureGap(previousWord, word, pitch) < MIN_SPACE_WIDTH) {
-            previousWord.text += word.text;
+        if (previousWord && isFalseSpace(previousWord, word)) {
+            previousWord.text = settleLookalikes(previousWord.text + word.text);
             previousWord.glyphs = [...previousWord.glyphs, ...word.glyphs];
             previousWord.doubtful ||= word.doubtful;
         } else {
@@ -57,5 +79,7 @@ function joinWords(words) {
 
 /** Returns the `cells` of a page without the spaces that its font, if monospaced, has no room for. */
 export function removeFalseSpaces(cells) {
-    return isMonospaced(cells) ? cells.map((cell) => ({ ...cell, words: joinWords(cell.words) })) : cells;
+    if (!isMonospaced(cells)) return cells;
+    const pagePitch = getPagePitch(cells);
+    return cells.map((cell) => ({ ...cell, words: joinWords(cell, pagePitch) }));
 }

@@ -18,8 +18,11 @@ export function isOccluded(sheet, band) {
     const strip = cutStrip(sheet, { ...band, thickness, length: band.length + thickness / 4, angle: 0 }, STRETCH);
     const { ink } = measureStrip(strip);
     const rows = range(0, strip.height - 1).map((y) => ink.subarray(y * strip.width, (y + 1) * strip.width));
-    const textContrast = Math.max(...rows[strip.height / 2]);
-    const isOverlayRow = (row) => getByteQuantile(row, 0.05) > MIN_OVERLAY_CONTRAST;
+    const middleRow = rows[strip.height / 2];
+    const textContrast = Math.max(...middleRow);
+    // Dense, soft text shifts the strip's background colour, and blank pixels then measure as this much ink.
+    const blankLevel = Math.min(middleRow[0], middleRow.at(-1));
+    const isOverlayRow = (row) => getByteQuantile(row, 0.05) > blankLevel + MIN_OVERLAY_CONTRAST;
     // The ends of a row can hold the rounded corners of a button.
     const margin = Math.min(CORNER_COLUMN_COUNT, strip.width / 4);
     const hasText = (row) => Math.max(...row.subarray(margin, -margin)) > textContrast / 2;
