@@ -11,11 +11,16 @@ function createCell(text, narrowWidth, pointPosition) {
         else words.at(-1).push({ character, offset: offset + (character === "." ? pointPosition : 0.5) * width });
         offset += width;
     }
-    return { band: { thickness: 20 }, words: words.map((glyphs) => ({ glyphs, text: glyphs.map(({ character }) => character).join("") })) };
+    return {
+        band: { thickness: 20 },
+        words: words.map((glyphs) => ({ glyphs, text: glyphs.map(({ character }) => character).join("") })),
+    };
 }
 
 function correctText(text, narrowWidth, pointPosition = 0.5) {
-    const cells = [text, "Siviglia - Villarreal", "Lille - Liverpool"].map((line) => createCell(line, narrowWidth, pointPosition));
+    const cells = [text, "Siviglia - Villarreal", "Lille - Liverpool"].map((line) =>
+        createCell(line, narrowWidth, pointPosition),
+    );
     return removeFalseSpaces(cells)[0].words.map((word) => word.text);
 }
 

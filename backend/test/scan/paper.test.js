@@ -55,6 +55,12 @@ describe("print around the slip is off the paper", () => {
         expect(await countOnPaper([TABLE, SLIP], oddsSheet)).toBe(0);
     });
 
+    test("on an odds sheet as tall as the slip", async () => {
+        const oddsSheet = { ...SLIP, right: 720, level: GREY };
+        const prices = range(0, 25).map((row) => createBand(660, 209 + 23 * row, 50));
+        expect(await countOnPaper([TABLE, oddsSheet, SLIP], prices)).toBe(0);
+    });
+
     test("on both sides of a slip in a screenshot", async () => {
         const oddsSheet = [...createPrices(140, 67), ...createPrices(660, 67)];
         expect(await countOnPaper([TABLE, SLIP], oddsSheet, true)).toBe(0);

@@ -9,6 +9,7 @@ const MIN_DENSE_CLUTTER_COUNT = 16;
 const COLUMN_WIDTH = 3 * LINE;
 const MAX_LEVEL_DIFFERENCE = LINE / 6;
 // About a third of unrelated bands are level with a line by chance.
+const CHANCE_ALIGNED_RATIO = 0.33;
 const MIN_ALIGNED_RATIO = 0.7;
 const MIN_ENCLOSED_ALIGNED_RATIO = 0.5;
 const MIN_SPANNED_RATIO = 0.8;
@@ -78,10 +79,12 @@ function continuesTo(side, outerSide, { bands, innerBands, centre, horizontal })
 
     const column = listNearestColumn(side, enclosedBands);
     if (!column.some(({ canBeSlipText }) => canBeSlipText)) return false;
+    const alignedRatio = getAlignedRatio(column, innerBands);
+    if (column.length >= MIN_DENSE_CLUTTER_COUNT && alignedRatio < CHANCE_ALIGNED_RATIO) return false;
     if (spannedCount === sideBands.length && runsAcrossSheet(side, outerSide, horizontal)) return true;
     // In a ruled table, a price can be centred between the lines of its row.
     const ruleCount = countCrossingRules(side, horizontal);
-    return ruleCount > column.length / 2 || getAlignedRatio(column, innerBands) > MIN_ENCLOSED_ALIGNED_RATIO;
+    return ruleCount > column.length / 2 || alignedRatio > MIN_ENCLOSED_ALIGNED_RATIO;
 }
 
 /** The slip continues beyond a fold, a shadow or a table's rule, and the edge of a stain spans only part of the text. */
@@ -97,7 +100,8 @@ function isSideOfPaper(side, outerSides, scene) {
     if (outerSides.some((outerSide) => continuesTo(side, outerSide, { ...scene, innerBands }))) return false;
     // The lines of a similar slip underneath can all be level with these.
     if (spansText && isClosed && countCrossingRules(side, horizontal) === 0) return true;
-    return getAlignedRatio(listNearestColumn(side, outerBands), innerBands) < MIN_ALIGNED_RATIO;
+    const minAlignedRatio = spansText || isClosed ? MIN_ALIGNED_RATIO : MIN_ENCLOSED_ALIGNED_RATIO;
+    return getAlignedRatio(listNearestColumn(side, outerBands), innerBands) < minAlignedRatio;
 }
 
 /** Returns the visible sides of the paper in `scene`: `{ bands, centre }` and the result of `findBoundaries`. */
