@@ -59,3 +59,9 @@ test.each([
     const { selections } = await draftFromText(api.ctx, user, `${teams}\nMarcatore: ${name}  3,50`);
     expect(selections[0].missing).toContain("playerId");
 });
+
+test("a stamp beside a team's market does not make it a player's", async () => {
+    const text = "Inter - Lazio\nU/O 4.5 PARATE      RICEVITORIA\nUNDER      1,85";
+    const { selections } = await draftFromText(api.ctx, user, text);
+    expect(selections[0]).toMatchObject({ market: null, missing: ["market", "playerId"] });
+});

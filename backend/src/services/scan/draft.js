@@ -7,19 +7,22 @@ import { tooLong } from "./workers/text-pool.js";
 /** In the order in which the editor asks for them. */
 const FIELDS = ["matchId", "home", "away", "market", "playerId", "player", "pick", "line", "odds", "groupOdds"];
 
-function listCauses(row, { matchCause, player, playerCause }) {
+function listCauses(row, { matchCause, player, playerCause, playerCandidates }) {
     const unread = !row.home && matchCause && (row.causes.market === "not_shown" ? "not_shown" : matchCause);
     const teamsCause =
         unread ||
         (row.home && row.isPairingUnclear && "ambiguous") ||
         (matchCause && row.areTeamsDamaged && "unreadable");
     const isSought = row.player && !player && row.market !== "other";
+    const playerIdCause = row.causes.player ?? (isSought && (playerCause ?? (row.isPlayerUnclear && "unreadable")));
     const causes = {
+        // Stray words that name no player would turn a team's market into a player's.
+        market: playerIdCause && row.mayBeTeamMarket && playerCandidates.length === 0 && "ambiguous",
         ...row.causes,
         matchId: unread || matchCause,
         home: teamsCause,
         away: teamsCause,
-        playerId: row.causes.player ?? (isSought && (playerCause ?? (row.isPlayerUnclear && "unreadable"))),
+        playerId: playerIdCause,
     };
     return Object.fromEntries(FIELDS.filter((field) => causes[field]).map((field) => [field, causes[field]]));
 }
@@ -32,6 +35,7 @@ function buildSelection(row, link) {
         ...{ home, away, market, pick, line, player, withSubstitute, odds, banker, group, groupOdds },
         ...(link.isAwayWin && { home: away, away: home, pick: pick && "2" }),
         ...(causes.home && { home: null, away: null }),
+        ...(causes.market && { market: null }),
         matchId: link.match?.id ?? null,
         match: link.match,
         playerId: link.player?.id ?? null,
@@ -40,7 +44,11 @@ function buildSelection(row, link) {
         state: missing.length ? "incomplete" : "pending",
         missing,
         causes,
-        offers: { ...row.offers, ...(causes.home && home && { home, away }) },
+        offers: {
+            ...row.offers,
+            ...(causes.home && home && { home, away }),
+            ...(causes.market && market && { market }),
+        },
         inNormalTime: row.inNormalTime,
         candidates: { matches: link.matchCandidates, players: link.playerCandidates },
         region: missing.length ? row.region : null,

@@ -9,9 +9,10 @@ import { dropFringeLegs, flagLegsAboveHeader } from "./legs/fringe-legs.js";
 import { addUnreadRows } from "./legs/holes.js";
 import { flagFadedMarkets, splitMergedLegs } from "./legs/inner-gaps.js";
 import { addCountedConditions, addFadedConditions, addMergedConditions } from "./legs/lost-conditions.js";
+import { restoreLostLegs } from "./legs/lost-legs.js";
 import { dropUncountedRows, positionMissingLeg } from "./legs/missing-leg.js";
 import { confirmStatements, flagOutliers } from "./legs/outliers.js";
-import { completeAwayNames, releaseIdleLines, splitTableRows, trimEdgeLegs, trimToCommonShape } from "./legs/shape.js";
+import { completeAwayNames, releaseIdleLines, trimEdgeLegs, trimToCommonShape } from "./legs/shape.js";
 import { addStrayBets } from "./legs/strays.js";
 import { assignSharedMarkets, assignSharedMatches, placingDate, withDates } from "./legs/surroundings.js";
 import { flagUnconfirmedLegs } from "./legs/unconfirmed.js";
@@ -64,7 +65,7 @@ function readLegs(slipLines, knowledge, isTyped) {
         dropFringeLegs,
         flagLegsAboveHeader,
         splitMergedLegs,
-        splitTableRows,
+        ...(isTyped ? [] : [restoreLostLegs]),
         trimEdgeLegs,
         trimToCommonShape,
         completeAwayNames,

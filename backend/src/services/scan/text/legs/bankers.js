@@ -1,5 +1,5 @@
 // Assigns each banker mark to its leg.
-import { median } from "../../image/numbers.js";
+import { median, range } from "../../image/numbers.js";
 import { cellsOf, holds } from "../lines/cells.js";
 import { getWidestGap } from "./spacing.js";
 
@@ -41,12 +41,38 @@ function locateMarks(legs, lines) {
     });
 }
 
+/** The only line between two `legs` that is no part of one and no caption, or -1. */
+function findUnknownHeadingRow(legs, lines) {
+    const rows = legs
+        .slice(1)
+        .flatMap((leg, index) => range(legs[index].lastRow + 1, leg.firstRow - 1))
+        .filter((row) => lines[row].cells.length === 1 && holds(lines[row], "plain", "noise", "terms"))
+        .filter((row) => !lines[row].cells[0].isCaption);
+    return rows.length === 1 ? rows[0] : -1;
+}
+
+/** The legs under a heading of bankers: null without such a heading, and empty if its section has no certain end. */
+function listSectionBankers(legs, lines) {
+    const findSectionRow = (name) => lines.findIndex(({ cells }) => cells[0]?.section === name);
+    const [startRow, variableRow] = ["bankers", "variable"].map(findSectionRow);
+    const legsBelow = legs.filter(({ lastRow }) => lastRow > startRow);
+    if (startRow < 0 || legsBelow.length === 0) return null;
+    if (legsBelow.length < legs.length && variableRow < startRow) return legsBelow;
+    const endRow = variableRow > startRow ? variableRow : findUnknownHeadingRow(legs, lines);
+    return legsBelow.filter(({ lastRow }) => lastRow < endRow);
+}
+
 /**
  * Sets `banker`, and `isBankerUnclear` when a mark has no certain leg. Where every leg shows the mark it is a toggle,
  * which is on only if highlighted.
  */
 export function assignBankers(legs, lines) {
     const marks = locateMarks(legs, lines);
+    const sectionBankers = marks.length === 0 && listSectionBankers(legs, lines);
+    if (sectionBankers) {
+        const isBankerUnclear = sectionBankers.length === 0;
+        return legs.map((leg) => ({ ...leg, banker: sectionBankers.includes(leg), isBankerUnclear }));
+    }
     const cells = legs.map((leg) => marks.find((mark) => mark.leg === leg)?.cell);
     const unmarkedCount = legs.filter(({ teams }, index) => teams && !cells[index]).length;
     const areToggles = unmarkedCount < 2 && cells.filter(Boolean).length > 1;

@@ -13,6 +13,8 @@ const STRAY_EDGES = [/^\S{1,3} /, / \S{1,3}$/];
 const FUSED_PICK = /^(.*\d[.,]5 .+) (over|under)$/i;
 const TEAM_OR_PLAYER = /^(?:shots|shots_on_target|fouls|saves)$/;
 
+const TEAM_STATISTIC = /^(?:shots|fouls|saves|cards|goals)/;
+
 const isStatusLetter = ({ text }) => /^[PDGYNS]\.?$/.test(text);
 /** Plain text may be a heading, a score that of the match, and "P" a status. */
 const isOptional = (cell) => cell.role === "plain" || cell.mayBeScore || cell.isCaption || isStatusLetter(cell);
@@ -93,6 +95,8 @@ function isAmbiguous({ bet, used }, cells, readUsedCells, teams) {
     )
         return true;
     if (bet.market === "other" && used.length > MOST_CELLS_OF_OTHER) return true;
+    // Unknown words may be the match that was not recognised.
+    if (bet.market === "other" && !teams && !bet.isOutright && used.some(mayBeName)) return true;
     const unused = cells.filter((cell) => !used.includes(cell));
     if (unused.some((cell) => isRivalSign(cell, bet, used))) return true;
     // The same words make a player's market, so text that was left out may be his name.
@@ -184,6 +188,9 @@ function findBestChoice(cells, teams, knowledge, isCondition) {
         bet: {
             ...bet,
             cellCount: used.length,
+            mayBeTeamMarket:
+                Boolean(bet.player) &&
+                TEAM_STATISTIC.test(readUsedCells(used.filter(({ text }) => !text.includes(bet.player))).market),
             isPlayerUnclear:
                 hasRival ||
                 damagedCells.length > 0 ||

@@ -194,10 +194,14 @@ export function readBlock(lines, knowledge) {
             (line) => holds(line, "wording") || line.cells.some(({ text }) => text && bets[0].words?.includes(text)),
         );
         const above = worded.filter(({ place }) => place < 0);
+        const isFalseOutright = bets[0].isOutright && cells.some(({ separator }) => separator === "versus");
         const needsNoMatch = !teams && bets[0].isOutright;
         return {
             teams,
-            bets: spurned.some(({ strength }) => strength > 2) ? bets.map((bet) => inDoubt(bet, "ambiguous")) : bets,
+            bets:
+                isFalseOutright || spurned.some(({ strength }) => strength > 2)
+                    ? bets.map((bet) => inDoubt(bet, "ambiguous"))
+                    : bets,
             isPairingUnclear: spurned.some(({ strength }) => strength >= 2),
             price,
             needsTotal,

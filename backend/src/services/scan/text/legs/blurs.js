@@ -2,11 +2,16 @@
 import { cellsOf, holds, isAllBlur } from "../lines/cells.js";
 import { inDoubt } from "../wording/read-bet.js";
 import { isWholeRow } from "./block.js";
+import { LEG_ROLES } from "./costs.js";
 
 export const isUnread = ({ role, doubts, text }) =>
     role === "blur" || (text.length > 3 && doubts.join(" ").length > text.length / 2);
 
 export const isUnreadLine = (line) => line?.cells.length > 0 && line.cells.every(isUnread);
+
+/** A time or a code may stay legible on a line whose other text is blurred. */
+export const isBlurredLine = (line) =>
+    holds(line, "blur") && cellsOf([line], ...LEG_ROLES).every(({ role }) => role === "blur");
 
 export function hasInnerBlur({ lines }) {
     const readRows = [...lines.keys()].filter((row) => holds(lines[row], "match", "price", "wording", "plain"));

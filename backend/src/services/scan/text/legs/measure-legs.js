@@ -1,10 +1,21 @@
 import { bottomOf, rightOf } from "../../image/boxes.js";
 import { median } from "../../image/numbers.js";
-import { cellsOf } from "../lines/cells.js";
+import { cellsOf, endsHeader, holds } from "../lines/cells.js";
 import { isUnread, isUnreadLine } from "./blurs.js";
 import { boxAround } from "./spacing.js";
 
 const isEventCode = ({ role, text }) => role === "noise" && /^\D{0,5}\d{3,}\W?$/.test(text);
+
+/** The rows of the last header line above `legs` and of the first footer line below them. Each is -1 if absent. */
+export const findBodyEdges = (legs, lines) => [
+    lines.findLastIndex((line, row) => row < legs[0].firstRow && endsHeader(line)),
+    lines.findIndex((line, row) => row > legs.at(-1).lastRow && holds(line, "total", "terms")),
+];
+
+export function listBodyLines(legs, lines) {
+    const [headerRow, footerRow] = findBodyEdges(legs, lines);
+    return lines.slice(headerRow + 1, footerRow < 0 ? undefined : footerRow);
+}
 
 /** The usual height, gap and columns of `legs`, with tests for whether a line or a cell outside them fits a leg. */
 export function measureLegs(legs, slipLines) {

@@ -6,6 +6,7 @@ import { HALF_AND_FULL } from "../lines/teams.js";
 import { remembered } from "../remembered.js";
 import { flagDisagreements, getSearchMargin, isOtherBet } from "./alternatives.js";
 import { MISSING, SECOND_PRICE, isWholeRow, readLegAt } from "./block.js";
+import { isBlurredLine } from "./blurs.js";
 import { LEG_ROLES, ORDERS, costToSkip, getMinOrderCost, orderCost, spacingCosts } from "./costs.js";
 
 const MOST_LINES = { leg: 8, unheadedBuilder: 14, builder: 32 };
@@ -17,7 +18,7 @@ function couldBeLeg(lines) {
     const priced = lines.filter(isPriced);
     const sureMatches = cellsOf(lines, "match").filter(({ strength }) => strength > 2);
     const mostMatches = cellsOf(lines, "wording").some(({ text }) => HALF_AND_FULL.test(text)) ? 2 : 1;
-    if (new Set(sureMatches.map(({ text }) => text)).size > mostMatches) return false;
+    if (new Set(sureMatches.map(({ teams }) => JSON.stringify(teams))).size > mostMatches) return false;
     if (lines.slice(0, 4).some((line) => holds(line, "builder"))) {
         return lines.length <= MOST_LINES.builder && priced.filter((line) => holds(line, "builder")).length < 2;
     }
@@ -38,10 +39,6 @@ function getMinCost(lines, { isTeam, betOf }) {
     const hasSecondPrice = lacks("builder") && lines.filter(isPriced).length > 1;
     return LEG_COST + MISSING * (lacks("price", "blur") + lacksTeams) + SECOND_PRICE * hasSecondPrice;
 }
-
-/** A time or a code may stay legible on a line whose other text is blurred. */
-const isBlurredLine = (line) =>
-    holds(line, "blur") && cellsOf([line], ...LEG_ROLES).every(({ role }) => role === "blur");
 
 /** Three blurred lines, or two with a price, at the edge of several bets that were read, are a leg of their own and not more conditions. */
 function takesBlurredLeg(lines, from, to) {

@@ -2,7 +2,7 @@
 import { cellsOf, endsHeader, holds } from "../lines/cells.js";
 import { isNextParagraphLine, isWrappedLine } from "../lines/paragraphs.js";
 import { isSound, isUnresolved } from "./bet.js";
-import { isWholeRow, readLegAt } from "./block.js";
+import { readLegAt } from "./block.js";
 import { LEG_ROLES } from "./costs.js";
 import { getWidestGap } from "./spacing.js";
 
@@ -48,16 +48,6 @@ export function trimToCommonShape(legs, lines, knowledge) {
         return cutsWrap ? leg : trimLeg(leg, leg.lines.slice(from, to), lines, knowledge);
     });
 }
-
-/** In a table of one line for each leg, a full line that spoils the leg beside it is a damaged leg of its own. */
-export const splitTableRows = (legs, lines, knowledge) =>
-    legs.flatMap((leg) => {
-        const peers = legs.filter((other) => other !== leg);
-        const isTable = peers.length > 1 && peers.every((peer) => peer.lines.length === 1 && isWholeRow(peer.lines[0]));
-        const areFullLines = leg.lines.some(isWholeRow) && leg.lines.every(({ cells }) => cells.length > 2);
-        if (!isTable || !areFullLines || leg.lines.length !== 2 || !leg.bets.some(isUnresolved)) return leg;
-        return leg.lines.map((line) => readLegAt([line], lines, knowledge));
-    });
 
 /** Releases the edge lines that hold only a caption or a code, as their date may be the neighboring leg's. */
 export const releaseIdleLines = (legs, lines) =>

@@ -9,6 +9,12 @@ export function gapBetween(above, below) {
 /** The widest gap between consecutive `lines`, in line heights. */
 export const getWidestGap = (lines) => Math.max(...lines.slice(1).map((line, index) => gapBetween(lines[index], line)));
 
+export const getLeftX = ({ x }) => x;
+
+/** Whether two boxes agree, within half the height of `second`, on the x that one of `edges` returns. */
+export const areAligned = (first, second, edges = [getLeftX]) =>
+    edges.some((getX) => Math.abs(getX(first) - getX(second)) < second.height / 2);
+
 export const boxAround = (items) => enclose(items.map(({ box }) => box));
 
 /** Where some lines are, on the image that holds the first. */

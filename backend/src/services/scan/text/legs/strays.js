@@ -25,7 +25,7 @@ function continuesBuilder(row, leg, lines) {
 
 /** Returns the bet on `line`, which is in no leg, or null unless it is clearly one. A list only summarises the legs. */
 function readStrayBet(line, { teams, isInBuilder }, knowledge) {
-    const cells = cellsOf([line], "wording", "mark", "plain");
+    const cells = cellsOf([line], "wording", "mark", "plain").filter(({ isCaption }) => !isCaption);
     const text = textOf(cells);
     if (!cells.length || /,\s?\p{L}/u.test(text)) return null;
     const { bet } = readCondition([{ ...line, cells, bulleted: true }], teams, knowledge);

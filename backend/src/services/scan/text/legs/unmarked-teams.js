@@ -2,17 +2,17 @@
 import { clubKey } from "../../../names/clubs.js";
 import { range } from "../../image/numbers.js";
 import { cellsOf, holds, isPriced, overlap } from "../lines/cells.js";
-import { boxAround, gapBetween } from "./spacing.js";
+import { areAligned, boxAround, gapBetween } from "./spacing.js";
 
 const MAX_CHOICE_COUNT = 3;
-
-const areLeftAligned = (a, b) => Math.abs(a.box.x - b.box.x) < b.box.height / 2;
 
 /** Whether words of a bet stand between two cells, on their line or in their column. */
 function hasBetBetween(pair, lines) {
     const cells = lines.flatMap((line) => line.cells);
     const isBetween = (cell) =>
-        areLeftAligned(...pair) ? pair.every((name) => overlap(cell, name)) : overlap(cell, { box: boxAround(pair) });
+        areAligned(pair[0].box, pair[1].box)
+            ? pair.every((name) => overlap(cell, name))
+            : overlap(cell, { box: boxAround(pair) });
     return cells
         .slice(...pair.map((cell) => cells.indexOf(cell)))
         .some((cell) => cell.role === "wording" && /\p{L}/u.test(cell.text) && isBetween(cell));
@@ -25,7 +25,7 @@ function listNamePairs(lines, { roleOf }) {
     const names = lines.flatMap(({ cells }, row) => cells.filter(isName).map((cell) => ({ cell, row })));
     const isNear = (first, second) => second.row - first.row <= 2 && gapBetween(first.cell, second.cell) <= 2.5;
     const isNextInColumn = (first, second) =>
-        areLeftAligned(first.cell, second.cell) &&
+        areAligned(first.cell.box, second.cell.box) &&
         range(first.row + 1, second.row).every(
             (row) =>
                 gapBetween(lines[row - 1], lines[row]) < 2.5 &&

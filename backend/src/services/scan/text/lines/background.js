@@ -1,54 +1,108 @@
-// Drops what lies beside the slip, such as an odds sheet under the paper that the image stage could not crop.
-import { enclose, rightOf } from "../../image/boxes.js";
+// Drops print that lies around the slip, such as an odds sheet or another slip that the image stage could not crop.
+import { intersect, middleOf, rightOf } from "../../image/boxes.js";
+import { groupLines } from "../../image/lines.js";
 import { quantile } from "../../image/numbers.js";
-import { mapCells, textOf } from "./cells.js";
+import { areAligned, boxAround, gapBetween, getLeftX } from "../legs/spacing.js";
+import { mapCells, overlap, textOf } from "./cells.js";
+import { readTotalLabel } from "./total-labels.js";
 
 const WORD = /\p{L}{3}/u;
 const DECIMAL = /\d[.,]\d(?!\d\d)/g;
+const PRICE = /\d[.,]\d\d|\d\/\d/;
 const MAX_DECIMALS_PER_LINE = 4;
 const MIN_DECIMAL_COUNT = 8;
+const MIN_OFFSET_CELL_COUNT = 2;
 const MARGIN_QUANTILE = 0.2;
 
+// In line heights.
+const MAX_BASELINE_OFFSET = 0.25;
+const MAX_NUMBER_LINE_GAP = 2.5;
+
 const hasWord = ({ text }) => WORD.test(text);
+const isWordedLine = ({ cells }) => cells.some(hasWord);
 const countDecimals = (cells) => textOf(cells).match(DECIMAL)?.length ?? 0;
+/** A sign or a banker's mark may be centered beside its leg, but is shorter. */
+const isLongText = ({ text }) => text.length > 3;
+const listCells = (lines) => lines.flatMap(({ cells }) => cells);
 
 /** The first price after the last word of a line. */
 const findTrailingPrice = ({ cells }) =>
-    cells.slice(cells.findLastIndex(hasWord) + 1).find(({ text }) => /\d[.,]\d\d|\d\/\d/.test(text));
+    cells.slice(cells.findLastIndex(hasWord) + 1).find(({ text }) => PRICE.test(text));
 
-/** Drops columns of numbers outside the slip's words and price column, and any blur to the left of all text. */
-export function dropBackground(lines) {
-    const wordedLines = lines.filter(({ cells }) => cells.some(hasWord));
-    if (wordedLines.length === 0) return lines;
-    const cells = lines.flatMap((line) => line.cells);
-    const wordsBox = enclose(cells.filter(hasWord).map(({ box }) => box));
+/** The columns of numbers outside the words and the price column of `lines`. */
+function listOddsSheetCells(lines) {
+    const [cells, wordedLines] = [listCells(lines), lines.filter(isWordedLine)];
+    const wordsBox = boxAround(cells.filter(hasWord));
     // The slip's own price is the nearest one, and at least every fourth line has it.
     const priceEdges = wordedLines.flatMap((line) => findTrailingPrice(line) ?? []).map(({ box }) => rightOf(box));
     const rightEdge = Math.max(rightOf(wordsBox), quantile(priceEdges, 0.2) ?? 0);
-    const isOddsSheet = (side) => countDecimals(side) >= Math.max(MIN_DECIMAL_COUNT, wordedLines.length);
-    const oddsSheetCells = [
-        cells.filter(({ box }) => rightOf(box) < wordsBox.x),
-        cells.filter(({ box }) => box.x > rightEdge),
-    ]
-        .filter(isOddsSheet)
+    return [cells.filter(({ box }) => rightOf(box) < wordsBox.x), cells.filter(({ box }) => box.x > rightEdge)]
+        .filter((side) => countDecimals(side) >= Math.max(MIN_DECIMAL_COUNT, wordedLines.length))
         .flat();
+}
 
-    const textLeft = Math.min(...cells.filter(({ text }) => text).map(({ box }) => box.x));
-    const isBackground = (cell) =>
-        oddsSheetCells.includes(cell) || (cell.role === "blur" && rightOf(cell.box) < textLeft + cell.box.height / 2);
-    const slipLines =
-        oddsSheetCells.length > 0
-            ? lines.slice(lines.indexOf(wordedLines[0]), lines.indexOf(wordedLines.at(-1)) + 1)
-            : lines;
-    return slipLines
-        .filter((line) => wordedLines.includes(line) || countDecimals(line.cells) <= MAX_DECIMALS_PER_LINE)
-        .map((line) => ({ ...line, cells: line.cells.filter((cell) => !isBackground(cell)) }))
-        .filter((line) => line.cells.length > 0);
+/** Each stake or return whose label and amount are separate cells, as `[label, amount]`. */
+function listTotalPairs(lines) {
+    function isTotalLabel({ text }) {
+        const { field, unknownWords } = readTotalLabel(text);
+        return ["stake", "potentialReturn"].includes(field) && unknownWords.length === 0;
+    }
+    return lines
+        .flatMap(({ cells }) => cells.slice(1).map((amount, index) => [cells[index], amount]))
+        .filter(([label, amount]) => PRICE.test(amount.text) && !/\d/.test(label.text) && isTotalLabel(label));
+}
+
+/**
+ * The cells beyond a margin that the totals share with the text above them, which is a price column on the right.
+ * They are another paper's if several lie between the slip's baselines.
+ */
+function listCellsBeyondMargins(lines) {
+    const totalCells = listTotalPairs(lines).flat();
+    if (totalCells.length === 0) return [];
+    const totals = { box: boxAround(totalCells) };
+    const cells = listCells(lines);
+    const slipBox = boxAround([totals, ...cells.filter((cell) => hasWord(cell) && overlap(cell, totals))]);
+    const slipCells = cells.filter((cell) => overlap(cell, { box: slipBox }));
+    const listAlignedCells = (getEdge) =>
+        slipCells.filter(({ box }) => box.y < totals.box.y && areAligned(totals.box, box, [getEdge]));
+    const isOffset = ({ box }) =>
+        slipCells.every((cell) => Math.abs(middleOf(cell.box) - middleOf(box)) > MAX_BASELINE_OFFSET * box.height);
+    const hasLeftMargin = listAlignedCells(getLeftX).filter(hasWord).length > 1;
+    const hasPriceColumn = listAlignedCells(rightOf).some(({ text }) => PRICE.test(text));
+    if (!hasLeftMargin || !hasPriceColumn) return [];
+    return [cells.filter(({ box }) => rightOf(box) <= slipBox.x), cells.filter(({ box }) => box.x >= rightOf(slipBox))]
+        .filter((side) => side.filter(isOffset).length >= MIN_OFFSET_CELL_COUNT && side.some(isLongText))
+        .flat();
+}
+
+/** `page` without the cells and smudges of its background. */
+export function dropBackground(page) {
+    const { lines, smudges } = page;
+    const wordedSpan = lines.slice(lines.findIndex(isWordedLine), lines.findLastIndex(isWordedLine) + 1);
+    if (wordedSpan.length === 0) return page;
+    const sideCells = new Set([...listOddsSheetCells(lines), ...listCellsBeyondMargins(wordedSpan)]);
+    function isBackgroundLine(line) {
+        const decimalCount = isWordedLine(line) ? 0 : countDecimals(line.cells);
+        if (wordedSpan.includes(line)) return decimalCount > MAX_DECIMALS_PER_LINE;
+        const isDistant = gapBetween(line, wordedSpan[0]) + gapBetween(wordedSpan.at(-1), line) > MAX_NUMBER_LINE_GAP;
+        return sideCells.size > 0 || decimalCount > (isDistant ? 1 : MAX_DECIMALS_PER_LINE);
+    }
+    const slipLines = lines.filter((line) => !isBackgroundLine(line));
+    const slipCells = listCells(slipLines).filter((cell) => !sideCells.has(cell));
+    const slipBox = boxAround(slipCells);
+    // A blurred price may lie to the right of all legible text.
+    const isOnSlip = (box) =>
+        rightOf(box) >= slipBox.x + box.height / 2 &&
+        (intersect(box, slipBox).width > 0 || ![...sideCells].some((cell) => overlap(cell, { box })));
+    return {
+        lines: sideCells.size > 0 ? groupLines(slipCells) : slipLines,
+        smudges: smudges.filter(isOnSlip),
+    };
 }
 
 /** Sets `isInMargin` on cells wholly outside the width that the slip's lines share, such as notes in pen. */
 export function markMarginCells(lines) {
-    const boxes = lines.map(({ cells }) => enclose(cells.map(({ box }) => box)));
+    const boxes = lines.map(({ cells }) => boxAround(cells));
     const left = quantile(
         boxes.map(({ x }) => x),
         MARGIN_QUANTILE,

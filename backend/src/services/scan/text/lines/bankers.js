@@ -1,4 +1,4 @@
-import { carveAll, cellsOf, joinAdjacentCells, mapFreeCells, overlap } from "./cells.js";
+import { carveAll, cellsOf, joinAdjacentCells, mapFreeCells, overlap, textOf, wholly } from "./cells.js";
 import { namesCompetition } from "./teams.js";
 
 /** "Quota fissa" means fixed odds. */
@@ -9,6 +9,14 @@ const LETTER_MARK = /^[FB](?=\s(?<rest>.+)|$)|[[<{*]+[FB](?:[\]>}*]+|$)|^\(?[FB]
 const SYSTEM_MARK =
     /(?<!\(F\).*)\((?:[FB]|bank|base|fixed)\)?$|(?<=^|- )(?:bank|banco|base|fixed|fis)$|(?<=(?<! F)(?: - | vs? ).+ )F$|^\((?:bank|base|fixed)\)/giu;
 const LEGEND = /^\W*[FB*]\W* ?[=:] ?(?:fiss|banker)/i;
+const LEGS = "(?:eventi|avvenimenti|selezioni|partite|pronostici|esiti|selections?|legs?|picks?|events?)?";
+const BANKER_SECTION = wholly(
+    `${LEGS} (?:fiss[ei]|basi|bankers|banker(?= [slpe])|fixed(?= [slpe])) ${LEGS}(?: \\(\\d)?`,
+);
+const VARIABLE_SECTION = wholly(
+    `${LEGS} (?:variabili|varianti|combinabili|combinat[ei]|liber[ei]|altr[ei]|non fiss[ei]|(?:in|a|del) sistema|a girare
+    |non-? bankers?|others?|perm(?:ed|s)|variables?|remaining) ${LEGS}(?: \\(\\d+)?`,
+);
 const ANSWER = /^(?:s[iì]|yes|no)$/i;
 
 /** Joins a form's "Banker" to the "Yes" or "No" beside it. */
@@ -30,6 +38,13 @@ function markBankerColumn(lines) {
     });
 }
 
+/** Sets `section` on a heading above a group of legs: "bankers", or "variable" for the legs that are combined. */
+function markSectionHeading(line) {
+    const text = textOf(line.cells);
+    const section = (BANKER_SECTION.test(text) && "bankers") || (VARIABLE_SECTION.test(text) && "variable");
+    return section ? { ...line, cells: [{ ...line.cells[0], text, role: "noise", section }] } : line;
+}
+
 export function markBankers(lines, { isTeam, roleOf }) {
     const isSystem = lines.some(({ cells }) =>
         cells.some(({ isSize, role, text }) => isSize || (!role && /s[iy]stem/i.test(text))),
@@ -43,7 +58,7 @@ export function markBankers(lines, { isTeam, roleOf }) {
     }
     const marked = [BANKER_WORD, LETTER_MARK, ...(isSystem ? [SYSTEM_MARK] : [])].reduce(
         (result, pattern) => carveAll(result, pattern, describeMark),
-        markBankerColumn(lines).map(joinAnswer),
+        markBankerColumn(lines).map(joinAnswer).map(markSectionHeading),
     );
 
     // A lone letter is easily misread, so another one in the column of the marks is a mark too, or a lookalike of one.

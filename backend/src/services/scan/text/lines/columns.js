@@ -1,5 +1,5 @@
 import { rightOf } from "../../image/boxes.js";
-import { cellsOf, holds } from "./cells.js";
+import { cellsOf, holds, isPriced } from "./cells.js";
 import { HALF_AND_FULL } from "./teams.js";
 
 /** Where a line's second leg starts: after whatever stands before its second match. */
@@ -13,16 +13,29 @@ function gutterOf(line) {
     return Math.max(rightOf(last.box), line.cells[lead.indexOf(last) + 1].box.x - 2 * line.box.height);
 }
 
+/** The x after a price that has a match on either side of it, each before a price on its own line. Otherwise null. */
+function findPriceGutter(lines) {
+    const rows = lines.flatMap((line) =>
+        cellsOf([line], "match").flatMap((match) => {
+            const price = cellsOf([line], "price").find(({ isSure, box }) => isSure && box.x > match.box.x);
+            return price && match.strength >= 2 ? { start: match.box.x, end: rightOf(price.box) } : [];
+        }),
+    );
+    return rows.find(({ end }) => rows.some(({ start }) => start > end))?.end ?? null;
+}
+
 const half = (line, keep) => ({ ...line, isColumn: true, cells: line.cells.filter(keep) });
 
 /** Where legs stand side by side, puts each left leg's lines before those of the leg on its right. */
 export function unfoldColumns(lines) {
-    const usual = lines.map(gutterOf).find(Boolean);
+    const usual = lines.map(gutterOf).find(Boolean) ?? findPriceGutter(lines);
     const bands = [{ gutter: null, lines: [] }];
     for (const line of lines) {
-        const gutter = gutterOf(line) ?? (holds(line, "blur") || cellsOf([line], "price").length > 1 ? usual : null);
-        if (gutter || holds(line, "match", "total", "terms")) bands.push({ gutter, lines: [] });
-        bands.at(-1).lines.push(line);
+        const band = bands.at(-1);
+        const startsLeg = holds(line, "match", "blur") || (isPriced(line) && band.lines.some(isPriced));
+        if (startsLeg) bands.push({ gutter: gutterOf(line) ?? usual, lines: [line] });
+        else if (holds(line, "total", "terms")) bands.push({ gutter: null, lines: [line] });
+        else band.lines.push(line);
     }
     const unfold = ({ gutter, lines: band }) =>
         gutter

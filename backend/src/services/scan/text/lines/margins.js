@@ -14,6 +14,7 @@ const TRAILING_STROKE = / [1ILl]$/;
 const ICON = /^[^FB ] [\p{L}\d]/u;
 const CROSS_BEFORE_PICK = /^x (?:over|under|s[iì]|yes|no|(?:no ?)?goa?l)\b/i;
 const SIGN_MARKET = /result|handicap|draw_no_bet|double_chance|ht_ft|combo|other/;
+const SCORE = /^\d ?[-:] ?\d$/;
 const CROSS = /^x(?:\s|$)/i;
 
 const endsWithPrice = ({ cells }) => /\d[.,/]\d/.test(cells.at(-1).text);
@@ -139,7 +140,7 @@ export function dropCrosses(lines, { betOf }) {
     if (crosses.length < 2) return lines;
 
     const isPick = (text) => /^[12X]$/i.test(text) || betOf([text]).hasPick;
-    const picks = free.filter(({ text }) => !CROSS.test(text) && isPick(text));
+    const picks = free.filter(({ text }) => !CROSS.test(text) && !SCORE.test(text) && isPick(text));
     const remainders = crosses
         .map(({ text }) => text.replace(CROSS, ""))
         .filter((text) => /^(?!or? |e |and )[\p{L}\d]/iu.test(text));

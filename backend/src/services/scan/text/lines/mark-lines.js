@@ -1,3 +1,4 @@
+import { dropAdjacentSlips } from "./adjacent-slips.js";
 import { dropBackground, markMarginCells } from "./background.js";
 import { markBankers } from "./bankers.js";
 import { markBuilderHeadings } from "./builder-headings.js";
@@ -9,7 +10,7 @@ import { restoreFalseTotals } from "./false-totals.js";
 import { joinLabelledTeams } from "./labelled-teams.js";
 import { markFieldLabels } from "./labels.js";
 import { dropCrosses, dropIcons, dropLoneRowNumber, dropRowNumbers, dropRules } from "./margins.js";
-import { dropWatermarks, markNoise, markPayoutBadges } from "./noise.js";
+import { dropWatermarks, markEarlyPayouts, markNoise, markPayoutBadges } from "./noise.js";
 import { markOutrights } from "./outrights.js";
 import { markPeriods } from "./periods.js";
 import { markLegTotals, markLoneTotal } from "./price-or-total.js";
@@ -30,12 +31,13 @@ import { joinWrappedPhrases, joinWrappedRows } from "./wrapped.js";
 /** A page's lines, with a role on every cell. */
 export function markLines(page, index, knowledge) {
     const steps = [
-        ...(page.isTyped ? [] : [dropBackground, markMarginCells, dropRules, dropIcons, joinSplitCells]),
+        ...(page.isTyped ? [] : [markMarginCells, dropRules, dropIcons, joinSplitCells]),
         dropRowNumbers,
         markDates,
         dropWatermarks,
         markBuilderHeadings,
         markSystemHeader,
+        markEarlyPayouts,
         markTotals,
         restoreFalseTotals,
         markTerms,
@@ -77,6 +79,8 @@ export function markLines(page, index, knowledge) {
         markMisreadCodes,
         markCaptions,
         dropLogo,
+        dropAdjacentSlips,
     ];
-    return steps.reduce((lines, step) => step(lines, knowledge), tidyPage(page, index));
+    const tidyLines = tidyPage(page.isTyped ? page : dropBackground(page), index);
+    return steps.reduce((lines, step) => step(lines, knowledge), tidyLines);
 }

@@ -12,7 +12,7 @@ const FURNITURE =
     |(?:la (?:mia|tua) )?schedina|ricevuta|(?:il (?:mio|tuo) )?biglietto|le mie (?:scommesse|giocate)|carrello|singol[ae]|singles?|multipl[ae]|sistemi`);
 
 const BADGES =
-    anywhere(`not start(?:ed)?|match tracker|early payout|super odds|2 goals ahead|enhanced (?:prices?|odds)|pagamento anticipato|2 up(?! [&])|(?:odds |price |super )boost|boost(?:ed)?
+    anywhere(`not start(?:ed)?|match tracker|super odds|2 goals ahead|enhanced (?:prices?|odds)|2 up(?! [&])|(?:odds |price |super )boost|boost(?:ed)?
     |quota maggiorata|cash out(?: available| disponibile| unavailable)?|acca (?:insurance|freeze)|player must start
     |best (?:odds|price)(?: guaranteed)?|win only|(?:each-? way|e/w)[: ]*no|90 min(?:ute)?s only|was \\d+[/.]\\d+|(?:round|turno|week) \\d+
     |(?:starts in|(?:inizia )?tra) \\d.*|(?:min )?\\d+ (?:legs?|selections|selezioni|eventi|picks)`);
@@ -99,6 +99,11 @@ export function dropWatermarks(lines, { isTeam, roleOf }) {
         return towers && roleOf(cell.text).role === "plain" && !isTeam(cell.text) ? [] : cell;
     });
 }
+
+const EARLY_PAYOUT = anywhere("early payout|pagamento anticipato");
+
+/** Runs before the totals are marked, as "payout" also labels the return. */
+export const markEarlyPayouts = (lines) => carveAll(lines, EARLY_PAYOUT, noise);
 
 const PAYOUT_BADGE = /(?<=^|\p{L} ?)\(?\+2\)?$/gu;
 

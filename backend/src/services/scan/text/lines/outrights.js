@@ -2,7 +2,7 @@
 import { anywhere, cellsOf, holds, isPriced, textOf } from "./cells.js";
 
 const OUTRIGHT_MARKET = anywhere(
-    "vincente|vincitore|winner|to win|promoss[ao]|promozione|promotion|promoted|to finish",
+    "(?:vincente|vincitore)(?! (?:incontro|partita|match|gara))|(?<!match )winner|to win|promoss[ao]|promozione|promotion|promoted|to finish",
 );
 const MAX_ROW_DISTANCE = 2;
 

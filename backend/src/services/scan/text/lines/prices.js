@@ -152,6 +152,8 @@ function markPriceColumn(lines) {
     const prices = cellsOf(lines, "price");
     return mapFreeCells(lines, (cell, line) => {
         const isInColumn = ({ box }) => Math.abs(rightOf(box) - rightOf(cell.box)) < box.height / 2;
+        // An empty stake input.
+        if (/^0[.,]00$/.test(cell.text) && line.cells.at(-2)?.isSure) return { ...cell, role: "noise" };
         const isLast = line.cells.length > 1 && cell === line.cells.at(-1) && !holds(line, "price");
         if (!isLast || !prices.some(isInColumn)) return cell;
         if (/^[01][.,]00$/.test(cell.text)) return { ...cell, role: "noise" };

@@ -10,7 +10,6 @@ const OUTCOME_LABEL = /^(?:result|risultato|outcome) ?:/i;
 
 /** An "X" after the price is the button that removes a row. Before the teams, a mark may be its number or an icon. */
 function isFurniture(mark, line, lines) {
-    if (holds(line, "builder") && line.cells.every((cell) => cell.role || cell === mark)) return true;
     if (mark === line.cells[0] && line.cells[1]?.role === "builder") return true;
     const [[match], [price]] = [cellsOf([line], "match"), cellsOf([line], "price")];
     const opensLeg = () => cellsOf(lines, "match").some(({ box }) => box.x > price.box.x - box.height);
@@ -20,6 +19,10 @@ function isFurniture(mark, line, lines) {
         !price || rows.every(({ cells }, index) => cells[0].text === String(index + 1) || /^x$/i.test(cells[0].text))
     );
 }
+
+/** A table may give a builder's heading a pick of its own: "My Combo  SI  4.50". */
+const isAloneBesideHeading = (cell, line) =>
+    holds(line, "builder") && line.cells.every((other) => other.role || other === cell);
 
 const WEEKDAY = /^\(?(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun|lun|sab)(?:day)?\)?$/i;
 const TEAM_TOTAL = /^total[es]? | total[es]?$/i;
@@ -84,6 +87,7 @@ export function assignRoles(lines, knowledge) {
             isMatchReport(cell, line, lines) ||
             isDigitOfTime(cell, line) ||
             (role === "plain" && labelsNextCell(cell, line) && !knowledge.isTeam(cell.text)) ||
+            ((role === "mark" || /^(?:O|x ?\d|s[iì]|yes)$/i.test(cell.text)) && isAloneBesideHeading(cell, line)) ||
             ((role === "mark" || /^(?:O|x ?\d)$/i.test(cell.text)) && isFurniture(cell, line, lines));
         const mayBeOutcome = !hasBuilder && OUTCOME_LABEL.test(cell.text) && !holds(line, "price");
         return {

@@ -44,6 +44,7 @@ function joinAtSeparator(lines, knowledge) {
         const lower = entries.find((entry) => isNextParagraphLine(upper, entry));
         if (!lower || !NAME.test(lower.cell.text) || [upper.line, lower.line].every(isPriced)) return [];
         const texts = [upper.cell.text, lower.cell.text];
+        if (/ vs?\.?$/.test(texts[0]) && !FIRM_SEPARATOR.test(texts[1])) return { upper, lower };
         if (texts.some((text) => FIRM_SEPARATOR.test(text))) return [];
         if (
             / (?:vs?\.?|\/)$/i.test(texts[0]) ||

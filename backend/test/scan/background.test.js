@@ -1,0 +1,61 @@
+import { expect, test } from "vitest";
+import { groupLines } from "../../src/services/scan/image/lines.js";
+import { readSlip } from "../../src/services/scan/text/read-slip.js";
+import { photoOf, readPhotos, rowsOf, summaryOf } from "./typed-pages.js";
+
+const SLIP = [
+    "Double",
+    "Everton v Tottenham",
+    "Total Goals O/U 1.5",
+    "Over                     2/1",
+    "Lazio v Como",
+    "Both Teams To Score",
+    "Yes                      1/2",
+    "Total Stake            £5.00",
+    "Potential Returns     £22.50",
+];
+const EXPECTED_ROWS = ["Everton/Tottenham goals over 1.5 @3", "Lazio/Como btts yes @1.5"];
+
+/** The page of SLIP, with `texts` in a column at `x` that has a line pitch of its own. */
+function createPageWithColumn(texts, x) {
+    const cells = photoOf(SLIP.join("\n")).lines.flatMap((line) => line.cells);
+    const column = texts.map((text, index) => ({ text, box: { x, y: 38 + 43 * index, width: 70, height: 20 } }));
+    return { lines: groupLines([...cells, ...column]), smudges: [] };
+}
+
+test.each([
+    { side: "left", x: -100 },
+    { side: "right", x: 310 },
+])("the edge of another slip on the $side joins no leg", ({ x }) => {
+    const page = createPageWithColumn(["2.50", "Under", "3.50", "1st Half"], x);
+    expect(summaryOf(readSlip([page]))).toEqual(EXPECTED_ROWS);
+});
+
+test("prices that are centered beside their legs are kept", () => {
+    const page = createPageWithColumn([], 0);
+    const cells = page.lines
+        .flatMap((line) => line.cells)
+        .map((cell) =>
+            /^\d\/\d$/.test(cell.text) ? { ...cell, box: { ...cell.box, x: 320, y: cell.box.y - 13 } } : cell,
+        );
+    expect(summaryOf(readSlip([{ ...page, lines: groupLines(cells) }]))).toEqual(EXPECTED_ROWS);
+});
+
+test("a row of numbers far above the slip is no price of its first leg", () => {
+    const page = photoOf(["6.56   7.85   5.91", "Lazio v Como", "Match Result", "Draw    5/2"].join("\n"));
+    for (const { box } of [page.lines[0], ...page.lines[0].cells]) box.y -= 80;
+    expect(summaryOf(readSlip([page]))).toEqual(["Lazio/Como result X @3.5"]);
+});
+
+test("the footer of the bet above is not this slip's", () => {
+    const lines = ["Stake £20.00    Returns £64.00", "", ...SLIP];
+    expect(readPhotos(lines.join("\n"))).toMatchObject({ stake: 5, warnings: [] });
+});
+
+test("the heading of the bet below adds no rows", () => {
+    expect(rowsOf(...SLIP, "", "5 Fold")).toEqual(EXPECTED_ROWS);
+});
+
+test("a promotion below the totals is no leg", () => {
+    expect(rowsOf(...SLIP, "Double the odds if your", "first goalscorer scores again")).toEqual(EXPECTED_ROWS);
+});

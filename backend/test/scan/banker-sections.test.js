@@ -1,0 +1,27 @@
+import { expect, test } from "vitest";
+import { readPhotos } from "./typed-pages.js";
+
+const createLeg = (match) => `${match}\n1X2: 1     2,00`;
+const BANKERS = ["Torino - Roma", "Lazio - Como"].map(createLeg);
+const VARIABLE_LEGS = ["Inter - Milan", "Lecce - Pisa", "Genoa - Parma"].map(createLeg);
+
+const readSystem = (...lines) => readPhotos([...lines, "Sistema 2 su 3", "Importo 3,00"].join("\n"));
+const listBankers = ({ rows }) => rows.filter(({ banker }) => banker).map(({ home }) => home);
+
+test.each([
+    ["FISSE", "VARIABILI"],
+    ["Eventi fissi (2)", "Eventi a sistema (3)"],
+    ["Bankers", "Other selections"],
+    ["FISSE", "ROTANTI"],
+])("the legs between %s and %s are bankers", (bankerHeading, variableHeading) => {
+    const slip = readSystem(bankerHeading, ...BANKERS, variableHeading, ...VARIABLE_LEGS);
+    expect(listBankers(slip)).toEqual(["Torino", "Lazio"]);
+});
+
+test("a section of bankers may come last", () => {
+    expect(listBankers(readSystem(...VARIABLE_LEGS, "Bankers", ...BANKERS))).toEqual(["Torino", "Lazio"]);
+});
+
+test("a section of bankers with no end leaves the size missing", () => {
+    expect(readSystem("FISSE", ...BANKERS, ...VARIABLE_LEGS).systemK).toBeNull();
+});
