@@ -33,6 +33,7 @@ describe("team names", () => {
         ["Guimaraes", "Vitória SC"],
         ["Vitoria Guima", "Vitória SC"],
         ["CUMO", "Como 1907"],
+        ["OPR", "Queens Park Rangers"],
         ["Rona", "AS Roma"],
         ["Ualencla", "Valencia CF"],
     ])("links %s to %s", (printed, stored) => {

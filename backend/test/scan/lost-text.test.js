@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { pageOfText } from "../../src/services/scan/text/pasted.js";
 import { readSlip } from "../../src/services/scan/text/read-slip.js";
-import { readPhotos, rowsOf, summaryOf } from "./typed-pages.js";
+import { photoOf, readPhotos, rowsOf, summaryOf } from "./typed-pages.js";
 
 const createLeg = (bet) => `Sevilla - Villarreal\n${bet}      2.10`;
 const readRow = (bet) => readPhotos(createLeg(bet)).rows[0];
@@ -47,6 +47,7 @@ describe("a market is flagged", () => {
         ["the end of a keyword reads as a player", "tal Goals      Over 1.5"],
         ["its start is lost", "th Teams to Score: Yes"],
         ["a number before it may be a sign and an O", "20 OVER 2.5"],
+        ["a heading beside it has a word of another market", "Manif. Coppa Etna\nRisultato Esatto: 1-1"],
         ["it lists one of our bets after a comma", "Last scorer Varga, Total Corners Over 9.5"],
     ])("when %s", (_description, bet) => {
         expect(readRow(bet).market).toBeNull();
@@ -66,6 +67,14 @@ describe("a pick is flagged", () => {
 test.each([
     ["20 OVER 2.5      SI", "combo 2_or_over 2.5"],
     ["10 OVER 2.5      SI", "combo 1_or_over 2.5"],
+    ["20OVER 2.5      SI", "combo 2_or_over 2.5"],
+    ["SI\n10 OVER 2.5", "combo 1_or_over 2.5"],
+    ["Sevilla o Pareggio\nDoppia chance +2", "double_chance 1X"],
+    ["FRA 1      PRIMO MARCATORE: ROUX B.", "first_scorer yes ROUX B."],
+    ["2\n1-2 (rimborso con X)", "draw_no_bet 2"],
+    ["U/O ANGOLI      OVER 9 , 5", "corners over 9.5"],
+    ["Doppia chance: Sevilla 0 Pareggio", "double_chance 1X"],
+    ["BTTS (90\nMins) - Yes", "btts yes"],
     ["B. T. T. S.      Yes", "btts yes"],
     ["U/ GOAL 3.5      UNDER", "goals under 3.5"],
     ["GOAL/NO GOAL 2T. GOAL", "btts_2h yes"],
@@ -76,4 +85,14 @@ test.each([
     ["Draw No Bet finale      1", "draw_no_bet 1"],
 ])("%s is read as %s", (bet, expected) => {
     expect(summarizeBet(bet)).toBe(expected);
+});
+
+test("a doubtful article inside a market's name leaves the bet certain", () => {
+    const page = photoOf(createLeg("Entrambe le squadre segnano      Si"));
+    Object.assign(page.lines[1].cells[0], { doubtful: true, doubts: ["le"] });
+    expect(summaryOf(readSlip([page]))).toEqual(["Sevilla/Villarreal btts yes @2.1"]);
+});
+
+test("a payment card is no booking", () => {
+    expect(rowsOf("CORRAL      Connect card", "", createLeg("Match Result: Draw"))).toHaveLength(1);
 });

@@ -54,3 +54,13 @@ test("a stain beside a single does not make it a system", () => {
     const slip = readLines("Singles", "", ...LEGS.slice(0, 3), ...stain, "", "Stake 5.00", "Possible Return 10.00");
     expect(slip).toMatchObject({ type: "single", stake: 5 });
 });
+
+test("an amount before a size's return is its whole stake, if that pays the return", () => {
+    const slip = readFooter("Type        Bets     Stake     Pot. return", "Doubles     3        £3.00     £13.85");
+    expect(slip).toMatchObject({ systemK: 2, stake: 3 });
+});
+
+test("a leg with a date and the word Combo is no size of a system", () => {
+    const leg = ["10/11   Everton      Combo     1X + Over 2.5     1,63", "18:30   Tottenham", ""];
+    expect(readFooter(...leg, "Triple      4 x € 0,50").rows).toHaveLength(4);
+});

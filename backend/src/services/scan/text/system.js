@@ -29,7 +29,10 @@ function resolveStakes(sizes, { stake, unitStake, unlabelled }) {
     const byUnit = sizes.map(({ amounts, count }) => sumAmounts([(amounts[0] ?? sharedUnit) * count]));
     const byTotal = sizes.map(({ amounts }) => amounts.at(-1));
     const shared = sizes.map(({ count }) => sumAmounts([sharedUnit * count]));
-    const isPerUnit = sizes.every(({ isUnit, amounts }) => isUnit || amounts.length !== 1);
+    // A second amount may be the size's return instead of its total stake.
+    const isPerUnit = sizes.every(
+        ({ isUnit, amounts }, index) => isUnit || amounts.length === 0 || amounts.slice(1).includes(byUnit[index]),
+    );
     const isPrinted = (stakes) =>
         (sizes.length > 1 || (stakes === byUnit && everyCombination > 1)) && unlabelled.includes(sumAmounts(stakes));
     const options =
@@ -108,7 +111,7 @@ export function readSystem(lines, legs, printed) {
     const listed = listPlayedSizes(lines, shape);
     if (listed.length === 1 && listed[0].k >= legs.length && !listed[0].n) return null;
     // Under a label that we cannot place, such as "Vincita min/max", the best return is the largest amount.
-    const largestAmount = listed.length > 0 && printed.stake ? Math.max(0, ...printed.unlabelled) : null;
+    const largestAmount = listed.length > 0 ? Math.max(0, ...printed.unlabelled) : null;
     const implied = [printed.potentialReturn, largestAmount]
         .map((potentialReturn) => potentialReturn && findSizesByReturn(shape, { ...printed, potentialReturn }))
         .find(Boolean);

@@ -82,7 +82,7 @@ function isRivalSign({ text, isCaption, isSignBeforePrice }, { pick }, used) {
 }
 
 /** Whether the cells could as well be two bets, another bet with a stray word, or this one with a word lost. */
-function isAmbiguous({ bet, used }, cells, readUsedCells, teams) {
+function isAmbiguous({ bet, used }, cells, readUsedCells, teams, { roleOf }) {
     // A half that is the only name of a market is no match clock.
     const withoutClock = used.filter(({ mayBeClock }) => !mayBeClock);
     if (withoutClock.length < used.length && (readUsedCells(withoutClock).named || !/^result/.test(bet.market)))
@@ -97,6 +97,10 @@ function isAmbiguous({ bet, used }, cells, readUsedCells, teams) {
     if (bet.market === "other" && used.length > MOST_CELLS_OF_OTHER) return true;
     // Unknown words may be the match that was not recognised.
     if (bet.market === "other" && !teams && !bet.isOutright && used.some(mayBeName)) return true;
+    const isCompleteBet = (part) => isSound(readUsedCells(part)) && readUsedCells(part).hasPick;
+    // A heading or a note may hold a word of another market: "Manif. Italia", "Each way: No".
+    const mayBeUnrelated = (cell, index) => !roleOf(cell.text).isAllKnown && isCompleteBet(used.toSpliced(index, 1));
+    if (bet.market === "other" && used.length > 1 && used.some(mayBeUnrelated)) return true;
     const unused = cells.filter((cell) => !used.includes(cell));
     if (unused.some((cell) => isRivalSign(cell, bet, used))) return true;
     // The same words make a player's market, so text that was left out may be his name.
@@ -107,7 +111,6 @@ function isAmbiguous({ bet, used }, cells, readUsedCells, teams) {
         used.toSpliced(index, 1),
         ...STRAY_EDGES.map((edge) => used.with(index, { ...cell, text: cell.text.replace(edge, "") })),
     ]);
-    const isCompleteBet = (part) => isSound(readUsedCells(part)) && readUsedCells(part).hasPick;
     const isTwoBets = used.some((_cell, index) => [used.slice(0, index), used.slice(index)].every(isCompleteBet));
     return !bet.hasPick || !teams || isTwoBets || variants.some((variant) => isSound(readUsedCells(variant)));
 }
@@ -122,7 +125,11 @@ function listDoubtfulWords(used, { roleOf }) {
             ? !isRepeatedLine(word)
             : /\p{L}/u.test(word) && !(/\p{L}{4}/u.test(word) && roleOf(word).isAllKnown);
     // Before "Over", an "O" changes nothing whether it is a letter or a ring bullet.
-    const listDoubts = ({ text, doubts }) => (/^O over/i.test(text) ? doubts.filter((word) => word !== "O") : doubts);
+    const isBullet = (word, text) => word === "O" && /^O over/i.test(text);
+    const isInsidePhrase = (word, text) =>
+        roleOf(text).isOnePhrase && roleOf(text).isAllKnown && /^(?:le|di|in|to|on)$/i.test(word);
+    const listDoubts = ({ text, doubts }) =>
+        doubts.filter((word) => !isBullet(word, text) && !isInsidePhrase(word, text));
     return used.flatMap(listDoubts).filter(isDoubtful);
 }
 
@@ -166,7 +173,7 @@ function findBestChoice(cells, teams, knowledge, isCondition) {
     const isForeignTeam = ({ role, text }) =>
         role === "plain" && !/[+-]\d/.test(text) && knowledge.isTeam(text) && !knowledge.sideOf(text, teams);
     const spansTwoLegs = teams && bet.market === "other" && !bet.isOutright && used.some(isForeignTeam);
-    if (isTied || spansTwoLegs || isAmbiguous(choices[0], cells, readUsedCells, teams))
+    if (isTied || spansTwoLegs || isAmbiguous(choices[0], cells, readUsedCells, teams, knowledge))
         return { bet: inDoubt(bet, "ambiguous"), cost };
 
     const isAmpersand = (word) => bet.market === "combo" && bet.pick?.includes("+") && /^[&8eE]$/.test(word);

@@ -103,11 +103,12 @@ function termsIn(text) {
         Object.assign(terms, describe(...found.slice(1)));
         rest = rest.replace(pattern, " ");
     }
+    // "10/01" is a date.
     const isPlainlySize =
-        (terms.ratio || terms.k || terms.cover) &&
+        (terms.ratio?.[0] <= terms.ratio?.[1] || terms.k || terms.cover) &&
         (terms.isSystem ||
             (!terms.ratio && /^\p{L}+(?: \p{L}+)?:/u.test(text) && (terms.cover || !/:.*\p{L}/u.test(rest))) ||
-            (terms.combinations && /comb|col|bets|lines|[€£$]/i.test(text)) ||
+            (terms.combinations && /comb(?!o)|col|bets|lines|[€£$]/i.test(text)) ||
             STAKED_COUNT.test(text));
     if (/\p{L}/u.test(rest) && !isPlainlySize) return null;
     const figures = rest.match(new RegExp(`[€£$]\\s?${SUM}|${SUM}(?:\\s?€(?!\\s?\\d))?`, "g")) ?? [];
@@ -237,6 +238,8 @@ const LABELLED_CODE = /^[\p{L} .]+: ?\d{4,}$/u;
 
 /** A heading may share its line with a labelled code, or with one button or badge that is not in our vocabulary. */
 function markHeading(line, linesAbove, { isTeam, roleOf }) {
+    if (line.cells.length > 2 && line.cells.some(({ role, text }) => !role && isTeam(text) && !termsIn(text)))
+        return line;
     const marked = markLine(line, linesAbove);
     if (marked !== line || line.cells.length !== 2) return marked;
     const isBadge = ({ role, text }) =>

@@ -72,7 +72,9 @@ function splitAtTotals(cell, knowledge) {
         const isPromotion = field === "bonus" && /(?:\p{L}+ ){3}$/u.test(before);
         const mayBeOfBet = !isDistinctive && (/\p{L}/u.test(before) || PICK_AFTER_LABEL.test(after));
         if (!field || unknownWords.length > 0 || mayBeOfBet || isPromotion) continue;
-        if (continuesBet(before, word, knowledge)) continue;
+        // "Rimborso con X" is a market, not a refund.
+        const isMarket = field === "ignored" && knowledge.betOf([match.groups.label]).market === "draw_no_bet";
+        if (isMarket || continuesBet(before, word, knowledge)) continue;
         const end = index + match[0].length;
         if (COUNTED_NOUN.test(cell.text.slice(end)) && /^\d+$/.test(match.groups.figure)) continue;
         const total = {

@@ -17,14 +17,14 @@ const MARKET_NAMES = {
     "doubleChance:12": "(dc,doppia chance) in (/,) out",
     drawNoBet: `(draw,tie,pareggio,x) no bet|dnb|(rimborso,rimborso puntata,rimborsata) (in caso di,se,se finisce,con,) (parita,pareggio,pari,x)
         |(pareggio,x) (nessuna scommessa,no scommessa,rimborso,rimborsato,escluso)
-        |(senza,escluso,nulla in caso di) pareggio
-        |1 2 (rimborso x,con rimborso,dnb)|(money,stake) (back,refunded,returned) (if,on) (a,) draw|draw (refund,void,money back)`,
+        |(senza,escluso,nulla in caso di,annullata in caso di) (pareggio,x)
+        |1 2 (rimborso x,con rimborso,dnb)|(money,stake) (back,refunded,returned) (if,on) (a,) draw|draw (refund,void,money back,stake back)`,
     bothScore: `(goal,gol) (/,) no (goal,gol)|(g,gg,gol,goal)/ng|gg ng|btts|bts
         |both (teams,team,sides,) (to,) (score,net,find the net)|(both teams will,will both teams,each team to) score
-        |both teams scoring|each team scores|goals galore|goal rush|both teams (get,) on the score sheet|gng|no (goal,gol)/(goal,gol)
+        |both teams scoring|each team scores|goals for both teams|goals galore|goal rush|both teams (get,) on the score sheet|gng|no (goal,gol)/(goal,gol)
         |(entrambe,ambedue,tutte e due,tutte e 2,le due,entrambi i team) (le squadre,squadre,) (segnano,segneranno,realizzano)
-        |(entrambe,ambedue,tutte e due) (le squadre,squadre,) (vanno,) (a segno,in gol,in goal,in rete)
-        |(segnano,segneranno,a segno,gol di,goal di,gol,goal) (entrambe,tutte e due) (le squadre,squadre,)`,
+        |(entrambe,ambedue,ambo,tutte e due) (le squadre,squadre,) (vanno,) (a segno,in gol,in goal,in rete)
+        |(segnano,segneranno,a segno,gol di,goal di,rete di,gol,goal) (entrambe,tutte e due) (le squadre,squadre,)`,
     overUnder: `u/o|o/u|uo|ou|(under,un) (/,and,e,) (over,ov)|(over,ov) (/,or,and,e,) (under,un)|overs/unders|unders/overs
         |under (&,o) over|over (&,o) under|piu (di,) (/,) meno (di,)|sopra/sotto|more/(less,fewer)
         |above/below|higher/lower|hi/lo`,
@@ -32,7 +32,7 @@ const MARKET_NAMES = {
         |(goal,goals) (range,band,bands,bounds,bracket)`,
     exactScore: `(risultato,punteggio) (esatto,corretto)|risultato finale esatto|punteggio (finale,)|scoreline
         |(correct,exact,final,final correct) (score,scores,scoreline)|(correct,exact) result|score betting|match to finish|cs|c/s|c (/,) score|r (e,es)`,
-    halfFull: `(parziale,intervallo) (/,) finale|(1,primo) tempo (/,e,) (finale,fine partita,tempo pieno)
+    halfFull: `(parziale,intervallo) (/,) finale|(1,primo) tempo (/,e,) (finale,fine partita,fine gara,tempo pieno)
         |(1,primo) tempo (/,e,ed) (esito,risultato) finale|(pt,1t)/(finale,ft,f)|p/f|ht (/,) ft|h/t (/,) f/t|45/90
         |half time (/,&,and,) full time|half/full (time,)
         |tempo/finale|double result|doppio risultato|(1st,first) half/match
@@ -51,7 +51,7 @@ const MARKET_NAMES = {
     firstScorer: `(primo,1,1o) (marcatore,marc)|(first,1st,opening) (goal,g,g/,) (scorer,scorers)|(first,1st) player to score
         |(to score,goal scorers) first|scorer of the (first,1st) goal|fgs|to score (the,) (first,1st) goal
         |segna per primo|(segna il,autore,autore del,marcatore del) (1,primo) (gol,goal)
-        |primo giocatore a segnare|to open the scoring|(first,1st) (g/s,gs)`,
+        |primo giocatore a segnare|sblocca (la partita,il match)|to open the scoring|(first,1st) (g/s,gs)`,
     firstGoal: `(primo,first,1st,opening) (goal,gol)|(first,1st) to score|primo a segnare
         |chi (segna,segnera) (per primo,il primo gol,il primo goal)|who (scores,will score) first`,
     scores: "segna|segnano|segnera|a segnare|(va,) a segno|to get on the score sheet|va in (gol,goal,rete)|(to,will) score|to (find the,) net|scores|score",
@@ -85,7 +85,7 @@ const STATISTICS = {
 const SCOPES = {
     "half:1h": `(1,1o,i,pr,primo) tempo|al primo tempo|(alla,) fine (del,) (1,primo) tempo|(tempo,half) 1
         |(esito,1x2,) parziale|1t|(primo,1o) t|pt|(1st,first) (half,period)|1h|h1|fh|ht|h/t|(all,) intervallo
-        |(to lead at,lead at,to be leading at,leading at,at,) half time|prima frazione|al 45|i t
+        |(to lead at,lead at,to be leading at,leading at,ahead at,at,) half time|prima frazione|al 45|i t
         |in vantaggio all intervallo|meta partita|(primi,first) 45 (minuti,minutes,mins,)|interval|at the break`,
     "half:2h": `(2,2o,ii,secondo) tempo|(tempo,half) 2|2t|(secondo,2o) t|st|(2nd,second) (half,period)|2h|h2|sh
         |ii t|seconda frazione|ripresa`,
@@ -114,7 +114,7 @@ const PICKS = {
     "sign:X": "x|draw|the draw|match drawn|to be drawn|to end in a draw|to draw|tie|pareggio|pareggia|parita|ics",
     "sign:1X": "1x",
     "sign:X2": "x2",
-    "sign:12": "(either,any) team to win|either team|no draw",
+    "sign:12": "(either,any) team to win|either team|no draw|nessun pareggio",
     "bound:over": "over|overs|ov|sopra",
     "bound:under": "under|unders|un|u|sotto",
     "beyond:over": "piu di|(superiore,superiori) a|maggiore di|(more,greater,higher) than|oltre|above|>",
@@ -230,8 +230,9 @@ const groups = {
     foreign: FOREIGN,
     fragment: FRAGMENTS,
     outright: OUTRIGHT,
-    // Listed so that "van de Ven" is not split into "v", "and" and "even", nor Cacciatore corrected to "calciatore".
-    word: "van de|cacciatore",
+    // Listed so that "van de Ven" is not split into "v", "and" and "even", nor Cacciatore corrected to "calciatore",
+    // nor a payment card taken for a booking.
+    word: "van de|cacciatore|(debit,credit,bank,gift,loyalty,club,member,connect,rewards,plus) card",
 };
 
 const NUMERIC_KINDS = ["atLeast", "atMost", "numeral"];

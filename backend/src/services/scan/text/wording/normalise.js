@@ -28,7 +28,9 @@ const FALSE_DIGITS = [
     ],
     [/\b8(?=TTS)/g, "B"],
     [/^(?:01|[3-9][.)]) (?=\p{L}{2})/gu, ""],
-    [/(?<=^[1X2]) ?0(?= (?:over|under|(?:no ?)?goa?l|gg|ng)\b.*\b(?:s[iì]|no)$)/gimsu, " O"],
+    [/(?<=(?:^|finale )[1X2]) ?[0O] ?(?=(?:[o0]ver|under|(?:no ?)?goa?l|gg|ng)\b.*\b(?:s[iì]|no)$)/gimsu, " O "],
+    [/(?<=^(?:s[iì]|no)\n[1X2]) ?0 (?=over|under|(?:no ?)?goa?l$)/gimu, " O "],
+    [/(?<=\p{L} )0(?= pareggio)|(?<=pareggio )0(?= \p{L})/giu, "o"],
 ];
 
 const correctDigits = (text) =>
@@ -39,6 +41,8 @@ const correctDigits = (text) =>
 
 /** A mark between a market and its pick. A plain ">" or "<" before a number is excluded, as it may be a comparison. */
 const DIVIDER = /[-=>]>+|\/{2,}|[→»›]|[<>](?! ?(?:\d|[ols][.,]5))/gi;
+const BREAK_IN_BRACKETS = /(?<=\([^()\n]*)\n(?=[^()\n]*\))/g;
+const EARLY_PAYOUT_BADGE = /(?<=chance|segnano|teams to score) \+2$/gim;
 /** A cell such as "NO.142", in which "no" is not an answer. */
 const EVENT_NUMBER = /^no\. ?\d+$/gim;
 /** In "Scomm. 2: Goal", the number counts conditions. */
@@ -56,6 +60,7 @@ const normaliseSymbols = (text) =>
         .replace(/>=|≥/g, " at least ")
         .replace(/<=|≤/g, " at most ")
         .replace(/<([^<>\n]+)>(?! ?\d)/g, "\n$1\n")
+        .replace(BREAK_IN_BRACKETS, " ")
         .replace(DIVIDER, "\n")
         .replace(/^will (?!.* to )(?=.*\?$)/gim, "")
         .replace(/(?<=handicap.*(?:[\n:] ?|[+-]\d\)? )[1X2]) (?=H$)/gi, "")
@@ -68,6 +73,7 @@ const normaliseSymbols = (text) =>
         .replace(OPTION_LISTS, "")
         .replace(/\bno\. ?(?=goals|corners|cards|shots|fouls|saves)/gi, "number of ")
         .replace(EVENT_NUMBER, "")
+        .replace(EARLY_PAYOUT_BADGE, "")
         .replace(NUMBERED_LABEL, "")
         // "OVER O 5" is a line of 0.5 that has lost its decimal separator, not a line of 5.
         .replace(/(?<=(?:ver|under|u\/o) [ol])\s(?=5\b)/gi, ".")
@@ -76,7 +82,7 @@ const normaliseSymbols = (text) =>
 /** Rewrites symbols and numbers in ASCII: "2½" is 2.5, "−0.5/1" is -0.75, "1×2" is 1X2 and "Saka1+" is "Saka 1+". */
 export const normaliseNumbers = (text) =>
     correctDigits(normaliseSymbols(text))
-        .replace(/(?<=\d) (?=[.,]5(?!\d))/g, "")
+        .replace(/(?<=\d) (?=[.,] ?5(?!\d))/g, "")
         .replace(/(?<=[+-]\d[.,]) (?=[27]5(?!\d))/g, "")
         .replace(/(?<=\d[.,]5)(?=[12]°)/g, " ")
         .replace(/(?:(\d+) ?)?(?:½|(?<=(?:over|under) \d+ )1\/2)/gi, (_, integer = 0) => `${integer}.5`)

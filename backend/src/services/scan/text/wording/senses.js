@@ -20,7 +20,7 @@ const SENSES = {
         if (isTeamOfTotal(token, before, tokens)) return { kind: "side", value: token.value === 1 ? "home" : "away" };
         // A winning margin: "Arsenal to win by 1".
         if (/^(by|di)$/i.test(before?.text)) return { kind: "foreign" };
-        if (token.text === "90" && holds(tokens, "result", "wins", "exactScore")) return { kind: "fullTime" };
+        if (token.text === "90" && holds(tokens, "result", "wins", "exactScore", "scorer")) return { kind: "fullTime" };
         return { direction: before?.kind === "plus" ? 1 : /(-|\(- )$/.test(token.lead) ? -1 : 0 };
     },
     plus(_token, { before, after }) {
@@ -61,6 +61,8 @@ const SENSES = {
         (after?.kind === "count" || (after?.kind === "goal" && holds(tokens, "number", "pair", "parity"))) && {
             kind: "filler",
         },
+    // With no range, "FRA" is a league's code.
+    between: (_token, { tokens }) => tokens.length <= 2 && !holds(tokens, "pair") && { kind: "words" },
     numeral: (_token, { before }) => before?.kind === "beyond" && { kind: "number", direction: 0 },
     // In "Goal in the 2nd half" and "Gol nel match", the goal is any goal and not the pick for both teams to score.
     filler: ({ text }, { before, tokens }) =>
