@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
-import { rowsOf } from "./typed-pages.js";
+import { readSlip } from "../../src/services/scan/text/read-slip.js";
+import { photoOf, rowsOf, summaryOf } from "./typed-pages.js";
 
 test("a half with a running clock is not the bet's period", () => {
     const rows = rowsOf("Over 1.5 Goals      2.50", "Over/Under 1.5 Goals", "Leeds v Fulham", "2nd Half 63:18");
@@ -69,4 +70,37 @@ test("an early-payout market keeps its row in a builder", () => {
 test("the winner of a match is no tournament bet", () => {
     const rows = rowsOf("Calcio - La Liga", "Vincente incontro 1X2    Siviglia    2,31", "Vincita potenziale  23,10");
     expect(rows).toEqual(["? ? ? @?"]);
+});
+
+test.each([
+    ["O 2-4", "Home Team Goal Range", "multigoal_home 2-4"],
+    ["x Under 1.5", "Total Goals", "goals under 1.5"],
+])("the icon that hangs before %j is not part of the pick", (pick, market, expected) => {
+    expect(rowsOf(`${pick}        9/4`, `  ${market}`, "  Verona v Lecce")).toEqual([`Verona/Lecce ${expected} @3.25`]);
+});
+
+test("a cross before a team is an icon if it precedes another pick too", () => {
+    const firstLeg = ["X Under 1.5      9/4", "  Total Goals", "  Verona v Lecce"];
+    const rows = rowsOf(...firstLeg, "X Fulham         6/5", "  Match Result", "  Leeds v Fulham");
+    expect(rows[1]).toBe("Leeds/Fulham result 2 @2.2");
+});
+
+test("the doubt about a ring does not spread to the pick", () => {
+    const page = photoOf("o Over 2.5    4/9\nTotal Goals\nLeeds v Fulham");
+    Object.assign(page.lines[0].cells[0], { doubtful: true, doubts: ["o"] });
+    expect(summaryOf(readSlip([page]))).toEqual(["Leeds/Fulham goals over 2.5 @1.44"]);
+});
+
+test("a score of nil may be read as a letter", () => {
+    const rows = rowsOf("Verona           2", "Fiorentina       o", "1X2 Finale", "1             3.16");
+    expect(rows).toEqual(["Verona/Fiorentina result 1 @3.16"]);
+});
+
+test.each(["Double Chance +2", "Double Chance ACCA BOOST"])("the badge in %j is not part of the market", (market) => {
+    expect(rowsOf("Leeds or Draw     1.57", market, "Leeds v Fulham")).toEqual(["Leeds/Fulham double_chance 1X @1.57"]);
+});
+
+test("a button far below the last leg is not its player", () => {
+    const rows = rowsOf("Real Madrid vs Girona", "U/O 5.5 PARATE    OVER    2.84", "", "Rigiocala Subito");
+    expect(rows).toEqual(["Real Madrid/Girona saves over 5.5 @2.84"]);
 });

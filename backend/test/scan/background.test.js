@@ -59,3 +59,17 @@ test("the heading of the bet below adds no rows", () => {
 test("a promotion below the totals is no leg", () => {
     expect(rowsOf(...SLIP, "Double the odds if your", "first goalscorer scores again")).toEqual(EXPECTED_ROWS);
 });
+
+test.each(["DEBIT CARD             5.00", "CLUB CARD              5.00"])("%j below the totals is no leg", (line) => {
+    expect(rowsOf(...SLIP, line)).toEqual(EXPECTED_ROWS);
+});
+
+test("a loyalty card above totals that head the slip is no leg", () => {
+    const rows = rowsOf("CORRAL    Connect card", "Total Stake £5.00", "Draw     5/2", "Match Result", "Lazio v Como");
+    expect(rows).toEqual(["Lazio/Como result X @3.5"]);
+});
+
+test("a footer of only amounts is kept", () => {
+    const legs = SLIP.slice(1, 7);
+    expect(readPhotos([...legs, "", "10,00 € x 4,50 = 45,00 €"].join("\n")).stake).toBe(10);
+});

@@ -25,3 +25,7 @@ test("a section of bankers may come last", () => {
 test("a section of bankers with no end leaves the size missing", () => {
     expect(readSystem("FISSE", ...BANKERS, ...VARIABLE_LEGS).systemK).toBeNull();
 });
+
+test('"Banker selection" below a leg marks only that leg', () => {
+    expect(listBankers(readSystem(BANKERS[0], "  Banker selection", ...VARIABLE_LEGS))).toEqual(["Torino"]);
+});

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { flagOutliers } from "../../src/services/scan/text/legs/outliers.js";
+import { flagStrayNames } from "../../src/services/scan/text/legs/outliers.js";
 import { rowsOf } from "./typed-pages.js";
 
 function createLeg(teams, role, text) {
@@ -12,8 +12,8 @@ test("a leg whose unknown teams are in none of its cells is flagged", () => {
         createLeg({ home: "Lazio", away: "Como" }, "match", "Lazio v Como"),
         createLeg({ home: "Leg 1:", away: "Leg 3:" }, "plain", "Leg 1"),
     ];
-    const flaggedLegs = flagOutliers(legs, [], { isTeam: () => false });
-    expect(flaggedLegs.map(({ isPairingUnclear }) => isPairingUnclear)).toEqual([false, true]);
+    const flaggedLegs = flagStrayNames(legs, [], { isTeam: () => false });
+    expect(flaggedLegs.map(({ isPairingUnclear }) => Boolean(isPairingUnclear))).toEqual([false, true]);
 });
 
 test("a misread bet that takes a line from above its match is flagged", () => {

@@ -53,7 +53,12 @@ const selection = z.looseObject({
         .object({ ...bet, withSubstitute: z.boolean() })
         .nullable()
         .describe("Our market for a bet that differs from it only in counting extra time"),
-    candidates: z.object({ matches: z.array(matchSchema), players: z.array(squadPlayerSchema) }),
+    candidates: z.object({
+        matches: z.array(
+            matchSchema.extend({ isReversed: z.boolean().optional().describe("The slip prints its away team first") }),
+        ),
+        players: z.array(squadPlayerSchema),
+    }),
 });
 
 export const draftSchema = z.object({

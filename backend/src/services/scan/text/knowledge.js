@@ -24,7 +24,7 @@ const lengthOf = (tokens) => tokens.reduce((sum, { text }) => sum + text.length,
 
 /** "wording" belongs to a bet, a "mark" or "plain" text may, and "noise" does not. */
 function roleOfText(text, tokens) {
-    if (/^(?:\+?\d{1,2}°?|\(\+2|\+2\)|\((?:[12X]|12)\)?|[xXPDGYNS]|[12X]H|H[12X])\.?$/.test(text)) return "mark";
+    if (/^(?:\+?\d{1,2}°?|\(\+2|\+2\)|\((?:[12X]|12)\)?|[xXPDGYNS]|[12X]H|H[12X])[.:]?$/.test(text)) return "mark";
     if (
         QUALIFIER.test(text) ||
         ENDS_WITH_PICK.test(text) ||

@@ -194,7 +194,9 @@ export function readBlock(lines, knowledge) {
             (line) => holds(line, "wording") || line.cells.some(({ text }) => text && bets[0].words?.includes(text)),
         );
         const above = worded.filter(({ place }) => place < 0);
-        const isFalseOutright = bets[0].isOutright && cells.some(({ separator }) => separator === "versus");
+        const isFalseOutright =
+            bets[0].isOutright &&
+            cells.some(({ separator, strength }) => separator === "versus" || (strength > 2 && bets[0].hasPick));
         const needsNoMatch = !teams && bets[0].isOutright;
         return {
             teams,

@@ -28,8 +28,16 @@ export function flagBetsBesideBlur(leg, legs, lines) {
     const neighbors = isSelfContained ? [] : [lines[leg.firstRow - 1], nextLine];
     if (![...leg.lines, ...neighbors].some(isUnreadLine)) return leg;
     const isLoneName = (player) => leg.lines.some(({ cells }) => cells.length === 1 && cells[0].text === player);
+    // A combined pick names its market only by implication.
+    const hasMarket = ({ named, market, cellCount, words }) =>
+        named &&
+        (market !== "combo" ||
+            cellCount > 1 ||
+            /[:(]| - /.test(words) ||
+            (!isUnreadLine(lines[leg.firstRow - 1]) && !hasInnerBlur(leg)));
     const flagBet = (bet) =>
-        (bet.named || /\p{L}: /u.test(bet.words)) && (bet.market !== "other" || (bet.hasPick && bet.cellCount <= 2))
+        (hasMarket(bet) || /\p{L}: /u.test(bet.words)) &&
+        (bet.market !== "other" || (bet.hasPick && bet.cellCount <= 2))
             ? { ...bet, isPlayerUnclear: bet.isPlayerUnclear || isLoneName(bet.player) }
             : inDoubt(bet, "unreadable");
     // Two unknown names may be a title above the blurred match.

@@ -1,6 +1,6 @@
 // Text in the header or the footer can look like a leg: a shop above its town, or a decree with its number.
 import { cellsOf, holds, isPriced, listNearbyLines } from "../lines/cells.js";
-import { isSound } from "./bet.js";
+import { isSound, isUnresolved } from "./bet.js";
 
 const hasEvidence = ({ teams, bets, lines }, { isTeam }) =>
     bets.some((bet) => isSound(bet) || (teams && bet.hasPick)) ||
@@ -10,8 +10,38 @@ const hasEvidence = ({ teams, bets, lines }, { isTeam }) =>
 const isPricedBet = ({ bets, lines }) =>
     lines.some(isPriced) && (cellsOf(lines, "match").length > 0 || bets.some(({ named, hasPick }) => named && hasPick));
 
+const hasAmount = (lines) =>
+    cellsOf(lines, "total").some(({ field, value }) => value && ["stake", "potentialReturn"].includes(field));
+
+/**
+ * Whether `row` lies beyond every stake and return, as seen from `legs`. There, words of a bet are a payment ("Debit
+ * card") or a promotion, unless the nearest leg lacks them.
+ */
+export function isBeyondTotals(row, legs, lines) {
+    const isBelow = row > legs[0].firstRow;
+    const nearestLeg = legs.at(isBelow ? -1 : 0);
+    const [innerLines, outerLines] = isBelow
+        ? [lines.slice(nearestLeg.lastRow + 1, row), lines.slice(row + 1)]
+        : [lines.slice(row + 1, nearestLeg.firstRow), lines.slice(0, row)];
+    const isComplete = nearestLeg.price.box && !nearestLeg.bets.every(isUnresolved);
+    return isComplete && hasAmount(innerLines) && !hasAmount(outerLines);
+}
+
+/** Drops the legs beyond the totals that have no sure match, known team or blur. */
+function dropLegsBeyondTotals(legs, lines, { isTeam }) {
+    const anchoredLegs = legs.filter(
+        (leg) =>
+            Object.values(leg.teams ?? {}).some(isTeam) ||
+            cellsOf(leg.lines, "match", "blur").some(({ role, strength }) => role === "blur" || strength >= 2),
+    );
+    if (anchoredLegs.length === 0) return legs;
+    const getOuterRow = ({ firstRow, lastRow }) => (firstRow > anchoredLegs[0].firstRow ? lastRow : firstRow);
+    return legs.filter((leg) => anchoredLegs.includes(leg) || !isBeyondTotals(getOuterRow(leg), anchoredLegs, lines));
+}
+
 /** Drops the legs that have no sure bet or match, and that a total or the slip's type separates from the others. */
-export function dropFringeLegs(legs, lines, knowledge) {
+export function dropFringeLegs(foundLegs, lines, knowledge) {
+    const legs = dropLegsBeyondTotals(foundLegs, lines, knowledge);
     const lastTotalRow = lines.findLastIndex((line) => holds(line, "total"));
     const sureLegs = legs.filter(
         (leg) => hasEvidence(leg, knowledge) || (leg.firstRow < lastTotalRow && isPricedBet(leg)),

@@ -27,8 +27,9 @@ const listLandmarkCells = (lines) =>
 
 /** Equal for a label and its repetitions, and for codes, dates or prices of one form. */
 function getForm({ role, text }) {
-    if (role === "noise") return text.replace(/\P{L}/gu, "").toLowerCase() || `${text.match(/\d+/g)?.length} numbers`;
-    return role === "price" || /\d/.test(text) ? role : "weekday";
+    if (role === "price") return role;
+    const label = role === "noise" && text.replace(/\P{L}/gu, "").toLowerCase();
+    return label || `${role} ${text.match(/\d+/g)?.length}`;
 }
 
 const areAlike = (first, second) => areAligned(first.box, second.box, EDGES) && getForm(first) === getForm(second);

@@ -29,8 +29,18 @@ function isInMatchColumn({ teams, lines }, peers) {
     return homeCells.some(({ box }) => matchCells.some((match) => Math.abs(match.box.x - box.x) < 4 * box.height));
 }
 
+/** Flags two unknown names with no separator, outside the column in which every other leg has its match. */
+export function flagStrayNames(legs, _lines, { isTeam }) {
+    return legs.map((leg) => {
+        const peers = legs.filter((other) => other !== leg && other.teams);
+        if (!leg.teams || hasMatchCell(leg) || peers.length === 0 || !peers.every(hasMatchCell)) return leg;
+        if (Object.values(leg.teams).some(isTeam) || isInMatchColumn(leg, peers)) return leg;
+        return { ...leg, teams: leg.bets.every(isUnresolved) ? null : leg.teams, isPairingUnclear: true };
+    });
+}
+
 /** Compares each leg of one bet with the slip's other such legs, and flags the field in which it alone differs. */
-export function flagOutliers(legs, lines, { isTeam }) {
+export function flagOutliers(legs, lines) {
     const singles = legs.filter(({ bets }) => bets.length === 1);
     return legs.map((leg) => {
         const peers = singles.filter((other) => other !== leg && other.teams);
@@ -52,18 +62,11 @@ export function flagOutliers(legs, lines, { isTeam }) {
             peers.filter((peer) => getSide(peer) * getSide(leg) < 0).length > peers.length / 2;
         // Any text reads as "other", such as a header's line joined to a misread bet.
         const hasForeignLine = bet.market === "other" && surroundsMatch(leg) && !peers.some(surroundsMatch);
-        const hasStrayNames =
-            leg.teams &&
-            !hasMatchCell(leg) &&
-            peers.every(hasMatchCell) &&
-            !Object.values(leg.teams).some(isTeam) &&
-            !isInMatchColumn(leg, peers);
         return {
             ...leg,
-            teams: hasStrayNames && isUnresolved(bet) ? null : leg.teams,
             bets: hasForeignLine || lacksMarket ? [inDoubt(bet, "unreadable")] : leg.bets,
             price: isReversed(getPriceSide) ? { ...leg.price, doubt: "ambiguous", isLegible: false } : leg.price,
-            isPairingUnclear: leg.isPairingUnclear || isReversed(getBetSide) || Boolean(hasStrayNames),
+            isPairingUnclear: leg.isPairingUnclear || isReversed(getBetSide),
         };
     });
 }

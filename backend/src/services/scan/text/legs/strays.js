@@ -3,6 +3,7 @@ import { BLANK_BET, inDoubt } from "../wording/read-bet.js";
 import { holdsMisspelling } from "../wording/spelling.js";
 import { isSound } from "./bet.js";
 import { hasMarketAndPick, getBetIdentity, readCondition } from "./conditions.js";
+import { isBeyondTotals } from "./fringe-legs.js";
 import { blankLeg } from "./holes.js";
 import { gapBetween } from "./spacing.js";
 
@@ -47,7 +48,7 @@ export function addStrayBets(legs, lines, knowledge) {
     const strays = lines.flatMap((line, row) => {
         const nearestLeg = legs.findLast(({ firstRow }) => firstRow <= row) ?? legs[0];
         const isNear = row >= nearestLeg.firstRow - MAX_ROW_DISTANCE && row <= nearestLeg.lastRow + MAX_ROW_DISTANCE;
-        if (!isNear || nearestLeg.lines.includes(line)) return [];
+        if (!isNear || nearestLeg.lines.includes(line) || isBeyondTotals(row, legs, lines)) return [];
         const isInBuilder = continuesBuilder(row, nearestLeg, lines);
         const bet = readStrayBet(line, { teams: nearestLeg.teams, isInBuilder }, knowledge);
         const isTitle = bet && row < legs[0].firstRow && known.has(getBetIdentity(bet));

@@ -1,7 +1,7 @@
 // Drops print that lies around the slip, such as an odds sheet or another slip that the image stage could not crop.
 import { intersect, middleOf, rightOf } from "../../image/boxes.js";
 import { groupLines } from "../../image/lines.js";
-import { quantile } from "../../image/numbers.js";
+import { maxBy, quantile } from "../../image/numbers.js";
 import { areAligned, boxAround, gapBetween, getLeftX } from "../legs/spacing.js";
 import { mapCells, overlap, textOf } from "./cells.js";
 import { readTotalLabel } from "./total-labels.js";
@@ -9,6 +9,8 @@ import { readTotalLabel } from "./total-labels.js";
 const WORD = /\p{L}{3}/u;
 const DECIMAL = /\d[.,]\d(?!\d\d)/g;
 const PRICE = /\d[.,]\d\d|\d\/\d/;
+const LEG_PRICE = /(?<![\d/.:£€] ?)(?:\d+[.,]\d\d|[1-9]\d?\/[1-9]\d?)\W?$/;
+const MIN_ALIGNED_CELL_COUNT = 3;
 const MAX_DECIMALS_PER_LINE = 4;
 const MIN_DECIMAL_COUNT = 8;
 const MIN_OFFSET_CELL_COUNT = 2;
@@ -41,38 +43,62 @@ function listOddsSheetCells(lines) {
         .flat();
 }
 
-/** Each stake or return whose label and amount are separate cells, as `[label, amount]`. */
-function listTotalPairs(lines) {
-    function isTotalLabel({ text }) {
-        const { field, unknownWords } = readTotalLabel(text);
-        return ["stake", "potentialReturn"].includes(field) && unknownWords.length === 0;
+/** Whether `cell` starts with the label of a stake or a return. */
+function isTotalLabel({ text }) {
+    const { field, unknownWords } = readTotalLabel(text.split(/\d/)[0]);
+    return ["stake", "potentialReturn"].includes(field) && unknownWords.length === 0;
+}
+
+/** Groups `cells` into columns, left to right, so that no cell spans two. */
+function groupColumns(cells) {
+    const columns = [];
+    for (const cell of cells.toSorted((a, b) => a.box.x - b.box.x)) {
+        if (columns.at(-1)?.some((other) => overlap(cell, other))) columns.at(-1).push(cell);
+        else columns.push([cell]);
     }
-    return lines
-        .flatMap(({ cells }) => cells.slice(1).map((amount, index) => [cells[index], amount]))
-        .filter(([label, amount]) => PRICE.test(amount.text) && !/\d/.test(label.text) && isTotalLabel(label));
+    return columns;
 }
 
 /**
- * The cells beyond a margin that the totals share with the text above them, which is a price column on the right.
- * They are another paper's if several lie between the slip's baselines.
+ * The cells of another paper beside the slip: columns that have their own baselines, and lie beyond a margin at which
+ * the slip's totals and legs are aligned.
  */
 function listCellsBeyondMargins(lines) {
-    const totalCells = listTotalPairs(lines).flat();
-    if (totalCells.length === 0) return [];
-    const totals = { box: boxAround(totalCells) };
-    const cells = listCells(lines);
-    const slipBox = boxAround([totals, ...cells.filter((cell) => hasWord(cell) && overlap(cell, totals))]);
-    const slipCells = cells.filter((cell) => overlap(cell, { box: slipBox }));
-    const listAlignedCells = (getEdge) =>
-        slipCells.filter(({ box }) => box.y < totals.box.y && areAligned(totals.box, box, [getEdge]));
-    const isOffset = ({ box }) =>
-        slipCells.every((cell) => Math.abs(middleOf(cell.box) - middleOf(box)) > MAX_BASELINE_OFFSET * box.height);
-    const hasLeftMargin = listAlignedCells(getLeftX).filter(hasWord).length > 1;
-    const hasPriceColumn = listAlignedCells(rightOf).some(({ text }) => PRICE.test(text));
-    if (!hasLeftMargin || !hasPriceColumn) return [];
-    return [cells.filter(({ box }) => rightOf(box) <= slipBox.x), cells.filter(({ box }) => box.x >= rightOf(slipBox))]
-        .filter((side) => side.filter(isOffset).length >= MIN_OFFSET_CELL_COUNT && side.some(isLongText))
-        .flat();
+    const totalLines = lines.filter(({ cells }) => cells.some(isTotalLabel));
+    const columns = groupColumns(listCells(lines));
+    const mainIndex = columns.indexOf(maxBy(columns, (column) => column.filter(hasWord).length));
+
+    function isMargin(slipCells, getEdge) {
+        const slipBox = boxAround(slipCells);
+        const alignedCells = slipCells.filter(({ box }) => areAligned(slipBox, box, [getEdge]));
+        const isInTotals = (cell) => listCells(totalLines).includes(cell);
+        return (
+            new Set(alignedCells.map(({ text }) => text)).size >= MIN_ALIGNED_CELL_COUNT &&
+            alignedCells.some(isInTotals) &&
+            slipCells.some((cell) => LEG_PRICE.test(cell.text) && !isInTotals(cell))
+        );
+    }
+    function listOuterCells(innerCells, outerColumns, getEdge) {
+        const index = outerColumns.findIndex((column, position) => {
+            const slipCells = [innerCells, ...outerColumns.slice(0, position)].flat();
+            const isOffset = ({ box }) =>
+                slipCells.every(
+                    (cell) => Math.abs(middleOf(cell.box) - middleOf(box)) > MAX_BASELINE_OFFSET * box.height,
+                );
+            return (
+                column.filter(isOffset).length >= MIN_OFFSET_CELL_COUNT &&
+                column.some(isLongText) &&
+                isMargin(slipCells, getEdge)
+            );
+        });
+        return index < 0 ? [] : outerColumns.slice(index).flat();
+    }
+    const rightCells = listOuterCells(columns[mainIndex], columns.slice(mainIndex + 1), rightOf);
+    const innerCells = columns
+        .slice(mainIndex)
+        .flat()
+        .filter((cell) => !rightCells.includes(cell));
+    return [...listOuterCells(innerCells, columns.slice(0, mainIndex).reverse(), getLeftX), ...rightCells];
 }
 
 /** `page` without the cells and smudges of its background. */
@@ -85,7 +111,10 @@ export function dropBackground(page) {
         const decimalCount = isWordedLine(line) ? 0 : countDecimals(line.cells);
         if (wordedSpan.includes(line)) return decimalCount > MAX_DECIMALS_PER_LINE;
         const isDistant = gapBetween(line, wordedSpan[0]) + gapBetween(wordedSpan.at(-1), line) > MAX_NUMBER_LINE_GAP;
-        return sideCells.size > 0 || decimalCount > (isDistant ? 1 : MAX_DECIMALS_PER_LINE);
+        return (
+            sideCells.size > 0 ||
+            decimalCount > (isDistant && !/[^\d.,\s]/.test(textOf(line.cells)) ? 1 : MAX_DECIMALS_PER_LINE)
+        );
     }
     const slipLines = lines.filter((line) => !isBackgroundLine(line));
     const slipCells = listCells(slipLines).filter((cell) => !sideCells.has(cell));

@@ -9,7 +9,7 @@ const LETTER_MARK = /^[FB](?=\s(?<rest>.+)|$)|[[<{*]+[FB](?:[\]>}*]+|$)|^\(?[FB]
 const SYSTEM_MARK =
     /(?<!\(F\).*)\((?:[FB]|bank|base|fixed)\)?$|(?<=^|- )(?:bank|banco|base|fixed|fis)$|(?<=(?<! F)(?: - | vs? ).+ )F$|^\((?:bank|base|fixed)\)/giu;
 const LEGEND = /^\W*[FB*]\W* ?[=:] ?(?:fiss|banker)/i;
-const LEGS = "(?:eventi|avvenimenti|selezioni|partite|pronostici|esiti|selections?|legs?|picks?|events?)?";
+const LEGS = "(?:eventi|avvenimenti|selezioni|partite|pronostici|esiti|selections|legs|picks|events)?";
 const BANKER_SECTION = wholly(
     `${LEGS} (?:fiss[ei]|basi|bankers|banker(?= [slpe])|fixed(?= [slpe])) ${LEGS}(?: \\(\\d)?`,
 );

@@ -58,23 +58,6 @@ function findWidestGap(rows, lines) {
     return row && getGap(row) > 1.5 * usualGap + 0.3 ? row : undefined;
 }
 
-/**
- * The row from which the words of a bet are a promotion: below the stake and the return that follow the last team, its
- * bet and every priced bet.
- */
-function findPromotionRow(lines, knowledge) {
-    const lastRow = Math.max(
-        lines.findLastIndex(
-            (line) => hasTeam(line, knowledge) || (isPriced(line) && holds(line, "wording", "builder")),
-        ),
-        lines.findIndex((line) => holds(line, "wording") && (holds(line, "price") || isLegLine(line, knowledge))),
-    );
-    const totalRows = ["stake", "potentialReturn"].map((field) =>
-        lines.findIndex(({ cells }, row) => row > lastRow && cells.some((cell) => cell.field === field && cell.value)),
-    );
-    return totalRows.includes(-1) ? lines.length : Math.max(...totalRows);
-}
-
 const markAsPlain = (line) =>
     mapCells([line], (cell) => (cell.role === "wording" ? { ...cell, role: "plain" } : cell))[0];
 
@@ -90,7 +73,7 @@ export function isolateBody(lines, knowledge) {
     if (firstLegRow < 0) return lines;
     const lastLegRow = Math.max(
         firstLegRow,
-        lines.slice(0, findPromotionRow(lines, knowledge)).findLastIndex((line) => isLegLine(line, knowledge)),
+        lines.findLastIndex((line) => isLegLine(line, knowledge)),
         lines.findIndex((line) => holds(line, "match") || hasTeam(line, knowledge)),
         lines.findIndex((line) => holds(line, "wording", "mark")),
     );

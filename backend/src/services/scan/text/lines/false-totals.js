@@ -1,5 +1,5 @@
 // Words such as "Bet" and "Giocata" label the stake in a footer, but also occur in legs.
-import { mapCells, textOf } from "./cells.js";
+import { cellsOf, mapCells, textOf } from "./cells.js";
 import { describeLabel } from "./labels.js";
 import { isWrappedCell } from "./paragraphs.js";
 
@@ -39,3 +39,13 @@ function restoreBetLabels(lines, { betOf }) {
 }
 
 export const restoreFalseTotals = (lines, knowledge) => restoreBetLabels(restoreBetWords(lines, knowledge), knowledge);
+
+/** Between a match and its price, "Doppia" is short for the market "doppia chance", and not the slip's type. */
+export function restoreFalseTerms(lines) {
+    const cells = cellsOf(lines, "match", "price", "terms", "total");
+    return mapCells(lines, (cell) => {
+        if (cell.role !== "terms" || !/^doppia$/i.test(cell.text)) return cell;
+        const [previous, next] = [-1, 1].map((step) => cells[cells.indexOf(cell) + step]);
+        return previous?.strength >= 2 && next?.role === "price" ? { ...cell, role: undefined } : cell;
+    });
+}

@@ -15,7 +15,7 @@ const FIELD_LABEL = new RegExp(
     "giu",
 );
 const COMPETITION_FIELD = new RegExp(
-    `^${loosely("manif(?:estazione)?|comp(?:etition|etizione)?|torneo|league")}\\.? ?:[^:]*$`,
+    `^${loosely("manif(?:estazione)?|comp(?:etition|etizione)?|torneo|league")}(?:\\.? ?:[^:]*$|\\. (?!.*(?:vincente|:)).+$)`,
     "giu",
 );
 /** An event code, a padded row number or a counter such as "2/4" before a leg's text. */

@@ -1,7 +1,7 @@
 // What stands at the edge of each row and only looks like a pick: its number, and the cross that removes it.
 import { rightOf } from "../../image/boxes.js";
 import { maxBy } from "../../image/numbers.js";
-import { cellsOf, mapFreeCells, overlap, pieceOf, textOf } from "./cells.js";
+import { cellsOf, listNearbyLines, mapFreeCells, overlap, pieceOf, textOf } from "./cells.js";
 
 const ROW_NUMBER =
     /^(?:[#[(]|(?:leg|se[lcz](?:e?[cz]?t?ione?)?|evento?|match|partita|parte?|riga|line|item|game|gara|n[or]?|(?:esito|scelta|pick|condi[tz]ione?|pronostico)(?= \d+: (?:\p{L}|1X2)))[.°]? ?)?(\d\d?|[A-J](?![.\p{L}]))(?:[.)\]](?!\d+(?![-/X\d]))\s?|(?<=\p{L} \d+) (?:of|di) \d+(?=$| \()|$|\s(?:- )?|(?<=\d)(?=\p{L}{3})|(?<=\p{L} \d+): )/iu;
@@ -12,7 +12,8 @@ const FALSE_ROW_NUMBER = /^\(?\d[.)]? [x\W]*\d+[.,/]\d+$|^\d+ ?(?:su|di|of|out o
 const LEADING_STROKE = /^[1ILl](?: |$)/;
 const TRAILING_STROKE = / [1ILl]$/;
 const ICON = /^[^FB ] [\p{L}\d]/u;
-const CROSS_BEFORE_PICK = /^x (?:over|under|s[iì]|yes|no|(?:no ?)?goa?l)\b/i;
+/** A cross or a ring before a pick that is complete without it. */
+const ICON_BEFORE_PICK = /^[xo0] (?:over|under|s[iì]|yes|no|(?:no ?)?goa?l|\d ?- ?\d)\b/i;
 const SIGN_MARKET = /result|handicap|draw_no_bet|double_chance|ht_ft|combo|other/;
 const SCORE = /^\d ?[-:] ?\d$/;
 const CROSS = /^x(?:\s|$)/i;
@@ -150,21 +151,24 @@ export function dropCrosses(lines, { betOf }) {
     return withoutOpening(lines, crosses.filter(isButton), CROSS);
 }
 
-/** Drops an icon read as a cell's first character: a doubtful one or a cross, hanging to the left of other lines' text. */
+/** Drops an icon read as a cell's first character: a doubtful one, a cross or a ring, hanging to the left of other lines' text. */
 export function dropIcons(lines) {
-    const icons = lines.flatMap(({ cells: [cell] }, row) => {
+    const pricedLines = lines.filter((line) => line.cells.length > 1 && endsWithPrice(line));
+    const hangingLines = lines.filter(({ cells: [cell] }, row) => {
         const isIndented = ({ cells: [other] }) => {
             const indent = (other.box.x - cell.box.x) / cell.box.height;
             return indent > 0.7 && indent < 2.5 && overlap(other, cell);
         };
-        const isDoubtful = ICON.test(cell.text) && cell.doubts.includes(cell.text[0]);
-        const pricedLines = lines.filter((line) => line.cells.length > 1 && endsWithPrice(line));
-        if (isDoubtful)
-            return [...pricedLines, ...lines.slice(Math.max(0, row - 1), row + 2)].some(isIndented) ? cell : [];
-        return CROSS_BEFORE_PICK.test(cell.text) && endsWithPrice(lines[row]) && pricedLines.some(isIndented)
-            ? cell
-            : [];
+        return ICON.test(cell.text) && [...pricedLines, ...listNearbyLines(lines, row, 1)].some(isIndented);
     });
+    const hasSureIcon = (line) => {
+        const [{ text, doubts }] = line.cells;
+        return doubts.includes(text[0]) || (ICON_BEFORE_PICK.test(text) && endsWithPrice(line));
+    };
+    const getCharacter = ({ cells }) => cells[0].text[0].toLowerCase();
+    const characters = hangingLines.filter(hasSureIcon).map(getCharacter);
+    const isRepeated = (line) => /^[xo] \p{L}{2}/iu.test(line.cells[0].text) && characters.includes(getCharacter(line));
+    const icons = hangingLines.filter((line) => hasSureIcon(line) || isRepeated(line)).map(({ cells }) => cells[0]);
     return mapFreeCells(lines, (cell) =>
         icons.includes(cell)
             ? pieceOf({ ...cell, doubts: cell.doubts.filter((word) => word !== cell.text[0]) }, 2)

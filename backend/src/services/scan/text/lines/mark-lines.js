@@ -6,7 +6,7 @@ import { unfoldColumns } from "./columns.js";
 import { markBareDates, markDates } from "./dates.js";
 import { markDottedTimes } from "./dotted-times.js";
 import { confirmAlignedMatches, markPairPicks, trimRecurringNameWords } from "./false-matches.js";
-import { restoreFalseTotals } from "./false-totals.js";
+import { restoreFalseTerms, restoreFalseTotals } from "./false-totals.js";
 import { joinLabelledTeams } from "./labelled-teams.js";
 import { markFieldLabels } from "./labels.js";
 import { dropCrosses, dropIcons, dropLoneRowNumber, dropRowNumbers, dropRules } from "./margins.js";
@@ -56,6 +56,7 @@ export function markLines(page, index, knowledge) {
         joinCenteredScoreboards,
         joinWrappedNames,
         markMatches,
+        restoreFalseTerms,
         markDottedTimes,
         ...(page.isTyped ? [] : [dropCrosses]),
         dropLoneRowNumber,

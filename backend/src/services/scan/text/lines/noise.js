@@ -12,7 +12,7 @@ const FURNITURE =
     |(?:la (?:mia|tua) )?schedina|ricevuta|(?:il (?:mio|tuo) )?biglietto|le mie (?:scommesse|giocate)|carrello|singol[ae]|singles?|multipl[ae]|sistemi`);
 
 const BADGES =
-    anywhere(`not start(?:ed)?|match tracker|super odds|2 goals ahead|enhanced (?:prices?|odds)|2 up(?! [&])|(?:odds |price |super )boost|boost(?:ed)?
+    anywhere(`not start(?:ed)?|match tracker|super odds|2 goals ahead|enhanced (?:prices?|odds)|2 up(?! [&])|(?:odds |price |super |acca )boost|boost(?:ed)?
     |quota maggiorata|cash out(?: available| disponibile| unavailable)?|acca (?:insurance|freeze)|player must start
     |best (?:odds|price)(?: guaranteed)?|win only|(?:each-? way|e/w)[: ]*no|90 min(?:ute)?s only|was \\d+[/.]\\d+|(?:round|turno|week) \\d+
     |(?:starts in|(?:inizia )?tra) \\d.*|(?:min )?\\d+ (?:legs?|selections|selezioni|eventi|picks)`);
@@ -26,6 +26,7 @@ const CODES = new RegExp(
     "giu",
 );
 
+const PAYMENT = anywhere("(?:debit|credit|loyalty|bank|gift|paid by|payment) card|card (?:payment|holder|number)");
 const ADDRESS = /^\d+\w? .*\b(?:street|road|lane|avenue|square|rd)\b|^(?:via|viale|piazza|corso) .*\d/i;
 
 const WARNING =
@@ -107,13 +108,18 @@ export const markEarlyPayouts = (lines) => carveAll(lines, EARLY_PAYOUT, noise);
 
 const PAYOUT_BADGE = /(?<=^|\p{L} ?)\(?\+2\)?$/gu;
 
-/** A circled "+2" after the pick of a match result is an early-payout badge, not a handicap. */
+/** A circled "+2" after the pick or the market of a match result is an early-payout badge, not a handicap. */
 export function markPayoutBadges(lines, { betOf }) {
-    const isResultMarket = ({ text }) => betOf([text]).market === "result" && !betOf([text]).hasPick;
+    const isResultMarket = ({ text }) =>
+        ["result", "double_chance"].includes(betOf([text]).market) && !betOf([text]).hasPick;
     const namesHandicap = ({ cells }) => /handicap|spread/i.test(textOf(cells));
     return lines.flatMap((line, row) => {
         const hasBadge = line.cells.some(({ text }) => text.search(PAYOUT_BADGE) >= 0);
-        const isResult = hasBadge && lines[row + 1]?.cells.some(isResultMarket);
+        const isResult =
+            hasBadge &&
+            [...carveAll([line], PAYOUT_BADGE, noise), lines[row + 1]].some((other) =>
+                other?.cells.some(isResultMarket),
+            );
         const neighbors = lines.slice(Math.max(0, row - 1), row + 3);
         return isResult && !neighbors.some(namesHandicap) ? carveAll([line], PAYOUT_BADGE, noise) : line;
     });
@@ -155,6 +161,7 @@ export function markNoise(lines, { roleOf }) {
         if (isTableHead(line)) return { ...cell, role: "noise", isColumnHeader: true };
         const isNoise =
             [FURNITURE, ADDRESS, WARNING, PROSE].some((pattern) => pattern.test(cell.text)) ||
+            textOf(line.cells).search(PAYMENT) >= 0 ||
             isSummary(cell, line, lines) ||
             isOutcome(line) ||
             isNumberRow(line) ||

@@ -12,6 +12,9 @@ const OUTCOME_LABEL = /^(?:result|risultato|outcome) ?:/i;
 function isFurniture(mark, line, lines) {
     if (mark === line.cells[0] && line.cells[1]?.role === "builder") return true;
     const [[match], [price]] = [cellsOf([line], "match"), cellsOf([line], "price")];
+    const nextLines = lines.slice(lines.indexOf(line) + 1).slice(0, 2);
+    // The conditions of a builder are all bulleted alike.
+    if (match && !price && nextLines.filter(({ bulleted }) => bulleted).length === 2) return true;
     const opensLeg = () => cellsOf(lines, "match").some(({ box }) => box.x > price.box.x - box.height);
     if (!(mark.box.x < match?.box.x)) return price?.isSure && mark.box.x > price.box.x && !opensLeg();
     const rows = lines.filter((other) => holds(other, "match"));
@@ -58,6 +61,9 @@ function isDigitOfTime(cell, { cells }) {
     return isAdjacent && /^(?:1\d|2[0-3]):\d\d$/.test(cell.text + next.text);
 }
 
+const mayBeRemoveButton = (cell, line) =>
+    /^x$/i.test(cell.text) && !holds(line, "price") && line.pageEdge - rightOf(cell.box) < cell.box.height / 2;
+
 const mayBeRowNumber = (cell, { cells }) => cell === cells[0] && cell.text === "1" && cells[1]?.role === "match";
 
 /** The cells after a price whose market has no pick before it. A column of only "X" needs a header to be picks. */
@@ -96,6 +102,7 @@ export function assignRoles(lines, knowledge) {
             isCaption:
                 (cell.text.length <= 3 && followsBetAndPrice(cell, line)) ||
                 mayBeTimesSign(cell, line) ||
+                mayBeRemoveButton(cell, line) ||
                 mayBeRowNumber(cell, line) ||
                 (!hasBuilder && mayBeResultLine(line)),
             mayBeScore: mayBeScore(cell, line, knowledge) || mayBeOutcome,
@@ -135,23 +142,24 @@ function listRepeatedCaptions(lines, { isTeam }) {
     });
 }
 
-/** Text before a match, in a column that holds only codes on most other matches' lines, is a misread code. */
+const MAX_CODE_LENGTH = 5;
+
+/** Short text to the left of its leg's match, in a column that mostly holds codes and dates, is a code too. */
 export function markMisreadCodes(lines) {
-    const leadingCells = lines.flatMap(({ cells }) =>
-        cells.slice(
-            0,
-            Math.max(
-                0,
-                cells.findIndex(({ role }) => role === "match"),
-            ),
-        ),
-    );
+    const leadingCells = lines.flatMap((line, row) => {
+        const [match] = cellsOf(
+            lines.slice(line.cells.length > 2 ? Math.max(0, row - 1) : row, row + 1),
+            "match",
+        ).reverse();
+        return match ? line.cells.filter(({ box }) => rightOf(box) < match.box.x + box.height / 2) : [];
+    });
+    const mayBeCode = ({ role, text }) =>
+        text.length <= MAX_CODE_LENGTH && (role === "plain" || /^\p{Lu}{3} \d$/u.test(text));
     return mapCells(lines, (cell) => {
-        if (cell.role !== "plain" || cell.text.length > 5 || !leadingCells.includes(cell)) return cell;
+        if (!leadingCells.includes(cell) || !mayBeCode(cell)) return cell;
         const column = leadingCells.filter((other) => other !== cell && overlap(cell, other));
-        return column.filter(({ role }) => role === "noise").length >= Math.max(1, column.length / 2)
-            ? { ...cell, role: "noise" }
-            : cell;
+        const codeCount = column.filter(({ role }) => ["noise", "date", "time"].includes(role)).length;
+        return codeCount >= Math.max(1, column.length / 2) ? { ...cell, role: "noise" } : cell;
     });
 }
 

@@ -6,7 +6,7 @@ import { getCenterX } from "./paragraphs.js";
 import { isNameText } from "./teams.js";
 import { joinCells } from "./wrapped.js";
 
-const SCORE = /^[\dO](?: \d){0,2}$/;
+const SCORE = /^[\dOo](?: \d){0,2}$/;
 const MATCH_SEPARATOR = / (?:-|vs?\.?|[@:]) |\p{L}{3}-\p{L}{3}/iu;
 const CENTER_TEXT = /^(?:\d ?[-:] ?\d|vs?\.?)$/i;
 const STATUS = /^(?!evs)\D{1,3}$/i;

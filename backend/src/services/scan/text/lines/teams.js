@@ -187,7 +187,7 @@ function markCell(printed, knowledge) {
     return pieces.map((piece) => (hasHeading && !piece.role && !isBet(piece) ? { ...piece, role: "heading" } : piece));
 }
 
-const USUAL_JOINER = /^(?:[@:/&+x]|vs?\.?|or?|and|ed?|at|batte|beat|\d.*)$/i;
+const USUAL_JOINER = /^(?:[@:/&+x]|vs?\.?|or?|and|ed?|at|batte|beat|\d.*|.+\w\/\w.*)$/i;
 
 /** Whatever stands between two known teams on several lines, or any such symbol, is the slip's separator. */
 function normalizeSeparator(lines, { isTeam }) {
@@ -206,6 +206,24 @@ function normalizeSeparator(lines, { isTeam }) {
     return separator
         ? mapFreeCells(lines, (cell) => ({ ...cell, text: cell.text.replace(` ${separator} `, " - ") }))
         : lines;
+}
+
+/** On a slip with no other separator, "Leeds/Fulham" is a match. Its teams may recur as a pick. */
+function normalizeSlashes(lines, knowledge) {
+    const cells = lines.flatMap((line) => line.cells).filter(({ role }) => !role);
+    const listNames = ({ text }) => text.split("/").sort();
+    const pairs = cells.filter((cell) => {
+        const names = listNames(cell);
+        return names.length === 2 && !/ \/|\/ /.test(cell.text) && names.every((name) => isNameText(name, knowledge));
+    });
+    const hasOtherMatch = () => cells.some((cell) => carveMatch(cell, knowledge).some(({ strength }) => strength >= 2));
+    const isFirstMention = (pair) =>
+        listNames(pair).every((name) => !cells.slice(0, cells.indexOf(pair)).some(({ text }) => text.includes(name)));
+    const matches = pairs.filter((pair) => listNames(pair).some(knowledge.isTeam) && isFirstMention(pair));
+    if (matches.length < 2 || hasOtherMatch()) return lines;
+    return mapFreeCells(lines, (cell) =>
+        matches.includes(cell) ? { ...cell, text: cell.text.replace("/", " - ") } : cell,
+    );
 }
 
 /** The sport may open a club's name ("Calcio Padova"), but not those of several. */
@@ -229,7 +247,7 @@ function markLine(line, knowledge, isFalseMatch) {
 
 /** Marks "match" cells, each with its `teams`, its kind of `separator` and a `strength` from 0 to 3, and the headings of competitions. */
 export function markMatches(printedLines, knowledge) {
-    const lines = normalizeSeparator(markSportColumn(printedLines), knowledge);
+    const lines = normalizeSlashes(normalizeSeparator(markSportColumn(printedLines), knowledge), knowledge);
     const markedLines = lines.map((line) => markLine(line, knowledge, () => false));
     const sureTeams = cellsOf(markedLines, "match")
         .filter((match) => match.strength > 2 || isVersus(match))
@@ -240,6 +258,8 @@ export function markMatches(printedLines, knowledge) {
         cell.strength <= 2 &&
         !isVersus(cell) &&
         ((sureTeams.some((team) => cell.teams.away.includes(team)) && !knowledge.isTeam(cell.teams.home)) ||
+            (cell.separator === "other" &&
+                sureTeams.some((team) => cell.text.includes(team) && !Object.values(cell.teams).includes(team))) ||
             (usesVersus && sureTeams.includes(cell.teams.home) && !knowledge.isTeam(cell.teams.away)));
     return markedLines.map((line, row) => (line.cells.some(isPick) ? markLine(lines[row], knowledge, isPick) : line));
 }

@@ -8,7 +8,7 @@ const LONGEST_BET = 400;
 const BULLET =
     /^(?:[•·○●◦▪✓✔√*>]+\s*|[-=]>\s*|\d(?:\.[1-4]|[a-f][.)]) (?=\p{Lu})|[-o]\s+(?=[\p{Lu}\d])(?!\d+[.,]\d)|o$)/u;
 /** A ring is also read as "O" or "0", and "+" may continue a combo. One line may truly begin so; several do not. */
-const RING = /^[O0](?:\s+(?!SUO |SOST)(?=\p{L}|1X2)|$)/u;
+const RING = /^[O0](?:\s+(?!SUO |SOST)(?=\p{L}|1X2|\d[-/:+]|[12]X?$)|$)/u;
 const SYMBOL = /^[+#~»›=](?:\s+|(?=\p{L})|$)/u;
 const ROMAN_NUMERAL = /^\(?(?:i{1,3}|iv|vi{1,3})[.)]\s*/i;
 const SEPARATOR = /^(?:vs?\.?|[-@:])$/i;
@@ -24,7 +24,7 @@ const OPEN_END = /-$|(?<=\s)(?:vs?\.?|@)$/i;
 
 const normalizeText = (text) =>
     text
-        .replace(/[™®"“”\ufffd]/g, "")
+        .replace(/[™®"“”\ufffd]|(?<=: ?)\?$/g, "")
         .replaceAll("🆚", " vs ")
         .replace(/[´’`]/g, "'")
         .replace(/º/g, "°")
@@ -51,7 +51,10 @@ const normalizeText = (text) =>
         .replace(/(?<=\p{L}[\p{L}\d.)])=(?=\d)|(?<=[^\s<>])=(?=\p{L})/gu, ": ")
         .replace(/\b\d[\do]?:[\do]{2}(?=\b|[ap]m)/gi, (time) => time.replace(/o/gi, "0"))
         .replace(/(?<=(?<![\d.,])[012]\d) ?: ?(?=[0-5]\d(?![.,]?\d))/g, ":")
-        .replace(/(?<=\d:[0-5]\d,)(?=\d\d?(?:\/| ?\p{L}{3}))|(?<=\d,)(?=\d\d:\d\d)|(?<=\p{Ll}{3})(?=\p{Lu}{4})/gu, " ")
+        .replace(
+            /(?<=\d:[0-5]\d,)(?=\d\d?(?:\/| ?\p{L}{3}))|(?<=\d,)(?=(?:\d\d? \p{L}{3} )?\d\d:\d\d)|(?<=\p{Ll}{3})(?=\p{Lu}{4})/gu,
+            " ",
+        )
         .trim();
 
 function tidyCell({ text, box, doubtful, doubts, highlighted = false }) {
@@ -95,12 +98,16 @@ function isAsteriskRule({ cells }) {
     return characters.length >= MIN_RULE_LENGTH && /^[*×XxkA%]+$/.test(characters);
 }
 
+function dropBullet(cell, pattern) {
+    const [bullet] = pattern.exec(cell.text);
+    const doubts = cell.doubts.filter((word) => word !== bullet.trim());
+    return { ...cell, text: cell.text.slice(bullet.length), doubts };
+}
+
 function tidyLine({ box, cells }, bulletPatterns) {
     const [first, ...others] = cells.filter(({ struck }) => !struck).map(tidyCell);
     const bullet = bulletPatterns.find((pattern) => first && pattern.test(first.text));
-    const kept = first
-        ? [{ ...first, text: first.text.replace(bullet ?? "", "") }, ...others].filter(({ text }) => text)
-        : [];
+    const kept = (bullet ? [dropBullet(first, bullet), ...others] : [first, ...others]).filter((cell) => cell?.text);
     const bulleted = Boolean(bullet) || /^\.(?! ?\.)/.test(cells[0]?.text);
     const hasLeadingDash = Boolean(first?.text.startsWith("-"));
     return { box, bulleted, hasLeadingDash, cells: joinAroundSeparators(kept).flatMap(splitAtBars).filter(Boolean) };

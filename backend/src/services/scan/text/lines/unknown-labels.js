@@ -39,6 +39,7 @@ function markAffix(lines, pattern, { betOf, isTeam, roleOf }) {
     return carveAll(lines, pattern, ([affix], cell) => {
         const similarTexts = texts.filter((text) => getShape(getAffix(text)) === getShape(affix));
         if (similarTexts.length < 2 || !similarTexts.map(getAffix).some(isMeaningless)) return null;
+        if (roleOf(cell.text).isAllKnown && !/\d/.test(affix)) return null;
         if (isTeam(affix) || cellsOf(lines, "match").some(({ text }) => text.includes(affix))) return null;
         if (similarTexts.some((text) => isTeam(text) || isReadable(betOf([text])))) return null;
         const markets = new Set(

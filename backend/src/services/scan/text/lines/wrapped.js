@@ -98,7 +98,7 @@ export function joinWrappedPhrases(lines, { roleOf, betOf, isTeam }) {
     const completesTeam = (cell, below) =>
         [cell, below].every(({ text }) => roleOf(text).role === "plain" && /^\p{L}{4,}$/u.test(text)) &&
         Boolean(clubProfile(textOf([cell, below])).known);
-    const closesBracket = (cell, below) => /\([^)]*$/.test(cell.text) && /^[^(]*\)$/.test(below.text);
+    const closesBracket = (cell, below) => /\([^)]*$/.test(cell.text) && /^[^(]*\)/.test(below.text);
     const spoilsBet = (cell, below) => isSound(betOf([cell.text])) && betOf([textOf([cell, below])]).market === "other";
     const checks = [
         wrapsBelowPick,
