@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { cleanup, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { launchCameraAsync, requestCameraPermissionsAsync } from "expo-image-picker";
+import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from "expo-image-picker";
 import { eraseDrafts } from "@/hooks/useDraft";
 import ScanScreen from "@/screens/scan";
 import SlipEditorScreen from "@/screens/slip-editor";
@@ -16,7 +16,7 @@ jest.mock("expo-image-picker", () => {
     return {
         requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
         launchCameraAsync: jest.fn(pick),
-        launchImageLibraryAsync: pick,
+        launchImageLibraryAsync: jest.fn(pick),
     };
 });
 
@@ -64,18 +64,37 @@ test("a permission denied while the camera launches offers the system settings",
 
 test.each([
     [/offline.*Your photo is still here/, offline],
-    [/isn't a photo we can open/, refusal(415, "not_an_image")],
-    [/can't find a slip/, refusal(422, "no_slip")],
-    [/more selections than/, refusal(422, "too_many_selections")],
-    [/up to 15 MB/, refusal(413, "image_too_large", { limit: 15 })],
-    [/up to 60 megapixels/, refusal(413, "too_many_pixels", { limit: 60 })],
-    [/up to 6 images/, refusal(413, "too_many_images", { limit: 6 })],
     [/Try again in a moment/, refusal(429, "reader_busy")],
 ])("a failed scan says %s and keeps the photo", async (words, answer) => {
     await renderScreen(ScanScreen, { routes: { "POST /slips/scan": answer } });
     await press("Choose from library");
     expect(await screen.findByText(words)).toBeOnTheScreen();
     expect(await screen.findByRole("button", { name: "Remove photo 1" })).toBeOnTheScreen();
+});
+
+test.each([
+    [/isn't a photo we can open/, refusal(415, "not_an_image")],
+    [/can't find a slip/, refusal(422, "no_slip")],
+    [/more selections than/, refusal(422, "too_many_selections")],
+    [/up to 15 MB/, refusal(413, "image_too_large", { limit: 15 })],
+    [/up to 60 megapixels/, refusal(413, "too_many_pixels", { limit: 60 })],
+])("a permanent refusal says %s and asks for another photo", async (message, response) => {
+    await renderScreen(ScanScreen, { routes: { "POST /slips/scan": response } });
+    await press("Choose from library");
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+    expect(await screen.findByRole("button", { name: "Take a photo" })).toBeOnTheScreen();
+});
+
+test("several refused images are kept, and can be sent again only after a change", async () => {
+    const assets = ["top", "bottom"].map((name) => ({ uri: `file:///${name}.jpg`, width: 600, height: 900 }));
+    launchImageLibraryAsync.mockResolvedValueOnce({ assets });
+    await renderScreen(ScanScreen, { routes: { "POST /slips/scan": refusal(413, "too_many_images", { limit: 6 }) } });
+    await press("Choose from library");
+    expect(await screen.findByText(/up to 6 images/)).toBeOnTheScreen();
+    expect(await screen.findByRole("button", { name: "Try again" })).toBeDisabled();
+
+    await press("Remove photo 2");
+    expect(screen.getByRole("button", { name: "Read slip" })).toBeEnabled();
 });
 
 test("a bet from Analysis needs only its odds and a stake, in the currency last used", async () => {

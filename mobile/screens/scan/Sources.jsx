@@ -8,24 +8,30 @@ import { useDraft } from "@/hooks/useDraft";
 import { launchCamera, launchLibrary } from "./photos";
 import Viewfinder from "@/components/scan/Viewfinder";
 
+/** In a shorter window an error replaces the introduction, so that manual entry stays in view. */
+const MIN_FULL_LAYOUT_HEIGHT = 800;
+
 /** Each way to bring a slip in. */
-export default function Sources({ onPick, onPaste, style }) {
+export default function Sources({ hasError, onPick, onPaste, style }) {
     const { t } = useTranslation("editor");
     const navigation = useNavigation();
     const { draft } = useDraft();
     const { height } = useWindowDimensions();
+    const showsIntroduction = !hasError || height >= MIN_FULL_LAYOUT_HEIGHT;
 
     return (
         <View style={[styles.sources, style]}>
-            <View style={styles.hero}>
-                <Viewfinder height={Math.round(height / 4.4)} style={styles.picture} />
-                <Text role="heading" aria-level={2} variant="value" align="center">
-                    {t("scan.headline")}
-                </Text>
-                <Text variant="small" tone="muted" align="center">
-                    {t("scan.advice")}
-                </Text>
-            </View>
+            {showsIntroduction && (
+                <View style={styles.hero}>
+                    <Viewfinder height={Math.round(height / 4.4)} style={styles.picture} />
+                    <Text role="heading" aria-level={2} variant="value" align="center">
+                        {t("scan.headline")}
+                    </Text>
+                    <Text variant="small" tone="muted" align="center">
+                        {t("scan.advice")}
+                    </Text>
+                </View>
+            )}
             <Button icon="camera" label={t("scan.camera")} onPress={() => onPick(launchCamera)} />
             <Button
                 variant="tonal"

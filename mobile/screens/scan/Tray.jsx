@@ -6,6 +6,7 @@ import { colors, radius, spacing } from "@/assets/themes/theme";
 import { Button, IconButton, Row } from "@/components/base";
 import { toggled } from "@/utils/lists";
 import { launchCamera, launchLibrary } from "./photos";
+import { isPermanentError } from "./useScan";
 
 const WIDTH_BY_COUNT = { 1: "68%", 2: "47%" };
 
@@ -49,6 +50,7 @@ export default function Tray({ scan: { images, error, pickImages, send, setImage
             <Button
                 icon={error ? "refresh" : "line-scan"}
                 label={error ? t("actions.retry") : t("scan.read")}
+                disabled={isPermanentError(error)}
                 onPress={() => send({ images })}
             />
             <Button variant="text" label={t("scan.another")} onPress={() => setImages([])} />

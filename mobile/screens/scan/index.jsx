@@ -20,8 +20,9 @@ export default function ScanScreen() {
     const isUnread = scan.images.length > 0 || Boolean(text?.trim());
     useDiscardQuestion(isUnread, { title: t("scan.discardQuestion"), confirmLabel: t("scan.discard") });
 
-    function leaveText() {
-        setText(null);
+    /** Opens the paste form with `nextText`, or closes it with null, and clears the last error. */
+    function resetText(nextText) {
+        setText(nextText);
         scan.setImages([]);
     }
 
@@ -29,8 +30,16 @@ export default function ScanScreen() {
         if (!signedIn) return <SignInPrompt icon="line-scan" />;
         if (scan.isReading) return <Waiting image={scan.images[0]} onCancel={scan.cancel} />;
         if (scan.images.length > 0) return <Tray scan={scan} />;
-        if (text === null) return <Sources onPick={scan.pickImages} onPaste={() => setText("")} />;
-        return <PasteForm text={text} onChange={setText} onRead={() => scan.send({ text })} onLeave={leaveText} />;
+        if (text === null)
+            return <Sources hasError={Boolean(scan.error)} onPick={scan.pickImages} onPaste={() => resetText("")} />;
+        return (
+            <PasteForm
+                text={text}
+                onChange={setText}
+                onRead={() => scan.send({ text })}
+                onLeave={() => resetText(null)}
+            />
+        );
     }
 
     return (

@@ -9,6 +9,11 @@ import { launchWithBackup } from "./imageRecovery";
 import { shrink } from "./photos";
 import { scanImages } from "./scanImages";
 
+/** HTTP statuses of a refusal that the same content would get again. */
+const PERMANENT_STATUSES = [413, 415, 422];
+
+export const isPermanentError = (error) => PERMANENT_STATUSES.includes(error?.status);
+
 async function read({ images, text, signal }) {
     if (!images) return { slip: await scanSlip({ text, signal }), photos: [] };
     const photos = [];
@@ -18,7 +23,10 @@ async function read({ images, text, signal }) {
     return { slip: await scanSlip({ files, signal }), photos };
 }
 
-/** The `images` chosen so far and their reading, which ends in `onRead({ slip, photos })`. A failure keeps them. */
+/**
+ * The `images` chosen so far and their reading, which ends in `onRead({ slip, photos })`. A failure keeps them, except
+ * for a single image that is refused permanently: it would make every later upload fail too.
+ */
 export function useScan(onRead) {
     const images = useStore(scanImages);
     const [error, setError] = useState(null);
@@ -30,6 +38,7 @@ export function useScan(onRead) {
     function fail(cause) {
         haptics.failure();
         setError(cause);
+        if (isPermanentError(cause) && scanImages.get().length === 1) scanImages.set([]);
     }
 
     function send(content) {
