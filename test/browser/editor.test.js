@@ -2,7 +2,7 @@ import { printSlip } from "@novanta/dev/printer/print.js";
 import sharp from "sharp";
 import { beforeAll, expect, test } from "vitest";
 import { lineup, snapshot } from "../../backend/test/support/snapshots.js";
-import { fieldOf, saveSlip, upload } from "./support/editor.js";
+import { fieldOf, pasteSlip, saveSlip, upload } from "./support/editor.js";
 import { setUpApp } from "./support/suite.js";
 
 const app = setUpApp();
@@ -120,10 +120,8 @@ test("offline, Scan shows an error and keeps the photo, which is then sent shrun
 
 test("pasted matches that are not covered are kept as printed, all at once", async () => {
     const phone = await app.open({ kind: "free", path: "scan" });
-    await phone.tap(/Paste text/);
     const text = "Pergolettese - Lumezzane\nEsito finale 1  2,00\nArzignano - Renate\nOver 2,5  1,50\nPuntata 5,00";
-    await fieldOf(phone, "The slip's text").fill(text);
-    await phone.tap("Read slip");
+    await pasteSlip(phone, text);
     await phone.see("Save · 2 rows to complete");
     await phone.tap("Keep all");
     const { selections } = await saved(phone);

@@ -9,7 +9,7 @@ import NumberField from "./NumberField";
 import Suggestions from "./Suggestions";
 
 /** Holds the rows of a bet builder within a larger slip, under their one price. `row` is the first of them. */
-export default function BuilderFrame({ row, crop, onChange, onViewPhoto, children, style }) {
+export default function BuilderFrame({ row, crop, priceRef, onChange, onViewPhoto, children, style }) {
     const { t } = useTranslation("editor");
     const flagged = missingOf(row).includes("groupOdds");
     const price = (
@@ -27,7 +27,7 @@ export default function BuilderFrame({ row, crop, onChange, onViewPhoto, childre
     return (
         <View style={[styles.frame, flagged && styles.flagged, style]}>
             {children}
-            <View style={styles.foot}>
+            <View ref={priceRef} collapsable={false} style={styles.foot}>
                 {flagged && <Flag row={row} field="groupOdds" />}
                 {flagged && crop && <Crop crop={crop} onPress={onViewPhoto} />}
                 <ListRow

@@ -4,11 +4,17 @@ import { StyleSheet } from "react-native";
 import { colors, radius, sizes } from "@/assets/themes/theme";
 import { Touchable } from "@/components/base";
 
-/** A row's own part of the photo. */
-export default function Crop({ crop: { uri, aspectRatio }, maxHeight = 180, onPress, style }) {
+/** A row's own part of the photo. `onPress` receives the crop. */
+export default function Crop({ crop, maxHeight = 180, onPress, style }) {
     const { t } = useTranslation("editor");
+    const { uri, aspectRatio } = crop;
     return (
-        <Touchable aria-label={t("row.crop")} disabled={!onPress} onPress={onPress} style={[styles.frame, style]}>
+        <Touchable
+            aria-label={t("row.crop")}
+            disabled={!onPress}
+            onPress={() => onPress(crop)}
+            style={[styles.frame, style]}
+        >
             <Image
                 source={{ uri }}
                 accessibilityLabel={t("row.crop")}

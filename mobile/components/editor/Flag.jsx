@@ -19,5 +19,12 @@ export default function Flag({ row, field, style }) {
 }
 
 const styles = StyleSheet.create({
-    flag: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm, rowGap: spacing.xs },
+    flag: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        alignItems: "center",
+        columnGap: spacing.sm,
+        rowGap: spacing.xs,
+        paddingVertical: spacing.xxs,
+    },
 });

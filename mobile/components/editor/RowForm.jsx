@@ -2,10 +2,11 @@ import { parseMarket } from "@novanta/rules/markets/codes.js";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { spacing } from "@/assets/themes/theme";
-import { Badge, Button, Chip, IconButton, Panel, Row, Text } from "@/components/base";
+import { Badge, Button, Chip, IconButton, Panel, Row } from "@/components/base";
 import ChipWrap from "./ChipWrap";
-import Crop from "./Crop";
 import Flag from "./Flag";
+import { hasNormalTimeOffer } from "./form/suggestions";
+import PrintedRow from "./PrintedRow";
 import RowFields from "./RowFields";
 import Suggestions from "./Suggestions";
 
@@ -13,7 +14,9 @@ import Suggestions from "./Suggestions";
 export default function RowForm({ row, missing, slipType, crop, focus, actions, onViewPhoto, style }) {
     const { t } = useTranslation("editor");
     const [needed] = missing;
-    const printed = [row.reading?.event, row.reading?.words].filter(Boolean).join("\n");
+    const priced = slipType !== "builder" && !row.group;
+    // The offered price stays while the user types another, so that the odds field below it does not move.
+    const suggestedField = needed ?? (priced && row.reading?.offers.odds && !hasNormalTimeOffer(row) ? "odds" : null);
 
     const toggle = (field) => ({ selected: row[field], onPress: () => actions.change({ [field]: !row[field] }) });
     const options = [
@@ -50,21 +53,15 @@ export default function RowForm({ row, missing, slipType, crop, focus, actions, 
                     onPress={actions.remove}
                 />
             </Row>
-            {crop && <Crop crop={crop} onPress={onViewPhoto} />}
-            {!crop && printed ? (
-                <Text variant="monoSmall" tone="muted">
-                    {printed}
-                </Text>
-            ) : null}
+            <PrintedRow row={row} crop={crop} onPress={onViewPhoto} />
+            <Suggestions row={row} field={suggestedField} onTake={actions.take} />
             <RowFields
-                {...{ row, missing, focus }}
-                priced={slipType !== "builder" && !row.group}
+                {...{ row, missing, priced, focus }}
                 onPick={actions.pick}
                 onChange={actions.change}
                 onFocus={actions.unfold}
                 onSubmit={actions.submit}
             />
-            <Suggestions row={row} field={needed} onTake={actions.take} />
             {options.length > 0 && (
                 <ChipWrap style={styles.options}>
                     {options.map((option) => (

@@ -6,6 +6,7 @@ import { spacing } from "@/assets/themes/theme";
 import { Badge, Icon, Panel, Row, Text } from "@/components/base";
 import { useFormat } from "@/hooks/useFormat";
 import { betOf, oddsText, selectionOf } from "./form/rows";
+import { hasNormalTimeOffer } from "./form/suggestions";
 import { eventWords } from "./matchWords";
 
 /** A complete row, folded to two lines. */
@@ -37,6 +38,9 @@ export default function RowSummary({ row, slipType, onPress, style }) {
                         <Row wrap gap="xs" style={styles.badges}>
                             {isBanker && <Badge icon="pin" tone="primary" label={t("row.banker")} />}
                             {isOwn && <Badge icon="gesture-tap" label={t("own.badge")} />}
+                            {row.match && hasNormalTimeOffer(row) && (
+                                <Badge icon="auto-fix" tone="primary" label={t("offers.normalTimeBadge")} />
+                            )}
                         </Row>
                     )}
                 </View>

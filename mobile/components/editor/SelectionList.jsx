@@ -14,8 +14,8 @@ import { useRowEditing } from "./useRowEditing";
 
 /**
  * The editable `rows` of a slip or a pick; `form/rows` turns them to and from selections. `crops` holds each row's
- * part of a photo, by its key. `onReveal` is told once how far down the first flagged row lies, and `onLastDone` when
- * the return key completes the last one. With `startAdding` it opens on the match search.
+ * part of a photo, by its key. `onReveal` receives the view of the row to complete next, and `onLastDone` is called
+ * when the return key completes the last one. With `startAdding` it opens on the match search.
  */
 export default function SelectionList({
     rows,
@@ -30,7 +30,7 @@ export default function SelectionList({
 }) {
     const { t } = useTranslation("editor");
     const editing = useRowEditing({ rows, slipType, startAdding, onChange, onLastDone });
-    const measure = useReveal(editing.focus?.key, onReveal);
+    const { rowRef, onListLayout } = useReveal(editing.focus, onReveal);
     const cropOf = (row) => row.reading && crops[row.key];
     const groupOf = (row) => (slipType === "builder" ? null : row.group);
 
@@ -42,7 +42,9 @@ export default function SelectionList({
         }
         const focus = editing.focus?.key === row.key ? editing.focus : null;
         return (
-            <RowForm key={row.key} {...{ row, missing, slipType, focus, actions, onViewPhoto }} crop={cropOf(row)} />
+            <View key={row.key} ref={focus && rowRef} collapsable={false}>
+                <RowForm {...{ row, missing, slipType, focus, actions, onViewPhoto }} crop={cropOf(row)} />
+            </View>
         );
     }
 
@@ -50,20 +52,26 @@ export default function SelectionList({
         const [row] = leg;
         if (!groupOf(row)) return drawRow(row);
         const { change } = editing.actionsFor(row);
+        const isPriceNext = leg.some(
+            (member) => member.key === editing.focus?.key && missingOf(member, slipType)[0] === "groupOdds",
+        );
         return (
-            <BuilderFrame row={row} crop={cropOf(row)} onChange={change} onViewPhoto={onViewPhoto}>
+            <BuilderFrame
+                key={row.key}
+                row={row}
+                crop={cropOf(row)}
+                priceRef={isPriceNext ? rowRef : null}
+                onChange={change}
+                onViewPhoto={onViewPhoto}
+            >
                 {leg.map(drawRow)}
             </BuilderFrame>
         );
     }
 
     return (
-        <View style={[styles.list, style]} onLayout={measure.list}>
-            {groupsOf(rows, groupOf).map((leg) => (
-                <View key={leg[0].key} onLayout={(event) => measure.leg(leg, event)}>
-                    {drawLeg(leg)}
-                </View>
-            ))}
+        <View style={[styles.list, style]} onLayout={onListLayout}>
+            {groupsOf(rows, groupOf).map(drawLeg)}
             {editing.undoRemoval && (
                 <Callout icon="trash-can-outline" text={t("row.removed")}>
                     <Button compact variant="text" label={t("row.undo")} onPress={editing.undoRemoval} />

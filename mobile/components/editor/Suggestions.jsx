@@ -1,4 +1,5 @@
-import { selectionLabel } from "@novanta/rules/markets/labels.js";
+import { parseMarket } from "@novanta/rules/markets/codes.js";
+import { selectionLabel, sideName } from "@novanta/rules/markets/labels.js";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { colors, radius, spacing } from "@/assets/themes/theme";
@@ -7,20 +8,27 @@ import { useFormat } from "@/hooks/useFormat";
 import { haptics } from "@/utils/haptics";
 import { betOf } from "./form/rows";
 import { suggestionsFor } from "./form/suggestions";
-import { kickoffOf, teamsOf } from "./matchWords";
+import { getPickedTeamName, kickoffOf, teamsOf } from "./matchWords";
 
 function wording(t, format) {
     const offer = (value, subtitle) => ({ icon: "auto-fix", title: t("offers.use", { value }), subtitle });
     const keep = (words, subtitle) => ({ icon: "format-quote-close", title: t("own.keep", { words }), subtitle });
     const label = (row) => selectionLabel(betOf(row), format.language);
+    const describeSide = (row) =>
+        row.pick === "X" && parseMarket(row.market).base === "handicap"
+            ? t("offers.homeLine", { team: sideName(row, "home", format.language) })
+            : getPickedTeamName(row, row.pick, format.language);
     return {
         match: ({ match }) => ({
             icon: "soccer",
             title: teamsOf(match),
             subtitle: `${match.league.name} · ${kickoffOf(match, format)}`,
         }),
-        player: ({ playerName }) => ({ icon: "account-outline", title: playerName }),
-        bet: (row) => offer(label(row)),
+        player(row) {
+            const { side } = row.reading.candidates.players.find(({ id }) => id === row.playerId);
+            return { icon: "account-outline", title: row.playerName, subtitle: row.match?.[side].name };
+        },
+        bet: (row) => offer(label(row), describeSide(row)),
         odds: (row) => offer(row.group ? row.groupOdds : row.odds, t("offers.likely")),
         normalTime: (row) => offer(label(row), t("offers.normalTime")),
         ownEvent: ({ eventName }) => keep(eventName, t("own.settle")),

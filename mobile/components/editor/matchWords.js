@@ -1,4 +1,11 @@
+import { sideName } from "@novanta/rules/markets/labels.js";
 import { pairing } from "./form/rows";
+
+const SIDE_OF_PICK = { 1: "home", 2: "away" };
+
+/** Returns the name of the team that a `pick` of 1 or 2 backs in the row's match, and undefined for any other pick. */
+export const getPickedTeamName = (row, pick, language) =>
+    SIDE_OF_PICK[pick] && sideName(row, SIDE_OF_PICK[pick], language);
 
 export const teamsOf = ({ home, away }) => pairing(home.name, away.name);
 

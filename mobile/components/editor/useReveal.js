@@ -1,19 +1,14 @@
-import { useRef } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 
-/** Layout handlers that tell `onReveal`, once, how far down the list's parent the row that first had `key` lies. */
-export function useReveal(key, onReveal) {
-    const found = useRef({ key });
+/** Calls `onReveal` with the view in `rowRef` after the list's first layout, and again for each new `focus`. */
+export function useReveal(focus, onReveal) {
+    const rowRef = useRef(null);
+    const [hasLayout, setHasLayout] = useState(false);
+    const revealRow = useEffectEvent(() => rowRef.current && onReveal?.(rowRef.current));
 
-    function note(part, { nativeEvent }) {
-        found.current[part] = nativeEvent.layout.y;
-        const { list, leg } = found.current;
-        if (list === undefined || leg === undefined) return;
-        found.current = {};
-        onReveal?.(list + leg);
-    }
+    useEffect(() => {
+        if (hasLayout) revealRow();
+    }, [hasLayout, focus]);
 
-    return {
-        list: (event) => note("list", event),
-        leg: (rows, event) => rows.some((row) => row.key === found.current.key) && note("leg", event),
-    };
+    return { rowRef, onListLayout: () => setHasLayout(true) };
 }

@@ -1,7 +1,9 @@
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { changeRow, newRow, partnerOf, removeRow, toggleBuilder } from "./form/edits";
 import { flaggedRows, missingOf } from "./form/rows";
+import { suggestionsFor } from "./form/suggestions";
 
 const PICKER_OF_FIELD = { matchId: "matchId", market: "market", pick: "market", playerId: "playerId" };
 
@@ -10,6 +12,7 @@ const PICKER_OF_FIELD = { matchId: "matchId", market: "market", pick: "market", 
  * its row lacks, so a new selection takes a tap for its match and one or two for its bet.
  */
 export function useRowEditing({ rows, slipType, startAdding, onChange, onLastDone }) {
+    const { language } = useTranslation().i18n;
     const needOf = (row) => row && { key: row.key, field: missingOf(row, slipType)[0] };
 
     function pickerFor(row) {
@@ -34,11 +37,29 @@ export function useRowEditing({ rows, slipType, startAdding, onChange, onLastDon
         setPicker(next);
     }
 
+    function applyChanges(row, changes) {
+        const nextRows = changeRow(rows, row, changes, slipType);
+        onChange(nextRows);
+        return nextRows;
+    }
+
+    /** Focuses the first flagged row from `startKey` on, wrapping around. */
+    function focusNextFlaggedRow(nextRows, startKey) {
+        const flagged = flaggedRows(nextRows, slipType);
+        const row = flagged.find(({ key }) => key >= startKey) ?? flagged[0];
+        if (!row) return setFocus(null);
+        const { key, field } = needOf(row);
+        // A row with suggestions gets no caret, so that the keyboard does not open between two taps.
+        setFocus({ key, field: suggestionsFor(row, field, language).length > 0 ? null : field });
+    }
+
     function answer(changes) {
         const row = { ...picker.row, ...changes };
-        onChange(changeRow(rows, picker.row, changes));
+        const nextRows = applyChanges(picker.row, changes);
         openPicker(pickerFor(row));
-        setFocus(needOf(row));
+        const staysOpen = needOf(row).field || unfolded.includes(row.key);
+        if (staysOpen) setFocus(needOf(row));
+        else focusNextFlaggedRow(nextRows, row.key);
     }
 
     function submit(row) {
@@ -62,10 +83,10 @@ export function useRowEditing({ rows, slipType, startAdding, onChange, onLastDon
         submit: () => submit(row),
         remove: () => remove(row),
         pick: (field) => openPicker({ row, field }),
-        change: (changes) => onChange(changeRow(rows, row, changes)),
+        change: (changes) => applyChanges(row, changes),
         take(changes) {
             fold(row);
-            onChange(changeRow(rows, row, changes));
+            focusNextFlaggedRow(applyChanges(row, changes), row.key);
         },
         toggleBuilder:
             slipType !== "builder" && (row.group || partnerOf(rows, row))

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { spacing } from "@/assets/themes/theme";
 import { Button, Callout, Row } from "@/components/base";
 import { stakeFieldOf } from "@/components/editor/form/draft";
+import { differsFromPrint } from "@/components/editor/form/notes";
 import NumberField from "@/components/editor/NumberField";
 import { useFormat } from "@/hooks/useFormat";
 import { useKeyboardShown } from "@/hooks/useKeyboardShown";
@@ -23,8 +24,10 @@ function getSaveLabel(t, { rows }, { slip, flagged, faults }) {
 export default function Footer({ draft, review, currency, stakeRef, saving, onChange, onSave, style }) {
     const { t } = useTranslation("editor");
     const format = useFormat();
-    // A disabled save button is hidden while the keyboard is open, to leave more height for the rows.
-    const showsSave = !useKeyboardShown() || review.slip;
+    // The keyboard hides a disabled save button and the mismatch warning, to leave more height for the rows.
+    const isKeyboardShown = useKeyboardShown();
+    const showsSave = !isKeyboardShown || review.slip;
+    const hasOddsMismatch = differsFromPrint(draft, review);
     const stakeField = stakeFieldOf(draft);
     const fault = review.faults.find((code) => !BUTTON_FAULTS.includes(code));
     const printedOdds = review.totalOdds === null && draft.reading?.printed.totalOdds;
@@ -40,6 +43,16 @@ export default function Footer({ draft, review, currency, stakeRef, saving, onCh
     return (
         <>
             {fault && <Callout icon="alert" tone="attention" text={faultLabel(fault, format.language)} />}
+            {hasOddsMismatch && !isKeyboardShown && (
+                <Callout
+                    icon="alert"
+                    tone="attention"
+                    text={t("notes.printed", {
+                        printed: oddsLabel(draft.reading.printed.totalOdds, format.language),
+                        total: oddsLabel(review.totalOdds, format.language),
+                    })}
+                />
+            )}
             <Row wrap align="flex-start" style={style}>
                 {stakeField === "sizeStakes" ? (
                     <Figure
@@ -65,6 +78,7 @@ export default function Footer({ draft, review, currency, stakeRef, saving, onCh
                 ) : (
                     <Figure
                         variant="mono"
+                        tone={hasOddsMismatch ? "attention" : "text"}
                         label={printedOdds ? t("totals.printed") : t("totals.odds")}
                         value={odds ? oddsLabel(odds, format.language) : format.odds(null)}
                         style={styles.figure}

@@ -8,10 +8,18 @@ import Sheet from "@/components/modals/Sheet";
 
 const ZOOM = 2;
 
-export default function PhotoSheet({ photos, onClose, style }) {
+/** The scanned `photos`. With a `crop`, it opens zoomed in and shows the crop first. */
+export default function PhotoSheet({ crop, photos, onClose, style }) {
     const { t } = useTranslation("editor");
-    const [zoomed, setZoomed] = useState(false);
-    const [gone, setGone] = useState(false);
+    const [zoomed, setZoomed] = useState(Boolean(crop));
+    const [hasPhotoError, setHasPhotoError] = useState(false);
+    const images = [
+        ...(crop ? [{ ...crop, label: t("row.crop") }] : []),
+        ...(hasPhotoError
+            ? []
+            : photos.map((photo, index) => ({ ...photo, label: t("photo.numbered", { number: index + 1 }) }))),
+    ];
+    const isEmpty = images.length === 0;
     const fitting = Math.min(useWindowDimensions().width, sizes.column) - 2 * spacing.lg;
     const width = zoomed ? ZOOM * fitting : fitting;
 
@@ -25,18 +33,18 @@ export default function PhotoSheet({ photos, onClose, style }) {
     );
 
     return (
-        <Sheet visible title={t("photo.title")} footer={!gone && zoom} onClose={onClose} style={style}>
-            {gone ? (
+        <Sheet visible title={t("photo.title")} footer={!isEmpty && zoom} onClose={onClose} style={style}>
+            {isEmpty ? (
                 <EmptyState icon="image-off-outline" title={t("photo.gone")} />
             ) : (
                 <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.photos}>
-                    {photos.map(({ uri, aspectRatio }, index) => (
+                    {images.map(({ uri, aspectRatio, label }) => (
                         <Image
                             key={uri}
                             source={{ uri }}
-                            accessibilityLabel={t("photo.numbered", { number: index + 1 })}
+                            accessibilityLabel={label}
                             cachePolicy="none"
-                            onError={() => setGone(true)}
+                            onError={() => setHasPhotoError(true)}
                             style={[styles.photo, { width, height: width / aspectRatio }]}
                         />
                     ))}

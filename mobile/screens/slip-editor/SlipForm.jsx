@@ -1,14 +1,16 @@
 import { SLIP_TYPES } from "@novanta/rules/slips/input.js";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { spacing } from "@/assets/themes/theme";
 import { Button, Callout, Chip, ChipRow, EmptyState, IconButton } from "@/components/base";
 import { withRows, withType } from "@/components/editor/form/draft";
+import { countUnmatchedEvents } from "@/components/editor/form/edits";
 import { reviewOf } from "@/components/editor/form/review";
 import SelectionList from "@/components/editor/SelectionList";
 import Page from "@/components/navigation/Page";
 import { useDialog } from "@/context/dialog";
+import { scrollIntoView } from "@/utils/scrollIntoView";
 import Extras from "./Extras";
 import Footer from "./Footer";
 import PhotoSheet from "./PhotoSheet";
@@ -25,13 +27,12 @@ export default function SlipForm({ stored, saved, add, scanned, style }) {
     const review = reviewOf({ ...draft, currency });
     const { save, saving } = useSave({ slipId: saved?.id, slip: review.slip, onSaved: stored.discard });
     const [restored, setRestored] = useState(Boolean(stored.draft) && !scanned && !add);
-    const [viewingPhoto, setViewingPhoto] = useState(false);
-    const { height } = useWindowDimensions();
+    const [photoSheet, setPhotoSheet] = useState(null);
     const scroller = useRef(null);
     const stakeInput = useRef(null);
 
     const { crops, photos = [] } = draft.reading ? stored.pictures : {};
-    const viewPhoto = photos.length > 0 ? () => setViewingPhoto(true) : null;
+    const viewPhoto = photos.length > 0 ? (crop) => setPhotoSheet({ crop }) : null;
     const twinId = draft.reading?.savedSlipId;
     const isEmpty = draft.rows.length === 0;
     const newTitle = draft.reading ? t("title.scan") : t("title.manual");
@@ -42,6 +43,11 @@ export default function SlipForm({ stored, saved, add, scanned, style }) {
         if (!(await confirm({ ...question, confirmLabel: t("draft.confirm"), destructive: true }))) return;
         discard();
         setRestored(false);
+    }
+
+    function revealRow(view) {
+        // "Keep all" is above the rows, and must not be scrolled out of view.
+        if (countUnmatchedEvents(draft.rows) <= 1) scrollIntoView(scroller.current, view);
     }
 
     const types = SLIP_TYPES.map((type) => (
@@ -56,7 +62,9 @@ export default function SlipForm({ stored, saved, add, scanned, style }) {
     return (
         <Page
             title={saved ? t("title.saved") : newTitle}
-            actions={viewPhoto && <IconButton icon="image-outline" label={t("photo.view")} onPress={viewPhoto} />}
+            actions={
+                viewPhoto && <IconButton icon="image-outline" label={t("photo.view")} onPress={() => viewPhoto(null)} />
+            }
             header={twinId && <SavedTwin slipId={twinId} />}
             footer={<Footer {...form} stakeRef={stakeInput} saving={saving} onSave={save} />}
             scrollRef={scroller}
@@ -79,12 +87,12 @@ export default function SlipForm({ stored, saved, add, scanned, style }) {
                 startAdding={isEmpty}
                 onChange={(rows) => change(withRows(draft, rows))}
                 onViewPhoto={viewPhoto}
-                onReveal={(y) => y > height / 3 && scroller.current.scrollTo({ y: y - spacing.xxl })}
+                onReveal={revealRow}
                 onLastDone={() => review.stake === null && stakeInput.current?.focus()}
             />
             {!isEmpty && <Extras {...form} />}
             {stored.draft && !restored && <Button variant="text" label={t("draft.discard")} onPress={startOver} />}
-            {viewingPhoto && <PhotoSheet photos={photos} onClose={() => setViewingPhoto(false)} />}
+            {photoSheet && <PhotoSheet crop={photoSheet.crop} photos={photos} onClose={() => setPhotoSheet(null)} />}
         </Page>
     );
 }

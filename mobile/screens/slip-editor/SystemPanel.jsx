@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Chip, Divider, Panel, SwitchRow, Text } from "@/components/base";
 import ChipWrap from "@/components/editor/ChipWrap";
-import { chosenSizes, coversOf, sizesOf, stakeFieldOf } from "@/components/editor/form/draft";
+import { chosenSizes, coversOf, formatSystemSize, sizesOf, stakeFieldOf } from "@/components/editor/form/draft";
 import NumberField from "@/components/editor/NumberField";
 import { useFormat } from "@/hooks/useFormat";
 import { toggled } from "@/utils/lists";
@@ -14,11 +14,11 @@ export default function SystemPanel({ draft, review, currency, onChange, style }
     const ks = chosenSizes(draft);
     const stakeField = stakeFieldOf(draft);
     const count = sizes.reduce((sum, { chosen, combinations }) => sum + (chosen ? combinations : 0), 0);
-    const sizeName = (k) => `${k}/${sizes[0].combinations}`;
 
     return (
         <Panel
             title={t("system.title")}
+            tone={ks.length === 0 ? "attention" : null}
             note={t("system.count", { count, number: format.number(count) })}
             style={style}
         >
@@ -26,7 +26,7 @@ export default function SystemPanel({ draft, review, currency, onChange, style }
                 {sizes.map(({ k, chosen }) => (
                     <Chip
                         key={k}
-                        label={sizeName(k)}
+                        label={formatSystemSize(draft, k)}
                         icon={chosen ? "check" : null}
                         selected={chosen}
                         onPress={() => onChange({ sizes: toggled(ks, k) })}
@@ -60,7 +60,7 @@ export default function SystemPanel({ draft, review, currency, onChange, style }
                     <NumberField
                         key={k}
                         kind="amount"
-                        label={t("system.sizeStake", { size: sizeName(k) })}
+                        label={t("system.sizeStake", { size: formatSystemSize(draft, k) })}
                         prefix={format.currency(currency)}
                         value={draft.sizeStakes[k] ?? ""}
                         flagged={!draft.sizeStakes[k]}

@@ -6,6 +6,12 @@ export async function upload({ page, tap }, ...images) {
 
 export const fieldOf = ({ page }, name) => page.getByRole("textbox", { name, exact: true });
 
+export async function pasteSlip(phone, text) {
+    await phone.tap(/Paste text/);
+    await fieldOf(phone, "The slip's text").fill(text);
+    await phone.tap("Read slip");
+}
+
 /** Saves the slip in the editor, and gives its id once it has opened. */
 export async function saveSlip({ page, tap }) {
     const address = /\/([\da-f-]{36})$/;

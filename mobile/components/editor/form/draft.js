@@ -86,6 +86,9 @@ export const sizesOf = ({ rows, sizes }) =>
 
 export const chosenSizes = (draft) => sizesOf(draft).flatMap(({ k, chosen }) => (chosen ? k : []));
 
+/** Returns "k/n", where n is the number of legs that are not bankers. */
+export const formatSystemSize = (draft, k) => `${k}/${sizesOf(draft)[0].combinations}`;
+
 /** The named covers that fit the rows. Each needs its legs on different matches. */
 export function coversOf(draft) {
     const sizes = sizesOf(draft);
@@ -101,6 +104,7 @@ export function stakeFieldOf(draft) {
 /** The changes that take a value which the scan offered for a field of the slip. */
 export const OFFER_CHANGES = {
     stake: (stake, language) => ({ stake: amountText(stake, language) }),
+    systemK: (k) => ({ sizes: [k] }),
     totalOdds: (odds, language) => ({ totalOdds: oddsText(odds, language) }),
     bonusAmount: (amount, language) => ({ bonusKind: "amount", bonus: amountText(amount, language) }),
     bonusPercent: (percent, language) => ({ bonusKind: "percent", bonus: numberText(percent, language) }),

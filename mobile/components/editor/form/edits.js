@@ -1,4 +1,5 @@
 // Changes to the list of rows. Each keeps the builders whole: two rows or more, on one match, at one price.
+import { parseMarket } from "@novanta/rules/markets/codes.js";
 import { missingOf, nextKey, rowOf } from "./rows";
 
 const UNGROUPED = { group: null, groupOdds: "" };
@@ -16,26 +17,48 @@ export function newRow(rows, slipType) {
     return rowOf({ match, eventName }, nextKey(rows));
 }
 
-/** The changes that put a row on a match. A player picked from other teams does not come along. */
+/** Returns the changes that clear each field of a row's bet that refers to the home or the away team. */
+function clearSideFields(row) {
+    const market = parseMarket(row.market);
+    if (market?.team) return { market: null };
+    return market?.group === "result" || market?.base === "combo" ? { pick: null, line: "" } : {};
+}
+
+/** Whether `match` is new to the row and has its printed teams in the opposite order. */
+const isReverseFixture = (row, match) =>
+    row.match?.id !== match.id &&
+    row.reading?.candidates.matches.some(({ id, isReversed }) => id === match.id && isReversed);
+
+/** The changes that put a row on a match. They clear a player of other teams, and a side that the match reverses. */
 export function onMatch(row, match) {
     const sameTeams = [match.homeId, match.awayId].every((id) => [row.match?.homeId, row.match?.awayId].includes(id));
-    return { match, eventName: null, ...(row.playerId && !sameTeams && { playerId: null, playerName: null }) };
+    return {
+        match,
+        eventName: null,
+        ...(row.playerId && !sameTeams && { playerId: null, playerName: null }),
+        ...(isReverseFixture(row, match) && clearSideFields(row)),
+    };
 }
 
 export const onOwnEvent = (eventName) => ({ match: null, eventName, playerId: null });
 export const onOwnMarket = (words) => ({ market: "other", pick: words, line: "" });
 export const onPlayer = ({ id = null, name }) => ({ playerId: id, playerName: name });
 
-/** The rows with one of them changed, or added if it is new. */
-export function changeRow(rows, row, changes) {
+const getChosenOrPrintedEvent = (row) => eventOf(row) ?? row.reading?.event;
+
+/** The rows with one of them changed, or added if it is new. The other rows of its bet builder take the same match. */
+export function changeRow(rows, row, changes, slipType) {
     const next = { ...row, ...changes };
     if (!rows.some(({ key }) => key === row.key)) return [...rows, next];
 
     function follow(other) {
         if (other.key === row.key) return next;
-        if (!row.group || other.group !== row.group) return other;
         const event = next.match ? onMatch(other, next.match) : onOwnEvent(next.eventName);
-        return { ...other, ...event, groupOdds: next.groupOdds, banker: next.banker };
+        if (row.group && other.group === row.group) {
+            return { ...other, ...event, groupOdds: next.groupOdds, banker: next.banker };
+        }
+        const hasSameEvent = getChosenOrPrintedEvent(other) === getChosenOrPrintedEvent(row);
+        return slipType === "builder" && hasSameEvent ? { ...other, ...event } : other;
     }
     return rows.map(follow);
 }
@@ -66,6 +89,8 @@ export const unmatchedRows = (rows) =>
     rows.filter(
         (row) => row.reading?.event && row.reading.causes.matchId !== "ambiguous" && missingOf(row).includes("matchId"),
     );
+
+export const countUnmatchedEvents = (rows) => new Set(unmatchedRows(rows).map((row) => row.reading.event)).size;
 
 export function keepUnmatched(rows) {
     const unmatched = unmatchedRows(rows);

@@ -1,6 +1,6 @@
 // What a scan has to say of the slip as a whole, for as long as it still holds.
 import { bonusInPrintedOdds } from "@novanta/rules/slips/returns.js";
-import { stakeFieldOf } from "./draft";
+import { chosenSizes, sizesOf, stakeFieldOf } from "./draft";
 
 /** Slips cut or round their total, and multiply fractional prices as two decimals. */
 const isNear = (printed, total) => Math.abs(printed - total) <= 0.01 + 0.005 * total;
@@ -20,12 +20,16 @@ function bonusOffers(draft, review) {
     return { bonusAmount: isUnexplained && bonusInPrintedOdds(review.slip, printed.totalOdds) };
 }
 
+const canOfferSize = (draft, systemK) =>
+    draft.type === "system" && chosenSizes(draft).length === 0 && sizesOf(draft).some(({ k }) => k === systemK);
+
 /** `[[field, value]]`: likely values for the fields of the slip that are still empty. */
 export function openOffers(draft, review) {
     if (!draft.reading) return [];
-    const { stake, totalOdds } = draft.reading.offers;
+    const { stake, systemK, totalOdds } = draft.reading.offers;
     const offers = {
         ...(stakeFieldOf(draft) === "stake" && !draft.stake && { stake }),
+        ...(canOfferSize(draft, systemK) && { systemK }),
         ...(draft.type === "builder" && !draft.totalOdds && { totalOdds }),
         ...(draft.type === "multiple" && !draft.bonus && bonusOffers(draft, review)),
     };

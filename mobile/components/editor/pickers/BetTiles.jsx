@@ -1,10 +1,9 @@
 import { parseMarket } from "@novanta/rules/markets/codes.js";
-import { UNITS, lineLabel, pickLabel, sideName } from "@novanta/rules/markets/labels.js";
+import { UNITS, lineLabel, pickLabel } from "@novanta/rules/markets/labels.js";
 import { useTranslation } from "react-i18next";
 import { betOf } from "../form/rows";
+import { getPickedTeamName } from "../matchWords";
 import Tiles from "./Tiles";
-
-const SIDE_OF_PICK = { 1: "home", 2: "away" };
 
 function labelOf({ market: code, pick, line }, language) {
     const { picks, line: range } = parseMarket(code);
@@ -24,7 +23,7 @@ export default function BetTiles({ row, bets, columns = bets.length, onChoose, s
         if (base === "btts") return t("pickers.market.bothScore");
         if (base === "scorer") return UNITS.goals[language][1];
         if (pick === "X") return t("pickers.market.draw");
-        return SIDE_OF_PICK[pick] && sideName(row, SIDE_OF_PICK[pick], language);
+        return getPickedTeamName(row, pick, language);
     }
 
     const tiles = bets.map((bet) => ({

@@ -2,8 +2,8 @@ import { useTranslation } from "react-i18next";
 import { Text } from "@/components/base";
 import Sheet from "@/components/modals/Sheet";
 import { useFormat } from "@/hooks/useFormat";
-import Crop from "../Crop";
 import { eventWords } from "../matchWords";
+import PrintedRow from "../PrintedRow";
 import MarketPicker from "./MarketPicker";
 import MatchPicker from "./MatchPicker";
 import PlayerPicker from "./PlayerPicker";
@@ -20,7 +20,7 @@ export default function PickerSheet({ row, field, crop, onAnswer, onClose, style
     return (
         <Sheet visible scroll={false} title={t(`pickers.${field}.title`)} onClose={onClose} style={style}>
             {event ? <Text tone="muted">{event}</Text> : null}
-            {crop && <Crop crop={crop} maxHeight={CROP_HEIGHT} />}
+            <PrintedRow row={row} crop={crop} maxHeight={CROP_HEIGHT} />
             <Picker row={row} onAnswer={onAnswer} />
         </Sheet>
     );
