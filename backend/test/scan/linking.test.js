@@ -136,3 +136,17 @@ describe("a name that matches no player", () => {
 test("links a full name that is printed surname first and has one wrong letter", () => {
     expect(choosePlayer([{ name: "Ciro Esposito" }], "ESPOSITO CTRO").found).toMatchObject({ name: "Ciro Esposito" });
 });
+
+describe("the candidates of a row", () => {
+    test("say which of them has the teams the other way round", () => {
+        expect(linkFixture(["Roma", "Torino"], [["Torino", "Roma"]])).toMatchObject({
+            candidateIds: [0],
+            reversedIds: [0],
+        });
+    });
+
+    test("start with the nearest of equal rivals", () => {
+        const fixtures = ["2026-08-09", "2026-08-02"].map((day) => ["Roma", "Torino", day]);
+        expect(linkFixture(["Roma", "Torino"], fixtures).candidateIds).toEqual([1, 0]);
+    });
+});
