@@ -153,3 +153,13 @@ test("unknown words that end in a colon beside the price are a builder's heading
     const rows = rowsOf("Torino - Udinese", "Mega Mix, all to win:        4,60", "GG/NG: NG", "U/O 2.5: UNDER");
     expect(rows).toEqual(["Torino/Udinese btts no", "Torino/Udinese goals under 2.5"]);
 });
+
+test("a gap between the last condition and the builder's price keeps a flagged row", () => {
+    const lines = ["Torino - Udinese", "Doppia chance: 1X", "Goal/No Goal: Goal", "", HEADING[1]];
+    expect(rowsOf(...lines)).toHaveLength(3);
+});
+
+test("a gap below a builder that no other leg has keeps a flagged row", () => {
+    const otherLegs = ["Roma - Lazio", "1X2: X          3,10", "Como - Lecce", "1X2: 1          1,80"];
+    expect(readConditions("Doppia chance: 1X", "Goal/No Goal: Goal", "", ...otherLegs)[2]).toEqual(FLAGGED);
+});

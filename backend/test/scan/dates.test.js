@@ -21,3 +21,17 @@ test.each(["KO 19.45", "SUN 19.45"])("%s is not a price", (kickOff) => {
 test.each(["Valido fino al 10/04/2027", "Valid until 09/07/27"])("%s is not the placement date", (footer) => {
     expect(readPhotos(`Torino - Udinese\n${BET}\nPuntata 5,00\n\n${footer}`).placed).toBeNull();
 });
+
+test.each(["3/10 - 10 genna1o, 20:45", "10/10 - 10 gennaio, 20:45"])("the leg counter in %s is no date", (heading) => {
+    const [row] = readPhotos(`${heading}\nTorino - Udinese\n${BET}`).rows;
+    expect(row.date).toMatchObject([{ day: 10, month: 1 }]);
+});
+
+test("a fraction beside its decimal price is no date", () => {
+    const [row] = readPhotos("Torino - Udinese\nMatch Result: Draw          10/11 (1.91)").rows;
+    expect(row.date).toBeNull();
+});
+
+test("12:12 beside a date is a time and not a double chance", () => {
+    expect(readPhotos(`10 Jan 27 | 12:12\nTorino - Udinese\n${BET}`).rows).toMatchObject([{ market: "result" }]);
+});

@@ -45,6 +45,7 @@ describe("a market is flagged", () => {
         ["its signs contradict each other", "1st Half 12: Away"],
         ["a sign inside it has a rival in the pick's column", "X2 Finale      1"],
         ["the end of a keyword reads as a player", "tal Goals      Over 1.5"],
+        ["the end of its statistic is lost", "MENSAH K. U/O 1.5 TIRI IN      OVER"],
         ["its start is lost", "th Teams to Score: Yes"],
         ["a number before it may be a sign and an O", "20 OVER 2.5"],
         ["a heading beside it has a word of another market", "Manif. Coppa Etna\nRisultato Esatto: 1-1"],
@@ -75,6 +76,10 @@ test.each([
     ["U/O ANGOLI      OVER 9 , 5", "corners over 9.5"],
     ["Doppia chance: Sevilla 0 Pareggio", "double_chance 1X"],
     ["BTTS (90\nMins) - Yes", "btts yes"],
+    ["DOPPIA IN/OUT      (12)", "double_chance 12"],
+    ["MULTIGOL 1-3 SO. CASA      SI", "multigoal_home 1-3"],
+    ["Match Goals Band\n1to 3 Goals", "multigoal 1-3"],
+    ["SI\nMG OSPITE 1-3 - 19592", "multigoal_away 1-3"],
     ["B. T. T. S.      Yes", "btts yes"],
     ["U/ GOAL 3.5      UNDER", "goals under 3.5"],
     ["GOAL/NO GOAL 2T. GOAL", "btts_2h yes"],
@@ -95,4 +100,13 @@ test("a doubtful article inside a market's name leaves the bet certain", () => {
 
 test("a payment card is no booking", () => {
     expect(rowsOf("CORRAL      Connect card", "", createLeg("Match Result: Draw"))).toHaveLength(1);
+});
+
+test.each([
+    ["Combo 1X2 + Goal/No      1 + Goal", "Goal", "combo 1+gg"],
+    ["Combo 1X2 + Goal/No 1 + Goal", "Goal", "combo 1+gg"],
+    ["Riceve un      Tomas Kovar", "cartellino", "player_card yes Tomas Kovar"],
+    ["Number of Shots on Over 9.5", "Target in Match", "shots_on_target over 9.5"],
+])("the market of %s continues below with %s", (bet, tail, expected) => {
+    expect(rowsOf(createLeg(bet), tail)).toEqual([`Sevilla/Villarreal ${expected} @2.1`]);
 });

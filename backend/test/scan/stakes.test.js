@@ -64,3 +64,13 @@ test("a leg with a date and the word Combo is no size of a system", () => {
     const leg = ["10/11   Everton      Combo     1X + Over 2.5     1,63", "18:30   Tottenham", ""];
     expect(readFooter(...leg, "Triple      4 x € 0,50").rows).toHaveLength(4);
 });
+
+test("a pick above the label of the slip's type is no stake", () => {
+    const { rows, stake } = readFooter(
+        "Genoa - Pisa",
+        "Draw No Bet                 1,80",
+        "2",
+        "Giocata      Multipla",
+    );
+    expect([rows.at(-1).pick, stake]).toEqual(["2", null]);
+});

@@ -23,6 +23,7 @@ describe("a market that we settle", () => {
     test.each(
         table(`
         ESITO FINALE 1X2 | X => result X
+        TRIPLETTA | Marsh 0. => scorer yes 3 Marsh O.
         Risultato finale | Pareggio => result X
         Man Utd | Full Time Result => result 2
         Home | 1X2 => result 1

@@ -1,16 +1,17 @@
 // Chooses which of a leg's cells make its bet. Costs are on the scale of costs.js.
 import { isPlausibleLine } from "@novanta/rules/markets/lines.js";
-import { bottomOf, middleOf } from "../../image/boxes.js";
-import { maxBy } from "../../image/numbers.js";
+import { bottomOf, middleOf, rightOf } from "../../image/boxes.js";
+import { maxBy, range } from "../../image/numbers.js";
 import { mergeDoubts, textOf } from "../lines/cells.js";
 import { BLANK_BET, inDoubt } from "../wording/read-bet.js";
+import { meaningsOf } from "../wording/senses.js";
 
 const MOST_PLAIN_CELLS = 4;
 const MOST_CELLS_OF_OTHER = 4;
 const CLEAR_MARGIN = 0.05;
 /** A short token at either end of a cell may be a bullet, an icon or a label. */
 const STRAY_EDGES = [/^\S{1,3} /, / \S{1,3}$/];
-const FUSED_PICK = /^(.*\d[.,]5 .+) (over|under)$/i;
+const MAX_PICK_WORD_COUNT = 3;
 const TEAM_OR_PLAYER = /^(?:shots|shots_on_target|fouls|saves)$/;
 
 const TEAM_STATISTIC = /^(?:shots|fouls|saves|cards|goals)/;
@@ -21,6 +22,8 @@ const isOptional = (cell) => cell.role === "plain" || cell.mayBeScore || cell.is
 /** A note in the margin, or a stain read as a letter or two. */
 const mayBeStray = ({ isInMargin, text }) => isInMargin || /^\p{Ll}{1,2}$/u.test(text);
 const mayBeName = ({ role, isCaption }) => role === "plain" && !isCaption;
+const isDirectlyBelow = (lower, upper) =>
+    Math.abs(lower.box.x - upper.box.x) <= lower.box.height && lower.box.y - bottomOf(upper.box) < lower.box.height;
 const withRole = (cells, role) => cells.filter((cell) => cell.role === role);
 export const isSound = ({ market, named, doubts }) => named && market !== "other" && Object.keys(doubts).length === 0;
 export const isUnresolved = ({ market, named, doubts }) => Boolean(doubts.market) || (market === "other" && !named);
@@ -128,8 +131,9 @@ function listDoubtfulWords(used, { roleOf }) {
     const isBullet = (word, text) => word === "O" && /^O over/i.test(text);
     const isInsidePhrase = (word, text) =>
         roleOf(text).isOnePhrase && roleOf(text).isAllKnown && /^(?:le|di|in|to|on)$/i.test(word);
+    const isFullTime = (word, text) => /^\(?90$/.test(word) && /90 min/i.test(text);
     const listDoubts = ({ text, doubts }) =>
-        doubts.filter((word) => !isBullet(word, text) && !isInsidePhrase(word, text));
+        doubts.filter((word) => ![isBullet, isInsidePhrase, isFullTime].some((isHarmless) => isHarmless(word, text)));
     return used.flatMap(listDoubts).filter(isDoubtful);
 }
 
@@ -208,17 +212,30 @@ function findBestChoice(cells, teams, knowledge, isCondition) {
     };
 }
 
+/** Returns `head` with `tail` inserted before its last words, once for each position where that completes a phrase. */
+function insertBeforePick(head, tail) {
+    const words = head.split(" ");
+    const tokenCount = meaningsOf(head).length + meaningsOf(tail).length;
+    return range(1, Math.min(MAX_PICK_WORD_COUNT, words.length - 2))
+        .filter((count) => meaningsOf(`${words.slice(0, -count).join(" ")} ${tail}`).at(-1)?.kind !== "words")
+        .map((count) => words.toSpliced(-count, 0, tail).join(" "))
+        .filter((text) => meaningsOf(text).length < tokenCount);
+}
+
 /**
- * A market that fills its column can fuse with the pick and wrap below it: "U/O 0.5 TIRI OVER" above "IN PORTA".
- * Returns `cells` with the market rejoined, once for each position where that may have happened.
+ * A market that fills its column wraps below it, after the pick: "U/O 0.5 TIRI", "OVER", and below "IN PORTA". The pick
+ * may have fused with the market. Returns `cells` with the market rejoined, once for each position where that may be so.
  */
 function listUnwrappedForms(cells) {
-    return cells.slice(1).flatMap((tail, index) => {
-        const head = cells[index];
-        const [, market, pick] = FUSED_PICK.exec(head.text) ?? [];
-        if (!market || tail.role !== "plain" || Math.abs(head.box.x - tail.box.x) > tail.box.height) return [];
-        const joined = { ...head, text: `${market} ${tail.text} ${pick}`, ...mergeDoubts([head, tail]) };
-        return [cells.toSpliced(index, 2, joined)];
+    return cells.flatMap((head, index) => {
+        const offset = [1, 2].find((step) => cells[index + step] && isDirectlyBelow(cells[index + step], head));
+        if (!offset || head.role !== "wording") return [];
+        const tail = cells[index + offset];
+        if (offset === 2 && cells[index + 1].box.x < rightOf(head.box)) return [];
+        const texts = offset === 2 ? [textOf([head, tail])] : insertBeforePick(head.text, tail.text);
+        return texts.map((text) =>
+            cells.toSpliced(index + offset, 1).with(index, { ...head, text, ...mergeDoubts([head, tail]) }),
+        );
     });
 }
 
@@ -236,13 +253,13 @@ export function chooseBet(cells, teams, knowledge, { isCondition = false, mayWra
         text: textOf(cells),
         ...mergeDoubts(cells),
     };
-    const forms = [
-        cells,
-        ...listSplitForms(cells),
-        ...(mayWrap && cells.length > 1 ? [[sentence]] : listUnwrappedForms(cells)),
-    ];
-    return maxBy(
-        forms.map((form) => findBestChoice(form, teams, knowledge, isCondition)),
-        ({ cost }) => -cost,
-    );
+    const findCheapest = (forms) =>
+        maxBy(
+            forms.map((form) => findBestChoice(form, teams, knowledge, isCondition)),
+            ({ cost }) => -cost,
+        );
+    const printedForms = [cells, ...listSplitForms(cells), ...(mayWrap && cells.length > 1 ? [[sentence]] : [])];
+    const choice = findCheapest(printedForms);
+    const unwrappedForms = choice.cost > 0 ? listUnwrappedForms(cells) : [];
+    return unwrappedForms.length > 0 ? maxBy([choice, findCheapest(unwrappedForms)], ({ cost }) => -cost) : choice;
 }

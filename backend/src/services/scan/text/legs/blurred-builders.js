@@ -84,15 +84,15 @@ function readLegibleConditions(betLines, teams, knowledge) {
 
 /** The blurred lines of `paragraph` that the lost match or the lost words of a single bet do not account for. */
 function listSpareBlurredLines(paragraph, leg, knowledge) {
-    const blurredLines = paragraph.filter((line) => getBlurWidth(line) > MIN_TEXT_ASPECT_RATIO * line.box.height);
+    const blurredLines = paragraph.filter(
+        (line) => getBlurWidth(line) > MIN_TEXT_ASPECT_RATIO * line.box.height && !holds(line, "heading"),
+    );
     // A bet that starts with a bullet is one of several.
     if (!hasMatch(leg, knowledge)) return listBetLines(paragraph)[0].bulleted ? blurredLines : blurredLines.slice(1);
     const isPriceApart = paragraph.some((line) => holds(line, "price") && !holds(line, "wording", "mark", "blur"));
     if (leg.bets.length === 1 && !(isPriceApart && leg.bets[0].doubts.market)) return [];
     const isBesideBet = (line) => cellsOf(listNearbyLines(paragraph, paragraph.indexOf(line), 1), "wording").length > 0;
-    return blurredLines.filter(
-        (line) => isBesideBet(line) && !holds(line, "match", "date", "time", "heading", "builder"),
-    );
+    return blurredLines.filter((line) => isBesideBet(line) && !holds(line, "match", "date", "time", "builder"));
 }
 
 /** The bets that `paragraph` shows, where `leg` is its first leg. A single leg has `legLineCount` lines. */
@@ -108,7 +108,9 @@ function listExpectedBets(paragraph, leg, legLineCount, knowledge) {
         );
     }
     const blurredLine = listSpareBlurredLines(paragraph, leg, knowledge).at(-1);
-    if (!blurredLine) return legibleBets;
+    if (!blurredLine) return hasMatch(leg, knowledge) ? [] : legibleBets;
+    if (betLines.length === 1 && paragraph.some((line) => line.box === betLines[0].box && holds(line, "price")))
+        return [];
     const isRunningText = legibleBets.length > betLines.length;
     const hasRowForBlur = leg.bets.length > 1 && leg.lines.includes(blurredLine) && leg.bets.some(isUnresolved);
     if (hasRowForBlur && !isRunningText && hasMatch(leg, knowledge)) return [];

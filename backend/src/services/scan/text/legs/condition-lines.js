@@ -93,9 +93,9 @@ function dropStrayBlurs(lines) {
     return starts.length > 0 ? lines.filter(({ cells }) => !cells.every(isStray)) : lines;
 }
 
-/** A score on the line of the match is its result so far. */
+/** A score or a clock on the line of the match is its state of play. */
 const dropMatchScore = (lines) =>
-    lines.filter(({ isMatchLine, cells }) => !isMatchLine || !/^\d-\d$/.test(textOf(cells)));
+    lines.filter(({ isMatchLine, cells }) => !isMatchLine || !/^(?:\d-\d|[12][TH] \d\d?)$/.test(textOf(cells)));
 
 /** A condition starts, as at a bullet, where the first line's label recurs ("Sel:"), or after a labelled pick ("Tip:"). */
 function markLabelsAsBullets(lines) {

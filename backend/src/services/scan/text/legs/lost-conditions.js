@@ -1,15 +1,14 @@
 // Keeps a flagged row for each condition of a builder that gave no text, from what the slip still shows of it.
-import { middleOf } from "../../image/boxes.js";
+import { bottomOf } from "../../image/boxes.js";
 import { median, range } from "../../image/numbers.js";
-import { holds, textOf } from "../lines/cells.js";
+import { cellsOf, holds, textOf } from "../lines/cells.js";
 import { BLANK_BET, inDoubt } from "../wording/read-bet.js";
 import { readBlock } from "./block.js";
 import { blankLeg } from "./holes.js";
 
-/** The pitch across one missing line, as a multiple of the builder's line pitch. */
-const MISSING_LINE_PITCH = { min: 1.7, max: 2.35 };
-const MAX_REGULAR_PITCH = 1.35;
-const MAX_PITCH_ERROR = 0.1;
+const MAX_MISSING_LINE_COUNT = 2;
+/** As a share of the builder's line pitch. */
+const MAX_PITCH_ERROR = 0.3;
 
 const CONDITION_COUNT = /(?<![\d.,/])(\d)[ -]?(?:legs?|picks|selections|selezioni|esiti|eventi)\b|\bx(\d)(?![\d.,/])/i;
 
@@ -19,23 +18,38 @@ const isConditionLine = (line) =>
 
 const createBlurLine = (line, box) => ({ ...line, box, cells: [{ role: "blur", text: "", box, doubts: [] }] });
 
-/** Returns a blurred line for the only gap of one line before a condition in `legLines`, if there is one. */
-function findMissingLines(legLines) {
-    const pitches = legLines.slice(1).map((line, index) => middleOf(line.box) - middleOf(legLines[index].box));
-    const index = pitches.indexOf(Math.max(...pitches));
-    const otherPitches = pitches.toSpliced(index, 1);
-    const linePitch = median(otherPitches);
-    const ratio = pitches[index] / linePitch;
-    const [above, below] = legLines.slice(index);
-    const isRegular = otherPitches.every((pitch) => pitch > 0 && pitch < MAX_REGULAR_PITCH * linePitch);
-    const fitsLine = ratio > MISSING_LINE_PITCH.min && ratio < MISSING_LINE_PITCH.max;
-    // A heading may be set apart from its conditions, but rarely by exactly one line.
-    const isFirstCondition =
-        Math.abs(ratio - 2) < MAX_PITCH_ERROR &&
-        otherPitches.length > 1 &&
-        !legLines.slice(0, index + 1).some((line) => holds(line, "wording"));
-    if (!fitsLine || !isRegular || !isConditionLine(below) || !(isFirstCondition || isConditionLine(above))) return [];
-    return [createBlurLine({ ...above, bulleted: false }, { ...above.box, y: above.box.y + pitches[index] / 2 })];
+/** The white below the line at `row`, in pixels. It is unknown at the end of an image. */
+function getGapBelow(lines, row) {
+    const [line, next] = lines.slice(row);
+    return next?.page === line.page ? next.box.y - bottomOf(line.box) : 0;
+}
+
+/**
+ * Returns a blurred line for each line that fits in a gap beside a condition of `leg`. A gap inside the builder is
+ * compared with its other gaps, and the one below it with every other gap among `legs`.
+ */
+function findMissingLines(leg, legs, lines) {
+    const innerRows = range(leg.firstRow, leg.lastRow - 1);
+    if (innerRows.length < 2) return [];
+    const pitch =
+        median(innerRows.map((row) => lines[row].box.height)) +
+        Math.min(...innerRows.map((row) => getGapBelow(lines, row)));
+    const allRows = range(legs[0].firstRow, legs.at(-1).lastRow - 1);
+    const hasPeerGap = leg !== legs.at(-1) && legs.length > 2;
+    return [...innerRows, ...(hasPeerGap ? [leg.lastRow] : [])].flatMap((row) => {
+        const otherRows = (row === leg.lastRow ? allRows : innerRows).filter((other) => other !== row);
+        const surplus = getGapBelow(lines, row) - Math.max(...otherRows.map((other) => getGapBelow(lines, other)));
+        const lineCount = Math.round(surplus / pitch);
+        const fitsLines =
+            lineCount <= MAX_MISSING_LINE_COUNT && Math.abs(surplus / pitch - lineCount) < MAX_PITCH_ERROR;
+        // A second heading belongs to the footer.
+        const endsAtFooter = holds(lines[row + 1], "builder") && cellsOf(leg.lines, "builder").length > 1;
+        if (endsAtFooter || !fitsLines || !lines.slice(row, row + 2).some(isConditionLine)) return [];
+        const { box } = lines[row];
+        return range(1, lineCount).map((index) =>
+            createBlurLine({ ...lines[row], bulleted: false }, { ...box, y: box.y + index * pitch }),
+        );
+    });
 }
 
 /** Returns a blurred line for each line in or directly below `leg` that has a condition's bullet or label and no bet. */
@@ -55,10 +69,7 @@ function findEmptyLines(leg, lines) {
 export function addFadedConditions(legs, lines, knowledge) {
     return legs.map((leg) => {
         if (!isBuilder(leg)) return leg;
-        const blurLines = [
-            ...findMissingLines(lines.slice(leg.firstRow, leg.lastRow + 1)),
-            ...findEmptyLines(leg, lines),
-        ];
+        const blurLines = [...findMissingLines(leg, legs, lines), ...findEmptyLines(leg, lines)];
         if (blurLines.length === 0 || leg.lines[0].page !== leg.lines.at(-1).page) return leg;
         const { bets } = readBlock(
             [...leg.lines, ...blurLines].sort((a, b) => a.box.y - b.box.y),

@@ -1,4 +1,4 @@
-import { carveAll, loosely } from "./cells.js";
+import { carveAll, holds, loosely } from "./cells.js";
 
 const MONTHS = [
     "jan(?:uary)?|gen(?:naio)?",
@@ -16,7 +16,7 @@ const MONTHS = [
 ];
 const DAYS_AWAY = { ieri: -1, yesterday: -1, oggi: 0, stasera: 0, today: 0, tonight: 0, domani: 1, tomorrow: 1 };
 
-const MONTH = `(?<name>${MONTHS.join("|")})(?!\\p{L})\\.?`;
+const MONTH = `(?<name>${MONTHS.map(loosely).join("|")})(?!\\p{L})\\.?`;
 const WEEKDAY = `(?<!\\p{L}|sheff\\w*\\.? )(?:(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?|(?:lune|marte|mercole|giove|vener)d[iì]'?|sabato|domenica|lun|mar|mer|gio|ven|sab|dom)(?!\\p{L})`;
 const CLOCK = "(?:[01]?\\d|2[0-3])";
 const AFTER_MINUTES =
@@ -55,6 +55,8 @@ const TIME = new RegExp(
     "giu",
 );
 
+const TWELVE_PAST = new RegExp(`^${CLOCK}:12$`, "g");
+
 /** "00:00-09:59" is the part of the match that a bet covers. */
 const PLAY_INTERVAL = /\d:0[01] ?- ?\d\d?:(?:59|00)/;
 
@@ -62,7 +64,7 @@ const PLAY_INTERVAL = /\d:0[01] ?- ?\d\d?:(?:59|00)/;
 function readingsOf({ name, mark, ...fields }) {
     const day = Number(fields.day);
     const month = name
-        ? MONTHS.findIndex((names) => new RegExp(`^(${names})$`, "i").test(name)) + 1
+        ? MONTHS.findIndex((names) => new RegExp(`^${loosely(names)}$`, "i").test(name)) + 1
         : Number(fields.month);
     const year = fields.year ? 2000 + (fields.year % 100) : null;
     const readings = [
@@ -94,9 +96,23 @@ export function markDates(lines) {
             dated[row - 1]?.cells.findLast(({ role }) => !role)?.text ?? "",
         );
         const isTime = ({ input }) => !PLAY_INTERVAL.test(input) && !(continuesSheffield && /^wed\w*$/i.test(input));
-        return carveAll([line], TIME, (match) => isTime(match) && { role: "time" });
+        const timedLines = carveAll([line], TIME, (match) => isTime(match) && { role: "time" });
+        const isHeader = row === 0 || holds(line, "date");
+        return isHeader ? carveAll(timedLines, TWELVE_PAST, () => ({ role: "time" })) : timedLines;
     });
 }
 
+/** Whether "10/11" counts the legs beside a full date, or repeats the decimal price beside it. */
+const isOtherFraction = ({ groups: { day, month } }, line) =>
+    line.cells.some(
+        ({ role, value }) =>
+            role === "date" || (role === "price" && Math.abs(1 + day / month - value) < 0.01 && month !== "01"),
+    );
+
 /** "17/10" alone may be a price, so it is a date only once the prices are taken. */
-export const markBareDates = (lines) => carveAll(lines, DAY_AND_MONTH, describeDate);
+export const markBareDates = (lines) =>
+    lines.flatMap((line) =>
+        carveAll([line], DAY_AND_MONTH, (match) =>
+            isOtherFraction(match, line) ? { role: "noise" } : describeDate(match),
+        ),
+    );

@@ -129,8 +129,8 @@ function findValueCells(label, lines, row) {
     const findAlignedLine = (step) =>
         [lines[row + step], lines[row + 2 * step]].find((line) => line?.cells.some((cell) => overlap(cell, label)));
     const isHeaderRow = cellsOf([lines[row]], "total").length > 2;
-    // Above a bare "Bet" may be the last leg's price.
-    return [findAlignedLine(1), /^bet$/i.test(label.text) ? undefined : findAlignedLine(-1)]
+    // Above a bare "Bet" or "Giocata" may be the last leg's price or pick.
+    return [findAlignedLine(1), /^bet$|^(?:giocata|scommessa)\b/i.test(label.text) ? undefined : findAlignedLine(-1)]
         .filter((line, index) =>
             line?.cells.every(
                 (cell) =>

@@ -55,8 +55,10 @@ function listWords(part) {
         const isUnknown = /^\p{L}/u.test(text) && !isKnown;
         const isDotted = part[start + printed.length] === ".";
         const mayBeShortened = isUnknown || isDotted || CONVENTIONS.has(text) || !/[aeiou]/.test(text);
-        // The "T" of "2T" belongs to its number.
-        const isSuffix = text.length === 1 && /\d/.test(part[start - 1]);
+        // The "T" of "2T" and the "ACC" of "ACC6" belong to their numbers.
+        const isSuffix =
+            /\d/.test(part[text.length === 1 ? start - 1 : start + printed.length]) &&
+            (text.length === 1 || text === "acc");
         const readings = mayBeShortened && !isSuffix ? [text, ...findFullWords(text)] : [text];
         return { text, start, end: start + printed.length, isUnknown, isDotted, readings };
     });
@@ -105,6 +107,15 @@ function matchPhrase(words, index) {
             const span = getSpan(entry);
             const neighbours = { previous: words[index - 1], next: words[index + span.length] };
             const hasAnchor = span.some(({ text }) => text.length >= MIN_ANCHOR_LENGTH);
+            // Two letters are too few to make a bet `other`: "SO. CASA" is more likely "SQ. CASA" than "solo casa".
+            const isGuess = ({ text }, offset) => text.length < MIN_ANCHOR_LENGTH && text !== entry.words[offset];
+            if (
+                entry.kind === "foreign" &&
+                span.some(isGuess) &&
+                span.length === 2 &&
+                SUPPORTED_WORDS.has(span[1].text)
+            )
+                return false;
             return hasAnchor && (span.length === 1 || !mayHoldInitial(span, entry, neighbours));
         });
     const wordCount = Math.max(1, ...entries.map((entry) => entry.words.length));

@@ -12,9 +12,9 @@ const MARKET_NAMES = {
     doubleChance:
         "doppia (chance,possibilita,opportunita,)|chance doppia|doppio esito|double chance|dc|d/c|d/chance|d ch",
     unbeaten: "(not to,to not,will not,won t) lose|to avoid defeat|unbeaten|non (perde,perdera)|imbattuta",
-    "doubleChance:1X": "(dc,doppia chance) (in,interna)",
-    "doubleChance:X2": "(dc,doppia chance) (out,esterna)",
-    "doubleChance:12": "(dc,doppia chance) in (/,) out",
+    "doubleChance:1X": "(dc,doppia,doppia chance) (in,interna)",
+    "doubleChance:X2": "(dc,doppia,doppia chance) (out,esterna)",
+    "doubleChance:12": "(dc,doppia,doppia chance) in (/,) out",
     drawNoBet: `(draw,tie,pareggio,x) no bet|dnb|(rimborso,rimborso puntata,rimborsata) (in caso di,se,se finisce,con,) (parita,pareggio,pari,x)
         |(pareggio,x) (nessuna scommessa,no scommessa,rimborso,rimborsato,escluso)
         |(senza,escluso,nulla in caso di,annullata in caso di) (pareggio,x)

@@ -23,10 +23,15 @@ function mayBeTruncatedHandicap(tokens) {
     return tokens.some((token, index) => isWhole(token) && isTruncated(token, index));
 }
 
+const endsWithPreposition = (tokens, index) =>
+    /^(?:in|nello)$/i.test(inSamePart(tokens[index + 1])?.text) && !inSamePart(tokens[index + 2]);
+
 /** Whether the damage that a field of `bet` shows may also have changed its market, or removed a team, half or player. */
 function mayHaveOtherMarket({ market, line, player, named, doubts }, tokens) {
     // A lower-case name that opens a line may be the end of a keyword: "rect Score".
     if (tokens.some(({ text, opensPart }) => opensPart && text === player && !/\p{Lu}/u.test(text))) return true;
+    // "TIRI IN" has lost "PORTA".
+    if (tokens.some((token, index) => token.value === "shots" && endsWithPreposition(tokens, index))) return true;
     if (!named && Object.keys(doubts).length > 0) return true;
     const hasUnusablePick = doubts.pick && tokens.some((token) => PICK_KINDS.includes(token.kind) || signOf(token));
     if (hasUnusablePick && !holds(tokens, "handicap", "asian", "overUnder")) return true;

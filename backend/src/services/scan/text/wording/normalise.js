@@ -23,7 +23,7 @@ const FALSE_DIGITS = [
         "I",
     ],
     [
-        /(?<=(?:marcatore|scorer)\W+\p{L}{3,} )0(?=\.$)|(?<=\p{L}{3} )0(?=\. (?:u\/o|segna|cartellino|ammonito|marc))/giu,
+        /(?<=(?:marcatore|scorer|doppietta|tripletta|ammonito|booked)\W+\p{L}{3,} )0(?=\.$)|(?<=\p{L}{3} )0(?=\. (?:u\/o|segna|cartellino|ammonito|marc))/giu,
         "O",
     ],
     [/\b8(?=TTS)/g, "B"],
@@ -43,8 +43,8 @@ const correctDigits = (text) =>
 const DIVIDER = /[-=>]>+|\/{2,}|[→»›]|[<>](?! ?(?:\d|[ols][.,]5))/gi;
 const BREAK_IN_BRACKETS = /(?<=\([^()\n]*)\n(?=[^()\n]*\))/g;
 const EARLY_PAYOUT_BADGE = /(?<=chance|segnano|teams to score) \+2$/gim;
-/** A cell such as "NO.142", in which "no" is not an answer. */
-const EVENT_NUMBER = /^no\. ?\d+$/gim;
+/** A cell such as "NO.142", in which "no" is not an answer, or a code after a market. */
+const EVENT_NUMBER = /^no\. ?\d+$| - \d{4,5}$/gim;
 /** In "Scomm. 2: Goal", the number counts conditions. */
 const NUMBERED_LABEL = /^(?:scomm|sel|cond|pron|merc|market|leg|part|bet)\p{L}*\.? ?\d ?: (?=\S)/gimu;
 /** The picks that a market offers, printed in its name: "Double Chance 1X/12/X2", "Draw No Bet 1/2". */
@@ -77,6 +77,8 @@ const normaliseSymbols = (text) =>
         .replace(NUMBERED_LABEL, "")
         // "OVER O 5" is a line of 0.5 that has lost its decimal separator, not a line of 5.
         .replace(/(?<=(?:ver|under|u\/o) [ol])\s(?=5\b)/gi, ".")
+        .replace(/\bS[O0](?=\.? (?:CASA|OSP))/g, "SQ")
+        .replace(/(?<=^\d)(?=(?:to|or?) (?:\d|more|pi[uù]))/gim, " ")
         .replace(/(?<!\d)0(?=['’]\p{Lu})/gu, "O");
 
 /** Rewrites symbols and numbers in ASCII: "2½" is 2.5, "−0.5/1" is -0.75, "1×2" is 1X2 and "Saka1+" is "Saka 1+". */
