@@ -104,3 +104,18 @@ test("a button far below the last leg is not its player", () => {
     const rows = rowsOf("Real Madrid vs Girona", "U/O 5.5 PARATE    OVER    2.84", "", "Rigiocala Subito");
     expect(rows).toEqual(["Real Madrid/Girona saves over 5.5 @2.84"]);
 });
+
+test("a cross in the corner of a lost single is no draw", () => {
+    const rows = rowsOf("Atalanta - Napoli                  X", "Asian Handicap    1 (-1.5)      2.52");
+    expect(rows).toEqual(["Atalanta/Napoli asian_handicap 1 -1.5 @2.52"]);
+});
+
+test("the half and the minute after a score are not part of the bet", () => {
+    const rows = rowsOf("Lecce 0:1 Milan       1T 38", "Under 2.5              2.00", "Totale gol");
+    expect(rows).toEqual(["Lecce/Milan goals under 2.5 @2"]);
+});
+
+test("a scoreboard may be split before its score", () => {
+    const rows = rowsOf("Man City   1-1 Wolves", "Correct Score", "2-1                          7.50");
+    expect(rows).toEqual(["Man City/Wolves correct_score 2-1 @7.5"]);
+});

@@ -73,3 +73,54 @@ test("a combined pick below a blurred line is flagged", () => {
         /^Torino\/Roma \? \?/,
     );
 });
+
+test("an event's code after the market is not part of it", () => {
+    const rows = rowsOf("Marsiglia - Lille      OV     3.03", "UND/OV 2,5 - 9324 - 10/01 20:45");
+    expect(rows).toEqual(["Marsiglia/Lille goals over 2.5 @3.03"]);
+});
+
+test("the sport and country of the next leg do not continue a pick", () => {
+    const rows = rowsOf("PALERMO - CATANZARO", "DOPPIA CHANCE        1X  2,10", "PAL.37031            CALCIO FRA");
+    expect(rows).toEqual(["PALERMO/CATANZARO double_chance 1X @2.1"]);
+});
+
+test.each(["1.28v", "1.28ok"])("a tick in pen does not hide the price in %j", (price) => {
+    expect(rowsOf("MONACO V LILLE", `UNDER 2.5 GOALS    ${price}`)).toEqual(["MONACO/LILLE goals under 2.5 @1.28"]);
+});
+
+test("COMBINATA below a match heads a builder, whose price is not the total", () => {
+    const builder = ["PALERMO-CATANZARO", "SCOMMESSA COMBINATA", "DOPPIA CH.      12", "1X2 1T          X"];
+    const rows = rowsOf("LAZIO-COMO", "1X2             1         1,50", ...builder, "                QUOTA     2,57");
+    expect(rows.slice(1)).toEqual(["PALERMO/CATANZARO double_chance 12 @2.57", "PALERMO/CATANZARO result_1h X @2.57"]);
+});
+
+test("a market that runs into its pick wraps in its own column", () => {
+    const rows = rowsOf(
+        "Como - Verona    Esito Finale       1         2,05",
+        "Lazio - Genoa    Esito Finale       X         3,05",
+        "Roma - Parma     Number of Shots on Over 9.5  1,37",
+        "                 Target",
+    );
+    expect(rows[2]).toBe("Roma/Parma shots_on_target over 9.5 @1.37");
+});
+
+test("a dotted kick-off time before a bet is not its price", () => {
+    const rows = rowsOf(
+        "4692    Leeds - Fulham",
+        "19.45   Draw No Bet: Home      2/7",
+        "1004    Man City - Wolves",
+        "17.30   Draw No Bet: Home     8/11",
+        "1302    Burnley - Everton",
+        "19.45   Draw No Bet: Home    11/10",
+    );
+    expect(rows.map((row) => row.split("@")[1])).toEqual(["1.29", "1.73", "2.1"]);
+});
+
+test("a known away name may wrap in its own column", () => {
+    const rows = rowsOf(
+        "Wolfsburg       v       Borussia",
+        "                        Dortmund",
+        "Draw No Bet: Away     4/5",
+    );
+    expect(rows).toEqual(["Wolfsburg/Borussia Dortmund draw_no_bet 2 @1.8"]);
+});

@@ -80,7 +80,7 @@ function listOccupiedPositions({ teams, bets, lines }) {
 }
 
 /** For each landmark in `lines` that belongs to none of `legs`, the y at which its match should be. */
-function listImpliedPositions(legs, lines, { landmarks, top, bottom }) {
+function listImpliedPositions(legs, lines, { landmarks, top, bottom, tolerance }) {
     const occupiedPositions = legs.flatMap(listOccupiedPositions);
     const isVacant = (y) => occupiedPositions.every((position) => Math.abs(position - y) >= bottom - top);
     return listLandmarkCells(lines).flatMap((cell) => {
@@ -88,11 +88,15 @@ function listImpliedPositions(legs, lines, { landmarks, top, bottom }) {
             .filter((landmark) => areAlike(cell, landmark.cell))
             .sort((a, b) => b.count - a.count || Math.abs(a.offset) - Math.abs(b.offset));
         if (!likeliest) return [];
-        // A landmark between two legs has an offset from each, and these differ by more than a leg's height.
-        const ownLandmarks = [
-            likeliest,
-            ...others.filter(({ offset }) => Math.abs(offset - likeliest.offset) < bottom - top),
-        ];
+        // A landmark between two legs has an offset from each, and only the likelier one counts.
+        const isAlias = (other) =>
+            landmarks.some(
+                (landmark) =>
+                    landmark.cell === other.cell &&
+                    landmark !== other &&
+                    Math.abs(landmark.offset - likeliest.offset) < tolerance,
+            );
+        const ownLandmarks = [likeliest, ...others.filter((other) => !isAlias(other))];
         return ownLandmarks.every(({ offset }) => isVacant(getY(cell) - offset)) ? getY(cell) - likeliest.offset : [];
     });
 }
@@ -111,7 +115,10 @@ function findLostLines(legs, lines, template) {
         );
         const isInterior = y > getY(matches[0]) && y < getY(matches.at(-1));
         const hasBet = cellsOf(legLines, "wording").length > 0 || (isInterior && legLines.length > 1);
-        return { legLines, evidenceCount: positions.filter(isLevel).length + hasName + hasBet };
+        // The lines may be the wrapped end of a bet that reads well.
+        const mayBeWrapped =
+            !hasName && legs.some((leg) => isSound(leg.bets[0]) && legLines.every((line) => leg.lines.includes(line)));
+        return { legLines, evidenceCount: positions.filter(isLevel).length + hasName + hasBet - mayBeWrapped };
     });
     const isFound = (legLines) =>
         legs.some((leg) => leg.lines.filter((line) => legLines.includes(line)).length > leg.lines.length / 2);

@@ -28,7 +28,7 @@ function continuesBuilder(row, leg, lines) {
 function readStrayBet(line, { teams, isInBuilder }, knowledge) {
     const cells = cellsOf([line], "wording", "mark", "plain").filter(({ isCaption }) => !isCaption);
     const text = textOf(cells);
-    if (!cells.length || /,\s?\p{L}/u.test(text)) return null;
+    if (!cells.length || holds(line, "total") || /,\s?\p{L}/u.test(text)) return null;
     const { bet } = readCondition([{ ...line, cells, bulleted: true }], teams, knowledge);
     const isCondition = () =>
         line.bulleted ||

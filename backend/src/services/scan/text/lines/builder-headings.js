@@ -1,5 +1,5 @@
 // Every bookmaker has its own name for a bet builder, but the names are made of the same few words.
-import { carveAll, loosely } from "./cells.js";
+import { carveAll, holds, loosely, mapFreeCells, wholly } from "./cells.js";
 
 const KEY_WORDS = `builder|build|maker|creator|crea(?:te)?|componi|fai|costruisci|personali[sz](?:ed|zata)|custom|same|stess[ao]
     |su misura|on demand|your odds|pick your punt|what|request(?!:)|quota combo|[a-z]{1,5}combo|combo (?:odds|price)|configuratore`;
@@ -20,4 +20,17 @@ const WEAK_HEADING = new RegExp(
 export function markBuilderHeadings(lines) {
     const marked = carveAll(lines, HEADING, () => ({ role: "builder" }));
     return carveAll(marked, WEAK_HEADING, () => ({ role: "builder", isWeak: true }));
+}
+
+const BARE_HEADING = wholly("(?:totale |scommessa |giocata )?(?:combo|combinata)");
+
+/** Below a match, "Combo" with no bet on its line heads or closes a builder. Above all matches it is the slip's type. */
+export function markBareHeadings(lines) {
+    const firstMatchRow = lines.findIndex((line) => holds(line, "match"));
+    return mapFreeCells(lines, (cell, line) => {
+        const isAlone = line.cells.every((other) => other === cell || other.role === "price");
+        const isHeading =
+            isAlone && firstMatchRow >= 0 && lines.indexOf(line) > firstMatchRow && BARE_HEADING.test(cell.text);
+        return isHeading ? { ...cell, role: "builder", isWeak: true } : cell;
+    });
 }

@@ -14,11 +14,16 @@ function followsDateOrLabel(cell, { cells }) {
     return previous.role === "date" ? !/\d:\d/.test(previous.text) : TIME_LABEL.test(previous.text);
 }
 
-/** The prices that look like kick-off times on a line with no bet, if every match has a price without them. */
+/** The prices that look like kick-off times on a line with no bet or before another price, if every match has a price without them. */
 function listSurplusTimes(lines, { roleOf }) {
     const isCaptionLine = (line) =>
         line.cells.every(({ role, text }) => role || roleOf(text).role !== "wording") && !holds(line, "builder");
-    const times = cellsOf(lines.filter(isCaptionLine), "price").filter(({ text }) => KICK_OFF_TIME.test(text));
+    const precedesPrice = ({ cells }) =>
+        cells[0]?.role === "price" && cells.length > 2 && cells.at(-1).role === "price";
+    const times = [
+        ...cellsOf(lines.filter(isCaptionLine), "price"),
+        ...lines.filter(precedesPrice).map(({ cells }) => cells[0]),
+    ].filter(({ text }) => KICK_OFF_TIME.test(text));
     const prices = cellsOf(lines, "price").filter((cell) => !cell.isBroken && !times.includes(cell));
     // Stacked teams are not marked as matches, but their lines may start with the date and the time.
     const legCount =

@@ -1,7 +1,7 @@
 import { dropAdjacentSlips } from "./adjacent-slips.js";
 import { dropBackground, markMarginCells } from "./background.js";
 import { markBankers } from "./bankers.js";
-import { markBuilderHeadings } from "./builder-headings.js";
+import { markBareHeadings, markBuilderHeadings } from "./builder-headings.js";
 import { unfoldColumns } from "./columns.js";
 import { markBareDates, markDates } from "./dates.js";
 import { markDottedTimes } from "./dotted-times.js";
@@ -17,8 +17,8 @@ import { markLegTotals, markLoneTotal } from "./price-or-total.js";
 import { markPrices, restoreSurnames } from "./prices.js";
 import { markProse } from "./prose.js";
 import { assignRoles, markCaptions, markMisreadCodes } from "./roles.js";
-import { joinCenteredScoreboards, joinStackedScoreboards } from "./scoreboards.js";
-import { joinSplitCells } from "./split-cells.js";
+import { joinCenteredScoreboards, joinSplitScoreboards, joinStackedScoreboards } from "./scoreboards.js";
+import { joinSplitCells, splitFusedCells } from "./split-cells.js";
 import { markMatches } from "./teams.js";
 import { markSystemHeader, markTerms } from "./terms.js";
 import { tidyPage } from "./tidy.js";
@@ -54,12 +54,15 @@ export function markLines(page, index, knowledge) {
         markDottedTimes,
         markBankers,
         joinCenteredScoreboards,
+        joinSplitScoreboards,
         joinWrappedNames,
         markMatches,
         restoreFalseTerms,
+        markBareHeadings,
         markDottedTimes,
         ...(page.isTyped ? [] : [dropCrosses]),
         dropLoneRowNumber,
+        splitFusedCells,
         joinWrappedRows,
         markPeriods,
         joinWrappedPhrases,

@@ -22,7 +22,7 @@ const CODE_LABEL = loosely(
     |(?:slip|ticket|receipt|serial|shop|branch|till|term(?:inale?)?|op(?:eratore?)?|cassa|biglietto|ric(?:evuta)?|concessione|agenzia)(?: n[or°]?)?`,
 );
 const CODES = new RegExp(
-    `(?<!\\p{L})${CODE_LABEL}(?:[\\s.:#-]+[a-z/]*|)\\d[\\da-z/-]*|(?<![\\w.,+/-])\\d{4,}(?:[/-]\\d+)+|(?<![\\p{L}.])(?:[pa]\\.|n[or]?[.°]) ?\\d{3,}(?:[/-]\\d+)*|^#?\\d{4,}(?:[\\s/-]+\\d{3,})*$`,
+    `(?<!\\p{L})${CODE_LABEL}(?:[\\s.:#-]+[a-z/]*|)\\d[\\da-z/-]*|(?<![\\w.,+/-])\\d{4,}(?:[/-]\\d+)+|(?<![\\p{L}.])(?:[pa][.:]|n[or]?[.°]) ?\\d{3,}(?:[/-]\\d+)*|^#?\\d{4,}(?:[\\s/-]+\\d{3,})*$`,
     "giu",
 );
 

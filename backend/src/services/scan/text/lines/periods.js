@@ -5,7 +5,8 @@ import { holds, loosely, mapFreeCells, overlap } from "./cells.js";
 const INTERVAL = new RegExp(`^${loosely("ht|intervallo")}(?: \\d ?[-:] ?\\d)?$`, "i");
 const HALF_NAME = loosely("half-? time|(?:1st|2nd|first|second) half|(?:[12]°?|primo|secondo) tempo");
 const HALF = new RegExp(`^${HALF_NAME}$`, "i");
-const HALF_WITH_CLOCK = new RegExp(`^(?:${HALF_NAME}|[12][HT])\\W+\\d{1,3}:[0-5]\\d(?: ?\\+[\\d:]+)?$`, "i");
+const HALF_WITH_CLOCK = new RegExp(`^(?:${HALF_NAME}|[12][HT])\\W+\\d{1,3}:\\d\\d(?: ?\\+[\\d:]+)?$`, "i");
+const STATE_OF_PLAY = /^(?:ft|[12][ht] \d\d?°?)$/i;
 /** A minute of play, or a time at which no match kicks off. */
 const RUNNING_CLOCK = /\d'|\d:(?!00|15|30|45)\d\d$/;
 
@@ -17,7 +18,7 @@ export function markPeriods(lines, { roleOf }) {
         line?.cells.filter(({ role, text }) => !role && (roleOf(text).role === "wording" || holds(line, "price"))) ??
         [];
     return mapFreeCells(lines, (cell, line) => {
-        const followsScore = /^ft$/i.test(cell.text) && line.cells.some(({ separator }) => separator === "score");
+        const followsScore = STATE_OF_PLAY.test(cell.text) && line.cells.some(({ separator }) => separator === "score");
         if (followsScore || HALF_WITH_CLOCK.test(cell.text)) return { ...cell, role: "noise" };
         if (!INTERVAL.test(cell.text) && !HALF.test(cell.text)) return cell;
         if (holds(line, "price") || betCells(line).some((other) => other !== cell)) return cell;

@@ -12,7 +12,7 @@ export function markLoneTotal(lines) {
     // The last figure may be a stake, which can exceed the total.
     const ofLegs = others.length > 1 ? others.slice(0, -1) : others;
     if (named.length !== 1 || !ofLegs.length || ofLegs.some(({ value }) => value > named[0].value)) return lines;
-    const parts = cellsOf(lines, "price", "builder");
+    const parts = cellsOf(lines, "price", "builder").filter(({ role, isSure }) => isSure || role === "builder");
     const followsBuilder = parts[parts.indexOf(named[0]) - 1]?.role === "builder";
     const product = others.reduce((total, { value }) => total * value, 1);
     const hasMatchAfter = (cells) => cells.slice(cells.indexOf(named[0])).some(({ strength }) => strength >= 2);

@@ -1,6 +1,7 @@
 import { parseOdds } from "@novanta/rules/money/odds.js";
 import { rightOf } from "../../image/boxes.js";
 import { sum } from "../../image/numbers.js";
+import { areAligned } from "../legs/spacing.js";
 import {
     carve,
     carveAll,
@@ -124,16 +125,29 @@ function markStakeInput(line, _row, lines) {
     return { ...line, cells: line.cells.map((cell) => (cell === amount ? { ...cell, role: "noise" } : cell)) };
 }
 
-/** A number that could also be a line or a pick is a price when it ends its line in the column of the other prices. */
+/**
+ * A number that could also be a line or a pick is a price when it ends its line in the column of the other prices.
+ * So is a fraction such as "11/10" that the slip repeats as a decimal.
+ */
 function confirmAlignedPrices(lines) {
     const surePrices = cellsOf(lines, "price").filter(({ isSure }) => isSure);
-    const isInPriceColumn = ({ style, box }) =>
-        surePrices.filter(
-            (price) => price.style === style && Math.abs(rightOf(price.box) - rightOf(box)) < box.height / 2,
-        ).length > Math.max(1, surePrices.length / 2);
+    function isInPriceColumn({ style, box }) {
+        const similarPrices = surePrices.filter((price) => price.style === style);
+        const alignedPrices = similarPrices.filter((price) => areAligned(price.box, box, [rightOf]));
+        return alignedPrices.length > Math.max(1, similarPrices.length / 2);
+    }
+    const isRepeatedAsDecimal = ({ style, value, text }) =>
+        style === "fraction" && text.length > 3 && surePrices.some((price) => Math.abs(price.value - value) < 0.01);
     return lines.map((line) => {
         const [price, ...others] = cellsOf([line], "price");
-        if (!price || others.length > 0 || price.isBroken || price.isShort || !isInPriceColumn(price)) return line;
+        if (
+            !price ||
+            others.length > 0 ||
+            price.isBroken ||
+            price.isShort ||
+            ![isInPriceColumn, isRepeatedAsDecimal].some((test) => test(price))
+        )
+            return line;
         return { ...line, cells: line.cells.map((cell) => (cell === price ? { ...cell, isSure: true } : cell)) };
     });
 }
@@ -201,14 +215,18 @@ function doubtLeadingPrices(lines) {
 export function markPrices(lines, { isTyped }) {
     let marked = carveAll(lines, DECIMAL, describeDecimal);
     // Counts lines, as one row of an odds sheet behind the slip can hold more prices than the slip does.
+    // Beside a fraction, a decimal is its other notation or a kick-off time.
     const countPricedLines = (pricedLines, style) =>
-        pricedLines.filter((line) => cellsOf([line], "price").some((cell) => cell.isSure && cell.style === style))
-            .length;
+        pricedLines.filter(({ cells }) => {
+            const styles = cells.filter(({ isSure }) => isSure).map((cell) => cell.style);
+            return styles.includes(style) && (style === "fraction" || !styles.includes("fraction"));
+        }).length;
     const withFractions = carveAll(marked, FRACTION, describeFraction(false));
     // An amount that lost its currency sign looks like a decimal price, so one does not outweigh several fractions.
     const fractionCount = cellsOf(withFractions, "price").filter(({ style }) => style === "fraction").length;
     const amongDecimals =
-        countPricedLines(marked, "decimal") > Math.max(countPricedLines(withFractions, "fraction"), fractionCount / 2);
+        countPricedLines(withFractions, "decimal") >
+        Math.max(countPricedLines(withFractions, "fraction"), fractionCount / 2);
     const labelled = cellsOf(withFractions, "price").filter(({ label }) => label).length;
     const amongLabelled = labelled > 1 && labelled >= countPricedLines(withFractions, "fraction");
     marked = carveAll(marked, FRACTION, describeFraction(amongDecimals || amongLabelled, marked));

@@ -61,8 +61,13 @@ function isDigitOfTime(cell, { cells }) {
     return isAdjacent && /^(?:1\d|2[0-3]):\d\d$/.test(cell.text + next.text);
 }
 
-const mayBeRemoveButton = (cell, line) =>
-    /^x$/i.test(cell.text) && !holds(line, "price") && line.pageEdge - rightOf(cell.box) < cell.box.height / 2;
+/** A cross in the top right corner of a leg is a button or a status, if the line below it has a pick. */
+function isCornerCross(cell, line, lines, { betOf }) {
+    const [match] = cellsOf([line], "match");
+    if (!match || !/^x$/i.test(cell.text) || line.pageEdge - rightOf(cell.box) > cell.box.height) return false;
+    const texts = lines[lines.indexOf(line) + 1]?.cells.filter(({ role }) => !role).map(({ text }) => text) ?? [];
+    return texts.length > 0 && betOf(texts, match.teams).hasPick;
+}
 
 const mayBeRowNumber = (cell, { cells }) => cell === cells[0] && cell.text === "1" && cells[1]?.role === "match";
 
@@ -91,6 +96,7 @@ export function assignRoles(lines, knowledge) {
         if (picks.includes(cell)) return { ...cell, role };
         const isNoise =
             isMatchReport(cell, line, lines) ||
+            isCornerCross(cell, line, lines, knowledge) ||
             isDigitOfTime(cell, line) ||
             (role === "plain" && labelsNextCell(cell, line) && !knowledge.isTeam(cell.text)) ||
             ((role === "mark" || /^(?:O|x ?\d|s[iì]|yes)$/i.test(cell.text)) && isAloneBesideHeading(cell, line)) ||
@@ -102,7 +108,6 @@ export function assignRoles(lines, knowledge) {
             isCaption:
                 (cell.text.length <= 3 && followsBetAndPrice(cell, line)) ||
                 mayBeTimesSign(cell, line) ||
-                mayBeRemoveButton(cell, line) ||
                 mayBeRowNumber(cell, line) ||
                 (!hasBuilder && mayBeResultLine(line)),
             mayBeScore: mayBeScore(cell, line, knowledge) || mayBeOutcome,

@@ -1,14 +1,14 @@
 // Scoreboards: two team names with scores that would otherwise read as picks or prices.
 import { enclose, middleOf, rightOf } from "../../image/boxes.js";
 import { gapBetween } from "../legs/spacing.js";
-import { mapFreeCells, overlap, textOf } from "./cells.js";
+import { joinAdjacentCells, mapFreeCells, overlap, textOf } from "./cells.js";
 import { getCenterX } from "./paragraphs.js";
 import { isNameText } from "./teams.js";
 import { joinCells } from "./wrapped.js";
 
 const SCORE = /^[\dOo](?: \d){0,2}$/;
 const MATCH_SEPARATOR = / (?:-|vs?\.?|[@:]) |\p{L}{3}-\p{L}{3}/iu;
-const CENTER_TEXT = /^(?:\d ?[-:] ?\d|vs?\.?)$/i;
+const CENTER_TEXT = /^(?:[\do] ?[-:] ?[\do]|vs?\.?)$/i;
 const STATUS = /^(?!evs)\D{1,3}$/i;
 
 const isSingleName = (text, knowledge) => !MATCH_SEPARATOR.test(text) && isNameText(text, knowledge);
@@ -64,4 +64,15 @@ export function joinCenteredScoreboards(lines, knowledge) {
         replacements.set(sides[0][0], { ...sides[0][0], text: sides.map(textOf).join(" - "), box });
     }
     return mapFreeCells(lines, (cell) => replacements.get(cell) ?? cell);
+}
+
+/** Joins a team to a cell that holds the score and the other team: "Man City", "1-1 Wolves". */
+export function joinSplitScoreboards(lines, { isTeam }) {
+    return lines.map((line) => {
+        if (line.cells.length !== 2 || line.cells.some(({ role }) => role)) return line;
+        const names = textOf(line.cells).split(/ \d ?[-:] ?\d /);
+        return names.length === 2 && names.every(isTeam)
+            ? { ...line, cells: [joinAdjacentCells(...line.cells)] }
+            : line;
+    });
 }

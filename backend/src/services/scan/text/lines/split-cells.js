@@ -1,6 +1,9 @@
-// The detector sometimes ends a cell at an ordinary space, which would cut a name or a market in two.
+// The detector sometimes ends a cell at an ordinary space, which would cut a name or a market in two. It also
+// runs on across a narrow gap between two columns.
 import { middleOf, rightOf } from "../../image/boxes.js";
-import { joinAdjacentCells } from "./cells.js";
+import { maxBy } from "../../image/numbers.js";
+import { areAligned } from "../legs/spacing.js";
+import { isPriced, joinAdjacentCells, mapFreeCells, pieceOf } from "./cells.js";
 import { isControl } from "./noise.js";
 
 /** In average character widths. */
@@ -33,4 +36,34 @@ export const joinSplitCells = (lines) =>
             cells.push(isSplit ? joinAdjacentCells(cells.pop(), cell) : cell);
         }
         return { ...line, cells };
+    });
+
+/** In average character widths. */
+const MAX_BOUNDARY_ERROR = 2;
+const MIN_ROW_COUNT = 2;
+
+/** The x at which the priced `lines` start the cell after the one in the column of `cell`, if they agree on it. */
+function findNextColumnX(cell, lines) {
+    const boxes = lines.filter(isPriced).flatMap(({ cells }) => {
+        const index = cells.findIndex(({ box }) => areAligned(box, cell.box));
+        return index >= 0 && cells[index + 1] && !cells[index + 1].role ? cells[index + 1].box : [];
+    });
+    return boxes.length >= MIN_ROW_COUNT && boxes.every((box) => areAligned(box, boxes[0])) ? boxes[0].x : undefined;
+}
+
+/** Splits a market that runs into the column of picks, so that its wrapped line continues the market and not the pick. */
+export const splitFusedCells = (lines) =>
+    mapFreeCells(lines, (cell, line) => {
+        const nextLine = lines[lines.indexOf(line) + 1];
+        const wraps =
+            nextLine &&
+            !isPriced(nextLine) &&
+            nextLine.cells.some(({ role, box }) => !role && areAligned(box, cell.box));
+        if (!wraps || line.cells[line.cells.indexOf(cell) + 1]?.role !== "price") return cell;
+        const offset = (cell.text.length * (findNextColumnX(cell, lines) - cell.box.x)) / cell.box.width;
+        const wordStarts = [...cell.text.matchAll(/ /g)].map(({ index }) => index + 1);
+        const boundary = maxBy(wordStarts, (index) => -Math.abs(index - offset));
+        return Math.abs(boundary - offset) < MAX_BOUNDARY_ERROR
+            ? [pieceOf(cell, 0, boundary - 1), pieceOf(cell, boundary)]
+            : cell;
     });

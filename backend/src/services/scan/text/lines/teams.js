@@ -10,7 +10,7 @@ import { countNameWords } from "./name-extent.js";
 export const HALF_AND_FULL = /half.?time|ht.?ft|parz|double result|\/ ?finale/i;
 
 const SPORT = new RegExp(
-    `^(?:\\d{3,}[\\s-]*)*${loosely("calcio|football|soccer")}(?=\\s*(?:$|[-/:>,])| \\p{L}{3}\\d$)`,
+    `^(?:\\d{3,}[\\s-]*)*${loosely("calcio|football|soccer")}(?=\\s*(?:$|[-/:>,])| \\p{L}{3}\\d?$)`,
     "giu",
 );
 const SPORT_PREFIX = /^(?:calcio|football|soccer)(?= \p{L}.*(?:-| vs?\.? ))/giu;

@@ -20,6 +20,8 @@ const ARROW_TO_PICK = / (?:=|[-=]>) (?=[\p{L}\d])| > (?=\p{L}|\d[-/x]|\d ?\+)|(?
 const LEADER =
     /(?: ?\.){2,}|^[.,](?= ?\S)| \.(?= |$)|(?<=[\p{L})])\.(?=\d+[.,/]\d)|\.$(?<=(?:\d[.,/-]\d+|\)|\p{L}.* [12X])\.)/gu;
 const BAR_AS_CAPITAL = /(?<= (?:-|vs?) )\|(?= ?\p{Ll}{2})/gu;
+/** A tick in pen that touches a price is read as a letter or two. */
+const PEN_TICK = /(?<=(?:^|[@ ])\d+(?:[.,]\d\d|\/\d\d?))(?:[vVy]|o?k)$/;
 const OPEN_END = /-$|(?<=\s)(?:vs?\.?|@)$/i;
 
 const normalizeText = (text) =>
@@ -33,6 +35,7 @@ const normalizeText = (text) =>
         .replace(/[«{](?![FB]\})([^«»{}]+)[»}]|<(\d\d?|X)>/g, "($1$2)")
         .replace(/ -(vs?)- /i, " $1 ")
         .replace(/(?<=\d[.,]\d\d)x$|(?<=^\d+\/\d+)J?F$/i, "")
+        .replace(PEN_TICK, "")
         .replace(/\[(?![FB]\])/g, "(")
         .replace(/(?<!\[[FB])\]/g, ")")
         .replace(/[\p{Pd}−]/gu, "-")
@@ -92,10 +95,10 @@ const splitAtBars = (cell) =>
 
 const MIN_RULE_LENGTH = 6;
 
-/** Whether `cells` are a horizontal rule of asterisks, which OCR also reads as "X", "k", "A" and "%". */
+/** Whether `cells` are a horizontal rule of asterisks, which OCR also reads as "X", "K", "A", "N" and "%". */
 function isAsteriskRule({ cells }) {
     const characters = textOf(cells).replaceAll(" ", "");
-    return characters.length >= MIN_RULE_LENGTH && /^[*×XxkA%]+$/.test(characters);
+    return characters.length >= MIN_RULE_LENGTH && /^[*×XxKkAN%]+$/.test(characters);
 }
 
 function dropBullet(cell, pattern) {

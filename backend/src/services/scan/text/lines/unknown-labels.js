@@ -11,6 +11,7 @@ const AFFIXES = [/^\(?(?:\p{L}{2,}|\d+)[.)]?(?= )/gu, /(?<= )(?:\(?\p{L}{2,}|\(\
 /** A number that is too large for a pick, and is no quantity such as "25 or more" or "90 minutes". "20 OVER" may be "2 O OVER". */
 const COUPON_NUMBER =
     /^(?!20 (?:over|under|(?:no ?)?goa?l$|gg$|ng$))(?:1[3-9]|[2-9]\d)(?= [\p{L}\d])(?! (?:[oe] |or |and |to |de |min|tempo|half|tiri|shots|falli|fouls|corner|angoli|p[ou]i?nt|booking))/giu;
+const TRAILING_CODE = /(?<=\p{L}.* - )\d{3,5}$/gu;
 const UNKNOWN_LABEL = /^\p{L}[\p{L}.]+(?:(?: [\p{L}.]+){0,2}(?= ?: ?\S)| \d\d?(?=(?::| -) \S))/u;
 const LAST_WORD = /(?<=^| )(?:\p{L}{1,2}|\p{L}[\p{L}.]*\.\p{L}+\.?|\p{L}{2,6}[.:]+):?$/u;
 const MIN_LABEL_RATIO = 0.75;
@@ -56,7 +57,17 @@ function markAffix(lines, pattern, { betOf, isTeam, roleOf }) {
 export const markRecurringAffixes = (lines, knowledge) =>
     AFFIXES.reduce((marked, pattern) => markAffix(marked, pattern, knowledge), lines);
 
-export const markCouponNumbers = (lines) => carveAll(lines, COUPON_NUMBER, () => ({ role: "noise" }));
+/** Marks as noise a coupon's number before a bet, and an event's code after one. */
+export function markCouponNumbers(lines) {
+    const precedesDate = (cell) =>
+        lines.some(({ cells }) => cells.includes(cell) && cells[cells.indexOf(cell) + 1]?.role === "date");
+    const marked = carveAll(
+        lines,
+        TRAILING_CODE,
+        ([code], cell) => (code.length > 3 || precedesDate(cell)) && { role: "noise" },
+    );
+    return carveAll(marked, COUPON_NUMBER, () => ({ role: "noise" }));
+}
 
 export function dropPriceLabels(lines, { betOf, isTeam, roleOf }) {
     const cells = lines.flatMap((line) => line.cells.filter((_, index) => line.cells[index + 1]?.isSure));

@@ -250,9 +250,16 @@ function joinStackedTeams(lines, knowledge) {
     return knownPairs.length > 0 ? joinWhere(joined, (pair) => pair.every(isInTeamColumn)) : joined;
 }
 
+/** Joins an unknown away name to the text below it, however that is aligned, if together they are a known team. */
+const completeKnownNames = (lines, { isTeam }) =>
+    joinDownwards(lines, (cell, below) => {
+        const away = FIRM_SEPARATOR.test(cell.text) && getSides(cell)?.away;
+        return away && NAME.test(below.text) && !isTeam(away) && isTeam(`${away} ${below.text}`) && " ";
+    });
+
 /** Joins "Werder Bremen v RB" to the "Leipzig" below it, and "Leverkusen - Roma" to the "Bayer" above it. */
 export function joinWrappedNames(lines, knowledge) {
     const withSeparators = joinAtSeparator(joinAroundSeparatorLine(lines, knowledge), knowledge);
-    const withAwayNames = extendSide(withSeparators, "away", knowledge);
+    const withAwayNames = completeKnownNames(extendSide(withSeparators, "away", knowledge), knowledge);
     return joinStackedTeams(extendSide(withAwayNames, "home", knowledge), knowledge);
 }
