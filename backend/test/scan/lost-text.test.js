@@ -48,7 +48,7 @@ describe("a market is flagged", () => {
         ["the end of its statistic is lost", "MENSAH K. U/O 1.5 TIRI IN      OVER"],
         ["its start is lost", "th Teams to Score: Yes"],
         ["a number before it may be a sign and an O", "20 OVER 2.5"],
-        ["a heading beside it has a word of another market", "Manif. Coppa Etna\nRisultato Esatto: 1-1"],
+        ["a heading beside it has a word of another market", "Each wayy No      Total Goals: Over 1.5"],
         ["it lists one of our bets after a comma", "Last scorer Varga, Total Corners Over 9.5"],
     ])("when %s", (_description, bet) => {
         expect(readRow(bet).market).toBeNull();
@@ -80,6 +80,8 @@ test.each([
     ["MULTIGOL 1-3 SO. CASA      SI", "multigoal_home 1-3"],
     ["Match Goals Band\n1to 3 Goals", "multigoal 1-3"],
     ["SI\nMG OSPITE 1-3 - 19592", "multigoal_away 1-3"],
+    ["G/NG 1 T. GOAL", "btts_1h yes"],
+    ["UNDER 3.5 GOALS\nTOTAL MATCH GOAL S", "goals under 3.5"],
     ["B. T. T. S.      Yes", "btts yes"],
     ["U/ GOAL 3.5      UNDER", "goals under 3.5"],
     ["GOAL/NO GOAL 2T. GOAL", "btts_2h yes"],
@@ -92,10 +94,18 @@ test.each([
     expect(summarizeBet(bet)).toBe(expected);
 });
 
-test("a doubtful article inside a market's name leaves the bet certain", () => {
-    const page = photoOf(createLeg("Entrambe le squadre segnano      Si"));
-    Object.assign(page.lines[1].cells[0], { doubtful: true, doubts: ["le"] });
-    expect(summaryOf(readSlip([page]))).toEqual(["Sevilla/Villarreal btts yes @2.1"]);
+test.each([
+    ["le", "Entrambe le squadre segnano      Si", "btts yes"],
+    ["Yes", "Both Teams To Score: Yes", "btts yes"],
+    ["1T/FINALE", "2/2 - 1T/FINALE", "ht_ft 2/2"],
+    ["(90", "Match Result (90 Mins): Draw", "result X"],
+    ["O", "O Over 8.5      Total Corners", "corners over 8.5"],
+    ["1T", "1X2 1T: X", "? ?"],
+    ["No", "Both Teams To Score: No", "? ?"],
+])("with %s in doubt, %s is read as %s", (word, bet, expected) => {
+    const page = photoOf(createLeg(bet));
+    Object.assign(page.lines[1].cells[0], { doubtful: true, doubts: [word] });
+    expect(summaryOf(readSlip([page]))).toEqual([`Sevilla/Villarreal ${expected} @2.1`]);
 });
 
 test("a payment card is no booking", () => {

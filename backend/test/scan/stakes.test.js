@@ -74,3 +74,9 @@ test("a pick above the label of the slip's type is no stake", () => {
     );
     expect([rows.at(-1).pick, stake]).toEqual(["2", null]);
 });
+
+test("a stain is no leg of a system whose other prices pay the return", () => {
+    const stain = ["~~~~~~~~~~~~~", "~~~~~~~~~~~~~               ~~~~"];
+    const slip = readFooter(...stain, "", "Sistema 2 su 3", "Importo      3,00", "Vincita massima      13,85");
+    expect(slip).toMatchObject({ systemK: 2, rows: { length: 3 } });
+});

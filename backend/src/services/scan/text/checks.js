@@ -55,6 +55,9 @@ const isScrap = ({ teams, bets, price, isStray }) =>
 /** A legible price is in doubt when it is as short as "2.1", or stands beside the price before a boost. */
 const confirmed = (leg) => (leg.price.isLegible ? repriced(leg, leg.price.value, null) : leg);
 
+/** Returns `legs` as they are if the total confirms them: without stains, and with every legible price trusted. */
+export const listSolidLegs = (legs) => legs.filter((leg) => !isScrap(leg)).map(confirmed);
+
 export const isOneBuilder = (legs) => legs.length === 1 && legs[0].bets.length > 1;
 
 /** Adds a blank row for each leg that the slip counts and the image does not show. */
@@ -141,7 +144,7 @@ function listLegSubsets(legs) {
 export function checkPrices(allLegs, printed) {
     const targets = targetsOf(printed);
     const found = assignLastBuilderPrice(dropTotalRows(allLegs, printed), printed.totalOdds, targets);
-    const solid = found.filter((leg) => !isScrap(leg)).map(confirmed);
+    const solid = listSolidLegs(found);
     const isPriced = (legs) => legs.length > 0 && legs.every(({ price }) => price.value !== null);
     const matchesTotal = (legs) => targets.some((target) => fits(legs, target));
     // Where the prices already make the total, what looked like another row was a logo or a stain.

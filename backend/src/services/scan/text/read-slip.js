@@ -1,6 +1,6 @@
 import { exact, product, toMoney } from "@novanta/rules/money/exact.js";
 import { MOST_SELECTIONS } from "@novanta/rules/slips/input.js";
-import { addCountedLegs, checkPrices, checkStake, isOneBuilder } from "./checks.js";
+import { addCountedLegs, checkPrices, checkStake, isOneBuilder, listSolidLegs } from "./checks.js";
 import { createKnowledge } from "./knowledge.js";
 import { assignBankers } from "./legs/bankers.js";
 import { addBlurredConditions } from "./legs/blurred-builders.js";
@@ -129,13 +129,21 @@ const readSeveralBets = (legs, { stake }) => ({
     warnings: ["several_slips"],
 });
 
+/** The result of `checkLegs` for a system, or null for any other slip. */
+function checkSystem(lines, legs, printed) {
+    const system = readSystem(lines, legs, printed);
+    if (!system) return null;
+    const { terms, ...check } = checkSystemPrices(legs, system, printed);
+    return { ...check, createTerms: () => ({ type: "system", offers: {}, warnings: [], ...system, ...terms }) };
+}
+
 /** Returns the checked `legs`, and `createTerms` for the slip's type. `isWhole` means that the prices make the total. */
 function checkLegs(lines, legs, printed) {
     const countedLegs = addCountedLegs(legs, printed);
-    const system = readSystem(lines, countedLegs, printed);
-    if (system) {
-        const { terms, ...check } = checkSystemPrices(countedLegs, system, printed);
-        return { ...check, createTerms: () => ({ type: "system", offers: {}, warnings: [], ...system, ...terms }) };
+    const systemCheck = checkSystem(lines, countedLegs, printed);
+    if (systemCheck) {
+        const solidCheck = !systemCheck.isWhole && checkSystem(lines, listSolidLegs(legs), printed);
+        return solidCheck?.isWhole ? solidCheck : systemCheck;
     }
     if (printed.hasSeveralBets && legs.length > 1) return { legs, createTerms: readSeveralBets };
     return {

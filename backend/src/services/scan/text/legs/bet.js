@@ -5,6 +5,7 @@ import { maxBy, range } from "../../image/numbers.js";
 import { mergeDoubts, textOf } from "../lines/cells.js";
 import { BLANK_BET, inDoubt } from "../wording/read-bet.js";
 import { meaningsOf } from "../wording/senses.js";
+import { listDoubtfulWords } from "./doubtful-words.js";
 
 const MOST_PLAIN_CELLS = 4;
 const MOST_CELLS_OF_OTHER = 4;
@@ -116,25 +117,6 @@ function isAmbiguous({ bet, used }, cells, readUsedCells, teams, { roleOf }) {
     ]);
     const isTwoBets = used.some((_cell, index) => [used.slice(0, index), used.slice(index)].every(isCompleteBet));
     return !bet.hasPick || !teams || isTwoBets || variants.some((variant) => isSound(readUsedCells(variant)));
-}
-
-/** The words that were read with doubt, except a long word of the lexicon and a line that another cell repeats clearly. */
-function listDoubtfulWords(used, { roleOf }) {
-    const isRepeatedLine = (word) =>
-        /^\d+[.,]5$/.test(word) &&
-        used.some(({ text, doubts }) => text.split(" ").includes(word) && !doubts.includes(word));
-    const isDoubtful = (word) =>
-        /\d/.test(word)
-            ? !isRepeatedLine(word)
-            : /\p{L}/u.test(word) && !(/\p{L}{4}/u.test(word) && roleOf(word).isAllKnown);
-    // Before "Over", an "O" changes nothing whether it is a letter or a ring bullet.
-    const isBullet = (word, text) => word === "O" && /^O over/i.test(text);
-    const isInsidePhrase = (word, text) =>
-        roleOf(text).isOnePhrase && roleOf(text).isAllKnown && /^(?:le|di|in|to|on)$/i.test(word);
-    const isFullTime = (word, text) => /^\(?90$/.test(word) && /90 min/i.test(text);
-    const listDoubts = ({ text, doubts }) =>
-        doubts.filter((word) => ![isBullet, isInsidePhrase, isFullTime].some((isHarmless) => isHarmless(word, text)));
-    return used.flatMap(listDoubts).filter(isDoubtful);
 }
 
 function readCells(cells, teams, knowledge, isCondition) {

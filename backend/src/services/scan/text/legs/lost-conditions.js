@@ -38,10 +38,12 @@ function findMissingLines(leg, legs, lines) {
     const hasPeerGap = leg !== legs.at(-1) && legs.length > 2;
     return [...innerRows, ...(hasPeerGap ? [leg.lastRow] : [])].flatMap((row) => {
         const otherRows = (row === leg.lastRow ? allRows : innerRows).filter((other) => other !== row);
-        const surplus = getGapBelow(lines, row) - Math.max(...otherRows.map((other) => getGapBelow(lines, other)));
-        const lineCount = Math.round(surplus / pitch);
+        const surpluses = otherRows.map((other) => (getGapBelow(lines, row) - getGapBelow(lines, other)) / pitch);
+        const surplus = row === leg.lastRow ? Math.min(...surpluses) : median(surpluses);
+        const lineCount = Math.round(surplus);
+        const isWidest = Math.min(...surpluses) > MAX_PITCH_ERROR;
         const fitsLines =
-            lineCount <= MAX_MISSING_LINE_COUNT && Math.abs(surplus / pitch - lineCount) < MAX_PITCH_ERROR;
+            isWidest && lineCount <= MAX_MISSING_LINE_COUNT && Math.abs(surplus - lineCount) < MAX_PITCH_ERROR;
         // A second heading belongs to the footer.
         const endsAtFooter = holds(lines[row + 1], "builder") && cellsOf(leg.lines, "builder").length > 1;
         if (endsAtFooter || !fitsLines || !lines.slice(row, row + 2).some(isConditionLine)) return [];

@@ -55,11 +55,10 @@ function listWords(part) {
         const isUnknown = /^\p{L}/u.test(text) && !isKnown;
         const isDotted = part[start + printed.length] === ".";
         const mayBeShortened = isUnknown || isDotted || CONVENTIONS.has(text) || !/[aeiou]/.test(text);
-        // The "T" of "2T" and the "ACC" of "ACC6" belong to their numbers.
-        const isSuffix =
-            /\d/.test(part[text.length === 1 ? start - 1 : start + printed.length]) &&
-            (text.length === 1 || text === "acc");
-        const readings = mayBeShortened && !isSuffix ? [text, ...findFullWords(text)] : [text];
+        // The "T" of "2 T." is a half, and "ACC6" is a code.
+        const belongsToNumber =
+            text === "t" ? /[12]°? ?$/.test(part.slice(0, start)) : /^acc\d/i.test(part.slice(start));
+        const readings = mayBeShortened && !belongsToNumber ? [text, ...findFullWords(text)] : [text];
         return { text, start, end: start + printed.length, isUnknown, isDotted, readings };
     });
 }

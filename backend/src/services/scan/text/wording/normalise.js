@@ -28,7 +28,7 @@ const FALSE_DIGITS = [
     ],
     [/\b8(?=TTS)/g, "B"],
     [/^(?:01|[3-9][.)]) (?=\p{L}{2})/gu, ""],
-    [/(?<=(?:^|finale )[1X2]) ?[0O] ?(?=(?:[o0]ver|under|(?:no ?)?goa?l|gg|ng)\b.*\b(?:s[iì]|no)$)/gimsu, " O "],
+    [/(?<=(?:^|finale )[1X2]) ?[0O] ?(?=(?:[o0]ver|under|(?:no ?)?goa?l|gg|ng)\b.*\b(?:s[iì]|no):?$)/gimsu, " O "],
     [/(?<=^(?:s[iì]|no)\n[1X2]) ?0 (?=over|under|(?:no ?)?goa?l$)/gimu, " O "],
     [/(?<=\p{L} )0(?= pareggio)|(?<=pareggio )0(?= \p{L})/giu, "o"],
 ];
@@ -77,6 +77,7 @@ const normaliseSymbols = (text) =>
         .replace(NUMBERED_LABEL, "")
         // "OVER O 5" is a line of 0.5 that has lost its decimal separator, not a line of 5.
         .replace(/(?<=(?:ver|under|u\/o) [ol])\s(?=5\b)/gi, ".")
+        .replace(/(?<=(?:TOTAL|MATCH|\.5) (?:GOAL|CORNER|CARD|SHOT)) S$/gm, "S")
         .replace(/\bS[O0](?=\.? (?:CASA|OSP))/g, "SQ")
         .replace(/(?<=^\d)(?=(?:to|or?) (?:\d|more|pi[uù]))/gim, " ")
         .replace(/(?<!\d)0(?=['’]\p{Lu})/gu, "O");
