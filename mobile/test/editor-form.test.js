@@ -5,7 +5,7 @@ import { OFFER_CHANGES, coversOf, draftOf, withRows, withSelection, withType } f
 import { changeRow, keepUnmatched, onMatch, removeRow, toggleBuilder } from "@/components/editor/form/edits";
 import { differsFromPrint, openOffers, openWarnings } from "@/components/editor/form/notes";
 import { reviewOf } from "@/components/editor/form/review";
-import { missingOf, rowOf } from "@/components/editor/form/rows";
+import { findNextFlaggedRow, missingOf, rowOf } from "@/components/editor/form/rows";
 import { suggestionsFor } from "@/components/editor/form/suggestions";
 import { sendingSize } from "@/screens/scan/photoSize";
 import { sampleMatch } from "./support/samples";
@@ -129,6 +129,16 @@ describe("rows", () => {
         expect(reviewOf({ ...start, rows: joined }).flagged).toBe(2);
         expect(reviewOf({ ...start, rows }).potentialReturn).toBe(60);
         expect(removeRow(rows, rows[0]).map(({ group }) => group)).toEqual([null, null]);
+    });
+
+    test("the search for the next flagged row wraps around", () => {
+        const { rows } = draft({ selections: legsAt(null, 2, null, 2) });
+        expect([1, 3].map((startKey) => findNextFlaggedRow(rows, startKey).key)).toEqual([2, 0]);
+    });
+
+    test("a builder's flagged condition comes before its missing price", () => {
+        const { rows } = draft({ selections: [scannedRow({ group: "a" }), scannedRow({ group: "a", pick: null })] });
+        expect(findNextFlaggedRow(rows, 0).key).toBe(1);
     });
 
     test("a player does not follow a row to other teams", () => {

@@ -49,6 +49,16 @@ test("an unknown market is kept in its printed words with one tap", async () => 
     expect(body.selections).toMatchObject([{ matchId: "Inter", market: "other", pick: "U/O 3.5 NUTMEGS: OVER" }]);
 });
 
+test("choosing the reverse fixture asks for the pick again", async () => {
+    const phone = await openScanScreen();
+    await pasteSlip(phone, `Milan - Inter\n${HOME_WIN}\nPuntata 10,00`);
+    await phone.tap(/Inter – Milan/);
+    await phone.tap(/Use Result 2 Milan/);
+
+    const { body } = await phone.account.get(`/slips/${await saveSlip(phone)}`);
+    expect(body.selections).toMatchObject([{ matchId: "Inter", market: "result", pick: "2" }]);
+});
+
 test("completing a row scrolls to the offer of the next flagged row", async () => {
     const phone = await openScanScreen();
     const bets = [UNKNOWN_BET, HOME_WIN, HOME_WIN, HOME_WIN, "U/O 1.5 NUTMEGS: UNDER  2,10"];

@@ -9,7 +9,7 @@ import NumberField from "./NumberField";
 import Suggestions from "./Suggestions";
 
 /** Holds the rows of a bet builder within a larger slip, under their one price. `row` is the first of them. */
-export default function BuilderFrame({ row, crop, priceRef, onChange, onViewPhoto, children, style }) {
+export default function BuilderFrame({ row, crop, priceRef, onChange, onTake, onViewPhoto, children, style }) {
     const { t } = useTranslation("editor");
     const flagged = missingOf(row).includes("groupOdds");
     const price = (
@@ -36,7 +36,7 @@ export default function BuilderFrame({ row, crop, priceRef, onChange, onViewPhot
                     subtitle={t("builder.hint")}
                     trailing={price}
                 />
-                {flagged && <Suggestions row={row} field="groupOdds" onTake={onChange} />}
+                {flagged && <Suggestions row={row} field="groupOdds" onTake={onTake} />}
             </View>
         </View>
     );

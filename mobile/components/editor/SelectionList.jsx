@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "@/assets/themes/theme";
 import { Button, Callout } from "@/components/base";
 import BuilderFrame from "./BuilderFrame";
-import { missingOf } from "./form/rows";
+import { missingOf, needsOnlyGroupOdds } from "./form/rows";
 import PickerSheet from "./pickers/PickerSheet";
 import RowForm from "./RowForm";
 import RowSummary from "./RowSummary";
@@ -51,9 +51,9 @@ export default function SelectionList({
     function drawLeg(leg) {
         const [row] = leg;
         if (!groupOf(row)) return drawRow(row);
-        const { change } = editing.actionsFor(row);
+        const { change, take } = editing.actionsFor(row);
         const isPriceNext = leg.some(
-            (member) => member.key === editing.focus?.key && missingOf(member, slipType)[0] === "groupOdds",
+            (member) => member.key === editing.focus?.key && needsOnlyGroupOdds(member, slipType),
         );
         return (
             <BuilderFrame
@@ -62,6 +62,7 @@ export default function SelectionList({
                 crop={cropOf(row)}
                 priceRef={isPriceNext ? rowRef : null}
                 onChange={change}
+                onTake={take}
                 onViewPhoto={onViewPhoto}
             >
                 {leg.map(drawRow)}

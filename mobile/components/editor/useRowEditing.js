@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { changeRow, newRow, partnerOf, removeRow, toggleBuilder } from "./form/edits";
-import { flaggedRows, missingOf } from "./form/rows";
+import { findNextFlaggedRow, flaggedRows, missingOf, needsOnlyGroupOdds } from "./form/rows";
 import { suggestionsFor } from "./form/suggestions";
 
 const PICKER_OF_FIELD = { matchId: "matchId", market: "market", pick: "market", playerId: "playerId" };
@@ -22,7 +22,7 @@ export function useRowEditing({ rows, slipType, startAdding, onChange, onLastDon
 
     const [unfolded, setUnfolded] = useState([]);
     const [picker, setPicker] = useState(() => (startAdding ? pickerFor(newRow(rows, slipType)) : null));
-    const [focus, setFocus] = useState(() => needOf(flaggedRows(rows, slipType)[0]));
+    const [focus, setFocus] = useState(() => needOf(findNextFlaggedRow(rows, 0, slipType)));
     const [removal, setRemoval] = useState(null);
 
     const unfold = (row) => setUnfolded((keys) => [...new Set([...keys, row.key])]);
@@ -43,10 +43,8 @@ export function useRowEditing({ rows, slipType, startAdding, onChange, onLastDon
         return nextRows;
     }
 
-    /** Focuses the first flagged row from `startKey` on, wrapping around. */
     function focusNextFlaggedRow(nextRows, startKey) {
-        const flagged = flaggedRows(nextRows, slipType);
-        const row = flagged.find(({ key }) => key >= startKey) ?? flagged[0];
+        const row = findNextFlaggedRow(nextRows, startKey, slipType);
         if (!row) return setFocus(null);
         const { key, field } = needOf(row);
         // A row with suggestions gets no caret, so that the keyboard does not open between two taps.
@@ -57,8 +55,8 @@ export function useRowEditing({ rows, slipType, startAdding, onChange, onLastDon
         const row = { ...picker.row, ...changes };
         const nextRows = applyChanges(picker.row, changes);
         openPicker(pickerFor(row));
-        const staysOpen = needOf(row).field || unfolded.includes(row.key);
-        if (staysOpen) setFocus(needOf(row));
+        const needsOwnField = needOf(row).field && !needsOnlyGroupOdds(row, slipType);
+        if (needsOwnField || unfolded.includes(row.key)) setFocus(needOf(row));
         else focusNextFlaggedRow(nextRows, row.key);
     }
 

@@ -74,4 +74,15 @@ export function missingOf(row, slipType) {
     return ASKING_ORDER.filter((field) => missing.includes(field));
 }
 
+/** Whether the row is complete except for the price of its bet builder. */
+export const needsOnlyGroupOdds = (row, slipType) => missingOf(row, slipType)[0] === "groupOdds";
+
 export const flaggedRows = (rows, slipType) => rows.filter((row) => missingOf(row, slipType).length > 0);
+
+/** Returns the first flagged row from `startKey` on, wrapping around. A builder's conditions come before its price. */
+export function findNextFlaggedRow(rows, startKey, slipType) {
+    const flagged = flaggedRows(rows, slipType);
+    const nextRow = flagged.find(({ key }) => key >= startKey) ?? flagged[0];
+    if (!nextRow?.group) return nextRow;
+    return flagged.find((row) => row.group === nextRow.group && !needsOnlyGroupOdds(row, slipType)) ?? nextRow;
+}
