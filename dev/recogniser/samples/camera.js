@@ -45,6 +45,18 @@ function addColourFringes(planes, random) {
     }));
 }
 
+/** Adds soft parallel stripes: the coloured moiré of a photographed screen, or the grey bands of a flickering lamp. */
+function addStripes(planes, random) {
+    const [angle, frequency] = [random.between(0, Math.PI), random.between(0.1, 0.7)];
+    const [depth, channelPhase] = [random.between(0.02, 0.11), random.pick([0, random.between(0, 2)])];
+    const [stepX, stepY] = [frequency * Math.cos(angle), frequency * Math.sin(angle)];
+    return planes.map(({ data, width, height }, channel) => {
+        const getPhase = (index) =>
+            stepX * (index % width) + stepY * Math.floor(index / width) + channel * channelPhase;
+        return { width, height, data: data.map((level, index) => level * (1 + depth * Math.sin(getPhase(index)))) };
+    });
+}
+
 function computeStandardDeviation({ data }) {
     let [total, squareTotal] = [0, 0];
     for (let index = 0; index < data.length; index++) {
@@ -56,7 +68,8 @@ function computeStandardDeviation({ data }) {
 
 /** Returns the three colour `scenePlanes` as a camera records them: lit, blurred, at times sharpened, and with noise. */
 export function photographPlanes(scenePlanes, { maxSigma, hasPatchyShadows }, random) {
-    const planes = random.chance(0.04) ? addColourFringes(scenePlanes, random) : scenePlanes;
+    const fringedPlanes = random.chance(0.04) ? addColourFringes(scenePlanes, random) : scenePlanes;
+    const planes = random.chance(0.08) ? addStripes(fringedPlanes, random) : fringedPlanes;
     const illumination = createIllumination(planes[0], random);
     const light = hasPatchyShadows ? addPatchyShadows(illumination, planes[0], random) : illumination;
     const sigma = 0.2 + maxSigma * random.between(0, 1) ** 2;

@@ -1,5 +1,6 @@
 import { createCanvas } from "@napi-rs/canvas";
 import * as clutter from "./clutter.js";
+import { chooseNote, drawNote } from "./handwriting.js";
 import { drawIcon } from "./icons.js";
 import { createPlane } from "./plane.js";
 import { chooseStyle, drawGlyphs, layOutGlyphs } from "./typeset.js";
@@ -57,11 +58,20 @@ function extractChannels(canvas) {
     });
 }
 
-/** Returns the `glyphs` of a strip, and at times an `icon`, `{ left, size }`, before or after them. */
+/** Returns a handwritten `note` that stands alone or after `glyphs`. */
+function layOutNote(style, left, right, random) {
+    const note = chooseNote(style.capHeight, random);
+    const gap = random.between(4, 25);
+    const glyphs = random.chance(0.3) ? [] : layOutGlyphs(style, left, right - note.width - gap, random);
+    return { glyphs, note: { ...note, left: glyphs.length > 0 ? glyphs.at(-1).right + gap : left } };
+}
+
+/** Returns the `glyphs` of a strip, and at times a `note` or an `icon`, `{ left, size }`, before or after them. */
 function layOutStrip(style, width, random) {
     const chooseMargin = () => random.between(0, random.chance(0.85) ? 11 : width / 3);
     const [left, right] = [chooseMargin(), width - chooseMargin() / 2];
     if (random.chance(0.09)) return { glyphs: [] };
+    if (random.chance(0.06)) return layOutNote(style, left, right, random);
     if (random.chance(0.92)) return { glyphs: layOutGlyphs(style, left, right, random) };
 
     const size = style.capHeight * random.between(1.4, 2.2);
@@ -87,7 +97,7 @@ function flipContext(context, width, height, random) {
  */
 export function drawStrip(families, width, height, random) {
     const style = chooseStyle(families, height, random);
-    const { glyphs, icon } = layOutStrip(style, width, random);
+    const { glyphs, icon, note } = layOutStrip(style, width, random);
 
     const canvas = createCanvas(SUPERSAMPLING * width, SUPERSAMPLING * height);
     const context = canvas.getContext("2d");
@@ -102,6 +112,9 @@ export function drawStrip(families, width, height, random) {
     if (icon) {
         context.fillStyle = random.pick(["#f00", "#f00", "#900", "#0f0"]);
         drawIcon(context, icon, style, random);
+    } else if (note) {
+        context.strokeStyle = random.pick(["#f00", "#900", "#0f0", "#0f0"]);
+        drawNote(context, note, style.baseline - style.capHeight / 2, random);
     } else if (glyphs.length === 0 && random.chance(0.2)) {
         clutter.drawBarcode(scene, random);
     }

@@ -12,12 +12,24 @@ const ICONS = Object.entries(require(`${ICON_DIRECTORY}/glyphmaps/MaterialCommun
     .map(([, codePoint]) => String.fromCodePoint(codePoint));
 GlobalFonts.registerFromPath(require.resolve(`${ICON_DIRECTORY}/Fonts/MaterialCommunityIcons.ttf`), "training-icons");
 
+/** Apps mark an open selection with an empty ring, which is rounder and larger than the letter O. */
+function drawStatusRing(context, size, random) {
+    Object.assign(context, { strokeStyle: context.fillStyle, lineWidth: size * random.between(0.04, 0.1) });
+    context.beginPath();
+    context.arc(size / 2, 0, size * random.between(0.38, 0.46), 0, 2 * Math.PI);
+    context.stroke();
+}
+
 /** Draws a random icon of `size` pixels from `left`, level with the text of `style`. */
 export function drawIcon(context, { left, size }, { baseline, capHeight }, random) {
     context.save();
     context.translate(left, baseline - capHeight / 2);
     context.scale(0.75, 1);
-    Object.assign(context, { font: `${Math.round(size)}px "training-icons"`, textBaseline: "middle" });
-    context.fillText(random.pick(ICONS), 0, 0);
+    if (random.chance(0.2)) {
+        drawStatusRing(context, size, random);
+    } else {
+        Object.assign(context, { font: `${Math.round(size)}px "training-icons"`, textBaseline: "middle" });
+        context.fillText(random.pick(ICONS), 0, 0);
+    }
     context.restore();
 }

@@ -56,6 +56,7 @@ const TOKEN_GENERATORS = [
     (random) => random.pick("€£$@+-*") + generateDecimal(random, 2),
     (random) => generateInteger(random) + random.pick("///-") + generateInteger(random),
     (random) => random.pick("1X2") + random.pick("/-+") + random.pick("1X2"),
+    (random) => `${random.pick("1X2")} ${random.pick("OoeE+")}`,
     (random) => generateInteger(random) + random.pick(["", "", "+", ")", ".", "%", "€", "x"]),
     (random) => Array.from({ length: random.int(2, 3) }, () => generateDigits(random, 2)).join(random.pick("/:-.")),
     (random) => `${String(random.int(0, 23)).padStart(2, "0")}:${random.pick(["00", "15", "30", "45", "28", "56"])}`,
@@ -95,7 +96,7 @@ export function generateText(random, minLength) {
     let text = "";
     while (text.length < minLength) {
         const token = random.chance(wordRate) ? generateWord(random, applyCase) : random.pick(TOKEN_GENERATORS)(random);
-        text += random.chance(0.05) ? random.pick([`(${token})`, `(${token})`, `[${token}]`]) : token;
+        text += random.chance(0.08) ? random.pick([`(${token})`, `(${token})`, `[${token}]`]) : token;
         text += random.chance(0.86)
             ? " "
             : random.pick([": ", ": ", ". ", ", ", ", ", "/", "/", "-", ".", "+", "'", "... "]);
