@@ -32,8 +32,10 @@ test.each([
 
 test.each([
     { text: "(X", expected: "X" },
+    { text: "2.17)", expected: "2.17" },
+    { text: "1,28v", expected: "1,28" },
     { text: "(2.40)", expected: "(2.40)" },
-])("the lone word $text is $expected, as an unpaired parenthesis is a pen's circle", ({ text, expected }) => {
+])("the lone word $text is $expected, without a pen's circle or tick", ({ text, expected }) => {
     const box = { x: 0, y: 0, width: 90, height: 30 };
     expect(describeCell({ words: [{ text }] }, box, []).text).toBe(expected);
 });

@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { isSmudgedCell, listIllegibleRuns, selectSmudges } from "../../src/services/scan/image/smudges.js";
+import { isShading, isSmudgedCell, listIllegibleRuns, selectSmudges } from "../../src/services/scan/image/smudges.js";
 import { ILLEGIBLE } from "../../src/services/scan/model/classes.js";
 
 const createBand = (x, length) => ({ x, y: 100, length, thickness: 20, angle: 0 });
@@ -11,6 +11,15 @@ test("an illegible run has the extent and the mean likelihood of its frames", ()
         { character: ILLEGIBLE, x: 400, endX: 450, frameLikelihoods: [0.5, 1] },
     ];
     expect(listIllegibleRuns(createBand(400, 200), glyphs)).toEqual([createRun(60, 0.75, 425)]);
+});
+
+test.each([
+    { runLevel: 178, expected: true },
+    { runLevel: 140, expected: false },
+])("isShading is $expected for a run of level $runLevel beside text on paper of 180", ({ runLevel, expected }) => {
+    const sheet = { data: new Uint8Array(600 * 200 * 3).fill(runLevel), width: 600, height: 200 };
+    const cell = { band: createBand(400, 100), ground: [180, 180, 180], contrast: 120, lightInk: false };
+    expect(isShading(sheet, createRun(100, 0.9), [cell])).toBe(expected);
 });
 
 describe("selectSmudges", () => {

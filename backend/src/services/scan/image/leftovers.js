@@ -4,7 +4,15 @@ import { measureInk } from "./ink.js";
 import { findMarks } from "./marks.js";
 import { mergeMissedCells, readGapText, readMarks } from "./missed-text.js";
 import { maxBy } from "./numbers.js";
-import { addInkRatio, isSmudgedCell, joinSmudges, measureCoarseInk, probeUnreadInk, selectSmudges } from "./smudges.js";
+import {
+    addInkRatio,
+    isShading,
+    isSmudgedCell,
+    joinSmudges,
+    measureCoarseInk,
+    probeUnreadInk,
+    selectSmudges,
+} from "./smudges.js";
 import { isLegible } from "./verdict.js";
 
 /** A screen can hold both dark and light text, and each polarity is sought near cells of that polarity. */
@@ -52,7 +60,10 @@ export async function readRemainingInk(networks, { sheet, blackInkSheet, isOnPap
         missedCells.push(...(await readMarks(networks, sheet, marks, detectedCells, ink)));
 
         const cells = [...detectedCells, ...missedCells];
-        const addRuns = (runs) => illegibleRuns.push(...runs.map((run) => addInkRatio(run, cells, blackInkMap)));
+        const addRuns = (runs) => {
+            const inkRuns = runs.filter((run) => !isShading(sheet, run, cells));
+            illegibleRuns.push(...inkRuns.map((run) => addInkRatio(run, cells, blackInkMap)));
+        };
         addRuns(gaps.illegibleRuns);
         const unreadInk = { marks, coarseInkMap, cells, knownSmudges: listSmudges(cells), isInScope };
         addRuns(await probeUnreadInk(networks, blackInkSheet, unreadInk, ink));

@@ -25,22 +25,36 @@ export const scoreLegibility = (glyphs) => sum(glyphs.filter(isAlphanumeric).map
 /** Returns a strip of the middle of `band`, in the one of its two reading directions that is nearer to `angle`. */
 export function cutSampleStrip(photo, band, angle, stretch = 1) {
     const length = Math.min(band.length, band.thickness * SAMPLE_LENGTH);
-    return cutStrip(photo, { ...band, length, angle: angle + turnBetween(angle, band.angle) }, stretch);
+    // The centre of a curved band lies off its text.
+    const middle = band.spine.length > 2 ? band.spine[Math.floor(band.spine.length / 2)] : band;
+    return cutStrip(
+        photo,
+        { ...band, x: middle.x, y: middle.y, length, angle: angle + turnBetween(angle, band.angle) },
+        stretch,
+    );
 }
 
 /** A rule of asterisks can read as one letter repeated, in either direction. */
 const listDistinctGlyphs = (glyphs) => [...new Map(glyphs.map((glyph) => [glyph.shape, glyph])).values()];
 
-/** Reads `bands` in both directions until one is clearly more legible, and returns its `angle` and `readings`. */
-async function readUpright(networks, photo, bands, direction) {
+/** Reads `bands` in both directions until one is clearly more legible. Returns its `angle`, `readings` and `lead`. */
+async function compareDirections(networks, photo, bands, direction, modelName) {
     const candidates = [direction, direction + Math.PI].map((angle) => ({ angle, readings: [] }));
     const getScore = ({ readings }) => scoreLegibility(readings.flatMap(listDistinctGlyphs));
+    const getLead = () => Math.abs(getScore(candidates[0]) - getScore(candidates[1]));
     for (const band of bands.slice(0, UPRIGHT_SAMPLES)) {
-        const readBand = (angle) => networks.recognise(cutSampleStrip(photo, band, angle));
+        const readBand = (angle) => networks.recognise(cutSampleStrip(photo, band, angle), modelName);
         await Promise.all(candidates.map(async ({ angle, readings }) => readings.push(await readBand(angle))));
-        if (Math.abs(getScore(candidates[0]) - getScore(candidates[1])) > CLEAR_LEAD) break;
+        if (getLead() > CLEAR_LEAD) break;
     }
-    return maxBy(candidates, getScore);
+    return { ...maxBy(candidates, getScore), lead: getLead() };
+}
+
+async function readUpright(networks, photo, bands, direction) {
+    const slipResult = await compareDirections(networks, photo, bands, direction, "slip");
+    if (slipResult.lead > CLEAR_LEAD) return slipResult;
+    const generalResult = await compareDirections(networks, photo, bands, direction, "general");
+    return maxBy([slipResult, generalResult], ({ lead }) => lead);
 }
 
 /** Squeezing a wide face saves time, and stretching a narrow one keeps its double letters apart. */

@@ -4,7 +4,8 @@ import { getMeanDepth, measureInk } from "./ink.js";
 import { joinNeighbours } from "./join.js";
 import { cellsNear, findMarks } from "./marks.js";
 import { getMean, median } from "./numbers.js";
-import { locateGlyphs } from "./strip.js";
+import { getBackgroundColour } from "./raster.js";
+import { MEASURING_STRETCH, cutStrip, locateGlyphs } from "./strip.js";
 import { isCertain } from "./verdict.js";
 
 // Heavy blur melts a row's lines into one cloud, which shows as text would if it were this much larger.
@@ -21,6 +22,8 @@ const LONG_RUN_LIMITS = { minLikelihood: 0.9, minLength: 10 };
 const BLURRED_LINE_LIMITS = { minLikelihood: 0.95, minLength: 4 };
 // Blur spreads the ink of text but keeps most of it. A halo or a tint has far less.
 const MIN_INK_RATIO = 0.45;
+// Relative to the contrast of the text beside it. Blurred print measures 0.2 or more.
+const MAX_SHADING_CONTRAST = 0.1;
 const NEARBY_CELL_COUNT = 5;
 // Mottled light gives many faint, unlikely runs, and a few short likely ones.
 const MAX_UNLIKELY_RUN_COUNT = 7;
@@ -67,6 +70,15 @@ export const isSmudgedCell = ({ words }) =>
 
 const meetsLimits = ({ likelihood, length, thickness }, { minLikelihood, minLength }) =>
     likelihood > minLikelihood && length > minLength * thickness;
+
+/** Whether `run` has the colour of the paper behind a cell that it touches, as a band of shade or a soft fold has. */
+export function isShading(sheet, run, cells) {
+    const cell = cells.find(({ band }) => joinNeighbours([band, run], RUN_PADDING, Infinity).length === 1);
+    if (!cell) return false;
+    const middleStrip = cutStrip(sheet, { ...run, thickness: run.thickness / 2 }, MEASURING_STRETCH);
+    const darkening = cell.ground[1] - getBackgroundColour(middleStrip)[1];
+    return (cell.lightInk ? -darkening : darkening) < MAX_SHADING_CONTRAST * cell.contrast;
+}
 
 /** Returns `run` with its `inkRatio`: its darkness in `inkMap` relative to that of the nearest `cells`. */
 export function addInkRatio(run, cells, inkMap) {

@@ -3,6 +3,8 @@ import { grow, intersect } from "./boxes.js";
 import { median } from "./numbers.js";
 
 const PRICE = /^[@+-]?\d[\d.,/]+$/;
+const CIRCLED_VALUE = /^\(([\dX][\dX.,/]*|SI|NO|GG|NG)$/;
+const MARKED_PRICE = /^(\d+[.,]\d\d)[)vV]$/;
 const CERTAIN = 0.75;
 const HIGHLIGHT_DISTANCE = 45;
 
@@ -44,10 +46,10 @@ const isStruckPrice = ({ text, struck }) => struck && PRICE.test(text);
 /** A tick in black ink before a price is read as a doubtful V. */
 const isTick = ({ text, doubtful }, nextWord) => doubtful && /^[Vv/]$/.test(text) && PRICE.test(nextWord?.text);
 
-/** A side of a pen's circle around a pick or a price is read as a parenthesis that has no pair. */
-function removeCircleArc(words) {
-    const text = words.length === 1 && /^\(([\dX][\dX.,/]*|SI|NO|GG|NG)$/.exec(words[0].text)?.[1];
-    return text ? [{ ...words[0], text }] : words;
+/** A side of a pen's circle is read as a parenthesis that has no pair, and a tick that touches a price as a v. */
+function removePenMark(words) {
+    const match = words.length === 1 && (CIRCLED_VALUE.exec(words[0].text) ?? MARKED_PRICE.exec(words[0].text));
+    return match ? [{ ...words[0], text: match[1] }] : words;
 }
 
 /** Removes each struck price that another price replaces, and the arrow between the two. */
@@ -61,7 +63,7 @@ function removeReplacedPrices(words) {
 
 /** Returns a cell in the page's format. `doubts` are the words that may be misread or truncated. */
 export function describeCell(cell, box, smudges) {
-    const printedWords = removeCircleArc(
+    const printedWords = removePenMark(
         removeReplacedPrices(cell.words.filter((word, index) => !isTick(word, cell.words[index + 1]))),
     );
     const words = markTruncatedWords(printedWords, box, smudges);
