@@ -117,6 +117,18 @@ describe("the slip's own print is on the paper", () => {
         expect(await countOnPaper([TABLE, SLIP, fold], bands)).toBe(SLIP_LINES.length);
     });
 
+    test("beyond a fold at which only one side fades out", async () => {
+        const fold = { ...SLIP, top: 693, bottom: 697, level: GREY };
+        const whiteCorner = { ...WHITE_TABLE, left: SLIP.right, top: fold.top };
+        const bands = [...SLIP_LINES, ...createPrices(140, 67)];
+        expect(
+            await countOnPaper(
+                [TABLE, whiteCorner, { ...SLIP, bottom: HEIGHT }, fold],
+                [...bands, createBand(400, 725, 380, 0.1)],
+            ),
+        ).toBe(SLIP_LINES.length + 1);
+    });
+
     test("above and below a printed frame when the paper's sides do not show", async () => {
         const frame = addOutline({ ...SLIP, top: 335, bottom: 665 });
         expect(await countOnPaper([WHITE_TABLE, ...frame], SLIP_LINES)).toBe(SLIP_LINES.length);

@@ -4,6 +4,8 @@ import { LINE } from "./edges.js";
 import { sum } from "./numbers.js";
 
 const OUTER_DEPTHS = [-LINE, -3 * LINE];
+// A side that runs on this far beyond a line shows that the line is a fold or a printed rule.
+const CONTINUING_DEPTHS = [2 * LINE, -7 * LINE];
 const NEAREST_TEXT_DEPTH = 6 * LINE;
 const ANGLE_RADIUS = 5 * LINE;
 // In radians.
@@ -37,6 +39,7 @@ function continuesSlip(end, sides, bands) {
 /** Returns the ends of the paper that have other print beyond them. A fold or a printed frame shows fewer signs. */
 export function findEnds({ bands, horizontal }, sides, isCluttered) {
     function isEndOfPaper(end) {
+        if (sides.some((side) => isVisibleAt(side, end, CONTINUING_DEPTHS))) return false;
         const signs = [...sides.map((side) => stopsAt(side, end)), isCluttered, !continuesSlip(end, sides, bands)];
         return signs.filter(Boolean).length >= MIN_SIGN_COUNT;
     }
