@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
-import { readPhotos } from "./typed-pages.js";
+import { readSlip } from "../../src/services/scan/text/read-slip.js";
+import { photoOf, readPhotos } from "./typed-pages.js";
 
 const createLeg = (match) => `${match}\n1X2: 1     2,00`;
 const BANKERS = ["Torino - Roma", "Lazio - Como"].map(createLeg);
@@ -28,4 +29,13 @@ test("a section of bankers with no end leaves the size missing", () => {
 
 test('"Banker selection" below a leg marks only that leg', () => {
     expect(listBankers(readSystem(BANKERS[0], "  Banker selection", ...VARIABLE_LEGS))).toEqual(["Torino"]);
+});
+
+test("a legend makes an asterisk the mark of a banker", () => {
+    const page = photoOf(
+        [createLeg("Torino - Roma †"), ...VARIABLE_LEGS, "† = evento fisso", "Sistema 2 su 3"].join("\n"),
+    );
+    // `photoOf` removes asterisks, as chat messages use them for emphasis.
+    for (const cell of page.lines.flatMap(({ cells }) => cells)) cell.text = cell.text.replace("†", "*");
+    expect(listBankers(readSlip([page]))).toEqual(["Torino"]);
 });

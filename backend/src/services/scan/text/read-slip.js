@@ -11,7 +11,7 @@ import { flagFadedMarkets, splitMergedLegs } from "./legs/inner-gaps.js";
 import { addCountedConditions, addFadedConditions, addMergedConditions } from "./legs/lost-conditions.js";
 import { restoreLostLegs } from "./legs/lost-legs.js";
 import { dropUncountedRows, positionMissingLeg } from "./legs/missing-leg.js";
-import { confirmStatements, flagOutliers, flagStrayNames } from "./legs/outliers.js";
+import { confirmStatements, flagCaptionedBets, flagOutliers, flagStrayNames } from "./legs/outliers.js";
 import { completeAwayNames, releaseIdleLines, trimEdgeLegs, trimToCommonShape } from "./legs/shape.js";
 import { addStrayBets } from "./legs/strays.js";
 import { assignSharedMarkets, assignSharedMatches, placingDate, withDates } from "./legs/surroundings.js";
@@ -71,6 +71,7 @@ function readLegs(slipLines, knowledge, isTyped) {
         completeAwayNames,
         assignSharedMarkets,
         flagOutliers,
+        flagCaptionedBets,
         flagStrayNames,
         confirmStatements,
         addStrayBets,

@@ -11,6 +11,9 @@ const MAX_ROW_DISTANCE = 4;
 const MAX_ATTEMPT_COUNT = 4;
 /** Bookmakers name their own variants of a market with these. */
 const RULE_VARIANT = /\b(?:plus|ultra|duo|special[ei]?|tempi supplementari|extra time)\b/i;
+const MINUTE_RANGE = /(?:primi|ultimi|first|last|after|dopo|\d ?-) ?\d+ ?(?:min|')/i;
+
+const getForm = ({ text }) => text.split(":")[0].replace(/\d+/g, "#");
 
 /** Groups the text cells around `legs` by their position relative to the match line, and by their text without digits. */
 function listRecurringGroups(legs, lines) {
@@ -23,7 +26,7 @@ function listRecurringGroups(legs, lines) {
             if (Math.abs(row - matchRow) > MAX_ROW_DISTANCE && !leg.lines.includes(line)) return;
             for (const cell of cellsOf([line], "wording", "plain")) {
                 addCell(`${row - matchRow} ${line.cells.indexOf(cell)} ${line.cells.length}`, cell);
-                addCell(cell.text.split(":")[0].replace(/\d+/g, "#"), cell);
+                addCell(getForm(cell), cell);
             }
         });
     }
@@ -32,21 +35,24 @@ function listRecurringGroups(legs, lines) {
 }
 
 const areIdentical = (cells) => cells.every(({ text }) => text === cells[0].text);
+const haveOneForm = (cells) => cells.every((cell) => getForm(cell) === getForm(cells[0]));
+const isUnsupported = (bet) => isUnresolved(bet) || bet.market === "other";
 
-/** The recurring groups that are in unresolved legs, and in which no cell is a team or part of a readable bet. */
+/** The recurring groups that spoil a bet, and in which no cell is a team or part of one of our markets. */
 function listCaptionCandidates(legs, lines, { betOf, isTeam, roleOf }) {
-    const findLeg = (cell) => legs.find((leg) => leg.lines.some(({ cells }) => cells.includes(cell)));
-    const isInUnresolvedLeg = (cell) => findLeg(cell)?.bets.some(isUnresolved);
-    const isUsed = (cell) =>
-        isTeam(cell.text) || findLeg(cell)?.bets.some((bet) => !isUnresolved(bet) && bet.words.includes(cell.text));
+    const listBets = (cell) => legs.find((leg) => leg.lines.some(({ cells }) => cells.includes(cell)))?.bets ?? [];
+    const listUsingBets = (cell) => listBets(cell).filter((bet) => !isUnresolved(bet) && bet.words.includes(cell.text));
+    const changesMarket = ({ text }) => [QUALIFIER, RULE_VARIANT, MINUTE_RANGE].some((pattern) => pattern.test(text));
     const isBetText = ({ text }) => (betOf([text]).named && !betOf([text]).doubts.market) || roleOf(text).isAllKnown;
     return listRecurringGroups(legs, lines).filter((cells) => {
-        if (
-            !cells.some(isInUnresolvedLeg) ||
-            cells.some((cell) => isUsed(cell) || [QUALIFIER, RULE_VARIANT].some((pattern) => pattern.test(cell.text)))
-        )
-            return false;
-        return !cells.some(isBetText) || (areIdentical(cells) && betOf([cells[0].text]).doubts.market);
+        if (!cells.flatMap(listBets).some(isUnsupported)) return false;
+        if (cells.some((cell) => isTeam(cell.text) || changesMarket(cell))) return false;
+        const usingBets = cells.flatMap(listUsingBets);
+        if (!haveOneForm(cells)) return usingBets.length === 0 && !cells.some(isBetText);
+        // A statistic that we cannot settle may recur in every leg too.
+        const mayBeMarket =
+            areIdentical(cells) && roleOf(cells[0].text).isAllKnown && !betOf([cells[0].text]).doubts.market;
+        return usingBets.every(isUnsupported) && !mayBeMarket && !cells.some(({ text }) => isSound(betOf([text])));
     });
 }
 
@@ -69,7 +75,7 @@ function isImprovement(retriedLegs, legs, isLabel) {
 
 /** Returns `{ legs, lines }`, where each caption that kept a bet from being read has become noise. */
 export function findLegsWithoutCaptions(lines, knowledge, legs = findLegs(lines, knowledge)) {
-    if (!legs.some(({ bets }) => bets.some(isUnresolved))) return { legs, lines };
+    if (!legs.some(({ bets }) => bets.some(isUnsupported))) return { legs, lines };
     const groups = listCaptionCandidates(legs, lines, knowledge).slice(0, MAX_ATTEMPT_COUNT);
     for (const cells of groups.length > 1 ? [...groups, groups.flat()] : groups) {
         const retriedLines = mapCells(lines, (cell) => (cells.includes(cell) ? { ...cell, role: "noise" } : cell));

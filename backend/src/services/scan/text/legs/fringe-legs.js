@@ -13,8 +13,12 @@ const isPricedBet = ({ bets, lines }) =>
 const hasAmount = (lines) =>
     cellsOf(lines, "total").some(({ field, value }) => value && ["stake", "potentialReturn"].includes(field));
 
+const isHeader = (lines) =>
+    cellsOf(lines, "terms").length > 0 &&
+    lines.some(({ cells }) => cells.some((cell) => cell.isColumnHeader || cell.isStamp || cell.isPlacing));
+
 /**
- * Whether `row` lies beyond every stake and return, as seen from `legs`. There, words of a bet are a payment ("Debit
+ * Whether `row` lies above the header or beyond every stake and return, as seen from `legs`. There, words of a bet are a payment ("Debit
  * card") or a promotion, unless the nearest leg lacks them.
  */
 export function isBeyondTotals(row, legs, lines) {
@@ -24,7 +28,7 @@ export function isBeyondTotals(row, legs, lines) {
         ? [lines.slice(nearestLeg.lastRow + 1, row), lines.slice(row + 1)]
         : [lines.slice(row + 1, nearestLeg.firstRow), lines.slice(0, row)];
     const isComplete = nearestLeg.price.box && !nearestLeg.bets.every(isUnresolved);
-    return isComplete && hasAmount(innerLines) && !hasAmount(outerLines);
+    return isComplete && (hasAmount(innerLines) || (!isBelow && isHeader(innerLines))) && !hasAmount(outerLines);
 }
 
 /** Drops the legs beyond the totals that have no sure match, known team or blur. */
@@ -55,10 +59,7 @@ export function dropFringeLegs(foundLegs, lines, knowledge) {
 /** A leg above the slip's type and time stamp may belong to another slip that lies beside it. */
 export function flagLegsAboveHeader(legs, lines) {
     const headerRow = lines.findIndex((line) => holds(line, "terms"));
-    const isHeader = listNearbyLines(lines, headerRow, 2).some(({ cells }) =>
-        cells.some((cell) => cell.isColumnHeader || cell.isStamp || cell.isPlacing),
-    );
     const legsAbove = legs.filter(({ lastRow }) => lastRow < headerRow);
-    if (!isHeader || legsAbove.length > legs.length / 2) return legs;
+    if (!isHeader(listNearbyLines(lines, headerRow, 2)) || legsAbove.length > legs.length / 2) return legs;
     return legs.map((leg) => (legsAbove.includes(leg) ? { ...leg, needsTotal: true } : leg));
 }

@@ -1,6 +1,7 @@
 // A slip prints all of its legs alike, so a leg that differs from the rest has lost a line or taken its neighbor's.
 import { cellsOf, holds } from "../lines/cells.js";
 import { inDoubt } from "../wording/read-bet.js";
+import { isOtherBet } from "./alternatives.js";
 import { isSound, isUnresolved } from "./bet.js";
 
 const MIN_PEER_COUNT = 2;
@@ -36,6 +37,20 @@ export function flagStrayNames(legs, _lines, { isTeam }) {
         if (!leg.teams || hasMatchCell(leg) || peers.length === 0 || !peers.every(hasMatchCell)) return leg;
         if (Object.values(leg.teams).some(isTeam) || isInMatchColumn(leg, peers)) return leg;
         return { ...leg, teams: leg.bets.every(isUnresolved) ? null : leg.teams, isPairingUnclear: true };
+    });
+}
+
+/** Flags an "other" bet that is one of ours on one side of its match, as the text beyond may be a caption. */
+export function flagCaptionedBets(legs, _lines, { betOf }) {
+    return legs.map((leg) => {
+        const matchRow = leg.lines.findIndex((line) => holds(line, "match"));
+        if (!isOtherBet(leg) || matchRow < 0) return leg;
+        const isWholeBet = (side) => {
+            const texts = cellsOf(side, "wording", "mark", "plain").map(({ text }) => text);
+            return texts.length > 0 && isSound(betOf(texts, leg.teams));
+        };
+        const sides = [leg.lines.slice(0, matchRow), leg.lines.slice(matchRow + 1)];
+        return sides.some(isWholeBet) ? { ...leg, bets: [inDoubt(leg.bets[0], "ambiguous")] } : leg;
     });
 }
 

@@ -17,6 +17,9 @@ const VARIABLE_SECTION = wholly(
     `${LEGS} (?:variabili|varianti|combinabili|combinat[ei]|liber[ei]|altr[ei]|non fiss[ei]|(?:in|a|del) sistema|a girare
     |non-? bankers?|others?|perm(?:ed|s)|variables?|remaining) ${LEGS}(?: \\(\\d+)?`,
 );
+const ASTERISK_LEGEND = wholly(
+    "(?:denotes (?:a )?|indica (?:un[a]? )?)?(?:evento |selezione )?(?:fiss[aoe]|bankers?)(?: selection)?",
+);
 const ANSWER = /^(?:s[iì]|yes|no)$/i;
 
 /** Joins a form's "Banker" to the "Yes" or "No" beside it. */
@@ -35,6 +38,19 @@ function markBankerColumn(lines) {
     return mapFreeCells(lines, (cell) => {
         if (!header || cell.box.y < header.box.y || cell.text.length > 3 || !overlap(header, cell)) return cell;
         return { ...cell, role: /^no?$/i.test(cell.text) ? "noise" : "banker" };
+    });
+}
+
+/** Where a legend such as "* = fissa" defines it, an asterisk on another line is a mark. */
+function markAsterisks(lines) {
+    const legend = lines.findLast(({ hasAsterisk }) => hasAsterisk);
+    if (!legend || !ASTERISK_LEGEND.test(textOf(legend.cells))) return lines;
+    if (lines.some((line) => line !== legend && textOf(line.cells).search(BANKER_WORD) >= 0)) return lines;
+    if (lines.filter(({ hasAsterisk }) => hasAsterisk).length < 2) return lines;
+    return lines.map((line) => {
+        if (line === legend) return { ...line, cells: line.cells.map((cell) => ({ ...cell, role: "noise" })) };
+        const mark = { ...line.cells[0], text: "*", role: "banker" };
+        return line.hasAsterisk ? { ...line, bulleted: false, cells: [mark, ...line.cells] } : line;
     });
 }
 
@@ -58,7 +74,7 @@ export function markBankers(lines, { isTeam, roleOf }) {
     }
     const marked = [BANKER_WORD, LETTER_MARK, ...(isSystem ? [SYSTEM_MARK] : [])].reduce(
         (result, pattern) => carveAll(result, pattern, describeMark),
-        markBankerColumn(lines).map(joinAnswer).map(markSectionHeading),
+        markBankerColumn(markAsterisks(lines)).map(joinAnswer).map(markSectionHeading),
     );
 
     // A lone letter is easily misread, so another one in the column of the marks is a mark too, or a lookalike of one.

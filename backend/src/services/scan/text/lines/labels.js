@@ -7,7 +7,7 @@ import { COUNTRY_CODES, HALF_AND_FULL } from "./teams.js";
 
 const COLON_LABELS = `(?:your |my )?(?:pick|selection|choice|prediction)|(?:(?:la |il )?tu[ao] )?(?:scelta|pronostico)|^(?:la tua )?giocata
     |^(?:your )?bet(?: type| on)?|tipo|type|market|tip|event|match|mercato|pronostico|selezione|^outcome|^game
-    |(?:tipo )?scomm(?:essa|[.])?|evento|partita|avvenimento|^gioco|^classe|^(?:player|giocatore|linea|side|period[o]?|option|opzione)`;
+    |(?:tipo )?scomm(?:essa|[.])?|evento|partita|avvenimento|^gioco|^tipp(?:/esito)?|^classe|^(?:player|giocatore|linea|side|period[o]?|option|opzione)`;
 const BARE_LABELS = `pick|outcome|market|mkt|selection|sel|fixture|event|backing|(?:you )?(?:backed|picked)|hai scelto|kick.?off|starts?|evento|ev|avv|partita|incontro|gara|inizio
     |tipo|mercato|merc|pronostico|pron|selezione|scelta`;
 const FIELD_LABEL = new RegExp(

@@ -10,7 +10,7 @@ import { restoreFalseTerms, restoreFalseTotals } from "./false-totals.js";
 import { joinLabelledTeams } from "./labelled-teams.js";
 import { markFieldLabels } from "./labels.js";
 import { dropCrosses, dropIcons, dropLoneRowNumber, dropRowNumbers, dropRules } from "./margins.js";
-import { dropWatermarks, markEarlyPayouts, markNoise, markPayoutBadges } from "./noise.js";
+import { dropWatermarks, markReturnBadges, markNoise, markPayoutBadges } from "./noise.js";
 import { markOutrights } from "./outrights.js";
 import { markPeriods } from "./periods.js";
 import { markLegTotals, markLoneTotal } from "./price-or-total.js";
@@ -37,7 +37,7 @@ export function markLines(page, index, knowledge) {
         dropWatermarks,
         markBuilderHeadings,
         markSystemHeader,
-        markEarlyPayouts,
+        markReturnBadges,
         markTotals,
         restoreFalseTotals,
         markTerms,

@@ -8,21 +8,21 @@ const FURNITURE =
     wholly(`(?:evento?|leg|selezione|selection) 1 (?:di|of) 1|open|pending|(?:not |un)settled|unavailable|suspended|paid out|accepted|to run|vendut[ao]|(?:modifica|piazza) scommessa|cancella tutto|running|live|in-? play|void|new|apert[ao]|in corso|in attesa|accettat[ao]|prematch|sport|sports
     |(?:my |open |settled |all |edit |place )bets?|(?:clear )?bet (?:slip|placed)|(?:load |share )?booking code|codice prenotazione|(?:bet )?receipt|share|remove(?: all)?|clear(?: all)?|delete|close|done|rebet
     |(?:see|show|hide|view) (?:more|less|legs|details|selections|picks|options|stats)|reuse selections?|(?:ticket|bet) details|watch live|box score|play-by-play|no return
-    |gioca(?: ora)?|scommetti(?: ora)?|prenota|svuota(?: tutto)?|condividi|(?:rimuovi|elimina)(?: tutt[oe])?|(?:mostra|nascondi) (?:opzioni|dettagli|selezioni|eventi)|chiudi|rigioca|dettaglio?|statistiche
+    |(?:match )?stats|h2h|pre-? match|da giocare|segui live|in s?vantaggio|gioca(?: ora)?|scommetti(?: ora)?|prenota|svuota(?: tutto)?|condividi|(?:rimuovi|elimina)(?: tutt[oe])?|(?:mostra|nascondi) (?:opzioni|dettagli|selezioni|eventi)|chiudi|rigioca|dettaglio?|statistiche
     |(?:la (?:mia|tua) )?schedina|ricevuta|(?:il (?:mio|tuo) )?biglietto|le mie (?:scommesse|giocate)|carrello|singol[ae]|singles?|multipl[ae]|sistemi`);
 
 const BADGES =
     anywhere(`not start(?:ed)?|match tracker|super odds|2 goals ahead|enhanced (?:prices?|odds)|2 up(?! [&])|(?:odds |price |super |acca )boost|boost(?:ed)?
     |quota maggiorata|cash out(?: available| disponibile| unavailable)?|acca (?:insurance|freeze)|player must start
     |best (?:odds|price)(?: guaranteed)?|win only|(?:each-? way|e/w)[: ]*no|90 min(?:ute)?s only|was \\d+[/.]\\d+|(?:round|turno|week) \\d+
-    |(?:starts in|(?:inizia )?tra) \\d.*|(?:min )?\\d+ (?:legs?|selections|selezioni|eventi|picks)`);
+    |^\\d+[dhg] \\d+[hm]$|^min \\d$|(?:starts in|(?:inizia )?tra) \\d.*|(?:min )?\\d+ (?:legs?|selections|selezioni|eventi|picks)`);
 
 const CODE_LABEL = loosely(
     `pal(?:insesto)?(?: / avv)?|avv(?:enimento)?|ev|(?:game|bet|ticket|event) id|id|(?:booking )?code|cod(?:ice)?|(?:bet )?ref|cc|nc|pv|tm|ib
     |(?:slip|ticket|receipt|serial|shop|branch|till|term(?:inale?)?|op(?:eratore?)?|cassa|biglietto|ric(?:evuta)?|concessione|agenzia)(?: n[or°]?)?`,
 );
 const CODES = new RegExp(
-    `(?<!\\p{L})${CODE_LABEL}(?:[\\s.:#-]+[a-z/]*|)\\d[\\da-z/-]*|(?<![\\w.,+/-])\\d{4,}(?:[/-]\\d+)+|(?<![\\p{L}.])(?:[pa][.:]|n[or]?[.°]) ?\\d{3,}(?:[/-]\\d+)*|^#?\\d{4,}(?:[\\s/-]+\\d{3,})*$`,
+    `(?<!\\p{L})${CODE_LABEL}(?:[\\s.:#-]+[a-z/]*|)\\d[\\da-z/-]*|(?<![\\w.,+/-])\\d{4,}(?:[/-]\\d+)+|(?<![\\p{L}.])(?:[pa][.:]|n[or]?[.°]) ?\\d{3,}(?:[/-]\\d+)*|^\\p{L}{2,4}\\.\\d{3,}(?= )|^#?\\d{4,}(?:[\\s/-]+\\d{3,})*$`,
     "giu",
 );
 
@@ -102,9 +102,14 @@ export function dropWatermarks(lines, { isTeam, roleOf }) {
 }
 
 const EARLY_PAYOUT = anywhere("early payout|pagamento anticipato");
+const LIVE_STATUS = /^(?:winning|losing)$/i;
 
-/** Runs before the totals are marked, as "payout" also labels the return. */
-export const markEarlyPayouts = (lines) => carveAll(lines, EARLY_PAYOUT, noise);
+/** Runs before the totals are marked, as "payout" and "winning" also label the return. */
+export function markReturnBadges(lines) {
+    const isStatus = (cell, { cells }) => LIVE_STATUS.test(cell.text) && cells.length > 1 && cell === cells.at(-1);
+    const marked = mapFreeCells(lines, (cell, line) => (isStatus(cell, line) ? { ...cell, role: "noise" } : cell));
+    return carveAll(marked, EARLY_PAYOUT, noise);
+}
 
 const PAYOUT_BADGE = /(?<=^|\p{L} ?)\(?\+2\)?$/gu;
 
@@ -173,7 +178,8 @@ export function markNoise(lines, { roleOf }) {
         return isNoise ? { ...cell, ...noise() } : cell;
     });
     // Alone before a price, "Final Score: 1-1" is the bet.
-    const isScoreBet = ({ cells }) => /^(?:final score|risultato)\W*\d ?[-:] ?\d \W*\d+[.,/]\d+$/i.test(textOf(cells));
+    const isScoreBet = ({ cells }) =>
+        /^(?:(?:final )?score|risultato)\W*\d ?[-:] ?\d \W*\d+[.,/]\d+$/i.test(textOf(cells));
     return plain.flatMap((line) =>
         [BADGES, CODES, ...(isScoreBet(line) ? [] : [SCORE])].reduce(
             (marked, pattern) => carveAll(marked, pattern, noise),

@@ -157,7 +157,10 @@ function markOffer(line) {
     const prices = cellsOf([line], "price");
     const book = sum(prices.map(({ value }) => 1 / value));
     const isOffer =
-        prices.length === 3 && line.cells.filter(({ role }) => !role).length <= 1 && book > 1 && book < 1.15;
+        prices.length === 3 &&
+        line.cells.filter(({ role, text }) => !role && text.length > 1).length <= 1 &&
+        book > 1 &&
+        book < 1.15;
     return isOffer ? { ...line, cells: line.cells.map((cell) => ({ ...cell, role: "noise" })) } : line;
 }
 

@@ -7,7 +7,9 @@ const PERIOD = anywhere(
     "[hf]t|h[12]|[12]°? [ht]|(?:1st|2nd|first|second) half|(?:[12]°?|primo|secondo) tempo|(?:half|full)-? time|intervallo|finale?",
 );
 const SCORE = /(?<![\d.])\d\d? ?[-:] ?\d(?![\d.])/g;
-const LIVE_WORD = anywhere("live|in-? play|in corso|started|ended|finished|terminat[ao]");
+const LIVE_WORD = anywhere(`live|in-? play|in corso|started|ended|finished|terminat[ao]|current|attuale
+    |at (?:the )?time of (?:the )?bet|when placed|al momento della giocata|min(?:uto|ute)?:? (?!90|45)\\d+|(?!90|45)\\d+ mins?`);
+const SCORE_LABEL = anywhere("score|ris(?:ultato)?|punteggio");
 const LIVE_SIGN = new RegExp(`${LIVE_WORD.source}|\\d'|\\d ?\\(\\d ?[-:] ?\\d`, "iu");
 
 const getFreeText = ({ cells }) => textOf(cells.filter(({ role }) => !role));
@@ -16,7 +18,10 @@ const hasScore = (line) => getFreeText(line).search(SCORE) >= 0;
 const reportsMatch = (line) =>
     !holds(line, "price") &&
     !/[\p{L}\d]/u.test(
-        [SCORE, PERIOD, LIVE_WORD].reduce((text, pattern) => text.replace(pattern, ""), getFreeText(line)),
+        [SCORE, PERIOD, LIVE_WORD, ...(hasScore(line) ? [SCORE_LABEL] : [])].reduce(
+            (text, pattern) => text.replace(pattern, ""),
+            getFreeText(line),
+        ),
     );
 
 /** "FT 2:1" on a line of its own is the result, unless the bet needs it. */

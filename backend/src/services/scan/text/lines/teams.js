@@ -138,7 +138,7 @@ const AGE_GROUP = /(?<=\p{L} )under ?(1[5-9]|2[0-3])(?= -| vs? |$)(?<=-.*|(?= -|
 
 /** Home, away, neutral ground or a league position. */
 const TEAM_NOTE =
-    /(?<=\p{L}) ?\((?:[han]|mon|tue|wed|thu|fri|sat|sun|lun|gio|sab|neutr[oa]l?|\d\d?(?:°|st|nd|rd|th))\)(?<=(?:-| vs?\.? ).*|(?= ?-| v))/giu;
+    /(?<=\p{L}) ?\((?:[hanl]|mon|tue|wed|thu|fri|sat|sun|lun|gio|sab|neutr[oa]l?|\d\d?(?:°|st|nd|rd|th))\)(?<=(?:-| vs?\.? ).*|(?= ?-| v))/giu;
 export const COUNTRY_CODES = "USA|IRL|ITA|ENG|ING|ESP|SPA|GER|FRA|POR|NED|OLA|BEL|SCO|TUR|SUI|AUT|BRA|ARG|INT|EUR";
 const COUNTRY_CODE = new RegExp(`^(?:${COUNTRY_CODES}):? (?=\\p{L}{2}.*(?:-| vs?\\.? ))`, "u");
 /** "ITA1" with its digit read as a letter, and the home team after it. "PORI" and "TURI" are also towns. */

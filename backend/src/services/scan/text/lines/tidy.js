@@ -22,6 +22,7 @@ const LEADER =
 const BAR_AS_CAPITAL = /(?<= (?:-|vs?) )\|(?= ?\p{Ll}{2})/gu;
 /** A tick in pen that touches a price is read as a letter or two. */
 const PEN_TICK = /(?<=(?:^|[@ ])\d+(?:[.,]\d\d|\/\d\d?))(?:[vVy]|o?k)$/;
+const ASTERISK = /^[^*]*\*[^*]*$/;
 const OPEN_END = /-$|(?<=\s)(?:vs?\.?|@)$/i;
 
 const normalizeText = (text) =>
@@ -113,7 +114,14 @@ function tidyLine({ box, cells }, bulletPatterns) {
     const kept = (bullet ? [dropBullet(first, bullet), ...others] : [first, ...others]).filter((cell) => cell?.text);
     const bulleted = Boolean(bullet) || /^\.(?! ?\.)/.test(cells[0]?.text);
     const hasLeadingDash = Boolean(first?.text.startsWith("-"));
-    return { box, bulleted, hasLeadingDash, cells: joinAroundSeparators(kept).flatMap(splitAtBars).filter(Boolean) };
+    const hasAsterisk = cells.some(({ text }) => ASTERISK.test(text));
+    return {
+        box,
+        bulleted,
+        hasLeadingDash,
+        hasAsterisk,
+        cells: joinAroundSeparators(kept).flatMap(splitAtBars).filter(Boolean),
+    };
 }
 
 /**
