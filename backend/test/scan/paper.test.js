@@ -120,13 +120,9 @@ describe("the slip's own print is on the paper", () => {
     test("beyond a fold at which only one side fades out", async () => {
         const fold = { ...SLIP, top: 693, bottom: 697, level: GREY };
         const whiteCorner = { ...WHITE_TABLE, left: SLIP.right, top: fold.top };
-        const bands = [...SLIP_LINES, ...createPrices(140, 67)];
-        expect(
-            await countOnPaper(
-                [TABLE, whiteCorner, { ...SLIP, bottom: HEIGHT }, fold],
-                [...bands, createBand(400, 725, 380, 0.1)],
-            ),
-        ).toBe(SLIP_LINES.length + 1);
+        const tiltedLines = range(0, 2).map((row) => createBand(400, 725 + 30 * row, 240, 0.1));
+        const rectangles = [TABLE, whiteCorner, { ...SLIP, bottom: HEIGHT }, fold];
+        expect(await countOnPaper(rectangles, [...createPrices(140, 47), ...tiltedLines])).toBe(3);
     });
 
     test("above and below a printed frame when the paper's sides do not show", async () => {
