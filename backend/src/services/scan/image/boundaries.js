@@ -1,9 +1,11 @@
 // A boundary is an edge as seen from the centre of the slip: its `getDepth(point)` is positive on the centre's side.
 import { LINE, traceEdges, transposePlane } from "./edges.js";
+import { range } from "./numbers.js";
 
 const MARGIN_DEPTHS = [0.5 * LINE, 2 * LINE];
 // A traced edge can stop a segment early, or run on into other print.
 const MAX_CORNER_DISTANCE = 3.5 * LINE;
+const MAX_TRACING_ERROR = 4 * LINE;
 
 /** Returns two lists of boundaries, those before `centre` on `axis` and those after it, each nearest first. */
 function listBoundaries(plane, centre, axis) {
@@ -42,6 +44,15 @@ export function formsCorner(side, end) {
     return (
         Math.abs(end.getDepth({ x: side.getX(y), y })) < MAX_CORNER_DISTANCE && isVisibleAt(end, side, MARGIN_DEPTHS)
     );
+}
+
+/** Whether `point` is inside `side`. A traced side can cut across a bend, so the nearest visible edge beyond it counts. */
+export function isWithinSide(side, point) {
+    const depth = side.getDepth(point);
+    if (depth > 0) return true;
+    if (depth < -MAX_TRACING_ERROR) return false;
+    const isEdgeAt = (distance) => side.isVisible(point.y - LINE, point.y + LINE, -side.inward * distance);
+    return range(0, MAX_TRACING_ERROR).find(isEdgeAt) > -depth;
 }
 
 export const isAlongside = ({ top, bottom }, { y }) => y > top && y < bottom;

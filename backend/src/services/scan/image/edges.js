@@ -104,9 +104,10 @@ function createEdge({ scores, width }, { top, columns }) {
         return columns[index] + shift * (position - index);
     }
 
-    function isVisible(startY, endY) {
+    function isVisible(startY, endY, offsetX = 0) {
         const rows = range(Math.round(Math.min(startY, endY)), Math.round(Math.max(startY, endY)));
-        return rows.filter((y) => scores[y * width + Math.round(getX(y))] > 0).length > MIN_VISIBLE_RATIO * rows.length;
+        const visibleRows = rows.filter((y) => scores[y * width + Math.round(getX(y) + offsetX)] > 0);
+        return visibleRows.length > MIN_VISIBLE_RATIO * rows.length;
     }
 
     return { top, bottom: top + lastIndex * SEGMENT_HEIGHT, getX, isVisible };
@@ -120,7 +121,7 @@ function mergesWith({ top, columns }, edge) {
 
 /**
  * Returns the edges of `plane` that cross `row`. An edge can bend and have gaps. It has a `top`, a
- * `bottom`, `getX(y)`, which continues straight beyond both, and `isVisible(startY, endY)`.
+ * `bottom`, `getX(y)`, which continues straight beyond both, and `isVisible(startY, endY, offsetX)`.
  */
 export function traceEdges(plane, row) {
     const scoreMap = { ...plane, scores: scorePixels(plane) };

@@ -1,4 +1,4 @@
-import { findBoundaries, isAlongside } from "./boundaries.js";
+import { findBoundaries, isAlongside, isWithinSide } from "./boundaries.js";
 import { sliceBand } from "./boxes.js";
 import { LINE } from "./edges.js";
 import { median, range, sum } from "./numbers.js";
@@ -97,8 +97,8 @@ export async function findPaper(photo, photoBands) {
         const adjacentSides = sides.filter((side) => isAlongside(side, point));
         // A side can fade into the table before the paper ends, so a long line beyond its ends is kept.
         if (isCluttered && adjacentSides.length === 0 && band.length < MIN_LINE_LENGTH * band.thickness) return false;
-        const limits = [...(isCluttered ? sides : adjacentSides), ...(adjacentSides.length < 2 ? ends : [])];
-        return limits.every(({ getDepth }) => getDepth(point) > 0);
+        const isWithinEnds = adjacentSides.length === 2 || ends.every(({ getDepth }) => getDepth(point) > 0);
+        return isWithinEnds && (isCluttered ? sides : adjacentSides).every((side) => isWithinSide(side, point));
     };
 }
 
