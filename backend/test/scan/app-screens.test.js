@@ -119,3 +119,13 @@ test("a scoreboard may be split before its score", () => {
     const rows = rowsOf("Man City   1-1 Wolves", "Correct Score", "2-1                          7.50");
     expect(rows).toEqual(["Man City/Wolves correct_score 2-1 @7.5"]);
 });
+
+test("Home in the tab bar is not part of the last bet", () => {
+    const rows = rowsOf("Leeds v Fulham", "Over 2.5       6/4", "Total Goals", "Home   Sports   In-Play   My Bets");
+    expect(rows).toEqual(["Leeds/Fulham goals over 2.5 @2.5"]);
+});
+
+test("a fraction is a price if its decimal is printed below it", () => {
+    const rows = rowsOf("Leeds v Fulham", "Total Corners", "Under 9.5       10/11", "         Decimal 1.91");
+    expect(rows).toEqual(["Leeds/Fulham corners under 9.5 @1.91"]);
+});

@@ -40,3 +40,12 @@ test("a special offer above the header is no leg", () => {
     const header = ["Salah to score first 9/2", "", "Double     05/02/2027 10:53"];
     expect(rowsOf(...header, ...FIRST_LEG, ...SECOND_LEG)).toEqual(EXPECTED_ROWS);
 });
+
+test.each(["Cash Out: Yes", "Live: No"])("the field %j is not a pick", (field) => {
+    expect(rowsOf(...SECOND_LEG, field)).toEqual(EXPECTED_ROWS.slice(1));
+});
+
+test("a column that says whether a bet is live holds no picks", () => {
+    const rows = rowsOf("Selection   Market   Live   Odds", "Verona v Roma", "Draw        Result   No      9/4");
+    expect(rows).toEqual(["Verona/Roma result X @3.25"]);
+});

@@ -124,3 +124,28 @@ test("a known away name may wrap in its own column", () => {
     );
     expect(rows).toEqual(["Wolfsburg/Borussia Dortmund draw_no_bet 2 @1.8"]);
 });
+
+test.each(["Outcome", "Result"])("%s labels the pick where no other label does", (label) => {
+    const rows = rowsOf(
+        "Selection details                Price",
+        "Event     Como v Lazio",
+        "Market    Both Teams To Score",
+        `${label.padEnd(10)}No                      1.83`,
+    );
+    expect(rows).toEqual(["Como/Lazio btts no @1.83"]);
+});
+
+test("a range may be fused with its price", () => {
+    const rows = rowsOf("Lazio v Como", "2-5-4/5", "Home Team Goal Range");
+    expect(rows).toEqual(["Lazio/Como multigoal_home 2-5 @1.8"]);
+});
+
+test("a shop's address is no match among legs that use v", () => {
+    const rows = rowsOf("      FULHAM ROAD - CHELSEA", "", "DRAW                 11/4", "MATCH RESULT", "LAZIO V COMO");
+    expect(rows).toEqual(["LAZIO/COMO result X @3.75"]);
+});
+
+test("Wager before a market does not start the footer", () => {
+    const rows = rowsOf("Game     Leeds v Fulham", "Wager    Shown A Card", "Result   Kevin Schade    4/9");
+    expect(rows).toEqual(["Leeds/Fulham player_card yes Kevin Schade @1.44"]);
+});

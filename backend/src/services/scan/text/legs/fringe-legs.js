@@ -43,9 +43,18 @@ function dropLegsBeyondTotals(legs, lines, { isTeam }) {
     return legs.filter((leg) => anchoredLegs.includes(leg) || !isBeyondTotals(getOuterRow(leg), anchoredLegs, lines));
 }
 
+/** Drops the leading pairs of names that have no bet or price, and whose separator is not the "v" of all other legs. */
+function dropAddresses(legs) {
+    const usesVersus = (leg) => cellsOf(leg.lines, "match").some(({ separator }) => separator === "versus");
+    const firstIndex = legs.findIndex(
+        (leg) => usesVersus(leg) || cellsOf(leg.lines, "price", "wording", "blur").length > 0,
+    );
+    return firstIndex > 0 && legs.slice(firstIndex).every(usesVersus) ? legs.slice(firstIndex) : legs;
+}
+
 /** Drops the legs that have no sure bet or match, and that a total or the slip's type separates from the others. */
 export function dropFringeLegs(foundLegs, lines, knowledge) {
-    const legs = dropLegsBeyondTotals(foundLegs, lines, knowledge);
+    const legs = dropLegsBeyondTotals(dropAddresses(foundLegs), lines, knowledge);
     const lastTotalRow = lines.findLastIndex((line) => holds(line, "total"));
     const sureLegs = legs.filter(
         (leg) => hasEvidence(leg, knowledge) || (leg.firstRow < lastTotalRow && isPricedBet(leg)),

@@ -66,12 +66,14 @@ export const releaseIdleLines = (legs, lines) =>
         };
     });
 
+const mayHoldStrayText = (bet) =>
+    isUnresolved(bet) || bet.mayBeTeamMarket || (bet.market === "other" && bet.cellCount > 2);
+
 /** Cuts from an unreadable first or last leg the lines beyond a wide gap or a total, if that leaves a whole bet. */
 export function trimEdgeLegs(legs, lines, knowledge) {
     const getGap = (span) => (span.slice(1, -1).some(endsHeader) ? Infinity : getWidestGap(span));
     return legs.map((leg) => {
-        if (!leg.teams || leg.bets.length > 1 || !(isUnresolved(leg.bets[0]) || leg.bets[0].mayBeTeamMarket))
-            return leg;
+        if (!leg.teams || leg.bets.length > 1 || !mayHoldStrayText(leg.bets[0])) return leg;
         const rows = leg.lines.map((line) => lines.indexOf(line));
         const gapsAbove = rows.map((row, index) => (index ? getGap(lines.slice(rows[index - 1], row + 1)) : 0));
         const [first, last] = findCoreRange(leg);

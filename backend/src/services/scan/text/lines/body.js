@@ -36,10 +36,13 @@ function isLegLine(line, knowledge) {
     );
 }
 
+/** Before the words of a bet, a total's label with no amount labels a field of a leg. */
+const isFieldLabel = (cell, { cells }) => cell.value === null && cell === cells[0] && cells[1]?.role === "wording";
+
 const startsFooter = (line) =>
     holds(line, "terms", "money") ||
     SYSTEM_TABLE.test(line.cells[0]?.text) ||
-    cellsOf([line], "total").some(({ field }) => field !== "ignored");
+    cellsOf([line], "total").some((cell) => cell.field !== "ignored" && !isFieldLabel(cell, line));
 
 /** A price with no text beside it is kept, as a single may print its price among the totals. */
 function markAsNoise(line) {

@@ -24,7 +24,10 @@ function restoreBetWords(lines, { betOf, roleOf }) {
 function restoreBetLabels(lines, { betOf }) {
     const fields = lines
         .map(({ cells }) => cells)
-        .filter(([label, next]) => next && label.field === "stake" && !label.isDistinctive && !/\d/.test(label.text));
+        .filter(
+            ([label, next]) =>
+                next && label.field === "stake" && !(label.isDistinctive && next.role) && !/\d/.test(label.text),
+        );
     const listValues = ([{ text }]) => fields.filter(([label]) => label.text === text).map(([, value]) => value);
     const isBet = ({ role, text }) => !role && (betOf([text]).named || betOf([text]).hasPick);
     const areSigns = (values) => values.length > 1 && values.every(({ text }) => /^(?:1|2|12)$/.test(text));

@@ -1,6 +1,7 @@
 // Marks as noise the labels of a leg's fields, and its codes.
 import { range } from "../../image/numbers.js";
 import { BANKER_WORD } from "./bankers.js";
+import { isSound } from "../legs/bet.js";
 import { carveAll, loosely, mapFreeCells } from "./cells.js";
 import { PRICE_LABEL } from "./prices.js";
 import { COUNTRY_CODES, HALF_AND_FULL } from "./teams.js";
@@ -27,6 +28,7 @@ const CODE_AFTER_MATCH = /(?<=(?:-| vs?\.? | [/:x] ).*\p{L} )\(\d{3,}\)?$/giu;
 const LEAGUE_CODE = `(?:${COUNTRY_CODES})\\d`;
 /** A column of league codes may fuse with the text on either side of it. */
 const FUSED_LEAGUE_CODE = new RegExp(`^${LEAGUE_CODE}(?= |$)|(?<= )${LEAGUE_CODE}$`, "g");
+const RESULT_LABEL = /^(?:result|risultato)(?: ?:|$)/giu;
 const OPENING_LABEL = /^\p{L}{2,}(?=\.? ?:)/u;
 
 const describeNoise = () => ({ role: "noise" });
@@ -60,6 +62,18 @@ function markLabelColumn(lines, { isTeam, roleOf }) {
     return mapFreeCells(lines, (cell) => (labels.includes(cell) ? { ...cell, role: "noise" } : cell));
 }
 
+/** Below a labelled market that lacks its pick, "Result" labels that pick and names no second market. */
+function markPickLabels(lines, { betOf }) {
+    return lines.flatMap((line, row) => {
+        const [label, market] = lines[row - 1]?.cells ?? [];
+        const isLabelled =
+            market && !market.role && ["noise", "total"].includes(label.role) && /^\D+$/.test(label.text);
+        return isLabelled && betOf([market.text]).named && !isSound(betOf([market.text]))
+            ? carveAll([line], RESULT_LABEL, describeLabel)
+            : line;
+    });
+}
+
 function markCodes(lines, { isTeam }) {
     const firstCells = lines.map(({ cells }) => cells[0]);
     const counterTexts = firstCells
@@ -91,7 +105,7 @@ export function markFieldLabels(lines, knowledge) {
         label !== input &&
         roleOf(input.slice(label.length + 1)).looseWords > roleOf(input).looseWords;
     const withKnownLabels = carveAll(withHeadings, FIELD_LABEL, (match) => !opensPhrase(match) && describeLabel());
-    const marked = markLabelColumn(withKnownLabels, knowledge);
+    const marked = markPickLabels(markLabelColumn(withKnownLabels, knowledge), knowledge);
     const learned = [...new Set(learnOpeningLabels(marked, knowledge))];
     return learned.length > 0
         ? carveAll(marked, new RegExp(`^(?:${learned.join("|")})`, "giu"), describeLabel)

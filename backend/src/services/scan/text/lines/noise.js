@@ -1,4 +1,5 @@
 import { anywhere, carveAll, loosely, mapFreeCells, overlap, textOf, wholly } from "./cells.js";
+import { PRICE_LABEL } from "./prices.js";
 
 const SETTLED = wholly(
     "won|lost|loss|lose|settled|cashed out|non vincente|(?:vint|pers|pagat|conclus|terminat)[ao]|vincente|perdente|ended|finished|final",
@@ -64,7 +65,7 @@ function isTableHead({ cells }) {
 }
 
 export const PICK_COLUMN = wholly("esito|segno|pronostico|pick|tip|selections?");
-const IDLE_COLUMN = wholly("result|risultato|score|punteggio|stat(?:o|us)|e/w(?: terms)?");
+const IDLE_COLUMN = wholly("result|ris(?:ultato)?|score|punteggio|stat(?:o|us)|e/?w(?: terms)?|live|in-? play");
 
 /** The cells under the head of a column that says nothing of the bet. */
 function idleCells(lines) {
@@ -101,14 +102,16 @@ export function dropWatermarks(lines, { isTeam, roleOf }) {
     });
 }
 
-const EARLY_PAYOUT = anywhere("early payout|pagamento anticipato");
+const RETURN_BADGE = anywhere(
+    "early payout|pagamento anticipato|^(?:live|in-? play|cash out|bonus|boost): (?:yes|no|s[iì])$",
+);
 const LIVE_STATUS = /^(?:winning|losing)$/i;
 
-/** Runs before the totals are marked, as "payout" and "winning" also label the return. */
+/** Runs before the totals are marked, as "payout", "winning" and "bonus" also label them. */
 export function markReturnBadges(lines) {
     const isStatus = (cell, { cells }) => LIVE_STATUS.test(cell.text) && cells.length > 1 && cell === cells.at(-1);
     const marked = mapFreeCells(lines, (cell, line) => (isStatus(cell, line) ? { ...cell, role: "noise" } : cell));
-    return carveAll(marked, EARLY_PAYOUT, noise);
+    return carveAll(marked, RETURN_BADGE, noise);
 }
 
 const PAYOUT_BADGE = /(?<=^|\p{L} ?)\(?\+2\)?$/gu;
@@ -138,19 +141,25 @@ function isSummary(cell, line, lines) {
     return items.filter((item) => laterTexts.includes(item)).length > Math.max(1, items.length - 2);
 }
 
-/** Sets aside buttons, badges, reference codes and the heads of columns. */
-const isTabBar = ({ cells }) => cells.length > 2 && cells.every(({ text }) => isControl(text));
+/** Most of its cells are controls, so "Home" among them is no pick. */
+const isTabBar = ({ cells }) =>
+    cells.length > 2 &&
+    cells.every(({ text }) => !/\d/.test(text)) &&
+    cells.filter(({ text }) => isControl(text)).length > Math.max(2, cells.length / 2);
 
 /** A keypad, quick stakes or a progress bar. */
 const isNumberRow = ({ cells }) => cells.length > 2 && cells.every(({ text }) => /^\+?\d+$/.test(text));
 
 const DATE_LABEL = /^(?:\p{L}+ ){0,2}(?:at|on|alle|ore|il|del):?$/iu;
 
+/** Sets aside buttons, badges, reference codes and the heads of columns. */
 export function markNoise(lines, { roleOf }) {
-    const hasLabel = (label) =>
-        lines.some((line) => !isTableHead(line) && line.cells.some(({ text }) => label.test(text)));
-    const hasPicks = hasLabel(/^(?:your )?(?:pick|selection\b(?! ?\d))/i);
-    const outcome = hasLabel(/^market/i) ? OUTCOME_OR_RESULT : OUTCOME;
+    const isFieldLine = (line) => !isTableHead(line) && !PRICE_LABEL.test(line.cells.at(-1).text);
+    const countLabels = (label) =>
+        lines.filter((line) => isFieldLine(line) && line.cells.some(({ text }) => label.test(text))).length;
+    const pickCount = countLabels(/^(?:your )?(?:pick(?! your)|selection\b(?! ?\d| details))/i);
+    const outcome = countLabels(/^market/i) > 0 ? OUTCOME_OR_RESULT : OUTCOME;
+    const hasPicks = pickCount > countLabels(outcome) / 3;
     const isOutcome = ({ cells, bulleted }) =>
         WINNING_PICK.test(cells[0].text) ||
         isStatusField(textOf(cells)) ||
@@ -170,6 +179,7 @@ export function markNoise(lines, { roleOf }) {
             isSummary(cell, line, lines) ||
             isOutcome(line) ||
             isNumberRow(line) ||
+            isTabBar(line) ||
             isDateLabel(cell, line) ||
             (hasPicks &&
                 line.cells.slice(1, line.cells.indexOf(cell) + 1).some(({ text }) => OUTCOME.test(text)) &&

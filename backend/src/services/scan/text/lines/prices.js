@@ -66,10 +66,11 @@ const describeFraction =
     (isUnlikePrices, lines) =>
     ({ groups }, cell) => {
         const isSure = !/^([12]\/[12]|[123]\d\/1[012])$/.test(groups.figure);
+        const row = lines.findIndex(({ cells }) => cells.includes(cell));
         const isRepeated = () =>
-            lines
-                .find(({ cells }) => cells.includes(cell))
-                .cells.some(({ value }) => value === parseOdds(groups.figure));
+            cellsOf(lines.slice(row, row + 2), "price").some(
+                ({ value }) => Math.abs(value - parseOdds(groups.figure)) < 0.01,
+            );
         return (
             (isSure || groups.label || !isUnlikePrices || isRepeated()) &&
             parsePrice(groups, { style: "fraction", isSure: isSure && !isUnlikePrices })
@@ -224,7 +225,7 @@ export function markPrices(lines, { isTyped }) {
             const styles = cells.filter(({ isSure }) => isSure).map((cell) => cell.style);
             return styles.includes(style) && (style === "fraction" || !styles.includes("fraction"));
         }).length;
-    const withFractions = carveAll(marked, FRACTION, describeFraction(false));
+    const withFractions = carveAll(marked, FRACTION, describeFraction(false, marked));
     // An amount that lost its currency sign looks like a decimal price, so one does not outweigh several fractions.
     const fractionCount = cellsOf(withFractions, "price").filter(({ style }) => style === "fraction").length;
     const amongDecimals =

@@ -36,6 +36,7 @@ const normalizeText = (text) =>
         .replace(/[«{](?![FB]\})([^«»{}]+)[»}]|<(\d\d?|X)>/g, "($1$2)")
         .replace(/ -(vs?)- /i, " $1 ")
         .replace(/(?<=\d[.,]\d\d)x$|(?<=^\d+\/\d+)J?F$/i, "")
+        .replace(/(?<=\d-\d)-(?=\d+\/\d+$)/, " - ")
         .replace(PEN_TICK, "")
         .replace(/\[(?![FB]\])/g, "(")
         .replace(/(?<!\[[FB])\]/g, ")")
