@@ -54,3 +54,15 @@ test("a single with only its match blurred stays one row", () => {
     const rows = rowsOf(...FIRST_LEG, BLUR, "Total Corners: Over 9.5          4.50", ...DOUBLE_FOOTER);
     expect(rows).toEqual(["Leeds/Fulham result X @2", "? corners over 9.5 @4.5"]);
 });
+
+test("an unreadable leg with two markets and their picks has two rows", () => {
+    const leg = [
+        "Torino v Udinese",
+        "Total Corners",
+        "Over 9.5                 4.50",
+        "Double Chance",
+        "1X",
+        "Handicap",
+    ];
+    expect(rowsOf(...leg).length).toBeGreaterThan(1);
+});

@@ -163,3 +163,8 @@ test("a gap below a builder that no other leg has keeps a flagged row", () => {
     const otherLegs = ["Roma - Lazio", "1X2: X          3,10", "Como - Lecce", "1X2: 1          1,80"];
     expect(readConditions("Doppia chance: 1X", "Goal/No Goal: Goal", "", ...otherLegs)[2]).toEqual(FLAGGED);
 });
+
+test("a condition does not mean yes while a No beside it is unused", () => {
+    const rows = readConditions("Over 9.5 Corners", "Both Teams To Score", "Status       No", "Over 2.5 Goals");
+    expect(rows).not.toContain("btts yes");
+});

@@ -10,6 +10,7 @@ import { addUnreadRows } from "./legs/holes.js";
 import { flagFadedMarkets, splitMergedLegs } from "./legs/inner-gaps.js";
 import { addCountedConditions, addFadedConditions, addMergedConditions } from "./legs/lost-conditions.js";
 import { restoreLostLegs } from "./legs/lost-legs.js";
+import { flagMisreadBets } from "./legs/misread-bets.js";
 import { dropUncountedRows, positionMissingLeg } from "./legs/missing-leg.js";
 import { confirmStatements, flagCaptionedBets, flagOutliers, flagStrayNames } from "./legs/outliers.js";
 import { completeAwayNames, releaseIdleLines, trimEdgeLegs, trimToCommonShape } from "./legs/shape.js";
@@ -24,7 +25,6 @@ import { rowsOf } from "./rows.js";
 import { stitch } from "./stitch.js";
 import { checkSystemPrices } from "./system-checks.js";
 import { readSystem } from "./system.js";
-import { flagLostText } from "./wording/read-bet.js";
 
 // A league's caption can look like a match too, so each selection is allowed two.
 const MOST_MATCHES = 2 * MOST_SELECTIONS;
@@ -54,8 +54,6 @@ function hasSlipTotals(lines) {
     return potentialReturn !== null || (stake !== null && legCount !== null);
 }
 
-const flagTruncatedBets = (legs) => legs.map((leg) => ({ ...leg, bets: leg.bets.map(flagLostText) }));
-
 function readLegs(slipLines, knowledge, isTyped) {
     const { legs, lines } = findLegsWithoutCaptions(isolateBody(slipLines, knowledge), knowledge);
     const isBet = (leg) => isCredible(leg, knowledge) || (isTyped && isPastedRow(leg, knowledge));
@@ -81,7 +79,7 @@ function readLegs(slipLines, knowledge, isTyped) {
         assignBankers,
         withDates,
         assignSharedMatches,
-        ...(isTyped ? [] : [flagFadedMarkets, addUnreadRows, addBlurredConditions, flagTruncatedBets]),
+        ...(isTyped ? [] : [flagFadedMarkets, addUnreadRows, addBlurredConditions, flagMisreadBets]),
     ];
     return steps.reduce((result, step) => step(result, lines, knowledge), legs);
 }

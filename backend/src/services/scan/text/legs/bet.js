@@ -85,8 +85,18 @@ function isRivalSign({ text, isCaption, isSignBeforePrice }, { pick }, used) {
     );
 }
 
+/** Whether some of `cells` are a whole bet of ours. The rest may be a note or a tab, such as "Each way" or "Games". */
+function containsSupportedBet(cells, readUsedCells) {
+    const isNegation = (cell) => /^no$/i.test(cell.text);
+    return cells
+        .flatMap((_cell, index) => [cells.toSpliced(index, 1), cells.slice(0, index), cells.slice(index + 1)])
+        .filter((part) => !cells.every((cell) => part.includes(cell) || isNegation(cell)))
+        .map(readUsedCells)
+        .some((bet) => isSound(bet) && bet.hasPick && bet.unconfirmedField !== "market");
+}
+
 /** Whether the cells could as well be two bets, another bet with a stray word, or this one with a word lost. */
-function isAmbiguous({ bet, used }, cells, readUsedCells, teams, { roleOf }) {
+function isAmbiguous({ bet, used }, cells, readUsedCells, teams) {
     // A half that is the only name of a market is no match clock.
     const withoutClock = used.filter(({ mayBeClock }) => !mayBeClock);
     if (withoutClock.length < used.length && (readUsedCells(withoutClock).named || !/^result/.test(bet.market)))
@@ -101,10 +111,6 @@ function isAmbiguous({ bet, used }, cells, readUsedCells, teams, { roleOf }) {
     if (bet.market === "other" && used.length > MOST_CELLS_OF_OTHER) return true;
     // Unknown words may be the match that was not recognised.
     if (bet.market === "other" && !teams && !bet.isOutright && used.some(mayBeName)) return true;
-    const isCompleteBet = (part) => isSound(readUsedCells(part)) && readUsedCells(part).hasPick;
-    // A heading or a note may hold a word of another market: "Manif. Italia", "Each way: No".
-    const mayBeUnrelated = (cell, index) => !roleOf(cell.text).isAllKnown && isCompleteBet(used.toSpliced(index, 1));
-    if (bet.market === "other" && used.length > 1 && used.some(mayBeUnrelated)) return true;
     const unused = cells.filter((cell) => !used.includes(cell));
     if (unused.some((cell) => isRivalSign(cell, bet, used))) return true;
     // The same words make a player's market, so text that was left out may be his name.
@@ -115,8 +121,7 @@ function isAmbiguous({ bet, used }, cells, readUsedCells, teams, { roleOf }) {
         used.toSpliced(index, 1),
         ...STRAY_EDGES.map((edge) => used.with(index, { ...cell, text: cell.text.replace(edge, "") })),
     ]);
-    const isTwoBets = used.some((_cell, index) => [used.slice(0, index), used.slice(index)].every(isCompleteBet));
-    return !bet.hasPick || !teams || isTwoBets || variants.some((variant) => isSound(readUsedCells(variant)));
+    return !bet.hasPick || !teams || variants.some((variant) => isSound(readUsedCells(variant)));
 }
 
 function readCells(cells, teams, knowledge, isCondition) {
@@ -159,7 +164,7 @@ function findBestChoice(cells, teams, knowledge, isCondition) {
     const isForeignTeam = ({ role, text }) =>
         role === "plain" && !/[+-]\d/.test(text) && knowledge.isTeam(text) && !knowledge.sideOf(text, teams);
     const spansTwoLegs = teams && bet.market === "other" && !bet.isOutright && used.some(isForeignTeam);
-    if (isTied || spansTwoLegs || isAmbiguous(choices[0], cells, readUsedCells, teams, knowledge))
+    if (isTied || spansTwoLegs || isAmbiguous(choices[0], cells, readUsedCells, teams))
         return { bet: inDoubt(bet, "ambiguous"), cost };
 
     const isAmpersand = (word) => bet.market === "combo" && bet.pick?.includes("+") && /^[&8eE]$/.test(word);
@@ -243,5 +248,12 @@ export function chooseBet(cells, teams, knowledge, { isCondition = false, mayWra
     const printedForms = [cells, ...listSplitForms(cells), ...(mayWrap && cells.length > 1 ? [[sentence]] : [])];
     const choice = findCheapest(printedForms);
     const unwrappedForms = choice.cost > 0 ? listUnwrappedForms(cells) : [];
-    return unwrappedForms.length > 0 ? maxBy([choice, findCheapest(unwrappedForms)], ({ cost }) => -cost) : choice;
+    const { bet, cost } = maxBy(
+        [choice, ...(unwrappedForms.length > 0 ? [findCheapest(unwrappedForms)] : [])],
+        (option) => -option.cost,
+    );
+    if (bet.market !== "other" || bet.inNormalTime || bet.doubts.market) return { bet, cost };
+    const usedCells = cells.filter(({ text }) => bet.words.includes(text));
+    const mayBeSupported = containsSupportedBet(usedCells, (part) => readCells(part, teams, knowledge, isCondition));
+    return { bet: mayBeSupported ? inDoubt(bet, "ambiguous") : bet, cost };
 }

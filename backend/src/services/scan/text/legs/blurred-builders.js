@@ -1,4 +1,4 @@
-// Keeps a row for each condition of a builder whose match, heading or price is blurred, and which therefore reads as
+// Keeps a row for each condition of a builder whose match, heading or price is blurred or unknown, and which therefore reads as
 // one unreadable leg or as several.
 import { bottomOf, middleOf } from "../../image/boxes.js";
 import { median, sum } from "../../image/numbers.js";
@@ -131,7 +131,21 @@ function padLeg(leg, expectedBets, knowledge) {
             bets: expectedBets[0] === BLANK_BET ? [...blankBets, ...leg.bets] : [...leg.bets, ...blankBets],
         };
     const bets = blankBets.length > 0 ? expectedBets : leg.bets;
-    return bets.length > 1 ? { ...leg, bets: flagBets(bets) } : leg;
+    if (bets.length < 2) return leg;
+    // The price is the builder's only if this is a builder.
+    const price =
+        leg.bets.length > 1 ? leg.price : { ...leg.price, doubt: leg.price.doubt ?? "ambiguous", isLegible: false };
+    return { ...leg, price, bets: flagBets(bets) };
+}
+
+/** Gives an unreadable `leg` a row for each market that it names, if it names several and has a pick for two. */
+function splitUnreadableLeg(leg, knowledge) {
+    if (leg.bets.length > 1 || !leg.bets[0].doubts.market) return leg;
+    const bets = readLegibleConditions(listBetLines(leg.lines), leg.teams, knowledge);
+    const markets = new Set(
+        bets.flatMap(({ market, named, hasPick, player }) => (named && (hasPick || player) ? market : [])),
+    );
+    return markets.size > 1 ? padLeg(leg, bets, knowledge) : leg;
 }
 
 /** Gives each blurred builder among `legs` a flagged row for every condition that its lines show. */
@@ -144,7 +158,7 @@ export function addBlurredConditions(legs, lines, knowledge) {
     return groupFragments(legs, knowledge).flatMap((group) => {
         const paragraph = listParagraphLines(group, legs, lines);
         const blurredLineCount = paragraph.filter(hasBlur).length;
-        if (blurredLineCount === 0) return group;
+        if (blurredLineCount === 0) return group.map((member) => splitUnreadableLeg(member, knowledge));
         const leg = group.at(-1);
         const expectedBets = listExpectedBets(paragraph, leg, (isSingle ? 1 : group.length) * legLineCount, knowledge);
         if (group.length === 1) return padLeg(leg, expectedBets, knowledge);

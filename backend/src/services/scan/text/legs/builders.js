@@ -10,7 +10,9 @@ import { MISSING_CONDITION_COST, readConditions } from "./split-conditions.js";
 
 const NO_HEADING_COST = 0.5;
 
-const isComplete = (bet) => isSound(bet) || (bet.named && (bet.hasPick || bet.player) && !bet.doubts.pick);
+const isComplete = (bet) =>
+    bet.unconfirmedField !== "market" &&
+    (isSound(bet) || (bet.named && (bet.hasPick || bet.player) && !bet.doubts.pick));
 
 /** The cells above a builder's heading that belong to something else, such as the leg before. */
 function countForeignCells(lines) {

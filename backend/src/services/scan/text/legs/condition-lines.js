@@ -130,8 +130,10 @@ function markRequiredLines(lines, teams, { betOf, sideOf }) {
             const [above, below] = [lines[index], lines[index + 1]];
             return above && below && gapBetween(above, below) < 1;
         });
-        const isInterior = row > lines.indexOf(knownLines[0]) && row < lines.indexOf(knownLines.at(-1));
-        return isAligned && isAdjacent && (isInterior || hasConditionForm(line));
+        const isInterior =
+            row > lines.indexOf(knownLines[0]) && (row < lines.indexOf(knownLines.at(-1)) || line.place < 0);
+        const isAboveSign = /^(?:[1X2]|1X|X2|12)$/.test(textOf(lines[row + 1]?.cells ?? []));
+        return isAligned && isAdjacent && (isInterior || isAboveSign || hasConditionForm(line));
     }
     return lines.map((line, row) => ({ ...line, isRequired: line.bulleted || isRequired(line, row) }));
 }

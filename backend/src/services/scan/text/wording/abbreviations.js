@@ -80,6 +80,9 @@ function mayHoldInitial(span, { words }, { previous, next }) {
     );
 }
 
+/** "SO. CASA" is rather "SQ. CASA" than "solo casa", and "Ne Gol" rather "No Gol" than "nessun gol". */
+const mayBeMisreadWord = ([{ text }]) => ["so", "ne"].includes(text);
+
 /** Returns the phrase of `entries` if they all mean the same, else null. */
 function getUniquePhrase(entries) {
     const getMeaning = ({ kind, value }) => (kind === "goal" ? "count:goals" : `${kind}:${value}`);
@@ -106,16 +109,9 @@ function matchPhrase(words, index) {
             const span = getSpan(entry);
             const neighbours = { previous: words[index - 1], next: words[index + span.length] };
             const hasAnchor = span.some(({ text }) => text.length >= MIN_ANCHOR_LENGTH);
-            // Two letters are too few to make a bet `other`: "SO. CASA" is more likely "SQ. CASA" than "solo casa".
-            const isGuess = ({ text }, offset) => text.length < MIN_ANCHOR_LENGTH && text !== entry.words[offset];
-            if (
-                entry.kind === "foreign" &&
-                span.some(isGuess) &&
-                span.length === 2 &&
-                SUPPORTED_WORDS.has(span[1].text)
-            )
-                return false;
-            return hasAnchor && (span.length === 1 || !mayHoldInitial(span, entry, neighbours));
+            return (
+                hasAnchor && !mayBeMisreadWord(span) && (span.length === 1 || !mayHoldInitial(span, entry, neighbours))
+            );
         });
     const wordCount = Math.max(1, ...entries.map((entry) => entry.words.length));
     const longestEntries = entries.filter((entry) => entry.words.length === wordCount);

@@ -49,8 +49,12 @@ function takeRange(bag, clauses) {
 }
 
 function takeBothScore(bag, clauses) {
+    const hasJoiner = (part) => bag.tokens.some((token) => token.part === part && isJoiner(token));
     // In "DC + Goal: X2 + No Goal", the first "Goal" names the market.
-    const isPick = ([{ part }]) => bag.tokens.every((token) => token.kind !== "both" || token.part === part);
+    const isPick = ([{ part }]) =>
+        bag.tokens.every(
+            (token) => !["both", "bound"].includes(token.kind) || token.part === part || !hasJoiner(token.part),
+        );
     const goals = clauses
         .filter((clause) => !isAboutTotal(clause) && holds(clause, "goal") && isPick(clause))
         .map(() => "gg");
@@ -59,7 +63,7 @@ function takeBothScore(bag, clauses) {
     if (claims.length) return [agreed(claims)];
     if (!heads.length) return [];
     // In "Arsenal & No" the answer is one part of the pick. Alone, it answers the whole bet.
-    const isJoined = ({ part }) => bag.tokens.some((token) => token.part === part && isJoiner(token));
+    const isJoined = ({ part }) => hasJoiner(part);
     const answers = bag.takeIf(
         (token) => token.kind === "answer" && (isJoined(token) || followsOutcome(token, bag.tokens)),
     );

@@ -34,14 +34,15 @@ export function isDebris(token, index, tokens) {
 function hasMisreadEnding(tokens) {
     const [previous, last] = [tokens.at(-2), tokens.at(-1)];
     if (last.text === "O") return last.lead === "" && isWhole(previous);
-    return (
-        last.text === "ST" && last.opensPart && holds(tokens, "words") && !holds(tokens, "answer", "bound", "atLeast")
-    );
+    if (last.text !== "ST" || !last.opensPart || holds(tokens, "answer")) return false;
+    return holds(tokens, "range", "and") || (holds(tokens, "words") && !holds(tokens, "bound", "atLeast"));
 }
 
 /** Whether the token at `index` shows that a character beside it is lost: "Over 2.", "Over 5 5", "1X2 1°", "U/ GOAL". */
 function isRemnant(token, index, tokens) {
     const [previous, next] = [tokens[index - 1], inSamePart(tokens[index + 1])];
+    // "Goals ih Match" is "in", not the first half.
+    if (/^ih$/i.test(token.text)) return !token.opensPart && (token.text === "ih" || Boolean(next));
     if (/^st$/i.test(token.text)) return token.opensPart && /scorer|^g\/?s$/i.test(next?.text ?? "");
     if (/^[uo]$/i.test(token.text) && token.opensPart && token.trail === "" && next?.kind === "slash") return true;
     if (/^o$/i.test(token.text) && token.kind === "bound")

@@ -58,7 +58,7 @@ export function readHandicap(bag) {
     const signs = bag.takeIf(signOf);
     const isThreeWay = bag.takes("result", "threeWay") || heads.some(({ value }) => value === "european");
     const isTwoWay = bag.takes("twoWay") || (bag.has("asian") && !bag.has("threeWay"));
-    bag.takeIf(({ text }) => text === "+");
+    bag.takeIf(({ text }) => /^(?:\+|with)$/i.test(text));
     bag.takeIf(isGoals);
 
     const starts = numbers.map((start) => ({

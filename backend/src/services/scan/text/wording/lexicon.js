@@ -18,8 +18,8 @@ const MARKET_NAMES = {
     drawNoBet: `(draw,tie,pareggio,x) no bet|dnb|(rimborso,rimborso puntata,rimborsata) (in caso di,se,se finisce,con,) (parita,pareggio,pari,x)
         |(pareggio,x) (nessuna scommessa,no scommessa,rimborso,rimborsato,escluso)
         |(senza,escluso,nulla in caso di,annullata in caso di) (pareggio,x)
-        |1 2 (rimborso x,con rimborso,dnb)|(money,stake) (back,refunded,returned) (if,on) (a,) draw|draw (refund,void,money back,stake back)`,
-    bothScore: `(goal,gol) (/,) no (goal,gol)|(g,gg,gol,goal)/ng|gg ng|btts|bts
+        |1 2 (rimborso x,con rimborso,dnb)|(money,stake) (back,refunded,returned) (if,on) (a,) draw|void if draw|draw (refund,void,money back,stake back)`,
+    bothScore: `(goal,gol) (/,) no (goal,gol)|(g,gg,gol,goal)/ng|gg ng|btts|b/t/t/s|bts|goals at both ends
         |both (teams,team,sides,) (to,) (score,net,find the net)|(both teams will,will both teams,each team to) score
         |both teams scoring|each team scores|goals for both teams|goals galore|goal rush|both teams (get,) on the score sheet|gng|no (goal,gol)/(goal,gol)
         |(entrambe,ambedue,tutte e due,tutte e 2,le due,entrambi i team) (le squadre,squadre,) (segnano,segneranno,realizzano)
@@ -89,7 +89,7 @@ const SCOPES = {
         |in vantaggio all intervallo|meta partita|(primi,first) 45 (minuti,minutes,mins,)|interval|at the break`,
     "half:2h": `(2,2o,ii,secondo) tempo|(tempo,half) 2|2t|(secondo,2o) t|st|(2nd,second) (half,period)|2h|h2|sh
         |ii t|seconda frazione|ripresa`,
-    fullTime: `finale|(a,) fine (partita,gara)|full time|ft|f/t|t r|(tempi,tempo) (regolamentari,regolamentare,reg,pieno)
+    fullTime: `finale|(a,) fine (partita,gara)|full time|ft|f/t|t (r,reg)|(tempi,tempo) (regolamentari,regolamentare,reg,pieno)
         |(escl,esclusi) (t s,suppl,supplementari,tempi supplementari)|(excl,excluding) (extra time,overtime)
         |(regular,normal,reg) time|regulation (time,)|(full,whole,entire) (match,game)
         |(after,) 90 (min,mins,minute,minutes,minuti) (only,)
@@ -168,7 +168,7 @@ const FOREIGN = `plus|piu|ultra|extra|quasi|vantaggio|1up|altro|altri|other|any 
     |both teams to (receive,be,have,get)|for both teams|entrambi (i,)|ogni|minuto|minuti|min|mins|minute|minutes|fascia
     |recupero|rigore|rigori|penalty|penalties|espulso|espulsione|espulsioni|(sent,sending) off
     |(red,yellow) (card,cards)|(cartellino,cartellini) (rosso,rossi)|gialli|giallo|booking (points,pts)|points|pts|punti
-    |fuorigioco|offside|offsides|rimesse|throw (in,ins)|(goal,free) (kick,kicks)|(su,) punizione (diretta,)|punizioni|tackle|tackles
+    |fuorigioco|offside|offsides|rimesse (laterali,dal fondo,)|in ogni momento|throw (in,ins)|(goal,free) (kick,kicks)|(su,) punizione (diretta,)|punizioni|tackle|tackles
     |contrasti|passes|passaggi|dribbling|subiti|subisce|(senza,) subire|(to be,) fouled|fouls (won,drawn,suffered)|palo|pali|traversa
     |traverse|legni|woodwork|di testa|testa a testa|header|headed|destro|sinistro|(left,right) foot|fuori area|outside
     |inside|blocked|off target|fuori|autogol|autogoal|autorete|own (goal,goals)|(goals,fouls) (against,allowed)
@@ -176,8 +176,8 @@ const FOREIGN = `plus|piu|ultra|extra|quasi|vantaggio|1up|altro|altri|other|any 
     |substitution|panchina|allenatore|manager|coach|mister|(terzo,ter) posto|tecnico|staff|multi corners|aggregate
     |shoot out|never down|(player,man) of the match|any player|a substitute|per tempo|goal involvements|chances created
     |any time correct score|team (first,1st,) goal scorer|(first,1st) player (booked,carded)|primo ammonito|arbitro|var
-    |margine|(winning,) margin|scarto|to nil|(vince,vincente) a (0,zero)|clean sheet|porta inviolata|ribaltone|rimonta
-    |to (lift,lead,trail,lose,keep,finish,miss,hit,advance,progress,reach,go through)|from behind|qualify
+    |margine|(winning,) margin|scarto (di gol,)|after|to nil|(vince,vincente) a (0,zero)|clean sheet|porta inviolata|ribaltone|rimonta
+    |to (lift,lead,trail,lose,keep,finish,miss,hit,advance,progress,reach,go through)|(come,) from behind|qualify
     |qualificazione|qualificata|passaggio turno|passa il turno|trophy|metodo|modalita|method|exact|exactly|esatti
     |esatto|esatta|esattamente|most|highest|maggior|migliore (in campo,)|loro|combinazione|gruppi|cluster|multiplo|scorecast
     |wincast|(home,away,) no bet|overtime|consecutivi|in a row|non|not|only|teams to score|early goals|(2nd,3rd) goal

@@ -71,6 +71,7 @@ const normaliseSymbols = (text) =>
         .replace(/(?<=[Pp]layer|PLAYER)['’][sS]|(?<=\p{Ll}) \([HA]\)(?=\n)/gu, "")
         .replace(/(?<=squadra )1°(?= goa?l)/gi, "primo")
         .replace(OPTION_LISTS, "")
+        .replace(/(?<=teams to score): (?=both\n)/gi, " ")
         .replace(/\bno\. ?(?=goals|corners|cards|shots|fouls|saves)/gi, "number of ")
         .replace(EVENT_NUMBER, "")
         .replace(EARLY_PAYOUT_BADGE, "")
@@ -78,6 +79,7 @@ const normaliseSymbols = (text) =>
         // "OVER O 5" is a line of 0.5 that has lost its decimal separator, not a line of 5.
         .replace(/(?<=(?:ver|under|u\/o) [ol])\s(?=5\b)/gi, ".")
         .replace(/(?<=(?:TOTAL|MATCH|\.5) (?:GOAL|CORNER|CARD|SHOT)) S$/gm, "S")
+        .replace(/(?<=\b\p{Lu})I(?=[^\P{Ll}aeiou]+\b)/gu, "l")
         .replace(/\bS[O0](?=\.? (?:CASA|OSP))/g, "SQ")
         .replace(/(?<=^\d)(?=(?:to|or?) (?:\d|more|pi[uù]))/gim, " ")
         .replace(/(?<!\d)0(?=['’]\p{Lu})/gu, "O");

@@ -12,6 +12,7 @@ const MAX_EXACT_TOTAL = 9;
 const MAX_PERIOD_MINUTES = 75;
 const MAX_TOKEN_COUNT = 18;
 const OUTCOME_KINDS = ["result", "doubleChance", "drawNoBet", "handicap", "oddEven", "range", "halfFull"];
+const TOTAL_KINDS = ["overUnder", "bound", "range", "pair", "number", "atLeast", "goal", "count"];
 const MARKET_KINDS = [...OUTCOME_KINDS, ...PLAYER_KINDS, "bothScore", "exactScore", "overUnder", "wins"];
 
 /** "Corners 1X2" and "Card Handicap" are whole names of markets, though we settle those only on goals. */
@@ -29,10 +30,13 @@ function isExactTotal(tokens) {
     );
 }
 
+/** A `combo` has none of these, so beside a joiner each makes another market. */
+const JOINED_KINDS = ["half", "exactScore", "halfFull", "parity", "scores", "scorer", "firstScorer", "booked"];
+
 /** Each lists the kinds of token that together make a market that we do not settle, although every word is one of ours. */
 const UNSUPPORTED_FORMS = [
-    ["and"], // "U/O 0.5 1T + U/O 0.5 2T"
-    ["or"], // "2 primo tempo o 2 finale"
+    // "U/O 0.5 1T + U/O 0.5 2T", "2 primo tempo o 2 finale", "Kane to score or be booked"
+    ...["and", "or"].flatMap((joiner) => JOINED_KINDS.map((kind) => [joiner, kind])),
     ["blank"], // "Kane not to score"
     ["slash", "pair"], // "0-0 / 1-1"
     ["slash", "both"], // "GG 1T/2T"
@@ -42,6 +46,18 @@ const UNSUPPORTED_FORMS = [
     ["team", "fragment", "count"], // "Squadra primo cartellino"
 ];
 
+const countKinds = (tokens, ...kinds) => tokens.filter(({ kind }) => kinds.includes(kind)).length;
+
+/** Whether a team stands directly beside a total, as in "1 + OVER 1.5 CASA". */
+const hasTeamScope = (tokens) =>
+    tokens.some(
+        (token, index) =>
+            token.kind === "side" &&
+            [tokens[index - 1], tokens[index + 1]].some(
+                (other) => other?.part === token.part && TOTAL_KINDS.includes(other.kind),
+            ),
+    );
+
 /** Whether `tokens` have the form of a real market. Any other mix of our own words is one of our markets, misread. */
 function hasUnsupportedForm(tokens, player) {
     const kinds = tokens.map(({ kind }) => kind).filter((kind) => kind !== "filler");
@@ -49,6 +65,8 @@ function hasUnsupportedForm(tokens, player) {
     const lastValue = tokens.at(-1).value;
     return (
         UNSUPPORTED_FORMS.some((form) => form.every((kind) => kinds.includes(kind))) ||
+        (holds(tokens, "and", "or") &&
+            (hasStatistic || lastValue === "no" || hasTeamScope(tokens) || countKinds(tokens, "pair") > 1)) ||
         tokens.some(({ kind, text }) => kind === "words" && isCommonText(text)) ||
         Boolean(player && isKnownCoach(player)) ||
         (hasStatistic && holds(tokens, "pair", "goal", "fragment") && !holds(tokens, "bound", "beyond")) ||
@@ -108,8 +126,6 @@ function hasMisreadKeyword(tokens, player) {
             (holdsMisspelling(token.text) || (token.lead === "" && tokens[index - 1]?.kind === "foreign")),
     );
 }
-
-const countKinds = (tokens, ...kinds) => tokens.filter(({ kind }) => kinds.includes(kind)).length;
 
 /** Whether `tokens` have more picks, lines or unknown words than one bet has, as merged bets and unrelated prose do. */
 export function exceedsOneBet(tokens) {

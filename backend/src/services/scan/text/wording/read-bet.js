@@ -35,12 +35,6 @@ export function inDoubt(bet, cause) {
     return { ...bet, doubts: { ...Object.fromEntries(fields.map((field) => [field, cause])), ...bet.doubts } };
 }
 
-/** Flags the `unconfirmedField` of a `bet` that was read from an image. */
-export function flagLostText(bet) {
-    if (bet.unconfirmedField === "market") return inDoubt(bet, "unreadable");
-    return bet.unconfirmedField ? { ...bet, doubts: { line: "ambiguous", ...bet.doubts } } : bet;
-}
-
 const isSupported = ({ market, doubts }) => market !== "other" && Object.keys(doubts).length === 0;
 
 /** Converts `reading` to a bet. `doubts` gives a cause for each field that is absent or must not be trusted. */
@@ -98,6 +92,7 @@ function readText(text, { words, sideOf, isCondition }) {
     const bet = interpretTokens(tokens, words, isCondition);
     return {
         ...bet,
+        text,
         words: words || null,
         hasPick: bet.hasPick || holds(tokens, ...PICK_KINDS),
         isOutright: holds(tokens, "outright"),

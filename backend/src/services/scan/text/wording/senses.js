@@ -20,7 +20,8 @@ const SENSES = {
         if (isTeamOfTotal(token, before, tokens)) return { kind: "side", value: token.value === 1 ? "home" : "away" };
         // A winning margin: "Arsenal to win by 1".
         if (/^(by|di)$/i.test(before?.text)) return { kind: "foreign" };
-        if (token.text === "90" && holds(tokens, "result", "wins", "exactScore", "scorer")) return { kind: "fullTime" };
+        if (token.text === "90" && holds(tokens, "result", "wins", "exactScore", "scorer", "doubleChance"))
+            return { kind: "fullTime" };
         return { direction: before?.kind === "plus" ? 1 : /(-|\(- )$/.test(token.lead) ? -1 : 0 };
     },
     plus(_token, { before, after }) {

@@ -8,6 +8,7 @@ const SHORTHAND = [
     { pattern: /^(meno|less|fewer|lower)$/i, marketKind: "overUnder", kind: "bound", value: "under" },
     { pattern: /^fuori$/i, marketKind: "result", kind: "sign", value: "2" },
     { pattern: /^nessun goa?l$/i, marketKind: "bothScore", kind: "both", value: "ng" },
+    ...["doubleChance", "halfFull"].map((marketKind) => ({ pattern: /^pari$/i, marketKind, kind: "sign", value: "X" })),
     { pattern: /^multi$/i, marketKind: "pair", kind: "range" },
     { pattern: /^G$/, marketKind: "bothScore", kind: "both", value: "gg" },
     { pattern: /^P$/, marketKind: "oddEven", kind: "parity", value: "even" },
@@ -48,7 +49,11 @@ const picksOutcome = (tokens) =>
 
 export function expandShorthand(token, index, tokens) {
     const rule = SHORTHAND.find(({ pattern, marketKind }) => pattern.test(token.text) && holds(tokens, marketKind));
-    if (!rule || !standsAlone(token, index, tokens, rule.marketKind) || (rule.kind === "sign" && picksOutcome(tokens)))
+    if (
+        !rule ||
+        !standsAlone(token, index, tokens, rule.marketKind) ||
+        (rule.kind === "sign" && token.kind !== "parity" && picksOutcome(tokens))
+    )
         return token;
     return { ...token, kind: rule.kind, value: rule.value };
 }
