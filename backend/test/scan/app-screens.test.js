@@ -74,6 +74,7 @@ test("the winner of a match is no tournament bet", () => {
 
 test.each([
     ["O 2-4", "Home Team Goal Range", "multigoal_home 2-4"],
+    ["X X/1", "Half Time/Full Time", "ht_ft X/1"],
     ["x Under 1.5", "Total Goals", "goals under 1.5"],
 ])("the icon that hangs before %j is not part of the pick", (pick, market, expected) => {
     expect(rowsOf(`${pick}        9/4`, `  ${market}`, "  Verona v Lecce")).toEqual([`Verona/Lecce ${expected} @3.25`]);
@@ -128,4 +129,30 @@ test("Home in the tab bar is not part of the last bet", () => {
 test("a fraction is a price if its decimal is printed below it", () => {
     const rows = rowsOf("Leeds v Fulham", "Total Corners", "Under 9.5       10/11", "         Decimal 1.91");
     expect(rows).toEqual(["Leeds/Fulham corners under 9.5 @1.91"]);
+});
+
+test("a final score beside the date is not part of the bet", () => {
+    const rows = rowsOf(
+        "SERIE A  10/01 - 15:00     FINALE 4-2",
+        "LECCE - LAZIO",
+        "GG/NG: GOAL                      1.56",
+    );
+    expect(rows).toEqual(["LECCE/LAZIO btts yes @1.56"]);
+});
+
+test("a button after the live score is not part of the bet", () => {
+    const rows = rowsOf("Verona @ 2/7", "Match Result", "Como v Verona", "LIVE  0-1 43 mins  WATCH");
+    expect(rows).toEqual(["Como/Verona result 2 @1.29"]);
+});
+
+test("a word far below the last leg does not change its market", () => {
+    const legs = [
+        "Leeds v Fulham",
+        "Draw          5/2",
+        "Match Result",
+        "Como v Roma",
+        "Under 3.5     4/6",
+        "Total Goals",
+    ];
+    expect(rowsOf(...legs, "", "Home")[1]).toBe("Como/Roma goals under 3.5 @1.67");
 });

@@ -149,3 +149,12 @@ test("Wager before a market does not start the footer", () => {
     const rows = rowsOf("Game     Leeds v Fulham", "Wager    Shown A Card", "Result   Kevin Schade    4/9");
     expect(rows).toEqual(["Leeds/Fulham player_card yes Kevin Schade @1.44"]);
 });
+
+test("H. before a time is no handicap", () => {
+    const rows = rowsOf("NORWICH - LEEDS", "SEGNO 1X2                  X", "H.  15:00         QUOTA 3.09");
+    expect(rows).toEqual(["NORWICH/LEEDS result X @3.09"]);
+});
+
+test("a bar may be read as I before Total", () => {
+    expect(rowsOf("Leeds v Fulham", "Over 2.5 I Total Goals    13/8")).toEqual(["Leeds/Fulham goals over 2.5 @2.63"]);
+});

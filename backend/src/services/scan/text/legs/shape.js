@@ -66,14 +66,18 @@ export const releaseIdleLines = (legs, lines) =>
         };
     });
 
-const mayHoldStrayText = (bet) =>
-    isUnresolved(bet) || bet.mayBeTeamMarket || (bet.market === "other" && bet.cellCount > 2);
+const mayHoldStrayText = ({ bets: [bet], lines }, peers) =>
+    isUnresolved(bet) ||
+    bet.mayBeTeamMarket ||
+    (bet.market === "other" && bet.cellCount > 2) ||
+    (peers.length > 0 && peers.every((peer) => peer.lines.length < lines.length));
 
-/** Cuts from an unreadable first or last leg the lines beyond a wide gap or a total, if that leaves a whole bet. */
+/** Cuts from an unreadable or overlong first or last leg the lines beyond a wide gap or a total, if that leaves a whole bet. */
 export function trimEdgeLegs(legs, lines, knowledge) {
     const getGap = (span) => (span.slice(1, -1).some(endsHeader) ? Infinity : getWidestGap(span));
     return legs.map((leg) => {
-        if (!leg.teams || leg.bets.length > 1 || !mayHoldStrayText(leg.bets[0])) return leg;
+        const peers = legs.filter((other) => other !== leg && other.bets.length === 1);
+        if (!leg.teams || leg.bets.length > 1 || !mayHoldStrayText(leg, peers)) return leg;
         const rows = leg.lines.map((line) => lines.indexOf(line));
         const gapsAbove = rows.map((row, index) => (index ? getGap(lines.slice(rows[index - 1], row + 1)) : 0));
         const [first, last] = findCoreRange(leg);

@@ -5,15 +5,14 @@ import { isSound } from "./bet.js";
 import { hasMarketAndPick, getBetIdentity, readCondition } from "./conditions.js";
 import { isBeyondTotals } from "./fringe-legs.js";
 import { blankLeg } from "./holes.js";
-import { gapBetween } from "./spacing.js";
+import { areAligned, gapBetween } from "./spacing.js";
 
 const MAX_ROW_DISTANCE = 4;
 
 /** Whether the line at `row` continues the builder `leg`: below it, with no wide gap, total or price in between. */
 function continuesBuilder(row, leg, lines) {
     const span = lines.slice(leg.lastRow, row + 1);
-    const isAligned = ({ box }) =>
-        cellsOf(leg.lines, "wording").some((condition) => Math.abs(condition.box.x - box.x) < box.height / 2);
+    const isAligned = ({ box }) => cellsOf(leg.lines, "wording").some((condition) => areAligned(condition.box, box));
     // A faded line leaves a gap.
     const maxGap = cellsOf([lines[row]], "wording").some(isAligned) ? 4 : 1;
     return (

@@ -2,6 +2,7 @@
 import { range } from "../../image/numbers.js";
 import { BANKER_WORD } from "./bankers.js";
 import { isSound } from "../legs/bet.js";
+import { areAligned } from "../legs/spacing.js";
 import { carveAll, loosely, mapFreeCells } from "./cells.js";
 import { PRICE_LABEL } from "./prices.js";
 import { COUNTRY_CODES, HALF_AND_FULL } from "./teams.js";
@@ -50,8 +51,7 @@ function markLabelColumn(lines, { isTeam, roleOf }) {
         .map(({ cells }) => cells)
         .filter(([label, value]) => value && /^\p{L}{3,}[.:]*$/u.test(label.text));
     const knownFields = fields.filter(([{ role, text }]) => role === "noise" || PRICE_LABEL.test(text));
-    const isAligned = (a, b) =>
-        [0, 1].every((index) => Math.abs(a[index].box.x - b[index].box.x) < a[index].box.height / 2);
+    const isAligned = (a, b) => [0, 1].every((index) => areAligned(b[index].box, a[index].box));
     const labels = fields
         .filter(
             (field) =>

@@ -13,7 +13,7 @@ const LEADING_STROKE = /^[1ILl](?: |$)/;
 const TRAILING_STROKE = / [1ILl]$/;
 const ICON = /^[^FB ] [\p{L}\d]/u;
 /** A cross or a ring before a pick that is complete without it. */
-const ICON_BEFORE_PICK = /^[xo0] (?:over|under|s[iì]|yes|no|(?:no ?)?goa?l|\d ?- ?\d)\b/i;
+const ICON_BEFORE_PICK = /^[xo0] (?:over|under|s[iì]|yes|no|(?:no ?)?goa?l|\d ?- ?\d|[12x]\/[12x])\b/i;
 const SIGN_MARKET = /result|handicap|draw_no_bet|double_chance|ht_ft|combo|other/;
 const SCORE = /^\d ?[-:] ?\d$/;
 const CROSS = /^x(?:\s|$)/i;
@@ -163,7 +163,10 @@ export function dropIcons(lines) {
     });
     const hasSureIcon = (line) => {
         const [{ text, doubts }] = line.cells;
-        return doubts.includes(text[0]) || (ICON_BEFORE_PICK.test(text) && endsWithPrice(line));
+        return (
+            doubts.includes(text[0]) ||
+            ((ICON_BEFORE_PICK.test(text) || /^x \p{Lu}/u.test(text)) && endsWithPrice(line))
+        );
     };
     const getCharacter = ({ cells }) => cells[0].text[0].toLowerCase();
     const characters = hangingLines.filter(hasSureIcon).map(getCharacter);

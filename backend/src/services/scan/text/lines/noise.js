@@ -141,11 +141,11 @@ function isSummary(cell, line, lines) {
     return items.filter((item) => laterTexts.includes(item)).length > Math.max(1, items.length - 2);
 }
 
-/** Most of its cells are controls, so "Home" among them is no pick. */
+/** Several of its cells are controls, so "Home" among them is no pick. */
 const isTabBar = ({ cells }) =>
     cells.length > 2 &&
     cells.every(({ text }) => !/\d/.test(text)) &&
-    cells.filter(({ text }) => isControl(text)).length > Math.max(2, cells.length / 2);
+    cells.filter(({ text }) => isControl(text)).length >= (cells.length > 3 ? 2 : 3);
 
 /** A keypad, quick stakes or a progress bar. */
 const isNumberRow = ({ cells }) => cells.length > 2 && cells.every(({ text }) => /^\+?\d+$/.test(text));
@@ -167,8 +167,7 @@ export function markNoise(lines, { roleOf }) {
         (hasPicks && !bulleted && outcome.test(cells[0].text));
     const isDateLabel = (cell, { cells }) =>
         ["date", "time"].includes(cells[cells.indexOf(cell) + 1]?.role) &&
-        DATE_LABEL.test(cell.text) &&
-        roleOf(cell.text).role !== "wording";
+        (/^h\.?$/i.test(cell.text) || (DATE_LABEL.test(cell.text) && roleOf(cell.text).role !== "wording"));
     const idle = idleCells(lines);
     const plain = mapFreeCells(lines, (cell, line) => {
         if (SETTLED.test(cell.text)) return { ...cell, role: isTabBar(line) ? "noise" : "settled" };

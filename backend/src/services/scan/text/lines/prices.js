@@ -169,7 +169,7 @@ function markOffer(line) {
 function markPriceColumn(lines) {
     const prices = cellsOf(lines, "price");
     return mapFreeCells(lines, (cell, line) => {
-        const isInColumn = ({ box }) => Math.abs(rightOf(box) - rightOf(cell.box)) < box.height / 2;
+        const isInColumn = ({ box }) => areAligned(cell.box, box, [rightOf]);
         // An empty stake input.
         if (/^0[.,]00$/.test(cell.text) && line.cells.at(-2)?.isSure) return { ...cell, role: "noise" };
         const isLast = line.cells.length > 1 && cell === line.cells.at(-1) && !holds(line, "price");

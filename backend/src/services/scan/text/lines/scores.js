@@ -10,6 +10,8 @@ const SCORE = /(?<![\d.])\d\d? ?[-:] ?\d(?![\d.])/g;
 const LIVE_WORD = anywhere(`live|in-? play|in corso|started|ended|finished|terminat[ao]|current|attuale
     |at (?:the )?time of (?:the )?bet|when placed|al momento della giocata|min(?:uto|ute)?:? (?!90|45)\\d+|(?!90|45)\\d+ mins?`);
 const SCORE_LABEL = anywhere("score|ris(?:ultato)?|punteggio");
+/** Whatever follows this is a button. */
+const LIVE_REPORT = /^live [\dO] ?[-:] ?[\dO] \d\d? ?(?:mins?|')/i;
 const LIVE_SIGN = new RegExp(`${LIVE_WORD.source}|\\d'|\\d ?\\(\\d ?[-:] ?\\d`, "iu");
 
 const getFreeText = ({ cells }) => textOf(cells.filter(({ role }) => !role));
@@ -31,7 +33,8 @@ export const mayBeResultLine = (line) => hasScore(line) && /^[hf]t/i.test(getFre
 export function mayBeScore(cell, { cells }, { roleOf }) {
     const [before, after] = [-1, 1].map((step) => cells[cells.indexOf(cell) + step]);
     const isName = (other) => other && roleOf(other.text).role === "plain";
-    return /^[( ]*\d ?[-:] ?\d[ )]*$/.test(cell.text) && Boolean(before?.role || [before, after].every(isName));
+    const text = ["date", "time", "heading"].includes(before?.role) ? cell.text.replace(PERIOD, "") : cell.text;
+    return /^[( ]*\d ?[-:] ?\d[ )]*$/.test(text) && Boolean(before?.role || [before, after].every(isName));
 }
 
 /** A score after the price that ends a bet, "2:1 (1:0)", is how the match finished. */
@@ -41,6 +44,7 @@ const isFinalScore = (cell, { cells }) =>
 
 /** Whether `line` holds only the state of play, and has a word or a clock that no bet has: "Live 2T 67' 1-0". */
 function isStatusLine(line) {
+    if (!holds(line, "price", "match") && LIVE_REPORT.test(textOf(line.cells))) return true;
     if (!reportsMatch(line)) return false;
     const text = textOf(line.cells);
     return LIVE_SIGN.test(text) || (holds(line, "time") && text.search(PERIOD) >= 0 && hasScore(line));

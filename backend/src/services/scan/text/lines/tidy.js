@@ -49,7 +49,7 @@ const normalizeText = (text) =>
         .replace(/(?<=(?<![\d.,/] ?)\d\d?[.,]) (?=\d\d\)?$)/g, "")
         .replace(/(?<=(?:^|[@:(]) ?\d{1,3}) ?\/ ?(?=\d\d?\)?$)/g, "/")
         .replace(/(?<!\d)(\d\d) ?([/.]) ?(\d\d) ?\2 ?(?=\d\d(?![:.]\d))/g, "$1$2$3$2")
-        .replace(/(?<=^| )[Il](?= (?![tT°]|-|vs? ))/g, "|")
+        .replace(/(?<=^| )[Il](?= (?![tT](?:[eE][mM]|\b)|°|-|vs? ))/g, "|")
         .replace(/(?<=\p{L}{2}\.? )u(?=s?\.? \p{Lu}\p{L})/gu, "v")
         .replace(/^x(?=(?:\d+[.,]\d\d|(?!2\/[12]$)\d+\/\d+)$)/i, "@")
         .replace(ARROW_TO_PICK, ": ")

@@ -1,5 +1,6 @@
 // Joins the lines of a match whose team names wrap.
 import { clubKey } from "../../../names/clubs.js";
+import { areAligned } from "../legs/spacing.js";
 import { rightOf } from "../../image/boxes.js";
 import { holds, isPriced, mapFreeCells, overlap } from "./cells.js";
 import { isLineFull, isNextParagraphLine } from "./paragraphs.js";
@@ -221,7 +222,7 @@ function joinStackedTeams(lines, knowledge) {
         const isName = above && !above.role && !awayCells.has(above) && !FIRM_SEPARATOR.test(above.text);
         return (
             isName &&
-            Math.abs(above.box.x - cell.box.x) < cell.box.height / 2 &&
+            areAligned(above.box, cell.box) &&
             isTeam(above.text) &&
             clubKey(above.text) !== clubKey(cell.text)
         );
@@ -246,7 +247,7 @@ function joinStackedTeams(lines, knowledge) {
     const originalCells = lines.flatMap(({ cells }) => cells);
     const knownPairs = joined.flatMap(({ cells }) => cells).filter((cell) => !originalCells.includes(cell));
     const isInTeamColumn = (cell) =>
-        isNamePart(cell, knowledge) && knownPairs.some(({ box }) => Math.abs(box.x - cell.box.x) < cell.box.height / 2);
+        isNamePart(cell, knowledge) && knownPairs.some(({ box }) => areAligned(box, cell.box));
     return knownPairs.length > 0 ? joinWhere(joined, (pair) => pair.every(isInTeamColumn)) : joined;
 }
 
