@@ -65,3 +65,12 @@ test("a stamp beside a team's market does not make it a player's", async () => {
     const { selections } = await draftFromText(api.ctx, user, text);
     expect(selections[0]).toMatchObject({ market: null, missing: ["market", "playerId"] });
 });
+
+test.each([
+    ["Paolo Ferrari", []],
+    ["FERRARI P.", []],
+    ["Paolo Ferrarl", ["pick"]],
+])("an other bet on %s has %j flagged", async (name, missing) => {
+    const { selections } = await draftFromText(api.ctx, user, `Inter - Lazio\n${name} Marcatore Plus: SI  3,50`);
+    expect(selections).toMatchObject([{ market: "other", missing }]);
+});

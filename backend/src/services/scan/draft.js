@@ -7,7 +7,7 @@ import { tooLong } from "./workers/text-pool.js";
 /** In the order in which the editor asks for them. */
 const FIELDS = ["matchId", "home", "away", "market", "playerId", "player", "pick", "line", "odds", "groupOdds"];
 
-function listCauses(row, { matchCause, player, playerCause, playerCandidates }) {
+function listCauses(row, { matchCause, player, playerCause, playerCandidates, isPickMisread }) {
     const unread = !row.home && matchCause && (row.causes.market === "not_shown" ? "not_shown" : matchCause);
     const teamsCause =
         unread ||
@@ -18,6 +18,7 @@ function listCauses(row, { matchCause, player, playerCause, playerCandidates }) 
     const causes = {
         // Stray words that name no player would turn a team's market into a player's.
         market: playerIdCause && row.mayBeTeamMarket && playerCandidates.length === 0 && "ambiguous",
+        pick: isPickMisread && "unreadable",
         ...row.causes,
         matchId: unread || matchCause,
         home: teamsCause,
@@ -36,6 +37,7 @@ function buildSelection(row, link) {
         ...(link.isAwayWin && { home: away, away: home, pick: pick && "2" }),
         ...(causes.home && { home: null, away: null }),
         ...(causes.market && { market: null }),
+        ...(causes.pick && { pick: null }),
         matchId: link.match?.id ?? null,
         match: link.match,
         playerId: link.player?.id ?? null,
@@ -48,6 +50,7 @@ function buildSelection(row, link) {
             ...row.offers,
             ...(causes.home && home && { home, away }),
             ...(causes.market && market && { market }),
+            ...(causes.pick && pick && { pick }),
         },
         inNormalTime: row.inNormalTime,
         candidates: { matches: link.matchCandidates, players: link.playerCandidates },

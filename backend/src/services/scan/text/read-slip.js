@@ -3,7 +3,6 @@ import { MOST_SELECTIONS } from "@novanta/rules/slips/input.js";
 import { addCountedLegs, checkPrices, checkStake, isOneBuilder, listSolidLegs } from "./checks.js";
 import { createKnowledge } from "./knowledge.js";
 import { assignBankers } from "./legs/bankers.js";
-import { addBlurredConditions } from "./legs/blurred-builders.js";
 import { findLegsWithoutCaptions } from "./legs/captions.js";
 import { dropFringeLegs, flagLegsAboveHeader } from "./legs/fringe-legs.js";
 import { addUnreadRows } from "./legs/holes.js";
@@ -17,6 +16,7 @@ import { completeAwayNames, releaseIdleLines, trimEdgeLegs, trimToCommonShape } 
 import { addStrayBets } from "./legs/strays.js";
 import { assignSharedMarkets, assignSharedMatches, placingDate, withDates } from "./legs/surroundings.js";
 import { flagUnconfirmedLegs } from "./legs/unconfirmed.js";
+import { addUnreadConditions } from "./legs/unread-builders.js";
 import { isolateBody } from "./lines/body.js";
 import { cellsOf, holds } from "./lines/cells.js";
 import { markLines } from "./lines/mark-lines.js";
@@ -79,7 +79,7 @@ function readLegs(slipLines, knowledge, isTyped) {
         assignBankers,
         withDates,
         assignSharedMatches,
-        ...(isTyped ? [] : [flagFadedMarkets, addUnreadRows, addBlurredConditions, flagMisreadBets]),
+        ...(isTyped ? [] : [flagFadedMarkets, addUnreadRows, addUnreadConditions, flagMisreadBets]),
     ];
     return steps.reduce((result, step) => step(result, lines, knowledge), legs);
 }

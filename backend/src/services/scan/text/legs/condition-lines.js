@@ -3,7 +3,7 @@ import { fold } from "../../../names/fold.js";
 import { rightOf } from "../../image/boxes.js";
 import { cellsOf, holds, mergeDoubts, pieceOf, textOf } from "../lines/cells.js";
 import { getCenterX, isWrappedLine } from "../lines/paragraphs.js";
-import { gapBetween } from "./spacing.js";
+import { areAligned, gapBetween, getLeftX } from "./spacing.js";
 
 const MIN_CONDITION_LENGTH = 6;
 const MAX_STRAY_BLUR_ASPECT_RATIO = 10;
@@ -17,11 +17,6 @@ export const isList = (cell) => cell.text.search(COMMA) >= 0;
 
 /** Whether a line is in two parts, as a market and its pick are. */
 export const isPair = ({ cells }) => cells.length > 1 || PICK_SEPARATOR.test(cells[0].text);
-
-const getLeftX = ({ x }) => x;
-
-const areAligned = (first, second, edges = [getLeftX]) =>
-    edges.some((getX) => Math.abs(getX(first) - getX(second)) < second.height / 2);
 
 /** Returns the market and the pick of `group`, each joined with the text that wraps below it, if it is a row of a table. */
 export function listColumnForms([firstLine, ...otherLines]) {

@@ -11,7 +11,7 @@ function mayBeSupported({ market, text, doubts, inNormalTime }, readText) {
 }
 
 /** `readText` reads a text as a bet on the match of `bet`. */
-export function flagMisreadBet(bet, readText) {
+function flagMisreadBet(bet, readText) {
     if (bet.unconfirmedField === "market" || mayBeSupported(bet, readText)) return inDoubt(bet, "unreadable");
     return bet.unconfirmedField ? { ...bet, doubts: { line: "ambiguous", ...bet.doubts } } : bet;
 }

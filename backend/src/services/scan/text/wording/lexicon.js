@@ -32,7 +32,7 @@ const MARKET_NAMES = {
         |(goal,goals) (range,band,bands,bounds,bracket)`,
     exactScore: `(risultato,punteggio) (esatto,corretto)|risultato finale esatto|punteggio (finale,)|scoreline
         |(correct,exact,final,final correct) (score,scores,scoreline)|(correct,exact) result|score betting|match to finish|cs|c/s|c (/,) score|r (e,es)`,
-    halfFull: `(parziale,intervallo) (/,) finale|(1,primo) tempo (/,e,) (finale,fine partita,fine gara,tempo pieno)
+    halfFull: `(parziale,intervallo) (/,) finale|(fine,) (1,primo) tempo (/,e,) (finale,fine partita,fine gara,tempo pieno)
         |(1,primo) tempo (/,e,ed) (esito,risultato) finale|(pt,1t)/(finale,ft,f)|p/f|ht (/,) ft|h/t (/,) f/t|45/90
         |half time (/,&,and,) full time|half/full (time,)
         |tempo/finale|double result|doppio risultato|(1st,first) half/match
@@ -50,7 +50,7 @@ const MARKET_NAMES = {
     "scorer:3": "(una,) tripletta (o piu,)|hat trick",
     firstScorer: `(primo,1,1o) (marcatore,marc)|(first,1st,opening) (goal,g,g/,) (scorer,scorers)|(first,1st) player to score
         |(to score,goal scorers) first|scorer of the (first,1st) goal|fgs|to score (the,) (first,1st) goal
-        |segna per primo|(segna il,autore,autore del,marcatore del) (1,primo) (gol,goal)
+        |segna per primo|(segna il,autore,autore del,marcatore,marcatore del) (1,primo) (gol,goal)
         |primo giocatore a segnare|sblocca (la partita,il match)|to open the scoring|(first,1st) (g/s,gs)`,
     firstGoal: `(primo,first,1st,opening) (goal,gol)|(first,1st) to score|primo a segnare
         |chi (segna,segnera) (per primo,il primo gol,il primo goal)|who (scores,will score) first`,
@@ -149,7 +149,7 @@ const FILLER = `esito|pick|tip|market|markets|opzioni aggiuntive|selection|merca
     |own goals (do not,don t) count|autogol esclusi|total|totals|totale|totali|tot|somma|numero|num|nr|complessivi|number|no of
     |(for,) both teams combined|match|game|partita|incontro|(l,nell,dell) incontro|alternative|altre linee|alternate|alt|line
     |max 2 per giocatore|to (have,make,record,commit,take,provide,register,attempt,get)|inclusive|starts|taken|made
-    |scored|how many|shown|betting|times|volte|battuti|battute|dal|dalla|delle|dei|degli|durante|live|realizza
+    |scored|how many|shown|betting|prices|times|volte|battuti|battute|dal|dalla|delle|dei|degli|durante|live|realizza
     |effettua|effettuati|effettuate|commette|fornisce|fa|nel|nella|in|the|of|for|by|con|a|an|(inizia,) da|di|del|della
     |il|la|le|al|gara|linea|combinata|quanti|nel corso|(verranno,saranno,) (segnati,segnate,realizzati)|estratti
     |mostrati|fischiati|assegnati|calciati|tentati|commessi|a favore|soglia|coupon|(long,short,) list|esito (scelto,giocato)|mix|serve|compie|effettuera|commettera
@@ -176,7 +176,7 @@ const FOREIGN = `plus|piu|ultra|extra|quasi|vantaggio|1up|altro|altri|other|any 
     |substitution|panchina|allenatore|manager|coach|mister|(terzo,ter) posto|tecnico|staff|multi corners|aggregate
     |shoot out|never down|(player,man) of the match|any player|a substitute|per tempo|goal involvements|chances created
     |any time correct score|team (first,1st,) goal scorer|(first,1st) player (booked,carded)|primo ammonito|arbitro|var
-    |margine|(winning,) margin|scarto (di gol,)|after|to nil|(vince,vincente) a (0,zero)|clean sheet|porta inviolata|ribaltone|rimonta
+    |margine|(winning,) margin|scarto (di gol,)|after|to nil|(vince,vincente) a (0,o,zero)|clean sheet|porta inviolata|ribaltone|rimonta
     |to (lift,lead,trail,lose,keep,finish,miss,hit,advance,progress,reach,go through)|(come,) from behind|qualify
     |qualificazione|qualificata|passaggio turno|passa il turno|trophy|metodo|modalita|method|exact|exactly|esatti
     |esatto|esatta|esattamente|most|highest|maggior|migliore (in campo,)|loro|combinazione|gruppi|cluster|multiplo|scorecast

@@ -156,7 +156,9 @@ const hasListedBet = (tokens) =>
  * `isNegation` says that they are one of our bets with the answer "No".
  */
 export function describeOtherBet(tokens, isNegation) {
-    const action = tokens.find(({ kind }) => [...PLAYER_KINDS, "blank"].includes(kind));
+    const action =
+        tokens.find(({ kind }) => [...PLAYER_KINDS, "blank"].includes(kind)) ??
+        tokens.find(({ kind }) => kind === "player");
     const player = action
         ? (takePlayer(bagOf(tokens.filter(({ part }) => part === action.part))) ?? takePlayer(bagOf(tokens)))
         : null;

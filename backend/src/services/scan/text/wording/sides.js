@@ -9,6 +9,7 @@ import { LEXICON } from "./lexicon.js";
 const PHRASES = new Set(LEXICON.map(({ phrase }) => phrase).filter((phrase) => phrase !== "a"));
 
 const MIN_STRICT_SCORE = 0.95;
+const MIN_TRUNCATED_LENGTH = 9;
 
 /** Matches a single character, a preposition, or a text that ends with one. */
 const NON_TEAM_TEXT = /^(?:.?|del?|di)$| (?:a|to)$/;
@@ -17,12 +18,17 @@ const NON_TEAM_TEXT = /^(?:.?|del?|di)$| (?:a|to)$/;
 const CLUB_NUMBER =
     /^1\. ?(?=F\p{Lu})|\b1[89]\d\d\b|(?<=\p{L} )(?:0[4-9]|9[1-9]|(?:U|Under|UNDER)[ -]?(?:1[5-9]|2[0-3]))$/gu;
 
+/** A narrow column cuts the name in the match, "Borussia Dor", while the pick has all of it. */
+const isTruncationOf = ({ spellings: [cut] }, { known, spellings: [full] }) =>
+    Boolean(known) && cut.compact.length >= MIN_TRUNCATED_LENGTH && full.compact.startsWith(cut.compact);
+
 /** Scores `text` against both clubs. A pick may omit the squad suffix of the fixture: "Italia" for "Italia U21". */
 function scoreSides(text, clubs) {
     const profile = clubProfile(text);
     const squad = profile.squad || (clubs[0].squad === clubs[1].squad ? clubs[0].squad : "");
     const given = { ...profile, squad };
-    return clubs.map((club) => clubScore(given, club) || (mayBeMisreadTeam(given, club) ? LIKELY : 0));
+    const isSimilar = (club) => mayBeMisreadTeam(given, club) || isTruncationOf(club, given);
+    return clubs.map((club) => clubScore(given, club) || (isSimilar(club) ? LIKELY : 0));
 }
 
 /**

@@ -101,6 +101,13 @@ test.each([
     ["Parziale/Finale      Pari/Casa", "ht_ft X/1"],
     ["Marcatore Più ONUACHU P.      SI", "other"],
     ["ESPOSITO P. ALMENO 1 TIRI IN PORTA IN\nENTRAMBI I TEMPI SI/NO: SI", "other"],
+    ["Marcatore 1° gol      Greco P.", "first_scorer yes Greco P."],
+    ["Second Half Prices - Villarreal", "result_2h 2"],
+    ["Pareggio / Villarreal\nFine 1° tempo/Fine partita", "ht_ft X/2"],
+    ["Combo Dce Gol/NoGol      1X e Gol", "combo 1X+gg"],
+    ["RISULTATO ESATTO (26): 2-1", "correct_score 2-1"],
+    ["CASA VINCE A O: SI", "other"],
+    ["Pau Ribera\nPlayer To Be Booked In 90\nMins", "player_card yes Pau Ribera"],
     ["B. T. T. S.      Yes", "btts yes"],
     ["U/ GOAL 3.5      UNDER", "goals under 3.5"],
     ["GOAL/NO GOAL 2T. GOAL", "btts_2h yes"],
@@ -138,4 +145,9 @@ test.each([
     ["Number of Shots on Over 9.5", "Target in Match", "shots_on_target over 9.5"],
 ])("the market of %s continues below with %s", (bet, tail, expected) => {
     expect(rowsOf(createLeg(bet), tail)).toEqual([`Sevilla/Villarreal ${expected} @2.1`]);
+});
+
+test("a pick may spell out a team that the match cuts short", () => {
+    const rows = rowsOf("BORUSSIA DOR V FREIBURG", "DOUBLE CHANCE: BORUSSIA DORTMUND OR DRAW      3.27");
+    expect(rows).toEqual(["BORUSSIA DOR/FREIBURG double_chance 1X @3.27"]);
 });
