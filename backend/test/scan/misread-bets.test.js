@@ -69,6 +69,7 @@ describe("a pick is flagged", () => {
     test.each([
         ["it is the end of one team and the start of the other", "Match Result: villa"],
         ["its N may be a No", "GOL/NOGOL: N GOL"],
+        ["it may be half of a starting score", "European Handicap 02 (Sevilla)"],
         ["its score has ten goals", "Correct Score: 10-2"],
     ])("when %s", (_description, bet) => {
         expect(readRow(bet).pick).toBeNull();
@@ -106,7 +107,10 @@ test.each([
     ["Pareggio / Villarreal\nFine 1° tempo/Fine partita", "ht_ft X/2"],
     ["Combo Dce Gol/NoGol      1X e Gol", "combo 1X+gg"],
     ["RISULTATO ESATTO (26): 2-1", "correct_score 2-1"],
-    ["CASA VINCE A O: SI", "other"],
+    ["DC & U/O 3,5      1X 8 OVER", "combo 1X+over 3.5"],
+    ["DOPPIA CHANCE: 1 0 2", "double_chance 12"],
+    ["SEVILLA 0 VILLARREAL\nDOPPIA CHANCE", "double_chance 12"],
+    ["U/O GOL 3,5 - 0", "goals over 3.5"],
     ["Pau Ribera\nPlayer To Be Booked In 90\nMins", "player_card yes Pau Ribera"],
     ["B. T. T. S.      Yes", "btts yes"],
     ["U/ GOAL 3.5      UNDER", "goals under 3.5"],
@@ -150,4 +154,12 @@ test.each([
 test("a pick may spell out a team that the match cuts short", () => {
     const rows = rowsOf("BORUSSIA DOR V FREIBURG", "DOUBLE CHANCE: BORUSSIA DORTMUND OR DRAW      3.27");
     expect(rows).toEqual(["BORUSSIA DOR/FREIBURG double_chance 1X @3.27"]);
+});
+
+test("a misread keyword is restored in the pick of an other bet", () => {
+    expect(readRow("OSPTTE VINCE A ZERO: NO")).toMatchObject({ market: "other", pick: "OSPITE VINCE A ZERO: NO" });
+});
+
+test("an inflected keyword stays as printed in the pick of an other bet", () => {
+    expect(readRow("Rigore assegnato: Si").pick).toBe("Rigore assegnato: Si");
 });

@@ -80,3 +80,8 @@ test("a stain is no leg of a system whose other prices pay the return", () => {
     const slip = readFooter(...stain, "", "Sistema 2 su 3", "Importo      3,00", "Vincita massima      13,85");
     expect(slip).toMatchObject({ systemK: 2, rows: { length: 3 } });
 });
+
+test("a stray banker's mark does not make a system of a multiple that pays the return", () => {
+    const slip = readLines("F   Torino - Roma", ...LEGS.slice(1), "Puntata      10,00", "Vincita      93,00");
+    expect(slip.type).toBe("multiple");
+});

@@ -117,6 +117,8 @@ export function readSystem(lines, legs, printed) {
         .find(Boolean);
     // A basket lists sizes that are not played, but its return is that of the multiple.
     if (implied?.ks[0] === legs.length && !listed[0]?.n && !listed[1]?.amounts.length) return null;
+    // So is that of a slip whose only sign of a system is a stray banker's mark.
+    if (implied?.ks[0] === shape.counts.size && !listed.length && !terms.some(({ isSystem }) => isSystem)) return null;
     const unsized = {
         ...NO_SIZE,
         // Of several different stakes, any may be that of one size.

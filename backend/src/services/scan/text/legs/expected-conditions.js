@@ -51,7 +51,10 @@ function listSpareBlurredLines(paragraph, leg, knowledge) {
     if (!hasMatch(leg, knowledge)) return listBetLines(paragraph)[0].bulleted ? blurredLines : blurredLines.slice(1);
     const isPriceApart = paragraph.some((line) => holds(line, "price") && !holds(line, "wording", "mark", "blur"));
     if (leg.bets.length === 1 && !(isPriceApart && leg.bets[0].doubts.market)) return [];
-    const isBesideBet = (line) => cellsOf(listNearbyLines(paragraph, paragraph.indexOf(line), 1), "wording").length > 0;
+    const isBesideBet = (line) =>
+        cellsOf(listNearbyLines(paragraph, paragraph.indexOf(line), 1), "wording").some(({ text }) =>
+            /\p{L}/u.test(text),
+        );
     return blurredLines.filter((line) => isBesideBet(line) && !holds(line, "match", "date", "time", "builder"));
 }
 

@@ -1,6 +1,7 @@
 // Flags the bets of an image that read well, but may be what OCR left of another bet.
 import { listNearTexts } from "../wording/near-texts.js";
 import { inDoubt, isCertain } from "../wording/read-bet.js";
+import { restoreMisreadWords } from "../wording/spelling.js";
 import { isSound } from "./bet.js";
 
 /** Whether an `other` bet is one character away from a complete bet of ours. */
@@ -13,6 +14,8 @@ function mayBeSupported({ market, text, doubts, inNormalTime }, readText) {
 /** `readText` reads a text as a bet on the match of `bet`. */
 function flagMisreadBet(bet, readText) {
     if (bet.unconfirmedField === "market" || mayBeSupported(bet, readText)) return inDoubt(bet, "unreadable");
+    // The pick of an `other` bet is its printed words.
+    if (bet.market === "other") return { ...bet, pick: restoreMisreadWords(bet.pick) };
     return bet.unconfirmedField ? { ...bet, doubts: { line: "ambiguous", ...bet.doubts } } : bet;
 }
 

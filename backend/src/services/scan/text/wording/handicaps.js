@@ -99,7 +99,11 @@ export function readHandicap(bag) {
         const lacksSide = !pick && !numbers.some(({ part }) => heads.some((head) => head.part === part));
         const isUnclear =
             mayBeMisread || (startingScore === null && (lacksSide || isStartUnclear(bag, starts, homeLine)));
-        const doubts = [(!named || mayRefund) && "market", isUnclear && "line"].filter(Boolean);
+        const doubts = [
+            (!named || mayRefund) && "market",
+            isUnclear && "line",
+            mayBeScore && numbers.some(isBesideDigit) && "pick",
+        ].filter(Boolean);
         return { base: "handicap", pick, line: homeLine, named, doubts };
     }
     // An Asian line is stored for the picked team, so it has no sign without a pick.

@@ -176,7 +176,7 @@ const FOREIGN = `plus|piu|ultra|extra|quasi|vantaggio|1up|altro|altri|other|any 
     |substitution|panchina|allenatore|manager|coach|mister|(terzo,ter) posto|tecnico|staff|multi corners|aggregate
     |shoot out|never down|(player,man) of the match|any player|a substitute|per tempo|goal involvements|chances created
     |any time correct score|team (first,1st,) goal scorer|(first,1st) player (booked,carded)|primo ammonito|arbitro|var
-    |margine|(winning,) margin|scarto (di gol,)|after|to nil|(vince,vincente) a (0,o,zero)|clean sheet|porta inviolata|ribaltone|rimonta
+    |margine|(winning,) margin|scarto (di gol,)|after|to nil|(vince,vincente) a (0,zero)|clean sheet|porta inviolata|ribaltone|rimonta
     |to (lift,lead,trail,lose,keep,finish,miss,hit,advance,progress,reach,go through)|(come,) from behind|qualify
     |qualificazione|qualificata|passaggio turno|passa il turno|trophy|metodo|modalita|method|exact|exactly|esatti
     |esatto|esatta|esattamente|most|highest|maggior|migliore (in campo,)|loro|combinazione|gruppi|cluster|multiplo|scorecast

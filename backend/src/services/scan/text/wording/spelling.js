@@ -1,3 +1,4 @@
+import { capitalised } from "@novanta/rules/text.js";
 import { distance } from "fastest-levenshtein";
 import { fold, foldedWords } from "../../../names/fold.js";
 import { countConfusions, getConfusableLetters } from "../../../names/glyphs.js";
@@ -153,6 +154,22 @@ export function correctSpelling(printedText) {
     const corrections = findCorrections(text).filter(({ isCertain }) => isCertain);
     // A corrected word can be the context that confirms its neighbour: "Bolh Ieams to Score".
     return corrections.length > 0 ? correctSpelling(applyCorrections(text, corrections)) : text;
+}
+
+/** Returns `text` with its certainly misread keywords restored in their own case. Abbreviations stay as printed. */
+export function restoreMisreadWords(text) {
+    const matchCase = ({ printed, keyword }) =>
+        printed === printed.toUpperCase()
+            ? keyword.toUpperCase()
+            : /^\p{Lu}/u.test(printed)
+              ? capitalised(keyword)
+              : keyword;
+    // Another last letter is more likely an inflection: "RISULTATI".
+    const isGlyphError = (word, keyword) => countConfusions(word, keyword) < Infinity && word.at(-1) === keyword.at(-1);
+    const corrections = findMisreadings(text)
+        .filter(({ isCertain, printed, keyword }) => isCertain && isGlyphError(fold(printed), keyword))
+        .map((correction) => ({ ...correction, keyword: matchCase(correction) }));
+    return applyCorrections(text, corrections);
 }
 
 /** Whether an unknown word is more likely a misreading than a word that we lack. */
