@@ -168,3 +168,8 @@ test("a condition does not mean yes while a No beside it is unused", () => {
     const rows = readConditions("Over 9.5 Corners", "Both Teams To Score", "Status       No", "Over 2.5 Goals");
     expect(rows).not.toContain("btts yes");
 });
+
+test("bars in running text are no columns of a table", () => {
+    const lines = ["DC | X2 + O/U OSPITE 0.5 | OVER + TOTALE      9.95", "CORNER | OVER 9.5 + GG/NG PT | GG"];
+    expect(rowsOf("Torino - Udinese", ...lines)).toHaveLength(4);
+});

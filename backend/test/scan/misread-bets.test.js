@@ -112,6 +112,7 @@ test.each([
     ["SEVILLA 0 VILLARREAL\nDOPPIA CHANCE", "double_chance 12"],
     ["U/O GOL 3,5 - 0", "goals over 3.5"],
     ["Pau Ribera\nPlayer To Be Booked In 90\nMins", "player_card yes Pau Ribera"],
+    ["PARZIALE / FINALE\nES. PAREGGIO / VILLARREAL", "ht_ft X/2"],
     ["B. T. T. S.      Yes", "btts yes"],
     ["U/ GOAL 3.5      UNDER", "goals under 3.5"],
     ["GOAL/NO GOAL 2T. GOAL", "btts_2h yes"],

@@ -1,7 +1,7 @@
 // Puts together text that wraps inside its own column.
 import { clubProfile } from "../../../names/clubs.js";
 import { isSound } from "../legs/bet.js";
-import { gapBetween } from "../legs/spacing.js";
+import { areAligned, gapBetween } from "../legs/spacing.js";
 import { cellsOf, holds, isPriced, mapFreeCells, mergeDoubts, overlap, textOf } from "./cells.js";
 import { isNextParagraphLine, isWrappedCell } from "./paragraphs.js";
 
@@ -128,6 +128,9 @@ function runsOn(line, row) {
     if (!row || line.bulleted || !line.cells.every(isFree) || !holds(row, "price")) return false;
     // Two cells under one belong to a table with other columns, such as a builder's conditions.
     if (new Set(line.cells.map((cell) => findColumnIndex(row, cell))).size < line.cells.length) return false;
+    // A bar that is not below a bar of `row` is in running text, and no rule of a table.
+    const isStrayBar = (cell) => cell.followsBar && !row.cells.some(({ box }) => areAligned(box, cell.box));
+    if (!holds(row, "match") && line.cells.some(isStrayBar)) return false;
     if (holds(row, "match")) return row.cells.some(({ role }) => !role);
     const columns = new Set(
         line.cells.filter(({ text }) => text.length > 2).map((cell) => row.cells[findColumnIndex(row, cell)]),

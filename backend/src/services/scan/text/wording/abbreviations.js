@@ -80,8 +80,9 @@ function mayHoldInitial(span, { words }, { previous, next }) {
     );
 }
 
-/** "SO. CASA" is rather "SQ. CASA" than "solo casa", and "Ne Gol" rather "No Gol" than "nessun gol". */
-const mayBeMisreadWord = ([{ text }]) => ["so", "ne"].includes(text);
+/** Two letters do not stand for these: "SO. CASA" is "SQ. CASA", "Ne Gol" is "No Gol", and "ES. PAREGGIO" is "esito". */
+const RARE_WORDS = ["solo", "nessun", "escluso"];
+const isUnlikelyExpansion = ([{ text }], { words }) => text.length < MIN_ANCHOR_LENGTH && RARE_WORDS.includes(words[0]);
 
 /** Returns the phrase of `entries` if they all mean the same, else null. */
 function getUniquePhrase(entries) {
@@ -110,7 +111,9 @@ function matchPhrase(words, index) {
             const neighbours = { previous: words[index - 1], next: words[index + span.length] };
             const hasAnchor = span.some(({ text }) => text.length >= MIN_ANCHOR_LENGTH);
             return (
-                hasAnchor && !mayBeMisreadWord(span) && (span.length === 1 || !mayHoldInitial(span, entry, neighbours))
+                hasAnchor &&
+                !isUnlikelyExpansion(span, entry) &&
+                (span.length === 1 || !mayHoldInitial(span, entry, neighbours))
             );
         });
     const wordCount = Math.max(1, ...entries.map((entry) => entry.words.length));
