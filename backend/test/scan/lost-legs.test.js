@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
-import { readPhotos, rowsOf } from "./typed-pages.js";
+import { readSlip } from "../../src/services/scan/text/read-slip.js";
+import { photoOf, readPhotos, rowsOf } from "./typed-pages.js";
 
 const FIRST_LEG = ["20:45  Real Sociedad - Girona", "       U/O 2.5: UNDER               2,00"];
 const SECOND_LEG = ["18:30  Everton - Tottenham", "       GG/NG: GG                    1,50"];
@@ -50,4 +51,15 @@ test("a blurred leg beside another keeps its row in a slip of two columns", () =
 test("a leg with no separator stays in order in a slip of two columns", () => {
     const rows = rowsOf("Verona - Lecce      X2   1,32    Torino - Roma    1X   3,55", "Juventus  Bologna   1    5,54");
     expect(listTeams(rows)).toEqual(["Verona", "Torino", "Juventus"]);
+});
+
+test("the crop of a leg with no teams shows its blurred match line", () => {
+    const lines = [
+        ...FIRST_LEG,
+        "37   ~~~~~~~~~  ~~~~~~~~    10/01",
+        "                     X/2            3,45",
+        ...LAST_LEG,
+    ];
+    const page = photoOf(lines.join("\n"));
+    expect(readSlip([page]).rows[1].region.box.y).toBe(page.lines[2].box.y);
 });

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { rowsOf } from "./typed-pages.js";
+import { readPhotos, rowsOf } from "./typed-pages.js";
 
 test("a bare slash separates teams of several words", () => {
     const rows = rowsOf(
@@ -157,4 +157,81 @@ test("H. before a time is no handicap", () => {
 
 test("a bar may be read as I before Total", () => {
     expect(rowsOf("Leeds v Fulham", "Over 2.5 I Total Goals    13/8")).toEqual(["Leeds/Fulham goals over 2.5 @2.63"]);
+});
+
+test("a final score above its price is the bet", () => {
+    expect(rowsOf("LECCE V NAPOLI", "FINAL SCORE / 3-1", "             @ 9/1")).toEqual([
+        "LECCE/NAPOLI correct_score 3-1 @10",
+    ]);
+});
+
+test("ES. labels a pick", () => {
+    const rows = rowsOf("LAZIO - ROMA", "PARZIALE / FINALE", "ES. PAREGGIO / ROMA      Q. 3.24");
+    expect(rows).toEqual(["LAZIO/ROMA ht_ft X/2 @3.24"]);
+});
+
+test("a league code in brackets is not part of the bet", () => {
+    const rows = rowsOf("Marsiglia-Lione", "06/02 20:45 [FRA1]", "Marcatore:Tolisso      2.34");
+    expect(rows).toEqual(["Marsiglia/Lione scorer yes 1 Tolisso @2.34"]);
+});
+
+test("a stamped date in a leg is not its kick-off", () => {
+    const firstLeg = ["Serie A   10/01 14:00", "Lazio v Roma", "Draw - Match Result    5/2"];
+    const secondLeg = ["Ligue 1   10/01 14:00", "Nice v Lille", "Draw - Match Result    9/4    3 JAN 2027"];
+    const { rows } = readPhotos([...firstLeg, "", ...secondLeg].join("\n"));
+    expect(rows[1].date).toEqual(rows[0].date);
+});
+
+test("the B of a wrapped league marks no banker", () => {
+    const rows = rowsOf("17915 JUVE STABIA - PALERMO (SERIE", "B)", "G/NG: GOL        2,85");
+    expect(rows).toEqual(["JUVE STABIA/PALERMO btts yes @2.85"]);
+});
+
+test("the counter of a single is no pick", () => {
+    const rows = rowsOf("EVENTO 1/1", "NIZZA VS LIONE", "RISULTATO ESATTO - 1-0", "QUOTA: 6,44");
+    expect(rows).toEqual(["NIZZA/LIONE correct_score 1-0 @6.44"]);
+});
+
+test("a coupon's name above the column headers is no bet", () => {
+    const rows = rowsOf(
+        "        Goal Rush",
+        "Match            Selection         Odds",
+        "Verona v Como    FT Result: Draw   11/4",
+    );
+    expect(rows).toEqual(["Verona/Como result X @3.75"]);
+});
+
+test("Home and Away may head the columns of the teams", () => {
+    const rows = rowsOf(
+        "Home           Away         Price",
+        "Leeds    v     Fulham         4/5",
+        "Total Goals - Over 2.5",
+    );
+    expect(rows).toEqual(["Leeds/Fulham goals over 2.5 @1.8"]);
+});
+
+test("dotted kick-off times do not make 2/1 a pick", () => {
+    const rows = rowsOf("14.00  NICE - LYON", "       TOTAL GOALS   UNDER 3.5    2/1");
+    expect(rows).toEqual(["NICE/LYON goals under 3.5 @3"]);
+});
+
+test("a pick below stacked teams is not the home team of the next leg", () => {
+    const firstLeg = [
+        "Verona                Serie A",
+        "Lecce                   15:00",
+        "Lecce   Esito Finale     1,70",
+    ];
+    const secondLeg = [
+        "Sampdoria             Serie B",
+        "Catanzaro               18:30",
+        "Pareggio  Esito Finale   3,45",
+    ];
+    expect(rowsOf(...firstLeg, ...secondLeg)).toEqual([
+        "Verona/Lecce result 2 @1.7",
+        "Sampdoria/Catanzaro result X @3.45",
+    ]);
+});
+
+test("a zero before a line is the O of over", () => {
+    expect(rowsOf("0 1.5        8/11", "Nice vs Lyon", "O/U Goals")).toEqual(["Nice/Lyon goals over 1.5 @1.73"]);
 });

@@ -5,7 +5,7 @@ import { createKnowledge } from "./knowledge.js";
 import { assignBankers } from "./legs/bankers.js";
 import { findLegsWithoutCaptions } from "./legs/captions.js";
 import { dropFringeLegs, flagLegsAboveHeader } from "./legs/fringe-legs.js";
-import { addUnreadRows } from "./legs/holes.js";
+import { addUnreadRows, extendRegions } from "./legs/holes.js";
 import { flagFadedMarkets, splitMergedLegs } from "./legs/inner-gaps.js";
 import { addCountedConditions, addFadedConditions, addMergedConditions } from "./legs/lost-conditions.js";
 import { restoreLostLegs } from "./legs/lost-legs.js";
@@ -79,7 +79,7 @@ function readLegs(slipLines, knowledge, isTyped) {
         assignBankers,
         withDates,
         assignSharedMatches,
-        ...(isTyped ? [] : [flagFadedMarkets, addUnreadRows, addUnreadConditions, flagMisreadBets]),
+        ...(isTyped ? [] : [flagFadedMarkets, addUnreadRows, addUnreadConditions, flagMisreadBets, extendRegions]),
     ];
     return steps.reduce((result, step) => step(result, lines, knowledge), legs);
 }

@@ -197,3 +197,19 @@ export function addUnreadRows(found, lines) {
     });
     return flagShiftedMatches(mergeFragments([...rowsAbove, ...inner, ...rowsBelow], shape));
 }
+
+/** Extends the region of a leg with no teams over an adjoining line of no leg that has a blur, as that may be its match. */
+export const extendRegions = (legs, lines) =>
+    legs.map((leg) => {
+        if (leg.teams || leg.lines.length === 0) return leg;
+        const blurredLines = [lines[leg.firstRow - 1], lines[leg.lastRow + 1]].filter(
+            (line) =>
+                line?.page === leg.region.page &&
+                holds(line, "blur") &&
+                legs.every((other) => !other.lines.includes(line)),
+        );
+        return {
+            ...leg,
+            region: { ...leg.region, box: boxAround([leg.region, ...blurredLines.flatMap(({ cells }) => cells)]) },
+        };
+    });

@@ -59,7 +59,17 @@ export function flagOutliers(legs, lines) {
     const singles = legs.filter(({ bets }) => bets.length === 1);
     return legs.map((leg) => {
         const peers = singles.filter((other) => other !== leg && other.teams);
-        if (!singles.includes(leg) || peers.length === 0) return leg;
+        if (peers.length === 0) return leg;
+        const isReversed = (getSide) =>
+            peers.every((peer) => getSide(peer) * getSide(leg) <= 0) &&
+            peers.filter((peer) => getSide(peer) * getSide(leg) < 0).length > peers.length / 2;
+        const isHeadingPriced = leg.lines.some((line) => holds(line, "builder") && holds(line, "price"));
+        const isPriceForeign =
+            isReversed(getPriceSide) && (singles.includes(leg) || (getPriceSide(leg) < 0 && !isHeadingPriced));
+        const price = isPriceForeign
+            ? { ...leg.price, doubt: "ambiguous", isLegible: !singles.includes(leg) && leg.price.isLegible }
+            : leg.price;
+        if (!singles.includes(leg)) return { ...leg, price };
         const [bet] = leg.bets;
         const readableBets = peers.map(({ bets }) => bets[0]).filter((peerBet) => !isUnresolved(peerBet));
         const lacksMarket =
@@ -72,15 +82,12 @@ export function flagOutliers(legs, lines) {
             ) &&
             readableBets.length > 0 &&
             readableBets.every(({ named, cellCount }) => named && cellCount > 1);
-        const isReversed = (getSide) =>
-            peers.every((peer) => getSide(peer) * getSide(leg) <= 0) &&
-            peers.filter((peer) => getSide(peer) * getSide(leg) < 0).length > peers.length / 2;
         // Any text reads as "other", such as a header's line joined to a misread bet.
         const hasForeignLine = bet.market === "other" && surroundsMatch(leg) && !peers.some(surroundsMatch);
         return {
             ...leg,
             bets: hasForeignLine || lacksMarket ? [inDoubt(bet, "unreadable")] : leg.bets,
-            price: isReversed(getPriceSide) ? { ...leg.price, doubt: "ambiguous", isLegible: false } : leg.price,
+            price,
             isPairingUnclear: leg.isPairingUnclear || isReversed(getBetSide),
         };
     });

@@ -54,7 +54,7 @@ export function withDates(legs, lines) {
     const isOfSlip = isAtOneEnd && !(legs.length === 1 && beside[0].isRound && adjoinsSingle(legs[0]));
     return legs.map((leg, index) => {
         const dates = cellsOf(getLegSpan(leg, lines), "date").filter(({ isStamp }) => !isStamp);
-        const inside = dates.find(({ isRound }) => isRound) ?? dates[0];
+        const inside = [...dates, !isOfSlip && beside[index]].find((date) => date?.isRound) ?? dates[0];
         return { ...leg, date: inside ?? (isOfSlip ? null : beside[index]) };
     });
 }

@@ -110,7 +110,8 @@ export function dropBackground(page) {
     function isBackgroundLine(line) {
         const decimalCount = isWordedLine(line) ? 0 : countDecimals(line.cells);
         if (wordedSpan.includes(line)) return decimalCount > MAX_DECIMALS_PER_LINE;
-        const isDistant = gapBetween(line, wordedSpan[0]) + gapBetween(wordedSpan.at(-1), line) > MAX_NUMBER_LINE_GAP;
+        // The last line of a slip may hold the amounts of the labels above it.
+        const isDistant = line.box.y < wordedSpan[0].box.y || gapBetween(wordedSpan.at(-1), line) > MAX_NUMBER_LINE_GAP;
         return (
             sideCells.size > 0 ||
             decimalCount > (isDistant && !/[^\d.,\s]/.test(textOf(line.cells)) ? 1 : MAX_DECIMALS_PER_LINE)

@@ -68,8 +68,12 @@ export function markBankers(lines, { isTeam, roleOf }) {
     const opensRow = (rest) => namesCompetition(rest) || roleOf(rest.split(" ")[0]).isAllKnown;
     // Before a name that is no team's, "F" is an initial.
     const isInitial = (rest) => !(/-|\svs?\.?\s/i.test(rest) || isTeam(rest) || (isSystem && opensRow(rest)));
-    function describeMark({ groups: { rest, answer } = {}, input }) {
-        if (LEGEND.test(input) || (rest && isInitial(rest))) return null;
+    // "(SERIE" above "B)" is a wrapped league.
+    const closesBracket = (cell) =>
+        /^[FB]\)/.test(cell.text) &&
+        lines.some(({ cells }, row) => lines[row + 1]?.cells.includes(cell) && /\([^)]*$/.test(textOf(cells)));
+    function describeMark({ groups: { rest, answer } = {}, input }, cell) {
+        if (LEGEND.test(input) || closesBracket(cell) || (rest && isInitial(rest))) return null;
         return { role: /^no$/i.test(answer) ? "noise" : "banker" };
     }
     const marked = [BANKER_WORD, LETTER_MARK, ...(isSystem ? [SYSTEM_MARK] : [])].reduce(

@@ -72,7 +72,15 @@ export function isolateBody(lines, knowledge) {
     const matchCount = cellsOf(lines, "match").filter(({ strength }) => strength >= 1).length;
     const hasSparePrice = matchCount > 0 && lines.filter(isPriced).length > matchCount;
     const omitPrices = (line) => ({ ...line, cells: line.cells.filter(({ role }) => role !== "price") });
-    const firstLegRow = lines.findIndex((line) => mayOpenLeg(hasSparePrice ? omitPrices(line) : line, knowledge));
+    const firstTeamRow = lines.findIndex(
+        (line) => hasTeam(line, knowledge) || isPriced(line) || holds(line, "blur", "match"),
+    );
+    const tableHeaderRow = lines.findIndex(
+        ({ cells }, row) => row < firstTeamRow && cells.some((cell) => cell.isColumnHeader),
+    );
+    const firstLegRow = lines.findIndex(
+        (line, row) => row > tableHeaderRow && mayOpenLeg(hasSparePrice ? omitPrices(line) : line, knowledge),
+    );
     if (firstLegRow < 0) return lines;
     const lastLegRow = Math.max(
         firstLegRow,

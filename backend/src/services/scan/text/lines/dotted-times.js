@@ -3,7 +3,7 @@ import { rightOf } from "../../image/boxes.js";
 import { cellsOf, holds, mapCells } from "./cells.js";
 
 const TIME = /^(?:1\d|2[0-3])[.,][0-5]\d$/;
-const KICK_OFF_TIME = /^(?:1\d|2[0-3])\.(?:00|15|30|45)$/;
+export const KICK_OFF_TIME = /^(?:1\d|2[0-3])\.(?:00|15|30|45)$/;
 const TIME_LABEL = /(?:^| )(?:k\.?[o0]\.?|kick.?off|time|ora|h)[.:]?$/i;
 /** No price or score has a leading zero. */
 const PADDED_DATE = /^(?:0[1-9][.-](?:0[1-9]|1[012])|[123]\d-0[1-9])$/;

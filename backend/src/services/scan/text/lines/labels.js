@@ -11,7 +11,7 @@ const COLON_LABELS = `(?:your |my )?(?:pick|selection|choice|prediction)|(?:(?:l
     |^(?:your )?bet(?: type| on)?|tipo|type|market|tip|event|match|mercato|pronostico|selezione|^outcome|^game
     |(?:tipo )?scomm(?:essa|[.])?|evento|partita|avvenimento|^gioco|^tipp(?:/esito)?|^classe|^(?:player|giocatore|linea|side|period[o]?|option|opzione)`;
 const BARE_LABELS = `pick|outcome|market|mkt|selection|sel|fixture|event|backing|(?:you )?(?:backed|picked)|hai scelto|kick.?off|starts?|evento|ev|avv|partita|incontro|gara|inizio
-    |tipo|mercato|merc|pronostico|pron|selezione|scelta`;
+    |es(?=[.])|tipo|mercato|merc|pronostico|pron|selezione|scelta`;
 const FIELD_LABEL = new RegExp(
     `(?:^|(?<!nessuna|\\b(?:[dn]el(?:la)?|the|in|of|fine|per))\\s)${loosely(COLON_LABELS)}\\s?:|^${loosely(BARE_LABELS)}(?:\\.? ?:| \\d\\d?:(?= \\S\\S)|\\.?(?=\\s|$))`,
     "giu",
@@ -28,7 +28,7 @@ const CODE_BEFORE_MATCH =
 const CODE_AFTER_MATCH = /(?<=(?:-| vs?\.? | [/:x] ).*\p{L} )\(\d{3,}\)?$/giu;
 const LEAGUE_CODE = `(?:${COUNTRY_CODES})\\d`;
 /** A column of league codes may fuse with the text on either side of it. */
-const FUSED_LEAGUE_CODE = new RegExp(`^${LEAGUE_CODE}(?= |$)|(?<= )${LEAGUE_CODE}$`, "g");
+const FUSED_LEAGUE_CODE = new RegExp(`^\\(?${LEAGUE_CODE}\\)?(?= |$)|(?<= )${LEAGUE_CODE}$`, "g");
 const RESULT_LABEL = /^(?:result|risultato)(?: ?:|$)/giu;
 const OPENING_LABEL = /^\p{L}{2,}(?=\.? ?:)/u;
 

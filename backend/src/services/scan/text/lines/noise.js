@@ -16,7 +16,7 @@ const BADGES =
     anywhere(`not start(?:ed)?|match tracker|super odds|2 goals ahead|enhanced (?:prices?|odds)|2 up(?! [&])|(?:odds |price |super |acca )boost|boost(?:ed)?
     |quota maggiorata|cash out(?: available| disponibile| unavailable)?|acca (?:insurance|freeze)|player must start
     |best (?:odds|price)(?: guaranteed)?|win only|(?:each-? way|e/w)[: ]*no|90 min(?:ute)?s only|was \\d+[/.]\\d+|(?:round|turno|week) \\d+
-    |^\\d+[dhg] \\d+[hm]$|^min \\d$|(?:starts in|(?:inizia )?tra) \\d.*|(?:min )?\\d+ (?:legs?|selections|selezioni|eventi|picks)`);
+    |^\\d+[dhg] \\d+[hm]$|^min \\d$|^(?:evento?|leg) \\d+/\\d+$|(?:starts in|(?:inizia )?tra) \\d.*|(?:min )?\\d+ (?:legs?|selections|selezioni|eventi|picks)`);
 
 const CODE_LABEL = loosely(
     `pal(?:insesto)?(?: / avv)?|avv(?:enimento)?|ev|(?:game|bet|ticket|event) id|id|(?:booking )?code|cod(?:ice)?|(?:bet )?ref|cc|nc|pv|tm|ib
@@ -58,7 +58,7 @@ function isTableHead({ cells }) {
     );
     const sideCount = cells.filter(({ text }) => /^(?:home|away|casa|ospite)(?: team)?$/i.test(text)).length;
     return (
-        heads.length >= 2 &&
+        heads.length + Math.floor(sideCount / 2) >= 2 &&
         heads.length + sideCount >= cells.length / 2 &&
         !cells.some(({ text }) => /\d|^x$/i.test(text))
     );
@@ -150,6 +150,8 @@ const isTabBar = ({ cells }) =>
 /** A keypad, quick stakes or a progress bar. */
 const isNumberRow = ({ cells }) => cells.length > 2 && cells.every(({ text }) => /^\+?\d+$/.test(text));
 
+/** Alone before a price, which may wrap, "Final Score: 1-1" is the bet. */
+const SCORE_BET = /^(?:(?:final )?score|risultato)\W*\d ?[-:] ?\d \W*\d+[.,/]\d+$/i;
 const DATE_LABEL = /^(?:\p{L}+ ){0,2}(?:at|on|alle|ore|il|del):?$/iu;
 
 /** Sets aside buttons, badges, reference codes and the heads of columns. */
@@ -186,11 +188,10 @@ export function markNoise(lines, { roleOf }) {
             idle.includes(cell);
         return isNoise ? { ...cell, ...noise() } : cell;
     });
-    // Alone before a price, "Final Score: 1-1" is the bet.
-    const isScoreBet = ({ cells }) =>
-        /^(?:(?:final )?score|risultato)\W*\d ?[-:] ?\d \W*\d+[.,/]\d+$/i.test(textOf(cells));
-    return plain.flatMap((line) =>
-        [BADGES, CODES, ...(isScoreBet(line) ? [] : [SCORE])].reduce(
+    const isScoreBet = (row) =>
+        [1, 2].some((count) => SCORE_BET.test(textOf(plain.slice(row, row + count).flatMap(({ cells }) => cells))));
+    return plain.flatMap((line, row) =>
+        [BADGES, CODES, ...(isScoreBet(row) ? [] : [SCORE])].reduce(
             (marked, pattern) => carveAll(marked, pattern, noise),
             [line],
         ),

@@ -15,6 +15,7 @@ import {
     textOf,
     wholly,
 } from "./cells.js";
+import { KICK_OFF_TIME } from "./dotted-times.js";
 import { HALF_AND_FULL } from "./teams.js";
 
 const LABEL_WORDS = "(?:a )?quota|q[.]?t[aà]?|molt|coeff?(?:iciente?)?|(?:at )?odds(?: of)?|price(?: taken)?";
@@ -222,7 +223,12 @@ export function markPrices(lines, { isTyped }) {
     // Beside a fraction, a decimal is its other notation or a kick-off time.
     const countPricedLines = (pricedLines, style) =>
         pricedLines.filter(({ cells }) => {
-            const styles = cells.filter(({ isSure }) => isSure).map((cell) => cell.style);
+            const styles = cells
+                .filter(
+                    ({ isSure, text }, index) =>
+                        isSure && !(index === 0 && cells.length > 1 && KICK_OFF_TIME.test(text)),
+                )
+                .map((cell) => cell.style);
             return styles.includes(style) && (style === "fraction" || !styles.includes("fraction"));
         }).length;
     const withFractions = carveAll(marked, FRACTION, describeFraction(false, marked));

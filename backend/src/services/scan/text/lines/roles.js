@@ -69,6 +69,13 @@ function isCornerCross(cell, line, lines, { betOf }) {
     return texts.length > 0 && betOf(texts, match.teams).hasPick;
 }
 
+/** An edge on the table, to the left of every word, may be read as a digit. */
+const mayBeEdge = ({ text, box }, lines) =>
+    text === "1" &&
+    lines.every(({ cells }) =>
+        cells.every((cell) => !/\p{L}/u.test(cell.text) || cell.box.x > rightOf(box) + box.height),
+    );
+
 const mayBeRowNumber = (cell, { cells }) => cell === cells[0] && cell.text === "1" && cells[1]?.role === "match";
 
 /** The cells after a price whose market has no pick before it. A column of only "X" needs a header to be picks. */
@@ -108,6 +115,7 @@ export function assignRoles(lines, knowledge) {
             isCaption:
                 (cell.text.length <= 3 && followsBetAndPrice(cell, line)) ||
                 mayBeTimesSign(cell, line) ||
+                mayBeEdge(cell, lines) ||
                 mayBeRowNumber(cell, line) ||
                 (!hasBuilder && mayBeResultLine(line)),
             mayBeScore: mayBeScore(cell, line, knowledge) || mayBeOutcome,

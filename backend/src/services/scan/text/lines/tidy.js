@@ -37,6 +37,7 @@ const normalizeText = (text) =>
         .replace(/ -(vs?)- /i, " $1 ")
         .replace(/(?<=\d[.,]\d\d)x$|(?<=^\d+\/\d+)J?F$/i, "")
         .replace(/(?<=\d-\d)-(?=\d+\/\d+$)/, " - ")
+        .replace(/^0(?= \d\d?[.,]5$)/, "O")
         .replace(PEN_TICK, "")
         .replace(/\[(?![FB]\])/g, "(")
         .replace(/(?<!\[[FB])\]/g, ")")

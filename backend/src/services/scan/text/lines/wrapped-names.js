@@ -216,16 +216,20 @@ function extendSide(lines, side, knowledge) {
 function joinStackedTeams(lines, knowledge) {
     const { isTeam, roleOf } = knowledge;
     const awayCells = new Set();
-    // Below a team with no opponent yet, `cell` is that opponent, and the name below it starts the next leg.
-    function isAwayTeam(cell, linesAbove) {
-        const above = linesAbove.flatMap(({ cells }) => cells).findLast((other) => overlap(cell, other));
-        const isName = above && !above.role && !awayCells.has(above) && !FIRM_SEPARATOR.test(above.text);
-        return (
-            isName &&
-            areAligned(above.box, cell.box) &&
-            isTeam(above.text) &&
-            clubKey(above.text) !== clubKey(cell.text)
-        );
+    // Below a team with no opponent yet, `cell` is that opponent. Below two, it is the pick. The next name starts a leg.
+    function endsLeg(cell, linesAbove) {
+        const [above, aboveThat] = linesAbove
+            .flatMap(({ cells }) => cells)
+            .filter((other) => overlap(cell, other))
+            .reverse();
+        const isLoneTeam = (other) =>
+            other &&
+            !other.role &&
+            !awayCells.has(other) &&
+            !FIRM_SEPARATOR.test(other.text) &&
+            areAligned(other.box, cell.box) &&
+            isTeam(other.text);
+        return isLoneTeam(above) && (clubKey(above.text) !== clubKey(cell.text) || isLoneTeam(aboveThat));
     }
     const joinWhere = (someLines, areTeams) =>
         joinDownwards(someLines, (cell, below, line) => {
@@ -233,7 +237,7 @@ function joinStackedTeams(lines, knowledge) {
             const startsRow = afterNext && !next.role && (holds(line, "price") || roleOf(next.text).role === "wording");
             if (!startsRow || cell.lastBox || !NAME.test(below.text)) return null;
             const isOneTeam = clubKey(cell.text) === clubKey(below.text) || isTeam(`${cell.text} ${below.text}`);
-            if (isOneTeam || !areTeams([cell, below]) || isAwayTeam(cell, someLines.slice(0, someLines.indexOf(line))))
+            if (isOneTeam || !areTeams([cell, below]) || endsLeg(cell, someLines.slice(0, someLines.indexOf(line))))
                 return null;
             awayCells.add(below);
             return " - ";

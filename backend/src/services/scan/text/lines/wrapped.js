@@ -56,6 +56,7 @@ export function joinWrappedPhrases(lines, { roleOf, betOf, isTeam }) {
     const isOneName = (cell, below) => roleOf(textOf([cell, below])).isOnePhrase && [cell, below].every(isPartOfName);
     const names = cellsOf(lines, "match").flatMap(({ teams }) => Object.values(teams));
     function splitsTeam(cell, below) {
+        if (names.includes(textOf([cell, below]))) return true;
         const halves = [/(?<=\S[ /])\p{L}+\.?$/u.exec(cell.text)?.[0], /^\p{L}+/u.exec(below.text)?.[0]];
         return halves.every(Boolean) && names.some((name) => name.includes(halves.join(" ")));
     }
