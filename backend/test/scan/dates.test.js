@@ -35,3 +35,8 @@ test("a fraction beside its decimal price is no date", () => {
 test("12:12 beside a date is a time and not a double chance", () => {
     expect(readPhotos(`10 Jan 27 | 12:12\nTorino - Udinese\n${BET}`).rows).toMatchObject([{ market: "result" }]);
 });
+
+test("a dash before the day does not make the year a day", () => {
+    const { placed } = readPhotos(`Placed 0129/096844 -10 Jan 27\n\nTorino - Udinese\n${BET}\n\nRoma - Lazio\n${BET}`);
+    expect(placed).toMatchObject([{ day: 10, month: 1, year: 2027 }]);
+});

@@ -113,6 +113,9 @@ test.each([
     ["U/O GOL 3,5 - 0", "goals over 3.5"],
     ["Pau Ribera\nPlayer To Be Booked In 90\nMins", "player_card yes Pau Ribera"],
     ["PARZIALE / FINALE\nES. PAREGGIO / VILLARREAL", "ht_ft X/2"],
+    ["ESATTO: 2:1", "correct_score 2-1"],
+    ["CHANCE MIX: 1 0 OVER 2,5", "combo 1_or_over 2.5"],
+    ["1X2 HANDICAP 0:2 - 1", "handicap 1 -2"],
     ["B. T. T. S.      Yes", "btts yes"],
     ["U/ GOAL 3.5      UNDER", "goals under 3.5"],
     ["GOAL/NO GOAL 2T. GOAL", "btts_2h yes"],
@@ -163,4 +166,8 @@ test("a misread keyword is restored in the pick of an other bet", () => {
 
 test("an inflected keyword stays as printed in the pick of an other bet", () => {
     expect(readRow("Rigore assegnato: Si").pick).toBe("Rigore assegnato: Si");
+});
+
+test("a pick below its market is not taken for the market's end", () => {
+    expect(readRow("1      Handicap Result (-2)\n       X").pick).not.toBe("1");
 });

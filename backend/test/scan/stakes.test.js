@@ -85,3 +85,17 @@ test("a stray banker's mark does not make a system of a multiple that pays the r
     const slip = readLines("F   Torino - Roma", ...LEGS.slice(1), "Puntata      10,00", "Vincita      93,00");
     expect(slip.type).toBe("multiple");
 });
+
+test("an initial F does not make a system of a treble", () => {
+    expect(readLines("F   Torino - Roma", ...LEGS.slice(1), "1 X £5.00 TREBLE", "STAKE      £5.00").type).toBe(
+        "multiple",
+    );
+});
+
+test.each([
+    ["return", ["STAKE      £2.00", "TOTAL STAKE      £20.46", "POTENTIAL RETURN"]],
+    ["total odds", ["QUOTA COMPLESSIVA", "IMPORTO SCOMMESSO      9,31"]],
+])("a stake that may be the %s on the wrong line is flagged", (_description, footer) => {
+    const legs = LEGS.map((line) => line.replace("2,00", "2,01").replace("3,10", "3,09"));
+    expect(readLines(...legs, ...footer).stake).toBeNull();
+});

@@ -1,21 +1,18 @@
 // Holds the legs against the printed totals. A total may flag a value or offer one; it never fills one in.
 import { sumAmounts } from "@novanta/rules/money/amounts.js";
 import { isOdds } from "@novanta/rules/money/odds.js";
-import { CENT, isLikelyLeg, isRead, isRoundAmount, multiplyPrices, toHundredths } from "./arithmetic.js";
+import { CENT, isLikelyLeg, isRead, multiplyPrices, toHundredths } from "./arithmetic.js";
 import { blankLeg } from "./legs/holes.js";
 import {
-    MAX_UNPRINTED_BOOST,
+    BONUS_PER_LEG,
     MIN_NET_RATIO,
     flagMisreadPrices,
     flagPrices,
     hasOtherExplanation,
     hasUnprintedBonus,
-    isMisreadStake,
     repriced,
 } from "./mismatches.js";
 
-/** Multiples earn a bonus of up to about this much for each leg from the third, and some doubles once. */
-const BONUS_PER_LEG = 1.05;
 const MAX_ROUNDING_ERROR = 0.06;
 const MAX_LEG_COUNT = 30;
 const FLOAT_DUST = 1e-9;
@@ -167,30 +164,4 @@ export function checkPrices(allLegs, printed) {
     if (!unread.length) return matchesTotal(legs) ? { legs } : explainMismatch(legs, targets, printed);
     const offer = impliedPrice(unread[0], legs, targets) ?? unread[0].price.value;
     return { legs: legs.map((leg) => (leg === unread[0] ? repriced(leg, offer, leg.price.doubt) : leg)) };
-}
-
-/** `{ stake, offer }`: a stake that the return contradicts by a digit or a lost point is in doubt. */
-export function checkStake(
-    legs,
-    { stake, stakes, unclearStake, clearStakes, potentialReturn, bonus, bonusPercent, totalOdds, freeBet, unlabelled },
-) {
-    // The stake is printed twice, and has lost its decimal separator once.
-    if (stake && clearStakes.includes(stake / 100)) return { stake: null, offer: stake / 100 };
-    const canCheck = potentialReturn && legs.length > 0 && legs.every(isRead) && !freeBet && (bonus || !bonusPercent);
-    const odds = multiplyPrices(legs);
-    const implied = canCheck ? toHundredths((potentialReturn - bonus) / odds) : null;
-    const isRound =
-        implied > 0 && isRoundAmount(implied) && Math.abs(implied * odds + bonus - potentialReturn) <= 2 * CENT;
-    // Nothing decides between two different amounts that are labelled alike.
-    if (!isRound && stakes.includes(stake) && new Set(stakes.filter(Boolean)).size > 1)
-        return { stake: null, offer: stake };
-    if (!isRound) return { stake, offer: stake === null ? unclearStake : null };
-    if (stake === null)
-        return [unclearStake, ...unlabelled].includes(implied)
-            ? { stake: implied, offer: null }
-            : { stake, offer: implied };
-    const isMisread =
-        (totalOdds && implied !== stake && unlabelled.includes(implied)) ||
-        isMisreadStake(stake, implied, totalOdds ? BONUS_PER_LEG + CENT : MAX_UNPRINTED_BOOST);
-    return isMisread ? { stake: null, offer: implied } : { stake, offer: null };
 }

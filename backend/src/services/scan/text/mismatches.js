@@ -8,6 +8,8 @@ import { cellsOf } from "./lines/cells.js";
 /** The least part of a return that is left after tax. */
 export const MIN_NET_RATIO = 0.8;
 export const MAX_UNPRINTED_BOOST = 1.25;
+/** Multiples earn a bonus of up to about this much for each leg from the third, and some doubles once. */
+export const BONUS_PER_LEG = 1.05;
 const BONUS_STEP = 0.025;
 const MAX_BONUS_STEPS_PER_LEG = 4;
 const COMPOUND_RATES = [1.03, 1.035, 1.04, 1.05];

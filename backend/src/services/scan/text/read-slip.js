@@ -1,6 +1,6 @@
 import { exact, product, toMoney } from "@novanta/rules/money/exact.js";
 import { MOST_SELECTIONS } from "@novanta/rules/slips/input.js";
-import { addCountedLegs, checkPrices, checkStake, isOneBuilder, listSolidLegs } from "./checks.js";
+import { addCountedLegs, checkPrices, isOneBuilder, listSolidLegs } from "./checks.js";
 import { createKnowledge } from "./knowledge.js";
 import { assignBankers } from "./legs/bankers.js";
 import { findLegsWithoutCaptions } from "./legs/captions.js";
@@ -22,6 +22,7 @@ import { cellsOf, holds } from "./lines/cells.js";
 import { markLines } from "./lines/mark-lines.js";
 import { readPrinted } from "./printed.js";
 import { rowsOf } from "./rows.js";
+import { checkStake } from "./stake-check.js";
 import { stitch } from "./stitch.js";
 import { checkSystemPrices } from "./system-checks.js";
 import { readSystem } from "./system.js";

@@ -90,7 +90,8 @@ function hasSystemMark(terms, legs, printed) {
                 (combinations === legs.length || /x ?\d+$/i.test(text))
             ));
     // Beside total odds or a multiple's heading, a stray "F" does not make a system.
-    const isMultiple = printed.totalOdds || terms.some((cell) => cell.isMultiple);
+    const isMultiple =
+        printed.totalOdds || terms.some((cell) => cell.isMultiple || (cell.isFold && cell.legCount === legs.length));
     return terms.some(isOfSystem) || (legs.some(({ banker }) => banker) && !isMultiple);
 }
 

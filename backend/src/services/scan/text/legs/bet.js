@@ -218,6 +218,7 @@ function listUnwrappedForms(cells) {
         const offset = [1, 2].find((step) => cells[index + step] && isDirectlyBelow(cells[index + step], head));
         if (!offset || head.role !== "wording") return [];
         const tail = cells[index + offset];
+        if (!/\p{L}{2}/u.test(tail.text)) return [];
         if (offset === 2 && cells[index + 1].box.x < rightOf(head.box)) return [];
         const texts = offset === 2 ? [textOf([head, tail])] : insertBeforePick(head.text, tail.text);
         return texts.map((text) =>

@@ -38,7 +38,7 @@ const DATES = [
     "(?<!\\d)(?<year>20\\d\\d)[-/.](?<month>\\d\\d)[-/.](?<day>\\d\\d)",
     "(?<![\\d/])(?<day>\\d\\d?)(?<mark>[/.-])(?<month>\\d\\d?)\\k<mark>(?<year>20\\d\\d|\\d\\d(?!:\\d\\d(?!:)))",
     // In "l6 gen" the letter is a misread digit, so the day is not 6.
-    `(?<![\\d.,/-]|\\b[li])(?<day>\\d\\d?)(?:(?:st|nd|rd|th)(?: of)?|°)?[\\s/-]?${MONTH}${YEAR}`,
+    `(?<![\\d.,/]|\\S-|\\b[li])(?<day>\\d\\d?)(?:(?:st|nd|rd|th)(?: of)?|°)?[\\s/-]?${MONTH}${YEAR}`,
     `(?<!\\p{L})${MONTH}\\s?(?<day>\\d\\d|\\d(?!\\d:))(?![/:]|\\s?[+-]\\d?)(?:st|nd|rd|th)?${YEAR}`,
     "(?<![\\d/])(?<day>\\d\\d?)(?<mark>/|(?<=\\d\\d)[.-])(?<month>\\d\\d?)\\.?(?=[\\s,-]*(?:(?:ore|alle|h\\.?)\\s?\\d|\\d\\d?:\\d\\d))",
     // No fractional price has a leading zero.

@@ -24,7 +24,7 @@ const FALSE_DIGITS = [
     [/\b8(?=TTS)/g, "B"],
     [/^(?:01|[3-9][.)]) (?=\p{L}{2})/gu, ""],
     [/(?<=(?:^|finale )[1X2]) ?[0O] ?(?=(?:[o0]ver|under|(?:no ?)?goa?l|gg|ng)\b.*\b(?:s[iì]|no):?$)/gimsu, " O "],
-    [/(?<=^(?:s[iì]|no)\n[1X2]) ?0 (?=over|under|(?:no ?)?goa?l$)/gimu, " O "],
+    [/(?:(?<=^(?:s[iì]|no)\n[1X2])|(?<=(?:^|\s)[1X2]) )0 (?=over|under|(?:no ?)?goa?l$)/gimu, " O "],
     [/(?<=\p{L} )0(?= pareggio)|(?<=pareggio )0(?= \p{L})/giu, "o"],
     [/(?<=doppia ch.*[\p{L}1]\s)0(?=\s[\p{L}2])|(?<=[\p{L}1]\s)0(?=\s[\p{L}2].*doppia ch)/gisu, "o"],
     [/^0(?= \d+[.,]5$)|(?<=[uo]\/[uo].*[.,]5 - )0$/gim, "O"],

@@ -80,7 +80,7 @@ const SENSES = {
     },
     foreign: ({ text }, { tokens }) =>
         /^(esatto|exact)$/i.test(text) &&
-        holds(tokens, "pair") &&
+        (holds(tokens, "pair") || tokens.filter(isWhole).length === 2) &&
         !holds(tokens, "count", "goal") && { kind: "exactScore" },
     anyTime: (_token, { tokens }) => ({ kind: holds(tokens, "side", ...PLAYER_KINDS) ? "filler" : "scorer" }),
 };
