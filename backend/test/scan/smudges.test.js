@@ -18,7 +18,13 @@ test.each([
     { runLevel: 140, expected: false },
 ])("isShading is $expected for a run of level $runLevel beside text on paper of 180", ({ runLevel, expected }) => {
     const sheet = { data: new Uint8Array(600 * 200 * 3).fill(runLevel), width: 600, height: 200 };
-    const cell = { band: createBand(400, 100), ground: [180, 180, 180], contrast: 120, lightInk: false };
+    const cell = {
+        words: [{ text: "Over" }],
+        confidence: 1,
+        band: createBand(400, 100),
+        ground: [180, 180, 180],
+        contrast: 120,
+    };
     expect(isShading(sheet, createRun(100, 0.9), [cell])).toBe(expected);
 });
 

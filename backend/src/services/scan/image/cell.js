@@ -1,5 +1,6 @@
 import { ILLEGIBLE } from "../model/classes.js";
 import { sliceBand } from "./boxes.js";
+import { restoreClosingBracket } from "./brackets.js";
 import { GLYPH_MARGIN, isAlphanumeric, isPrintedRule } from "./glyphs.js";
 import { isOccluded } from "./occlusion.js";
 import { measureNeutrality } from "./stamps.js";
@@ -62,7 +63,8 @@ export async function readCell(networks, sheet, band, stretch = 1) {
         readings = await readViews(networks, { ...source, eraseOverlay: eraseWatermark });
     }
 
-    const words = isPrintedRule(glyphs) ? [] : voteOnWords(readings).filter(({ text }) => text);
+    const votedWords = isPrintedRule(glyphs) ? [] : voteOnWords(readings).filter(({ text }) => text);
+    const words = restoreClosingBracket(votedWords, readings);
     const measures = { ...measureStrip(strip), columnsPerLineHeight };
     const occluded = Boolean(sheet.isUprightScreenshot) && words.length > 0 && isOccluded(sheet, band);
     const isCutOff = (word) => occluded || (word === words.at(-1) && runsOffSheet(sheet, band, measures));

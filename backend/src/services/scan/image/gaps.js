@@ -2,6 +2,7 @@
 import { fitBend } from "./bend.js";
 import { boxOfBand, enclose, grow, inPixels, middleOf, rightOf } from "./boxes.js";
 import { clamp, maxBy, quantile, range, sum } from "./numbers.js";
+import { SHEET_MARGIN } from "./straighten.js";
 
 // In line heights.
 const MAX_LEVEL_DIFFERENCE = 0.6;
@@ -15,8 +16,10 @@ const INKED_ROW_FACTOR = 1.15;
 const INKED_ROW_MARGIN = 0.3;
 
 /** Returns the gaps before, between and after `boxes`, which are levelled by `drop`. */
-function listGapsInLines(boxes, drop, lineHeight) {
-    const textBox = grow(enclose(boxes), MARGIN_WIDTH * lineHeight);
+function listGapsInLines(boxes, drop, lineHeight, sheetWidth) {
+    // The sheet was cut around the text of the survey, which can include a column that `boxes` lack.
+    const surveyedBox = grow({ ...boxes[0], x: 0, width: sheetWidth }, -SHEET_MARGIN * lineHeight, 0);
+    const textBox = grow(enclose([...boxes, surveyedBox]), MARGIN_WIDTH * lineHeight);
 
     function createGap(left, right, neighbours) {
         const { height } = maxBy(neighbours, ({ width }) => width);
@@ -84,5 +87,8 @@ function listUndetectedLines(boxes, drop, lineHeight, inkMap) {
 export function listGaps(bands, lineHeight, inkMap) {
     const drop = fitBend(bands);
     const boxes = bands.map((band) => boxOfBand({ ...band, y: band.y - drop(band.x, band.y) }));
-    return [...listGapsInLines(boxes, drop, lineHeight), ...listUndetectedLines(boxes, drop, lineHeight, inkMap)];
+    return [
+        ...listGapsInLines(boxes, drop, lineHeight, inkMap.width / inkMap.scale),
+        ...listUndetectedLines(boxes, drop, lineHeight, inkMap),
+    ];
 }

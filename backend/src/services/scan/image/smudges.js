@@ -74,7 +74,7 @@ const meetsLimits = ({ likelihood, length, thickness }, { minLikelihood, minLeng
 /** Whether `run` has the colour of the paper behind a cell that it touches, as a band of shade or a soft fold has. */
 export function isShading(sheet, run, cells) {
     const cell = cells.find(({ band }) => joinNeighbours([band, run], RUN_PADDING, Infinity).length === 1);
-    if (!cell) return false;
+    if (!cell || !isCertain(cell)) return false;
     const middleStrip = cutStrip(sheet, { ...run, thickness: run.thickness / 2 }, MEASURING_STRETCH);
     const darkening = cell.ground[1] - getBackgroundColour(middleStrip)[1];
     return (cell.lightInk ? -darkening : darkening) < MAX_SHADING_CONTRAST * cell.contrast;

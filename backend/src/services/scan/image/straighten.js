@@ -18,7 +18,7 @@ const SURVEY_MIN_WIDTH = 320;
 const SURVEY_MIN_LINE = 10;
 // In line heights.
 const MIN_TEXT_LENGTH = 50;
-const MARGIN_LINES = 5;
+export const SHEET_MARGIN = 5;
 // The network reads lines 48 pixels high, so larger ones gain nothing.
 const MAX_LINE_HEIGHT = 48;
 const MAX_SHEET_PIXELS = 7_000_000;
@@ -69,7 +69,7 @@ export async function straightenPhoto(networks, original) {
     const displacements = bands.flatMap(({ spine }) => spine).map(({ x, y }) => Math.abs(drop(x, y)));
     // Correcting a negligible bend would only blur the text.
     const isBent = quantile(displacements, 0.95) > lineHeight / 3;
-    const textBox = grow(enclose(bands.map(boxOfBand)), lineHeight * MARGIN_LINES);
+    const textBox = grow(enclose(bands.map(boxOfBand)), lineHeight * SHEET_MARGIN);
     const shift = fitLean(bands, lineHeight);
     const isSkewed = bands.some(({ x, y }) => Math.abs(shift(x, y)) > lineHeight / 3);
     const isAxisAligned = angle === 0 && !isBent && !isSkewed;

@@ -1,5 +1,6 @@
 import { ILLEGIBLE } from "../model/classes.js";
 import { sliceBand } from "./boxes.js";
+import { findMissingBracket } from "./brackets.js";
 import { dropOutColours } from "./colour-dropout.js";
 import { isPrintedRule } from "./glyphs.js";
 import { clamp } from "./numbers.js";
@@ -84,7 +85,10 @@ export async function readViews(networks, source) {
 
     // A reading can be certain without the point of a line such as 0.5 or, in small print, one of two narrow letters.
     const mayLackGlyph = ({ text }) => LINE_WITHOUT_POINT.test(text) || (isSmall && /[il]/.test(text));
-    await addViews((word) => !isCertain(word) || mayLackGlyph(word), VIEWS.slipWide);
+    await addViews(
+        (word, _, words) => !isCertain(word) || mayLackGlyph(word) || findMissingBracket(words),
+        VIEWS.slipWide,
+    );
     await addViews((word, _, words) => isUnsure(word) || isPriceOrPick(words), VIEWS.general);
     await addViews(isContested, VIEWS.slipTight, VIEWS.generalWide);
     return readings;
