@@ -1,5 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { indexTeams } from "../../src/services/names/directory.js";
+import { hasMisspeltWord } from "../../src/services/names/misread-names.js";
+import { playerProfile } from "../../src/services/names/players.js";
 import { addSimilarTeams, chooseFixture, scoreTeams } from "../../src/services/scan/fixtures/find-fixture.js";
 import { choosePlayer } from "../../src/services/scan/fixtures/squads.js";
 
@@ -149,4 +151,8 @@ describe("the candidates of a row", () => {
         const fixtures = ["2026-08-09", "2026-08-02"].map((day) => ["Roma", "Torino", day]);
         expect(linkFixture(["Roma", "Torino"], fixtures).candidateIds).toEqual([1, 0]);
     });
+});
+
+test("a d read as cl is a misspelling of a player's name", () => {
+    expect(hasMisspeltWord(playerProfile("Anclre Da Costa"), playerProfile("Andre Da Costa"))).toBe(true);
 });

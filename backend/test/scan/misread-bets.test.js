@@ -171,3 +171,7 @@ test("an inflected keyword stays as printed in the pick of an other bet", () => 
 test("a pick below its market is not taken for the market's end", () => {
     expect(readRow("1      Handicap Result (-2)\n       X").pick).not.toBe("1");
 });
+
+test("a zero read as a letter is restored in the pick of an other bet", () => {
+    expect(readRow("CASA VINCE A O: SI")).toMatchObject({ market: "other", pick: "CASA VINCE A 0: SI" });
+});

@@ -1,4 +1,5 @@
 // Flags the bets of an image that read well, but may be what OCR left of another bet.
+import { correctCharacters } from "../wording/misread-characters.js";
 import { listNearTexts } from "../wording/near-texts.js";
 import { inDoubt, isCertain } from "../wording/read-bet.js";
 import { restoreMisreadWords } from "../wording/spelling.js";
@@ -15,7 +16,7 @@ function mayBeSupported({ market, text, doubts, inNormalTime }, readText) {
 function flagMisreadBet(bet, readText) {
     if (bet.unconfirmedField === "market" || mayBeSupported(bet, readText)) return inDoubt(bet, "unreadable");
     // The pick of an `other` bet is its printed words.
-    if (bet.market === "other") return { ...bet, pick: restoreMisreadWords(bet.pick) };
+    if (bet.market === "other") return { ...bet, pick: restoreMisreadWords(correctCharacters(bet.pick)) };
     return bet.unconfirmedField ? { ...bet, doubts: { line: "ambiguous", ...bet.doubts } } : bet;
 }
 

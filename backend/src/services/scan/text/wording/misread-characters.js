@@ -6,6 +6,7 @@ const MISREAD_DIGITS = [
     [/(?<=[\d( ]-|[12X]\/)[lI](?![\p{L}\d.'])|(?<=: ?)[lI](?=$| \+)/gu, "1"],
     [/(?<=\d[.,][27]?)S(?![\p{L}.])|(?<!\p{L})S(?=[.,]5(?![\d+]))/gu, "5"],
     [/(?<=\b9|\d\.)O(?![\p{L}/.])|(?<=\b9)o(?= ?[Mm]in)|(?<![\p{L}/])O(?=:\d\b)/gu, "0"],
+    [/(?<=vince(?:nte)? a )O(?![\p{L}'])/giu, "0"],
 ];
 
 /** Digits in positions where none is valid: "Result 8 Total Goals", "MUNOZ 1. U/O", "20 OVER 2.5: SI" and the row number in "01 Leeds". */
