@@ -12,7 +12,8 @@ export async function startNetworks(threads) {
         filename: new URL("./strip-worker.js", import.meta.url).href,
         minThreads: threads,
         maxThreads: threads,
-        concurrentTasksPerWorker: 2,
+        // Queued strips keep a thread busy while the caller cuts more.
+        concurrentTasksPerWorker: 16,
         atomics: "disabled",
         env: SHARE_ENV,
         resourceLimits: { maxYoungGenerationSizeMb: 4 },
