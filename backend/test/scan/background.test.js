@@ -41,6 +41,19 @@ test("prices that are centered beside their legs are kept", () => {
     expect(summaryOf(readSlip([{ ...page, lines: groupLines(cells) }]))).toEqual(EXPECTED_ROWS);
 });
 
+test("a column of matches is kept when the totals align with the column of bets", () => {
+    const rows = rowsOf(
+        "Evento                   Scommessa                Quota",
+        "Torino - Roma            Under Over (Over 1.5)     2,00",
+        "10/01/2027 20:45",
+        "Lazio - Como             Esito partita (2)         3,00",
+        "10/01/2027 18:30",
+        "                                       Importo: 10,00 €",
+        "                         Vincita potenziale: 60,00 EURO",
+    );
+    expect(rows).toEqual(["Torino/Roma goals over 1.5 @2", "Lazio/Como result 2 @3"]);
+});
+
 test("a row of numbers above the slip is no price of its first leg", () => {
     const rows = rowsOf("6.56   7.85   5.91", "Lazio v Como", "Match Result", "Draw    5/2");
     expect(rows).toEqual(["Lazio/Como result X @3.5"]);

@@ -7,6 +7,14 @@ const BANKERS = ["Torino - Roma", "Lazio - Como"].map(createLeg);
 const VARIABLE_LEGS = ["Inter - Milan", "Lecce - Pisa", "Genoa - Parma"].map(createLeg);
 
 const readSystem = (...lines) => readPhotos([...lines, "Sistema 2 su 3", "Importo 3,00"].join("\n"));
+
+/** Reads `lines` with "†" as an asterisk. `photoOf` removes real ones, as chat messages use them for emphasis. */
+function readWithAsterisks(...lines) {
+    const page = photoOf(lines.join("\n"));
+    for (const cell of page.lines.flatMap(({ cells }) => cells)) cell.text = cell.text.replaceAll("†", "*");
+    return readSlip([page]);
+}
+
 const listBankers = ({ rows }) => rows.filter(({ banker }) => banker).map(({ home }) => home);
 
 test.each([
@@ -32,10 +40,22 @@ test('"Banker selection" below a leg marks only that leg', () => {
 });
 
 test("a legend makes an asterisk the mark of a banker", () => {
-    const page = photoOf(
-        [createLeg("Torino - Roma †"), ...VARIABLE_LEGS, "† = evento fisso", "Sistema 2 su 3"].join("\n"),
-    );
-    // `photoOf` removes asterisks, as chat messages use them for emphasis.
-    for (const cell of page.lines.flatMap(({ cells }) => cells)) cell.text = cell.text.replace("†", "*");
-    expect(listBankers(readSlip([page]))).toEqual(["Torino"]);
+    const slip = readWithAsterisks(createLeg("Torino - Roma †"), ...VARIABLE_LEGS, "† = evento fisso", "Sistema");
+    expect(listBankers(slip)).toEqual(["Torino"]);
+});
+
+test("asterisks mark a banker when the system counts only the other legs", () => {
+    const slip = readWithAsterisks(createLeg("Torino - Roma † †"), ...VARIABLE_LEGS, "Sistema 2 su 3");
+    expect(listBankers(slip)).toEqual(["Torino"]);
+});
+
+test("asterisks mark no banker when the system counts every leg", () => {
+    const slip = readWithAsterisks(createLeg("Torino - Roma † †"), ...VARIABLE_LEGS, "Sistema 2 su 4");
+    expect(listBankers(slip)).toEqual([]);
+});
+
+test("a player's initial before a dash and a pick marks no banker", () => {
+    const lines = ["F VOGEL - 2 OR MORE     1.67", "WERDER BREMEN V BORUSSIA DORTMUND", "PLAYER ASSISTS"];
+    const otherLines = ["NO                      1.92", "VALENCIA V BARCELONA", "BOTH SIDES TO SCORE"];
+    expect(readPhotos([...lines, ...otherLines].join("\n")).type).toBe("multiple");
 });

@@ -37,6 +37,12 @@ test("a garbled leg with no price keeps a row between two others", () => {
     expect(listTeams(rows)).toEqual(["Real", "Everton", "?", "Lazio"]);
 });
 
+test("legs of unsupported markets also show where a garbled leg stands", () => {
+    const firstLeg = [FIRST_LEG[0], "       WINNING MARGIN: HOME BY 2    2,00"];
+    const rows = rowsOf(...firstLeg, ...SECOND_LEG, "20:45  Scuille Vtltsrreei", "       Devble Chahce", ...LAST_LEG);
+    expect(listTeams(rows)).toEqual(["Real", "Everton", "?", "Lazio"]);
+});
+
 test("a leg that only the total shows is placed at the bet that no leg took", () => {
     const lines = ["MULTIPLA", "       Vnder/Ouet", ...SECOND_LEG, ...LAST_LEG, "Quota totale  13,95"];
     const { rows } = readPhotos(lines.join("\n"));

@@ -235,3 +235,17 @@ test("a pick below stacked teams is not the home team of the next leg", () => {
 test("a zero before a line is the O of over", () => {
     expect(rowsOf("0 1.5        8/11", "Nice vs Lyon", "O/U Goals")).toEqual(["Nice/Lyon goals over 1.5 @1.73"]);
 });
+
+test("the next match is no wrapped line of a market that spans two columns", () => {
+    const rows = rowsOf(
+        "Torino - Roma",
+        "1X2         X             3,00",
+        "Lazio - Como",
+        "GG/NG       GG            1,50",
+        "Genoa - Parma",
+        "Multigol 2° Tempo: 1-2    3,14",
+        "Fiorentina - Bologna",
+        "1X2         1             2,00",
+    );
+    expect(rows[2]).toBe("Genoa/Parma multigoal_2h 1-2 @3.14");
+});

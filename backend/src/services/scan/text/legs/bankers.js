@@ -62,16 +62,23 @@ function listSectionBankers(legs, lines) {
     return legsBelow.filter(({ lastRow }) => lastRow < endRow);
 }
 
+/** The legs with an asterisk, such as the rest of "*F*", if the system's size counts exactly the others. Otherwise null. */
+function listAsteriskBankers(legs, lines) {
+    const markedLegs = legs.filter((leg) => leg.lines.some(({ hasAsterisk }) => hasAsterisk));
+    const isCounted = cellsOf(lines, "terms").some(({ ratio }) => ratio?.[1] === legs.length - markedLegs.length);
+    return markedLegs.length > 0 && isCounted ? markedLegs : null;
+}
+
 /**
  * Sets `banker`, and `isBankerUnclear` when a mark has no certain leg. Where every leg shows the mark it is a toggle,
  * which is on only if highlighted.
  */
 export function assignBankers(legs, lines) {
     const marks = locateMarks(legs, lines);
-    const sectionBankers = marks.length === 0 && listSectionBankers(legs, lines);
-    if (sectionBankers) {
-        const isBankerUnclear = sectionBankers.length === 0;
-        return legs.map((leg) => ({ ...leg, banker: sectionBankers.includes(leg), isBankerUnclear }));
+    const impliedBankers = marks.length === 0 && (listSectionBankers(legs, lines) ?? listAsteriskBankers(legs, lines));
+    if (impliedBankers) {
+        const isBankerUnclear = impliedBankers.length === 0;
+        return legs.map((leg) => ({ ...leg, banker: impliedBankers.includes(leg), isBankerUnclear }));
     }
     const cells = legs.map((leg) => marks.find((mark) => mark.leg === leg)?.cell);
     const unmarkedCount = legs.filter(({ teams }, index) => teams && !cells[index]).length;

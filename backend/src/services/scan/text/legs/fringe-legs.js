@@ -18,8 +18,8 @@ const isHeader = (lines) =>
     lines.some(({ cells }) => cells.some((cell) => cell.isColumnHeader || cell.isStamp || cell.isPlacing));
 
 /**
- * Whether `row` lies above the header or beyond every stake and return, as seen from `legs`. There, words of a bet are a payment ("Debit
- * card") or a promotion, unless the nearest leg lacks them.
+ * Whether `row` lies above the header or beyond every stake and return, as seen from `legs`. There, words of a bet are
+ * a payment ("Debit card") or a promotion, unless the nearest leg lacks them.
  */
 export function isBeyondTotals(row, legs, lines) {
     const isBelow = row > legs[0].firstRow;

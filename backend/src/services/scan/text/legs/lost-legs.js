@@ -46,7 +46,7 @@ const listOwnLines = (leg, legs, lines) =>
  */
 function measureTemplate(legs, lines) {
     const peers = legs.filter(
-        (leg) => leg.bets.length === 1 && isSound(leg.bets[0]) && cellsOf(leg.lines, "match").length === 1,
+        (leg) => leg.bets.length === 1 && !isUnresolved(leg.bets[0]) && cellsOf(leg.lines, "match").length === 1,
     );
     if (peers.length < MIN_PEER_COUNT) return null;
     const matches = peers.map((peer) => cellsOf(peer.lines, "match")[0]);

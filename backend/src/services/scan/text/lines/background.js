@@ -26,6 +26,8 @@ const countDecimals = (cells) => textOf(cells).match(DECIMAL)?.length ?? 0;
 /** A sign or a banker's mark may be centered beside its leg, but is shorter. */
 const isLongText = ({ text }) => text.length > 3;
 const listCells = (lines) => lines.flatMap(({ cells }) => cells);
+const isOffset = ({ box }, cells) =>
+    cells.every((cell) => Math.abs(middleOf(cell.box) - middleOf(box)) > MAX_BASELINE_OFFSET * box.height);
 
 /** The first price after the last word of a line. */
 const findTrailingPrice = ({ cells }) =>
@@ -68,25 +70,24 @@ function listCellsBeyondMargins(lines) {
     const columns = groupColumns(listCells(lines));
     const mainIndex = columns.indexOf(maxBy(columns, (column) => column.filter(hasWord).length));
 
+    const isInTotals = (cell) => listCells(totalLines).includes(cell);
+    const listLegPrices = (cells) => cells.filter((cell) => LEG_PRICE.test(cell.text) && !isInTotals(cell));
+
     function isMargin(slipCells, getEdge) {
         const slipBox = boxAround(slipCells);
         const alignedCells = slipCells.filter(({ box }) => areAligned(slipBox, box, [getEdge]));
-        const isInTotals = (cell) => listCells(totalLines).includes(cell);
         return (
             new Set(alignedCells.map(({ text }) => text)).size >= MIN_ALIGNED_CELL_COUNT &&
-            alignedCells.some(isInTotals) &&
-            slipCells.some((cell) => LEG_PRICE.test(cell.text) && !isInTotals(cell))
+            alignedCells.some(isInTotals)
         );
     }
     function listOuterCells(innerCells, outerColumns, getEdge) {
         const index = outerColumns.findIndex((column, position) => {
             const slipCells = [innerCells, ...outerColumns.slice(0, position)].flat();
-            const isOffset = ({ box }) =>
-                slipCells.every(
-                    (cell) => Math.abs(middleOf(cell.box) - middleOf(box)) > MAX_BASELINE_OFFSET * box.height,
-                );
+            // A column of the slip itself has a cell level with the price of every leg.
             return (
-                column.filter(isOffset).length >= MIN_OFFSET_CELL_COUNT &&
+                column.filter((cell) => isOffset(cell, slipCells)).length >= MIN_OFFSET_CELL_COUNT &&
+                listLegPrices(slipCells).some((price) => isOffset(price, column)) &&
                 column.some(isLongText) &&
                 isMargin(slipCells, getEdge)
             );

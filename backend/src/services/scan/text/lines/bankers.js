@@ -66,8 +66,12 @@ export function markBankers(lines, { isTeam, roleOf }) {
         cells.some(({ isSize, role, text }) => isSize || (!role && /s[iy]stem/i.test(text))),
     );
     const opensRow = (rest) => namesCompetition(rest) || roleOf(rest.split(" ")[0]).isAllKnown;
+    function mayBeMatch(text) {
+        const [home, away] = text.split(/-|\svs?\.?\s/i).map((name) => name.trim());
+        return away !== undefined && (isTeam(home) || !away || !roleOf(away).isAllKnown);
+    }
     // Before a name that is no team's, "F" is an initial.
-    const isInitial = (rest) => !(/-|\svs?\.?\s/i.test(rest) || isTeam(rest) || (isSystem && opensRow(rest)));
+    const isInitial = (rest) => !(mayBeMatch(rest) || isTeam(rest) || (isSystem && opensRow(rest)));
     // "(SERIE" above "B)" is a wrapped league.
     const closesBracket = (cell) =>
         /^[FB]\)/.test(cell.text) &&

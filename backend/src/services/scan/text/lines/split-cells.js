@@ -55,12 +55,11 @@ function findNextColumnX(cell, lines) {
 export const splitFusedCells = (lines) =>
     mapFreeCells(lines, (cell, line) => {
         const nextLine = lines[lines.indexOf(line) + 1];
-        const wraps =
-            nextLine &&
-            !isPriced(nextLine) &&
-            nextLine.cells.some(({ role, box }) => !role && areAligned(box, cell.box));
-        if (!wraps || line.cells[line.cells.indexOf(cell) + 1]?.role !== "price") return cell;
-        const offset = (cell.text.length * (findNextColumnX(cell, lines) - cell.box.x)) / cell.box.width;
+        if (!nextLine || isPriced(nextLine) || line.cells[line.cells.indexOf(cell) + 1]?.role !== "price") return cell;
+        const columnX = findNextColumnX(cell, lines);
+        const isWrappedLine = ({ role, box }) => !role && areAligned(box, cell.box) && rightOf(box) < columnX;
+        if (!nextLine.cells.some(isWrappedLine)) return cell;
+        const offset = (cell.text.length * (columnX - cell.box.x)) / cell.box.width;
         const wordStarts = [...cell.text.matchAll(/ /g)].map(({ index }) => index + 1);
         const boundary = maxBy(wordStarts, (index) => -Math.abs(index - offset));
         return Math.abs(boundary - offset) < MAX_BOUNDARY_ERROR

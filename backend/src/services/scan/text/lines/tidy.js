@@ -22,7 +22,8 @@ const LEADER =
 const BAR_AS_CAPITAL = /(?<= (?:-|vs?) )\|(?= ?\p{Ll}{2})/gu;
 /** A tick in pen that touches a price is read as a letter or two. */
 const PEN_TICK = /(?<=(?:^|[@ ])\d+(?:[.,]\d\d|\/\d\d?))(?:[vVy]|o?k)$/;
-const ASTERISK = /^[^*]*\*[^*]*$/;
+/** One asterisk, or the two that remain of "*F*". */
+const ASTERISK = /^[^*]*\*(?: \*)?[^*]*$/;
 const OPEN_END = /-$|(?<=\s)(?:vs?\.?|@)$/i;
 
 const normalizeText = (text) =>
