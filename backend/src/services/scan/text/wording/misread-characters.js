@@ -28,6 +28,7 @@ const FALSE_DIGITS = [
     [/(?:(?<=^(?:s[iì]|no)\n[1X2])|(?<=(?:^|\s)[1X2]) )0 (?=over|under|(?:no ?)?goa?l$)/gimu, " O "],
     [/(?<=\p{L} )0(?= pareggio)|(?<=pareggio )0(?= \p{L})/giu, "o"],
     [/(?<=doppia ch.*[\p{L}1]\s)0(?=\s[\p{L}2])|(?<=[\p{L}1]\s)0(?=\s[\p{L}2].*doppia ch)/gisu, "o"],
+    [/(?<=doppia ch.*\b1)0(?= [X2]$)/gis, " o"],
     [/^0(?= \d+[.,]5$)|(?<=[uo]\/[uo].*[.,]5 - )0$/gim, "O"],
     [/(?<=&.*\s[1X2]{1,2} )8(?= (?:over|under|(?:no ?)?goa?l|gg|ng)\b)/gis, "&"],
 ];
@@ -41,9 +42,10 @@ const MISREAD_SPACES = [
     [/(?<=^\d)(?=(?:to|or?) (?:\d|more|pi[uù]))/gim, " "],
 ];
 
-/** "GIs" for "Gls", "SO. CASA" for "SQ. CASA" and "0'Hara". */
+/** "GIs" for "Gls", "Odd Of Even", "SO. CASA" for "SQ. CASA" and "0'Hara". */
 const MISREAD_LETTERS = [
     [/(?<=\b\p{Lu})I(?=[^\P{Ll}aeiou]+\b)/gu, "l"],
+    [/(?<=odd o)f(?= even)/gi, "r"],
     [/\bS[O0](?=\.? (?:CASA|OSP))/g, "SQ"],
     [/(?<!\d)0(?=['’]\p{Lu})/gu, "O"],
 ];

@@ -40,7 +40,7 @@ const normaliseSymbols = (text) =>
             "\n",
         )
         .replace(/(?<=[Pp]layer|PLAYER)['’][sS]|(?<=\p{Ll}) \([HA]\)(?=\n)/gu, "")
-        .replace(/(?<=handicap.*\d:\d) - (?=[12]$)/gi, "\n")
+        .replace(/(?<=handicap.*\d:\d) - (?=[12]$)|(?<=^goa?l) - (?=goa?l no)/gi, "\n")
         .replace(/(?<=squadra )1°(?= goa?l)/gi, "primo")
         .replace(OPTION_LISTS, "")
         .replace(/(?<=teams to score): (?=both\n)/gi, " ")
