@@ -97,6 +97,17 @@ describe("the slip's own print is on the paper", () => {
         expect(await countOnPaper([TABLE, SLIP, ...shadow], createPrices(555, 60))).toBe(8);
     });
 
+    test("in a shadow with an oblique edge", async () => {
+        const shadow = range(0, HEIGHT - 1).map((y) => ({
+            left: 680 - Math.round(y / 5),
+            right: WIDTH,
+            top: y,
+            bottom: y + 1,
+            level: GREY,
+        }));
+        expect(await countOnPaper([WHITE_TABLE, ...shadow], [createBand(590, 725, 50)])).toBe(1);
+    });
+
     test("on the stripe at the end of a roll, where a curl has moved the prices", async () => {
         const stripe = { ...SLIP, left: 490, right: 540, level: GREY };
         expect(await countOnPaper([TABLE, SLIP, stripe], createPrices(555, 60, 275))).toBe(8);

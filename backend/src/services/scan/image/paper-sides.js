@@ -17,6 +17,7 @@ const MIN_HALF_WIDTH = 3 * LINE;
 // The detector extends a band beyond its text.
 const BAND_OVERHANG = 1.5 * LINE;
 const MAX_CROSSING_RATIO = 0.07;
+const MAX_SIDE_SLOPE = 0.17;
 const MAX_MARGIN_WIDTH = 3 * LINE;
 const CROSSING_DEPTHS = [-1.5 * LINE, 1.5 * LINE];
 
@@ -39,6 +40,9 @@ function isCrossedByText(side, bands) {
     );
     return crossingBands.length > MAX_CROSSING_RATIO * listNearestColumn(side, listBeyond(side, bands)).length;
 }
+
+/** The paper's sides are nearly square to its text. The edge of a shadow can have any angle. */
+const isOblique = ({ getX, top, bottom }) => Math.abs(getX(bottom) - getX(top)) > MAX_SIDE_SLOPE * (bottom - top);
 
 /** Returns the fraction of `column` that is level with a line of `innerBands`. */
 function getAlignedRatio(column, innerBands) {
@@ -108,7 +112,9 @@ function isSideOfPaper(side, outerSides, scene) {
 export function findSides(scene) {
     const { bands, centre, vertical } = scene;
     const [leftCandidates, rightCandidates] = vertical.map((boundaries) =>
-        boundaries.filter((side) => side.getDepth(centre) > MIN_HALF_WIDTH && !isCrossedByText(side, bands)),
+        boundaries.filter(
+            (side) => side.getDepth(centre) > MIN_HALF_WIDTH && !isCrossedByText(side, bands) && !isOblique(side),
+        ),
     );
 
     function selectSide(candidates, oppositeCandidates) {
