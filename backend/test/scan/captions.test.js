@@ -49,3 +49,10 @@ test("a column that says whether a bet is live holds no picks", () => {
     const rows = rowsOf("Selection   Market   Live   Odds", "Verona v Roma", "Draw        Result   No      9/4");
     expect(rows).toEqual(["Verona/Roma result X @3.25"]);
 });
+
+test.each(["Premier League, 1H O/U", "1st Half Goals #12345", "Serie A - 2nd Half"])(
+    "a bare pick is not certainly a full-time bet above %j",
+    (caption) => {
+        expect(rowsOf("Over 1.5          1.83", "Lazio v Como", caption)[0]).toMatch(/^Lazio\/Como \?/);
+    },
+);

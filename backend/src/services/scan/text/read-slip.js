@@ -11,7 +11,13 @@ import { addCountedConditions, addFadedConditions, addMergedConditions } from ".
 import { restoreLostLegs } from "./legs/lost-legs.js";
 import { flagMisreadBets } from "./legs/misread-bets.js";
 import { dropUncountedRows, positionMissingLeg } from "./legs/missing-leg.js";
-import { confirmStatements, flagCaptionedBets, flagOutliers, flagStrayNames } from "./legs/outliers.js";
+import {
+    confirmStatements,
+    flagCaptionedBets,
+    flagDiscardedMarkets,
+    flagOutliers,
+    flagStrayNames,
+} from "./legs/outliers.js";
 import { completeAwayNames, releaseIdleLines, trimEdgeLegs, trimToCommonShape } from "./legs/shape.js";
 import { addStrayBets } from "./legs/strays.js";
 import { assignSharedMarkets, assignSharedMatches, placingDate, withDates } from "./legs/surroundings.js";
@@ -71,6 +77,7 @@ function readLegs(slipLines, knowledge, isTyped) {
         assignSharedMarkets,
         flagOutliers,
         flagCaptionedBets,
+        flagDiscardedMarkets,
         flagStrayNames,
         confirmStatements,
         addStrayBets,

@@ -9,7 +9,7 @@ import { isSound, isUnresolved } from "./bet.js";
 import { readLegAt } from "./block.js";
 import { isBlurredLine } from "./blurs.js";
 import { LEG_ROLES } from "./costs.js";
-import { listBodyLines } from "./measure-legs.js";
+import { listBodyLines, listOwnLines } from "./measure-legs.js";
 import { areAligned, getLeftX } from "./spacing.js";
 
 const MIN_PEER_COUNT = 2;
@@ -33,12 +33,6 @@ function getForm({ role, text }) {
 }
 
 const areAlike = (first, second) => areAligned(first.box, second.box, EDGES) && getForm(first) === getForm(second);
-
-/** The lines of `leg`, and the line on either side if it is in none of `legs`. */
-const listOwnLines = (leg, legs, lines) =>
-    lines
-        .slice(Math.max(0, leg.firstRow - 1), leg.lastRow + 2)
-        .filter((line) => legs.every((other) => other === leg || !other.lines.includes(line)));
 
 /**
  * The shape that the readable `legs` share, as `{ matches, landmarks, top, bottom, tolerance }`, or null if they are too

@@ -12,6 +12,12 @@ export const findBodyEdges = (legs, lines) => [
     lines.findIndex((line, row) => row > legs.at(-1).lastRow && holds(line, "total", "terms")),
 ];
 
+/** The lines of `leg`, and the line on either side if it is in none of `legs`. */
+export const listOwnLines = (leg, legs, lines) =>
+    lines
+        .slice(Math.max(0, leg.firstRow - 1), leg.lastRow + 2)
+        .filter((line) => legs.every((other) => other === leg || !other.lines.includes(line)));
+
 export function listBodyLines(legs, lines) {
     const [headerRow, footerRow] = findBodyEdges(legs, lines);
     return lines.slice(headerRow + 1, footerRow < 0 ? undefined : footerRow);

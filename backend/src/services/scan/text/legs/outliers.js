@@ -3,6 +3,7 @@ import { cellsOf, holds } from "../lines/cells.js";
 import { inDoubt } from "../wording/read-bet.js";
 import { isOtherBet } from "./alternatives.js";
 import { isSound, isUnresolved } from "./bet.js";
+import { listOwnLines } from "./measure-legs.js";
 
 const MIN_PEER_COUNT = 2;
 /** A bare "1" or "Over 2.5" implies these, though other markets have the same picks. */
@@ -51,6 +52,26 @@ export function flagCaptionedBets(legs, _lines, { betOf }) {
         };
         const sides = [leg.lines.slice(0, matchRow), leg.lines.slice(matchRow + 1)];
         return sides.some(isWholeBet) ? { ...leg, bets: [inDoubt(leg.bets[0], "ambiguous")] } : leg;
+    });
+}
+
+/** Each run of words that starts or ends `text`. */
+function listEdgePhrases(text) {
+    const words = text.split(" ");
+    return words.flatMap((_word, index) => [words.slice(index), words.slice(0, index + 1)]).map((run) => run.join(" "));
+}
+
+/** Flags a bet that only implies its market, where unused text in or beside its leg names another market. */
+export function flagDiscardedMarkets(legs, lines, { betOf, roleOf }) {
+    return legs.map((leg) => {
+        const [bet] = leg.bets;
+        if (leg.bets.length > 1 || bet.named || isUnresolved(bet)) return leg;
+        const hasOtherMarket = cellsOf(listOwnLines(leg, legs, lines), "noise", "heading", "plain", "wording")
+            .flatMap(({ text }) => (bet.words.includes(text) ? [] : listEdgePhrases(text)))
+            .filter((phrase) => roleOf(phrase).isAllKnown)
+            .map((phrase) => betOf([phrase, bet.words], leg.teams))
+            .some((other) => other.pick === bet.pick && ![null, "other", bet.market].includes(other.market));
+        return hasOtherMarket ? { ...leg, bets: [inDoubt(bet, "ambiguous")] } : leg;
     });
 }
 
