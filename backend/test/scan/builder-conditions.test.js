@@ -173,3 +173,8 @@ test("bars in running text are no columns of a table", () => {
     const lines = ["DC | X2 + O/U OSPITE 0.5 | OVER + TOTALE      9.95", "CORNER | OVER 9.5 + GG/NG PT | GG"];
     expect(rowsOf("Torino - Udinese", ...lines)).toHaveLength(4);
 });
+
+test.each(["\n", ", "])("a total that %j parts from a scorer is a second condition", (separator) => {
+    const rows = rowsOf("Torino - Udinese", `Sam Long to score${separator}Over 2.5 goals`, "@ 4/1");
+    expect(rows).toEqual(["Torino/Udinese scorer yes 1 Sam Long", "Torino/Udinese goals over 2.5"]);
+});

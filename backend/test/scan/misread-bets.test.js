@@ -56,6 +56,10 @@ describe("a market is flagged", () => {
         ["a tab below it has a word of another market", "O/U 2.5 Goals      Over      Home Games"],
         ["an unknown word stands beside a word of another market", "Match Result Next Zorp: Draw"],
         ["only a joiner is left over", "COMBO + GOAL      SI"],
+        ["a team has a start of its own sign", "Sevilla -1"],
+        ["a win has a start of its own sign", "Villarreal to win -2"],
+        ["a sign has an equal start", "1 (-1)"],
+        ["an unused sign has a line of its own", "1\nOver 8.5 angoli"],
         ["its start is lost", "th Teams to Score: Yes"],
         ["a number before it may be a sign and an O", "20 OVER 2.5"],
         ["a heading beside it has a word of another market", "Each wayy No      Total Goals: Over 1.5"],
@@ -177,4 +181,8 @@ test("a pick below its market is not taken for the market's end", () => {
 
 test("a zero read as a letter is restored in the pick of an other bet", () => {
     expect(readRow("CASA VINCE A O: SI")).toMatchObject({ market: "other", pick: "CASA VINCE A 0: SI" });
+});
+
+test("a reserve side is not the club of the match", () => {
+    expect(readPhotos("Real Madrid v Girona\nMatch Result: Real Madrid Castilla      2.10").rows[0].pick).toBeNull();
 });

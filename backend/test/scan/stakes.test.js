@@ -99,3 +99,7 @@ test.each([
     const legs = LEGS.map((line) => line.replace("2,00", "2,01").replace("3,10", "3,09"));
     expect(readLines(...legs, ...footer).stake).toBeNull();
 });
+
+test("the denominator of a price is no amount, although a currency sign follows it", () => {
+    expect(readLines("Arsenal v Chelsea - Draw @ 5/2 £5").rows).toMatchObject([{ odds: 3.5 }]);
+});

@@ -11,6 +11,9 @@ export const isRead = ({ price }) => price.value !== null && !price.doubt;
 export const toHundredths = (value) => Math.round(value * 100) / 100;
 export const isRoundAmount = (amount) => Math.round(amount * 100) % 5 === 0;
 
+/** Whether `stake` at `odds` pays `total`, give or take `centCount` cents. */
+export const paysTotal = (stake, odds, total, centCount = 1) => Math.abs(stake * odds - total) <= centCount * CENT;
+
 /** A row with none of these may be a total under an unknown label. */
 export const isLikelyLeg = ({ teams, bets, lines }) =>
     Boolean(teams) || bets.some(isSound) || cellsOf(lines, "blur").length > 0;
@@ -63,7 +66,7 @@ const isStakeContradicted = ({ stake, isStakeInferred, potentialReturn }, legs) 
 
 /** Whether the return shows that the amount labelled "Bonus" is a round account balance or a multiplier. */
 function isBonusContradicted({ stake, bonus, potentialReturn }, odds) {
-    const paysReturn = (factor) => Math.abs(stake * odds * factor - potentialReturn) <= CENT;
+    const paysReturn = (factor) => paysTotal(stake, odds * factor, potentialReturn);
     return Boolean(bonus && stake) && ((Number.isInteger(bonus) && paysReturn(1)) || paysReturn(bonus));
 }
 
@@ -72,7 +75,7 @@ function isBonusContradicted({ stake, bonus, potentialReturn }, odds) {
  * receipt stapled to the slip. On a settled slip, the return may itself be labelled like a stake: "Totale pagato".
  */
 function findConfirmedStake({ stake, clearStakes, returns, bonus }, odds) {
-    const pays = (amount, total) => Math.abs(amount * odds - total) <= CENT * Math.max(1, amount);
+    const pays = (amount, total) => paysTotal(amount, odds, total, Math.max(1, amount));
     const isConfirmed = (amount) => returns.some((total) => pays(amount, total - bonus));
     if (!odds || isConfirmed(stake)) return undefined;
     return clearStakes.find((amount) => amount !== stake && (isConfirmed(amount) || pays(amount, stake)));

@@ -1,5 +1,5 @@
 // Checks the stake of a slip that is not a system against its return and its other amounts.
-import { CENT, isRead, isRoundAmount, multiplyPrices, toHundredths } from "./arithmetic.js";
+import { CENT, isRead, isRoundAmount, multiplyPrices, paysTotal, toHundredths } from "./arithmetic.js";
 import { BONUS_PER_LEG, MAX_UNPRINTED_BOOST, MIN_NET_RATIO, isMisreadStake } from "./mismatches.js";
 
 /** The round stake that pays the printed return at the prices of `legs`, or null. */
@@ -8,7 +8,7 @@ function getImpliedStake(legs, { potentialReturn, bonus, bonusPercent, freeBet }
         return null;
     const odds = multiplyPrices(legs);
     const stake = toHundredths((potentialReturn - bonus) / odds);
-    const paysReturn = Math.abs(stake * odds + bonus - potentialReturn) <= 2 * CENT;
+    const paysReturn = paysTotal(stake, odds, potentialReturn - bonus, 2);
     return stake > 0 && isRoundAmount(stake) && paysReturn ? stake : null;
 }
 

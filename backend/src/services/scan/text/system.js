@@ -2,7 +2,7 @@ import { sumAmounts, toCents } from "@novanta/rules/money/amounts.js";
 import { exact, product, toNumber } from "@novanta/rules/money/exact.js";
 import { combinationSums, possibleSizes } from "@novanta/rules/slips/systems.js";
 import { range, sum } from "../image/numbers.js";
-import { CENT, isRead, isRoundAmount, toHundredths } from "./arithmetic.js";
+import { CENT, isRead, isRoundAmount, paysTotal, toHundredths } from "./arithmetic.js";
 import { cellsOf } from "./lines/cells.js";
 import { MAX_UNPRINTED_BOOST, isMisreadStake } from "./mismatches.js";
 import { remembered } from "./remembered.js";
@@ -100,8 +100,8 @@ function isSingleAmongStains(legs, terms, { stake, potentialReturn }) {
     const [leg, ...otherLegs] = legs.filter(({ teams, price }) => teams || price.value);
     if (!leg || otherLegs.length > 0) return false;
     const counts = terms.flatMap(({ combinations }) => combinations ?? []);
-    const paysReturn = isRead(leg) && stake > 0 && Math.abs(stake * leg.price.value - potentialReturn) <= CENT;
-    return paysReturn || String(counts) === "1";
+    const paysReturn = isRead(leg) && stake > 0 && paysTotal(stake, leg.price.value, potentialReturn);
+    return paysReturn || (counts.length === 1 && counts[0] === 1);
 }
 
 /** `{ systemK, systemSizes, stake }` for a system, with null for what is in doubt. Null for any other slip. */

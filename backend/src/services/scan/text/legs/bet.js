@@ -85,6 +85,15 @@ function isRivalSign({ text, isCaption, isSignBeforePrice }, { pick }, used) {
     );
 }
 
+/** Whether `cell` is an unused sign on a line of its own in the bet's column, where it may be a second bet. */
+function isStackedSign(cell, { bet, used }) {
+    if (used.includes(cell) || !/^[1X2]$/.test(cell.text) || cell.text === bet.pick || cell.isCaption) return false;
+    const isOnOtherLine = ({ box }) => Math.abs(middleOf(box) - middleOf(cell.box)) > cell.box.height / 2;
+    return (
+        used.every(isOnOtherLine) && used.some((other) => isDirectlyBelow(other, cell) && isDirectlyBelow(cell, other))
+    );
+}
+
 /** Whether some of `cells` are a whole bet of ours. The rest may be a note or a tab, such as "Each way" or "Games". */
 function containsSupportedBet(cells, readUsedCells) {
     const isNegation = (cell) => /^no$/i.test(cell.text);
@@ -164,7 +173,8 @@ function findBestChoice(cells, teams, knowledge, isCondition) {
     const isForeignTeam = ({ role, text }) =>
         role === "plain" && !/[+-]\d/.test(text) && knowledge.isTeam(text) && !knowledge.sideOf(text, teams);
     const spansTwoLegs = teams && bet.market === "other" && !bet.isOutright && used.some(isForeignTeam);
-    if (isTied || spansTwoLegs || isAmbiguous(choices[0], cells, readUsedCells, teams))
+    const hasSecondBet = !isCondition && cells.some((cell) => isStackedSign(cell, choices[0]));
+    if (isTied || spansTwoLegs || hasSecondBet || isAmbiguous(choices[0], cells, readUsedCells, teams))
         return { bet: inDoubt(bet, "ambiguous"), cost };
 
     const isAmpersand = (word) => bet.market === "combo" && bet.pick?.includes("+") && /^[&8eE]$/.test(word);
@@ -246,7 +256,10 @@ export function chooseBet(cells, teams, knowledge, { isCondition = false, mayWra
             forms.map((form) => findBestChoice(form, teams, knowledge, isCondition)),
             ({ cost }) => -cost,
         );
-    const printedForms = [cells, ...listSplitForms(cells), ...(mayWrap && cells.length > 1 ? [[sentence]] : [])];
+    // As one sentence, "Saka to score" above "Over 2.5 goals" would be a hat-trick.
+    const mayBeSentence =
+        mayWrap && cells.length > 1 && !/^scorer/.test(readCells(cells, teams, knowledge, isCondition).market);
+    const printedForms = [cells, ...listSplitForms(cells), ...(mayBeSentence ? [[sentence]] : [])];
     const choice = findCheapest(printedForms);
     const unwrappedForms = choice.cost > 0 ? listUnwrappedForms(cells) : [];
     const { bet, cost } = maxBy(

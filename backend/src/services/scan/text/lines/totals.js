@@ -18,7 +18,7 @@ const PER_UNIT =
 const QUALIFIED_VALUE = `(?:(?<unitCount>\\d+) ?x ?(?!2(?![.,\\d])))?${VALUE}${PER_UNIT}`;
 const LONE_VALUE = new RegExp(`^[@:=x+]?\\s?(?:${PERCENT}|${QUALIFIED_VALUE}(?: \\(\\D+)?)$`, "iu");
 const MONEY = new RegExp(
-    `${CURRENCY}\\s?\\d[\\d.,]*|\\d[\\d.,]*\\s?${CURRENCY}(?!\\p{L})|^${RARER_CURRENCY} ?\\d+[.,]\\d\\d$|^\\d{1,3}(?:[.,]\\d{3})+[.,]\\d\\d$`,
+    `${CURRENCY}\\s?\\d[\\d.,]*|(?<![\\d/])\\d[\\d.,]*\\s?${CURRENCY}(?![\\p{L}\\d])|^${RARER_CURRENCY} ?\\d+[.,]\\d\\d$|^\\d{1,3}(?:[.,]\\d{3})+[.,]\\d\\d$`,
     "giu",
 );
 

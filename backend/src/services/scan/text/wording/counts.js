@@ -3,7 +3,7 @@ import { parseMarket } from "@novanta/rules/markets/codes.js";
 import { isPlausibleLine } from "@novanta/rules/markets/lines.js";
 import { isKnownCoach } from "../../../names/coaches.js";
 import { agreed, lineAmong, takeAgreed, takeLimits } from "./bag.js";
-import { inSamePart, isWhole } from "./kinds.js";
+import { holds, inSamePart, isWhole } from "./kinds.js";
 import { takePlayer } from "./players.js";
 
 const OPPOSITE = { over: "under", under: "over" };
@@ -139,6 +139,19 @@ const mayQualifyStatistic = (player, tokens) =>
 const mayBeMatchTotal = ({ base, line = null }) =>
     base.startsWith("player_") && Boolean(parseMarket(base.replace("player_", ""))) && !isPlausibleLine(base, line);
 
+/** Whether "Over 2.5" is a line or a list item apart from "Saka to score", so that it may be the match's total. */
+function hasSeparateTotal(tokens) {
+    const bound = tokens.find(({ kind }) => kind === "bound");
+    const isAboutScorer = ({ kind }) => ["scorer", "scores", "words", "player", "overUnder"].includes(kind);
+    const ownTokens = bound?.lead.includes(",")
+        ? tokens.slice(tokens.indexOf(bound))
+        : tokens.filter(({ part }) => part === bound?.part);
+    const isHalfGoal = ownTokens.some(({ value }) => value === 0.5);
+    return (
+        holds(ownTokens, "number") && holds(tokens, "scorer", "scores") && !ownTokens.some(isAboutScorer) && !isHalfGoal
+    );
+}
+
 export function readPlayerBet(bag) {
     if (isTeamFirstScorer(bag.tokens)) return null;
     const player = takePlayer(bag);
@@ -156,7 +169,10 @@ export function readPlayerBet(bag) {
         withSubstitute: bag.takes("substitute"),
         named: true,
         doubts:
-            isBare || (!isAboutPlayer && mayBeMatchTotal(reading)) || mayQualifyStatistic(player ?? "", bag.tokens)
+            isBare ||
+            (reading.base === "scorer" && hasSeparateTotal(bag.tokens)) ||
+            (!isAboutPlayer && mayBeMatchTotal(reading)) ||
+            mayQualifyStatistic(player ?? "", bag.tokens)
                 ? ["market"]
                 : [],
     };

@@ -24,12 +24,18 @@ const FALSE_DIGITS = [
     ],
     [/\b8(?=TTS)/g, "B"],
     [/^(?:01|[3-9][.)]) (?=\p{L}{2})/gu, ""],
+    // "20 OVER 2.5: SI"
     [/(?<=(?:^|finale )[1X2]) ?[0O] ?(?=(?:[o0]ver|under|(?:no ?)?goa?l|gg|ng)\b.*\b(?:s[iì]|no):?$)/gimsu, " O "],
+    // "1 0 OVER 2,5"
     [/(?:(?<=^(?:s[iì]|no)\n[1X2])|(?<=(?:^|\s)[1X2]) )0 (?=over|under|(?:no ?)?goa?l$)/gimu, " O "],
+    // "Como 0 Pareggio"
     [/(?<=\p{L} )0(?= pareggio)|(?<=pareggio )0(?= \p{L})/giu, "o"],
+    // "DOPPIA CHANCE: 1 0 2" and "10 2"
     [/(?<=doppia ch.*[\p{L}1]\s)0(?=\s[\p{L}2])|(?<=[\p{L}1]\s)0(?=\s[\p{L}2].*doppia ch)/gisu, "o"],
     [/(?<=doppia ch.*\b1)0(?= [X2]$)/gis, " o"],
+    // "0 1.5" and "U/O 3,5 - 0"
     [/^0(?= \d+[.,]5$)|(?<=[uo]\/[uo].*[.,]5 - )0$/gim, "O"],
+    // "DC & U/O 3,5: 1X 8 OVER"
     [/(?<=&.*\s[1X2]{1,2} )8(?= (?:over|under|(?:no ?)?goa?l|gg|ng)\b)/gis, "&"],
 ];
 

@@ -9,12 +9,12 @@ const KEYWORDS = [...SUPPORTED_WORDS, "of", "risult"].filter((word) => /^[a-z]{2
 
 /** Each pattern finds a symbol that was lost or misread, or a stray space, and comes with what was printed. */
 const SYMBOL_REPAIRS = [
-    [/(?<= )[t48](?= )/g, "+"],
-    [/(?<=\d) ?(?=5\b)/g, "."],
-    [/(?<=\b\d)[ :;.]?(?=\d\b)/g, "-"],
-    [/(?<= )(?=[.,]5\b)/g, "1"],
-    [/(?<=\p{L})7(?=\p{L})/gu, "/"],
-    [/(?<=\p{L}) (?=\p{L}{1,4}(?![\p{L}./]))|(?<=(?<![\p{L}/])\p{L}{1,3})(?<!pi[uù]) (?=\p{L})/giu, ""],
+    [/(?<= )[t48](?= )/g, "+"], // "2 t NG"
+    [/(?<=\d) ?(?=5\b)/g, "."], // "Over 15"
+    [/(?<=\b\d)[ :;.]?(?=\d\b)/g, "-"], // "ESATTO 31"
+    [/(?<= )(?=[.,]5\b)/g, "1"], // "OVER .5"
+    [/(?<=\p{L})7(?=\p{L})/gu, "/"], // "O7U"
+    [/(?<=\p{L}) (?=\p{L}{1,4}(?![\p{L}./]))|(?<=(?<![\p{L}/])\p{L}{1,3})(?<!pi[uù]) (?=\p{L})/giu, ""], // "Var gas"
 ];
 
 const findKeywords = memoize((word) =>

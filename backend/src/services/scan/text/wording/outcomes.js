@@ -5,7 +5,16 @@ import { isGoals, isWhole } from "./kinds.js";
 
 const MAX_PLAUSIBLE_GOALS = 9;
 
+/** Whether a minus is attached to a number that follows a team or a sign: "Arsenal -1", "1 (-1)". */
+function isNegativeStart({ direction, lead, opensPart }, index, tokens) {
+    if (direction !== -1 || opensPart) return false;
+    const previous = tokens[index - 1];
+    const followsTeam = previous.isName || (previous.kind === "wins" && tokens[index - 2]?.isName);
+    return followsTeam || (lead !== "-" && Boolean(signOf(previous)));
+}
+
 function readResult(bag) {
+    if (bag.tokens.some(isNegativeStart)) return null;
     const named = bag.takes("result", "wins") || bag.has("fullTime", "half");
     // Under "1X2", "pari" is a draw and not an even score.
     const draws = bag.tokens.some(({ text }) => /1x2|^esito/i.test(text) && bag.has("result"))

@@ -19,8 +19,11 @@ const CLUB_NUMBER =
     /^1\. ?(?=F\p{Lu})|\b1[89]\d\d\b|(?<=\p{L} )(?:0[4-9]|9[1-9]|(?:U|Under|UNDER)[ -]?(?:1[5-9]|2[0-3]))$/gu;
 
 /** A narrow column cuts the name in the match, "Borussia Dor", while the pick has all of it. */
-const isTruncationOf = ({ spellings: [cut] }, { known, spellings: [full] }) =>
-    Boolean(known) && cut.compact.length >= MIN_TRUNCATED_LENGTH && full.compact.startsWith(cut.compact);
+const isTruncationOf = ({ squad, spellings: [cut] }, { known, squad: fullSquad, spellings: [full] }) =>
+    Boolean(known) &&
+    squad === fullSquad &&
+    cut.compact.length >= MIN_TRUNCATED_LENGTH &&
+    full.compact.startsWith(cut.compact);
 
 /** Scores `text` against both clubs. A pick may omit the squad suffix of the fixture: "Italia" for "Italia U21". */
 function scoreSides(text, clubs) {
