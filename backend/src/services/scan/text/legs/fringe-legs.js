@@ -1,5 +1,5 @@
 // Text in the header or the footer can look like a leg: a shop above its town, or a decree with its number.
-import { cellsOf, holds, isPriced, listNearbyLines } from "../lines/cells.js";
+import { cellsOf, hasAmount, holds, isPriced, listNearbyLines } from "../lines/cells.js";
 import { isSound, isUnresolved } from "./bet.js";
 
 const hasEvidence = ({ teams, bets, lines }, { isTeam }) =>
@@ -10,8 +10,7 @@ const hasEvidence = ({ teams, bets, lines }, { isTeam }) =>
 const isPricedBet = ({ bets, lines }) =>
     lines.some(isPriced) && (cellsOf(lines, "match").length > 0 || bets.some(({ named, hasPick }) => named && hasPick));
 
-const hasAmount = (lines) =>
-    cellsOf(lines, "total").some(({ field, value }) => value && ["stake", "potentialReturn"].includes(field));
+const hasStakeOrReturn = (lines) => hasAmount(lines, "stake", "potentialReturn");
 
 const isHeader = (lines) =>
     cellsOf(lines, "terms").length > 0 &&
@@ -28,7 +27,11 @@ export function isBeyondTotals(row, legs, lines) {
         ? [lines.slice(nearestLeg.lastRow + 1, row), lines.slice(row + 1)]
         : [lines.slice(row + 1, nearestLeg.firstRow), lines.slice(0, row)];
     const isComplete = nearestLeg.price.box && !nearestLeg.bets.every(isUnresolved);
-    return isComplete && (hasAmount(innerLines) || (!isBelow && isHeader(innerLines))) && !hasAmount(outerLines);
+    return (
+        isComplete &&
+        (hasStakeOrReturn(innerLines) || (!isBelow && isHeader(innerLines))) &&
+        !hasStakeOrReturn(outerLines)
+    );
 }
 
 /** Drops the legs beyond the totals that have no sure match, known team or blur. */

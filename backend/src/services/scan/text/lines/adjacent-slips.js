@@ -1,14 +1,11 @@
 // A list of bets, or a pile of slips, shows the footer of the bet above and the heading of the bet below.
 import { getWidestGap } from "../legs/spacing.js";
-import { cellsOf, holds, isPriced } from "./cells.js";
+import { cellsOf, hasAmount, holds, isPriced } from "./cells.js";
 
 /** In line heights. */
 const MIN_GAP_BETWEEN_SLIPS = 1.5;
 
 const isHeading = (line) => cellsOf([line], "terms").some(({ isFold, isMultiple }) => isFold || isMultiple);
-
-const hasAmount = (lines, field) =>
-    cellsOf(lines, "total").some((cell) => cell.field === field && cell.value !== null && !cell.isAside);
 
 const isFooter = (lines) => hasAmount(lines, "stake") && hasAmount(lines, "potentialReturn");
 

@@ -112,3 +112,7 @@ export function carve(cell, pattern, describe) {
 }
 
 export const carveAll = (lines, pattern, describe) => mapFreeCells(lines, (cell) => carve(cell, pattern, describe));
+
+/** Whether `lines` print an amount for one of the totals in `fields`. */
+export const hasAmount = (lines, ...fields) =>
+    cellsOf(lines, "total").some(({ field, value, isAside }) => fields.includes(field) && value !== null && !isAside);

@@ -35,11 +35,19 @@ function listSurplusTimes(lines, { roleOf }) {
     return legCount > 0 && times.length >= legCount / 2 && prices.length >= legCount ? times : [];
 }
 
+/** The figures before the matches, if every match has one that looks like a kick-off time. */
+function listLeadingTimes(lines) {
+    const times = lines.flatMap(({ cells: [first, second] }) =>
+        second?.role === "match" && KICK_OFF_TIME.test(first.text) ? first : [],
+    );
+    return times.length === cellsOf(lines, "match").length ? times : [];
+}
+
 export function markDottedTimes(lines, knowledge) {
-    const surplusTimes = listSurplusTimes(lines, knowledge);
+    const kickOffTimes = [...listSurplusTimes(lines, knowledge), ...listLeadingTimes(lines)];
     return mapCells(lines, (cell, line) => {
         const isTime =
-            surplusTimes.includes(cell) ||
+            kickOffTimes.includes(cell) ||
             (TIME.test(cell.text) && followsDateOrLabel(cell, line)) ||
             (PADDED_DATE.test(cell.text) && cell.role !== "value");
         return isTime ? { ...cell, role: "time", isSure: false } : cell;

@@ -16,7 +16,7 @@ import { markPeriods } from "./periods.js";
 import { markLegTotals, markLoneTotal } from "./price-or-total.js";
 import { markPrices, restoreSurnames } from "./prices.js";
 import { markProse } from "./prose.js";
-import { assignRoles, markCaptions, markMisreadCodes } from "./roles.js";
+import { assignRoles, markCaptions, markMisreadCodes, splitMatchLinePicks } from "./roles.js";
 import { joinCenteredScoreboards, joinSplitScoreboards, joinStackedScoreboards } from "./scoreboards.js";
 import { joinSplitCells, splitFusedCells } from "./split-cells.js";
 import { markMatches } from "./teams.js";
@@ -70,6 +70,7 @@ export function markLines(page, index, knowledge) {
         markRecurringAffixes,
         markCouponNumbers,
         unfoldColumns,
+        ...(page.isTyped ? [splitMatchLinePicks] : []),
         assignRoles,
         ...(page.isTyped ? [] : [markProse]),
         markPairPicks,

@@ -1,7 +1,7 @@
 // A label such as "Quota" or "Combined odds" may belong to one leg or to the whole slip. Its position decides.
 import { cellsOf, holds, mapCells } from "./cells.js";
 
-/** One "Quota" among unlabelled prices is the price of the whole slip. */
+/** One "Quota" among unlabelled prices or unpriced matches is the price of the whole slip. */
 export function markLoneTotal(lines) {
     const named = lines.flatMap(({ cells }, row) => {
         const isUnderLabel = lines[row - 1]?.cells.every(({ isPriceLabel }) => isPriceLabel);
@@ -11,7 +11,9 @@ export function markLoneTotal(lines) {
     const others = cellsOf(lines, "price").filter((cell) => cell.isSure && cell !== named[0]);
     // The last figure may be a stake, which can exceed the total.
     const ofLegs = others.length > 1 ? others.slice(0, -1) : others;
-    if (named.length !== 1 || !ofLegs.length || ofLegs.some(({ value }) => value > named[0].value)) return lines;
+    const hasOtherLegs =
+        ofLegs.length > 0 || cellsOf(lines, "match").filter(({ strength }) => strength >= 2).length > 1;
+    if (named.length !== 1 || !hasOtherLegs || ofLegs.some(({ value }) => value > named[0].value)) return lines;
     const parts = cellsOf(lines, "price", "builder").filter(({ role, isSure }) => isSure || role === "builder");
     const followsBuilder = parts[parts.indexOf(named[0]) - 1]?.role === "builder";
     const product = others.reduce((total, { value }) => total * value, 1);

@@ -12,9 +12,6 @@ const OUTCOME_LABEL = /^(?:result|risultato|outcome) ?:/i;
 function isFurniture(mark, line, lines) {
     if (mark === line.cells[0] && line.cells[1]?.role === "builder") return true;
     const [[match], [price]] = [cellsOf([line], "match"), cellsOf([line], "price")];
-    const nextLines = lines.slice(lines.indexOf(line) + 1).slice(0, 2);
-    // The conditions of a builder are all bulleted alike.
-    if (match && !price && nextLines.filter(({ bulleted }) => bulleted).length === 2) return true;
     const opensLeg = () => cellsOf(lines, "match").some(({ box }) => box.x > price.box.x - box.height);
     if (!(mark.box.x < match?.box.x)) return price?.isSure && mark.box.x > price.box.x && !opensLeg();
     const rows = lines.filter((other) => holds(other, "match"));
@@ -69,6 +66,13 @@ function isCornerCross(cell, line, lines, { betOf }) {
     return texts.length > 0 && betOf(texts, match.teams).hasPick;
 }
 
+/** Whether `line` is an unpriced match above bulleted conditions. A mark on it has no bullet, so it is a button. */
+function headsBulletedConditions(line, lines) {
+    const row = lines.indexOf(line);
+    const isCondition = (other) => other?.bulleted && other.cells.length > 0 && !holds(other, "match");
+    return holds(line, "match") && !holds(line, "price") && [lines[row + 1], lines[row + 2]].every(isCondition);
+}
+
 /** An edge on the table, to the left of every word, may be read as a digit. */
 const mayBeEdge = ({ text, box }, lines) =>
     text === "1" &&
@@ -94,6 +98,18 @@ function listPicksAfterPrices(lines, { betOf }) {
     return hasHeader || isColumn ? picks : [];
 }
 
+/** Typed text has no buttons or live scores, so a sign or a score beside a builder's match is its first condition. */
+export const splitMatchLinePicks = (lines) =>
+    lines.flatMap((line, row) => {
+        const pick = line.cells.at(-1);
+        if (!headsBulletedConditions(line, lines) || !/^(?:[12x]|\d-\d)$/i.test(pick.text)) return line;
+        const box = { ...pick.box, x: lines[row + 1].cells[0].box.x };
+        return [
+            { ...line, cells: line.cells.slice(0, -1) },
+            { ...line, bulleted: true, cells: [{ ...pick, box }] },
+        ];
+    });
+
 export function assignRoles(lines, knowledge) {
     const picks = listPicksAfterPrices(lines, knowledge);
     const hasBuilder = cellsOf(lines, "builder").length > 0;
@@ -104,6 +120,7 @@ export function assignRoles(lines, knowledge) {
         const isNoise =
             isMatchReport(cell, line, lines) ||
             isCornerCross(cell, line, lines, knowledge) ||
+            (role === "mark" && headsBulletedConditions(line, lines)) ||
             isDigitOfTime(cell, line) ||
             (role === "plain" && labelsNextCell(cell, line) && !knowledge.isTeam(cell.text)) ||
             ((role === "mark" || /^(?:O|x ?\d|s[iì]|yes)$/i.test(cell.text)) && isAloneBesideHeading(cell, line)) ||
@@ -160,10 +177,9 @@ const MAX_CODE_LENGTH = 5;
 /** Short text to the left of its leg's match, in a column that mostly holds codes and dates, is a code too. */
 export function markMisreadCodes(lines) {
     const leadingCells = lines.flatMap((line, row) => {
-        const [match] = cellsOf(
-            lines.slice(line.cells.length > 2 ? Math.max(0, row - 1) : row, row + 1),
-            "match",
-        ).reverse();
+        // A row of a table may have its match on the line above.
+        const legLines = row > 0 && line.cells.length > 2 ? [lines[row - 1], line] : [line];
+        const match = cellsOf(legLines, "match").at(-1);
         return match ? line.cells.filter(({ box }) => rightOf(box) < match.box.x + box.height / 2) : [];
     });
     const mayBeCode = ({ role, text }) =>
