@@ -33,6 +33,12 @@ describe("the stake", () => {
         expect(readFooter(footer).stake).toBe(expected);
     });
 
+    test("is the total stake, although the unit stake would pay that amount", () => {
+        expect(readPhotos("Arsenal v Chelsea\nMatch Result: Arsenal    2.00\nStake £5\nTotal Stake £10").stake).toBe(
+            10,
+        );
+    });
+
     test.each([
         ["no printed amount confirms an unknown label", "Obolo    10,00 | Bottino    71,15"],
         ["its label has an unknown word", "Importo ricarica    50,00 €"],

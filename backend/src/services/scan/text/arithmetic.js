@@ -74,11 +74,12 @@ function isBonusContradicted({ stake, bonus, potentialReturn }, odds) {
  * Of several amounts labelled as the stake, the one that makes the return at `odds`. The others may be on a card
  * receipt stapled to the slip. On a settled slip, the return may itself be labelled like a stake: "Totale pagato".
  */
-function findConfirmedStake({ stake, clearStakes, returns, bonus }, odds) {
+function findConfirmedStake({ stake, mayStakeBePayout, clearStakes, returns, bonus }, odds) {
     const pays = (amount, total) => paysTotal(amount, odds, total, Math.max(1, amount));
     const isConfirmed = (amount) => returns.some((total) => pays(amount, total - bonus));
     if (!odds || isConfirmed(stake)) return undefined;
-    return clearStakes.find((amount) => amount !== stake && (isConfirmed(amount) || pays(amount, stake)));
+    const makesPayout = (amount) => mayStakeBePayout && pays(amount, stake);
+    return clearStakes.find((amount) => amount !== stake && (isConfirmed(amount) || makesPayout(amount)));
 }
 
 /** Returns `labelled` with the totals that the prices of `foundLegs` identify. Only a printed amount is ever used. */

@@ -93,6 +93,7 @@ function readLabelledTerms(lines) {
     return {
         stake: sum("stake") || (isOneCombination ? unitStake : null),
         isStakeInferred: Boolean(all("stake").find(isClear)?.isInferred),
+        mayStakeBePayout: /paid|pagat/i.test(all("stake").find(isClear)?.text),
         inferredStakes: all("stake")
             .filter(({ isInferred }) => isInferred)
             .map(({ value }) => value),

@@ -4,6 +4,7 @@ import { addCountedLegs, checkPrices, isOneBuilder, listSolidLegs } from "./chec
 import { createKnowledge } from "./knowledge.js";
 import { assignBankers } from "./legs/bankers.js";
 import { findLegsWithoutCaptions } from "./legs/captions.js";
+import { flagEachWayBets } from "./legs/each-way.js";
 import { dropFringeLegs, flagLegsAboveHeader } from "./legs/fringe-legs.js";
 import { addUnreadRows, extendRegions } from "./legs/holes.js";
 import { flagFadedMarkets, splitMergedLegs } from "./legs/inner-gaps.js";
@@ -180,7 +181,7 @@ export function readSlip(pages, isListed) {
         knowledge,
     );
     if (cellsOf(lines, "match").length > MOST_MATCHES) return null;
-    const found = readLegs(lines, knowledge, isTyped);
+    const found = flagEachWayBets(readLegs(lines, knowledge, isTyped), lines);
     const printed = readPrinted(lines, found);
     const { legs, ...terms } = readTerms(lines, found, printed, isTyped);
     return {
