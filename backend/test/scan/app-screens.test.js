@@ -156,3 +156,16 @@ test("a word far below the last leg does not change its market", () => {
     ];
     expect(rowsOf(...legs, "", "Home")[1]).toBe("Como/Roma goals under 3.5 @1.67");
 });
+
+test.each(["10 Mins", "Minuto 30"])("%j with no score is not dropped as a clock", (period) => {
+    expect(rowsOf("Arsenal v Chelsea", "Match Result", period, "Draw  1.20")[0]).not.toContain("result X");
+});
+
+test("a live score above the price is no bet", () => {
+    const rows = rowsOf("Arsenal v Chelsea", "Match Result: Arsenal", "Score: 1-0", "1.45");
+    expect(rows).toEqual(["Arsenal/Chelsea result 1 @1.45"]);
+});
+
+test("(+2) above 3-Way is no payout badge", () => {
+    expect(rowsOf("Arsenal v Chelsea", "Chelsea (+2)  1.45", "3-Way")[0]).not.toContain("result 2");
+});

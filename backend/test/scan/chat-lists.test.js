@@ -33,3 +33,16 @@ test.each([
     const rows = readPastedRows("My Combo  5.00", `Inter - Milan  ${pick}`, "- Goal", "- Lautaro marcatore");
     expect(rows[0]).toContain(expectedBet);
 });
+
+test("a first leg with a dash and a sign is no address", () => {
+    expect(readPastedRows(LEGS[0], "Arsenal vs Chelsea Over 2.5", "Leeds vs Fulham GG")[0]).toBe(EXPECTED_ROWS[0]);
+});
+
+test("a priced scorer below the stake keeps a row", () => {
+    const legs = ["Inter - Milan 1 @1.85", "Roma - Lazio X @3.10"];
+    expect(readPastedRows(...legs, "Puntata 10€", "Haaland marcatore @1.70")).toHaveLength(3);
+});
+
+test('"Combinata" below whole legs closes no builder', () => {
+    expect(readPastedRows(LEGS[0], "Roma - Lazio Over 2.5", "Combinata 5.74", "Puntata 10€")).toHaveLength(2);
+});

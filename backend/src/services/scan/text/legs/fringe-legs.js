@@ -34,11 +34,12 @@ export function isBeyondTotals(row, legs, lines) {
     );
 }
 
-/** Drops the legs beyond the totals that have no sure match, known team or blur. */
+/** Drops the legs beyond the totals that have no sure match, known team, priced player's bet or blur. */
 function dropLegsBeyondTotals(legs, lines, { isTeam }) {
     const anchoredLegs = legs.filter(
         (leg) =>
             Object.values(leg.teams ?? {}).some(isTeam) ||
+            (leg.price.box && leg.bets.some((bet) => bet.player && isSound(bet))) ||
             cellsOf(leg.lines, "match", "blur").some(({ role, strength }) => role === "blur" || strength >= 2),
     );
     if (anchoredLegs.length === 0) return legs;
@@ -50,7 +51,7 @@ function dropLegsBeyondTotals(legs, lines, { isTeam }) {
 function dropAddresses(legs) {
     const usesVersus = (leg) => cellsOf(leg.lines, "match").some(({ separator }) => separator === "versus");
     const firstIndex = legs.findIndex(
-        (leg) => usesVersus(leg) || cellsOf(leg.lines, "price", "wording", "blur").length > 0,
+        (leg) => usesVersus(leg) || cellsOf(leg.lines, "price", "wording", "mark", "blur").length > 0,
     );
     return firstIndex > 0 && legs.slice(firstIndex).every(usesVersus) ? legs.slice(firstIndex) : legs;
 }

@@ -27,10 +27,12 @@ const BARE_HEADING = wholly("(?:totale |scommessa |giocata )?(?:combo|combinata)
 /** Below a match, "Combo" with no bet on its line heads or closes a builder. Above all matches it is the slip's type. */
 export function markBareHeadings(lines) {
     const firstMatchRow = lines.findIndex((line) => holds(line, "match"));
+    const mayBeCondition = (line) => line && !holds(line, "match") && line.cells.some(({ role }) => !role);
     return mapFreeCells(lines, (cell, line) => {
+        const row = lines.indexOf(line);
+        if (firstMatchRow < 0 || row <= firstMatchRow || !BARE_HEADING.test(cell.text)) return cell;
         const isAlone = line.cells.every((other) => other === cell || other.role === "price");
-        const isHeading =
-            isAlone && firstMatchRow >= 0 && lines.indexOf(line) > firstMatchRow && BARE_HEADING.test(cell.text);
+        const isHeading = isAlone && [lines[row - 1], lines[row + 1]].some(mayBeCondition);
         return isHeading ? { ...cell, role: "builder", isWeak: true } : cell;
     });
 }

@@ -46,7 +46,7 @@ export function markLines(page, index, knowledge) {
         markFieldLabels,
         markBuilderHeadings,
         joinStackedScoreboards,
-        markPayoutBadges,
+        ...(page.isTyped ? [] : [markPayoutBadges]),
         (lines) => markPrices(lines, page),
         restoreSurnames,
         dropPriceLabels,

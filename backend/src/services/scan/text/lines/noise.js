@@ -120,7 +120,7 @@ const PAYOUT_BADGE = /(?<=^|\p{L} ?)\(?\+2\)?$/gu;
 export function markPayoutBadges(lines, { betOf }) {
     const isResultMarket = ({ text }) =>
         ["result", "double_chance"].includes(betOf([text]).market) && !betOf([text]).hasPick;
-    const namesHandicap = ({ cells }) => /handicap|spread/i.test(textOf(cells));
+    const namesHandicap = ({ cells }) => /handicap|spread|[23]\W?way/i.test(textOf(cells));
     return lines.flatMap((line, row) => {
         const hasBadge = line.cells.some(({ text }) => text.search(PAYOUT_BADGE) >= 0);
         const isResult =
@@ -150,7 +150,7 @@ const isTabBar = ({ cells }) =>
 /** A keypad, quick stakes or a progress bar. */
 const isNumberRow = ({ cells }) => cells.length > 2 && cells.every(({ text }) => /^\+?\d+$/.test(text));
 
-/** Alone before a price, which may wrap, "Final Score: 1-1" is the bet. */
+/** Alone before a price, "Score: 1-1" is the bet. Above a price it may be the live score, unlike "Final Score: 1-1". */
 const SCORE_BET = /^(?:(?:final )?score|risultato)\W*\d ?[-:] ?\d \W*\d+[.,/]\d+$/i;
 const DATE_LABEL = /^(?:\p{L}+ ){0,2}(?:at|on|alle|ore|il|del):?$/iu;
 
@@ -188,8 +188,10 @@ export function markNoise(lines, { roleOf }) {
             idle.includes(cell);
         return isNoise ? { ...cell, ...noise() } : cell;
     });
-    const isScoreBet = (row) =>
-        [1, 2].some((count) => SCORE_BET.test(textOf(plain.slice(row, row + count).flatMap(({ cells }) => cells))));
+    function isScoreBet(row) {
+        const lineCount = /^final/i.test(textOf(plain[row].cells)) ? 2 : 1;
+        return SCORE_BET.test(textOf(plain.slice(row, row + lineCount).flatMap(({ cells }) => cells)));
+    }
     return plain.flatMap((line, row) =>
         [BADGES, CODES, ...(isScoreBet(row) ? [] : [SCORE])].reduce(
             (marked, pattern) => carveAll(marked, pattern, noise),

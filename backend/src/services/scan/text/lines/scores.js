@@ -8,11 +8,13 @@ const PERIOD = anywhere(
 );
 const SCORE = /(?<![\d.])\d\d? ?[-:] ?\d(?![\d.])/g;
 const LIVE_WORD = anywhere(`live|in-? play|in corso|started|ended|finished|terminat[ao]|current|attuale
-    |at (?:the )?time of (?:the )?bet|when placed|al momento della giocata|min(?:uto|ute)?:? (?!90|45)\\d+|(?!90|45)\\d+ mins?`);
+    |at (?:the )?time of (?:the )?bet|when placed|al momento della giocata`);
+/** Without a score beside it, this may be the period of the bet. */
+const CLOCK = anywhere("min(?:uto|ute)?:? (?!90|45)\\d+|(?!90|45)\\d+ mins?");
 const SCORE_LABEL = anywhere("score|ris(?:ultato)?|punteggio");
 /** Whatever follows this is a button. */
 const LIVE_REPORT = /^live [\dO] ?[-:] ?[\dO] \d\d? ?(?:mins?|')/i;
-const LIVE_SIGN = new RegExp(`${LIVE_WORD.source}|\\d'|\\d ?\\(\\d ?[-:] ?\\d`, "iu");
+const LIVE_SIGN = new RegExp(`${LIVE_WORD.source}|${CLOCK.source}|\\d'|\\d ?\\(\\d ?[-:] ?\\d`, "iu");
 
 const getFreeText = ({ cells }) => textOf(cells.filter(({ role }) => !role));
 const hasScore = (line) => getFreeText(line).search(SCORE) >= 0;
@@ -20,7 +22,7 @@ const hasScore = (line) => getFreeText(line).search(SCORE) >= 0;
 const reportsMatch = (line) =>
     !holds(line, "price") &&
     !/[\p{L}\d]/u.test(
-        [SCORE, PERIOD, LIVE_WORD, ...(hasScore(line) ? [SCORE_LABEL] : [])].reduce(
+        [SCORE, PERIOD, LIVE_WORD, ...(hasScore(line) ? [SCORE_LABEL, CLOCK] : [])].reduce(
             (text, pattern) => text.replace(pattern, ""),
             getFreeText(line),
         ),
