@@ -169,3 +169,12 @@ test("a live score above the price is no bet", () => {
 test("(+2) above 3-Way is no payout badge", () => {
     expect(rowsOf("Arsenal v Chelsea", "Chelsea (+2)  1.45", "3-Way")[0]).not.toContain("result 2");
 });
+
+test("+2 after the market may be a handicap", () => {
+    expect(rowsOf("Arsenal v Chelsea", "Match Result +2", "Chelsea  1.45")[0]).not.toContain("result 2");
+});
+
+test("an X before a pick with its own line may be a draw", () => {
+    const rows = rowsOf("  Inter - Milan", "X Under 2.5  4.50", "  Roma - Lazio", "1 Over 2.5  2.85");
+    expect(rows[0]).not.toContain("goals under");
+});

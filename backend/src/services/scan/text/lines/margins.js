@@ -12,8 +12,9 @@ const FALSE_ROW_NUMBER = /^\(?\d[.)]? [x\W]*\d+[.,/]\d+$|^\d+ ?(?:su|di|of|out o
 const LEADING_STROKE = /^[1ILl](?: |$)/;
 const TRAILING_STROKE = / [1ILl]$/;
 const ICON = /^[^FB ] [\p{L}\d]/u;
-/** A cross or a ring before a pick that is complete without it. */
-const ICON_BEFORE_PICK = /^[xo0] (?:over|under|s[iì]|yes|no|(?:no ?)?goa?l|\d ?- ?\d|[12x]\/[12x])\b/i;
+/** A cross or a ring before a pick that is complete without it. "X Under 2.5" and "X Goal" may be combos with a draw. */
+const ICON_BEFORE_PICK =
+    /^(?!x (?:(?:over|under) \d|(?:no ?)?go))[xo0] (?:over|under|s[iì]|yes|no|(?:no ?)?goa?l|\d ?- ?\d|[12x]\/[12x])\b/i;
 const SIGN_MARKET = /result|handicap|draw_no_bet|double_chance|ht_ft|combo|other/;
 const SCORE = /^\d ?[-:] ?\d$/;
 const CROSS = /^x(?:\s|$)/i;

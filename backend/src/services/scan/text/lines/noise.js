@@ -116,18 +116,14 @@ export function markReturnBadges(lines) {
 
 const PAYOUT_BADGE = /(?<=^|\p{L} ?)\(?\+2\)?$/gu;
 
-/** A circled "+2" after the pick or the market of a match result is an early-payout badge, not a handicap. */
+/** A circled "+2" after a pick, above the market of a match result, is an early-payout badge, not a handicap. */
 export function markPayoutBadges(lines, { betOf }) {
     const isResultMarket = ({ text }) =>
         ["result", "double_chance"].includes(betOf([text]).market) && !betOf([text]).hasPick;
     const namesHandicap = ({ cells }) => /handicap|spread|[23]\W?way/i.test(textOf(cells));
     return lines.flatMap((line, row) => {
         const hasBadge = line.cells.some(({ text }) => text.search(PAYOUT_BADGE) >= 0);
-        const isResult =
-            hasBadge &&
-            [...carveAll([line], PAYOUT_BADGE, noise), lines[row + 1]].some((other) =>
-                other?.cells.some(isResultMarket),
-            );
+        const isResult = hasBadge && lines[row + 1]?.cells.some(isResultMarket);
         const neighbors = lines.slice(Math.max(0, row - 1), row + 3);
         return isResult && !neighbors.some(namesHandicap) ? carveAll([line], PAYOUT_BADGE, noise) : line;
     });
