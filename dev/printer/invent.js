@@ -1,3 +1,4 @@
+import { possibleSizes } from "@novanta/rules/slips/systems.js";
 import { leagues } from "./clubs.js";
 import { ODDS_FORMATS } from "./odds.js";
 import { seededRandom } from "../random.js";
@@ -14,13 +15,17 @@ const COMMON_BETS = [
 ];
 const RARER_BETS = [
     [["result_1h"], SIGNS],
+    [
+        ["btts_1h", "btts_2h"],
+        ["yes", "no"],
+    ],
     [["draw_no_bet"], ["1", "2"]],
     [["goals_1h", "goals_2h", "goals_home", "goals_away"], TOTALS, [0.5, 1.5]],
     [["corners", "shots_on_target"], TOTALS, [7.5, 8.5, 9.5, 10.5]],
-    [["cards", "saves", "corners_home", "corners_1h"], TOTALS, [3.5, 4.5, 5.5]],
+    [["cards", "saves", "corners_home", "corners_1h", "saves_away"], TOTALS, [3.5, 4.5, 5.5]],
     [["shots", "fouls"], TOTALS, [21.5, 24.5, 26.5]],
     [
-        ["multigoal", "multigoal_home"],
+        ["multigoal", "multigoal_home", "multigoal_away"],
         ["1-2", "1-3", "2-4", "2-5"],
     ],
     [["correct_score"], ["1-0", "2-1", "1-1", "0-2", "3-1"]],
@@ -28,10 +33,10 @@ const RARER_BETS = [
     [["odd_even"], ["odd", "even"]],
     [["handicap"], SIGNS, [-1, 1, -2]],
     [["asian_handicap"], ["1", "2"], [-1.5, -0.5, 0.5, 1.25]],
-    [["combo"], ["1+over", "X2+under", "1X+over"], [1.5, 2.5, 3.5]],
-    [["combo"], ["1+gg", "2+ng"]],
+    [["combo"], ["1+over", "X2+under", "1X+over", "gg+over", "1_or_over"], [1.5, 2.5, 3.5]],
+    [["combo"], ["1+gg", "2+ng", "1X+1-3"]],
     [["scorer"], ["yes"], [1, 1, 2]],
-    [["first_scorer", "player_card"], ["yes"]],
+    [["first_scorer", "player_card", "other"], ["yes"]],
     [
         ["player_shots", "player_shots_on_target", "player_fouls", "player_assists", "player_saves"],
         ["over"],
@@ -66,8 +71,15 @@ function betFrom([markets, picks, lines], random) {
     return { market: random.pick(markets), pick: random.pick(picks), line: lines ? random.pick(lines) : null };
 }
 
+/** A system of one size, from 2 to `maxSize`, that has more than one combination. */
+function inventSystem(selections, maxSize, random) {
+    const sizes = possibleSizes(selections).filter(({ k, combinations }) => k > 1 && k <= maxSize && combinations > 1);
+    const { k, combinations } = random.pick(sizes);
+    return { type: "system", stake: combinations * random.pick([0.5, 1, 2]), systemK: k, selections };
+}
+
 /** A slip of one of the given `types` on some of the fixtures, in any market or only in some common `markets`. */
-export function inventSlip(fixtures, { language, oddsFormat, types, markets }, random) {
+export function inventSlip(fixtures, { language, oddsFormat, types, markets, maxSystemSize = 2 }, random) {
     const price = () => ODDS_FORMATS[oddsFormat].invent(random);
 
     function selectionOn({ snapshot, clubs }, bets) {
@@ -75,7 +87,8 @@ export function inventSlip(fixtures, { language, oddsFormat, types, markets }, r
         const [home, away] = clubs.map(({ printed }) => printed[language]);
         const player = /scorer|player/.test(bet.market) ? random.pick(clubs).player : null;
         const { id: matchId, kickoff, league } = snapshot;
-        return { matchId, kickoff, league: league.name, home, away, ...bet, player, playerId: player };
+        const withSubstitute = bet.market === "scorer" && random.chance(0.25);
+        return { matchId, kickoff, league: league.name, home, away, ...bet, player, playerId: player, withSubstitute };
     }
 
     function plainOn(fixture) {
@@ -97,11 +110,10 @@ export function inventSlip(fixtures, { language, oddsFormat, types, markets }, r
     const [first, ...others] = random.shuffle(fixtures).slice(0, random.int(3, random.chance(0.85) ? 6 : 12));
     const plain = [first, ...others].map(plainOn);
     const withBanker = [{ ...plain[0], banker: plain.length > 3 && random.chance(0.5) }, ...plain.slice(1, 6)];
-    const free = withBanker.filter(({ banker }) => !banker).length;
     return {
         single: () => ({ type, stake, selections: plain.slice(0, 1) }),
         multiple: () => ({ type, stake, selections: plain, bonusPercent: plain.length > 5 ? 10 : 0 }),
-        system: () => ({ type, stake: (free * (free - 1)) / 2, systemK: 2, selections: withBanker }),
+        system: () => inventSystem(withBanker, maxSystemSize, random),
         builder: () => ({ type, stake, selections: builderOn(first) }),
         mixed: () => ({ type: "multiple", stake, selections: [plain[1], ...builderOn(first), ...plain.slice(2, 4)] }),
     }[type]();

@@ -2,17 +2,13 @@ import { expose } from "./damage/lens.js";
 import { PRINT_DAMAGE } from "./damage/mechanism.js";
 import { PAPER_DAMAGE, blurRow } from "./damage/paper.js";
 import { frameScene, fromCanvas } from "./damage/scene.js";
-import { HELD_OUT_RECEIPTS } from "./layouts/held-out/index.js";
-import { RECEIPTS } from "./layouts/receipts.js";
-import { RETAIL_RECEIPTS } from "./layouts/retail/index.js";
-import { SCREENS } from "./layouts/screens.js";
-import { SHOP_RECEIPTS } from "./layouts/shops/index.js";
+import { HELD_OUT_RECEIPTS, PRACTICE_RECEIPTS, SCREENS } from "./layouts/index.js";
 import { seededRandom } from "../random.js";
 import { writeTicket } from "./ticket.js";
 import { typeset } from "./typeset.js";
-import { wordSelection } from "./wording.js";
+import { addSubstituteClause, wordSelection } from "./wording.js";
 
-export const LAYOUTS = { ...RECEIPTS, ...SCREENS, ...RETAIL_RECEIPTS, ...SHOP_RECEIPTS, ...HELD_OUT_RECEIPTS };
+export const LAYOUTS = { ...PRACTICE_RECEIPTS, ...SCREENS, ...HELD_OUT_RECEIPTS };
 
 const PALETTES = {
     paper: { ground: "#f1eee6", ink: "#26242a", quiet: "#26242a", accent: "#26242a" },
@@ -32,7 +28,7 @@ export async function printSlip(slip, options = {}) {
     const random = seededRandom(seed);
 
     const selections = slip.selections.map((selection) => ({
-        ...getWording(selection, language, random),
+        ...addSubstituteClause(getWording(selection, language, random), selection, language),
         ...selection,
     }));
     const worded = { type: selections.length > 1 ? "multiple" : "single", stake: 10, ...slip, selections };

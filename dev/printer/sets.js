@@ -1,13 +1,15 @@
 import { inventFixtures, inventSlip } from "./invent.js";
-import { HELD_OUT_RECEIPTS } from "./layouts/held-out/index.js";
-import { RECEIPTS } from "./layouts/receipts.js";
-import { RETAIL_RECEIPTS } from "./layouts/retail/index.js";
-import { SCREENS } from "./layouts/screens.js";
-import { SHOP_RECEIPTS } from "./layouts/shops/index.js";
+import { HELD_OUT_RECEIPTS, PRACTICE_RECEIPTS, SCREENS } from "./layouts/index.js";
 import { LAYOUTS, printSlip } from "./print.js";
 import { seededRandom } from "../random.js";
 
-const PRACTICE_RECEIPTS = { ...RECEIPTS, ...RETAIL_RECEIPTS, ...SHOP_RECEIPTS };
+// The set lists these twice, because most receipts are monospaced.
+const HELD_OUT_MONOSPACED_FONTS = [
+    "biz-udmincho",
+    "departure-mono",
+    "fusion-pixel-12px-monospaced-sc",
+    "lxgw-wenkai-mono-tc",
+];
 const TYPES = ["single", "multiple", "multiple", "multiple", "multiple", "system", "builder", "mixed"];
 const EVERYDAY_DAMAGE = [
     "tilt",
@@ -67,6 +69,16 @@ export const SETS = {
             "public-sans",
             "asap-condensed",
             "encode-sans-condensed",
+            "atkinson-hyperlegible-mono",
+            "biz-udgothic",
+            "monaspace-neon",
+            "bai-jamjuree",
+            "commissioner",
+            "funnel-sans",
+            "libre-franklin",
+            "open-sauce-sans",
+            "recursive",
+            "wix-madefor-text",
         ],
         screenFonts: ["roboto", "open-sans", "lato", "montserrat", "barlow", "roboto-condensed"],
         addedDamage: [
@@ -86,24 +98,28 @@ export const SETS = {
             "overexposure",
             "smudgedLens",
             "digitalZoom",
+            "skewedFeed",
+            "rolledEnds",
+            "penLoops",
+            "windowLight",
+            "terrazzo",
+            "twistBlur",
         ],
     },
     "held-out": {
-        seed: "held-out-3",
+        seed: "held-out-4",
         layouts: Object.keys(HELD_OUT_RECEIPTS),
         paperFonts: [
-            "atkinson-hyperlegible-mono",
-            "biz-udgothic",
-            "monaspace-neon",
-            "bai-jamjuree",
-            "commissioner",
-            "funnel-sans",
-            "libre-franklin",
-            "open-sauce-sans",
-            "recursive",
-            "wix-madefor-text",
+            ...HELD_OUT_MONOSPACED_FONTS,
+            ...HELD_OUT_MONOSPACED_FONTS,
+            "almarai",
+            "biryani",
+            "k2d",
+            "pathway-extreme",
+            "tajawal",
+            "tasa-orbiter",
         ],
-        addedDamage: ["skewedFeed", "rolledEnds", "penLoops", "windowLight", "terrazzo", "twistBlur"],
+        addedDamage: ["voltageSag", "fingerprints", "backlight", "perforatedTable", "barrelDistortion", "ghosting"],
     },
 };
 
@@ -115,9 +131,9 @@ export function printFromSet(name, index) {
     const { seed, layouts, paperFonts, screenFonts, addedDamage } = SETS[name];
     const random = seededRandom(`${seed} ${index}`);
     const layout = layouts[index % layouts.length];
-    const { languages, oddsFormats, screen, types = TYPES, markets } = LAYOUTS[layout];
+    const { languages, oddsFormats, screen, types = TYPES, markets, maxSystemSize } = LAYOUTS[layout];
     const writing = { language: random.pick(languages), oddsFormat: random.pick(oddsFormats) };
-    const slip = inventSlip(SET_FIXTURES, { ...writing, types, markets }, random);
+    const slip = inventSlip(SET_FIXTURES, { ...writing, types, markets, maxSystemSize }, random);
     const options = { ...writing, layout, seed: random.int(0, 1e9) };
     if (screen) return printSlip(slip, { ...options, font: random.pick(screenFonts) });
 

@@ -10,6 +10,14 @@ const LEADER_PITCH = 18;
 const FRAME_PADDING = 14;
 const QR_MODULE_COUNT = 25;
 const SAMPLE = "ESITO FINALE 1X2 Over 2.5";
+// The font files that Fontsource does not publish.
+const FONT_FILES_BY_FAMILY = { "departure-mono": "@proj-airi/font-departure-mono/files/DepartureMono-Regular.woff2" };
+
+function getFontPath(family, isBold) {
+    const { resolve } = createRequire(import.meta.url);
+    if (FONT_FILES_BY_FAMILY[family]) return resolve(FONT_FILES_BY_FAMILY[family]);
+    return join(resolve(`@fontsource/${family}`), "../files", `${family}-latin-${isBold ? 700 : 400}-normal.woff2`);
+}
 
 /**
  * Registers one weight of `family` and returns its alias. Each weight needs its own, because the canvas draws all text
@@ -18,8 +26,7 @@ const SAMPLE = "ESITO FINALE 1X2 Over 2.5";
 function loadFont(family, isBold) {
     const alias = isBold ? `${family}-bold` : family;
     if (GlobalFonts.has(alias)) return alias;
-    const fontDirectory = join(createRequire(import.meta.url).resolve(`@fontsource/${family}`), "../files");
-    const fontPath = join(fontDirectory, `${family}-latin-${isBold ? 700 : 400}-normal.woff2`);
+    const fontPath = getFontPath(family, isBold);
     if (isBold && !existsSync(fontPath)) return loadFont(family, false);
     GlobalFonts.registerFromPath(fontPath, alias);
     return alias;
@@ -45,14 +52,14 @@ function layOutLines(lines, { font: family, columns, leading }) {
     let top = MARGIN;
 
     function placeSpan(span, pitch) {
-        const { at, align, until = 1, size = 1, widthScale = 1, bold, repeated } = span;
+        const { at, align, until = 1, maxWidth = Infinity, size = 1, widthScale = 1, bold, repeated } = span;
         const font = formatFont(family, Math.round(em * size), bold);
         context.font = font;
         const text = repeated
             ? span.text.repeat(Math.floor(MEASURE / context.measureText(span.text).width))
             : span.text;
-        const maxWidth = align === "left" ? ((until - at) * MEASURE) / widthScale : Infinity;
-        const rows = text.split("\n").flatMap((paragraph) => wrap(context, paragraph, maxWidth));
+        const wrapWidth = ((align === "left" ? until - at : maxWidth) * MEASURE) / widthScale;
+        const rows = text.split("\n").flatMap((paragraph) => wrap(context, paragraph, wrapWidth));
         return rows.map((row, index) => {
             const width = context.measureText(row).width * widthScale;
             const x = MARGIN + at * MEASURE - width * { left: 0, center: 0.5, right: 1 }[align];

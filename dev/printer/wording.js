@@ -64,6 +64,7 @@ function italian({ base, pick, line, player, home, away }) {
                   ],
         first_scorer: [["PRIMO MARCATORE", who]],
         player_card: [[`${who} CARTELLINO`, "SI"]],
+        other: [["CASA VINCENTE A 0", "SI"]],
     };
     return variants[base] ?? [[`${who} U/O ${line} ${statistic}`.trim(), PICK]];
 }
@@ -99,8 +100,22 @@ function english({ base, pick, line, player, home, away }) {
         scorer: [[line === 2 ? "To Score 2 or More" : "Anytime Goalscorer", player]],
         first_scorer: [["First Goalscorer", player]],
         player_card: [["To Be Booked", player]],
+        other: [["Home Team to Win to Nil", "Yes"]],
     };
     return variants[base] ?? [player ? [`Player ${statistic}`, `${player} - ${total}`] : [`Total ${statistic}`, total]];
+}
+
+/** The variants of a combo that does not join a result with a total or with both teams to score. */
+function getIrregularComboVariants({ pick, line, home }, language) {
+    const variantsByPick = {
+        "gg+over": {
+            it: [[`U/O ${line} + GG/NG`, "GG+OV"]],
+            en: [["Both Teams to Score & Total Goals", `Yes & Over ${line}`]],
+        },
+        "1_or_over": { it: [[`1 O OVER ${line}`, "SI"]], en: [[`Home Team or Over ${line}`, "Yes"]] },
+        "1X+1-3": { it: [["1X + MULTIGOL 1 3", "SI"]], en: [["Double Chance & Goal Range", `${home} or Draw & 1-3`]] },
+    };
+    return variantsByPick[pick]?.[language];
 }
 
 const SCOPES = {
@@ -111,9 +126,22 @@ const SCOPES = {
 /** A selection's `marketText` and `pickText`, as one bookmaker or another would print them. */
 export function wordSelection(selection, language, random) {
     const [, base, ...scopes] = selection.market.match(/^(.+?)(?:_(home|away))?(?:_(1h|2h))?$/);
-    const [market, pickText] = random.pick({ it: italian, en: english }[language]({ ...selection, base }));
+    const variants =
+        getIrregularComboVariants(selection, language) ??
+        { it: italian, en: english }[language]({ ...selection, base });
+    const [market, pickText] = random.pick(variants);
+    // A half's result is not a final one.
+    const unscopedText = selection.market === "result_1h" ? market.replace(/ finale/i, "") : market;
     const marketText = scopes
         .filter(Boolean)
-        .reduce((text, scope) => SCOPES[language][scope].replace("%", text), market);
+        .reduce((text, scope) => SCOPES[language][scope].replace("%", text), unscopedText);
     return { marketText, pickText };
+}
+
+const SUBSTITUTE_CLAUSES = { it: " O SOSTITUTO", en: " (Sub On Play On)" };
+
+/** Appends the substitute clause to `wording.marketText` if `selection.withSubstitute` is set. */
+export function addSubstituteClause(wording, selection, language) {
+    if (!selection.withSubstitute) return wording;
+    return { ...wording, marketText: wording.marketText + SUBSTITUTE_CLAUSES[language] };
 }

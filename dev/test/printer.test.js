@@ -1,3 +1,4 @@
+import { readFileSync } from "node:fs";
 import { expect, test } from "vitest";
 import { startTestApi } from "../../backend/test/support/api.js";
 import { snapshot } from "../../backend/test/support/snapshots.js";
@@ -61,6 +62,11 @@ test("the held-out set shares no font or layout with the practice set", () => {
     ).toEqual([]);
 });
 
+test("the recogniser's training fonts include no held-out font", () => {
+    const trainingFonts = readFileSync(new URL("../recogniser/fonts.txt", import.meta.url), "utf8");
+    expect(SETS["held-out"].paperFonts.filter((font) => trainingFonts.includes(font))).toEqual([]);
+});
+
 test.each(SETS["held-out"].layouts)("the held-out set prints the layout %s", async (layout) => {
     const { label } = await printFromSet("held-out", SETS["held-out"].layouts.indexOf(layout));
     expect(label).toMatchObject({ kind: "paper", layout });
@@ -96,6 +102,22 @@ test.each(SETS["held-out"].addedDamage)("the held-out damage %s changes the phot
     const clean = await printSlip({ selections: [SELECTION] });
     const damaged = await printSlip({ selections: [SELECTION] }, { damage: [damageName] });
     expect(damaged.image.equals(clean.image)).toBe(false);
+});
+
+test("a layout with its own scorer wording prints the substitute clause", async () => {
+    const scorer = { market: "scorer", pick: "yes", line: 1, player: "Luca Zanetti", withSubstitute: true };
+    const selections = [{ ...SELECTION, ...scorer, kickoff: "2027-01-10T14:00:00Z" }];
+    const { label } = await printSlip({ selections }, { language: "en", layout: "tillItem" });
+    expect(label.selections[0].marketText).toBe("Player to Score (Sub On Play On)");
+});
+
+test("invented systems have every size from 2 to maxSystemSize", () => {
+    const options = { language: "it", oddsFormat: "comma", types: ["system"], maxSystemSize: 3 };
+    const sizes = Array.from(
+        { length: 30 },
+        (_, seed) => inventSlip(SET_FIXTURES, options, seededRandom(seed)).systemK,
+    );
+    expect(new Set(sizes)).toEqual(new Set([2, 3]));
 });
 
 test("a system's return range includes its banker", () => {

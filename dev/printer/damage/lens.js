@@ -17,12 +17,15 @@ const tintScene = (scene, random) => fromRaster(scene).linear(random.pick(LIGHT_
 /** Clips the paper to white, which also thins the strokes. */
 const overexposeScene = (scene, random) => fromRaster(scene).linear(random.between(1.09, 1.15), random.between(4, 10));
 
+function blendRasters(scene, overlay, opacity) {
+    const data = scene.data.map((value, index) => value + opacity * (overlay.data[index] - value));
+    return fromRaster({ ...scene, data });
+}
+
 /** Mixes in a heavily blurred and brightened copy: the haze of a fingerprint on the lens. */
 async function addHaze(scene, random) {
     const haze = await toRaster(fromRaster(scene).blur(random.between(7, 14)).linear(1, 25));
-    const opacity = random.between(0.35, 0.5);
-    const data = scene.data.map((value, index) => value + opacity * (haze.data[index] - value));
-    return fromRaster({ ...scene, data });
+    return blendRasters(scene, haze, random.between(0.35, 0.5));
 }
 
 /** Upscales from a lower resolution, with the halos of a phone's sharpening. */
@@ -46,6 +49,26 @@ function addTwistBlur(scene, random) {
     return fromRaster({ ...scene, data: scene.data.map((_, index) => sums[index] / TWIST_FRAME_COUNT) });
 }
 
+/** Bows straight lines outwards, as the ultra-wide lens of a phone's macro mode does. */
+function addBarrelDistortion(scene, random) {
+    const { width, height } = scene;
+    const [centerX, centerY] = [width / 2, height / 2];
+    const coefficient = random.between(0.14, 0.26) / (centerX ** 2 + centerY ** 2);
+    function locateSource(x, y) {
+        const scale = 1 + coefficient * ((x - centerX) ** 2 + (y - centerY) ** 2);
+        return { x: centerX + scale * (x - centerX), y: centerY + scale * (y - centerY) };
+    }
+    return fromRaster(warp(scene, width, height, locateSource));
+}
+
+/** Mixes in a shifted copy, as a night mode does when it fails to align its frames. */
+function addGhosting(scene, random) {
+    const [distance, angle] = [random.between(3, 5), random.between(0, 2 * Math.PI)];
+    const [shiftX, shiftY] = [distance * Math.cos(angle), distance * Math.sin(angle)];
+    const ghost = warp(scene, scene.width, scene.height, (x, y) => ({ x: x + shiftX, y: y + shiftY }));
+    return blendRasters(scene, ghost, random.between(0.22, 0.32));
+}
+
 /** Each takes the scene's raster and returns a sharp pipeline. */
 const CAMERA_DAMAGE = {
     coloredLight: tintScene,
@@ -53,6 +76,8 @@ const CAMERA_DAMAGE = {
     smudgedLens: addHaze,
     digitalZoom: zoomDigitally,
     twistBlur: addTwistBlur,
+    barrelDistortion: addBarrelDistortion,
+    ghosting: addGhosting,
 };
 
 async function applyCameraDamage(scene, damage, random) {

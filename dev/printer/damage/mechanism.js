@@ -4,6 +4,7 @@ import { createCanvas } from "@napi-rs/canvas";
 const THERMAL_DOT_COUNT = 640;
 const THERMAL_INK_THRESHOLD = 175;
 const SKEW_STRIP_HEIGHT = 8;
+const FULL_LOAD_INK_SHARE = 0.12;
 
 /** Redraws the sheet as the 1-bit raster of a thermal head, with uneven heat from dot to dot. */
 function rasterizeToDots({ canvas, pen: context, ground }, random) {
@@ -67,5 +68,27 @@ function skewPrint({ canvas, pen: context, ground, spans }, random) {
     }
 }
 
+/** Fades each dot row by the share of the head that it fires, as a weak power supply with mains ripple does. */
+function fadeDenseRows({ canvas, pen: context, ground }, random) {
+    const { width, height } = canvas;
+    const { data } = context.getImageData(0, 0, width, height);
+    const [maxOpacity, ripplePeriod] = [random.between(0.4, 0.55), random.between(9, 17)];
+    context.save();
+    context.fillStyle = ground;
+    for (let y = 0; y < height; y++) {
+        const row = data.subarray(4 * width * y, 4 * width * (y + 1));
+        const inkShare = row.filter((value) => value < THERMAL_INK_THRESHOLD).length / row.length;
+        const ripple = 0.7 + 0.3 * Math.sin((2 * Math.PI * y) / ripplePeriod);
+        context.globalAlpha = maxOpacity * ripple * Math.min(1, inkShare / FULL_LOAD_INK_SHARE);
+        context.fillRect(0, y, width, 1);
+    }
+    context.restore();
+}
+
 /** Damage done by the printer. It precedes `blurRow`, whose grey levels a 1-bit raster would erase. */
-export const PRINT_DAMAGE = { thermalDots: rasterizeToDots, feedSlip: compressFeedBands, skewedFeed: skewPrint };
+export const PRINT_DAMAGE = {
+    thermalDots: rasterizeToDots,
+    feedSlip: compressFeedBands,
+    skewedFeed: skewPrint,
+    voltageSag: fadeDenseRows,
+};

@@ -2,6 +2,8 @@ import { enclose, grow } from "@novanta/backend/services/scan/image/boxes.js";
 import { createCanvas } from "@napi-rs/canvas";
 
 const LOOP_ANGLE_STEP = 0.15;
+const FINGERPRINT_RADIUS = 90;
+const AREA_PER_FIBER = 40;
 const BACK_PRINT_WORDS =
     "conservare la ricevuta entro 90 giorni 18+ rules apply 0800 123 456 keep away from heat".split(" ");
 
@@ -144,6 +146,46 @@ function shadeRolledEnds(sheet, random) {
     wash(sheet, gradient, random.chance(0.5) ? colors : colors.toReversed());
 }
 
+/** Draws the ridges of dirty fingerprints over some of the text. */
+function drawFingerprints({ pen: context, spans }, random) {
+    context.save();
+    context.strokeStyle = random.pick(["#3a342e", "#2c3450"]);
+    context.lineWidth = 2.5;
+    for (const { box } of random.shuffle(spans).slice(0, random.int(3, 6))) {
+        const [x, rotation] = [box.x + random.between(0, box.width), random.between(0, Math.PI)];
+        for (let radius = 4; radius < FINGERPRINT_RADIUS; radius += 6) {
+            context.globalAlpha = random.between(0.18, 0.3) * (1 - (radius / FINGERPRINT_RADIUS) ** 3);
+            context.setLineDash([random.int(15, 70), random.int(2, 9)]);
+            context.beginPath();
+            context.ellipse(x, box.y + radius / 5, radius, 1.35 * radius, rotation, 0, 2 * Math.PI);
+            context.stroke();
+        }
+    }
+    context.restore();
+}
+
+/** Shades a slip held against a lamp: cloudy paper fibres, and the silhouettes of three fingers behind it. */
+function drawBacklight({ canvas, pen: context }, random) {
+    const { width, height } = canvas;
+    context.save();
+    context.globalCompositeOperation = "multiply";
+    context.fillStyle = "#fcfcfb";
+    for (let fiberCount = (width * height) / AREA_PER_FIBER; fiberCount > 0; fiberCount--) {
+        context.fillRect(random.int(-10, width), random.int(-10, height), random.int(3, 16), random.int(3, 22));
+    }
+    context.translate(random.pick([0, width]), height * random.between(0.35, 0.65));
+    context.rotate(random.between(-0.5, 0.5));
+    context.filter = "blur(14px)";
+    context.fillStyle = "#bca498";
+    context.beginPath();
+    for (const y of [-260, -80, 100]) {
+        const length = random.int(380, 560);
+        context.roundRect(-length, y, 2 * length, 155, 77);
+    }
+    context.fill();
+    context.restore();
+}
+
 /** What can happen to the paper before it is photographed. */
 export const PAPER_DAMAGE = {
     fading,
@@ -155,4 +197,6 @@ export const PAPER_DAMAGE = {
     rollEndStripe: drawRollEndStripe,
     penLoops: drawPenLoops,
     rolledEnds: shadeRolledEnds,
+    fingerprints: drawFingerprints,
+    backlight: drawBacklight,
 };

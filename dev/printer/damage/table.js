@@ -44,6 +44,22 @@ function drawTerrazzo(context, { width, height }, random) {
     drawSlipShadow(context, { width: width - 2 * BORDER, height: height - 2 * BORDER });
 }
 
+/** Draws a metal table whose rows of punched holes have about the pitch of text. */
+function drawPerforatedTable(context, { width, height }, random) {
+    const pitch = random.int(30, 52);
+    context.fillStyle = random.pick(["#c4c7cb", "#e4e4e0", "#8fa39a"]);
+    context.fillRect(0, 0, width, height);
+    context.fillStyle = "#26241f";
+    for (let row = 1; row < height / pitch - 1; row++) {
+        for (let x = pitch * (1 + (row % 2) / 2); x < width - pitch; x += pitch) {
+            context.beginPath();
+            context.arc(x, row * pitch, 0.27 * pitch, 0, 2 * Math.PI);
+            context.fill();
+        }
+    }
+    drawSlipShadow(context, { width: width - 2 * BORDER, height: height - 2 * BORDER });
+}
+
 /** Draws a café's till receipt that sticks out from under the slip, and the slip's shadow on it. */
 function drawUnderlyingReceipt(context, { width, height }, random) {
     const receiptHeight = height * random.between(0.55, 0.85);
@@ -110,6 +126,7 @@ export function layOnTable(sheet, damage, random) {
     pen.fillRect(0, 0, canvas.width, canvas.height);
     if (damage.includes("busyTable")) drawOddsSheet(pen, canvas, random);
     if (damage.includes("terrazzo")) drawTerrazzo(pen, canvas, random);
+    if (damage.includes("perforatedTable")) drawPerforatedTable(pen, canvas, random);
     if (damage.includes("receiptStack")) drawUnderlyingReceipt(pen, sheet.canvas, random);
     pen.drawImage(sheet.canvas, BORDER, BORDER);
     drawLight(pen, canvas, damage, random);

@@ -1,5 +1,5 @@
 // A layout gives a list of lines. A line is a list of spans, or one of the ornaments below.
-// A span starts, ends or centres `at` a share of the width, and wraps at `until`.
+// A span starts, ends or centres `at` a share of the width, and wraps at `until`, or at `maxWidth` if not left-aligned.
 export const left = (text, at = 0, style = {}) => ({ text, at, align: "left", ...style });
 export const right = (text, at = 1, style = {}) => ({ text, at, align: "right", ...style });
 export const centre = (text, style = {}) => ({ text, at: 0.5, align: "center", ...style });

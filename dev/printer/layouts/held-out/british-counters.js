@@ -1,147 +1,202 @@
 // Receipts from the counters of UK and Irish betting shops.
-import { TIME_OF_DAY, formatEuros, formatKickoff, getBetTerms, getFoldName } from "../british-terms.js";
+import { DAY_AND_MONTH, TIME_OF_DAY, formatKickoff } from "../british-terms.js";
 import {
     BARCODE,
     BOLD,
     DOUBLE_HEIGHT,
     GAP,
     LOGO,
+    QR_CODE,
     RULE,
     SMALL,
     betText,
     buildCharacterRule,
+    buildFrame,
     buildTotalLine,
     centre,
     formatBet,
     formatTeams,
-    generateDigits,
-    generateIssueTime,
-    isBuilder,
     left,
-    listBonusTotals,
     matchOf,
     priceOf,
     right,
-    totalLines,
 } from "../parts.js";
+import {
+    FINE_PRINT,
+    SMALL_BOLD,
+    buildBetLines,
+    buildBetSpan,
+    buildBuilderLines,
+    buildMarketSpan,
+    buildMatchSpan,
+    buildPickSpan,
+} from "./receipt.js";
 
-/** A heading marks each change of kickoff. The price is level with the match, and the selection is below. */
-export function buildKickoffHeadingLines(ticket, random) {
-    const { legs, system, formatMoney } = ticket;
-    const { name, lineCount, unitStake, maxReturn } = getBetTerms(ticket);
-    const indented = { at: 0.04, until: 1 };
-
-    function buildLegLines(leg, index) {
-        const heading = `${formatKickoff(leg, { weekday: "long", ...TIME_OF_DAY })} kick-off`;
-        const matchText = `${formatTeams(leg, "v")}${leg.banker ? " (banker)" : ""}`;
-        return [
-            ...(leg.kickoff === legs[index - 1]?.kickoff ? [] : [[left(heading, 0, SMALL)]]),
-            [matchOf(leg, { text: matchText, until: 0.85 }), priceOf(leg, BOLD)],
-            ...(isBuilder(leg) ? [[left("Bet Builder:", indented.at)]] : []),
-            ...leg.bets.map((bet) => [betText(bet, formatBet(bet, ": "), indented)]),
+export const BRITISH_COUNTERS = {
+    // The selection and its price lead. The market and the match run on in one sentence below.
+    marketInMatch: {
+        buildHeader: ({ typeName, shopCode, issuedAt }) => [
+            [centre("Hillside", LOGO)],
+            [centre(`Branch ${shopCode}, Till 1, ${issuedAt}`, SMALL)],
+            RULE,
+            [left(`${typeName} - Win Only`, 0, BOLD)],
             GAP,
-        ];
-    }
-
-    return [
-        [centre("A. R. Dennison", LOGO)],
-        [centre(`Turf Accountants, ${random.int(2, 90)} Market Place, Hull`, SMALL)],
-        [left(`Bet ${generateDigits(random, 6)}`), right(`${legs[0].date} ${generateIssueTime(random)}`)],
-        RULE,
-        ...legs.flatMap(buildLegLines),
-        RULE,
-        [centre(system ? `${name}, ${lineCount} x ${formatMoney(unitStake)}` : `Win ${name}`, BOLD)],
-        ...totalLines([
-            ["Stake paid", formatMoney(ticket.stake)],
-            ...listBonusTotals(ticket, "Acca bonus", formatMoney),
-            ["Return if all win", formatMoney(maxReturn)],
-        ]),
-        BARCODE,
-        [centre("Extra time and penalties do not count", SMALL)],
-    ];
-}
-
-/** An Irish docket: the match with its competition, the market, then dots from the selection to its price. */
-export function buildDottedPriceLines(ticket, random) {
-    const { legs, system } = ticket;
-    const { name, lineCount, unitStake, maxReturn } = getBetTerms(ticket);
-    const dotted = { ...BOLD, leaderEnd: 0.85 };
-
-    function buildLegLines(leg) {
-        const [bet] = leg.bets;
-        const betLines = isBuilder(leg)
-            ? [
-                  ...leg.bets.map((condition) => [
-                      betText(condition, `• ${formatBet(condition, ": ")}`, { ...SMALL, until: 1 }),
+        ],
+        buildLeg: (leg) => [
+            ...(leg.isBuilder
+                ? [...buildBuilderLines(leg, " - "), [buildMatchSpan(leg, "v", { ...SMALL, bold: false })]]
+                : [
+                      [buildPickSpan(leg.bet, { size: 1 }), priceOf(leg, BOLD)],
+                      [buildMarketSpan(leg.bet, { text: `${leg.bet.marketText}, ${formatTeams(leg, "v")}`, until: 1 })],
                   ]),
-                  [left("Bet Builder", 0, dotted), priceOf(leg, BOLD)],
-              ]
-            : [
-                  [betText(bet, bet.marketText, { ...SMALL, until: 1 })],
-                  [betText(bet, bet.pickText, { ...dotted, part: "pick" }), priceOf(leg, BOLD)],
-              ];
-        return [
-            [matchOf(leg, { text: `${formatTeams(leg, "v")} (${leg.league})`, size: 0.9, bold: false })],
-            ...betLines,
-            ...(leg.banker ? [[right("Banker", 1, SMALL)]] : []),
+            [
+                left(formatKickoff(leg, { ...DAY_AND_MONTH, ...TIME_OF_DAY }), 0, FINE_PRINT),
+                leg.banker && right("Banker", 1, SMALL),
+            ],
             GAP,
-        ];
-    }
-
-    const totals = [
-        [system ? `${getFoldName(system.k)}s, ${lineCount} lines at` : name, formatEuros(unitStake)],
-        ["Total Stake", formatEuros(ticket.stake)],
-        ...listBonusTotals(ticket, "Bonus", formatEuros),
-        ["Possible Return", formatEuros(maxReturn)],
-    ];
-    return [
-        [centre("HACKETTY", LOGO)],
-        [centre("SOCCER DOCKET", BOLD)],
-        [centre(`${formatKickoff(legs[0], { dateStyle: "long" })}, ${generateIssueTime(random)}`, SMALL)],
-        buildCharacterRule("*"),
-        ...legs.flatMap(buildLegLines),
-        buildCharacterRule("*"),
-        ...totals.map(([label, value]) => [left(label, 0, { leaderEnd: 0.66 }), right(value, 1, BOLD)]),
-        BARCODE,
-        [centre(`Limerick ${generateDigits(random, 2)} / ${generateDigits(random, 8)}`, SMALL)],
-    ];
-}
-
-/** A till receipt whose one item is the bet. The legs are its indented description, and the card payment follows. */
-export function buildTillItemLines(ticket, random) {
-    const { legs, system, stake, formatMoney } = ticket;
-    const { name, lineCount, maxReturn } = getBetTerms(ticket);
-    const description = { ...SMALL, at: 0.1, until: 1, bold: false };
-
-    function buildLegLines(leg) {
-        const [bet] = leg.bets;
-        const selection = isBuilder(leg) ? "Bet Builder" : bet.pickText;
-        const details = leg.bets.map((condition) => [
-            betText(condition, isBuilder(leg) ? `- ${formatBet(condition, ": ")}` : condition.marketText, description),
-        ]);
-        return [
-            [matchOf(leg, { ...description, text: `${formatTeams(leg, "v")}${leg.banker ? " - Banker" : ""}` })],
-            [betText(bet, `${selection} @ ${leg.price}`, { ...description, ...BOLD, size: 1, part: "odds" })],
-            ...details,
+        ],
+        buildFooter: ({ system, lineCount, unitStake, stake, bonus, maxReturn }) => [
+            RULE,
+            system && [left(`${lineCount} lines at £${unitStake} each`)],
+            buildTotalLine("Total stake", `£${stake}`, BOLD),
+            bonus && buildTotalLine("Acca bonus", `£${bonus}`),
+            buildTotalLine("Estimated returns", `£${maxReturn}`),
+            BARCODE,
+            [centre("Keep this receipt to claim your winnings", FINE_PRINT)],
+        ],
+    },
+    // The kickoff is beside the market, and the selection's price is labelled as taken.
+    takenPrices: {
+        isUpperCase: true,
+        buildHeader: ({ shopCode, serialNumber, issuedAt }) => [
+            [centre("Fred Barlow Racing", DOUBLE_HEIGHT)],
+            buildTotalLine(`Shop ${shopCode}`, issuedAt, SMALL),
+            [left(`Slip ${serialNumber}`, 0, SMALL)],
+            buildCharacterRule("="),
+        ],
+        buildLeg: (leg) => [
+            [buildMatchSpan(leg, "v", { ...SMALL, until: 0.82 }), leg.banker && right("Banker", 1, SMALL)],
+            ...(leg.isBuilder
+                ? buildBuilderLines(leg, ": ", { priceText: `Taken ${leg.price}` })
+                : [
+                      [
+                          buildMarketSpan(leg.bet, { until: 0.74 }),
+                          right(`${leg.shortDate} ${leg.londonTime}`, 1, FINE_PRINT),
+                      ],
+                      [
+                          buildPickSpan(leg.bet, { at: 0.04, until: 0.72 }),
+                          priceOf(leg, { ...SMALL, text: `Taken ${leg.price}` }),
+                      ],
+                  ]),
+            buildCharacterRule("-"),
+        ],
+        buildFooter: ({ typeName, lineCount, unitStake, stake, bonus, maxReturn }) => [
+            buildTotalLine(typeName, `${lineCount} x ${unitStake}`),
+            bonus && buildTotalLine("Bonus", bonus),
+            buildTotalLine("Poss. returns", maxReturn),
+            buildTotalLine("Total staked", `£${stake}`, DOUBLE_HEIGHT),
+            BARCODE,
+        ],
+    },
+    // A coupon's receipt, with the kickoff between the home and away teams.
+    kickoffBetweenTeams: {
+        buildHeader: ({ issuedAt }) => [
+            [centre("FOOTBALL COUPON", { ...LOGO, inverse: true })],
+            [centre(`Accepted ${issuedAt}`, SMALL)],
+            [left("Home", 0, FINE_PRINT), centre("K.O.", FINE_PRINT), right("Away", 1, FINE_PRINT)],
+            RULE,
+        ],
+        buildLeg: (leg) => [
+            [
+                matchOf(leg, { ...SMALL, text: leg.home }),
+                centre(leg.londonTime, FINE_PRINT),
+                right(leg.away, 1, { ...SMALL_BOLD, row: leg.row }),
+            ],
+            ...buildBetLines(leg, (bet) => [buildBetSpan(bet, ": ")]),
+            leg.banker && [left("(Banker)", 0, FINE_PRINT)],
+            RULE,
+        ],
+        buildFooter: ({ typeName, legCount, lineCount, stake, bonus, maxReturn, serialNumber }) => [
+            buildTotalLine(`Selections: ${legCount}`, `${typeName}, ${lineCount} bet(s)`, SMALL),
+            buildTotalLine("Stake", `£${stake}`, BOLD),
+            bonus && buildTotalLine("Coupon bonus", `£${bonus}`),
+            buildTotalLine("To return", `£${maxReturn}`, BOLD),
+            BARCODE,
+            [centre(serialNumber, SMALL)],
+        ],
+    },
+    // An Irish docket with two cells a leg: the match on the left, and the bet with its price on the right.
+    twoCellDocket: {
+        buildHeader: ({ typeName, shopCode, issuedAt }) => [
+            [centre("O'Hara Bookmakers", { ...BOLD, size: 1.5 })],
+            [centre(`Galway ${shopCode} - ${issuedAt}`, SMALL)],
+            [centre(typeName, BOLD)],
             GAP,
-        ];
-    }
-
-    const itemName = `FOOTBALL ${system ? `${getFoldName(system.k)}s` : name}`.toUpperCase();
-    return [
-        [centre("PENNINE RACING", { size: 1.6, bold: true })],
-        [centre(`VAT No. ${generateDigits(random, 9)}`, SMALL)],
-        [left("QTY", 0, SMALL), left("ITEM", description.at, SMALL), right("AMOUNT", 1, SMALL)],
-        RULE,
-        [left(String(lineCount)), left(itemName, description.at, BOLD), right(formatMoney(stake))],
-        GAP,
-        ...legs.flatMap(buildLegLines),
-        RULE,
-        buildTotalLine("TOTAL STAKE", formatMoney(stake), DOUBLE_HEIGHT),
-        buildTotalLine(`Card ****${generateDigits(random, 4)}`, formatMoney(stake)),
-        RULE,
-        ...totalLines([...listBonusTotals(ticket, "Bonus", formatMoney), ["Max Returns", formatMoney(maxReturn)]]),
-        BARCODE,
-        [centre(`Till ${random.int(1, 3)} ${legs[0].date} ${generateIssueTime(random)}`, SMALL)],
-    ];
-}
+        ],
+        buildLeg: (leg) => [
+            buildFrame(
+                [
+                    [
+                        buildMatchSpan(leg, "v", { ...SMALL, until: 0.38 }),
+                        leg.isBuilder
+                            ? left("Same Game Multi", 0.42, SMALL_BOLD)
+                            : buildPickSpan(leg.bet, { at: 0.42, until: 0.85 }),
+                        priceOf(leg, BOLD),
+                    ],
+                    ...leg.bets.map((bet) => [
+                        bet === leg.bet &&
+                            left(`${leg.shortDate} ${leg.londonTime}${leg.banker ? " Banker" : ""}`, 0, FINE_PRINT),
+                        betText(bet, leg.isBuilder ? formatBet(bet, ": ") : bet.marketText, {
+                            ...FINE_PRINT,
+                            at: 0.42,
+                            until: 1,
+                        }),
+                    ]),
+                ],
+                [0.4],
+            ),
+        ],
+        buildFooter: ({ system, lineCount, unitStake, stake, bonus, maxReturn }) => [
+            GAP,
+            system && buildTotalLine(`Unit stake (${lineCount} bets)`, `€${unitStake}`),
+            buildTotalLine("Total paid", `€${stake}`, BOLD),
+            bonus && buildTotalLine("Bonus", `€${bonus}`),
+            buildTotalLine("Possible payout", `€${maxReturn}`),
+            QR_CODE,
+        ],
+    },
+    // The stake line comes first. The time, competition and match run together above an indented bet.
+    runOnEvents: {
+        buildHeader: ({ typeName, system, lineCount, unitStake, serialNumber }) => [
+            [left("Coralline", 0, LOGO), right("Customer copy", 1, SMALL)],
+            [left(`Bet ID ${serialNumber}`, 0, SMALL)],
+            buildCharacterRule("*"),
+            [left(`£${unitStake} ${typeName}${system ? ` (${lineCount} lines)` : ""}`, 0, DOUBLE_HEIGHT)],
+        ],
+        buildLeg: (leg) => [
+            [
+                matchOf(leg, {
+                    ...SMALL,
+                    bold: false,
+                    text: `${leg.londonTime} ${leg.league} - ${formatTeams(leg, "v")}${leg.banker ? " [Banker]" : ""}`,
+                }),
+            ],
+            ...buildBetLines(
+                leg,
+                (bet) => [
+                    betText(bet, `${bet.pickText} - ${bet.marketText}`, { ...SMALL_BOLD, at: 0.05, until: 0.78 }),
+                ],
+                { builderName: "Build a Bet", indent: 0.05, priceText: `@ ${leg.price}` },
+            ),
+        ],
+        buildFooter: ({ stake, bonus, maxReturn, issuedAt }) => [
+            buildCharacterRule("*"),
+            buildTotalLine("Bet total", `£${stake}`),
+            buildTotalLine("Paid by card", `£${stake}`),
+            bonus && buildTotalLine("Acca boost", `£${bonus}`),
+            buildTotalLine("Potential returns", `£${maxReturn}`, BOLD),
+            BARCODE,
+            [centre(issuedAt, SMALL)],
+        ],
+    },
+};

@@ -1,5 +1,5 @@
 // Receipts from self-service terminals in UK and Irish betting shops.
-import { DAY_AND_MONTH, TIME_OF_DAY, formatEuros, formatKickoff, getBetTerms, getFoldName } from "../british-terms.js";
+import { formatKickoff } from "../british-terms.js";
 import {
     BARCODE,
     BOLD,
@@ -9,139 +9,195 @@ import {
     QR_CODE,
     RULE,
     SMALL,
-    betText,
     buildCharacterRule,
     buildFrame,
     buildTotalLine,
     centre,
-    formatBet,
     formatTeams,
-    generateDigits,
-    generateIssueTime,
-    isBuilder,
     left,
-    listBonusTotals,
     matchOf,
     priceOf,
     right,
-    totalLines,
 } from "../parts.js";
+import {
+    BAR_END,
+    BAR_START,
+    FINE_PRINT,
+    SMALL_BOLD,
+    buildBetLines,
+    buildBetSpan,
+    buildBuilderLines,
+    buildMarketSpan,
+    buildMatchSpan,
+    buildPickSpan,
+} from "./receipt.js";
 
-/** Each leg has a frame, with its number in a cell on the left. The price is on its last line, beside the kickoff. */
-export function buildFramedNumberLines(ticket, random) {
-    const { legs, system, amounts, formatMoney } = ticket;
-    const { name, lineCount, unitStake, maxReturn } = getBetTerms(ticket);
-    const cell = { at: 0.1, until: 1 };
-
-    function buildLegFrame(leg, index) {
-        const kickoff = formatKickoff(leg, { ...DAY_AND_MONTH, ...TIME_OF_DAY });
-        const lines = [
-            [left(String(index + 1), 0.005), matchOf(leg, { ...cell, text: formatTeams(leg, "vs") })],
-            ...(isBuilder(leg) ? [[left("BET BUILDER", cell.at, SMALL)]] : []),
-            ...leg.bets.map((bet) => [betText(bet, formatBet(bet, ": "), { ...cell, size: 0.9 })]),
-            [left(`${kickoff}${leg.banker ? " BANKER" : ""}`, cell.at, SMALL), priceOf(leg, BOLD)],
-        ];
-        return buildFrame(lines, [0.075]);
-    }
-
-    const terms = system
-        ? [[`${lineCount} bets, each`, formatMoney(unitStake)]]
-        : [["Total price", amounts.totalOdds.toFixed(2)], ...listBonusTotals(ticket, "Acca boost", formatMoney)];
-    return [
-        [left("touchbet", 0, LOGO), right(`Terminal ${generateDigits(random, 4)}`, 1, SMALL)],
-        [left(`Your bet: ${name}`, 0, BOLD)],
-        GAP,
-        ...legs.map(buildLegFrame),
-        GAP,
-        ...totalLines([
-            ...terms,
-            ["Total stake", formatMoney(ticket.stake)],
-            ["Estimated payout", formatMoney(maxReturn)],
-        ]),
-        QR_CODE,
-        [centre(`Bet code ${generateDigits(random, 10)}, placed at ${generateIssueTime(random)}`, SMALL)],
-    ];
-}
-
-/** The match and the market are on the left. The price and the selection are right-aligned beside them. */
-export function buildSplitColumnLines(ticket, random) {
-    const { legs, system, formatMoney } = ticket;
-    const { name, lineCount, unitStake, maxReturn } = getBetTerms(ticket);
-    const maxInlineLength = 42;
-
-    function buildBetLines(bet) {
-        const market = betText(bet, bet.marketText, { ...SMALL, until: 1 });
-        const pick = right(bet.pickText, 1, { ...SMALL, ...BOLD, row: bet.row, part: "pick" });
-        return formatBet(bet, " ").length > maxInlineLength ? [[market], [pick]] : [[market, pick]];
-    }
-
-    function buildLegLines(leg) {
-        const tags = [
-            leg.league,
-            formatKickoff(leg, TIME_OF_DAY),
-            isBuilder(leg) && "Bet Builder",
-            leg.banker && "Banker",
-        ];
-        return [
-            [left(tags.filter(Boolean).join(" | "), 0, { size: 0.78 })],
-            [matchOf(leg, { text: formatTeams(leg, "-"), until: 0.85 }), priceOf(leg, BOLD)],
-            ...leg.bets.flatMap(buildBetLines),
+export const BRITISH_TERMINALS = {
+    // An inverse bar holds each leg's number and price.
+    legBars: {
+        buildHeader: ({ typeName, issuedAt }) => [
+            [centre("BetStop", LOGO)],
+            buildTotalLine(typeName, issuedAt, SMALL),
+            GAP,
+        ],
+        buildLeg: (leg) => [
+            [
+                left(
+                    `Leg ${leg.ordinal}${leg.isBuilder ? " - Bet Builder" : ""}${leg.banker ? " - Banker" : ""}`,
+                    0,
+                    BAR_START,
+                ),
+                priceOf(leg, BAR_END),
+            ],
+            [buildMatchSpan(leg, "v", { ...SMALL, until: 0.86 }), right(leg.londonTime, 1, FINE_PRINT)],
+            ...leg.bets.map((bet) => [buildBetSpan(bet, " - ", { until: 1 })]),
+            GAP,
+        ],
+        buildFooter: ({ system, lineCount, unitStake, totalOdds, stake, bonus, maxReturn }) => [
             RULE,
-        ];
-    }
-
-    const betName = system ? `${getFoldName(system.k)}s ${system.k}/${system.n}` : name;
-    return [
-        [centre("VICTORY SPORTS", { ...LOGO, inverse: true })],
-        [centre("BET CONFIRMED")],
-        [left(betName, 0, BOLD), right(`${legs[0].date} ${generateIssueTime(random)}`, 1, SMALL)],
-        RULE,
-        ...legs.flatMap(buildLegLines),
-        ...totalLines([
-            [`Stake (${lineCount} x ${formatMoney(unitStake)})`, formatMoney(ticket.stake)],
-            ...listBonusTotals(ticket, "Multiple Bonus", formatMoney),
-        ]),
-        buildTotalLine("Potential Winnings", formatMoney(maxReturn), DOUBLE_HEIGHT),
-        BARCODE,
-        [centre(`SN ${generateDigits(random, 14)}`, SMALL)],
-    ];
-}
-
-/** An Irish terminal. The market follows the match on its line, and the selection is in upper case below. */
-export function buildMarketSuffixLines(ticket, random) {
-    const { legs, system } = ticket;
-    const { name, lineCount, unitStake, maxReturn } = getBetTerms(ticket);
-
-    function buildLegLines(leg) {
-        const [bet] = leg.bets;
-        const marketName = isBuilder(leg) ? "Bet Builder" : bet.marketText;
-        const match = matchOf(leg, { ...SMALL, text: `${formatTeams(leg, "v")}, ${marketName}`, bold: false });
-        const betLines = isBuilder(leg)
-            ? [
-                  [{ ...match, until: 0.85 }, priceOf(leg, BOLD)],
-                  ...leg.bets.map((condition) => [
-                      betText(condition, formatBet(condition, ": ").toUpperCase(), { ...SMALL, ...BOLD, until: 1 }),
+            system
+                ? buildTotalLine("Bets", `${lineCount} @ £${unitStake}`)
+                : buildTotalLine("Combined odds", totalOdds),
+            buildTotalLine("Total Stake", `£${stake}`),
+            bonus && buildTotalLine("Bonus", `£${bonus}`),
+            buildTotalLine("Max Return", `£${maxReturn}`, DOUBLE_HEIGHT),
+            QR_CODE,
+        ],
+    },
+    // Month-first dates and the competition head each match. The market, pick and price are three columns.
+    tipColumns: {
+        buildHeader: ({ shopCode, serialNumber }) => [
+            [centre("POWER SPORTS", { ...LOGO, inverse: true })],
+            buildTotalLine(`Terminal: ${shopCode}`, `Betslip: ${serialNumber}`, SMALL),
+            buildCharacterRule("_"),
+        ],
+        buildLeg: (leg) => [
+            buildTotalLine(
+                formatKickoff(leg, { dateStyle: "short", timeStyle: "short" }, "en-US"),
+                `Soccer, ${leg.league}`,
+                FINE_PRINT,
+            ),
+            [buildMatchSpan(leg, "-", { until: 0.85 }), leg.banker && right("Banker", 1, FINE_PRINT)],
+            ...buildBetLines(
+                leg,
+                (bet) => [buildMarketSpan(bet, { until: 0.48 }), buildPickSpan(bet, { at: 0.51, until: 0.85 })],
+                { builderName: "BetBuilder" },
+            ),
+            RULE,
+        ],
+        buildFooter: ({ typeName, system, lineCount, stake, bonus, maxReturn }) => [
+            buildTotalLine(system ? `System ${system.k} of ${system.n}` : typeName, `Bets: ${lineCount}`, BOLD),
+            buildTotalLine("Overall stake:", `GBP ${stake}`),
+            bonus && buildTotalLine("Acca bonus:", `GBP ${bonus}`),
+            buildTotalLine("Possible return:", `GBP ${maxReturn}`, BOLD),
+            BARCODE,
+            [centre("Winnings can be collected at the counter", FINE_PRINT)],
+        ],
+    },
+    // An Irish terminal with right-aligned field labels.
+    rightAlignedLabels: {
+        buildHeader: ({ shopCode, issuedAt }) => [
+            [centre("Emerald Bet", LOGO)],
+            [centre(`Kiosk ${shopCode} | ${issuedAt}`, SMALL)],
+            RULE,
+        ],
+        buildLeg(leg) {
+            const valueColumn = { ...SMALL, at: 0.22, until: 1 };
+            const buildLabel = (text) => right(text, 0.19, FINE_PRINT);
+            return [
+                [buildLabel("Fixture"), buildMatchSpan(leg, "v", valueColumn)],
+                ...leg.bets.flatMap((bet) => [
+                    [buildLabel("Market"), buildMarketSpan(bet, valueColumn)],
+                    [buildLabel("Outcome"), buildPickSpan(bet, valueColumn)],
+                ]),
+                [
+                    buildLabel("Price"),
+                    priceOf(leg, { ...valueColumn, align: "left" }),
+                    leg.isBuilder && right("Bet Builder", 1, SMALL),
+                    leg.banker && right("Banker", 1, SMALL),
+                ],
+                RULE,
+            ];
+        },
+        buildFooter: ({ typeName, lineCount, unitStake, stake, bonus, maxReturn }) => [
+            buildFrame([
+                buildTotalLine(typeName, `${lineCount} x €${unitStake}`, BOLD),
+                buildTotalLine("Amount staked", `€${stake}`),
+                bonus && buildTotalLine("Multiple bonus", `€${bonus}`),
+                buildTotalLine("Potential win", `€${maxReturn}`),
+            ]),
+            QR_CODE,
+        ],
+    },
+    // Dots lead from the selection to its price, above the match and then the market.
+    selectionLeaders: {
+        isUpperCase: true,
+        buildHeader: ({ typeName, system, serialNumber }) => [
+            [centre("Self service receipt", DOUBLE_HEIGHT)],
+            BARCODE,
+            [centre(serialNumber, SMALL)],
+            [centre(system ? `${typeName} from ${system.n} selections` : typeName, { ...BOLD, inverse: true })],
+            GAP,
+        ],
+        buildLeg: (leg) => [
+            [
+                leg.isBuilder
+                    ? left("Bet Builder", 0, { ...SMALL_BOLD, leaderEnd: 0.84 })
+                    : buildPickSpan(leg.bet, { leaderEnd: 0.84 }),
+                priceOf(leg, BOLD),
+            ],
+            [buildMatchSpan(leg, "vs", { ...SMALL, bold: false, until: 0.86 }), right(leg.londonTime, 1, FINE_PRINT)],
+            ...(leg.isBuilder
+                ? leg.bets.map((bet) => [buildBetSpan(bet, ": ", { at: 0.04, until: 1 })])
+                : [[buildMarketSpan(leg.bet, FINE_PRINT), leg.banker && right("Banker", 1, SMALL_BOLD)]]),
+            GAP,
+        ],
+        buildFooter: ({ lineCount, stake, bonus, maxReturn, issuedAt }) => [
+            buildCharacterRule("="),
+            buildTotalLine(`Lines: ${lineCount}`, `Stake: £${stake}`),
+            bonus && [right(`Bonus: £${bonus}`)],
+            [right(`Returns up to: £${maxReturn}`, 1, BOLD)],
+            [centre(`${issuedAt} - Over 18s only`, FINE_PRINT)],
+        ],
+    },
+    // A stake table precedes the legs. The selection and its price are right-aligned together below the market.
+    stakeTableFirst: {
+        buildHeader: ({ typeName, lineCount, unitStake, stake, issuedAt }) => [
+            [left("gridbet", 0, LOGO), right(issuedAt, 1, SMALL)],
+            buildFrame(
+                [
+                    [
+                        left("Bet type", 0, FINE_PRINT),
+                        left("Lines", 0.36, FINE_PRINT),
+                        left("Per line", 0.54, FINE_PRINT),
+                        right("Stake", 1, FINE_PRINT),
+                    ],
+                    [
+                        left(typeName, 0, BOLD),
+                        left(String(lineCount), 0.36),
+                        left(`£${unitStake}`, 0.54),
+                        right(`£${stake}`, 1, BOLD),
+                    ],
+                ],
+                [0.34, 0.52, 0.77],
+            ),
+            GAP,
+        ],
+        buildLeg: (leg) => [
+            [matchOf(leg, { ...SMALL, text: `${formatTeams(leg, "v")} (${leg.league})` })],
+            ...(leg.isBuilder
+                ? buildBuilderLines(leg, " - ", { builderName: `Bet Builder x${leg.bets.length}` })
+                : [
+                      [buildMarketSpan(leg.bet), leg.banker && right("BANKER", 1, FINE_PRINT)],
+                      [buildPickSpan(leg.bet, { align: "right", at: 0.83, maxWidth: 0.8 }), priceOf(leg, BOLD)],
                   ]),
-              ]
-            : [[match], [betText(bet, bet.pickText.toUpperCase(), { ...BOLD, part: "pick" }), priceOf(leg, BOLD)]];
-        const kickoff = `Starts ${leg.date} ${formatKickoff(leg, TIME_OF_DAY)}`;
-        return [...betLines, [left(`${kickoff}${leg.banker ? " (Banker)" : ""}`, 0, { size: 0.78 })], GAP];
-    }
-
-    return [
-        [centre("Shamrock Bet", LOGO)],
-        [centre(`Cork ${generateDigits(random, 3)} - SSBT ${random.int(1, 5)} - ${generateIssueTime(random)}`, SMALL)],
-        buildCharacterRule("="),
-        ...legs.flatMap(buildLegLines),
-        buildCharacterRule("="),
-        [left(`Wager: ${system ? `${getFoldName(system.k)}s` : name}`, 0, BOLD), right(`No. of bets: ${lineCount}`)],
-        ...totalLines([
-            ...(system ? [["Stake per bet", formatEuros(unitStake)]] : []),
-            ["Total cost", formatEuros(ticket.stake)],
-            ...listBonusTotals(ticket, "Acca bonus", formatEuros),
-            ["Total potential return", formatEuros(maxReturn)],
-        ]),
-        QR_CODE,
-        [centre("Winnings must be claimed within 6 months", SMALL)],
-    ];
-}
+            buildCharacterRule("."),
+        ],
+        buildFooter: ({ bonus, maxReturn, serialNumber }) => [
+            bonus && buildTotalLine("Bonus included", `£${bonus}`),
+            buildTotalLine("Total potential payout", `£${maxReturn}`, BOLD),
+            QR_CODE,
+            [centre(`Track your bet with code ${serialNumber}`, FINE_PRINT)],
+        ],
+    },
+};

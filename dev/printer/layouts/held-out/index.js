@@ -1,23 +1,24 @@
 // Layouts reserved for measuring. Do not tune the reader on them.
 import { BRITISH, ITALIAN, defineLayout } from "../define-layout.js";
-import { buildDottedPriceLines, buildKickoffHeadingLines, buildTillItemLines } from "./british-counters.js";
-import { buildFramedNumberLines, buildMarketSuffixLines, buildSplitColumnLines } from "./british-terminals.js";
-import { ENGLISH_WORDINGS } from "./english-wording.js";
-import { buildEventHeadingLines, buildLetteredLegLines, buildPickBesideMatchLines } from "./italian-counters.js";
-import { buildHeadedSectionLines, buildLabelRowLines, buildNarrowRollLines } from "./italian-terminals.js";
-import { ITALIAN_WORDINGS } from "./italian-wording.js";
+import { BRITISH_COUNTERS } from "./british-counters.js";
+import { BRITISH_TERMINALS } from "./british-terminals.js";
+import { ITALIAN_COUNTERS } from "./italian-counters.js";
+import { ITALIAN_TERMINALS } from "./italian-terminals.js";
+import { buildReceiptLines } from "./receipt.js";
+import { getEnglishVariants, getItalianVariants } from "./wording.js";
 
-export const HELD_OUT_RECEIPTS = {
-    eventHeadings: defineLayout(ITALIAN, buildEventHeadingLines, ITALIAN_WORDINGS.eventHeadings),
-    kickoffHeadings: defineLayout(BRITISH, buildKickoffHeadingLines, ENGLISH_WORDINGS.kickoffHeadings),
-    pickBesideMatch: defineLayout(ITALIAN, buildPickBesideMatchLines, ITALIAN_WORDINGS.pickBesideMatch),
-    dottedPrices: defineLayout(BRITISH, buildDottedPriceLines, ENGLISH_WORDINGS.dottedPrices),
-    letteredLegs: defineLayout(ITALIAN, buildLetteredLegLines, ITALIAN_WORDINGS.letteredLegs),
-    tillItem: defineLayout(BRITISH, buildTillItemLines, ENGLISH_WORDINGS.tillItem),
-    narrowRoll: defineLayout(ITALIAN, buildNarrowRollLines, ITALIAN_WORDINGS.narrowRoll),
-    framedNumbers: defineLayout(BRITISH, buildFramedNumberLines, ENGLISH_WORDINGS.framedNumbers),
-    headedSections: defineLayout(ITALIAN, buildHeadedSectionLines, ITALIAN_WORDINGS.headedSections),
-    splitColumns: defineLayout(BRITISH, buildSplitColumnLines, ENGLISH_WORDINGS.splitColumns),
-    labelRows: defineLayout(ITALIAN, buildLabelRowLines, ITALIAN_WORDINGS.labelRows),
-    marketSuffix: defineLayout(BRITISH, buildMarketSuffixLines, ENGLISH_WORDINGS.marketSuffix),
-};
+/** The receipts take a market's wording variants in rotation, followed by the shared wording. */
+function defineLayouts(locale, receiptsByName, getVariantsByMarket) {
+    return Object.entries(receiptsByName).map(([name, receipt], index) => {
+        const selectVariant = ([market, variants]) => [market, variants[index % (variants.length + 1)]];
+        const getWordingByMarket = (bet) =>
+            Object.fromEntries(Object.entries(getVariantsByMarket(bet)).map(selectVariant));
+        const buildLines = (ticket, random) => buildReceiptLines(receipt, ticket, random);
+        return [name, { ...defineLayout(locale, buildLines, getWordingByMarket), maxSystemSize: 3 }];
+    });
+}
+
+export const HELD_OUT_RECEIPTS = Object.fromEntries([
+    ...defineLayouts(ITALIAN, { ...ITALIAN_COUNTERS, ...ITALIAN_TERMINALS }, getItalianVariants),
+    ...defineLayouts(BRITISH, { ...BRITISH_COUNTERS, ...BRITISH_TERMINALS }, getEnglishVariants),
+]);

@@ -1,5 +1,5 @@
 // Receipts from the counters of Italian betting agencies.
-import { PROGRAMME_CODE, formatDecimal, generateEventCode, getCountryCode, getTypeName } from "../italian-terms.js";
+import { PROGRAMME_CODE, getCountryCode } from "../italian-terms.js";
 import {
     BARCODE,
     BOLD,
@@ -9,157 +9,203 @@ import {
     QR_CODE,
     RULE,
     SMALL,
-    betText,
     buildCharacterRule,
     buildFrame,
     buildTotalLine,
     centre,
-    formatBet,
-    formatTeams,
-    generateDigits,
-    generateIssueTime,
-    isBuilder,
     left,
-    listBonusTotals,
-    matchOf,
     priceOf,
     right,
-    totalLines,
 } from "../parts.js";
+import {
+    FINE_PRINT,
+    SMALL_BOLD,
+    buildBetLines,
+    buildBetSpan,
+    buildBuilderLines,
+    buildMarketSpan,
+    buildMatchSpan,
+    buildPickSpan,
+} from "./receipt.js";
 
-/** A numbered heading with the codes opens each leg. The competition and kickoff are below the match. */
-export function buildEventHeadingLines(ticket, random) {
-    const { legs, system, amounts, formatMoney } = ticket;
-
-    const buildLegLines = (leg, index) => [
-        [
-            left(`EVENTO ${index + 1}${leg.banker ? " - FISSA" : ""}`, 0, { ...SMALL, ...BOLD }),
-            right(`Pal: ${PROGRAMME_CODE} Avv: ${generateEventCode(random)}`, 1, SMALL),
+export const ITALIAN_COUNTERS = {
+    // The codes follow the match in square brackets, and the pick has its own column.
+    bracketedCodes: {
+        isUpperCase: true,
+        buildHeader: ({ shopCode, serialNumber, issuedAt }) => [
+            [centre("Sportmatch", LOGO)],
+            buildFrame([
+                buildTotalLine(`CC 4107 PV ${shopCode} TM 03`, issuedAt, FINE_PRINT),
+                [left(`IB DF07EB${serialNumber}`, 0, SMALL)],
+            ]),
+            GAP,
         ],
-        [matchOf(leg, { text: formatTeams(leg, "-").toUpperCase() })],
-        [left(`Calcio ${leg.league} del ${leg.date} ore ${leg.time}`, 0, SMALL)],
-        ...leg.bets.map((bet) => [
-            betText(bet, bet.marketText.toUpperCase(), { ...SMALL, until: 0.6 }),
-            betText(bet, bet.pickText.toUpperCase(), { ...SMALL, ...BOLD, at: 0.63, until: 0.87, part: "pick" }),
-            ...(isBuilder(leg) ? [] : [priceOf(leg, BOLD)]),
-        ]),
-        ...(isBuilder(leg) ? [[left(`BET BUILDER ${leg.bets.length} ESITI`), priceOf(leg, BOLD)]] : []),
-        RULE,
-    ];
-
-    const terms = system
-        ? [
-              [`Sistema ${system.k} su ${system.n}`, `N. comb. ${system.combinationCount}`],
-              ["Importo a combinazione", formatMoney(system.unitStake)],
-          ]
-        : [["Quota totale", formatDecimal(amounts.totalOdds)], ...listBonusTotals(ticket, "Bonus", formatMoney)];
-    return [
-        [centre("AZZURRABET", LOGO)],
-        [centre(`Agenzia di Via Mazzini ${random.int(2, 120)} - Salerno`, SMALL)],
-        [centre(`BIGLIETTO ${generateDigits(random, 6)} - ${getTypeName(ticket).toUpperCase()}`, BOLD)],
-        RULE,
-        ...legs.flatMap(buildLegLines),
-        ...totalLines(terms),
-        buildTotalLine("TOTALE SCOMMESSO", formatMoney(ticket.stake), BOLD),
-        buildTotalLine("VINCITA PREVISTA", formatMoney(system?.maxReturn ?? amounts.payout), DOUBLE_HEIGHT),
-        BARCODE,
-        [centre(`Registrata il ${legs[0].date} alle ore ${generateIssueTime(random)}`, SMALL)],
-    ];
-}
-
-/** The pick and the price are level with the match. The market and the event's details are below. */
-export function buildPickBesideMatchLines(ticket, random) {
-    const { legs, system, amounts } = ticket;
-    const formatAmount = (amount) => `€ ${formatDecimal(amount)}`;
-    const eventColumn = { ...SMALL, until: 0.62 };
-    const pickColumn = { ...SMALL, ...BOLD, at: 0.65, until: 0.87 };
-
-    function buildLegLines(leg) {
-        const match = matchOf(leg, { ...eventColumn, text: formatTeams(leg, "-") });
-        const betLines = leg.bets.map((bet) => [
-            betText(bet, bet.marketText, eventColumn),
-            betText(bet, bet.pickText, { ...pickColumn, part: "pick" }),
-        ]);
-        const [[market, pick]] = betLines;
-        const details = `${getCountryCode(leg)} ${generateEventCode(random)} - ${leg.date} ${leg.time}`;
-        return [
-            ...(isBuilder(leg)
-                ? [[match, left("MyCombo", 0, pickColumn), priceOf(leg)], ...betLines]
-                : [[match, pick, priceOf(leg)], [market]]),
-            [left(`${details}${leg.banker ? " - FISSA" : ""}`, 0, { size: 0.78 })],
-            GAP,
-        ];
-    }
-
-    const totals = system
-        ? [
-              [`Doppie x${system.combinationCount}`, formatAmount(system.unitStake)],
-              ["Importo totale", formatAmount(ticket.stake)],
-              ["Vincita potenziale min", formatAmount(system.minReturn)],
-              ["Vincita potenziale max", formatAmount(system.maxReturn)],
-          ]
-        : [
-              ["Importo", formatAmount(ticket.stake)],
-              ...listBonusTotals(ticket, "Bonus multipla", formatAmount),
-              ["Vincita potenziale", formatAmount(amounts.payout)],
-          ];
-    return [
-        [centre("goalpoint", { ...LOGO, inverse: true })],
-        [left(`PDV ${generateDigits(random, 5)} Op. ${random.int(1, 9)}`), right(getTypeName(ticket), 1, BOLD)],
-        buildCharacterRule("="),
-        [left("Avvenimento", 0, SMALL), left("Segno", pickColumn.at, SMALL), right("Quota", 1, SMALL)],
-        buildCharacterRule("="),
-        ...legs.flatMap(buildLegLines),
-        buildFrame(totalLines(totals)),
-        QR_CODE,
-        [centre(`DF07EB${generateDigits(random, 14)} ${legs[0].date} ${generateIssueTime(random)}`, SMALL)],
-    ];
-}
-
-/** Upper case, with a letter for each leg. The event code follows the match. */
-export function buildLetteredLegLines(ticket, random) {
-    const { legs, system, amounts } = ticket;
-    const indent = 0.07;
-
-    function buildLegLines(leg, index) {
-        const bullet = isBuilder(leg) ? "- " : "";
-        const selections = leg.bets.map((bet) =>
-            betText(bet, bullet + formatBet(bet, " : ").toUpperCase(), { ...SMALL, at: indent, until: 0.85 }),
-        );
-        const [firstSpan, ...otherSpans] = isBuilder(leg) ? [left("MY COMBO", indent), ...selections] : selections;
-        const matchText = `${formatTeams(leg, "-").toUpperCase()} (${generateEventCode(random)})`;
-        return [
-            [left(`${"ABCDEFGHIJKL"[index]}.`, 0, BOLD), matchOf(leg, { text: matchText, at: indent })],
+        buildLeg: (leg) => [
+            buildTotalLine(`Calcio ${getCountryCode(leg)} ${leg.league}`, `${leg.date} ${leg.time}`, FINE_PRINT),
             [
-                left(`${leg.league.toUpperCase()} ${leg.date.slice(0, 5)} ORE ${leg.time}`, indent, SMALL),
-                ...(leg.banker ? [right("FISSO", 1, BOLD)] : []),
+                buildMatchSpan(leg, "-", { ...SMALL, until: 0.74 }),
+                right(`[${PROGRAMME_CODE}-${leg.eventCode}]`, 1, FINE_PRINT),
             ],
-            [firstSpan, priceOf(leg, BOLD)],
-            ...otherSpans.map((span) => [span]),
+            ...buildBetLines(
+                leg,
+                (bet) => [buildMarketSpan(bet, { until: 0.56 }), buildPickSpan(bet, { at: 0.59, until: 0.86 })],
+                { builderName: "My Combo" },
+            ),
+            leg.banker && [left("Evento fisso", 0, FINE_PRINT)],
+            RULE,
+        ],
+        buildFooter: ({ system, lineCount, unitStake, stake, bonus, maxReturn }) => [
+            system && buildTotalLine(`${system.k} su ${system.n}`, `${lineCount} comb. x ${unitStake} €`),
+            buildTotalLine("Importo scommesso", `${stake} €`, BOLD),
+            bonus && buildTotalLine("Bonus", `${bonus} €`),
+            buildTotalLine("Vincita potenziale", `${maxReturn} €`, DOUBLE_HEIGHT),
+            BARCODE,
+            [centre("Il gioco è riservato ai maggiorenni", FINE_PRINT)],
+        ],
+    },
+    // The kickoff is in a left column. The pick and the price share a labelled line below the market.
+    labelledPickLine: {
+        buildHeader: ({ typeName, shopCode, issuedAt }) => [
+            [centre("Punto Vincente", { ...LOGO, inverse: true })],
+            buildTotalLine(`Negozio ${shopCode}`, issuedAt, SMALL),
+            [centre(`Scommessa ${typeName}`, BOLD)],
+            buildCharacterRule("="),
+        ],
+        buildLeg: (leg) => [
+            [
+                left(leg.shortDate, 0, FINE_PRINT),
+                left(`${leg.league} - Avv. ${leg.eventCode}`, 0.14, FINE_PRINT),
+                leg.banker && right("FISSA", 1, SMALL_BOLD),
+            ],
+            [left(leg.time, 0, FINE_PRINT), buildMatchSpan(leg, "-", { at: 0.14 })],
+            ...(leg.isBuilder
+                ? buildBuilderLines(leg, ": ", { indent: 0.14, priceText: `Quota ${leg.price}` })
+                : [
+                      [buildMarketSpan(leg.bet, { at: 0.14, until: 1 })],
+                      [
+                          buildPickSpan(leg.bet, { text: `Segno: ${leg.bet.pickText}`, at: 0.14, until: 0.72 }),
+                          priceOf(leg, { ...SMALL, text: `Quota ${leg.price}` }),
+                      ],
+                  ]),
             GAP,
-        ];
-    }
-
-    const terms = system
-        ? [
-              [`SVILUPPO ${system.k} SU ${system.n}`, `${system.combinationCount} COL.`],
-              ["EURO PER COLONNA", formatDecimal(system.unitStake)],
-          ]
-        : [["QUOTA TOT.", formatDecimal(amounts.totalOdds)], ...listBonusTotals(ticket, "BONUS €", formatDecimal)];
-    return [
-        [centre("RICEVITORIA DEL CORSO", DOUBLE_HEIGHT)],
-        [centre(`CONCESSIONARIO TRIS SRL - GAD ${generateDigits(random, 5)}`, SMALL)],
-        [left(`${legs[0].date} ${generateIssueTime(random)}`), right(`SCONTRINO ${generateDigits(random, 4)}`)],
-        buildCharacterRule("-"),
-        ...legs.flatMap(buildLegLines),
-        buildCharacterRule("-"),
-        ...totalLines([
-            ["TIPO GIOCATA", getTypeName(ticket).toUpperCase()],
-            ...terms,
-            ["IMPORTO €", formatDecimal(ticket.stake)],
-            ["VINCITA MAX €", formatDecimal(system?.maxReturn ?? amounts.payout)],
-        ]),
-        BARCODE,
-        [centre("CONTROLLARE SUBITO LA GIOCATA", SMALL)],
-    ];
-}
+        ],
+        buildFooter: ({ system, lineCount, unitStake, totalOdds, stake, bonus, maxReturn }) => [
+            buildCharacterRule("="),
+            system
+                ? buildTotalLine(`${lineCount} ${system.italianName}`, `€ ${unitStake} l'una`)
+                : buildTotalLine("Quota totale", totalOdds),
+            buildTotalLine("Totale pagato", `€ ${stake}`),
+            bonus && buildTotalLine("Bonus multipla", `€ ${bonus}`),
+            buildTotalLine("Vincita massima", `€ ${maxReturn}`, BOLD),
+            QR_CODE,
+        ],
+    },
+    // Each leg is two frames: a row of cells for its codes and kickoff, then its match and bet.
+    codeCells: {
+        buildHeader: ({ typeName, serialNumber }) => [
+            [left("AUREABET", 0, LOGO), right(typeName, 1, BOLD)],
+            [left(`Ricevuta n. ${serialNumber}`, 0, SMALL)],
+            GAP,
+        ],
+        buildLeg: (leg) => [
+            buildFrame(
+                [
+                    [
+                        left(`P ${PROGRAMME_CODE}`, 0, FINE_PRINT),
+                        left(`A ${leg.eventCode}`, 0.19, FINE_PRINT),
+                        left(leg.league, 0.37, FINE_PRINT),
+                        right(`${leg.date} ${leg.time}`, 1, FINE_PRINT),
+                    ],
+                ],
+                [0.17, 0.35, 0.7],
+            ),
+            buildFrame([
+                [buildMatchSpan(leg, "-", { until: 0.9 }), leg.banker && right("(F)", 1, BOLD)],
+                ...buildBetLines(leg, (bet) => [buildBetSpan(bet, ": ")], { builderName: "Betbuilder" }),
+            ]),
+        ],
+        buildFooter: ({ system, lineCount, stake, bonus, minReturn, maxReturn, issuedAt }) => [
+            GAP,
+            system && buildTotalLine(`Sistema ${system.k}/${system.n}`, `Combinazioni: ${lineCount}`),
+            buildTotalLine("Importo totale", `${stake} EUR`),
+            bonus && buildTotalLine("Bonus", `${bonus} EUR`),
+            system && buildTotalLine("Vincita minima", `${minReturn} EUR`),
+            buildTotalLine("Vincita complessiva", `${maxReturn} EUR`, BOLD),
+            BARCODE,
+            [centre(`Venduta il ${issuedAt}`, FINE_PRINT)],
+        ],
+    },
+    // Two dense lines a leg, with no gap between legs. The pick is right-aligned against the price.
+    denseRoll: {
+        isUpperCase: true,
+        buildHeader: ({ shopCode, serialNumber, issuedAt }) => [
+            [centre("Agenzia ippica e sportiva", DOUBLE_HEIGHT)],
+            BARCODE,
+            [centre(`${shopCode}-${serialNumber} ${issuedAt}`, SMALL)],
+            buildCharacterRule("-"),
+        ],
+        buildLeg: (leg) => [
+            [
+                left(leg.eventCode.padStart(5, "0"), 0, SMALL),
+                buildMatchSpan(leg, "-", { ...SMALL, bold: false, at: 0.14, until: 0.76 }),
+                right(`${leg.shortDate} ${leg.time}`, 1, FINE_PRINT),
+            ],
+            ...buildBetLines(
+                leg,
+                (bet) => [
+                    leg.banker && left("Fissa", 0, SMALL),
+                    buildMarketSpan(bet, { at: 0.14, until: 0.56 }),
+                    buildPickSpan(bet, { align: "right", at: 0.84, maxWidth: 0.26 }),
+                ],
+                { builderName: "Combo evento", indent: 0.14 },
+            ),
+        ],
+        buildFooter: ({ typeName, system, legCount, lineCount, stake, bonus, maxReturn }) => [
+            buildCharacterRule("-"),
+            buildTotalLine(
+                typeName,
+                system ? `${system.k} su ${system.n} - ${lineCount} colonne` : `Avvenimenti: ${legCount}`,
+            ),
+            buildTotalLine("Importo giocata euro", stake),
+            bonus && buildTotalLine("Bonus euro", bonus),
+            buildTotalLine("Vincita euro", maxReturn, DOUBLE_HEIGHT),
+            [centre("Non esporre a fonti di calore", FINE_PRINT)],
+        ],
+    },
+    // A sentence gives the competition and kickoff, and the totals are three columns.
+    kickoffSentence: {
+        buildHeader: ({ typeName, shopCode, issuedAt }) => [
+            [centre("Bar Tabacchi Stadio", { ...BOLD, size: 1.4 })],
+            [centre(`Corner ${shopCode} - Concessione 15230`, SMALL)],
+            [centre(`${typeName} accettata il ${issuedAt}`, SMALL)],
+            RULE,
+        ],
+        buildLeg: (leg) => [
+            [left(`${leg.ordinal}.`, 0, BOLD), buildMatchSpan(leg, "vs", { at: 0.08 })],
+            [
+                left(
+                    `${leg.league}, ore ${leg.time} del ${leg.shortDate}${leg.banker ? " (fissa)" : ""}`,
+                    0.08,
+                    FINE_PRINT,
+                ),
+            ],
+            ...buildBetLines(leg, (bet) => [buildBetSpan(bet, " | ", { at: 0.08 })], {
+                builderName: "MyCombo",
+                indent: 0.08,
+            }),
+            GAP,
+        ],
+        buildFooter: ({ system, lineCount, totalOdds, stake, bonus, maxReturn }) => [
+            buildFrame([
+                [left("Puntata", 0, SMALL), centre(system?.italianName ?? "Quota", SMALL), right("Vincita", 1, SMALL)],
+                [
+                    left(`${stake} €`, 0, BOLD),
+                    centre(totalOdds ?? `${lineCount} comb.`, BOLD),
+                    right(`${maxReturn} €`, 1, SMALL_BOLD),
+                ],
+            ]),
+            bonus && [right(`Bonus incluso: ${bonus} €`, 1, SMALL)],
+            QR_CODE,
+        ],
+    },
+};

@@ -1,14 +1,9 @@
-// Receipts from Italian betting terminals.
-import {
-    COUNTRIES_BY_LEAGUE,
-    PROGRAMME_CODE,
-    formatDecimal,
-    generateEventCode,
-    getTypeName,
-} from "../italian-terms.js";
+// Receipts from self-service terminals in Italian betting agencies.
+import { COUNTRIES_BY_LEAGUE, PROGRAMME_CODE, getCountryCode } from "../italian-terms.js";
 import {
     BARCODE,
     BOLD,
+    DOUBLE_HEIGHT,
     GAP,
     LOGO,
     QR_CODE,
@@ -16,153 +11,191 @@ import {
     SMALL,
     betText,
     buildCharacterRule,
+    buildFrame,
     buildTotalLine,
     centre,
-    formatBet,
     formatTeams,
-    generateDigits,
-    generateIssueTime,
-    isBuilder,
     left,
-    listBonusTotals,
     matchOf,
     priceOf,
     right,
-    totalLines,
 } from "../parts.js";
+import {
+    BAR_END,
+    BAR_START,
+    FINE_PRINT,
+    SMALL_BOLD,
+    buildBetLines,
+    buildBetSpan,
+    buildMarketSpan,
+    buildMatchSpan,
+    buildPickSpan,
+} from "./receipt.js";
 
-/** A 58 mm roll with few characters a line, so that long matches and markets wrap. */
-export function buildNarrowRollLines(ticket, random) {
-    const { legs, system, amounts, formatMoney } = ticket;
-    const large = { size: 1.2 };
-
-    function buildLegLines(leg) {
-        const selectionLines = leg.bets.map((bet) => [
-            betText(bet, `${isBuilder(leg) ? "* " : ""}${formatBet(bet, ": ")}`, { ...large, until: 1 }),
-        ]);
-        return [
-            [matchOf(leg, { ...large, text: `${formatTeams(leg, "-")}${leg.banker ? " (F)" : ""}` })],
-            ...(isBuilder(leg) ? [[left("Bet Builder", 0, large)]] : []),
-            ...selectionLines,
-            [left(`${leg.date} ${leg.time}`), priceOf(leg, { ...large, ...BOLD, text: `Quota ${leg.price}` })],
+export const ITALIAN_TERMINALS = {
+    // An inverse bar holds the pick and the price, below the match and the market.
+    pickBars: {
+        buildHeader: ({ typeName, issuedAt }) => [
+            [centre("playself", LOGO)],
+            buildTotalLine(typeName, issuedAt, SMALL),
             RULE,
-        ];
-    }
-
-    const terms = system
-        ? [[`Sistema ${system.k}/${system.n}`, `${system.combinationCount} x ${formatMoney(system.unitStake)}`]]
-        : [["Quota tot", formatDecimal(amounts.totalOdds)], ...listBonusTotals(ticket, "Bonus", formatMoney)];
-    const totals = [
-        ...terms,
-        ["Puntata tot", formatMoney(ticket.stake)],
-        ["Vincita pot", formatMoney(system?.maxReturn ?? amounts.payout)],
-    ];
-    return [
-        [centre("Minibet", LOGO)],
-        [centre(`${getTypeName(ticket)} #${generateDigits(random, 7)}`, large)],
-        [centre(`POS ${generateDigits(random, 6)} - ${generateIssueTime(random)}`)],
-        RULE,
-        ...legs.flatMap(buildLegLines),
-        ...totals.map(([label, value]) => buildTotalLine(label, value, large)),
-        BARCODE,
-    ];
-}
-
-/** A summary precedes the legs. Each leg has its market and its pick on lines of their own. */
-export function buildHeadedSectionLines(ticket, random) {
-    const { legs, system, amounts, formatMoney } = ticket;
-    const buildHeading = (text) => [centre(text, { ...BOLD, inverse: true })];
-
-    function buildLegLines(leg) {
-        const [bet] = leg.bets;
-        const betLines = isBuilder(leg)
-            ? [
-                  [left(`Bet Builder: ${leg.bets.length} selezioni`, 0, BOLD), priceOf(leg, BOLD)],
-                  ...leg.bets.map((condition) => [
-                      betText(condition, formatBet(condition, " - "), { ...SMALL, at: 0.04, until: 1 }),
-                  ]),
-              ]
-            : [
-                  [betText(bet, bet.marketText), priceOf(leg, BOLD)],
-                  [betText(bet, bet.pickText, { ...BOLD, at: 0.04, part: "pick" })],
-              ];
-        return [
-            [left(`${leg.date} ${leg.time} ${leg.league} (${COUNTRIES_BY_LEAGUE[leg.league]})`, 0, SMALL)],
-            [
-                matchOf(leg, { text: formatTeams(leg, "-"), until: 0.86 }),
-                ...(leg.banker ? [right("Fissa", 1, SMALL)] : []),
-            ],
-            ...betLines,
-            RULE,
-        ];
-    }
-
-    const terms = system
-        ? [
-              ["Sistema", `${system.k} su ${system.n}`],
-              ["Combinazioni giocate", String(system.combinationCount)],
-          ]
-        : [
-              ["Tipo di scommessa", getTypeName(ticket)],
-              ["Quota totale", formatDecimal(amounts.totalOdds)],
-              ...listBonusTotals(ticket, "Bonus", formatMoney),
-          ];
-    return [
-        [left("totemsport", 0, LOGO), right(`Totem ${random.int(1, 6)}`, 1, SMALL)],
-        buildHeading("RIEPILOGO"),
-        GAP,
-        ...totalLines([
-            ...terms,
-            ["Importo della giocata", formatMoney(ticket.stake)],
-            ["Vincita potenziale", formatMoney(system?.maxReturn ?? amounts.payout)],
-        ]),
-        GAP,
-        buildHeading("DETTAGLIO EVENTI"),
-        GAP,
-        ...legs.flatMap(buildLegLines),
-        [centre(`Ticket ${generateDigits(random, 12)} delle ${generateIssueTime(random)}`, SMALL)],
-        QR_CODE,
-    ];
-}
-
-/** Every leg repeats the column labels above its market, pick and price. */
-export function buildLabelRowLines(ticket, random) {
-    const { legs, system, amounts } = ticket;
-    const formatAmount = (amount) => `${formatDecimal(amount)} EUR`;
-    const labelStyle = { size: 0.75 };
-    const pickStart = 0.58;
-
-    const buildLegLines = (leg) => [
-        [
-            matchOf(leg, { text: `${generateEventCode(random)} - ${formatTeams(leg, "vs")}`, until: 0.86 }),
-            right(leg.time, 1, SMALL),
         ],
-        [left("Scommessa", 0, labelStyle), left("Esito", pickStart, labelStyle), right("Quota", 1, labelStyle)],
-        ...(isBuilder(leg) ? [[left("Bet Builder"), priceOf(leg, BOLD)]] : []),
-        ...leg.bets.map((bet) => [
-            betText(bet, bet.marketText, { ...SMALL, until: 0.55 }),
-            betText(bet, bet.pickText, { ...SMALL, ...BOLD, at: pickStart, until: 0.86, part: "pick" }),
-            ...(isBuilder(leg) ? [] : [priceOf(leg, BOLD)]),
-        ]),
-        ...(leg.banker ? [[left("[Fissa]", 0, SMALL)]] : []),
-        buildCharacterRule("-"),
-    ];
-
-    const terms = system
-        ? [[`${system.k} su ${system.n}:`, `${system.combinationCount} comb. x ${formatAmount(system.unitStake)}`]]
-        : [["Quota totale:", formatDecimal(amounts.totalOdds)], ...listBonusTotals(ticket, "Bonus:", formatAmount)];
-    return [
-        [centre("PLAYCORNER", LOGO)],
-        [left(`Data giocata: ${legs[0].date} ${generateIssueTime(random)}`, 0, SMALL)],
-        [left(`Palinsesto: ${PROGRAMME_CODE}`, 0, SMALL), right(`Modalità: ${getTypeName(ticket)}`, 1, SMALL)],
-        buildCharacterRule("-"),
-        ...legs.flatMap(buildLegLines),
-        ...totalLines([
-            ...terms,
-            ["Totale importo:", formatAmount(ticket.stake)],
-            ["Totale vincita:", formatAmount(system?.maxReturn ?? amounts.payout)],
-        ]),
-        BARCODE,
-        [centre(`Codice di controllo ${generateDigits(random, 4)}-${generateDigits(random, 4)}`, SMALL)],
-    ];
-}
+        buildLeg: (leg) => [
+            [buildMatchSpan(leg, "-", { ...SMALL, until: 0.76 }), right(`${leg.shortDate} ${leg.time}`, 1, FINE_PRINT)],
+            ...(leg.isBuilder
+                ? leg.bets.map((bet) => [buildBetSpan(bet, ": ", { until: 1 })])
+                : [[buildMarketSpan(leg.bet), leg.banker && right("Fissa", 1, SMALL)]]),
+            [
+                leg.isBuilder ? left("Bet Builder", 0, BAR_START) : buildPickSpan(leg.bet, BAR_START),
+                priceOf(leg, BAR_END),
+            ],
+            GAP,
+        ],
+        buildFooter: ({ system, lineCount, unitStake, totalOdds, stake, bonus, maxReturn, serialNumber }) => [
+            system
+                ? buildTotalLine(`${system.k}/${system.n}`, `${lineCount} x ${unitStake} €`)
+                : buildTotalLine("Quota", totalOdds),
+            buildTotalLine("Importo puntato", `${stake} €`),
+            bonus && buildTotalLine("Bonus", `${bonus} €`),
+            buildTotalLine("Vincita potenziale", `${maxReturn} €`, BOLD),
+            QR_CODE,
+            [centre(`Codice ticket ${serialNumber}`, SMALL)],
+        ],
+    },
+    // The price ends the line of event details, above the match and the bet.
+    priceOnDetails: {
+        isUpperCase: true,
+        buildHeader: ({ shopCode, serialNumber }) => [
+            [centre("Totem Scommesse", DOUBLE_HEIGHT)],
+            buildTotalLine(`Sala ${shopCode}`, `ID ${serialNumber}`, SMALL),
+            buildCharacterRule("*"),
+        ],
+        buildLeg: (leg) => [
+            [
+                left(
+                    `${PROGRAMME_CODE}.${leg.eventCode} ${leg.shortDate} ${leg.time} ${getCountryCode(leg)}`,
+                    0,
+                    FINE_PRINT,
+                ),
+                priceOf(leg, { ...BOLD, text: `Q ${leg.price}` }),
+            ],
+            [buildMatchSpan(leg, "-", { until: 0.85 }), leg.banker && right("Fissa", 1, SMALL)],
+            leg.isBuilder && [left("Bet builder", 0, SMALL)],
+            ...leg.bets.map((bet) => [buildBetSpan(bet, " - ", { until: 1 })]),
+            buildCharacterRule("-"),
+        ],
+        buildFooter: ({ typeName, system, lineCount, stake, bonus, maxReturn, issuedAt }) => [
+            [
+                left(
+                    `Tipologia: ${typeName}${system ? ` ${system.k} su ${system.n} (${lineCount} comb.)` : ""}`,
+                    0,
+                    SMALL,
+                ),
+            ],
+            [left(`Costo: € ${stake}`)],
+            bonus && [left(`Bonus: € ${bonus}`)],
+            [left(`Vincita potenziale: € ${maxReturn}`, 0, BOLD)],
+            BARCODE,
+            [centre(issuedAt, SMALL)],
+        ],
+    },
+    // The teams are stacked on the left, with the market above the pick in the next column.
+    stackedColumns: {
+        buildHeader: ({ typeName, issuedAt }) => [
+            [centre("winplanet", { ...LOGO, inverse: true })],
+            buildTotalLine(`Coupon: ${typeName}`, issuedAt, SMALL),
+            [left("Partita", 0, SMALL_BOLD), left("Pronostico", 0.38, SMALL_BOLD), right("Quota", 1, SMALL_BOLD)],
+            RULE,
+        ],
+        buildLeg: (leg) => [
+            [
+                left(`${leg.eventCode} - ${leg.league} - ${leg.date} ${leg.time}`, 0, FINE_PRINT),
+                leg.banker && right("F", 1, BOLD),
+            ],
+            [
+                matchOf(leg, { ...SMALL, text: `${leg.home}\n${leg.away}`, until: 0.36 }),
+                leg.isBuilder
+                    ? left("Bet Builder", 0.38, SMALL)
+                    : buildBetSpan(leg.bet, "\n", { at: 0.38, until: 0.86 }),
+                priceOf(leg, BOLD),
+            ],
+            ...leg.bets.map((bet) => leg.isBuilder && [buildBetSpan(bet, ": ", { at: 0.06, until: 1 })]),
+            RULE,
+        ],
+        buildFooter: ({ system, lineCount, unitStake, stake, bonus, maxReturn }) => [
+            system && buildTotalLine(`${system.italianName} (${lineCount})`, `${unitStake} € a combinazione`, SMALL),
+            buildTotalLine("Totale importo", `${stake} €`),
+            bonus && buildTotalLine("Bonus max", `${bonus} €`),
+            buildTotalLine("Vincita max", `${maxReturn} €`, BOLD),
+            BARCODE,
+        ],
+    },
+    // The market heads the leg beside its code. The match, the pick and the price share the next line.
+    marketOverMatch: {
+        buildHeader: ({ shopCode, serialNumber, issuedAt }) => [
+            [left("Giocofacile", 0, LOGO), right(`Self ${shopCode}`, 1, SMALL)],
+            buildTotalLine(`N. ${serialNumber}`, issuedAt, SMALL),
+            buildCharacterRule("_"),
+        ],
+        buildLeg: (leg) => [
+            [
+                left(leg.eventCode, 0, FINE_PRINT),
+                leg.isBuilder ? left("My Combo", 0.11, SMALL) : buildMarketSpan(leg.bet, { at: 0.11, until: 0.76 }),
+                right(`${leg.shortDate} ${leg.time}`, 1, FINE_PRINT),
+            ],
+            [
+                leg.banker && left("F", 0, BOLD),
+                buildMatchSpan(leg, "-", { ...SMALL, at: 0.11, until: 0.59 }),
+                !leg.isBuilder && buildPickSpan(leg.bet, { at: 0.62, until: 0.88 }),
+                priceOf(leg, SMALL),
+            ],
+            ...leg.bets.map((bet) => leg.isBuilder && [buildBetSpan(bet, ": ", { at: 0.14, until: 1 })]),
+            GAP,
+        ],
+        buildFooter: ({ typeName, system, lineCount, totalOdds, stake, bonus, maxReturn }) => [
+            buildFrame([
+                buildTotalLine(
+                    typeName,
+                    system ? `${system.k}/${system.n}, ${lineCount} combinazioni` : `Quota tot. ${totalOdds}`,
+                ),
+                buildTotalLine("Importo", `€ ${stake}`),
+                bonus && buildTotalLine("Bonus", `€ ${bonus}`),
+                buildTotalLine("Vincita pot.", `€ ${maxReturn}`, BOLD),
+            ]),
+            QR_CODE,
+        ],
+    },
+    // The totals precede the legs. A competition path heads each match, and the pick precedes its market.
+    totalsOnTop: {
+        buildHeader: ({ typeName, system, lineCount, unitStake, stake, bonus, maxReturn }) => [
+            [centre("EUROSCOMMESSE", LOGO)],
+            [
+                left(typeName, 0, BAR_START),
+                system && right(`${system.k} su ${system.n}: ${lineCount} x ${unitStake} €`, 1, BAR_END),
+            ],
+            buildTotalLine("Importo giocato", `${stake} €`),
+            bonus && buildTotalLine("Bonus", `${bonus} €`),
+            buildTotalLine("Possibile vincita", `${maxReturn} €`, DOUBLE_HEIGHT),
+            buildCharacterRule("="),
+        ],
+        buildLeg: (leg) => [
+            buildTotalLine(
+                `Calcio > ${COUNTRIES_BY_LEAGUE[leg.league]} > ${leg.league}`,
+                leg.banker ? "FISSA" : `#${leg.eventCode}`,
+                FINE_PRINT,
+            ),
+            [matchOf(leg, { ...SMALL, text: `${formatTeams(leg, "-")} (${leg.shortDate} ${leg.time})` })],
+            ...buildBetLines(
+                leg,
+                (bet) => [betText(bet, `${bet.pickText} (${bet.marketText})`, { ...SMALL, until: 0.78 })],
+                { priceText: `@ ${leg.price}` },
+            ),
+            RULE,
+        ],
+        buildFooter: ({ serialNumber, issuedAt }) => [
+            BARCODE,
+            [centre(`ADM DF07EB${serialNumber} - ${issuedAt}`, FINE_PRINT)],
+            [centre("Gioca responsabilmente", FINE_PRINT)],
+        ],
+    },
+};
