@@ -20,3 +20,7 @@ test("a team's name with an unreadable run is marked as damaged", () => {
     const [row] = readPhotos("Torino - Udi\ufffdese\n1X2    X    3,10").rows;
     expect(row).toMatchObject({ away: "Udiese", areTeamsDamaged: true });
 });
+
+test("Both Teams to Score with its first word misread is flagged, and is no other market", () => {
+    expect(rowsOf("Arsenal v Chelsea", "Suth Teams To Score: Yes    1.85")).toEqual(["Arsenal/Chelsea ? ? @1.85"]);
+});

@@ -22,6 +22,7 @@ function unifyCase(run) {
 const SPELLINGS = [
     [/^(?!Il$)[Il]{2,3}$/, (run) => "I".repeat(run.length)], // Austria Wien ll
     [/^[Il]st$/, () => "1st"],
+    [/^q[Oo0]$/, () => "90"],
     [/^\dOth$/, spellAsDigits],
     [/^(Sl|lD|lN)$/, (run) => run.replace("l", "I")],
     [/^([1Il]x2?|x2)$/i, (run) => spellAsDigits(run).toUpperCase()],

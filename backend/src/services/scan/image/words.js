@@ -9,7 +9,7 @@ const SLIP_MODEL_CHARACTER = /[£€|]/;
 // and beside narrow letters, and miss them beside separators.
 const SPACE_THRESHOLDS = [
     [/\d[.,]\d$/, 0.9],
-    [/\d:?\d$/, 0.7],
+    [/\d[:/]?\d$/, 0.7],
     [/[+-]\d$/, 0.5],
     [/[Vv/+|&@].?$/, 0.1],
     [/([Iil]\p{L}|\p{L}[Iil])$/u, 0.7],

@@ -18,16 +18,19 @@ export const isList = (cell) => cell.text.search(COMMA) >= 0;
 /** Whether a line is in two parts, as a market and its pick are. */
 export const isPair = ({ cells }) => cells.length > 1 || PICK_SEPARATOR.test(cells[0].text);
 
+function isTableRow({ cells }) {
+    const [left, right] = cells;
+    return cells.length === 2 && right.box.x - rightOf(left.box) > right.box.height / 2;
+}
+
 /** Returns the market and the pick of `group`, each joined with the text that wraps below it, if it is a row of a table. */
 export function listColumnForms([firstLine, ...otherLines]) {
-    const [left, right, ...otherCells] = firstLine.cells;
     const tailCells = otherLines.flatMap(({ cells }) => cells);
-    const isTableRow = right && otherCells.length === 0 && right.box.x - rightOf(left.box) > right.box.height / 2;
     const columns = firstLine.cells.map((cell) => [
         cell,
         ...tailCells.filter(({ box }) => areAligned(cell.box, box, [getLeftX, rightOf])),
     ]);
-    if (!isTableRow || tailCells.length === 0 || columns.flat().length !== tailCells.length + 2) return [];
+    if (!isTableRow(firstLine) || tailCells.length === 0 || columns.flat().length !== tailCells.length + 2) return [];
     const joinColumn = (cells) => ({
         ...cells[0],
         role: cells.some(({ role }) => role === "wording") ? "wording" : cells[0].role,
@@ -175,6 +178,9 @@ function splitList(lines, separator) {
 /** Returns the items of `lines` as running text, "Arsenal to win, Over 2.5 Goals", once for each separator that occurs. */
 export function listItemSequences(lines) {
     if (cellsOf(lines, "blur").length > 0 || lines.filter(({ bulleted }) => bulleted).length > 1) return [];
+    // In a table of markets and picks, "&" and "+" join the parts of one combo.
+    if (lines.filter((line) => isTableRow(line) && !line.cells[1].followsBar).length > Math.max(1, lines.length / 2))
+        return [];
     const cells = cellsOf(lines, "wording");
     // Upright bars have already split a list into cells.
     const isUsed = (separator) =>

@@ -114,6 +114,10 @@ function hasMisreadPeriod(tokens) {
     );
 }
 
+/** The market "Teams to Score" has teams as its picks, so with a yes or no it is "Both Teams to Score", misread. */
+const isTruncatedBothScore = (tokens) =>
+    holds(tokens, "answer") && tokens.some(({ text }) => /^teams ?to ?score$/i.test(text));
+
 /** Whether a word beside the name of an unsupported market is a damaged keyword, which may have made it one of ours. */
 function hasMisreadKeyword(tokens, player) {
     return tokens.some(
@@ -172,7 +176,7 @@ export function describeOtherBet(tokens, isNegation) {
         kind === "words" && !isCommonText(text) && (text !== player || holds(tokens, ...OUTCOME_KINDS));
     const isFragment = ({ kind, text }) => kind === "words" && text.length <= 3;
     const isDamaged = named
-        ? hasMisreadKeyword(tokens, player) || hasMisreadPeriod(tokens)
+        ? hasMisreadKeyword(tokens, player) || hasMisreadPeriod(tokens) || isTruncatedBothScore(tokens)
         : tokens.some(isFragment) || tokens.some(isDebris) || hasStrayCharacter(tokens);
     if (lacksMarket || isDamaged || hasDanglingConjunction(tokens)) return { player, named, cause: "unreadable" };
     const isAmbiguous =
