@@ -3,6 +3,7 @@ import { MOST_SELECTIONS } from "@novanta/rules/slips/input.js";
 import { addCountedLegs, checkPrices, isOneBuilder, listSolidLegs } from "./checks.js";
 import { createKnowledge } from "./knowledge.js";
 import { assignBankers } from "./legs/bankers.js";
+import { addBareConditions } from "./legs/bare-conditions.js";
 import { findLegsWithoutCaptions } from "./legs/captions.js";
 import { flagEachWayBets } from "./legs/each-way.js";
 import { dropFringeLegs, flagLegsAboveHeader } from "./legs/fringe-legs.js";
@@ -84,6 +85,7 @@ function readLegs(slipLines, knowledge, isTyped) {
         addStrayBets,
         ...(isTyped ? [] : [addFadedConditions]),
         addMergedConditions,
+        (result) => addBareConditions(result, knowledge, isTyped),
         addCountedConditions,
         assignBankers,
         withDates,
