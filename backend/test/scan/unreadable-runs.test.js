@@ -24,3 +24,8 @@ test("a team's name with an unreadable run is marked as damaged", () => {
 test("Both Teams to Score with its first word misread is flagged, and is no other market", () => {
     expect(rowsOf("Arsenal v Chelsea", "Suth Teams To Score: Yes    1.85")).toEqual(["Arsenal/Chelsea ? ? @1.85"]);
 });
+
+test("a combination that ends in a conjunction and a word of no meaning is flagged", () => {
+    const { rows } = readPhotos("Inter - Milan\nDC X2 + O/U OSPITE 0.5 OVER + COMBO    9.95");
+    expect(rows[0].market).toBeNull();
+});

@@ -84,7 +84,8 @@ const isResultWithScorer = (tokens) =>
 
 /** A leading or trailing "+" or "&" is a bullet, or the remainder of a truncated combination. */
 const hasDanglingConjunction = (tokens) =>
-    (tokens[0].kind === "and" && tokens[1]?.kind !== "number") || tokens.at(-1).kind === "and";
+    (tokens[0].kind === "and" && tokens[1]?.kind !== "number") ||
+    tokens.findLast(({ kind }) => kind !== "filler")?.kind === "and";
 
 const isCompleteBet = (tokens) =>
     listReadings(tokens).some(
