@@ -33,14 +33,18 @@ test("a league code that is also a word is no condition of a builder", () => {
     expect(rows).toEqual(["MONACO/LILLE btts no", "MONACO/LILLE goals over 2.5"]);
 });
 
-test("a digit in pen beside a builder's match is no condition", () => {
+test("a digit beside a builder's match is flagged, as it may be in pen or a printed pick", () => {
     const rows = rowsOf(
         "FULHAM - LIVERPOOL     2",
         "* TOTAL GOALS OVER 2.5",
         "* CORRECT SCORE 3-0",
         "BET BUILDER    9.05",
     );
-    expect(rows).toEqual(["FULHAM/LIVERPOOL goals over 2.5", "FULHAM/LIVERPOOL correct_score 3-0"]);
+    expect(rows).toEqual([
+        "FULHAM/LIVERPOOL ? ?",
+        "FULHAM/LIVERPOOL goals over 2.5",
+        "FULHAM/LIVERPOOL correct_score 3-0",
+    ]);
 });
 
 test("a sign may end in a colon before its price", () => {
