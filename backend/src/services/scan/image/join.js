@@ -34,5 +34,9 @@ export function joinNeighbours(bands, reach, sizeRatio = SAME_SIZE) {
     return runs;
 }
 
+/** Whether `joinNeighbours` would join the bands `first` and `second`. */
+export const areNeighbours = (first, second, reach, sizeRatio) =>
+    joinNeighbours([first, second], reach, sizeRatio).length === 1;
+
 /** Joins the bands that are so close that the strip of each would include a letter of the other. */
 export const joinTouchingBands = (bands) => joinNeighbours(bands, MAX_TOUCHING_GAP);

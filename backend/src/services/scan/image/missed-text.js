@@ -2,7 +2,7 @@
 import { bandsOf, boxOfBand, boxesOf, liesOn } from "./boxes.js";
 import { readCell } from "./cell.js";
 import { isAlphanumeric } from "./glyphs.js";
-import { joinNeighbours } from "./join.js";
+import { areNeighbours, joinNeighbours } from "./join.js";
 import { cellsNear, getButtonInteriors } from "./marks.js";
 import { locateGlyphs } from "./strip.js";
 import { isCertain } from "./verdict.js";
@@ -36,11 +36,13 @@ export async function readMarks(networks, sheet, marks, detectedCells, ink) {
     return [...cells, ...(await readCertainMarks(networks, sheet, buttonInteriors, detectedCells, ink))];
 }
 
+const areTouching = (first, second) => areNeighbours(first.band, second.band, WITHIN_WORD, Infinity);
+
 const joinCells = (cells) => joinNeighbours(bandsOf(cells), WITHIN_WORD, Infinity);
 
 /** The detector can find just the "2.45" of 12.45, so an overlooked piece is read again with the cell it touches. */
 export function mergeMissedCells(networks, sheet, detected, overlooked) {
-    const touched = detected.filter((cell) => overlooked.some((piece) => joinCells([cell, piece]).length === 1));
+    const touched = detected.filter((cell) => overlooked.some((piece) => areTouching(cell, piece)));
     const pieces = [...touched, ...overlooked];
     const cellOf = (band) => pieces.find((piece) => piece.band === band) ?? readCell(networks, sheet, band);
     return Promise.all([...detected.filter((cell) => !touched.includes(cell)), ...joinCells(pieces).map(cellOf)]);
@@ -59,7 +61,7 @@ function removeDuplicates(cells) {
 
 /** Whether a cell from a gap is text of its own, or the end of one of `detectedCells`. */
 function isMissedText(cell, detectedCells) {
-    if (detectedCells.some((detectedCell) => joinCells([detectedCell, cell]).length === 1)) return true;
+    if (detectedCells.some((detectedCell) => areTouching(detectedCell, cell))) return true;
     return (isCertain(cell) || hasClearWord(cell)) && !liesOn(boxOfBand(cell.band), boxesOf(detectedCells));
 }
 

@@ -1,7 +1,7 @@
 import { ILLEGIBLE } from "../model/classes.js";
 import { bandsOf, boxOfBand, boxesOf, intersect, liesOn } from "./boxes.js";
 import { getMeanDepth, measureInk } from "./ink.js";
-import { joinNeighbours } from "./join.js";
+import { areNeighbours, joinNeighbours } from "./join.js";
 import { cellsNear, findMarks } from "./marks.js";
 import { getMean, median } from "./numbers.js";
 import { getBackgroundColour } from "./raster.js";
@@ -73,7 +73,7 @@ const meetsLimits = ({ likelihood, length, thickness }, { minLikelihood, minLeng
 
 /** Whether `run` has the colour of the paper behind a cell that it touches, as a band of shade or a soft fold has. */
 export function isShading(sheet, run, cells) {
-    const cell = cells.find(({ band }) => joinNeighbours([band, run], RUN_PADDING, Infinity).length === 1);
+    const cell = cells.find(({ band }) => areNeighbours(band, run, RUN_PADDING, Infinity));
     if (!cell || !isCertain(cell)) return false;
     const middleStrip = cutStrip(sheet, { ...run, thickness: run.thickness / 2 }, MEASURING_STRETCH);
     const darkening = cell.ground[1] - getBackgroundColour(middleStrip)[1];
@@ -99,7 +99,7 @@ export function selectSmudges(illegibleRuns, cells) {
     function getLimits(run) {
         if (run.inkRatio < MIN_INK_RATIO) return BLURRED_LINE_LIMITS;
         if (unlikelyRuns.length > MAX_UNLIKELY_RUN_COUNT) return MOTTLED_PAGE_LIMITS;
-        const touchesCell = cells.some(({ band }) => joinNeighbours([band, run], MAX_TOUCHING_GAP).length === 1);
+        const touchesCell = cells.some(({ band }) => areNeighbours(band, run, MAX_TOUCHING_GAP));
         return touchesCell ? CELL_END_LIMITS : SMUDGE_LIMITS;
     }
 

@@ -1,8 +1,8 @@
 // A builder's condition can be a bare pick, which reads just as well as part of the text beside it.
 import { cellsOf, textOf } from "../lines/cells.js";
 import { inDoubt } from "../wording/read-bet.js";
+import { BARE_SIGN } from "./condition-lines.js";
 
-const SIGN = /^(?:[1X2]|1X|X2|12)$/;
 const BARE_TOTAL = /^(?:over|under) ?\d+[.,]5$/i;
 
 /** Returns "Goal" on a line of its own below "Over 2.5", where it may be that bet's unit or both teams to score. */
@@ -18,7 +18,7 @@ function findGoalCell({ bets, lines }) {
 function findSignCell({ bets, lines }, isTyped) {
     const [matchCell] = cellsOf(lines, "match");
     const cells = bets.length > 1 && matchCell ? lines.find((line) => line.cells.includes(matchCell)).cells : [];
-    return cells.slice(cells.indexOf(matchCell)).find(({ text }) => SIGN.test(text) && (isTyped || text !== "X"));
+    return cells.slice(cells.indexOf(matchCell)).find(({ text }) => BARE_SIGN.test(text) && (isTyped || text !== "X"));
 }
 
 /** Adds a flagged row for each bare pick in a leg that none of its bets has. */

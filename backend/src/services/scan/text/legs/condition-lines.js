@@ -8,6 +8,7 @@ import { areAligned, gapBetween, getLeftX } from "./spacing.js";
 const MIN_CONDITION_LENGTH = 6;
 const MAX_STRAY_BLUR_ASPECT_RATIO = 10;
 
+export const BARE_SIGN = /^(?:[1X2]|1X|X2|12)$/;
 const COMMA = /(?<!\d)[,;]|[,;](?!\d)/g;
 const SLASH = /(?:^| )\/+(?: |$)/g;
 const LIST_SEPARATORS = [COMMA, /(?:^| )\+(?: |$)/g, /(?:^| )(?:&|and|e)(?: |$)|, /gi, SLASH];
@@ -130,7 +131,7 @@ function markRequiredLines(lines, teams, { betOf, sideOf }) {
         });
         const isInterior =
             row > lines.indexOf(knownLines[0]) && (row < lines.indexOf(knownLines.at(-1)) || line.place < 0);
-        const isAboveSign = /^(?:[1X2]|1X|X2|12)$/.test(textOf(lines[row + 1]?.cells ?? []));
+        const isAboveSign = BARE_SIGN.test(textOf(lines[row + 1]?.cells ?? []));
         return isAligned && isAdjacent && (isInterior || isAboveSign || hasConditionForm(line));
     }
     return lines.map((line, row) => ({ ...line, isRequired: line.bulleted || isRequired(line, row) }));
